@@ -1,0 +1,59 @@
+import type {IngredientLine} from '../amounts/ingredientLine';
+import type {Language} from '../language';
+import type {Diet, Effort, MealType, Vibe} from './tags';
+
+/** What Home and the wheel need to know, without reading the recipe's body. */
+export interface RecipeSummary {
+  id: string;
+  source: 'catalog' | 'online';
+  title: string;
+  /** Fits a slice of the wheel. */
+  shortTitle: string;
+  /** An online recipe is a candidate for each meal type that it was served for. */
+  mealTypes: MealType[];
+  /** One of `CUISINES`, or an online record's own word. */
+  cuisine: string | null;
+  vibes: Vibe[];
+  effort: Effort;
+  diets: Diet[];
+  /** The name of a bundled picture. */
+  picture: string | null;
+  imageUri: string | null;
+  totalMinutes: number | null;
+}
+
+export interface IngredientShare {
+  /** The `order` of the ingredient line. */
+  order: number;
+  /** The part of the line that this step takes: 1 for all of it. */
+  share: number;
+}
+
+export interface Step {
+  recipeId: string;
+  order: number;
+  text: string;
+  /** The first duration in the text. */
+  durationSec: number | null;
+  /** One name for each duration in the text, or none for an online recipe. */
+  timerNames: string[];
+  uses: IngredientShare[];
+}
+
+export interface Recipe extends RecipeSummary {
+  sourceId: string;
+  /** The language that the text is written in. */
+  language: Language;
+  /** One of `CATEGORIES`, or an online record's own word. */
+  category: string | null;
+  description: string | null;
+  activeMinutes: number | null;
+  baseServings: number;
+  servingsEstimated: boolean;
+  /** The pan size and the times hold only for the base servings. */
+  dependsOnPan: boolean;
+  ingredients: IngredientLine[];
+  steps: Step[];
+  /** Epoch milliseconds, or null for the catalog. */
+  fetchedAt: number | null;
+}
