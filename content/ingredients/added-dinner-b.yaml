@@ -1,0 +1,7 @@
+gunpowder-tea: {kind: plant, en: gunpowder green tea, fr: thé vert gunpowder (m), es: té verde gunpowder (m)}
+coconut-cream: {kind: plant, en: coconut cream, fr: crème de coco (f), es: crema de coco (f), liquid: true}
+ground-coffee: {kind: plant, en: coarsely ground coffee, fr: café moulu gros (m), es: café de molienda gruesa (m), cup: 85}
+piloncillo: {kind: plant, en: piloncillo or panela, fr: panela (f), es: piloncillo o panela (m)}
+dried-mint: {kind: plant, en: dried mint, fr: menthe séchée (f), es: menta seca (f)}
+black-salt: {kind: plant, en: kala namak black salt, fr: sel noir kala namak (m), es: sal negra kala namak (f)}
+tamarind-paste: {kind: plant, en: tamarind paste, fr: pâte de tamarin (f), es: pasta de tamarindo (f)}

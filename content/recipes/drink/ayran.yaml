@@ -1,0 +1,33 @@
+title: {en: Ayran, fr: Ayran, es: Ayran}
+short: {en: Ayran, fr: Ayran, es: Ayran}
+description:
+  en: Turkey's salty, sour yogurt drink, served ice-cold with a head of foam.
+  fr: La boisson turque au yaourt, salée, acidulée et servie glacée sous sa mousse.
+  es: La bebida turca de yogur, salada, ácida y servida helada con su espuma.
+cuisine: turkish
+category: cold-drink
+picture: glass-of-milk
+vibes: [light, adventurous]
+effort: easy
+servings: 2
+minutes: {active: 5, total: 5}
+ingredients:
+  - {item: yogurt, amount: 250 g, prep: cold}
+  - {item: salt, amount: 1/4 tsp}
+  - {item: water, amount: 240 ml, prep: cold}
+  - {item: ice-cube, amount: 4}
+  - {item: dried-mint, amount: pinch}
+steps:
+  - uses: [yogurt, salt]
+    en: Whisk the yogurt and salt in a pitcher until perfectly smooth. The sourer the yogurt, the better the drink.
+    fr: Dans un pichet, lissez le yaourt et le sel au fouet. Plus le yaourt est acide, meilleur sera l'ayran.
+    es: Bate el yogur con la sal en una jarra hasta que quede liso. Cuanto más ácido sea el yogur, mejor saldrá.
+  - uses: [water]
+    timers: [{en: Froth, fr: Mousse, es: Espuma}]
+    en: Stir in the water gradually, then whisk hard or use an immersion blender for 1 minute, until a thick foam rises.
+    fr: Ajoutez l'eau peu à peu, puis fouettez vivement ou passez au mixeur plongeant 1 minute, jusqu'à ce qu'une mousse épaisse se forme.
+    es: Añade el agua poco a poco y bate con fuerza, a mano o con batidora, durante 1 minuto, hasta que suba una espuma densa.
+  - uses: [ice-cube, dried-mint]
+    en: Pour over the ice, share out the foam and rub the mint between your fingers over the top.
+    fr: Versez sur les glaçons, répartissez la mousse et émiettez la menthe par-dessus.
+    es: Sirve sobre el hielo, reparte la espuma y desmenuza la menta por encima con los dedos.

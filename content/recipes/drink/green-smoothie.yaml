@@ -1,0 +1,36 @@
+title: {en: Green smoothie, fr: Smoothie vert, es: Batido verde}
+short: {en: Green smoothie, fr: Smoothie vert, es: Batido verde}
+description:
+  en: Spinach and cucumber made bright with pineapple, lime and ginger.
+  fr: Épinards et concombre, réveillés par l'ananas, le citron vert et le gingembre.
+  es: Espinacas y pepino con la chispa de la piña, la lima y el jengibre.
+cuisine: international
+category: smoothie
+picture: leafy-green
+vibes: [fresh, light]
+effort: easy
+servings: 2
+minutes: {active: 8, total: 8}
+ingredients:
+  - {item: spinach, amount: 60 g, prep: rinsed}
+  - {item: ginger, amount: 5 g, prep: peeled-grated}
+  - {item: water, amount: 240 ml, prep: cold}
+  - {item: pineapple, amount: 200 g, prep: frozen}
+  - {item: cucumber, amount: 1/2, prep: in-chunks}
+  - {item: banana, amount: 1/2, prep: ripe}
+  - {item: lime-juice, amount: 1 tbsp}
+steps:
+  - uses: [spinach, ginger, water]
+    timers: [{en: Greens, fr: Épinards, es: Espinacas}]
+    en: Blend the spinach and ginger with the water alone for 30 seconds, until you have a green juice with no flecks of leaf.
+    fr: Mixez d'abord les épinards et le gingembre avec l'eau pendant 30 secondes, jusqu'à obtenir un jus vert sans morceaux de feuille.
+    es: Tritura primero las espinacas y el jengibre con el agua durante 30 segundos, hasta tener un zumo verde sin trocitos de hoja.
+  - uses: [pineapple, cucumber, banana]
+    timers: [{en: Fruit, fr: Fruits, es: Fruta}]
+    en: Add the pineapple, cucumber and peeled banana, and blend on high for 1 minute, until thick and smooth.
+    fr: Ajoutez l'ananas, le concombre et la banane pelée, puis mixez 1 minute à pleine vitesse, jusqu'à ce que ce soit épais et lisse.
+    es: Añade la piña, el pepino y el plátano pelado, y bate 1 minuto a máxima potencia, hasta que quede espeso y fino.
+  - uses: [lime-juice]
+    en: Sharpen with the lime juice and drink while it is still frosty.
+    fr: Relevez avec le jus de citron vert et buvez bien glacé.
+    es: Dale el punto con el zumo de lima y tómalo bien frío.

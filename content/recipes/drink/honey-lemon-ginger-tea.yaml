@@ -1,0 +1,32 @@
+title: {en: Honey lemon ginger tea, fr: Infusion gingembre citron et miel, es: Infusión de jengibre con limón y miel}
+short: {en: Ginger tea, fr: Tisane au gingembre, es: Té de jengibre}
+description:
+  en: A steaming, peppery mug that is kind to a scratchy throat.
+  fr: Une tasse fumante et piquante qui adoucit la gorge.
+  es: Una taza humeante y algo picante que suaviza la garganta.
+cuisine: international
+category: hot-drink
+picture: ginger-root
+vibes: [cozy, light, comforting]
+effort: easy
+servings: 2
+minutes: {active: 5, total: 18}
+ingredients:
+  - {item: ginger, amount: 30 g, prep: thinly-sliced}
+  - {item: water, amount: 600 ml}
+  - {item: lemon, amount: 1}
+  - {item: honey, amount: 2 tbsp}
+steps:
+  - uses: [ginger, water]
+    timers: [{en: Ginger, fr: Gingembre, es: Jengibre}]
+    en: Bruise the ginger with the back of a spoon and bring it to a boil with the water. Half cover and simmer over low heat for 10 minutes, until pale gold and peppery.
+    fr: Écrasez un peu le gingembre du dos d'une cuillère et portez-le à ébullition avec l'eau. Couvrez à moitié et laissez frémir 10 minutes à feu doux, jusqu'à obtenir une infusion blonde et piquante.
+    es: Aplasta un poco el jengibre con una cuchara y llévalo a ebullición con el agua. Cuece medio tapado 10 minutos a fuego bajo, hasta que el líquido esté dorado y pique.
+  - uses: [lemon]
+    en: Meanwhile, cut a thin slice of lemon for each mug and squeeze the rest.
+    fr: Pendant ce temps, coupez une fine rondelle de citron par tasse et pressez le reste.
+    es: Mientras, corta una rodaja fina de limón por taza y exprime el resto.
+  - uses: [honey]
+    en: Take the pan off the heat, then stir in the honey and the juice, which stays brighter if it never boils. Strain over the slices.
+    fr: Hors du feu, ajoutez le miel et le jus, qui garde son parfum s'il ne bout pas. Filtrez sur les rondelles.
+    es: Aparta el cazo y añade la miel y el zumo, que conserva su aroma si no hierve. Cuela sobre las rodajas.

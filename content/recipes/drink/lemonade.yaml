@@ -1,0 +1,33 @@
+title: {en: Homemade lemonade, fr: Citronnade maison, es: Limonada casera}
+short: {en: Lemonade, fr: Citronnade, es: Limonada}
+description:
+  en: Rubbing the zest into the sugar makes it taste of the whole lemon.
+  fr: Le zeste frotté dans le sucre lui donne tout le parfum du citron.
+  es: La ralladura frotada con el azúcar le da todo el aroma del limón.
+cuisine: american
+category: cold-drink
+picture: lemon
+vibes: [fresh, light]
+effort: easy
+servings: 4
+minutes: {active: 12, total: 22}
+ingredients:
+  - {item: lemon-zest, amount: 1 tbsp}
+  - {item: sugar, amount: 100 g}
+  - {item: lemon-juice, amount: 180 ml}
+  - {item: water, amount: 840 ml, prep: cold}
+  - {item: ice-cube, amount: to serve}
+steps:
+  - uses: [lemon-zest, sugar]
+    timers: [{en: Lemon sugar, fr: Sucre citronné, es: Azúcar al limón}]
+    en: Rub the zest into the sugar with your fingertips, then leave for 10 minutes, until damp, yellow and fragrant. Squeeze the lemons while you wait.
+    fr: Frottez le zeste et le sucre du bout des doigts, puis laissez reposer 10 minutes, jusqu'à ce que le sucre soit jaune, humide et parfumé. Profitez-en pour presser les citrons.
+    es: Frota la ralladura con el azúcar entre los dedos y deja reposar 10 minutos, hasta que esté húmedo, amarillo y fragante. Aprovecha para exprimir los limones.
+  - uses: [lemon-juice, water 1/4]
+    en: Add the lemon juice and some of the water, and stir until you feel no grit under the spoon.
+    fr: Ajoutez le jus de citron et une partie de l'eau, puis remuez jusqu'à ne plus sentir de grains sous la cuillère.
+    es: Añade el zumo de limón y parte del agua, y remueve hasta que no notes granos bajo la cuchara.
+  - uses: [water 3/4, ice-cube]
+    en: Strain into a pitcher, add the remaining water and serve in glasses filled with ice.
+    fr: Filtrez dans un pichet, complétez avec le reste de l'eau et servez dans des verres remplis de glaçons.
+    es: Cuela sobre una jarra, completa con el resto del agua y sirve en vasos llenos de hielo.

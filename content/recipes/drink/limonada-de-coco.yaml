@@ -1,0 +1,33 @@
+title: {en: Colombian coconut limeade, fr: Citronnade colombienne à la noix de coco, es: Limonada de coco}
+short: {en: Coconut limeade, fr: Citronnade coco, es: Limonada de coco}
+description:
+  en: A snow-white slush of rich coconut and sharp lime from the Caribbean coast.
+  fr: Un granité tout blanc, crémeux et acidulé, venu de la côte caraïbe.
+  es: Un granizado blanco, cremoso y ácido, como en Cartagena de Indias.
+cuisine: colombian
+category: cold-drink
+picture: coconut
+vibes: [fresh, indulgent]
+effort: easy
+servings: 2
+minutes: {active: 8, total: 8}
+ingredients:
+  - {item: lime, amount: 3}
+  - {item: coconut-cream, amount: 180 ml, prep: cold}
+  - {item: water, amount: 120 ml, prep: cold}
+  - {item: sugar, amount: 3 tbsp}
+  - {item: ice-cube, amount: 12}
+steps:
+  - uses: [lime]
+    en: Grate a little zest from the limes and set it aside for the top, then squeeze them into a blender.
+    fr: Râpez un peu du zeste des citrons verts pour le décor, puis pressez-les dans le blender.
+    es: Ralla un poco de la piel de las limas para decorar y exprímelas en el vaso de la batidora.
+  - uses: [coconut-cream, water, sugar]
+    en: Add the coconut cream, water and sugar, and blend until the sugar dissolves. It should taste a little too strong, since the ice will soften it.
+    fr: Ajoutez la crème de coco, l'eau et le sucre, et mixez jusqu'à dissolution. Le goût doit sembler un peu trop marqué, car la glace l'adoucira.
+    es: Añade la crema de coco, el agua y el azúcar, y bate hasta disolverlo. Debe saber algo fuerte, porque el hielo lo suavizará.
+  - uses: [ice-cube]
+    timers: [{en: Crush, fr: Mixage, es: Granizar}]
+    en: Add the ice and blend on high for 45 seconds, until it looks like wet snow. Pour into cold glasses and sprinkle with the zest.
+    fr: Ajoutez les glaçons et mixez 45 secondes à pleine vitesse, jusqu'à une texture de neige fondante. Versez dans des verres froids et parsemez de zeste.
+    es: Echa el hielo y tritura 45 segundos a máxima potencia, hasta que parezca nieve húmeda. Sirve en vasos fríos con la ralladura por encima.

@@ -1,0 +1,33 @@
+title: {en: Strawberry banana smoothie, fr: Smoothie fraise-banane, es: Batido de fresa y plátano}
+short: {en: Strawberry smoothie, fr: Smoothie fraise, es: Batido de fresa}
+description:
+  en: Pink, thick and sweetened only by the fruit.
+  fr: Rose, épais et sucré par les fruits seuls.
+  es: Rosa, espeso y sin más dulzor que el de la fruta.
+cuisine: american
+category: smoothie
+picture: strawberry
+vibes: [fresh, comforting]
+effort: easy
+servings: 2
+minutes: {active: 5, total: 5}
+ingredients:
+  - {item: milk, amount: 180 ml, prep: cold}
+  - {item: greek-yogurt, amount: 125 g}
+  - {item: banana, amount: 1, prep: ripe}
+  - {item: strawberry, amount: 250 g, prep: hulled}
+  - {item: ice-cube, amount: 4}
+  - {item: lemon-juice, amount: 1 tsp}
+steps:
+  - uses: [milk, greek-yogurt, banana, strawberry, ice-cube]
+    en: Pour the milk and yogurt into a blender first, so that the blades turn freely. Add the peeled banana in pieces, the strawberries and the ice.
+    fr: Versez d'abord le lait et le yaourt dans le blender, pour que les lames tournent bien. Ajoutez la banane pelée en morceaux, les fraises et les glaçons.
+    es: Echa primero la leche y el yogur en la batidora para que las cuchillas giren bien. Añade el plátano pelado y troceado, las fresas y el hielo.
+  - timers: [{en: Blend, fr: Mixage, es: Batir}]
+    en: Start on low speed, then blend on high for 1 minute, until the ice stops rattling and the color is even.
+    fr: Démarrez doucement, puis mixez 1 minute à pleine vitesse, jusqu'à ne plus entendre la glace et obtenir un rose uniforme.
+    es: Empieza despacio y bate después 1 minuto a máxima potencia, hasta que el hielo deje de sonar y el color sea uniforme.
+  - uses: [lemon-juice]
+    en: Stir in the lemon juice to wake up the berries, and serve right away.
+    fr: Ajoutez le jus de citron pour réveiller le goût des fruits et servez aussitôt.
+    es: Añade el zumo de limón para avivar el sabor de la fruta y sirve enseguida.

@@ -1,0 +1,35 @@
+title: {en: Watermelon agua fresca, fr: Agua fresca à la pastèque, es: Agua fresca de sandía}
+short: {en: Watermelon cooler, fr: Eau de pastèque, es: Agua de sandía}
+description:
+  en: Cold watermelon and lime, thin enough to drink by the pitcher.
+  fr: Pastèque glacée et citron vert, à boire par pichets entiers.
+  es: Sandía fría y lima, tan ligera que la jarra se acaba sola.
+cuisine: mexican
+category: cold-drink
+picture: watermelon
+vibes: [fresh, light]
+effort: easy
+servings: 4
+minutes: {active: 10, total: 10}
+ingredients:
+  - {item: watermelon, amount: 800 g, prep: cubed}
+  - {item: water, amount: 360 ml, prep: cold}
+  - {item: sugar, amount: 1 tbsp}
+  - {item: salt, amount: pinch}
+  - {item: lime-juice, amount: 3 tbsp}
+  - {item: mint, amount: 5 g, prep: leaves}
+  - {item: ice-cube, amount: to serve}
+steps:
+  - uses: [watermelon, water, sugar, salt]
+    timers: [{en: Blend, fr: Mixage, es: Triturar}]
+    en: Blend the watermelon, water, sugar and salt on low speed for 30 seconds, in batches if need be, until the flesh is liquid but any seeds are still whole.
+    fr: Mixez la pastèque, l'eau, le sucre et le sel 30 secondes à petite vitesse, en plusieurs fois au besoin, pour liquéfier la chair sans broyer les pépins.
+    es: Tritura la sandía con el agua, el azúcar y la sal 30 segundos a velocidad baja, por tandas si hace falta, hasta licuar la pulpa sin romper las pepitas.
+  - uses: [lime-juice]
+    en: Pour through a coarse sieve into a pitcher and stir in the lime juice.
+    fr: Passez dans un pichet à travers une passoire pas trop fine et ajoutez le jus de citron vert.
+    es: Pásala a una jarra por un colador no muy fino y añade el zumo de lima.
+  - uses: [mint, ice-cube]
+    en: Clap the mint between your palms and drop it in. Serve over ice, stirring before each pour, as the pulp settles.
+    fr: Froissez la menthe entre vos paumes et ajoutez-la. Servez sur des glaçons, en remuant avant de verser, car la pulpe se dépose.
+    es: Estruja la menta entre las manos y échala a la jarra. Sirve con hielo y remueve antes de cada vaso, porque la pulpa se posa.
