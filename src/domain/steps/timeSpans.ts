@@ -1,0 +1,148 @@
+import {readAddedFraction, readCount, skipFillers, type Count} from './counts';
+import type {TimeText} from './timeVocabulary';
+import {isAttached, isElided, textAt} from './tokens';
+
+export const MINUTE = 60;
+export const HOUR = 3600;
+
+/** One length of time, such as "10 minutes" or "1 h 30". */
+export interface TimeSpan {
+  seconds: number;
+  /** Set where the number itself is a range, as "25/30" is. */
+  fromSeconds: number | null;
+  /** The length of its first unit, in seconds. */
+  unit: number;
+  /** The index of the token after it. */
+  next: number;
+}
+
+interface TimeUnit {
+  seconds: number;
+  isPlural: boolean;
+  next: number;
+}
+
+const DECIMAL_ENDINGS = new Set(['0', '5', '25', '50', '75']);
+/** Nobody times "20 minutes and a half", so there the half belongs to the next words. */
+const MOST_MINUTES_WITH_A_PART = 10;
+
+const readUnit = ({tokens, words}: TimeText, at: number): TimeUnit | null => {
+  const word = textAt(tokens, at);
+  const named = words.units.get(word);
+  if (named) return {seconds: named, isPlural: word.endsWith('s'), next: at + 1};
+
+  const symbol = words.symbols.get(word);
+  const followsDigits = /[\d¼-¾]$/.test(textAt(tokens, at - 1));
+  const isLooseQuote = tokens[at]?.kind === 'mark' && !isAttached(tokens, at);
+  if (!symbol || !followsDigits || isLooseQuote || isElided(tokens, at)) return null;
+  // Two apostrophes stand for the sign of seconds.
+  return word === "'" && textAt(tokens, at + 1) === "'"
+    ? {seconds: 1, isPlural: false, next: at + 2}
+    : {seconds: symbol, isPlural: false, next: at + 1};
+};
+
+/** The lower and upper values of a count, now that its unit is known. */
+const boundsOf = ({value, pair}: Count, unit: TimeUnit): [number | null, number] => {
+  if (!pair) return [null, value];
+  const {left, mark} = pair;
+  const right = Number(pair.right);
+  const asRange: [number | null, number] = [left < right ? left : null, right];
+  if (mark === '/') {
+    const isFraction =
+      unit.seconds === HOUR
+        ? ['1/2', '1/3', '1/4'].includes(`${left}/${right}`) || (value === 0.75 && !unit.isPlural)
+        : value === 0.5 && left === 1 && !unit.isPlural;
+    return isFraction ? [null, value] : asRange;
+  }
+  if (mark !== ':' && DECIMAL_ENDINGS.has(pair.right)) return [null, value];
+  // "1:30 hours" and "1.30 h" are written as a clock is; "10,15 minutes" is a range.
+  const isClock = mark === ':' || unit.seconds === HOUR || (right === 30 && left < 10);
+  if (isClock && pair.right.length === 2 && right < 60) return [null, left + right / 60];
+  return mark === '.' && left < MOST_MINUTES_WITH_A_PART ? [null, value] : asRange;
+};
+
+const readCountAndUnit = (text: TimeText, at: number): TimeSpan | null => {
+  const count = readCount(text, at);
+  const unit = count && readUnit(text, skipFillers(text, count));
+  if (!count || !unit || (count.form === 'article' && unit.seconds === 1)) return null;
+  const [lower, upper] = boundsOf(count, unit);
+  return {
+    seconds: upper * unit.seconds,
+    fromSeconds: lower === null ? null : lower * unit.seconds,
+    unit: unit.seconds,
+    next: unit.next,
+  };
+};
+
+/** Whether the token at `at` shows that the number before it is not part of a time. */
+const claimsNumber = (text: TimeText, at: number): boolean => {
+  const word = textAt(text.tokens, at);
+  return /^(°|degr|grado)/.test(word) || text.words.measures.has(word) || !!readUnit(text, at);
+};
+
+const extended = (span: TimeSpan, seconds: number, next: number): TimeSpan => ({
+  ...span,
+  seconds: span.seconds + seconds,
+  next,
+});
+
+/** "an hour *and a half*", "1 h *1/2*" */
+const withFraction = (text: TimeText, span: TimeSpan): TimeSpan | null => {
+  const fraction = readAddedFraction(text, span.next);
+  if (!fraction || claimsNumber(text, fraction.next)) return null;
+  if (readUnit(text, skipFillers(text, fraction))) return null;
+  if (span.unit === MINUTE && span.seconds > MOST_MINUTES_WITH_A_PART * MINUTE) return null;
+  return extended(span, fraction.value * span.unit, fraction.next);
+};
+
+/** "1 hr *and 15 mins*", "1 min *30 secs*" */
+const withSmallerUnit = (text: TimeText, span: TimeSpan): TimeSpan | null => {
+  const {tokens, words} = text;
+  const join = textAt(tokens, span.next);
+  const isAbbreviated = textAt(tokens, span.next - 1).length <= 3;
+  const isPause = join === ',' || (join === '.' && isAbbreviated);
+  const rest = readCountAndUnit(text, isPause || words.and.has(join) ? span.next + 1 : span.next);
+  if (!rest || rest.unit * 60 !== span.unit || rest.seconds >= span.unit) return null;
+  if (isPause && words.before.has(textAt(tokens, rest.next))) return null;
+  return extended(span, rest.seconds, rest.next);
+};
+
+/** "1 h *30*", "une heure *trente*", "2 min *30*" */
+const withBareNumber = (text: TimeText, span: TimeSpan): TimeSpan | null => {
+  const {tokens} = text;
+  const isDigits = tokens[span.next]?.kind === 'digits';
+  const count = isDigits
+    ? {value: Number(textAt(tokens, span.next)), next: span.next + 1}
+    : readCount(text, span.next);
+  if (!count || count.value >= 60 || claimsNumber(text, count.next)) return null;
+  const isRound =
+    span.unit === HOUR
+      ? count.value % 5 === 0 && (!isDigits || textAt(tokens, span.next).length === 2)
+      : count.value % 15 === 0 && span.seconds <= MOST_MINUTES_WITH_A_PART * MINUTE;
+  return isRound || (isDigits && isAttached(tokens, span.next))
+    ? extended(span, (count.value * span.unit) / 60, count.next)
+    : null;
+};
+
+export const readTimeSpan = (text: TimeText, at: number): TimeSpan | null => {
+  const span = readCountAndUnit(text, at);
+  if (!span) {
+    // "hora y media" leaves its one unsaid.
+    const unit = readUnit(text, at);
+    if (!unit || unit.isPlural || !text.words.and.has(textAt(text.tokens, unit.next))) return null;
+    const {seconds, next} = unit;
+    return withFraction(text, {seconds, fromSeconds: null, unit: seconds, next});
+  }
+  if (span.unit === 1 || span.seconds % span.unit !== 0) return span;
+  return (
+    withFraction(text, span) ?? withSmallerUnit(text, span) ?? withBareNumber(text, span) ?? span
+  );
+};
+
+/** "a minute or *two*": a last number that borrows the unit before it. */
+export const readUnitlessEnd = (text: TimeText, at: number, first: TimeSpan): TimeSpan | null => {
+  const count = readCount(text, at);
+  const nextWhole = Math.floor(first.seconds / first.unit) + 1;
+  if (count?.value !== nextWhole || claimsNumber(text, count.next)) return null;
+  return {...first, seconds: count.value * first.unit, next: count.next};
+};
