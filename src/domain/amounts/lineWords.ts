@@ -1,0 +1,72 @@
+import type {Inflected} from '../ingredients/types';
+import type {Language, Translated} from '../language';
+import type {UnscaledAmount} from './catalogAmount';
+
+interface LineWords {
+  decimalMark: string;
+  isPlural: (value: number) => boolean;
+  /** Between a unit and the name, with any space that follows. */
+  afterUnit: string;
+  afterPinch: string;
+  rangeTo: string;
+  egg: Inflected;
+  beatenEgg: string;
+  unscaled: Record<UnscaledAmount, string>;
+}
+
+export const LINE_WORDS: Translated<LineWords> = {
+  en: {
+    decimalMark: '.',
+    isPlural: (value) => value > 1,
+    afterUnit: '',
+    afterPinch: 'of ',
+    rangeTo: 'to',
+    egg: {one: 'egg', other: 'eggs'},
+    beatenEgg: 'beaten egg',
+    unscaled: {
+      pinch: 'a pinch',
+      'to taste': 'to taste',
+      'to serve': 'to serve',
+      'for frying': 'for frying',
+      'for greasing': 'for greasing',
+      'for dusting': 'for dusting',
+    },
+  },
+  fr: {
+    decimalMark: ',',
+    isPlural: (value) => value >= 2,
+    afterUnit: 'de ',
+    afterPinch: 'de ',
+    rangeTo: 'à',
+    egg: {one: 'œuf', other: 'œufs'},
+    beatenEgg: "d'œuf battu",
+    unscaled: {
+      pinch: 'une pincée',
+      'to taste': 'selon le goût',
+      'to serve': 'pour servir',
+      'for frying': 'pour la cuisson',
+      'for greasing': 'pour graisser',
+      'for dusting': 'pour saupoudrer',
+    },
+  },
+  es: {
+    decimalMark: ',',
+    isPlural: (value) => value > 1,
+    afterUnit: 'de ',
+    afterPinch: 'de ',
+    rangeTo: 'a',
+    egg: {one: 'huevo', other: 'huevos'},
+    beatenEgg: 'de huevo batido',
+    unscaled: {
+      pinch: 'una pizca',
+      'to taste': 'al gusto',
+      'to serve': 'para servir',
+      'for frying': 'para freír',
+      'for greasing': 'para engrasar',
+      'for dusting': 'para espolvorear',
+    },
+  },
+};
+
+export const formFor = (value: number, language: Language): keyof Inflected =>
+  LINE_WORDS[language].isPlural(value) ? 'other' : 'one';

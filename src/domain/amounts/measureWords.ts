@@ -1,0 +1,77 @@
+// The English words of online measures, apart from the units. Nouns are singular.
+
+export const wordSet = (words: string): Set<string> => new Set(words.trim().split(/\s+/));
+
+export const NUMBER_WORDS: Record<string, string> = {
+  one: '1',
+  two: '2',
+  three: '3',
+  four: '4',
+  five: '5',
+  six: '6',
+  seven: '7',
+  eight: '8',
+  nine: '9',
+  ten: '10',
+  eleven: '11',
+  twelve: '12',
+  dozen: '12',
+  'a dozen': '12',
+  'half a dozen': '6',
+  half: '1/2',
+  'a half': '1/2',
+  'one half': '1/2',
+  'one and a half': '1 1/2',
+  'two and a half': '2 1/2',
+  'a third': '1/3',
+  'one third': '1/3',
+  'two thirds': '2/3',
+  quarter: '1/4',
+  'a quarter': '1/4',
+  'one quarter': '1/4',
+  'three quarters': '3/4',
+};
+
+/** Stand between a number and its unit: "2 heaped tbsp". */
+export const FILL_WORDS = wordSet(
+  'heaped heaping level rounded scant generous good full packed large big small us',
+);
+
+/** Sold in a fixed size, which never scales. */
+export const CONTAINERS = wordSet(`
+  bag block bottle box can carton container envelope jar pack package packet pkg pot pouch punnet
+  sachet tin tub tube`);
+
+/** Counted in place of the ingredient and named before it: "2 cloves garlic". */
+export const PORTIONS = wordSet(`
+  ${[...CONTAINERS].join(' ')} ball bar bulb bunch chunk clove cube dash dollop dozen drizzle drop
+  dusting ear fifth glass grating grind handful handfull head jigger knob ladle link loaf measure mug
+  part piece pinch rack rasher rib scoop sheet shot slice splash spoon spoonful sprig sprinkle
+  sprinkling square squeeze stalk stem stick strip thumb twist`);
+
+/** Counted in place of the ingredient and named after it: "2 lime wedges". */
+export const PARTS = wordSet(`
+  breast chop fillet floret half leaf leg pod quarter ring shaving spear steak tail thigh tip wedge
+  wing yolk`);
+
+/** Preparations that do not end in "ed". */
+export const IRREGULAR_PREPARATIONS = wordSet('beaten broken cut split torn');
+
+/** End in "ed" but describe what is bought, so they stay before the name. */
+export const BOUGHT_STATES = wordSet(`
+  aged blended candied canned cured dried pickled red salted seed skimmed sized smoked sweetened
+  tinned unsalted unsweetened unwaxed`);
+
+/** Open a remark, which follows the name: "to serve", "for frying". */
+export const REMARK_OPENERS = wordSet(`
+  about as at each for from garnish if in into juice on optional over per plus to topping when with
+  zest`);
+
+/** Open a purpose, which follows the name without a comma: "salt to taste". */
+export const PURPOSE_OPENERS = wordSet('as for to');
+
+/** Are neither preparations nor portions, but are sure not to be proper nouns. */
+export const COMMON_WORDS = wordSet(`
+  a add and approx around big black boiling cold fill fine float fresh frozen fry full green ground
+  hot large long medium of or small strong taste serve glaze frying greasing brushing the thick thin
+  top up warm white whole`);

@@ -1,0 +1,128 @@
+import {singularOf} from './englishNouns';
+import {CONTAINERS, FILL_WORDS, NUMBER_WORDS, PARTS, PORTIONS} from './measureWords';
+import {anyOf, DASH, GLYPHS, lazily, NUMBER, NUMBER_START, unitPattern, WORD_END} from './patterns';
+import {type Amount, measureUnitPattern, QUANTITY, readAmount} from './readAmount';
+import type {Measure} from './types';
+import {UNITS} from './units';
+
+/** A measure cut around its amount: "Juice of" 2 "large". */
+export interface MeasureParts {
+  lead: string;
+  amount: Amount;
+  /** Such as "heaped" in "2 heaped tbsp". */
+  fill: string;
+  tail: string;
+}
+
+type Reading = Pick<MeasureParts, 'amount' | 'tail'>;
+
+/** Anything longer is prose, and is not searched for an amount. */
+const MAX_MEASURE_LENGTH = 200;
+/** "1 - 14 oz can" is one can, since no range is this wide. */
+const MIN_PACK_RATIO = 3;
+
+const patterns = lazily(() => {
+  const unit = measureUnitPattern();
+  const length = `(?:${unitPattern('en', 'length')}|in${WORD_END}|["”″])`;
+  const weighed = `${QUANTITY}[\\s-]?${unit}`;
+  const about = '(?:(?:about|approx\\.?|around|roughly|~)\\s?)?';
+  return {
+    numberWord: new RegExp(
+      `(?<=^|\\b(?:of|from|about|add|or|to) )${anyOf(Object.keys(NUMBER_WORDS)).replace(/\\s/g, '[ -]')}\\b(?![ -](?:and|&)[ -]half|-(?!inch|pint|pound|ounce|cup)[a-z])`,
+      'gi',
+    ),
+    amount: new RegExp(
+      `${NUMBER_START}(${QUANTITY})(?:(?: (${anyOf(FILL_WORDS)}))?(?:[ -]?| (?:of )?an? | of )(${unit}))?`,
+      'i',
+    ),
+    notAQuantity: new RegExp(
+      `^(?:[/⁄.,:]\\d|e\\d|(?:st|nd|rd|th)\\b| ?[%°º]|[ -]?(?:proof|percent|degrees?|up|years?|min(?:ute)?s?|hours?)\\b)`,
+      'i',
+    ),
+    size: new RegExp(`^(?: ?[x×] ?${NUMBER}(?= ?${length}))?[ -]?${length}`, 'i'),
+    anySize: new RegExp(`[\\d${GLYPHS}][ -]?${length}`, 'i'),
+    countLead:
+      /(?:^|\b(?:of|from|about|approx\.?|approximately|around|roughly|add|up to|at least|x)|~)$/i,
+    secondAmount: new RegExp(`^ ?(${DASH}|to|\\+|plus|and)? ?(${NUMBER}) ?(${unit})`, 'i'),
+    restatement: new RegExp(
+      `^ ?(?:(?:[/|=]|or) ?${about}${weighed}(?: ${weighed})?|\\( ?${about}${weighed}(?: ?[/,;]? ?${weighed})? ?\\)|\\(${about}${QUANTITY} sticks?\\))`,
+      'i',
+    ),
+    firstOfRange: new RegExp(`^(\\d) ?${DASH} ?`),
+  };
+});
+
+export const tidy = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+const firstNoun = (tail: string): string =>
+  singularOf(/[a-z]+/.exec(tail.toLowerCase())?.[0] ?? '');
+
+/** Folds in "1 lb 8 oz", "1 cup + 2 tbsp" and "750g-1kg", in the first unit. */
+const joinSecondAmount = ({amount, tail}: Reading): Reading => {
+  const [matched = '', joiner, quantity, unit] = patterns().secondAmount.exec(tail) ?? [];
+  const second = quantity ? readAmount(quantity, unit) : null;
+  if (!amount.unit || amount.qtyMax !== null || !second?.unit) return {amount, tail};
+
+  const [first, next] = [UNITS[amount.unit], UNITS[second.unit]];
+  const value = (second.qty * next.size) / first.size;
+  const rest = tail.slice(matched.length);
+  if (first.dimension !== next.dimension) return {amount, tail};
+  // "200g 7oz" says the same thing twice.
+  if (first.system !== next.system) return {amount, tail: rest};
+  if (!joiner || /^(?:\+|plus|and)$/i.test(joiner)) {
+    return {amount: {...amount, qty: amount.qty + value}, tail: rest};
+  }
+  return value > amount.qty ? {amount: {...amount, qtyMax: value}, tail: rest} : {amount, tail};
+};
+
+const dropRestatements = (tail: string): string => {
+  const shorter = tail.replace(patterns().restatement, '');
+  return shorter === tail ? tail : dropRestatements(shorter);
+};
+
+const isCountOfPacks = ({amount: {qty, qtyMax, unit}, tail}: Reading): boolean =>
+  unit !== null && (qtyMax ?? 0) >= qty * MIN_PACK_RATIO && CONTAINERS.has(firstNoun(tail));
+
+/** Null where the measure holds no quantity that can be trusted. */
+export const splitMeasure = (measure: string): MeasureParts | null => {
+  const written = tidy(measure);
+  if (written.length > MAX_MEASURE_LENGTH) return null;
+  const {numberWord, notAQuantity, size, countLead, firstOfRange} = patterns();
+  const text = written
+    .replace(/(\d) ?\/ ?(?=\d{1,2}\b)/g, '$1/')
+    .replace(/^x(?=\d)/i, '')
+    .replace(numberWord, (word) => NUMBER_WORDS[word.toLowerCase().replace(/-/g, ' ')] ?? word);
+
+  const match = patterns().amount.exec(text);
+  if (!match) return null;
+  const [matched, quantity = '', fill = '', unit] = match;
+  const lead = text.slice(0, match.index).trim();
+  const tail = text.slice(match.index + matched.length);
+  const amount = readAmount(quantity, unit);
+  // A number in a bracket, or after a sign, describes something else: "Can (400g)".
+  if (!amount || /[-−(\d]/.test(lead.slice(-1)) || lead.includes('(')) return null;
+
+  if (amount.unit === null) {
+    const noun = firstNoun(tail);
+    const counts = countLead.test(lead) || PORTIONS.has(noun) || PARTS.has(noun);
+    if (!counts || notAQuantity.test(tail) || size.test(tail)) return null;
+    return {lead, amount, fill, tail: tail.replace(/^ (?:of )?an?\b/i, '').trim()};
+  }
+
+  if (isCountOfPacks({amount, tail}) && firstOfRange.test(matched)) {
+    const count = {qty: amount.qty, qtyMax: null, unit: null};
+    return {lead, amount: count, fill, tail: matched.replace(firstOfRange, '') + tail};
+  }
+  const joined = joinSecondAmount({amount, tail});
+  return {lead, amount: joined.amount, fill, tail: dropRestatements(joined.tail).trim()};
+};
+
+/** True for "2 inch piece", which cannot be scaled but does depend on the servings. */
+export const statesSize = (measure: string): boolean => patterns().anySize.test(measure);
+
+export const readMeasure = (text: string): Measure => {
+  const amount = splitMeasure(text)?.amount;
+  return amount
+    ? {...amount, rawMeasure: text, scalable: true}
+    : {qty: null, qtyMax: null, unit: null, rawMeasure: text, scalable: false};
+};

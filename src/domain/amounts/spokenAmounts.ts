@@ -1,0 +1,134 @@
+import type {Language} from '../language';
+import {LINE_WORDS} from './lineWords';
+import {
+  DASH,
+  lazilyByLanguage,
+  LETTER,
+  NUMBER,
+  NUMBER_START,
+  unitPattern,
+  WORD_END,
+  WORD_START,
+} from './patterns';
+import {SPOKEN_WORDS, type SpokenFraction} from './spokenWords';
+import {UNIT_NAMES, unitSpelled} from './unitNames';
+
+interface SpokenNumber {
+  /** The digits before any fraction, or the whole text if it has no fraction that can be spoken. */
+  whole: string;
+  fraction?: SpokenFraction;
+}
+
+interface Noun {
+  one: string;
+  other: string;
+  feminine: boolean;
+}
+
+const GLYPH_BY_DIGITS: Record<string, SpokenFraction> = {
+  '1/2': '½',
+  '1/4': '¼',
+  '3/4': '¾',
+  '1/3': '⅓',
+  '2/3': '⅔',
+  '1/8': '⅛',
+};
+
+const patterns = lazilyByLanguage((language) => {
+  // An abbreviation's period goes with it, unless it also ends the sentence.
+  const period = `(?:\\.(?=[,;:)]|\\s[^A-ZÀ-Þ]))?`;
+  const unit = caseless(unitPattern(language, 'any'));
+  const to = `(?:\\s?${DASH}\\s?|\\s${LINE_WORDS[language].rangeTo}\\s)`;
+  return {
+    amount: new RegExp(
+      `${NUMBER_START}(${NUMBER})(?:${to}(${NUMBER}))?(?:([\\s-]?)(${unit})(${period})|(\\s[${LETTER}]{1,30}))?`,
+      'g',
+    ),
+    loneSpoon: new RegExp(`${WORD_START}(tbsp|tsp|c\\. à [cs]|cdt?a)${WORD_END}${period}`, 'g'),
+  };
+});
+
+/** The "i" flag would also hide the capital that starts a new sentence. */
+const caseless = (pattern: string): string =>
+  pattern.replace(/\[[^\]]*\]|\\.|[a-z]/g, (token) =>
+    token.length === 1 ? `[${token}${token.toUpperCase()}]` : token,
+  );
+
+const splitNumber = (text: string): SpokenNumber => {
+  const [, whole = '', written = ''] =
+    /^(\d*?)(?:\s?-\s?|\s(?:and|&)\s|\s)?([½¼¾⅓⅔⅛]|(?<!\d)\d[/⁄]\d)$/.exec(text) ?? [];
+  const fraction =
+    written.length === 1 ? (written as SpokenFraction) : GLYPH_BY_DIGITS[written.replace('⁄', '/')];
+  return fraction ? {whole, fraction} : {whole: text};
+};
+
+const speakNumber = (
+  {whole, fraction}: SpokenNumber,
+  noun: Noun | null,
+  language: Language,
+): string => {
+  const words = SPOKEN_WORDS[language];
+  const gender = noun?.feminine ? 1 : 0;
+  const count = whole === '1' && noun ? words.one[gender] : whole;
+  const value = Number(whole.replace(',', '.'));
+  const named = (amount: number): string =>
+    noun
+      ? ` ${Number.isNaN(amount) || LINE_WORDS[language].isPlural(amount) ? noun.other : noun.one}`
+      : '';
+  if (!fraction) return count + named(value);
+
+  const isHalf = fraction === '½';
+  if (whole === '') {
+    const part = isHalf ? words.half[gender] : words.fractions[fraction];
+    return noun ? `${part} ${words.partOf(noun.one, isHalf)}` : part;
+  }
+  const andPart = `${words.and} ${isHalf ? words.andAHalf[gender] : words.fractions[fraction]}`;
+  return words.unitBeforeFraction
+    ? `${count}${named(value)} ${andPart}`
+    : `${count} ${andPart}${named(2)}`;
+};
+
+const unitNoun = (spelling: string, language: Language): Noun | null => {
+  const unit = unitSpelled(spelling, language);
+  if (!unit) return null;
+  const {full, feminine = false} = UNIT_NAMES[language][unit];
+  return {one: full[0], other: full[1], feminine};
+};
+
+const speakMatch = (groups: (string | undefined)[], language: Language): string => {
+  const [first = '', second, gap, spelling, , nextWord = ''] = groups;
+  const last = splitNumber(second ?? first);
+  const from = second
+    ? `${speakNumber(splitNumber(first), null, language)} ${LINE_WORDS[language].rangeTo} `
+    : '';
+
+  const unit = spelling ? unitNoun(spelling, language) : null;
+  // "A 9-inch pan" keeps its singular.
+  if (unit)
+    return from + speakNumber(last, gap === '-' ? {...unit, other: unit.one} : unit, language);
+
+  const {looksFeminine, notANoun} = SPOKEN_WORDS[language];
+  const word = nextWord.trim();
+  if (!last.fraction || word === '' || notANoun.test(word)) {
+    return from + speakNumber(last, null, language) + nextWord;
+  }
+  const feminine = looksFeminine.test(word);
+  // The next word may be only the start of a name, so nothing is put after it.
+  return last.whole === ''
+    ? from + speakNumber(last, {one: word, other: word, feminine}, language)
+    : from + speakNumber(last, null, language) + nextWord;
+};
+
+/** Rewrites fractions, ranges and unit abbreviations as a speech engine should say them. */
+export const speakAmounts = (text: string, language: Language): string => {
+  const {amount, loneSpoon} = patterns(language);
+  const {plus, by} = SPOKEN_WORDS[language];
+  return text
+    .replace(/\s\+\s(?=[\d½¼¾⅓⅔⅛])/g, ` ${plus} `)
+    .replace(/(?<=\d|\d\s?[cm]m)\s?[x×]\s?(?=\d)/g, ` ${by} `)
+    .replace(amount, (_, ...groups: (string | undefined)[]) => speakMatch(groups, language))
+    .replace(
+      loneSpoon,
+      (written, spelling: string) => unitNoun(spelling, language)?.one ?? written,
+    );
+};

@@ -1,0 +1,66 @@
+import type {Inflected} from '../ingredients/types';
+import type {Language} from '../language';
+import {formatFraction, roundCount} from './fractions';
+import {formFor, LINE_WORDS} from './lineWords';
+import {metricRange} from './metricAmount';
+import type {Amount} from './readAmount';
+import type {UnitSystem} from './types';
+import {UNIT_NAMES} from './unitNames';
+import {type Term, UNITS} from './units';
+import {PINCH, usRange} from './usAmount';
+
+export interface WordingOptions {
+  /** Servings ÷ base servings × the step's share. */
+  factor: number;
+  units: UnitSystem;
+  language: Language;
+}
+
+export interface WordedAmount {
+  text: string;
+  kind: 'count' | 'measured' | 'pinch';
+  /** The form that the ingredient's name takes after it. */
+  form: keyof Inflected;
+}
+
+const wordNumber = ({value, unit}: Term, language: Language): string =>
+  UNITS[unit].system === 'us'
+    ? formatFraction(value)
+    : String(value).replace('.', LINE_WORDS[language].decimalMark);
+
+const wordTerm = (term: Term, language: Language): string => {
+  if (term === PINCH) return LINE_WORDS[language].unscaled.pinch;
+  const {short, full} = UNIT_NAMES[language][term.unit];
+  const name = short ?? full[LINE_WORDS[language].isPlural(term.value) ? 1 : 0];
+  return `${wordNumber(term, language)} ${name}`;
+};
+
+export const wordTerms = (terms: Term[], language: Language): string =>
+  terms.map((term) => wordTerm(term, language)).join(terms[0]?.unit === 'lb' ? ' ' : ' + ');
+
+const wordRange = ([low = [], high = low]: Term[][], language: Language): string => {
+  const [from, to] = [wordTerms(low, language), wordTerms(high, language)];
+  if (from === to) return to;
+  const [first] = low;
+  const sharesUnit = [...low, ...high].every((term) => term !== PINCH && term.unit === first?.unit);
+  return first && sharesUnit
+    ? `${wordNumber(first, language)}–${to}`
+    : `${from} ${LINE_WORDS[language].rangeTo} ${to}`;
+};
+
+/** Scales, converts, chooses the unit and rounds once. */
+export const wordAmount = (
+  {qty, qtyMax, unit}: Amount,
+  {factor, units, language}: WordingOptions,
+): WordedAmount => {
+  const values = (qtyMax === null ? [qty] : [qty, qtyMax]).map((value) => value * factor);
+  if (unit === null) {
+    const counts = [...new Set(values.map(roundCount))];
+    const form = formFor(Math.max(...counts), language);
+    return {text: counts.map(formatFraction).join('–'), kind: 'count', form};
+  }
+  const sizes = values.map((value) => value * UNITS[unit].size);
+  const ends = (units === 'us' ? usRange : metricRange)(sizes, unit);
+  const kind = ends.flat().every((term) => term === PINCH) ? 'pinch' : 'measured';
+  return {text: wordRange(ends, language), kind, form: 'other'};
+};
