@@ -1,0 +1,49 @@
+title: {en: Chicken Caesar salad, fr: Salade César au poulet, es: Ensalada César con pollo}
+short: {en: Caesar salad, fr: Salade César, es: Ensalada César}
+description:
+  en: Cold romaine, warm chicken and croutons in a creamy anchovy dressing.
+  fr: Romaine croquante, poulet doré et croûtons, sauce crémeuse à l'anchois.
+  es: Lechuga crujiente, pollo dorado y picatostes con salsa cremosa de anchoas.
+cuisine: american
+category: salad
+picture: green-salad
+vibes: [fresh, indulgent]
+effort: easy
+servings: 4
+minutes: {active: 30, total: 30}
+ingredients:
+  - {item: olive-oil, amount: 3 tbsp}
+  - {item: country-bread, amount: 120 g, prep: cubed}
+  - {item: chicken-breast, amount: 500 g}
+  - {item: salt, amount: 1/2 tsp}
+  - {item: black-pepper, amount: 1/2 tsp}
+  - {item: anchovy, amount: 4}
+  - {item: garlic-clove, amount: 1, prep: finely-grated}
+  - {item: mayonnaise, amount: 6 tbsp}
+  - {item: lemon-juice, amount: 2 tbsp}
+  - {item: dijon-mustard, amount: 1 tsp}
+  - {item: parmesan, amount: 60 g, prep: grated}
+  - {item: romaine, amount: 1, prep: torn}
+steps:
+  - uses: [olive-oil 2/3, country-bread]
+    timers: [{en: Croutons, fr: Croûtons, es: Picatostes}]
+    en: Heat most of the olive oil in a large frying pan over medium heat. Fry the bread for 5 minutes, tossing, until golden and crunchy, then tip onto a plate.
+    fr: Chauffez la plus grande partie de l'huile à feu moyen dans une grande poêle. Faites-y sauter le pain 5 minutes, jusqu'à ce qu'il soit doré et croustillant, puis réservez.
+    es: Calienta casi todo el aceite en una sartén grande a fuego medio. Saltea el pan 5 minutos, hasta que esté dorado y crujiente, y sácalo a un plato.
+  - uses: [chicken-breast, salt, black-pepper]
+    en: Slice the chicken breasts horizontally into thin cutlets and season with the salt and pepper.
+    fr: Coupez les blancs de poulet dans l'épaisseur pour obtenir des escalopes, puis assaisonnez-les de sel et de poivre.
+    es: Abre las pechugas de pollo en filetes y sazónalos con la sal y la pimienta.
+  - uses: [olive-oil 1/3]
+    timers: [{en: First side, fr: Première face, es: Primera cara}, {en: Second side, fr: Seconde face, es: Segunda cara}]
+    en: Sear the chicken in the remaining oil over medium-high heat for 4 minutes, until browned. Turn and cook for 3–4 minutes, until it reaches 74 °C (165 °F) inside. Rest it on a clean board.
+    fr: Faites dorer le poulet 4 minutes à feu assez vif dans le reste d'huile. Retournez-le et poursuivez 3 à 4 minutes, jusqu'à 74 °C (165 °F) à cœur. Laissez-le reposer sur une planche propre.
+    es: Dora el pollo 4 minutos a fuego medio-alto en el resto del aceite. Dale la vuelta y cocina de 3 a 4 minutos, hasta que alcance 74 °C (165 °F) por dentro. Déjalo reposar en una tabla limpia.
+  - uses: [anchovy, garlic-clove, mayonnaise, lemon-juice, dijon-mustard, parmesan 1/2]
+    en: Mash the anchovies and garlic to a paste in a large bowl. Whisk in the mayonnaise, lemon juice, mustard and half the Parmesan.
+    fr: Écrasez les anchois et l'ail en pommade dans un saladier. Incorporez la mayonnaise, le jus de citron, la moutarde et la moitié du parmesan.
+    es: Machaca las anchoas con el ajo en una ensaladera. Añade la mayonesa, el zumo de limón, la mostaza y la mitad del parmesano y bate bien.
+  - uses: [romaine, parmesan 1/2]
+    en: Toss the romaine and croutons in the dressing until every leaf is coated. Slice the chicken, lay it on top and shower with the remaining Parmesan.
+    fr: Enrobez bien de sauce la romaine et les croûtons. Tranchez le poulet, disposez-le dessus et parsemez du reste de parmesan.
+    es: Mezcla la lechuga y los picatostes con la salsa hasta que se impregnen. Corta el pollo en tiras, ponlo encima y termina con el resto del parmesano.

@@ -1,0 +1,44 @@
+title: {en: Gazpacho, fr: Gaspacho andalou, es: Gazpacho andaluz}
+short: {en: Gazpacho, fr: Gaspacho, es: Gazpacho}
+description:
+  en: Ice-cold, silky and raw, for days too hot to cook.
+  fr: Glacé, soyeux et tout cru, pour les jours de canicule.
+  es: Helado, fino y sin encender el fuego, para los días de más calor.
+cuisine: spanish
+category: soup
+picture: bell-pepper
+vibes: [fresh, light]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 30}
+ingredients:
+  - {item: tomato, amount: 1 kg, prep: cold}
+  - {item: cucumber, amount: 1/2, prep: peeled}
+  - {item: green-bell-pepper, amount: 1/2}
+  - {item: garlic-clove, amount: 1, prep: sliced}
+  - {item: sherry-vinegar, amount: 2 tbsp}
+  - {item: salt, amount: 1 tsp}
+  - {item: olive-oil, amount: 4 tbsp}
+  - {item: ice-cube, amount: 8}
+steps:
+  - uses: [tomato, cucumber, green-bell-pepper]
+    en: Use very ripe tomatoes, straight from the fridge. Core them and cut them into chunks with the cucumber and bell pepper, dicing a small handful finely for the garnish.
+    fr: Prenez des tomates très mûres, sorties du réfrigérateur. Ôtez le pédoncule et coupez-les en morceaux, comme le concombre et le poivron. Taillez une poignée de légumes en petits dés pour la garniture.
+    es: Usa tomates muy maduros, recién sacados de la nevera. Quítales el pedúnculo y trocéalos con el pepino y el pimiento. Pica fino un puñado de verdura para la guarnición.
+  - uses: [garlic-clove, sherry-vinegar, salt]
+    timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
+    en: Toss the chunks with the garlic, vinegar and salt. Refrigerate for 10 minutes, until the juices run.
+    fr: Mélangez les morceaux avec l'ail, le vinaigre et le sel. Laissez dégorger 10 minutes au réfrigérateur.
+    es: Mezcla los trozos con el ajo, el vinagre y la sal. Déjalos 10 minutos en la nevera, hasta que suelten su jugo.
+  - uses: [olive-oil]
+    timers: [{en: Blender, fr: Mixeur, es: Batidora}]
+    en: Blend on high speed for 2 minutes, until smooth. With the motor running, pour in the olive oil; the soup will turn orange and creamy.
+    fr: Mixez 2 minutes à pleine puissance, jusqu'à ce que tout soit lisse. Versez l'huile en filet sans arrêter le moteur, pour que la soupe devienne orangée et onctueuse.
+    es: Tritura a máxima potencia 2 minutos, hasta que quede fino. Sin parar la batidora, añade el aceite en hilo y verás que se vuelve anaranjado y cremoso.
+  - uses: [ice-cube]
+    en: Push through a sieve into a pitcher. Add the ice cubes and stir until they have mostly melted and the soup is very cold.
+    fr: Passez au chinois au-dessus d'un pichet. Ajoutez les glaçons et remuez jusqu'à ce qu'ils aient presque fondu.
+    es: Pásalo por un colador a una jarra. Añade los cubitos de hielo y remueve hasta que casi se deshagan y esté muy frío.
+  - en: Pour into glasses or bowls and top with the diced vegetables.
+    fr: Servez dans des verres ou des bols, avec les dés de légumes.
+    es: Sirve en vasos o cuencos con la guarnición por encima.
