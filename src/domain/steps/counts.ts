@@ -94,7 +94,8 @@ export const readCount = (text: TimeText, at: number): Count | null => {
     textAt(text.tokens, count.next) === '-' &&
     text.words.and.has(textAt(text.tokens, count.next + 1));
   const fraction = readAddedFraction(text, isHyphenated ? count.next + 1 : count.next);
+  if (!fraction) return count;
   // In "une 1/2 heure" the article belongs to the fraction.
-  if (!fraction || count.form === 'article') return count;
+  if (count.form === 'article') return fraction;
   return {value: count.value + fraction.value, next: fraction.next, form: 'digits'};
 };

@@ -52,8 +52,8 @@ const readDuration = (text: TimeText, at: number): TimeSpan | null => {
   return first ? (readRangeFromSpan(text, at, first) ?? first) : readRangeFromCount(text, at);
 };
 
-/** Every length of time in the text that a timer can count, in order. */
-export const findDurations = (text: string, language: Language): Duration[] => {
+/** Every stated length of time, however long, in order. */
+export const findLengthsOfTime = (text: string, language: Language): Duration[] => {
   const source = timeText(tokenize(text), language);
   const {tokens, words} = source;
   const durations: Duration[] = [];
@@ -66,7 +66,7 @@ export const findDurations = (text: string, language: Language): Duration[] => {
     }
     const seconds = Math.round(span.seconds);
     const isName = words.notBefore.has(textAt(tokens, span.next));
-    if (seconds >= 1 && seconds <= LONGEST_TIMER && !isName) {
+    if (seconds >= 1 && Number.isSafeInteger(seconds) && !isName) {
       const fromSeconds = span.fromSeconds ? Math.round(span.fromSeconds) : null;
       durations.push({seconds, fromSeconds, ...rangeOf(tokens, at, span.next)});
     }
@@ -74,3 +74,7 @@ export const findDurations = (text: string, language: Language): Duration[] => {
   }
   return durations;
 };
+
+/** Every length of time in the text that a timer can count, in order. */
+export const findDurations = (text: string, language: Language): Duration[] =>
+  findLengthsOfTime(text, language).filter(({seconds}) => seconds <= LONGEST_TIMER);

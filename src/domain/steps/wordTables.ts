@@ -21,3 +21,10 @@ export const perLanguage = <Words, Prepared>(
   const prepared: Partial<Translated<Prepared>> = {};
   return (language) => (prepared[language] ??= prepare(words[language]));
 };
+
+export const wordSets = <Key extends string>(
+  lists: Record<Key, string>,
+): Record<Key, Set<string>> =>
+  Object.fromEntries(
+    Object.entries<string>(lists).map(([key, list]) => [key, wordSet(list)]),
+  ) as Record<Key, Set<string>>;
