@@ -5,3 +5,5 @@ piloncillo: {kind: plant, en: piloncillo or panela, fr: panela (f), es: piloncil
 dried-mint: {kind: plant, en: dried mint, fr: menthe séchée (f), es: menta seca (f)}
 black-salt: {kind: plant, en: kala namak black salt, fr: sel noir kala namak (m), es: sal negra kala namak (f)}
 tamarind-paste: {kind: plant, en: tamarind paste, fr: pâte de tamarin (f), es: pasta de tamarindo (f)}
+dried-porcini: {kind: plant, en: dried porcini, fr: cèpes séchés (mp), es: boletus secos (mp)}
+ras-el-hanout: {kind: plant, en: ras el hanout, fr: ras el-hanout (m), es: ras el hanout (m)}

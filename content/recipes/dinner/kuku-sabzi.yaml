@@ -1,0 +1,57 @@
+title: {en: Kuku sabzi with cucumber yogurt, fr: Kuku sabzi et yaourt au concombre, es: Kuku sabzi con yogur y pepino}
+short: {en: Kuku sabzi, fr: Kuku sabzi, es: Kuku sabzi}
+description:
+  en: A Persian omelet that is far more herb than egg, with walnuts and cool yogurt.
+  fr: Une omelette persane où les herbes l'emportent sur l'œuf, avec noix et yaourt frais.
+  es: Una tortilla persa con mucha más hierba que huevo, con nueces y yogur fresco.
+cuisine: persian
+category: eggs
+picture: herb
+vibes: [fresh, adventurous, light]
+effort: medium
+servings: 4
+minutes: {active: 35, total: 55}
+pan: true
+ingredients:
+  - {item: parsley, amount: 100 g}
+  - {item: cilantro, amount: 100 g}
+  - {item: dill, amount: 50 g}
+  - {item: spring-onion, amount: 5, prep: trimmed}
+  - {item: egg, amount: 6}
+  - {item: turmeric, amount: 1 tsp}
+  - {item: baking-powder, amount: 1 tsp}
+  - {item: salt, amount: 1 1/2 tsp}
+  - {item: walnuts, amount: 40 g, prep: chopped}
+  - {item: olive-oil, amount: 2 tbsp}
+  - {item: yogurt, amount: 375 g}
+  - {item: cucumber, amount: 1, prep: finely-diced}
+  - {item: dried-mint, amount: 1 tsp}
+  - {item: radish, amount: 8, prep: halved}
+  - {item: pita, amount: to serve}
+steps:
+  - uses: [parsley, cilantro, dill, spring-onion]
+    en: Wash the parsley, cilantro and dill and dry them very well. Discard the thick stems and chop the rest finely with the spring onions.
+    fr: Lavez le persil, la coriandre et l'aneth, puis séchez-les avec soin. Ôtez les grosses tiges et hachez finement le reste avec les oignons nouveaux.
+    es: Lava el perejil, el cilantro y el eneldo y sécalos muy bien. Quita los tallos gruesos y pica fino el resto junto con las cebolletas.
+  - uses: [egg, turmeric, baking-powder, salt 2/3, walnuts]
+    en: Beat the eggs with the turmeric, baking powder and most of the salt. Fold in the herbs and walnuts; there should seem to be barely enough egg.
+    fr: Battez les œufs avec le curcuma, la levure et la plus grande partie du sel. Incorporez les herbes et les noix ; l'œuf doit tout juste les lier.
+    es: Bate los huevos con la cúrcuma, la levadura y la mayor parte de la sal. Incorpora las hierbas y las nueces; el huevo apenas debe alcanzar para ligarlas.
+  - uses: [olive-oil 1/2]
+    timers: [{en: First side, fr: Première face, es: Primera cara}]
+    en: Heat half the oil in a 25 cm (10-inch) nonstick pan over medium heat. Press in the mixture, cover and cook over medium-low heat for 12–15 minutes, until the top is nearly set.
+    fr: Chauffez la moitié de l'huile à feu moyen dans une poêle antiadhésive de 25 cm (10 po). Tassez-y le mélange, couvrez et cuisez 12 à 15 minutes à feu assez doux, jusqu'à ce que le dessus soit presque pris.
+    es: Calienta la mitad del aceite a fuego medio en una sartén antiadherente de 25 cm (10 pulgadas). Extiende la mezcla, tapa y cocina de 12 a 15 minutos a fuego medio-bajo, hasta que esté casi cuajada por arriba.
+  - uses: [yogurt, cucumber, dried-mint, salt 1/3]
+    en: Meanwhile, stir together the yogurt, cucumber, mint and remaining salt, and keep it cold.
+    fr: Pendant ce temps, mélangez le yaourt, le concombre, la menthe et le reste du sel. Gardez au frais.
+    es: Mientras, mezcla el yogur con el pepino, la menta y el resto de la sal, y guárdalo en frío.
+  - uses: [olive-oil 1/2]
+    timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
+    en: Turn the kuku out onto a plate, add the rest of the oil to the pan and slide it back in. Cook uncovered for 5–6 minutes, until firm in the center.
+    fr: Retournez le kuku sur une assiette, versez le reste de l'huile dans la poêle et faites-l'y glisser. Cuisez 5 à 6 minutes à découvert, jusqu'à ce que le centre soit ferme.
+    es: Dale la vuelta con un plato, echa el aceite restante en la sartén y deslízalo dentro. Cocina destapado de 5 a 6 minutos, hasta que el centro esté firme.
+  - uses: [radish, pita]
+    en: Cut into wedges and serve warm with the cucumber yogurt, radishes and pita.
+    fr: Coupez en parts et servez tiède avec le yaourt au concombre, les radis et du pain pita.
+    es: Córtalo en cuñas y sírvelo templado con el yogur, los rabanitos y pan de pita.
