@@ -1,0 +1,45 @@
+import {dietsOf} from '../ingredients/diets';
+import type {LexiconEntry} from '../ingredients/types';
+import type {Language} from '../language';
+import type {MealType} from '../recipes/tags';
+import type {RecipeSummary} from '../recipes/types';
+import {splitSteps} from '../steps/splitSteps';
+import {cuisineOf} from './cuisine';
+import {isDrink} from './drinks';
+import {effortOf} from './effort';
+import {allowedImageUri} from './imageUri';
+import {pictureOf} from './pictures';
+import type {OnlineRecord} from './record';
+import {shortTitleOf} from './shortTitle';
+import {vibesOf} from './vibes';
+
+export interface SummaryOptions {
+  /** Those that the record was served for. */
+  mealTypes: MealType[];
+  lookUp: (englishName: string) => LexiconEntry | undefined;
+  imageOrigins: readonly string[];
+  /** The language that the steps are written in. The backend's are in English. */
+  language?: Language;
+}
+
+/** Reads no measures, so that a whole cache can be summarized for the wheel. */
+export const summaryFromRecord = (
+  record: OnlineRecord,
+  {mealTypes, lookUp, imageOrigins, language = 'en'}: SummaryOptions,
+): RecipeSummary => {
+  const cuisine = cuisineOf(record);
+  return {
+    id: `online-${record.sourceId}`,
+    source: 'online',
+    title: record.title,
+    shortTitle: shortTitleOf(record.title),
+    mealTypes,
+    cuisine,
+    vibes: vibesOf(record, cuisine, isDrink(record, mealTypes)),
+    effort: effortOf(record.ingredients.length, splitSteps(record.instructions, language).length),
+    diets: dietsOf(record.ingredients.map(({name}) => lookUp(name)?.kind)),
+    picture: pictureOf(record),
+    imageUri: allowedImageUri(record.image, imageOrigins),
+    totalMinutes: null,
+  };
+};
