@@ -32,7 +32,8 @@ const INVARIABLE = wordSet(`
   choi choy cinnamon cod coriander corn couscous cream dozen fennel fish flour garlic ginger haddock
   ham hummus ice juice lamb lemongrass mackerel milk mint molasses monkfish mozzarella oil parsley
   pastry pork rice rosemary sage salmon salt schnapps shrimp spinach squash squid stock sugar
-  sweetcorn thyme tofu trout tuna vanilla water zest zucchini`);
+  sweetcorn thyme tofu trout tuna vanilla water zest zucchini
+  coffee dough paste powder pulp salsa sauce syrup yoghurt yogurt`);
 
 /** Takes and gives one word in lower case. */
 export const singularOf = (word: string): string => {

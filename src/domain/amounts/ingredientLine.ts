@@ -4,6 +4,7 @@ import type {CatalogIngredient} from '../recipes/catalogTypes';
 import {readCatalogAmount} from './catalogAmount';
 import {inflectEnglish} from './englishNouns';
 import {readMeasure, tidy} from './readMeasure';
+import {inSentenceCase} from './sentenceCase';
 import type {Measure, Unit} from './types';
 import {UNITS} from './units';
 
@@ -70,27 +71,9 @@ export const catalogLine = (input: CatalogLineInput): IngredientLine => {
   };
 };
 
-const properNounsByEntry = new WeakMap<LexiconEntry, Map<string, string>>();
-
-const properNounsOf = (entry: LexiconEntry): Map<string, string> => {
-  const known = properNounsByEntry.get(entry);
-  if (known) return known;
-  const words = [entry.name.en.one, ...(entry.aliases ?? [])].join(' ').split(' ');
-  const capitalized = words.filter((word) => word !== word.toLowerCase());
-  const properNouns = new Map(capitalized.map((word) => [word.toLowerCase(), word]));
-  properNounsByEntry.set(entry, properNouns);
-  return properNouns;
-};
-
-/** Sources capitalize at random. Only for a known ingredient can proper nouns be told apart. */
-const inSentenceCase = (name: string, entry: LexiconEntry | undefined): string =>
-  entry
-    ? name.toLowerCase().replace(/\S+/g, (word) => properNounsOf(entry).get(word) ?? word)
-    : name;
-
 export const onlineLine = (input: OnlineLineInput): IngredientLine => {
   const {recipeId, order, measure, entry, isDrink} = input;
-  const name = inSentenceCase(tidy(input.name), entry);
+  const name = inSentenceCase(tidy(input.name), entry, isDrink);
   const traits = traitsOf(entry, isDrink);
   return {
     ...readMeasure(measure),

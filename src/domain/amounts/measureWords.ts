@@ -47,7 +47,7 @@ export const PORTIONS = wordSet(`
   ${[...CONTAINERS].join(' ')} ball bar bulb bunch chunk clove cube dash dollop dozen drizzle drop
   dusting ear fifth glass grating grind handful handfull head jigger knob ladle link loaf measure mug
   part piece pinch rack rasher rib scoop sheet shot slice splash spoon spoonful sprig sprinkle
-  sprinkling square squeeze stalk stem stick strip thumb twist`);
+  sprinkling square squeeze stalk stem stick strip twist`);
 
 /** Counted in place of the ingredient and named after it: "2 lime wedges". */
 export const PARTS = wordSet(`
@@ -64,14 +64,14 @@ export const BOUGHT_STATES = wordSet(`
 
 /** Open a remark, which follows the name: "to serve", "for frying". */
 export const REMARK_OPENERS = wordSet(`
-  about as at each for from garnish if in into juice on optional over per plus to topping when with
+  + about as at each for from garnish if in into juice on optional over per plus to topping when with
   zest`);
 
-/** Open a purpose, which follows the name without a comma: "salt to taste". */
-export const PURPOSE_OPENERS = wordSet('as for to');
+/** Open a remark that needs no comma: "salt to taste", "lemon or lime". */
+export const RUN_ON_OPENERS = wordSet('+ as for or to');
 
 /** Are neither preparations nor portions, but are sure not to be proper nouns. */
 export const COMMON_WORDS = wordSet(`
   a add and approx around big black boiling cold fill fine float fresh frozen fry full green ground
-  hot large long medium of or small strong taste serve glaze frying greasing brushing the thick thin
+  hot large long medium of or small strong taste serve glaze frying greasing brushing the thick thin thumb
   top up warm white whole`);

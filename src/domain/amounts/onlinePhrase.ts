@@ -7,8 +7,8 @@ import {
   IRREGULAR_PREPARATIONS,
   PARTS,
   PORTIONS,
-  PURPOSE_OPENERS,
   REMARK_OPENERS,
+  RUN_ON_OPENERS,
 } from './measureWords';
 import {GLYPHS} from './patterns';
 import type {WordedAmount} from './wordAmount';
@@ -42,9 +42,9 @@ export const lowerCommonWords = (text: string): string =>
     return isCommon ? lower : word;
   });
 
-/** A bracket is one word, and a comma is a word of its own. */
+/** A bracket is one word, as are the inches of "2 in", and a comma is a word of its own. */
 const wordsOf = (text: string): string[] =>
-  lowerCommonWords(text).match(/\([^()]*\)|,|(?:[^\s,]|,(?=\d))+/g) ?? [];
+  lowerCommonWords(text).match(/\([^()]*\)|\d in\b|,|(?:[^\s,]|,(?=\d))+/g) ?? [];
 
 const sentence = (words: string[]): string =>
   words
@@ -72,7 +72,7 @@ const withRemark = (phrase: string, remark: string[]): string => {
   const words = remark[0] === ',' ? remark.slice(1) : remark;
   const [first] = words;
   if (first === undefined) return phrase;
-  const runsOn = first.startsWith('(') || PURPOSE_OPENERS.has(first) || first === 'or';
+  const runsOn = first.startsWith('(') || RUN_ON_OPENERS.has(first);
   return `${phrase}${runsOn ? '' : ','} ${sentence(words)}`;
 };
 

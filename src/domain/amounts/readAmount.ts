@@ -48,6 +48,15 @@ const standardize = (quantity: string): string =>
     .replace(/([1-9]\d*),(\d{3})(?!\d)/g, '$1$2')
     .replace(/,/g, '.');
 
+/** Case tells only "T" from "t", and the library's own spellings such as "Tbsp" must not match. */
+const standardizeUnit = (unit: string): string => {
+  const bare = unit.replace(/\.$/, '');
+  return bare.length === 1 ? bare : bare.toLowerCase().replace(/^fl.+/, 'floz');
+};
+
+/** "11/2" is more likely a mistyped 1 1/2 than eleven halves. */
+const IMPROPER_FRACTION = /\d\d[/⁄]\d(?!\d)/;
+
 const parse = (text: string): Amount | null => {
   const [parsed] = parseIngredient(text, {additionalUOMs: unitDefinitions(), round: false});
   if (!parsed?.quantity || parsed.description !== 'item') return null;
@@ -68,8 +77,9 @@ export const readAmount = (quantity: string, unit = ''): Amount | null => {
 
   if (remembered.size >= MAX_REMEMBERED) remembered.clear();
   // The library takes a lone unit for the ingredient, so it is given an ingredient.
-  const spelling = unit.replace(/\.$/, '').replace(/^fl.+/i, 'floz');
-  const amount = parse(`${standardize(quantity)} ${spelling} item`);
+  const amount = IMPROPER_FRACTION.test(quantity)
+    ? null
+    : parse(`${standardize(quantity)} ${standardizeUnit(unit)} item`);
   remembered.set(key, amount);
   return amount;
 };

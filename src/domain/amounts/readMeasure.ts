@@ -42,7 +42,7 @@ const patterns = lazily(() => {
     size: new RegExp(`^(?: ?[x×] ?${NUMBER}(?= ?${length}))?[ -]?${length}`, 'i'),
     anySize: new RegExp(`[\\d${GLYPHS}][ -]?${length}`, 'i'),
     countLead:
-      /(?:^|\b(?:of|from|about|approx\.?|approximately|around|roughly|add|up to|at least|x)|~)$/i,
+      /(?:^|\b(?:of|from|juice|zest|about|approx\.?|approximately|around|roughly|add|up to|at least|x)|~)$/i,
     secondAmount: new RegExp(`^ ?(${DASH}|to|\\+|plus|and)? ?(${NUMBER}) ?(${unit})`, 'i'),
     restatement: new RegExp(
       `^ ?(?:(?:[/|=]|or) ?${about}${weighed}(?: ${weighed})?|\\( ?${about}${weighed}(?: ?[/,;]? ?${weighed})? ?\\)|\\(${about}${QUANTITY} sticks?\\))`,

@@ -34,6 +34,12 @@ const GLYPH_BY_DIGITS: Record<string, SpokenFraction> = {
   '1/8': '⅛',
 };
 
+/** The "i" flag would also hide the capital that starts a new sentence. */
+const caseless = (pattern: string): string =>
+  pattern.replace(/\[[^\]]*\]|\\.|[a-z]/g, (token) =>
+    token.length === 1 ? `[${token}${token.toUpperCase()}]` : token,
+  );
+
 const patterns = lazilyByLanguage((language) => {
   // An abbreviation's period goes with it, unless it also ends the sentence.
   const period = `(?:\\.(?=[,;:)]|\\s[^A-ZÀ-Þ]))?`;
@@ -41,18 +47,12 @@ const patterns = lazilyByLanguage((language) => {
   const to = `(?:\\s?${DASH}\\s?|\\s${LINE_WORDS[language].rangeTo}\\s)`;
   return {
     amount: new RegExp(
-      `${NUMBER_START}(${NUMBER})(?:${to}(${NUMBER}))?(?:([\\s-]?)(${unit})(${period})|(\\s[${LETTER}]{1,30}))?`,
+      `(\\b[Aa]n?\\s(?=\\d))?${NUMBER_START}(${NUMBER})(?:${to}(${NUMBER}))?(?:([\\s-]?)(${unit})${period}|(\\s[${LETTER}]{1,30}))?`,
       'g',
     ),
     loneSpoon: new RegExp(`${WORD_START}(tbsp|tsp|c\\. à [cs]|cdt?a)${WORD_END}${period}`, 'g'),
   };
 });
-
-/** The "i" flag would also hide the capital that starts a new sentence. */
-const caseless = (pattern: string): string =>
-  pattern.replace(/\[[^\]]*\]|\\.|[a-z]/g, (token) =>
-    token.length === 1 ? `[${token}${token.toUpperCase()}]` : token,
-  );
 
 const splitNumber = (text: string): SpokenNumber => {
   const [, whole = '', written = ''] =
@@ -95,28 +95,29 @@ const unitNoun = (spelling: string, language: Language): Noun | null => {
   return {one: full[0], other: full[1], feminine};
 };
 
+/** A fraction takes the word after it as its noun: "half an onion", "une gousse et demie". */
+const speakBeforeWord = (number: SpokenNumber, nextWord: string, language: Language): string => {
+  const {looksFeminine, notANoun, singularOf} = SPOKEN_WORDS[language];
+  const word = nextWord.trim();
+  if (!number.fraction || word === '' || notANoun.test(word)) {
+    return speakNumber(number, null, language) + nextWord;
+  }
+  const one = number.whole === '1' ? singularOf(word) : word;
+  return speakNumber(number, {one, other: word, feminine: looksFeminine.test(one)}, language);
+};
+
 const speakMatch = (groups: (string | undefined)[], language: Language): string => {
-  const [first = '', second, gap, spelling, , nextWord = ''] = groups;
+  const [article = '', first = '', second, gap, spelling, nextWord = ''] = groups;
   const last = splitNumber(second ?? first);
-  const from = second
-    ? `${speakNumber(splitNumber(first), null, language)} ${LINE_WORDS[language].rangeTo} `
-    : '';
+  const opening = second
+    ? `${article}${speakNumber(splitNumber(first), null, language)} ${LINE_WORDS[language].rangeTo} `
+    : article;
 
   const unit = spelling ? unitNoun(spelling, language) : null;
-  // "A 9-inch pan" keeps its singular.
-  if (unit)
-    return from + speakNumber(last, gap === '-' ? {...unit, other: unit.one} : unit, language);
-
-  const {looksFeminine, notANoun} = SPOKEN_WORDS[language];
-  const word = nextWord.trim();
-  if (!last.fraction || word === '' || notANoun.test(word)) {
-    return from + speakNumber(last, null, language) + nextWord;
-  }
-  const feminine = looksFeminine.test(word);
-  // The next word may be only the start of a name, so nothing is put after it.
-  return last.whole === ''
-    ? from + speakNumber(last, {one: word, other: word, feminine}, language)
-    : from + speakNumber(last, null, language) + nextWord;
+  if (!unit) return opening + speakBeforeWord(last, nextWord, language);
+  // "A 23 cm pan" and "9-inch" keep their singular.
+  const isAdjective = language === 'en' && (article !== '' || gap === '-');
+  return opening + speakNumber(last, isAdjective ? {...unit, other: unit.one} : unit, language);
 };
 
 /** Rewrites fractions, ranges and unit abbreviations as a speech engine should say them. */

@@ -21,6 +21,8 @@ interface SpokenWords {
   unitBeforeFraction: boolean;
   /** A guess at the gender of a noun that is not a unit. */
   looksFeminine: RegExp;
+  /** Undoes a plural that a fraction caused: "1½ cebollas" is "una cebolla y media". */
+  singularOf: (noun: string) => string;
   /** Words after a fraction that are not the thing divided. */
   notANoun: RegExp;
 }
@@ -44,6 +46,7 @@ export const SPOKEN_WORDS: Translated<SpokenWords> = {
       `${isHalf ? '' : 'of '}${/^(?:[aeiou]|hour)/i.test(noun) ? 'an' : 'a'} ${noun}`,
     unitBeforeFraction: false,
     looksFeminine: /$^/,
+    singularOf: (noun) => noun,
     notANoun:
       /^(?:an?|and|at|for|full|in|into|is|more|of|on|or|over|the|to|up|way|with|your|\w+ed)$/i,
   },
@@ -65,6 +68,7 @@ export const SPOKEN_WORDS: Translated<SpokenWords> = {
       isHalf ? noun : `${/^(?:[aeiouéœ]|heure)/i.test(noun) ? "d'" : 'de '}${noun}`,
     unitBeforeFraction: true,
     looksFeminine: /^(?!concombre|bulbe|pamplemousse|jaune|cube|verre).*e$/i,
+    singularOf: (noun) => noun,
     notANoun: /^(?:à|au|avec|d|dans|de|des|du|en|et|ou|pour|sur)$/i,
   },
   es: {
@@ -84,6 +88,7 @@ export const SPOKEN_WORDS: Translated<SpokenWords> = {
     partOf: (noun, isHalf) => (isHalf ? noun : `de ${noun}`),
     unitBeforeFraction: true,
     looksFeminine: /(?:as?|col|coliflor)$/i,
+    singularOf: (noun) => noun.replace(/ones$/, 'ón').replace(/(?<=[nr])es$|s$/, ''),
     notANoun: /^(?:a|al|con|de|del|en|o|para|partes?|por|y)$/i,
   },
 };

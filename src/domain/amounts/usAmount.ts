@@ -108,7 +108,8 @@ const RANGE_STYLES = {
 /** Both ends in one unit where one suits both: "3–4 tbsp" rather than "3 tbsp to ¼ cup". */
 export const usRange = (sizes: number[], written: Unit): Term[][] => {
   const ends = sizes.map((size) => usTerms(size, written));
-  if (new Set(ends.flat().map(({unit}) => unit)).size === 1) return ends;
+  const units = new Set(ends.flat().map(({unit}) => unit));
+  if (sizes.length === 1 || units.size === 1) return ends;
   const shared = RANGE_STYLES[UNITS[written].dimension].find((style) =>
     sizes.every((size) => fits(style(size), size)),
   );

@@ -8,8 +8,8 @@ import type {Lexicon, LexiconEntry} from './types';
  */
 const DESCRIPTORS = wordSet(`
   baby beaten big boiling boneless chilled chopped coarse coarsely cold crushed cubed diced extra fine
-  finely free fresh freshly frozen good grated halved hot large lean lukewarm medium melted organic
-  peeled pitted pure quality range raw ripe roughly shredded sifted skinless sliced small soft
+  finely freerange fresh freshly frozen good grated halved hot large lean lukewarm medium melted organic
+  peeled pitted pure quality raw ripe roughly shredded sifted skinless sliced small soft
   softened thinly toasted unsalted unwaxed virgin warm whole`);
 
 /** No ingredient has a longer name. */
@@ -22,6 +22,7 @@ const wordsOf = (name: string): string[] => {
     : lower;
   return plain
     .replace(/'/g, '')
+    .replace(/free[ -]range/, 'freerange')
     .split(/[\s,.()-]+/)
     .filter((word) => word !== '')
     .map((word) => singularOf(word).replace(/^chil(?:li|e)$/, 'chili'));
