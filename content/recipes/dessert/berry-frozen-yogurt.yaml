@@ -1,0 +1,36 @@
+title: {en: Instant berry frozen yogurt, fr: Yaourt glacé minute aux fruits rouges, es: Yogur helado exprés de frutos rojos}
+short: {en: Frozen yogurt, fr: Yaourt glacé, es: Yogur helado}
+description:
+  en: Tangy, deep pink and ready as fast as the food processor can spin.
+  fr: Acidulé, d'un rose profond, et prêt en quelques tours de robot.
+  es: Ácido, de un rosa intenso y listo en lo que tarda el procesador.
+cuisine: international
+category: frozen
+picture: soft-ice-cream
+vibes: [fresh, light]
+effort: easy
+servings: 4
+minutes: {active: 10, total: 10}
+ingredients:
+  - {item: greek-yogurt, amount: 200 g, prep: cold}
+  - {item: honey, amount: 4 tbsp}
+  - {item: lemon-juice, amount: 2 tsp}
+  - {item: mixed-berries, amount: 450 g, prep: frozen}
+  - {item: mint, amount: to serve}
+steps:
+  - uses: [greek-yogurt, honey, lemon-juice]
+    en: Stir the yogurt, honey and lemon juice together first, since honey hardens if it lands on frozen fruit.
+    fr: Mélangez d'abord le yaourt, le miel et le jus de citron, car le miel durcit au contact des fruits surgelés.
+    es: Mezcla primero el yogur, la miel y el zumo de limón, porque la miel se endurece al tocar la fruta congelada.
+  - uses: [mixed-berries]
+    en: Take the berries straight from the freezer, choosing a pack labeled ready to eat, and pulse them to fine crumbs in a food processor.
+    fr: Sortez les fruits rouges du congélateur, en vérifiant sur le sachet qu'ils se mangent crus, et réduisez-les en miettes au robot, par à-coups.
+    es: Saca los frutos rojos del congelador, comprueba en el envase que se pueden comer crudos y pícalos a golpes en el procesador hasta hacerlos migas.
+  - timers: [{en: Blending, fr: Mixage, es: Triturado}]
+    en: Add the yogurt mixture and process for 1–2 minutes, scraping down the bowl, until smooth and thick. Stop before it starts to melt.
+    fr: Ajoutez le yaourt et mixez 1 à 2 minutes en raclant le bol, jusqu'à obtenir une glace lisse et épaisse. Arrêtez avant qu'elle ne fonde.
+    es: Añade el yogur y tritura de 1 a 2 minutos, rebañando el vaso, hasta que quede liso y espeso. Para antes de que empiece a derretirse.
+  - uses: [mint]
+    en: Swirl into cold glasses, top with mint and serve at once.
+    fr: Dressez dans des verres bien froids, décorez de menthe et servez sans attendre.
+    es: Sirve enseguida en vasos bien fríos, con un poco de menta.

@@ -1,0 +1,48 @@
+title: {en: Churros with chocolate, fr: Churros et chocolat chaud épais, es: Churros con chocolate}
+short: {en: Churros, fr: Churros, es: Churros}
+description:
+  en: Hot, crisp ridges of fried dough, with thick chocolate for dunking.
+  fr: Des churros brûlants et croustillants, à tremper dans un chocolat bien épais.
+  es: Recién fritos y crujientes, con un chocolate bien espeso para mojar.
+cuisine: spanish
+category: pastry
+picture: doughnut
+vibes: [indulgent, cozy]
+effort: medium
+servings: 4
+minutes: {active: 40, total: 50}
+ingredients:
+  - {item: water, amount: 300 ml}
+  - {item: salt, amount: 1/2 tsp}
+  - {item: flour, amount: 200 g}
+  - {item: cornstarch, amount: 1 tbsp}
+  - {item: milk, amount: 480 ml}
+  - {item: sugar, amount: 4 tbsp}
+  - {item: dark-chocolate, amount: 150 g, prep: chopped}
+  - {item: vegetable-oil, amount: for frying}
+steps:
+  - uses: [water, salt, flour]
+    timers: [{en: Dough, fr: Pâte, es: Masa}]
+    en: Bring the water and salt to a full boil. Off the heat, tip in all the flour and beat with a wooden spoon to a stiff, smooth dough. Leave for 10 minutes, until cool enough to handle.
+    fr: Portez l'eau et le sel à gros bouillons. Hors du feu, jetez-y toute la farine et battez à la cuillère en bois pour obtenir une pâte ferme et lisse. Laissez tiédir 10 minutes, jusqu'à pouvoir la toucher.
+    es: Pon a hervir el agua con la sal. Fuera del fuego, echa la harina de golpe y trabaja con una cuchara de madera hasta tener una masa firme y lisa. Déjala 10 minutos, hasta que no queme.
+  - uses: [cornstarch, milk, sugar 1/2, dark-chocolate]
+    timers: [{en: Chocolate, fr: Chocolat, es: Chocolate}]
+    en: Whisk the cornstarch into the cold milk with half the sugar and bring to a simmer. Add the chocolate and stir over low heat for 3 minutes, until thick. Cover and set aside.
+    fr: Délayez la fécule dans le lait froid avec la moitié du sucre et portez à frémissement. Ajoutez le chocolat et remuez 3 minutes à feu doux, jusqu'à épaississement. Couvrez.
+    es: Disuelve la maicena en la leche fría con la mitad del azúcar y llévala a un hervor suave. Añade el chocolate y remueve a fuego bajo 3 minutos, hasta que espese. Tápalo.
+  - en: Knead the dough briefly and pack it, with no air pockets, into a churro press or strong piping bag with a star tip. Pipe finger-thick lengths onto parchment. The ridges matter, as smooth churros can burst in the oil.
+    fr: Pétrissez un peu la pâte et tassez-la, sans bulles d'air, dans une presse ou une poche solide à douille cannelée. Dressez des bâtons épais comme un doigt sur du papier cuisson. Sans cannelures, ils peuvent éclater dans l'huile.
+    es: Amasa un poco y aprieta la masa, sin dejar aire, en una churrera o una manga fuerte con boquilla de estrella. Forma tiras de un dedo de grosor sobre papel de horno. Las estrías importan, porque un churro liso puede reventar en el aceite.
+  - uses: [vegetable-oil]
+    en: Pour oil 4 cm (1.5 inches) deep into a tall, heavy pot, keeping it well under half full. Heat to 190 °C (375 °F) over medium-high heat.
+    fr: Versez 4 cm (1,5 po) d'huile dans une cocotte haute, en restant bien sous la mi-hauteur. Chauffez à 190 °C (375 °F) à feu moyen-vif.
+    es: Vierte 4 cm (1,5 pulgadas) de aceite en una cazuela alta, sin llegar a media altura. Caliéntalo a 190 °C (375 °F) a fuego medio-alto.
+  - timers: [{en: Frying, fr: Friture, es: Fritura}]
+    en: Lower in a few churros at a time, standing back, and fry for 3–4 minutes, turning once, until deep gold and crisp. Drain on paper towels.
+    fr: Plongez-y quelques churros à la fois, en gardant vos distances, et faites-les frire 3 à 4 minutes en les retournant, jusqu'à ce qu'ils soient bien dorés. Égouttez sur du papier absorbant.
+    es: Echa unos pocos churros cada vez, sin acercarte demasiado, y fríelos de 3 a 4 minutos, dándoles la vuelta, hasta que estén dorados y crujientes. Escúrrelos en papel de cocina.
+  - uses: [sugar 1/2]
+    en: Sprinkle with the remaining sugar. Rewarm the chocolate, pour it into cups and dunk.
+    fr: Saupoudrez du reste du sucre. Réchauffez le chocolat, versez-le dans des tasses et trempez-y les churros.
+    es: Espolvorea el resto del azúcar. Recalienta el chocolate, sírvelo en tazas y a mojar.

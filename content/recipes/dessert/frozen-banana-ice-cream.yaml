@@ -1,0 +1,37 @@
+title: {en: Instant banana ice cream, fr: Glace minute à la banane, es: Helado exprés de plátano}
+short: {en: Banana ice cream, fr: Glace à la banane, es: Helado de plátano}
+description:
+  en: Bananas already in your freezer whip into soft serve, with no cream or churn.
+  fr: Des bananes déjà congelées deviennent une glace onctueuse, sans crème ni sorbetière.
+  es: Con plátanos que ya tengas congelados, un helado suave sin nata ni heladera.
+cuisine: international
+category: frozen
+picture: banana
+vibes: [light, comforting]
+effort: easy
+servings: 4
+minutes: {active: 7, total: 12}
+ingredients:
+  - {item: frozen-banana-slices, amount: 480 g}
+  - {item: oat-milk, amount: 60 ml, prep: cold}
+  - {item: vanilla, amount: 1 tsp}
+  - {item: salt, amount: pinch}
+  - {item: dark-chocolate, amount: 20 g, prep: grated}
+steps:
+  - uses: [frozen-banana-slices]
+    timers: [{en: Softening, fr: Repos, es: Reposo}]
+    en: Tip the frozen banana into a food processor and leave for 5 minutes, until the slices come apart. Put the serving bowls in the freezer.
+    fr: Versez les rondelles de banane dans le bol d'un robot et attendez 5 minutes qu'elles se décollent. Placez les coupes au congélateur.
+    es: Pon el plátano congelado en un procesador y espera 5 minutos, hasta que las rodajas se separen. Mete los cuencos en el congelador.
+  - en: Pulse until the fruit looks like coarse gravel, then scrape down the sides.
+    fr: Mixez par à-coups jusqu'à obtenir une grosse semoule, puis raclez les parois.
+    es: Tritura a golpes hasta que parezca gravilla y rebaña las paredes.
+  - uses: [oat-milk, vanilla, salt]
+    timers: [{en: Blending, fr: Mixage, es: Triturado}]
+    en: Add the oat milk, vanilla and salt. Process for 2–3 minutes, scraping as needed, until the crumbs suddenly turn pale, smooth and airy.
+    fr: Ajoutez la boisson à l'avoine, la vanille et le sel. Mixez 2 à 3 minutes en raclant au besoin, jusqu'à ce que la masse devienne d'un coup claire, lisse et aérée.
+    es: Añade la bebida de avena, la vainilla y la sal. Tritura de 2 a 3 minutos, rebañando si hace falta, hasta que de pronto se vuelva una crema clara y aireada.
+  - uses: [dark-chocolate]
+    en: Spoon into the cold bowls, sprinkle with the chocolate and eat straight away.
+    fr: Répartissez dans les coupes glacées, parsemez de chocolat et dégustez aussitôt.
+    es: Reparte en los cuencos fríos, espolvorea el chocolate y tómalo al momento.

@@ -1,0 +1,53 @@
+title: {en: Gulab jamun, fr: Gulab jamun, es: Gulab jamun}
+short: {en: Gulab jamun, fr: Gulab jamun, es: Gulab jamun}
+description:
+  en: Slow-fried milk dumplings, served warm and swollen with rose and cardamom syrup.
+  fr: Des boulettes de lait frites, servies chaudes dans un sirop de rose et de cardamome.
+  es: Bolitas de leche fritas despacio, calientes y empapadas en almíbar de rosas.
+cuisine: indian
+category: sweets
+picture: dango
+vibes: [adventurous, indulgent, cozy]
+effort: project
+servings: 6
+minutes: {active: 45, total: 170}
+ingredients:
+  - {item: sugar, amount: 300 g}
+  - {item: water, amount: 360 ml}
+  - {item: cardamom-pod, amount: 4, prep: crushed}
+  - {item: lemon-juice, amount: 1 tsp}
+  - {item: rose-water, amount: 1 tsp}
+  - {item: milk-powder, amount: 125 g}
+  - {item: flour, amount: 35 g}
+  - {item: baking-powder, amount: 1/2 tsp}
+  - {item: ghee, amount: 1 tbsp}
+  - {item: milk, amount: 5 tbsp}
+  - {item: vegetable-oil, amount: for frying}
+  - {item: pistachios, amount: 2 tbsp, prep: chopped}
+steps:
+  - uses: [sugar, water, cardamom-pod, lemon-juice, rose-water]
+    timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
+    en: In a wide pan, simmer the sugar, water and cardamom over medium heat for 5 minutes, until slightly sticky but still thin. Off the heat, add the lemon juice and rose water, and cover.
+    fr: Dans une sauteuse, faites frémir le sucre, l'eau et la cardamome 5 minutes à feu moyen, pour un sirop un peu collant mais fluide. Hors du feu, ajoutez le jus de citron et l'eau de rose, et couvrez.
+    es: En una cazuela ancha, cuece el azúcar, el agua y el cardamomo a fuego medio 5 minutos, hasta que esté algo pegajoso pero fluido. Fuera del fuego, añade el zumo de limón y el agua de rosas, y tapa.
+  - uses: [milk-powder, flour, baking-powder, ghee, milk]
+    timers: [{en: Dough, fr: Pâte, es: Masa}]
+    en: Mix the milk powder, flour and baking powder and rub in the ghee. Add just enough milk to make a soft, tacky dough, without kneading. Cover for 5 minutes, until less sticky.
+    fr: Mélangez le lait en poudre, la farine et la levure, puis sablez avec le ghee. Ajoutez juste assez de lait pour obtenir une pâte molle, sans pétrir. Couvrez 5 minutes, le temps qu'elle colle moins.
+    es: Mezcla la leche en polvo, la harina y la levadura, y frota con el ghee. Añade la leche justa para formar una masa blanda, sin amasar. Tápala 5 minutos, hasta que se pegue menos.
+  - en: With greased palms, lightly roll balls the size of a large marble. They must be free of cracks, so dampen the dough if you see any.
+    fr: Les paumes graissées, roulez sans serrer des boules de la taille d'une grosse bille. Elles ne doivent avoir aucune fissure ; sinon, humectez la pâte.
+    es: Con las manos engrasadas, forma sin apretar bolitas como canicas grandes. No deben tener grietas; si las ves, humedece la masa.
+  - uses: [vegetable-oil]
+    en: Heat 5 cm (2 inches) of oil in a deep pan over medium-low heat to 145 °C (295 °F). A scrap of dough should sink, then rise slowly without coloring.
+    fr: Chauffez 5 cm (2 po) d'huile dans une casserole haute, à feu moyen-doux, à 145 °C (295 °F). Un brin de pâte doit couler, puis remonter lentement sans colorer.
+    es: Calienta 5 cm (2 pulgadas) de aceite en un cazo hondo a fuego medio-bajo, a 145 °C (295 °F). Un trocito de masa debe hundirse y subir despacio sin dorarse.
+  - timers: [{en: Frying, fr: Friture, es: Fritura}]
+    en: Fry in batches for 6–8 minutes, keeping the balls gently rolling, until evenly chestnut brown. Drain briefly and slip into the syrup, which should be hot but not boiling.
+    fr: Faites frire par fournées 6 à 8 minutes en les faisant rouler doucement, jusqu'à un brun châtaigne uniforme. Égouttez-les et plongez-les dans le sirop chaud, mais non bouillant.
+    es: Fríe por tandas de 6 a 8 minutos, haciéndolas rodar con suavidad, hasta que tengan un color castaño uniforme. Escúrrelas y pásalas al almíbar caliente, sin que hierva.
+  - uses: [pistachios]
+    timers: [{en: Soaking, fr: Trempage, es: Remojo}]
+    en: Soak for 2 hours, turning once, until swollen and soft to the center. Rewarm over low heat and serve with some syrup and the pistachios.
+    fr: Laissez tremper 2 heures en les retournant, jusqu'à ce qu'elles soient gonflées et tendres à cœur. Réchauffez à feu doux et servez avec du sirop et les pistaches.
+    es: Déjalas 2 horas en remojo, dándoles la vuelta, hasta que se hinchen y estén tiernas por dentro. Caliéntalas a fuego bajo y sirve con algo de almíbar y los pistachos.

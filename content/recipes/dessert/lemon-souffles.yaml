@@ -1,0 +1,52 @@
+title: {en: Lemon soufflés, fr: Soufflés au citron, es: Suflés de limón}
+short: {en: Lemon soufflés, fr: Soufflés au citron, es: Suflés de limón}
+description:
+  en: Sharp, hot and almost weightless, to be rushed from oven to table.
+  fr: Acidulés, chauds et aériens, ils passent du four à la table sans attendre.
+  es: Ácidos, calientes y ligerísimos, van del horno a la mesa sin esperar.
+cuisine: french
+category: eggs
+picture: lemon
+vibes: [light, fresh, adventurous]
+effort: medium
+servings: 4
+minutes: {active: 30, total: 55}
+pan: true
+ingredients:
+  - {item: butter, amount: for greasing}
+  - {item: sugar, amount: 100 g}
+  - {item: egg-yolk, amount: 2}
+  - {item: cornstarch, amount: 2 tbsp}
+  - {item: milk, amount: 150 ml}
+  - {item: lemon-juice, amount: 60 ml}
+  - {item: lemon-zest, amount: 1 tbsp}
+  - {item: egg-white, amount: 4, prep: room-temperature}
+  - {item: powdered-sugar, amount: for dusting}
+steps:
+  - uses: [butter, sugar 1/4]
+    en: Brush 9 cm (3.5-inch) ramekins with soft butter in upward strokes, one per person, and coat with some of the sugar. Heat the oven to 190 °C (375 °F) with a baking sheet inside.
+    fr: Badigeonnez de beurre mou, de bas en haut, des ramequins de 9 cm (3,5 po), un par personne, et chemisez-les d'une part du sucre. Préchauffez le four à 190 °C (375 °F) avec une plaque.
+    es: Pinta con mantequilla blanda, de abajo arriba, unos moldes de 9 cm (3,5 pulgadas), uno por persona, y cúbrelos con parte del azúcar. Precalienta el horno a 190 °C (375 °F) con una bandeja dentro.
+  - uses: [egg-yolk, sugar 1/4, cornstarch, milk]
+    timers: [{en: Custard, fr: Crème, es: Crema}]
+    en: In a small pan, whisk the yolks with a little more sugar, the cornstarch and the milk. Whisk over medium heat for 3–4 minutes, until very thick and bubbling.
+    fr: Dans une petite casserole, mélangez les jaunes, une autre part du sucre, la fécule et le lait. Fouettez 3 à 4 minutes à feu moyen, jusqu'à ce que la crème épaississe et bouille.
+    es: En un cazo, bate las yemas con otra parte del azúcar, la maicena y la leche. Remueve a fuego medio de 3 a 4 minutos, hasta que espese mucho y borbotee.
+  - uses: [lemon-juice, lemon-zest]
+    timers: [{en: Cooling, fr: Repos, es: Reposo}]
+    en: Off the heat, whisk in the lemon juice and zest. Scrape into a large bowl, cover the surface and leave for 10 minutes, until lukewarm.
+    fr: Hors du feu, incorporez le jus et le zeste de citron. Versez dans un saladier, filmez au contact et laissez tiédir 10 minutes.
+    es: Fuera del fuego, añade el zumo y la ralladura de limón. Pásala a un bol grande, tápala con film pegado a la crema y déjala 10 minutos, hasta que se temple.
+  - uses: [egg-white, sugar 1/2]
+    timers: [{en: Whites, fr: Blancs, es: Claras}]
+    en: Beat the whites to a foam, then add the remaining sugar gradually. Beat for 2–3 minutes, until the peaks are glossy and curl at the tip.
+    fr: Faites mousser les blancs, puis ajoutez peu à peu le reste du sucre. Battez 2 à 3 minutes, jusqu'à ce qu'ils brillent et forment un bec d'oiseau.
+    es: Bate las claras hasta que espumen y añade poco a poco el resto del azúcar. Sigue de 2 a 3 minutos, hasta que hagan picos brillantes que se curven en la punta.
+  - en: Whisk a big spoonful into the custard, then gently fold in the rest. Fill the ramekins, level the tops and run your thumb around the inside of each rim.
+    fr: Détendez la crème avec un peu de blancs, puis incorporez délicatement le reste. Remplissez les ramequins, lissez et passez le pouce le long du bord intérieur.
+    es: Aligera la crema con un poco de las claras e incorpora el resto con suavidad. Llena los moldes, alisa y pasa el pulgar por el borde interior.
+  - uses: [powdered-sugar]
+    timers: [{en: Soufflés, fr: Soufflés, es: Suflés}]
+    en: Bake on the hot sheet, door shut, for 12–14 minutes, until tall and golden with a slight wobble. Dust with powdered sugar and serve at once. The centers stay soft, so use pasteurized eggs for anyone vulnerable.
+    fr: Enfournez sur la plaque chaude 12 à 14 minutes sans ouvrir, jusqu'à ce qu'ils soient hauts et dorés. Poudrez de sucre glace et servez aussitôt. Le cœur restant crémeux, prenez des œufs pasteurisés pour les personnes fragiles.
+    es: Hornea sobre la bandeja caliente de 12 a 14 minutos sin abrir, hasta que estén altos y dorados. Espolvorea azúcar glas y sirve al momento. El centro queda cremoso, así que usa huevos pasteurizados para personas vulnerables.

@@ -1,0 +1,39 @@
+title: {en: Moroccan orange salad with cinnamon, fr: Salade d'oranges à la cannelle, es: Naranjas con canela a la marroquí}
+short: {en: Cinnamon oranges, fr: Salade d'oranges, es: Naranjas con canela}
+description:
+  en: Cool orange slices scented with orange blossom, cinnamon and mint.
+  fr: De fraîches rondelles d'orange parfumées à la fleur d'oranger et à la menthe.
+  es: Rodajas frescas de naranja perfumadas con azahar, canela y menta.
+cuisine: moroccan
+category: fruit
+picture: tangerine
+vibes: [fresh, light]
+effort: easy
+servings: 4
+minutes: {active: 15, total: 25}
+ingredients:
+  - {item: orange, amount: 5}
+  - {item: orange-blossom-water, amount: 2 tsp}
+  - {item: powdered-sugar, amount: 1 tbsp}
+  - {item: sliced-almonds, amount: 2 tbsp}
+  - {item: cinnamon, amount: 1/2 tsp}
+  - {item: mint, amount: 5 g, prep: leaves}
+steps:
+  - uses: [orange]
+    en: Slice the ends off the oranges and cut away the peel with all the white pith, catching the juice in a bowl. Cut into thin rounds, remove any seeds and overlap them on a platter.
+    fr: Pelez les oranges à vif en recueillant le jus dans un bol. Coupez-les en fines rondelles, ôtez les pépins et disposez-les en rosace sur un plat.
+    es: Pela las naranjas a cuchillo sin dejar nada de blanco y recoge el zumo en un bol. Córtalas en rodajas finas, quita las pepitas y solápalas en una fuente.
+  - uses: [orange-blossom-water, powdered-sugar]
+    timers: [{en: Fridge, fr: Au frais, es: Nevera}]
+    en: Stir the orange blossom water and sugar into the saved juice and spoon it over the slices. Refrigerate for 15 minutes, until cool and fragrant.
+    fr: Mélangez l'eau de fleur d'oranger et le sucre glace au jus recueilli, et arrosez-en les fruits. Réservez 15 minutes au frais, le temps qu'ils se parfument.
+    es: Mezcla el agua de azahar y el azúcar glas con el zumo y riega las rodajas. Déjalas 15 minutos en la nevera, hasta que estén frescas y perfumadas.
+  - uses: [sliced-almonds]
+    timers: [{en: Almonds, fr: Amandes, es: Almendras}]
+    en: Meanwhile, stir the almonds in a dry pan over medium heat for 2–3 minutes, until golden. Tip onto a plate to cool.
+    fr: Pendant ce temps, faites blondir les amandes 2 à 3 minutes à sec, à feu moyen, en remuant. Laissez-les refroidir sur une assiette.
+    es: Mientras, tuesta las almendras sin grasa a fuego medio de 2 a 3 minutos, removiendo, hasta que se doren. Déjalas enfriar en un plato.
+  - uses: [cinnamon, mint]
+    en: Just before serving, dust with the cinnamon and scatter with the almonds and mint.
+    fr: Au moment de servir, saupoudrez de cannelle et parsemez d'amandes et de menthe.
+    es: Justo antes de servir, espolvorea la canela y reparte las almendras y la menta.

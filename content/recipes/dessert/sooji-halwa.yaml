@@ -1,0 +1,46 @@
+title: {en: Sooji halwa, fr: Halwa de semoule à la cardamome, es: Halwa de sémola con cardamomo}
+short: {en: Sooji halwa, fr: Halwa de semoule, es: Halwa de sémola}
+description:
+  en: Semolina toasted in ghee and swollen with saffron and cardamom syrup.
+  fr: Une semoule dorée au ghee, gorgée d'un sirop au safran et à la cardamome.
+  es: Sémola tostada en ghee y empapada en almíbar de azafrán y cardamomo.
+cuisine: indian
+category: grains
+picture: bowl-with-spoon
+vibes: [cozy, comforting, indulgent]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 25}
+ingredients:
+  - {item: water, amount: 420 ml}
+  - {item: sugar, amount: 120 g}
+  - {item: saffron, amount: pinch}
+  - {item: ground-cardamom, amount: 1/2 tsp}
+  - {item: salt, amount: pinch}
+  - {item: ghee, amount: 80 g}
+  - {item: cashews, amount: 30 g}
+  - {item: raisins, amount: 2 tbsp}
+  - {item: semolina, amount: 120 g}
+steps:
+  - uses: [water, sugar, saffron, ground-cardamom, salt]
+    en: Bring the water to a boil with the sugar, saffron, cardamom and salt, stirring until clear. Cover and keep hot over the lowest heat.
+    fr: Portez l'eau à ébullition avec le sucre, le safran, la cardamome et le sel, en remuant. Couvrez et gardez ce sirop au chaud à feu très doux.
+    es: Lleva a ebullición el agua con el azúcar, el azafrán, el cardamomo y la sal, removiendo. Tapa el almíbar y mantenlo caliente al mínimo.
+  - uses: [ghee, cashews, raisins]
+    timers: [{en: Cashews, fr: Noix de cajou, es: Anacardos}]
+    en: Melt the ghee in a deep, heavy pan over medium heat. Fry the cashews for 2 minutes, until golden, add the raisins just until they puff, and lift both out.
+    fr: Faites fondre le ghee à feu moyen dans une cocotte. Dorez-y les noix de cajou 2 minutes, ajoutez les raisins le temps qu'ils gonflent, puis retirez le tout à l'écumoire.
+    es: Derrite el ghee a fuego medio en una cazuela honda. Dora los anacardos 2 minutos, añade las pasas hasta que se hinchen y saca ambos con una espumadera.
+  - uses: [semolina]
+    timers: [{en: Semolina, fr: Semoule, es: Sémola}]
+    en: Add the semolina to the pan and stir over medium-low heat for 7–9 minutes, until it is the color of sand and smells nutty.
+    fr: Versez la semoule dans la cocotte et remuez 7 à 9 minutes à feu moyen-doux, jusqu'à ce qu'elle blondisse et sente la noisette.
+    es: Echa la sémola en la cazuela y remueve a fuego medio-bajo de 7 a 9 minutos, hasta que tome color de arena y huela a tostado.
+  - timers: [{en: Thickening, fr: Cuisson, es: Cocción}]
+    en: Turn the heat to low and pour in the syrup gradually, standing back, as it spits. Stir for 2–3 minutes, until the halwa comes away from the sides.
+    fr: Baissez le feu et versez le sirop peu à peu, en prenant garde aux projections. Remuez 2 à 3 minutes, jusqu'à ce que le halwa se détache des parois.
+    es: Baja el fuego y vierte el almíbar poco a poco, con cuidado porque salpica. Remueve de 2 a 3 minutos, hasta que se despegue de las paredes.
+  - timers: [{en: Rest, fr: Repos, es: Reposo}]
+    en: Cover and rest off the heat for 5 minutes, until the grains are soft. Fluff with a spoon, fold in the cashews and raisins and serve hot.
+    fr: Couvrez et laissez gonfler 5 minutes hors du feu, pour que le grain soit tendre. Aérez à la cuillère, ajoutez les noix de cajou et les raisins, et servez chaud.
+    es: Tapa y deja reposar 5 minutos fuera del fuego, hasta que el grano esté tierno. Ahueca con una cuchara, añade los anacardos y las pasas, y sirve caliente.

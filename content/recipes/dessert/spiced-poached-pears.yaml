@@ -1,0 +1,42 @@
+title: {en: Spiced poached pears, fr: Poires pochées aux épices, es: Peras escalfadas con especias}
+short: {en: Poached pears, fr: Poires pochées, es: Peras especiadas}
+description:
+  en: Whole pears, warm and translucent, in a syrup of cinnamon, anise and orange.
+  fr: Des poires entières, chaudes et nacrées, dans un sirop à la cannelle et à l'orange.
+  es: Peras enteras, calientes y translúcidas, en almíbar de canela, anís y naranja.
+cuisine: french
+category: fruit
+picture: pear
+vibes: [light, cozy]
+effort: medium
+servings: 4
+minutes: {active: 15, total: 55}
+ingredients:
+  - {item: orange, amount: 1}
+  - {item: water, amount: 840 ml}
+  - {item: sugar, amount: 130 g}
+  - {item: cinnamon-stick, amount: 1}
+  - {item: star-anise, amount: 2}
+  - {item: clove, amount: 3}
+  - {item: pear, amount: 4}
+  - {item: lemon-juice, amount: 2 tbsp}
+steps:
+  - uses: [orange, water, sugar, cinnamon-stick, star-anise, clove]
+    en: Pare the orange peel in strips and squeeze the juice into a 20 cm (8-inch) saucepan. Add the peel, water, sugar, cinnamon, star anise and cloves and bring to a simmer over medium heat.
+    fr: Prélevez le zeste de l'orange en rubans et pressez-la dans une casserole de 20 cm (8 po). Ajoutez le zeste, l'eau, le sucre, la cannelle, la badiane et le girofle, et faites frémir à feu moyen.
+    es: Saca la piel de la naranja en tiras y exprímela en un cazo de 20 cm (8 pulgadas). Añade la piel, el agua, el azúcar, la canela, el anís y los clavos, y lleva a ebullición a fuego medio.
+  - uses: [pear, lemon-juice]
+    en: Peel firm pears, keeping the stems. Scoop out the cores from below, trim the bases flat and roll them in the lemon juice.
+    fr: Épluchez des poires fermes en gardant la queue. Évidez-les par-dessous, égalisez leur base et roulez-les dans le jus de citron.
+    es: Pela unas peras firmes sin quitarles el rabito. Descorazónalas por debajo, iguala la base y pásalas por el zumo de limón.
+  - timers: [{en: Pears, fr: Poires, es: Peras}]
+    en: Lay them in the syrup with any lemon juice and cover with a round of parchment. Poach over low heat for 20–25 minutes, turning once, until a knife meets no resistance.
+    fr: Couchez-les dans le sirop avec le jus de citron et couvrez d'un disque de papier cuisson. Pochez 20 à 25 minutes à feu doux en les retournant, jusqu'à ce qu'une lame entre sans résistance.
+    es: Túmbalas en el almíbar con el zumo de limón y cúbrelas con un disco de papel de horno. Cuece a fuego bajo de 20 a 25 minutos, girándolas, hasta que el cuchillo entre sin resistencia.
+  - timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
+    en: Lift the pears into a dish and cover them. Boil the liquid over high heat for 12–15 minutes, until it lightly coats a spoon.
+    fr: Réservez les poires à couvert. Faites réduire le jus 12 à 15 minutes à feu vif, jusqu'à ce qu'il nappe légèrement la cuillère.
+    es: Saca las peras y tápalas. Reduce el líquido a fuego fuerte de 12 a 15 minutos, hasta que cubra ligeramente la cuchara.
+  - en: Stand the pears in shallow bowls and strain the hot syrup over them.
+    fr: Dressez les poires debout dans des assiettes creuses et nappez-les du sirop chaud, filtré.
+    es: Pon las peras de pie en platos hondos y báñalas con el almíbar caliente, colado.

@@ -1,0 +1,50 @@
+title: {en: Black sesame tangyuan in ginger syrup, fr: Tangyuan au sésame noir et sirop de gingembre, es: Tangyuan de sésamo negro en almíbar de jengibre}
+short: {en: Tangyuan, fr: Tangyuan, es: Tangyuan}
+description:
+  en: Chewy rice dumplings with molten black sesame centers, in hot ginger broth.
+  fr: Des boules de riz gluant au cœur coulant de sésame noir, dans un sirop brûlant.
+  es: Bolitas de arroz con corazón fundido de sésamo negro, en caldo dulce de jengibre.
+cuisine: chinese
+category: dumpling
+picture: steaming-bowl
+vibes: [adventurous, cozy]
+effort: medium
+servings: 4
+minutes: {active: 45, total: 65}
+ingredients:
+  - {item: black-sesame-seeds, amount: 60 g}
+  - {item: sugar, amount: 40 g}
+  - {item: coconut-oil, amount: 35 g, prep: melted}
+  - {item: water, amount: 840 ml}
+  - {item: ginger, amount: 40 g, prep: sliced}
+  - {item: brown-sugar, amount: 70 g}
+  - {item: glutinous-rice-flour, amount: 150 g}
+steps:
+  - uses: [black-sesame-seeds, sugar, coconut-oil]
+    timers: [{en: Sesame, fr: Sésame, es: Sésamo}]
+    en: Toast the sesame seeds in a dry pan over medium-low heat for 4 minutes, until they crackle. Cool a little, grind finely with the sugar and stir in the coconut oil.
+    fr: Torréfiez le sésame 4 minutes à sec, à feu moyen-doux, jusqu'à ce qu'il crépite. Laissez tiédir, mixez finement avec le sucre et ajoutez l'huile de coco.
+    es: Tuesta el sésamo sin grasa a fuego medio-bajo 4 minutos, hasta que crepite. Deja que se temple, muélelo fino con el azúcar y añade el aceite de coco.
+  - timers: [{en: Filling, fr: Farce, es: Relleno}]
+    en: Spread on a plate and freeze for 15 minutes, until firm. Roll into marble-sized balls and return them to the freezer.
+    fr: Étalez sur une assiette et faites raffermir 15 minutes au congélateur. Roulez en billes et remettez-les au congélateur.
+    es: Extiéndelo en un plato y congélalo 15 minutos, hasta que esté firme. Forma bolitas como canicas y devuélvelas al congelador.
+  - uses: [water 6/7, ginger, brown-sugar]
+    timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
+    en: Meanwhile, simmer most of the water with the ginger and brown sugar, covered, over low heat for 15 minutes, until it tastes fiery. Keep it hot.
+    fr: Pendant ce temps, faites frémir presque toute l'eau avec le gingembre et la cassonade 15 minutes, à couvert et à feu doux, jusqu'à ce que le sirop pique. Gardez au chaud.
+    es: Mientras, cuece casi toda el agua con el jengibre y el azúcar moreno 15 minutos, tapado y a fuego bajo, hasta que pique. Mantenlo caliente.
+  - uses: [water 1/7, glutinous-rice-flour]
+    en: Boil the remaining water and stir half of it into the rice flour. Let the rest cool a little, then knead in enough to make a smooth dough as soft as an earlobe.
+    fr: Faites bouillir le reste de l'eau et mêlez-en la moitié à la farine de riz. Laissez tiédir le reste, puis ajoutez-en assez, en pétrissant, pour obtenir une pâte souple comme un lobe d'oreille.
+    es: Hierve el resto del agua y mezcla la mitad con la harina de arroz. Deja templar la demás y añade, amasando, la necesaria para lograr una masa lisa y blanda como el lóbulo de la oreja.
+  - en: Cut a piece of dough for each ball of filling and keep them under a damp cloth. Press each into a cup, tuck in the filling, close and roll until no cracks show.
+    fr: Coupez autant de morceaux de pâte que de billes et gardez-les sous un linge humide. Creusez chacun, glissez-y la farce, refermez et roulez sans laisser de fissure.
+    es: Corta un trozo de masa por cada bolita y tápalos con un paño húmedo. Ahueca cada uno, mete el relleno, cierra y rueda hasta que no se vean grietas.
+  - timers: [{en: Dumplings, fr: Tangyuan, es: Tangyuan}]
+    en: Slip them into a large pot of boiling water and stir gently. Simmer over medium heat for 5–6 minutes, until they have floated up and swollen.
+    fr: Plongez-les dans une grande casserole d'eau bouillante et remuez doucement. Laissez frémir 5 à 6 minutes à feu moyen, jusqu'à ce qu'ils flottent et aient gonflé.
+    es: Échalos en una olla de agua hirviendo y remueve con suavidad. Cuece a fuego medio de 5 a 6 minutos, hasta que floten y se hinchen.
+  - en: Lift into bowls and strain the syrup over. Take small bites, as they are very hot inside and too sticky for young children or anyone who has trouble swallowing.
+    fr: Répartissez dans des bols et couvrez de sirop filtré. Mangez par petites bouchées, car ils sont brûlants, et trop collants pour les jeunes enfants ou les personnes qui avalent mal.
+    es: Pásalos a cuencos y cúbrelos con el almíbar colado. Come a bocados pequeños, porque queman y son demasiado pegajosos para niños pequeños o quien trague con dificultad.
