@@ -7,3 +7,7 @@ black-salt: {kind: plant, en: kala namak black salt, fr: sel noir kala namak (m)
 tamarind-paste: {kind: plant, en: tamarind paste, fr: pâte de tamarin (f), es: pasta de tamarindo (f)}
 dried-porcini: {kind: plant, en: dried porcini, fr: cèpes séchés (mp), es: boletus secos (mp)}
 ras-el-hanout: {kind: plant, en: ras el hanout, fr: ras el-hanout (m), es: ras el hanout (m)}
+squid: {kind: fish, en: cleaned squid, fr: calamars nettoyés (mp), es: calamares limpios (mp)}
+reblochon: {kind: meat, en: Reblochon, fr: reblochon (m), es: queso reblochon (m)}
+tomatillo: {kind: plant, en: tomatillo/tomatillos, fr: tomatille/tomatilles (f), es: tomatillo/tomatillos (m)}
+espelette-pepper: {kind: plant, en: Espelette pepper, fr: piment d'Espelette (m), es: pimiento de Espelette molido (m)}

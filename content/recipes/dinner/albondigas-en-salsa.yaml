@@ -1,0 +1,55 @@
+title: {en: Spanish meatballs in sauce, fr: Boulettes en sauce à l'espagnole, es: Albóndigas en salsa}
+short: {en: Albóndigas, fr: Albóndigas, es: Albóndigas}
+description:
+  en: Tender garlic and parsley meatballs in a golden onion and wine gravy.
+  fr: Des boulettes moelleuses à l'ail et au persil, dans une sauce à l'oignon et au vin blanc.
+  es: Tiernas, con ajo y perejil, en una salsa de cebolla y vino que pide pan.
+cuisine: spanish
+category: meat
+picture: pot-of-food
+vibes: [comforting, cozy]
+effort: medium
+servings: 4
+minutes: {active: 40, total: 65}
+ingredients:
+  - {item: bread-slice, amount: 2, prep: torn}
+  - {item: milk, amount: 60 ml}
+  - {item: ground-beef, amount: 300 g}
+  - {item: ground-pork, amount: 300 g}
+  - {item: egg, amount: 1}
+  - {item: garlic-clove, amount: 2, prep: finely-chopped}
+  - {item: parsley, amount: 15 g, prep: finely-chopped}
+  - {item: salt, amount: 1 1/2 tsp}
+  - {item: flour, amount: 4 tbsp}
+  - {item: olive-oil, amount: 4 tbsp}
+  - {item: onion, amount: 2, prep: chopped}
+  - {item: carrot, amount: 2, prep: in-thin-rounds}
+  - {item: white-wine, amount: 120 ml}
+  - {item: chicken-stock, amount: 480 ml}
+  - {item: peas, amount: 120 g}
+  - {item: baguette, amount: to serve}
+steps:
+  - uses: [bread-slice, milk, ground-beef, ground-pork, egg, garlic-clove, parsley, salt 2/3]
+    en: Mash the bread with the milk to a paste. Add the beef, pork, egg, garlic, parsley and most of the salt, and mix lightly with your hands.
+    fr: Écrasez le pain dans le lait. Ajoutez le bœuf, le porc, l'œuf, l'ail, le persil et la plus grande partie du sel, puis mélangez à la main sans trop travailler.
+    es: Empapa el pan en la leche y cháfalo. Añade la carne de ternera y la de cerdo, el huevo, el ajo, el perejil y la mayor parte de la sal, y mezcla con las manos sin amasar.
+  - uses: [flour, olive-oil]
+    timers: [{en: Brown, fr: Dorer, es: Dorar}]
+    en: Shape walnut-sized balls and roll them in the flour. Fry in the oil in a wide pot over medium-high heat, in batches, for 5 minutes, until golden all over. Lift out.
+    fr: Formez des boulettes de la taille d'une noix et roulez-les dans la farine. Faites-les dorer de tous côtés dans l'huile, 5 minutes par fournée, à feu assez vif dans une sauteuse. Réservez.
+    es: Forma bolas del tamaño de una nuez y pásalas por la harina. Fríelas en el aceite en una cazuela ancha a fuego medio-alto, 5 minutos por tanda, hasta que se doren. Resérvalas.
+  - uses: [onion, carrot, salt 1/3]
+    timers: [{en: Onions, fr: Oignons, es: Sofrito}]
+    en: In the same oil, cook the onions and carrots with the remaining salt over medium heat for 10 minutes, until soft and well colored.
+    fr: Dans la même huile, faites revenir les oignons et les carottes avec le reste du sel 10 minutes à feu moyen, jusqu'à ce qu'ils soient tendres et colorés.
+    es: En el mismo aceite, pocha las cebollas y las zanahorias con el resto de la sal 10 minutos a fuego medio, hasta que estén blandas y doradas.
+  - uses: [white-wine, chicken-stock]
+    timers: [{en: Sauce, fr: Sauce, es: Salsa}]
+    en: Add the wine and boil it down by half. Add the stock and simmer for 5 minutes, until the carrots crush easily, then blend smooth.
+    fr: Versez le vin et faites-le réduire de moitié. Ajoutez le bouillon, laissez frémir 5 minutes, jusqu'à ce que les carottes s'écrasent, puis mixez.
+    es: Vierte el vino y redúcelo a la mitad. Añade el caldo, cuece 5 minutos, hasta que la zanahoria se aplaste fácilmente, y tritura.
+  - uses: [peas, baguette]
+    timers: [{en: Meatballs, fr: Boulettes, es: Albóndigas}]
+    en: Return the meatballs with the peas. Simmer, half covered, over low heat for 12 minutes, shaking the pot now and then, until they reach 71 °C (160 °F) inside. Serve with baguette for the sauce.
+    fr: Remettez les boulettes avec les petits pois. Laissez mijoter 12 minutes à feu doux, à demi couvert, en secouant parfois, jusqu'à 71 °C (160 °F) à cœur. Servez avec de la baguette pour saucer.
+    es: Devuelve las albóndigas con los guisantes. Cuece medio tapado 12 minutos a fuego bajo, meneando la cazuela, hasta que alcancen 71 °C (160 °F) por dentro. Sirve con pan para mojar.

@@ -1,0 +1,59 @@
+title: {en: Hachis parmentier, fr: Hachis parmentier, es: Pastel de carne y patata}
+short: {en: Hachis parmentier, fr: Hachis parmentier, es: Pastel de carne}
+description:
+  en: Savory beef under buttery mashed potato and a golden Gruyère crust.
+  fr: Du bœuf bien mijoté sous une purée au beurre, gratinée au gruyère.
+  es: Carne jugosa bajo un puré con mantequilla y una costra dorada de gruyer.
+cuisine: french
+category: casserole
+picture: potato
+vibes: [comforting, cozy, indulgent]
+effort: medium
+servings: 4
+minutes: {active: 35, total: 70}
+pan: true
+ingredients:
+  - {item: potato, amount: 1 kg, prep: peeled-chunks}
+  - {item: butter, amount: 80 g}
+  - {item: onion, amount: 2, prep: finely-chopped}
+  - {item: carrot, amount: 1, prep: finely-diced}
+  - {item: ground-beef, amount: 500 g}
+  - {item: garlic-clove, amount: 2, prep: chopped}
+  - {item: tomato-paste, amount: 1 tbsp}
+  - {item: beef-stock, amount: 240 ml}
+  - {item: salt, amount: 1 tsp}
+  - {item: parsley, amount: 15 g, prep: chopped}
+  - {item: black-pepper, amount: to taste}
+  - {item: milk, amount: 180 ml, prep: hot}
+  - {item: nutmeg, amount: pinch}
+  - {item: gruyere, amount: 80 g, prep: grated}
+steps:
+  - uses: [potato]
+    timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
+    en: Cover the potatoes with cold salted water, bring to a boil and simmer for 18–20 minutes, until they slip off a knife. Heat the oven to 220 °C (425 °F).
+    fr: Couvrez les pommes de terre d'eau froide salée, portez à ébullition et cuisez 18 à 20 minutes, jusqu'à ce qu'elles glissent de la lame du couteau. Préchauffez le four à 220 °C (425 °F).
+    es: Cubre las patatas con agua fría y sal, llévalas a ebullición y cuécelas de 18 a 20 minutos, hasta que resbalen del cuchillo. Calienta el horno a 220 °C (425 °F).
+  - uses: [butter 1/4, onion, carrot]
+    timers: [{en: Onions, fr: Oignons, es: Cebolla}]
+    en: Meanwhile, cook the onions and carrot in a little of the butter in a wide pan over medium heat for 7 minutes, until soft.
+    fr: Pendant ce temps, faites fondre les oignons et la carotte 7 minutes à feu moyen dans une sauteuse, avec un peu du beurre.
+    es: Mientras, pocha la cebolla y la zanahoria con un poco de la mantequilla en una sartén amplia, 7 minutos a fuego medio, hasta que estén blandas.
+  - uses: [ground-beef, garlic-clove]
+    timers: [{en: Beef, fr: Bœuf, es: Carne}]
+    en: Turn the heat to high, add the beef and garlic and fry for 5 minutes, breaking up the meat, until browned.
+    fr: Passez à feu vif, ajoutez le bœuf et l'ail et faites dorer 5 minutes en émiettant la viande.
+    es: Sube el fuego, añade la carne y el ajo y saltea 5 minutos, desmenuzándola, hasta que se dore.
+  - uses: [tomato-paste, beef-stock, salt 1/2, parsley, black-pepper]
+    timers: [{en: Simmer, fr: Mijotage, es: Reducir}]
+    en: Add the tomato paste, stock and half the salt. Simmer over medium heat for 8 minutes, until moist but not soupy. Add the parsley and pepper, and spread in a 28 cm (11-inch) baking dish.
+    fr: Ajoutez le concentré, le bouillon et la moitié du sel. Laissez réduire 8 minutes à feu moyen, pour que la viande reste moelleuse sans baigner. Ajoutez le persil et du poivre, puis étalez dans un plat de 28 cm (11 po).
+    es: Añade el concentrado, el caldo y la mitad de la sal. Reduce 8 minutos a fuego medio, hasta que quede jugosa pero sin caldo. Agrega el perejil y pimienta, y extiéndela en una fuente de 28 cm (11 pulgadas).
+  - uses: [butter 3/4, milk, nutmeg, salt 1/2]
+    en: Drain the potatoes and mash with the remaining butter, then beat in the milk, nutmeg and the rest of the salt.
+    fr: Égouttez les pommes de terre et écrasez-les avec le reste du beurre, puis incorporez le lait, la muscade et le reste du sel.
+    es: Escurre las patatas y cháfalas con la mantequilla restante. Incorpora la leche, la nuez moscada y el resto de la sal.
+  - uses: [gruyere]
+    timers: [{en: Bake, fr: Gratin, es: Horno}]
+    en: Spread the mash over the meat, ridge it with a fork and scatter with the Gruyère. Bake for 20 minutes, until golden, bubbling at the sides and at least 71 °C (160 °F) in the center.
+    fr: Étalez la purée sur la viande, striez-la à la fourchette et parsemez de gruyère. Enfournez 20 minutes, jusqu'à ce que le dessus soit doré et le cœur à 71 °C (160 °F) au moins.
+    es: Cubre la carne con el puré, ráyalo con un tenedor y reparte el gruyer. Hornea 20 minutos, hasta que esté dorado y el centro alcance al menos 71 °C (160 °F).

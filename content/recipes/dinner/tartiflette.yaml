@@ -1,0 +1,49 @@
+title: {en: Tartiflette, fr: Tartiflette, es: Tartiflette saboyana}
+short: {en: Tartiflette, fr: Tartiflette, es: Tartiflette}
+description:
+  en: Alpine potatoes, bacon and onions, drowned in melting Reblochon.
+  fr: Pommes de terre, lardons et oignons, noyés sous un reblochon fondant.
+  es: Patatas, beicon y cebolla bajo un reblochon fundido, como en los Alpes.
+cuisine: french
+category: casserole
+picture: cheese-wedge
+vibes: [indulgent, cozy, comforting]
+effort: medium
+servings: 4
+minutes: {active: 25, total: 65}
+pan: true
+ingredients:
+  - {item: potato, amount: 1 kg, prep: peeled}
+  - {item: bacon, amount: 200 g, prep: in-lardons}
+  - {item: onion, amount: 2, prep: thin-half-moons}
+  - {item: white-wine, amount: 120 ml}
+  - {item: garlic-clove, amount: 1, prep: halved}
+  - {item: heavy-cream, amount: 60 ml}
+  - {item: black-pepper, amount: to taste}
+  - {item: reblochon, amount: 450 g}
+  - {item: salad-leaves, amount: to serve}
+steps:
+  - uses: [potato]
+    timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
+    en: Heat the oven to 200 °C (400 °F). Slice the potatoes, ideally waxy ones, as thick as a finger. Simmer in salted water for 10 minutes, until barely tender, and drain.
+    fr: Préchauffez le four à 200 °C (400 °F). Coupez les pommes de terre, à chair ferme de préférence, en rondelles épaisses d'un doigt. Cuisez-les 10 minutes à l'eau salée, jusqu'à ce qu'elles soient à peine tendres, et égouttez.
+    es: Calienta el horno a 200 °C (400 °F). Corta las patatas, mejor de carne firme, en rodajas de un dedo. Cuécelas 10 minutos en agua con sal, hasta que estén apenas tiernas, y escúrrelas.
+  - uses: [bacon, onion]
+    timers: [{en: Bacon, fr: Lardons, es: Beicon}, {en: Onions, fr: Oignons, es: Cebollas}]
+    en: Fry the bacon in a large dry pan over medium heat for 4 minutes, until the fat runs. Add the onions and cook for 8 minutes, until soft and golden.
+    fr: Faites revenir la poitrine fumée à sec 4 minutes à feu moyen dans une grande poêle, jusqu'à ce qu'elle rende son gras. Ajoutez les oignons et laissez-les blondir 8 minutes.
+    es: Fríe el beicon sin aceite en una sartén grande 4 minutos a fuego medio, hasta que suelte la grasa. Añade las cebollas y pocha 8 minutos, hasta que se doren.
+  - uses: [white-wine]
+    timers: [{en: Wine, fr: Vin, es: Vino}]
+    en: Add the wine and boil for 2 minutes, until nearly gone. Gently fold in the potatoes.
+    fr: Versez le vin et faites-le réduire 2 minutes, presque à sec. Incorporez délicatement les pommes de terre.
+    es: Vierte el vino y deja que hierva 2 minutos, hasta que casi se evapore. Mezcla con cuidado con las patatas.
+  - uses: [garlic-clove, heavy-cream, black-pepper, reblochon]
+    en: Rub a 28 cm (11-inch) baking dish with the garlic and fill with the potatoes. Add the cream and some pepper. Split the Reblochon through its thickness, cut it into wedges and lay them on top, rind up.
+    fr: Frottez d'ail un plat de 28 cm (11 po) et versez-y les pommes de terre. Ajoutez la crème et du poivre. Fendez le reblochon dans l'épaisseur, recoupez-le en quartiers et posez-les dessus, croûte vers le haut.
+    es: Frota con el ajo una fuente de 28 cm (11 pulgadas) y llénala con las patatas. Añade la nata y pimienta. Abre el reblochon en horizontal, córtalo en cuñas y ponlas encima con la corteza hacia arriba.
+  - uses: [salad-leaves]
+    timers: [{en: Bake, fr: Gratin, es: Horno}]
+    en: Bake for 25 minutes, until the cheese has melted down through the potatoes and the rind is crisp. Serve very hot with salad leaves.
+    fr: Enfournez 25 minutes, jusqu'à ce que le fromage ait coulé entre les pommes de terre et que la croûte croustille. Servez très chaud avec du mesclun.
+    es: Hornea 25 minutos, hasta que el queso se cuele entre las patatas y la corteza esté crujiente. Sirve muy caliente con las lechugas.
