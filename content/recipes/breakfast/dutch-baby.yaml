@@ -1,0 +1,45 @@
+title: {en: Dutch baby with lemon, fr: Crêpe soufflée au four et au citron, es: Tortita inflada al horno con limón}
+short: {en: Dutch baby, fr: Crêpe soufflée, es: Tortita al horno}
+description:
+  en: One huge oven pancake with billowing sides and a custardy middle.
+  fr: Le Dutch baby, une grande crêpe aux bords gonflés et au cœur de flan.
+  es: El Dutch baby, una gran tortita de bordes inflados y centro cremoso.
+cuisine: american
+category: pancakes
+picture: lemon
+vibes: [cozy, indulgent]
+effort: medium
+servings: 2
+minutes: {active: 10, total: 45}
+pan: true
+ingredients:
+  - {item: egg, amount: 3, prep: room-temperature}
+  - {item: milk, amount: 180 ml, prep: warm}
+  - {item: flour, amount: 85 g}
+  - {item: sugar, amount: 1 tbsp}
+  - {item: lemon-zest, amount: 1 tsp}
+  - {item: salt, amount: 1/4 tsp}
+  - {item: butter, amount: 40 g}
+  - {item: lemon-juice, amount: 1 tbsp}
+  - {item: powdered-sugar, amount: 2 tbsp}
+steps:
+  - en: Put a 25 cm (10-inch) cast-iron skillet on the middle rack, with room above it, and heat the oven to 220 °C (425 °F).
+    fr: Placez une poêle en fonte de 25 cm (10 po) à mi-hauteur du four, avec de la place au-dessus, et préchauffez à 220 °C (425 °F).
+    es: Mete una sartén de hierro de 25 cm (10 pulgadas) a media altura, con espacio por encima, y precalienta el horno a 220 °C (425 °F).
+  - uses: [egg, milk, flour, sugar, lemon-zest, salt]
+    timers: [{en: Batter, fr: Pâte, es: Masa}]
+    en: Blend the eggs, milk, flour, sugar, lemon zest and salt to a thin, smooth batter. Rest it for 20 minutes, until the foam settles and the oven is fully hot.
+    fr: Mixez les œufs, le lait, la farine, le sucre, le zeste de citron et le sel en une pâte fluide. Laissez-la reposer 20 minutes, le temps que la mousse retombe et que le four soit bien chaud.
+    es: Tritura los huevos, la leche, la harina, el azúcar, la ralladura de limón y la sal hasta tener una masa líquida. Déjala 20 minutos, hasta que baje la espuma y el horno esté bien caliente.
+  - uses: [butter]
+    en: With oven mitts, take out the skillet and swirl the butter in it until melted and foaming up the sides. Pour the batter into the center all at once.
+    fr: Sortez la poêle avec des maniques et faites-y tourner le beurre jusqu'à ce qu'il mousse sur les parois. Versez toute la pâte au centre, d'un coup.
+    es: Saca la sartén con manoplas y haz girar en ella la mantequilla hasta que espume y cubra las paredes. Vierte toda la masa de golpe en el centro.
+  - timers: [{en: Baking, fr: Cuisson, es: Horno}]
+    en: Bake for 15–18 minutes without opening the door, until the sides have climbed above the rim and are deep brown.
+    fr: Enfournez 15 à 18 minutes sans ouvrir la porte, jusqu'à ce que les bords, bien bruns, dépassent de la poêle.
+    es: Hornea de 15 a 18 minutos sin abrir la puerta, hasta que los bordes sobresalgan de la sartén y estén bien tostados.
+  - uses: [lemon-juice, powdered-sugar]
+    en: Sprinkle with the lemon juice, sift over the powdered sugar and serve straight away, as it sinks quickly.
+    fr: Arrosez de jus de citron, tamisez le sucre glace et servez sans attendre, car elle retombe vite.
+    es: Rocía con el zumo de limón, tamiza encima el azúcar glas y sirve al instante, porque baja enseguida.

@@ -1,0 +1,53 @@
+title: {en: Huevos rancheros, fr: Huevos rancheros, es: Huevos rancheros}
+short: {en: Huevos rancheros, fr: Huevos rancheros, es: Huevos rancheros}
+description:
+  en: Fried eggs on corn tortillas, bathed in a fiery charred tomato salsa.
+  fr: Des œufs au plat sur tortillas de maïs, nappés d'une sauce ardente aux tomates brûlées.
+  es: Huevos fritos sobre tortillas de maíz, bañados en salsa picante de tomate tatemado.
+cuisine: mexican
+category: eggs
+picture: hot-pepper
+vibes: [cozy, adventurous]
+effort: easy
+servings: 2
+minutes: {active: 28, total: 30}
+ingredients:
+  - {item: tomato, amount: 3, prep: halved}
+  - {item: onion, amount: 1/2, prep: in-wedges}
+  - {item: jalapeno, amount: 2}
+  - {item: garlic-clove, amount: 1, prep: peeled}
+  - {item: salt, amount: 1/2 tsp}
+  - {item: vegetable-oil, amount: 3 tbsp}
+  - {item: corn-tortilla, amount: 4}
+  - {item: egg, amount: 4}
+  - {item: avocado, amount: 1/2, prep: sliced}
+  - {item: cilantro, amount: 2 tbsp, prep: chopped}
+steps:
+  - uses: [tomato, onion, jalapeno, garlic-clove]
+    timers: [{en: Charring, fr: Légumes, es: Tatemar}]
+    en: Char the tomatoes, skin down, with the onion, jalapeños and garlic in a dry heavy pan over high heat for 8 minutes, until blackened in patches. Turn the smaller pieces often and lift out the garlic once spotted.
+    fr: Dans une poêle épaisse à feu vif, faites griller à sec les tomates côté peau, l'oignon, les jalapeños et l'ail 8 minutes, jusqu'à ce qu'ils noircissent par endroits. Retournez souvent les petits morceaux et retirez l'ail dès qu'il se tache.
+    es: Asa los tomates con la piel hacia abajo, la cebolla, los jalapeños y el ajo en una sartén gruesa sin aceite, 8 minutos a fuego fuerte, hasta que tengan manchas negras. Gira a menudo lo pequeño y saca el ajo en cuanto se tueste.
+  - uses: [salt]
+    en: Pull the stems off the chilies, and remove the seeds for less heat. Pulse all the vegetables with the salt in a blender, lid vented, to a chunky salsa.
+    fr: Équeutez les piments, et épépinez-les pour une sauce plus douce. Mixez grossièrement tous les légumes avec le sel, en laissant la vapeur s'échapper du couvercle.
+    es: Quita el rabo a los chiles, y las semillas si quieres menos picante. Tritura todo a golpes con la sal, dejando salir el vapor por la tapa, hasta tener una salsa con tropezones.
+  - uses: [vegetable-oil 1/3]
+    timers: [{en: Salsa, fr: Sauce, es: Salsa}]
+    en: Heat a third of the oil in a saucepan over medium heat. Add the salsa, which will spit, and simmer for 6 minutes, until darker and thick enough to coat a spoon.
+    fr: Chauffez un tiers de l'huile dans une casserole à feu moyen. Versez la sauce, gare aux projections, et laissez mijoter 6 minutes, jusqu'à ce qu'elle fonce et nappe la cuillère.
+    es: Calienta un tercio del aceite en un cazo a fuego medio. Vierte la salsa, con cuidado porque salpica, y cuécela 6 minutos, hasta que se oscurezca y cubra la cuchara.
+  - uses: [vegetable-oil 2/3, corn-tortilla]
+    timers: [{en: Tortillas, fr: Tortillas, es: Tortillas}]
+    en: Heat the remaining oil in a 28 cm (11-inch) nonstick pan over medium heat. Fry each tortilla for 30 seconds, turning once, until blistered but still supple. Drain and lay on plates.
+    fr: Chauffez le reste de l'huile à feu moyen dans une poêle antiadhésive de 28 cm (11 po). Passez-y chaque tortilla 30 secondes en la retournant, pour qu'elle cloque tout en restant souple. Égouttez et posez sur les assiettes.
+    es: Calienta el resto del aceite a fuego medio en una sartén antiadherente de 28 cm (11 pulgadas). Pasa cada tortilla 30 segundos, dándole la vuelta, hasta que se ampolle sin endurecerse. Escúrrelas y ponlas en los platos.
+  - uses: [egg]
+    timers: [{en: Eggs, fr: Œufs, es: Huevos}]
+    en: Fry the eggs in the same pan for 3 minutes, until the whites are set and the yolks still runny. Use pasteurized eggs for anyone vulnerable.
+    fr: Cassez les œufs dans la même poêle et cuisez-les 3 minutes, jusqu'à ce que le blanc soit pris et le jaune coulant. Prenez des œufs pasteurisés pour les personnes fragiles.
+    es: Fríe los huevos en la misma sartén 3 minutos, hasta que la clara cuaje y la yema siga líquida. Usa huevos pasteurizados para personas vulnerables.
+  - uses: [avocado, cilantro]
+    en: Slide an egg onto each tortilla, spoon the hot salsa over the whites and add the avocado and cilantro.
+    fr: Glissez un œuf sur chaque tortilla, nappez les blancs de sauce brûlante et ajoutez l'avocat et la coriandre.
+    es: Coloca un huevo sobre cada tortilla, baña las claras con la salsa caliente y añade el aguacate y el cilantro.

@@ -1,0 +1,47 @@
+title: {en: Maple pecan granola, fr: Granola à l'érable et aux noix de pécan, es: Granola de arce y pecanas}
+short: {en: Maple granola, fr: Granola à l'érable, es: Granola de arce}
+description:
+  en: Big, toasty clusters of oats and nuts to fill a jar for the week.
+  fr: De grosses pépites d'avoine et de fruits secs, à garder en bocal pour la semaine.
+  es: Racimos tostados de avena y frutos secos para llenar el tarro de la semana.
+cuisine: american
+category: grains
+picture: jar
+vibes: [comforting]
+effort: medium
+servings: 10
+minutes: {active: 10, total: 75}
+ingredients:
+  - {item: maple-syrup, amount: 120 ml}
+  - {item: coconut-oil, amount: 70 g, prep: melted}
+  - {item: vanilla, amount: 2 tsp}
+  - {item: cinnamon, amount: 1 tsp}
+  - {item: salt, amount: 3/4 tsp}
+  - {item: oats, amount: 315 g}
+  - {item: pecans, amount: 105 g, prep: roughly-chopped}
+  - {item: pumpkin-seeds, amount: 65 g}
+  - {item: ground-almonds, amount: 50 g}
+  - {item: raisins, amount: 75 g}
+  - {item: oat-milk, amount: to serve}
+steps:
+  - uses: [maple-syrup, coconut-oil, vanilla, cinnamon, salt]
+    en: Heat the oven to 160 °C (325 °F) and line a large rimmed baking sheet. Whisk the maple syrup, coconut oil, vanilla, cinnamon and salt in a big bowl.
+    fr: Préchauffez le four à 160 °C (325 °F) et tapissez une grande plaque de papier cuisson. Dans un saladier, fouettez le sirop d'érable, l'huile de coco, la vanille, la cannelle et le sel.
+    es: Precalienta el horno a 160 °C (325 °F) y forra una bandeja grande. Bate en un bol el sirope de arce, el aceite de coco, la vainilla, la canela y la sal.
+  - uses: [oats, pecans, pumpkin-seeds, ground-almonds]
+    en: Stir in the oats, pecans, pumpkin seeds and ground almonds until everything is damp. Spread evenly on the sheet.
+    fr: Ajoutez les flocons d'avoine, les noix de pécan, les graines de courge et la poudre d'amandes, et enrobez bien le tout. Étalez sur la plaque.
+    es: Añade los copos de avena, las pecanas, las pipas de calabaza y la almendra molida, y remueve hasta que todo se humedezca. Extiende en la bandeja.
+  - timers: [{en: First bake, fr: Première cuisson, es: Primer horneado}]
+    en: Bake for 15 minutes, until the edges begin to color. Stir the edges into the middle, then press the granola flat with a spatula so that it forms clusters.
+    fr: Enfournez 15 minutes, jusqu'à ce que les bords blondissent. Ramenez-les au centre, puis tassez bien à la spatule pour former des pépites.
+    es: Hornea 15 minutos, hasta que los bordes tomen color. Llévalos hacia el centro y aplasta bien con una espátula para que se formen racimos.
+  - timers: [{en: Second bake, fr: Fin de cuisson, es: Último horneado}]
+    en: Bake for 15–18 minutes more without stirring, until evenly golden. It will still feel soft.
+    fr: Poursuivez la cuisson 15 à 18 minutes sans remuer, jusqu'à ce que tout soit doré. Le granola est encore mou à ce stade.
+    es: Hornea de 15 a 18 minutos más sin remover, hasta que esté dorada por igual. Aún se notará blanda.
+  - uses: [raisins, oat-milk]
+    timers: [{en: Cooling, fr: Refroidir, es: Enfriar}]
+    en: Cool on the sheet for 30 minutes, until crisp. Break it up, mix in the raisins and serve with oat milk. Keep the rest in an airtight jar.
+    fr: Laissez refroidir 30 minutes sur la plaque, jusqu'à ce qu'il croustille. Cassez-le, ajoutez les raisins secs et servez avec de la boisson à l'avoine. Gardez le reste en bocal hermétique.
+    es: Deja enfriar en la bandeja 30 minutos, hasta que cruja. Trocéala, añade las pasas y sirve con bebida de avena. Guarda el resto en un tarro hermético.

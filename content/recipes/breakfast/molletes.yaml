@@ -1,0 +1,50 @@
+title: {en: Molletes with pico de gallo, fr: Molletes mexicains aux haricots et au fromage, es: Molletes con pico de gallo}
+short: {en: Molletes, fr: Molletes, es: Molletes}
+description:
+  en: Toasted bread spread with refried beans and buried under bubbling cheese.
+  fr: Du pain grillé tartiné de haricots écrasés et gratiné sous une couche de fromage.
+  es: Pan tostado con frijoles refritos y una buena capa de queso gratinado.
+cuisine: mexican
+category: sandwich
+picture: baguette-bread
+vibes: [comforting, indulgent]
+effort: easy
+servings: 4
+minutes: {active: 22, total: 25}
+ingredients:
+  - {item: tomato, amount: 2, prep: finely-diced}
+  - {item: onion, amount: 1, prep: finely-chopped}
+  - {item: jalapeno, amount: 1, prep: seeded-chopped}
+  - {item: cilantro, amount: 3 tbsp, prep: chopped}
+  - {item: lime-juice, amount: 1 tbsp}
+  - {item: salt, amount: 1/2 tsp}
+  - {item: butter, amount: 50 g, prep: softened}
+  - {item: black-beans, amount: 400 g}
+  - {item: water, amount: 120 ml}
+  - {item: baguette, amount: 1}
+  - {item: mozzarella, amount: 200 g, prep: grated}
+steps:
+  - uses: [tomato, onion 1/2, jalapeno, cilantro, lime-juice, salt 1/2]
+    en: Heat the broiler. For the pico de gallo, mix the tomatoes, half the onion, the jalapeño, cilantro, lime juice and half the salt.
+    fr: Allumez le gril du four. Pour le pico de gallo, mélangez les tomates, la moitié de l'oignon, le jalapeño, la coriandre, le jus de citron vert et la moitié du sel.
+    es: Enciende el gratinador. Para el pico de gallo, mezcla los tomates, la mitad de la cebolla, el jalapeño, el cilantro, el zumo de lima y la mitad de la sal.
+  - uses: [butter 1/2, onion 1/2]
+    timers: [{en: Onion, fr: Oignon, es: Cebolla}]
+    en: Melt half the butter in a frying pan over medium heat and cook the rest of the onion for 4 minutes, until golden at the edges.
+    fr: Faites fondre la moitié du beurre dans une poêle à feu moyen et faites-y blondir le reste de l'oignon 4 minutes.
+    es: Derrite la mitad de la mantequilla en una sartén a fuego medio y sofríe el resto de la cebolla 4 minutos, hasta que empiece a dorarse.
+  - uses: [black-beans, water, salt 1/2]
+    timers: [{en: Beans, fr: Haricots, es: Frijoles}]
+    en: Add the beans, water and remaining salt. Mash as they bubble for 4–5 minutes, until you have a soft, spreadable paste.
+    fr: Ajoutez les haricots, l'eau et le reste du sel. Écrasez-les sur le feu 4 à 5 minutes, jusqu'à obtenir une purée souple à tartiner.
+    es: Añade los frijoles, el agua y el resto de la sal. Machácalos al fuego de 4 a 5 minutos, hasta tener una pasta suave que se pueda untar.
+  - uses: [baguette, butter 1/2]
+    timers: [{en: Bread, fr: Pain, es: Pan}]
+    en: Cut the baguette into hand-length pieces, split them and pull out a little crumb. Spread with the remaining butter and broil on a baking sheet for 1–2 minutes, until golden.
+    fr: Coupez la baguette en tronçons, ouvrez-les et retirez un peu de mie. Tartinez du reste de beurre et passez 1 à 2 minutes sous le gril, sur une plaque, pour les dorer.
+    es: Corta la barra de pan en trozos, ábrelos y quita un poco de miga. Úntalos con la mantequilla restante y tuéstalos en una bandeja de 1 a 2 minutos, hasta que se doren.
+  - uses: [mozzarella]
+    timers: [{en: Cheese, fr: Gratiner, es: Gratinar}]
+    en: Spread thickly with the beans, cover with the mozzarella and broil for 3 minutes, until bubbling and spotted brown. Spoon on the pico de gallo at the table.
+    fr: Garnissez généreusement de haricots, couvrez de mozzarella et faites gratiner 3 minutes, jusqu'à ce que le fromage bouillonne et dore. Ajoutez le pico de gallo à table.
+    es: Unta una capa gruesa de frijoles, cubre con la mozzarella y gratina 3 minutos, hasta que burbujee y se dore. Añade el pico de gallo en la mesa.

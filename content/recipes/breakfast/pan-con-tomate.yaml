@@ -1,0 +1,37 @@
+title: {en: Catalan tomato bread, fr: Pain à la tomate catalan, es: Pan con tomate}
+short: {en: Pan con tomate, fr: Pain à la tomate, es: Pan con tomate}
+description:
+  en: Crunchy toast, a hint of garlic and the ripest tomatoes you can find.
+  fr: Du pain croustillant, un soupçon d'ail et des tomates mûres à point.
+  es: Pan crujiente, un toque de ajo y los tomates más maduros que encuentres.
+cuisine: spanish
+category: bread
+picture: tomato
+vibes: [fresh, light]
+effort: easy
+servings: 2
+minutes: {active: 10, total: 10}
+ingredients:
+  - {item: tomato, amount: 3, prep: ripe}
+  - {item: salt, amount: 1/4 tsp}
+  - {item: country-bread, amount: 140 g, prep: in-thick-slices}
+  - {item: garlic-clove, amount: 1, prep: halved}
+  - {item: olive-oil, amount: 4 tsp}
+steps:
+  - uses: [tomato]
+    en: Halve the tomatoes and grate the cut sides on the coarse holes of a grater, until only the skin is left in your hand.
+    fr: Coupez les tomates en deux et râpez-les côté chair sur une râpe à gros trous, jusqu'à n'avoir plus que la peau en main.
+    es: Parte los tomates por la mitad y rállalos por el lado grueso del rallador, hasta quedarte solo con la piel.
+  - uses: [salt]
+    en: Stir the salt into the pulp. If it is very watery, let it drip in a sieve while you make the toast.
+    fr: Mélangez le sel à la pulpe. Si elle rend beaucoup d'eau, laissez-la s'égoutter dans une passoire fine pendant que le pain grille.
+    es: Añade la sal a la pulpa. Si suelta mucha agua, déjala en un colador mientras tuestas el pan.
+  - uses: [country-bread]
+    timers: [{en: Toast, fr: Pain, es: Pan}]
+    en: Toast the bread in a dry griddle pan over medium-high heat for 4 minutes, turning once, until crisp and browned at the edges.
+    fr: Faites griller le pain à sec sur un gril à feu assez vif, 4 minutes en le retournant, jusqu'à ce qu'il soit croustillant et bruni sur les bords.
+    es: Tuesta el pan en una plancha a fuego medio-alto 4 minutos, dándole la vuelta, hasta que esté crujiente y con los bordes dorados.
+  - uses: [garlic-clove, olive-oil]
+    en: Rub the hot toast lightly with the garlic, spoon on the tomato and drizzle with the olive oil. Eat before the bread softens.
+    fr: Frottez légèrement le pain chaud avec l'ail, couvrez de tomate et arrosez d'huile d'olive. Dégustez avant qu'il ne ramollisse.
+    es: Frota ligeramente el pan caliente con el ajo, cúbrelo de tomate y riégalo con el aceite de oliva. Cómelo antes de que se ablande.

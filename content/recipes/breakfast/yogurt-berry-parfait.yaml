@@ -1,0 +1,40 @@
+title: {en: Yogurt and berry parfait, fr: Verrine de yaourt aux fruits rouges, es: Vasito de yogur con frutos rojos}
+short: {en: Berry parfait, fr: Verrine de yaourt, es: Vasito de yogur}
+description:
+  en: Cool yogurt layered with juicy berries and a quick toasted oat crunch.
+  fr: Du yaourt frais, des fruits juteux et un croustillant d'avoine fait à la poêle.
+  es: Capas de yogur frío, fruta jugosa y un crujiente rápido de avena.
+cuisine: american
+category: fruit
+picture: strawberry
+vibes: [light, fresh]
+effort: easy
+servings: 2
+minutes: {active: 12, total: 15}
+ingredients:
+  - {item: oats, amount: 30 g}
+  - {item: sliced-almonds, amount: 2 tbsp}
+  - {item: honey, amount: 2 tbsp}
+  - {item: raspberry, amount: 125 g}
+  - {item: strawberry, amount: 150 g, prep: quartered}
+  - {item: yogurt, amount: 375 g}
+  - {item: lemon-zest, amount: 1/2 tsp}
+steps:
+  - uses: [oats, sliced-almonds]
+    timers: [{en: Oats, fr: Avoine, es: Avena}]
+    en: Stir the oats and almonds in a dry frying pan over medium heat for 3–4 minutes, until they smell like cookies and the nuts are golden.
+    fr: Remuez les flocons d'avoine et les amandes dans une poêle sèche, 3 à 4 minutes à feu moyen, jusqu'à ce qu'ils blondissent et sentent le biscuit.
+    es: Remueve los copos de avena y las almendras en una sartén sin grasa a fuego medio de 3 a 4 minutos, hasta que se doren y huelan a galleta.
+  - uses: [honey 1/2]
+    timers: [{en: Cooling, fr: Refroidir, es: Enfriar}]
+    en: Off the heat, stir in half the honey. Spread on parchment paper and leave for 5 minutes, until cool and crisp.
+    fr: Hors du feu, enrobez-les de la moitié du miel. Étalez sur du papier cuisson et laissez refroidir 5 minutes, le temps que le mélange durcisse.
+    es: Fuera del fuego, añade la mitad de la miel. Extiende sobre papel de horno y deja enfriar 5 minutos, hasta que quede crujiente.
+  - uses: [raspberry, strawberry, honey 1/2]
+    en: Crush the raspberries with the remaining honey to make a rough sauce, then fold in the strawberries.
+    fr: Écrasez grossièrement les framboises avec le reste du miel, puis ajoutez les fraises.
+    es: Chafa las frambuesas con el resto de la miel para hacer una salsa rústica y añade las fresas.
+  - uses: [yogurt, lemon-zest]
+    en: Beat the yogurt smooth with the lemon zest. Layer it with the fruit in tall glasses and crumble the oats on top just before eating.
+    fr: Lissez le yaourt avec le zeste de citron. Alternez yaourt et fruits dans de grands verres et émiettez le croustillant dessus au moment de servir.
+    es: Bate el yogur con la ralladura de limón. Altérnalo con la fruta en vasos altos y desmenuza el crujiente por encima justo antes de servir.
