@@ -1,0 +1,49 @@
+title: {en: Avgolemono soup, fr: Soupe avgolemono, es: Sopa avgolémono}
+short: {en: Avgolemono, fr: Avgolemono, es: Avgolémono}
+description:
+  en: Greek chicken soup, turned to velvet with whisked egg and lots of lemon.
+  fr: La soupe de poulet grecque, liée à l'œuf mousseux et très citronnée.
+  es: La sopa griega de pollo, ligada con huevo batido y mucho limón.
+cuisine: greek
+category: soup
+picture: lemon
+vibes: [cozy, comforting, adventurous]
+effort: easy
+servings: 4
+minutes: {active: 15, total: 28}
+ingredients:
+  - {item: chicken-stock, amount: 1.5 l}
+  - {item: orzo, amount: 120 g}
+  - {item: cooked-chicken, amount: 300 g, prep: pulled}
+  - {item: egg, amount: 3, prep: room-temperature}
+  - {item: lemon-juice, amount: 5 tbsp}
+  - {item: salt, amount: to taste}
+  - {item: black-pepper, amount: to taste}
+  - {item: dill, amount: 10 g, prep: chopped}
+steps:
+  - uses: [chicken-stock, orzo]
+    timers: [{en: Orzo, fr: Orzo, es: Orzo}]
+    en: Bring the stock to a boil in a large saucepan. Add the orzo and simmer over medium heat for 6 minutes, until almost tender.
+    fr: Portez le bouillon à ébullition dans une grande casserole. Ajoutez l'orzo et laissez cuire 6 minutes à feu moyen, jusqu'à ce qu'il soit presque tendre.
+    es: Lleva el caldo a ebullición en una cazuela. Añade el orzo y cuécelo 6 minutos a fuego medio, hasta que esté casi tierno.
+  - uses: [cooked-chicken]
+    timers: [{en: Chicken, fr: Poulet, es: Pollo}]
+    en: Add the chicken and simmer for 3 minutes, until it is 74 °C (165 °F) throughout. Take the pan off the heat.
+    fr: Ajoutez le poulet et laissez frémir 3 minutes, jusqu'à 74 °C (165 °F) à cœur. Retirez du feu.
+    es: Incorpora el pollo y cuece 3 minutos, hasta que alcance 74 °C (165 °F) por dentro. Aparta del fuego.
+  - uses: [egg, lemon-juice]
+    timers: [{en: Whisking, fr: Fouet, es: Batido}]
+    en: Whisk the eggs hard in a large bowl for 2 minutes, until pale and frothy, then whisk in the lemon juice.
+    fr: Fouettez vivement les œufs 2 minutes dans un saladier, jusqu'à ce qu'ils soient pâles et mousseux, puis ajoutez le jus de citron.
+    es: Bate los huevos con energía 2 minutos en un bol grande, hasta que estén pálidos y espumosos, y añade el zumo de limón.
+  - en: Still whisking, trickle in hot broth a ladle at a time until the bowl feels hot. This keeps the eggs from curdling.
+    fr: Sans cesser de fouetter, versez du bouillon en filet, louche après louche, jusqu'à ce que le saladier soit chaud. Ainsi, les œufs ne coaguleront pas.
+    es: Sin dejar de batir, vierte caldo en hilo, cazo a cazo, hasta que notes el bol caliente. Así el huevo no se cortará.
+  - timers: [{en: Thickening, fr: Liaison, es: Ligado}]
+    en: Pour it all back into the pan and stir over low heat for 3–4 minutes, until the soup coats the spoon and reaches 71 °C (160 °F). Do not let it boil.
+    fr: Reversez le tout dans la casserole et remuez 3 à 4 minutes à feu doux, jusqu'à ce que la soupe nappe la cuillère et atteigne 71 °C (160 °F). Elle ne doit pas bouillir.
+    es: Devuélvelo todo a la cazuela y remueve a fuego bajo de 3 a 4 minutos, hasta que la sopa nape la cuchara y llegue a 71 °C (160 °F). No debe hervir.
+  - uses: [salt, black-pepper, dill]
+    en: Season with salt and pepper and serve with the dill on top.
+    fr: Rectifiez en sel et en poivre et servez parsemé d'aneth.
+    es: Ajusta de sal y pimienta y sirve con el eneldo por encima.

@@ -1,0 +1,50 @@
+title: {en: Pan bagnat, fr: Pan bagnat, es: Pan bagnat de Niza}
+short: {en: Pan bagnat, fr: Pan bagnat, es: Pan bagnat}
+description:
+  en: Nice's picnic roll, soaked in olive oil and packed with tuna and raw vegetables.
+  fr: Le casse-croûte niçois, baigné d'huile d'olive, au thon et aux crudités.
+  es: El bocadillo de Niza, bañado en aceite y repleto de atún y hortalizas.
+cuisine: french
+category: sandwich
+picture: baguette-bread
+vibes: [fresh]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 35}
+ingredients:
+  - {item: egg, amount: 3}
+  - {item: tomato, amount: 3, prep: in-rounds}
+  - {item: salt, amount: 1/4 tsp}
+  - {item: red-wine-vinegar, amount: 1 tbsp}
+  - {item: sandwich-roll, amount: 4}
+  - {item: garlic-clove, amount: 1, prep: halved}
+  - {item: olive-oil, amount: 6 tbsp}
+  - {item: canned-tuna, amount: 200 g}
+  - {item: green-bell-pepper, amount: 1/2, prep: in-thin-strips}
+  - {item: radish, amount: 6, prep: in-thin-rounds}
+  - {item: spring-onion, amount: 2, prep: thinly-sliced}
+  - {item: anchovy, amount: 8}
+  - {item: black-olives, amount: 40 g}
+  - {item: basil, amount: 10 g, prep: leaves}
+steps:
+  - uses: [egg]
+    timers: [{en: Eggs, fr: Œufs, es: Huevos}]
+    en: Lower the eggs into boiling water and cook for 10 minutes, until hard. Cool under the tap, peel and slice.
+    fr: Plongez les œufs dans l'eau bouillante et laissez-les durcir 10 minutes. Rafraîchissez-les, écalez-les et coupez-les en rondelles.
+    es: Cuece los huevos 10 minutos en agua hirviendo, hasta que estén duros. Enfríalos bajo el grifo, pélalos y córtalos en rodajas.
+  - uses: [tomato, salt, red-wine-vinegar]
+    en: While they cook, sprinkle the tomatoes with the salt and vinegar in a shallow dish.
+    fr: Pendant leur cuisson, assaisonnez les tomates de sel et de vinaigre dans une assiette creuse.
+    es: Mientras se cuecen, aliña los tomates con la sal y el vinagre en un plato hondo.
+  - uses: [sandwich-roll, garlic-clove, olive-oil]
+    en: Split the rolls, round ones if possible, and pull out a little crumb. Rub with the garlic, then soak both sides with the olive oil and the juice from the tomatoes.
+    fr: Ouvrez les petits pains, ronds de préférence, et ôtez un peu de mie. Frottez-les d'ail, puis imbibez-les d'huile et du jus des tomates.
+    es: Abre los panecillos, mejor redondos, y quítales algo de miga. Frótalos con el ajo y empápalos con el aceite y el jugo de los tomates.
+  - uses: [canned-tuna, green-bell-pepper, radish, spring-onion, anchovy, black-olives, basil]
+    en: Layer in the tomatoes, tuna, bell pepper, radishes and spring onions. Finish with the eggs, anchovies, olives and basil.
+    fr: Garnissez de tomates, de thon, de poivron, de radis et d'oignons nouveaux. Terminez par les œufs, les anchois, les olives et le basilic.
+    es: Rellénalos con los tomates, el atún, el pimiento, los rabanitos y las cebolletas. Termina con los huevos, las anchoas, las aceitunas y la albahaca.
+  - timers: [{en: Pressing, fr: Repos, es: Prensado}]
+    en: Close, wrap tightly and press under a heavy board for 10 minutes, until the crumb is moist. They keep in the fridge until evening.
+    fr: Refermez, emballez serré et laissez 10 minutes sous une planche lourde, pour que la mie s'imprègne. Ils se gardent au frais jusqu'au soir.
+    es: Ciérralos, envuélvelos bien y déjalos 10 minutos bajo una tabla pesada, hasta que la miga se empape. Aguantan en la nevera hasta la noche.

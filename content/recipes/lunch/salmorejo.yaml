@@ -1,0 +1,45 @@
+title: {en: Salmorejo, fr: Salmorejo de Cordoue, es: Salmorejo cordobés}
+short: {en: Salmorejo, fr: Salmorejo, es: Salmorejo}
+description:
+  en: Córdoba's thick, cold tomato and bread cream, topped with ham and egg.
+  fr: Une crème froide de tomate et de pain, garnie de jambon et d'œuf dur.
+  es: Frío, espeso y untuoso, con su jamón y su huevo duro.
+cuisine: spanish
+category: soup
+picture: tomato
+vibes: [fresh, comforting]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 35}
+ingredients:
+  - {item: egg, amount: 2}
+  - {item: tomato, amount: 1 kg, prep: cold}
+  - {item: country-bread, amount: 200 g, prep: stale}
+  - {item: garlic-clove, amount: 1, prep: sliced}
+  - {item: salt, amount: 1 tsp}
+  - {item: olive-oil, amount: 120 ml}
+  - {item: serrano-ham, amount: 60 g, prep: finely-diced}
+steps:
+  - uses: [egg]
+    timers: [{en: Eggs, fr: Œufs, es: Huevos}]
+    en: Put serving bowls in the freezer. Boil the eggs for 10 minutes, until hard, then leave them in cold water.
+    fr: Placez des bols au congélateur. Faites durcir les œufs 10 minutes à l'eau bouillante, puis laissez-les dans l'eau froide.
+    es: Mete unos cuencos en el congelador. Hierve los huevos 10 minutos, hasta que estén duros, y déjalos en agua fría.
+  - uses: [tomato]
+    en: Meanwhile, quarter the tomatoes, which should be very ripe and well chilled. Blend until liquid, sieve out the skins and seeds and return the juice to the blender.
+    fr: Pendant ce temps, coupez en quartiers les tomates, très mûres et bien froides. Mixez-les, filtrez pour ôter peaux et pépins et remettez le jus dans le blender.
+    es: Mientras, trocea los tomates, muy maduros y bien fríos. Tritúralos, cuélalos para quitar pieles y pepitas y devuelve el jugo al vaso.
+  - uses: [country-bread, garlic-clove, salt]
+    timers: [{en: Bread, fr: Pain, es: Pan}]
+    en: Trim any hard crust from the bread and tear it into the juice. Add the garlic and salt and refrigerate for 10 minutes, until the bread is sodden.
+    fr: Ôtez la croûte dure du pain et déchirez-le dans le jus. Ajoutez l'ail et le sel et réservez 10 minutes au frais, jusqu'à ce qu'il soit détrempé.
+    es: Quita al pan la corteza más dura y trocéalo sobre el tomate. Añade el ajo y la sal y deja 10 minutos en la nevera, hasta que se empape.
+  - uses: [olive-oil]
+    timers: [{en: Blender, fr: Mixeur, es: Batidora}]
+    en: Blend on high speed for 2 minutes, adding the olive oil in a thin stream, until glossy and thick enough to hold a spoon's trail.
+    fr: Mixez 2 minutes à pleine puissance en versant l'huile en filet, jusqu'à obtenir une crème brillante où la cuillère laisse une trace.
+    es: Tritura 2 minutos a máxima potencia, echando el aceite en hilo, hasta que brille y la cuchara deje surco.
+  - uses: [serrano-ham]
+    en: Peel and chop the eggs. Pour the salmorejo into the cold bowls and top with the egg and ham.
+    fr: Écalez et hachez les œufs. Versez le salmorejo dans les bols glacés et garnissez d'œuf et de jambon.
+    es: Pela y pica los huevos. Reparte el salmorejo en los cuencos fríos y pon encima el huevo y el jamón.

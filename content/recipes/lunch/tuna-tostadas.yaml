@@ -1,0 +1,48 @@
+title: {en: Tuna tostadas, fr: Tostadas au thon, es: Tostadas mexicanas de atún}
+short: {en: Tuna tostadas, fr: Tostadas au thon, es: Tostadas de atún}
+description:
+  en: Oven-crisp tortillas piled with limey tuna, jalapeño and avocado.
+  fr: Tortillas croustillantes au four, thon au citron vert, piment et avocat.
+  es: Tortillas tostadas al horno con atún a la lima, jalapeño y aguacate.
+cuisine: mexican
+category: tortillas
+picture: taco
+vibes: [fresh, light]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 28}
+ingredients:
+  - {item: corn-tortilla, amount: 8}
+  - {item: vegetable-oil, amount: 1 tbsp}
+  - {item: red-onion, amount: 1/2, prep: finely-chopped}
+  - {item: jalapeno, amount: 1, prep: seeded-chopped}
+  - {item: lime-juice, amount: 4 tbsp}
+  - {item: salt, amount: 3/4 tsp}
+  - {item: canned-tuna, amount: 320 g}
+  - {item: tomato, amount: 2, prep: finely-diced}
+  - {item: cilantro, amount: 15 g, prep: chopped}
+  - {item: avocado, amount: 1, prep: ripe}
+  - {item: cabbage, amount: 120 g, prep: shredded}
+  - {item: hot-sauce, amount: to serve}
+steps:
+  - uses: [corn-tortilla, vegetable-oil]
+    timers: [{en: Tortillas, fr: Tortillas, es: Tortillas}]
+    en: Preheat the oven to 200 °C (400 °F). Brush the tortillas with the oil and bake in a single layer for 10–12 minutes, turning once, until golden and rigid.
+    fr: Préchauffez le four à 200 °C (400 °F). Badigeonnez les tortillas d'huile et enfournez-les côte à côte 10 à 12 minutes, en les retournant une fois, jusqu'à ce qu'elles soient dorées et rigides.
+    es: Precalienta el horno a 200 °C (400 °F). Pinta las tortillas con el aceite y hornéalas sin amontonar de 10 a 12 minutos, girándolas una vez, hasta que estén doradas y rígidas.
+  - uses: [red-onion, jalapeno, lime-juice 3/4, salt 2/3]
+    en: While they bake, steep the onion and jalapeño in a bowl with most of the lime juice and salt.
+    fr: Pendant la cuisson, faites macérer l'oignon et le jalapeño avec la plus grande partie du jus de citron vert et du sel.
+    es: Mientras, deja macerar la cebolla y el jalapeño en un bol con casi todo el zumo de lima y casi toda la sal.
+  - uses: [canned-tuna, tomato, cilantro]
+    en: Add the tuna in large flakes with the tomatoes and cilantro, and mix lightly.
+    fr: Ajoutez le thon en gros morceaux, les tomates et la coriandre, et mélangez légèrement.
+    es: Añade el atún en lascas, los tomates y el cilantro y mezcla sin deshacerlo.
+  - uses: [avocado, lime-juice 1/4, salt 1/3]
+    en: Mash the avocado flesh with the remaining lime juice and salt and spread it over the cooled tortillas.
+    fr: Écrasez la chair de l'avocat avec le reste du jus et du sel, et tartinez-en les tortillas refroidies.
+    es: Chafa la pulpa del aguacate con el resto del zumo y de la sal y úntala en las tostadas ya frías.
+  - uses: [cabbage, hot-sauce]
+    en: Top with the cabbage, then the tuna, leaving its liquid behind. Add hot sauce and eat at once.
+    fr: Garnissez de chou, puis de thon, sans son jus. Ajoutez un trait de sauce piquante et mangez aussitôt.
+    es: Cubre con el repollo y después con el atún, sin su jugo. Añade salsa picante y cómelas al momento.
