@@ -1,0 +1,52 @@
+title: {en: Causa limeña, fr: Causa péruvienne au thon, es: Causa limeña}
+short: {en: Causa limeña, fr: Causa limeña, es: Causa limeña}
+description:
+  en: Chilled layers of golden chili-lime potato, tuna and avocado.
+  fr: Un dôme frais de pomme de terre au piment jaune, de thon et d'avocat.
+  es: Capas frías de papa con ají amarillo y lima, atún y aguacate.
+cuisine: peruvian
+category: salad
+picture: potato
+vibes: [adventurous, fresh]
+effort: medium
+servings: 4
+minutes: {active: 30, total: 75}
+ingredients:
+  - {item: potato, amount: 800 g, prep: peeled-chunks}
+  - {item: egg, amount: 2}
+  - {item: aji-amarillo-paste, amount: 3 tbsp}
+  - {item: vegetable-oil, amount: 3 tbsp}
+  - {item: lime-juice, amount: 4 tbsp}
+  - {item: salt, amount: 1 tsp}
+  - {item: canned-tuna, amount: 240 g}
+  - {item: mayonnaise, amount: 5 tbsp}
+  - {item: red-onion, amount: 1/4, prep: finely-chopped}
+  - {item: avocado, amount: 1, prep: sliced}
+  - {item: black-olives, amount: 30 g}
+steps:
+  - uses: [potato, egg]
+    timers: [{en: Eggs, fr: Œufs, es: Huevos}, {en: Potatoes, fr: Pommes de terre, es: Patatas}]
+    en: Lower the potatoes, a floury yellow kind, and the eggs into boiling water. After 10 minutes, move the hard eggs to cold water. Give the potatoes 8–10 minutes more, until they crumble.
+    fr: Plongez les pommes de terre, jaunes et farineuses, et les œufs dans l'eau bouillante. Après 10 minutes, mettez les œufs durs dans l'eau froide. Laissez les pommes de terre encore 8 à 10 minutes, jusqu'à ce qu'elles s'écrasent.
+    es: Echa las patatas, amarillas y harinosas, y los huevos en agua hirviendo. A los 10 minutos, pasa los huevos duros a agua fría. Deja las patatas de 8 a 10 minutos más, hasta que se deshagan.
+  - timers: [{en: Cooling, fr: Refroidir, es: Enfriado}]
+    en: Drain well and press through a ricer, or mash very smooth. Spread on a tray and leave for 10 minutes, until no longer steaming.
+    fr: Égouttez bien et passez au presse-purée. Étalez sur un plateau et laissez 10 minutes, jusqu'à ce que la purée ne fume plus.
+    es: Escúrrelas bien y pásalas por el pasapurés. Extiende el puré en una bandeja y déjalo 10 minutos, hasta que no humee.
+  - uses: [aji-amarillo-paste, vegetable-oil, lime-juice 3/4, salt]
+    en: Knead in the ají amarillo, oil, most of the lime juice and the salt, until evenly yellow and as pliable as dough.
+    fr: Pétrissez-la avec l'ají amarillo, l'huile, presque tout le jus de citron vert et le sel, jusqu'à obtenir une pâte souple et bien jaune.
+    es: Amásalo con el ají amarillo, el aceite, casi todo el zumo de lima y la sal, hasta tener una masa suave y amarilla por igual.
+  - uses: [canned-tuna, mayonnaise, red-onion, lime-juice 1/4]
+    en: Mix the tuna with the mayonnaise, onion and remaining lime juice.
+    fr: Mélangez le thon avec la mayonnaise, l'oignon et le reste du jus.
+    es: Mezcla el atún con la mayonesa, la cebolla y el resto del zumo.
+  - uses: [avocado]
+    timers: [{en: Chilling, fr: Au frais, es: Nevera}]
+    en: Line small bowls with plastic wrap. Press in half the potato, add the avocado and tuna, then seal with the rest of the potato. Refrigerate for 20 minutes, until cool and firm.
+    fr: Chemisez des petits bols de film alimentaire. Tassez-y la moitié de la purée, ajoutez l'avocat et le thon, puis fermez avec le reste. Réfrigérez 20 minutes, jusqu'à ce que ce soit frais et ferme.
+    es: Forra unos cuencos pequeños con film. Aprieta dentro la mitad de la masa, añade el aguacate y el atún y cierra con el resto. Refrigera 20 minutos, hasta que esté fresca y firme.
+  - uses: [black-olives]
+    en: Turn out onto plates and lift off the wrap. Peel and quarter the eggs and arrange them on top with the olives.
+    fr: Démoulez sur les assiettes et ôtez le film. Décorez avec les œufs, écalés et coupés en quartiers, et les olives.
+    es: Desmolda en los platos y retira el film. Decora con los huevos, pelados y en cuartos, y las aceitunas.

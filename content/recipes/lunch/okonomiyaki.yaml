@@ -1,0 +1,56 @@
+title: {en: Okonomiyaki, fr: Okonomiyaki, es: Okonomiyaki}
+short: {en: Okonomiyaki, fr: Okonomiyaki, es: Okonomiyaki}
+description:
+  en: Osaka's thick cabbage and bacon pancake, with sauce and dancing bonito.
+  fr: L'épaisse galette d'Osaka au chou et au lard, laquée et couverte de bonite.
+  es: La gruesa torta de repollo y beicon de Osaka, con salsa y copos de bonito.
+cuisine: japanese
+category: pancakes
+picture: fish-cake-with-swirl
+vibes: [adventurous, indulgent]
+effort: medium
+servings: 2
+minutes: {active: 35, total: 55}
+ingredients:
+  - {item: flour, amount: 100 g}
+  - {item: baking-powder, amount: 1/2 tsp}
+  - {item: water, amount: 120 ml}
+  - {item: soy-sauce, amount: 2 tsp}
+  - {item: ketchup, amount: 2 tbsp}
+  - {item: worcestershire, amount: 1 tbsp}
+  - {item: oyster-sauce, amount: 1 tbsp}
+  - {item: egg, amount: 2}
+  - {item: cabbage, amount: 300 g, prep: finely-chopped}
+  - {item: spring-onion, amount: 2, prep: thinly-sliced}
+  - {item: ginger, amount: 10 g, prep: peeled-grated}
+  - {item: vegetable-oil, amount: 1 tbsp}
+  - {item: bacon-slice, amount: 4, prep: halved}
+  - {item: mayonnaise, amount: 3 tbsp}
+  - {item: bonito-flakes, amount: 5 g}
+steps:
+  - uses: [flour, baking-powder, water, soy-sauce]
+    timers: [{en: Batter, fr: Pâte, es: Masa}]
+    en: Whisk the flour, baking powder, water and soy sauce in a large bowl. Rest for 15 minutes, until smooth and slack.
+    fr: Fouettez la farine, la levure, l'eau et la sauce soja dans un saladier. Laissez la pâte se détendre 15 minutes.
+    es: Bate la harina, la levadura, el agua y la salsa de soja en un bol grande. Deja reposar 15 minutos, hasta que la masa esté lisa y relajada.
+  - uses: [ketchup, worcestershire, oyster-sauce]
+    en: For the glaze, stir the ketchup, Worcestershire sauce and oyster sauce together in a cup.
+    fr: Pour le nappage, mélangez dans une tasse le ketchup, la sauce Worcestershire et la sauce d'huître.
+    es: Para el glaseado, mezcla en una taza el kétchup, la salsa Worcestershire y la salsa de ostras.
+  - uses: [egg, cabbage, spring-onion, ginger]
+    en: Fold the eggs, cabbage, spring onions and ginger into the batter. It should look like barely coated cabbage.
+    fr: Incorporez à la pâte les œufs, le chou, les oignons nouveaux et le gingembre. Le chou doit être tout juste enrobé.
+    es: Incorpora a la masa los huevos, el repollo, las cebolletas y el jengibre. El repollo debe quedar apenas cubierto.
+  - uses: [vegetable-oil, bacon-slice]
+    timers: [{en: First side, fr: Première face, es: Primera cara}]
+    en: Oil a nonstick pan and set over medium-low heat. Shape one serving of the mixture into a thumb-thick round and lay its share of bacon on top. Cover and cook for 5 minutes, until browned underneath.
+    fr: Chauffez un peu d'huile à feu assez doux dans une poêle antiadhésive. Formez-y une galette individuelle épaisse d'un doigt et couvrez-la de sa part de poitrine fumée. Cuisez 5 minutes à couvert, jusqu'à ce que le dessous dore.
+    es: Calienta un poco del aceite en una sartén antiadherente a fuego medio-bajo. Forma una torta individual de un dedo de grosor y cúbrela con su parte de beicon. Tapa y cocina 5 minutos, hasta que la base se dore.
+  - timers: [{en: Bacon side, fr: Côté lard, es: Lado del beicon}, {en: Finish, fr: Fin de cuisson, es: Última vuelta}]
+    en: Flip with a wide spatula, without pressing. Cover and cook for 5 minutes, until the bacon is browned. Flip again and cook uncovered for 2 minutes, until no wet batter shows in the center. Repeat with the rest.
+    fr: Retournez avec une large spatule, sans appuyer. Couvrez et laissez dorer le lard 5 minutes. Retournez encore et finissez 2 minutes à découvert, jusqu'à ce que la pâte soit prise au centre. Recommencez avec le reste.
+    es: Dale la vuelta con una espátula ancha, sin aplastar. Tapa y cocina 5 minutos, hasta que el beicon se dore. Gírala otra vez y déjala 2 minutos sin tapa, hasta que cuaje el centro. Repite con el resto.
+  - uses: [mayonnaise, bonito-flakes]
+    en: Brush with the glaze, zigzag with the mayonnaise and scatter with the bonito flakes, which wave in the heat.
+    fr: Badigeonnez de nappage, tracez des zigzags de mayonnaise et parsemez de bonite, qui ondule à la chaleur.
+    es: Pinta con el glaseado, dibuja un zigzag de mayonesa y esparce los copos de bonito, que bailan con el calor.
