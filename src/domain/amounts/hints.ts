@@ -1,5 +1,5 @@
 import type {Language} from '../language';
-import {EPSILON, formatFraction, FRIENDLY, roundCount, roundTo} from './fractions';
+import {EPSILON, formatFraction, FRIENDLY, HALVES, roundCount, roundTo} from './fractions';
 import type {IngredientLine} from './ingredientLine';
 import {formFor, LINE_WORDS} from './lineWords';
 import type {Amount} from './readAmount';
@@ -30,6 +30,15 @@ const eggHint = (eggs: number, language: Language): string | null => {
 const roughGrams = (grams: number): number =>
   grams >= 100 ? Math.round(grams / 5) * 5 : Math.max(1, Math.round(grams));
 
+/** Likewise its volume stays in one unit: "2 tbsp", never "2 tbsp + ½ tsp". */
+const roughMl = (ml: number): number => {
+  const {tbsp, cup} = UNITS;
+  if (ml < 2 * tbsp.size) return ml;
+  return ml < cup.size / 2
+    ? roundTo(ml / tbsp.size, HALVES) * tbsp.size
+    : roundTo(ml / cup.size, FRIENDLY) * cup.size;
+};
+
 /** The amount in the terms that this cook measures with, where the line's own are not. */
 export const amountHint = (
   {qty, qtyMax, unit}: Amount,
@@ -54,7 +63,8 @@ export const amountHint = (
     if (gramsPerCup) return restated('g', (ml) => roughGrams((ml * gramsPerCup) / UNITS.cup.size));
   }
   if (units === 'us' && dimension === 'weight') {
-    if (gramsPerCup) return restated('ml', (grams) => (grams * UNITS.cup.size) / gramsPerCup);
+    if (gramsPerCup)
+      return restated('ml', (grams) => roughMl((grams * UNITS.cup.size) / gramsPerCup));
     if (largest < MIN_OUNCE_GRAMS) return restated('g');
   }
   return null;

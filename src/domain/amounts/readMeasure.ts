@@ -6,7 +6,7 @@ import type {Measure} from './types';
 import {UNITS} from './units';
 
 /** A measure cut around its amount: "Juice of" 2 "large". */
-export interface MeasureParts {
+interface MeasureParts {
   lead: string;
   amount: Amount;
   /** Such as "heaped" in "2 heaped tbsp". */

@@ -2,7 +2,7 @@ import type {Language, Translated} from '../language';
 import type {Unit} from './types';
 
 const LENGTH_UNITS = ['mm', 'cm', 'inch'] as const;
-export type NamedUnit = Unit | (typeof LENGTH_UNITS)[number];
+type NamedUnit = Unit | (typeof LENGTH_UNITS)[number];
 
 interface UnitName {
   /** The singular and the plural in full, as they are spoken. */

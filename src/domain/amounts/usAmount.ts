@@ -78,7 +78,7 @@ const errorOf = (terms: Term[], size: number): number => Math.abs(sizeOf(terms) 
 const fits = (terms: Term[], size: number): boolean => errorOf(terms, size) <= TOLERANCE + EPSILON;
 
 /** Rounds milliliters or grams to what a US cook would measure. */
-export const usTerms = (size: number, written: Unit): Term[] => {
+const usTerms = (size: number, written: Unit): Term[] => {
   const asAuthor = AUTHOR_STYLES[written]?.(size);
   if (asAuthor && fits(asAuthor, size)) return asAuthor;
 

@@ -79,6 +79,7 @@ const CATALOG_CASES: Record<Language, Case[]> = {
     ['1/4 tsp', 'salt', 1 / 4, 'us', 'a pinch of salt'],
     ['500 g', 'beef', 1, 'us', '1 lb 2 oz beef'],
     ['250 g', 'flour', 1, 'us', '9 oz flour [≈ 2 cups]'],
+    ['17 g', 'flour', 1, 'us', '⅔ oz flour [≈ 2 tbsp]'],
     ['2 g', 'salt', 1, 'us', '¼ oz salt [≈ 2 g]'],
     ['2 tbsp', 'flour', 1, 'metric', '30 ml flour [≈ 2 tbsp]'],
     ['100 g', 'beef', 1 / 3, 'metric', '33.3 g beef'],
