@@ -1,0 +1,60 @@
+title: {en: Falafel in pita, fr: Falafels en pita, es: Falafel en pan de pita}
+short: {en: Falafel, fr: Falafels, es: Falafel}
+description:
+  en: Made from soaked dried chickpeas, crunchy outside and bright green within.
+  fr: Aux pois chiches secs trempés, croustillants dehors et tout verts dedans.
+  es: De garbanzos remojados, crujiente por fuera y bien verde por dentro.
+cuisine: middle-eastern
+category: pulses
+picture: falafel
+vibes: [adventurous, indulgent]
+effort: project
+servings: 4
+minutes: {active: 50, total: 1160}
+ingredients:
+  - {item: dried-chickpeas, amount: 250 g}
+  - {item: onion, amount: 1/2, prep: roughly-chopped}
+  - {item: garlic-clove, amount: 3}
+  - {item: parsley, amount: 30 g}
+  - {item: cilantro, amount: 30 g}
+  - {item: ground-cumin, amount: 2 tsp}
+  - {item: ground-coriander, amount: 2 tsp}
+  - {item: salt, amount: 1 1/2 tsp}
+  - {item: tahini, amount: 80 g}
+  - {item: lemon-juice, amount: 3 tbsp}
+  - {item: water, amount: 60 ml, prep: cold}
+  - {item: baking-powder, amount: 1 tsp}
+  - {item: vegetable-oil, amount: for frying}
+  - {item: pita, amount: 4, prep: warm}
+  - {item: tomato, amount: 2, prep: diced}
+  - {item: cucumber, amount: 150 g, prep: diced}
+steps:
+  - uses: [dried-chickpeas]
+    en: Cover the chickpeas with plenty of cold water and soak in the fridge for 18 hours, until doubled in size. Drain, rinse and dry well. Don't boil them, as cooked or canned ones fall apart in the oil.
+    fr: Couvrez largement les pois chiches d'eau froide et laissez-les doubler de volume 18 heures au frais. Égouttez, rincez et séchez bien. Ne les faites pas bouillir, car cuits ou en conserve ils se défont dans l'huile.
+    es: Cubre los garbanzos con mucha agua fría y déjalos 18 horas en la nevera, hasta que doblen su tamaño. Escúrrelos, lávalos y sécalos bien. No los cuezas, porque cocidos o de bote se deshacen en el aceite.
+  - uses: [onion, garlic-clove, parsley, cilantro, ground-cumin, ground-coriander, salt 3/4]
+    en: Grind them in a food processor with the onion, garlic, parsley, cilantro, cumin, coriander and most of the salt, until as fine as couscous and a squeezed handful holds. Don't taste it raw.
+    fr: Mixez-les avec l'oignon, l'ail, le persil, la coriandre fraîche, le cumin, la coriandre moulue et presque tout le sel, en une semoule qui se tient quand on la presse. Ne la goûtez pas crue.
+    es: Pícalos en el robot con la cebolla, el ajo, el perejil, el cilantro fresco, el comino, el cilantro molido y casi toda la sal, hasta tener un grano como de cuscús que se compacte al apretar. No lo pruebes crudo.
+  - timers: [{en: Chilling, fr: Au frais, es: Nevera}]
+    en: Cover and chill for 30 minutes, until the mixture binds more readily.
+    fr: Couvrez et réservez 30 minutes au frais, le temps que le mélange se lie.
+    es: Tapa y enfría 30 minutos, hasta que la masa ligue mejor.
+  - uses: [tahini, lemon-juice, water, salt 1/4]
+    en: Whisk the tahini with the lemon juice and remaining salt. It will seize; whisk in the water until it pours like cream.
+    fr: Fouettez le tahini avec le jus de citron et le reste du sel. Il va épaissir, détendez-le avec l'eau jusqu'à ce qu'il coule comme une crème.
+    es: Bate el tahini con el zumo de limón y el resto de la sal. Se pondrá espeso; añade el agua hasta que caiga como una crema.
+  - uses: [baking-powder]
+    en: Stir the baking powder into the chickpea mixture. Press into walnut-sized balls with wet hands and flatten them a little, so that they cook through.
+    fr: Incorporez la levure aux pois chiches. Les mains mouillées, pressez des boulettes grosses comme une noix et aplatissez-les un peu pour qu'elles cuisent à cœur.
+    es: Mezcla la levadura con la masa. Con las manos mojadas, forma bolas como nueces y aplánalas un poco para que se hagan por dentro.
+  - uses: [vegetable-oil]
+    timers: [{en: Falafel, fr: Falafels, es: Falafel}]
+    en: Fill a deep pot a third full of oil and heat to 170 °C (340 °F). Fry a few at a time for 5–6 minutes, turning, until dark brown. Break one open; it should be fluffy and steaming, with no wet center.
+    fr: Remplissez d'huile le tiers d'une casserole haute et chauffez à 170 °C (340 °F). Faites frire par petites fournées 5 à 6 minutes, jusqu'à ce qu'ils soient bien bruns. Ouvrez-en un, le cœur doit être fumant et aéré, jamais humide.
+    es: Llena de aceite un tercio de una cazuela honda y caliéntalo a 170 °C (340 °F). Fríe pocos cada vez, de 5 a 6 minutos, hasta que estén bien tostados. Abre uno; debe estar esponjoso y humeante, sin centro húmedo.
+  - uses: [pita, tomato, cucumber]
+    en: Drain, then stuff into the pitas with the tomatoes and cucumber and pour in the sauce.
+    fr: Égouttez les falafels et glissez-les dans les pains pita avec les tomates et le concombre. Arrosez de sauce.
+    es: Escúrrelos, mételos en los panes de pita con el tomate y el pepino y riega con la salsa.

@@ -1,0 +1,68 @@
+title: {en: Pozole verde, fr: Pozole verde, es: Pozole verde}
+short: {en: Pozole verde, fr: Pozole verde, es: Pozole verde}
+description:
+  en: Chicken and hominy in a tangy green broth of tomatillos and pumpkin seeds.
+  fr: Poulet et gros maïs dans un bouillon vert acidulé, lié aux graines de courge.
+  es: Pollo y maíz pozolero en un caldo verde de tomatillo y pipas de calabaza.
+cuisine: mexican
+category: soup
+picture: pot-of-food
+vibes: [cozy, adventurous]
+effort: project
+servings: 6
+minutes: {active: 50, total: 115}
+ingredients:
+  - {item: bone-in-chicken-thigh, amount: 1.2 kg, prep: skinless}
+  - {item: water, amount: 1.8 l}
+  - {item: onion, amount: 2, prep: quartered}
+  - {item: garlic-clove, amount: 4}
+  - {item: salt, amount: 1 tbsp}
+  - {item: pumpkin-seeds, amount: 80 g}
+  - {item: tomatillo, amount: 500 g}
+  - {item: green-bell-pepper, amount: 1, prep: quartered}
+  - {item: jalapeno, amount: 3, prep: halved}
+  - {item: cilantro, amount: 40 g}
+  - {item: dried-oregano, amount: 2 tsp}
+  - {item: vegetable-oil, amount: 2 tbsp}
+  - {item: hominy, amount: 800 g, prep: rinsed}
+  - {item: radish, amount: 6, prep: in-thin-rounds}
+  - {item: lettuce-leaf, amount: 6, prep: shredded}
+  - {item: avocado, amount: 1, prep: peeled-diced}
+  - {item: lime, amount: 2, prep: in-wedges}
+steps:
+  - uses: [bone-in-chicken-thigh, water, onion 1/2, garlic-clove 1/2, salt]
+    timers: [{en: Chicken, fr: Poulet, es: Pollo}]
+    en: Bring the chicken, water, salt and half the onion and garlic to a boil in a large pot. Skim, half cover and simmer for 45 minutes, until the meat leaves the bone and is at least 74 °C (165 °F).
+    fr: Portez à ébullition le poulet, l'eau, le sel et la moitié des oignons et de l'ail. Écumez et laissez frémir 45 minutes à demi couvert, jusqu'à ce que la chair se détache et atteigne au moins 74 °C (165 °F).
+    es: Lleva a ebullición en una olla el pollo, el agua, la sal y la mitad de la cebolla y del ajo. Espuma y cuece suave 45 minutos a medio tapar, hasta que la carne se suelte del hueso y esté al menos a 74 °C (165 °F).
+  - uses: [pumpkin-seeds]
+    timers: [{en: Seeds, fr: Graines, es: Pipas}]
+    en: Meanwhile, stir the pumpkin seeds in a dry pan over medium heat for 3–4 minutes, until they swell and pop. Grind to a powder in a blender.
+    fr: Pendant ce temps, grillez les graines de courge à sec 3 à 4 minutes à feu moyen, jusqu'à ce qu'elles gonflent et crépitent. Réduisez-les en poudre au blender.
+    es: Mientras, tuesta las pipas en una sartén a fuego medio de 3 a 4 minutos, hasta que se hinchen y salten. Muélelas finas en la batidora de vaso.
+  - uses: [tomatillo, green-bell-pepper, jalapeno, onion 1/2, garlic-clove 1/2]
+    timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
+    en: Husk and rinse the tomatillos, and stem and seed the bell pepper and jalapeños. Broil them with the remaining onion and garlic for 10–12 minutes, until soft and blistered. Canned tomatillos need only draining.
+    fr: Décortiquez et rincez les tomatilles, épépinez le poivron et les piments. Passez-les 10 à 12 minutes sous le gril avec le reste des oignons et de l'ail, jusqu'à ce qu'ils cloquent. Les tomatilles en conserve sont juste à égoutter.
+    es: Pela y lava los tomatillos y limpia el pimiento y los jalapeños. Ásalos bajo el grill con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablanden y se tuesten. Si los tomatillos son de lata, solo escúrrelos.
+  - uses: [cilantro, dried-oregano]
+    en: Let the vegetables cool a little, then blend them with the seeds, cilantro, oregano and a ladle of broth until very smooth.
+    fr: Laissez tiédir les légumes, puis mixez-les très finement avec les graines, la coriandre, l'origan et une louche de bouillon.
+    es: Deja templar las verduras y tritúralas con las pipas, el cilantro, el orégano y un cazo de caldo hasta que quede muy fino.
+  - en: Lift out the chicken and shred it, discarding the bones. Strain the broth into a bowl and wipe the pot dry.
+    fr: Sortez le poulet, désossez-le et effilochez-le. Filtrez le bouillon dans un saladier et essuyez le faitout.
+    es: Saca el pollo, deshuésalo y deshébralo. Cuela el caldo en un bol y seca la olla.
+  - uses: [vegetable-oil]
+    timers: [{en: Green sauce, fr: Sauce verte, es: Salsa verde}]
+    en: Heat the oil in the pot over medium heat and pour in the purée, which will spit. Stir for 10 minutes, until thick and olive green.
+    fr: Chauffez-y l'huile à feu moyen et versez la purée, en prenant garde aux projections. Remuez 10 minutes, jusqu'à ce qu'elle épaississe et vire au vert olive.
+    es: Calienta el aceite en la olla a fuego medio y vierte la salsa con cuidado, que salpica. Sofríe 10 minutos, removiendo, hasta que espese y se oscurezca.
+  - uses: [hominy]
+    timers: [{en: Pozole, fr: Pozole, es: Pozole}, {en: Reheating, fr: Réchauffage, es: Calentar}]
+    en: Add the broth and hominy and simmer gently for 25 minutes, until the kernels are plump. Return the chicken for 5 minutes, until hot through.
+    fr: Ajoutez le bouillon et le maïs, et laissez mijoter 25 minutes, jusqu'à ce que les grains soient gonflés. Remettez le poulet 5 minutes pour bien le réchauffer.
+    es: Añade el caldo y el maíz y cuece suave 25 minutos, hasta que los granos se hinchen. Devuelve el pollo a la olla 5 minutos, hasta que esté bien caliente.
+  - uses: [radish, lettuce-leaf, avocado, lime]
+    en: Ladle into deep bowls and pass the radishes, lettuce, avocado and limes at the table.
+    fr: Servez dans de grands bols. Chacun ajoute à table radis, laitue, avocat et citron vert.
+    es: Sirve en cuencos hondos y lleva a la mesa los rabanitos, la lechuga, el aguacate y las limas.

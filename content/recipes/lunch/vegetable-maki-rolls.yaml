@@ -1,0 +1,56 @@
+title: {en: Vegetable maki rolls, fr: Makis aux légumes, es: Makis de verduras}
+short: {en: Vegetable maki, fr: Makis aux légumes, es: Makis de verduras}
+description:
+  en: Vinegared rice rolled around crisp cucumber, carrot and avocado.
+  fr: Du riz vinaigré roulé autour de concombre, de carotte et d'avocat.
+  es: Arroz avinagrado enrollado con pepino crujiente, zanahoria y aguacate.
+cuisine: japanese
+category: rice
+picture: sushi
+vibes: [fresh, light, adventurous]
+effort: project
+servings: 4
+minutes: {active: 50, total: 105}
+ingredients:
+  - {item: short-grain-rice, amount: 400 g}
+  - {item: water, amount: 480 ml}
+  - {item: rice-vinegar, amount: 5 tbsp}
+  - {item: sugar, amount: 2 tbsp}
+  - {item: salt, amount: 1 tsp}
+  - {item: cucumber, amount: 200 g}
+  - {item: carrot, amount: 1, prep: peeled}
+  - {item: avocado, amount: 1, prep: ripe}
+  - {item: nori-sheet, amount: 6}
+  - {item: sesame-seeds, amount: 1 tbsp, prep: toasted}
+  - {item: soy-sauce, amount: to serve}
+  - {item: wasabi, amount: to serve}
+steps:
+  - uses: [short-grain-rice, water]
+    timers: [{en: Soaking, fr: Trempage, es: Remojo}]
+    en: Wash the rice, ideally sushi rice, in several changes of water and drain. Soak it in the measured water in a heavy saucepan for 30 minutes, until opaque.
+    fr: Lavez le riz, à sushi de préférence, dans plusieurs eaux et égouttez-le. Faites-le tremper 30 minutes dans l'eau mesurée, dans une casserole épaisse, jusqu'à ce qu'il soit opaque.
+    es: Lava el arroz, a ser posible de sushi, cambiando el agua varias veces, y escúrrelo. Déjalo 30 minutos con el agua medida en un cazo de fondo grueso, hasta que esté opaco.
+  - timers: [{en: Rice, fr: Riz, es: Arroz}, {en: Steaming, fr: Repos, es: Reposo}]
+    en: Cover, bring to a boil, then cook over very low heat for 13 minutes, until dry on top. Without lifting the lid again, let it stand off the heat for 10 minutes.
+    fr: Couvrez, portez à ébullition, puis cuisez 13 minutes à tout petit feu, jusqu'à ce que la surface soit sèche. Laissez reposer 10 minutes hors du feu, à couvert.
+    es: Tapa, lleva a ebullición y cuece a fuego muy bajo 13 minutos, hasta que la superficie esté seca. Apártalo y déjalo tapado 10 minutos.
+  - uses: [rice-vinegar, sugar, salt]
+    timers: [{en: Cooling, fr: Tiédir, es: Templar}]
+    en: Dissolve the sugar and salt in the vinegar. Tip the rice into a wide dish, sprinkle it over and fold with slicing strokes, fanning, until glossy. Leave under a damp cloth for 15 minutes, until barely warm.
+    fr: Dissolvez le sucre et le sel dans le vinaigre. Arrosez-en le riz étalé dans un grand plat et mélangez sans l'écraser, en l'éventant, jusqu'à ce qu'il brille. Laissez tiédir 15 minutes sous un linge humide.
+    es: Disuelve el azúcar y la sal en el vinagre. Rocía el arroz en una fuente ancha y mézclalo sin aplastar, abanicando, hasta que brille. Déjalo templar 15 minutos bajo un paño húmedo.
+  - uses: [cucumber, carrot, avocado]
+    en: Seed the cucumber and cut it into long, thin sticks. Cut the carrot into fine matchsticks, and peel, pit and slice the avocado.
+    fr: Épépinez le concombre et taillez-le en longs bâtonnets. Coupez la carotte en fine julienne et la chair de l'avocat en lamelles.
+    es: Quita las semillas al pepino y córtalo en bastones largos. Corta la zanahoria en juliana fina y la pulpa del aguacate en tiras.
+  - uses: [nori-sheet, sesame-seeds]
+    en: Lay a nori sheet shiny side down on a bamboo mat. With wet fingers, spread a thin layer of rice over it, leaving a bare strip at the far edge. Sprinkle with sesame seeds and line up vegetables near you.
+    fr: Posez une feuille de nori sur une natte, face brillante dessous. Les doigts mouillés, étalez une fine couche de riz en laissant une bande libre en haut. Parsemez de sésame et alignez des légumes en bas.
+    es: Pon una hoja de nori en la esterilla, con el brillo hacia abajo. Con los dedos mojados, extiende una capa fina de arroz, dejando libre la franja del fondo. Espolvorea sésamo y alinea verduras en tu lado.
+  - en: Holding the filling in place, lift the mat and roll away from you, tightening as you go. Dampen the bare strip to seal, rest the roll on its seam and make the others.
+    fr: En retenant la garniture, soulevez la natte et roulez en serrant. Humectez la bande libre pour souder, posez le rouleau sur sa jointure et préparez les suivants.
+    es: Sujetando el relleno, levanta la esterilla y enrolla hacia delante, apretando. Humedece la franja libre para sellar, apoya el rollo sobre el cierre y haz los demás.
+  - uses: [soy-sauce, wasabi]
+    en: Cut into thick slices with a sharp, wet knife, wiping it between cuts. Serve straight away with soy sauce and wasabi.
+    fr: Détaillez en tronçons avec une lame affûtée et mouillée, essuyée entre chaque coupe. Servez sans attendre avec la sauce soja et le wasabi.
+    es: Corta en rodajas gruesas con un cuchillo afilado y mojado, limpiándolo cada vez. Sirve enseguida con salsa de soja y wasabi.

@@ -1,0 +1,44 @@
+title: {en: Baba ganoush, fr: Baba ganoush, es: Baba ganoush}
+short: {en: Baba ganoush, fr: Baba ganoush, es: Baba ganoush}
+description:
+  en: Eggplants burnt black on purpose, for a deeply smoky dip.
+  fr: Des aubergines brûlées exprès, pour une purée au goût profondément fumé.
+  es: Berenjenas quemadas a propósito, para una crema de intenso sabor ahumado.
+cuisine: lebanese
+category: dip
+picture: eggplant
+vibes: [adventurous]
+effort: medium
+servings: 4
+minutes: {active: 20, total: 65}
+ingredients:
+  - {item: eggplant, amount: 900 g}
+  - {item: tahini, amount: 3 tbsp}
+  - {item: lemon-juice, amount: 2 tbsp}
+  - {item: garlic-clove, amount: 1, prep: finely-grated}
+  - {item: salt, amount: 3/4 tsp}
+  - {item: olive-oil, amount: 1 tbsp}
+  - {item: pomegranate-seeds, amount: 2 tbsp}
+  - {item: parsley, amount: 1 tbsp, prep: chopped}
+  - {item: pita, amount: 2, prep: warm}
+steps:
+  - uses: [eggplant]
+    timers: [{en: Eggplants, fr: Aubergines, es: Berenjenas}]
+    en: Heat the broiler to high and open a window. Prick the eggplants all over so that they can't burst. Broil on a foil-lined pan for 30–35 minutes, turning now and then, until black and collapsed.
+    fr: Allumez le gril du four au maximum et aérez. Piquez les aubergines de toutes parts pour qu'elles n'éclatent pas. Grillez-les 30 à 35 minutes sur une feuille d'aluminium, en les tournant, jusqu'à ce qu'elles soient noires et affaissées.
+    es: Enciende el grill al máximo y abre la ventana. Pincha bien las berenjenas para que no revienten. Ásalas sobre papel de aluminio de 30 a 35 minutos, girándolas de vez en cuando, hasta que estén negras y hundidas.
+  - timers: [{en: Draining, fr: Égouttage, es: Escurrido}]
+    en: Slit them open, minding the steam, and scoop the flesh into a sieve. Drain for 15 minutes, until cool and no longer dripping.
+    fr: Fendez-les en prenant garde à la vapeur et recueillez la chair dans une passoire. Laissez-la 15 minutes, le temps qu'elle tiédisse et ne goutte plus.
+    es: Ábrelas con cuidado del vapor y pasa la pulpa a un colador. Déjala 15 minutos, hasta que se temple y deje de gotear.
+  - uses: [tahini, lemon-juice, garlic-clove, salt]
+    en: Meanwhile, stir the tahini, lemon juice, garlic and salt into a thick paste.
+    fr: Pendant ce temps, mélangez le tahini, le jus de citron, l'ail et le sel en une pâte épaisse.
+    es: Mientras, mezcla el tahini, el zumo de limón, el ajo y la sal hasta tener una pasta espesa.
+  - en: Chop the eggplant to shorten its fibers, then beat it into the paste with a fork until pale, with some texture left.
+    fr: Hachez l'aubergine au couteau pour couper les fibres, puis battez-la à la fourchette avec cette pâte, sans chercher à la rendre lisse.
+    es: Pica la berenjena a cuchillo para cortar las hebras y bátela con la pasta usando un tenedor, hasta que se aclare pero conserve textura.
+  - uses: [olive-oil, pomegranate-seeds, parsley, pita]
+    en: Spread in a shallow bowl, top with the olive oil, pomegranate seeds and parsley, and scoop up with the pita.
+    fr: Étalez dans une assiette creuse, garnissez d'huile d'olive, de grenade et de persil, et servez avec le pain pita.
+    es: Extiéndela en un plato hondo, termina con el aceite, la granada y el perejil y sírvela con el pan de pita.

@@ -1,0 +1,49 @@
+title: {en: Gougères, fr: Gougères, es: Gougères de queso}
+short: {en: Gougères, fr: Gougères, es: Gougères}
+description:
+  en: Burgundy's cheese puffs, crisp outside and full of warm air.
+  fr: Les choux au fromage de Bourgogne, dorés, aériens et servis tout chauds.
+  es: Los bocaditos de queso de Borgoña, crujientes, huecos y recién horneados.
+cuisine: french
+category: pastry
+picture: cheese-wedge
+vibes: [indulgent, cozy]
+effort: medium
+servings: 8
+minutes: {active: 25, total: 55}
+ingredients:
+  - {item: water, amount: 240 ml}
+  - {item: butter, amount: 90 g, prep: cubed}
+  - {item: salt, amount: 1/2 tsp}
+  - {item: flour, amount: 140 g}
+  - {item: egg, amount: 4, prep: beaten}
+  - {item: gruyere, amount: 150 g, prep: grated}
+  - {item: nutmeg, amount: pinch}
+  - {item: black-pepper, amount: 1/4 tsp}
+steps:
+  - uses: [water, butter, salt]
+    en: Heat the oven to 200 °C (400 °F) and line baking sheets with parchment. In a saucepan over medium heat, bring the water, butter and salt just to a boil.
+    fr: Préchauffez le four à 200 °C (400 °F) et tapissez des plaques de papier cuisson. Portez tout juste à ébullition l'eau, le beurre et le sel à feu moyen.
+    es: Precalienta el horno a 200 °C (400 °F) y forra unas bandejas con papel. Calienta en un cazo el agua, la mantequilla y la sal a fuego medio hasta que rompa a hervir.
+  - uses: [flour]
+    timers: [{en: Drying the paste, fr: Dessécher, es: Secar la masa}]
+    en: Off the heat, tip in all the flour and beat smooth. Stir over medium heat for 2 minutes, until it forms a ball and leaves a film on the pan.
+    fr: Hors du feu, jetez-y la farine d'un coup et mélangez vivement. Desséchez 2 minutes à feu moyen, jusqu'à ce que la pâte forme une boule et laisse une pellicule au fond.
+    es: Fuera del fuego, echa la harina de golpe y remueve con energía. Trabájala 2 minutos a fuego medio, hasta que forme una bola y deje una película en el fondo.
+  - uses: [egg]
+    timers: [{en: Cooling, fr: Tiédir, es: Templar}]
+    en: Cool in a bowl for 5 minutes, until just warm. Beat in the eggs a little at a time, stopping when the paste is glossy and hangs from the spoon in a point.
+    fr: Laissez tiédir 5 minutes dans un saladier. Incorporez les œufs petit à petit, en vous arrêtant quand la pâte brille et forme un bec au bout de la spatule.
+    es: Déjala templar 5 minutos en un bol. Incorpora los huevos poco a poco y para cuando la masa brille y cuelgue de la cuchara formando un pico.
+  - uses: [gruyere 3/4, nutmeg, black-pepper]
+    en: Fold in most of the Gruyère with the nutmeg and pepper.
+    fr: Ajoutez la plus grande partie du gruyère, la muscade et le poivre.
+    es: Añade casi todo el queso, la nuez moscada y la pimienta.
+  - uses: [gruyere 1/4]
+    en: Spoon or pipe walnut-sized mounds onto the sheets, well apart, and top with the remaining Gruyère.
+    fr: Dressez à la cuillère ou à la poche des choux gros comme une noix, bien espacés, et parsemez-les du reste de gruyère.
+    es: Forma con cuchara o manga montoncitos como nueces, bien separados, y reparte encima el resto del queso.
+  - timers: [{en: Gougères, fr: Gougères, es: Gougères}]
+    en: Bake for 22–25 minutes without opening the door, until puffed, firm and browned even in the cracks. Prick each to let out the steam and serve warm.
+    fr: Enfournez 22 à 25 minutes sans ouvrir la porte, jusqu'à ce qu'elles soient gonflées et dorées jusque dans les fissures. Piquez-les pour libérer la vapeur et servez chaud.
+    es: Hornea de 22 a 25 minutos sin abrir la puerta, hasta que estén infladas y doradas incluso en las grietas. Pínchalas para que salga el vapor y sírvelas calientes.

@@ -1,0 +1,53 @@
+title: {en: Ham croquetas, fr: Croquettes au jambon serrano, es: Croquetas de jamón}
+short: {en: Croquetas, fr: Croquetas, es: Croquetas}
+description:
+  en: A thin, crisp shell around a near-liquid béchamel full of serrano ham.
+  fr: Une fine coque croustillante autour d'une béchamel coulante au jambon.
+  es: Rebozado fino y una bechamel cremosísima, cargada de jamón.
+cuisine: spanish
+category: nibbles
+picture: bacon
+vibes: [indulgent, comforting]
+effort: project
+servings: 6
+minutes: {active: 70, total: 310}
+ingredients:
+  - {item: butter, amount: 80 g}
+  - {item: onion, amount: 1/2, prep: finely-chopped}
+  - {item: serrano-ham, amount: 130 g, prep: finely-chopped}
+  - {item: flour, amount: 120 g}
+  - {item: milk, amount: 720 ml, prep: hot}
+  - {item: nutmeg, amount: pinch}
+  - {item: salt, amount: to taste}
+  - {item: egg, amount: 2, prep: beaten}
+  - {item: breadcrumbs, amount: 150 g}
+  - {item: vegetable-oil, amount: for frying}
+steps:
+  - uses: [butter, onion, serrano-ham]
+    timers: [{en: Onion, fr: Oignon, es: Cebolla}]
+    en: Melt the butter in a wide saucepan over medium-low heat and cook the onion for 8 minutes, until soft but not browned. Stir in the ham just until its fat turns clear.
+    fr: Faites fondre le beurre dans une sauteuse à feu assez doux et laissez-y suer l'oignon 8 minutes, sans coloration. Ajoutez le jambon, juste le temps que son gras devienne translucide.
+    es: Derrite la mantequilla en una cazuela a fuego medio-bajo y pocha la cebolla 8 minutos, sin que tome color. Añade el jamón y dale unas vueltas, hasta que la grasa se transparente.
+  - uses: [flour 3/4]
+    timers: [{en: Roux, fr: Roux, es: Harina}]
+    en: Add three quarters of the flour and stir for 3 minutes, until it smells biscuity.
+    fr: Versez les trois quarts de la farine et remuez 3 minutes, jusqu'à ce qu'elle sente le biscuit.
+    es: Echa tres cuartas partes de la harina y rehógala 3 minutos, hasta que huela a galleta.
+  - uses: [milk, nutmeg, salt]
+    timers: [{en: Béchamel, fr: Béchamel, es: Bechamel}]
+    en: Whisk in the milk a ladle at a time. Stir constantly for 15–20 minutes, until very thick and pulling away from the pan. Add the nutmeg and taste before you salt.
+    fr: Incorporez le lait louche par louche, au fouet. Remuez sans cesse 15 à 20 minutes, jusqu'à ce que la béchamel, très épaisse, se détache des parois. Ajoutez la muscade et goûtez avant de mettre du sel.
+    es: Incorpora la leche cazo a cazo, con varillas. Remueve sin parar de 15 a 20 minutos, hasta que espese mucho y se despegue de las paredes. Añade la nuez moscada y rectifica de sal.
+  - timers: [{en: Chilling, fr: Au frais, es: Nevera}]
+    en: Spread in a shallow dish and press plastic wrap onto the surface. Once it stops steaming, chill for 4 hours, until firm.
+    fr: Étalez dans un plat et filmez au contact. Une fois tiédie, réservez-la 4 heures au réfrigérateur, jusqu'à ce qu'elle soit ferme.
+    es: Extiende la masa en una fuente y tápala con film pegado a la superficie. Cuando se temple, enfríala 4 horas en la nevera, hasta que esté firme.
+  - uses: [flour 1/4, egg, breadcrumbs]
+    en: Shape spoonfuls into logs the size of a cork. Roll them in the remaining flour, then the egg, then the breadcrumbs, leaving no bare spot, or they will burst.
+    fr: Façonnez des croquettes de la taille d'un bouchon. Passez-les dans le reste de farine, l'œuf puis la chapelure, sans laisser de trou, sinon elles éclateront.
+    es: Forma croquetas del tamaño de un corcho. Pásalas por el resto de la harina, el huevo y el pan rallado, sin dejar huecos, para que no revienten.
+  - uses: [vegetable-oil]
+    timers: [{en: Croquetas, fr: Croquettes, es: Croquetas}]
+    en: Fill a deep pot a third full of oil and heat to 180 °C (350 °F). Fry a few at a time for 2–3 minutes, until golden and hot inside. Drain on paper towels and let them cool a little.
+    fr: Remplissez d'huile le tiers d'une casserole haute et chauffez à 180 °C (350 °F). Faites frire par petites fournées 2 à 3 minutes, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez et laissez un peu tiédir.
+    es: Llena de aceite un tercio de un cazo hondo y caliéntalo a 180 °C (350 °F). Fríe pocas cada vez, de 2 a 3 minutos, hasta que estén doradas y calientes por dentro. Escúrrelas sobre papel y espera un poco, que queman.

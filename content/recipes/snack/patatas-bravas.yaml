@@ -1,0 +1,53 @@
+title: {en: Patatas bravas, fr: Patatas bravas, es: Patatas bravas}
+short: {en: Patatas bravas, fr: Patatas bravas, es: Patatas bravas}
+description:
+  en: Twice-fried potatoes under a hot, smoky Madrid-style paprika sauce.
+  fr: Des pommes de terre frites en deux bains, nappées de sauce piquante au paprika.
+  es: Tiernas por dentro, crujientes por fuera y con salsa de pimentón a la madrileña.
+cuisine: spanish
+category: vegetables
+picture: potato
+vibes: [comforting, indulgent, cozy]
+effort: medium
+servings: 4
+minutes: {active: 40, total: 50}
+ingredients:
+  - {item: olive-oil, amount: 3 tbsp}
+  - {item: onion, amount: 1/2, prep: chopped}
+  - {item: garlic-clove, amount: 2, prep: chopped}
+  - {item: smoked-paprika, amount: 1 tbsp}
+  - {item: cayenne, amount: 1/2 tsp}
+  - {item: flour, amount: 1 tbsp}
+  - {item: vegetable-stock, amount: 240 ml}
+  - {item: sherry-vinegar, amount: 2 tsp}
+  - {item: salt, amount: 1 tsp}
+  - {item: potato, amount: 800 g, prep: peeled}
+  - {item: vegetable-oil, amount: for frying}
+steps:
+  - uses: [olive-oil, onion, garlic-clove]
+    timers: [{en: Onion, fr: Oignon, es: Cebolla}]
+    en: Soften the onion and garlic in the olive oil in a small saucepan over medium-low heat for 8 minutes, until pale gold.
+    fr: Dans une petite casserole, faites fondre l'oignon et l'ail dans l'huile d'olive 8 minutes à feu assez doux, jusqu'à ce qu'ils blondissent.
+    es: Pocha la cebolla y el ajo con el aceite de oliva en un cazo, a fuego medio-bajo, 8 minutos, hasta que empiecen a dorarse.
+  - uses: [smoked-paprika, cayenne, flour, vegetable-stock]
+    timers: [{en: Sauce, fr: Sauce, es: Salsa}]
+    en: Off the heat, so that they don't scorch, stir in the paprika, cayenne and flour. Whisk in the stock and simmer over low heat for 8 minutes, until it coats a spoon.
+    fr: Hors du feu, pour ne pas les brûler, ajoutez le paprika, le piment et la farine. Délayez avec le bouillon et laissez frémir 8 minutes à feu doux, jusqu'à ce que la sauce nappe la cuillère.
+    es: Fuera del fuego, para que no se quemen, añade el pimentón, la cayena y la harina. Deslíe con el caldo y cuece 8 minutos a fuego bajo, hasta que cubra la cuchara.
+  - uses: [sherry-vinegar, salt 1/4]
+    en: Blend the sauce smooth with the vinegar and a little of the salt, and keep it warm.
+    fr: Mixez finement la sauce avec le vinaigre et un peu du sel, puis gardez-la au chaud.
+    es: Tritura la salsa con el vinagre y un poco de la sal y mantenla caliente.
+  - uses: [potato, vegetable-oil]
+    timers: [{en: First fry, fr: Premier bain, es: Primera fritura}]
+    en: Cut the potatoes into rough bite-size chunks and dry them well. Fill a wide, deep pot a third full of vegetable oil and heat to 140 °C (285 °F). Fry for 10–12 minutes, until tender but pale, and lift out.
+    fr: Coupez les pommes de terre en bouchées et séchez-les. Remplissez d'huile neutre le tiers d'une grande cocotte et chauffez à 140 °C (285 °F). Pochez-les 10 à 12 minutes, pour les attendrir sans les colorer, puis sortez-les.
+    es: Corta las patatas en trozos irregulares y sécalas. Llena un tercio de una cazuela honda con aceite de girasol y caliéntalo a 140 °C (285 °F). Fríelas de 10 a 12 minutos, hasta que estén tiernas y sin color, y sácalas.
+  - timers: [{en: Second fry, fr: Second bain, es: Segunda fritura}]
+    en: Raise the oil to 190 °C (375 °F). Fry the potatoes again in batches for 3–4 minutes, until deep gold and crisp, and drain on paper towels.
+    fr: Montez l'huile à 190 °C (375 °F). Replongez-y les pommes de terre par fournées 3 à 4 minutes, jusqu'à ce qu'elles croustillent, et égouttez sur du papier absorbant.
+    es: Sube el aceite a 190 °C (375 °F). Vuelve a freírlas por tandas de 3 a 4 minutos, hasta que estén doradas y crujientes, y escúrrelas sobre papel.
+  - uses: [salt 3/4]
+    en: Toss with the remaining salt, spoon the sauce over and serve at once with toothpicks.
+    fr: Saupoudrez du reste du sel, nappez de sauce et servez aussitôt avec des piques.
+    es: Sazónalas con el resto de la sal, echa la salsa por encima y sírvelas al momento con palillos.

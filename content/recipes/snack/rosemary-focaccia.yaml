@@ -1,0 +1,48 @@
+title: {en: Rosemary focaccia, fr: Focaccia au romarin, es: Focaccia de romero}
+short: {en: Focaccia, fr: Focaccia, es: Focaccia}
+description:
+  en: Dimpled, airy and crisp with olive oil, with no kneading at all.
+  fr: Alvéolée, moelleuse et dorée à l'huile d'olive, sans aucun pétrissage.
+  es: Aireada, con hoyuelos llenos de aceite de oliva y sin necesidad de amasar.
+cuisine: italian
+category: bread
+picture: flatbread
+vibes: [cozy, comforting]
+effort: project
+servings: 8
+minutes: {active: 25, total: 230}
+pan: true
+ingredients:
+  - {item: bread-flour, amount: 500 g}
+  - {item: yeast, amount: 1 1/2 tsp}
+  - {item: salt, amount: 1 1/2 tsp}
+  - {item: water, amount: 420 ml, prep: warm}
+  - {item: olive-oil, amount: 6 tbsp}
+  - {item: rosemary-sprig, amount: 3, prep: leaves}
+  - {item: flaky-salt, amount: 1 tsp}
+steps:
+  - uses: [bread-flour, yeast, salt, water]
+    timers: [{en: Rest, fr: Repos, es: Reposo}]
+    en: Stir the flour, yeast, fine salt and water in a large bowl to a very wet, shaggy dough. Cover and leave for 30 minutes, until it turns stretchy.
+    fr: Mélangez la farine, la levure, le sel fin et l'eau dans un saladier. La pâte est très collante. Couvrez et laissez-la 30 minutes, le temps qu'elle devienne élastique.
+    es: Mezcla en un bol grande la harina, la levadura, la sal fina y el agua; quedará muy pegajosa. Tapa y espera 30 minutos, hasta que esté elástica.
+  - timers: [{en: First rise, fr: Première pousse, es: Primer levado}]
+    en: With a wet hand, pull up an edge and fold it to the center, going around the bowl until the dough tightens. Cover and leave somewhere warm for 90 minutes, until doubled.
+    fr: D'une main mouillée, étirez le bord et rabattez-le au centre, tout autour, jusqu'à ce que la pâte se raffermisse. Couvrez et laissez doubler 90 minutes au chaud.
+    es: Con la mano mojada, estira el borde y pliégalo hacia el centro, dando la vuelta al bol hasta que la masa se tense. Tapa y déjala 90 minutos en un sitio cálido, hasta que doble.
+  - uses: [olive-oil 1/2]
+    en: Line a 23 × 33 cm (9 × 13-inch) metal pan with parchment and pour in half the olive oil. Tip in the dough, turn it in the oil and ease it toward the corners.
+    fr: Chemisez de papier cuisson un moule en métal de 23 × 33 cm (9 × 13 po) et versez-y la moitié de l'huile. Retournez la pâte dedans et étirez-la doucement vers les angles.
+    es: Forra con papel un molde metálico de 23 × 33 cm (9 × 13 pulgadas) y echa la mitad del aceite. Vuelca la masa, dale la vuelta y estírala con suavidad hacia las esquinas.
+  - timers: [{en: Second rise, fr: Seconde pousse, es: Segundo levado}]
+    en: Cover and leave for 50–60 minutes, until it fills the pan and jiggles. Toward the end, heat the oven to 230 °C (450 °F).
+    fr: Couvrez et laissez lever 50 à 60 minutes, jusqu'à ce qu'elle remplisse le moule et tremblote. Vers la fin, préchauffez le four à 230 °C (450 °F).
+    es: Tapa y deja levar de 50 a 60 minutos, hasta que llene el molde y tiemble al moverlo. Hacia el final, precalienta el horno a 230 °C (450 °F).
+  - uses: [olive-oil 1/2, rosemary-sprig, flaky-salt]
+    en: Mix the rosemary with the remaining oil and pour it over. Press your fingertips right down to the pan to dimple it all over, then scatter with the flaky salt.
+    fr: Arrosez du reste de l'huile mélangé au romarin. Enfoncez les doigts jusqu'au fond, sur toute la surface, puis parsemez de fleur de sel.
+    es: Mezcla el romero con el resto del aceite y échalo por encima. Hunde los dedos hasta el fondo por toda la masa y reparte la sal en escamas.
+  - timers: [{en: Focaccia, fr: Focaccia, es: Focaccia}, {en: Cooling, fr: Tiédir, es: Templar}]
+    en: Bake low in the oven for 22–25 minutes, until deep gold. Move to a rack for 10 minutes, so that the base stays crisp, and cut into squares.
+    fr: Enfournez en bas du four 22 à 25 minutes, jusqu'à ce qu'elle soit bien dorée. Démoulez et laissez 10 minutes sur une grille, pour garder le dessous croustillant, puis coupez en carrés.
+    es: Hornea en la parte baja de 22 a 25 minutos, hasta que esté bien dorada. Pásala 10 minutos a una rejilla, para que la base siga crujiente, y córtala en cuadrados.

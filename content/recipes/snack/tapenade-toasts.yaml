@@ -1,0 +1,41 @@
+title: {en: Tapenade toasts, fr: Toasts à la tapenade, es: Tostas de tapenade}
+short: {en: Tapenade, fr: Tapenade, es: Tapenade}
+description:
+  en: A dark, briny Provençal spread of olives, capers and anchovies.
+  fr: Olives noires, câpres et anchois, tout le caractère de l'apéritif provençal.
+  es: Un paté provenzal oscuro e intenso, de aceitunas, alcaparras y anchoas.
+cuisine: french
+category: dip
+picture: olive
+vibes: [adventurous]
+effort: easy
+servings: 4
+minutes: {active: 15, total: 15}
+ingredients:
+  - {item: capers, amount: 2 tbsp, prep: rinsed}
+  - {item: anchovy, amount: 4}
+  - {item: garlic-clove, amount: 1, prep: chopped}
+  - {item: thyme-sprig, amount: 2, prep: leaves}
+  - {item: black-olives, amount: 150 g}
+  - {item: olive-oil, amount: 3 tbsp}
+  - {item: lemon-juice, amount: 2 tsp}
+  - {item: black-pepper, amount: to taste}
+  - {item: baguette, amount: 1/2}
+steps:
+  - uses: [capers, anchovy, garlic-clove, thyme-sprig]
+    en: Grind the capers, anchovies, garlic and thyme to a paste in a small food processor or a mortar.
+    fr: Réduisez en pâte les câpres, les anchois, l'ail et le thym, au petit hachoir ou au mortier.
+    es: Tritura las alcaparras, las anchoas, el ajo y el tomillo en la picadora o en el mortero hasta tener una pasta.
+  - uses: [black-olives]
+    en: Add the olives, the wrinkled or Kalamata kind if you can, and pulse until finely chopped but not puréed.
+    fr: Ajoutez les olives, à la grecque de préférence, et mixez par à-coups pour garder un peu de grain.
+    es: Añade las aceitunas, mejor si son de Aragón o kalamata, y pica a golpes cortos sin llegar a hacer puré.
+  - uses: [olive-oil, lemon-juice, black-pepper]
+    en: Stir in the olive oil, lemon juice and plenty of pepper. It will be salty enough already.
+    fr: Incorporez à la cuillère l'huile d'olive, le jus de citron et une bonne dose de poivre. Inutile de saler.
+    es: Incorpora con una cuchara el aceite, el zumo de limón y bastante pimienta. No hace falta salar.
+  - uses: [baguette]
+    timers: [{en: Toasts, fr: Toasts, es: Tostas}]
+    en: Slice the baguette on a slant and toast under a hot broiler for 2–3 minutes, turning once, until golden. Spread with the tapenade.
+    fr: Tranchez la baguette en biais et dorez-la 2 à 3 minutes sous le gril bien chaud, en la retournant. Tartinez de tapenade.
+    es: Corta el pan al bies y tuéstalo bajo el grill de 2 a 3 minutos, dándole la vuelta, hasta que se dore. Úntalo con la tapenade.
