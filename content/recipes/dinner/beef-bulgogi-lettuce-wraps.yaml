@@ -1,0 +1,52 @@
+title: {en: Beef bulgogi lettuce wraps, fr: Bulgogi de bœuf en feuilles de laitue, es: Bulgogi de ternera en hojas de lechuga}
+short: {en: Bulgogi wraps, fr: Bulgogi, es: Bulgogi}
+description:
+  en: Sweet, charred beef to bundle up in cold lettuce with cucumber and radish.
+  fr: Du bœuf caramélisé à rouler dans la laitue bien fraîche, avec concombre et radis.
+  es: Ternera caramelizada para envolver en lechuga fresca, con pepino y rabanitos.
+cuisine: korean
+category: meat
+picture: leafy-green
+vibes: [fresh, light]
+effort: easy
+servings: 4
+minutes: {active: 25, total: 35}
+ingredients:
+  - {item: pear, amount: 1/2, prep: peeled-grated}
+  - {item: garlic-clove, amount: 3, prep: grated}
+  - {item: soy-sauce, amount: 4 tbsp}
+  - {item: brown-sugar, amount: 1 tbsp}
+  - {item: sesame-oil, amount: 1 tbsp}
+  - {item: sirloin, amount: 600 g, prep: thinly-sliced}
+  - {item: gochujang, amount: 2 tbsp}
+  - {item: miso, amount: 1 tbsp}
+  - {item: rice-vinegar, amount: 3 tbsp}
+  - {item: cucumber, amount: 1, prep: in-matchsticks}
+  - {item: radish, amount: 8, prep: in-thin-rounds}
+  - {item: vegetable-oil, amount: 1 tbsp}
+  - {item: spring-onion, amount: 3, prep: sliced}
+  - {item: sesame-seeds, amount: 1 tbsp, prep: toasted}
+  - {item: lettuce-leaf, amount: 20}
+steps:
+  - uses: [pear, garlic-clove, soy-sauce, brown-sugar, sesame-oil, sirloin]
+    timers: [{en: Marinade, fr: Marinade, es: Marinado}]
+    en: Mix the pear, garlic, soy sauce, sugar and sesame oil, and work them into the steak with your hands. Leave for 15 minutes, until it has drunk most of the marinade.
+    fr: Mélangez la poire, l'ail, la sauce soja, la cassonade et l'huile de sésame, puis massez-en le faux-filet. Laissez mariner 15 minutes, le temps qu'il absorbe presque tout.
+    es: Mezcla la pera, el ajo, la salsa de soja, el azúcar y el aceite de sésamo y masajea con ello el lomo. Déjalo 15 minutos, hasta que absorba casi todo.
+  - uses: [gochujang, miso, rice-vinegar 1/3]
+    en: For the dipping paste, stir the gochujang and miso smooth with a little of the vinegar.
+    fr: Pour le condiment, lissez le gochujang et le miso avec un peu du vinaigre.
+    es: Para la salsa, deslíe el gochujang y el miso con un poco del vinagre.
+  - uses: [cucumber, radish, rice-vinegar 2/3]
+    en: Toss the cucumber and radishes in the remaining vinegar and keep them cold.
+    fr: Arrosez le concombre et les radis du reste de vinaigre et gardez-les au frais.
+    es: Aliña el pepino y los rabanitos con el resto del vinagre y guárdalos en la nevera.
+  - uses: [vegetable-oil]
+    timers: [{en: Beef, fr: Bœuf, es: Ternera}]
+    en: Heat a film of the vegetable oil in a 30 cm (12-inch) frying pan until smoking. Sear the beef in uncrowded batches for 2–3 minutes, turning once, until the edges caramelize. Wipe the pan between batches.
+    fr: Faites fumer un voile d'huile neutre dans une poêle de 30 cm (12 po). Saisissez le bœuf par petites fournées 2 à 3 minutes, en le retournant, jusqu'à ce qu'il caramélise. Essuyez la poêle entre les fournées.
+    es: Calienta un velo de aceite de girasol en una sartén de 30 cm (12 pulgadas) hasta que humee. Marca la carne en tandas pequeñas de 2 a 3 minutos, hasta que se caramelice por ambos lados. Limpia la sartén entre tandas.
+  - uses: [spring-onion, sesame-seeds, lettuce-leaf]
+    en: Shower the beef with spring onions and sesame seeds. At the table, fill each lettuce leaf with meat, vegetables and a dab of paste, and fold it shut.
+    fr: Parsemez la viande d'oignons nouveaux et de sésame. À table, garnissez chaque feuille de laitue de bœuf, de légumes et d'une pointe de condiment, puis repliez.
+    es: Cubre la carne con la cebolleta y el sésamo. En la mesa, rellena cada hoja de lechuga con ternera, verduras y un toque de salsa, y ciérrala.

@@ -1,0 +1,49 @@
+title: {en: Chicken piccata, fr: Piccata de poulet au citron, es: Pollo al limón con alcaparras}
+short: {en: Chicken piccata, fr: Piccata de poulet, es: Piccata de pollo}
+description:
+  en: Thin golden cutlets in a sharp, buttery sauce of lemon and capers, on arugula.
+  fr: De fines escalopes dorées dans un beurre vif au citron et aux câpres, sur de la roquette.
+  es: Filetes finos y dorados en salsa de limón, mantequilla y alcaparras, con rúcula.
+cuisine: italian
+category: poultry
+picture: lemon
+vibes: [fresh, indulgent]
+effort: easy
+servings: 4
+minutes: {active: 25, total: 25}
+ingredients:
+  - {item: chicken-breast, amount: 650 g}
+  - {item: salt, amount: 3/4 tsp}
+  - {item: black-pepper, amount: to taste}
+  - {item: flour, amount: 50 g}
+  - {item: olive-oil, amount: 3 tbsp}
+  - {item: white-wine, amount: 120 ml}
+  - {item: chicken-stock, amount: 180 ml}
+  - {item: capers, amount: 3 tbsp, prep: rinsed}
+  - {item: lemon-juice, amount: 60 ml}
+  - {item: butter, amount: 60 g, prep: cold-cubed}
+  - {item: parsley, amount: 15 g, prep: chopped}
+  - {item: arugula, amount: 120 g}
+steps:
+  - uses: [chicken-breast, salt, black-pepper, flour]
+    en: Slice the chicken through its thickness into cutlets and pound them between sheets of parchment until pencil-thin. Season with the salt and pepper and dust with the flour.
+    fr: Tranchez le poulet dans l'épaisseur et aplatissez les escalopes entre des feuilles de papier cuisson, à l'épaisseur d'un crayon. Assaisonnez de sel et de poivre et passez-les dans la farine.
+    es: Abre el pollo en filetes y aplánalos entre papeles de horno hasta el grosor de un lápiz. Sazónalos con la sal y pimienta y pásalos por la harina.
+  - uses: [olive-oil]
+    timers: [{en: First side, fr: Première face, es: Primera cara}, {en: Second side, fr: Seconde face, es: Segunda cara}]
+    en: Heat the oil in a 30 cm (12-inch) frying pan over medium-high heat. Working in batches, brown the cutlets for 3 minutes, then turn and give them 2 minutes, to reach 74 °C (165 °F). Set aside.
+    fr: Chauffez l'huile à feu assez vif dans une poêle de 30 cm (12 po). Par fournées, dorez les escalopes 3 minutes, puis 2 minutes sur l'autre face, jusqu'à 74 °C (165 °F). Réservez.
+    es: Calienta el aceite a fuego medio-alto en una sartén de 30 cm (12 pulgadas). Dora los filetes por tandas 3 minutos, y 2 minutos por el otro lado, hasta 74 °C (165 °F). Resérvalos.
+  - uses: [white-wine, chicken-stock, capers]
+    timers: [{en: Sauce, fr: Sauce, es: Salsa}]
+    en: Drain off the oil, pour in the wine and loosen the browned bits. Add the stock and capers and boil for 4 minutes, until reduced by half.
+    fr: Dégraissez la poêle et déglacez au vin. Ajoutez le bouillon et les câpres et faites bouillir 4 minutes, pour réduire de moitié.
+    es: Retira el aceite, vierte el vino y despega lo tostado. Añade el caldo y las alcaparras y hierve 4 minutos, hasta que se reduzca a la mitad.
+  - uses: [lemon-juice, butter]
+    en: On the lowest heat, add the lemon juice and swirl in the cold butter piece by piece, until the sauce turns opaque. Turn the cutlets in it to warm them.
+    fr: À feu minimum, ajoutez le jus de citron et montez la sauce avec le beurre froid, morceau par morceau. Retournez-y les escalopes pour les réchauffer.
+    es: Con el fuego al mínimo, añade el zumo de limón y liga la salsa con la mantequilla fría, dado a dado. Calienta en ella los filetes.
+  - uses: [parsley, arugula]
+    en: Add the parsley and serve on the arugula, letting the sauce dress the leaves.
+    fr: Ajoutez le persil et servez sur la roquette ; la sauce tient lieu de vinaigrette.
+    es: Echa el perejil y sirve sobre la rúcula, que se aliña con la propia salsa.

@@ -1,0 +1,49 @@
+title: {en: Fish tacos with lime slaw, fr: Tacos de poisson au chou et au citron vert, es: Tacos de pescado con col a la lima}
+short: {en: Fish tacos, fr: Tacos de poisson, es: Tacos de pescado}
+description:
+  en: Spice-rubbed fish, crunchy cabbage and chipotle yogurt in warm corn tortillas.
+  fr: Poisson aux épices, chou croquant et yaourt au chipotle dans des tortillas chaudes.
+  es: Pescado especiado, col crujiente y yogur con chipotle en tortillas calientes.
+cuisine: mexican
+category: tortillas
+picture: taco
+vibes: [fresh, light]
+effort: easy
+servings: 4
+minutes: {active: 25, total: 25}
+ingredients:
+  - {item: red-cabbage, amount: 300 g, prep: shredded}
+  - {item: lime-juice, amount: 4 tbsp}
+  - {item: salt, amount: 1 1/2 tsp}
+  - {item: cilantro, amount: 20 g, prep: chopped}
+  - {item: greek-yogurt, amount: 150 g}
+  - {item: chipotle, amount: 2 tsp}
+  - {item: white-fish, amount: 600 g, prep: in-strips}
+  - {item: paprika, amount: 2 tsp}
+  - {item: ground-cumin, amount: 1 tsp}
+  - {item: vegetable-oil, amount: 2 tbsp}
+  - {item: corn-tortilla, amount: 12}
+  - {item: avocado, amount: 1, prep: sliced}
+steps:
+  - uses: [red-cabbage, lime-juice 3/4, salt 1/2, cilantro]
+    en: Scrunch the cabbage with most of the lime juice and half the salt until it softens and turns magenta. Mix in the cilantro.
+    fr: Malaxez le chou avec presque tout le jus de citron vert et la moitié du sel, jusqu'à ce qu'il s'assouplisse et vire au fuchsia. Ajoutez la coriandre.
+    es: Estruja la col con casi todo el zumo de lima y la mitad de la sal, hasta que se ablande y se vuelva fucsia. Añade el cilantro.
+  - uses: [greek-yogurt, chipotle, lime-juice 1/4]
+    en: Stir the yogurt, chipotle and remaining lime juice into a sauce loose enough to drizzle.
+    fr: Mélangez le yaourt, le chipotle et le reste du jus en une sauce coulante.
+    es: Mezcla el yogur, el chipotle y el zumo restante hasta tener una salsa fluida.
+  - uses: [white-fish, paprika, ground-cumin, salt 1/2, vegetable-oil]
+    timers: [{en: Fish, fr: Poisson, es: Pescado}]
+    en: Dry the fish and rub it with the paprika, cumin and remaining salt. Sear in the oil in a large nonstick pan over medium-high heat for 4–5 minutes, turning once, until browned and flaky.
+    fr: Épongez le poisson et frottez-le de paprika, de cumin et du reste de sel. Saisissez-le dans l'huile, dans une grande poêle antiadhésive, 4 à 5 minutes à feu assez vif, jusqu'à ce qu'il soit doré des deux côtés et s'effeuille.
+    es: Seca el pescado y frótalo con el pimentón, el comino y el resto de la sal. Márcalo con el aceite en una sartén antiadherente grande de 4 a 5 minutos a fuego medio-alto, hasta que esté dorado por ambos lados y se abra en lascas.
+  - uses: [corn-tortilla]
+    timers: [{en: Tortilla, fr: Tortilla, es: Tortilla}]
+    en: Toast the tortillas in a hot dry pan for 30 seconds a side, until freckled and supple, stacking them in a cloth as you go.
+    fr: Passez les tortillas dans une poêle sèche bien chaude, 30 secondes par face, jusqu'à ce qu'elles soient tachetées et souples. Empilez-les dans un torchon.
+    es: Calienta las tortillas en un comal o sartén seca, 30 segundos por lado, hasta que estén moteadas y flexibles. Ve guardándolas en un paño.
+  - uses: [avocado]
+    en: Fill each with slaw, fish and avocado, and drizzle with the sauce.
+    fr: Garnissez-les de chou, de poisson et d'avocat et terminez par un filet de sauce.
+    es: Rellénalas con la col, el pescado y el aguacate, y termina con un hilo de salsa.

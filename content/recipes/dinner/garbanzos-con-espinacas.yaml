@@ -1,0 +1,50 @@
+title: {en: Seville chickpeas with spinach, fr: Pois chiches aux épinards à la sévillane, es: Garbanzos con espinacas}
+short: {en: Spanish chickpeas, fr: Garbanzos sévillans, es: Garbanzos sevillanos}
+description:
+  en: A thick, smoky stew bound with fried bread, garlic and cumin.
+  fr: Un ragoût épais et fumé, lié au pain frit, à l'ail et au cumin.
+  es: El guiso de las tabernas de Sevilla, con su majado de pan frito, ajo y comino.
+cuisine: spanish
+category: pulses
+picture: beans
+vibes: [comforting, cozy]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 30}
+ingredients:
+  - {item: olive-oil, amount: 5 tbsp}
+  - {item: country-bread, amount: 60 g, prep: cubed}
+  - {item: garlic-clove, amount: 5, prep: sliced}
+  - {item: ground-cumin, amount: 1 1/2 tsp}
+  - {item: sherry-vinegar, amount: 1 tbsp}
+  - {item: salt, amount: 1 tsp}
+  - {item: water, amount: 300 ml}
+  - {item: smoked-paprika, amount: 2 tsp}
+  - {item: passata, amount: 120 ml}
+  - {item: spinach, amount: 500 g}
+  - {item: chickpeas, amount: 720 g, prep: rinsed}
+steps:
+  - uses: [olive-oil 4/5, country-bread, garlic-clove]
+    timers: [{en: Bread, fr: Pain, es: Pan}]
+    en: Heat most of the oil in a wide pot over medium heat. Fry the bread and garlic for 4 minutes, turning, until golden all over, and scoop them into a mortar.
+    fr: Chauffez presque toute l'huile dans une cocotte à feu moyen. Faites-y frire le pain et l'ail 4 minutes, jusqu'à ce qu'ils soient dorés partout, puis mettez-les dans un mortier.
+    es: Calienta casi todo el aceite en una cazuela ancha a fuego medio. Fríe el pan y los ajos 4 minutos, hasta que estén dorados por igual, y sácalos al mortero.
+  - uses: [ground-cumin, sherry-vinegar, salt, water 1/5]
+    en: Pound them with the cumin, vinegar and salt, working in a splash of the water to make a thick paste.
+    fr: Pilez-les avec le cumin, le vinaigre et le sel, en ajoutant un peu de l'eau pour obtenir une pâte épaisse.
+    es: Májalos con el comino, el vinagre y la sal, añadiendo un poco del agua hasta tener una pasta espesa.
+  - uses: [olive-oil 1/5, smoked-paprika, passata]
+    timers: [{en: Tomato, fr: Tomate, es: Tomate}]
+    en: Off the heat, stir the paprika into the pot with the remaining oil, then quickly add the passata so that it cannot scorch. Cook over medium heat for 3 minutes, until jammy.
+    fr: Hors du feu, mettez le reste d'huile et le paprika dans la cocotte, puis aussitôt le coulis pour qu'il ne brûle pas. Faites épaissir 3 minutes à feu moyen.
+    es: Fuera del fuego, echa a la cazuela el aceite restante y el pimentón, y enseguida el tomate para que no se queme. Sofríe 3 minutos a fuego medio, hasta que espese.
+  - uses: [spinach]
+    timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
+    en: Add the spinach by the handful and turn it for 3 minutes, until it has all wilted.
+    fr: Ajoutez les épinards par poignées et retournez-les 3 minutes, jusqu'à ce qu'ils soient tombés.
+    es: Añade las espinacas a puñados y dales vueltas 3 minutos, hasta que bajen del todo.
+  - uses: [chickpeas, water 4/5]
+    timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
+    en: Stir in the chickpeas, the bread paste and the rest of the water. Simmer gently for 10 minutes, until moist and creamy rather than soupy.
+    fr: Incorporez les pois chiches, la pâte de pain et le reste de l'eau. Laissez mijoter 10 minutes, jusqu'à ce que l'ensemble soit moelleux et sans bouillon.
+    es: Incorpora los garbanzos, el majado y el resto del agua. Cuece a fuego suave 10 minutos, hasta que queden melosos, no caldosos.

@@ -1,0 +1,58 @@
+title: {en: Lemongrass tofu vermicelli bowl, fr: Bo bun au tofu à la citronnelle, es: Fideos de arroz con tofu a la hierba limón}
+short: {en: Lemongrass tofu, fr: Bo bun au tofu, es: Fideos con tofu}
+description:
+  en: Tofu in a hot crust of lemongrass and chili, on cool noodles with handfuls of herbs.
+  fr: Du tofu en croûte de citronnelle et de piment, sur des vermicelles frais et des herbes.
+  es: Tofu con costra picante de hierba limón, sobre fideos fríos y puñados de hierbas.
+cuisine: vietnamese
+category: noodles
+picture: lime
+vibes: [fresh, adventurous]
+effort: easy
+servings: 4
+minutes: {active: 30, total: 30}
+ingredients:
+  - {item: rice-vermicelli, amount: 250 g}
+  - {item: sugar, amount: 3 tbsp}
+  - {item: water, amount: 120 ml, prep: warm}
+  - {item: soy-sauce, amount: 5 tbsp}
+  - {item: lime-juice, amount: 4 tbsp}
+  - {item: lemongrass-stalk, amount: 4}
+  - {item: red-chili, amount: 3}
+  - {item: garlic-clove, amount: 3}
+  - {item: vegetable-oil, amount: 3 tbsp}
+  - {item: firm-tofu, amount: 500 g, prep: cubed}
+  - {item: turmeric, amount: 1/2 tsp}
+  - {item: carrot, amount: 2, prep: peeled-grated}
+  - {item: cucumber, amount: 1, prep: in-matchsticks}
+  - {item: mint, amount: 20 g, prep: leaves}
+  - {item: thai-basil, amount: 20 g, prep: leaves}
+  - {item: peanuts, amount: 50 g, prep: cracked}
+steps:
+  - uses: [rice-vermicelli]
+    timers: [{en: Vermicelli, fr: Vermicelles, es: Fideos}]
+    en: Boil the vermicelli for 3 minutes, until white and tender. Rinse under cold water and leave to drain well.
+    fr: Faites bouillir les vermicelles 3 minutes, jusqu'à ce qu'ils soient blancs et tendres. Rincez-les à l'eau froide et laissez-les bien égoutter.
+    es: Hierve los fideos 3 minutos, hasta que estén blancos y tiernos. Pásalos por agua fría y deja que escurran bien.
+  - uses: [sugar, water, soy-sauce 4/5, lime-juice]
+    en: For the dressing, dissolve the sugar in the water, then add most of the soy sauce and the lime juice.
+    fr: Pour la sauce, faites fondre le sucre dans l'eau, puis ajoutez presque toute la sauce soja et le jus de citron vert.
+    es: Para el aliño, disuelve el azúcar en el agua y añade casi toda la salsa de soja y el zumo de lima.
+  - uses: [lemongrass-stalk, red-chili, garlic-clove]
+    en: Peel the lemongrass down to its pale, tender core and slice it. Mince it with the chilies and garlic until as fine as breadcrumbs.
+    fr: Ne gardez que le cœur pâle et tendre de la citronnelle et émincez-le. Hachez-le avec les piments et l'ail, aussi fin qu'une chapelure.
+    es: Pela la hierba limón hasta llegar al corazón tierno y córtalo en rodajas. Pícalo con las guindillas y los ajos, tan fino como pan rallado.
+  - uses: [vegetable-oil, firm-tofu]
+    timers: [{en: Tofu, fr: Tofu, es: Tofu}]
+    en: Dry the tofu and fry it in the oil in a large nonstick pan over medium-high heat for 8 minutes, turning, until it has a golden skin.
+    fr: Épongez le tofu et faites-le rissoler dans l'huile, dans une grande poêle antiadhésive, 8 minutes à feu assez vif, jusqu'à ce qu'il soit bien doré.
+    es: Seca el tofu y fríelo en el aceite, en una sartén antiadherente grande, 8 minutos a fuego medio-alto, hasta que tenga una piel dorada.
+  - uses: [turmeric, soy-sauce 1/5]
+    timers: [{en: Lemongrass, fr: Citronnelle, es: Hierba limón}]
+    en: Lower the heat to medium, add the lemongrass mixture and turmeric and stir for 3 minutes, until toasty. Sprinkle in the remaining soy sauce so that it all sticks.
+    fr: Passez à feu moyen, ajoutez le hachis de citronnelle et le curcuma et remuez 3 minutes, jusqu'à ce qu'il grille. Arrosez du reste de sauce soja pour le faire adhérer.
+    es: Baja a fuego medio, añade el picadillo y la cúrcuma y remueve 3 minutos, hasta que se tueste. Rocía con la salsa de soja restante para que se pegue al tofu.
+  - uses: [carrot, cucumber, mint, thai-basil, peanuts]
+    en: Fill bowls with the noodles, carrots, cucumber, mint and basil. Top with the hot tofu and peanuts and douse with dressing.
+    fr: Garnissez les bols de vermicelles, de carottes, de concombre, de menthe et de basilic. Ajoutez le tofu chaud et les cacahuètes et arrosez de sauce.
+    es: Llena los cuencos con los fideos, la zanahoria, el pepino, la menta y la albahaca. Pon encima el tofu caliente y los cacahuetes y baña con el aliño.

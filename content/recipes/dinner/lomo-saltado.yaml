@@ -1,0 +1,52 @@
+title: {en: Lomo saltado, fr: Bœuf sauté à la péruvienne, es: Lomo saltado}
+short: {en: Lomo saltado, fr: Lomo saltado, es: Lomo saltado}
+description:
+  en: Peru's smoky stir-fry of steak, onion and tomato, with fries tossed into the juices.
+  fr: Bœuf, oignon et tomate saisis au wok, avec des frites qui s'imbibent de jus.
+  es: Carne, cebolla y tomate a fuego vivo, con papas fritas que se empapan del jugo.
+cuisine: peruvian
+category: stir-fry
+picture: french-fries
+vibes: [indulgent, comforting]
+effort: easy
+servings: 4
+minutes: {active: 25, total: 35}
+ingredients:
+  - {item: frozen-fries, amount: 600 g}
+  - {item: sirloin, amount: 600 g, prep: in-strips}
+  - {item: salt, amount: 1/2 tsp}
+  - {item: ground-cumin, amount: 1/2 tsp}
+  - {item: soy-sauce, amount: 3 tbsp}
+  - {item: red-wine-vinegar, amount: 2 tbsp}
+  - {item: oyster-sauce, amount: 1 tbsp}
+  - {item: beef-stock, amount: 60 ml}
+  - {item: vegetable-oil, amount: 3 tbsp}
+  - {item: red-onion, amount: 2, prep: in-wedges}
+  - {item: red-chili, amount: 1, prep: in-thin-strips}
+  - {item: garlic-clove, amount: 3, prep: finely-chopped}
+  - {item: tomato, amount: 3, prep: in-wedges}
+  - {item: cilantro, amount: 15 g, prep: chopped}
+steps:
+  - uses: [frozen-fries]
+    timers: [{en: Fries, fr: Frites, es: Patatas}]
+    en: Heat the oven to 220 °C (425 °F). Spread the fries on a baking sheet and bake for 20–22 minutes, until very crisp, while you cut everything else.
+    fr: Préchauffez le four à 220 °C (425 °F). Étalez les frites sur une plaque et enfournez 20 à 22 minutes, jusqu'à ce qu'elles soient très croustillantes. Découpez le reste pendant ce temps.
+    es: Calienta el horno a 220 °C (425 °F). Extiende las patatas en una bandeja y hornéalas de 20 a 22 minutos, hasta que estén muy crujientes. Mientras, corta todo lo demás.
+  - uses: [sirloin, salt, ground-cumin, soy-sauce, red-wine-vinegar, oyster-sauce, beef-stock]
+    en: Dry the steak and toss it with the salt and cumin. Mix the soy sauce, vinegar, oyster sauce and stock in a cup and set it by the stove.
+    fr: Épongez le faux-filet et mélangez-le avec le sel et le cumin. Réunissez dans une tasse la sauce soja, le vinaigre, la sauce d'huître et le bouillon.
+    es: Seca el lomo y sazónalo con la sal y el comino. Junta en una taza la salsa de soja, el vinagre, la salsa de ostras y el caldo, y tenla a mano.
+  - uses: [vegetable-oil 2/3]
+    timers: [{en: Steak, fr: Bœuf, es: Carne}]
+    en: Heat most of the oil in a wok until it smokes. Sear the meat in small batches for 2 minutes, until charred outside and pink within, and lift it out.
+    fr: Faites fumer la plus grande partie de l'huile dans un wok. Saisissez la viande par petites quantités 2 minutes, pour qu'elle soit grillée dehors et rosée dedans, puis retirez-la.
+    es: Calienta casi todo el aceite en un wok hasta que humee. Saltea la carne en tandas pequeñas 2 minutos, hasta que esté tostada por fuera y rosada por dentro, y sácala.
+  - uses: [vegetable-oil 1/3, red-onion, red-chili, garlic-clove, tomato]
+    timers: [{en: Onions, fr: Oignons, es: Cebolla}, {en: Tomatoes, fr: Tomates, es: Tomate}]
+    en: Still on high heat, blister the onions and chili in the remaining oil for 2 minutes, keeping their crunch. Add the garlic and tomatoes for 1 minute, until just softening.
+    fr: Toujours à feu vif, faites sauter les oignons et le piment dans le reste d'huile 2 minutes, en les gardant croquants. Ajoutez l'ail et les tomates 1 minute, sans les laisser fondre.
+    es: Siempre a fuego fuerte, saltea las cebollas y la guindilla en el aceite restante 2 minutos, sin que pierdan el crujiente. Añade el ajo y los tomates 1 minuto, sin que se deshagan.
+  - uses: [cilantro]
+    en: Return the meat, pour the sauce down the side of the wok and let it boil up. Fold in the fries and cilantro and serve before they soften.
+    fr: Remettez la viande, versez la sauce le long de la paroi et donnez un bouillon. Ajoutez les frites et la coriandre et servez avant qu'elles ne ramollissent.
+    es: Devuelve la carne, vierte la salsa por la pared del wok y deja que dé un hervor. Mezcla con las patatas y el cilantro y sirve antes de que se ablanden.

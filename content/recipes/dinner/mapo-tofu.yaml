@@ -1,0 +1,59 @@
+title: {en: Mapo tofu with shiitake, fr: Mapo tofu aux shiitakés, es: Mapo tofu con shiitake}
+short: {en: Mapo tofu, fr: Mapo tofu, es: Mapo tofu}
+description:
+  en: Trembling tofu in a hot, tongue-numbing Sichuan sauce, with mushrooms for the meat.
+  fr: Du tofu soyeux dans une sauce du Sichuan qui brûle et engourdit, en version végétale.
+  es: Tofu sedoso en una salsa de Sichuan que pica y adormece, con setas en vez de carne.
+cuisine: chinese
+category: stir-fry
+picture: hot-pepper
+vibes: [adventurous, cozy]
+effort: easy
+servings: 4
+minutes: {active: 25, total: 30}
+ingredients:
+  - {item: jasmine-rice, amount: 300 g, prep: rinsed}
+  - {item: water, amount: 480 ml}
+  - {item: sichuan-pepper, amount: 2 tsp}
+  - {item: vegetable-oil, amount: 4 tbsp}
+  - {item: shiitake, amount: 200 g, prep: finely-chopped}
+  - {item: doubanjiang, amount: 3 tbsp}
+  - {item: garlic-clove, amount: 3, prep: finely-chopped}
+  - {item: ginger, amount: 15 g, prep: finely-chopped}
+  - {item: chili-flakes, amount: 1 tsp}
+  - {item: vegetable-stock, amount: 300 ml, prep: cold}
+  - {item: soy-sauce, amount: 2 tsp}
+  - {item: silken-tofu, amount: 600 g, prep: cubed}
+  - {item: cornstarch, amount: 1 tbsp}
+  - {item: spring-onion, amount: 3, prep: in-thin-rounds}
+steps:
+  - uses: [jasmine-rice, water]
+    timers: [{en: Rice, fr: Riz, es: Arroz}]
+    en: Start with the rice. Boil it with the water, then cover and steam on very low heat for 12 minutes, until holes dot the surface. Keep it covered, off the heat.
+    fr: Commencez par le riz. Faites-le bouillir avec l'eau, couvrez et comptez 12 minutes à feu très doux, jusqu'à ce que la surface se creuse de petits trous. Gardez couvert hors du feu.
+    es: Empieza por el arroz. Cuando hierva con el agua, tápalo y déjalo 12 minutos a fuego muy suave, hasta que salgan agujeritos en la superficie. Resérvalo tapado.
+  - uses: [sichuan-pepper]
+    timers: [{en: Pepper, fr: Poivre, es: Pimienta}]
+    en: Toast the Sichuan pepper in a dry wok over medium heat for 1 minute, until it smells citrusy, and pound it to a powder.
+    fr: Grillez le poivre du Sichuan à sec dans un wok, 1 minute à feu moyen, jusqu'à ce qu'il sente les agrumes, puis pilez-le finement.
+    es: Tuesta la pimienta de Sichuan en un wok seco 1 minuto a fuego medio, hasta que huela a cítrico, y muélela en el mortero.
+  - uses: [vegetable-oil, shiitake]
+    timers: [{en: Mushrooms, fr: Shiitakés, es: Setas}]
+    en: Add the oil to the wok and fry the shiitake over high heat for 5 minutes, until shrunken and chewy.
+    fr: Versez l'huile dans le wok et faites rissoler les shiitakés 5 minutes à feu vif, jusqu'à ce qu'ils soient réduits et dorés.
+    es: Echa el aceite al wok y fríe las setas 5 minutos a fuego fuerte, hasta que mengüen y se doren.
+  - uses: [doubanjiang, garlic-clove, ginger, chili-flakes]
+    timers: [{en: Chili paste, fr: Pâte pimentée, es: Sofrito}]
+    en: Lower the heat to medium and stir in the doubanjiang, garlic, ginger and chili flakes for 2 minutes, until the oil runs deep red.
+    fr: Baissez à feu moyen et faites revenir le doubanjiang, l'ail, le gingembre et le piment 2 minutes, jusqu'à ce que l'huile soit rouge sombre.
+    es: Baja a fuego medio y sofríe el doubanjiang, el ajo, el jengibre y la guindilla 2 minutos, hasta que el aceite se tiña de rojo.
+  - uses: [vegetable-stock 4/5, soy-sauce, silken-tofu]
+    timers: [{en: Tofu, fr: Tofu, es: Tofu}]
+    en: Pour in most of the stock and the soy sauce. Slide in the tofu and simmer for 5 minutes, until hot and stained with sauce, nudging it rather than stirring.
+    fr: Mouillez avec presque tout le bouillon et la sauce soja. Glissez-y le tofu et laissez frémir 5 minutes, jusqu'à ce qu'il se colore, en le poussant sans le briser.
+    es: Moja con casi todo el caldo y la salsa de soja. Desliza dentro el tofu y cuece 5 minutos, hasta que tome color, empujándolo con cuidado para no romperlo.
+  - uses: [cornstarch, vegetable-stock 1/5, spring-onion]
+    timers: [{en: Thickening, fr: Liaison, es: Espesar}]
+    en: Mix the cornstarch with the remaining cold stock, drizzle it in and bubble for 1 minute, until glossy. Sprinkle with the ground pepper and spring onions and serve with the rice.
+    fr: Délayez la fécule dans le reste de bouillon froid, versez en filet et laissez épaissir 1 minute. Parsemez de poivre pilé et d'oignons nouveaux et servez avec le riz.
+    es: Disuelve la maicena en el caldo frío restante, viértela en hilo y hierve 1 minuto, hasta que brille. Espolvorea la pimienta molida y la cebolleta y sirve con el arroz.

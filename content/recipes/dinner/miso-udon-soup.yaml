@@ -1,0 +1,51 @@
+title: {en: Miso udon soup with mushrooms, fr: Soupe d'udon au miso et aux shiitakés, es: Sopa de udon con miso y setas}
+short: {en: Miso udon, fr: Udon au miso, es: Udon con miso}
+description:
+  en: Fat, slippery noodles and greens in a gentle broth of shiitake and miso.
+  fr: De grosses nouilles fondantes et de la verdure dans un bouillon doux au miso.
+  es: Fideos gruesos y verduras en un caldo suave de shiitake y miso.
+cuisine: japanese
+category: noodles
+picture: steaming-bowl
+vibes: [cozy, light, comforting]
+effort: easy
+servings: 4
+minutes: {active: 15, total: 25}
+ingredients:
+  - {item: sesame-oil, amount: 2 tsp}
+  - {item: shiitake, amount: 250 g, prep: sliced}
+  - {item: ginger, amount: 15 g, prep: in-matchsticks}
+  - {item: water, amount: 1440 ml}
+  - {item: soy-sauce, amount: 2 tbsp}
+  - {item: mirin, amount: 2 tbsp}
+  - {item: carrot, amount: 1, prep: in-thin-rounds}
+  - {item: udon, amount: 600 g}
+  - {item: spinach, amount: 150 g}
+  - {item: silken-tofu, amount: 300 g, prep: diced}
+  - {item: miso, amount: 6 tbsp}
+  - {item: spring-onion, amount: 2, prep: in-thin-rounds}
+  - {item: nori-sheet, amount: 1}
+steps:
+  - uses: [sesame-oil, shiitake, ginger]
+    timers: [{en: Mushrooms, fr: Shiitakés, es: Setas}]
+    en: Cook the shiitake and ginger in the sesame oil in a large pot over medium heat for 4 minutes, until the mushrooms slump and begin to color.
+    fr: Dans un faitout, faites revenir les shiitakés et le gingembre dans l'huile de sésame 4 minutes à feu moyen, jusqu'à ce qu'ils commencent à colorer.
+    es: En una olla grande, rehoga las setas y el jengibre en el aceite de sésamo 4 minutos a fuego medio, hasta que empiecen a tomar color.
+  - uses: [water, soy-sauce, mirin, carrot]
+    timers: [{en: Broth, fr: Bouillon, es: Caldo}]
+    en: Add the water, soy sauce, mirin and carrot. Bring to a boil and simmer for 7 minutes, until the carrot is tender and the broth amber.
+    fr: Ajoutez l'eau, la sauce soja, le mirin et la carotte. Portez à ébullition et laissez frémir 7 minutes, jusqu'à ce que la carotte soit tendre et le bouillon ambré.
+    es: Añade el agua, la salsa de soja, el mirin y la zanahoria. Cuando hierva, cuece 7 minutos, hasta que la zanahoria esté tierna y el caldo, ámbar.
+  - uses: [udon, spinach, silken-tofu]
+    timers: [{en: Udon, fr: Udon, es: Udon}]
+    en: Drop in the udon and cook for 2 minutes, until the strands come apart by themselves. Press in the spinach, add the tofu and turn off the heat.
+    fr: Plongez-y les udon 2 minutes, le temps qu'elles se détachent d'elles-mêmes. Enfoncez les épinards dans le bouillon, ajoutez le tofu et coupez le feu.
+    es: Echa los udon y cuécelos 2 minutos, hasta que se separen solos. Hunde las espinacas, añade el tofu y apaga el fuego.
+  - uses: [miso]
+    en: Dissolve the miso in a ladleful of broth and stir it gently back in. Do not boil the soup again, or it will lose its aroma.
+    fr: Délayez le miso dans une louche de bouillon et reversez délicatement. Ne faites plus bouillir, il perdrait son parfum.
+    es: Disuelve el miso en un cazo de caldo y devuélvelo a la olla con suavidad. No dejes que vuelva a hervir o perderá el aroma.
+  - uses: [spring-onion, nori-sheet]
+    en: Share the noodles among deep bowls, ladle over the rest and finish with the spring onions and crumbled nori.
+    fr: Répartissez les nouilles dans de grands bols, couvrez de soupe et terminez par les oignons nouveaux et le nori émietté.
+    es: Reparte los fideos en cuencos hondos, cúbrelos de sopa y termina con la cebolleta y el nori desmenuzado.

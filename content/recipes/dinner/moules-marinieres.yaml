@@ -1,0 +1,47 @@
+title: {en: Moules marinières, fr: Moules marinières, es: Mejillones al vino blanco}
+short: {en: Mussels in wine, fr: Moules marinières, es: Mejillones al vino}
+description:
+  en: A steaming pot of mussels in white wine and shallots, with bread for the broth.
+  fr: Une marmite fumante de moules au vin blanc et à l'échalote, et du pain pour le jus.
+  es: Una olla humeante de mejillones con vino y chalota, y pan para el caldo.
+cuisine: french
+category: fish
+picture: oyster
+vibes: [light, cozy]
+effort: easy
+servings: 4
+minutes: {active: 25, total: 30}
+ingredients:
+  - {item: mussels, amount: 2.5 kg}
+  - {item: butter, amount: 30 g}
+  - {item: shallot, amount: 4, prep: snipped}
+  - {item: garlic-clove, amount: 2, prep: finely-chopped}
+  - {item: white-wine, amount: 240 ml}
+  - {item: thyme-sprig, amount: 3}
+  - {item: bay-leaf, amount: 1}
+  - {item: parsley, amount: 20 g, prep: chopped}
+  - {item: black-pepper, amount: to taste}
+  - {item: baguette, amount: to serve}
+steps:
+  - uses: [mussels]
+    en: Scrub the mussels under cold running water and pull off their beards. Throw away any that are cracked, or that stay open when tapped.
+    fr: Grattez les moules sous l'eau froide et ébarbez-les. Jetez celles qui sont cassées ou qui ne se referment pas quand vous les tapotez.
+    es: Raspa los mejillones bajo el grifo y arráncales las barbas. Tira los rotos y los que no se cierren al darles un golpecito.
+  - uses: [butter, shallot, garlic-clove]
+    timers: [{en: Shallots, fr: Échalotes, es: Chalotas}]
+    en: In your largest pot, soften the shallots and garlic in the butter over medium heat for 4 minutes, until clear but not colored.
+    fr: Dans votre plus grand faitout, faites suer les échalotes et l'ail dans le beurre 4 minutes à feu moyen, sans coloration.
+    es: En tu olla más grande, pocha las chalotas y el ajo en la mantequilla 4 minutos a fuego medio, sin que tomen color.
+  - uses: [white-wine, thyme-sprig, bay-leaf]
+    timers: [{en: Wine, fr: Vin, es: Vino}]
+    en: Add the wine, thyme and bay leaf and boil over high heat for 2 minutes, until it no longer smells of alcohol.
+    fr: Ajoutez le vin, le thym et le laurier et faites bouillir 2 minutes à feu vif, jusqu'à ce que l'odeur d'alcool se dissipe.
+    es: Añade el vino, el tomillo y el laurel y hierve 2 minutos a fuego fuerte, hasta que no huela a alcohol.
+  - timers: [{en: Mussels, fr: Moules, es: Mejillones}]
+    en: Tip in the mussels, clamp on the lid and steam for 5–7 minutes, shaking the pot now and then, until the shells gape. Discard any that stay shut.
+    fr: Versez les moules, couvrez et laissez cuire 5 à 7 minutes en secouant de temps en temps, jusqu'à ce qu'elles soient grandes ouvertes. Jetez celles restées fermées.
+    es: Echa los mejillones, tapa y cuece de 5 a 7 minutos, sacudiendo la olla de vez en cuando, hasta que se abran bien. Desecha los que sigan cerrados.
+  - uses: [parsley, black-pepper, baguette]
+    en: Toss with the parsley and pepper; the broth is salty enough. Ladle into deep bowls, leaving the gritty last drops behind, and serve with the baguette.
+    fr: Ajoutez le persil et du poivre ; le jus est assez salé. Servez à la louche en laissant le fond sableux, avec la baguette.
+    es: Mezcla con el perejil y pimienta; el caldo ya está salado. Sirve en platos hondos, sin apurar el fondo por si tiene arena, con el pan.

@@ -1,0 +1,53 @@
+title: {en: Red lentil dal, fr: Dal de lentilles corail, es: Dal de lentejas rojas}
+short: {en: Red lentil dal, fr: Dal de lentilles, es: Dal de lentejas}
+description:
+  en: Soft golden lentils woken up with sizzling cumin and garlic, over basmati rice.
+  fr: Des lentilles fondantes réveillées par le cumin et l'ail grésillants, sur du riz basmati.
+  es: Lentejas melosas con un refrito de comino y ajo, sobre arroz basmati.
+cuisine: indian
+category: pulses
+picture: bowl-with-spoon
+vibes: [comforting, cozy]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 35}
+ingredients:
+  - {item: red-lentils, amount: 300 g, prep: rinsed}
+  - {item: water, amount: 1080 ml}
+  - {item: turmeric, amount: 1 tsp}
+  - {item: ginger, amount: 20 g, prep: peeled-grated}
+  - {item: salt, amount: 1 1/2 tsp}
+  - {item: basmati-rice, amount: 250 g, prep: rinsed}
+  - {item: vegetable-oil, amount: 4 tbsp}
+  - {item: cumin-seeds, amount: 2 tsp}
+  - {item: onion, amount: 1, prep: finely-chopped}
+  - {item: garlic-clove, amount: 4, prep: thinly-sliced}
+  - {item: chili-flakes, amount: 1/2 tsp}
+  - {item: tomato, amount: 2, prep: diced}
+  - {item: lemon-juice, amount: 1 tbsp}
+  - {item: cilantro, amount: 10 g, prep: chopped}
+steps:
+  - uses: [red-lentils, water, turmeric, ginger, salt]
+    timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
+    en: Bring the lentils and water to a boil in a saucepan and skim off the foam. Add the turmeric, ginger and salt and simmer on low, lid ajar, for 20 minutes, until the lentils collapse.
+    fr: Portez les lentilles et l'eau à ébullition dans une casserole et écumez. Ajoutez le curcuma, le gingembre et le sel, puis laissez mijoter 20 minutes à feu doux, couvercle entrouvert, jusqu'à ce qu'elles se défassent.
+    es: Lleva a ebullición las lentejas con el agua en un cazo y retira la espuma. Añade la cúrcuma, el jengibre y la sal y cuece 20 minutos a fuego suave, medio tapado, hasta que se deshagan.
+  - uses: [basmati-rice]
+    timers: [{en: Rice, fr: Riz, es: Arroz}]
+    en: Meanwhile, boil the rice in a large pot, as you would pasta, for 10 minutes, until tender. Drain it and leave it covered in its pot.
+    fr: En parallèle, faites bouillir le riz 10 minutes dans une grande casserole, comme des pâtes, jusqu'à ce qu'il soit tendre. Égouttez-le et gardez-le à couvert.
+    es: Entretanto, hierve el arroz 10 minutos en una olla grande, como si fuera pasta, hasta que esté tierno. Escúrrelo y déjalo tapado.
+  - uses: [vegetable-oil, cumin-seeds, onion]
+    timers: [{en: Onion, fr: Oignon, es: Cebolla}]
+    en: Heat the oil in a frying pan over medium-high heat and add the cumin. As soon as it crackles, add the onion and fry for 6 minutes, until brown at the edges.
+    fr: Chauffez l'huile dans une poêle à feu assez vif et jetez-y le cumin. Dès qu'il crépite, ajoutez l'oignon et faites-le revenir 6 minutes, jusqu'à ce que ses bords brunissent.
+    es: Calienta el aceite en una sartén a fuego medio-alto y echa el comino. En cuanto chisporrotee, añade la cebolla y fríela 6 minutos, hasta que se tuesten los bordes.
+  - uses: [garlic-clove, chili-flakes, tomato]
+    timers: [{en: Garlic, fr: Ail, es: Ajo}, {en: Tomatoes, fr: Tomates, es: Tomates}]
+    en: Stir in the garlic and chili flakes for 1 minute, until fragrant, then cook the tomatoes with them for 4 minutes, until pulpy.
+    fr: Faites-y blondir l'ail avec le piment 1 minute, puis ajoutez les tomates et laissez-les fondre 4 minutes en compotée.
+    es: Dora el ajo con la guindilla 1 minuto, agrega los tomates y sofríe 4 minutos, hasta que estén deshechos.
+  - uses: [lemon-juice, cilantro]
+    en: Whisk the lentils until creamy, then swirl in the contents of the frying pan and the lemon juice. Ladle over the rice and top with cilantro.
+    fr: Fouettez les lentilles pour les rendre crémeuses, puis ajoutez le contenu de la poêle et le jus de citron. Servez sur le riz, avec la coriandre.
+    es: Bate las lentejas con varillas hasta que estén cremosas y añade el refrito y el zumo de limón. Sirve sobre el arroz, con el cilantro.

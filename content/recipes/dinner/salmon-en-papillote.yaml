@@ -1,0 +1,43 @@
+title: {en: Salmon en papillote, fr: Papillotes de saumon au fenouil, es: Salmón en papillote}
+short: {en: Salmon parcels, fr: Saumon en papillote, es: Salmón en papillote}
+description:
+  en: Salmon steamed in paper with fennel, zucchini and lemon, to tear open at the table.
+  fr: Du saumon cuit dans sa vapeur avec fenouil, courgette et citron, à ouvrir à table.
+  es: Salmón hecho en su vapor con hinojo, calabacín y limón, para abrir en la mesa.
+cuisine: french
+category: fish
+picture: fish
+vibes: [light, fresh]
+effort: easy
+servings: 4
+minutes: {active: 15, total: 30}
+ingredients:
+  - {item: fennel-bulb, amount: 1, prep: thinly-sliced}
+  - {item: zucchini, amount: 2, prep: in-thin-rounds}
+  - {item: olive-oil, amount: 2 tbsp}
+  - {item: salt, amount: 1 tsp}
+  - {item: salmon-fillet, amount: 4, prep: skinless}
+  - {item: black-pepper, amount: to taste}
+  - {item: lemon, amount: 1}
+  - {item: white-wine, amount: 4 tbsp}
+  - {item: dill, amount: 15 g, prep: snipped}
+steps:
+  - en: Heat the oven to 200 °C (400 °F) with a baking sheet inside. For each person, cut a square of parchment paper as long as your forearm and crease it down the middle.
+    fr: Préchauffez le four à 200 °C (400 °F) avec une plaque. Découpez pour chaque convive un carré de papier cuisson long comme l'avant-bras et marquez un pli au milieu.
+    es: Calienta el horno a 200 °C (400 °F) con una bandeja dentro. Corta por persona un cuadrado de papel de horno del largo de tu antebrazo y marca un pliegue en el centro.
+  - uses: [fennel-bulb, zucchini, olive-oil, salt 1/2]
+    en: Toss the fennel and zucchini with the oil and half the salt; they must be paper-thin to cook in time. Make a bed of them beside each crease.
+    fr: Mélangez le fenouil et les courgettes avec l'huile et la moitié du sel ; ils doivent être très fins pour cuire à temps. Faites-en un lit le long de chaque pli.
+    es: Mezcla el hinojo y los calabacines con el aceite y la mitad de la sal; deben ser finísimos para hacerse a tiempo. Forma una cama junto a cada pliegue.
+  - uses: [salmon-fillet, salt 1/2, black-pepper, lemon 1/2, white-wine]
+    en: Set the salmon on top and season with the remaining salt and some pepper. Cover with thin slices cut from half the lemon and spoon over the wine.
+    fr: Posez le saumon dessus, avec le reste du sel et du poivre. Couvrez de fines rondelles taillées dans la moitié du citron et arrosez de vin.
+    es: Coloca encima el salmón, con el resto de la sal y pimienta. Cúbrelo con la mitad del limón en rodajas finas y riega con el vino.
+  - timers: [{en: Parcels, fr: Papillotes, es: Papillotes}]
+    en: Fold the paper over and pleat the edges tightly. Bake on the hot sheet for 13–15 minutes, until the parcels puff and the fish flakes.
+    fr: Rabattez le papier et plissez les bords bien serré. Enfournez sur la plaque chaude 13 à 15 minutes, jusqu'à ce que les papillotes gonflent et que la chair s'effeuille.
+    es: Dobla el papel y sella los bordes con pliegues apretados. Hornea en la bandeja caliente de 13 a 15 minutos, hasta que se inflen y el pescado se separe en lascas.
+  - uses: [dill, lemon 1/2]
+    en: Slit the parcels open on the plates, minding the steam. Add the dill and a squeeze from the rest of the lemon.
+    fr: Fendez les papillotes dans les assiettes en prenant garde à la vapeur. Ajoutez l'aneth et pressez le reste du citron.
+    es: Abre los paquetes en el plato, con cuidado del vapor. Añade el eneldo y exprime el limón restante.

@@ -1,0 +1,47 @@
+title: {en: Sole meunière, fr: Filets de sole meunière, es: Lenguado a la meunière}
+short: {en: Sole meunière, fr: Sole meunière, es: Lenguado meunière}
+description:
+  en: Golden fillets under foaming brown butter, lemon and parsley, with new potatoes.
+  fr: Des filets dorés sous un beurre noisette mousseux, citron et persil, avec des pommes vapeur.
+  es: Filetes dorados con mantequilla tostada, limón y perejil, y patatas nuevas.
+cuisine: french
+category: fish
+picture: fish
+vibes: [indulgent]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 30}
+ingredients:
+  - {item: new-potato, amount: 700 g, prep: halved}
+  - {item: salt, amount: 2 tsp}
+  - {item: sole-fillet, amount: 600 g, prep: patted-dry}
+  - {item: black-pepper, amount: to taste}
+  - {item: flour, amount: 50 g}
+  - {item: vegetable-oil, amount: 2 tbsp}
+  - {item: butter, amount: 120 g}
+  - {item: lemon-juice, amount: 3 tbsp}
+  - {item: parsley, amount: 10 g, prep: finely-chopped}
+steps:
+  - uses: [new-potato, salt 1/2]
+    timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
+    en: Cover the potatoes with cold water, add half the salt and simmer for 15 minutes, until a knife meets no resistance. Drain and keep covered.
+    fr: Couvrez les pommes de terre d'eau froide, ajoutez la moitié du sel et laissez frémir 15 minutes, jusqu'à ce que la lame y entre sans effort. Égouttez et couvrez.
+    es: Cubre las patatas con agua fría, añade la mitad de la sal y cuécelas 15 minutos, hasta que el cuchillo entre sin esfuerzo. Escúrrelas y tápalas.
+  - uses: [sole-fillet, salt 1/2, black-pepper, flour]
+    en: Just before frying, season the sole with the remaining salt and some pepper. Press into the flour and pat off all but a veil.
+    fr: Au dernier moment, assaisonnez la sole avec le reste du sel et du poivre. Passez les filets dans la farine et tapotez pour n'en laisser qu'un voile.
+    es: Justo antes de freír, sazona el lenguado con el resto de la sal y pimienta. Pásalo por la harina y sacúdelo hasta dejar solo un velo.
+  - uses: [vegetable-oil, butter 1/4]
+    timers: [{en: First side, fr: Première face, es: Primera cara}, {en: Second side, fr: Seconde face, es: Segunda cara}]
+    en: Heat the oil and a knob of the butter in a 30 cm (12-inch) nonstick pan over medium-high heat. Fry the fish in batches for 2 minutes, until golden, then turn for 1 minute, until opaque. Move to warm plates.
+    fr: Chauffez l'huile et une noix du beurre à feu assez vif dans une poêle antiadhésive de 30 cm (12 po). Dorez les filets par fournées 2 minutes, puis retournez-les 1 minute, jusqu'à ce qu'ils soient opaques. Gardez au chaud.
+    es: Calienta el aceite y una nuez de la mantequilla a fuego medio-alto en una sartén antiadherente de 30 cm (12 pulgadas). Dora los filetes por tandas 2 minutos y dales la vuelta 1 minuto, hasta que estén opacos. Resérvalos calientes.
+  - uses: [butter 3/4]
+    timers: [{en: Brown butter, fr: Beurre noisette, es: Mantequilla}]
+    en: Wipe out the pan and cook the rest of the butter over medium heat for 2–3 minutes, until it falls quiet and turns the color of hazelnuts.
+    fr: Essuyez la poêle et faites-y cuire le reste du beurre 2 à 3 minutes à feu moyen, jusqu'à ce qu'il cesse de chanter et devienne noisette.
+    es: Limpia la sartén y cocina el resto de la mantequilla de 2 a 3 minutos a fuego medio, hasta que deje de sonar y tome color avellana.
+  - uses: [lemon-juice, parsley]
+    en: Off the heat, add the lemon juice and parsley at arm's length. Spoon the foaming butter over the fish and potatoes.
+    fr: Hors du feu, ajoutez le jus de citron et le persil en vous écartant. Nappez le poisson et les pommes de terre de ce beurre mousseux.
+    es: Fuera del fuego, añade el zumo de limón y el perejil, apartándote un poco. Riega el pescado y las patatas con la mantequilla espumosa.

@@ -1,0 +1,54 @@
+title: {en: Steak au poivre, fr: Steak au poivre, es: Filete a la pimienta}
+short: {en: Steak au poivre, fr: Steak au poivre, es: Filete a la pimienta}
+description:
+  en: Bistro steak in a crust of cracked pepper, with a brandy and cream pan sauce.
+  fr: Le steak du bistrot en croûte de poivre, avec sa sauce à la crème et au cognac.
+  es: Lomo con costra de pimienta y una salsa de nata y brandy, como en un bistró.
+cuisine: french
+category: meat
+picture: cut-of-meat
+vibes: [indulgent]
+effort: easy
+servings: 4
+minutes: {active: 25, total: 30}
+ingredients:
+  - {item: peppercorns, amount: 2 tbsp}
+  - {item: sirloin, amount: 800 g, prep: patted-dry}
+  - {item: salt, amount: 1 1/4 tsp}
+  - {item: vegetable-oil, amount: 1 tbsp}
+  - {item: butter, amount: 40 g}
+  - {item: shallot, amount: 2, prep: snipped}
+  - {item: brandy, amount: 60 ml}
+  - {item: beef-stock, amount: 180 ml}
+  - {item: heavy-cream, amount: 180 ml}
+  - {item: dijon-mustard, amount: 1 tsp}
+  - {item: salad-leaves, amount: to serve}
+steps:
+  - uses: [peppercorns, sirloin, salt]
+    en: Crack the peppercorns coarsely under a heavy pan. Cut the sirloin into thumb-thick steaks, season with the salt and press them into the pepper.
+    fr: Concassez le poivre sous une casserole lourde. Taillez le faux-filet en steaks épais comme le pouce, assaisonnez-les avec le sel et pressez-les dans le poivre.
+    es: Rompe la pimienta con el fondo de un cazo pesado. Corta el lomo en filetes de un dedo de grosor, sazónalos con la sal y apriétalos contra la pimienta.
+  - uses: [vegetable-oil]
+    timers: [{en: First side, fr: Première face, es: Primera cara}]
+    en: Heat the oil in a heavy 30 cm (12-inch) frying pan over medium-high heat. Sear the steaks without moving them for 3 minutes, until darkly crusted.
+    fr: Chauffez l'huile à feu assez vif dans une poêle épaisse de 30 cm (12 po). Saisissez les steaks 3 minutes sans y toucher, jusqu'à ce qu'une croûte se forme.
+    es: Calienta el aceite a fuego medio-alto en una sartén gruesa de 30 cm (12 pulgadas). Marca los filetes 3 minutos sin moverlos, hasta que hagan costra.
+  - uses: [butter 1/2]
+    timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
+    en: Turn them, add half the butter and baste for 2–3 minutes, to 54 °C (130 °F) for medium-rare. Let them rest on a warm plate while you make the sauce.
+    fr: Retournez-les, ajoutez la moitié du beurre et arrosez 2 à 3 minutes, jusqu'à 54 °C (130 °F) pour une viande saignante. Laissez reposer sur un plat chaud le temps de faire la sauce.
+    es: Dales la vuelta, añade la mitad de la mantequilla y báñalos de 2 a 3 minutos, hasta 54 °C (130 °F) si los quieres poco hechos. Déjalos reposar en un plato caliente.
+  - uses: [butter 1/2, shallot, brandy]
+    timers: [{en: Shallots, fr: Échalotes, es: Chalotas}]
+    en: Pour off the fat and soften the shallots in the remaining butter over medium heat for 2 minutes, until golden. Turn off the burner before adding the brandy, since it can catch fire, and scrape the pan.
+    fr: Jetez le gras et faites blondir les échalotes dans le reste du beurre 2 minutes à feu moyen. Éteignez avant de verser le cognac, qui peut s'enflammer, et décollez les sucs.
+    es: Retira la grasa y dora las chalotas en el resto de la mantequilla 2 minutos a fuego medio. Apaga el fuego antes de echar el brandy, que puede prender, y rasca el fondo.
+  - uses: [beef-stock, heavy-cream, dijon-mustard]
+    timers: [{en: Stock, fr: Bouillon, es: Caldo}, {en: Cream, fr: Crème, es: Nata}]
+    en: Add the stock and boil over high heat for 3 minutes, until syrupy. Whisk in the cream and mustard and simmer for 3 minutes, until a spoon leaves a trail.
+    fr: Ajoutez le bouillon et réduisez 3 minutes à feu vif, jusqu'à consistance sirupeuse. Incorporez la crème et la moutarde et laissez frémir 3 minutes, jusqu'à ce que la sauce nappe.
+    es: Añade el caldo y redúcelo 3 minutos a fuego fuerte, hasta que parezca un jarabe. Incorpora la nata y la mostaza y cuece 3 minutos, hasta que la cuchara deje surco.
+  - uses: [salad-leaves]
+    en: Stir the resting juices into the sauce and pour it over the steaks. Serve with the salad leaves.
+    fr: Reversez le jus de repos dans la sauce et nappez-en les steaks. Accompagnez de mesclun.
+    es: Añade a la salsa el jugo del reposo y viértela sobre la carne. Acompaña con las lechugas.

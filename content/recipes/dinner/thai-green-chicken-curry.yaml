@@ -1,0 +1,51 @@
+title: {en: Thai green chicken curry, fr: Curry vert de poulet, es: Curry verde de pollo}
+short: {en: Green curry, fr: Curry vert, es: Curry verde}
+description:
+  en: Chicken and eggplant in a fiery coconut broth scented with lime leaves and basil.
+  fr: Poulet et aubergine dans un lait de coco ardent, parfumé au combava et au basilic.
+  es: Pollo y berenjena en un caldo de coco bien picante, con lima kaffir y albahaca.
+cuisine: thai
+category: curry
+picture: coconut
+vibes: [cozy, adventurous]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 30}
+ingredients:
+  - {item: jasmine-rice, amount: 300 g, prep: rinsed}
+  - {item: water, amount: 600 ml}
+  - {item: vegetable-oil, amount: 1 tbsp}
+  - {item: coconut-milk, amount: 480 ml}
+  - {item: green-curry-paste, amount: 3 tbsp}
+  - {item: chicken-thigh, amount: 600 g, prep: in-strips}
+  - {item: eggplant, amount: 1, prep: diced}
+  - {item: makrut-lime-leaf, amount: 4, prep: torn}
+  - {item: fish-sauce, amount: 2 tbsp}
+  - {item: brown-sugar, amount: 2 tsp}
+  - {item: thai-basil, amount: 20 g, prep: leaves}
+  - {item: red-chili, amount: 1, prep: in-thin-rounds}
+steps:
+  - uses: [jasmine-rice, water 3/4]
+    timers: [{en: Rice, fr: Riz, es: Arroz}]
+    en: Bring the rice to a boil with most of the water. Cover and cook on the lowest heat for 12 minutes, until dry, then leave it off the heat with the lid on.
+    fr: Portez le riz à ébullition avec la plus grande partie de l'eau. Couvrez, laissez absorber 12 minutes à feu minimum, puis réservez hors du feu sans découvrir.
+    es: Lleva a ebullición el arroz con la mayor parte del agua. Tapa, cuece 12 minutos al mínimo, hasta que esté seco, y apártalo sin destapar.
+  - uses: [vegetable-oil, coconut-milk 1/4, green-curry-paste]
+    timers: [{en: Curry paste, fr: Pâte de curry, es: Pasta de curry}]
+    en: In a wok over medium heat, fry the curry paste with the oil and the thick top of the coconut milk for 3–4 minutes, until green oil seeps out.
+    fr: Dans un wok à feu moyen, faites revenir la pâte de curry avec l'huile et la partie épaisse du lait de coco 3 à 4 minutes, jusqu'à voir perler une huile verte.
+    es: En un wok a fuego medio, fríe la pasta de curry con el aceite y la parte espesa de la leche de coco de 3 a 4 minutos, hasta que suelte una grasa verde.
+  - uses: [chicken-thigh]
+    timers: [{en: Chicken, fr: Poulet, es: Pollo}]
+    en: Turn the chicken in the paste for 2 minutes, until coated and white on the outside.
+    fr: Enrobez-y le poulet pendant 2 minutes, jusqu'à ce qu'il blanchisse en surface.
+    es: Rehoga el pollo en la pasta 2 minutos, hasta que esté blanco por fuera.
+  - uses: [coconut-milk 3/4, water 1/4, eggplant, makrut-lime-leaf]
+    timers: [{en: Curry, fr: Curry, es: Curry}]
+    en: Add the remaining coconut milk and water, the eggplant and the lime leaves. Simmer for 10–12 minutes, pushing the eggplant under, until it is soft and the chicken reaches 74 °C (165 °F).
+    fr: Ajoutez le reste du lait de coco et de l'eau, l'aubergine et les feuilles de combava. Laissez frémir 10 à 12 minutes en immergeant l'aubergine, jusqu'à ce qu'elle soit fondante et le poulet à 74 °C (165 °F).
+    es: Añade el resto de la leche de coco y del agua, la berenjena y las hojas de lima. Cuece de 10 a 12 minutos, hundiendo la berenjena, hasta que esté blanda y el pollo llegue a 74 °C (165 °F).
+  - uses: [fish-sauce, brown-sugar, thai-basil, red-chili]
+    en: Season with the fish sauce and sugar. Turn off the heat, stir in the basil and chili, and spoon over the rice.
+    fr: Assaisonnez avec la sauce nuoc-mâm et la cassonade. Coupez le feu, ajoutez le basilic et le piment et servez sur le riz.
+    es: Sazona con la salsa de pescado y el azúcar. Apaga el fuego, echa la albahaca y la guindilla y sirve sobre el arroz.

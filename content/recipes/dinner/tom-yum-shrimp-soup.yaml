@@ -1,0 +1,50 @@
+title: {en: Tom yum shrimp soup, fr: Soupe tom yum aux crevettes, es: Sopa tom yum de gambas}
+short: {en: Tom yum, fr: Tom yum, es: Tom yum}
+description:
+  en: A clear, searingly hot and sour broth, heady with lemongrass and lime leaf.
+  fr: Un bouillon clair, acide et très piquant, qui embaume la citronnelle et le combava.
+  es: Un caldo claro, ácido y muy picante, perfumado con hierba limón y lima kaffir.
+cuisine: thai
+category: soup
+picture: shrimp
+vibes: [light, adventurous, cozy]
+effort: easy
+servings: 4
+minutes: {active: 15, total: 30}
+ingredients:
+  - {item: lemongrass-stalk, amount: 3}
+  - {item: red-chili, amount: 3, prep: halved}
+  - {item: chicken-stock, amount: 1440 ml}
+  - {item: ginger, amount: 40 g, prep: sliced}
+  - {item: makrut-lime-leaf, amount: 6, prep: torn}
+  - {item: mushroom, amount: 250 g, prep: quartered}
+  - {item: cherry-tomato, amount: 200 g, prep: halved}
+  - {item: shrimp, amount: 500 g}
+  - {item: fish-sauce, amount: 3 tbsp}
+  - {item: sugar, amount: 2 tsp}
+  - {item: lime-juice, amount: 5 tbsp}
+  - {item: cilantro, amount: 15 g, prep: roughly-chopped}
+steps:
+  - uses: [lemongrass-stalk, red-chili]
+    en: Bash the lemongrass and chilies with a rolling pin until they split, then cut the stalks into finger lengths.
+    fr: Écrasez la citronnelle et les piments au rouleau pour les faire éclater, puis coupez les tiges en tronçons.
+    es: Golpea la hierba limón y las guindillas con un rodillo hasta que se abran, y corta los tallos en trozos de un dedo.
+  - uses: [chicken-stock, ginger, makrut-lime-leaf]
+    timers: [{en: Broth, fr: Bouillon, es: Caldo}]
+    en: Put them in a pot with the stock, ginger and lime leaves. Cover and simmer for 10 minutes, until strongly perfumed. Fish out the aromatics, which are too woody to eat.
+    fr: Mettez-les dans une casserole avec le bouillon, le gingembre et les feuilles de combava. Laissez frémir 10 minutes à couvert, jusqu'à ce que tout embaume, puis retirez les aromates, trop fibreux.
+    es: Ponlos en una olla con el caldo, el jengibre y las hojas de lima. Tapa y cuece 10 minutos, hasta que esté muy perfumado. Retira los aromáticos, que son leñosos.
+  - uses: [mushroom, cherry-tomato]
+    timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
+    en: Add the mushrooms and tomatoes and cook over medium heat for 4 minutes, until the tomato skins wrinkle.
+    fr: Ajoutez les champignons et les tomates et laissez cuire 4 minutes à feu moyen, jusqu'à ce que les peaux se plissent.
+    es: Añade los champiñones y los tomates y cuece 4 minutos a fuego medio, hasta que se les arrugue la piel.
+  - uses: [shrimp, fish-sauce, sugar]
+    timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
+    en: Slip in the shrimp with the fish sauce and sugar and poach for 2–3 minutes, until pink and loosely curled.
+    fr: Plongez-y les crevettes avec la sauce nuoc-mâm et le sucre et pochez 2 à 3 minutes, jusqu'à ce qu'elles soient roses et recourbées.
+    es: Echa las gambas con la salsa de pescado y el azúcar y cuécelas de 2 a 3 minutos, hasta que estén rosadas y curvadas.
+  - uses: [lime-juice, cilantro]
+    en: Take the pot off the heat before adding the lime juice, as boiling dulls it. It should taste sour first, then salty and hot. Top with the cilantro.
+    fr: Retirez du feu avant d'ajouter le jus de citron vert, que l'ébullition ternit. La soupe doit être d'abord acide, puis salée et piquante. Parsemez de coriandre.
+    es: Aparta la olla antes de añadir el zumo de lima, que pierde fuerza al hervir. Debe saber primero ácida y luego salada y picante. Termina con el cilantro.
