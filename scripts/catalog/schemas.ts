@@ -1,0 +1,83 @@
+import * as v from 'valibot';
+
+import {INGREDIENT_KINDS} from '../../src/domain/ingredients/types';
+import {CATEGORIES, CUISINES, EFFORTS, VIBES} from '../../src/domain/recipes/tags';
+import {MAX_SERVINGS} from '../../src/domain/recipes/servings';
+
+const MAX_WHEEL_WORD = 12;
+
+const text = (maxLength: number): v.GenericSchema<string> =>
+  v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(maxLength));
+
+const inEachLanguage = <Schema extends v.GenericSchema>(
+  schema: Schema,
+): {en: Schema; fr: Schema; es: Schema} => ({en: schema, fr: schema, es: schema});
+
+const positiveInteger = v.pipe(v.number(), v.integer(), v.minValue(1));
+
+const wheelTitle = v.pipe(
+  text(20),
+  v.check(
+    (title) => title.split(/[ -]/).every((word) => word.length <= MAX_WHEEL_WORD),
+    `A word over ${MAX_WHEEL_WORD} characters does not fit a slice`,
+  ),
+);
+
+export const recipeSchema = v.strictObject({
+  title: v.strictObject(inEachLanguage(text(80))),
+  short: v.strictObject(inEachLanguage(wheelTitle)),
+  description: v.strictObject(inEachLanguage(text(100))),
+  cuisine: v.picklist(CUISINES),
+  category: v.picklist(CATEGORIES),
+  picture: v.optional(v.string()),
+  vibes: v.pipe(v.array(v.picklist(VIBES)), v.minLength(1), v.maxLength(3)),
+  effort: v.picklist(EFFORTS),
+  servings: v.pipe(positiveInteger, v.maxValue(MAX_SERVINGS)),
+  minutes: v.strictObject({active: positiveInteger, total: positiveInteger}),
+  pan: v.optional(v.boolean(), false),
+  ingredients: v.array(
+    v.strictObject({
+      item: v.string(),
+      amount: v.pipe(v.union([v.string(), v.number()]), v.transform(String)),
+      prep: v.optional(v.string()),
+    }),
+  ),
+  steps: v.pipe(
+    v.array(
+      v.strictObject({
+        uses: v.optional(
+          v.array(
+            v.pipe(v.string(), v.regex(/^\S+( [1-9]\d*\/[1-9]\d*)?$/, 'Not "id" or "id 1/2"')),
+          ),
+          [],
+        ),
+        timers: v.optional(v.array(v.strictObject(inEachLanguage(text(30)))), []),
+        ...inEachLanguage(text(300)),
+      }),
+    ),
+    v.minLength(3),
+  ),
+});
+export type RecipeFile = v.InferOutput<typeof recipeSchema>;
+
+const genderedNoun = v.pipe(
+  v.string(),
+  v.regex(/^[^/]+(\/[^/]+)? \([mf]p?\)$/, 'Not "singular/plural (m)", "noun (f)" or "nouns (mp)"'),
+);
+
+export const lexiconSchema = v.record(
+  v.string(),
+  v.strictObject({
+    kind: v.picklist(INGREDIENT_KINDS),
+    en: v.string(),
+    fr: genderedNoun,
+    es: genderedNoun,
+    elide: v.optional(v.boolean()),
+    cup: v.optional(positiveInteger),
+    liquid: v.optional(v.literal(true)),
+    aka: v.optional(v.array(v.string())),
+  }),
+);
+export type IngredientFile = v.InferOutput<typeof lexiconSchema>[string];
+
+export const preparationsSchema = v.record(v.string(), v.strictObject(inEachLanguage(v.string())));

@@ -1,0 +1,2 @@
+export const MIN_SERVINGS = 1;
+export const MAX_SERVINGS = 12;
