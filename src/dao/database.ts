@@ -1,0 +1,71 @@
+import {deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase} from 'expo-sqlite';
+
+import {createSerialQueue} from '../domain/serialQueue';
+import {MIGRATIONS} from './migrations';
+
+const DATABASE_NAME = 'forkspin.db';
+
+export class NewerDatabaseError extends Error {}
+
+// One connection and one queue, because a transaction absorbs any query that overlaps it.
+const enqueue = createSerialQueue();
+let connection: SQLiteDatabase | undefined;
+
+const migrate = async (db: SQLiteDatabase): Promise<void> => {
+  const row = await db.getFirstAsync<{user_version: number}>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Format version ${version}`);
+
+  await db.execAsync(
+    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
+  );
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index < version) continue;
+    await db.execAsync(`BEGIN; ${migration} PRAGMA user_version = ${index + 1}; COMMIT`);
+  }
+};
+
+const connect = async (): Promise<SQLiteDatabase> => {
+  const db = await openDatabaseAsync(DATABASE_NAME);
+  try {
+    await migrate(db);
+    return db;
+  } catch (error) {
+    // Closing also rolls back a migration that failed halfway.
+    await db.closeAsync();
+    throw error;
+  }
+};
+
+export const withDatabase = <T>(task: (db: SQLiteDatabase) => Promise<T>): Promise<T> =>
+  enqueue(async () => task((connection ??= await connect())));
+
+export const write = (sql: string, ...params: (string | number | null)[]): Promise<void> =>
+  withDatabase(async (db) => {
+    await db.runAsync(sql, params);
+  });
+
+export const readAll = <Row>(sql: string, ...params: (string | number)[]): Promise<Row[]> =>
+  withDatabase((db) => db.getAllAsync<Row>(sql, params));
+
+export const eraseAllRows = (): Promise<void> =>
+  withDatabase(async (db) => {
+    const tables = await db.getAllAsync<{name: string}>(
+      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
+    );
+    await db.withTransactionAsync(() =>
+      db.execAsync(tables.map(({name}) => `DELETE FROM "${name}"`).join(';')),
+    );
+  });
+
+/** Leaves no deleted text in the file or its journal. */
+export const compactDatabase = (): Promise<void> =>
+  withDatabase((db) => db.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'));
+
+/** The last resort for a file that will not open. */
+export const deleteDatabase = (): Promise<void> =>
+  enqueue(async () => {
+    await connection?.closeAsync();
+    connection = undefined;
+    await deleteDatabaseAsync(DATABASE_NAME);
+  });

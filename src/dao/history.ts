@@ -1,0 +1,41 @@
+import type {Favorite, MealLog, Note, Rating} from '../domain/history/types';
+import {readAll, write} from './database';
+
+export const readFavorites = (): Promise<Favorite[]> =>
+  readAll('SELECT * FROM favorites ORDER BY createdAt DESC');
+
+export const insertFavorite = ({recipeId, createdAt}: Favorite): Promise<void> =>
+  write('INSERT OR IGNORE INTO favorites VALUES (?, ?)', recipeId, createdAt);
+
+export const deleteFavorite = (recipeId: string): Promise<void> =>
+  write('DELETE FROM favorites WHERE recipeId = ?', recipeId);
+
+export const readNotes = (): Promise<Note[]> => readAll('SELECT * FROM notes');
+
+export const upsertNote = ({recipeId, id, text, updatedAt}: Note): Promise<void> =>
+  write('INSERT OR REPLACE INTO notes VALUES (?, ?, ?, ?)', recipeId, id, text, updatedAt);
+
+export const deleteNote = (recipeId: string): Promise<void> =>
+  write('DELETE FROM notes WHERE recipeId = ?', recipeId);
+
+export const readMeals = (): Promise<MealLog[]> =>
+  readAll('SELECT * FROM mealLogs ORDER BY cookedAt DESC');
+
+export const insertMeal = (meal: MealLog): Promise<void> =>
+  write(
+    'INSERT OR IGNORE INTO mealLogs VALUES (?, ?, ?, ?, ?, ?, ?, ?)',
+    meal.id,
+    meal.recipeId,
+    meal.cookedAt,
+    meal.servings,
+    meal.rating,
+    meal.mealType,
+    meal.vibe,
+    meal.effort,
+  );
+
+export const updateMealRating = (id: string, rating: Rating): Promise<void> =>
+  write('UPDATE mealLogs SET rating = ? WHERE id = ?', rating, id);
+
+export const deleteMeal = (id: string): Promise<void> =>
+  write('DELETE FROM mealLogs WHERE id = ?', id);
