@@ -11,3 +11,7 @@ squid: {kind: fish, en: cleaned squid, fr: calamars nettoyés (mp), es: calamare
 reblochon: {kind: meat, en: Reblochon, fr: reblochon (m), es: queso reblochon (m)}
 tomatillo: {kind: plant, en: tomatillo/tomatillos, fr: tomatille/tomatilles (f), es: tomatillo/tomatillos (m)}
 espelette-pepper: {kind: plant, en: Espelette pepper, fr: piment d'Espelette (m), es: pimiento de Espelette molido (m)}
+sea-bream: {kind: fish, en: cleaned whole sea bream/cleaned whole sea bream, fr: dorade vidée et écaillée/dorades vidées et écaillées (f), es: dorada limpia/doradas limpias (f)}
+scotch-bonnet: {kind: plant, en: Scotch bonnet chili/Scotch bonnet chilies, fr: piment antillais/piments antillais (m), es: chile habanero/chiles habaneros (m)}
+napa-cabbage: {kind: plant, en: napa cabbage, fr: chou chinois (m), es: col china (f)}
+lingonberry-jam: {kind: plant, en: lingonberry jam, fr: confiture d'airelles (f), es: mermelada de arándanos rojos (f)}
