@@ -1,0 +1,55 @@
+title: {en: Pork carnitas tacos, fr: Tacos de carnitas, es: Tacos de carnitas}
+short: {en: Carnitas, fr: Carnitas, es: Carnitas}
+description:
+  en: Pork slowly cooked in lard and orange until it falls apart, then crisped for tacos.
+  fr: Du porc confit au saindoux et à l'orange, effiloché puis grillé pour garnir des tacos.
+  es: Cerdo confitado en manteca y naranja hasta deshacerse, y dorado al final para los tacos.
+cuisine: mexican
+category: tortillas
+picture: taco
+vibes: [indulgent, comforting]
+effort: project
+servings: 6
+minutes: {active: 35, total: 230}
+ingredients:
+  - {item: pork-shoulder, amount: 1.6 kg, prep: in-chunks}
+  - {item: salt, amount: 3 tsp}
+  - {item: dried-oregano, amount: 2 tsp}
+  - {item: ground-cumin, amount: 1 tsp}
+  - {item: orange, amount: 1, prep: quartered}
+  - {item: onion, amount: 2}
+  - {item: garlic-clove, amount: 6, prep: crushed}
+  - {item: bay-leaf, amount: 3}
+  - {item: lard, amount: 200 g, prep: melted}
+  - {item: cilantro, amount: 30 g, prep: chopped}
+  - {item: jalapeno, amount: 2, prep: seeded-chopped}
+  - {item: lime, amount: 3}
+  - {item: corn-tortilla, amount: 18}
+steps:
+  - uses: [pork-shoulder, salt 5/6, dried-oregano, ground-cumin]
+    en: Heat the oven to 150 °C (300 °F). Rub the pork, fat and all, with most of the salt, the oregano and cumin, and pack it into a Dutch oven just big enough to hold it.
+    fr: Préchauffez le four à 150 °C (300 °F). Frottez le porc, sans le dégraisser, avec presque tout le sel, l'origan et le cumin, et serrez-le dans une cocotte juste à sa taille.
+    es: Calienta el horno a 150 °C (300 °F). Frota el cerdo, con toda su grasa, con casi toda la sal, el orégano y el comino, y apriétalo en una cazuela donde quepa justo.
+  - uses: [orange, onion 1/2, garlic-clove, bay-leaf, lard]
+    en: Squeeze the orange over the meat and wedge the peel in the gaps, along with half the onions in thick pieces, the garlic and the bay leaves. Pour the lard over everything.
+    fr: Pressez l'orange sur la viande et glissez les écorces entre les morceaux, avec la moitié des oignons en quartiers, l'ail et le laurier. Arrosez de saindoux.
+    es: Exprime la naranja sobre la carne y encaja las cáscaras en los huecos, con la mitad de las cebollas en trozos, los ajos y el laurel. Báñalo todo con la manteca.
+  - timers: [{en: Pork, fr: Porc, es: Carnitas}]
+    en: Cover and cook in the oven for 3 hours, until a fork twists in the meat with no effort.
+    fr: Couvrez et laissez confire 3 heures au four, jusqu'à ce qu'une fourchette tourne dans la viande sans effort.
+    es: Tapa y confita en el horno 3 horas, hasta que un tenedor gire en la carne sin esfuerzo.
+  - uses: [onion 1/2, cilantro, jalapeno, lime 1/3, salt 1/6]
+    en: Dice the remaining onion finely and rinse it. Mix with the cilantro, jalapeños, a good squeeze of lime and the rest of the salt.
+    fr: Ciselez le reste d'oignon et rincez-le. Mélangez-le avec la coriandre, les piments, un bon trait de citron vert et le reste du sel.
+    es: Pica fina la cebolla restante y enjuágala. Mézclala con el cilantro, los jalapeños, algo de lima exprimida y el resto de la sal.
+  - en: Lift the pork onto a rimmed baking sheet and pull it into rough pieces. Strain the liquid, let the fat rise, and moisten the meat with some of the juices and a few spoonfuls of fat.
+    fr: Déposez le porc sur une plaque à rebords et effilochez-le grossièrement. Filtrez le liquide, laissez remonter le gras, puis arrosez la viande d'un peu de jus et de quelques cuillerées de graisse.
+    es: Pasa el cerdo a una bandeja y deshébralo en trozos. Cuela el líquido, deja que suba la grasa y riega la carne con algo de jugo y un poco de esa grasa.
+  - timers: [{en: Crisping, fr: Gril, es: Dorado}]
+    en: Broil on high for 8–10 minutes, tossing halfway, until the tips are dark and crunchy.
+    fr: Passez sous le gril bien chaud 8 à 10 minutes, en remuant à mi-cuisson, jusqu'à ce que les pointes croustillent.
+    es: Gratina a máxima potencia de 8 a 10 minutos, removiendo a la mitad, hasta que las puntas estén tostadas y crujientes.
+  - uses: [corn-tortilla, lime 2/3]
+    en: Soften the tortillas in a hot dry pan and fill with pork and the onion relish. Cut the remaining limes into wedges for the table.
+    fr: Assouplissez les tortillas dans une poêle sèche bien chaude et garnissez-les de porc et de condiment à l'oignon. Servez avec les citrons verts restants, en quartiers.
+    es: Calienta las tortillas en el comal y rellénalas con las carnitas y la cebolla. Sirve con las limas restantes en gajos.

@@ -1,0 +1,55 @@
+title: {en: Roast chicken with potatoes, fr: Poulet rôti aux pommes de terre, es: Pollo asado con patatas}
+short: {en: Roast chicken, fr: Poulet rôti, es: Pollo asado}
+description:
+  en: The Sunday bird, with crackling skin and potatoes that roast in its drippings.
+  fr: Le poulet du dimanche, peau craquante et pommes de terre confites dans son jus.
+  es: El pollo de los domingos, con la piel crujiente y las patatas hechas en su jugo.
+cuisine: french
+category: poultry
+picture: poultry-leg
+vibes: [comforting, cozy]
+effort: project
+servings: 4
+minutes: {active: 30, total: 165}
+ingredients:
+  - {item: whole-chicken, amount: 1.8 kg}
+  - {item: salt, amount: 3 tsp}
+  - {item: black-pepper, amount: 1/2 tsp}
+  - {item: potato, amount: 1 kg, prep: peeled-chunks}
+  - {item: garlic-clove, amount: 8}
+  - {item: olive-oil, amount: 2 tbsp}
+  - {item: butter, amount: 40 g, prep: softened}
+  - {item: thyme-sprig, amount: 6}
+  - {item: lemon, amount: 1, prep: halved}
+  - {item: chicken-stock, amount: 180 ml}
+steps:
+  - uses: [whole-chicken, salt 2/3, black-pepper]
+    timers: [{en: Salting, fr: Salage, es: Salado}]
+    en: Dry the chicken with paper towel, without washing it. Rub it inside and out with most of the salt and the pepper and chill uncovered for at least 45 minutes, until the salt has sunk in.
+    fr: Séchez le poulet au papier absorbant, sans le laver. Frottez-le dedans et dehors avec la plus grande partie du sel et le poivre. Laissez-le au moins 45 minutes au réfrigérateur, à découvert, pour que le sel pénètre.
+    es: Seca el pollo con papel de cocina, sin lavarlo. Frótalo por dentro y por fuera con la mayor parte de la sal y la pimienta y déjalo destapado en la nevera al menos 45 minutos, hasta que la sal penetre.
+  - uses: [potato, garlic-clove, olive-oil, salt 1/3]
+    en: Heat the oven to 220 °C (425 °F). Toss the potatoes and unpeeled garlic with the oil and remaining salt in a flameproof roasting pan, and clear a space in the middle.
+    fr: Préchauffez le four à 220 °C (425 °F). Dans un plat à rôtir allant sur le feu, mélangez les pommes de terre et l'ail en chemise avec l'huile et le reste du sel. Dégagez le centre.
+    es: Calienta el horno a 220 °C (425 °F). En una bandeja honda apta para el fuego, mezcla las patatas y los ajos sin pelar con el aceite y la sal restante. Deja un hueco en el centro.
+  - uses: [butter, thyme-sprig, lemon]
+    en: Blot the bird again. Ease the skin from the breast with your fingers and spread the butter under it and over the legs. Put the thyme and lemon inside, tie the legs and set it in the pan.
+    fr: Épongez de nouveau la volaille. Décollez du doigt la peau des blancs, glissez-y du beurre et étalez le reste sur les cuisses. Farcissez de thym et de citron, ficelez et posez dans le plat.
+    es: Vuelve a secar el ave. Despega con los dedos la piel de la pechuga y unta la mantequilla por debajo y sobre los muslos. Mete dentro el tomillo y el limón, ata las patas y ponlo en la bandeja.
+  - timers: [{en: High heat, fr: Four vif, es: Horno fuerte}]
+    en: Roast for 25 minutes, until the skin starts to color. Turn the potatoes in the fat and lower the oven to 190 °C (375 °F).
+    fr: Enfournez 25 minutes, jusqu'à ce que la peau commence à dorer. Retournez les pommes de terre dans le gras et baissez à 190 °C (375 °F).
+    es: Asa 25 minutos, hasta que la piel empiece a dorarse. Da la vuelta a las patatas en la grasa y baja el horno a 190 °C (375 °F).
+  - timers: [{en: Chicken, fr: Poulet, es: Pollo}]
+    en: Roast for 45–55 minutes more, until the thickest part of the thigh reads 74 °C (165 °F), away from the bone.
+    fr: Poursuivez 45 à 55 minutes, jusqu'à 74 °C (165 °F) au plus épais de la cuisse, sans toucher l'os.
+    es: Sigue asando de 45 a 55 minutos, hasta que la parte más gruesa del muslo marque 74 °C (165 °F), sin tocar el hueso.
+  - timers: [{en: Rest, fr: Repos, es: Reposo}]
+    en: Tip the juices from the cavity into the pan and rest the chicken on a board for 15 minutes, so that it stays moist when carved. Keep the potatoes hot in a dish in the switched-off oven.
+    fr: Videz le jus du poulet dans le plat et laissez-le reposer 15 minutes sur une planche, pour qu'il reste moelleux. Gardez les pommes de terre à part dans le four éteint.
+    es: Vacía en la bandeja el jugo del interior y deja reposar el pollo 15 minutos en una tabla, para que quede jugoso. Guarda las patatas en una fuente, en el horno apagado.
+  - uses: [chicken-stock]
+    timers: [{en: Pan juices, fr: Jus, es: Salsa}]
+    en: Spoon off the fat, add the stock and boil for 3 minutes, scraping, until slightly syrupy. Squeeze in some of the soft garlic. Carve, and pass the juices at the table.
+    fr: Dégraissez le plat, déglacez au bouillon et faites réduire 3 minutes, jusqu'à un jus un peu sirupeux. Pressez-y un peu d'ail confit. Découpez et servez le jus en saucière.
+    es: Desgrasa la bandeja, añade el caldo y hierve 3 minutos, rascando, hasta que espese un poco. Exprime dentro algo de ajo asado. Trincha y sirve la salsa aparte.
