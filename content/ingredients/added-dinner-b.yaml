@@ -15,3 +15,12 @@ sea-bream: {kind: fish, en: cleaned whole sea bream/cleaned whole sea bream, fr:
 scotch-bonnet: {kind: plant, en: Scotch bonnet chili/Scotch bonnet chilies, fr: piment antillais/piments antillais (m), es: chile habanero/chiles habaneros (m)}
 napa-cabbage: {kind: plant, en: napa cabbage, fr: chou chinois (m), es: col china (f)}
 lingonberry-jam: {kind: plant, en: lingonberry jam, fr: confiture d'airelles (f), es: mermelada de arándanos rojos (f)}
+dried-hibiscus: {kind: plant, en: dried hibiscus flowers, fr: fleurs d'hibiscus séchées (fp), es: flor de jamaica seca (f), cup: 40}
+purple-corn: {kind: plant, en: dried purple corn on the cob, fr: maïs violet séché en épis (m), es: maíz morado seco en mazorca (m)}
+pearl-barley: {kind: plant, en: pearl barley, fr: orge perlé (m), es: cebada perlada (f), cup: 200}
+barley-malt-flour: {kind: plant, en: coarse malted barley flour, fr: farine grossière d'orge maltée (f), es: harina gruesa de malta de cebada (f), cup: 120}
+guava: {kind: plant, en: guava/guavas, fr: goyave/goyaves (f), es: guayaba/guayabas (f)}
+prune: {kind: plant, en: pitted prune/pitted prunes, fr: pruneau dénoyauté/pruneaux dénoyautés (m), es: ciruela pasa sin hueso/ciruelas pasas sin hueso (f)}
+dried-persimmon: {kind: plant, en: dried persimmon/dried persimmons, fr: kaki séché/kakis séchés (m), es: caqui seco/caquis secos (m)}
+tamarind-pods: {kind: plant, en: sour tamarind pods, fr: gousses de tamarin acide (fp), es: vainas de tamarindo ácido (fp)}
+grape-juice: {kind: plant, en: red grape juice, fr: jus de raisin rouge (m), es: mosto tinto (m), liquid: true}

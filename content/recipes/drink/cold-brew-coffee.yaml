@@ -1,0 +1,33 @@
+title: {en: Cold brew coffee, fr: Café infusé à froid, es: Café infusionado en frío}
+short: {en: Cold brew, fr: Cold brew, es: Café en frío}
+description:
+  en: Steeped overnight without heat, for a smooth black coffee with little bitterness.
+  fr: Une nuit d'infusion sans chaleur, pour un café noir rond et sans amertume.
+  es: Una noche de reposo sin calor da un café solo suave y apenas amargo.
+cuisine: american
+category: cold-drink
+picture: tumbler-glass
+vibes: [light]
+effort: project
+servings: 4
+minutes: {active: 15, total: 735}
+ingredients:
+  - {item: ground-coffee, amount: 85 g}
+  - {item: water, amount: 1080 ml, prep: cold}
+  - {item: ice-cube, amount: to serve}
+steps:
+  - uses: [ground-coffee, water 2/3]
+    en: Put the coffee in a large jar and pour on most of the water. Stir until no dry pockets float on top.
+    fr: Mettez le café dans un grand bocal et versez la plus grande partie de l'eau. Remuez jusqu'à ce que toute la mouture soit mouillée.
+    es: Pon el café en un tarro grande y vierte la mayor parte del agua. Remueve hasta que no flote nada seco.
+  - timers: [{en: Steep, fr: Infusion, es: Reposo}]
+    en: Cover and steep in the fridge for 12 hours, until nearly black and most of the grounds have sunk.
+    fr: Couvrez et laissez infuser 12 heures au réfrigérateur, jusqu'à ce que le liquide soit presque noir et le marc tombé au fond.
+    es: Tapa y deja reposar 12 horas en la nevera, hasta que esté casi negro y los posos se hayan hundido.
+  - en: Pour through a sieve, then through a rinsed paper filter. Let it drip at its own pace, since pressing makes it muddy.
+    fr: Passez dans une passoire, puis dans un filtre en papier rincé. Laissez couler sans presser, sinon le café se trouble.
+    es: Pásalo por un colador y luego por un filtro de papel enjuagado. Deja que gotee a su ritmo, porque si aprietas se enturbia.
+  - uses: [water 1/3, ice-cube]
+    en: Dilute with the remaining water, tasting as you go, and serve in glasses full of ice.
+    fr: Allongez avec le reste de l'eau, en goûtant au fur et à mesure, et servez dans des verres pleins de glaçons.
+    es: Rebájalo con el resto del agua, probando sobre la marcha, y sirve en vasos llenos de hielo.

@@ -1,0 +1,45 @@
+title: {en: Slow-simmered masala chai, fr: Masala chai mijoté, es: Masala chai a fuego lento}
+short: {en: Masala chai, fr: Masala chai, es: Masala chai}
+description:
+  en: Whole spices toasted and simmered, then boiled up with strong tea and milk.
+  fr: Des épices entières grillées et mijotées, puis bouillies avec du thé fort et du lait.
+  es: Especias enteras tostadas y cocidas sin prisa, con té fuerte y leche.
+cuisine: indian
+category: hot-drink
+picture: teapot
+vibes: [cozy, comforting]
+effort: medium
+servings: 4
+minutes: {active: 15, total: 40}
+ingredients:
+  - {item: cardamom-pod, amount: 8}
+  - {item: cinnamon-stick, amount: 1}
+  - {item: clove, amount: 4}
+  - {item: peppercorns, amount: 1/2 tsp}
+  - {item: fennel-seeds, amount: 1/2 tsp}
+  - {item: water, amount: 720 ml}
+  - {item: ginger, amount: 30 g, prep: crushed}
+  - {item: black-tea, amount: 2 tbsp}
+  - {item: milk, amount: 480 ml}
+  - {item: sugar, amount: 3 tbsp}
+steps:
+  - uses: [cardamom-pod, cinnamon-stick, clove, peppercorns, fennel-seeds]
+    timers: [{en: Toast, fr: Griller, es: Tostar}]
+    en: Toast the cardamom, cinnamon, cloves, peppercorns and fennel in a deep, dry saucepan over medium heat for 2 minutes, until fragrant. Crush coarsely in a mortar.
+    fr: Grillez à sec la cardamome, la cannelle, les clous de girofle, le poivre et le fenouil 2 minutes à feu moyen dans une casserole haute, jusqu'à ce qu'ils embaument. Concassez-les au mortier.
+    es: Tuesta el cardamomo, la canela, los clavos, la pimienta y el hinojo en un cazo hondo 2 minutos a fuego medio, hasta que huelan. Machácalos un poco en el mortero.
+  - uses: [water, ginger]
+    timers: [{en: Spices, fr: Épices, es: Especias}]
+    en: Return them to the pan with the water and ginger. Simmer, half covered, over low heat for 20 minutes, until brown and reduced by about a quarter.
+    fr: Remettez-les dans la casserole avec l'eau et le gingembre. Laissez frémir 20 minutes à feu doux, à demi couvert, jusqu'à ce que l'eau brunisse et réduise d'un quart.
+    es: Devuélvelos al cazo con el agua y el jengibre. Cuece medio tapado 20 minutos a fuego bajo, hasta que el agua se oscurezca y merme una cuarta parte.
+  - uses: [black-tea]
+    timers: [{en: Tea, fr: Thé, es: Té}]
+    en: Add the tea and simmer for 3 minutes, until nearly black.
+    fr: Ajoutez le thé et laissez frémir 3 minutes, jusqu'à ce que l'infusion soit presque noire.
+    es: Añade el té y cuece 3 minutos, hasta que esté casi negro.
+  - uses: [milk, sugar]
+    timers: [{en: Milk, fr: Lait, es: Leche}]
+    en: Add the milk and sugar and raise the heat. When the foam climbs the pan, turn it to low and simmer for 4 minutes, until caramel colored. Strain into cups.
+    fr: Ajoutez le lait et le sucre et montez le feu. Dès que la mousse grimpe, baissez et laissez frémir 4 minutes, jusqu'à une couleur caramel. Filtrez dans les tasses.
+    es: Incorpora la leche y el azúcar y sube el fuego. Cuando la espuma suba, bájalo y cuece 4 minutos, hasta que tenga color caramelo. Cuela sobre las tazas.

@@ -1,0 +1,37 @@
+title: {en: Mulled apple cider, fr: Jus de pomme chaud aux épices, es: Zumo de manzana caliente con especias}
+short: {en: Mulled cider, fr: Jus de pomme chaud, es: Manzana especiada}
+description:
+  en: Cloudy apple juice, slowly warmed with orange, cinnamon and cloves.
+  fr: Du jus de pomme trouble, chauffé lentement avec orange, cannelle et girofle.
+  es: Zumo de manzana sin filtrar, calentado despacio con naranja, canela y clavo.
+cuisine: american
+category: hot-drink
+picture: red-apple
+vibes: [cozy, comforting]
+effort: medium
+servings: 6
+minutes: {active: 10, total: 50}
+ingredients:
+  - {item: orange, amount: 1, prep: scrubbed}
+  - {item: clove, amount: 6}
+  - {item: apple-juice, amount: 1.5 l}
+  - {item: cinnamon-stick, amount: 2}
+  - {item: star-anise, amount: 1}
+  - {item: ginger, amount: 15 g, prep: sliced}
+  - {item: apple, amount: 1, prep: cored-sliced}
+  - {item: lemon-juice, amount: 1 tbsp}
+steps:
+  - uses: [orange, clove]
+    en: Pare wide strips of zest from the orange, avoiding the bitter pith, and pin the cloves through them. Squeeze the juice and set it aside.
+    fr: Prélevez de larges rubans de zeste sur l'orange, sans la peau blanche, et piquez-y les clous de girofle. Pressez le fruit et réservez le jus.
+    es: Saca tiras anchas de piel de la naranja, sin lo blanco, y pincha en ellas los clavos. Exprímela y reserva el zumo.
+  - uses: [apple-juice, cinnamon-stick, star-anise, ginger]
+    timers: [{en: Mull, fr: Infusion, es: Infusión}]
+    en: Heat the apple juice with the zest, cinnamon, star anise and ginger until it trembles. Cover and keep over the lowest heat for 30 minutes, without boiling, until it tastes clearly of spice.
+    fr: Chauffez le jus de pomme avec les zestes, la cannelle, la badiane et le gingembre jusqu'au frémissement. Couvrez et laissez 30 minutes à feu très doux, sans bouillir, jusqu'à ce qu'il soit bien parfumé.
+    es: Calienta el zumo de manzana con las pieles, la canela, el anís y el jengibre hasta que tiemble. Tapa y déjalo 30 minutos al mínimo, sin hervir, hasta que sepa bien a especias.
+  - uses: [apple, lemon-juice]
+    timers: [{en: Apple, fr: Pomme, es: Manzana}]
+    en: Scoop out the spices and zest. Add the apple and the orange and lemon juices, and heat for 5 minutes, until the slices bend. Ladle into mugs with some apple in each.
+    fr: Retirez les épices et les zestes. Ajoutez la pomme et les jus d'orange et de citron, et chauffez 5 minutes, jusqu'à ce que les lamelles soient souples. Servez à la louche, avec un peu de pomme.
+    es: Retira las especias y las pieles. Añade la manzana y los zumos de naranja y de limón, y calienta 5 minutos, hasta que las láminas se doblen. Sirve en tazas, con algo de fruta en cada una.

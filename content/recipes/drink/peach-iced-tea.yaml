@@ -1,0 +1,41 @@
+title: {en: Peach iced tea, fr: Thé glacé à la pêche, es: Té helado de melocotón}
+short: {en: Peach iced tea, fr: Thé glacé pêche, es: Té de melocotón}
+description:
+  en: Black tea with ripe peaches, lemon and mint, for a hot afternoon.
+  fr: Thé noir, pêches mûres, citron et menthe, pour les après-midi de chaleur.
+  es: Té negro con melocotones maduros, limón y menta para una tarde de calor.
+cuisine: american
+category: cold-drink
+picture: peach
+vibes: [fresh, light]
+effort: medium
+servings: 4
+minutes: {active: 15, total: 55}
+ingredients:
+  - {item: peach, amount: 4, prep: in-wedges}
+  - {item: sugar, amount: 65 g}
+  - {item: lemon-juice, amount: 2 tbsp}
+  - {item: water, amount: 840 ml, prep: cold}
+  - {item: black-tea, amount: 4 tsp}
+  - {item: mint, amount: 5 g, prep: leaves}
+  - {item: ice-cube, amount: to serve}
+steps:
+  - uses: [peach 3/4, sugar, lemon-juice]
+    timers: [{en: Peaches, fr: Pêches, es: Melocotones}]
+    en: Crush most of the peaches with the sugar and lemon juice. Leave for 25 minutes, until they sit in their own syrup.
+    fr: Écrasez la plus grande partie des pêches avec le sucre et le jus de citron. Laissez macérer 25 minutes, jusqu'à ce qu'elles baignent dans leur sirop.
+    es: Chafa la mayor parte de los melocotones con el azúcar y el zumo de limón. Deja macerar 25 minutos, hasta que naden en su almíbar.
+  - uses: [water 1/2, black-tea]
+    timers: [{en: Tea, fr: Thé, es: Té}]
+    en: Meanwhile, boil half the water, pour it over the tea and steep for 4 minutes, until copper colored. Strain without pressing the leaves and let it cool.
+    fr: Pendant ce temps, faites bouillir la moitié de l'eau et laissez-y infuser le thé 4 minutes, jusqu'à une teinte cuivrée. Filtrez sans presser les feuilles et laissez tiédir.
+    es: Mientras, hierve la mitad del agua e infusiona el té 4 minutos, hasta que tenga color cobre. Cuela sin apretar las hojas y deja que se temple.
+  - uses: [water 1/2]
+    timers: [{en: Chill, fr: Au frais, es: Enfriar}]
+    en: Blend the crushed fruit with the remaining water and pass through a fine sieve into a pitcher. Add the tea and refrigerate for 20 minutes, until cool.
+    fr: Mixez les fruits macérés avec le reste de l'eau et passez au tamis dans un pichet. Ajoutez le thé et laissez rafraîchir 20 minutes au réfrigérateur.
+    es: Tritura la fruta macerada con el resto del agua y pásala a una jarra por un colador fino. Añade el té y refrigera 20 minutos, hasta que esté fresco.
+  - uses: [peach 1/4, mint, ice-cube]
+    en: Fill glasses with ice, the remaining peach wedges and the mint. Stir the tea and pour it over.
+    fr: Remplissez les verres de glaçons, du reste des pêches et de menthe. Remuez le thé et versez.
+    es: Llena los vasos con hielo, el melocotón restante y la menta. Remueve el té y sírvelo encima.
