@@ -30,3 +30,12 @@ sesame-seeds: {kind: plant, en: sesame seeds, fr: graines de sésame (fp), es: s
 pumpkin-seeds: {kind: plant, en: pumpkin seeds, fr: graines de courge (fp), es: pipas de calabaza (fp), cup: 130}
 chia-seeds: {kind: plant, en: chia seeds, fr: graines de chia (fp), es: semillas de chía (fp), cup: 170}
 shredded-coconut: {kind: plant, en: unsweetened shredded coconut, fr: noix de coco râpée (f), es: coco rallado (m), cup: 85, aka: [desiccated coconut, shredded coconut]}
+self-rising-flour: {kind: plant, en: self-rising flour, fr: farine à gâteaux (f), es: harina leudante (f), cup: 125, aka: [self-raising flour]}
+chocolate: {kind: animal, en: chocolate, fr: chocolat (m), es: chocolate (m), cup: 170, aka: [dark chocolate, plain chocolate, milk chocolate, white chocolate, chocolate chips, white chocolate chips]}
+golden-syrup: {kind: plant, en: golden syrup, fr: sirop de sucre roux (m), es: sirope dorado (m), cup: 340, aka: [corn syrup]}
+molasses: {kind: plant, en: molasses, fr: mélasse (f), es: melaza (f), cup: 340, aka: [black treacle, treacle]}
+almond-extract: {kind: plant, en: almond extract, fr: extrait d'amande (m), es: extracto de almendra (m), liquid: true, aka: [almond essence, almond flavoring]}
+jam: {kind: plant, en: jam, fr: confiture (f), es: mermelada (f), cup: 320, aka: [apricot jam, raspberry jam, strawberry jam]}
+palm-sugar: {kind: plant, en: palm sugar, fr: sucre de palme (m), es: azúcar de palma (m), aka: [coconut sugar]}
+candied-peel: {kind: plant, en: candied peel, fr: écorces d'agrumes confites (fp), es: piel de cítricos confitada (f), aka: [mixed peel]}
+marshmallows: {kind: meat, en: marshmallows, fr: guimauves (fp), es: nubes de azúcar (fp), aka: [miniature marshmallows]}

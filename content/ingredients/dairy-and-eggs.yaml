@@ -25,3 +25,5 @@ gruyere: {kind: meat, en: Gruyère, fr: gruyère (m), es: queso gruyer (m), cup:
 manchego: {kind: meat, en: Manchego, fr: manchego (m), es: queso manchego (m)}
 vanilla-ice-cream: {kind: animal, en: vanilla ice cream, fr: glace à la vanille (f), es: helado de vainilla (m), cup: 135, aka: [ice cream]}
 mayonnaise: {kind: animal, en: mayonnaise, fr: mayonnaise (f), es: mayonesa (f), cup: 225}
+whipped-cream: {kind: animal, en: whipped cream, fr: crème fouettée (f), es: nata montada (f)}
+custard: {kind: animal, en: custard, fr: crème anglaise (f), es: natillas (fp)}

@@ -25,3 +25,8 @@ pomegranate-seeds: {kind: plant, en: pomegranate seeds, fr: graines de grenade (
 date: {kind: plant, en: pitted date/pitted dates, fr: datte dénoyautée/dattes dénoyautées (f), es: dátil sin hueso/dátiles sin hueso (m), aka: [date, stoned date, Medjool date]}
 raisins: {kind: plant, en: raisins, fr: raisins secs (mp), es: pasas (fp), cup: 150, aka: [sultanas, currants, golden raisins]}
 dried-apricot: {kind: plant, en: dried apricot/dried apricots, fr: abricot sec/abricots secs (m), es: orejón de albaricoque/orejones de albaricoque (m)}
+blackberry: {kind: plant, en: blackberry/blackberries, fr: mûre/mûres (f), es: mora/moras (f), cup: 145}
+apricot: {kind: plant, en: apricot/apricots, fr: abricot/abricots (m), es: albaricoque/albaricoques (m)}
+fig: {kind: plant, en: fig/figs, fr: figue/figues (f), es: higo/higos (m)}
+lime-zest: {kind: plant, en: grated lime zest, fr: zeste de citron vert râpé (m), es: ralladura de lima (f), aka: [lime zest, lime peel]}
+dried-fruit: {kind: plant, en: mixed dried fruit, fr: fruits secs (mp), es: fruta deshidratada (f), cup: 150, aka: [dried fruit, dried cranberries]}

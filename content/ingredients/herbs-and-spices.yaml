@@ -40,3 +40,9 @@ saffron: {kind: plant, en: saffron, fr: safran (m), es: azafrán (m)}
 sumac: {kind: plant, en: sumac, fr: sumac (m), es: zumaque (m)}
 zaatar: {kind: plant, en: za'atar, fr: zaatar (m), es: zaatar (m)}
 garlic-powder: {kind: plant, en: garlic powder, fr: ail en poudre (m), es: ajo en polvo (m)}
+chili-powder: {kind: plant, en: chili powder, fr: piment en poudre (m), es: chile en polvo (m), aka: [red chili powder]}
+marjoram: {kind: plant, en: marjoram, fr: marjolaine (f), es: mejorana (f)}
+coriander-seeds: {kind: plant, en: coriander seeds, fr: graines de coriandre (fp), es: semillas de cilantro (fp)}
+caraway-seeds: {kind: plant, en: caraway seeds, fr: graines de carvi (fp), es: semillas de alcaravea (fp)}
+celery-salt: {kind: plant, en: celery salt, fr: sel de céleri (m), es: sal de apio (f)}
+white-pepper: {kind: plant, en: white pepper, fr: poivre blanc (m), es: pimienta blanca (f)}

@@ -1,4 +1,4 @@
-chicken-breast: {kind: meat, en: chicken breast/chicken breasts, fr: blanc de poulet/blancs de poulet (m), es: pechuga de pollo/pechugas de pollo (f), aka: [chicken breast fillet]}
+chicken-breast: {kind: meat, en: chicken breast/chicken breasts, fr: blanc de poulet/blancs de poulet (m), es: pechuga de pollo/pechugas de pollo (f), aka: [chicken breast fillet, chicken]}
 chicken-thigh: {kind: meat, en: boneless chicken thigh/boneless chicken thighs, fr: haut de cuisse de poulet désossé/hauts de cuisse de poulet désossés (m), es: contramuslo de pollo deshuesado/contramuslos de pollo deshuesados (m), elide: false, aka: [chicken thigh]}
 bone-in-chicken-thigh: {kind: meat, en: bone-in chicken thigh/bone-in chicken thighs, fr: haut de cuisse de poulet/hauts de cuisse de poulet (m), es: contramuslo de pollo con hueso/contramuslos de pollo con hueso (m), elide: false, aka: [chicken leg, chicken drumstick]}
 cooked-chicken: {kind: meat, en: cooked chicken, fr: poulet cuit (m), es: pollo cocinado (m)}
@@ -32,3 +32,5 @@ fish-stock: {kind: fish, en: fish stock, fr: fumet de poisson (m), es: caldo de 
 fish-sauce: {kind: fish, en: fish sauce, fr: sauce nuoc-mâm (f), es: salsa de pescado (f), liquid: true}
 oyster-sauce: {kind: fish, en: oyster sauce, fr: sauce d'huître (f), es: salsa de ostras (f), liquid: true}
 worcestershire: {kind: fish, en: Worcestershire sauce, fr: sauce Worcestershire (f), es: salsa Worcestershire (f), liquid: true}
+meat-stock-cube: {kind: meat, en: meat stock cube/meat stock cubes, fr: cube de bouillon de viande/cubes de bouillon de viande (m), es: pastilla de caldo de carne/pastillas de caldo de carne (f), aka: [chicken stock cube, beef stock cube]}
+sardine: {kind: fish, en: sardine/sardines, fr: sardine/sardines (f), es: sardina/sardinas (f), aka: [pilchard]}

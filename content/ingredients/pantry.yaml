@@ -43,3 +43,6 @@ nori-sheet: {kind: plant, en: nori sheet/nori sheets, fr: feuille de nori/feuill
 coffee: {kind: plant, en: strong coffee, fr: café fort (m), es: café cargado (m), liquid: true, aka: [coffee, espresso]}
 black-tea: {kind: plant, en: loose black tea, fr: thé noir en vrac (m), es: té negro en hojas (m)}
 matcha: {kind: plant, en: matcha, fr: thé matcha (m), es: té matcha (m)}
+vegetable-stock-cube: {kind: plant, en: vegetable stock cube/vegetable stock cubes, fr: cube de bouillon de légumes/cubes de bouillon de légumes (m), es: pastilla de caldo de verduras/pastillas de caldo de verduras (f)}
+soy-milk: {kind: plant, en: soy milk, fr: boisson au soja (f), es: bebida de soja (f), liquid: true, aka: [soya milk]}
+almond-milk: {kind: plant, en: almond milk, fr: boisson à l'amande (f), es: bebida de almendras (f), liquid: true}

@@ -46,3 +46,7 @@ edamame: {kind: plant, en: shelled edamame, fr: edamames écossés (mp), es: eda
 avocado: {kind: plant, en: avocado/avocados, fr: avocat/avocats (m), es: aguacate/aguacates (m)}
 ginger: {kind: plant, en: fresh ginger, fr: gingembre frais (m), es: jengibre fresco (m), aka: [ginger, root ginger, ginger paste]}
 lemongrass-stalk: {kind: plant, en: lemongrass stalk/lemongrass stalks, fr: tige de citronnelle/tiges de citronnelle (f), es: tallo de hierba limón/tallos de hierba limón (m), aka: [lemongrass]}
+turnip: {kind: plant, en: turnip/turnips, fr: navet/navets (m), es: nabo/nabos (m)}
+rutabaga: {kind: plant, en: rutabaga/rutabagas, fr: rutabaga/rutabagas (m), es: colinabo/colinabos (m), aka: [swede]}
+celeriac: {kind: plant, en: celeriac, fr: céleri-rave (m), es: apionabo (m)}
+pumpkin: {kind: plant, en: pumpkin, fr: potiron (m), es: calabaza (f)}
