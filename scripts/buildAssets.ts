@@ -1,4 +1,8 @@
 import {writeIconFont} from './assets/iconFont';
+import {writeLicences} from './assets/licences';
 import {writePictures} from './assets/pictures';
+import {writeSounds} from './assets/sounds';
 
+writeSounds();
+writeLicences();
 void Promise.all([writePictures(), writeIconFont()]);
