@@ -10,7 +10,7 @@ const TIME_LIMIT_MS = 10_000;
 const ANONYMOUS: AxiosRequestConfig = {
   withCredentials: false,
   withXSRFToken: false,
-  fetchOptions: {referrerPolicy: 'no-referrer', redirect: 'error'},
+  fetchOptions: {referrerPolicy: 'no-referrer'},
   maxRedirects: 0,
   proxy: false,
   // Where a browser lets a page set a user agent, doing so costs a preflight request.
@@ -35,7 +35,7 @@ const download = async (baseURL: string, mealType: MealType, limitMs: number): P
   };
   const timer = setTimeout(() => stop(`No full reply came within ${limitMs / 1000} s.`), limitMs);
   try {
-    const {data} = await axios.get<string>('/recipes', {
+    const {data, status} = await axios.get<string>('/recipes', {
       ...ANONYMOUS,
       // A browser's XHR always sends cookies to the page's own origin; its fetch can leave them out.
       adapter: typeof document === 'undefined' ? ['xhr', 'http'] : 'fetch',
@@ -48,6 +48,8 @@ const download = async (baseURL: string, mealType: MealType, limitMs: number): P
         if (Math.max(loaded, total) > MAX_REPLY_BYTES) stop(REPLY_TOO_LARGE);
       },
     });
+    // A browser hides the status of a redirect that it was told not to follow.
+    if (status === 0) throw new Error('it was redirected');
     return data;
   } catch (error) {
     throw new Error(stoppedBecause ?? causeOf(error), {cause: error});

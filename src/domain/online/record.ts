@@ -30,7 +30,7 @@ const Line = v.pipe(
 const RequiredLine = v.pipe(Line, v.nonEmpty('is blank'));
 
 // A recipe can be cooked without the fields below, so an unusable value counts as none.
-const OptionalLine = v.fallback(v.pipe(v.string(), v.transform(oneLine), v.nonEmpty()), '');
+const OptionalLine = v.fallback(v.pipe(v.string(), v.transform<string, string>(oneLine)), '');
 
 const Tags = v.fallback(
   v.pipe(

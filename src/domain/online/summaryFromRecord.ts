@@ -22,6 +22,9 @@ export interface SummaryOptions {
   language?: Language;
 }
 
+export const onlineRecipeId = ({sourceId}: Pick<OnlineRecord, 'sourceId'>): string =>
+  `online-${sourceId}`;
+
 /** Reads no measures, so that a whole cache can be summarized for the wheel. */
 export const summaryFromRecord = (
   record: OnlineRecord,
@@ -29,7 +32,7 @@ export const summaryFromRecord = (
 ): RecipeSummary => {
   const cuisine = cuisineOf(record);
   return {
-    id: `online-${record.sourceId}`,
+    id: onlineRecipeId(record),
     source: 'online',
     title: record.title,
     shortTitle: shortTitleOf(record.title),

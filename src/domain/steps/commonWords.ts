@@ -1,30 +1,35 @@
+import {lazilyByLanguage} from '../amounts/patterns';
 import type {Language} from '../language';
 import {textAt, type Token} from './tokens';
 import {COMMON_WORDS, type CommonWords} from './words/common';
-import {perLanguage, wordSet} from './wordTables';
+import {HEAT_WORDS} from './words/heat';
+import {TIME_WORDS} from './words/time';
+import {wordSets} from './wordTables';
 
-export type CommonVocabulary = Record<keyof CommonWords, Set<string>>;
+export type CommonVocabulary = Record<keyof CommonWords | 'timeUnits' | 'degreeWords', Set<string>>;
 
-export const commonVocabulary: (language: Language) => CommonVocabulary = perLanguage(
-  COMMON_WORDS,
-  (words) => ({
-    and: wordSet(words.and),
-    or: wordSet(words.or),
-    to: wordSet(`${words.to} - ~ /`),
-    between: wordSet(words.between),
-    dials: wordSet(words.dials),
-    measures: wordSet(words.measures),
-  }),
+export const commonVocabulary: (language: Language) => CommonVocabulary = lazilyByLanguage(
+  (language) =>
+    wordSets({
+      ...COMMON_WORDS[language],
+      to: `${COMMON_WORDS[language].to} - ~ /`,
+      timeUnits: Object.values(TIME_WORDS[language].units).join(' '),
+      degreeWords: `${HEAT_WORDS[language].degrees} °`,
+    }),
 );
 
 const HIGHEST_DIAL_SETTING = 10;
 
-/** Whether the number at `at` is a setting such as "gas 4", "th. 6" or "n° 2". */
+/** Whether the number at `at` is a setting such as "gas 4", "n° 2" or either end of "th. 6-7". */
 export const isDialSetting = (tokens: Token[], at: number, words: CommonVocabulary): boolean => {
-  const nameAt = /^[.:°]$/.test(textAt(tokens, at - 1)) ? at - 2 : at - 1;
-  return (
-    Number(textAt(tokens, at)) <= HIGHEST_DIAL_SETTING && words.dials.has(textAt(tokens, nameAt))
-  );
+  const setting = tokens[at]?.kind === 'digits' ? Number(textAt(tokens, at)) : Infinity;
+  if (setting > HIGHEST_DIAL_SETTING) return false;
+  const previous = textAt(tokens, at - 1);
+  const isJoined = words.to.has(previous) || words.or.has(previous);
+  if (isJoined && textAt(tokens, at - 2) === `${setting - 1}`) {
+    return isDialSetting(tokens, at - 2, words);
+  }
+  return words.dials.has(/^[.:°]$/.test(previous) ? textAt(tokens, at - 2) : previous);
 };
 
 /** Whether the token at `joinAt` makes a range with the value that starts at `firstAt`. */

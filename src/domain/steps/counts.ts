@@ -32,6 +32,11 @@ export const skipFillers = ({tokens, words}: TimeText, count: Count): number => 
 const readDigits = ({tokens}: TimeText, at: number): Count | null => {
   const sign = FRACTION_SIGNS.get(textAt(tokens, at));
   if (sign) return {value: sign, next: at + 1, form: 'part'};
+  const isLeadingPoint =
+    textAt(tokens, at) === '.' && !isAttached(tokens, at) && isAttached(tokens, at + 1);
+  if (isLeadingPoint && /^[27]?5$/.test(textAt(tokens, at + 1))) {
+    return {value: Number(`.${textAt(tokens, at + 1)}`), next: at + 2, form: 'digits'};
+  }
   if (tokens[at]?.kind !== 'digits') return null;
 
   const left = Number(textAt(tokens, at));
@@ -79,7 +84,7 @@ const readProduct = (text: TimeText, at: number): Count | null => {
 export const readAddedFraction = (text: TimeText, at: number): Count | null => {
   const {tokens, words} = text;
   const hasAnd = words.and.has(textAt(tokens, at));
-  const fractionAt = hasAnd || (textAt(tokens, at) === '-' && isAttached(tokens, at)) ? at + 1 : at;
+  const fractionAt = hasAnd || textAt(tokens, at) === '-' ? at + 1 : at;
   const fraction = hasAnd ? readProduct(text, fractionAt) : readDigits(text, fractionAt);
   const isUsual = !fraction?.pair || Number(fraction.pair.right) <= 4;
   return fraction?.form === 'part' && fraction.value < 1 && isUsual ? fraction : null;

@@ -47,7 +47,9 @@ const readRangeFromCount = (text: TimeText, at: number): TimeSpan | null => {
 
 const readDuration = (text: TimeText, at: number): TimeSpan | null => {
   const {tokens, words} = text;
-  if (isDialSetting(tokens, at, words) && !words.units.has(textAt(tokens, at + 1))) return null;
+  const after = textAt(tokens, at + 1);
+  const hasUnit = words.units.has(after) || words.symbols.has(after);
+  if (!hasUnit && isDialSetting(tokens, at, words)) return null;
   const first = readTimeSpan(text, at);
   return first ? (readRangeFromSpan(text, at, first) ?? first) : readRangeFromCount(text, at);
 };

@@ -25,3 +25,10 @@ export const applyEdits = (text: string, edits: Edit[]): string => {
   }
   return edited + text.slice(reached);
 };
+
+/** Puts words in place of a range, apart from any word that ran into it, as in "fan180°C". */
+export const wordEdit = (text: string, {start, end}: TextRange, words: string): Edit => ({
+  start,
+  end,
+  text: /\p{L}/u.test(text.charAt(start - 1)) ? ` ${words}` : words,
+});

@@ -1,7 +1,7 @@
 export type Scale = 'C' | 'F';
 
 /** From here up a temperature is an oven's, and a dial has no finer marks than 5°. */
-const LOWEST_OVEN_CELSIUS = 120;
+export const LOWEST_OVEN_CELSIUS = 120;
 
 export const toCelsius = (value: number, scale: Scale): number =>
   scale === 'C' ? value : ((value - 32) * 5) / 9;

@@ -1,31 +1,25 @@
 import type {UnitSystem} from '../amounts/types';
 import type {Language} from '../language';
 import {commonVocabulary} from './commonWords';
-import {applyEdits, type Edit} from './edits';
+import {applyEdits, wordEdit, type Edit} from './edits';
 import {findHeatReadings, type HeatReading} from './heatReadings';
-import {inOtherScale, toCelsius, type Scale} from './scales';
+import {heatVocabulary} from './heatVocabulary';
+import {inOtherScale, LOWEST_OVEN_CELSIUS, toCelsius, type Scale} from './scales';
 import {tokenize, type TextRange} from './tokens';
-import {HEAT_WORDS} from './words/heat';
-import {perLanguage, wordSet} from './wordTables';
 
 const SCALES: Record<UnitSystem, Scale> = {us: 'F', metric: 'C'};
 
 /** Authors round loosely ("200 °C (425 °F)"), but a fan oven's figure is only 20 °C off too. */
-const TOLERANCE_CELSIUS = {sideBySide: 25, inOneList: 10};
+const TOLERANCE_CELSIUS = {sideBySide: 25, inOneList: 10, belowOven: 6};
 const LONGEST_GAP = 40;
 const LOOK_AHEAD = 3;
-
-const listWords = perLanguage(HEAT_WORDS, ({settings, restatements}) => ({
-  settings: wordSet(settings),
-  joins: wordSet(`${restatements} / , ( ) [ ] - = |`),
-}));
 
 const celsiusOf = ({figures, scale}: HeatReading): number => toCelsius(figures[0].value, scale);
 
 /** What lies between two readings: only a join, other settings of one list, or prose. */
 const gapBetween = (gap: string, language: Language): 'join' | 'settings' | 'prose' => {
   if (gap.length > LONGEST_GAP) return 'prose';
-  const {settings, joins} = listWords(language);
+  const {settings, restatements: joins} = heatVocabulary(language);
   const rest = tokenize(gap).filter(({text}) => !joins.has(text));
   if (rest.length === 0) return 'join';
   const {dials} = commonVocabulary(language);
@@ -47,9 +41,12 @@ const findTwin = (
     const gap = gapBetween(text.slice(previous.end, other.start), language);
     if (gap === 'prose') break;
     const isBeside = previous === reading && gap === 'join';
-    const tolerance = TOLERANCE_CELSIUS[isBeside ? 'sideBySide' : 'inOneList'];
+    const place = isBeside ? 'sideBySide' : 'inOneList';
+    const tolerance =
+      TOLERANCE_CELSIUS[celsiusOf(reading) < LOWEST_OVEN_CELSIUS ? 'belowOven' : place];
     const isSameHeat = Math.abs(celsiusOf(other) - celsiusOf(reading)) <= tolerance;
-    if (other.scale !== reading.scale && isSameHeat) return other;
+    const isSameShape = other.figures.length === reading.figures.length;
+    if (other.scale !== reading.scale && isSameHeat && isSameShape) return other;
     previous = other;
   }
   return undefined;
@@ -57,7 +54,7 @@ const findTwin = (
 
 /** A twin with the brackets or the join that would be left stranded without it. */
 const withPunctuation = (text: string, twin: HeatReading, language: Language): TextRange => {
-  const {joins} = listWords(language);
+  const {restatements: joins} = heatVocabulary(language);
   const from = Math.max(0, twin.start - LONGEST_GAP);
   const before = tokenize(text.slice(from, twin.start));
   let kept = before.length;
@@ -96,7 +93,7 @@ export const showTemperatures = (text: string, language: Language, units: UnitSy
     }
     if (reading.scale === shown) return;
     const figure = isFree ? text.slice(twin.start, twin.end) : converted(text, reading, shown);
-    edits.push({start: reading.start, end: reading.end, text: figure});
+    edits.push(wordEdit(text, reading, figure));
   });
   return applyEdits(text, edits);
 };

@@ -2,7 +2,7 @@ import {speakAmounts} from '../amounts/spokenAmounts';
 import type {Language} from '../language';
 import {commonVocabulary} from './commonWords';
 import {findLengthsOfTime, type Duration} from './durations';
-import {applyEdits, type Edit} from './edits';
+import {applyEdits, wordEdit} from './edits';
 import {findHeatReadings, type HeatReading} from './heatReadings';
 import {timeText, type TimeText} from './timeVocabulary';
 import {tokenize, type Token} from './tokens';
@@ -36,24 +36,40 @@ const timeParts = (seconds: number, language: Language): TimePart[] => {
 const partWords = ({count, unit}: TimePart): string[] =>
   count === 1 ? unit.one : [String(count), unit.other];
 
-/** Whether a voice can read it as it stands, as it can "10 minutes" or "half an hour". */
+/** A time in words needs only its unit spelled out: "another min". */
+const withFullUnit = (
+  written: string,
+  {tokens, words}: TimeText,
+  {seconds}: Duration,
+  language: Language,
+): string => {
+  const last = tokens[tokens.length - 1];
+  const unitSeconds = words.units.get(last?.text ?? '');
+  const unit = SPEECH_WORDS[language].units.find((one) => one.seconds === unitSeconds);
+  if (!last || !unit || last.text.length >= unit.one[1].length) return written;
+  return written.slice(0, last.start) + (seconds > unit.seconds ? unit.other : unit.one[1]);
+};
+
+/** Whether a voice can read it as it stands, as it can "10 minutes" or "20-second". */
 const isSpelledOut = ({tokens, words}: TimeText, language: Language): boolean => {
   const names = SPEECH_WORDS[language].units.flatMap(({one, other}) => [one[1], other]);
   return tokens.every(({text, kind}, at) => {
-    if (kind === 'mark') return /[-']/.test(text) && tokens[at + 1]?.kind === 'word';
+    if (kind === 'mark') return text === '-' && tokens[at + 1]?.kind === 'word';
     return names.includes(text) || !(words.units.has(text) || words.symbols.has(text));
   });
 };
 
-const spokenDuration = (written: string, duration: Duration, language: Language): string => {
+const spokenDuration = (text: string, duration: Duration, language: Language): string => {
+  const written = text.slice(duration.start, duration.end);
   const source = timeText(tokenize(written), language);
+  if (!/\p{N}/u.test(written)) return withFullUnit(written, source, duration, language);
   if (isSpelledOut(source, language)) return written;
 
   const upper = timeParts(duration.seconds, language);
   const lower = timeParts(duration.fromSeconds ?? 0, language);
   // "2-3 more minutes" keeps its "more".
   const fillers = source.tokens
-    .filter(({text, kind}) => kind === 'word' && text.length > 3 && source.words.fillers.has(text))
+    .filter((token) => token.text.length > 3 && source.words.fillers.has(token.text))
     .map(({start, end}) => written.slice(start, end));
   const [count = '', ...rest] = upper.flatMap(partWords);
   const sharesUnit = lower.length === 1 && upper.length === 1 && lower[0]?.unit === upper[0]?.unit;
@@ -72,15 +88,12 @@ const spokenHeat = (text: string, {figures, scale}: HeatReading, language: Langu
 
 /** Shown text, rewritten so that a voice says its times, temperatures and amounts as words. */
 export const spokenText = (text: string, language: Language): string => {
-  const times = findLengthsOfTime(text, language).map((duration): Edit => {
-    const {start, end} = duration;
-    return {start, end, text: spokenDuration(text.slice(start, end), duration, language)};
-  });
-  const heats = findHeatReadings(text, language).map(({start, end, ...reading}): Edit => {
-    // "fan180°C" has no space of its own.
-    const space = /\p{L}/u.test(text.charAt(start - 1)) ? ' ' : '';
-    return {start, end, text: space + spokenHeat(text, {start, end, ...reading}, language)};
-  });
+  const times = findLengthsOfTime(text, language).map((duration) =>
+    wordEdit(text, duration, spokenDuration(text, duration, language)),
+  );
+  const heats = findHeatReadings(text, language).map((reading) =>
+    wordEdit(text, reading, spokenHeat(text, reading, language)),
+  );
   const expanded = SPEECH_WORDS[language].expansions.reduce(
     (spoken, [abbreviation, word]) => spoken.replace(abbreviation, word),
     applyEdits(text, [...times, ...heats]),

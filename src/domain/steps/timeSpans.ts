@@ -32,9 +32,13 @@ const readUnit = ({tokens, words}: TimeText, at: number): TimeUnit | null => {
   if (named) return {seconds: named, isPlural: word.endsWith('s'), next: at + 1};
 
   const symbol = words.symbols.get(word);
-  const followsDigits = /[\d¼-¾]$/.test(textAt(tokens, at - 1));
+  if (!symbol || isElided(tokens, at)) return null;
+  const previous = textAt(tokens, at - 1);
   const isLooseQuote = tokens[at]?.kind === 'mark' && !isAttached(tokens, at);
-  if (!symbol || !followsDigits || isLooseQuote || isElided(tokens, at)) return null;
+  // "The 1920s" is a decade.
+  const isDecade = symbol === 1 && isAttached(tokens, at) && Number(previous) > MINUTE;
+  const followsCount = /[\d¼-¾]$/.test(previous) || (symbol === HOUR && words.links.has(previous));
+  if (!followsCount || isLooseQuote || isDecade) return null;
   // Two apostrophes stand for the sign of seconds.
   return word === "'" && textAt(tokens, at + 1) === "'"
     ? {seconds: 1, isPlural: false, next: at + 2}
@@ -42,12 +46,16 @@ const readUnit = ({tokens, words}: TimeText, at: number): TimeUnit | null => {
 };
 
 /** The lower and upper values of a count, now that its unit is known. */
-const boundsOf = ({value, pair}: Count, unit: TimeUnit): [number | null, number] => {
-  if (!pair) return [null, value];
+const boundsOf = ({value, pair, next}: Count, unit: TimeUnit): [number | null, number] => {
+  // Only a fraction takes a linking word: "3/4 d'heure".
+  if (!pair || (value < 1 && unit.seconds === HOUR && unit.next > next + 1)) return [null, value];
   const {left, mark} = pair;
   const right = Number(pair.right);
   const asRange: [number | null, number] = [left < right ? left : null, right];
   if (mark === '/') {
+    // "11/2 hours" has lost the space after its 1.
+    if (left > 10 && left % 10 === 1 && [2, 4].includes(right))
+      return [null, (left - 1) / 10 + 1 / right];
     const isFraction =
       unit.seconds === HOUR
         ? ['1/2', '1/3', '1/4'].includes(`${left}/${right}`) || (value === 0.75 && !unit.isPlural)
@@ -77,7 +85,7 @@ const readCountAndUnit = (text: TimeText, at: number): TimeSpan | null => {
 /** Whether the token at `at` shows that the number before it is not part of a time. */
 const claimsNumber = (text: TimeText, at: number): boolean => {
   const word = textAt(text.tokens, at);
-  return /^(°|degr|grado)/.test(word) || text.words.measures.has(word) || !!readUnit(text, at);
+  return text.words.degreeWords.has(word) || text.words.measures.has(word) || !!readUnit(text, at);
 };
 
 const extended = (span: TimeSpan, seconds: number, next: number): TimeSpan => ({
@@ -88,7 +96,10 @@ const extended = (span: TimeSpan, seconds: number, next: number): TimeSpan => ({
 
 /** "an hour *and a half*", "1 h *1/2*" */
 const withFraction = (text: TimeText, span: TimeSpan): TimeSpan | null => {
-  const fraction = readAddedFraction(text, span.next);
+  // "une heure trois quarts" needs no "et".
+  const inWords = span.unit === HOUR ? readCount(text, span.next) : null;
+  const isQuarters = inWords?.form === 'part' && [0.25, 0.75].includes(inWords.value);
+  const fraction = isQuarters ? inWords : readAddedFraction(text, span.next);
   if (!fraction || claimsNumber(text, fraction.next)) return null;
   if (readUnit(text, skipFillers(text, fraction))) return null;
   if (span.unit === MINUTE && span.seconds > MOST_MINUTES_WITH_A_PART * MINUTE) return null;
@@ -131,7 +142,8 @@ export const readTimeSpan = (text: TimeText, at: number): TimeSpan | null => {
     const unit = readUnit(text, at);
     if (!unit || unit.isPlural || !text.words.and.has(textAt(text.tokens, unit.next))) return null;
     const {seconds, next} = unit;
-    return withFraction(text, {seconds, fromSeconds: null, unit: seconds, next});
+    const one = {seconds, fromSeconds: null, unit: seconds, next};
+    return withFraction(text, one) ?? (seconds === HOUR ? withSmallerUnit(text, one) : null);
   }
   if (span.unit === 1 || span.seconds % span.unit !== 0) return span;
   return (

@@ -1,3 +1,4 @@
+import {lazilyByLanguage} from '../amounts/patterns';
 import type {Language, Translated} from '../language';
 import {tokenize} from './tokens';
 
@@ -17,10 +18,7 @@ export const wordValues = (lists: Record<number, string>): Map<string, number> =
 export const perLanguage = <Words, Prepared>(
   words: Translated<Words>,
   prepare: (words: Words) => Prepared,
-): ((language: Language) => Prepared) => {
-  const prepared: Partial<Translated<Prepared>> = {};
-  return (language) => (prepared[language] ??= prepare(words[language]));
-};
+): ((language: Language) => Prepared) => lazilyByLanguage((language) => prepare(words[language]));
 
 export const wordSets = <Key extends string>(
   lists: Record<Key, string>,

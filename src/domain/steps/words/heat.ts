@@ -21,6 +21,7 @@ export interface HeatWords {
   scaleHints?: {
     /** Near a value from 100 to 250, these mean Fahrenheit: no roast is 160 °C inside. */
     gentle: string;
+    baking: string;
     frying: string;
   };
 }
@@ -39,7 +40,9 @@ export const HEAT_WORDS: Translated<HeatWords> = {
     otherDegrees: 'angle angles proof',
     turns: 'turn turning turned rotate rotating rotated spin twist flip',
     scaleHints: {
-      gentle: 'thermometer internal internally registers reads water milk warm lukewarm smoker',
+      gentle: `thermometer internal internally registers reads reaches inside center centre water milk
+        warm lukewarm smoker`,
+      baking: 'oven preheat preheated bake baked baking roast fan conventional',
       frying: 'oil fry fryer',
     },
   },
@@ -49,7 +52,7 @@ export const HEAT_WORDS: Translated<HeatWords> = {
     fahrenheit: FAHRENHEIT,
     ovens: `four préchauffer préchauffez préchauffe préchauffé enfourner enfournez cuire cuisson
       température thermostat chauffer chauffez`,
-    prepositions: 'à sur',
+    prepositions: 'à sur four thermostat th',
     settings: 'ventilé',
     restatements: 'ou soit environ',
     otherDegrees: 'angle alcool rhum vodka baumé',

@@ -39,10 +39,10 @@ export const NAME_WORDS: Translated<NameWords> = {
       black white brown dark light sweet plain boneless skinless unsalted salted smoked roasted
       toasted ripe baby extra soft mixed baking free range`,
     shapes: `leaf sprig slice stick stalk clove cube sheet piece wedge bulb head pod root powder seed
-      flake extract essence paste purée sauce mix seasoning half chunk floret meat ball`,
+      flake extract essence paste purée sauce mix seasoning half chunk floret meat ball flesh shape log`,
     parts: `thigh breast leg wing drumstick fillet steak chop shoulder loin tenderloin shank belly
       chuck brisket mince yolk juice zest peel cheese pasta noodle lettuce mushroom sausage chip
-      liqueur whiskey bitters`,
+      liqueur whiskey bitters pepper`,
     products: 'stock broth bouillon oil vinegar paste purée sauce powder syrup',
     everyday: 'black olive vegetable plain purpose caster granulated',
   },
@@ -55,11 +55,11 @@ export const NAME_WORDS: Translated<NameWords> = {
     ],
     links: 'de d du des la le l à au aux en et ou pour sans non',
     qualities: `petit petite gros grosse frais fraîche sec sèche séché séchée moulu moulue haché
-      hachée cuit cuite entier entière blanc blanche noir noire rouge vert verte jaune haut`,
+      hachée cuit cuite entier entière blanche noir noire rouge vert verte haut`,
     shapes: `feuille brin tranche branche bâton gousse cube morceau bulbe tête tige étoile graine grain
-      poudre flocon extrait pâte purée sauce chair cerneau pépite bouquet botte`,
+      poudre flocon extrait pâte purée sauce chair cerneau pépite bouquet botte bûche`,
     parts: `cuisse aile pilon filet pavé steak côte épaule paleron escalope jus zeste fromage semoule
-      vermicelle`,
+      vermicelle nouille piment laitue jaune blanc`,
     products: 'bouillon fond fumet huile vinaigre concentré sauce sirop',
     everyday: 'olive',
   },
@@ -77,9 +77,9 @@ export const NAME_WORDS: Translated<NameWords> = {
     qualities: `fresco fresca seco seca molido molida picado picada cocido cocida entero entera blanco
       blanca negro negra rojo roja verde amarillo grande pequeño pequeña`,
     shapes: `hoja rama ramita loncha rebanada rodaja diente pastilla trozo bulbo cabeza tallo vaina
-      semilla grano polvo copo extracto esencia puré salsa pepita lámina hebra`,
+      semilla grano polvo copo extracto esencia puré salsa pepita lámina hebra cubito barra pasta mezcla`,
     parts: `pechuga muslo contramuslo alita filete lomo solomillo chuleta paleta paletilla aguja carne
-      yema clara zumo jugo ralladura queso`,
+      yema clara zumo jugo ralladura queso fideo alga chile`,
     products: 'caldo fumet aceite vinagre concentrado salsa sirope',
     everyday: 'oliva',
   },

@@ -50,25 +50,25 @@ export const TIME_WORDS: Translated<TimeWords> = {
       60: 'minute minutes min mins mn mns mnt mnts minuts',
       3600: 'heure heures hr hrs',
     },
-    symbols: {1: 's "', 60: "m '", 3600: 'h'},
+    symbols: {1: 's', 60: "m '", 3600: 'h'},
     // prettier-ignore
     numbers: {
-      2: 'deux', 3: 'trois', 4: 'quatre', 5: 'cinq', 6: 'six', 7: 'sept', 8: 'huit', 9: 'neuf',
-      10: 'dix', 11: 'onze', 12: 'douze', 13: 'treize', 14: 'quatorze', 15: 'quinze', 16: 'seize',
-      20: 'vingt', 30: 'trente', 40: 'quarante', 50: 'cinquante', 60: 'soixante',
+      1: 'une', 2: 'deux', 3: 'trois', 4: 'quatre', 5: 'cinq', 6: 'six', 7: 'sept', 8: 'huit',
+      9: 'neuf', 10: 'dix', 11: 'onze', 12: 'douze', 13: 'treize', 14: 'quatorze', 15: 'quinze',
+      16: 'seize', 20: 'vingt', 30: 'trente', 40: 'quarante', 50: 'cinquante', 60: 'soixante',
     },
     articles: 'un une chaque',
     // prettier-ignore
     multiples: {
-      0.25: 'quart quarts', 0.5: 'demi demie', 1: 'aine zaine taine', 10: 'dizaine dixaine',
+      0.25: 'quart quarts', 0.5: 'demi demie', 1: 'aine zaine taine', 10: 'dizaine dixaine disaine',
       12: 'douzaine', 15: 'quinzaine', 20: 'vingtaine', 30: 'trentaine', 40: 'quarantaine',
       50: 'cinquantaine',
     },
     fillers: `- bon bons bonne bonnes petit petits petite petites gros grosse grosses autre autres
-      dernières premières longues`,
+      dernières premières longues tout toute toutes`,
     links: "de d '",
     before: 'avant',
-    notBefore: '',
+    notBefore: 'fois couche pâte',
   },
   es: {
     units: {
@@ -76,10 +76,10 @@ export const TIME_WORDS: Translated<TimeWords> = {
       60: 'minuto minutos minutito minutitos minutillos min mins mn mnts minuts minutes mintuos',
       3600: 'hora horas horita horitas hr hrs hs',
     },
-    symbols: {1: 's "', 60: "m '", 3600: 'h'},
+    symbols: {1: 's', 60: "m '", 3600: 'h'},
     // prettier-ignore
     numbers: {
-      1: 'uno', 2: 'dos', 3: 'tres', 4: 'cuatro', 5: 'cinco', 6: 'seis', 7: 'siete', 8: 'ocho',
+      1: 'uno un', 2: 'dos', 3: 'tres', 4: 'cuatro', 5: 'cinco', 6: 'seis', 7: 'siete', 8: 'ocho',
       9: 'nueve', 10: 'diez', 11: 'once', 12: 'doce', 13: 'trece', 14: 'catorce', 15: 'quince',
       16: 'dieciséis', 17: 'diecisiete', 18: 'dieciocho', 19: 'diecinueve', 20: 'veinte',
       21: 'veintiún', 22: 'veintidós', 23: 'veintitrés', 24: 'veinticuatro', 25: 'veinticinco',

@@ -1,0 +1,62 @@
+import {wordsNear, type HeatText} from './heatVocabulary';
+import type {Scale} from './scales';
+import {textAt} from './tokens';
+
+/** A figure that names no scale, in the tokens from `at` up to `next`. */
+export interface UnscaledFigure {
+  value: number;
+  hasSign: boolean;
+  at: number;
+  next: number;
+}
+
+/** Below this, a "C" is a cup or a spoon and a "°" marks an ordinal. */
+export const LOWEST_UNMARKED = 25;
+const HOTTEST_OVEN_CELSIUS = 300;
+const TURNS = new Set([45, 90, 180, 360]);
+/** Each is both a low American oven and a hot European one. */
+const OVENS_IN_BOTH_SCALES = new Set([225, 250]);
+
+/** "oven to 180", "160 fan": a round oven figure with no sign at all. */
+const isBareOvenFigure = (
+  {tokens, words}: HeatText,
+  {value, at, next}: UnscaledFigure,
+): boolean => {
+  const after = textAt(tokens, next);
+  if (value < 100 || value > 550 || value % 5 !== 0) return false;
+  if (words.measures.has(after) || words.timeUnits.has(after)) return false;
+  const before = wordsNear(tokens, at, -6);
+  const [previous = ''] = before;
+  if (words.settings.has(after) || words.settings.has(previous)) return true;
+  return words.prepositions.has(previous) && before.some((word) => words.ovens.has(word));
+};
+
+/** Whether degrees are about heat, and not an angle, a strength or an ordinal. */
+const isAboutHeat = ({tokens, words}: HeatText, {value, at, next}: UnscaledFigure): boolean => {
+  const before = wordsNear(tokens, at, -7);
+  if (value < LOWEST_UNMARKED && !words.prepositions.has(before[0] ?? '')) return false;
+  const around = [...before.slice(0, 3), ...wordsNear(tokens, next - 1, 2)];
+  if (value <= 100 && around.some((word) => words.otherDegrees.has(word))) return false;
+  const clue = before.find((word) => words.ovens.has(word) || words.turns.has(word));
+  return !(TURNS.has(value) && clue !== undefined && words.turns.has(clue));
+};
+
+const likelyScale = ({tokens, words}: HeatText, {value, at}: UnscaledFigure): Scale | null => {
+  if (!words.scaleHints) return value > HOTTEST_OVEN_CELSIUS ? 'F' : 'C';
+  if (value > 250) return 'F';
+  if (value <= 60) return 'C';
+
+  const {gentle, baking, frying} = words.scaleHints;
+  const near = [...wordsNear(tokens, at, -14), ...wordsNear(tokens, at, 8)];
+  const clue = near.find((word) => gentle.has(word) || baking.has(word));
+  const isFrying = near.some((word) => frying.has(word));
+  if (!isFrying && clue !== undefined && gentle.has(clue)) return value > 100 ? 'F' : null;
+  const isFierce = isFrying || clue !== undefined;
+  return isFierce && value >= 140 && !OVENS_IN_BOTH_SCALES.has(value) ? 'C' : null;
+};
+
+/** Null if the figure is no temperature, or if both scales would make sense. */
+export const unnamedScale = (text: HeatText, figure: UnscaledFigure): Scale | null =>
+  (figure.hasSign ? isAboutHeat : isBareOvenFigure)(text, figure)
+    ? likelyScale(text, figure)
+    : null;
