@@ -21,8 +21,8 @@ ingredients:
   - {item: mayonnaise, amount: 5 tbsp}
   - {item: lime-juice, amount: 2 tbsp}
   - {item: red-onion, amount: 1/4, prep: finely-chopped}
-  - {item: cilantro, amount: 10 g, prep: chopped}
-  - {item: butter, amount: 20 g}
+  - {item: cilantro, amount: 3 tbsp, prep: chopped}
+  - {item: butter, amount: 30 g}
 steps:
   - uses: [chicken-breast]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]

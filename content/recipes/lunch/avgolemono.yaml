@@ -7,7 +7,7 @@ description:
 cuisine: greek
 category: soup
 picture: lemon
-vibes: [cozy, comforting, adventurous]
+vibes: [cozy, comforting]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 28}
@@ -19,7 +19,7 @@ ingredients:
   - {item: lemon-juice, amount: 5 tbsp}
   - {item: salt, amount: to taste}
   - {item: black-pepper, amount: to taste}
-  - {item: dill, amount: 10 g, prep: chopped}
+  - {item: dill, amount: 3 tbsp, prep: chopped}
 steps:
   - uses: [chicken-stock, orzo]
     timers: [{en: Orzo, fr: Orzo, es: Orzo}]

@@ -34,7 +34,7 @@ steps:
   - uses: [ground-beef, paprika, ground-cumin, chili-flakes, salt 1/2, beef-stock]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
     en: Break in the beef with the paprika, cumin, chili flakes and half the salt. Add the stock and cook for 7–8 minutes, until still moist but at 71 °C (160 °F), with no pink left.
-    fr: Émiettez-y le bœuf avec le paprika, le cumin, le piment et la moitié du sel. Mouillez de bouillon et cuisez 7 à 8 minutes, jusqu'à ce que la viande, encore juteuse, atteigne 71 °C (160 °F).
+    fr: Émiettez-y le bœuf avec le paprika, le cumin, le piment et la moitié du sel. Mouillez avec le bouillon et cuisez 7 à 8 minutes, jusqu'à ce que la viande, encore juteuse, atteigne 71 °C (160 °F).
     es: Añade la carne, desmenuzándola, con el pimentón, el comino, los copos de guindilla y la mitad de la sal. Moja con el caldo y cocina de 7 a 8 minutos, hasta que llegue a 71 °C (160 °F) sin secarse.
   - timers: [{en: Filling, fr: Farce, es: Relleno}]
     en: Spread in a dish and chill for 1 hour, until the juices set. They will melt again inside the pastry.
@@ -43,12 +43,12 @@ steps:
   - uses: [flour, salt 1/2, butter, water]
     timers: [{en: Kneading, fr: Pétrissage, es: Amasado}, {en: Dough, fr: Repos, es: Reposo}]
     en: Meanwhile, mix the flour, remaining salt, butter and water. Knead for 6 minutes, until smooth and firm, then cover and rest for 30 minutes, until easy to roll.
-    fr: Pendant ce temps, mélangez la farine, le reste du sel, le beurre et l'eau. Pétrissez 6 minutes en une pâte lisse et ferme, puis laissez-la détendre 30 minutes à couvert.
+    fr: Pendant ce temps, mélangez la farine, le reste du sel, le beurre et l'eau. Pétrissez 6 minutes en une pâte lisse et ferme, puis laissez-la se détendre 30 minutes à couvert.
     es: Mientras, mezcla la harina, el resto de la sal, la mantequilla y el agua. Amasa 6 minutos, hasta que esté lisa y firme, y déjala tapada 30 minutos para que se estire bien.
   - uses: [egg 2/3, green-olives]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Keep back a third of the eggs for glazing and boil the rest for 10 minutes, until hard. Cool, peel and chop them, and fold into the cold filling with the olives.
-    fr: Gardez le tiers des œufs pour la dorure et faites durcir les autres 10 minutes à l'eau bouillante. Refroidissez, écalez et hachez-les, puis ajoutez-les à la farce froide avec les olives.
+    fr: Gardez le tiers des œufs pour la dorure et faites durcir les autres 10 minutes à l'eau bouillante. Rafraîchissez-les, écalez-les et hachez-les, puis ajoutez-les à la farce froide avec les olives.
     es: Reserva un tercio de los huevos para pintar y cuece el resto 10 minutos, hasta que estén duros. Enfríalos, pélalos, pícalos y mézclalos con el relleno frío y las aceitunas.
   - en: Heat the oven to 220 °C (425 °F). Roll the dough as thin as a coin and cut 13 cm (5-inch) rounds, rerolling the scraps.
     fr: Préchauffez le four à 220 °C (425 °F). Abaissez la pâte à l'épaisseur d'une pièce de monnaie et découpez des disques de 13 cm (5 po), en réutilisant les chutes.

@@ -2,7 +2,7 @@ title: {en: Black bean quesadillas, fr: Quesadillas aux haricots noirs, es: Ques
 short: {en: Quesadillas, fr: Quesadillas, es: Quesadillas}
 description:
   en: Crisp tortillas folded over smoky beans and stretchy cheese.
-  fr: Des tortillas croustillantes, des haricots fumés et du fromage qui file.
+  fr: Des tortillas croustillantes, des haricots au chipotle et du fromage qui file.
   es: Tortillas crujientes con frijoles al chipotle y mucho queso fundido.
 cuisine: mexican
 category: tortillas

@@ -21,7 +21,7 @@ ingredients:
   - {item: lettuce-leaf, amount: 4, prep: patted-dry}
 steps:
   - uses: [bacon-slice]
-    timers: [{en: Bacon, fr: Poitrine, es: Beicon}]
+    timers: [{en: Bacon, fr: Lard, es: Beicon}]
     en: Lay the bacon in a large cold frying pan and set it over medium heat. Cook for 8–10 minutes, turning now and then, until deep brown and crisp. Drain on paper towels.
     fr: Rangez la poitrine fumée dans une grande poêle froide et chauffez à feu moyen. Laissez cuire 8 à 10 minutes en la retournant, jusqu'à ce qu'elle croustille. Égouttez sur du papier absorbant.
     es: Pon el beicon en una sartén grande fría y enciende a fuego medio. Cocínalo de 8 a 10 minutos, dándole vueltas, hasta que esté tostado y crujiente. Escúrrelo sobre papel.

@@ -37,7 +37,7 @@ steps:
     timers: [{en: Beets, fr: Betteraves, es: Remolacha}]
     en: Add the beets, tomato paste, vinegar, sugar and a big ladle of the stock. Cover and stew over low heat for 20 minutes, until tender. The vinegar keeps them red.
     fr: Ajoutez les betteraves, le concentré, le vinaigre, le sucre et une grande louche de bouillon. Couvrez et laissez étuver 20 minutes à feu doux, jusqu'à ce qu'elles soient tendres. Le vinaigre fixe leur couleur.
-    es: Añade la remolacha, el concentrado, el vinagre, el azúcar y un buen cazo de caldo. Tapa y estofa 20 minutos a fuego bajo, hasta que esté tierna. El vinagre mantiene el color.
+    es: Añade la remolacha, el concentrado, el vinagre, el azúcar y un buen cucharón de caldo. Tapa y estofa 20 minutos a fuego bajo, hasta que esté tierna. El vinagre mantiene el color.
   - uses: [vegetable-stock 7/8, potato, bay-leaf, cabbage]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Meanwhile, bring the remaining stock to a boil in a large pot. Add the potatoes, bay leaves and cabbage and simmer for 15 minutes, until the potatoes are fully soft.

@@ -40,7 +40,7 @@ steps:
     timers: [{en: Soup, fr: Soupe, es: Cocción}]
     en: Tip everything from the oven into the pot with the stock and nutmeg. Simmer for 5 minutes, until the squash falls apart.
     fr: Versez le contenu de la plaque dans la marmite avec le bouillon et la muscade. Laissez frémir 5 minutes, jusqu'à ce que la courge se défasse.
-    es: Vuelca el asado en la olla con el caldo y la nuez moscada. Cuece 5 minutos, hasta que la calabaza se deshaga.
+    es: Vuelca las verduras asadas en la olla con el caldo y la nuez moscada. Cuece 5 minutos, hasta que la calabaza se deshaga.
   - uses: [cider-vinegar]
     en: Off the heat, add the vinegar and purée with an immersion blender until velvety. Serve with the seeds and crumbled sage.
     fr: Hors du feu, ajoutez le vinaigre et mixez en velouté au mixeur plongeant. Servez avec les graines et la sauge émiettée.

@@ -35,7 +35,7 @@ steps:
   - uses: [cherry-tomato]
     en: Add the beans and tomatoes and bruise them with the pestle, until the beans split and the tomatoes give up their juice.
     fr: Ajoutez les haricots et les tomates et écrasez-les à peine au pilon, pour fendre les uns et faire rendre leur jus aux autres.
-    es: Agrega las judías y los tomates y golpéalos con la mano del mortero, hasta que ellas se abran y ellos suelten el jugo.
+    es: Agrega las judías y los tomates y golpéalos con la mano del mortero, hasta que las judías se abran y los tomates suelten su jugo.
   - uses: [carrot]
     timers: [{en: Pounding, fr: Pilon, es: Majado}]
     en: Shred the carrots into long strands with a julienne peeler or coarse grater. Add to the bowl, then pound lightly and turn for 1 minute, until they soften slightly.

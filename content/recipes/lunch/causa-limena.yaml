@@ -35,8 +35,8 @@ steps:
     es: Escúrrelas bien y pásalas por el pasapurés. Extiende el puré en una bandeja y déjalo 10 minutos, hasta que no humee.
   - uses: [aji-amarillo-paste, vegetable-oil, lime-juice 3/4, salt]
     en: Knead in the ají amarillo, oil, most of the lime juice and the salt, until evenly yellow and as pliable as dough.
-    fr: Pétrissez-la avec l'ají amarillo, l'huile, presque tout le jus de citron vert et le sel, jusqu'à obtenir une pâte souple et bien jaune.
-    es: Amásalo con el ají amarillo, el aceite, casi todo el zumo de lima y la sal, hasta tener una masa suave y amarilla por igual.
+    fr: Pétrissez-la avec l'ají amarillo, l'huile, la plus grande partie du jus de citron vert et le sel, jusqu'à obtenir une pâte souple et bien jaune.
+    es: Amásalo con el ají amarillo, el aceite, la mayor parte del zumo de lima y la sal, hasta tener una masa suave y amarilla por igual.
   - uses: [canned-tuna, mayonnaise, red-onion, lime-juice 1/4]
     en: Mix the tuna with the mayonnaise, onion and remaining lime juice.
     fr: Mélangez le thon avec la mayonnaise, l'oignon et le reste du jus.

@@ -26,7 +26,7 @@ ingredients:
   - {item: mayonnaise, amount: 4 tbsp}
   - {item: cucumber, amount: 1/2, prep: in-sticks}
   - {item: red-chili, amount: 1, prep: in-thin-rounds}
-  - {item: cilantro, amount: 20 g}
+  - {item: cilantro, amount: 25 g}
 steps:
   - uses: [lemongrass-stalk, garlic-clove, fish-sauce, sugar 1/3, chicken-thigh]
     en: Peel the lemongrass to its pale core and mince it very finely. Mix with the garlic, fish sauce and a third of the sugar, rub into the chicken and refrigerate.
@@ -46,7 +46,7 @@ steps:
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Cut the baguettes into sandwich lengths, slit along one side and pull out some crumb. Bake for 3 minutes, until the crust crackles.
     fr: Coupez les baguettes en tronçons, fendez-les sur un côté et ôtez un peu de mie. Enfournez 3 minutes, jusqu'à ce que la croûte craque.
-    es: Corta las barras en bocadillos, ábrelas por un lado y quita algo de miga. Hornéalas 3 minutos, hasta que la corteza cruja.
+    es: Corta las barras en trozos para bocadillo, ábrelos por un lado y quita algo de miga. Hornéalos 3 minutos, hasta que la corteza cruja.
   - uses: [mayonnaise, cucumber, red-chili, cilantro]
     en: Slice the chicken and drain the pickles. Spread the bread with the mayonnaise and pack with cucumber, chicken, pickles, chili and whole sprigs of cilantro.
     fr: Émincez le poulet et égouttez les légumes. Tartinez le pain de mayonnaise et garnissez de concombre, de poulet, de légumes marinés, de piment et de brins de coriandre.

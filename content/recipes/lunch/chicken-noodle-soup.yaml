@@ -21,7 +21,7 @@ ingredients:
   - {item: bay-leaf, amount: 1}
   - {item: carrot, amount: 3, prep: in-rounds}
   - {item: egg-noodles, amount: 120 g}
-  - {item: parsley, amount: 10 g, prep: chopped}
+  - {item: parsley, amount: 3 tbsp, prep: chopped}
   - {item: salt, amount: to taste}
   - {item: black-pepper, amount: to taste}
 steps:

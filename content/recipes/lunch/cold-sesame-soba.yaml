@@ -7,7 +7,7 @@ description:
 cuisine: japanese
 category: noodles
 picture: chopsticks
-vibes: [fresh, light]
+vibes: [fresh]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 25}

@@ -30,7 +30,7 @@ steps:
   - uses: [milk, nutmeg, salt]
     timers: [{en: Béchamel, fr: Béchamel, es: Bechamel}]
     en: Whisk in the milk a splash at a time. Simmer for 3–4 minutes, whisking, until thick enough to spread, then add the nutmeg and salt.
-    fr: Versez le lait petit à petit en fouettant. Laissez frémir 3 à 4 minutes sans cesser de fouetter, jusqu'à ce que la sauce se tartine, puis ajoutez la muscade et le sel.
+    fr: Versez le lait petit à petit en fouettant. Laissez frémir 3 à 4 minutes sans cesser de fouetter, jusqu'à ce que la sauce soit assez épaisse pour être étalée, puis ajoutez la muscade et le sel.
     es: Vierte la leche poco a poco, batiendo. Cuece de 3 a 4 minutos sin dejar de batir, hasta que se pueda untar, y añade la nuez moscada y la sal.
   - uses: [bread-slice, butter 1/2, dijon-mustard]
     en: Spread one side of the bread with the remaining butter. Lay half the slices butter side down on a lined baking sheet and spread them with the mustard and a thin layer of béchamel.
@@ -42,5 +42,5 @@ steps:
     es: Reparte el jamón y la mitad del queso y cierra los sándwiches. Cúbrelos hasta los bordes con la bechamel que queda y el resto del gruyer.
   - timers: [{en: Oven, fr: Four, es: Horno}]
     en: Bake in the upper part of the oven for 10–12 minutes, until bubbling and spotted brown. Serve with a knife and fork.
-    fr: Enfournez en haut du four 10 à 12 minutes, jusqu'à ce que le dessus bouillonne et gratine. Servez aussitôt.
+    fr: Enfournez en haut du four 10 à 12 minutes, jusqu'à ce que le dessus bouillonne et gratine. Dégustez au couteau et à la fourchette.
     es: Hornea en la parte alta de 10 a 12 minutos, hasta que burbujeen y se doren. Se comen con cuchillo y tenedor.

@@ -36,8 +36,8 @@ steps:
   - uses: [orange-juice]
     timers: [{en: Rest, fr: Repos, es: Reposo}]
     en: Pour in the orange juice and let it bubble to a glaze. Rest the meat on a plate for 3 minutes, until the juices settle, then slice it thinly. Wash and dry the pan.
-    fr: Déglacez au jus d'orange et laissez-le devenir sirupeux. Laissez la viande se détendre 3 minutes sur une assiette, puis émincez-la. Lavez et séchez la poêle.
-    es: Vierte el zumo de naranja y deja que se reduzca a un glaseado. Reposa la carne 3 minutos en un plato, para que se asienten los jugos, y córtala fina. Lava y seca la sartén.
+    fr: Déglacez au jus d'orange et faites réduire en sirop. Laissez reposer la viande 3 minutes sur une assiette, le temps que les sucs se répartissent, puis émincez-la. Lavez et séchez la poêle.
+    es: Vierte el zumo de naranja y deja que se reduzca a un glaseado. Deja reposar la carne 3 minutos en un plato, para que se asienten los jugos, y córtala fina. Lava y seca la sartén.
   - uses: [sandwich-roll, yellow-mustard, emmental, ham-slice, dill-pickle, butter]
     en: Split the rolls and spread with the mustard. Fill with Emmental, ham, pork, pickles and more Emmental. Close and spread the butter over the outsides.
     fr: Ouvrez les petits pains et tartinez-les de moutarde. Garnissez d'emmental, de jambon, de porc, de cornichons et encore d'emmental. Refermez et étalez le beurre à l'extérieur.

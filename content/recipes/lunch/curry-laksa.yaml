@@ -2,7 +2,7 @@ title: {en: Curry laksa, fr: Laksa au curry, es: Laksa de curry}
 short: {en: Curry laksa, fr: Laksa, es: Laksa}
 description:
   en: Noodles, chicken and shrimp in a fiery coconut broth with a homemade paste.
-  fr: Nouilles, poulet et crevettes dans un bouillon coco ardent, pâte d'épices maison.
+  fr: Nouilles, poulet et crevettes dans un bouillon de coco relevé d'une pâte d'épices maison.
   es: Fideos, pollo y gambas en un caldo picante de coco con pasta de especias casera.
 cuisine: malaysian
 category: noodles
@@ -28,7 +28,7 @@ ingredients:
   - {item: brown-sugar, amount: 2 tsp}
   - {item: shrimp, amount: 200 g}
   - {item: bean-sprouts, amount: 150 g, prep: rinsed}
-  - {item: mint, amount: 10 g, prep: leaves}
+  - {item: mint, amount: 15 g, prep: leaves}
   - {item: lime, amount: 1, prep: in-wedges}
 steps:
   - uses: [lemongrass-stalk, shallot, garlic-clove, ginger, red-chili, cashews, vegetable-oil]

@@ -18,7 +18,7 @@ ingredients:
   - {item: lemon-juice, amount: 3 tbsp}
   - {item: garlic-clove, amount: 1, prep: finely-grated}
   - {item: salt, amount: 3/4 tsp}
-  - {item: tomato, amount: 3, prep: bite-size}
+  - {item: tomato, amount: 3, prep: in-chunks}
   - {item: cucumber, amount: 1, prep: diced}
   - {item: radish, amount: 8, prep: in-thin-rounds}
   - {item: spring-onion, amount: 3, prep: sliced}

@@ -17,7 +17,7 @@ ingredients:
   - {item: thyme-sprig, amount: 2}
   - {item: carrot, amount: 2, prep: finely-diced}
   - {item: salt, amount: 1 1/2 tsp}
-  - {item: shallot, amount: 2, prep: snipped}
+  - {item: shallot, amount: 2, prep: finely-chopped}
   - {item: red-wine-vinegar, amount: 3 tbsp}
   - {item: dijon-mustard, amount: 1 tbsp}
   - {item: olive-oil, amount: 3 tbsp}

@@ -42,7 +42,7 @@ steps:
   - uses: [beef-stock, thyme-sprig, bay-leaf, black-pepper]
     timers: [{en: Soup, fr: Soupe, es: Sopa}]
     en: Add the stock, thyme and bay leaf and simmer gently, half covered, for 25 minutes, until dark and mellow. Remove the herbs and season with pepper.
-    fr: Ajoutez le bouillon, le thym et le laurier, et laissez frémir 25 minutes à demi couvert, jusqu'à ce que la soupe soit sombre et ronde. Retirez les herbes et ajoutez du poivre.
+    fr: Ajoutez le bouillon, le thym et le laurier, et laissez frémir 25 minutes à demi couvert, jusqu'à ce que la soupe soit brune et parfumée. Retirez les herbes et ajoutez du poivre.
     es: Agrega el caldo, el tomillo y el laurel y cuece suave 25 minutos, a medio tapar, hasta que esté oscura y sabrosa. Retira las hierbas y sazona con pimienta.
   - uses: [baguette, garlic-clove]
     timers: [{en: Toasts, fr: Croûtons, es: Pan}]

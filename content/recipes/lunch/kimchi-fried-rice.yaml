@@ -31,7 +31,7 @@ steps:
     timers: [{en: Kimchi, fr: Kimchi, es: Kimchi}]
     en: Heat most of the vegetable oil in a large frying pan over medium-high heat. Fry the kimchi and spring onions for 4 minutes, until browning at the edges.
     fr: Chauffez la plus grande partie de l'huile neutre à feu assez vif dans une grande poêle. Faites revenir le kimchi et les oignons nouveaux 4 minutes, jusqu'à ce qu'ils caramélisent.
-    es: Calienta casi todo el aceite de girasol en una sartén grande a fuego medio-alto. Sofríe el kimchi y las cebolletas 4 minutos, hasta que se tuesten los bordes.
+    es: Calienta la mayor parte del aceite de girasol en una sartén grande a fuego medio-alto. Sofríe el kimchi y las cebolletas 4 minutos, hasta que se tuesten los bordes.
   - uses: [cooked-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Crumble in the rice, which should have been chilled soon after cooking, and add the sauce. Stir-fry for 4 minutes, until evenly red and steaming hot.
@@ -41,7 +41,7 @@ steps:
     timers: [{en: Crust, fr: Croûte, es: Costra}]
     en: Stir in the sesame oil, press the rice flat and leave it alone for 2 minutes, until it crackles. Scrape into bowls.
     fr: Ajoutez l'huile de sésame, tassez le riz et n'y touchez plus pendant 2 minutes, jusqu'à ce qu'il crépite. Répartissez dans des bols.
-    es: Mezcla con el aceite de sésamo, aplana el arroz y no lo toques en 2 minutos, hasta que crepite. Repártelo en cuencos.
+    es: Mezcla con el aceite de sésamo, aplana el arroz y no lo toques durante 2 minutos, hasta que crepite. Repártelo en cuencos.
   - uses: [vegetable-oil 1/3, egg, nori-sheet]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Wipe the pan and fry the eggs in the remaining oil for 2–3 minutes, until the whites are set. Put them on the rice with the nori. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.

@@ -24,7 +24,7 @@ ingredients:
 steps:
   - uses: [potato, olive-oil, salt 1/2]
     en: Preheat the oven to 220 °C (425 °F). Dry the potatoes, large floury ones, and halve them lengthwise. Rub with the olive oil and half the salt and lay cut side down on a lined baking sheet.
-    fr: Préchauffez le four à 220 °C (425 °F). Séchez les pommes de terre, grosses et farineuses, et fendez-les dans la longueur. Frottez-les d'huile et de la moitié du sel et posez-les face coupée sur une plaque couverte de papier cuisson.
+    fr: Préchauffez le four à 220 °C (425 °F). Séchez les pommes de terre, grosses et farineuses, et fendez-les dans la longueur. Frottez-les d'huile et de la moitié du sel et posez-les, face coupée dessous, sur une plaque couverte de papier cuisson.
     es: Precalienta el horno a 220 °C (425 °F). Seca las patatas, grandes y harinosas, y pártelas a lo largo. Frótalas con el aceite y la mitad de la sal y ponlas con el corte hacia abajo en una bandeja con papel.
   - timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Bake for 35–40 minutes, until the skins are crisp and a knife meets no resistance.

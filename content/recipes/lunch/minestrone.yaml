@@ -32,7 +32,7 @@ steps:
     timers: [{en: Vegetables, fr: Légumes, es: Sofrito}]
     en: Heat most of the olive oil in a large pot over medium heat. Cook the onion, carrots and celery with the salt for 10 minutes, until sweet and lightly golden.
     fr: Chauffez la plus grande partie de l'huile à feu moyen dans une marmite. Faites revenir l'oignon, les carottes et le céleri avec le sel 10 minutes, jusqu'à ce qu'ils blondissent.
-    es: Calienta casi todo el aceite en una olla grande a fuego medio. Sofríe la cebolla, las zanahorias y el apio con la sal 10 minutos, hasta que tomen algo de color.
+    es: Calienta la mayor parte del aceite en una olla grande a fuego medio. Sofríe la cebolla, las zanahorias y el apio con la sal 10 minutos, hasta que tomen algo de color.
   - uses: [garlic-clove, rosemary-sprig, canned-tomatoes]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomate}]
     en: Stir in the garlic and rosemary, then the tomatoes. Cook for 5 minutes, until thick and jammy.

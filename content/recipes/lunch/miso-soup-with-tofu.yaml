@@ -40,7 +40,7 @@ steps:
   - uses: [miso, soy-sauce]
     en: Turn off the heat. Loosen the miso with a ladle of broth in a cup, then stir it gently into the pan with the soy sauce. Don't let it boil again.
     fr: Coupez le feu. Délayez le miso dans une louche de bouillon, puis versez-le dans la casserole avec la sauce soja. Ne faites plus bouillir.
-    es: Apaga el fuego. Disuelve el miso en un cazo de caldo y añádelo a la sopa con la salsa de soja. No dejes que vuelva a hervir.
+    es: Apaga el fuego. Disuelve el miso en un cucharón de caldo y añádelo a la sopa con la salsa de soja. No dejes que vuelva a hervir.
   - uses: [spring-onion]
     en: Ladle into bowls while still cloudy and add the spring onions.
     fr: Servez avant que le miso ne se dépose, parsemé d'oignons nouveaux.

@@ -19,15 +19,15 @@ ingredients:
   - {item: ground-cumin, amount: 2 tsp}
   - {item: allspice, amount: 1/2 tsp}
   - {item: basmati-rice, amount: 180 g, prep: rinsed}
-  - {item: water, amount: 480 ml}
+  - {item: water, amount: 420 ml}
   - {item: parsley, amount: 15 g, prep: chopped}
   - {item: lemon, amount: 1, prep: in-wedges}
 steps:
   - uses: [olive-oil, onion, salt 1/3]
     timers: [{en: Onions, fr: Oignons, es: Cebollas}]
     en: Heat the olive oil in a wide, heavy pot over medium-high heat. Fry the onions with a third of the salt for 25–30 minutes, stirring often and lowering the heat as they color, until chestnut brown. Start the lentils meanwhile.
-    fr: Chauffez l'huile à feu assez vif dans une large cocotte. Faites revenir les oignons avec un tiers du sel 25 à 30 minutes, en remuant souvent et en baissant le feu peu à peu, jusqu'à un brun châtain. Lancez les lentilles entre-temps.
-    es: Calienta el aceite en una cazuela ancha a fuego medio-alto. Fríe las cebollas con un tercio de la sal de 25 a 30 minutos, removiendo y bajando el fuego según se doren, hasta que estén color castaña. Mientras, ve cociendo las lentejas.
+    fr: Chauffez l'huile à feu assez vif dans une large cocotte. Faites revenir les oignons avec un tiers du sel 25 à 30 minutes, en remuant souvent et en baissant le feu peu à peu, jusqu'à ce qu'ils soient bien bruns. Lancez les lentilles entre-temps.
+    es: Calienta el aceite en una cazuela ancha a fuego medio-alto. Fríe las cebollas con un tercio de la sal de 25 a 30 minutos, removiendo y bajando el fuego según se doren, hasta que tomen un color castaño. Mientras, ve cociendo las lentejas.
   - uses: [brown-lentils]
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
     en: Boil the lentils in a saucepan of unsalted water for 15–18 minutes, until nearly tender but still whole. Drain.

@@ -6,7 +6,7 @@ description:
   es: La gruesa torta de repollo y beicon de Osaka, con salsa y copos de bonito.
 cuisine: japanese
 category: pancakes
-picture: fish-cake-with-swirl
+picture: flatbread
 vibes: [adventurous, indulgent]
 effort: medium
 servings: 2
@@ -22,7 +22,7 @@ ingredients:
   - {item: egg, amount: 2}
   - {item: cabbage, amount: 300 g, prep: finely-chopped}
   - {item: spring-onion, amount: 2, prep: thinly-sliced}
-  - {item: ginger, amount: 10 g, prep: peeled-grated}
+  - {item: ginger, amount: 15 g, prep: peeled-grated}
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: bacon-slice, amount: 4, prep: halved}
   - {item: mayonnaise, amount: 3 tbsp}
@@ -43,7 +43,7 @@ steps:
     es: Incorpora a la masa los huevos, el repollo, las cebolletas y el jengibre. El repollo debe quedar apenas cubierto.
   - uses: [vegetable-oil, bacon-slice]
     timers: [{en: First side, fr: Première face, es: Primera cara}]
-    en: Oil a nonstick pan and set over medium-low heat. Shape one serving of the mixture into a thumb-thick round and lay its share of bacon on top. Cover and cook for 5 minutes, until browned underneath.
+    en: Heat a little of the oil in a nonstick pan over medium-low heat. Shape one serving of the mixture into a thumb-thick round and lay its share of bacon on top. Cover and cook for 5 minutes, until browned underneath.
     fr: Chauffez un peu d'huile à feu assez doux dans une poêle antiadhésive. Formez-y une galette individuelle épaisse d'un doigt et couvrez-la de sa part de poitrine fumée. Cuisez 5 minutes à couvert, jusqu'à ce que le dessous dore.
     es: Calienta un poco del aceite en una sartén antiadherente a fuego medio-bajo. Forma una torta individual de un dedo de grosor y cúbrela con su parte de beicon. Tapa y cocina 5 minutos, hasta que la base se dore.
   - timers: [{en: Bacon side, fr: Côté lard, es: Lado del beicon}, {en: Finish, fr: Fin de cuisson, es: Última vuelta}]

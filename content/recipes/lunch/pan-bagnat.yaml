@@ -25,7 +25,7 @@ ingredients:
   - {item: spring-onion, amount: 2, prep: thinly-sliced}
   - {item: anchovy, amount: 8}
   - {item: black-olives, amount: 40 g}
-  - {item: basil, amount: 10 g, prep: leaves}
+  - {item: basil, amount: 15 g, prep: leaves}
 steps:
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]

@@ -12,15 +12,15 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
 ingredients:
-  - {item: tomato, amount: 900 g, prep: bite-size}
+  - {item: tomato, amount: 900 g, prep: in-chunks}
   - {item: salt, amount: 1 tsp}
   - {item: country-bread, amount: 280 g, prep: torn}
   - {item: olive-oil, amount: 6 tbsp}
   - {item: red-wine-vinegar, amount: 2 tbsp}
   - {item: red-onion, amount: 1/2, prep: thin-half-moons}
   - {item: capers, amount: 1 tbsp}
-  - {item: cucumber, amount: 1/2, prep: sliced}
-  - {item: basil, amount: 20 g, prep: leaves}
+  - {item: cucumber, amount: 1/2, prep: in-rounds}
+  - {item: basil, amount: 25 g, prep: leaves}
 steps:
   - uses: [tomato, salt]
     en: Preheat the oven to 200 °C (400 °F). Toss the tomatoes with the salt and leave them to drip in a colander set over a large bowl.
@@ -43,4 +43,4 @@ steps:
   - uses: [basil]
     en: Tear in the basil, toss once more and serve at room temperature.
     fr: Déchirez le basilic par-dessus, mélangez une dernière fois et servez à température ambiante.
-    es: Rompe la albahaca por encima, remueve de nuevo y sirve a temperatura ambiente.
+    es: Trocea la albahaca con las manos por encima, remueve de nuevo y sirve a temperatura ambiente.

@@ -17,7 +17,7 @@ ingredients:
   - {item: garlic-clove, amount: 1, prep: chopped}
   - {item: vegetable-stock, amount: 840 ml}
   - {item: peas, amount: 700 g}
-  - {item: mint, amount: 20 g, prep: leaves}
+  - {item: mint, amount: 15 g, prep: leaves}
   - {item: lemon-juice, amount: 1 tbsp}
   - {item: salt, amount: 1/2 tsp}
   - {item: black-pepper, amount: to taste}
@@ -35,7 +35,7 @@ steps:
   - uses: [mint]
     en: Off the heat, scoop out a ladle of peas for the garnish. Add the mint to the pan and purée with an immersion blender until very smooth.
     fr: Hors du feu, prélevez une louche de petits pois pour le décor. Ajoutez la menthe et mixez longuement au mixeur plongeant.
-    es: Fuera del fuego, reserva un cazo de guisantes para decorar. Añade la menta y tritura con la batidora de mano hasta que quede muy fina.
+    es: Fuera del fuego, reserva un cucharón de guisantes para decorar. Añade la menta y tritura con la batidora de mano hasta que quede muy fina.
   - uses: [lemon-juice, salt, black-pepper]
     en: Season with the salt and pepper. Stir in the lemon juice just before serving, since it dulls the color as it stands.
     fr: Ajoutez le sel et le poivre. Ne mettez le jus de citron qu'au dernier moment, car il ternit la couleur.

@@ -1,5 +1,5 @@
 title: {en: Pissaladière, fr: Pissaladière, es: Pissaladière}
-short: {en: Onion anchovy tart, fr: Tarte niçoise, es: Coca de Niza}
+short: {en: Pissaladière, fr: Pissaladière, es: Pissaladière}
 description:
   en: A thick layer of sweet onions on olive oil bread, latticed with anchovies.
   fr: Une épaisse couche d'oignons confits sur pâte à pain, quadrillée d'anchois.

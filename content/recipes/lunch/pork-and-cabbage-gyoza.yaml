@@ -18,7 +18,7 @@ ingredients:
   - {item: soy-sauce, amount: 4 tbsp}
   - {item: sesame-oil, amount: 1 tbsp}
   - {item: cornstarch, amount: 2 tsp}
-  - {item: ginger, amount: 20 g, prep: peeled-grated}
+  - {item: ginger, amount: 15 g, prep: peeled-grated}
   - {item: garlic-clove, amount: 2, prep: finely-grated}
   - {item: spring-onion, amount: 3, prep: finely-chopped}
   - {item: gyoza-wrapper, amount: 36}

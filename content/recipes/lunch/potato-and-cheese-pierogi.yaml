@@ -26,7 +26,7 @@ steps:
   - uses: [flour, salt 1/3, water, butter 1/4]
     timers: [{en: Kneading, fr: Pétrissage, es: Amasado}, {en: Dough, fr: Repos, es: Reposo}]
     en: Melt a quarter of the butter in the hot water and stir into the flour with a third of the salt. Knead for 6 minutes, until silky, then cover and rest for 30 minutes, until stretchy.
-    fr: Faites fondre le quart du beurre dans l'eau chaude et versez sur la farine avec le tiers du sel. Pétrissez 6 minutes en une pâte soyeuse, puis laissez-la détendre 30 minutes à couvert.
+    fr: Faites fondre le quart du beurre dans l'eau chaude et versez sur la farine avec le tiers du sel. Pétrissez 6 minutes en une pâte soyeuse, puis laissez-la se détendre 30 minutes à couvert.
     es: Derrite un cuarto de la mantequilla en el agua caliente y mézclala con la harina y un tercio de la sal. Amasa 6 minutos, hasta que esté sedosa, y déjala tapada 30 minutos para que se relaje.
   - uses: [potato]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
@@ -52,5 +52,5 @@ steps:
     es: Pon una olla de agua a hervir suave con la sal que queda. Echa los pierogi por tandas y, cuando floten, cuécelos de 2 a 3 minutos, hasta que el borde esté tierno.
   - uses: [sour-cream]
     en: Lift them into the pan of onions and turn over medium heat until glossy. Serve with the sour cream.
-    fr: Égouttez-les dans la poêle d'oignons et enrobez-les de beurre à feu moyen. Servez avec la crème.
+    fr: Transférez-les à l'écumoire dans la poêle d'oignons et enrobez-les de beurre à feu moyen. Servez avec la crème.
     es: Pásalos con la espumadera a la sartén de la cebolla y saltéalos a fuego medio hasta que brillen. Sirve con la nata agria.

@@ -2,7 +2,7 @@ title: {en: Pozole verde, fr: Pozole verde, es: Pozole verde}
 short: {en: Pozole verde, fr: Pozole verde, es: Pozole verde}
 description:
   en: Chicken and hominy in a tangy green broth of tomatillos and pumpkin seeds.
-  fr: Poulet et gros maïs dans un bouillon vert acidulé, lié aux graines de courge.
+  fr: Poulet et gros grains de maïs dans un bouillon vert acidulé, lié aux graines de courge.
   es: Pollo y maíz pozolero en un caldo verde de tomatillo y pipas de calabaza.
 cuisine: mexican
 category: soup
@@ -21,7 +21,7 @@ ingredients:
   - {item: tomatillo, amount: 500 g}
   - {item: green-bell-pepper, amount: 1, prep: quartered}
   - {item: jalapeno, amount: 3, prep: halved}
-  - {item: cilantro, amount: 40 g}
+  - {item: cilantro, amount: 30 g}
   - {item: dried-oregano, amount: 2 tsp}
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: hominy, amount: 800 g, prep: rinsed}
@@ -34,7 +34,7 @@ steps:
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Bring the chicken, water, salt and half the onion and garlic to a boil in a large pot. Skim, half cover and simmer for 45 minutes, until the meat leaves the bone and is at least 74 °C (165 °F).
     fr: Portez à ébullition le poulet, l'eau, le sel et la moitié des oignons et de l'ail. Écumez et laissez frémir 45 minutes à demi couvert, jusqu'à ce que la chair se détache et atteigne au moins 74 °C (165 °F).
-    es: Lleva a ebullición en una olla el pollo, el agua, la sal y la mitad de la cebolla y del ajo. Espuma y cuece suave 45 minutos a medio tapar, hasta que la carne se suelte del hueso y esté al menos a 74 °C (165 °F).
+    es: Lleva a ebullición en una olla el pollo, el agua, la sal y la mitad de la cebolla y del ajo. Desespuma y cuece suave 45 minutos a medio tapar, hasta que la carne se suelte del hueso y esté al menos a 74 °C (165 °F).
   - uses: [pumpkin-seeds]
     timers: [{en: Seeds, fr: Graines, es: Pipas}]
     en: Meanwhile, stir the pumpkin seeds in a dry pan over medium heat for 3–4 minutes, until they swell and pop. Grind to a powder in a blender.
@@ -43,12 +43,12 @@ steps:
   - uses: [tomatillo, green-bell-pepper, jalapeno, onion 1/2, garlic-clove 1/2]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Husk and rinse the tomatillos, and stem and seed the bell pepper and jalapeños. Broil them with the remaining onion and garlic for 10–12 minutes, until soft and blistered. Canned tomatillos need only draining.
-    fr: Décortiquez et rincez les tomatilles, épépinez le poivron et les piments. Passez-les 10 à 12 minutes sous le gril avec le reste des oignons et de l'ail, jusqu'à ce qu'ils cloquent. Les tomatilles en conserve sont juste à égoutter.
+    fr: Ôtez l'enveloppe des tomatilles et rincez-les, épépinez le poivron et les piments. Passez le tout 10 à 12 minutes sous le gril avec le reste des oignons et de l'ail, jusqu'à ce qu'ils cloquent. Si les tomatilles sont en conserve, égouttez-les simplement.
     es: Pela y lava los tomatillos y limpia el pimiento y los jalapeños. Ásalos bajo el grill con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablanden y se tuesten. Si los tomatillos son de lata, solo escúrrelos.
   - uses: [cilantro, dried-oregano]
     en: Let the vegetables cool a little, then blend them with the seeds, cilantro, oregano and a ladle of broth until very smooth.
     fr: Laissez tiédir les légumes, puis mixez-les très finement avec les graines, la coriandre, l'origan et une louche de bouillon.
-    es: Deja templar las verduras y tritúralas con las pipas, el cilantro, el orégano y un cazo de caldo hasta que quede muy fino.
+    es: Deja templar las verduras y tritúralas con las pipas, el cilantro, el orégano y un cucharón de caldo hasta que quede muy fino.
   - en: Lift out the chicken and shred it, discarding the bones. Strain the broth into a bowl and wipe the pot dry.
     fr: Sortez le poulet, désossez-le et effilochez-le. Filtrez le bouillon dans un saladier et essuyez le faitout.
     es: Saca el pollo, deshuésalo y deshébralo. Cuela el caldo en un bol y seca la olla.

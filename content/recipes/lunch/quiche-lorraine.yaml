@@ -28,14 +28,14 @@ steps:
     timers: [{en: Dough, fr: Pâte, es: Masa}]
     en: Rub the butter into the flour with most of the salt, leaving a few flakes. Add the water and press into a disk without kneading. Wrap and chill for 40 minutes, until firm.
     fr: Sablez la farine avec le beurre et la plus grande partie du sel. Ajoutez l'eau et rassemblez en galette, sans pétrir. Filmez et laissez raffermir 40 minutes au frais.
-    es: Frota la mantequilla con la harina y casi toda la sal, dejando algún trocito. Añade el agua y forma un disco sin amasar. Envuélvelo y enfríalo 40 minutos, hasta que esté firme.
+    es: Frota la mantequilla con la harina y la mayor parte de la sal, dejando algún trocito. Añade el agua y forma un disco sin amasar. Envuélvelo y enfríalo 40 minutos, hasta que esté firme.
   - timers: [{en: Shell, fr: Fond de tarte, es: Base}]
-    en: Roll out thinly between sheets of parchment and line a 24 cm (9-inch) tart pan, patching any cracks. Freeze for 15 minutes, until hard, while the oven heats to 200 °C (400 °F).
-    fr: Abaissez finement la pâte entre des feuilles de papier cuisson et foncez un moule de 24 cm (9 po), sans laisser de fissure. Faites durcir 15 minutes au congélateur et préchauffez le four à 200 °C (400 °F).
-    es: Estírala fina entre papel de horno y forra un molde de 24 cm (9 pulgadas), tapando cualquier grieta. Congélala 15 minutos, hasta que endurezca, y precalienta el horno a 200 °C (400 °F).
+    en: Roll out thinly between sheets of parchment and line a 24 cm (9.5-inch) tart pan, patching any cracks. Freeze for 15 minutes, until hard, while the oven heats to 200 °C (400 °F).
+    fr: Abaissez finement la pâte entre des feuilles de papier cuisson et foncez un moule de 24 cm (9,5 po), sans laisser de fissure. Faites durcir 15 minutes au congélateur et préchauffez le four à 200 °C (400 °F).
+    es: Estírala fina entre papel de horno y forra un molde de 24 cm (9,5 pulgadas), tapando cualquier grieta. Congélala 15 minutos, hasta que endurezca, y precalienta el horno a 200 °C (400 °F).
   - timers: [{en: Blind bake, fr: Cuisson à blanc, es: Horneado en blanco}, {en: Base, fr: Fond, es: Fondo}]
     en: Line with parchment, fill with baking weights and bake for 18 minutes, until the rim is set. Lift them out and bake for 7 minutes more, until the base is dry and pale gold.
-    fr: Couvrez de papier cuisson, lestez de billes et enfournez 18 minutes, jusqu'à ce que les bords tiennent. Retirez le tout et poursuivez 7 minutes, pour que le fond sèche et blondisse.
+    fr: Couvrez de papier cuisson, lestez de billes de cuisson et enfournez 18 minutes, jusqu'à ce que les bords tiennent. Retirez le tout et poursuivez 7 minutes, pour que le fond sèche et blondisse.
     es: Cúbrela con papel y pesos y hornea 18 minutos, hasta que el borde esté firme. Retíralos y hornea 7 minutos más, hasta que el fondo esté seco y algo dorado.
   - uses: [bacon]
     timers: [{en: Bacon, fr: Lardons, es: Beicon}]

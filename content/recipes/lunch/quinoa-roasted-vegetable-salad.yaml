@@ -14,7 +14,7 @@ minutes: {active: 20, total: 55}
 ingredients:
   - {item: eggplant, amount: 1, prep: cubed}
   - {item: zucchini, amount: 1, prep: cubed}
-  - {item: red-bell-pepper, amount: 2, prep: bite-size}
+  - {item: red-bell-pepper, amount: 2, prep: in-chunks}
   - {item: red-onion, amount: 1, prep: in-wedges}
   - {item: olive-oil, amount: 3 tbsp}
   - {item: ground-coriander, amount: 2 tsp}

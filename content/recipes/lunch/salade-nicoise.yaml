@@ -16,7 +16,7 @@ ingredients:
   - {item: salt, amount: 2 tsp}
   - {item: egg, amount: 4}
   - {item: green-beans, amount: 250 g, prep: trimmed}
-  - {item: shallot, amount: 1, prep: snipped}
+  - {item: shallot, amount: 1, prep: finely-chopped}
   - {item: red-wine-vinegar, amount: 2 tbsp}
   - {item: dijon-mustard, amount: 2 tsp}
   - {item: olive-oil, amount: 6 tbsp}
@@ -25,13 +25,13 @@ ingredients:
   - {item: canned-tuna, amount: 280 g}
   - {item: anchovy, amount: 8}
   - {item: black-olives, amount: 60 g}
-  - {item: basil, amount: 10 g, prep: torn}
+  - {item: basil, amount: 15 g, prep: torn}
 steps:
   - uses: [new-potato, salt 3/4]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Cover the potatoes with plenty of cold water, add most of the salt and bring to a boil. Simmer for 15–18 minutes, until a knife slips in. Lift them out, keeping the water.
-    fr: Couvrez largement les pommes de terre d'eau froide, ajoutez presque tout le sel et portez à ébullition. Cuisez 15 à 18 minutes, jusqu'à ce que la lame s'enfonce. Sortez-les en gardant l'eau.
-    es: Cubre las patatas con abundante agua fría, añade casi toda la sal y lleva a ebullición. Cuece de 15 a 18 minutos, hasta que el cuchillo entre fácil. Sácalas sin tirar el agua.
+    fr: Couvrez largement les pommes de terre d'eau froide, ajoutez la plus grande partie du sel et portez à ébullition. Cuisez 15 à 18 minutes, jusqu'à ce que la lame s'enfonce. Sortez-les en gardant l'eau.
+    es: Cubre las patatas con abundante agua fría, añade la mayor parte de la sal y lleva a ebullición. Cuece de 15 a 18 minutos, hasta que el cuchillo entre sin esfuerzo. Sácalas sin tirar el agua.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Meanwhile, lower the eggs into a small pan of boiling water and cook for 10 minutes, until just hard. Chill in cold water, peel and quarter.

@@ -32,7 +32,7 @@ steps:
   - uses: [country-bread, garlic-clove, salt]
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Trim any hard crust from the bread and tear it into the juice. Add the garlic and salt and refrigerate for 10 minutes, until the bread is sodden.
-    fr: Ôtez la croûte dure du pain et déchirez-le dans le jus. Ajoutez l'ail et le sel et réservez 10 minutes au frais, jusqu'à ce qu'il soit détrempé.
+    fr: Ôtez la croûte dure du pain et mettez-le en morceaux dans le jus. Ajoutez l'ail et le sel et réservez 10 minutes au frais, jusqu'à ce qu'il soit détrempé.
     es: Quita al pan la corteza más dura y trocéalo sobre el tomate. Añade el ajo y la sal y deja 10 minutos en la nevera, hasta que se empape.
   - uses: [olive-oil]
     timers: [{en: Blender, fr: Mixeur, es: Batidora}]

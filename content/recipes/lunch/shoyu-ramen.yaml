@@ -47,12 +47,12 @@ steps:
     es: Cuece los huevos 7 minutos, para que la yema quede melosa, enfríalos en agua con hielo y pélalos. Usa huevos pasteurizados para embarazadas, niños pequeños, mayores o personas delicadas.
   - timers: [{en: Marinating, fr: Marinade, es: Marinado}]
     en: Lift out the pork, let it stop steaming and put it in a bag with the eggs and the tare. Chill for 1 hour, turning once, until stained brown. Leave the broth simmering meanwhile.
-    fr: Sortez le porc, laissez-le tiédir et enfermez-le dans un sachet avec les œufs et le tare. Laissez brunir 1 heure au frais en retournant le sachet. Le bouillon continue de frémir.
+    fr: Sortez le porc, laissez-le tiédir et enfermez-le dans un sachet avec les œufs et le tare. Laissez mariner 1 heure au frais en retournant le sachet, jusqu'à ce que tout soit coloré. Le bouillon continue de frémir.
     es: Saca la panceta, deja que se temple y métela en una bolsa con los huevos y el tare. Enfría 1 hora, dándole la vuelta, hasta que se tiñan. El caldo sigue cociendo mientras tanto.
   - uses: [kombu]
     timers: [{en: Kombu, fr: Kombu, es: Kombu}]
     en: Take the broth off the heat and steep the kombu in it for 15 minutes, until soft. Strain into a clean pan, stir in the tare from the bag little by little, until well seasoned, and bring back to a boil.
-    fr: Hors du feu, laissez infuser le kombu 15 minutes dans le bouillon, jusqu'à ce qu'il soit souple. Filtrez, assaisonnez peu à peu avec le tare du sachet, en goûtant, et reportez à ébullition.
+    fr: Hors du feu, laissez infuser le kombu 15 minutes dans le bouillon, jusqu'à ce qu'il soit souple. Filtrez, assaisonnez peu à peu avec le tare du sachet, en goûtant, et portez de nouveau à ébullition.
     es: Aparta el caldo del fuego e infusiona el kombu 15 minutos, hasta que se ablande. Cuélalo, sazónalo poco a poco con el tare de la bolsa, probando, y vuelve a llevarlo a ebullición.
   - timers: [{en: Searing, fr: Porc grillé, es: Dorar panceta}]
     en: Slice the pork thinly and sear in a dry frying pan over medium-high heat for 2 minutes, turning once, until hot and caramelized at the edges.

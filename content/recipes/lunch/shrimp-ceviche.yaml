@@ -21,7 +21,7 @@ ingredients:
   - {item: tomato, amount: 3}
   - {item: cucumber, amount: 1/2, prep: peeled}
   - {item: avocado, amount: 1, prep: diced}
-  - {item: cilantro, amount: 20 g, prep: chopped}
+  - {item: cilantro, amount: 15 g, prep: chopped}
   - {item: tortilla-chips, amount: to serve}
 steps:
   - uses: [shrimp]

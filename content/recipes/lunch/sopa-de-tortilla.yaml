@@ -1,8 +1,8 @@
 title: {en: Tortilla soup, fr: Soupe mexicaine à la tortilla, es: Sopa de tortilla}
-short: {en: Tortilla soup, fr: Soupe tortilla, es: Sopa de tortilla}
+short: {en: Tortilla soup, fr: Soupe à la tortilla, es: Sopa de tortilla}
 description:
   en: Charred tomato and dried chili broth over crisp tortilla strips.
-  fr: Un bouillon de tomates brûlées et de piment séché sur des tortillas frites.
+  fr: Un bouillon de tomates grillées et de piment séché sur des tortillas frites.
   es: Caldo de tomate tatemado y chile ancho sobre tiras de tortilla crujientes.
 cuisine: mexican
 category: soup
@@ -29,7 +29,7 @@ steps:
     timers: [{en: Chilies, fr: Piments, es: Chiles}]
     en: Open the chilies and discard the stems and seeds. Press them in a dry frying pan over medium heat for 30 seconds, until fragrant, then drop them into the hot stock to soften.
     fr: Ouvrez les piments et ôtez queues et graines. Pressez-les 30 secondes dans une poêle sèche à feu moyen, jusqu'à ce qu'ils embaument, puis laissez-les ramollir dans le bouillon chaud.
-    es: Abre los chiles y quítales el rabo y las semillas. Tuéstalos 30 segundos en una sartén seca a fuego medio, hasta que huelan, y déjalos ablandar en el caldo caliente.
+    es: Abre los chiles y quítales el rabo y las semillas. Tuéstalos 30 segundos en una sartén seca a fuego medio, hasta que suelten su aroma, y déjalos ablandar en el caldo caliente.
   - uses: [tomato, onion, garlic-clove]
     timers: [{en: Charring, fr: Légumes, es: Verduras}]
     en: Raise the heat to medium-high and char the tomatoes, skin side down, with the onion and garlic for 10 minutes, until blackened in patches. Turn the onion once and take out the garlic as soon as it browns.
@@ -37,7 +37,7 @@ steps:
     es: Sube a fuego medio-alto y asa los tomates por el lado de la piel, con la cebolla y los ajos, 10 minutos, hasta que tengan manchas negras. Gira la cebolla una vez y saca los ajos en cuanto se doren.
   - en: Blend the charred vegetables and the soaked chilies with a ladle of the stock until smooth.
     fr: Mixez finement les légumes grillés et les piments réhydratés avec une louche de bouillon.
-    es: Tritura las verduras asadas y los chiles remojados con un cazo de caldo, hasta que no queden trozos.
+    es: Tritura las verduras asadas y los chiles remojados con un cucharón de caldo, hasta que no queden trozos.
   - uses: [vegetable-oil, corn-tortilla]
     timers: [{en: Tortillas, fr: Tortillas, es: Tortillas}]
     en: Heat the oil in a deep pot over medium-high heat. Fry the tortilla strips by the handful for 2 minutes, until golden, and drain on paper towels. Off the heat, spoon out all but a film of oil.

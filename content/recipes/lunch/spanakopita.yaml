@@ -8,9 +8,9 @@ cuisine: greek
 category: pie
 picture: pie
 vibes: [indulgent, cozy]
-effort: medium
+effort: project
 servings: 6
-minutes: {active: 25, total: 75}
+minutes: {active: 40, total: 95}
 pan: true
 ingredients:
   - {item: spinach, amount: 750 g, prep: frozen}
@@ -44,9 +44,9 @@ steps:
     es: Pinta con mantequilla una fuente de 23 × 33 cm (9 × 13 pulgadas). Fórrala con la mitad de la pasta filo, pintando cada hoja y dejando que sobresalga. Guarda el resto bajo un paño húmedo.
   - uses: [butter 1/2, phyllo-sheet 1/2]
     en: Spread in the filling and fold the edges over it. Cover with the remaining phyllo, brushing each sheet with butter and tucking it in. Score the top layers into squares.
-    fr: Étalez la garniture et rabattez les bords. Couvrez du reste de filo en badigeonnant chaque feuille de beurre et en la bordant. Incisez le dessus en carrés.
+    fr: Étalez la garniture et rabattez les bords. Couvrez du reste de filo en badigeonnant chaque feuille de beurre et en rentrant ses bords. Incisez le dessus en carrés.
     es: Extiende el relleno y dobla los bordes encima. Cubre con el resto de la pasta filo, pintando cada hoja con mantequilla y remetiéndola. Marca cuadrados en las capas de arriba.
   - timers: [{en: Oven, fr: Four, es: Horno}, {en: Rest, fr: Repos, es: Reposo}]
-    en: Bake low in the oven for 40 minutes, until deep gold and crisp. Cool uncovered for 10 minutes, until the filling firms, then cut along the marks.
-    fr: Enfournez en bas du four 40 minutes, jusqu'à ce que la pâte soit bien dorée et craquante. Laissez la garniture se raffermir 10 minutes, sans couvrir, puis découpez.
-    es: Hornea en la parte baja 40 minutos, hasta que esté muy dorada y crujiente. Deja 10 minutos sin tapar, para que el relleno se asiente, y corta por las marcas.
+    en: Bake low in the oven for 40–45 minutes, until deep gold and crisp. Cool uncovered for 10 minutes, until the filling firms, then cut along the marks.
+    fr: Enfournez en bas du four 40 à 45 minutes, jusqu'à ce que la pâte soit bien dorée et craquante. Laissez la garniture se raffermir 10 minutes, sans couvrir, puis découpez.
+    es: Hornea en la parte baja de 40 a 45 minutos, hasta que esté muy dorada y crujiente. Deja 10 minutos sin tapar, para que el relleno se asiente, y corta por las marcas.

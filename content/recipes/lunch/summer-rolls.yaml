@@ -1,5 +1,5 @@
 title: {en: Summer rolls with peanut sauce, fr: "Rouleaux de printemps, sauce cacahuète", es: Rollitos vietnamitas con salsa de cacahuete}
-short: {en: Summer rolls, fr: Rouleaux frais, es: Rollitos frescos}
+short: {en: Summer rolls, fr: Rouleaux au tofu, es: Rollitos frescos}
 description:
   en: Herbs, tofu and crunchy vegetables, rolled in translucent rice paper.
   fr: Herbes, tofu et crudités roulés dans une galette de riz translucide.
@@ -31,7 +31,7 @@ steps:
   - uses: [rice-vermicelli]
     timers: [{en: Vermicelli, fr: Vermicelles, es: Fideos}]
     en: Soak the vermicelli in just-boiled water for 4–5 minutes, until tender. Rinse cold and drain on a clean towel.
-    fr: Faites tremper les vermicelles 4 à 5 minutes dans de l'eau tout juste bouillie, jusqu'à ce qu'ils soient tendres. Rincez à l'eau froide et égouttez sur un torchon.
+    fr: Faites tremper les vermicelles 4 à 5 minutes dans de l'eau frémissante, jusqu'à ce qu'ils soient tendres. Rincez à l'eau froide et égouttez sur un torchon.
     es: Remoja los fideos en agua recién hervida de 4 a 5 minutos, hasta que estén tiernos. Enfríalos bajo el grifo y escúrrelos sobre un paño.
   - uses: [vegetable-oil, firm-tofu, soy-sauce]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]

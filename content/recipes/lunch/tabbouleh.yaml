@@ -2,7 +2,7 @@ title: {en: Tabbouleh, fr: Taboulé libanais, es: Tabulé libanés}
 short: {en: Tabbouleh, fr: Taboulé, es: Tabulé}
 description:
   en: A heap of parsley and mint, sharp with lemon, scooped up in lettuce.
-  fr: Une montagne de persil et de menthe bien citronnée, à manger dans la laitue.
+  fr: Une montagne de persil et de menthe bien citronnée, servie dans des feuilles de laitue.
   es: Una montaña de perejil y menta con limón, para comer en hojas de lechuga.
 cuisine: lebanese
 category: salad

@@ -33,7 +33,7 @@ steps:
   - uses: [red-onion, jalapeno, lime-juice 3/4, salt 2/3]
     en: While they bake, steep the onion and jalapeño in a bowl with most of the lime juice and salt.
     fr: Pendant la cuisson, faites macérer l'oignon et le jalapeño avec la plus grande partie du jus de citron vert et du sel.
-    es: Mientras, deja macerar la cebolla y el jalapeño en un bol con casi todo el zumo de lima y casi toda la sal.
+    es: Mientras, deja macerar la cebolla y el jalapeño en un bol con la mayor parte del zumo de lima y de la sal.
   - uses: [canned-tuna, tomato, cilantro]
     en: Add the tuna in large flakes with the tomatoes and cilantro, and mix lightly.
     fr: Ajoutez le thon en gros morceaux, les tomates et la coriandre, et mélangez légèrement.

@@ -17,7 +17,7 @@ ingredients:
   - {item: rice-vinegar, amount: 5 tbsp}
   - {item: sugar, amount: 2 tbsp}
   - {item: salt, amount: 1 tsp}
-  - {item: cucumber, amount: 200 g}
+  - {item: cucumber, amount: 1/2}
   - {item: carrot, amount: 1, prep: peeled}
   - {item: avocado, amount: 1, prep: ripe}
   - {item: nori-sheet, amount: 6}
@@ -36,9 +36,9 @@ steps:
     es: Tapa, lleva a ebullición y cuece a fuego muy bajo 13 minutos, hasta que la superficie esté seca. Apártalo y déjalo tapado 10 minutos.
   - uses: [rice-vinegar, sugar, salt]
     timers: [{en: Cooling, fr: Tiédir, es: Templar}]
-    en: Dissolve the sugar and salt in the vinegar. Tip the rice into a wide dish, sprinkle it over and fold with slicing strokes, fanning, until glossy. Leave under a damp cloth for 15 minutes, until barely warm.
+    en: Dissolve the sugar and salt in the vinegar. Tip the rice into a wide dish, sprinkle with the vinegar and fold with slicing strokes, fanning, until glossy. Leave under a damp cloth for 15 minutes, until barely warm.
     fr: Dissolvez le sucre et le sel dans le vinaigre. Arrosez-en le riz étalé dans un grand plat et mélangez sans l'écraser, en l'éventant, jusqu'à ce qu'il brille. Laissez tiédir 15 minutes sous un linge humide.
-    es: Disuelve el azúcar y la sal en el vinagre. Rocía el arroz en una fuente ancha y mézclalo sin aplastar, abanicando, hasta que brille. Déjalo templar 15 minutos bajo un paño húmedo.
+    es: Disuelve el azúcar y la sal en el vinagre. Pasa el arroz a una fuente ancha, rocíalo con el vinagre y mézclalo sin aplastar, abanicando, hasta que brille. Déjalo templar 15 minutos bajo un paño húmedo.
   - uses: [cucumber, carrot, avocado]
     en: Seed the cucumber and cut it into long, thin sticks. Cut the carrot into fine matchsticks, and peel, pit and slice the avocado.
     fr: Épépinez le concombre et taillez-le en longs bâtonnets. Coupez la carotte en fine julienne et la chair de l'avocat en lamelles.

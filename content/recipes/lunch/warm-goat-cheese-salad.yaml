@@ -1,5 +1,5 @@
 title: {en: Warm goat cheese salad, fr: Salade de chèvre chaud, es: Ensalada templada de queso de cabra}
-short: {en: Goat cheese salad, fr: Chèvre chaud, es: Ensalada de cabra}
+short: {en: Goat cheese salad, fr: Chèvre chaud, es: Ensalada de queso}
 description:
   en: Honeyed, melting cheese toasts on leaves with apple and walnuts.
   fr: Des toasts de chèvre au miel sur un mesclun aux noix et à la pomme.
@@ -40,7 +40,7 @@ steps:
     es: Mientras, bate la mostaza, el vinagre y la sal en una ensaladera y liga con el aceite.
   - uses: [salad-leaves, apple]
     en: Toss the salad leaves and apple in the dressing and divide among plates.
-    fr: Tournez le mesclun et la pomme dans la vinaigrette et répartissez dans les assiettes.
+    fr: Mélangez le mesclun et la pomme à la vinaigrette et répartissez dans les assiettes.
     es: Aliña las lechugas y la manzana con la vinagreta y repártelas en los platos.
   - en: Break the walnuts over the top, add the hot toasts and serve before the leaves wilt.
     fr: Concassez les noix par-dessus, posez les toasts brûlants et servez aussitôt.

@@ -52,4 +52,4 @@ steps:
     timers: [{en: Arancini, fr: Arancini, es: Arancini}]
     en: Fill a deep pot a third full of oil and heat to 170 °C (340 °F). Fry a few at a time for 5–6 minutes, turning, until deep gold and piping hot in the center. Drain on paper towels.
     fr: Remplissez d'huile le tiers d'une casserole haute et chauffez à 170 °C (340 °F). Faites frire par petites fournées 5 à 6 minutes, jusqu'à ce qu'ils soient bien dorés et brûlants à cœur. Égouttez sur du papier absorbant.
-    es: Llena de aceite un tercio de un cazo hondo y caliéntalo a 170 °C (340 °F). Fríe pocos cada vez, de 5 a 6 minutos, hasta que estén bien dorados y muy calientes por dentro. Escúrrelos sobre papel.
+    es: Llena de aceite un tercio de una cazuela honda y caliéntalo a 170 °C (340 °F). Fríe pocos cada vez, de 5 a 6 minutos, hasta que estén bien dorados y muy calientes por dentro. Escúrrelos sobre papel.

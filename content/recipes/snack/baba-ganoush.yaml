@@ -20,7 +20,7 @@ ingredients:
   - {item: olive-oil, amount: 1 tbsp}
   - {item: pomegranate-seeds, amount: 2 tbsp}
   - {item: parsley, amount: 1 tbsp, prep: chopped}
-  - {item: pita, amount: 2, prep: warm}
+  - {item: pita, amount: 2}
 steps:
   - uses: [eggplant]
     timers: [{en: Eggplants, fr: Aubergines, es: Berenjenas}]
@@ -30,7 +30,7 @@ steps:
   - timers: [{en: Draining, fr: Égouttage, es: Escurrido}]
     en: Slit them open, minding the steam, and scoop the flesh into a sieve. Drain for 15 minutes, until cool and no longer dripping.
     fr: Fendez-les en prenant garde à la vapeur et recueillez la chair dans une passoire. Laissez-la 15 minutes, le temps qu'elle tiédisse et ne goutte plus.
-    es: Ábrelas con cuidado del vapor y pasa la pulpa a un colador. Déjala 15 minutos, hasta que se temple y deje de gotear.
+    es: Ábrelas, con cuidado de no quemarte con el vapor, y pasa la pulpa a un colador. Déjala 15 minutos, hasta que se temple y deje de gotear.
   - uses: [tahini, lemon-juice, garlic-clove, salt]
     en: Meanwhile, stir the tahini, lemon juice, garlic and salt into a thick paste.
     fr: Pendant ce temps, mélangez le tahini, le jus de citron, l'ail et le sel en une pâte épaisse.
@@ -39,6 +39,6 @@ steps:
     fr: Hachez l'aubergine au couteau pour couper les fibres, puis battez-la à la fourchette avec cette pâte, sans chercher à la rendre lisse.
     es: Pica la berenjena a cuchillo para cortar las hebras y bátela con la pasta usando un tenedor, hasta que se aclare pero conserve textura.
   - uses: [olive-oil, pomegranate-seeds, parsley, pita]
-    en: Spread in a shallow bowl, top with the olive oil, pomegranate seeds and parsley, and scoop up with the pita.
-    fr: Étalez dans une assiette creuse, garnissez d'huile d'olive, de grenade et de persil, et servez avec le pain pita.
-    es: Extiéndela en un plato hondo, termina con el aceite, la granada y el perejil y sírvela con el pan de pita.
+    en: Spread in a shallow bowl, top with the olive oil, pomegranate seeds and parsley, and scoop up with the pita, warmed in a dry pan.
+    fr: Étalez dans une assiette creuse, garnissez d'huile d'olive, de grenade et de persil, et servez avec le pain pita tiédi à la poêle.
+    es: Extiéndela en un plato hondo, termina con el aceite, la granada y el perejil y sírvela con el pan de pita calentado en una sartén.

@@ -19,7 +19,7 @@ ingredients:
   - {item: vegetable-oil, amount: 2 tsp}
   - {item: salt, amount: 1 tsp}
   - {item: onion, amount: 1/2, prep: finely-chopped}
-  - {item: cilantro, amount: 20 g, prep: chopped}
+  - {item: cilantro, amount: 15 g, prep: chopped}
   - {item: lime-juice, amount: 2 tbsp}
 steps:
   - uses: [tomato, jalapeno, garlic-clove]
@@ -29,7 +29,7 @@ steps:
     es: Enciende el grill al máximo. Asa los tomates y los jalapeños enteros y los ajos sin pelar de 10 a 12 minutos, dándoles la vuelta, hasta que tengan manchas negras. Saca los ajos en cuanto estén blandos.
   - uses: [corn-tortilla, vegetable-oil, salt 1/4]
     en: Leave them to cool and set the oven to 180 °C (350 °F). Brush the tortillas thinly with the oil, cut into wedges, spread on baking sheets and sprinkle with a little of the salt.
-    fr: Laissez refroidir et réglez le four à 180 °C (350 °F). Badigeonnez les tortillas d'un voile d'huile, coupez-les en pointes, étalez-les sur des plaques et ajoutez un peu du sel.
+    fr: Laissez refroidir et réglez le four à 180 °C (350 °F). Badigeonnez les tortillas d'un voile d'huile, coupez-les en pointes, étalez-les sur des plaques et saupoudrez-les d'un peu de sel.
     es: Déjalos enfriar y pon el horno a 180 °C (350 °F). Pinta las tortillas con el aceite, córtalas en triángulos, extiéndelas en bandejas y échales un poco de la sal.
   - timers: [{en: Chips, fr: Chips, es: Totopos}]
     en: Bake for 12–15 minutes, turning halfway, until golden and curling. They crisp further as they cool.
@@ -38,7 +38,7 @@ steps:
   - uses: [salt 3/4]
     en: Peel the garlic and stem the jalapeños, seeding them for less heat. Pulse with the tomatoes, black skin and all, and the remaining salt to a rough purée.
     fr: Pelez l'ail et équeutez les piments, en les épépinant pour moins de piquant. Mixez-les grossièrement avec les tomates non pelées et le reste du sel.
-    es: Pela los ajos y quita el rabo a los jalapeños, y las semillas si quieres menos picante. Tritúralos a golpes con los tomates sin pelar y el resto de la sal.
+    es: Pela los ajos y quita el rabo a los jalapeños, y las semillas si quieres menos picante. Tritúralos a golpes cortos con los tomates sin pelar y el resto de la sal.
   - uses: [onion, cilantro, lime-juice]
     en: Rinse the onion in cold water and stir it in with the cilantro and lime juice. Serve cool, with the chips.
     fr: Rincez l'oignon à l'eau froide et ajoutez-le avec la coriandre et le jus de citron vert. Servez frais, avec les chips.

@@ -25,11 +25,11 @@ steps:
   - uses: [flour, baking-powder, salt, cayenne, butter 3/4]
     en: Heat the oven to 220 °C (425 °F). Mix the flour, baking powder, salt and cayenne, then rub in most of the butter with your fingertips until it looks like coarse crumbs.
     fr: Préchauffez le four à 220 °C (425 °F). Mélangez la farine, la levure, le sel et le piment, puis sablez du bout des doigts avec la plus grande partie du beurre.
-    es: Precalienta el horno a 220 °C (425 °F). Mezcla la harina, la levadura, la sal y la cayena y frota con los dedos casi toda la mantequilla hasta tener migas gruesas.
+    es: Precalienta el horno a 220 °C (425 °F). Mezcla la harina, la levadura, la sal y la cayena y frota con los dedos la mayor parte de la mantequilla hasta tener migas gruesas.
   - uses: [cheddar 3/4, chives, milk, dijon-mustard]
-    en: Toss in most of the cheddar and the chives. Whisk the milk with the mustard, keep back a little for brushing and stir in the rest with a knife, just until it clumps.
-    fr: Ajoutez la plus grande partie du cheddar et la ciboulette. Fouettez le lait et la moutarde, gardez-en un fond pour dorer et incorporez le reste au couteau, juste pour amalgamer.
-    es: Añade casi todo el queso y el cebollino. Bate la leche con la mostaza, reserva un poco para pintar e incorpora el resto con un cuchillo, lo justo para que se una.
+    en: Toss in the chives and most of the cheddar. Whisk the milk with the mustard, keep back a little for brushing and stir in the rest with a knife, just until it clumps.
+    fr: Ajoutez la ciboulette et la plus grande partie du cheddar. Fouettez le lait et la moutarde, gardez-en un fond pour dorer et incorporez le reste au couteau, juste pour amalgamer.
+    es: Añade el cebollino y la mayor parte del queso. Bate la leche con la mostaza, reserva un poco para pintar e incorpora el resto con un cuchillo, lo justo para que se una.
   - en: Turn onto parchment, fold the dough over itself a few times without kneading, and pat into a round as thick as two fingers. Cut into wedges and space them out on a baking sheet.
     fr: Sur du papier cuisson, repliez la pâte quelques fois sans la pétrir et formez un disque épais de deux doigts. Coupez-le en parts et espacez-les sur une plaque.
     es: Sobre papel de horno, pliega la masa unas cuantas veces sin amasar y forma un disco de dos dedos de grosor. Córtalo en cuñas y sepáralas en una bandeja.

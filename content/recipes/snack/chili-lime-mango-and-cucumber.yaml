@@ -1,4 +1,4 @@
-title: {en: Mango and cucumber with chili and lime, fr: Mangue et concombre au piment et citron vert, es: Mango y pepino con chile y lima}
+title: {en: Mango and cucumber with chili and lime, fr: Mangue et concombre au piment et au citron vert, es: Mango y pepino con chile y lima}
 short: {en: Chili-lime mango, fr: Mangue pimentée, es: Mango con chile}
 description:
   en: Cold spears of fruit that are sweet, sour, salty and hot all at once.
@@ -17,13 +17,13 @@ ingredients:
   - {item: paprika, amount: 1 tsp}
   - {item: cayenne, amount: 1/4 tsp}
   - {item: mango, amount: 2, prep: cold}
-  - {item: cucumber, amount: 300 g, prep: cold}
+  - {item: cucumber, amount: 1, prep: cold}
   - {item: hot-sauce, amount: to serve}
 steps:
-  - uses: [lime 1/2, salt, paprika, cayenne]
-    en: Finely grate the zest of half the limes, saving the fruit. Rub the zest into the salt, paprika and cayenne until it looks like damp red sand.
-    fr: Zestez finement la moitié des citrons verts et gardez les fruits. Mélangez ce zeste au sel, au paprika et au piment pour obtenir un sable rouge et humide.
-    es: Ralla fina la piel de la mitad de las limas y guárdalas. Mezcla la ralladura con la sal, el pimentón y la cayena hasta que parezca arena roja húmeda.
+  - uses: [lime, salt, paprika, cayenne]
+    en: Finely grate a little zest from the limes, saving the fruit. Rub the zest into the salt, paprika and cayenne until it looks like damp red sand.
+    fr: Râpez finement un peu du zeste des citrons verts et gardez les fruits. Mélangez ce zeste au sel, au paprika et au piment pour obtenir un sable rouge et humide.
+    es: Ralla un poco de la piel de las limas y guárdalas. Mezcla la ralladura con la sal, el pimentón y la cayena hasta que parezca arena roja húmeda.
   - uses: [mango]
     en: Peel the mangoes, slice the flesh off each side of the pit and cut it into long spears.
     fr: Épluchez les mangues, levez la chair de chaque côté du noyau et taillez-la en longs bâtonnets.
@@ -32,7 +32,7 @@ steps:
     en: Peel the cucumber, scrape out the seeds and cut it to match. Stand the spears upright in glasses.
     fr: Épluchez le concombre, épépinez-le et taillez-le de la même façon. Dressez les bâtonnets debout dans des verres.
     es: Pela el pepino, quítale las semillas y córtalo igual. Coloca los bastones de pie en vasos.
-  - uses: [lime 1/2, hot-sauce]
-    en: Squeeze all the limes over the top, shower with the chili salt and add a few drops of hot sauce.
-    fr: Pressez tous les citrons verts par-dessus, poudrez de sel pimenté et ajoutez quelques gouttes de sauce piquante.
-    es: Exprime todas las limas por encima, espolvorea la sal de chile y termina con unas gotas de salsa picante.
+  - uses: [hot-sauce]
+    en: Squeeze the limes over the top, shower with the chili salt and add a few drops of hot sauce.
+    fr: Pressez les citrons verts par-dessus, poudrez de sel pimenté et ajoutez quelques gouttes de sauce piquante.
+    es: Exprime las limas por encima, espolvorea la sal de chile y termina con unas gotas de salsa picante.

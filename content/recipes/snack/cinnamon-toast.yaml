@@ -1,5 +1,5 @@
 title: {en: Cinnamon toast, fr: Tartines caramélisées à la cannelle, es: Tostadas de canela}
-short: {en: Cinnamon toast, fr: Tartines cannelle, es: Tostadas de canela}
+short: {en: Cinnamon toast, fr: Toasts à la cannelle, es: Tostadas de canela}
 description:
   en: Soft and buttery underneath, with a crackly cinnamon-sugar crust.
   fr: Une mie tendre et beurrée sous une croûte craquante de sucre à la cannelle.
@@ -33,5 +33,5 @@ steps:
     es: Hornea 7 minutos, hasta que la mantequilla empape la miga.
   - timers: [{en: Broiler, fr: Gril, es: Gratinado}]
     en: Switch to the broiler and watch for 1–2 minutes, until the sugar bubbles all over. Let it cool to a crust before you bite, as it is scalding.
-    fr: Passez sous le gril 1 à 2 minutes en surveillant, jusqu'à ce que le sucre bouillonne. Il est brûlant, laissez-le durcir avant de croquer.
+    fr: Passez sous le gril 1 à 2 minutes en surveillant, jusqu'à ce que le sucre bouillonne. Comme il est brûlant, laissez-le durcir avant de croquer.
     es: Gratina de 1 a 2 minutos sin perderlas de vista, hasta que el azúcar burbujee. Espera a que se endurezca antes de morder, porque quema.

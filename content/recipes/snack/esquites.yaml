@@ -20,7 +20,7 @@ ingredients:
   - {item: salt, amount: 1/2 tsp}
   - {item: water, amount: 120 ml}
   - {item: lime-juice, amount: 2 tbsp}
-  - {item: cilantro, amount: 10 g, prep: chopped}
+  - {item: cilantro, amount: 3 tbsp, prep: chopped}
   - {item: mayonnaise, amount: 4 tbsp}
   - {item: feta, amount: 60 g, prep: crumbled}
   - {item: cayenne, amount: 1/4 tsp}

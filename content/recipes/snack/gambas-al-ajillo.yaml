@@ -26,9 +26,9 @@ steps:
     es: Seca muy bien las gambas con papel de cocina, para que no salte el aceite, y sazónalas con la sal.
   - uses: [olive-oil, garlic-clove, chili-flakes]
     timers: [{en: Garlic, fr: Ail, es: Ajos}]
-    en: Put the olive oil and garlic in a cold 24 cm (9-inch) frying pan. Cook over medium-low heat for 4–5 minutes, until the edges turn pale gold, then add the chili flakes.
-    fr: Mettez l'huile et l'ail dans une poêle froide de 24 cm (9 po). Chauffez 4 à 5 minutes à feu assez doux, jusqu'à ce que l'ail blondisse, puis ajoutez le piment.
-    es: Pon el aceite y los ajos en frío en una sartén de 24 cm (9 pulgadas). Sofríe a fuego medio-bajo de 4 a 5 minutos, hasta que empiecen a dorarse, y añade los copos de guindilla.
+    en: Put the olive oil and garlic in a cold 25 cm (10-inch) frying pan. Cook over medium-low heat for 4–5 minutes, until the edges turn pale gold, then add the chili flakes.
+    fr: Mettez l'huile et l'ail dans une poêle froide de 25 cm (10 po). Chauffez 4 à 5 minutes à feu assez doux, jusqu'à ce que l'ail blondisse, puis ajoutez le piment.
+    es: Pon el aceite y los ajos en frío en una sartén de 25 cm (10 pulgadas). Sofríe a fuego medio-bajo de 4 a 5 minutos, hasta que empiecen a dorarse, y añade los copos de guindilla.
   - timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
     en: Raise the heat to medium-high and add the shrimp. Cook for 2–3 minutes, turning once, until pink and just opaque in the center.
     fr: Montez à feu assez vif et ajoutez les crevettes. Cuisez 2 à 3 minutes en les retournant, jusqu'à ce qu'elles soient roses et tout juste opaques à cœur.

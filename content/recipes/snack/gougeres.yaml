@@ -34,11 +34,11 @@ steps:
     timers: [{en: Cooling, fr: Tiédir, es: Templar}]
     en: Cool in a bowl for 5 minutes, until just warm. Beat in the eggs a little at a time, stopping when the paste is glossy and hangs from the spoon in a point.
     fr: Laissez tiédir 5 minutes dans un saladier. Incorporez les œufs petit à petit, en vous arrêtant quand la pâte brille et forme un bec au bout de la spatule.
-    es: Déjala templar 5 minutos en un bol. Incorpora los huevos poco a poco y para cuando la masa brille y cuelgue de la cuchara formando un pico.
+    es: Déjala templar 5 minutos en un bol. Incorpora los huevos poco a poco y detente cuando la masa brille y cuelgue de la cuchara formando un pico.
   - uses: [gruyere 3/4, nutmeg, black-pepper]
     en: Fold in most of the Gruyère with the nutmeg and pepper.
-    fr: Ajoutez la plus grande partie du gruyère, la muscade et le poivre.
-    es: Añade casi todo el queso, la nuez moscada y la pimienta.
+    fr: Ajoutez la muscade, le poivre et la plus grande partie du gruyère.
+    es: Añade la nuez moscada, la pimienta y la mayor parte del queso.
   - uses: [gruyere 1/4]
     en: Spoon or pipe walnut-sized mounds onto the sheets, well apart, and top with the remaining Gruyère.
     fr: Dressez à la cuillère ou à la poche des choux gros comme une noix, bien espacés, et parsemez-les du reste de gruyère.

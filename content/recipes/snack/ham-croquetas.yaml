@@ -6,7 +6,7 @@ description:
   es: Rebozado fino y una bechamel cremosísima, cargada de jamón.
 cuisine: spanish
 category: nibbles
-picture: bacon
+picture: falafel
 vibes: [indulgent, comforting]
 effort: project
 servings: 6
@@ -50,4 +50,4 @@ steps:
     timers: [{en: Croquetas, fr: Croquettes, es: Croquetas}]
     en: Fill a deep pot a third full of oil and heat to 180 °C (350 °F). Fry a few at a time for 2–3 minutes, until golden and hot inside. Drain on paper towels and let them cool a little.
     fr: Remplissez d'huile le tiers d'une casserole haute et chauffez à 180 °C (350 °F). Faites frire par petites fournées 2 à 3 minutes, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez et laissez un peu tiédir.
-    es: Llena de aceite un tercio de un cazo hondo y caliéntalo a 180 °C (350 °F). Fríe pocas cada vez, de 2 a 3 minutos, hasta que estén doradas y calientes por dentro. Escúrrelas sobre papel y espera un poco, que queman.
+    es: Llena de aceite un tercio de una cazuela honda y caliéntalo a 180 °C (350 °F). Fríe pocas cada vez, de 2 a 3 minutos, hasta que estén doradas y calientes por dentro. Escúrrelas sobre papel y espera un poco, que queman.

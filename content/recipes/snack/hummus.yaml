@@ -10,7 +10,7 @@ picture: bowl-with-spoon
 vibes: [comforting]
 effort: easy
 servings: 6
-minutes: {active: 15, total: 30}
+minutes: {active: 15, total: 35}
 ingredients:
   - {item: chickpeas, amount: 480 g}
   - {item: baking-soda, amount: 1/2 tsp}

@@ -10,7 +10,7 @@ picture: leafy-green
 vibes: [light]
 effort: easy
 servings: 4
-minutes: {active: 10, total: 33}
+minutes: {active: 10, total: 35}
 ingredients:
   - {item: kale, amount: 250 g}
   - {item: olive-oil, amount: 1 tbsp}

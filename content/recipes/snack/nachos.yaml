@@ -2,7 +2,7 @@ title: {en: Sheet-pan nachos, fr: Nachos gratinés, es: Nachos con queso y frijo
 short: {en: Nachos, fr: Nachos, es: Nachos}
 description:
   en: Layers of chips, smoky beans and molten cheese, eaten straight from the pan.
-  fr: Chips de maïs, haricots fumés et fromage coulant, à piocher dans le plat.
+  fr: Chips de maïs, haricots au chipotle et fromage coulant, à piocher dans le plat.
   es: Capas de totopos, frijoles y queso fundido, para comer de la bandeja.
 cuisine: mexican
 category: tortillas
@@ -20,7 +20,7 @@ ingredients:
   - {item: jalapeno, amount: 1, prep: in-thin-rounds}
   - {item: tomato, amount: 2, prep: seeded-chopped}
   - {item: red-onion, amount: 1/2, prep: finely-chopped}
-  - {item: cilantro, amount: 10 g, prep: chopped}
+  - {item: cilantro, amount: 3 tbsp, prep: chopped}
   - {item: lime-juice, amount: 1 tbsp}
   - {item: salt, amount: 1/4 tsp}
   - {item: sour-cream, amount: 120 g}

@@ -31,7 +31,7 @@ steps:
   - uses: [baking-powder, salt, garlic-powder]
     en: Toss them with the baking powder, salt and garlic powder, which will dry and blister the skin. Space them out on the rack and wash your hands.
     fr: Enrobez-les de levure chimique, de sel et d'ail en poudre, qui feront croustiller la peau. Espacez-les sur la grille et lavez-vous les mains.
-    es: Rebózalas con la levadura química, la sal y el ajo en polvo, que dejarán la piel crujiente. Sepáralas sobre la rejilla y lávate las manos.
+    es: Mézclalas con la levadura química, la sal y el ajo en polvo, que dejarán la piel crujiente. Sepáralas sobre la rejilla y lávate las manos.
   - timers: [{en: Wings, fr: Ailes, es: Alitas}]
     en: Roast for 45–50 minutes, turning halfway, until browned, crisp and at least 74 °C (165 °F) next to the bone.
     fr: Faites rôtir 45 à 50 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles soient dorées, croustillantes et à 74 °C (165 °F) au moins près de l'os.
@@ -46,5 +46,5 @@ steps:
     es: Derrite la mantequilla a fuego bajo y bátela, sin que hierva, con la miel y la salsa picante, mejor una suave y avinagrada.
   - uses: [celery-stalk]
     en: Toss the hot wings with the sauce in a clean bowl and serve with the celery and the dip.
-    fr: Roulez les ailes brûlantes dans ce beurre, dans un saladier propre, et servez avec le céleri et la sauce au bleu.
+    fr: Dans un saladier propre, enrobez les ailes brûlantes de ce beurre pimenté. Servez avec le céleri et la sauce au bleu.
     es: Mezcla las alitas calientes con la salsa en un bol limpio y sírvelas con el apio y la crema de queso.

@@ -10,7 +10,7 @@ picture: potato
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4
-minutes: {active: 40, total: 50}
+minutes: {active: 45, total: 60}
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: onion, amount: 1/2, prep: chopped}
@@ -36,7 +36,7 @@ steps:
     es: Fuera del fuego, para que no se quemen, añade el pimentón, la cayena y la harina. Deslíe con el caldo y cuece 8 minutos a fuego bajo, hasta que cubra la cuchara.
   - uses: [sherry-vinegar, salt 1/4]
     en: Blend the sauce smooth with the vinegar and a little of the salt, and keep it warm.
-    fr: Mixez finement la sauce avec le vinaigre et un peu du sel, puis gardez-la au chaud.
+    fr: Mixez finement la sauce avec le vinaigre et un peu de sel, puis gardez-la au chaud.
     es: Tritura la salsa con el vinagre y un poco de la sal y mantenla caliente.
   - uses: [potato, vegetable-oil]
     timers: [{en: First fry, fr: Premier bain, es: Primera fritura}]
@@ -49,5 +49,5 @@ steps:
     es: Sube el aceite a 190 °C (375 °F). Vuelve a freírlas por tandas de 3 a 4 minutos, hasta que estén doradas y crujientes, y escúrrelas sobre papel.
   - uses: [salt 3/4]
     en: Toss with the remaining salt, spoon the sauce over and serve at once with toothpicks.
-    fr: Saupoudrez du reste du sel, nappez de sauce et servez aussitôt avec des piques.
+    fr: Saupoudrez du reste de sel, nappez de sauce et servez aussitôt avec des piques.
     es: Sazónalas con el resto de la sal, echa la salsa por encima y sírvelas al momento con palillos.

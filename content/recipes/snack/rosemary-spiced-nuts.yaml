@@ -2,8 +2,8 @@ title: {en: Warm rosemary spiced nuts, fr: Fruits secs grillés au romarin, es: 
 short: {en: Spiced nuts, fr: Fruits secs épicés, es: Frutos secos}
 description:
   en: Maple-glazed nuts with a smoky kick, warm from the oven.
-  fr: Amandes, cajous et pécans laqués à l'érable, à grignoter encore chauds.
-  es: Glaseados con arce, con un punto picante y recién salidos del horno.
+  fr: Amandes, noix de cajou et de pécan au sirop d'érable, à grignoter encore chaudes.
+  es: Glaseados con sirope de arce, con un punto picante y recién salidos del horno.
 cuisine: american
 category: nibbles
 picture: chestnut
@@ -30,11 +30,11 @@ steps:
     timers: [{en: Nuts, fr: Fruits secs, es: Frutos secos}]
     en: Coat the almonds, cashews and pecans in the glaze and spread on a parchment-lined sheet pan. Roast for 8 minutes, until the syrup bubbles.
     fr: Enrobez-en les amandes, les noix de cajou et les noix de pécan, puis étalez-les sur une plaque tapissée de papier cuisson. Enfournez 8 minutes, jusqu'à ce que le sirop bouillonne.
-    es: Baña en la mezcla las almendras, los anacardos y las nueces y extiéndelos en una bandeja con papel. Hornea 8 minutos, hasta que el sirope burbujee.
+    es: Baña en la mezcla las almendras, los anacardos y las nueces pecanas y extiéndelos en una bandeja con papel. Hornea 8 minutos, hasta que el sirope burbujee.
   - uses: [rosemary-sprig]
     timers: [{en: Rosemary, fr: Romarin, es: Romero}]
     en: Strip and finely chop the rosemary and stir it through. Roast for another 5–6 minutes, until the cashews are deep gold.
-    fr: Effeuillez le romarin, hachez-le finement et mélangez-le aux fruits secs. Poursuivez 5 à 6 minutes, jusqu'à ce que les cajous soient bien dorées.
+    fr: Effeuillez le romarin, hachez-le finement et mélangez-le aux fruits secs. Poursuivez 5 à 6 minutes, jusqu'à ce que les noix de cajou soient bien dorées.
     es: Deshoja el romero, pícalo fino y mézclalo con los frutos secos. Hornea de 5 a 6 minutos más, hasta que los anacardos estén bien dorados.
   - timers: [{en: Cooling, fr: Repos, es: Reposo}]
     en: Leave on the pan for 5 minutes, until the glaze turns crisp. Break up the clusters and serve warm.

@@ -26,7 +26,7 @@ steps:
   - uses: [flour, water]
     timers: [{en: Kneading, fr: Pétrissage, es: Amasado}, {en: Dough, fr: Repos, es: Reposo}]
     en: Set aside a small handful of the flour and stir the boiling water into the rest. Once cool enough, knead for 5 minutes, until smooth. Cover and rest for 30 minutes, until very supple.
-    fr: Réservez une petite poignée de farine et versez l'eau bouillante sur le reste en remuant. Dès que possible, pétrissez 5 minutes pour lisser la pâte. Couvrez et laissez-la s'assouplir 30 minutes.
+    fr: Réservez une petite poignée de farine et versez l'eau bouillante sur le reste en remuant. Dès qu'elle ne brûle plus, pétrissez 5 minutes pour lisser la pâte. Couvrez et laissez-la s'assouplir 30 minutes.
     es: Aparta un puñadito de harina y vierte el agua hirviendo sobre el resto, removiendo. Cuando no queme, amasa 5 minutos, hasta que esté lisa. Tápala 30 minutos, hasta que esté muy flexible.
   - uses: [sesame-oil, five-spice, salt]
     en: Stir the saved flour with the sesame oil, five-spice and salt to a runny paste, which will keep the layers apart.
@@ -38,7 +38,7 @@ steps:
     es: Divide la masa en una porción por persona y estira cada una en un rectángulo casi transparente. Úntalo con la pasta y reparte las cebolletas.
   - timers: [{en: Coils, fr: Escargots, es: Espirales}]
     en: Roll each up from a long side, then coil the rope like a snail and tuck the end under. Cover for 15 minutes, until relaxed.
-    fr: Roulez chaque rectangle par le grand côté, puis enroulez le boudin en escargot en glissant le bout dessous. Laissez détendre 15 minutes à couvert.
+    fr: Roulez chaque rectangle par le grand côté, puis enroulez le boudin en escargot en glissant le bout dessous. Laissez la pâte se détendre 15 minutes à couvert.
     es: Enrolla cada rectángulo por el lado largo y enrosca el cordón como un caracol, con la punta debajo. Tápalos 15 minutos para que se relajen.
   - uses: [soy-sauce, rice-vinegar, chili-flakes]
     en: Mix the soy sauce, vinegar and chili flakes for dipping. Gently roll the coils into 18 cm (7-inch) rounds; a little onion breaking through is fine.

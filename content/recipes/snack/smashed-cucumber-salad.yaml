@@ -12,7 +12,7 @@ effort: easy
 servings: 4
 minutes: {active: 10, total: 25}
 ingredients:
-  - {item: cucumber, amount: 600 g, prep: cold}
+  - {item: cucumber, amount: 2, prep: cold}
   - {item: salt, amount: 3/4 tsp}
   - {item: garlic-clove, amount: 3, prep: finely-chopped}
   - {item: rice-vinegar, amount: 2 tbsp}
@@ -20,7 +20,7 @@ ingredients:
   - {item: sugar, amount: 2 tsp}
   - {item: sesame-oil, amount: 2 tsp}
   - {item: chili-flakes, amount: 1 tsp}
-  - {item: cilantro, amount: 10 g, prep: roughly-chopped}
+  - {item: cilantro, amount: 3 tbsp, prep: roughly-chopped}
   - {item: sesame-seeds, amount: 2 tsp, prep: toasted}
 steps:
   - uses: [cucumber]
@@ -38,5 +38,5 @@ steps:
     es: Remueve en una ensaladera el ajo, el vinagre, la salsa de soja, el azúcar, el aceite y los copos de guindilla hasta disolver el azúcar.
   - uses: [cilantro, sesame-seeds]
     en: Shake the cucumber dry and toss it in the dressing with the cilantro and sesame seeds. Eat while it is cold and crunchy.
-    fr: Égouttez bien le concombre et retournez-le dans la sauce avec la coriandre et les graines de sésame. Dégustez-le froid et croquant.
+    fr: Égouttez bien le concombre et mélangez-le à la sauce avec la coriandre et les graines de sésame. Dégustez-le froid et croquant.
     es: Escurre bien el pepino y mézclalo con el aliño, el cilantro y las semillas de sésamo. Tómalo frío y crujiente.

@@ -7,7 +7,7 @@ description:
 cuisine: french
 category: pancakes
 picture: flatbread
-vibes: [cozy, adventurous]
+vibes: [cozy]
 effort: medium
 servings: 4
 minutes: {active: 10, total: 55}

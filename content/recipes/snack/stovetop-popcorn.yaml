@@ -1,4 +1,4 @@
-title: {en: Buttered stovetop popcorn, fr: Pop-corn au beurre salé, es: Palomitas con mantequilla}
+title: {en: Buttered stovetop popcorn, fr: Pop-corn au beurre, es: Palomitas con mantequilla}
 short: {en: Popcorn, fr: Pop-corn, es: Palomitas}
 description:
   en: A big hot bowl, buttery and salty, ready before the film starts.

@@ -6,7 +6,7 @@ description:
   es: Palitos de queso envueltos en masa; en Venezuela no hay fiesta sin ellos.
 cuisine: venezuelan
 category: pastry
-picture: baguette-bread
+picture: cheese-wedge
 vibes: [indulgent, comforting]
 effort: project
 servings: 6
@@ -32,7 +32,7 @@ steps:
     es: Añade el huevo y el agua y amasa 5 minutos, hasta que esté lisa. Envuélvela y déjala reposar 30 minutos, hasta que se estire sin encogerse.
   - uses: [halloumi]
     en: Rinse the halloumi, which stands in for Venezuelan white cheese. Cut it into sticks the size of your little finger and dry them well.
-    fr: Rincez le halloumi, qui remplace ici le fromage blanc à frire vénézuélien. Taillez-le en bâtonnets gros comme le petit doigt et séchez-les bien.
+    fr: Rincez le halloumi, qui remplace ici le queso blanco vénézuélien. Taillez-le en bâtonnets gros comme le petit doigt et séchez-les bien.
     es: Enjuaga el halloumi, que hace las veces del queso blanco llanero. Córtalo en bastones del tamaño del meñique y sécalos bien.
   - en: Roll the dough into a rectangle as thin as a coin and cut it into long ribbons as wide as your thumb.
     fr: Abaissez la pâte en un rectangle fin comme une pièce de monnaie et découpez de longs rubans larges comme le pouce.

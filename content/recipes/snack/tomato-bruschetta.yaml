@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: bread
 picture: tomato
-vibes: [fresh, light]
+vibes: [fresh]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 20}
@@ -16,7 +16,7 @@ ingredients:
   - {item: salt, amount: 1/2 tsp}
   - {item: country-bread, amount: 200 g}
   - {item: garlic-clove, amount: 1, prep: halved}
-  - {item: basil, amount: 10 g, prep: torn}
+  - {item: basil, amount: 15 g, prep: torn}
   - {item: olive-oil, amount: 2 tbsp}
   - {item: red-wine-vinegar, amount: 1 tsp}
   - {item: black-pepper, amount: to taste}
@@ -34,7 +34,7 @@ steps:
   - uses: [garlic-clove]
     en: Rub the hot toast lightly with the cut side of the garlic.
     fr: Frottez légèrement le pain encore chaud avec la face coupée de l'ail.
-    es: Frota ligeramente el pan aún caliente con el corte del ajo.
+    es: Frota ligeramente el pan aún caliente con la cara cortada del ajo.
   - uses: [basil, olive-oil, red-wine-vinegar, black-pepper]
     en: Dress the tomatoes with the basil, olive oil, vinegar and pepper. Heap them on the toast only as you serve it.
     fr: Assaisonnez les tomates avec le basilic, l'huile d'olive, le vinaigre et le poivre. Garnissez-en le pain au dernier moment.

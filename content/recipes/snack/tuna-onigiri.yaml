@@ -23,7 +23,7 @@ ingredients:
 steps:
   - uses: [short-grain-rice, water]
     timers: [{en: Soaking, fr: Trempage, es: Remojo}]
-    en: Rinse the rice, sushi rice if you have it, until it runs almost clear. Drain, put in a saucepan with the measured water and soak for 20 minutes, until the grains turn chalk white.
+    en: Rinse the rice, sushi rice if you have it, until the water runs almost clear. Drain, put in a saucepan with the measured water and soak for 20 minutes, until the grains turn chalk white.
     fr: Rincez le riz, à sushi de préférence, jusqu'à ce que l'eau soit presque claire. Égouttez-le et laissez-le tremper 20 minutes dans une casserole avec l'eau mesurée, le temps que les grains blanchissent.
     es: Lava el arroz, mejor si es de sushi, hasta que el agua salga casi clara. Escúrrelo y déjalo 20 minutos en un cazo con el agua medida, hasta que los granos se vuelvan blancos.
   - timers: [{en: Rice, fr: Riz, es: Arroz}, {en: Steaming, fr: Repos, es: Reposo}]

@@ -12,7 +12,7 @@ effort: medium
 servings: 4
 minutes: {active: 20, total: 60}
 ingredients:
-  - {item: cucumber, amount: 300 g}
+  - {item: cucumber, amount: 1}
   - {item: salt, amount: 3/4 tsp}
   - {item: greek-yogurt, amount: 300 g}
   - {item: garlic-clove, amount: 1, prep: finely-grated}
@@ -27,7 +27,7 @@ steps:
     timers: [{en: Cucumber, fr: Concombre, es: Pepino}]
     en: Seed the cucumber and grate it coarsely into a sieve. Toss with most of the salt and leave for 20 minutes, until limp and dripping.
     fr: Épépinez le concombre et râpez-le grossièrement dans une passoire. Ajoutez la plus grande partie du sel et laissez dégorger 20 minutes, jusqu'à ce qu'il soit tout souple.
-    es: Quita las semillas al pepino y rállalo grueso sobre un colador. Mézclalo con casi toda la sal y déjalo 20 minutos, hasta que esté blando y suelte el agua.
+    es: Quita las semillas al pepino y rállalo grueso sobre un colador. Mézclalo con la mayor parte de la sal y déjalo 20 minutos, hasta que esté blando y suelte el agua.
   - en: Gather it in a clean towel and wring hard until no more liquid comes; this is what keeps the dip thick.
     fr: Enfermez-le dans un torchon propre et tordez fort pour en extraire toute l'eau. C'est le secret d'un tzatziki épais.
     es: Envuélvelo en un paño limpio y retuerce con fuerza hasta que no salga más líquido; así la salsa queda espesa.

@@ -18,7 +18,7 @@ ingredients:
   - {item: water, amount: 6 tbsp}
   - {item: potato, amount: 500 g, prep: peeled-chunks}
   - {item: cumin-seeds, amount: 1 tsp}
-  - {item: ginger, amount: 20 g, prep: peeled-grated}
+  - {item: ginger, amount: 15 g, prep: peeled-grated}
   - {item: green-chili, amount: 2, prep: finely-chopped}
   - {item: peas, amount: 100 g}
   - {item: garam-masala, amount: 2 tsp}
@@ -30,7 +30,7 @@ steps:
     timers: [{en: Dough, fr: Pâte, es: Masa}]
     en: Rub most of the coconut oil into the flour with a third of the salt. Add the water gradually and knead briefly to a stiff dough. Cover and rest for 30 minutes, until pliable.
     fr: Sablez la farine avec la plus grande partie de l'huile de coco et le tiers du sel. Ajoutez l'eau peu à peu et pétrissez brièvement en une pâte ferme. Laissez-la s'assouplir 30 minutes à couvert.
-    es: Frota la harina con casi todo el aceite de coco y un tercio de la sal. Añade el agua poco a poco y amasa lo justo para tener una masa dura. Tápala 30 minutos, hasta que esté flexible.
+    es: Frota la harina con la mayor parte del aceite de coco y un tercio de la sal. Añade el agua poco a poco y amasa lo justo para tener una masa dura. Tápala 30 minutos, hasta que esté flexible.
   - uses: [potato]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Meanwhile, boil the potatoes for 15 minutes, until tender. Drain, let them steam dry and crush coarsely.

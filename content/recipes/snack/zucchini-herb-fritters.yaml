@@ -1,5 +1,5 @@
 title: {en: Zucchini and herb fritters, fr: Galettes de courgette aux herbes, es: Tortitas de calabacín y hierbas}
-short: {en: Zucchini fritters, fr: Galettes courgette, es: Tortas de calabacín}
+short: {en: Zucchini fritters, fr: Galettes aux herbes, es: Tortas de calabacín}
 description:
   en: Green with dill, mint and parsley, and served with lemony yogurt.
   fr: Toutes vertes d'aneth, de menthe et de persil, avec un yaourt au citron.
@@ -18,9 +18,9 @@ ingredients:
   - {item: lemon, amount: 1, prep: zested-juiced}
   - {item: egg, amount: 2}
   - {item: spring-onion, amount: 3, prep: thinly-sliced}
-  - {item: dill, amount: 20 g, prep: chopped}
-  - {item: mint, amount: 20 g, prep: chopped}
-  - {item: parsley, amount: 20 g, prep: chopped}
+  - {item: dill, amount: 25 g, prep: chopped}
+  - {item: mint, amount: 25 g, prep: chopped}
+  - {item: parsley, amount: 25 g, prep: chopped}
   - {item: feta, amount: 80 g, prep: crumbled}
   - {item: flour, amount: 60 g}
   - {item: baking-powder, amount: 1/2 tsp}
