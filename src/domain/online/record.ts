@@ -48,14 +48,13 @@ const Servings = v.fallback(
   null,
 );
 
+const NOT_AN_INGREDIENT = 'is not a name and a measure';
 const Ingredient = v.pipe(
   v.unknown(),
+  v.check((slot) => !Array.isArray(slot), NOT_AN_INGREDIENT),
   // Sources with a fixed number of slots leave the unused ones null or blank.
-  v.transform((slot) => (typeof slot === 'string' ? slot.trim() : slot) || {}),
-  v.object(
-    {name: v.nullish(Line, ''), measure: v.nullish(Line, '')},
-    'is not a name and a measure',
-  ),
+  v.transform((slot): unknown => (typeof slot === 'string' ? slot.trim() : slot) || {}),
+  v.object({name: v.nullish(Line, ''), measure: v.nullish(Line, '')}, NOT_AN_INGREDIENT),
 );
 
 const RawRecord = v.object(
