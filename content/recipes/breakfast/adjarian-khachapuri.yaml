@@ -20,7 +20,7 @@ ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: mozzarella, amount: 300 g, prep: grated}
   - {item: feta, amount: 200 g, prep: crumbled}
-  - {item: yogurt, amount: 4 tbsp}
+  - {item: yogurt, amount: 60 g}
   - {item: flour, amount: for dusting}
   - {item: egg, amount: 4}
   - {item: butter, amount: 40 g}
@@ -35,9 +35,9 @@ steps:
     fr: Préchauffez le four à 240 °C (475 °F). Écrasez ensemble la mozzarella, la feta et le yaourt pour obtenir une farce humide et grumeleuse.
     es: Precalienta el horno a 240 °C (475 °F). Aplasta juntos la mozzarella, el queso feta y el yogur hasta tener un relleno húmedo y grumoso.
   - uses: [flour]
-    en: Cut one piece of dough per person. With a little flour, roll each into an oval 28 cm (11 inches) long and lay on a lined baking sheet. Roll the long edges inward and twist the ends firmly to make a boat.
-    fr: Coupez un pâton par personne. Avec un peu de farine, abaissez chacun en un ovale de 28 cm (11 po) et posez-le sur une plaque garnie de papier. Roulez les grands bords vers l'intérieur et torsadez les pointes en barque.
-    es: Corta una pieza de masa por persona. Con algo de harina, estira cada una en un óvalo de 28 cm (11 pulgadas) y ponlo en una bandeja forrada. Enrolla los lados largos hacia dentro y retuerce las puntas para formar una barca.
+    en: Cut one piece of dough per person. With a little flour, roll each into an oval 28 cm (11 inches) long and lay on lined baking sheets. Roll the long edges inward and twist the ends firmly to make a boat.
+    fr: Coupez un pâton par personne. Avec un peu de farine, abaissez chacun en un ovale de 28 cm (11 po) et posez-les sur des plaques garnies de papier. Roulez les grands bords vers l'intérieur et torsadez les pointes en barque.
+    es: Corta una pieza de masa por persona. Con algo de harina, estira cada una en un óvalo de 28 cm (11 pulgadas) y ponlos en bandejas forradas. Enrolla los lados largos hacia dentro y retuerce las puntas para formar una barca.
   - timers: [{en: Resting, fr: Détente, es: Reposo}, {en: Baking, fr: Cuisson, es: Horno}]
     en: Open the boats wide, fill with the cheese and rest for 15 minutes, until the rims puff. Bake for 12–14 minutes, until the crust is golden and the cheese bubbles.
     fr: Écartez bien les bords, garnissez de fromage et laissez gonfler 15 minutes. Enfournez 12 à 14 minutes, jusqu'à ce que la croûte soit dorée et que le fromage bouillonne.

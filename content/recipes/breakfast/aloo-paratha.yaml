@@ -10,7 +10,7 @@ picture: potato
 vibes: [cozy, comforting, adventurous]
 effort: project
 servings: 4
-minutes: {active: 60, total: 100}
+minutes: {active: 70, total: 115}
 ingredients:
   - {item: potato, amount: 500 g, prep: scrubbed}
   - {item: whole-wheat-flour, amount: 270 g}

@@ -2,7 +2,7 @@ title: {en: Apple cinnamon porridge, fr: Porridge pomme-cannelle, es: Gachas de 
 short: {en: Apple porridge, fr: Porridge aux pommes, es: Gachas con manzana}
 description:
   en: Creamy oats under a spoonful of warm, maple-glazed apple.
-  fr: Une avoine crémeuse sous des dés de pomme tièdes, glacés à l'érable.
+  fr: Un porridge crémeux sous des dés de pomme poêlés au sirop d'érable.
   es: Avena cremosa coronada con manzana caliente glaseada con sirope de arce.
 cuisine: british
 category: grains
@@ -40,5 +40,5 @@ steps:
     es: Baja el fuego y cuece de 5 a 7 minutos, removiendo a menudo, hasta que las gachas caigan despacio de la cuchara. Déjalas algo sueltas, porque espesan en el cuenco.
   - uses: [walnuts]
     en: Ladle into bowls and top with the glazed apple, its syrup and the walnuts.
-    fr: Servez dans des bols et garnissez de pomme glacée, de son sirop et des cerneaux de noix.
+    fr: Servez dans des bols et garnissez de pomme poêlée, de son sirop et des cerneaux de noix.
     es: Reparte en cuencos y termina con la manzana glaseada, su jugo y las nueces.

@@ -18,7 +18,7 @@ ingredients:
   - {item: avocado, amount: 2, prep: ripe}
   - {item: salt, amount: 1/4 tsp}
   - {item: bread-slice, amount: 4}
-  - {item: cilantro, amount: 5 g, prep: leaves}
+  - {item: cilantro, amount: 2 tbsp, prep: leaves}
   - {item: chili-flakes, amount: pinch}
 steps:
   - uses: [radish, lime 1/2]

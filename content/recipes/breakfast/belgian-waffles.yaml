@@ -10,7 +10,7 @@ picture: waffle
 vibes: [indulgent, comforting]
 effort: medium
 servings: 4
-minutes: {active: 35, total: 70}
+minutes: {active: 40, total: 75}
 ingredients:
   - {item: flour, amount: 250 g}
   - {item: yeast, amount: 2 tsp}
@@ -31,7 +31,7 @@ steps:
     es: Mezcla la harina, la levadura, el azúcar y la sal en un bol grande. Añade batiendo la leche y las yemas de los huevos, y después la mantequilla. Guarda las claras en un bol limpio.
   - timers: [{en: Rising, fr: Pousse, es: Levado}]
     en: Cover and leave in a warm place for 35 minutes, until bubbly and nearly doubled.
-    fr: Couvrez et laissez lever 35 minutes au chaud, jusqu'à ce que la pâte bulle et ait presque doublé.
+    fr: Couvrez et laissez lever 35 minutes au chaud, jusqu'à ce que la pâte fasse des bulles et ait presque doublé.
     es: Tapa y deja en un sitio cálido 35 minutos, hasta que burbujee y casi doble su volumen.
   - uses: [heavy-cream, vanilla]
     en: Meanwhile, whip the cream with the vanilla to soft peaks and chill it. Heat the waffle iron, and the oven to 100 °C (210 °F).

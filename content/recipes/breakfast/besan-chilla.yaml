@@ -10,7 +10,7 @@ picture: flatbread
 vibes: [adventurous, fresh, light]
 effort: medium
 servings: 4
-minutes: {active: 40, total: 50}
+minutes: {active: 50, total: 60}
 ingredients:
   - {item: chickpea-flour, amount: 200 g}
   - {item: cumin-seeds, amount: 1 tsp}
@@ -18,9 +18,9 @@ ingredients:
   - {item: salt, amount: 1 tsp}
   - {item: water, amount: 360 ml}
   - {item: cilantro, amount: 60 g, prep: roughly-chopped}
-  - {item: mint, amount: 15 g, prep: leaves}
+  - {item: mint, amount: 4 tbsp, prep: chopped}
   - {item: green-chili, amount: 2, prep: seeded-chopped}
-  - {item: ginger, amount: 15 g, prep: peeled-grated}
+  - {item: ginger, amount: 1 tbsp, prep: peeled-grated}
   - {item: lime-juice, amount: 2 tbsp}
   - {item: red-onion, amount: 1, prep: finely-chopped}
   - {item: tomato, amount: 1, prep: finely-diced}
@@ -29,8 +29,8 @@ steps:
   - uses: [chickpea-flour, cumin-seeds, turmeric, salt 3/4, water 5/6]
     timers: [{en: Batter, fr: Pâte, es: Masa}]
     en: Mix the chickpea flour, cumin, turmeric and most of the salt. Gradually whisk in most of the water, keeping a little for the chutney. Rest for 20 minutes, until smooth and like pouring cream.
-    fr: Mélangez la farine de pois chiche, le cumin, le curcuma et presque tout le sel. Délayez peu à peu avec l'eau, en en gardant un peu pour le chutney. Laissez reposer 20 minutes, jusqu'à ce que la pâte soit lisse et nappante.
-    es: Mezcla la harina de garbanzo, el comino, la cúrcuma y casi toda la sal. Añade el agua poco a poco, batiendo, y guarda un poco para el chutney. Deja reposar 20 minutos, hasta que quede lisa como una crema ligera.
+    fr: Mélangez la farine de pois chiche, le cumin, le curcuma et les trois quarts du sel. Réservez un peu d'eau pour le chutney et délayez avec le reste. Laissez reposer 20 minutes, jusqu'à ce que la pâte soit lisse et nappante.
+    es: Mezcla la harina de garbanzo, el comino, la cúrcuma y la mayor parte de la sal. Añade el agua poco a poco, batiendo, y guarda un poco para el chutney. Deja reposar 20 minutos, hasta que quede lisa como una crema ligera.
   - uses: [cilantro, mint, green-chili 1/2, ginger 1/2, lime-juice, salt 1/4, water 1/6]
     en: Blend the cilantro, stems included, with the mint, half the chilies, half the ginger, the lime juice and the remaining salt and water, to a smooth green chutney.
     fr: Mixez la coriandre et ses tiges avec la menthe, la moitié des piments et du gingembre, le jus de citron vert et le reste du sel et de l'eau, jusqu'à obtenir un chutney lisse.

@@ -1,8 +1,8 @@
-title: {en: Buttermilk biscuits with sausage gravy, fr: Biscuits américains et sauce à la saucisse, es: Panecillos sureños con salsa de salchicha}
-short: {en: Biscuits and gravy, fr: Biscuits en sauce, es: Panecillos en salsa}
+title: {en: Buttermilk biscuits with sausage gravy, fr: Petits pains américains en sauce à la saucisse, es: Panecillos sureños con salsa de salchicha}
+short: {en: Biscuits and gravy, fr: Biscuits and gravy, es: Panecillos en salsa}
 description:
   en: Flaky Southern biscuits, split hot and smothered in peppery cream gravy.
-  fr: Les petits pains feuilletés du Sud, ouverts tout chauds sous une sauce blanche poivrée.
+  fr: Les petits pains feuilletés du sud des États-Unis, tout chauds sous une sauce blanche poivrée.
   es: Panecillos hojaldrados, abiertos en caliente y bañados en salsa cremosa con pimienta.
 cuisine: american
 category: bread
@@ -25,12 +25,12 @@ steps:
   - uses: [flour 7/8, baking-powder, salt, butter]
     en: Heat the oven to 220 °C (425 °F). Set a little of the flour aside for the gravy and mix the rest with the baking powder and salt. Rub in the butter, leaving flat, pea-sized flakes.
     fr: Préchauffez le four à 220 °C (425 °F). Réservez un peu de la farine pour la sauce et mélangez le reste avec la levure et le sel. Sablez avec le beurre en laissant des éclats de la taille d'un pois.
-    es: Precalienta el horno a 220 °C (425 °F). Aparta un poco de la harina para la salsa y mezcla el resto con la levadura y la sal. Frota con la mantequilla, dejando escamas del tamaño de un guisante.
+    es: Precalienta el horno a 220 °C (425 °F). Aparta un poco de la harina para la salsa y mezcla el resto con la levadura y la sal. Incorpora la mantequilla con los dedos, dejando trocitos del tamaño de un guisante.
   - uses: [buttermilk]
     en: Stir in the buttermilk to make a shaggy dough. On parchment paper, pat it flat and fold it like a letter, then do so again. Pat to 2.5 cm (1 inch) thick and cut into palm-sized squares.
-    fr: Ajoutez le lait fermenté pour former une pâte grossière. Sur du papier cuisson, aplatissez-la et pliez-la en portefeuille, puis recommencez. Abaissez à 2,5 cm (1 po) d'épaisseur et coupez en petits carrés.
-    es: Añade el suero y forma una masa basta. Sobre papel de horno, aplánala y dóblala como una carta, y repite. Déjala de 2,5 cm (1 pulgada) de grosor y córtala en cuadrados pequeños.
-  - timers: [{en: Biscuits, fr: Biscuits, es: Panecillos}]
+    fr: Ajoutez le lait fermenté pour former une pâte grossière. Sur du papier cuisson, aplatissez-la et pliez-la en portefeuille, puis recommencez. Abaissez à 2,5 cm (1 po) d'épaisseur et coupez en carrés grands comme la paume.
+    es: Añade el suero y forma una masa basta. Sobre papel de horno, aplánala y dóblala como una carta, y repite. Déjala de 2,5 cm (1 pulgada) de grosor y córtala en cuadrados del tamaño de la palma.
+  - timers: [{en: Biscuits, fr: Petits pains, es: Panecillos}]
     en: Slide the paper onto a baking sheet, ease the squares slightly apart and bake for 14–17 minutes, until tall and golden.
     fr: Glissez le papier sur une plaque, écartez un peu les carrés et enfournez 14 à 17 minutes, jusqu'à ce qu'ils soient hauts et dorés.
     es: Pasa el papel a una bandeja, separa un poco los cuadrados y hornea de 14 a 17 minutos, hasta que estén altos y dorados.
@@ -45,5 +45,5 @@ steps:
     fr: Incorporez la farine réservée, puis versez le lait peu à peu en grattant les sucs. Ajoutez le poivre et laissez frémir 5 à 6 minutes à feu assez doux, jusqu'à ce que la sauce nappe bien la cuillère.
     es: Rehoga la harina reservada hasta que desaparezca y añade la leche poco a poco, rascando el fondo. Agrega la pimienta y cuece a fuego medio-bajo de 5 a 6 minutos, hasta que la salsa cubra bien la cuchara.
   - en: Pull the hot biscuits apart and ladle the gravy over both halves.
-    fr: Ouvrez les biscuits chauds à la main et nappez-les de sauce à la louche.
-    es: Abre los panecillos calientes con las manos y cúbrelos con un buen cazo de salsa.
+    fr: Ouvrez les petits pains chauds à la main et nappez-les de sauce à la louche.
+    es: Abre los panecillos calientes con las manos y cúbrelos con un buen cucharón de salsa.

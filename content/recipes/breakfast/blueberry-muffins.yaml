@@ -25,7 +25,7 @@ ingredients:
   - {item: lemon-zest, amount: 1 tsp}
   - {item: brown-sugar, amount: 2 tbsp}
 steps:
-  - en: Heat the oven to 200 °C (400 °F) and line a standard muffin pan with paper cases, one per serving.
+  - en: Heat the oven to 200 °C (400 °F) and line a standard muffin pan with paper liners, one per serving.
     fr: Préchauffez le four à 200 °C (400 °F) et garnissez un moule à muffins de caissettes, une par portion.
     es: Precalienta el horno a 200 °C (400 °F) y pon cápsulas de papel en un molde para muffins, una por ración.
   - uses: [flour, baking-powder, salt, blueberry]
@@ -37,7 +37,7 @@ steps:
     fr: À part, fouettez les œufs avec le sucre jusqu'à ce qu'ils moussent, puis ajoutez le beurre, le yaourt, le lait et le zeste de citron.
     es: En otro bol, bate los huevos con el azúcar hasta que espumen y agrega la mantequilla, el yogur, la leche y la ralladura de limón.
   - uses: [brown-sugar]
-    en: Fold the wet mixture into the dry just until the flour disappears; the batter will be thick. Fill the cases to the rim and sprinkle with the brown sugar.
+    en: Fold the wet mixture into the dry just until the flour disappears; the batter will be thick. Fill the liners to the rim and sprinkle with the brown sugar.
     fr: Versez sur le mélange sec et remuez juste assez pour faire disparaître la farine, la pâte restant épaisse. Remplissez les caissettes à ras bord et saupoudrez de cassonade.
     es: Une lo líquido con lo seco solo hasta que no se vea harina; la masa queda espesa. Llena las cápsulas hasta el borde y espolvorea el azúcar moreno.
   - timers: [{en: Baking, fr: Cuisson, es: Horno}]

@@ -10,7 +10,7 @@ picture: burrito
 vibes: [indulgent, comforting]
 effort: easy
 servings: 2
-minutes: {active: 28, total: 28}
+minutes: {active: 30, total: 30}
 ingredients:
   - {item: bacon, amount: 100 g, prep: in-lardons}
   - {item: potato, amount: 200 g, prep: finely-diced}
@@ -31,7 +31,7 @@ steps:
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Add the potatoes, cover and cook for 10–12 minutes, shaking often, until browned and tender to a knife. Toss with the paprika and return the bacon.
     fr: Ajoutez les pommes de terre, couvrez et cuisez 10 à 12 minutes en secouant souvent, jusqu'à ce qu'elles soient dorées et tendres. Saupoudrez de paprika et remettez les lardons.
-    es: Echa las patatas, tapa y cocina de 10 a 12 minutos, agitando a menudo, hasta que estén doradas y tiernas. Añade el pimentón y devuelve el beicon.
+    es: Echa las patatas, tapa y cocina de 10 a 12 minutos, agitando a menudo, hasta que estén doradas y tiernas. Añade el pimentón y vuelve a echar el beicon.
   - uses: [egg, salt, cheddar]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Lower the heat, pour in the eggs with the salt and fold for 2 minutes, until set with no liquid left. Stir in the cheddar, tip onto a plate and wipe the pan.

@@ -10,7 +10,7 @@ picture: beans
 vibes: [comforting, cozy]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 ingredients:
   - {item: vegetable-oil, amount: 3 tbsp}
   - {item: spring-onion, amount: 4, prep: finely-chopped}
@@ -20,7 +20,7 @@ ingredients:
   - {item: salt, amount: 3/4 tsp}
   - {item: kidney-beans, amount: 400 g}
   - {item: water, amount: 120 ml}
-  - {item: cooked-rice, amount: 480 g, prep: cold}
+  - {item: cooked-rice, amount: 450 g, prep: cold}
   - {item: egg, amount: 4}
   - {item: avocado, amount: 1, prep: sliced}
 steps:
@@ -43,7 +43,7 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Add the rice, which should have been chilled promptly and be no more than a day old. Break up the lumps and stir for 4–5 minutes, until steaming hot all through.
     fr: Ajoutez le riz, mis au frais sans tarder après sa cuisson et datant au plus de la veille. Égrenez-le et remuez 4 à 5 minutes, jusqu'à ce qu'il soit brûlant à cœur.
-    es: Agrega el arroz, que debe haberse refrigerado pronto y ser como mucho de la víspera. Suéltalo y remueve de 4 a 5 minutos, hasta que humee por todas partes.
+    es: Agrega el arroz, que debe haberse refrigerado pronto y ser como mucho de la víspera. Suéltalo y remueve de 4 a 5 minutos, hasta que todo esté muy caliente y humee.
   - uses: [vegetable-oil 1/3, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: In another pan, fry the eggs in the remaining oil over medium heat for 3 minutes, until the whites set. For anyone vulnerable, use pasteurized eggs or cook the yolks firm.

@@ -10,7 +10,7 @@ picture: hot-pepper
 vibes: [adventurous, indulgent, cozy]
 effort: medium
 servings: 4
-minutes: {active: 40, total: 50}
+minutes: {active: 45, total: 55}
 ingredients:
   - {item: guajillo-chili, amount: 4}
   - {item: tomato, amount: 5, prep: quartered}
@@ -20,7 +20,7 @@ ingredients:
   - {item: chipotle, amount: 2 tsp}
   - {item: salt, amount: 1 tsp}
   - {item: vegetable-oil, amount: for frying}
-  - {item: corn-tortilla, amount: 14, prep: in-wedges}
+  - {item: corn-tortilla, amount: 14}
   - {item: sour-cream, amount: 120 g}
   - {item: feta, amount: 80 g, prep: crumbled}
   - {item: cilantro, amount: 3 tbsp, prep: chopped}
@@ -29,7 +29,7 @@ steps:
     timers: [{en: Chilies, fr: Piments, es: Chiles}]
     en: Tear open the guajillo chilies and discard the stems and seeds. Toast in a dry saucepan over medium heat for 1 minute, turning, until fragrant. Do not let them blacken, or the sauce will be bitter.
     fr: Ouvrez les piments guajillo et retirez queues et graines. Grillez-les à sec 1 minute à feu moyen dans une casserole, jusqu'à ce qu'ils embaument. Noircis, ils rendraient la sauce amère.
-    es: Abre los chiles guajillos y quítales rabo y semillas. Tuéstalos en un cazo sin aceite a fuego medio 1 minuto, girándolos, hasta que huelan. Si se queman, la salsa amarga.
+    es: Abre los chiles guajillos y quítales rabo y semillas. Tuéstalos en un cazo sin aceite a fuego medio 1 minuto, girándolos, hasta que suelten su aroma. Si se queman, la salsa amarga.
   - uses: [tomato, onion 3/4, garlic-clove, water]
     timers: [{en: Simmering, fr: Cuisson, es: Cocción}]
     en: Add the tomatoes, most of the onion, the garlic and the water. Cover and simmer for 15 minutes, until the chilies are completely soft.
@@ -37,9 +37,9 @@ steps:
     es: Añade los tomates, casi toda la cebolla, el ajo y el agua. Tapa y cuece 15 minutos, hasta que los chiles estén muy blandos.
   - uses: [vegetable-oil, corn-tortilla]
     timers: [{en: Each batch, fr: Par fournée, es: Cada tanda}]
-    en: Meanwhile, heat a finger's depth of oil in a deep sauté pan to 180 °C (350 °F). Fry the tortillas in batches for 2–3 minutes, until golden and barely bubbling. Drain on paper towels.
-    fr: Pendant ce temps, chauffez un doigt d'huile à 180 °C (350 °F) dans une sauteuse profonde. Faites frire les tortillas par fournées de 2 à 3 minutes, jusqu'à ce qu'elles soient dorées et bullent à peine. Égouttez sur du papier.
-    es: Mientras, calienta un dedo de aceite a 180 °C (350 °F) en una sartén honda. Fríe las tortillas por tandas de 2 a 3 minutos, hasta que se doren y apenas burbujeen. Escúrrelas sobre papel.
+    en: Meanwhile, cut the tortillas into triangles and heat a finger's depth of oil in a deep sauté pan to 180 °C (350 °F). Fry in batches for 2–3 minutes, until golden and barely bubbling. Drain on paper towels.
+    fr: Pendant ce temps, coupez les tortillas en triangles et chauffez un doigt d'huile à 180 °C (350 °F) dans une sauteuse profonde. Faites-les frire 2 à 3 minutes par fournée, jusqu'à ce qu'elles soient dorées et ne grésillent presque plus. Égouttez sur du papier.
+    es: Mientras, corta las tortillas en triángulos y calienta un dedo de aceite a 180 °C (350 °F) en una sartén honda. Fríelas por tandas de 2 a 3 minutos, hasta que se doren y apenas burbujeen. Escúrrelas sobre papel.
   - uses: [chipotle, salt]
     en: Let the chili mixture cool slightly, then blend it very smooth with the chipotle and salt, lid vented. Press it through a sieve.
     fr: Laissez tiédir le contenu de la casserole, puis mixez-le finement avec le chipotle et le sel, en laissant la vapeur s'échapper. Passez au tamis.

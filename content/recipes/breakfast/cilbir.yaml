@@ -6,7 +6,7 @@ description:
   es: El çılbır, huevos escalfados sobre yogur con ajo y mantequilla picante.
 cuisine: turkish
 category: eggs
-picture: garlic
+picture: egg
 vibes: [adventurous, indulgent]
 effort: easy
 servings: 2

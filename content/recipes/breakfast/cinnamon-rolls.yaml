@@ -6,7 +6,7 @@ description:
   es: Espirales mullidas de centro meloso, con glaseado de queso derritiéndose encima.
 cuisine: american
 category: pastry
-picture: honey-pot
+picture: bread
 vibes: [cozy, indulgent, comforting]
 effort: project
 servings: 12
@@ -40,9 +40,9 @@ steps:
     en: Rub the counter with oil and roll the dough into a rectangle 45 cm (18 inches) long and 30 cm (12 inches) wide. Mash the remaining butter with the brown sugar and cinnamon and spread it over.
     fr: Passez un peu d'huile sur le plan de travail et abaissez la pâte en un rectangle de 45 cm (18 po) sur 30 cm (12 po). Travaillez le reste du beurre avec la cassonade et la cannelle, et tartinez-en la pâte.
     es: Unta la encimera de aceite y estira la masa en un rectángulo de 45 cm (18 pulgadas) por 30 cm (12 pulgadas). Mezcla el resto de la mantequilla con el azúcar moreno y la canela, y extiéndelo por encima.
-  - en: Roll up snugly from a long side. Cut one roll per serving by looping a thread around the log and pulling, and arrange in a lined pan about 33 cm (13 inches) long.
-    fr: Roulez serré depuis un grand côté. Tranchez une brioche par portion à l'aide d'un fil croisé autour du boudin, et rangez-les dans un moule chemisé d'environ 33 cm (13 po) de long.
-    es: Enrolla apretando desde un lado largo. Corta un rollo por ración rodeando el cilindro con un hilo y tirando, y colócalos en un molde forrado de unos 33 cm (13 pulgadas) de largo.
+  - en: Roll up snugly from a long side. Cut one roll per serving by looping a thread around the log and pulling, and arrange in a lined 23 × 33 cm (9 × 13-inch) pan.
+    fr: Roulez serré depuis un grand côté. Tranchez une brioche par portion à l'aide d'un fil croisé autour du boudin, et rangez-les dans un moule chemisé de 23 × 33 cm (9 × 13 po).
+    es: Enrolla apretando desde un lado largo. Corta un rollo por ración rodeando el cilindro con un hilo y tirando, y colócalos en un molde forrado de 23 × 33 cm (9 × 13 pulgadas).
   - timers: [{en: Second rise, fr: Apprêt, es: Último levado}]
     en: Cover and let rise for 45 minutes, until puffy and touching. Toward the end, heat the oven to 180 °C (350 °F).
     fr: Couvrez et laissez pousser 45 minutes, jusqu'à ce qu'elles soient gonflées et se touchent. Vers la fin, préchauffez le four à 180 °C (350 °F).

@@ -2,7 +2,7 @@ title: {en: Conchas, fr: Conchas mexicaines, es: Conchas}
 short: {en: Conchas, fr: Conchas, es: Conchas}
 description:
   en: Mexico's soft sweet rolls, in crumbly vanilla and cocoa seashell crusts.
-  fr: Les petites brioches du Mexique, sous un craquelin vanille ou cacao en coquillage.
+  fr: Les petites brioches du Mexique, sous un craquelin vanille ou cacao strié comme un coquillage.
   es: El pan dulce más querido de México, con su costra de vainilla o de cacao.
 cuisine: mexican
 category: bread
@@ -10,7 +10,7 @@ picture: moon-cake
 vibes: [comforting, indulgent]
 effort: project
 servings: 10
-minutes: {active: 50, total: 240}
+minutes: {active: 50, total: 255}
 ingredients:
   - {item: bread-flour, amount: 420 g}
   - {item: sugar, amount: 80 g}
@@ -36,7 +36,7 @@ steps:
     fr: Ajoutez peu à peu la moitié du beurre et pétrissez 8 minutes, jusqu'à ce que la pâte soit lisse et se décolle. Couvrez et laissez-la doubler au chaud, 90 minutes.
     es: Añade poco a poco la mitad de la mantequilla y amasa 8 minutos, hasta que esté lisa y se despegue. Tapa y deja en un sitio cálido 90 minutos, hasta que doble.
   - uses: [butter 1/2, powdered-sugar, flour, vanilla, cocoa]
-    en: For the crust, work the remaining butter, powdered sugar, plain flour and vanilla into a paste like modeling clay. Knead the cocoa into half of it. Keep covered somewhere cool.
+    en: For the crust, work the remaining butter, powdered sugar, all-purpose flour and vanilla into a paste like modeling clay. Knead the cocoa into half of it. Keep covered somewhere cool.
     fr: Pour le craquelin, malaxez le reste du beurre, le sucre glace, la farine ordinaire et la vanille, comme une pâte à modeler. Incorporez le cacao à la moitié. Réservez à couvert, dans un endroit frais.
     es: Para la costra, trabaja el resto de la mantequilla, el azúcar glas, la harina común y la vainilla hasta que parezca plastilina. Mezcla la mitad con el cacao. Resérvala tapada en un sitio fresco.
   - en: Divide the dough into one piece per serving. Roll into smooth balls, space them well apart on lined baking sheets and flatten slightly.
@@ -50,6 +50,6 @@ steps:
     fr: Couvrez sans serrer et laissez pousser 1 heure, jusqu'à ce qu'elles aient presque doublé et que le motif s'ouvre. Vers la fin, préchauffez le four à 180 °C (350 °F).
     es: Tapa sin apretar y deja levar 1 hora, hasta que casi doblen y se abra el dibujo. Hacia el final, precalienta el horno a 180 °C (350 °F).
   - timers: [{en: Baking, fr: Cuisson, es: Horno}, {en: Cooling, fr: Refroidir, es: Enfriar}]
-    en: Bake for 18–20 minutes, until the bread showing between the lines is golden. Cool for 15 minutes, until the crust firms up.
-    fr: Enfournez 18 à 20 minutes, jusqu'à ce que la brioche dore entre les stries. Laissez refroidir 15 minutes, le temps que le craquelin durcisse.
-    es: Hornea de 18 a 20 minutos, hasta que el pan se vea dorado entre las líneas. Deja enfriar 15 minutos, hasta que la costra se endurezca.
+    en: Bake a sheet at a time for 18–20 minutes, until the bread showing between the lines is golden. Cool for 15 minutes, until the crust firms up.
+    fr: Enfournez plaque par plaque 18 à 20 minutes, jusqu'à ce que la brioche dore entre les stries. Laissez refroidir 15 minutes, le temps que le craquelin durcisse.
+    es: Hornea cada bandeja de 18 a 20 minutos, hasta que el pan se vea dorado entre las líneas. Deja enfriar 15 minutos, hasta que la costra se endurezca.

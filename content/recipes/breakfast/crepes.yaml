@@ -14,7 +14,7 @@ minutes: {active: 35, total: 65}
 ingredients:
   - {item: butter, amount: 80 g}
   - {item: flour, amount: 190 g}
-  - {item: sugar, amount: 4 tbsp}
+  - {item: sugar, amount: 50 g}
   - {item: salt, amount: 1/4 tsp}
   - {item: egg, amount: 3}
   - {item: milk, amount: 480 ml}
@@ -42,7 +42,7 @@ steps:
   - timers: [{en: Second side, fr: Autre face, es: Otra cara}]
     en: Flip and cook for 30 seconds, until freckled. Stack on a covered plate and carry on, stirring the batter before each crêpe.
     fr: Retournez et cuisez 30 secondes, jusqu'à l'apparition de taches blondes. Empilez sur une assiette couverte et continuez, en remuant la pâte avant chaque crêpe.
-    es: Dale la vuelta y cocina 30 segundos, hasta que salgan pecas doradas. Apílalas en un plato tapado y sigue, removiendo la masa antes de cada crepe.
+    es: Dale la vuelta y cocina 30 segundos, hasta que salgan manchas doradas. Apílalas en un plato tapado y sigue, removiendo la masa antes de cada crepe.
   - uses: [butter 1/2, sugar 3/4, lemon]
     en: Rub the warm crêpes with the remaining butter, sprinkle with the remaining sugar and fold into triangles. Offer the lemon for squeezing.
     fr: Tartinez les crêpes chaudes du reste de beurre, saupoudrez du reste de sucre et pliez-les en triangle. Proposez le citron à part.

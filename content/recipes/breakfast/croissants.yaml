@@ -2,7 +2,7 @@ title: {en: Butter croissants, fr: Croissants au beurre, es: Cruasanes de manteq
 short: {en: Croissants, fr: Croissants, es: Cruasanes}
 description:
   en: An overnight dough, patiently folded around butter into dozens of crisp layers.
-  fr: Une détrempe de la veille, patiemment tourée pour un feuilletage qui s'effeuille.
+  fr: Une détrempe de la veille, patiemment tourée pour un feuilletage bien croustillant.
   es: Masa de un día para otro, plegada con paciencia en decenas de capas crujientes.
 cuisine: french
 category: pastry
@@ -25,14 +25,14 @@ ingredients:
 steps:
   - uses: [bread-flour, sugar, yeast, salt, milk, water, butter 1/8]
     timers: [{en: Kneading, fr: Pétrissage, es: Amasado}, {en: Cold rise, fr: Nuit au frais, es: Reposo en frío}]
-    en: Knead the bread flour, sugar, yeast, salt, milk, water and the small share of butter, softened, for 6 minutes, until smooth and firm. Flatten, wrap and chill for 8 hours, until slightly puffed.
-    fr: Pétrissez la farine de force, le sucre, la levure, le sel, le lait, l'eau et la petite part de beurre, ramollie, 6 minutes, jusqu'à obtenir une pâte lisse et ferme. Aplatissez, filmez et réfrigérez 8 heures, le temps qu'elle gonfle un peu.
-    es: Amasa la harina de fuerza, el azúcar, la levadura, la sal, la leche, el agua y la parte pequeña de mantequilla, blanda, 6 minutos, hasta que quede lisa y firme. Aplana, envuelve y refrigera 8 horas, hasta que se hinche un poco.
+    en: Knead the bread flour, sugar, yeast, salt, milk, water and an eighth of the butter, softened, for 6 minutes, until smooth and firm. Flatten, wrap and chill for 8 hours, until slightly puffed.
+    fr: Pétrissez la farine de force, le sucre, la levure, le sel, le lait, l'eau et un huitième du beurre, ramolli, 6 minutes, jusqu'à obtenir une pâte lisse et ferme. Aplatissez, filmez et réfrigérez 8 heures, le temps qu'elle gonfle un peu.
+    es: Amasa la harina de fuerza, el azúcar, la levadura, la sal, la leche, el agua y un octavo de la mantequilla, en pomada, 6 minutos, hasta que quede lisa y firme. Aplana, envuelve y refrigera 8 horas, hasta que se hinche un poco.
   - uses: [butter 7/8]
     timers: [{en: Butter, fr: Beurre, es: Mantequilla}]
     en: Between sheets of parchment, beat and roll the remaining cold butter into an 18 cm (7-inch) square. Chill for 15 minutes, until it is cold yet bends without cracking.
     fr: Entre des feuilles de papier cuisson, tapez puis étalez le reste du beurre froid en un carré de 18 cm (7 po). Réfrigérez 15 minutes, pour qu'il soit froid mais plie sans casser.
-    es: Entre hojas de papel de horno, golpea y estira el resto de la mantequilla fría en un cuadrado de 18 cm (7 pulgadas). Enfría 15 minutos, hasta que esté fría pero se doble sin romperse.
+    es: Entre hojas de papel de horno, golpea y estira el resto de la mantequilla fría en un cuadrado de 18 cm (7 pulgadas). Refrigera 15 minutos, hasta que esté fría pero se doble sin romperse.
   - uses: [flour]
     en: On a counter dusted with flour, roll the dough to a 26 cm (10-inch) square. Set the butter on it like a diamond, fold the corners over to meet and pinch the seams shut.
     fr: Sur un plan saupoudré de farine, abaissez la pâte en un carré de 26 cm (10 po). Posez le beurre en losange, rabattez les coins vers le centre et soudez bien.

@@ -30,7 +30,7 @@ steps:
     timers: [{en: Batter, fr: Pâte, es: Masa}]
     en: Blend the eggs, milk, flour, sugar, lemon zest and salt to a thin, smooth batter. Rest it for 20 minutes, until the foam settles and the oven is fully hot.
     fr: Mixez les œufs, le lait, la farine, le sucre, le zeste de citron et le sel en une pâte fluide. Laissez-la reposer 20 minutes, le temps que la mousse retombe et que le four soit bien chaud.
-    es: Tritura los huevos, la leche, la harina, el azúcar, la ralladura de limón y la sal hasta tener una masa líquida. Déjala 20 minutos, hasta que baje la espuma y el horno esté bien caliente.
+    es: Bate con la batidora los huevos, la leche, la harina, el azúcar, la ralladura de limón y la sal hasta tener una masa líquida. Déjala 20 minutos, hasta que baje la espuma y el horno esté bien caliente.
   - uses: [butter]
     en: With oven mitts, take out the skillet and swirl the butter in it until melted and foaming up the sides. Pour the batter into the center all at once.
     fr: Sortez la poêle avec des maniques et faites-y tourner le beurre jusqu'à ce qu'il mousse sur les parois. Versez toute la pâte au centre, d'un coup.

@@ -12,7 +12,7 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 22}
 ingredients:
-  - {item: canned-fava-beans, amount: 720 g}
+  - {item: canned-fava-beans, amount: 700 g}
   - {item: water, amount: 240 ml}
   - {item: ground-cumin, amount: 2 tsp}
   - {item: garlic-clove, amount: 2, prep: peeled}
@@ -21,7 +21,7 @@ ingredients:
   - {item: lemon-juice, amount: 3 tbsp}
   - {item: tahini, amount: 2 tbsp}
   - {item: tomato, amount: 2, prep: finely-diced}
-  - {item: parsley, amount: 15 g, prep: chopped}
+  - {item: parsley, amount: 4 tbsp, prep: chopped}
   - {item: olive-oil, amount: 4 tbsp}
   - {item: pita, amount: 4}
 steps:

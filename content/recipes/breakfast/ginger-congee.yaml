@@ -10,7 +10,7 @@ picture: steaming-bowl
 vibes: [cozy, light, comforting]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 70}
+minutes: {active: 20, total: 75}
 ingredients:
   - {item: jasmine-rice, amount: 140 g, prep: rinsed}
   - {item: ginger, amount: 40 g, prep: in-matchsticks}

@@ -35,14 +35,14 @@ steps:
     fr: Tapissez une plaque de papier cuisson et badigeonnez-le d'huile. Coupez un pâton par portion et boulez serré. Percez chaque boule du pouce et élargissez le trou à 5 cm (2 po), car il se resserre.
     es: Forra una bandeja y pinta el papel con aceite. Corta una pieza por ración y forma bolas tensas. Atraviesa cada una con el pulgar y abre el agujero hasta 5 cm (2 pulgadas), porque luego encoge.
   - timers: [{en: Proofing, fr: Apprêt, es: Reposo}]
-    en: Cover the rings on the sheet for 20–25 minutes, until slightly puffed and one floats in a bowl of cold water. Meanwhile, heat the oven to 220 °C (425 °F).
+    en: Set the rings on the sheet, cover and leave for 20–25 minutes, until slightly puffed and one floats in a bowl of cold water. Meanwhile, heat the oven to 220 °C (425 °F).
     fr: Laissez les anneaux 20 à 25 minutes à couvert sur la plaque, jusqu'à ce que l'un d'eux flotte dans un bol d'eau froide. Pendant ce temps, préchauffez le four à 220 °C (425 °F).
     es: Deja los aros tapados en la bandeja de 20 a 25 minutos, hasta que uno flote en un bol de agua fría. Mientras, precalienta el horno a 220 °C (425 °F).
   - uses: [brown-sugar 2/3, baking-soda]
     timers: [{en: Boiling, fr: Pochage, es: Hervor}]
     en: Bring a wide pot of water to a boil and add the remaining sugar and the baking soda, which will foam. Simmer the bagels a few at a time for 90 seconds, turning halfway, until swollen and taut.
-    fr: Faites bouillir un large faitout d'eau et ajoutez le reste de cassonade et le bicarbonate, qui va mousser. Pochez les bagels par petites fournées 90 secondes, en les retournant à mi-temps, jusqu'à ce qu'ils soient gonflés.
-    es: Hierve agua en una olla ancha y añade el resto del azúcar y el bicarbonato, que hará espuma. Escalda los bagels por tandas 90 segundos, girándolos a la mitad, hasta que estén hinchados y tersos.
+    fr: Faites bouillir un large faitout d'eau et ajoutez le reste de cassonade et le bicarbonate, qui va mousser. Pochez les bagels par petites fournées 90 secondes, en les retournant à mi-cuisson, jusqu'à ce qu'ils soient gonflés.
+    es: Hierve agua en una olla ancha y añade el resto del azúcar y el bicarbonato, que hará espuma. Escalda los bagels por tandas 90 segundos, dándoles la vuelta a media cocción, hasta que estén hinchados y tersos.
   - uses: [sesame-seeds]
     timers: [{en: Baking, fr: Cuisson, es: Horno}]
     en: Drain, press the wet tops into the sesame seeds and return to the sheet, seeds up. Bake for 20–22 minutes, until shiny and chestnut brown.

@@ -2,7 +2,7 @@ title: {en: Huevos rancheros, fr: Huevos rancheros, es: Huevos rancheros}
 short: {en: Huevos rancheros, fr: Huevos rancheros, es: Huevos rancheros}
 description:
   en: Fried eggs on corn tortillas, bathed in a fiery charred tomato salsa.
-  fr: Des œufs au plat sur tortillas de maïs, nappés d'une sauce ardente aux tomates brûlées.
+  fr: Des œufs au plat sur tortillas de maïs, nappés d'une sauce piquante aux tomates grillées.
   es: Huevos fritos sobre tortillas de maíz, bañados en salsa picante de tomate tatemado.
 cuisine: mexican
 category: eggs
@@ -27,7 +27,7 @@ steps:
     timers: [{en: Charring, fr: Légumes, es: Tatemar}]
     en: Char the tomatoes, skin down, with the onion, jalapeños and garlic in a dry heavy pan over high heat for 8 minutes, until blackened in patches. Turn the smaller pieces often and lift out the garlic once spotted.
     fr: Dans une poêle épaisse à feu vif, faites griller à sec les tomates côté peau, l'oignon, les jalapeños et l'ail 8 minutes, jusqu'à ce qu'ils noircissent par endroits. Retournez souvent les petits morceaux et retirez l'ail dès qu'il se tache.
-    es: Asa los tomates con la piel hacia abajo, la cebolla, los jalapeños y el ajo en una sartén gruesa sin aceite, 8 minutos a fuego fuerte, hasta que tengan manchas negras. Gira a menudo lo pequeño y saca el ajo en cuanto se tueste.
+    es: Asa los tomates con la piel hacia abajo, la cebolla, los jalapeños y el ajo en una sartén gruesa sin aceite, 8 minutos a fuego fuerte, hasta que tengan manchas negras. Gira a menudo los trozos pequeños y saca el ajo en cuanto se tueste.
   - uses: [salt]
     en: Pull the stems off the chilies, and remove the seeds for less heat. Pulse all the vegetables with the salt in a blender, lid vented, to a chunky salsa.
     fr: Équeutez les piments, et épépinez-les pour une sauce plus douce. Mixez grossièrement tous les légumes avec le sel, en laissant la vapeur s'échapper du couvercle.

@@ -1,9 +1,9 @@
-title: {en: Japanese breakfast with grilled salmon, fr: Petit déjeuner japonais au saumon grillé, es: Desayuno japonés con salmón a la sal}
-short: {en: Japanese breakfast, fr: Matin japonais, es: Desayuno japonés}
+title: {en: Japanese breakfast with grilled salmon, fr: Petit déjeuner japonais au saumon grillé, es: Desayuno japonés con salmón asado}
+short: {en: Japanese breakfast, fr: Petit-déj japonais, es: Desayuno japonés}
 description:
   en: Salted salmon, steamed rice, miso soup and quick pickles, each in its own dish.
   fr: Saumon au sel, riz nature, soupe miso et concombre mariné, chacun dans son bol.
-  es: Salmón a la sal, arroz blanco, sopa de miso y pepino encurtido, cada uno en su cuenco.
+  es: Salmón asado, arroz blanco, sopa de miso y pepino encurtido, cada uno en su cuenco.
 cuisine: japanese
 category: fish
 picture: bento-box
@@ -28,11 +28,11 @@ steps:
     timers: [{en: Salting, fr: Salage, es: Salado}]
     en: Sprinkle the salmon all over with most of the salt. Refrigerate for 30 minutes, until beads of moisture appear, and get on with the rice meanwhile.
     fr: Saupoudrez le saumon de la plus grande partie du sel, sur toutes ses faces. Réservez-le 30 minutes au frais, jusqu'à ce qu'il perle, et occupez-vous du riz pendant ce temps.
-    es: Espolvorea el salmón por todos los lados con casi toda la sal. Déjalo en la nevera 30 minutos, hasta que sude, y ve haciendo el arroz.
+    es: Espolvorea el salmón por todos los lados con la mayor parte de la sal. Déjalo en la nevera 30 minutos, hasta que sude, y ve haciendo el arroz.
   - uses: [short-grain-rice, water 1/3]
     timers: [{en: Soaking, fr: Trempage, es: Remojo}]
     en: Wash the rice until the rinse runs almost clear and drain it. Soak it in a small saucepan with a third of the water for 15 minutes, until the grains turn opaque.
-    fr: Lavez le riz jusqu'à ce que le rinçage soit presque clair, puis égouttez-le. Faites-le tremper 15 minutes dans une petite casserole avec un tiers de l'eau, jusqu'à ce que les grains blanchissent.
+    fr: Lavez le riz jusqu'à ce que l'eau soit presque claire, puis égouttez-le. Faites-le tremper 15 minutes dans une petite casserole avec un tiers de l'eau, jusqu'à ce que les grains blanchissent.
     es: Lava el arroz hasta que apenas suelte almidón y escúrrelo. Déjalo en un cazo con un tercio del agua 15 minutos, hasta que los granos se vuelvan opacos.
   - uses: [cucumber, salt 1/4, rice-vinegar]
     en: Rub the cucumber with the remaining salt until limp. Squeeze it dry and toss with the vinegar.

@@ -1,9 +1,9 @@
-title: {en: Maple pecan granola, fr: Granola à l'érable et aux noix de pécan, es: Granola de arce y pecanas}
-short: {en: Maple granola, fr: Granola à l'érable, es: Granola de arce}
+title: {en: Maple pecan granola, fr: Granola à l'érable et aux noix de pécan, es: Granola con pecanas y sirope de arce}
+short: {en: Maple granola, fr: Granola à l'érable, es: Granola con pecanas}
 description:
   en: Big, toasty clusters of oats and nuts to fill a jar for the week.
   fr: De grosses pépites d'avoine et de fruits secs, à garder en bocal pour la semaine.
-  es: Racimos tostados de avena y frutos secos para llenar el tarro de la semana.
+  es: Trozos crujientes de avena y frutos secos, un tarro para toda la semana.
 cuisine: american
 category: grains
 picture: jar
@@ -18,10 +18,10 @@ ingredients:
   - {item: cinnamon, amount: 1 tsp}
   - {item: salt, amount: 3/4 tsp}
   - {item: oats, amount: 315 g}
-  - {item: pecans, amount: 105 g, prep: roughly-chopped}
-  - {item: pumpkin-seeds, amount: 65 g}
+  - {item: pecans, amount: 100 g, prep: roughly-chopped}
+  - {item: pumpkin-seeds, amount: 60 g}
   - {item: ground-almonds, amount: 50 g}
-  - {item: raisins, amount: 75 g}
+  - {item: raisins, amount: 70 g}
   - {item: oat-milk, amount: to serve}
 steps:
   - uses: [maple-syrup, coconut-oil, vanilla, cinnamon, salt]
@@ -35,7 +35,7 @@ steps:
   - timers: [{en: First bake, fr: Première cuisson, es: Primer horneado}]
     en: Bake for 15 minutes, until the edges begin to color. Stir the edges into the middle, then press the granola flat with a spatula so that it forms clusters.
     fr: Enfournez 15 minutes, jusqu'à ce que les bords blondissent. Ramenez-les au centre, puis tassez bien à la spatule pour former des pépites.
-    es: Hornea 15 minutos, hasta que los bordes tomen color. Llévalos hacia el centro y aplasta bien con una espátula para que se formen racimos.
+    es: Hornea 15 minutos, hasta que los bordes tomen color. Llévalos hacia el centro y aplasta bien con una espátula para que se formen trozos grandes.
   - timers: [{en: Second bake, fr: Fin de cuisson, es: Último horneado}]
     en: Bake for 15–18 minutes more without stirring, until evenly golden. It will still feel soft.
     fr: Poursuivez la cuisson 15 à 18 minutes sans remuer, jusqu'à ce que tout soit doré. Le granola est encore mou à ce stade.

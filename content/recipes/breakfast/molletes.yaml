@@ -10,7 +10,7 @@ picture: baguette-bread
 vibes: [comforting, indulgent]
 effort: easy
 servings: 4
-minutes: {active: 22, total: 25}
+minutes: {active: 27, total: 30}
 ingredients:
   - {item: tomato, amount: 2, prep: finely-diced}
   - {item: onion, amount: 1, prep: finely-chopped}

@@ -10,7 +10,7 @@ picture: honey-pot
 vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 4
-minutes: {active: 65, total: 100}
+minutes: {active: 80, total: 120}
 ingredients:
   - {item: flour, amount: 250 g}
   - {item: semolina, amount: 120 g}

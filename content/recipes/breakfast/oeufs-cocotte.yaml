@@ -10,7 +10,7 @@ picture: brown-mushroom
 vibes: [cozy, indulgent]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 30}
+minutes: {active: 20, total: 35}
 ingredients:
   - {item: butter, amount: 20 g}
   - {item: mushroom, amount: 200 g, prep: finely-diced}
@@ -23,7 +23,7 @@ ingredients:
   - {item: bread-slice, amount: 4}
 steps:
   - uses: [butter 1/4]
-    en: Heat the oven to 180 °C (350 °F) and boil a kettle. Use a little of the butter to grease one ramekin per person, and stand them in a baking dish.
+    en: Heat the oven to 180 °C (350 °F) and put some water on to boil. Use a little of the butter to grease one ramekin per person, and stand them in a baking dish.
     fr: Préchauffez le four à 180 °C (350 °F) et mettez une bouilloire à chauffer. Graissez un ramequin par personne avec un peu du beurre et rangez-les dans un plat à four.
     es: Precalienta el horno a 180 °C (350 °F) y pon agua a hervir. Engrasa una cazuelita por persona con un poco de la mantequilla y colócalas en una fuente de horno.
   - uses: [butter 3/4, mushroom, shallot, salt]

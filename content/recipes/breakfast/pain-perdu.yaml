@@ -14,7 +14,7 @@ minutes: {active: 25, total: 25}
 ingredients:
   - {item: egg, amount: 3}
   - {item: milk, amount: 360 ml}
-  - {item: sugar, amount: 4 tbsp}
+  - {item: sugar, amount: 50 g}
   - {item: vanilla, amount: 1 tsp}
   - {item: salt, amount: pinch}
   - {item: bread-slice, amount: 8, prep: stale}
@@ -29,7 +29,7 @@ steps:
     timers: [{en: Soaking, fr: Trempage, es: Remojo}]
     en: Soak the bread, a panful at a time, for 2 minutes, turning it halfway, until heavy but not falling apart. Thick slices work best.
     fr: Faites tremper les tranches de pain 2 minutes, une poêlée à la fois, en les retournant, jusqu'à ce qu'elles soient gorgées sans se défaire. Choisissez-les épaisses.
-    es: Remoja las rebanadas de pan por tandas 2 minutos, dándoles la vuelta, hasta que pesen sin llegar a romperse. Mejor si son gruesas.
+    es: Remoja las rebanadas de pan por tandas 2 minutos, dándoles la vuelta, hasta que se empapen sin llegar a romperse. Mejor si son gruesas.
   - uses: [butter]
     timers: [{en: First side, fr: Première face, es: Primera cara}]
     en: Melt some of the butter in a 28 cm (11-inch) frying pan over medium heat. Let the slices drip, lay them in and cook for 3 minutes, until golden underneath.

@@ -14,7 +14,7 @@ minutes: {active: 10, total: 10}
 ingredients:
   - {item: tomato, amount: 3, prep: ripe}
   - {item: salt, amount: 1/4 tsp}
-  - {item: country-bread, amount: 140 g, prep: in-thick-slices}
+  - {item: country-bread, amount: 140 g}
   - {item: garlic-clove, amount: 1, prep: halved}
   - {item: olive-oil, amount: 4 tsp}
 steps:
@@ -28,9 +28,9 @@ steps:
     es: Añade la sal a la pulpa. Si suelta mucha agua, déjala en un colador mientras tuestas el pan.
   - uses: [country-bread]
     timers: [{en: Toast, fr: Pain, es: Pan}]
-    en: Toast the bread in a dry griddle pan over medium-high heat for 4 minutes, turning once, until crisp and browned at the edges.
-    fr: Faites griller le pain à sec sur un gril à feu assez vif, 4 minutes en le retournant, jusqu'à ce qu'il soit croustillant et bruni sur les bords.
-    es: Tuesta el pan en una plancha a fuego medio-alto 4 minutos, dándole la vuelta, hasta que esté crujiente y con los bordes dorados.
+    en: Slice the bread thickly and toast it in a dry grill pan over medium-high heat for 4 minutes, turning once, until crisp and browned at the edges.
+    fr: Coupez le pain en tranches épaisses et faites-le griller à sec sur un gril à feu assez vif, 4 minutes en le retournant, jusqu'à ce qu'il soit croustillant et bruni sur les bords.
+    es: Corta el pan en rebanadas gruesas y tuéstalo en una plancha a fuego medio-alto 4 minutos, dándole la vuelta, hasta que esté crujiente y con los bordes dorados.
   - uses: [garlic-clove, olive-oil]
     en: Rub the hot toast lightly with the garlic, spoon on the tomato and drizzle with the olive oil. Eat before the bread softens.
     fr: Frottez légèrement le pain chaud avec l'ail, couvrez de tomate et arrosez d'huile d'olive. Dégustez avant qu'il ne ramollisse.

@@ -2,7 +2,7 @@ title: {en: Potato rösti with fried egg, fr: Rösti et œuf au plat, es: Rösti
 short: {en: Rösti and egg, fr: Rösti à l'œuf, es: Rösti con huevo}
 description:
   en: The Bernese farmer's breakfast, a buttery potato cake with a shattering crust.
-  fr: Le déjeuner du paysan bernois, une galette de pommes de terre dorée au beurre.
+  fr: Le petit déjeuner du paysan bernois, une galette de pommes de terre dorée au beurre.
   es: El desayuno del granjero bernés, una torta de patata con costra crujiente.
 cuisine: swiss
 category: vegetables
@@ -33,9 +33,9 @@ steps:
     es: Calienta la mitad de la mantequilla y del aceite a fuego medio en una sartén antiadherente de 28 cm (11 pulgadas). Forma una torta con la patata y cocínala de 14 a 16 minutos, hasta que esté bien dorada por debajo y se deslice entera.
   - uses: [butter 1/2]
     timers: [{en: Second side, fr: Autre face, es: Otra cara}]
-    en: Wearing oven mitts, invert the rösti onto a large plate. Melt the remaining butter in the pan, slide it back and cook for 12–14 minutes, until crisp and a knife meets no resistance.
-    fr: Avec des maniques, retournez le rösti sur une grande assiette. Faites fondre le reste du beurre, glissez-le dans la poêle et cuisez 12 à 14 minutes, jusqu'à ce qu'il soit croustillant et tendre à cœur.
-    es: Con manoplas, vuelca el rösti en un plato grande. Derrite el resto de la mantequilla, devuélvelo a la sartén y cocina de 12 a 14 minutos, hasta que esté crujiente y el cuchillo entre sin resistencia.
+    en: Wearing oven mitts, invert the rösti onto a large plate. Melt the remaining butter in the pan, slide the rösti back and cook for 12–14 minutes, until crisp and a knife meets no resistance.
+    fr: Avec des maniques, retournez le rösti sur une grande assiette. Faites fondre le reste du beurre dans la poêle, faites-y glisser la galette et cuisez 12 à 14 minutes, jusqu'à ce qu'il soit croustillant et tendre à cœur.
+    es: Con manoplas, vuelca el rösti en un plato grande. Derrite el resto de la mantequilla en la sartén, desliza dentro la torta y cocina de 12 a 14 minutos, hasta que esté crujiente y el cuchillo entre sin resistencia.
   - uses: [vegetable-oil 1/2, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Slide it onto a board. Fry the eggs in the remaining oil for 3 minutes, until the whites are set and the yolks runny. Use pasteurized eggs for anyone vulnerable.

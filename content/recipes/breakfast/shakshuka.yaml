@@ -7,7 +7,7 @@ description:
 cuisine: tunisian
 category: eggs
 picture: shallow-pan-of-food
-vibes: [cozy, adventurous]
+vibes: [cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 50}

@@ -1,5 +1,5 @@
 title: {en: Spring vegetable frittata, fr: Frittata aux légumes de printemps, es: Frittata de verduras de primavera}
-short: {en: Spring frittata, fr: Frittata printanière, es: Frittata primavera}
+short: {en: Spring frittata, fr: Frittata printanière, es: Frittata de verduras}
 description:
   en: Asparagus, peas and handfuls of mint and basil, under a lemony arugula salad.
   fr: Asperges, petits pois, menthe et basilic à foison, sous une roquette citronnée.
@@ -10,14 +10,14 @@ picture: pea-pod
 vibes: [fresh, light]
 effort: medium
 servings: 4
-minutes: {active: 22, total: 45}
+minutes: {active: 22, total: 50}
 pan: true
 ingredients:
   - {item: egg, amount: 8}
   - {item: salt, amount: 3/4 tsp}
-  - {item: mint, amount: 10 g, prep: chopped}
-  - {item: basil, amount: 15 g, prep: chopped}
-  - {item: lemon, amount: 1/2, prep: zested-juiced}
+  - {item: mint, amount: 3 tbsp, prep: chopped}
+  - {item: basil, amount: 4 tbsp, prep: chopped}
+  - {item: lemon-zest, amount: 1 tsp}
   - {item: olive-oil, amount: 1 tbsp}
   - {item: asparagus, amount: 250 g, prep: bite-size}
   - {item: spring-onion, amount: 4, prep: in-rounds}
@@ -25,26 +25,27 @@ ingredients:
   - {item: ricotta, amount: 80 g}
   - {item: arugula, amount: 40 g}
   - {item: radish, amount: 5, prep: in-thin-rounds}
+  - {item: lemon-juice, amount: 1 tbsp}
 steps:
-  - uses: [egg, salt, mint, basil, lemon 1/2]
-    en: Heat the oven to 180 °C (350 °F). Beat the eggs with the salt, mint, basil and lemon zest, keeping the juice for the salad.
-    fr: Préchauffez le four à 180 °C (350 °F). Battez les œufs avec le sel, la menthe, le basilic et le zeste du citron, en gardant le jus pour la salade.
-    es: Precalienta el horno a 180 °C (350 °F). Bate los huevos con la sal, la menta, la albahaca y la ralladura del limón, y guarda el zumo para la ensalada.
+  - uses: [egg, salt, mint, basil, lemon-zest]
+    en: Heat the oven to 180 °C (350 °F). Beat the eggs with the salt, mint, basil and lemon zest.
+    fr: Préchauffez le four à 180 °C (350 °F). Battez les œufs avec le sel, la menthe, le basilic et le zeste de citron.
+    es: Precalienta el horno a 180 °C (350 °F). Bate los huevos con la sal, la menta, la albahaca y la ralladura de limón.
   - uses: [olive-oil, asparagus, spring-onion, peas]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
-    en: Warm the oil in a 24 cm (9-inch) ovenproof nonstick pan over medium heat. Cook the asparagus, spring onions and peas for 5–6 minutes, until bright green and still a little crisp.
-    fr: Chauffez l'huile à feu moyen dans une poêle antiadhésive de 24 cm (9 po) allant au four. Faites revenir les asperges, les oignons nouveaux et les petits pois 5 à 6 minutes, en les gardant verts et un peu croquants.
-    es: Calienta el aceite a fuego medio en una sartén antiadherente de 24 cm (9 pulgadas) apta para horno. Saltea los espárragos, las cebolletas y los guisantes de 5 a 6 minutos, hasta que estén muy verdes y al dente.
+    en: Warm the oil in a 26 cm (10-inch) ovenproof nonstick pan over medium heat. Cook the asparagus, spring onions and peas for 5–6 minutes, until bright green and still a little crisp.
+    fr: Chauffez l'huile à feu moyen dans une poêle antiadhésive de 26 cm (10 po) allant au four. Faites revenir les asperges, les oignons nouveaux et les petits pois 5 à 6 minutes, en les gardant verts et un peu croquants.
+    es: Calienta el aceite a fuego medio en una sartén antiadherente de 26 cm (10 pulgadas) apta para horno. Saltea los espárragos, las cebolletas y los guisantes de 5 a 6 minutos, hasta que estén muy verdes y al dente.
   - uses: [ricotta]
     timers: [{en: Edges, fr: Bords, es: Bordes}]
     en: Pour in the eggs, spread the vegetables evenly and dot with the ricotta. Cook undisturbed for 2 minutes, until the edge sets.
     fr: Versez les œufs, répartissez les légumes et déposez la ricotta par petites cuillerées. Laissez 2 minutes sans remuer, jusqu'à ce que le bord prenne.
     es: Vierte los huevos, reparte bien las verduras y añade la ricota en montoncitos. Deja 2 minutos sin tocar, hasta que cuaje el borde.
   - timers: [{en: Baking, fr: Four, es: Horno}, {en: Resting, fr: Repos, es: Reposo}]
-    en: Bake for 12–15 minutes, until puffed and firm in the center. Minding the hot handle, rest it for 10 minutes, until it shrinks from the sides, then slide it onto a plate.
-    fr: Enfournez 12 à 15 minutes, jusqu'à ce que la frittata soit gonflée et ferme au centre. Attention au manche brûlant. Attendez 10 minutes qu'elle se décolle, puis glissez-la sur un plat.
-    es: Hornea de 12 a 15 minutos, hasta que suba y el centro esté firme. Con cuidado de no tocar el mango, déjala 10 minutos, hasta que se despegue, y pásala a un plato.
-  - uses: [arugula, radish, lemon 1/2]
+    en: Bake for 15–18 minutes, until puffed and firm in the center. Minding the hot handle, rest it for 10 minutes, until it shrinks from the sides, then slide it onto a plate.
+    fr: Enfournez 15 à 18 minutes, jusqu'à ce que la frittata soit gonflée et ferme au centre. Attention au manche brûlant. Attendez 10 minutes qu'elle se décolle, puis glissez-la sur un plat.
+    es: Hornea de 15 a 18 minutos, hasta que suba y el centro esté firme. Con cuidado de no tocar el mango, déjala 10 minutos, hasta que se despegue, y pásala a un plato.
+  - uses: [arugula, radish, lemon-juice]
     en: Toss the arugula and radishes with the lemon juice, pile on the frittata and serve just warm.
-    fr: Assaisonnez la roquette et les radis avec le jus du citron, dressez-les sur la frittata et servez tiède.
-    es: Aliña la rúcula y los rabanitos con el zumo del limón, amontónalos sobre la frittata y sírvela templada.
+    fr: Assaisonnez la roquette et les radis avec le jus de citron, dressez-les sur la frittata et servez tiède.
+    es: Aliña la rúcula y los rabanitos con el zumo de limón, amontónalos sobre la frittata y sírvela templada.

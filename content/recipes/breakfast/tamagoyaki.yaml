@@ -21,7 +21,7 @@ ingredients:
   - {item: radish, amount: 4, prep: finely-grated}
 steps:
   - uses: [egg, water, mirin, soy-sauce, sugar]
-    en: Stir the eggs with the water, mirin, soy sauce and sugar, without raising a foam. Strain into a jug for even, yellow layers.
+    en: Stir the eggs with the water, mirin, soy sauce and sugar, without raising a foam. Strain into a pitcher for even, yellow layers.
     fr: Mélangez les œufs, l'eau, le mirin, la sauce soja et le sucre sans faire mousser. Filtrez dans un pichet pour obtenir des couches bien lisses.
     es: Mezcla los huevos con el agua, el mirin, la salsa de soja y el azúcar sin hacer espuma. Cuela en una jarra para que las capas salgan lisas.
   - uses: [vegetable-oil]
@@ -33,8 +33,8 @@ steps:
     fr: Versez juste assez d'œuf pour couvrir le fond. Laissez prendre 45 secondes, le dessus encore collant, puis roulez vers vous à la spatule, en rabattant les côtés si la poêle est ronde.
     es: Vierte el huevo justo para cubrir el fondo. Cuaja 45 segundos, con la superficie aún pegajosa, y enróllalo hacia ti con una espátula, doblando los lados si la sartén es redonda.
   - en: Push the roll to the far side, wipe with oil again and add another thin layer, lifting the roll so that it runs beneath. When it is nearly set, roll it up around the first. Repeat until the egg is used up.
-    fr: Repoussez le rouleau au fond, huilez de nouveau et versez une autre fine couche, en le soulevant pour qu'elle coule dessous. Dès qu'elle est presque prise, enroulez-la autour. Continuez jusqu'à épuisement.
-    es: Empuja el rollo al fondo, engrasa de nuevo y vierte otra capa fina, levantándolo para que pase por debajo. Cuando esté casi cuajada, enróllala sobre la anterior. Repite hasta acabar el huevo.
+    fr: Repoussez le rouleau contre le bord opposé, huilez de nouveau et versez une autre fine couche, en le soulevant pour qu'elle coule dessous. Dès qu'elle est presque prise, enroulez-la autour. Continuez jusqu'à épuisement de l'œuf.
+    es: Empuja el rollo al borde opuesto, engrasa de nuevo y vierte otra capa fina, levantándolo para que pase por debajo. Cuando esté casi cuajada, enróllala sobre la anterior. Repite hasta acabar el huevo.
   - timers: [{en: Firming, fr: Finition, es: Cuajar}, {en: Shaping, fr: Repos, es: Reposo}]
     en: Turn the roll in the pan for 1 minute, until firm right through. Wrap it snugly in a sushi mat or foil, press into a block and rest for 5 minutes, until it keeps its shape.
     fr: Retournez le rouleau dans la poêle pendant 1 minute, jusqu'à ce qu'il soit ferme à cœur. Serrez-le en pavé dans une natte à sushis ou du papier d'aluminium et laissez-le prendre forme 5 minutes.

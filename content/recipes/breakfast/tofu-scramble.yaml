@@ -2,7 +2,7 @@ title: {en: Tofu scramble with spinach, fr: Tofu brouillé aux épinards, es: Re
 short: {en: Tofu scramble, fr: Tofu brouillé, es: Revuelto de tofu}
 description:
   en: Soft golden curds, warm with cumin and smoked paprika, and plenty of vegetables.
-  fr: Un brouillé doré et moelleux au cumin et au paprika fumé, plein de légumes.
+  fr: Une brouillade dorée et moelleuse au cumin et au paprika fumé, pleine de légumes.
   es: Dorado y jugoso, con comino, pimentón ahumado y mucha verdura.
 cuisine: american
 category: pulses
@@ -41,7 +41,7 @@ steps:
   - uses: [oat-milk, soy-sauce, spinach]
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
     en: Add the oat milk, soy sauce and spinach. Fold for 1–2 minutes, until the leaves wilt and the scramble is moist but not wet.
-    fr: Versez la boisson à l'avoine et la sauce soja, puis ajoutez les épinards. Remuez 1 à 2 minutes, le temps que les feuilles tombent et que le brouillé devienne moelleux.
+    fr: Versez la boisson à l'avoine et la sauce soja, puis ajoutez les épinards. Remuez 1 à 2 minutes, le temps que les feuilles tombent et que la brouillade devienne moelleuse.
     es: Agrega la bebida de avena, la salsa de soja y las espinacas. Remueve de 1 a 2 minutos, hasta que las hojas mengüen y el revuelto quede jugoso.
   - uses: [salt]
     en: Taste, add salt, since tofu takes more than eggs do, and serve steaming hot.

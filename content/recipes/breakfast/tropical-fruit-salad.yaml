@@ -12,10 +12,10 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 25}
 ingredients:
-  - {item: mint, amount: 10 g, prep: leaves}
+  - {item: mint, amount: 3 tbsp, prep: chopped}
   - {item: sugar, amount: 1 tbsp}
   - {item: lime, amount: 1, prep: zested-juiced}
-  - {item: pineapple, amount: 450 g, prep: bite-size}
+  - {item: pineapple, amount: 450 g, prep: cubed}
   - {item: mango, amount: 1, prep: peeled-diced}
   - {item: kiwi, amount: 3, prep: peeled-diced}
   - {item: banana, amount: 2, prep: in-rounds}
@@ -37,5 +37,5 @@ steps:
     es: Mientras, remueve el coco en una sartén a fuego medio-bajo 2 minutos, hasta que tome un color rubio. Sácalo enseguida, porque se quema rápido.
   - uses: [banana]
     en: Fold in the bananas last so that they stay firm. Serve with the juices and a sprinkling of toasted coconut.
-    fr: Ajoutez les bananes en dernier pour qu'elles restent fermes. Servez avec le jus et parsemez de coco grillée.
+    fr: Ajoutez les bananes en dernier pour qu'elles restent fermes. Servez avec le jus et parsemez de noix de coco grillée.
     es: Añade los plátanos al final para que sigan firmes. Sirve con el jugo y el coco tostado por encima.

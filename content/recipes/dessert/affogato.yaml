@@ -15,7 +15,7 @@ ingredients:
   - {item: vanilla-ice-cream, amount: 200 g}
   - {item: hazelnuts, amount: 2 tbsp}
   - {item: coffee, amount: 120 ml, prep: hot}
-  - {item: dark-chocolate, amount: 10 g, prep: grated}
+  - {item: dark-chocolate, amount: 1 tbsp, prep: grated}
 steps:
   - uses: [vanilla-ice-cream]
     timers: [{en: Freezer, fr: Congélateur, es: Congelador}]
@@ -26,7 +26,7 @@ steps:
     timers: [{en: Hazelnuts, fr: Noisettes, es: Avellanas}]
     en: Meanwhile, shake the hazelnuts in a dry pan over medium heat for 4 minutes, until fragrant. Rub off the loose skins in a cloth and chop roughly.
     fr: Pendant ce temps, torréfiez les noisettes 4 minutes à sec, à feu moyen, jusqu'à ce qu'elles embaument. Frottez-les dans un torchon pour ôter la peau et concassez-les.
-    es: Mientras, tuesta las avellanas en una sartén sin grasa a fuego medio 4 minutos, hasta que huelan. Frótalas con un paño para quitar la piel y trocéalas.
+    es: Mientras, tuesta las avellanas en una sartén sin grasa a fuego medio 4 minutos, hasta que suelten su aroma. Frótalas con un paño para quitar la piel y trocéalas.
   - uses: [coffee]
     en: Brew the coffee at the last moment, in an espresso machine or moka pot, and pour it over the ice cream at the table.
     fr: Préparez le café au dernier moment, à la machine ou à la cafetière italienne, et versez-le sur la glace, à table.

@@ -10,7 +10,7 @@ picture: cookie
 vibes: [indulgent, comforting]
 effort: project
 servings: 8
-minutes: {active: 45, total: 160}
+minutes: {active: 45, total: 175}
 ingredients:
   - {item: butter, amount: 130 g, prep: softened}
   - {item: powdered-sugar, amount: 100 g}
@@ -47,5 +47,5 @@ steps:
     es: Da la vuelta a la mitad de las tapas y cúbrelas con una buena capa de dulce de leche. Pon las otras encima y aprieta con suavidad hasta que asome.
   - uses: [shredded-coconut]
     en: Roll the edges in the coconut. Kept in a closed box, they are even softer the next day.
-    fr: Roulez la tranche dans la noix de coco. Gardés en boîte, ils sont encore plus fondants le lendemain.
+    fr: Roulez le pourtour dans la noix de coco. Gardés en boîte, ils sont encore plus fondants le lendemain.
     es: Haz rodar los bordes por el coco. Guardados en una caja, al día siguiente están aún más tiernos.

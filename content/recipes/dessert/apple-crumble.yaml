@@ -26,7 +26,7 @@ steps:
   - uses: [flour, salt, butter]
     en: Heat the oven to 190 °C (375 °F). Mix the flour and salt, then rub in the butter with your fingertips until it looks like coarse crumbs.
     fr: Préchauffez le four à 190 °C (375 °F). Mélangez la farine et le sel, puis sablez avec le beurre du bout des doigts.
-    es: Precalienta el horno a 190 °C (375 °F). Mezcla la harina y la sal, y frota la mantequilla con la punta de los dedos hasta obtener migas gruesas.
+    es: Precalienta el horno a 190 °C (375 °F). Mezcla la harina y la sal, e incorpora la mantequilla con la punta de los dedos hasta obtener migas gruesas.
   - uses: [brown-sugar 3/4]
     en: Stir in most of the sugar and squeeze some of the mixture into clumps. Keep it in the fridge while you prepare the fruit.
     fr: Ajoutez la plus grande partie de la cassonade et pressez un peu de pâte dans la main pour former de gros grumeaux. Gardez au frais pendant que vous préparez les fruits.

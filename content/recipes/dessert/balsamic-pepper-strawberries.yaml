@@ -16,7 +16,7 @@ ingredients:
   - {item: sugar, amount: 2 tbsp}
   - {item: balsamic-vinegar, amount: 4 tsp}
   - {item: peppercorns, amount: 1/4 tsp}
-  - {item: basil, amount: 5 g, prep: leaves}
+  - {item: basil, amount: 2 tbsp, prep: leaves}
 steps:
   - uses: [strawberry]
     en: Rinse the strawberries before hulling them, so that they take in no water. Pat dry, then halve the small ones and quarter the large.
@@ -34,4 +34,4 @@ steps:
   - uses: [basil]
     en: Spoon into bowls with all the syrup and tear the basil over the top.
     fr: Servez dans des coupelles avec tout le sirop et déchirez le basilic par-dessus.
-    es: Sirve en cuencos con todo el almíbar y rompe la albahaca por encima.
+    es: Sirve en cuencos con todo el almíbar y esparce la albahaca troceada a mano.

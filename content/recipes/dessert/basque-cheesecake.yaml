@@ -17,7 +17,7 @@ ingredients:
   - {item: sugar, amount: 200 g}
   - {item: salt, amount: 1/4 tsp}
   - {item: egg, amount: 4, prep: room-temperature}
-  - {item: flour, amount: 20 g}
+  - {item: flour, amount: 2 tbsp}
   - {item: heavy-cream, amount: 300 ml}
 steps:
   - en: Heat the oven to 220 °C (425 °F). Wet and wring out large sheets of parchment and press them into a deep 20 cm (8-inch) springform pan, so that they stand well above the rim.

@@ -35,7 +35,7 @@ steps:
     es: Añade el azúcar muy poco a poco y bate de 6 a 8 minutos a velocidad alta, hasta que esté firme y no notes granos entre los dedos. Incorpora la maicena y el vinagre.
   - timers: [{en: Baking, fr: Cuisson, es: Horno}]
     en: Mound into a 20 cm (8-inch) round, sweep up the sides with a spatula and hollow the top slightly. Bake for 75 minutes, until pale and dry to the touch.
-    fr: Dressez un dôme de 20 cm (8 po), lissez les côtés de bas en haut et creusez un peu le dessus. Enfournez 75 minutes, jusqu'à ce que la meringue soit sèche au toucher, sans colorer.
+    fr: Dressez un disque épais de 20 cm (8 po), lissez les côtés de bas en haut et creusez un peu le dessus. Enfournez 75 minutes, jusqu'à ce que la meringue soit sèche au toucher, sans colorer.
     es: Forma un disco alto de 20 cm (8 pulgadas), alisa los lados de abajo arriba y ahueca un poco el centro. Hornea 75 minutos, hasta que esté seco al tacto pero pálido.
   - timers: [{en: Cooling, fr: Repos, es: Enfriado}]
     en: Switch off the oven and leave the meringue inside, door shut, for 2 hours, until cold. A few cracks are normal.

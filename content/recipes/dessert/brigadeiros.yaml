@@ -21,10 +21,10 @@ steps:
   - uses: [cocoa, condensed-milk, salt, butter 2/3]
     en: Sift the cocoa into a heavy saucepan and work in the condensed milk little by little, until smooth. Add the salt and most of the butter.
     fr: Tamisez le cacao dans une casserole à fond épais et délayez-le peu à peu avec le lait concentré. Ajoutez le sel et la plus grande partie du beurre.
-    es: Tamiza el cacao en un cazo de fondo grueso y mézclalo poco a poco con la leche condensada, hasta que no haya grumos. Añade la sal y casi toda la mantequilla.
+    es: Tamiza el cacao en un cazo de fondo grueso y mézclalo poco a poco con la leche condensada, hasta que no haya grumos. Añade la sal y la mayor parte de la mantequilla.
   - timers: [{en: Fudge, fr: Cuisson, es: Cocción}]
     en: Stir without stopping over medium-low heat for 10–14 minutes, until a spatula leaves a lasting trail and the mixture slides as one mass when you tilt the pan.
-    fr: Remuez sans arrêt 10 à 14 minutes à feu moyen-doux, jusqu'à ce que la spatule laisse un sillon net et que la masse glisse d'un bloc quand vous inclinez la casserole.
+    fr: Remuez sans arrêt 10 à 14 minutes à feu assez doux, jusqu'à ce que la spatule laisse un sillon net et que la masse glisse d'un bloc quand vous inclinez la casserole.
     es: Remueve sin parar a fuego medio-bajo de 10 a 14 minutos, hasta que la espátula deje un surco y la masa se despegue entera al inclinar el cazo.
   - uses: [butter 1/6]
     timers: [{en: Chilling, fr: Au frais, es: Nevera}]
@@ -32,6 +32,6 @@ steps:
     fr: Graissez une grande assiette d'un peu de beurre et étalez-y la pâte en couche fine. Quand elle ne fume plus, réfrigérez 35 minutes, jusqu'à ce qu'elle soit froide et ferme.
     es: Unta un plato grande con un poco de mantequilla y extiende la masa en una capa fina. Cuando deje de humear, métela en la nevera 35 minutos, hasta que esté fría y firme.
   - uses: [butter 1/6, chocolate-sprinkles]
-    en: Rub your palms with the last of the butter and roll balls the size of a large cherry. Turn them in the sprinkles and set in paper cases.
+    en: Rub your palms with the last of the butter and roll balls the size of a large cherry. Turn them in the sprinkles and set in paper liners.
     fr: Enduisez vos paumes du reste de beurre et roulez des boules grosses comme une belle cerise. Enrobez-les de vermicelles et posez-les dans des caissettes.
     es: Úntate las manos con la mantequilla que queda y forma bolas del tamaño de una cereza grande. Rebózalas en los fideos de chocolate y ponlas en cápsulas de papel.

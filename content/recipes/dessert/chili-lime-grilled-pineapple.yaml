@@ -26,7 +26,7 @@ steps:
     es: Frota la ralladura de lima con la mitad del azúcar, la guindilla y la sal hasta que parezca arena mojada. Reserva el zumo.
   - uses: [pineapple, vegetable-oil, brown-sugar 1/2]
     en: Set a ridged grill pan over medium-high heat. Cut the pineapple into thumb-thick spears, pat dry and toss with the oil and the remaining sugar.
-    fr: Chauffez une poêle-gril à feu moyen-vif. Taillez l'ananas en bâtons épais comme le pouce, épongez-les et enrobez-les de l'huile et du reste de cassonade.
+    fr: Chauffez une poêle-gril à feu assez vif. Taillez l'ananas en bâtons épais comme le pouce, épongez-les et enrobez-les de l'huile et du reste de cassonade.
     es: Calienta una plancha acanalada a fuego medio-alto. Corta la piña en bastones de un dedo de grosor, sécalos y mézclalos con el aceite y el resto del azúcar.
   - timers: [{en: First side, fr: Première face, es: Primera cara}]
     en: Lay the spears in a single layer and leave them untouched for 3–4 minutes, until deeply striped.

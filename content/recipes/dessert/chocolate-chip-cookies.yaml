@@ -41,5 +41,5 @@ steps:
     es: Sepáralas bien y hornea cada bandeja de 11 a 13 minutos, hasta que los bordes se doren y el centro siga hinchado y parezca poco hecho.
   - timers: [{en: Cooling, fr: Repos, es: Reposo}]
     en: Leave on the sheet for 5 minutes, until firm enough to lift, and eat while the chocolate is soft.
-    fr: Laissez-les 5 minutes sur la plaque, le temps qu'ils se tiennent, et goûtez tant que le chocolat est fondant.
+    fr: Laissez-les 5 minutes sur la plaque, le temps qu'ils se tiennent, et dégustez tant que le chocolat est fondant.
     es: Déjalas 5 minutos en la bandeja, hasta que puedas levantarlas, y cómelas con el chocolate aún blando.

@@ -35,7 +35,7 @@ steps:
     es: Bate las claras con la sal hasta que espumen y añade el azúcar en lluvia. Sigue 3 minutos a velocidad media, hasta que hagan picos brillantes y flexibles.
   - en: Briskly whisk a large scoop of the whites into the chocolate to loosen it. Fold in the rest in stages, lifting from the bottom, just until no white shows.
     fr: Détendez le chocolat en y fouettant vivement une louche de blancs. Incorporez le reste en plusieurs fois, en soulevant la masse, jusqu'à ce qu'il n'y ait plus de trace blanche.
-    es: Aligera el chocolate batiéndolo con un cazo de las claras. Incorpora el resto por tandas, con movimientos envolventes, justo hasta que no se vea blanco.
+    es: Aligera el chocolate batiéndolo con un cucharón de las claras. Incorpora el resto por tandas, con movimientos envolventes, justo hasta que no se vea blanco.
   - timers: [{en: Chilling, fr: Au frais, es: Nevera}]
     en: Spoon into cups, cover and refrigerate for 4 hours, until set. Eat by the next day.
     fr: Répartissez dans des coupes, couvrez et laissez prendre 4 heures au réfrigérateur. Dégustez au plus tard le lendemain.

@@ -38,7 +38,7 @@ steps:
   - timers: [{en: Cake, fr: Gâteau, es: Bizcocho}]
     en: Microwave each mug on its own at full power for 60–80 seconds, until risen and just set on top. Stop while it still has a slight shine, or it will turn rubbery.
     fr: Faites cuire chaque mug séparément 60 à 80 secondes à pleine puissance, jusqu'à ce que le gâteau soit gonflé et tout juste pris. Il doit encore briller un peu, sinon il sera caoutchouteux.
-    es: Cuece cada taza por separado de 60 a 80 segundos a máxima potencia, hasta que suba y la superficie esté recién cuajada. Para cuando aún brille un poco, o quedará gomoso.
+    es: Cuece cada taza por separado de 60 a 80 segundos a máxima potencia, hasta que suba y la superficie esté recién cuajada. Sácalo cuando aún brille un poco, o quedará gomoso.
   - timers: [{en: Rest, fr: Repos, es: Reposo}]
     en: Let stand for 2 minutes, until the middle is cool enough to eat, and serve in the mug.
     fr: Patientez 2 minutes, le temps que le cœur ne soit plus brûlant, et dégustez dans le mug.

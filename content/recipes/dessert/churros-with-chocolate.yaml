@@ -17,7 +17,7 @@ ingredients:
   - {item: flour, amount: 200 g}
   - {item: cornstarch, amount: 1 tbsp}
   - {item: milk, amount: 480 ml}
-  - {item: sugar, amount: 4 tbsp}
+  - {item: sugar, amount: 50 g}
   - {item: dark-chocolate, amount: 150 g, prep: chopped}
   - {item: vegetable-oil, amount: for frying}
 steps:
@@ -36,7 +36,7 @@ steps:
     es: Amasa un poco y aprieta la masa, sin dejar aire, en una churrera o una manga fuerte con boquilla de estrella. Forma tiras de un dedo de grosor sobre papel de horno. Las estrías importan, porque un churro liso puede reventar en el aceite.
   - uses: [vegetable-oil]
     en: Pour oil 4 cm (1.5 inches) deep into a tall, heavy pot, keeping it well under half full. Heat to 190 °C (375 °F) over medium-high heat.
-    fr: Versez 4 cm (1,5 po) d'huile dans une cocotte haute, en restant bien sous la mi-hauteur. Chauffez à 190 °C (375 °F) à feu moyen-vif.
+    fr: Versez 4 cm (1,5 po) d'huile dans une cocotte haute, en restant bien sous la mi-hauteur. Chauffez à 190 °C (375 °F) à feu assez vif.
     es: Vierte 4 cm (1,5 pulgadas) de aceite en una cazuela alta, sin llegar a media altura. Caliéntalo a 190 °C (375 °F) a fuego medio-alto.
   - timers: [{en: Frying, fr: Friture, es: Fritura}]
     en: Lower in a few churros at a time, standing back, and fry for 3–4 minutes, turning once, until deep gold and crisp. Drain on paper towels.

@@ -31,7 +31,7 @@ steps:
     es: Mezcla el agar-agar con el agua fría en un cazo. Llévalo a ebullición a fuego medio y cuece 2 minutos, removiendo, hasta que no queden granitos en la cuchara.
   - uses: [sugar, orange-juice]
     en: Dissolve the sugar in it, then take off the heat and whisk in the orange juice. Boiling the juice would weaken the set, and cold juice would make lumps.
-    fr: Faites-y fondre le sucre, puis ajoutez le jus d'orange hors du feu, en fouettant. Bouilli, le jus empêcherait la prise ; trop froid, il ferait des grumeaux.
+    fr: Faites-y fondre le sucre, puis ajoutez le jus d'orange hors du feu, en fouettant. Bouilli, le jus affaiblirait la prise ; trop froid, il ferait des grumeaux.
     es: Disuelve el azúcar y, fuera del fuego, añade el zumo de naranja batiendo. Si el zumo hierve, cuaja peor; si está frío, hace grumos.
   - timers: [{en: Setting, fr: Prise, es: Cuajado}]
     en: Pour over the fruit straight away. Stand the glasses in a dish of cold water and refrigerate for 50 minutes, until cool and set.

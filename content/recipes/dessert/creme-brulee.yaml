@@ -2,7 +2,7 @@ title: {en: Crème brûlée, fr: Crème brûlée, es: Crème brûlée}
 short: {en: Crème brûlée, fr: Crème brûlée, es: Crème brûlée}
 description:
   en: Cold vanilla custard under a sheet of burnt sugar that cracks like glass.
-  fr: Une crème vanillée bien froide sous un caramel qui craque sous la cuillère.
+  fr: Une crème vanillée bien froide sous un caramel qui craque à la cuillère.
   es: Crema fría de vainilla bajo una lámina de azúcar quemado que cruje como cristal.
 cuisine: french
 category: cream
@@ -25,9 +25,9 @@ steps:
     fr: Fendez la vanille, grattez-la dans la crème et ajoutez la gousse et le sel. Chauffez à feu moyen jusqu'à ce qu'elle fume, puis laissez infuser 15 minutes à couvert, hors du feu. Préchauffez le four à 150 °C (300 °F).
     es: Abre la vainilla, raspa las semillas sobre la nata y añade la vaina y la sal. Calienta a fuego medio hasta que humee, tapa y deja infusionar 15 minutos fuera del fuego. Precalienta el horno a 150 °C (300 °F).
   - uses: [egg-yolk, sugar 3/5]
-    en: Stir the yolks with the larger share of the sugar without making foam. Slowly mix in the warm cream, strain into a jug and skim off any bubbles.
-    fr: Mélangez les jaunes avec la plus grosse part du sucre, sans les faire mousser. Versez peu à peu la crème chaude, filtrez et écumez.
-    es: Mezcla las yemas con la parte mayor del azúcar sin hacer espuma. Añade poco a poco la nata caliente, cuela y retira las burbujas.
+    en: Stir the yolks with a little over half the sugar without making foam. Slowly mix in the warm cream, strain into a pitcher and skim off any bubbles.
+    fr: Mélangez les jaunes avec un peu plus de la moitié du sucre, sans les faire mousser. Versez peu à peu la crème chaude, filtrez et écumez.
+    es: Mezcla las yemas con algo más de la mitad del azúcar sin hacer espuma. Añade poco a poco la nata caliente, cuela y retira las burbujas.
   - en: Set shallow 12 cm (5-inch) ramekins in a roasting pan and fill them. Pour hot water into the pan to come halfway up their sides.
     fr: Posez des ramequins plats de 12 cm (5 po) dans un grand plat et remplissez-les. Versez de l'eau chaude dans le plat, jusqu'à mi-hauteur.
     es: Pon unas cazuelitas bajas de 12 cm (5 pulgadas) en una fuente y llénalas. Vierte agua caliente en la fuente hasta media altura.

@@ -12,17 +12,17 @@ effort: easy
 servings: 4
 minutes: {active: 7, total: 12}
 ingredients:
-  - {item: frozen-banana-slices, amount: 480 g}
+  - {item: frozen-banana-slices, amount: 450 g}
   - {item: oat-milk, amount: 60 ml, prep: cold}
   - {item: vanilla, amount: 1 tsp}
   - {item: salt, amount: pinch}
-  - {item: dark-chocolate, amount: 20 g, prep: grated}
+  - {item: dark-chocolate, amount: 2 tbsp, prep: grated}
 steps:
   - uses: [frozen-banana-slices]
     timers: [{en: Softening, fr: Repos, es: Reposo}]
     en: Tip the frozen banana into a food processor and leave for 5 minutes, until the slices come apart. Put the serving bowls in the freezer.
     fr: Versez les rondelles de banane dans le bol d'un robot et attendez 5 minutes qu'elles se décollent. Placez les coupes au congélateur.
-    es: Pon el plátano congelado en un procesador y espera 5 minutos, hasta que las rodajas se separen. Mete los cuencos en el congelador.
+    es: Pon el plátano congelado en un robot de cocina y espera 5 minutos, hasta que las rodajas se separen. Mete los cuencos en el congelador.
   - en: Pulse until the fruit looks like coarse gravel, then scrape down the sides.
     fr: Mixez par à-coups jusqu'à obtenir une grosse semoule, puis raclez les parois.
     es: Tritura a golpes hasta que parezca gravilla y rebaña las paredes.

@@ -34,13 +34,13 @@ steps:
     timers: [{en: Dough, fr: Pâte, es: Masa}]
     en: Mix the milk powder, flour and baking powder and rub in the ghee. Add just enough milk to make a soft, tacky dough, without kneading. Cover for 5 minutes, until less sticky.
     fr: Mélangez le lait en poudre, la farine et la levure, puis sablez avec le ghee. Ajoutez juste assez de lait pour obtenir une pâte molle, sans pétrir. Couvrez 5 minutes, le temps qu'elle colle moins.
-    es: Mezcla la leche en polvo, la harina y la levadura, y frota con el ghee. Añade la leche justa para formar una masa blanda, sin amasar. Tápala 5 minutos, hasta que se pegue menos.
+    es: Mezcla la leche en polvo, la harina y la levadura, e incorpora el ghee con los dedos. Añade la leche justa para formar una masa blanda, sin amasar. Tápala 5 minutos, hasta que se pegue menos.
   - en: With greased palms, lightly roll balls the size of a large marble. They must be free of cracks, so dampen the dough if you see any.
     fr: Les paumes graissées, roulez sans serrer des boules de la taille d'une grosse bille. Elles ne doivent avoir aucune fissure ; sinon, humectez la pâte.
     es: Con las manos engrasadas, forma sin apretar bolitas como canicas grandes. No deben tener grietas; si las ves, humedece la masa.
   - uses: [vegetable-oil]
     en: Heat 5 cm (2 inches) of oil in a deep pan over medium-low heat to 145 °C (295 °F). A scrap of dough should sink, then rise slowly without coloring.
-    fr: Chauffez 5 cm (2 po) d'huile dans une casserole haute, à feu moyen-doux, à 145 °C (295 °F). Un brin de pâte doit couler, puis remonter lentement sans colorer.
+    fr: Chauffez 5 cm (2 po) d'huile dans une casserole haute, à feu assez doux, à 145 °C (295 °F). Un brin de pâte doit couler, puis remonter lentement sans colorer.
     es: Calienta 5 cm (2 pulgadas) de aceite en un cazo hondo a fuego medio-bajo, a 145 °C (295 °F). Un trocito de masa debe hundirse y subir despacio sin dorarse.
   - timers: [{en: Frying, fr: Friture, es: Fritura}]
     en: Fry in batches for 6–8 minutes, keeping the balls gently rolling, until evenly chestnut brown. Drain briefly and slip into the syrup, which should be hot but not boiling.

@@ -22,7 +22,7 @@ steps:
     timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
     en: Rub the sugar and lemon zest together in a saucepan until fragrant. Add the water and salt, bring to a boil over medium heat and simmer for 2 minutes, until clear.
     fr: Dans une casserole, frottez le sucre avec le zeste pour le parfumer. Ajoutez l'eau et le sel, portez à ébullition à feu moyen et laissez frémir 2 minutes, jusqu'à ce que le sirop soit limpide.
-    es: Frota el azúcar con la ralladura en un cazo hasta que huela. Añade el agua y la sal, lleva a ebullición a fuego medio y cuece 2 minutos, hasta que quede transparente.
+    es: Frota el azúcar con la ralladura en un cazo hasta que suelte su aroma. Añade el agua y la sal, lleva a ebullición a fuego medio y cuece 2 minutos, hasta que quede transparente.
   - uses: [lemon-juice]
     timers: [{en: Cooling, fr: Repos, es: Enfriado}]
     en: Stand the pan in cold water for 30 minutes, until the syrup is cool. Add the freshly squeezed lemon juice and strain into a shallow metal dish.
@@ -35,7 +35,7 @@ steps:
   - timers: [{en: Blending, fr: Mixage, es: Triturado}]
     en: Break into chunks and whirl in a food processor for 1 minute, until white and smooth. Work fast, so that it does not melt.
     fr: Cassez en morceaux et mixez 1 minute au robot, jusqu'à ce que le sorbet soit blanc et lisse. Faites vite, pour qu'il ne fonde pas.
-    es: Rómpelo en trozos y tritura 1 minuto en el procesador, hasta que esté blanco y fino. Date prisa para que no se derrita.
+    es: Rómpelo en trozos y tritura 1 minuto en el robot de cocina, hasta que esté blanco y fino. Date prisa para que no se derrita.
   - timers: [{en: Firming, fr: Dernière prise, es: Último congelado}]
     en: Pack into a cold tub, cover and freeze for 2 hours, until firm enough to scoop. Serve in chilled glasses.
     fr: Tassez dans un bac froid, couvrez et congelez 2 heures, jusqu'à pouvoir former des boules. Servez dans des coupes glacées.

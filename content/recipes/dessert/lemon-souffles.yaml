@@ -24,14 +24,14 @@ ingredients:
   - {item: powdered-sugar, amount: for dusting}
 steps:
   - uses: [butter, sugar 1/4]
-    en: Brush 9 cm (3.5-inch) ramekins with soft butter in upward strokes, one per person, and coat with some of the sugar. Heat the oven to 190 °C (375 °F) with a baking sheet inside.
-    fr: Badigeonnez de beurre mou, de bas en haut, des ramequins de 9 cm (3,5 po), un par personne, et chemisez-les d'une part du sucre. Préchauffez le four à 190 °C (375 °F) avec une plaque.
-    es: Pinta con mantequilla blanda, de abajo arriba, unos moldes de 9 cm (3,5 pulgadas), uno por persona, y cúbrelos con parte del azúcar. Precalienta el horno a 190 °C (375 °F) con una bandeja dentro.
+    en: Brush 9 cm (3.5-inch) ramekins with soft butter in upward strokes, one per person, and coat with a quarter of the sugar. Heat the oven to 190 °C (375 °F) with a baking sheet inside.
+    fr: Badigeonnez de beurre mou, de bas en haut, des ramequins de 9 cm (3,5 po), un par personne, et chemisez-les d'un quart du sucre. Préchauffez le four à 190 °C (375 °F) avec une plaque.
+    es: Pinta con mantequilla blanda, de abajo arriba, unos moldes de 9 cm (3,5 pulgadas), uno por persona, y cúbrelos con un cuarto del azúcar. Precalienta el horno a 190 °C (375 °F) con una bandeja dentro.
   - uses: [egg-yolk, sugar 1/4, cornstarch, milk]
     timers: [{en: Custard, fr: Crème, es: Crema}]
-    en: In a small pan, whisk the yolks with a little more sugar, the cornstarch and the milk. Whisk over medium heat for 3–4 minutes, until very thick and bubbling.
-    fr: Dans une petite casserole, mélangez les jaunes, une autre part du sucre, la fécule et le lait. Fouettez 3 à 4 minutes à feu moyen, jusqu'à ce que la crème épaississe et bouille.
-    es: En un cazo, bate las yemas con otra parte del azúcar, la maicena y la leche. Remueve a fuego medio de 3 a 4 minutos, hasta que espese mucho y borbotee.
+    en: In a small pan, whisk the yolks with another quarter of the sugar, the cornstarch and the milk. Whisk over medium heat for 3–4 minutes, until very thick and bubbling.
+    fr: Dans une petite casserole, mélangez les jaunes, un autre quart du sucre, la fécule et le lait. Fouettez 3 à 4 minutes à feu moyen, jusqu'à ce que la crème épaississe et bouille.
+    es: En un cazo, bate las yemas con otro cuarto del azúcar, la maicena y la leche. Remueve a fuego medio de 3 a 4 minutos, hasta que espese mucho y borbotee.
   - uses: [lemon-juice, lemon-zest]
     timers: [{en: Cooling, fr: Repos, es: Reposo}]
     en: Off the heat, whisk in the lemon juice and zest. Scrape into a large bowl, cover the surface and leave for 10 minutes, until lukewarm.

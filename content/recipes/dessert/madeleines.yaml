@@ -6,7 +6,6 @@ description:
   es: Pequeñas conchas de mantequilla, miel y limón, con su famoso copete.
 cuisine: french
 category: cake
-picture: teacup-without-handle
 vibes: [comforting, indulgent]
 effort: medium
 servings: 6
@@ -41,5 +40,5 @@ steps:
     es: Llena los huecos sin llegar al borde. Enfría 40 minutos en la nevera, hasta que la masa esté firme; así sale el copete. Precalienta el horno a 200 °C (400 °F).
   - timers: [{en: Madeleines, fr: Madeleines, es: Madeleines}]
     en: Bake straight from the fridge for 10–12 minutes, until the edges are golden and the humps spring back. Tip out at once and eat barely warm.
-    fr: Enfournez dès la sortie du réfrigérateur pour 10 à 12 minutes, jusqu'à ce que les bords soient dorés et la bosse élastique. Démoulez aussitôt et dégustez à peine tiède.
-    es: Hornéalas recién sacadas de la nevera de 10 a 12 minutos, hasta que los bordes se doren y el copete rebote. Desmolda enseguida y tómalas apenas templadas.
+    fr: Enfournez dès la sortie du réfrigérateur pour 10 à 12 minutes, jusqu'à ce que les bords soient dorés et la bosse élastique. Démoulez aussitôt et dégustez à peine tièdes.
+    es: Hornéalas recién sacadas de la nevera de 10 a 12 minutos, hasta que los bordes se doren y el copete recupere la forma al tocarlo. Desmolda enseguida y tómalas apenas templadas.

@@ -27,13 +27,13 @@ steps:
     es: Cubre el arroz con abundante agua muy caliente, sin que hierva. Déjalo 30 minutos, hasta que un grano se parta con la uña. Mientras, pon a calentar una vaporera.
   - timers: [{en: Steaming, fr: Vapeur, es: Vapor}]
     en: Drain and spread in the basket on a damp cloth. Cover and steam over medium-high heat for 25 minutes, turning the rice over once, until translucent with no chalky core.
-    fr: Égouttez-le et étalez-le dans le panier, sur un linge humide. Couvrez et faites cuire 25 minutes à feu moyen-vif en le retournant à mi-cuisson, jusqu'à ce qu'il soit translucide et tendre à cœur.
+    fr: Égouttez-le et étalez-le dans le panier, sur un linge humide. Couvrez et faites cuire 25 minutes à feu assez vif en le retournant à mi-cuisson, jusqu'à ce qu'il soit translucide et tendre à cœur.
     es: Escúrrelo y extiéndelo en la cesta sobre un paño húmedo. Tapa y cuece a fuego medio-alto 25 minutos, volteándolo a media cocción, hasta que esté translúcido y sin el centro duro.
   - uses: [coconut-milk 3/5, sugar 3/4, salt 1/2]
     timers: [{en: Rest, fr: Repos, es: Reposo}]
-    en: Warm the larger share of the coconut milk with most of the sugar and half the salt until dissolved. Stir into the hot rice, cover and leave for 15 minutes, until absorbed.
-    fr: Chauffez la plus grosse part du lait de coco avec presque tout le sucre et la moitié du sel, pour les dissoudre. Mêlez au riz chaud, couvrez et laissez absorber 15 minutes.
-    es: Calienta la parte mayor de la leche de coco con casi todo el azúcar y la mitad de la sal, hasta disolverlos. Mézclala con el arroz caliente, tapa y deja 15 minutos, hasta que la absorba.
+    en: Warm a little over half the coconut milk with most of the sugar and half the salt until dissolved. Stir into the hot rice, cover and leave for 15 minutes, until absorbed.
+    fr: Chauffez un peu plus de la moitié du lait de coco avec les trois quarts du sucre et la moitié du sel, pour les dissoudre. Mêlez au riz chaud, couvrez et laissez absorber 15 minutes.
+    es: Calienta algo más de la mitad de la leche de coco con la mayor parte del azúcar y la mitad de la sal, hasta disolverlos. Mézclala con el arroz caliente, tapa y deja 15 minutos, hasta que la absorba.
   - uses: [coconut-milk 2/5, sugar 1/4, salt 1/2, cornstarch]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Meanwhile, whisk the cornstarch into the remaining cold coconut milk, sugar and salt. Simmer over medium heat for 1 minute, until it coats a spoon.

@@ -1,4 +1,4 @@
-title: {en: Miso butterscotch sundae, fr: Coupe glacée au caramel de miso, es: Copa de helado con caramelo de miso}
+title: {en: Miso butterscotch sundae, fr: Coupe glacée au caramel et au miso, es: Copa de helado con caramelo de miso}
 short: {en: Miso sundae, fr: Coupe au miso, es: Helado con miso}
 description:
   en: Hot, deeply savory caramel over vanilla ice cream, with toasted sesame crunch.
@@ -13,7 +13,7 @@ servings: 4
 minutes: {active: 15, total: 20}
 ingredients:
   - {item: butter, amount: 40 g}
-  - {item: panko, amount: 20 g}
+  - {item: panko, amount: 5 tbsp}
   - {item: sesame-seeds, amount: 2 tbsp}
   - {item: brown-sugar, amount: 100 g}
   - {item: heavy-cream, amount: 120 ml}
@@ -35,7 +35,7 @@ steps:
     timers: [{en: Cooling, fr: Repos, es: Reposo}]
     en: Off the heat, whisk in the miso and vinegar until smooth. Cool for 5 minutes, until the sauce pours in a slow ribbon.
     fr: Hors du feu, incorporez le miso et le vinaigre au fouet. Laissez tiédir 5 minutes, jusqu'à ce que la sauce coule en ruban.
-    es: Fuera del fuego, incorpora el miso y el vinagre con unas varillas. Deja templar 5 minutos, hasta que la salsa caiga en una cinta lenta.
+    es: Fuera del fuego, incorpora el miso y el vinagre con unas varillas. Deja templar 5 minutos, hasta que la salsa caiga despacio, formando una cinta.
   - uses: [vanilla-ice-cream]
     en: Scoop the ice cream into glasses, pour over the warm sauce and finish with the sesame crumbs.
     fr: Déposez des boules de glace dans des coupes, nappez de sauce tiède et terminez par le croquant au sésame.

@@ -1,5 +1,5 @@
 title: {en: Molten chocolate cakes, fr: Coulants au chocolat, es: Coulant de chocolate}
-short: {en: Molten cakes, fr: Coulants, es: Coulant}
+short: {en: Molten cakes, fr: Coulants au chocolat, es: Coulant de chocolate}
 description:
   en: A thin wall of cake holds back a pool of hot dark chocolate.
   fr: Sous une fine croûte de gâteau, un cœur de chocolat noir tout chaud.

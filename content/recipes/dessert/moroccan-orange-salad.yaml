@@ -17,7 +17,7 @@ ingredients:
   - {item: powdered-sugar, amount: 1 tbsp}
   - {item: sliced-almonds, amount: 2 tbsp}
   - {item: cinnamon, amount: 1/2 tsp}
-  - {item: mint, amount: 5 g, prep: leaves}
+  - {item: mint, amount: 2 tbsp, prep: leaves}
 steps:
   - uses: [orange]
     en: Slice the ends off the oranges and cut away the peel with all the white pith, catching the juice in a bowl. Cut into thin rounds, remove any seeds and overlap them on a platter.

@@ -2,8 +2,8 @@ title: {en: Pastéis de nata, fr: Pastéis de nata, es: Pasteles de nata portugu
 short: {en: Pastéis de nata, fr: Pastéis de nata, es: Pasteles de nata}
 description:
   en: Sugar-syrup custard blistered in spiraled pastry, eaten warm with cinnamon.
-  fr: Une crème au sirop caramélisée dans un feuilletage en spirale, à manger toute chaude.
-  es: Crema de almíbar tostada en un hojaldre en espiral, para comer caliente con canela.
+  fr: Une crème aux œufs caramélisée dans un feuilletage en spirale, à manger toute chaude.
+  es: Crema de yemas tostada en un hojaldre en espiral, para comer caliente con canela.
 cuisine: portuguese
 category: pastry
 picture: pie
@@ -26,7 +26,7 @@ ingredients:
 steps:
   - uses: [puff-pastry, butter]
     en: Butter a standard metal muffin pan, preferably uncoated. Roll the pastry into a thin rectangle, roll it up tightly from a short side and cut a slice for each cup.
-    fr: Graissez au beurre une plaque à muffins en métal, si possible sans revêtement. Étalez la pâte en un fin rectangle, roulez-la serré par le petit côté et coupez un tronçon par alvéole.
+    fr: Beurrez une plaque à muffins en métal, si possible sans revêtement. Étalez la pâte en un fin rectangle, roulez-la serré par le petit côté et coupez un tronçon par alvéole.
     es: Unta con mantequilla un molde metálico para magdalenas, mejor sin antiadherente. Estira el hojaldre en un rectángulo fino, enróllalo apretado por el lado corto y corta una rodaja por hueco.
   - timers: [{en: Pastry, fr: Pâte, es: Hojaldre}]
     en: Set each slice in a cup, spiral up. With a wet thumb, press the center thin and ease the pastry up to the rim. Refrigerate for 30 minutes, until firm, and heat the oven to 260 °C (500 °F).
@@ -43,7 +43,7 @@ steps:
     fr: Dans une autre casserole, délayez la farine dans le lait froid, puis remuez 4 minutes à feu moyen, jusqu'à épaississement. Hors du feu, versez le sirop en filet en fouettant. Laissez tiédir 15 minutes.
     es: En otro cazo, deslíe la harina en la leche fría y remueve a fuego medio 4 minutos, hasta que espese. Fuera del fuego, añade el almíbar en hilo, batiendo. Deja templar 15 minutos.
   - uses: [egg-yolk]
-    en: Whisk in the yolks and strain into a jug. Fill the cold shells, stopping 1 cm (1/2 inch) below the rim, as the custard rises.
+    en: Whisk in the yolks and strain into a pitcher. Fill the cold shells, stopping 1 cm (1/2 inch) below the rim, as the custard rises.
     fr: Incorporez les jaunes et filtrez dans un pichet. Garnissez les fonds bien froids jusqu'à 1 cm (1/2 po) du bord, car la crème gonfle.
     es: Incorpora las yemas y cuela sobre una jarra. Llena las tartaletas frías hasta 1 cm (1/2 pulgada) del borde, porque la crema sube.
   - timers: [{en: Tarts, fr: Pastéis, es: Pasteles}]
@@ -53,5 +53,5 @@ steps:
   - uses: [cinnamon]
     timers: [{en: Rest, fr: Repos, es: Reposo}]
     en: Leave for 10 minutes, until the custard settles. Ease out of the pan, dust with cinnamon and eat warm.
-    fr: Attendez 10 minutes que la crème retombe. Démoulez, poudrez de cannelle et dégustez encore chaud.
+    fr: Attendez 10 minutes que la crème retombe. Démoulez, poudrez de cannelle et dégustez encore chauds.
     es: Espera 10 minutos, hasta que la crema se asiente. Desmolda, espolvorea canela y cómelos aún calientes.

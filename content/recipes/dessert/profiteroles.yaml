@@ -34,8 +34,8 @@ steps:
     es: Fuera del fuego, echa la harina de golpe. Vuelve al fuego y remueve 2 minutos, hasta que forme una bola y deje una película en el fondo. Déjala templar 5 minutos en un bol.
   - uses: [egg]
     en: Beat in the egg a little at a time. Stop as soon as the dough is glossy and hangs from the spoon in a V, even if some egg is left.
-    fr: Incorporez l'œuf petit à petit, en battant. Arrêtez dès que la pâte brille et retombe de la cuillère en pointe, même s'il en reste un peu.
-    es: Incorpora el huevo poco a poco, batiendo. Para en cuanto la masa brille y cuelgue de la cuchara en pico, aunque sobre algo.
+    fr: Incorporez l'œuf petit à petit, en battant. Arrêtez dès que la pâte brille et retombe de la cuillère en pointe, même s'il reste un peu d'œuf.
+    es: Incorpora el huevo poco a poco, batiendo. Detente en cuanto la masa brille y cuelgue de la cuchara en pico, aunque sobre algo de huevo.
   - timers: [{en: Choux, fr: Choux, es: Petisús}]
     en: Pipe walnut-sized mounds well apart and flatten the tips with a wet finger. Bake for 25–28 minutes without opening the door, until deep golden and firm.
     fr: Pochez des choux gros comme une noix, bien espacés, et aplatissez la pointe d'un doigt mouillé. Enfournez 25 à 28 minutes sans ouvrir, jusqu'à ce qu'ils soient fermes et bien dorés.

@@ -34,7 +34,7 @@ steps:
   - uses: [semolina]
     timers: [{en: Semolina, fr: Semoule, es: Sémola}]
     en: Add the semolina to the pan and stir over medium-low heat for 7–9 minutes, until it is the color of sand and smells nutty.
-    fr: Versez la semoule dans la cocotte et remuez 7 à 9 minutes à feu moyen-doux, jusqu'à ce qu'elle blondisse et sente la noisette.
+    fr: Versez la semoule dans la cocotte et remuez 7 à 9 minutes à feu assez doux, jusqu'à ce qu'elle blondisse et sente la noisette.
     es: Echa la sémola en la cazuela y remueve a fuego medio-bajo de 7 a 9 minutos, hasta que tome color de arena y huela a tostado.
   - timers: [{en: Thickening, fr: Cuisson, es: Cocción}]
     en: Turn the heat to low and pour in the syrup gradually, standing back, as it spits. Stir for 2–3 minutes, until the halwa comes away from the sides.

@@ -1,4 +1,4 @@
-title: {en: Spiced poached pears, fr: Poires pochées aux épices, es: Peras escalfadas con especias}
+title: {en: Spiced poached pears, fr: Poires pochées aux épices, es: Peras en almíbar con especias}
 short: {en: Poached pears, fr: Poires pochées, es: Peras especiadas}
 description:
   en: Whole pears, warm and translucent, in a syrup of cinnamon, anise and orange.
@@ -10,7 +10,7 @@ picture: pear
 vibes: [light, cozy]
 effort: medium
 servings: 4
-minutes: {active: 15, total: 55}
+minutes: {active: 15, total: 65}
 ingredients:
   - {item: orange, amount: 1}
   - {item: water, amount: 840 ml}
@@ -24,7 +24,7 @@ steps:
   - uses: [orange, water, sugar, cinnamon-stick, star-anise, clove]
     en: Pare the orange peel in strips and squeeze the juice into a 20 cm (8-inch) saucepan. Add the peel, water, sugar, cinnamon, star anise and cloves and bring to a simmer over medium heat.
     fr: Prélevez le zeste de l'orange en rubans et pressez-la dans une casserole de 20 cm (8 po). Ajoutez le zeste, l'eau, le sucre, la cannelle, la badiane et le girofle, et faites frémir à feu moyen.
-    es: Saca la piel de la naranja en tiras y exprímela en un cazo de 20 cm (8 pulgadas). Añade la piel, el agua, el azúcar, la canela, el anís y los clavos, y lleva a ebullición a fuego medio.
+    es: Saca la piel de la naranja en tiras y exprime el zumo en un cazo de 20 cm (8 pulgadas). Añade la piel, el agua, el azúcar, la canela, el anís y los clavos, y lleva a ebullición a fuego medio.
   - uses: [pear, lemon-juice]
     en: Peel firm pears, keeping the stems. Scoop out the cores from below, trim the bases flat and roll them in the lemon juice.
     fr: Épluchez des poires fermes en gardant la queue. Évidez-les par-dessous, égalisez leur base et roulez-les dans le jus de citron.
@@ -34,9 +34,9 @@ steps:
     fr: Couchez-les dans le sirop avec le jus de citron et couvrez d'un disque de papier cuisson. Pochez 20 à 25 minutes à feu doux en les retournant, jusqu'à ce qu'une lame entre sans résistance.
     es: Túmbalas en el almíbar con el zumo de limón y cúbrelas con un disco de papel de horno. Cuece a fuego bajo de 20 a 25 minutos, girándolas, hasta que el cuchillo entre sin resistencia.
   - timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
-    en: Lift the pears into a dish and cover them. Boil the liquid over high heat for 12–15 minutes, until it lightly coats a spoon.
-    fr: Réservez les poires à couvert. Faites réduire le jus 12 à 15 minutes à feu vif, jusqu'à ce qu'il nappe légèrement la cuillère.
-    es: Saca las peras y tápalas. Reduce el líquido a fuego fuerte de 12 a 15 minutos, hasta que cubra ligeramente la cuchara.
+    en: Lift the pears into a dish and cover them. Boil the liquid over high heat for 18–22 minutes, until it lightly coats a spoon.
+    fr: Réservez les poires à couvert. Faites réduire le jus 18 à 22 minutes à feu vif, jusqu'à ce qu'il nappe légèrement la cuillère.
+    es: Saca las peras y tápalas. Reduce el líquido a fuego fuerte de 18 a 22 minutos, hasta que cubra ligeramente la cuchara.
   - en: Stand the pears in shallow bowls and strain the hot syrup over them.
     fr: Dressez les poires debout dans des assiettes creuses et nappez-les du sirop chaud, filtré.
     es: Pon las peras de pie en platos hondos y báñalas con el almíbar caliente, colado.

@@ -6,7 +6,6 @@ description:
   es: Un bizcocho de dátiles oscuro y tierno, bañado en salsa de tofe caliente.
 cuisine: british
 category: cake
-picture: honey-pot
 vibes: [cozy, indulgent, comforting]
 effort: medium
 servings: 8
@@ -27,7 +26,7 @@ ingredients:
 steps:
   - uses: [date, baking-soda, water]
     timers: [{en: Dates, fr: Dattes, es: Dátiles}]
-    en: Cover the dates and baking soda with the boiling water and leave for 10 minutes, until soft enough to mash. Heat the oven to 180 °C (350 °F) and line a 20 cm (8-inch) square pan.
+    en: Cover the dates and baking soda with the boiling water and leave for 10 minutes, until soft, then mash. Heat the oven to 180 °C (350 °F) and line a 20 cm (8-inch) square pan.
     fr: Couvrez les dattes et le bicarbonate de l'eau bouillante et laissez ramollir 10 minutes, puis écrasez. Préchauffez le four à 180 °C (350 °F) et chemisez un moule carré de 20 cm (8 po).
     es: Cubre los dátiles y el bicarbonato con el agua hirviendo, déjalos 10 minutos, hasta que se ablanden, y cháfalos. Precalienta el horno a 180 °C (350 °F) y forra un molde cuadrado de 20 cm (8 pulgadas).
   - uses: [butter 1/2, brown-sugar 1/2, egg, vanilla]
@@ -42,7 +41,7 @@ steps:
   - timers: [{en: Sponge, fr: Gâteau, es: Bizcocho}]
     en: Pour into the pan and bake for 30–35 minutes, until springy and a skewer comes out clean.
     fr: Versez dans le moule et enfournez 30 à 35 minutes, jusqu'à ce que le gâteau soit souple et qu'une pique ressorte propre.
-    es: Vierte en el molde y hornea de 30 a 35 minutos, hasta que rebote al tocarlo y un palillo salga limpio.
+    es: Vierte en el molde y hornea de 30 a 35 minutos, hasta que recupere la forma al tocarlo y un palillo salga limpio.
   - uses: [butter 1/2, brown-sugar 1/2, salt 1/2, heavy-cream]
     timers: [{en: Sauce, fr: Caramel, es: Tofe}]
     en: Meanwhile, melt the remaining butter, sugar and salt with the cream over medium heat. Simmer for 3–4 minutes, stirring, until it coats the spoon.
@@ -51,4 +50,4 @@ steps:
   - timers: [{en: Soaking, fr: Repos, es: Reposo}]
     en: Prick the hot sponge all over, pour on a good ladleful of sauce and wait 10 minutes, until absorbed. Serve in squares with the rest of the sauce, hot.
     fr: Piquez le gâteau chaud, arrosez-le d'une bonne louche de sauce et laissez-le l'absorber 10 minutes. Servez en carrés, nappés du reste de sauce bien chaude.
-    es: Pincha el bizcocho caliente, riégalo con un buen cazo de salsa y espera 10 minutos a que la absorba. Sirve en cuadrados con el resto de la salsa caliente.
+    es: Pincha el bizcocho caliente, riégalo con un buen cucharón de salsa y espera 10 minutos a que la absorba. Sirve en cuadrados con el resto de la salsa caliente.

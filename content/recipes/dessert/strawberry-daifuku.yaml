@@ -35,7 +35,7 @@ steps:
   - uses: [cornstarch]
     timers: [{en: Cooling, fr: Repos, es: Reposo}]
     en: Scrape onto a tray thickly dusted with cornstarch and dust the top. Wait 5 minutes, until you can handle it, then cut a piece for each strawberry and stretch into palm-sized rounds.
-    fr: Versez sur un plateau couvert de fécule et poudrez le dessus. Attendez 5 minutes de pouvoir la toucher, puis coupez un morceau par fraise et étirez-le en un disque grand comme la paume.
+    fr: Versez sur un plateau couvert de fécule et poudrez le dessus. Laissez tiédir 5 minutes, jusqu'à pouvoir la toucher, puis coupez un morceau par fraise et étirez-le en un disque grand comme la paume.
     es: Vuélcala en una bandeja cubierta de maicena y espolvoréala. Espera 5 minutos, hasta que no queme, corta un trozo por fresa y estíralo en un disco del tamaño de la palma.
   - en: Brush off the loose starch. Set a strawberry tip down on each round, draw up the edges and pinch shut. Turn over and round it in your hands.
     fr: Brossez l'excédent de fécule. Posez une fraise pointe en bas sur chaque disque, remontez les bords et pincez pour fermer. Retournez et arrondissez entre vos mains.

@@ -30,7 +30,7 @@ steps:
   - uses: [flour, baking-powder, salt, sugar 1/2, butter]
     en: Mix the flour, baking powder, salt and remaining sugar. Rub in the butter until the largest bits are the size of peas.
     fr: Mélangez la farine, la levure, le sel et le reste du sucre. Sablez avec le beurre en laissant des morceaux gros comme des petits pois.
-    es: Mezcla la harina, la levadura, la sal y el resto del azúcar. Frota la mantequilla con los dedos hasta que queden trocitos como guisantes.
+    es: Mezcla la harina, la levadura, la sal y el resto del azúcar. Incorpora la mantequilla con los dedos hasta que queden trocitos como guisantes.
   - uses: [buttermilk]
     en: Stir in the buttermilk with a fork, keeping back a little to glaze. Pat the shaggy dough out on parchment, fold it over and pat to 2.5 cm (1 inch) thick. Cut a square per person and brush the tops.
     fr: Ajoutez le lait fermenté à la fourchette, en gardant de quoi dorer. Aplatissez la pâte sur du papier cuisson, repliez-la et tapotez-la sur 2,5 cm (1 po) d'épaisseur. Coupez un carré par personne et badigeonnez.
@@ -42,4 +42,4 @@ steps:
   - uses: [heavy-cream, vanilla]
     en: Whip the cream and vanilla to soft peaks. Split the shortcakes, pile on the berries with their juice and the cream, and put the lids back.
     fr: Montez la crème avec la vanille en chantilly souple. Ouvrez les shortcakes, garnissez-les de fraises, de leur jus et de crème, puis reposez le chapeau.
-    es: Monta la nata con la vainilla a picos blandos. Abre los panecillos, rellénalos con las fresas, su jugo y la nata, y vuelve a taparlos.
+    es: Monta la nata con la vainilla sin que quede muy firme. Abre los panecillos, rellénalos con las fresas, su jugo y la nata, y vuelve a taparlos.

@@ -23,7 +23,7 @@ steps:
   - uses: [black-sesame-seeds, sugar, coconut-oil]
     timers: [{en: Sesame, fr: Sésame, es: Sésamo}]
     en: Toast the sesame seeds in a dry pan over medium-low heat for 4 minutes, until they crackle. Cool a little, grind finely with the sugar and stir in the coconut oil.
-    fr: Torréfiez le sésame 4 minutes à sec, à feu moyen-doux, jusqu'à ce qu'il crépite. Laissez tiédir, mixez finement avec le sucre et ajoutez l'huile de coco.
+    fr: Torréfiez le sésame 4 minutes à sec, à feu assez doux, jusqu'à ce qu'il crépite. Laissez tiédir, mixez finement avec le sucre et ajoutez l'huile de coco.
     es: Tuesta el sésamo sin grasa a fuego medio-bajo 4 minutos, hasta que crepite. Deja que se temple, muélelo fino con el azúcar y añade el aceite de coco.
   - timers: [{en: Filling, fr: Farce, es: Relleno}]
     en: Spread on a plate and freeze for 15 minutes, until firm. Roll into marble-sized balls and return them to the freezer.
@@ -37,10 +37,10 @@ steps:
   - uses: [water 1/7, glutinous-rice-flour]
     en: Boil the remaining water and stir half of it into the rice flour. Let the rest cool a little, then knead in enough to make a smooth dough as soft as an earlobe.
     fr: Faites bouillir le reste de l'eau et mêlez-en la moitié à la farine de riz. Laissez tiédir le reste, puis ajoutez-en assez, en pétrissant, pour obtenir une pâte souple comme un lobe d'oreille.
-    es: Hierve el resto del agua y mezcla la mitad con la harina de arroz. Deja templar la demás y añade, amasando, la necesaria para lograr una masa lisa y blanda como el lóbulo de la oreja.
+    es: Hierve el resto del agua y mezcla la mitad con la harina de arroz. Deja templar la otra mitad y añade, amasando, la necesaria para lograr una masa lisa y blanda como el lóbulo de la oreja.
   - en: Cut a piece of dough for each ball of filling and keep them under a damp cloth. Press each into a cup, tuck in the filling, close and roll until no cracks show.
     fr: Coupez autant de morceaux de pâte que de billes et gardez-les sous un linge humide. Creusez chacun, glissez-y la farce, refermez et roulez sans laisser de fissure.
-    es: Corta un trozo de masa por cada bolita y tápalos con un paño húmedo. Ahueca cada uno, mete el relleno, cierra y rueda hasta que no se vean grietas.
+    es: Corta un trozo de masa por cada bolita y tápalos con un paño húmedo. Ahueca cada uno, mete el relleno, cierra y bolea hasta que no se vean grietas.
   - timers: [{en: Dumplings, fr: Tangyuan, es: Tangyuan}]
     en: Slip them into a large pot of boiling water and stir gently. Simmer over medium heat for 5–6 minutes, until they have floated up and swollen.
     fr: Plongez-les dans une grande casserole d'eau bouillante et remuez doucement. Laissez frémir 5 à 6 minutes à feu moyen, jusqu'à ce qu'ils flottent et aient gonflé.

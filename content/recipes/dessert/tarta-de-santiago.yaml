@@ -24,7 +24,7 @@ ingredients:
 steps:
   - uses: [butter]
     en: Heat the oven to 180 °C (350 °F). Butter a 25 cm (10-inch) springform pan and line the base with parchment.
-    fr: Préchauffez le four à 180 °C (350 °F). Graissez au beurre un moule à charnière de 25 cm (10 po) et tapissez le fond de papier cuisson.
+    fr: Préchauffez le four à 180 °C (350 °F). Beurrez un moule à charnière de 25 cm (10 po) et tapissez le fond de papier cuisson.
     es: Precalienta el horno a 180 °C (350 °F). Unta con mantequilla un molde desmontable de 25 cm (10 pulgadas) y forra la base con papel.
   - uses: [sugar, lemon-zest, egg]
     timers: [{en: Whisking, fr: Œufs, es: Batido}]

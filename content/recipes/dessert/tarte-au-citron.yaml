@@ -28,7 +28,7 @@ steps:
     timers: [{en: Dough, fr: Pâte, es: Masa}]
     en: Rub half the butter into the flour, powdered sugar and salt until sandy. Add the yolk and just enough of the water to bind. Flatten, wrap and refrigerate for 1 hour, until firm.
     fr: Sablez la farine, le sucre glace et le sel avec la moitié du beurre. Ajoutez le jaune et juste assez d'eau pour lier. Aplatissez, filmez et laissez raffermir 1 heure au frais.
-    es: Frota la mitad de la mantequilla con la harina, el azúcar glas y la sal hasta que parezca arena. Añade la yema y el agua justa para ligar. Aplasta, envuelve y enfría 1 hora, hasta que esté firme.
+    es: Trabaja con los dedos la mitad de la mantequilla con la harina, el azúcar glas y la sal hasta que parezca arena. Añade la yema y el agua justa para ligar. Aplasta, envuelve y enfría 1 hora, hasta que esté firme.
   - timers: [{en: Freezer, fr: Congélateur, es: Congelador}]
     en: Roll out thinly between sheets of parchment and line a 23 cm (9-inch) tart pan. Trim, prick and freeze for 15 minutes, until hard. Heat the oven to 180 °C (350 °F).
     fr: Abaissez finement entre des feuilles de papier cuisson et foncez un moule de 23 cm (9 po). Arasez, piquez et laissez durcir 15 minutes au congélateur. Préchauffez le four à 180 °C (350 °F).
@@ -36,11 +36,11 @@ steps:
   - timers: [{en: With weights, fr: Cuisson à blanc, es: Con peso}, {en: Uncovered, fr: Coloration, es: Sin peso}]
     en: Line with parchment, fill with pie weights and bake for 18 minutes, until the rim is set. Remove both and bake for 10–12 minutes more, until golden all over. Leave the oven on.
     fr: Garnissez de papier et de billes de cuisson et enfournez 18 minutes, jusqu'à ce que le bord soit pris. Retirez-les et poursuivez 10 à 12 minutes, pour bien dorer le fond. Laissez le four allumé.
-    es: Cubre con papel y peso, y hornea 18 minutos, hasta que el borde esté firme. Retíralos y hornea de 10 a 12 minutos más, hasta que se dore entera. No apagues el horno.
+    es: Cubre con papel y bolitas de hornear, y hornea 18 minutos, hasta que el borde esté firme. Retíralos y hornea de 10 a 12 minutos más, hasta que se dore entera. No apagues el horno.
   - uses: [sugar, lemon-zest, egg, lemon-juice]
     timers: [{en: Lemon cream, fr: Crème au citron, es: Crema de limón}]
     en: In a saucepan, whisk the sugar, zest and eggs, then add the lemon juice. Stir over medium-low heat for 8–10 minutes, without boiling, until it thickly coats the spoon, at 80 °C (175 °F).
-    fr: Dans une casserole, fouettez le sucre, le zeste et les œufs, puis ajoutez le jus de citron. Remuez 8 à 10 minutes à feu moyen-doux, sans bouillir, jusqu'à ce que la crème nappe bien, à 80 °C (175 °F).
+    fr: Dans une casserole, fouettez le sucre, le zeste et les œufs, puis ajoutez le jus de citron. Remuez 8 à 10 minutes à feu assez doux, sans laisser bouillir, jusqu'à ce que la crème nappe bien, à 80 °C (175 °F).
     es: En un cazo, bate el azúcar, la ralladura y los huevos, y añade el zumo de limón. Remueve a fuego medio-bajo de 8 a 10 minutos, sin que hierva, hasta que cubra bien la cuchara, a 80 °C (175 °F).
   - uses: [butter 1/2]
     timers: [{en: Tart, fr: Tarte, es: Tarta}]

@@ -31,9 +31,9 @@ steps:
     fr: Dans une poêle de 25 cm (10 po) allant au four, cuisez le sucre et l'eau 7 à 9 minutes à feu moyen sans remuer, jusqu'à une couleur ambrée. Hors du feu, ajoutez le beurre et le sel, en prenant garde aux projections.
     es: En una sartén de 25 cm (10 pulgadas) apta para horno, cuece el azúcar y el agua a fuego medio de 7 a 9 minutos sin remover, hasta que tome color ámbar. Fuera del fuego, añade la mantequilla y la sal, con cuidado porque salpica.
   - timers: [{en: Apples, fr: Pommes, es: Manzanas}]
-    en: Pack in the apples in tight, overlapping rings, without touching the caramel. Simmer over medium heat for 15–20 minutes, basting, until they have shrunk and the juices are syrupy.
-    fr: Serrez les pommes en rosace, sans toucher le caramel. Laissez confire 15 à 20 minutes à feu moyen en les arrosant, jusqu'à ce qu'elles se tassent et que le jus soit sirupeux.
-    es: Coloca las manzanas en círculos muy apretados, sin tocar el caramelo. Cuece a fuego medio de 15 a 20 minutos, regándolas, hasta que encojan y el jugo sea un almíbar.
+    en: Pack in the apples in tight, overlapping rings, keeping your fingers clear of the scalding caramel. Simmer over medium heat for 15–20 minutes, basting, until they have shrunk and the juices are syrupy.
+    fr: Serrez les pommes en rosace, sans mettre les doigts dans le caramel brûlant. Laissez confire 15 à 20 minutes à feu moyen en les arrosant, jusqu'à ce qu'elles se tassent et que le jus soit sirupeux.
+    es: Coloca las manzanas en círculos muy apretados, sin tocar con los dedos el caramelo, que quema. Cuece a fuego medio de 15 a 20 minutos, regándolas, hasta que encojan y el jugo sea un almíbar.
   - timers: [{en: Cooling, fr: Repos, es: Reposo}]
     en: Cool for 15 minutes, until no longer steaming, and heat the oven to 200 °C (400 °F). Lay the pastry on top, tuck the edge down around the fruit and cut a slit in the middle.
     fr: Laissez tiédir 15 minutes, jusqu'à ce qu'elles ne fument plus, et préchauffez le four à 200 °C (400 °F). Couvrez de la pâte, rentrez les bords et faites une entaille au centre.

@@ -10,7 +10,7 @@ picture: bread
 vibes: [comforting, indulgent]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 35}
+minutes: {active: 25, total: 35}
 ingredients:
   - {item: milk, amount: 480 ml}
   - {item: sugar, amount: 100 g}
@@ -30,7 +30,7 @@ steps:
     timers: [{en: Soaking, fr: Trempage, es: Remojo}]
     en: Cut the baguette on the diagonal into thumb-thick slices. Soak them in the milk for 8 minutes, turning once, until heavy and soft right through.
     fr: Coupez la baguette en biais, en tranches épaisses comme le pouce. Faites-les tremper 8 minutes dans le lait en les retournant, jusqu'à ce qu'elles soient imbibées à cœur.
-    es: Corta la barra de pan al bies en rebanadas de un dedo gordo. Remójalas en la leche 8 minutos, dándoles la vuelta, hasta que estén empapadas por dentro.
+    es: Corta la barra de pan al bies en rebanadas gruesas como el pulgar. Remójalas en la leche 8 minutos, dándoles la vuelta, hasta que estén empapadas por dentro.
   - uses: [olive-oil]
     en: Meanwhile, heat a finger's depth of mild olive oil in a deep 28 cm (11-inch) frying pan over medium heat to 175 °C (350 °F), when a crumb sizzles at once.
     fr: Pendant ce temps, chauffez un doigt d'huile d'olive douce à feu moyen dans une sauteuse de 28 cm (11 po), à 175 °C (350 °F). Une miette doit y grésiller aussitôt.

@@ -1,7 +1,7 @@
 title: {en: Tres leches cake, fr: Gâteau tres leches, es: Pastel de tres leches}
 short: {en: Tres leches, fr: Tres leches, es: Tres leches}
 description:
-  en: An airy sponge that drinks up sweet milk until every forkful is cool and wet.
+  en: An airy sponge that drinks up sweet milk until every forkful is cool and moist.
   fr: Un biscuit aérien gorgé de lait sucré, servi bien frais sous la crème fouettée.
   es: Un bizcocho ligero bien empapado en leche dulce, frío y cubierto de nata.
 cuisine: mexican
@@ -28,9 +28,9 @@ ingredients:
 steps:
   - uses: [butter, egg, sugar 1/3]
     timers: [{en: Whites, fr: Blancs, es: Claras}]
-    en: Heat the oven to 180 °C (350 °F) and butter only the base of a 23 × 33 cm (9 × 13-inch) dish. Beat the egg whites for 4 minutes, gradually adding the smaller share of the sugar, until firm and glossy.
-    fr: Préchauffez le four à 180 °C (350 °F) et passez du beurre sur le seul fond d'un plat de 23 × 33 cm (9 × 13 po). Montez les blancs d'œufs 4 minutes en ajoutant peu à peu la petite part du sucre, jusqu'à ce qu'ils soient fermes.
-    es: Precalienta el horno a 180 °C (350 °F) y unta con mantequilla solo el fondo de una fuente de 23 × 33 cm (9 × 13 pulgadas). Monta las claras de los huevos 4 minutos, añadiendo poco a poco la parte menor del azúcar, hasta que estén firmes.
+    en: Heat the oven to 180 °C (350 °F) and butter only the base of a 23 × 33 cm (9 × 13-inch) dish. Beat the egg whites for 4 minutes, gradually adding a third of the sugar, until firm and glossy.
+    fr: Préchauffez le four à 180 °C (350 °F) et beurrez seulement le fond d'un plat de 23 × 33 cm (9 × 13 po). Montez les blancs d'œufs 4 minutes en ajoutant peu à peu un tiers du sucre, jusqu'à ce qu'ils soient fermes.
+    es: Precalienta el horno a 180 °C (350 °F) y unta con mantequilla solo el fondo de una fuente de 23 × 33 cm (9 × 13 pulgadas). Monta las claras de los huevos 4 minutos, añadiendo poco a poco un tercio del azúcar, hasta que estén firmes.
   - uses: [sugar 2/3, milk, vanilla]
     timers: [{en: Yolks, fr: Jaunes, es: Yemas}]
     en: In another bowl, beat the yolks with the remaining sugar for 3 minutes, until pale and thick. Stir in the whole milk and vanilla.
@@ -43,12 +43,12 @@ steps:
   - timers: [{en: Sponge, fr: Biscuit, es: Bizcocho}, {en: Cooling, fr: Repos, es: Enfriado}]
     en: Bake for 22–25 minutes, until golden and springy. Cool in the dish for 30 minutes, until barely warm, then prick it all over with a fork.
     fr: Enfournez 22 à 25 minutes, jusqu'à ce que le biscuit soit doré et souple. Laissez tiédir 30 minutes dans le plat, puis piquez-le partout à la fourchette.
-    es: Hornea de 22 a 25 minutos, hasta que esté dorado y rebote al tocarlo. Déjalo templar 30 minutos en la fuente y pínchalo entero con un tenedor.
+    es: Hornea de 22 a 25 minutos, hasta que esté dorado y recupere la forma al tocarlo. Déjalo templar 30 minutos en la fuente y pínchalo entero con un tenedor.
   - uses: [condensed-milk, evaporated-milk, heavy-cream 1/4]
     timers: [{en: Soaking, fr: Au frais, es: Nevera}]
-    en: Whisk the condensed milk and evaporated milk with the smaller share of the cream. Pour slowly over the sponge, edges included. Cover and refrigerate for 6 hours, until it is all absorbed.
-    fr: Fouettez le lait concentré sucré, le lait concentré non sucré et la petite part de la crème. Versez lentement sur le biscuit, sans oublier les bords. Couvrez et réfrigérez 6 heures, jusqu'à ce que tout soit absorbé.
-    es: Mezcla la leche condensada y la leche evaporada con la parte menor de la nata. Vierte despacio sobre el bizcocho, también por los bordes. Tapa y deja 6 horas en la nevera, hasta que lo absorba todo.
+    en: Whisk the condensed milk and evaporated milk with a quarter of the cream. Pour slowly over the sponge, edges included. Cover and refrigerate for 6 hours, until it is all absorbed.
+    fr: Fouettez le lait concentré sucré, le lait concentré non sucré et un quart de la crème. Versez lentement sur le biscuit, sans oublier les bords. Couvrez et réfrigérez 6 heures, jusqu'à ce que tout soit absorbé.
+    es: Mezcla la leche condensada y la leche evaporada con un cuarto de la nata. Vierte despacio sobre el bizcocho, también por los bordes. Tapa y deja 6 horas en la nevera, hasta que lo absorba todo.
   - uses: [heavy-cream 3/4, cinnamon]
     en: Whip the remaining cream to soft peaks and spread it over the top. Dust with cinnamon and serve cold, in squares.
     fr: Montez le reste de la crème en chantilly souple et couvrez-en le gâteau. Poudrez de cannelle et servez bien frais, en carrés.

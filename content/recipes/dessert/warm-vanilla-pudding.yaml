@@ -3,7 +3,7 @@ short: {en: Vanilla pudding, fr: Crème vanille, es: Natillas}
 description:
   en: Silky stovetop custard, spooned up before it has time to cool.
   fr: Une crème soyeuse faite à la casserole, à manger sans la laisser refroidir.
-  es: Una crema sedosa hecha al cazo, para comer sin esperar a que se enfríe.
+  es: Una crema sedosa hecha en un cazo, para comer sin esperar a que se enfríe.
 cuisine: american
 category: cream
 picture: custard
