@@ -1,3 +1,4 @@
+import {writeAppIcons} from './assets/appIcons';
 import {writeIconFont} from './assets/iconFont';
 import {writeLicences} from './assets/licences';
 import {writePictures} from './assets/pictures';
@@ -5,4 +6,4 @@ import {writeSounds} from './assets/sounds';
 
 writeSounds();
 writeLicences();
-void Promise.all([writePictures(), writeIconFont()]);
+void Promise.all([writePictures(), writeIconFont(), writeAppIcons()]);
