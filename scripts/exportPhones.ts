@@ -1,0 +1,64 @@
+import {spawnSync} from 'node:child_process';
+import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+
+import {runExpo} from './expoCli';
+
+const BUDGET_BYTES = 8_500_000;
+const PHONES = ['ios', 'android'] as const;
+
+const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+interface ExportMetadata {
+  fileMetadata: Record<(typeof PHONES)[number], {bundle: string; assets: {path: string}[]}>;
+}
+
+/** React Native ships no compiler for some systems, such as Linux on Arm. */
+const canCompile = (): boolean => {
+  const file = HERMESC[process.platform];
+  if (!file) return false;
+  const compilers = join(require.resolve('hermes-compiler/package.json'), '../hermesc');
+  return spawnSync(join(compilers, file), ['-version']).status === 0;
+};
+
+const megabytes = (bytes: number): string => `${(bytes / 1e6).toFixed(2)} MB`;
+
+const checkSizes = (folder: string, codeKind: string): void => {
+  const metadata = readFileSync(join(folder, 'metadata.json'), 'utf8');
+  const {fileMetadata} = JSON.parse(metadata) as ExportMetadata;
+  const sizeOf = (path: string): number => statSync(join(folder, path)).size;
+
+  for (const phone of PHONES) {
+    const {bundle, assets} = fileMetadata[phone];
+    const codeBytes = sizeOf(bundle);
+    const assetBytes = assets.reduce((sum, {path}) => sum + sizeOf(path), 0);
+    const total = codeBytes + assetBytes;
+    const fits = total <= BUDGET_BYTES;
+    console.log(
+      `${phone}: ${megabytes(codeBytes)} of ${codeKind} + ${megabytes(assetBytes)} of assets = ` +
+        `${megabytes(total)}, ${fits ? 'within' : 'OVER'} the budget of ${megabytes(BUDGET_BYTES)}`,
+    );
+    if (!fits) process.exitCode = 1;
+  }
+};
+
+/** Catches the imports and syntax that only a browser accepts, and holds the app to its size. */
+const exportPhones = async (): Promise<void> => {
+  const folder = mkdtempSync(join(tmpdir(), 'forkspin-phones-'));
+  process.on('exit', () => rmSync(folder, {recursive: true, force: true}));
+  const bytecode = canCompile();
+  await runExpo([
+    'export',
+    ...PHONES.flatMap((phone) => ['--platform', phone]),
+    ...(bytecode ? [] : ['--no-bytecode']),
+    ...['--output-dir', folder],
+  ]);
+  checkSizes(folder, bytecode ? 'bytecode' : 'JavaScript (hermesc cannot run here)');
+};
+
+void exportPhones();
