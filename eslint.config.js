@@ -1,0 +1,106 @@
+const expo = require('eslint-config-expo/flat');
+const {defineConfig, globalIgnores} = require('eslint/config');
+const {configs} = require('typescript-eslint');
+
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**'];
+
+const VIEW_IMPORTS = [
+  'components',
+  'redux',
+  'device',
+  'domain',
+  'i18n',
+  'styles',
+  'navigation/routes.ts',
+];
+
+/** What each folder of src may import besides itself. */
+const LAYERS = {
+  navigation: ['screens', ...VIEW_IMPORTS],
+  screens: VIEW_IMPORTS,
+  components: VIEW_IMPORTS,
+  redux: ['dao', 'device', 'domain', 'i18n'],
+  dao: ['domain'],
+  device: ['domain'],
+  i18n: ['domain'],
+  styles: ['domain'],
+  domain: [],
+};
+
+const zones = Object.entries(LAYERS).map(([layer, others]) => {
+  const allowed = [...new Set([layer, ...others])];
+  return {
+    target: `./src/${layer}`,
+    from: './src',
+    except: allowed.map((path) => `./${path}`),
+    message: `src/${layer} may import only: ${allowed.join(', ')}.`,
+  };
+});
+
+// Node and browsers have these, so no test would notice that a phone crashes on them.
+const NOT_IN_HERMES = [
+  {property: 'toSorted'},
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({object: 'Intl', property})),
+  {object: 'Array', property: 'fromAsync'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Object', property: 'groupBy'},
+].map((builtIn) => ({...builtIn, message: 'Hermes cannot be relied on to have it.'}));
+
+module.exports = defineConfig(
+  globalIgnores([
+    '.expo',
+    'android',
+    'dist',
+    'generated',
+    'ios',
+    'playwright-report',
+    'test-results',
+  ]),
+  expo,
+  {files: ['*.js'], languageOptions: {globals: {__dirname: 'readonly'}}},
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [configs.recommendedTypeChecked],
+    languageOptions: {parserOptions: {projectService: true, tsconfigRootDir: __dirname}},
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', {ignoreRestSiblings: true}],
+      'import/no-cycle': ['error', {ignoreExternal: true}],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', {basePath: __dirname, zones}],
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+    },
+  },
+  {
+    files: ['src/domain/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@?(expo|react|redux)|@gorhom|@shopify|node:)|/generated/',
+              message: 'The domain is plain TypeScript, and is handed what it needs.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+);
