@@ -65,6 +65,13 @@ module.exports = defineConfig(
     'test-results',
   ]),
   expo,
+  // It mistakes `fc.string()` and `i18next.use()` for slips.
+  {rules: {'import/no-named-as-default-member': 'off'}},
+  // These run in Node, where no bundler has to find each variable by its name.
+  {
+    files: ['scripts/**', 'playwright.config.ts', ...TESTS],
+    rules: {'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off'},
+  },
   {files: ['*.js'], languageOptions: {globals: {__dirname: 'readonly'}}},
   {
     files: ['**/*.{ts,tsx}'],
