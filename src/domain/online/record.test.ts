@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {readRecord} from './record';
 import {readReply} from './reply';
 
@@ -24,6 +24,7 @@ describe('ordinary untidiness is read', () => {
       {image: {}, tags: 3, servings: 'lots'},
       {image: null, tags: [], servings: null},
     ],
+    ['control characters', {title: 'Leek soup\u0000'}, {title: 'Leek soup'}],
     ['tags in one string', {tags: 'Soup, Warm,,'}, {tags: ['Soup', 'Warm']}],
     ['tags in a list', {tags: [' Soup', null]}, {tags: ['Soup']}],
     ['servings as text', {servings: '6'}, {servings: 6}],

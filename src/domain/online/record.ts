@@ -20,7 +20,10 @@ export interface OnlineRecord {
 
 export type RecordResult = {record: OnlineRecord} | {reason: string};
 
-const oneLine = (text: string | number): string => String(text).replace(/\s+/g, ' ').trim();
+const oneLine = (text: string | number): string =>
+  String(text)
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 
 const NOT_TEXT = 'is not text';
 const Line = v.pipe(

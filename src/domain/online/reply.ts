@@ -1,7 +1,7 @@
 import {MAX_REPLY_BYTES, MAX_REPLY_RECORDS} from './limits';
 import {readRecord, type RawRecipe, type RecordResult} from './record';
 
-export type ReplyItem = RecordResult & {index: number};
+type ReplyItem = RecordResult & {index: number};
 
 export const REPLY_TOO_LARGE = `The reply is larger than ${MAX_REPLY_BYTES / 1024 / 1024} MB.`;
 

@@ -44,3 +44,10 @@ export const joinsRange = (
   // One word may come between: "entre unos 10 y 15".
   return [1, 2].some((back) => words.between.has(textAt(tokens, firstAt - back)));
 };
+
+/** Where a range's second number starts, past the rest of a join such as "-to-" or "y los". */
+export const afterJoin = (tokens: Token[], joinAt: number, words: CommonVocabulary): number => {
+  const isJoining = (word: string): boolean => words.to.has(word) || words.determiners.has(word);
+  const extra = [1, 2].findIndex((ahead) => !isJoining(textAt(tokens, joinAt + ahead)));
+  return joinAt + 1 + (extra < 0 ? 2 : extra);
+};

@@ -100,6 +100,8 @@ test.each<[Language, string, string, number | null]>([
   ['en', 'Add 2 and 10 minutes later stir', '10 minutes', null],
   ['fr', 'Cuire entre 1 et 1 h 30', '1 et 1 h 30', HOUR],
   ['fr', 'Cuire 25/30 min', '25/30 min', 25 * MIN],
+  ['en', 'A 5-to-7-minute boil', '5-to-7-minute', 5 * MIN],
+  ['es', 'Entre los 10 y los 15 minutos', '10 y los 15 minutos', 10 * MIN],
   ['es', 'Cocina de 2 a 3 minutos', '2 a 3 minutos', 2 * MIN],
 ])('place and lower bound in %s: %s', (language, text, written, fromSeconds) => {
   const start = text.indexOf(written);

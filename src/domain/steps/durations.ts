@@ -1,5 +1,5 @@
 import type {Language} from '../language';
-import {isDialSetting, joinsRange} from './commonWords';
+import {afterJoin, isDialSetting, joinsRange} from './commonWords';
 import {readCount} from './counts';
 import {HOUR, readTimeSpan, readUnitlessEnd, type TimeSpan} from './timeSpans';
 import {timeText, type TimeText} from './timeVocabulary';
@@ -39,9 +39,7 @@ const readRangeFromSpan = (text: TimeText, at: number, first: TimeSpan): TimeSpa
 const readRangeFromCount = (text: TimeText, at: number): TimeSpan | null => {
   const count = readCount(text, at);
   if (!count || !joinsRange(text.tokens, at, count.next, text.words)) return null;
-  // "10- to 15-minute"
-  const hasTwoJoins = text.words.to.has(textAt(text.tokens, count.next + 1));
-  const upper = readTimeSpan(text, count.next + (hasTwoJoins ? 2 : 1));
+  const upper = readTimeSpan(text, afterJoin(text.tokens, count.next, text.words));
   return upper && asRange(count.value * upper.unit, upper);
 };
 

@@ -1,6 +1,6 @@
 import type {Language} from '../language';
-import {isDialSetting, joinsRange} from './commonWords';
-import {heatText, type HeatText} from './heatVocabulary';
+import {afterJoin, isDialSetting, joinsRange} from './commonWords';
+import {heatVocabulary, type HeatText} from './heatVocabulary';
 import {toCelsius, type Scale} from './scales';
 import {isAttached, isElided, rangeOf, textAt, tokenize, type TextRange} from './tokens';
 import {LOWEST_UNMARKED, unnamedScale} from './unnamedScale';
@@ -78,7 +78,7 @@ const scaleOf = (text: HeatText, at: number, last: Degrees): Scale | null => {
 /** The second end of a range whose scale is given once: "150 to *180 °C*". */
 const readRangeEnd = (text: HeatText, at: number, first: Degrees): Degrees | null => {
   if (first.scale || !joinsRange(text.tokens, at, first.next, text.words)) return null;
-  const last = readDegrees(text, first.next + 1);
+  const last = readDegrees(text, afterJoin(text.tokens, first.next, text.words));
   if (!last || (first.hasSign && !last.hasSign && !last.scale)) return null;
   const [from, to] = [first.figure.value, last.figure.value];
   return Math.abs(to - from) <= Math.max(5, Math.min(from, to) / 2) ? last : null;
@@ -96,7 +96,7 @@ const scaleFromTwin = (text: HeatText, first: Degrees): Scale | null => {
 
 export const findHeatReadings = (written: string, language: Language): HeatReading[] => {
   const tokens = tokenize(written);
-  const text = heatText(tokens, language);
+  const text = {tokens, words: heatVocabulary(language)};
   const readings: HeatReading[] = [];
   let at = 0;
   while (at < tokens.length) {

@@ -1,8 +1,8 @@
-import type {Language} from '../language';
+import {lazilyByLanguage} from '../amounts/patterns';
 import {commonVocabulary, type CommonVocabulary} from './commonWords';
 import {textAt, type Token} from './tokens';
 import {HEAT_WORDS, type HeatWords} from './words/heat';
-import {perLanguage, wordSets} from './wordTables';
+import {wordSets} from './wordTables';
 
 type HeatVocabulary = Record<Exclude<keyof HeatWords, 'scaleHints'>, Set<string>> & {
   scaleHints?: Record<keyof NonNullable<HeatWords['scaleHints']>, Set<string>>;
@@ -14,23 +14,18 @@ export interface HeatText {
   words: HeatVocabulary & CommonVocabulary;
 }
 
-export const heatVocabulary: (language: Language) => HeatVocabulary = perLanguage(
-  HEAT_WORDS,
-  ({scaleHints, ...words}) => ({
+export const heatVocabulary = lazilyByLanguage((language): HeatText['words'] => {
+  const {scaleHints, ...words} = HEAT_WORDS[language];
+  return {
+    ...commonVocabulary(language),
     ...wordSets({
       ...words,
-
       celsius: `${words.celsius} c oc ℃`,
       fahrenheit: `${words.fahrenheit} f ℉`,
       restatements: `${words.restatements} / , ( ) [ ] - = |`,
     }),
     scaleHints: scaleHints && wordSets(scaleHints),
-  }),
-);
-
-export const heatText = (tokens: Token[], language: Language): HeatText => ({
-  tokens,
-  words: {...commonVocabulary(language), ...heatVocabulary(language)},
+  };
 });
 
 const SENTENCE_ENDS = new Set([...'.!?;\n']);

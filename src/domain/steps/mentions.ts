@@ -11,7 +11,7 @@ import {
 import type {TextRange} from './tokens';
 import {NAME_WORDS} from './words/names';
 
-export interface Mention extends TextRange {
+interface Mention extends TextRange {
   /** The `order` of the ingredient line. */
   order: number;
 }
@@ -38,8 +38,10 @@ const findMatches = (text: string, lines: IngredientLine[], language: Language):
     let longest: {candidates: Candidate[]; next: number} | undefined;
     let phrase = '';
     for (let next = from + 1; next <= Math.min(stems.length, from + LONGEST_NAME); next += 1) {
-      phrase += `${phrase && ' '}${stems[next - 1]?.stem}`;
-      const candidates = index.get(phrase);
+      const stem = stems[next - 1]?.stem ?? '';
+      if (!index.stems.has(stem)) break;
+      phrase = phrase ? `${phrase} ${stem}` : stem;
+      const candidates = index.candidates.get(phrase);
       if (candidates) longest = {candidates, next};
     }
     if (longest) {

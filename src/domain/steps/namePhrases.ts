@@ -25,14 +25,22 @@ export const LONGEST_NAME = 8;
 const stemOf = (word: string, {stemming}: NameWords): string =>
   stemming.reduce((stem, [ending, by]) => stem.replace(ending, by), word.toLowerCase());
 
-export const stemsOf = (text: string, language: Language): Stem[] =>
-  tokenize(text)
+/** Recipes use few words many times over, so each is stemmed once. */
+const knownStems = perLanguage(NAME_WORDS, () => new Map<string, string>());
+const MOST_KNOWN_STEMS = 10_000;
+
+export const stemsOf = (text: string, language: Language): Stem[] => {
+  const known = knownStems(language);
+  if (known.size > MOST_KNOWN_STEMS) known.clear();
+  return tokenize(text)
     .filter((token) => token.text !== '-' && token.text !== "'")
-    .map(({start, end}) => ({
-      stem: stemOf(text.slice(start, end), NAME_WORDS[language]),
-      start,
-      end,
-    }));
+    .map(({start, end}) => {
+      const word = text.slice(start, end);
+      const stem = known.get(word) ?? stemOf(word, NAME_WORDS[language]);
+      known.set(word, stem);
+      return {stem, start, end};
+    });
+};
 
 export const nameVocabulary: (language: Language) => NameVocabulary = perLanguage(
   NAME_WORDS,
@@ -84,7 +92,11 @@ const phrasesOf = (name: string, order: number, language: Language): [string, Ca
   );
 };
 
-type PhraseIndex = Map<string, Candidate[]>;
+interface PhraseIndex {
+  candidates: Map<string, Candidate[]>;
+  /** Every word of every name. A phrase ends at the first word that is not among them. */
+  stems: Set<string>;
+}
 
 // Every step of a recipe is searched for the same lines.
 const indexes = new WeakMap<IngredientLine[], {language: Language; index: PhraseIndex}>();
@@ -93,13 +105,14 @@ export const phraseIndex = (lines: IngredientLine[], language: Language): Phrase
   const known = indexes.get(lines);
   if (known?.language === language) return known.index;
 
-  const index: PhraseIndex = new Map();
+  const index: PhraseIndex = {candidates: new Map(), stems: new Set()};
   for (const line of lines) {
     const phrases = new Map(
       nameForms(line).flatMap((name) => phrasesOf(name, line.order, language)),
     );
     for (const [phrase, candidate] of phrases) {
-      index.set(phrase, [...(index.get(phrase) ?? []), candidate]);
+      index.candidates.set(phrase, [...(index.candidates.get(phrase) ?? []), candidate]);
+      candidate.nameStems.forEach((stem) => index.stems.add(stem));
     }
   }
   indexes.set(lines, {language, index});

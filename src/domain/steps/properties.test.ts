@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {onlineLine} from '../amounts/ingredientLine';
 import {UNIT_SYSTEMS} from '../amounts/types';
 import {LANGUAGES} from '../language';

@@ -1,6 +1,6 @@
 import type {UnitSystem} from '../amounts/types';
 import type {Language} from '../language';
-import {commonVocabulary} from './commonWords';
+
 import {applyEdits, wordEdit, type Edit} from './edits';
 import {findHeatReadings, type HeatReading} from './heatReadings';
 import {heatVocabulary} from './heatVocabulary';
@@ -19,10 +19,10 @@ const celsiusOf = ({figures, scale}: HeatReading): number => toCelsius(figures[0
 /** What lies between two readings: only a join, other settings of one list, or prose. */
 const gapBetween = (gap: string, language: Language): 'join' | 'settings' | 'prose' => {
   if (gap.length > LONGEST_GAP) return 'prose';
-  const {settings, restatements: joins} = heatVocabulary(language);
+  const {settings, dials, restatements: joins} = heatVocabulary(language);
   const rest = tokenize(gap).filter(({text}) => !joins.has(text));
   if (rest.length === 0) return 'join';
-  const {dials} = commonVocabulary(language);
+
   const isList = rest.every(
     ({text, kind}) => kind === 'digits' || settings.has(text) || dials.has(text),
   );

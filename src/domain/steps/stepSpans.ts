@@ -7,7 +7,7 @@ import {findMentions} from './mentions';
 import {showTemperatures} from './showTemperatures';
 import type {TextRange} from './tokens';
 
-export interface StepSpan {
+interface StepSpan {
   text: string;
   kind: 'plain' | 'ingredient' | 'time' | 'temperature';
 }

@@ -36,6 +36,7 @@ describe('findTemperatures', () => {
     ['a strength and a number', 'fr', 'Versez le rhum à 40° dans le moule n° 2', ''],
     ['a food processor', 'es', 'Programa 6 min/90º/vel 2', '90C'],
     ['a scale in words', 'es', 'Hornea a 190 grados centígrados', '190C'],
+    ['a range with articles', 'es', 'Entre los 170 y los 190 ºC', '170C 190C'],
     ['the fridge', 'es', 'Guarda a 4º', '4C'],
     ['ordinals and volumes', 'es', '1º Añade 100 c.c. de leche', ''],
     ['a turn', 'es', 'Gira la masa 90 grados', ''],

@@ -2,7 +2,7 @@ import {readAddedFraction, readCount, skipFillers, type Count} from './counts';
 import type {TimeText} from './timeVocabulary';
 import {isAttached, isElided, textAt} from './tokens';
 
-export const MINUTE = 60;
+const MINUTE = 60;
 export const HOUR = 3600;
 
 /** One length of time, such as "10 minutes" or "1 h 30". */

@@ -1,8 +1,9 @@
+import {lazilyByLanguage} from '../amounts/patterns';
 import type {Language} from '../language';
 import {commonVocabulary, type CommonVocabulary} from './commonWords';
 import type {Token} from './tokens';
 import {TIME_WORDS, type TimeWords} from './words/time';
-import {perLanguage, wordSet, wordValues} from './wordTables';
+import {wordSets, wordValues} from './wordTables';
 
 type TimeVocabulary = {
   [Key in keyof TimeWords]: TimeWords[Key] extends string ? Set<string> : Map<string, number>;
@@ -14,19 +15,19 @@ export interface TimeText {
   words: TimeVocabulary & CommonVocabulary;
 }
 
-const timeVocabulary = perLanguage(TIME_WORDS, (words): TimeVocabulary => ({
-  units: wordValues(words.units),
-  symbols: wordValues(words.symbols),
-  numbers: wordValues(words.numbers),
-  articles: wordSet(words.articles),
-  multiples: wordValues(words.multiples),
-  fillers: wordSet(words.fillers),
-  links: wordSet(words.links),
-  before: wordSet(words.before),
-  notBefore: wordSet(words.notBefore),
-}));
+const timeVocabulary = lazilyByLanguage((language): TimeText['words'] => {
+  const {units, symbols, numbers, multiples, ...lists} = TIME_WORDS[language];
+  return {
+    ...commonVocabulary(language),
+    ...wordSets(lists),
+    units: wordValues(units),
+    symbols: wordValues(symbols),
+    numbers: wordValues(numbers),
+    multiples: wordValues(multiples),
+  };
+});
 
 export const timeText = (tokens: Token[], language: Language): TimeText => ({
   tokens,
-  words: {...commonVocabulary(language), ...timeVocabulary(language)},
+  words: timeVocabulary(language),
 });

@@ -28,7 +28,9 @@ const foldWord = (word: string): string =>
 /** Cuts text into runs of digits, words and single marks. Spaces go; line breaks stay as marks. */
 export const tokenize = (text: string): Token[] => {
   const tokens: Token[] = [];
-  for (const {0: written, 1: digits, 2: word, index: start} of text.matchAll(TOKEN)) {
+  // Much faster than matchAll, which copies the pattern on every call.
+  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
+    const {0: written, 1: digits, 2: word, index: start} = match;
     const end = start + written.length;
     if (digits) tokens.push({text: digits, kind: 'digits', start, end});
     else if (word) tokens.push({text: foldWord(word), kind: 'word', start, end});

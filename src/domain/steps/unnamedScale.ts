@@ -3,7 +3,7 @@ import type {Scale} from './scales';
 import {textAt} from './tokens';
 
 /** A figure that names no scale, in the tokens from `at` up to `next`. */
-export interface UnscaledFigure {
+interface UnscaledFigure {
   value: number;
   hasSign: boolean;
   at: number;

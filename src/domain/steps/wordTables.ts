@@ -3,7 +3,7 @@ import type {Language, Translated} from '../language';
 import {tokenize} from './tokens';
 
 /** The words of a space-separated list, spelled as tokens are. */
-export const wordSet = (list: string): Set<string> =>
+const wordSet = (list: string): Set<string> =>
   new Set(tokenize(list).flatMap(({text}) => (text === '\n' ? [] : [text])));
 
 /** Turns `{60: 'min minute'}` into a look-up from each word to its number. */

@@ -8,7 +8,7 @@ export interface SpokenUnit {
   other: string;
 }
 
-export interface SpeechWords {
+interface SpeechWords {
   /** The longest first. */
   units: SpokenUnit[];
   to: string;
