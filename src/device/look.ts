@@ -1,0 +1,7 @@
+import type {Settings} from '../domain/settings/settings';
+
+export interface Look {
+  language: Settings['language'];
+  choice: Settings['theme'];
+  background: string;
+}
