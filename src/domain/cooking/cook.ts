@@ -56,7 +56,18 @@ export const beginCook = (
 export const isResumable = (cook: CookInProgress, now: number): boolean =>
   dayjs(now).diff(cook.updatedAt, 'hour') < RESUMABLE_HOURS;
 
-export const mealFrom = (
-  {id, recipeId, servings, mealType, vibe, effort}: Cook,
-  now: number,
-): MealLog => ({id, recipeId, servings, mealType, vibe, effort, cookedAt: now, rating: null});
+/** Leaves out any progress. */
+export const cookOf = ({id, recipeId, servings, mealType, vibe, effort}: Cook): Cook => ({
+  id,
+  recipeId,
+  servings,
+  mealType,
+  vibe,
+  effort,
+});
+
+export const mealFrom = (cook: Cook, now: number): MealLog => ({
+  ...cookOf(cook),
+  cookedAt: now,
+  rating: null,
+});

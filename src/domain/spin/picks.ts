@@ -1,4 +1,4 @@
-import type {Diet, Effort, MealType, Vibe} from '../recipes/tags';
+import {type Diet, type Effort, EFFORTS, type MealType, type Vibe, VIBES} from '../recipes/tags';
 import type {RecipeSummary} from '../recipes/types';
 
 export interface Filters {
@@ -27,3 +27,13 @@ export const matching = (recipes: RecipeSummary[], {vibe, effort}: Filters): Rec
   recipes.filter(
     (recipe) => (!vibe || recipe.vibes.includes(vibe)) && (!effort || recipe.effort === effort),
   );
+
+/** How many recipes each vibe would give with the picked effort, and each effort with the picked vibe. */
+export const matchCounts = (
+  recipes: RecipeSummary[],
+  picked: Filters,
+): Record<Vibe | Effort, number> =>
+  Object.fromEntries([
+    ...VIBES.map((vibe) => [vibe, matching(recipes, {...picked, vibe}).length]),
+    ...EFFORTS.map((effort) => [effort, matching(recipes, {...picked, effort}).length]),
+  ]) as Record<Vibe | Effort, number>;

@@ -31,3 +31,6 @@ export const bySoonest = (timers: Timer[]): Timer[] =>
       Number(a.state === 'paused') - Number(b.state === 'paused') ||
       secondsLeft(a, 0) - secondsLeft(b, 0),
   );
+
+export const nextEnd = (timers: Timer[]): number | null =>
+  bySoonest(timers).find((timer) => timer.state === 'running')?.endsAt ?? null;

@@ -1,0 +1,26 @@
+import {version} from '../../package.json';
+import type {OnlineRecord} from '../domain/online/record';
+import {recipeFromRecord} from '../domain/online/recipeFromRecord';
+import {summaryFromRecord} from '../domain/online/summaryFromRecord';
+import type {MealType} from '../domain/recipes/tags';
+import type {Recipe} from '../domain/recipes/types';
+import {lookUpIngredient as lookUp} from './lexicon';
+import type {CachedRecipe} from './onlineRecipes';
+import {imageOrigins} from './recipeSource';
+
+/** Another release may know other ingredients or allow other image origins. */
+export const THIS_BUILD = [version, ...imageOrigins].join(' ');
+
+export const toCached = (
+  record: OnlineRecord,
+  mealTypes: MealType[],
+  fetchedAt: number,
+): CachedRecipe => ({
+  record,
+  summary: summaryFromRecord(record, {mealTypes, lookUp, imageOrigins}),
+  readBy: THIS_BUILD,
+  fetchedAt,
+});
+
+export const recipeFromCached = ({record, summary, fetchedAt}: CachedRecipe): Recipe =>
+  recipeFromRecord(record, {mealTypes: summary.mealTypes, lookUp, imageOrigins, fetchedAt});

@@ -1,0 +1,26 @@
+import type {UnitSystem} from '../amounts/types';
+import {type WordedIngredient, wordIngredient} from '../amounts/wordIngredient';
+import type {IngredientShare, Recipe} from '../recipes/types';
+
+export interface Portioning {
+  servings: number;
+  units: UnitSystem;
+}
+
+export interface ScaledLine extends WordedIngredient {
+  order: number;
+}
+
+/** The lines that `uses` names, or else all of them, worded for these servings and units. */
+export const scaledLines = (
+  recipe: Recipe,
+  {servings, units}: Portioning,
+  uses: IngredientShare[] = recipe.ingredients.map(({order}) => ({order, share: 1})),
+): ScaledLine[] =>
+  uses.flatMap(({order, share}) => {
+    const line = recipe.ingredients[order];
+    const factor = (servings / recipe.baseServings) * share;
+    return line
+      ? [{order, ...wordIngredient(line, {factor, units, language: recipe.language})}]
+      : [];
+  });

@@ -1,0 +1,56 @@
+import {freeze} from '@reduxjs/toolkit';
+
+import {deleteDatabase, NewerDatabaseError} from '../../../dao/database';
+import {readDocuments} from '../../../dao/documents';
+import {readFavorites, readMeals, readNotes} from '../../../dao/history';
+import {readOnlineSummaries} from '../../../dao/onlineRecipes';
+import {deviceSettings} from '../../../device/locale';
+import {libraryLoaded, opened} from '../../lifecycle';
+import type {AppThunk} from '../../store';
+import {messageChanged, openFailed} from './slice';
+
+const failed = (error: unknown): ReturnType<typeof openFailed> =>
+  openFailed(error instanceof NewerDatabaseError ? 'newer' : 'unreadable');
+
+export const openApp = (): AppThunk => async (dispatch) => {
+  try {
+    const {settings, kitchen} = await readDocuments();
+    dispatch(
+      opened({
+        settings: {...deviceSettings(), ...settings},
+        timers: kitchen.timers ?? [],
+        cook: kitchen.cook ?? null,
+      }),
+    );
+  } catch (error) {
+    dispatch(failed(error));
+  }
+};
+
+export const loadLibrary = (): AppThunk => async (dispatch) => {
+  try {
+    const [favorites, notes, meals, onlineRecipes] = await Promise.all([
+      readFavorites(),
+      readNotes(),
+      readMeals(),
+      readOnlineSummaries(),
+    ]);
+    // A frozen list is one that Immer does not walk.
+    dispatch(
+      libraryLoaded({favorites, notes, meals: freeze(meals), onlineRecipes: freeze(onlineRecipes)}),
+    );
+  } catch (error) {
+    dispatch(failed(error));
+  }
+};
+
+/** Resolves to whether the file that would not open is gone. */
+export const discardDatabase = (): AppThunk<Promise<boolean>> => async (dispatch) => {
+  try {
+    await deleteDatabase();
+    return true;
+  } catch {
+    dispatch(messageChanged('clearFailed'));
+    return false;
+  }
+};

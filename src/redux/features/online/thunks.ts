@@ -1,0 +1,102 @@
+import {logLocally} from '../../../dao/errorLog';
+import * as cache from '../../../dao/onlineRecipes';
+import {recipeSource} from '../../../dao/recipeSource';
+import {THIS_BUILD, toCached} from '../../../dao/recordReader';
+import type {RawRecipe} from '../../../domain/online/record';
+import {readReply} from '../../../domain/online/reply';
+import {onlineRecipeId} from '../../../domain/online/summaryFromRecord';
+import type {MealType} from '../../../domain/recipes/tags';
+import {createSerialQueue} from '../../../domain/serialQueue';
+import type {AppThunk} from '../../store';
+import {bodyRead, fetchBegan, fetchFailed, fetchSucceeded, summariesRead} from './slice';
+
+const FRESH_FOR_MS = 15 * 60 * 1000;
+/** Records are read for this long at a time. The write that follows lets the screen catch up. */
+const SLICE_MS = 12;
+
+// Replies are stored one at a time, so that each adds its meal type to what the last one left.
+const enqueue = createSerialQueue();
+
+const rereadSummaries =
+  (isWanted: () => boolean): AppThunk =>
+  async (dispatch) => {
+    const summaries = await cache.readOnlineSummaries();
+    if (isWanted()) dispatch(summariesRead(summaries));
+  };
+
+/** Gives a check that turns false once the user has begun to clear their data. */
+const untilWipe = (): AppThunk<() => boolean> => (_, getState) => {
+  const {wipeCount} = getState().app;
+  return () => getState().app.wipeCount === wipeCount;
+};
+
+const storeReply =
+  (reply: RawRecipe[], mealType: MealType, isWanted: () => boolean): AppThunk =>
+  async (dispatch, getState) => {
+    const knownFor = new Map(getState().online.summaries.map(({id, mealTypes}) => [id, mealTypes]));
+    const fetchedAt = Date.now();
+    const skipped: string[] = [];
+    const slice: cache.CachedRecipe[] = [];
+    let sliceBegan = performance.now();
+
+    for (const item of readReply(reply)) {
+      if ('record' in item) {
+        const earlier = knownFor.get(onlineRecipeId(item.record)) ?? [];
+        slice.push(toCached(item.record, [...new Set([...earlier, mealType])], fetchedAt));
+      } else {
+        skipped.push(`Skipped ${mealType} record ${item.index}: ${item.reason}`);
+      }
+      if (item.index < reply.length - 1 && performance.now() - sliceBegan < SLICE_MS) continue;
+      if (!isWanted()) return;
+      await cache.upsertCachedRecipes(slice.splice(0));
+      sliceBegan = performance.now();
+    }
+
+    if (isWanted() && skipped.length > 0) await logLocally(skipped);
+    await cache.evictUntouchedRecipes();
+    await dispatch(rereadSummaries(isWanted));
+  };
+
+/** Runs in the background: nothing on screen waits for it. */
+export const refreshRecipes =
+  (mealType: MealType): AppThunk =>
+  async (dispatch, getState) => {
+    const {askedAt} = getState().online;
+    const now = Date.now();
+    if (Math.abs(now - (askedAt[mealType] ?? 0)) < FRESH_FOR_MS) return;
+
+    const isWanted = dispatch(untilWipe());
+    dispatch(fetchBegan({mealType, now}));
+    try {
+      const reply = await recipeSource.fetchRecipes(mealType);
+      await enqueue(() => dispatch(storeReply(reply, mealType, isWanted)));
+      dispatch(fetchSucceeded());
+    } catch (error) {
+      if (!isWanted()) return;
+      dispatch(fetchFailed(mealType));
+      await logLocally([`No ${mealType} recipes were stored: ${String(error)}`]);
+    }
+  };
+
+/** Brings the diets, vibes and images of recipes cached by another release up to this one's rules. */
+export const resummarizeCache = (): AppThunk => (dispatch) => {
+  const isWanted = dispatch(untilWipe());
+  return enqueue(async () => {
+    let stale = await cache.readSomeFromOtherBuilds(THIS_BUILD);
+    if (stale.length === 0) return;
+    while (stale.length > 0 && isWanted()) {
+      await cache.upsertCachedRecipes(
+        stale.map(({record, summary, fetchedAt}) => toCached(record, summary.mealTypes, fetchedAt)),
+      );
+      stale = await cache.readSomeFromOtherBuilds(THIS_BUILD);
+    }
+    await dispatch(rereadSummaries(isWanted));
+  }).catch((error: unknown) => logLocally([`The cache was not read again: ${String(error)}`]));
+};
+
+export const loadOnlineRecipe =
+  (id: string): AppThunk =>
+  async (dispatch) => {
+    const cached = await cache.readCachedRecipe(id).catch(() => undefined);
+    dispatch(bodyRead({id, cached: cached ?? null}));
+  };

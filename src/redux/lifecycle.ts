@@ -1,0 +1,26 @@
+import {createAction} from '@reduxjs/toolkit';
+
+import type {CookInProgress} from '../domain/cooking/cook';
+import type {Favorite, MealLog, Note} from '../domain/history/types';
+import type {RecipeSummary} from '../domain/recipes/types';
+import type {Settings} from '../domain/settings/settings';
+import type {Timer} from '../domain/timers/timer';
+
+// The moments that several slices answer.
+
+/** What the first screen needs has been read. */
+export const opened = createAction<{
+  settings: Settings;
+  timers: Timer[];
+  cook: CookInProgress | null;
+}>('opened');
+
+/** What grows with use has been read, after the first screen. */
+export const libraryLoaded = createAction<{
+  favorites: Favorite[];
+  notes: Note[];
+  meals: MealLog[];
+  onlineRecipes: RecipeSummary[];
+}>('libraryLoaded');
+
+export const dataCleared = createAction<{settings: Settings}>('dataCleared');
