@@ -1,0 +1,41 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ActionButton} from './ActionButton';
+import {ConfirmDialog} from './Dialog';
+
+type Question = 'first' | 'second';
+
+/** Asks twice before it calls `onClear`. */
+export const ClearDataButton = ({onClear}: {onClear: () => void}): ReactElement => {
+  const {t} = useTranslation();
+  const [question, setQuestion] = useState<Question | null>(null);
+
+  const confirm = (): void => {
+    setQuestion(question === 'first' ? 'second' : null);
+    if (question === 'second') onClear();
+  };
+
+  return (
+    <>
+      <ActionButton
+        look="danger"
+        icon="delete-outline"
+        label={t('clearData.button')}
+        onPress={() => setQuestion('first')}
+      />
+      {question && (
+        <ConfirmDialog
+          key={question}
+          title={t(`clearData.${question}.title`)}
+          explanation={t(`clearData.${question}.explanation`)}
+          confirmLabel={t(`clearData.${question}.confirm`)}
+          // The second button stands elsewhere, so that a double tap cannot answer both.
+          confirmFirst={question === 'second'}
+          onConfirm={confirm}
+          onDismiss={() => setQuestion(null)}
+        />
+      )}
+    </>
+  );
+};

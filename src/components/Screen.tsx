@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {layout} from '../styles/layout';
+import {usePalette} from '../styles/themes';
+import {IconAction} from './IconAction';
+import {TimerBadge} from './timers/TimerBadge';
+
+interface Props {
+  title: string;
+  /** A screen over the tabs has a Back button, and keeps clear of the home bar itself. */
+  stacked?: boolean;
+  /** In the app bar, before the timers. */
+  action?: ReactNode;
+  /** Stays in reach while the content scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export const Screen = ({title, stacked, action, footer, children}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const colors = usePalette();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const sides = {paddingLeft: insets.left, paddingRight: insets.right};
+
+  return (
+    <View
+      style={[
+        layout.fill,
+        {backgroundColor: colors.background, paddingBottom: stacked ? insets.bottom : 0},
+      ]}
+    >
+      <View role="banner" style={[sides, {backgroundColor: colors.bar, paddingTop: insets.top}]}>
+        <View style={styles.bar}>
+          {stacked && (
+            <IconAction
+              icon="arrow-left"
+              label={t('common.goBack')}
+              color={colors.onBar}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <Text role="heading" variant="titleLarge" style={[styles.title, {color: colors.onBar}]}>
+            {title}
+          </Text>
+          <View style={styles.actions}>
+            {action}
+            <TimerBadge />
+          </View>
+        </View>
+      </View>
+      <View role="main" style={[layout.fill, sides]}>
+        <View style={layout.fill}>{children}</View>
+        {footer && <View style={[layout.column, styles.footer]}>{footer}</View>}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+  },
+  title: {maxWidth: '100%', paddingHorizontal: 8, fontSize: 20, fontWeight: '500'},
+  actions: {flexDirection: 'row', alignItems: 'center', gap: 4, marginLeft: 'auto'},
+  footer: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 8, paddingBottom: 12},
+});

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type StyleProp, type TextStyle} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {clockFace} from '../../domain/timers/clockFace';
+import type {Timer} from '../../domain/timers/timer';
+import {layout} from '../../styles/layout';
+import {useSecondsLeft} from './useSecondsLeft';
+
+interface Props {
+  timer: Timer;
+  /** Digits alone, for where there is no room for words. */
+  brief?: boolean;
+  style?: StyleProp<TextStyle>;
+}
+
+export const Countdown = ({timer, brief, style}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const left = useSecondsLeft(timer);
+  const time = clockFace(Math.abs(left));
+
+  const describe = (): string => {
+    if (brief) return left < 0 ? `−${time}` : time;
+    if (timer.state === 'paused') return t('timers.paused', {time});
+    if (left <= 0) return t('timers.endedAgo', {time});
+    return left <= timer.checkSec ? t('timers.checkNow', {time}) : time;
+  };
+
+  return (
+    <Text role="timer" variant="titleMedium" style={[layout.digits, layout.shrink, style]}>
+      {describe()}
+    </Text>
+  );
+};

@@ -1,0 +1,56 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {bySoonest} from '../../domain/timers/timerList';
+import {sheetToggled} from '../../redux/features/timers/slice';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {usePalette} from '../../styles/themes';
+import {Icon} from '../Icon';
+import {IconAction} from '../IconAction';
+import {Touchable} from '../Touchable';
+import {Countdown} from './Countdown';
+
+/** Floats on the app bar, the one place where it can cover no control, and opens the sheet. */
+export const TimerBadge = memo(function TimerBadge(): ReactElement {
+  const {t} = useTranslation();
+  const colors = usePalette();
+  const dispatch = useAppDispatch();
+  const timers = useAppSelector((state) => state.timers.list);
+  const [soonest] = bySoonest(timers);
+  const open = (): void => void dispatch(sheetToggled(true));
+
+  if (!soonest)
+    return (
+      <IconAction
+        icon="timer-outline"
+        label={t('timers.title')}
+        color={colors.onBar}
+        onPress={open}
+      />
+    );
+  return (
+    <Touchable
+      aria-label={t('timers.badge', {count: timers.length, label: soonest.label})}
+      onPress={open}
+      style={[styles.badge, {backgroundColor: colors.accent}]}
+    >
+      <Icon
+        name={soonest.state === 'paused' ? 'pause' : 'timer-outline'}
+        color={colors.onAccent}
+        size={18}
+      />
+      <Countdown brief timer={soonest} style={{color: colors.onAccent}} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    gap: 4,
+    paddingHorizontal: 12,
+    borderRadius: 22,
+    boxShadow: '0 2px 6px rgba(0, 0, 0, 0.35)',
+  },
+});
