@@ -1,0 +1,86 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {Illustration} from '../../components/Picture';
+import {Touchable} from '../../components/Touchable';
+import {Heading} from '../../components/Typography';
+import {MEAL_TYPES, type MealType} from '../../domain/recipes/tags';
+import {mealTypePicked} from '../../redux/features/picks/slice';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {MEAL_PICTURES} from '../../styles/artwork';
+import {CARD_RADIUS, layout} from '../../styles/layout';
+import {usePalette} from '../../styles/themes';
+import {DietPicker} from './DietPicker';
+import {ThreeColumns} from './ThreeColumns';
+
+const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
+  const {t} = useTranslation();
+  const colors = usePalette();
+  const dispatch = useAppDispatch();
+  const checked = useAppSelector((state) => state.picks.mealType === mealType);
+  const isNow = useAppSelector((state) => state.picks.band.mealType === mealType);
+  const name = t(`mealType.${mealType}`);
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={checked}
+      aria-label={isNow ? `${name}, ${t('home.now')}` : name}
+      onPress={() => dispatch(mealTypePicked(mealType))}
+      style={[
+        styles.tile,
+        checked
+          ? {backgroundColor: colors.primaryContainer, borderColor: colors.primary}
+          : {backgroundColor: colors.surface, borderColor: colors.surfaceVariant},
+      ]}
+    >
+      <Illustration name={MEAL_PICTURES[mealType]} size={44} />
+      <Text variant="labelLarge" style={[styles.name, checked && layout.bold]}>
+        {name}
+      </Text>
+      {isNow && (
+        <Text
+          variant="labelSmall"
+          maxFontSizeMultiplier={1.3}
+          style={[styles.now, {backgroundColor: colors.accent, color: colors.onAccent}]}
+        >
+          {t('home.now')}
+        </Text>
+      )}
+    </Touchable>
+  );
+};
+
+export const MealPicker = (): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <View style={layout.stack}>
+      <DietPicker>
+        <Heading>{t('home.meal')}</Heading>
+      </DietPicker>
+      <ThreeColumns role="radiogroup" aria-label={t('home.meal')}>
+        {MEAL_TYPES.map((mealType) => (
+          <MealTile key={mealType} mealType={mealType} />
+        ))}
+      </ThreeColumns>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {flexGrow: 1, borderWidth: 2, borderRadius: CARD_RADIUS, paddingTop: 8, paddingBottom: 4},
+  name: {fontSize: 13, letterSpacing: 0, textAlign: 'center'},
+  now: {
+    position: 'absolute',
+    top: -8,
+    right: -4,
+    overflow: 'hidden',
+    borderRadius: 9,
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    letterSpacing: 0,
+    fontWeight: '700',
+  },
+});
