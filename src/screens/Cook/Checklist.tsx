@@ -1,0 +1,58 @@
+import {memo, type ReactElement, useDeferredValue} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Icon} from '../../components/Icon';
+import {IngredientRow} from '../../components/IngredientRow';
+import {Touchable} from '../../components/Touchable';
+import {Heading} from '../../components/Typography';
+import {type Portioning, scaledLines} from '../../domain/cooking/scaledLines';
+import type {Recipe} from '../../domain/recipes/types';
+import {usePalette} from '../../styles/themes';
+
+interface Props extends Portioning {
+  recipe: Recipe;
+  ticked: number[];
+  onTick: (order: number) => void;
+}
+
+export const Checklist = memo(function Checklist({
+  recipe,
+  servings,
+  units,
+  ticked,
+  onTick,
+}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const colors = usePalette();
+  // The step comes first; this list follows a frame later.
+  if (!useDeferredValue(true, false)) return null;
+
+  return (
+    <View>
+      <Heading variant="titleSmall">{t('cook.allIngredients', {count: servings})}</Heading>
+      {scaledLines(recipe, {servings, units}).map(({order, amount, rest, hint}) => {
+        const checked = ticked.includes(order);
+        return (
+          <Touchable
+            key={order}
+            role="checkbox"
+            aria-checked={checked}
+            onPress={() => onTick(order)}
+            style={styles.row}
+          >
+            <Icon
+              name={checked ? 'check-circle' : 'checkbox-blank-circle-outline'}
+              color={checked ? colors.primary : colors.outline}
+            />
+            <IngredientRow amount={amount} rest={rest} hint={hint} struck={checked} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 12},
+});

@@ -1,0 +1,40 @@
+import {type ReactElement, useDeferredValue, useEffect, useRef, useState} from 'react';
+import {View} from 'react-native';
+import PagerView from 'react-native-pager-view';
+
+import {layout} from '../../styles/layout';
+import type {PagerProps} from './pagerProps';
+
+export const Pager = ({count, current, enabled, onTurn, children}: PagerProps): ReactElement => {
+  const pager = useRef<PagerView>(null);
+  const [initialPage] = useState(current);
+  const shown = useRef(current);
+  // Only the neighbours are drawn, and after the page itself.
+  const settled = useDeferredValue(current, -Infinity);
+
+  useEffect(() => {
+    // Without animation, as an animated turn reports late and would undo a quick second tap.
+    if (shown.current !== current) pager.current?.setPageWithoutAnimation(current);
+    shown.current = current;
+  }, [current]);
+
+  return (
+    <PagerView
+      ref={pager}
+      testID="step-pager"
+      style={layout.fill}
+      initialPage={initialPage}
+      scrollEnabled={enabled}
+      onPageSelected={({nativeEvent: {position}}) => {
+        shown.current = position;
+        onTurn(position);
+      }}
+    >
+      {Array.from({length: count}, (_, page) => (
+        <View key={page} collapsable={false} aria-hidden={page !== current}>
+          {(page === current || Math.abs(page - settled) <= 1) && children(page)}
+        </View>
+      ))}
+    </PagerView>
+  );
+};

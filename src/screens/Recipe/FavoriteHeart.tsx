@@ -1,0 +1,28 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {IconAction} from '../../components/IconAction';
+import {addFavorite, removeFavorite} from '../../redux/features/history/thunks';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {usePalette} from '../../styles/themes';
+
+export const FavoriteHeart = memo(function FavoriteHeart({
+  recipeId,
+}: {
+  recipeId: string;
+}): ReactElement {
+  const {t} = useTranslation();
+  const colors = usePalette();
+  const dispatch = useAppDispatch();
+  const saved = useAppSelector((state) =>
+    state.history.favorites.some((one) => one.recipeId === recipeId),
+  );
+  return (
+    <IconAction
+      icon={saved ? 'heart' : 'heart-outline'}
+      label={t(saved ? 'recipe.removeFavorite' : 'recipe.addFavorite')}
+      color={saved ? colors.accent : colors.onBar}
+      onPress={() => void dispatch(saved ? removeFavorite(recipeId) : addFavorite(recipeId))}
+    />
+  );
+});

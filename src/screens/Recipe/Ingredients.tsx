@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Card} from '../../components/Card';
+import {IngredientRow} from '../../components/IngredientRow';
+import {Notice} from '../../components/Notice';
+import {Stepper} from '../../components/Stepper';
+import {Aside, Heading} from '../../components/Typography';
+import {UnitsToggle} from '../../components/UnitsToggle';
+import {scaledLines} from '../../domain/cooking/scaledLines';
+import {MAX_SERVINGS, MIN_SERVINGS} from '../../domain/recipes/servings';
+import type {Recipe} from '../../domain/recipes/types';
+import {useAppSelector} from '../../redux/hooks';
+import {layout} from '../../styles/layout';
+
+interface Props {
+  recipe: Recipe;
+  servings: number;
+  onServings: (servings: number) => void;
+}
+
+export const Ingredients = ({recipe, servings, onServings}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const units = useAppSelector((state) => state.settings.units);
+  const base = {count: recipe.baseServings};
+
+  return (
+    <Card>
+      <View style={layout.spread}>
+        <Heading>{t('recipe.ingredients')}</Heading>
+        <UnitsToggle />
+      </View>
+      <Stepper
+        value={t('recipe.servings', {count: servings})}
+        down={{label: t('recipe.fewerServings'), possible: servings > MIN_SERVINGS}}
+        up={{label: t('recipe.moreServings'), possible: servings < MAX_SERVINGS}}
+        onStep={(direction) => onServings(servings + direction)}
+      />
+      {recipe.servingsEstimated && <Aside>{t('recipe.estimated', base)}</Aside>}
+      <View>
+        {scaledLines(recipe, {servings, units}).map(({order, amount, rest, hint}) => (
+          <IngredientRow key={order} amount={amount} rest={rest} hint={hint} />
+        ))}
+      </View>
+      {recipe.dependsOnPan && servings !== recipe.baseServings && (
+        <Notice text={t('recipe.pan', base)} />
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,73 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {RecipePicture} from '../../components/Picture';
+import {Tag, VibeTag} from '../../components/Tag';
+import {Aside, Heading} from '../../components/Typography';
+import {DIETS, type MealType} from '../../domain/recipes/tags';
+import type {Recipe} from '../../domain/recipes/types';
+import {categoryName, cuisineName, lengthOfTime} from '../../i18n/phrases';
+import {layout} from '../../styles/layout';
+import {usePalette} from '../../styles/themes';
+
+interface Props {
+  recipe: Recipe;
+  mealType: MealType;
+}
+
+export const Overview = memo(function Overview({recipe, mealType}: Props): ReactElement {
+  const {t} = useTranslation();
+  const colors = usePalette();
+  const {category, cuisine, totalMinutes, activeMinutes, vibes} = recipe;
+  const strictestDiet = DIETS.filter((diet) => recipe.diets.includes(diet)).pop();
+  const kinds = [
+    t(`mealType.${mealType}`),
+    category && categoryName(t, category),
+    cuisine && cuisineName(t, cuisine),
+  ];
+
+  return (
+    <>
+      <View style={[styles.hero, {backgroundColor: colors.vibes[vibes[0] ?? 'fresh'].fill}]}>
+        <RecipePicture recipe={recipe} size={128} photoStyle={styles.photo} />
+      </View>
+      <View style={[layout.column, styles.text]}>
+        <Aside variant="labelLarge">{kinds.filter(Boolean).join(' · ')}</Aside>
+        <Heading variant="headlineSmall">{recipe.title}</Heading>
+        {recipe.description && (
+          <Aside variant="bodyLarge" style={styles.description}>
+            {recipe.description}
+          </Aside>
+        )}
+        <View style={[layout.wrap, styles.tags]}>
+          <Tag icon="chef-hat" label={t(`effort.${recipe.effort}`)} />
+          {totalMinutes !== null && activeMinutes !== null && (
+            <Tag
+              icon="clock-outline"
+              label={t('recipe.times', {
+                total: lengthOfTime(t, totalMinutes * 60),
+                active: lengthOfTime(t, activeMinutes * 60),
+              })}
+            />
+          )}
+          {vibes.map((vibe) => (
+            <VibeTag key={vibe} vibe={vibe} />
+          ))}
+          {strictestDiet && <Tag icon="sprout" label={t(`diet.${strictestDiet}`)} />}
+          {recipe.source === 'online' && (
+            <Tag icon="translate" label={t('recipe.originalLanguage')} />
+          )}
+        </View>
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  hero: {minHeight: 168, alignItems: 'center', justifyContent: 'center'},
+  photo: {width: '100%', height: 260},
+  text: {gap: 4, paddingBottom: 0},
+  description: {letterSpacing: 0},
+  tags: {gap: 6, marginTop: 6},
+});

@@ -1,0 +1,59 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {Card} from '../../components/Card';
+import {IconAction} from '../../components/IconAction';
+import {Countdown} from '../../components/timers/Countdown';
+import {cancel, pause, resume, type Timer} from '../../domain/timers/timer';
+import {changeTimer} from '../../redux/features/timers/thunks';
+import {useAppDispatch} from '../../redux/hooks';
+import {layout} from '../../styles/layout';
+import {usePalette} from '../../styles/themes';
+import {AddMinuteButton} from './AddMinuteButton';
+
+export const TimerRow = memo(function TimerRow({timer}: {timer: Timer}): ReactElement {
+  const {t} = useTranslation();
+  const colors = usePalette();
+  const dispatch = useAppDispatch();
+  const paused = timer.state === 'paused';
+
+  return (
+    <Card testID="timer-row" style={styles.card}>
+      <View style={styles.words}>
+        <Text variant="bodyLarge">{timer.label}</Text>
+        <Countdown timer={timer} style={styles.time} />
+      </View>
+      <View style={[layout.wrap, layout.shrink]}>
+        <AddMinuteButton timer={timer} />
+        <IconAction
+          icon={paused ? 'play' : 'pause'}
+          label={`${t(paused ? 'timers.resume' : 'timers.pause')}, ${timer.label}`}
+          color={colors.onPrimary}
+          fill={colors.primary}
+          onPress={() => void dispatch(changeTimer(timer.id, paused ? resume : pause))}
+        />
+        <IconAction
+          icon="close"
+          label={`${t('common.cancel')}, ${timer.label}`}
+          onPress={() => void dispatch(changeTimer(timer.id, cancel))}
+        />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 4,
+    paddingVertical: 8,
+    paddingRight: 4,
+  },
+  words: {flexGrow: 1, maxWidth: '100%'},
+  time: {fontSize: 22, lineHeight: 28},
+});
