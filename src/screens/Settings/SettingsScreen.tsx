@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+
+import {version} from '../../../package.json';
+import {ActionButton} from '../../components/ActionButton';
+import {Card} from '../../components/Card';
+import {ClearDataButton} from '../../components/ClearDataButton';
+import {Screen} from '../../components/Screen';
+import {Segments} from '../../components/Segments';
+import {Aside, Heading} from '../../components/Typography';
+import {UnitsToggle} from '../../components/UnitsToggle';
+import {LANGUAGES, type Translated} from '../../domain/language';
+import {THEMES} from '../../domain/settings/settings';
+import {clearAllData} from '../../redux/features/app/clearAllData';
+import {changeSetting} from '../../redux/features/settings/thunks';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {layout} from '../../styles/layout';
+import {usePalette} from '../../styles/themes';
+import {SpeechSettings} from './SpeechSettings';
+
+/** Each in its own language, for whoever cannot read the present one. */
+const LANGUAGE_NAMES: Translated = {en: 'English', fr: 'Français', es: 'Español'};
+
+export const SettingsScreen = (): ReactElement => {
+  const {t} = useTranslation();
+  const colors = usePalette();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const language = useAppSelector((state) => state.settings.language);
+  const theme = useAppSelector((state) => state.settings.theme);
+
+  return (
+    <Screen title={t('settings.title')}>
+      <ScrollView contentContainerStyle={layout.column}>
+        <Card>
+          <Heading>{t('settings.language')}</Heading>
+          <Segments
+            label={t('settings.language')}
+            segments={LANGUAGES.map((value) => ({value, label: LANGUAGE_NAMES[value]}))}
+            selected={language}
+            onSelect={(value) => void dispatch(changeSetting('language', value))}
+          />
+        </Card>
+        <Card>
+          <Heading>{t('units.title')}</Heading>
+          <UnitsToggle />
+        </Card>
+        <SpeechSettings />
+        <Card>
+          <Heading>{t('settings.theme')}</Heading>
+          <Segments
+            label={t('settings.theme')}
+            segments={THEMES.map((value) => ({value, label: t(`settings.themes.${value}`)}))}
+            selected={theme}
+            onSelect={(value) => void dispatch(changeSetting('theme', value))}
+          />
+        </Card>
+        <Card style={{borderColor: colors.error}}>
+          <Heading style={{color: colors.error}}>{t('settings.yourData')}</Heading>
+          <ClearDataButton onClear={() => void dispatch(clearAllData())} />
+        </Card>
+        <Aside style={layout.centeredText}>{t('settings.privacy')}</Aside>
+        <ActionButton
+          look="text"
+          label={t('licences.title')}
+          onPress={() => navigation.navigate('Licences')}
+        />
+        <Aside style={layout.centeredText}>{t('settings.version', {version})}</Aside>
+      </ScrollView>
+    </Screen>
+  );
+};

@@ -1,0 +1,61 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {RATINGS} from '../../domain/history/types';
+import {EFFORTS} from '../../domain/recipes/tags';
+import type {Tally, TasteProfile} from '../../domain/taste/tasteProfile';
+import {cuisineName} from '../../i18n/phrases';
+import {type Bar, BarChart} from './BarChart';
+
+const TOP_CUISINES = 5;
+
+export const TasteCharts = memo(function TasteCharts({
+  profile,
+}: {
+  profile: TasteProfile;
+}): ReactElement {
+  const {t} = useTranslation();
+
+  const barsOf = <Key,>(tallies: Tally<Key>[], nameOf: (key: Key) => string): Bar[] =>
+    tallies.map(({key, count}) => ({
+      label: nameOf(key),
+      value: t('taste.meals', {count}),
+      share: count / profile.mealCount,
+    }));
+
+  const meter = (label: string, value: number | null, scale: number): Bar[] =>
+    value === null
+      ? []
+      : [
+          {
+            label,
+            value: t('taste.outOf', {value: Math.round(value * 10) / 10, scale}),
+            share: value / scale,
+          },
+        ];
+
+  return (
+    <>
+      <BarChart
+        title={t('taste.vibes')}
+        bars={barsOf(profile.vibes, (vibe) => t(`vibe.${vibe}`))}
+      />
+      <BarChart
+        title={t('taste.mealTypes')}
+        bars={barsOf(profile.mealTypes, (mealType) => t(`mealType.${mealType}`))}
+      />
+      <BarChart
+        title={t('taste.effort')}
+        bars={meter(t('taste.effortScale'), profile.averageEffort, EFFORTS.length)}
+      />
+      <BarChart
+        title={t('taste.cuisines')}
+        bars={barsOf(profile.cuisines.slice(0, TOP_CUISINES), (cuisine) => cuisineName(t, cuisine))}
+      />
+      <BarChart
+        title={t('taste.rating')}
+        bars={meter(t('taste.ratingScale'), profile.averageRating, RATINGS.length)}
+      />
+    </>
+  );
+});

@@ -1,0 +1,48 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {Segments} from '../../components/Segments';
+import {MIN_MEALS_FOR_PROFILE} from '../../domain/taste/tasteProfile';
+import {selectTasteProfile} from '../../redux/features/history/selectors';
+import {useAppSelector} from '../../redux/hooks';
+import {layout} from '../../styles/layout';
+import {TasteCharts} from './TasteCharts';
+
+const PERIODS = [30, 90, null];
+
+export const VibeScreen = (): ReactElement => {
+  const {t} = useTranslation();
+  const [days, setDays] = useState<number | null>(30);
+  const profile = useAppSelector((state) => selectTasteProfile(state, days));
+
+  return (
+    <Screen title={t('taste.title')}>
+      <View style={[layout.column, styles.periods]}>
+        <Segments
+          label={t('taste.period')}
+          segments={PERIODS.map((value) => ({
+            value,
+            label: value === null ? t('taste.allTime') : t('taste.days', {days: value}),
+          }))}
+          selected={days}
+          onSelect={setDays}
+        />
+      </View>
+      {profile.mealCount < MIN_MEALS_FOR_PROFILE ? (
+        <EmptyState icon="chart-box-outline" title={t('taste.empty')} />
+      ) : (
+        <ScrollView tabIndex={0} contentContainerStyle={[layout.column, styles.charts]}>
+          <TasteCharts profile={profile} />
+        </ScrollView>
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  periods: {paddingBottom: 8},
+  charts: {paddingTop: 8},
+});
