@@ -1,0 +1,54 @@
+import type {LinkingOptions, NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {Occasion} from '../domain/cooking/cook';
+
+export type TabRoutes = {
+  Home: undefined;
+  Meals: undefined;
+  Vibe: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Wheel: undefined;
+  Recipe: {id: string} & Occasion;
+  /** `step` comes from a timer's notification. */
+  Cook: {id: string; step?: number};
+  Licences: undefined;
+};
+
+export type StackProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- How React Navigation takes route types.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}
+
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: ['forkspin://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {screens: {Home: '', Meals: 'meals', Vibe: 'vibe', Settings: 'settings'}},
+      Wheel: 'wheel',
+      Recipe: 'recipe/:id',
+      Cook: {path: 'cook/:id', parse: {step: (text) => parseInt(text, 10) || 0}},
+      Licences: 'licences',
+    },
+  },
+};
+
+interface CanGoToTabs {
+  navigate: (name: 'Tabs', params: StackRoutes['Tabs'], options: {pop: true}) => void;
+}
+
+export const goHome = (navigation: CanGoToTabs): void =>
+  navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
