@@ -10,9 +10,9 @@ import {runNode} from './runNode';
  * A build writes the EXPO_PUBLIC_ values and the app config into the code, and Metro's cache does
  * not notice when they change. That cache lives in the temporary folder, so each set gets its own.
  */
-const tempFolderForSettings = (): string => {
+const tempFolderForSettings = (env: NodeJS.ProcessEnv): string => {
   const files = readdirSync('.').filter((name) => /^\.env|^(app|babel)\.config\./.test(name));
-  const values = Object.entries(process.env)
+  const values = Object.entries(env)
     .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
     .map((entry) => entry.join('='))
     .sort();
@@ -25,9 +25,10 @@ const tempFolderForSettings = (): string => {
 };
 
 /** Runs Expo's command line with no network, account or telemetry. */
-export const runExpo = (args: string[]): Promise<void> => {
-  const temp = tempFolderForSettings();
+export const runExpo = (args: string[], settings: Record<string, string> = {}): Promise<void> => {
+  const env = {...process.env, ...settings};
+  const temp = tempFolderForSettings(env);
   return runNode([require.resolve('expo/bin/cli'), ...args], {
-    env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', TMPDIR: temp, TEMP: temp},
+    env: {...env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', TMPDIR: temp, TEMP: temp},
   });
 };
