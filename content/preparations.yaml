@@ -2,7 +2,7 @@
 chopped: {en: chopped, fr: 'haché{|e}{s}', es: 'picad{o|a}{s}'}
 finely-chopped: {en: finely chopped, fr: 'finement haché{|e}{s}', es: 'picad{o|a}{s} fin{o|a}{s}'}
 roughly-chopped: {en: roughly chopped, fr: 'grossièrement haché{|e}{s}', es: 'picad{o|a}{s} grues{o|a}{s}'}
-snipped: {en: finely cut, fr: 'ciselé{|e}{s}', es: 'picad{o|a}{s} fin{o|a}{s}'}
+snipped: {en: finely chopped, fr: 'ciselé{|e}{s}', es: 'picad{o|a}{s} fin{o|a}{s}'}
 diced: {en: diced, fr: en dés, es: en dados}
 finely-diced: {en: finely diced, fr: en petits dés, es: en dados pequeños}
 peeled-diced: {en: peeled and diced, fr: 'épluché{|e}{s} et coupé{|e}{s} en dés', es: 'pelad{o|a}{s} y en dados'}
@@ -20,8 +20,8 @@ in-matchsticks: {en: cut into matchsticks, fr: en julienne, es: en bastoncitos f
 in-sticks: {en: cut into sticks, fr: en bâtonnets, es: en bastones}
 in-chunks: {en: cut into chunks, fr: en gros morceaux, es: en trozos grandes}
 peeled-chunks: {en: peeled and cut into chunks, fr: 'épluché{|e}{s} et coupé{|e}{s} en gros morceaux', es: 'pelad{o|a}{s} y en trozos grandes'}
-bite-size: {en: cut into bite-size pieces, fr: en bouchées, es: en trozos de bocado}
-cubed: {en: cubed, fr: en cubes, es: en cubos}
+bite-size: {en: cut into bite-size pieces, fr: en petits morceaux, es: en trozos pequeños}
+cubed: {en: cubed, fr: en cubes, es: en dados}
 in-wedges: {en: cut into wedges, fr: en quartiers, es: en gajos}
 in-florets: {en: cut into florets, fr: en fleurettes, es: en ramilletes}
 in-lardons: {en: cut into small strips, fr: en lardons, es: en tiritas}
@@ -37,7 +37,7 @@ crushed: {en: crushed, fr: 'écrasé{|e}{s}', es: 'machacad{o|a}{s}'}
 cracked: {en: coarsely crushed, fr: 'concassé{|e}{s}', es: 'trocead{o|a}{s}'}
 mashed: {en: mashed, fr: 'écrasé{|e}{s}', es: 'chafad{o|a}{s}'}
 crumbled: {en: crumbled, fr: 'émietté{|e}{s}', es: 'desmenuzad{o|a}{s}'}
-torn: {en: torn, fr: 'déchiré{|e}{s} en morceaux', es: 'trocead{o|a}{s} a mano'}
+torn: {en: torn, fr: 'déchiré{|e}{s} à la main', es: 'trocead{o|a}{s} a mano'}
 peeled: {en: peeled, fr: 'épluché{|e}{s}', es: 'pelad{o|a}{s}'}
 pitted: {en: pitted, fr: 'dénoyauté{|e}{s}', es: sin hueso}
 hulled: {en: hulled, fr: 'équeuté{|e}{s}', es: sin rabito}
@@ -46,6 +46,8 @@ seeded-chopped: {en: seeded and finely chopped, fr: 'épépiné{|e}{s} et fineme
 cored-sliced: {en: cored and sliced, fr: 'évidé{|e}{s} et émincé{|e}{s}', es: sin corazón y en láminas}
 leaves: {en: leaves only, fr: 'effeuillé{|e}{s}', es: solo las hojas}
 rinsed: {en: rinsed, fr: 'rincé{|e}{s}', es: 'enjuagad{o|a}{s}'}
+# For canned goods, whose names end in "drained" in French and Spanish.
+then-rinsed: {en: rinsed, fr: 'puis rincé{|e}{s}', es: 'lavad{o|a}{s} bajo el grifo'}
 drained: {en: drained, fr: 'égoutté{|e}{s}', es: 'escurrid{o|a}{s}'}
 patted-dry: {en: patted dry, fr: 'épongé{|e}{s}', es: 'bien sec{o|a}{s}'}
 scrubbed: {en: scrubbed, fr: 'bien brossé{|e}{s}', es: 'bien lavad{o|a}{s}'}
@@ -65,5 +67,5 @@ toasted: {en: toasted, fr: 'grillé{|e}{s}', es: 'tostad{o|a}{s}'}
 ripe: {en: ripe, fr: 'bien mûr{|e}{s}', es: 'madur{o|a}{s}'}
 stale: {en: a day old, fr: de la veille, es: del día anterior}
 juiced: {en: juiced, fr: 'pressé{|e}{s}', es: 'exprimid{o|a}{s}'}
-zested-juiced: {en: zest and juice, fr: zeste et jus, es: ralladura y zumo}
+zested-juiced: {en: zested and juiced, fr: zeste et jus, es: ralladura y zumo}
 skinless: {en: skinless, fr: sans la peau, es: sin piel}

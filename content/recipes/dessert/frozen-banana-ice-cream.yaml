@@ -16,7 +16,7 @@ ingredients:
   - {item: oat-milk, amount: 60 ml, prep: cold}
   - {item: vanilla, amount: 1 tsp}
   - {item: salt, amount: pinch}
-  - {item: dark-chocolate, amount: 2 tbsp, prep: grated}
+  - {item: dairy-free-dark-chocolate, amount: 2 tbsp, prep: grated}
 steps:
   - uses: [frozen-banana-slices]
     timers: [{en: Softening, fr: Repos, es: Reposo}]
@@ -31,7 +31,7 @@ steps:
     en: Add the oat milk, vanilla and salt. Process for 2–3 minutes, scraping as needed, until the crumbs suddenly turn pale, smooth and airy.
     fr: Ajoutez la boisson à l'avoine, la vanille et le sel. Mixez 2 à 3 minutes en raclant au besoin, jusqu'à ce que la masse devienne d'un coup claire, lisse et aérée.
     es: Añade la bebida de avena, la vainilla y la sal. Tritura de 2 a 3 minutos, rebañando si hace falta, hasta que de pronto se vuelva una crema clara y aireada.
-  - uses: [dark-chocolate]
+  - uses: [dairy-free-dark-chocolate]
     en: Spoon into the cold bowls, sprinkle with the chocolate and eat straight away.
     fr: Répartissez dans les coupes glacées, parsemez de chocolat et dégustez aussitôt.
     es: Reparte en los cuencos fríos, espolvorea el chocolate y tómalo al momento.

@@ -2,7 +2,7 @@ title: {en: Ají de gallina, fr: Ají de gallina, es: Ají de gallina}
 short: {en: Ají de gallina, fr: Ají de gallina, es: Ají de gallina}
 description:
   en: Peruvian shredded chicken in a creamy sauce of yellow chili, bread and pecans.
-  fr: Du poulet effiloché à la péruvienne, dans une crème de piment jaune, de pain et de pécans.
+  fr: Du poulet effiloché à la péruvienne, dans une crème de piment jaune, de pain et de noix de pécan.
   es: Pollo deshilachado a la limeña, en una crema de ají amarillo, pan y pecanas.
 cuisine: peruvian
 category: poultry
@@ -35,8 +35,8 @@ steps:
   - uses: [potato, egg]
     timers: [{en: Potatoes and eggs, fr: Pommes de terre et œufs, es: Patatas y huevos}]
     en: Meanwhile, lower the potatoes and eggs into boiling salted water for 12 minutes, until the potatoes are tender and the eggs hard. Drain, then cool and peel the eggs.
-    fr: Pendant ce temps, plongez les pommes de terre et les œufs 12 minutes dans l'eau bouillante salée, jusqu'à ce qu'elles soient tendres et les œufs durs. Égouttez, puis refroidissez et écalez les œufs.
-    es: Mientras, cuece las patatas y los huevos 12 minutos en agua hirviendo con sal, hasta que ellas estén tiernas y ellos, duros. Escurre, y enfría y pela los huevos.
+    fr: Pendant ce temps, plongez les pommes de terre et les œufs 12 minutes dans l'eau bouillante salée, pour qu'elles soient tendres et les œufs durs. Égouttez, puis refroidissez et écalez les œufs.
+    es: Mientras, cuece las patatas y los huevos 12 minutos en agua hirviendo con sal, hasta que las patatas estén tiernas y los huevos, duros. Escúrrelo todo; enfría los huevos y pélalos.
   - uses: [bread-slice, evaporated-milk, pecans]
     en: Soak the bread, without its crusts, in the evaporated milk. Blend with the pecans and half the poaching stock to a smooth cream.
     fr: Faites tremper le pain sans sa croûte dans le lait concentré. Mixez avec les noix de pécan et la moitié du bouillon, jusqu'à obtenir une crème lisse.

@@ -18,7 +18,7 @@ ingredients:
   - {item: ground-pork, amount: 300 g}
   - {item: egg, amount: 1}
   - {item: garlic-clove, amount: 2, prep: finely-chopped}
-  - {item: parsley, amount: 15 g, prep: finely-chopped}
+  - {item: parsley, amount: 4 tbsp, prep: finely-chopped}
   - {item: salt, amount: 1 1/2 tsp}
   - {item: flour, amount: 4 tbsp}
   - {item: olive-oil, amount: 4 tbsp}
@@ -27,7 +27,7 @@ ingredients:
   - {item: white-wine, amount: 120 ml}
   - {item: chicken-stock, amount: 480 ml}
   - {item: peas, amount: 120 g}
-  - {item: baguette, amount: to serve}
+  - {item: baguette, amount: 1}
 steps:
   - uses: [bread-slice, milk, ground-beef, ground-pork, egg, garlic-clove, parsley, salt 2/3]
     en: Mash the bread with the milk to a paste. Add the beef, pork, egg, garlic, parsley and most of the salt, and mix lightly with your hands.
@@ -50,6 +50,6 @@ steps:
     es: Vierte el vino y redúcelo a la mitad. Añade el caldo, cuece 5 minutos, hasta que la zanahoria se aplaste fácilmente, y tritura.
   - uses: [peas, baguette]
     timers: [{en: Meatballs, fr: Boulettes, es: Albóndigas}]
-    en: Return the meatballs with the peas. Simmer, half covered, over low heat for 12 minutes, shaking the pot now and then, until they reach 71 °C (160 °F) inside. Serve with baguette for the sauce.
-    fr: Remettez les boulettes avec les petits pois. Laissez mijoter 12 minutes à feu doux, à demi couvert, en secouant parfois, jusqu'à 71 °C (160 °F) à cœur. Servez avec de la baguette pour saucer.
-    es: Devuelve las albóndigas con los guisantes. Cuece medio tapado 12 minutos a fuego bajo, meneando la cazuela, hasta que alcancen 71 °C (160 °F) por dentro. Sirve con pan para mojar.
+    en: Return the meatballs with the peas. Simmer, half covered, over low heat for 12 minutes, shaking the pot now and then, until they reach 71 °C (160 °F) inside. Serve with the baguette for the sauce.
+    fr: Remettez les boulettes avec les petits pois. Laissez mijoter 12 minutes à feu doux, à demi couvert, en secouant parfois, jusqu'à 71 °C (160 °F) à cœur. Servez avec la baguette pour saucer.
+    es: Devuelve las albóndigas con los guisantes. Cuece medio tapado 12 minutos a fuego bajo, meneando la cazuela, hasta que alcancen 71 °C (160 °F) por dentro. Sirve con el pan para mojar.

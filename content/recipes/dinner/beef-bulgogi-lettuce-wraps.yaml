@@ -24,7 +24,7 @@ ingredients:
   - {item: cucumber, amount: 1, prep: in-matchsticks}
   - {item: radish, amount: 8, prep: in-thin-rounds}
   - {item: vegetable-oil, amount: 1 tbsp}
-  - {item: spring-onion, amount: 3, prep: sliced}
+  - {item: spring-onion, amount: 3, prep: in-thin-rounds}
   - {item: sesame-seeds, amount: 1 tbsp, prep: toasted}
   - {item: lettuce-leaf, amount: 20}
 steps:

@@ -25,7 +25,7 @@ steps:
     timers: [{en: Hazelnuts, fr: Noisettes, es: Avellanas}]
     en: While a large pot of water comes to a boil, toast the hazelnuts in a dry 30 cm (12-inch) frying pan over medium heat for 3 minutes, until fragrant. Set them aside.
     fr: Pendant que chauffe une grande casserole d'eau, torréfiez les noisettes à sec dans une poêle de 30 cm (12 po), 3 minutes à feu moyen, jusqu'à ce qu'elles embaument. Réservez-les.
-    es: Mientras hierve una olla grande de agua, tuesta las avellanas en una sartén de 30 cm (12 pulgadas) sin grasa, 3 minutos a fuego medio, hasta que huelan. Resérvalas.
+    es: Mientras se calienta una olla grande de agua, tuesta las avellanas en una sartén de 30 cm (12 pulgadas) sin grasa, 3 minutos a fuego medio, hasta que huelan. Resérvalas.
   - uses: [butter, sage-leaf]
     timers: [{en: Brown butter, fr: Beurre noisette, es: Mantequilla}]
     en: Melt the butter in the same pan, add the sage and swirl for 3–4 minutes, until the foam subsides and brown flecks appear. Lift the crisp leaves onto paper towel and pour most of the butter into a bowl.

@@ -22,8 +22,8 @@ ingredients:
   - {item: chickpeas, amount: 240 g}
   - {item: water, amount: 360 ml}
   - {item: parsley, amount: 30 g, prep: chopped}
-  - {item: mint, amount: 15 g, prep: chopped}
-  - {item: dill, amount: 10 g, prep: chopped}
+  - {item: mint, amount: 4 tbsp, prep: chopped}
+  - {item: dill, amount: 2 tbsp, prep: chopped}
   - {item: tomato, amount: 2, prep: finely-diced}
   - {item: lemon, amount: 1, prep: zested-juiced}
   - {item: pine-nuts, amount: 30 g, prep: toasted}

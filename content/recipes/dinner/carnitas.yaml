@@ -27,9 +27,9 @@ ingredients:
   - {item: corn-tortilla, amount: 18}
 steps:
   - uses: [pork-shoulder, salt 5/6, dried-oregano, ground-cumin]
-    en: Heat the oven to 150 °C (300 °F). Rub the pork, fat and all, with most of the salt, the oregano and cumin, and pack it into a Dutch oven just big enough to hold it.
-    fr: Préchauffez le four à 150 °C (300 °F). Frottez le porc, sans le dégraisser, avec presque tout le sel, l'origan et le cumin, et serrez-le dans une cocotte juste à sa taille.
-    es: Calienta el horno a 150 °C (300 °F). Frota el cerdo, con toda su grasa, con casi toda la sal, el orégano y el comino, y apriétalo en una cazuela donde quepa justo.
+    en: Heat the oven to 150 °C (300 °F). Rub the pork, fat and all, with the oregano, cumin and most of the salt, and pack it into a Dutch oven just big enough to hold it.
+    fr: Préchauffez le four à 150 °C (300 °F). Frottez le porc, sans le dégraisser, avec l'origan, le cumin et presque tout le sel, et serrez-le dans une cocotte juste à sa taille.
+    es: Calienta el horno a 150 °C (300 °F). Frota el cerdo, con toda su grasa, con el orégano, el comino y casi toda la sal, y apriétalo en una cazuela donde quepa justo.
   - uses: [orange, onion 1/2, garlic-clove, bay-leaf, lard]
     en: Squeeze the orange over the meat and wedge the peel in the gaps, along with half the onions in thick pieces, the garlic and the bay leaves. Pour the lard over everything.
     fr: Pressez l'orange sur la viande et glissez les écorces entre les morceaux, avec la moitié des oignons en quartiers, l'ail et le laurier. Arrosez de saindoux.
@@ -48,8 +48,8 @@ steps:
   - timers: [{en: Crisping, fr: Gril, es: Dorado}]
     en: Broil on high for 8–10 minutes, tossing halfway, until the tips are dark and crunchy.
     fr: Passez sous le gril bien chaud 8 à 10 minutes, en remuant à mi-cuisson, jusqu'à ce que les pointes croustillent.
-    es: Gratina a máxima potencia de 8 a 10 minutos, removiendo a la mitad, hasta que las puntas estén tostadas y crujientes.
+    es: Dórala bajo el grill, al máximo, de 8 a 10 minutos, removiendo a la mitad, hasta que las puntas estén tostadas y crujientes.
   - uses: [corn-tortilla, lime 2/3]
     en: Soften the tortillas in a hot dry pan and fill with pork and the onion relish. Cut the remaining limes into wedges for the table.
     fr: Assouplissez les tortillas dans une poêle sèche bien chaude et garnissez-les de porc et de condiment à l'oignon. Servez avec les citrons verts restants, en quartiers.
-    es: Calienta las tortillas en el comal y rellénalas con las carnitas y la cebolla. Sirve con las limas restantes en gajos.
+    es: Calienta las tortillas en una sartén seca bien caliente y rellénalas con las carnitas y la cebolla. Sirve con las limas restantes en gajos.

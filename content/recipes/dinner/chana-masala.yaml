@@ -22,7 +22,7 @@ ingredients:
   - {item: turmeric, amount: 1/2 tsp}
   - {item: canned-tomatoes, amount: 400 g}
   - {item: salt, amount: 1 tsp}
-  - {item: chickpeas, amount: 720 g, prep: rinsed}
+  - {item: chickpeas, amount: 720 g, prep: then-rinsed}
   - {item: water, amount: 300 ml}
   - {item: garam-masala, amount: 2 tsp}
   - {item: lemon-juice, amount: 2 tbsp}

@@ -22,7 +22,7 @@ ingredients:
   - {item: brown-sugar, amount: 1 tbsp}
   - {item: water, amount: 720 ml}
   - {item: jasmine-rice, amount: 300 g, prep: rinsed}
-  - {item: spring-onion, amount: 2, prep: thinly-sliced}
+  - {item: spring-onion, amount: 2, prep: in-thin-rounds}
 steps:
   - uses: [vegetable-oil, bone-in-chicken-thigh]
     timers: [{en: Brown, fr: Dorer, es: Dorar}]

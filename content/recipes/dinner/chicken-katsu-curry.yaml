@@ -1,7 +1,7 @@
 title: {en: Chicken katsu curry, fr: Curry japonais au poulet katsu, es: Curry japonés con pollo katsu}
 short: {en: Katsu curry, fr: Katsu curry, es: Katsu curry}
 description:
-  en: A crunchy panko cutlet with sticky rice and a mild, sweet curry gravy.
+  en: A crunchy panko cutlet with steamed rice and a mild, sweet curry gravy.
   fr: Une escalope croustillante au panko, du riz et une sauce curry toute douce.
   es: Filete crujiente empanado en panko, con arroz y una salsa de curry suave y dulce.
 cuisine: japanese

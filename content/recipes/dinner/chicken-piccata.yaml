@@ -22,7 +22,7 @@ ingredients:
   - {item: capers, amount: 3 tbsp, prep: rinsed}
   - {item: lemon-juice, amount: 60 ml}
   - {item: butter, amount: 60 g, prep: cold-cubed}
-  - {item: parsley, amount: 15 g, prep: chopped}
+  - {item: parsley, amount: 4 tbsp, prep: chopped}
   - {item: arugula, amount: 120 g}
 steps:
   - uses: [chicken-breast, salt, black-pepper, flour]

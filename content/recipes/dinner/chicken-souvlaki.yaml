@@ -20,7 +20,7 @@ ingredients:
   - {item: salt, amount: 1 1/2 tsp}
   - {item: cucumber, amount: 1/2, prep: grated}
   - {item: greek-yogurt, amount: 250 g}
-  - {item: dill, amount: 10 g, prep: chopped}
+  - {item: dill, amount: 2 tbsp, prep: chopped}
   - {item: tomato, amount: 4, prep: in-wedges}
   - {item: red-onion, amount: 1/2, prep: thin-half-moons}
   - {item: red-wine-vinegar, amount: 2 tsp}

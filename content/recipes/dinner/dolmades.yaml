@@ -6,7 +6,7 @@ description:
   es: Rollitos tiernos de arroz, eneldo y menta, servidos frescos y con mucho limón.
 cuisine: greek
 category: vegetables
-picture: grapes
+picture: leafy-green
 vibes: [fresh, adventurous]
 effort: project
 servings: 4
@@ -35,8 +35,8 @@ steps:
   - uses: [olive-oil 1/2, onion, pine-nuts]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: In a frying pan, cook the onions and pine nuts in half the oil over medium heat for 8 minutes, until the onions are soft and the nuts blond.
-    fr: À la poêle, faites revenir les oignons et les pignons dans la moitié de l'huile 8 minutes à feu moyen, jusqu'à ce que les uns fondent et que les autres blondissent.
-    es: En una sartén, pocha las cebollas con los piñones en la mitad del aceite 8 minutos a fuego medio, hasta que ellas estén blandas y ellos, rubios.
+    fr: À la poêle, faites revenir les oignons et les pignons dans la moitié de l'huile 8 minutes à feu moyen, jusqu'à ce que les oignons soient fondants et les pignons blonds.
+    es: En una sartén, pocha las cebollas con los piñones en la mitad del aceite 8 minutos a fuego medio, hasta que la cebolla esté blanda y los piñones, dorados.
   - uses: [short-grain-rice, salt, water 1/3]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Add the rice, salt and the smaller share of the water and simmer for 5 minutes, until the liquid has gone. The grains will still be hard.

@@ -3,7 +3,7 @@ short: {en: Doro wat, fr: Doro wat, es: Doro wat}
 description:
   en: Chicken and eggs in a dark, blazing sauce of berbere and very slowly melted onions.
   fr: Poulet et œufs dans une sauce sombre et ardente d'oignons longuement fondus au berbéré.
-  es: Pollo y huevos en una salsa oscura y ardiente de bereberé y cebolla muy pochada.
+  es: Pollo y huevos en una salsa oscura y ardiente de berbere y cebolla muy pochada.
 cuisine: ethiopian
 category: stew
 picture: hot-pepper
@@ -40,10 +40,10 @@ steps:
     fr: Ajoutez presque tout le beurre, l'ail et le gingembre et faites revenir 10 minutes, jusqu'à obtenir une compotée brune.
     es: Añade casi toda la mantequilla, el ajo y el jengibre y sofríe 10 minutos, hasta que parezca una mermelada oscura.
   - uses: [berbere, water 1/3]
-    timers: [{en: Berbere, fr: Berbéré, es: Bereberé}]
+    timers: [{en: Berbere, fr: Berbéré, es: Berbere}]
     en: Stir in the berbere and cook on low for 15 minutes, adding splashes of the water whenever it sticks, until the paste is maroon and no longer tastes dusty.
     fr: Incorporez le berbéré et laissez cuire 15 minutes à feu doux, avec un trait d'eau dès que cela attache, jusqu'à ce que la pâte soit bordeaux et ait perdu son âcreté.
-    es: Incorpora el bereberé y cocina 15 minutos a fuego suave, con chorritos del agua cuando se agarre, hasta que la pasta esté granate y no sepa a especia cruda.
+    es: Incorpora el berbere y cocina 15 minutos a fuego suave, con chorritos del agua cuando se agarre, hasta que la pasta esté granate y no sepa a especia cruda.
   - uses: [water 2/3]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Turn the chicken in the paste, add the rest of the water and cover. Simmer gently for 40 minutes, turning occasionally, until it pulls from the bone and is past 74 °C (165 °F).

@@ -34,7 +34,7 @@ steps:
     es: Escúrrelo todo y ponlo en una cazuela ancha con la mayor parte del agua medida, la cebolla y los ajos. Hierve fuerte 10 minutos, espumando hasta que la superficie quede limpia.
   - uses: [chorizo, water 1/4]
     timers: [{en: Beans, fr: Haricots, es: Fabes}]
-    en: Add the whole chorizo and keep at a tremble on low, lid ajar, for 90 minutes, until the beans start to soften. Add splashes of the remaining cold water to keep them covered. Shake the pot, as a spoon would break them.
+    en: Add the whole chorizo and keep at a bare simmer on low, lid ajar, for 90 minutes, until the beans start to soften. Add splashes of the remaining cold water to keep them covered. Shake the pot, as a spoon would break them.
     fr: Ajoutez le chorizo entier et laissez frémir 90 minutes à feu doux, couvercle entrouvert, jusqu'à ce que les haricots s'attendrissent. Gardez-les couverts avec le reste d'eau froide. Secouez la cocotte, car une cuillère les briserait.
     es: Añade el chorizo entero y cuece 90 minutos a fuego suave, a medio tapar, hasta que las fabes empiecen a ablandarse. Asústalas con el agua fría restante para que sigan cubiertas. Menea la cazuela, sin meter la cuchara.
   - uses: [morcilla, saffron]

@@ -10,7 +10,7 @@ picture: meat-on-bone
 vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 8
-minutes: {active: 60, total: 690}
+minutes: {active: 60, total: 710}
 ingredients:
   - {item: dried-black-beans, amount: 600 g}
   - {item: water, amount: 2400 ml}

@@ -1,5 +1,5 @@
 title: {en: Seville chickpeas with spinach, fr: Pois chiches aux épinards à la sévillane, es: Garbanzos con espinacas}
-short: {en: Spanish chickpeas, fr: Garbanzos sévillans, es: Garbanzos sevillanos}
+short: {en: Spanish chickpeas, fr: Pois chiches mijotés, es: Garbanzos sevillanos}
 description:
   en: A thick, smoky stew bound with fried bread, garlic and cumin.
   fr: Un ragoût épais et fumé, lié au pain frit, à l'ail et au cumin.
@@ -22,7 +22,7 @@ ingredients:
   - {item: smoked-paprika, amount: 2 tsp}
   - {item: passata, amount: 120 ml}
   - {item: spinach, amount: 500 g}
-  - {item: chickpeas, amount: 720 g, prep: rinsed}
+  - {item: chickpeas, amount: 720 g, prep: then-rinsed}
 steps:
   - uses: [olive-oil 4/5, country-bread, garlic-clove]
     timers: [{en: Bread, fr: Pain, es: Pan}]

@@ -28,9 +28,9 @@ steps:
     fr: Placez une grille dans un wok à couvercle et faites-y bouillir un fond d'eau. Disposez le poisson sur une assiette résistant à la chaleur, avec le sel et la moitié du gingembre.
     es: Coloca una rejilla en un wok con tapa y pon a hervir un fondo de agua. Dispón el pescado en un plato resistente al calor, con la sal y la mitad del jengibre.
   - timers: [{en: Fish, fr: Poisson, es: Pescado}]
-    en: Steam, covered, over high heat for 7–9 minutes, until a chopstick slips through the thickest part. Lift out the plate with a cloth and tip away its liquid.
-    fr: Couvrez et laissez cuire à la vapeur 7 à 9 minutes à feu vif, jusqu'à ce qu'une baguette traverse la chair sans résistance. Sortez l'assiette avec un torchon et jetez le jus.
-    es: Tapa y cuece al vapor de 7 a 9 minutos a fuego fuerte, hasta que un palillo atraviese la parte gruesa sin resistencia. Saca el plato con un paño y tira el líquido.
+    en: Set the plate on the rack and steam, covered, over high heat for 7–9 minutes, until a chopstick slips through the thickest part. Lift out the plate with a cloth and tip away its liquid.
+    fr: Posez l'assiette sur la grille, couvrez et laissez cuire à la vapeur 7 à 9 minutes à feu vif, jusqu'à ce qu'une baguette traverse la chair sans résistance. Sortez l'assiette avec un torchon et jetez le jus.
+    es: Pon el plato en la rejilla, tapa y cuece al vapor de 7 a 9 minutos a fuego fuerte, hasta que un palillo atraviese la parte gruesa sin resistencia. Saca el plato con un paño y tira el líquido.
   - uses: [bok-choy]
     timers: [{en: Bok choy, fr: Pak-choï, es: Pak choi}]
     en: Put the bok choy on the rack and steam for 3 minutes, until the stems are crisp-tender.

@@ -22,7 +22,7 @@ ingredients:
   - {item: tomato-paste, amount: 1 tbsp}
   - {item: beef-stock, amount: 240 ml}
   - {item: salt, amount: 1 tsp}
-  - {item: parsley, amount: 15 g, prep: chopped}
+  - {item: parsley, amount: 4 tbsp, prep: chopped}
   - {item: black-pepper, amount: to taste}
   - {item: milk, amount: 180 ml, prep: hot}
   - {item: nutmeg, amount: pinch}

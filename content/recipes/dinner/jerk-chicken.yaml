@@ -15,7 +15,7 @@ ingredients:
   - {item: scotch-bonnet, amount: 1}
   - {item: spring-onion, amount: 5, prep: roughly-chopped}
   - {item: garlic-clove, amount: 3, prep: peeled}
-  - {item: ginger, amount: 20 g, prep: chopped}
+  - {item: ginger, amount: 4 tsp, prep: chopped}
   - {item: allspice, amount: 1 tbsp}
   - {item: dried-thyme, amount: 2 tsp}
   - {item: brown-sugar, amount: 1 tbsp}

@@ -35,9 +35,9 @@ steps:
     fr: Faites bouillir les vermicelles 3 minutes, jusqu'à ce qu'ils soient blancs et tendres. Rincez-les à l'eau froide et laissez-les bien égoutter.
     es: Hierve los fideos 3 minutos, hasta que estén blancos y tiernos. Pásalos por agua fría y deja que escurran bien.
   - uses: [sugar, water, soy-sauce 4/5, lime-juice]
-    en: For the dressing, dissolve the sugar in the water, then add most of the soy sauce and the lime juice.
-    fr: Pour la sauce, faites fondre le sucre dans l'eau, puis ajoutez presque toute la sauce soja et le jus de citron vert.
-    es: Para el aliño, disuelve el azúcar en el agua y añade casi toda la salsa de soja y el zumo de lima.
+    en: For the dressing, dissolve the sugar in the water, then add the lime juice and most of the soy sauce.
+    fr: Pour la sauce, faites fondre le sucre dans l'eau, puis ajoutez le jus de citron vert et presque toute la sauce soja.
+    es: Para el aliño, disuelve el azúcar en el agua y añade el zumo de lima y casi toda la salsa de soja.
   - uses: [lemongrass-stalk, red-chili, garlic-clove]
     en: Peel the lemongrass down to its pale, tender core and slice it. Mince it with the chilies and garlic until as fine as breadcrumbs.
     fr: Ne gardez que le cœur pâle et tendre de la citronnelle et émincez-le. Hachez-le avec les piments et l'ail, aussi fin qu'une chapelure.

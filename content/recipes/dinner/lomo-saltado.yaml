@@ -25,7 +25,7 @@ ingredients:
   - {item: red-chili, amount: 1, prep: in-thin-strips}
   - {item: garlic-clove, amount: 3, prep: finely-chopped}
   - {item: tomato, amount: 3, prep: in-wedges}
-  - {item: cilantro, amount: 15 g, prep: chopped}
+  - {item: cilantro, amount: 4 tbsp, prep: chopped}
 steps:
   - uses: [frozen-fries]
     timers: [{en: Fries, fr: Frites, es: Patatas}]

@@ -19,7 +19,7 @@ ingredients:
   - {item: shiitake, amount: 200 g, prep: finely-chopped}
   - {item: doubanjiang, amount: 3 tbsp}
   - {item: garlic-clove, amount: 3, prep: finely-chopped}
-  - {item: ginger, amount: 15 g, prep: finely-chopped}
+  - {item: ginger, amount: 1 tbsp, prep: finely-chopped}
   - {item: chili-flakes, amount: 1 tsp}
   - {item: vegetable-stock, amount: 300 ml, prep: cold}
   - {item: soy-sauce, amount: 2 tsp}
@@ -49,9 +49,9 @@ steps:
     es: Baja a fuego medio y sofríe el doubanjiang, el ajo, el jengibre y la guindilla 2 minutos, hasta que el aceite se tiña de rojo.
   - uses: [vegetable-stock 4/5, soy-sauce, silken-tofu]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
-    en: Pour in most of the stock and the soy sauce. Slide in the tofu and simmer for 5 minutes, until hot and stained with sauce, nudging it rather than stirring.
-    fr: Mouillez avec presque tout le bouillon et la sauce soja. Glissez-y le tofu et laissez frémir 5 minutes, jusqu'à ce qu'il se colore, en le poussant sans le briser.
-    es: Moja con casi todo el caldo y la salsa de soja. Desliza dentro el tofu y cuece 5 minutos, hasta que tome color, empujándolo con cuidado para no romperlo.
+    en: Pour in the soy sauce and most of the stock. Slide in the tofu and simmer for 5 minutes, until hot and stained with sauce, nudging it rather than stirring.
+    fr: Mouillez avec la sauce soja et presque tout le bouillon. Glissez-y le tofu et laissez frémir 5 minutes, jusqu'à ce qu'il se colore, en le poussant sans le briser.
+    es: Moja con la salsa de soja y casi todo el caldo. Desliza dentro el tofu y cuece 5 minutos, hasta que tome color, empujándolo con cuidado para no romperlo.
   - uses: [cornstarch, vegetable-stock 1/5, spring-onion]
     timers: [{en: Thickening, fr: Liaison, es: Espesar}]
     en: Mix the cornstarch with the remaining cold stock, drizzle it in and bubble for 1 minute, until glossy. Sprinkle with the ground pepper and spring onions and serve with the rice.

@@ -29,7 +29,7 @@ steps:
     es: Compra las almejas ya depuradas. Lávalas bien y tira las rotas o las que no se cierren. Corta la merluza en raciones y sazónala con la sal.
   - uses: [olive-oil, garlic-clove, flour]
     timers: [{en: Garlic, fr: Ail, es: Ajo}, {en: Flour, fr: Farine, es: Harina}]
-    en: Warm the oil and garlic in a shallow 30 cm (12-inch) casserole over medium-low heat for 2 minutes, until the garlic dances but is still pale. Stir in the flour for 1 minute, without browning.
+    en: Warm the oil and garlic in a shallow 30 cm (12-inch) casserole over medium-low heat for 2 minutes, until the garlic sizzles but is still pale. Stir in the flour for 1 minute, without browning.
     fr: Chauffez l'huile et l'ail dans une sauteuse de 30 cm (12 po) 2 minutes à feu assez doux, jusqu'à ce qu'il frémisse sans dorer. Ajoutez la farine et remuez 1 minute, sans coloration.
     es: Calienta el aceite con el ajo en una cazuela baja de 30 cm (12 pulgadas) 2 minutos a fuego medio-bajo, hasta que baile sin dorarse. Rehoga la harina 1 minuto, sin que tome color.
   - uses: [white-wine, fish-stock, peas, parsley 1/2]
@@ -38,7 +38,7 @@ steps:
     fr: Versez le vin en fouettant, puis le fumet. Ajoutez les petits pois et la moitié du persil et laissez frémir 4 minutes, jusqu'à légère liaison.
     es: Moja con el vino, sin dejar de remover, y luego con el caldo. Añade los guisantes y la mitad del perejil y cuece 4 minutos, hasta que engorde un poco.
   - timers: [{en: Hake, fr: Merlu, es: Merluza}, {en: Clams, fr: Palourdes, es: Almejas}]
-    en: Lay in the hake, skin up, for 2 minutes, until white underneath. Turn it, tuck in the clams and cover for 4–5 minutes, until they open and the fish flakes. Discard clams that stay closed.
+    en: Lay in the hake, skin up, for 2 minutes, until white underneath. Turn it, tuck in the clams and cook, covered, for 4–5 minutes, until they open and the fish flakes. Discard clams that stay closed.
     fr: Posez le merlu, peau dessus, et laissez-le blanchir 2 minutes. Retournez-le, ajoutez les palourdes et couvrez 4 à 5 minutes, jusqu'à ce qu'elles s'ouvrent et que la chair s'effeuille. Jetez celles restées fermées.
     es: Coloca la merluza con la piel hacia arriba 2 minutos, hasta que blanquee. Dale la vuelta, reparte las almejas y tapa de 4 a 5 minutos, hasta que se abran y el pescado esté hecho. Desecha las que sigan cerradas.
   - uses: [parsley 1/2]

@@ -21,7 +21,7 @@ ingredients:
   - {item: bay-leaf, amount: 1}
   - {item: parsley, amount: 20 g, prep: chopped}
   - {item: black-pepper, amount: to taste}
-  - {item: baguette, amount: to serve}
+  - {item: baguette, amount: 1}
 steps:
   - uses: [mussels]
     en: Scrub the mussels under cold running water and pull off their beards. Throw away any that are cracked, or that stay open when tapped.

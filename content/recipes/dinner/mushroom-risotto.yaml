@@ -22,7 +22,7 @@ ingredients:
   - {item: risotto-rice, amount: 320 g}
   - {item: white-wine, amount: 120 ml}
   - {item: vegetarian-hard-cheese, amount: 70 g, prep: finely-grated}
-  - {item: parsley, amount: 10 g, prep: chopped}
+  - {item: parsley, amount: 2 tbsp, prep: chopped}
   - {item: black-pepper, amount: to taste}
 steps:
   - uses: [vegetable-stock, dried-porcini]

@@ -21,7 +21,7 @@ ingredients:
   - {item: onion, amount: 1, prep: thin-half-moons}
   - {item: chicken-thigh, amount: 450 g, prep: bite-size}
   - {item: egg, amount: 6}
-  - {item: spring-onion, amount: 2, prep: thinly-sliced}
+  - {item: spring-onion, amount: 2, prep: in-thin-rounds}
 steps:
   - uses: [short-grain-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}, {en: Rice rest, fr: Repos du riz, es: Reposo del arroz}]
@@ -42,7 +42,7 @@ steps:
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Break up the eggs lightly, leaving streaks of white. Pour the larger part over the chicken in a spiral, cover and cook for 1–2 minutes, until just set.
     fr: Battez à peine les œufs, en laissant des filets de blanc. Versez-en la plus grande partie en spirale sur le poulet, couvrez et laissez prendre 1 à 2 minutes.
-    es: Rompe los huevos sin batirlos del todo. Vierte la mayor parte en espiral sobre el pollo, tapa y cocina de 1 a 2 minutos, hasta que cuajen.
+    es: Bate apenas los huevos, dejando vetas de clara. Vierte la mayor parte en espiral sobre el pollo, tapa y cocina de 1 a 2 minutos, hasta que cuajen.
   - uses: [egg 1/3, spring-onion]
     timers: [{en: Last egg, fr: Fin des œufs, es: Resto del huevo}]
     en: Add the rest of the eggs and the spring onions, cover and leave off the heat for 1 minute, until custardy. Slide over bowls of rice with the broth. Use pasteurized eggs for anyone vulnerable.

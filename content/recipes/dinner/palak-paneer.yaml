@@ -21,7 +21,7 @@ ingredients:
   - {item: cumin-seeds, amount: 1 tsp}
   - {item: onion, amount: 1, prep: finely-chopped}
   - {item: garlic-clove, amount: 4, prep: finely-chopped}
-  - {item: ginger, amount: 20 g, prep: peeled-grated}
+  - {item: ginger, amount: 4 tsp, prep: peeled-grated}
   - {item: tomato, amount: 1, prep: finely-diced}
   - {item: garam-masala, amount: 1 1/2 tsp}
   - {item: salt, amount: 1 1/4 tsp}
@@ -30,7 +30,7 @@ ingredients:
 steps:
   - uses: [spinach, green-chili, water]
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
-    en: Plunge the spinach into a boiling pot for 1 minute, until wilted, then cool it under the tap to keep its color. Drain and blend with the chili and the measured water.
+    en: Plunge the spinach into boiling water for 1 minute, until wilted, then cool it under the tap to keep its color. Drain and blend with the chili and the measured water.
     fr: Ébouillantez les épinards 1 minute, juste pour les flétrir, puis rafraîchissez-les pour fixer leur couleur. Égouttez-les et mixez-les avec le piment et l'eau mesurée.
     es: Escalda las espinacas 1 minuto, hasta que se ablanden, y enfríalas bajo el grifo para fijar el color. Escúrrelas y tritúralas con la guindilla y el agua medida.
   - uses: [basmati-rice]

@@ -7,7 +7,7 @@ description:
 cuisine: mexican
 category: fish
 picture: olive
-vibes: [light, adventurous]
+vibes: [light]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 50}
@@ -24,7 +24,7 @@ ingredients:
   - {item: capers, amount: 2 tbsp, prep: rinsed}
   - {item: white-fish, amount: 700 g, prep: patted-dry}
   - {item: lime-juice, amount: 2 tbsp}
-  - {item: parsley, amount: 10 g, prep: chopped}
+  - {item: parsley, amount: 2 tbsp, prep: chopped}
   - {item: corn-tortilla, amount: to serve, prep: hot}
 steps:
   - uses: [olive-oil, onion, jalapeno, garlic-clove]

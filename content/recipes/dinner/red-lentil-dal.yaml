@@ -15,7 +15,7 @@ ingredients:
   - {item: red-lentils, amount: 300 g, prep: rinsed}
   - {item: water, amount: 1080 ml}
   - {item: turmeric, amount: 1 tsp}
-  - {item: ginger, amount: 20 g, prep: peeled-grated}
+  - {item: ginger, amount: 4 tsp, prep: peeled-grated}
   - {item: salt, amount: 1 1/2 tsp}
   - {item: basmati-rice, amount: 250 g, prep: rinsed}
   - {item: vegetable-oil, amount: 4 tbsp}
@@ -25,7 +25,7 @@ ingredients:
   - {item: chili-flakes, amount: 1/2 tsp}
   - {item: tomato, amount: 2, prep: diced}
   - {item: lemon-juice, amount: 1 tbsp}
-  - {item: cilantro, amount: 10 g, prep: chopped}
+  - {item: cilantro, amount: 2 tbsp, prep: chopped}
 steps:
   - uses: [red-lentils, water, turmeric, ginger, salt]
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
@@ -34,9 +34,9 @@ steps:
     es: Lleva a ebullición las lentejas con el agua en un cazo y retira la espuma. Añade la cúrcuma, el jengibre y la sal y cuece 20 minutos a fuego suave, medio tapado, hasta que se deshagan.
   - uses: [basmati-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Meanwhile, boil the rice in a large pot, as you would pasta, for 10 minutes, until tender. Drain it and leave it covered in its pot.
-    fr: En parallèle, faites bouillir le riz 10 minutes dans une grande casserole, comme des pâtes, jusqu'à ce qu'il soit tendre. Égouttez-le et gardez-le à couvert.
-    es: Entretanto, hierve el arroz 10 minutos en una olla grande, como si fuera pasta, hasta que esté tierno. Escúrrelo y déjalo tapado.
+    en: Meanwhile, boil the rice in plenty of salted water, as you would pasta, for 10 minutes, until tender. Drain it and leave it covered in its pot.
+    fr: En parallèle, faites bouillir le riz 10 minutes dans beaucoup d'eau salée, comme des pâtes, jusqu'à ce qu'il soit tendre. Égouttez-le et gardez-le à couvert.
+    es: Entretanto, hierve el arroz 10 minutos en abundante agua con sal, como si fuera pasta, hasta que esté tierno. Escúrrelo y déjalo tapado.
   - uses: [vegetable-oil, cumin-seeds, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Heat the oil in a frying pan over medium-high heat and add the cumin. As soon as it crackles, add the onion and fry for 6 minutes, until brown at the edges.

@@ -10,7 +10,7 @@ picture: poultry-leg
 vibes: [comforting, cozy]
 effort: project
 servings: 4
-minutes: {active: 30, total: 165}
+minutes: {active: 30, total: 175}
 ingredients:
   - {item: whole-chicken, amount: 1.8 kg}
   - {item: salt, amount: 3 tsp}
@@ -25,9 +25,9 @@ ingredients:
 steps:
   - uses: [whole-chicken, salt 2/3, black-pepper]
     timers: [{en: Salting, fr: Salage, es: Salado}]
-    en: Dry the chicken with paper towel, without washing it. Rub it inside and out with most of the salt and the pepper and chill uncovered for at least 45 minutes, until the salt has sunk in.
-    fr: Séchez le poulet au papier absorbant, sans le laver. Frottez-le dedans et dehors avec la plus grande partie du sel et le poivre. Laissez-le au moins 45 minutes au réfrigérateur, à découvert, pour que le sel pénètre.
-    es: Seca el pollo con papel de cocina, sin lavarlo. Frótalo por dentro y por fuera con la mayor parte de la sal y la pimienta y déjalo destapado en la nevera al menos 45 minutos, hasta que la sal penetre.
+    en: Dry the chicken with paper towel, without washing it. Rub it inside and out with the pepper and most of the salt, and chill uncovered for at least 45 minutes, until the salt has sunk in.
+    fr: Séchez le poulet au papier absorbant, sans le laver. Frottez-le dedans et dehors avec le poivre et la plus grande partie du sel. Laissez-le au moins 45 minutes au réfrigérateur, à découvert, pour que le sel pénètre.
+    es: Seca el pollo con papel de cocina, sin lavarlo. Frótalo por dentro y por fuera con la pimienta y la mayor parte de la sal, y déjalo destapado en la nevera al menos 45 minutos, hasta que la sal penetre.
   - uses: [potato, garlic-clove, olive-oil, salt 1/3]
     en: Heat the oven to 220 °C (425 °F). Toss the potatoes and unpeeled garlic with the oil and remaining salt in a flameproof roasting pan, and clear a space in the middle.
     fr: Préchauffez le four à 220 °C (425 °F). Dans un plat à rôtir allant sur le feu, mélangez les pommes de terre et l'ail en chemise avec l'huile et le reste du sel. Dégagez le centre.

@@ -16,7 +16,7 @@ ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: ground-cumin, amount: 2 tsp}
   - {item: salt, amount: 1 1/2 tsp}
-  - {item: chickpeas, amount: 240 g, prep: patted-dry}
+  - {item: chickpeas, amount: 240 g}
   - {item: red-onion, amount: 1/2, prep: thin-half-moons}
   - {item: sumac, amount: 2 tsp}
   - {item: lemon-juice, amount: 4 tbsp}
@@ -38,9 +38,9 @@ steps:
     es: Asa 20 minutos en la parte baja del horno, hasta que estén bien tostados por debajo.
   - uses: [chickpeas, olive-oil 1/4]
     timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
-    en: Turn the wedges. Toss the chickpeas in the remaining oil, scatter them around and roast for 15 minutes, until the cores are tender to a knife.
-    fr: Retournez les quartiers. Enrobez les pois chiches du reste de l'huile, répartissez-les autour et poursuivez 15 minutes, jusqu'à ce que le trognon soit tendre.
-    es: Dales la vuelta. Mezcla los garbanzos con el aceite restante, repártelos alrededor y asa 15 minutos, hasta que el tronco esté tierno al pincharlo.
+    en: Turn the wedges. Dry the chickpeas, toss them in the remaining oil, scatter them around and roast for 15 minutes, until the cores are tender to a knife.
+    fr: Retournez les quartiers. Séchez les pois chiches, enrobez-les du reste de l'huile, répartissez-les autour et poursuivez 15 minutes, jusqu'à ce que le trognon soit tendre.
+    es: Dales la vuelta. Seca los garbanzos, mézclalos con el aceite restante, repártelos alrededor y asa 15 minutos, hasta que el tronco esté tierno al pincharlo.
   - uses: [red-onion, sumac, lemon-juice 1/4]
     en: Meanwhile, scrunch the onion with the sumac and a little of the lemon juice until it goes limp and pink.
     fr: Pendant ce temps, malaxez l'oignon avec le sumac et un peu du jus de citron, jusqu'à ce qu'il s'assouplisse et rosisse.

@@ -20,7 +20,7 @@ ingredients:
   - {item: black-pepper, amount: to taste}
   - {item: lemon, amount: 1}
   - {item: white-wine, amount: 4 tbsp}
-  - {item: dill, amount: 15 g, prep: snipped}
+  - {item: dill, amount: 4 tbsp, prep: snipped}
 steps:
   - en: Heat the oven to 200 °C (400 °F) with a baking sheet inside. For each person, cut a square of parchment paper as long as your forearm and crease it down the middle.
     fr: Préchauffez le four à 200 °C (400 °F) avec une plaque. Découpez pour chaque convive un carré de papier cuisson long comme l'avant-bras et marquez un pli au milieu.

@@ -3,7 +3,7 @@ short: {en: Shiro wat, fr: Shiro, es: Shiro}
 description:
   en: A velvety, brick-red Ethiopian stew of toasted chickpea flour and fiery berbere.
   fr: Un ragoût velouté et rouge brique, à la farine de pois chiche grillée et au berbéré.
-  es: Un guiso aterciopelado y rojizo de harina de garbanzo tostada y bereberé picante.
+  es: Un guiso aterciopelado y rojizo de harina de garbanzo tostada y berbere picante.
 cuisine: ethiopian
 category: stew
 picture: flatbread
@@ -37,7 +37,7 @@ steps:
     timers: [{en: Spices, fr: Épices, es: Especias}]
     en: Add the garlic, berbere and tomatoes and cook for 3 minutes, stirring, until thick and dark red.
     fr: Ajoutez l'ail, le berbéré et les tomates et remuez 3 minutes, jusqu'à obtenir une pâte rouge sombre.
-    es: Añade el ajo, el bereberé y los tomates y remueve 3 minutos, hasta tener una pasta de color rojo oscuro.
+    es: Añade el ajo, el berbere y los tomates y remueve 3 minutos, hasta tener una pasta de color rojo oscuro.
   - uses: [water, salt]
     timers: [{en: Shiro, fr: Shiro, es: Shiro}]
     en: Whisk the water and salt gradually into the flour, pour into the pot and stir until it boils. Simmer on low, lid ajar, for 12 minutes, stirring often, until it has no raw taste and falls thickly from the spoon.

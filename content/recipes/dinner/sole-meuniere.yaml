@@ -2,7 +2,7 @@ title: {en: Sole meunière, fr: Filets de sole meunière, es: Lenguado a la meun
 short: {en: Sole meunière, fr: Sole meunière, es: Lenguado meunière}
 description:
   en: Golden fillets under foaming brown butter, lemon and parsley, with new potatoes.
-  fr: Des filets dorés sous un beurre noisette mousseux, citron et persil, avec des pommes vapeur.
+  fr: Des filets dorés sous un beurre noisette au citron et au persil, avec des pommes de terre.
   es: Filetes dorados con mantequilla tostada, limón y perejil, y patatas nuevas.
 cuisine: french
 category: fish
@@ -10,7 +10,7 @@ picture: fish
 vibes: [indulgent]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 30}
+minutes: {active: 20, total: 35}
 ingredients:
   - {item: new-potato, amount: 700 g, prep: halved}
   - {item: salt, amount: 2 tsp}
@@ -20,13 +20,13 @@ ingredients:
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: butter, amount: 120 g}
   - {item: lemon-juice, amount: 3 tbsp}
-  - {item: parsley, amount: 10 g, prep: finely-chopped}
+  - {item: parsley, amount: 2 tbsp, prep: finely-chopped}
 steps:
   - uses: [new-potato, salt 1/2]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
-    en: Cover the potatoes with cold water, add half the salt and simmer for 15 minutes, until a knife meets no resistance. Drain and keep covered.
-    fr: Couvrez les pommes de terre d'eau froide, ajoutez la moitié du sel et laissez frémir 15 minutes, jusqu'à ce que la lame y entre sans effort. Égouttez et couvrez.
-    es: Cubre las patatas con agua fría, añade la mitad de la sal y cuécelas 15 minutos, hasta que el cuchillo entre sin esfuerzo. Escúrrelas y tápalas.
+    en: Cover the potatoes with cold water, add half the salt, bring to a boil and simmer for 15 minutes, until a knife meets no resistance. Drain and keep covered.
+    fr: Couvrez les pommes de terre d'eau froide, ajoutez la moitié du sel, portez à ébullition et laissez frémir 15 minutes, jusqu'à ce que la lame y entre sans effort. Égouttez et couvrez.
+    es: Cubre las patatas con agua fría, añade la mitad de la sal y, cuando hierva, cuécelas 15 minutos, hasta que el cuchillo entre sin esfuerzo. Escúrrelas y tápalas.
   - uses: [sole-fillet, salt 1/2, black-pepper, flour]
     en: Just before frying, season the sole with the remaining salt and some pepper. Press into the flour and pat off all but a veil.
     fr: Au dernier moment, assaisonnez la sole avec le reste du sel et du poivre. Passez les filets dans la farine et tapotez pour n'en laisser qu'un voile.

@@ -13,7 +13,7 @@ servings: 4
 minutes: {active: 30, total: 55}
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
-  - {item: leek, amount: 1, prep: sliced}
+  - {item: leek, amount: 1, prep: in-thin-rounds}
   - {item: carrot, amount: 2, prep: peeled-diced}
   - {item: potato, amount: 200 g, prep: peeled-diced}
   - {item: water, amount: 1.5 l}

@@ -34,7 +34,7 @@ steps:
     fr: Hors du feu, ajoutez le piment, puis une louche d'eau des pâtes pour arrêter la friture. Attention aux projections.
     es: Fuera del fuego, echa la guindilla y después un cazo de agua de la pasta para cortar la fritura. Cuidado, que salpica.
   - timers: [{en: Toss, fr: Liaison, es: Ligar}]
-    en: Lift the spaghetti into the pan and toss over high heat for 2 minutes, adding more of their water, until they are al dente and the oil has become a creamy glaze.
+    en: Lift the spaghetti into the pan and toss over high heat for 2 minutes, adding more pasta water, until it is al dente and the oil has become a creamy glaze.
     fr: Transférez les spaghettis dans la poêle et faites-les sauter 2 minutes à feu vif en rajoutant de leur eau, jusqu'à ce qu'ils soient al dente et enrobés d'une sauce onctueuse.
     es: Pasa los espaguetis a la sartén y saltéalos 2 minutos a fuego fuerte, añadiendo más agua, hasta que estén al dente y el aceite haya ligado.
   - uses: [parsley]

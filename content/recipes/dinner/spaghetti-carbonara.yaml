@@ -21,9 +21,9 @@ ingredients:
   - {item: spaghetti, amount: 400 g}
 steps:
   - uses: [egg, egg-yolk, pecorino 3/4, black-pepper]
-    en: Put a large pot of water on to boil. Beat the eggs, yolks, most of the pecorino and the pepper to a thick paste. The sauce is barely cooked, so use pasteurized eggs for anyone vulnerable.
-    fr: Mettez une grande casserole d'eau à bouillir. Battez les œufs, les jaunes, presque tout le pecorino et le poivre en une crème épaisse. La sauce cuit à peine ; prenez des œufs pasteurisés pour les personnes fragiles.
-    es: Pon a hervir una olla grande de agua. Bate los huevos, las yemas, casi todo el queso y la pimienta hasta tener una pasta espesa. La salsa apenas se cocina, así que usa huevos pasteurizados para personas vulnerables.
+    en: Put a large pot of water on to boil. Beat the eggs, yolks, pepper and most of the pecorino to a thick paste. The sauce is barely cooked, so use pasteurized eggs for anyone vulnerable.
+    fr: Mettez une grande casserole d'eau à bouillir. Battez les œufs, les jaunes, le poivre et presque tout le pecorino en une crème épaisse. La sauce cuit à peine ; prenez des œufs pasteurisés pour les personnes fragiles.
+    es: Pon a hervir una olla grande de agua. Bate los huevos, las yemas, la pimienta y casi todo el queso hasta tener una pasta espesa. La salsa apenas se cocina, así que usa huevos pasteurizados para personas vulnerables.
   - uses: [pancetta]
     timers: [{en: Pancetta, fr: Pancetta, es: Panceta}]
     en: Start the pancetta in a cold 30 cm (12-inch) frying pan and cook over medium heat for 7–8 minutes, until the fat has run and the edges are crisp. Take the pan off the heat.

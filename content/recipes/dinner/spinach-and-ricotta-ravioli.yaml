@@ -10,7 +10,7 @@ picture: dumpling
 vibes: [comforting, indulgent]
 effort: project
 servings: 4
-minutes: {active: 80, total: 110}
+minutes: {active: 80, total: 120}
 ingredients:
   - {item: flour, amount: 330 g}
   - {item: egg, amount: 3}

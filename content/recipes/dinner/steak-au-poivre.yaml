@@ -27,7 +27,7 @@ steps:
   - uses: [peppercorns, sirloin, salt]
     en: Crack the peppercorns coarsely under a heavy pan. Cut the sirloin into thumb-thick steaks, season with the salt and press them into the pepper.
     fr: Concassez le poivre sous une casserole lourde. Taillez le faux-filet en steaks épais comme le pouce, assaisonnez-les avec le sel et pressez-les dans le poivre.
-    es: Rompe la pimienta con el fondo de un cazo pesado. Corta el lomo en filetes de un dedo de grosor, sazónalos con la sal y apriétalos contra la pimienta.
+    es: Rompe la pimienta con el fondo de un cazo pesado. Corta el lomo en filetes gruesos como el pulgar, sazónalos con la sal y apriétalos contra la pimienta.
   - uses: [vegetable-oil]
     timers: [{en: First side, fr: Première face, es: Primera cara}]
     en: Heat the oil in a heavy 30 cm (12-inch) frying pan over medium-high heat. Sear the steaks without moving them for 3 minutes, until darkly crusted.
@@ -35,9 +35,9 @@ steps:
     es: Calienta el aceite a fuego medio-alto en una sartén gruesa de 30 cm (12 pulgadas). Marca los filetes 3 minutos sin moverlos, hasta que hagan costra.
   - uses: [butter 1/2]
     timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
-    en: Turn them, add half the butter and baste for 2–3 minutes, to 54 °C (130 °F) for medium-rare. Let them rest on a warm plate while you make the sauce.
-    fr: Retournez-les, ajoutez la moitié du beurre et arrosez 2 à 3 minutes, jusqu'à 54 °C (130 °F) pour une viande saignante. Laissez reposer sur un plat chaud le temps de faire la sauce.
-    es: Dales la vuelta, añade la mitad de la mantequilla y báñalos de 2 a 3 minutos, hasta 54 °C (130 °F) si los quieres poco hechos. Déjalos reposar en un plato caliente.
+    en: Turn them, add half the butter and baste for 2–3 minutes, to 54 °C (130 °F) for medium-rare or 63 °C (145 °F) for anyone vulnerable. Let them rest on a warm plate while you make the sauce.
+    fr: Retournez-les, ajoutez la moitié du beurre et arrosez 2 à 3 minutes, jusqu'à 54 °C (130 °F) pour une viande saignante ou 63 °C (145 °F) pour les personnes fragiles. Laissez reposer sur un plat chaud le temps de faire la sauce.
+    es: Dales la vuelta, añade la mitad de la mantequilla y báñalos de 2 a 3 minutos, hasta 54 °C (130 °F) si los quieres poco hechos o 63 °C (145 °F) para personas vulnerables. Déjalos reposar en un plato caliente.
   - uses: [butter 1/2, shallot, brandy]
     timers: [{en: Shallots, fr: Échalotes, es: Chalotas}]
     en: Pour off the fat and soften the shallots in the remaining butter over medium heat for 2 minutes, until golden. Turn off the burner before adding the brandy, since it can catch fire, and scrape the pan.

@@ -40,9 +40,9 @@ steps:
     es: Añade el perejil y el aceite de oliva y mezcla con cuchara; la salsa debe quedar suelta, no triturada.
   - uses: [sirloin, salt 1/2, vegetable-oil 1/3]
     timers: [{en: First side, fr: Première face, es: Primera cara}]
-    en: Dry the sirloin, cut into thumb-thick steaks, and rub with the remaining salt and vegetable oil. Heat a heavy pan over high heat until it just smokes. Sear without moving for 3 minutes, until darkly crusted.
-    fr: Épongez le faux-filet, en tranches épaisses d'un pouce, et frottez-le du reste du sel et de l'huile neutre. Chauffez une poêle épaisse à feu vif jusqu'à ce qu'elle fume un peu. Saisissez la viande 3 minutes sans y toucher, jusqu'à une croûte brune.
-    es: Seca el lomo, en filetes de un dedo gordo de grosor, y úntalo con el resto de la sal y del aceite de girasol. Calienta una sartén gruesa a fuego fuerte hasta que humee un poco. Marca la carne 3 minutos sin moverla, hasta que haga costra.
+    en: Dry the sirloin, cut it into thumb-thick steaks and rub them with the remaining salt and vegetable oil. Heat a heavy pan over high heat until it just smokes. Sear without moving for 3 minutes, until darkly crusted.
+    fr: Épongez le faux-filet, taillez-le en steaks épais comme le pouce et frottez-les du reste du sel et de l'huile neutre. Chauffez une poêle épaisse à feu vif jusqu'à ce qu'elle fume un peu. Saisissez la viande 3 minutes sans y toucher, jusqu'à une croûte brune.
+    es: Seca el lomo, córtalo en filetes gruesos como el pulgar y úntalos con el resto de la sal y del aceite de girasol. Calienta una sartén gruesa a fuego fuerte hasta que humee un poco. Marca la carne 3 minutos sin moverla, hasta que haga costra.
   - timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
     en: Turn and cook for 2–4 minutes, to 54 °C (130 °F) for medium-rare or 63 °C (145 °F) for anyone vulnerable. Hold the fat edge against the pan to brown it.
     fr: Retournez et cuisez 2 à 4 minutes, jusqu'à 54 °C (130 °F) pour une viande saignante ou 63 °C (145 °F) pour les personnes fragiles. Dorez aussi la bordure de gras.

@@ -42,6 +42,6 @@ steps:
     en: Toss the cheddar with the cornstarch. Lower the heat and stir it in by handfuls for about 3 minutes, until the sauce is smooth, thick and just starting to bubble.
     fr: Mélangez le cheddar et la fécule. Baissez le feu et incorporez-le par poignées pendant environ 3 minutes, jusqu'à ce que la sauce soit lisse, épaisse et frémisse à peine.
     es: Mezcla el queso con la maicena. Baja el fuego e incorpóralo a puñados durante unos 3 minutos, hasta que la salsa esté lisa, espesa y empiece a burbujear.
-  - en: Fold in the macaroni with enough of their water to keep things loose, as the sauce firms up in the bowl. Serve under the crumbs.
+  - en: Fold in the macaroni with enough pasta water to keep things loose, as the sauce firms up in the bowl. Serve under the crumbs.
     fr: Ajoutez les macaronis et assez d'eau de cuisson pour garder une sauce coulante, car elle épaissit dans l'assiette. Parsemez de chapelure.
     es: Incorpora los macarrones y agua de cocción suficiente para que queden jugosos, porque la salsa espesa en el plato. Sirve con las migas encima.

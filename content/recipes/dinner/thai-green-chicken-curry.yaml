@@ -3,7 +3,7 @@ short: {en: Green curry, fr: Curry vert, es: Curry verde}
 description:
   en: Chicken and eggplant in a fiery coconut broth scented with lime leaves and basil.
   fr: Poulet et aubergine dans un lait de coco ardent, parfumé au combava et au basilic.
-  es: Pollo y berenjena en un caldo de coco bien picante, con lima kaffir y albahaca.
+  es: Pollo y berenjena en un caldo de coco bien picante, con lima makrut y albahaca.
 cuisine: thai
 category: curry
 picture: coconut

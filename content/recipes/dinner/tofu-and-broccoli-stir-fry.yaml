@@ -23,7 +23,7 @@ ingredients:
   - {item: broccoli, amount: 500 g, prep: in-florets}
   - {item: red-bell-pepper, amount: 1, prep: in-strips}
   - {item: garlic-clove, amount: 3, prep: finely-chopped}
-  - {item: ginger, amount: 20 g, prep: finely-chopped}
+  - {item: ginger, amount: 4 tsp, prep: finely-chopped}
   - {item: sesame-seeds, amount: 1 tbsp, prep: toasted}
 steps:
   - uses: [soy-sauce, rice-vinegar, brown-sugar, cornstarch, water 2/3]

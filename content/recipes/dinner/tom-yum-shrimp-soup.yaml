@@ -3,7 +3,7 @@ short: {en: Tom yum, fr: Tom yum, es: Tom yum}
 description:
   en: A clear, searingly hot and sour broth, heady with lemongrass and lime leaf.
   fr: Un bouillon clair, acide et très piquant, qui embaume la citronnelle et le combava.
-  es: Un caldo claro, ácido y muy picante, perfumado con hierba limón y lima kaffir.
+  es: Un caldo claro, ácido y muy picante, perfumado con hierba limón y lima makrut.
 cuisine: thai
 category: soup
 picture: shrimp
@@ -23,7 +23,7 @@ ingredients:
   - {item: fish-sauce, amount: 3 tbsp}
   - {item: sugar, amount: 2 tsp}
   - {item: lime-juice, amount: 5 tbsp}
-  - {item: cilantro, amount: 15 g, prep: roughly-chopped}
+  - {item: cilantro, amount: 4 tbsp, prep: roughly-chopped}
 steps:
   - uses: [lemongrass-stalk, red-chili]
     en: Bash the lemongrass and chilies with a rolling pin until they split, then cut the stalks into finger lengths.

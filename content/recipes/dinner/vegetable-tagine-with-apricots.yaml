@@ -29,7 +29,7 @@ ingredients:
   - {item: green-olives, amount: 60 g}
   - {item: lemon-juice, amount: 1 tbsp}
   - {item: sliced-almonds, amount: 30 g, prep: toasted}
-  - {item: cilantro, amount: 15 g, prep: chopped}
+  - {item: cilantro, amount: 4 tbsp, prep: chopped}
 steps:
   - uses: [olive-oil 3/4, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]

@@ -1,4 +1,4 @@
-title: {en: West African peanut stew, fr: Mafé de légumes, es: Guiso africano de cacahuete}
+title: {en: West African peanut stew, fr: Mafé de légumes, es: Mafé de verduras con cacahuete}
 short: {en: Peanut stew, fr: Mafé de légumes, es: Guiso de cacahuete}
 description:
   en: Sweet potato and greens in a thick, hot sauce of peanut, tomato and ginger.

@@ -19,7 +19,7 @@ ingredients:
   - {item: rosemary-sprig, amount: 1}
   - {item: chili-flakes, amount: 1/4 tsp}
   - {item: cherry-tomato, amount: 250 g, prep: halved}
-  - {item: white-beans, amount: 720 g, prep: rinsed}
+  - {item: white-beans, amount: 720 g, prep: then-rinsed}
   - {item: vegetable-stock, amount: 480 ml}
   - {item: kale, amount: 250 g}
   - {item: lemon-juice, amount: 1 tbsp}

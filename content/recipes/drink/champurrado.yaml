@@ -3,7 +3,7 @@ short: {en: Champurrado, fr: Champurrado, es: Champurrado}
 description:
   en: Mexican hot chocolate thickened with corn masa until it is almost a meal.
   fr: Un chocolat chaud mexicain, épaissi à la farine de maïs, presque un repas.
-  es: Atole de chocolate, canela y piloncillo, tan espeso que casi alimenta.
+  es: Atole de chocolate, canela y piloncillo, tan espeso que es casi una comida.
 cuisine: mexican
 category: hot-drink
 picture: chocolate-bar

@@ -10,7 +10,7 @@ picture: tumbler-glass
 vibes: [light]
 effort: project
 servings: 4
-minutes: {active: 15, total: 735}
+minutes: {active: 15, total: 975}
 ingredients:
   - {item: ground-coffee, amount: 85 g}
   - {item: water, amount: 1080 ml, prep: cold}
@@ -20,10 +20,9 @@ steps:
     en: Put the coffee in a large jar and pour on most of the water. Stir until no dry pockets float on top.
     fr: Mettez le café dans un grand bocal et versez la plus grande partie de l'eau. Remuez jusqu'à ce que toute la mouture soit mouillée.
     es: Pon el café en un tarro grande y vierte la mayor parte del agua. Remueve hasta que no flote nada seco.
-  - timers: [{en: Steep, fr: Infusion, es: Reposo}]
-    en: Cover and steep in the fridge for 12 hours, until nearly black and most of the grounds have sunk.
-    fr: Couvrez et laissez infuser 12 heures au réfrigérateur, jusqu'à ce que le liquide soit presque noir et le marc tombé au fond.
-    es: Tapa y deja reposar 12 horas en la nevera, hasta que esté casi negro y los posos se hayan hundido.
+  - en: Cover and steep in the fridge for 16 hours, until nearly black and most of the grounds have sunk.
+    fr: Couvrez et laissez infuser 16 heures au réfrigérateur, jusqu'à ce que le liquide soit presque noir et le marc tombé au fond.
+    es: Tapa y deja reposar 16 horas en la nevera, hasta que esté casi negro y los posos se hayan hundido.
   - en: Pour through a sieve, then through a rinsed paper filter. Let it drip at its own pace, since pressing makes it muddy.
     fr: Passez dans une passoire, puis dans un filtre en papier rincé. Laissez couler sans presser, sinon le café se trouble.
     es: Pásalo por un colador y luego por un filtro de papel enjuagado. Deja que gotee a su ritmo, porque si aprietas se enturbia.

@@ -13,7 +13,7 @@ servings: 2
 minutes: {active: 8, total: 8}
 ingredients:
   - {item: spinach, amount: 60 g, prep: rinsed}
-  - {item: ginger, amount: 5 g, prep: peeled-grated}
+  - {item: ginger, amount: 1 tsp, prep: peeled-grated}
   - {item: water, amount: 240 ml, prep: cold}
   - {item: pineapple, amount: 200 g, prep: frozen}
   - {item: cucumber, amount: 1/2, prep: in-chunks}

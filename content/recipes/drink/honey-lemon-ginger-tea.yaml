@@ -1,4 +1,4 @@
-title: {en: Honey lemon ginger tea, fr: Infusion gingembre citron et miel, es: Infusión de jengibre con limón y miel}
+title: {en: Honey lemon ginger tea, fr: Infusion de gingembre au citron et au miel, es: Infusión de jengibre con limón y miel}
 short: {en: Ginger tea, fr: Tisane au gingembre, es: Té de jengibre}
 description:
   en: A steaming, peppery mug that is kind to a scratchy throat.

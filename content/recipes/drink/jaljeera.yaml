@@ -15,7 +15,7 @@ ingredients:
   - {item: cumin-seeds, amount: 2 tsp}
   - {item: mint, amount: 20 g, prep: leaves}
   - {item: cilantro, amount: 15 g}
-  - {item: ginger, amount: 10 g, prep: chopped}
+  - {item: ginger, amount: 2 tsp, prep: chopped}
   - {item: green-chili, amount: 1/2, prep: seeded-chopped}
   - {item: tamarind-paste, amount: 1 tbsp}
   - {item: sugar, amount: 1 tbsp}

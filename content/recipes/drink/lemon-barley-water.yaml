@@ -21,7 +21,7 @@ steps:
   - uses: [pearl-barley, water]
     timers: [{en: Barley, fr: Orge, es: Cebada}]
     en: Rinse the barley until the water runs clear. Bring it to a boil with the measured water, half cover and simmer over low heat for 25 minutes, until the liquid is cloudy and silky.
-    fr: Rincez l'orge jusqu'à ce que l'eau soit claire. Portez-le à ébullition avec l'eau mesurée, couvrez à moitié et laissez frémir 25 minutes à feu doux, jusqu'à obtenir un liquide trouble et soyeux.
+    fr: Rincez l'orge perlé jusqu'à ce que l'eau soit claire. Portez-le à ébullition avec l'eau mesurée, couvrez à moitié et laissez frémir 25 minutes à feu doux, jusqu'à obtenir un liquide trouble et soyeux.
     es: Lava la cebada hasta que el agua salga clara. Llévala a ebullición con el agua medida y cuece medio tapada 25 minutos a fuego bajo, hasta que el líquido esté turbio y sedoso.
   - uses: [lemon, honey]
     en: Meanwhile, pare the zest from the lemons into a heatproof bowl and add the honey. Squeeze the juice and keep it cold.

@@ -27,9 +27,9 @@ steps:
     es: Saca tiras anchas de piel de la naranja, sin lo blanco, y pincha en ellas los clavos. Exprímela y reserva el zumo.
   - uses: [apple-juice, cinnamon-stick, star-anise, ginger]
     timers: [{en: Mull, fr: Infusion, es: Infusión}]
-    en: Heat the apple juice with the zest, cinnamon, star anise and ginger until it trembles. Cover and keep over the lowest heat for 30 minutes, without boiling, until it tastes clearly of spice.
+    en: Heat the apple juice with the zest, cinnamon, star anise and ginger until about to simmer. Cover and keep over the lowest heat for 30 minutes, without boiling, until it tastes clearly of spice.
     fr: Chauffez le jus de pomme avec les zestes, la cannelle, la badiane et le gingembre jusqu'au frémissement. Couvrez et laissez 30 minutes à feu très doux, sans bouillir, jusqu'à ce qu'il soit bien parfumé.
-    es: Calienta el zumo de manzana con las pieles, la canela, el anís y el jengibre hasta que tiemble. Tapa y déjalo 30 minutos al mínimo, sin hervir, hasta que sepa bien a especias.
+    es: Calienta el zumo de manzana con las pieles, la canela, el anís y el jengibre hasta que esté a punto de hervir. Tapa y déjalo 30 minutos al mínimo, sin hervir, hasta que sepa bien a especias.
   - uses: [apple, lemon-juice]
     timers: [{en: Apple, fr: Pomme, es: Manzana}]
     en: Scoop out the spices and zest. Add the apple and the orange and lemon juices, and heat for 5 minutes, until the slices bend. Ladle into mugs with some apple in each.

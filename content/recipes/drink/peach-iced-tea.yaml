@@ -17,7 +17,7 @@ ingredients:
   - {item: lemon-juice, amount: 2 tbsp}
   - {item: water, amount: 840 ml, prep: cold}
   - {item: black-tea, amount: 4 tsp}
-  - {item: mint, amount: 5 g, prep: leaves}
+  - {item: mint, amount: to serve}
   - {item: ice-cube, amount: to serve}
 steps:
   - uses: [peach 3/4, sugar, lemon-juice]

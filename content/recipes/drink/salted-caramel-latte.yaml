@@ -10,7 +10,7 @@ picture: hot-beverage
 vibes: [indulgent, cozy]
 effort: medium
 servings: 4
-minutes: {active: 25, total: 36}
+minutes: {active: 25, total: 40}
 ingredients:
   - {item: sugar, amount: 100 g}
   - {item: water, amount: 2 tbsp}
@@ -23,8 +23,8 @@ steps:
   - uses: [sugar, water]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
     en: Dissolve the sugar in the water in a deep saucepan over medium heat. Boil for 6–8 minutes, swirling but not stirring, until deep amber. Stay close, and never touch or taste it hot.
-    fr: Faites fondre le sucre avec l'eau à feu moyen dans une casserole haute. Laissez bouillir 6 à 8 minutes sans remuer, en inclinant la casserole, jusqu'à un ambre soutenu. Surveillez-le, et n'y touchez pas, il brûle.
-    es: Disuelve el azúcar con el agua en un cazo hondo a fuego medio. Hierve de 6 a 8 minutos, moviendo el cazo pero sin remover, hasta que esté ámbar oscuro. Vigílalo y no lo toques, porque quema mucho.
+    fr: Faites fondre le sucre avec l'eau à feu moyen dans une casserole haute. Laissez bouillir 6 à 8 minutes sans remuer, en inclinant la casserole, jusqu'à un ambre soutenu. Surveillez-le sans le toucher ni le goûter, car il est brûlant.
+    es: Disuelve el azúcar con el agua en un cazo hondo a fuego medio. Hierve de 6 a 8 minutos, moviendo el cazo pero sin remover, hasta que esté ámbar oscuro. Vigílalo y no lo toques ni lo pruebes, porque quema mucho.
   - uses: [heavy-cream 1/2, butter, salt]
     en: Warm half the cream. Off the heat, pour it slowly into the caramel at arm's length, as it will surge. Add the butter and salt and stir over low heat until smooth.
     fr: Tiédissez la moitié de la crème. Hors du feu, versez-la lentement dans le caramel, bras tendu, car il va bouillonner. Ajoutez le beurre et le sel et lissez à feu doux.

@@ -10,7 +10,7 @@ picture: ginger-root
 vibes: [adventurous, light]
 effort: medium
 servings: 4
-minutes: {active: 12, total: 70}
+minutes: {active: 12, total: 75}
 ingredients:
   - {item: ginger, amount: 50 g, prep: peeled-sliced}
   - {item: cinnamon-stick, amount: 5, prep: rinsed}

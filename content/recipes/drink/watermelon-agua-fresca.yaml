@@ -17,7 +17,7 @@ ingredients:
   - {item: sugar, amount: 1 tbsp}
   - {item: salt, amount: pinch}
   - {item: lime-juice, amount: 3 tbsp}
-  - {item: mint, amount: 5 g, prep: leaves}
+  - {item: mint, amount: to serve}
   - {item: ice-cube, amount: to serve}
 steps:
   - uses: [watermelon, water, sugar, salt]

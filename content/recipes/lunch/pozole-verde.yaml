@@ -24,7 +24,7 @@ ingredients:
   - {item: cilantro, amount: 30 g}
   - {item: dried-oregano, amount: 2 tsp}
   - {item: vegetable-oil, amount: 2 tbsp}
-  - {item: hominy, amount: 800 g, prep: rinsed}
+  - {item: hominy, amount: 800 g, prep: then-rinsed}
   - {item: radish, amount: 6, prep: in-thin-rounds}
   - {item: lettuce-leaf, amount: 6, prep: shredded}
   - {item: avocado, amount: 1, prep: peeled-diced}

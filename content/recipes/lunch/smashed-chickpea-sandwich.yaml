@@ -17,7 +17,7 @@ ingredients:
   - {item: dijon-mustard, amount: 2 tsp}
   - {item: salt, amount: 1/2 tsp}
   - {item: water, amount: 3 tbsp}
-  - {item: chickpeas, amount: 480 g, prep: rinsed}
+  - {item: chickpeas, amount: 480 g, prep: then-rinsed}
   - {item: celery-stalk, amount: 2, prep: finely-diced}
   - {item: cornichon, amount: 6, prep: chopped}
   - {item: dill, amount: 3 tbsp, prep: chopped}

@@ -12,7 +12,7 @@ effort: medium
 servings: 4
 minutes: {active: 10, total: 55}
 ingredients:
-  - {item: chickpeas, amount: 480 g, prep: rinsed}
+  - {item: chickpeas, amount: 480 g, prep: then-rinsed}
   - {item: olive-oil, amount: 1 tbsp}
   - {item: salt, amount: 1/2 tsp}
   - {item: ground-cumin, amount: 1 tsp}
