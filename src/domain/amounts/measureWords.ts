@@ -30,11 +30,15 @@ export const NUMBER_WORDS: Record<string, string> = {
   'a quarter': '1/4',
   'one quarter': '1/4',
   'three quarters': '3/4',
+  'one fourth': '1/4',
+  'three fourths': '3/4',
+  'an eighth': '1/8',
+  'one eighth': '1/8',
 };
 
 /** Stand between a number and its unit: "2 heaped tbsp". */
 export const FILL_WORDS = wordSet(
-  'heaped heaping level rounded scant generous good full packed large big small us',
+  'heaped heaping level round rounded scant generous good full packed large big small us metric liquid',
 );
 
 /** Sold in a fixed size, which never scales. */

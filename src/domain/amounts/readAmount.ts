@@ -20,9 +20,9 @@ const MEASURE_ONLY_SPELLINGS: [string, Unit][] = [
   ['fl', 'floz'],
 ];
 
-export const QUANTITY = `${NUMBER}(?:(?:\\s?${DASH}\\s?|\\s?(?:to|or)\\s)${NUMBER})?`;
+export const QUANTITY = `${NUMBER}(?:(?:\\s?${DASH}\\s?|-?\\s?(?:to|or)[\\s-])${NUMBER})?`;
 export const measureUnitPattern = lazily(
-  () => `(?:${unitPattern('en', 'amount')}|(?:c|t|fl)${WORD_END}(?!-))\\.?`,
+  () => `(?:${unitPattern('en', 'amount')}(?!-size|-shape)|(?:c|t|fl)${WORD_END}(?!-))\\.?`,
 );
 
 const unitDefinitions = lazily((): UnitOfMeasureDefinitions => {
@@ -44,6 +44,7 @@ const standardize = (quantity: string): string =>
   quantity
     .replace(/⁄/g, '/')
     .replace(/[‐‑–—]/g, '-')
+    .replace(/-? ?(to|or)[ -]/i, ' $1 ')
     .replace(hyphenatedMixedNumber(), '$1 ')
     .replace(/([1-9]\d*),(\d{3})(?!\d)/g, '$1$2')
     .replace(/,/g, '.');

@@ -23,8 +23,9 @@ const MIN_PACK_RATIO = 3;
 
 const patterns = lazily(() => {
   const unit = measureUnitPattern();
-  const length = `(?:${unitPattern('en', 'length')}|in${WORD_END}|["”″])`;
+  const length = `(?:${unitPattern('en', 'length')}|in${WORD_END}|(?<! )["”″]|["”″](?!\\w))`;
   const weighed = `${QUANTITY}[\\s-]?${unit}`;
+  const restated = `${weighed}(?: ?(?:to|${DASH})? ?${weighed})?`;
   const about = '(?:(?:about|approx\\.?|around|roughly|~)\\s?)?';
   return {
     numberWord: new RegExp(
@@ -32,20 +33,25 @@ const patterns = lazily(() => {
       'gi',
     ),
     amount: new RegExp(
-      `${NUMBER_START}(${QUANTITY})(?:(?: (${anyOf(FILL_WORDS)}))?(?:[ -]?| (?:of )?an? | of )(${unit}))?`,
+      `${NUMBER_START}(${QUANTITY})(?:(?: (${anyOf(FILL_WORDS)}))?(?: ?-? ?| (?:of )?an? | of )(${unit}))?`,
       'i',
     ),
     notAQuantity: new RegExp(
-      `^(?:[/⁄.,:]\\d|e\\d|(?:st|nd|rd|th)\\b| ?[%°º]|[ -]?(?:proof|percent|degrees?|up|years?|min(?:ute)?s?|hours?)\\b)`,
+      `^(?:[.,:]\\d|e\\d|(?:st|nd|rd|th)\\b| ?[%°º]| ?(?:proof|percent|degrees?|up|years?|min(?:ute)?s?|hours?)\\b| ?${DASH}[a-z])`,
       'i',
     ),
-    size: new RegExp(`^(?: ?[x×] ?${NUMBER}(?= ?${length}))?[ -]?${length}`, 'i'),
+    // A garbled fraction, or a sum whose unit comes last: the number is only a part of the amount.
+    unfinished: new RegExp(
+      `^(?:[^a-z\\s,;.:()*×+-]| \\d[/⁄](?!\\d)| ?(?:plus|\\+) ?${NUMBER})`,
+      'i',
+    ),
+    size: new RegExp(`^(?: ?[x×] ?${NUMBER} ?|(?:[x×]${NUMBER}){1,2}-|[ -]?)${length}`, 'i'),
     anySize: new RegExp(`[\\d${GLYPHS}][ -]?${length}`, 'i'),
     countLead:
-      /(?:^|\b(?:of|from|juice|zest|about|approx\.?|approximately|around|roughly|add|up to|at least|x)|~)$/i,
+      /(?:^|\b(?:of|from|juice|zest|about|approx\.?|approximately|around|roughly|add|up to|at least|x)|[~:])$/i,
     secondAmount: new RegExp(`^ ?(${DASH}|to|\\+|plus|and)? ?(${NUMBER}) ?(${unit})`, 'i'),
     restatement: new RegExp(
-      `^ ?(?:(?:[/|=]|or) ?${about}${weighed}(?: ${weighed})?|\\( ?${about}${weighed}(?: ?[/,;]? ?${weighed})? ?\\)|\\(${about}${QUANTITY} sticks?\\))`,
+      `^ ?(?:(?:[/|=]|or) ?${about}${restated}|\\( ?${about}${weighed}(?: ?[/,;]? ?${weighed})? ?\\)|\\(${about}${QUANTITY} sticks?\\))`,
       'i',
     ),
     firstOfRange: new RegExp(`^(\\d) ?${DASH} ?`),
@@ -83,15 +89,21 @@ const dropRestatements = (tail: string): string => {
 const isCountOfPacks = ({amount: {qty, qtyMax, unit}, tail}: Reading): boolean =>
   unit !== null && (qtyMax ?? 0) >= qty * MIN_PACK_RATIO && CONTAINERS.has(firstNoun(tail));
 
+/** A fraction after a number word is a size and no part of it: "two 1/2-pint tubs". */
+const withDigits = (text: string): string =>
+  text.replace(patterns().numberWord, (word: string, at: number) => {
+    const digits = NUMBER_WORDS[word.toLowerCase().replace(/-/g, ' ')] ?? word;
+    return /^ (?:\d\/\d|[¼-¾])-/.test(text.slice(at + word.length)) ? `${digits} x` : digits;
+  });
+
 /** Null where the measure holds no quantity that can be trusted. */
 export const splitMeasure = (measure: string): MeasureParts | null => {
   const written = tidy(measure);
   if (written.length > MAX_MEASURE_LENGTH) return null;
-  const {numberWord, notAQuantity, size, countLead, firstOfRange} = patterns();
-  const text = written
-    .replace(/(\d) ?\/ ?(?=\d{1,2}\b)/g, '$1/')
-    .replace(/^x(?=\d)/i, '')
-    .replace(numberWord, (word) => NUMBER_WORDS[word.toLowerCase().replace(/-/g, ' ')] ?? word);
+  const {notAQuantity, unfinished, size, countLead, firstOfRange} = patterns();
+  const text = withDigits(
+    written.replace(/(\d) ?\/ ?(?=\d{1,2}\b)/g, '$1/').replace(/^x(?=\d)/i, ''),
+  );
 
   const match = patterns().amount.exec(text);
   if (!match) return null;
@@ -105,7 +117,7 @@ export const splitMeasure = (measure: string): MeasureParts | null => {
   if (amount.unit === null) {
     const noun = firstNoun(tail);
     const counts = countLead.test(lead) || PORTIONS.has(noun) || PARTS.has(noun);
-    if (!counts || notAQuantity.test(tail) || size.test(tail)) return null;
+    if (!counts || [notAQuantity, unfinished, size].some((other) => other.test(tail))) return null;
     return {lead, amount, fill, tail: tail.replace(/^ (?:of )?an?\b/i, '').trim()};
   }
 
