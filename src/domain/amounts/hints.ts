@@ -11,6 +11,8 @@ const EGG_IN_TBSP = 3;
 const MAX_SPOONED_ML = 3 * UNITS.tbsp.size;
 /** Under this, the smallest US weight of ¼ oz is far too much. */
 const MIN_OUNCE_GRAMS = 6;
+/** Butter is cut by the tablespoon, so a hint of 1½ tbsp is worth more than a closer 4 tsp. */
+const TABLESPOON_TOLERANCE = 0.1;
 
 const eggHint = (eggs: number, language: Language): string | null => {
   const shown = roundCount(eggs);
@@ -33,10 +35,10 @@ const roughGrams = (grams: number): number =>
 /** Likewise its volume stays in one unit: "2 tbsp", never "2 tbsp + ½ tsp". */
 const roughMl = (ml: number): number => {
   const {tbsp, cup} = UNITS;
-  if (ml < 2 * tbsp.size) return ml;
-  return ml < cup.size / 2
-    ? roundTo(ml / tbsp.size, HALVES) * tbsp.size
-    : roundTo(ml / cup.size, FRIENDLY) * cup.size;
+  if (ml >= cup.size / 2) return roundTo(ml / cup.size, FRIENDLY) * cup.size;
+  const inTablespoons = roundTo(ml / tbsp.size, HALVES) * tbsp.size;
+  const isClose = ml >= tbsp.size && Math.abs(inTablespoons - ml) <= ml * TABLESPOON_TOLERANCE;
+  return isClose || ml >= 2 * tbsp.size ? inTablespoons : ml;
 };
 
 /** The amount in the terms that this cook measures with, where the line's own are not. */

@@ -5,7 +5,7 @@ import type {UnscaledAmount} from './catalogAmount';
 interface LineWords {
   decimalMark: string;
   isPlural: (value: number) => boolean;
-  /** Between a unit and the name, with any space that follows. */
+  /** Between a unit, or a fraction other than a half, and the name, with any space that follows. */
   afterUnit: string;
   afterPinch: string;
   rangeTo: string;
@@ -44,7 +44,7 @@ export const LINE_WORDS: Translated<LineWords> = {
       pinch: 'une pincée',
       'to taste': 'selon le goût',
       'to serve': 'pour servir',
-      'for frying': 'pour la cuisson',
+      'for frying': 'pour frire',
       'for greasing': 'pour graisser',
       'for dusting': 'pour saupoudrer',
     },

@@ -45,9 +45,12 @@ const patterns = lazilyByLanguage((language) => {
   const period = `(?:\\.(?=[,;:)]|\\s[^A-ZÀ-Þ]))?`;
   const unit = caseless(unitPattern(language, 'any'));
   const to = `(?:\\s?${DASH}\\s?|\\s${LINE_WORDS[language].rangeTo}\\s)`;
+  const word = `[${LETTER}]{1,30}`;
+  // A name that runs to a pause is kept whole: "une pomme de terre et demie".
+  const name = `\\s${word}(?:(?:[\\s'’-]${word}){1,5}(?=[,.;]|$))?`;
   return {
     amount: new RegExp(
-      `(\\b[Aa]n?\\s(?=\\d))?${NUMBER_START}(${NUMBER})(?:${to}(${NUMBER}))?(?:([\\s-]?)(${unit})${period}|(\\s[${LETTER}]{1,30}))?`,
+      `(\\b[Aa]n?\\s(?=\\d))?${NUMBER_START}(${NUMBER})(?:${to}(${NUMBER}))?(?:([\\s-]?)(${unit})${period}|(${name}))?`,
       'g',
     ),
     loneSpoon: new RegExp(`${WORD_START}(tbsp|tsp|c\\. à [cs]|cdt?a)${WORD_END}${period}`, 'g'),
@@ -75,7 +78,8 @@ const speakNumber = (
     noun
       ? ` ${Number.isNaN(amount) || LINE_WORDS[language].isPlural(amount) ? noun.other : noun.one}`
       : '';
-  if (!fraction) return count + named(value);
+  // 0.5 takes the same form as 1.5.
+  if (!fraction) return count + named(value < 1 ? value + 1 : value);
 
   const isHalf = fraction === '½';
   if (whole === '') {
@@ -95,26 +99,28 @@ const unitNoun = (spelling: string, language: Language): Noun | null => {
   return {one: full[0], other: full[1], feminine};
 };
 
-/** A fraction takes the word after it as its noun: "half an onion", "une gousse et demie". */
-const speakBeforeWord = (number: SpokenNumber, nextWord: string, language: Language): string => {
+/** A fraction takes the name after it as its noun: "half an onion", "une carotte et demie". */
+const speakBeforeName = (number: SpokenNumber, following: string, language: Language): string => {
   const {looksFeminine, notANoun, singularOf} = SPOKEN_WORDS[language];
-  const word = nextWord.trim();
-  if (!number.fraction || word === '' || notANoun.test(word)) {
-    return speakNumber(number, null, language) + nextWord;
+  const name = following.trim();
+  const [head = ''] = name.split(/[\s'’]/);
+  if (!number.fraction || head === '' || notANoun.test(head)) {
+    return speakNumber(number, null, language) + following;
   }
-  const one = number.whole === '1' ? singularOf(word) : word;
-  return speakNumber(number, {one, other: word, feminine: looksFeminine.test(one)}, language);
+  const one = number.whole === '1' ? singularOf(name) : name;
+  const feminine = looksFeminine.test(singularOf(head));
+  return speakNumber(number, {one, other: name, feminine}, language);
 };
 
 const speakMatch = (groups: (string | undefined)[], language: Language): string => {
-  const [article = '', first = '', second, gap, spelling, nextWord = ''] = groups;
+  const [article = '', first = '', second, gap, spelling, following = ''] = groups;
   const last = splitNumber(second ?? first);
   const opening = second
     ? `${article}${speakNumber(splitNumber(first), null, language)} ${LINE_WORDS[language].rangeTo} `
     : article;
 
   const unit = spelling ? unitNoun(spelling, language) : null;
-  if (!unit) return opening + speakBeforeWord(last, nextWord, language);
+  if (!unit) return opening + speakBeforeName(last, following, language);
   // "A 23 cm pan" and "9-inch" keep their singular.
   const isAdjective = language === 'en' && (article !== '' || gap === '-');
   return opening + speakNumber(last, isAdjective ? {...unit, other: unit.one} : unit, language);

@@ -48,7 +48,7 @@ export const SPOKEN_WORDS: Translated<SpokenWords> = {
     looksFeminine: /$^/,
     singularOf: (noun) => noun,
     notANoun:
-      /^(?:an?|and|at|for|full|in|into|is|more|of|on|or|over|the|to|up|way|with|your|\w+ed)$/i,
+      /^(?:an?|and|at|for|full|in|into|is|more|of|on|or|over|the|to|up|way|with|your|baked|cooked|covered|done|filled|melted|submerged)$/i,
   },
   fr: {
     fractions: {
@@ -88,7 +88,13 @@ export const SPOKEN_WORDS: Translated<SpokenWords> = {
     partOf: (noun, isHalf) => (isHalf ? noun : `de ${noun}`),
     unitBeforeFraction: true,
     looksFeminine: /(?:as?|col|coliflor)$/i,
-    singularOf: (noun) => noun.replace(/ones$/, 'ón').replace(/(?<=[nr])es$|s$/, ''),
+    singularOf: (noun) =>
+      noun.replace(/(?<! de .*)\S+/g, (word) =>
+        word
+          .replace(/ones$/, 'ón')
+          .replace(/i([ns])es$/, 'í$1')
+          .replace(/(?<=[nr])es$|(?<!í)s$/, ''),
+      ),
     notANoun: /^(?:a|al|con|de|del|en|o|para|partes?|por|y)$/i,
   },
 };

@@ -19,6 +19,8 @@ export interface WordingOptions {
 export interface WordedAmount {
   text: string;
   kind: 'count' | 'measured' | 'pinch';
+  /** Whether the name is linked to it, as in "2 tasses de" and "¼ de", but not after "2" or "½". */
+  isLinked: boolean;
   /** The form that the ingredient's name takes after it. */
   form: keyof Inflected;
 }
@@ -56,11 +58,17 @@ export const wordAmount = (
   const values = (qtyMax === null ? [qty] : [qty, qtyMax]).map((value) => value * factor);
   if (unit === null) {
     const counts = [...new Set(values.map(roundCount))];
-    const form = formFor(Math.max(...counts), language);
-    return {text: counts.map(formatFraction).join('–'), kind: 'count', form};
+    const most = Math.max(...counts);
+    const text = counts.map(formatFraction).join('–');
+    return {
+      text,
+      kind: 'count',
+      isLinked: most < 1 && most !== 1 / 2,
+      form: formFor(most, language),
+    };
   }
   const sizes = values.map((value) => value * UNITS[unit].size);
   const ends = (units === 'us' ? usRange : metricRange)(sizes, unit);
   const kind = ends.flat().every((term) => term === PINCH) ? 'pinch' : 'measured';
-  return {text: wordRange(ends, language), kind, form: 'other'};
+  return {text: wordRange(ends, language), kind, isLinked: true, form: 'other'};
 };

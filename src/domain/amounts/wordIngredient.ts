@@ -21,11 +21,11 @@ export interface WordedIngredient {
 type Phrase = Pick<WordedIngredient, 'amount' | 'rest'>;
 
 const linkingWord = (
-  kind: WordedAmount['kind'],
+  {kind, isLinked}: WordedAmount,
   line: IngredientLine,
   options: WordingOptions,
 ): string => {
-  if (kind === 'count') return '';
+  if (!isLinked) return '';
   if (options.language === 'fr' && line.elides) return "d'";
   return LINE_WORDS[options.language][kind === 'pinch' ? 'afterPinch' : 'afterUnit'];
 };
@@ -35,7 +35,7 @@ const catalogPhrase = (
   line: IngredientLine,
   options: WordingOptions,
 ): Phrase => {
-  const name = linkingWord(worded.kind, line, options) + line.noun[worded.form];
+  const name = linkingWord(worded, line, options) + line.noun[worded.form];
   return {amount: worded.text, rest: line.prep ? `${name}, ${line.prep[worded.form]}` : name};
 };
 
@@ -45,7 +45,7 @@ const unscaledCatalogPhrase = (line: IngredientLine, options: WordingOptions): P
     ? LINE_WORDS[options.language].unscaled[rawMeasure]
     : rawMeasure;
   if (rawMeasure === 'pinch')
-    return catalogPhrase({text, kind: 'pinch', form: 'other'}, line, options);
+    return catalogPhrase({text, kind: 'pinch', isLinked: true, form: 'other'}, line, options);
   return {
     amount: '',
     rest: prep ? `${noun.other}, ${prep.other}, ${text}` : `${noun.other} ${text}`,
@@ -72,7 +72,7 @@ const onlinePhrase = (
     tail = `${tail.slice(firstWord.length)} (${wordPackSize(parts.amount, line, options)} ${container})`;
   }
   if (fill) tail = `${tail} (${fill})`;
-  return {amount, rest: linkingWord(worded.kind, line, options) + weaveName(tail, line, worded)};
+  return {amount, rest: linkingWord(worded, line, options) + weaveName(tail, line, worded)};
 };
 
 const assemble = ({amount, rest}: Phrase, hint: string | null): WordedIngredient => ({
