@@ -1,5 +1,6 @@
 import type {Language} from '../language';
 import {afterJoin, isDialSetting, joinsRange} from './commonWords';
+import {isDifference} from './heatDifference';
 import {heatVocabulary, type HeatText} from './heatVocabulary';
 import {toCelsius, type Scale} from './scales';
 import {isAttached, isElided, rangeOf, textAt, tokenize, type TextRange} from './tokens';
@@ -61,12 +62,12 @@ const readDegrees = (text: HeatText, at: number): Degrees | null => {
   }
   const scale = scaleAt(text, next);
   if (scale) next += 1;
-  // "180C°"
-  const hasLateSign = scale !== null && textAt(tokens, next) === '°';
+  // "180C°", "350 F degrees"
+  const hasLateSign = scale !== null && words.degreeWords.has(textAt(tokens, next));
   return {figure, hasSign: hasSign || hasLateSign, scale, next: hasLateSign ? next + 1 : next};
 };
 
-const scaleOf = (text: HeatText, at: number, last: Degrees): Scale | null => {
+const ownScale = (text: HeatText, at: number, last: Degrees): Scale | null => {
   const {figure, hasSign, scale} = last;
   if (scale) {
     const isLoneLetter = !hasSign && /^[cf]$/.test(textAt(text.tokens, last.next - 1));
@@ -81,36 +82,58 @@ const readRangeEnd = (text: HeatText, at: number, first: Degrees): Degrees | nul
   const last = readDegrees(text, afterJoin(text.tokens, first.next, text.words));
   if (!last || (first.hasSign && !last.hasSign && !last.scale)) return null;
   const [from, to] = [first.figure.value, last.figure.value];
-  return Math.abs(to - from) <= Math.max(5, Math.min(from, to) / 2) ? last : null;
+  // A mark or an "or" may as well join two scales, so its ends have to be closer.
+  const join = text.tokens[first.next];
+  const isSpelledOut = join?.kind === 'word' && !text.words.or.has(join.text);
+  const widest = Math.min(from, to) / (isSpelledOut ? 1 : 2);
+  return Math.abs(to - from) <= Math.max(5, widest) ? last : null;
 };
+
+/** The figure in brackets or after a slash that may say the one before it again. */
+const readTwin = (text: HeatText, {next}: Degrees): Degrees | null =>
+  /^[/(]$/.test(textAt(text.tokens, next)) ? readDegrees(text, next + 1) : null;
 
 /** The scale of the first figure of "350/180C", which the second one gives away. */
 const scaleFromTwin = (text: HeatText, first: Degrees): Scale | null => {
-  if (first.scale || !/^[/(]$/.test(textAt(text.tokens, first.next))) return null;
-  const twin = readDegrees(text, first.next + 1);
+  const twin = readTwin(text, first);
   if (!twin?.scale || first.figure.value < 50) return null;
   const scale = twin.scale === 'C' ? 'F' : 'C';
   const gap = toCelsius(first.figure.value, scale) - toCelsius(twin.figure.value, twin.scale);
   return Math.abs(gap) <= 10 ? scale : null;
 };
 
+/** Null also where the twin shows that the scale is mistyped: "350 °C (175 °C)". */
+const scaleOf = (text: HeatText, at: number, first: Degrees, last: Degrees): Scale | null => {
+  const implied = scaleFromTwin(text, first);
+  if (!implied) return ownScale(text, at, last);
+  return (first.scale ?? implied) === implied ? implied : null;
+};
+
+/** The reading that starts at `at`, if one does, and the index to go on from. */
+const readAt = (text: HeatText, at: number): [HeatReading | null, number] => {
+  const first = isDialSetting(text.tokens, at, text.words) ? null : readDegrees(text, at);
+  if (!first) return [null, at + 1];
+  const end = readRangeEnd(text, at, first);
+  const last = end ?? first;
+  if (isDifference(text, last.figure.value, [at, last.next])) {
+    // The same difference in the other scale is at most 1.8 times as large.
+    const twin = readTwin(text, last);
+    return [null, (twin && twin.figure.value <= 2 * last.figure.value ? twin : last).next];
+  }
+  const scale = scaleOf(text, at, first, last);
+  if (!scale) return [null, at + 1];
+  const figures: HeatReading['figures'] = end ? [first.figure, end.figure] : [first.figure];
+  return [{figures, scale, ...rangeOf(text.tokens, at, last.next)}, last.next];
+};
+
 export const findHeatReadings = (written: string, language: Language): HeatReading[] => {
-  const tokens = tokenize(written);
-  const text = {tokens, words: heatVocabulary(language)};
+  const text = {tokens: tokenize(written), words: heatVocabulary(language)};
   const readings: HeatReading[] = [];
   let at = 0;
-  while (at < tokens.length) {
-    const first = isDialSetting(tokens, at, text.words) ? null : readDegrees(text, at);
-    const end = first && readRangeEnd(text, at, first);
-    const last = end ?? first;
-    const scale = first && last && (scaleFromTwin(text, first) ?? scaleOf(text, at, last));
-    if (!scale) {
-      at += 1;
-      continue;
-    }
-    const figures: HeatReading['figures'] = end ? [first.figure, end.figure] : [first.figure];
-    readings.push({figures, scale, ...rangeOf(tokens, at, last.next)});
-    at = last.next;
+  while (at < text.tokens.length) {
+    const [reading, next] = readAt(text, at);
+    if (reading) readings.push(reading);
+    at = next;
   }
   return readings;
 };

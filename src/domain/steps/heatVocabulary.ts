@@ -22,7 +22,7 @@ export const heatVocabulary = lazilyByLanguage((language): HeatText['words'] => 
       ...words,
       celsius: `${words.celsius} c oc ℃`,
       fahrenheit: `${words.fahrenheit} f ℉`,
-      restatements: `${words.restatements} / , ( ) [ ] - = |`,
+      restatements: `${words.restatements} / , ; . ( ) [ ] - = |`,
     }),
     scaleHints: scaleHints && wordSets(scaleHints),
   };

@@ -19,12 +19,13 @@ const celsiusOf = ({figures, scale}: HeatReading): number => toCelsius(figures[0
 /** What lies between two readings: only a join, other settings of one list, or prose. */
 const gapBetween = (gap: string, language: Language): 'join' | 'settings' | 'prose' => {
   if (gap.length > LONGEST_GAP) return 'prose';
-  const {settings, dials, restatements: joins} = heatVocabulary(language);
+  const {settings, dials, ovens, restatements: joins} = heatVocabulary(language);
   const rest = tokenize(gap).filter(({text}) => !joins.has(text));
   if (rest.length === 0) return 'join';
 
   const isList = rest.every(
-    ({text, kind}) => kind === 'digits' || settings.has(text) || dials.has(text),
+    ({text, kind}) =>
+      kind === 'digits' || [settings, dials, ovens].some((words) => words.has(text)),
   );
   return isList ? 'settings' : 'prose';
 };

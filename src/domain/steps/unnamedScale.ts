@@ -44,15 +44,18 @@ const isAboutHeat = ({tokens, words}: HeatText, {value, at, next}: UnscaledFigur
 const likelyScale = ({tokens, words}: HeatText, {value, at}: UnscaledFigure): Scale | null => {
   if (!words.scaleHints) return value > HOTTEST_OVEN_CELSIUS ? 'F' : 'C';
   if (value > 250) return 'F';
-  if (value <= 60) return 'C';
 
-  const {gentle, baking, frying} = words.scaleHints;
+  const {gentle, baking, frying, inside, doubtful} = words.scaleHints;
   const near = [...wordsNear(tokens, at, -14), ...wordsNear(tokens, at, 8)];
+  const mentions = (hints: Set<string>): boolean => near.some((word) => hints.has(word));
+  const celsius = mentions(doubtful) ? null : 'C';
+  if (value <= 60) return celsius;
+
   const clue = near.find((word) => gentle.has(word) || baking.has(word));
-  const isFrying = near.some((word) => frying.has(word));
+  const isFrying = mentions(frying) && !mentions(inside);
   if (!isFrying && clue !== undefined && gentle.has(clue)) return value > 100 ? 'F' : null;
   const isFierce = isFrying || clue !== undefined;
-  return isFierce && value >= 140 && !OVENS_IN_BOTH_SCALES.has(value) ? 'C' : null;
+  return isFierce && value >= 140 && !OVENS_IN_BOTH_SCALES.has(value) ? celsius : null;
 };
 
 /** Null if the figure is no temperature, or if both scales would make sense. */

@@ -17,12 +17,22 @@ export interface HeatWords {
   otherDegrees: string;
   /** Before 45, 90, 180 or 360 degrees, these make it a turn. */
   turns: string;
+  /** Right before a few degrees, these make them a difference: "will rise 5 °F". */
+  changes: string;
+  /** May stand between a change and its degrees: "lower the oven *by* 25 °F". */
+  by: string;
+  /** After a few degrees, these make them a difference too: "20 °C lower". */
+  comparisons: string;
   /** Only for a language whose cooks use both scales without naming them. */
   scaleHints?: {
     /** Near a value from 100 to 250, these mean Fahrenheit: no roast is 160 °C inside. */
     gentle: string;
     baking: string;
     frying: string;
+    /** These mean that a figure is the food's, even in a pan of oil. */
+    inside: string;
+    /** With these, a figure that looks like Celsius may be an American's low oven or fridge. */
+    doubtful: string;
   };
 }
 
@@ -36,14 +46,20 @@ export const HEAT_WORDS: Translated<HeatWords> = {
     ovens: 'oven preheat preheated heat bake roast temperature temp fryer down up',
     prepositions: 'to at on',
     settings: 'fan forced conventional convection',
-    restatements: 'or about approx',
-    otherDegrees: 'angle angles proof',
+    restatements: 'or about approx approximately around roughly',
+    otherDegrees: 'angle angles incision diagonal proof',
     turns: 'turn turning turned rotate rotating rotated spin twist flip',
+    changes:
+      'rise rises raise increase increases decrease reduce lower drop climb another additional',
+    by: 'by',
+    comparisons: 'higher lower hotter cooler warmer more less above below',
     scaleHints: {
       gentle: `thermometer internal internally registers reads reaches inside center centre water milk
         warm lukewarm smoker`,
       baking: 'oven preheat preheated bake baked baking roast fan conventional',
       frying: 'oil fry fryer',
+      inside: 'internal internally thickest',
+      doubtful: 'lowest keep overnight meringue meringues refrigerate refrigerator fridge ice',
     },
   },
   fr: {
@@ -57,6 +73,10 @@ export const HEAT_WORDS: Translated<HeatWords> = {
     restatements: 'ou soit environ',
     otherDegrees: 'angle alcool rhum vodka baumé',
     turns: 'tourner tournez tournant tour pivoter pivotez incliner inclinez incliné',
+    changes:
+      'baisser baissez réduire réduisez diminuer diminuez augmenter augmentez enlever enlevez',
+    by: 'de',
+    comparisons: 'moins plus',
   },
   es: {
     degrees: 'grado grados',
@@ -69,5 +89,8 @@ export const HEAT_WORDS: Translated<HeatWords> = {
     restatements: 'o unos',
     otherDegrees: 'ángulo alcohol alcohólicos',
     turns: 'gira girar giramos girando gírala gíralo rota rotar inclina inclinado',
+    changes: 'baja bajar bajamos reduce reducir sube subir subimos aumenta aumentar resta restar',
+    by: 'en horno temperatura',
+    comparisons: 'menos',
   },
 };
