@@ -40,7 +40,11 @@ const readRangeFromCount = (text: TimeText, at: number): TimeSpan | null => {
   const count = readCount(text, at);
   if (!count || !joinsRange(text.tokens, at, count.next, text.words)) return null;
   const upper = readTimeSpan(text, afterJoin(text.tokens, count.next, text.words));
-  return upper && asRange(count.value * upper.unit, upper);
+  if (!upper) return null;
+  // "1 to 1/2 hours" has lost a digit, and its half hour would be far too short.
+  const isMistyped =
+    count.value === 1 && upper.seconds < upper.unit && text.tokens[count.next]?.kind === 'word';
+  return isMistyped ? {...upper, seconds: 0} : asRange(count.value * upper.unit, upper);
 };
 
 const readDuration = (text: TimeText, at: number): TimeSpan | null => {
@@ -66,7 +70,7 @@ export const findLengthsOfTime = (text: string, language: Language): Duration[] 
     }
     const seconds = Math.round(span.seconds);
     const isName = words.notBefore.has(textAt(tokens, span.next));
-    if (seconds >= 1 && Number.isSafeInteger(seconds) && !isName) {
+    if (span.seconds >= 1 && Number.isSafeInteger(seconds) && !isName) {
       const fromSeconds = span.fromSeconds ? Math.round(span.fromSeconds) : null;
       durations.push({seconds, fromSeconds, ...rangeOf(tokens, at, span.next)});
     }

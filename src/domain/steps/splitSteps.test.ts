@@ -76,3 +76,8 @@ test('labels follow the language', () => {
   expect(splitSteps('Étape 1\nHacher.\nETAPE 2 : Cuire.', 'fr')).toEqual(['Hacher.', 'Cuire.']);
   expect(splitSteps('Paso 1\nPica.\n2.- Fríe.', 'es')).toEqual(['Pica.', 'Fríe.']);
 });
+
+test('a shortened spoon does not end a sentence', () => {
+  const sentence = 'Dust the top evenly with 2 Tb. cocoa.';
+  expect(splitSteps(`${sentence} `.repeat(9), 'en')).toEqual(Array(9).fill(sentence));
+});

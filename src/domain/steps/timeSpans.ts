@@ -37,7 +37,8 @@ const readUnit = ({tokens, words}: TimeText, at: number): TimeUnit | null => {
   const isLooseQuote = tokens[at]?.kind === 'mark' && !isAttached(tokens, at);
   // "The 1920s" is a decade.
   const isDecade = symbol === 1 && isAttached(tokens, at) && Number(previous) > MINUTE;
-  const followsCount = /[\d¼-¾]$/.test(previous) || (symbol === HOUR && words.links.has(previous));
+  const followsLink = symbol === HOUR && words.links.has(previous) && !words.articles.has(previous);
+  const followsCount = /[\d¼-¾]$/.test(previous) || followsLink;
   if (!followsCount || isLooseQuote || isDecade) return null;
   // Two apostrophes stand for the sign of seconds.
   return word === "'" && textAt(tokens, at + 1) === "'"
@@ -126,13 +127,14 @@ const withBareNumber = (text: TimeText, span: TimeSpan): TimeSpan | null => {
     ? {value: Number(textAt(tokens, span.next)), next: span.next + 1}
     : readCount(text, span.next);
   if (!count || count.value >= 60 || claimsNumber(text, count.next)) return null;
+  const hasTwoDigits = isDigits && textAt(tokens, span.next).length === 2;
   const isRound =
     span.unit === HOUR
-      ? count.value % 5 === 0 && (!isDigits || textAt(tokens, span.next).length === 2)
+      ? count.value % 5 === 0 && (!isDigits || hasTwoDigits)
       : count.value % 15 === 0 && span.seconds <= MOST_MINUTES_WITH_A_PART * MINUTE;
-  return isRound || (isDigits && isAttached(tokens, span.next))
-    ? extended(span, (count.value * span.unit) / 60, count.next)
-    : null;
+  // Any other single digit there is a footnote.
+  const isClock = isAttached(tokens, span.next) && (hasTwoDigits || count.value === 5);
+  return isRound || isClock ? extended(span, (count.value * span.unit) / 60, count.next) : null;
 };
 
 export const readTimeSpan = (text: TimeText, at: number): TimeSpan | null => {

@@ -19,8 +19,8 @@ const UNITS = 'g gr kg ml cl dl l cm mm min mins mn sec secs h hr hrs etc c f';
 export const LAYOUT_WORDS: Translated<LayoutWords> = {
   en: {
     labels: 'step',
-    abbreviations: `approx appx aprox tbsp tbsps tbs tbl tblsp tsp tsps oz fl lb lbs qt pt pkg vs dr
-      mr mrs st eg ie`,
+    abbreviations: `approx appx aprox tbsp tbsps tb tbs tbl tbls tblsp tsp tsps oz fl lb lbs qt pt
+      pkg vs dr mr mrs st eg ie`,
     lastAbbreviations: `${UNITS} in no deg temp med lg sm ca`,
     unfinished: 'a an the and or of to for with into until about at then your',
     prepositions: 'with into in to over on for at until',

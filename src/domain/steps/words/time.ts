@@ -37,9 +37,10 @@ export const TIME_WORDS: Translated<TimeWords> = {
       30: 'thirty', 40: 'forty fourty', 50: 'fifty', 60: 'sixty', 70: 'seventy', 80: 'eighty',
       90: 'ninety',
     },
-    articles: 'a an another every',
+    articles: 'a an another every each',
     multiples: {0.25: 'quarter quarters', 0.5: 'half', 12: 'dozen'},
-    fillers: '- + more further additional extra full good whole final long solid quick ish or so',
+    fillers:
+      '- + more further additional extra full good whole total final long solid quick ish or so',
     links: 'of a an',
     before: 'before',
     notBefore: 'steak steaks amount quantity',
@@ -60,9 +61,10 @@ export const TIME_WORDS: Translated<TimeWords> = {
     articles: 'un une chaque',
     // prettier-ignore
     multiples: {
-      0.25: 'quart quarts', 0.5: 'demi demie', 1: 'aine zaine taine', 10: 'dizaine dixaine disaine',
-      12: 'douzaine', 15: 'quinzaine', 20: 'vingtaine', 30: 'trentaine', 40: 'quarantaine',
-      50: 'cinquantaine',
+      0.25: 'quart quarts', 0.5: 'demi demie', 1: 'aine zaine taine',
+      10: 'dizaine dizaines dixaine disaine', 12: 'douzaine douzaines', 15: 'quinzaine quinzaines',
+      20: 'vingtaine vingtaines', 30: 'trentaine trentaines', 40: 'quarantaine quarantaines',
+      50: 'cinquantaine cinquantaines',
     },
     fillers: `- bon bons bonne bonnes petit petits petite petites gros grosse grosses autre autres
       dernières premières longues tout toute toutes`,
