@@ -67,7 +67,8 @@ export const resume: Transition = (timer, now) =>
 
 /** A timer that has ended gets its minute from now. */
 export const addMinute: Transition = (timer, now) => {
-  const seconds = Math.max(0, secondsLeft(timer, now)) + EXTRA_SECONDS;
+  const left = timer.state === 'done' ? 0 : Math.max(0, secondsLeft(timer, now));
+  const seconds = left + EXTRA_SECONDS;
   const longer = {...timer, totalSec: timer.totalSec + EXTRA_SECONDS};
   return timer.state === 'paused'
     ? {...longer, remainingSec: seconds}
