@@ -1,11 +1,11 @@
-import {readdirSync, readFileSync} from 'node:fs';
+import {readFileSync} from 'node:fs';
 import {basename, join} from 'node:path';
 
 import type {Lexicon} from '../../src/domain/ingredients/types';
 import {MEAL_TYPES} from '../../src/domain/recipes/tags';
 import {checkCoverage} from './checkCoverage';
 import {type CompiledRecipe, compileRecipe} from './compileRecipe';
-import {type Problem, readYaml, reporterFor} from './problems';
+import {type Problem, readYaml, reporterFor, yamlNamesIn} from './problems';
 import {recipeSchema} from './schemas';
 import {readVocabulary} from './vocabulary';
 
@@ -24,19 +24,17 @@ export const compileCatalog = (contentDir: string): Catalog => {
 
   const ids = new Set<string>();
   const recipes = MEAL_TYPES.flatMap((mealType) =>
-    readdirSync(join(recipesDir, mealType))
-      .filter((name) => name.endsWith('.yaml'))
-      .sort()
-      .flatMap((name) => {
-        const id = basename(name, '.yaml');
-        const file = join(recipesDir, mealType, name);
-        const report = reporterFor(file, problems);
-        if (!/^(?!online-)[a-z0-9-]+$/.test(id)) report('id', 'Use a-z, 0-9 and hyphens');
-        if (ids.has(id)) report('id', 'Another meal type has this id');
-        ids.add(id);
-        const recipe = readYaml(file, recipeSchema, report);
-        return recipe ? [compileRecipe({id, mealType}, recipe, vocabulary, report)] : [];
-      }),
+    yamlNamesIn(join(recipesDir, mealType)).flatMap((name) => {
+      const id = basename(name, '.yaml');
+      const file = join(recipesDir, mealType, name);
+      const report = reporterFor(file, problems);
+      if (!/^[a-z0-9-]+$/.test(id)) report('id', 'Use a-z, 0-9 and hyphens');
+      if (id.startsWith('online-')) report('id', '"online-" is kept for online recipes');
+      if (ids.has(id)) report('id', 'Another meal type has this id');
+      ids.add(id);
+      const recipe = readYaml(file, recipeSchema, report);
+      return recipe ? [compileRecipe({id, mealType}, recipe, vocabulary, report)] : [];
+    }),
   );
 
   const releasedFile = releasedIdsFile(contentDir);

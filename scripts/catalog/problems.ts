@@ -1,4 +1,4 @@
-import {readFileSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 import * as v from 'valibot';
 import {parse} from 'yaml';
 
@@ -15,6 +15,11 @@ export const reporterFor =
   (field, message) => {
     problems.push({file, field, message});
   };
+
+export const yamlNamesIn = (dir: string): string[] =>
+  readdirSync(dir)
+    .filter((name) => name.endsWith('.yaml'))
+    .sort();
 
 export const readYaml = <Schema extends v.GenericSchema>(
   file: string,

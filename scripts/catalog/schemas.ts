@@ -6,8 +6,9 @@ import {MAX_SERVINGS} from '../../src/domain/recipes/servings';
 
 const MAX_WHEEL_WORD = 12;
 
-const text = (maxLength: number): v.GenericSchema<string> =>
-  v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(maxLength));
+const words = v.pipe(v.string(), v.trim(), v.nonEmpty());
+
+const text = (maxLength: number): v.GenericSchema<string> => v.pipe(words, v.maxLength(maxLength));
 
 const inEachLanguage = <Schema extends v.GenericSchema>(
   schema: Schema,
@@ -30,17 +31,25 @@ export const recipeSchema = v.strictObject({
   cuisine: v.picklist(CUISINES),
   category: v.picklist(CATEGORIES),
   picture: v.optional(v.string()),
-  vibes: v.pipe(v.array(v.picklist(VIBES)), v.minLength(1), v.maxLength(3)),
+  vibes: v.pipe(
+    v.array(v.picklist(VIBES)),
+    v.minLength(1),
+    v.maxLength(3),
+    v.check((vibes) => new Set(vibes).size === vibes.length, 'A vibe is listed twice'),
+  ),
   effort: v.picklist(EFFORTS),
   servings: v.pipe(positiveInteger, v.maxValue(MAX_SERVINGS)),
   minutes: v.strictObject({active: positiveInteger, total: positiveInteger}),
   pan: v.optional(v.boolean(), false),
-  ingredients: v.array(
-    v.strictObject({
-      item: v.string(),
-      amount: v.pipe(v.union([v.string(), v.number()]), v.transform(String)),
-      prep: v.optional(v.string()),
-    }),
+  ingredients: v.pipe(
+    v.array(
+      v.strictObject({
+        item: v.string(),
+        amount: v.pipe(v.union([v.string(), v.number()]), v.transform(String)),
+        prep: v.optional(v.string()),
+      }),
+    ),
+    v.minLength(1),
   ),
   steps: v.pipe(
     v.array(
@@ -69,15 +78,15 @@ export const lexiconSchema = v.record(
   v.string(),
   v.strictObject({
     kind: v.picklist(INGREDIENT_KINDS),
-    en: v.string(),
+    en: words,
     fr: genderedNoun,
     es: genderedNoun,
     elide: v.optional(v.boolean()),
     cup: v.optional(positiveInteger),
     liquid: v.optional(v.literal(true)),
-    aka: v.optional(v.array(v.string())),
+    aka: v.optional(v.array(words)),
   }),
 );
 export type IngredientFile = v.InferOutput<typeof lexiconSchema>[string];
 
-export const preparationsSchema = v.record(v.string(), v.strictObject(inEachLanguage(v.string())));
+export const preparationsSchema = v.record(v.string(), v.strictObject(inEachLanguage(words)));

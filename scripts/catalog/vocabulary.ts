@@ -1,9 +1,8 @@
-import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
 
 import type {Inflected, LexiconEntry} from '../../src/domain/ingredients/types';
 import {mapLanguages, type Translated} from '../../src/domain/language';
-import {type Problem, readYaml, reporterFor} from './problems';
+import {type Problem, readYaml, reporterFor, yamlNamesIn} from './problems';
 import {type IngredientFile, lexiconSchema, preparationsSchema} from './schemas';
 
 interface Noun extends Inflected {
@@ -64,7 +63,7 @@ export const inflectPreparation = (
 export const readVocabulary = (contentDir: string, problems: Problem[]): Vocabulary => {
   const ingredients = new Map<string, Ingredient>();
   const lexiconDir = join(contentDir, 'ingredients');
-  for (const name of readdirSync(lexiconDir).sort()) {
+  for (const name of yamlNamesIn(lexiconDir)) {
     const file = join(lexiconDir, name);
     const report = reporterFor(file, problems);
     for (const [id, written] of Object.entries(readYaml(file, lexiconSchema, report) ?? {})) {
