@@ -1,0 +1,42 @@
+import {dealFrom, expectSoundWheel} from '../../../test/dealFixtures';
+import {idsOf} from '../../../test/domainFixtures';
+import {catalogSummaries} from '../../dao/catalogIndex';
+import {DIETS, EFFORTS, MEAL_TYPES, VIBES} from '../recipes/tags';
+import {eligibleRecipes} from './picks';
+
+const catalog = catalogSummaries('en');
+
+const dealFor = (picks, diet) => dealFrom(eligibleRecipes(catalog, picks.mealType, diet), {picks});
+
+describe.each([null, ...DIETS])('with the diet %s', (diet) => {
+  test.each(MEAL_TYPES)('all 18 picks for %s give the right wheel and notice', (mealType) => {
+    const allowed = catalog.filter(
+      ({mealTypes, diets}) => mealTypes[0] === mealType && [null, ...diets].includes(diet),
+    );
+    for (const [vibe, effort] of VIBES.flatMap((one) => EFFORTS.map((other) => [one, other]))) {
+      const inVibe = allowed.filter(({vibes}) => vibes.includes(vibe));
+      const exact = inVibe.filter((recipe) => recipe.effort === effort);
+      const tiers = [exact, inVibe, allowed];
+      const dropped = tiers.findIndex((tier) => tier.length >= 3);
+      const deal = dealFor({mealType, vibe, effort}, diet);
+      const ids = idsOf(deal.candidates);
+
+      expectSoundWheel(deal);
+      expect(ids).toHaveLength(Math.min(8, tiers[dropped].length));
+      expect(idsOf(tiers[dropped])).toEqual(expect.arrayContaining(ids));
+      expect(ids).toEqual(expect.arrayContaining(idsOf(tiers[dropped - 1] ?? [])));
+      expect(deal.relaxed).toEqual(
+        [
+          {filter: 'effort', reason: 'few', matches: exact.length},
+          {filter: 'vibe', reason: 'few', matches: inVibe.length},
+        ].slice(0, dropped),
+      );
+    }
+  });
+});
+
+test('acceptance 3: Drink + Adventurous + Project has one match, so effort is relaxed', () => {
+  const deal = dealFor({mealType: 'drink', vibe: 'adventurous', effort: 'project'}, null);
+  expect(deal.relaxed).toEqual([{filter: 'effort', reason: 'few', matches: 1}]);
+  expectSoundWheel(deal);
+});
