@@ -7,7 +7,7 @@ config.resolver.assetExts.push('wasm');
 
 // Paper would bundle the whole icon font; the app's own Icon has just the glyphs in use.
 config.resolver.resolveRequest = (context, moduleName, platform) =>
-  moduleName === '@expo/vector-icons/MaterialCommunityIcons'
+  moduleName.endsWith('vector-icons/MaterialCommunityIcons')
     ? {type: 'sourceFile', filePath: require.resolve('./src/components/Icon.tsx')}
     : context.resolveRequest(context, moduleName, platform);
 

@@ -44,6 +44,7 @@ export const Dialog = ({onDismiss, insistent, ...props}: Props): ReactElement =>
         visible
         onDismiss={onDismiss}
         dismissable={!insistent}
+        dismissableBackButton
         overlayAccessibilityLabel={t('common.close')}
         contentContainerStyle={styles.frame}
       >

@@ -16,7 +16,7 @@ export const Illustration = memo(function Illustration({
   return (
     <Image
       source={pictures.get(name)?.()}
-      alt=""
+      accessibilityLabel=""
       accessible={false}
       recyclingKey={name}
       style={{width: size, height: size}}
@@ -42,7 +42,7 @@ export const RecipePicture = ({recipe, size, photoStyle}: Props): ReactElement =
   return (
     <Image
       source={{uri: imageUri}}
-      alt=""
+      accessibilityLabel=""
       accessible={false}
       recyclingKey={imageUri}
       onError={() => setFailedUri(imageUri)}

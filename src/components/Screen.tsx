@@ -14,6 +14,8 @@ interface Props {
   title: string;
   /** A screen over the tabs has a Back button, and keeps clear of the home bar itself. */
   stacked?: boolean;
+  /** The content has the countdowns, so the app bar needs no badge. */
+  showsTimers?: boolean;
   /** In the app bar, before the timers. */
   action?: ReactNode;
   /** Stays in reach while the content scrolls. */
@@ -21,7 +23,14 @@ interface Props {
   children?: ReactNode;
 }
 
-export const Screen = ({title, stacked, action, footer, children}: Props): ReactElement => {
+export const Screen = ({
+  title,
+  stacked,
+  showsTimers,
+  action,
+  footer,
+  children,
+}: Props): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
   const navigation = useNavigation();
@@ -50,13 +59,17 @@ export const Screen = ({title, stacked, action, footer, children}: Props): React
           </Text>
           <View style={styles.actions}>
             {action}
-            <TimerBadge />
+            <TimerBadge plain={showsTimers} />
           </View>
         </View>
       </View>
       <View role="main" style={[layout.fill, sides]}>
         <View style={layout.fill}>{children}</View>
-        {footer && <View style={[layout.column, styles.footer]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.rule, {borderColor: colors.outlineVariant}]}>
+            <View style={[layout.column, styles.footer]}>{footer}</View>
+          </View>
+        )}
       </View>
     </View>
   );
@@ -73,5 +86,6 @@ const styles = StyleSheet.create({
   },
   title: {maxWidth: '100%', paddingHorizontal: 8, fontSize: 20, fontWeight: '500'},
   actions: {flexDirection: 'row', alignItems: 'center', gap: 4, marginLeft: 'auto'},
-  footer: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 8, paddingBottom: 12},
+  rule: {borderTopWidth: StyleSheet.hairlineWidth},
+  footer: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingVertical: 10},
 });

@@ -29,8 +29,8 @@ export const saveDocument = <
 export const readDocuments = async (): Promise<Documents> => {
   const [row] = await readAll<{json: string}>(
     `SELECT json_object(
-       'settings', (SELECT json_group_object(key, json(value)) FROM settings),
-       'kitchen', (SELECT json_group_object(key, json(value)) FROM kitchen)
+       'settings', json((SELECT json_group_object(key, json(value)) FROM settings)),
+       'kitchen', json((SELECT json_group_object(key, json(value)) FROM kitchen))
      ) AS json`,
   );
   return JSON.parse(row?.json ?? '') as Documents;

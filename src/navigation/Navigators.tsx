@@ -4,11 +4,16 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {memo, type ReactElement, useMemo} from 'react';
 import {useTheme} from 'react-native-paper';
 
+import {enableScreens} from 'react-native-screens';
+
 import {HomeScreen} from '../screens/Home/HomeScreen';
 import {deferred} from './deferred';
 import {linking, type StackRoutes, type TabRoutes} from './routes';
 import {guardScreen, LoadingScreen} from './ScreenStates';
 import {TabBar} from './TabBar';
+
+// On by default only on phones. It takes the tabs that are not in view off a web page.
+enableScreens();
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();

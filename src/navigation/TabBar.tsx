@@ -1,7 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Icon} from '../components/Icon';
@@ -20,6 +20,7 @@ const TABS = [
 export const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
+  const {width, height} = useWindowDimensions();
   const safeArea = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
@@ -37,7 +38,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactEle
               role="tab"
               aria-selected={active}
               onPress={() => navigation.navigate(route)}
-              style={styles.tab}
+              style={width > height ? styles.sidewaysTab : styles.tab}
             >
               <View
                 style={[
@@ -64,6 +65,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactEle
 const styles = StyleSheet.create({
   tabs: {flexDirection: 'row', width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center'},
   tab: {flex: 1, justifyContent: 'flex-start', gap: 2, paddingTop: 8, paddingBottom: 6},
+  sidewaysTab: {flex: 1, flexDirection: 'row', gap: 4},
   pill: {paddingHorizontal: 18, paddingVertical: 3, borderRadius: 15},
-  label: {maxWidth: '100%', textAlign: 'center', letterSpacing: 0.2},
+  label: {maxWidth: '100%', flexShrink: 1, textAlign: 'center', letterSpacing: 0.2},
 });

@@ -5,6 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
   use,
+  useDeferredValue,
   useEffect,
   useState,
 } from 'react';
@@ -24,11 +25,12 @@ export const DeferredProvider = ({children}: {children: ReactNode}): ReactElemen
   const stage = useAppSelector((state) => state.app.stage);
   const failed = useAppSelector((state) => state.app.failure !== null);
   const [parts, setParts] = useState<Parts | null>(null);
-  const wanted = stage !== 'opening' || failed;
+  // A frame behind, so that the first screen is painted before any of this begins.
+  const wanted = useDeferredValue(stage !== 'opening' || failed);
 
   useEffect(() => {
-    if (stage === 'firstScreen' && !failed) void dispatch(loadLibrary());
-  }, [dispatch, stage, failed]);
+    if (wanted && stage === 'firstScreen' && !failed) void dispatch(loadLibrary());
+  }, [dispatch, failed, stage, wanted]);
 
   useEffect(() => {
     if (!wanted) return undefined;
@@ -40,8 +42,6 @@ export const DeferredProvider = ({children}: {children: ReactNode}): ReactElemen
     load();
     return () => clearTimeout(retry);
   }, [wanted]);
-
-  useEffect(() => parts?.warmUp(), [parts]);
 
   return (
     <PartsContext value={stage === 'complete' || failed ? parts : null}>{children}</PartsContext>

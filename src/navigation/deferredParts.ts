@@ -11,4 +11,4 @@ export {StartFailureScreen} from '../screens/StartFailure/StartFailureScreen';
 export {TimersLayer} from '../screens/Timers/TimersLayer';
 export {VibeScreen} from '../screens/Vibe/VibeScreen';
 export {WheelScreen} from '../screens/Wheel/WheelScreen';
-export {warmUp} from './warmUp';
+export {Rehearsal} from './Rehearsal';

@@ -40,7 +40,6 @@ export const ICON_NAMES = [
   'silverware-fork',
   'sofa-single',
   'sprout',
-  'star',
   'star-outline',
   'stop',
   'timer-outline',

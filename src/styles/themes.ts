@@ -1,4 +1,4 @@
-import {MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme} from 'react-native-paper';
+import {type MD3Theme, useTheme} from 'react-native-paper';
 
 import type {Vibe} from '../domain/recipes/tags';
 
@@ -18,17 +18,27 @@ interface OwnPalette {
 }
 
 export type Palette = MD3Theme['colors'] & OwnPalette;
-export type ForkspinTheme = Omit<MD3Theme, 'colors'> & {colors: Palette};
 
-const ACCENT = {accent: '#FFD83D', onAccent: '#2A2200'};
+/** Paper fills in the rest. Importing its stock themes would bundle every component that it has. */
+export interface ForkspinTheme {
+  dark: boolean;
+  colors: Palette;
+}
+
+const IN_BOTH_THEMES = {
+  accent: '#FFD83D',
+  onAccent: '#2A2200',
+  shadow: '#000000',
+  scrim: '#000000',
+};
 
 /** Eight colours, so that no two neighbours match. They stay the same in the dark, like a real object. */
 export const WHEEL_COLORS = {
-  slices: ['#FFE27A', '#B9E394', '#FFB9A0', '#A9DDE6', '#FFCF8A', '#D9EC8C', '#F8BBD0', '#A5E3C5'],
+  slices: ['#FFD95A', '#A3DB73', '#FFA585', '#8FD5E3', '#FFC06B', '#CFE86B', '#F9A8C4', '#86DDB5'],
   ink: '#1B2113',
   rim: '#24560E',
   peg: '#FFFBE6',
-  hub: ACCENT.accent,
+  hub: IN_BOTH_THEMES.accent,
 };
 
 const elevations = (levels: [string, string, string]): Palette['elevation'] => ({
@@ -41,10 +51,9 @@ const elevations = (levels: [string, string, string]): Palette['elevation'] => (
 });
 
 export const lightTheme: ForkspinTheme = {
-  ...MD3LightTheme,
+  dark: false,
   colors: {
-    ...MD3LightTheme.colors,
-    ...ACCENT,
+    ...IN_BOTH_THEMES,
     bar: '#2E6A12',
     onBar: '#FFFFFF',
     marker: '#FFF0A8',
@@ -54,11 +63,17 @@ export const lightTheme: ForkspinTheme = {
     onPrimaryContainer: '#123003',
     inversePrimary: '#A3D97E',
     secondary: '#52634A',
+    onSecondary: '#FFFFFF',
     secondaryContainer: '#E2ECD4',
     onSecondaryContainer: '#18220F',
     tertiary: '#7A5C00',
+    onTertiary: '#FFFFFF',
     tertiaryContainer: '#FFF3BF',
     onTertiaryContainer: '#3A2D00',
+    error: '#B3261E',
+    onError: '#FFFFFF',
+    errorContainer: '#F9DEDC',
+    onErrorContainer: '#410E0B',
     background: '#F6F9EE',
     onBackground: '#191D15',
     surface: '#FEFFFA',
@@ -85,10 +100,9 @@ export const lightTheme: ForkspinTheme = {
 };
 
 export const darkTheme: ForkspinTheme = {
-  ...MD3DarkTheme,
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
-    ...ACCENT,
+    ...IN_BOTH_THEMES,
     bar: '#1F4410',
     onBar: '#EEF8E4',
     marker: '#4A3E05',
@@ -105,6 +119,10 @@ export const darkTheme: ForkspinTheme = {
     onTertiary: '#3A2D00',
     tertiaryContainer: '#3D3408',
     onTertiaryContainer: '#FFF0B3',
+    error: '#FFB4A9',
+    onError: '#5F1410',
+    errorContainer: '#8C1D18',
+    onErrorContainer: '#F9DEDC',
     background: '#11150E',
     onBackground: '#E3E8DB',
     surface: '#1B2116',

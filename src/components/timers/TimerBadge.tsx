@@ -12,7 +12,7 @@ import {Touchable} from '../Touchable';
 import {Countdown} from './Countdown';
 
 /** Floats on the app bar, the one place where it can cover no control, and opens the sheet. */
-export const TimerBadge = memo(function TimerBadge(): ReactElement {
+export const TimerBadge = memo(function TimerBadge({plain}: {plain?: boolean}): ReactElement {
   const {t} = useTranslation();
   const colors = usePalette();
   const dispatch = useAppDispatch();
@@ -20,7 +20,7 @@ export const TimerBadge = memo(function TimerBadge(): ReactElement {
   const [soonest] = bySoonest(timers);
   const open = (): void => void dispatch(sheetToggled(true));
 
-  if (!soonest)
+  if (plain || !soonest)
     return (
       <IconAction
         icon="timer-outline"

@@ -35,7 +35,7 @@ const indexOf = (lexicon: Lexicon): Map<string, LexiconEntry> => {
     const key = wordsOf(name).join(' ');
     if (!index.has(key)) index.set(key, entry);
   };
-  // Ids are left out, since they say less than names: "dark-chocolate" is a dairy-free one.
+  // Ids are left out, since they say less than names: "chickpeas" are canned ones.
   for (const entry of entries) add(entry.name.en.one, entry);
   for (const entry of entries) add(entry.name.en.other, entry);
   for (const entry of entries) entry.aliases?.forEach((alias) => add(alias, entry));

@@ -55,6 +55,7 @@ export const CookMode = ({recipe, initial: cook, link}: Props): ReactElement => 
   return (
     <Screen
       stacked
+      showsTimers
       title={t('cook.counter', {step: step + 1, count})}
       action={
         <IconAction
@@ -99,7 +100,6 @@ export const CookMode = ({recipe, initial: cook, link}: Props): ReactElement => 
     >
       {focused && <StayAwake />}
       {!wide && markers}
-      <TimerStrip />
       <Pager count={count} current={step} enabled={active} onTurn={goTo}>
         {(order) => (
           <StepPage
@@ -114,6 +114,7 @@ export const CookMode = ({recipe, initial: cook, link}: Props): ReactElement => 
           />
         )}
       </Pager>
+      <TimerStrip />
       {finished && focused && <RatingDialog mealId={cook.id} onDone={() => goHome(navigation)} />}
     </Screen>
   );

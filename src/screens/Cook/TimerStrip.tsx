@@ -39,7 +39,7 @@ export const TimerStrip = memo(function TimerStrip(): ReactElement | null {
 
 const styles = StyleSheet.create({
   strip: {flexGrow: 0, flexShrink: 0, maxHeight: '36%'},
-  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingVertical: 4},
+  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingVertical: 6},
   pill: {flexGrow: 1, maxWidth: '100%', borderRadius: 12, paddingHorizontal: 8},
   label: {maxWidth: '100%', letterSpacing: 0, textAlign: 'center'},
 });

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {RecipePicture} from '../../components/Picture';
@@ -12,10 +12,15 @@ import {useAppSelector} from '../../redux/hooks';
 import {CARD_RADIUS} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
+const LONGEST_WORD_WIDTH = 84;
+
 export const Suggestions = (): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
   const navigation = useNavigation();
+  // Large text takes more rows. A browser works out by itself how wide the longest word is.
+  const {fontScale} = useWindowDimensions();
+  const minWidth = fontScale > 1 ? LONGEST_WORD_WIDTH * fontScale : 'auto';
   const suggestions = useAppSelector(selectSuggestions);
 
   return (
@@ -30,7 +35,7 @@ export const Suggestions = (): ReactElement => {
             onPress={() => navigation.navigate('Recipe', {id: recipe.id})}
             style={[
               styles.card,
-              {backgroundColor: colors.surface, borderColor: colors.outlineVariant},
+              {minWidth, backgroundColor: colors.surface, borderColor: colors.outlineVariant},
             ]}
           >
             <RecipePicture recipe={recipe} size={36} />
@@ -46,7 +51,7 @@ export const Suggestions = (): ReactElement => {
 
 const styles = StyleSheet.create({
   section: {gap: 6},
-  cards: {flexDirection: 'row', gap: 8},
+  cards: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   card: {
     flex: 1,
     gap: 2,

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -16,13 +16,14 @@ import {layout} from '../../styles/layout';
 
 interface Props {
   recipe: Recipe;
-  servings: number;
+  firstServings: number;
   onServings: (servings: number) => void;
 }
 
-export const Ingredients = ({recipe, servings, onServings}: Props): ReactElement => {
+export const Ingredients = ({recipe, firstServings, onServings}: Props): ReactElement => {
   const {t} = useTranslation();
   const units = useAppSelector((state) => state.settings.units);
+  const [servings, setServings] = useState(firstServings);
   const base = {count: recipe.baseServings};
 
   return (
@@ -35,7 +36,10 @@ export const Ingredients = ({recipe, servings, onServings}: Props): ReactElement
         value={t('recipe.servings', {count: servings})}
         down={{label: t('recipe.fewerServings'), possible: servings > MIN_SERVINGS}}
         up={{label: t('recipe.moreServings'), possible: servings < MAX_SERVINGS}}
-        onStep={(direction) => onServings(servings + direction)}
+        onStep={(direction) => {
+          setServings(servings + direction);
+          onServings(servings + direction);
+        }}
       />
       {recipe.servingsEstimated && <Aside>{t('recipe.estimated', base)}</Aside>}
       <View>

@@ -21,6 +21,9 @@ export const Overview = memo(function Overview({recipe, mealType}: Props): React
   const colors = usePalette();
   const {category, cuisine, totalMinutes, activeMinutes, vibes} = recipe;
   const strictestDiet = DIETS.filter((diet) => recipe.diets.includes(diet)).pop();
+  const [total, active] = [totalMinutes, activeMinutes].map((minutes) =>
+    minutes === null ? null : lengthOfTime(t, minutes * 60),
+  );
   const kinds = [
     t(`mealType.${mealType}`),
     category && categoryName(t, category),
@@ -42,13 +45,10 @@ export const Overview = memo(function Overview({recipe, mealType}: Props): React
         )}
         <View style={[layout.wrap, styles.tags]}>
           <Tag icon="chef-hat" label={t(`effort.${recipe.effort}`)} />
-          {totalMinutes !== null && activeMinutes !== null && (
+          {total && (
             <Tag
               icon="clock-outline"
-              label={t('recipe.times', {
-                total: lengthOfTime(t, totalMinutes * 60),
-                active: lengthOfTime(t, activeMinutes * 60),
-              })}
+              label={active && active !== total ? t('recipe.times', {total, active}) : total}
             />
           )}
           {vibes.map((vibe) => (

@@ -20,12 +20,14 @@ import {StartCooking} from './StartCooking';
 const RecipePage = ({recipe, occasion}: {recipe: Recipe; occasion: Occasion}): ReactElement => {
   const {t} = useTranslation();
   const store = useAppStore();
-  const [servings, setServings] = useState(() => {
+  const [firstServings] = useState(() => {
     const {cook} = store.getState();
     return cook?.recipeId === recipe.id
       ? cook.servings
       : Math.min(recipe.baseServings, MAX_SERVINGS);
   });
+  // Not state, so that a step of the servings renders the ingredients and not the page.
+  const servings = useRef(firstServings);
   // What is below the fold follows the first frame.
   const showAll = useDeferredValue(true, false);
 
@@ -42,7 +44,9 @@ const RecipePage = ({recipe, occasion}: {recipe: Recipe; occasion: Occasion}): R
         stacked
         title={t('recipe.title')}
         action={<FavoriteHeart recipeId={recipe.id} />}
-        footer={<StartCooking recipe={recipe} servings={servings} occasion={occasion} />}
+        footer={
+          <StartCooking recipe={recipe} getServings={() => servings.current} occasion={occasion} />
+        }
       >
         <ScrollView
           ref={scroller}
@@ -52,7 +56,11 @@ const RecipePage = ({recipe, occasion}: {recipe: Recipe; occasion: Occasion}): R
         >
           <Overview recipe={recipe} mealType={mealTypeFor(recipe, occasion)} />
           <View style={layout.column}>
-            <Ingredients recipe={recipe} servings={servings} onServings={setServings} />
+            <Ingredients
+              recipe={recipe}
+              firstServings={firstServings}
+              onServings={(chosen) => (servings.current = chosen)}
+            />
             {showAll && <Method recipe={recipe} />}
             {showAll && <NoteField recipeId={recipe.id} onWriting={setWriting} />}
           </View>

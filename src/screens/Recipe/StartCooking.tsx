@@ -20,13 +20,13 @@ import {layout} from '../../styles/layout';
 
 interface Props {
   recipe: Recipe;
-  servings: number;
+  getServings: () => number;
   occasion: Occasion;
 }
 
 export const StartCooking = ({
   recipe,
-  servings,
+  getServings,
   occasion: {mealType, vibe},
 }: Props): ReactElement => {
   const {t} = useTranslation();
@@ -44,11 +44,19 @@ export const StartCooking = ({
     navigation.navigate('Cook', {id: recipe.id});
   };
   const begin = (): void =>
-    open(beginCook(recipe, {id: randomUUID(), servings, mealType, vibe, now: Date.now()}));
+    open(
+      beginCook(recipe, {
+        id: randomUUID(),
+        servings: getServings(),
+        mealType,
+        vibe,
+        now: Date.now(),
+      }),
+    );
 
   const resume = (): void => {
     const {cook} = store.getState();
-    if (cook) open({...cook, servings, updatedAt: Date.now()});
+    if (cook) open({...cook, servings: getServings(), updatedAt: Date.now()});
   };
 
   const askOrBegin = (): void => {

@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     paddingRight: 4,
   },
-  words: {flexGrow: 1, maxWidth: '100%'},
+  words: {flexGrow: 1, flexBasis: 72},
   time: {fontSize: 22, lineHeight: 28},
 });

@@ -54,6 +54,9 @@ export const TimersSheet = (): ReactElement => {
           snapPoints={SNAP_POINTS}
           enableDynamicSizing={false}
           enablePanDownToClose
+          // Room to over-drag is room that a browser scrolls into when a field takes focus.
+          overDragResistanceFactor={0}
+          enableOverDrag={false}
           onClose={close}
           topInset={insets.top}
           keyboardBlurBehavior="restore"
@@ -66,7 +69,7 @@ export const TimersSheet = (): ReactElement => {
           style={[
             styles.sheet,
             {
-              backgroundColor: colors.background,
+              backgroundColor: colors.elevation.level2,
               paddingLeft: insets.left,
               paddingRight: insets.right,
             },

@@ -37,7 +37,7 @@ export const ResultCard = ({recipe, picks}: Props): ReactElement => {
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
-        <RecipePicture recipe={recipe} size={56} />
+        <RecipePicture recipe={recipe} size={64} />
         <View style={layout.fill}>
           <Heading testID="wheel-result" style={styles.title}>
             {recipe.title}

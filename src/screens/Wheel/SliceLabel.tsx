@@ -10,11 +10,11 @@ import {FACE_RADIUS} from './WheelFace';
 // Shares of the face's radius, from the hub.
 const NAME_TOP = 0.94;
 const NAME_BOTTOM = 0.62;
-const NAME_WAIST = 0.71;
-const PICTURE_SIZE = 0.25;
+const NAME_WAIST = 0.68;
+const PICTURE_SIZE = 0.27;
 const FONT_SIZE = 0.085;
 /** The width of an average bold letter, in font sizes. */
-const LETTER_WIDTH = 0.58;
+const LETTER_WIDTH = 0.6;
 
 interface Props {
   recipe: RecipeSummary;

@@ -21,7 +21,7 @@ export const useSpin = (deal: Deal): {outcome: Outcome; motion: WheelMotion} => 
   const session = useRef<SpinSession | null>(null);
 
   const onStart = useCallback(() => {
-    setLatest({deal, outcome: SPINNING});
+    setLatest((before) => (before.outcome === SPINNING ? before : {deal, outcome: SPINNING}));
     session.current = {
       ...deal.table.picks,
       id: randomUUID(),
