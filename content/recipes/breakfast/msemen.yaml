@@ -6,7 +6,7 @@ description:
   es: Los panes cuadrados de Marruecos, estirados finísimos y plegados en capas.
 cuisine: moroccan
 category: pancakes
-picture: honey-pot
+picture: flatbread
 vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 4

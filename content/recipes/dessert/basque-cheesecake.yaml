@@ -6,7 +6,7 @@ description:
   es: Tostada por fuera, cremosa por dentro y sin base de galleta.
 cuisine: spanish
 category: cake
-picture: cheese-wedge
+picture: shortcake
 vibes: [indulgent, comforting]
 effort: project
 servings: 8

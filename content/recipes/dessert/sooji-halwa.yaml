@@ -6,7 +6,7 @@ description:
   es: Sémola tostada en ghee y empapada en almíbar de azafrán y cardamomo.
 cuisine: indian
 category: grains
-picture: bowl-with-spoon
+picture: custard
 vibes: [cozy, comforting, indulgent]
 effort: easy
 servings: 4

@@ -6,7 +6,7 @@ description:
   es: Capas finas de ragú a fuego lento, bechamel y parmesano, con las esquinas tostadas.
 cuisine: italian
 category: pasta
-picture: tomato
+picture: spaghetti
 vibes: [comforting, indulgent, cozy]
 effort: project
 servings: 8

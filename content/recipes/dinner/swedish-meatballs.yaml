@@ -6,7 +6,7 @@ description:
   es: Albondiguitas especiadas en salsa de nata, con puré y arándanos rojos.
 cuisine: swedish
 category: meat
-picture: potato
+picture: shallow-pan-of-food
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4

@@ -6,7 +6,7 @@ description:
   es: La olla de las posadas, con guayaba, tamarindo, jamaica y fruta para comer a cucharadas.
 cuisine: mexican
 category: hot-drink
-picture: pear
+picture: teapot
 vibes: [cozy, adventurous]
 effort: medium
 servings: 8

@@ -6,7 +6,7 @@ description:
   es: La malta endulza despacio el arroz en esta bebida coreana helada, con granos flotando.
 cuisine: korean
 category: cold-drink
-picture: cooked-rice
+picture: teacup-without-handle
 vibes: [adventurous]
 effort: project
 servings: 6

@@ -6,7 +6,7 @@ description:
   es: Calabaza y manzana caramelizadas al horno, con salvia y pipas tostadas.
 cuisine: american
 category: soup
-picture: bowl-with-spoon
+picture: pot-of-food
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

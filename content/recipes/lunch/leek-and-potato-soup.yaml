@@ -6,7 +6,7 @@ description:
   es: Puerros pochados en mantequilla y patata, en una crema suave que reconforta.
 cuisine: french
 category: soup
-picture: bowl-with-spoon
+picture: potato
 vibes: [comforting, cozy]
 effort: medium
 servings: 4

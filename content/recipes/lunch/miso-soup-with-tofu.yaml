@@ -6,7 +6,7 @@ description:
   es: Un caldo delicado de kombu y shiitake, con tofu sedoso y hojas verdes.
 cuisine: japanese
 category: soup
-picture: bowl-with-spoon
+picture: steaming-bowl
 vibes: [light, cozy]
 effort: easy
 servings: 4
