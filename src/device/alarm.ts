@@ -1,25 +1,49 @@
-import {createAudioPlayer} from 'expo-audio';
+import {type AudioPlayer, createAudioPlayer} from 'expo-audio';
 import {Vibration} from 'react-native';
 
 import chime from '../../generated/sounds/timer_chime.wav';
 import {ALARM_VIBRATION} from './alarmPattern';
+import {watchInFront} from './appState';
 import {allowSound} from './audioMode';
+
+/** A call or another app can refuse or pause the chime, so it is started again this often. */
+const RETRY_MS = 2000;
+
+const vibrate = (): void => Vibration.vibrate(ALARM_VIBRATION, true);
+
+/** A release has the chime on the device. A development build fetches it from the computer. */
+export const prepareAlarm = async (): Promise<void> => {
+  await Asset.loadAsync(chime);
+};
 
 /** Rings and vibrates until the returned function is called. */
 export const ringAlarm = (): (() => void) => {
-  const player = createAudioPlayer(chime);
+  let player: AudioPlayer | undefined;
   let ringing = true;
-  player.loop = true;
-  void allowSound().then(() => {
-    if (ringing) player.play();
-  });
-  Vibration.vibrate(ALARM_VIBRATION, true);
+
+  const play = async (): Promise<void> => {
+    if (player?.playing) return;
+    await allowSound();
+    if (!ringing) return;
+    player ??= createAudioPlayer(chime);
+    player.loop = true;
+    player.play();
+  };
+  const tryToPlay = (): void => void play().catch(() => undefined);
+
+  tryToPlay();
+  const retry = setInterval(tryToPlay, RETRY_MS);
+  vibrate();
+  // Android ends a vibration when the screen goes off.
+  const stopWatching = watchInFront((inFront) => inFront && vibrate());
 
   return () => {
     ringing = false;
+    clearInterval(retry);
+    stopWatching();
     Vibration.cancel();
-    player.pause();
-    player.remove();
-    player.release();
+    player?.pause();
+    player?.remove();
+    player?.release();
   };
 };

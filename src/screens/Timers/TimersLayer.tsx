@@ -1,5 +1,6 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 
+import {prepareAlarm} from '../../device/alarm';
 import {useAppSelector} from '../../redux/hooks';
 import {AlarmCards} from './AlarmCards';
 import {TimersSheet} from './TimersSheet';
@@ -13,6 +14,11 @@ export const TimersLayer = (): ReactElement => {
   useRinging();
   useNotificationTaps();
   const sheetOpen = useAppSelector((state) => state.timers.sheetOpen);
+
+  useEffect(() => {
+    // If this fails, ringing makes its own attempt.
+    prepareAlarm().catch(() => undefined);
+  }, []);
 
   return (
     <>
