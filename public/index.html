@@ -16,6 +16,8 @@
       #root {
         height: 100%;
         margin: 0;
+        /* A swipe turns the step, and must not also go back in the browser. */
+        overscroll-behavior: none;
       }
       /* The themes' own backgrounds, so that nothing flashes before the app draws. */
       html {

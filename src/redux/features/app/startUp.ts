@@ -5,6 +5,7 @@ import {readDocuments} from '../../../dao/documents';
 import {readFavorites, readMeals, readNotes} from '../../../dao/history';
 import {readOnlineSummaries} from '../../../dao/onlineRecipes';
 import {deviceSettings} from '../../../device/locale';
+import {isResumable} from '../../../domain/cooking/cook';
 import {libraryLoaded, opened} from '../../lifecycle';
 import type {AppThunk} from '../../store';
 import {messageChanged, openFailed} from './slice';
@@ -19,7 +20,7 @@ export const openApp = (): AppThunk => async (dispatch) => {
       opened({
         settings: {...deviceSettings(), ...settings},
         timers: kitchen.timers ?? [],
-        cook: kitchen.cook ?? null,
+        cook: kitchen.cook && isResumable(kitchen.cook, Date.now()) ? kitchen.cook : null,
       }),
     );
   } catch (error) {
