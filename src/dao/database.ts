@@ -40,6 +40,10 @@ const connect = async (): Promise<SQLiteDatabase> => {
 export const withDatabase = <T>(task: (db: SQLiteDatabase) => Promise<T>): Promise<T> =>
   enqueue(async () => task((connection ??= await connect())));
 
+/** A failure is left for the first query to meet and report. */
+export const preopenDatabase = (): void =>
+  void withDatabase(() => Promise.resolve()).catch(() => undefined);
+
 export const write = (sql: string, ...params: (string | number | null)[]): Promise<void> =>
   withDatabase(async (db) => {
     await db.runAsync(sql, params);

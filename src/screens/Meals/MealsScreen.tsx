@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -22,6 +22,10 @@ const FILTERS = ['all', 'favorites'] as const;
 // Keeping the position would hide a newly logged meal above the top.
 const FOLLOW_TOP = {disabled: true};
 
+// The list lays out every row that it is given, so years of meals come a page at a time.
+const PAGE = 60;
+const FIRST_SCREEN = {initialDrawBatchSize: 8};
+
 const keyOf = (entry: MealLog | Favorite): string => ('id' in entry ? entry.id : entry.recipeId);
 
 export const MealsScreen = (): ReactElement => {
@@ -33,6 +37,8 @@ export const MealsScreen = (): ReactElement => {
   const entries = useAppSelector(({history}): (MealLog | Favorite)[] =>
     filter === 'all' ? history.meals : history.favorites,
   );
+  const [limit, setLimit] = useState(PAGE);
+  const listed = useMemo(() => entries.slice(0, limit), [entries, limit]);
 
   return (
     <Screen title={t('meals.title')}>
@@ -55,7 +61,10 @@ export const MealsScreen = (): ReactElement => {
         <GestureHandlerRootView style={[layout.column, styles.list]}>
           <FlashList
             key={filter}
-            data={entries}
+            data={listed}
+            onEndReached={() => setLimit(2 * limit)}
+            onEndReachedThreshold={2}
+            overrideProps={FIRST_SCREEN}
             keyExtractor={keyOf}
             maintainVisibleContentPosition={FOLLOW_TOP}
             renderItem={({item}) =>
