@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import {Linking, Platform} from 'react-native';
 
 import {ALARM_VIBRATION} from './alarmPattern';
+import {alertTime} from './alertTime';
 import {isInFront} from './appState';
 import type {Notifier, StepLink, TimerNotification} from './notificationTypes';
 
@@ -21,6 +22,12 @@ const createChannel = async (name: string): Promise<void> => {
   });
 };
 
+const isChannelOff = async (): Promise<boolean> => {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+};
+
 const schedule = ({id, title, body, endsAt, link}: TimerNotification): Promise<string> =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -34,8 +41,7 @@ const schedule = ({id, title, body, endsAt, link}: TimerNotification): Promise<s
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
-      // iOS rounds down to the second, which would be early.
-      date: Math.ceil(endsAt / 1000) * 1000,
+      date: alertTime(endsAt),
       channelId: CHANNEL_ID,
     },
   });
@@ -60,8 +66,10 @@ const settleAll = async (calls: Promise<unknown>[]): Promise<void> => {
 
 export const notifier: Notifier = {
   permission: async () => {
-    const {granted, canAskAgain} = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
+    // On Android, `granted` stays true where notifications are off but the permission is held.
+    const {status, canAskAgain} = await Notifications.getPermissionsAsync();
+    if (status === Notifications.PermissionStatus.GRANTED)
+      return (await isChannelOff()) ? 'denied' : 'granted';
     // Android 13 says "denied" before it has asked.
     return canAskAgain ? 'unasked' : 'denied';
   },

@@ -31,6 +31,10 @@ const say = async (utterance: Utterance, isCurrent: () => boolean): Promise<void
       language,
       voice,
       rate: utterance.rate,
+      // An Android engine too slow to list its voices holds the text where `stop` misses it.
+      onStart: () => {
+        if (voice === undefined && !isCurrent()) void Speech.stop();
+      },
       onDone: resolve,
       onStopped: resolve,
       onError: () => resolve(),

@@ -1,6 +1,7 @@
 import {randomUUID} from 'expo-crypto';
 
 import {saveDocument} from '../../../dao/documents';
+import {alertTime} from '../../../device/alertTime';
 import {createSerialQueue} from '../../../domain/serialQueue';
 import {
   isDue,
@@ -72,7 +73,8 @@ export const settleTimers = (): AppThunk => async (dispatch, getState) => {
   const {list, inFrontSince, systemAlerts} = getState().timers;
   const now = Date.now();
   const leftToSystem = (timer: Timer): boolean =>
-    systemAlerts === 'on' && (inFrontSince === null || (timer.endsAt ?? 0) < inFrontSince);
+    systemAlerts === 'on' &&
+    (inFrontSince === null || alertTime(timer.endsAt ?? 0) <= inFrontSince);
   // Until the first pass, it is not known whether the system has told the user.
   if (systemAlerts === 'unknown' || !list.some((timer) => isDue(timer, now))) return;
 
@@ -89,8 +91,10 @@ export const settleTimers = (): AppThunk => async (dispatch, getState) => {
 /** At launch, and whenever the app comes to the front or leaves it. */
 export const reviewTimers =
   (inFront: boolean): AppThunk =>
-  async (dispatch) => {
+  async (dispatch, getState) => {
     dispatch(frontChanged(inFront ? Date.now() : null));
+    // A pass that succeeds now would hide that the system had not been told of these timers.
+    if (getState().timers.systemAlerts !== 'on') await dispatch(settleTimers());
     await dispatch(syncNotifications());
     await dispatch(settleTimers());
   };
