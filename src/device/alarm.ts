@@ -1,3 +1,4 @@
+import {Asset} from 'expo-asset';
 import {type AudioPlayer, createAudioPlayer} from 'expo-audio';
 import {Vibration} from 'react-native';
 
