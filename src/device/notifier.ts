@@ -82,8 +82,9 @@ export const notifier: Notifier = {
 
   // Each is scheduled again under its id, as a force-stop cancels alarms that are still listed.
   match: async (wanted, endedIds, channelName) => {
-    if (wanted.length > 0) await createChannel(channelName);
     await settleAll([
+      // Android looks for the channel only when it alerts, and has a fallback should this fail.
+      ...(wanted.length > 0 ? [createChannel(channelName)] : []),
       ...wanted.map(schedule),
       cancelOthers([...wanted.map(({id}) => id), ...endedIds]),
       dismissOthers(endedIds),
