@@ -18,11 +18,19 @@ const phone = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testPathIgnorePatterns: ['/src/domain/', '\\.node\\.test\\.ts$'],
   setupFilesAfterEnv: ['<rootDir>/test/setupPhone.ts'],
+  moduleNameMapper: {
+    // Metro takes the sheet's source. In its CommonJS build, worklets capture whole modules.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    // As in metro.config.js.
+    'vector-icons/MaterialCommunityIcons$': '<rootDir>/src/components/Icon.tsx',
+  },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
 });
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest would leave one core idle, which on two doubles the time.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',

@@ -1,0 +1,133 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import PagerView from 'react-native-pager-view';
+
+import {disk} from '../phone/disk';
+import {notifications} from '../phone/notifications';
+import {HOUR, SECOND, sleep} from '../phone/process';
+import {system} from '../phone/system';
+import * as user from './user';
+
+const doubleTap = (element) => user.happen(() => [1, 2].forEach(() => fireEvent.press(element)));
+const resumeOffer = () => screen.queryByRole('button', {name: /Resume cooking/});
+
+test('a swipe turns the page, and Next and Back move the pager', async () => {
+  await user.cook('tomato-soup');
+  const turn = jest.spyOn(screen.UNSAFE_getByType(PagerView).instance, 'setPageWithoutAnimation');
+
+  await user.happen(() =>
+    fireEvent(screen.getByTestId('step-pager'), 'pageSelected', {nativeEvent: {position: 1}}),
+  );
+  expect(screen.getByText('Step 2 of 5')).toBeVisible();
+  expect(screen.getByTestId('step-text')).toHaveTextContent(/^Add the garlic/);
+  expect(turn).not.toHaveBeenCalled();
+
+  await user.press('Next');
+  await user.press('Back');
+  expect(turn.mock.calls).toEqual([[2], [1]]);
+});
+
+test('the screen stays awake only while cook mode is in front', async () => {
+  await user.launch('recipe/tomato-soup');
+  expect(system.isAwake()).toBe(false);
+  await user.press('Start cooking');
+  expect(system.isAwake()).toBe(true);
+  await user.press('Go back');
+  expect(system.isAwake()).toBe(false);
+});
+
+test('a chip tapped twice is one timer, and counts down after leaving its step', async () => {
+  await user.cook('tomato-soup', 3);
+  await doubleTap(screen.getByTestId('timer-chip'));
+  await user.press('Next');
+  await user.wait(3 * SECOND);
+  await user.press('Back');
+
+  expect(screen.getByTestId('timer-chip')).toHaveTextContent(/9:57/);
+  expect(screen.getAllByTestId('running-timer')).toHaveLength(1);
+  expect(notifications.pending()).toHaveLength(1);
+});
+
+describe('the cook in progress', () => {
+  test('keeps its step, servings and ticks in a killed app, for just under 3 days', async () => {
+    await user.launch('recipe/tomato-soup');
+    await user.press('More servings');
+    await user.press('Start cooking');
+    await user.press('Next');
+    await user.press(/carrot/, 'checkbox');
+    await user.kill();
+    await sleep(72 * HOUR - SECOND);
+    await user.launch();
+    await user.tap(resumeOffer());
+
+    expect(screen.getByText('Step 2 of 5')).toBeVisible();
+    expect(screen.getByText('All ingredients, for 5 servings')).toBeVisible();
+    expect(screen.getByRole('checkbox', {checked: true})).toHaveTextContent(/carrot/);
+  });
+
+  test.each([
+    ['after 3 days', () => user.stayAway(72 * HOUR)],
+    ['at a launch after 3 days', () => sleep(72 * HOUR).then(() => user.relaunch())],
+    ['once discarded', () => user.press('Discard')],
+  ])('is no longer offered %s', async (_, lapse) => {
+    await user.cook('tomato-soup', 2);
+    await user.relaunch();
+    expect(resumeOffer()).toHaveTextContent(/Tomato soup/);
+
+    await lapse();
+    expect(resumeOffer()).toBeNull();
+    await user.relaunch();
+    expect(resumeOffer()).toBeNull();
+  });
+
+  test('stays when the back button answers the question about replacing it', async () => {
+    await user.cook('tomato-soup', 2);
+    await user.relaunch('recipe/buttermilk-pancakes');
+    await user.press('Start cooking');
+    expect(screen.getByText('Start this recipe instead?')).toBeOnTheScreen();
+
+    await user.pressBackButton();
+    expect(screen.queryByText('Start this recipe instead?')).toBeNull();
+    await user.press('Go back');
+    expect(resumeOffer()).toHaveTextContent(/Tomato soup/);
+  });
+});
+
+describe('Finish', () => {
+  test('tapped twice logs one meal, takes the rating, and leaves timers running', async () => {
+    await user.cook('tomato-soup', 3);
+    await user.tapChip();
+    await user.press('Step 5', 'tab');
+    await doubleTap(user.button('Finish'));
+    await user.press('4 stars');
+
+    expect(disk.rows('SELECT recipeId, rating FROM mealLogs')).toEqual([
+      {recipeId: 'tomato-soup', rating: 4},
+    ]);
+    expect(resumeOffer()).toBeNull();
+    expect(system.isAwake()).toBe(false);
+    expect(notifications.pending()).toHaveLength(1);
+    await user.openTab('My Meals');
+    expect(screen.getAllByTestId('meal-entry')).toHaveLength(1);
+  });
+
+  test('then the back button skips the rating and leads Home', async () => {
+    await user.cook('tomato-soup', 5);
+    await user.press('Finish');
+    await user.pressBackButton();
+
+    expect(user.button('Spin')).toBeVisible();
+    expect(disk.column('SELECT rating FROM mealLogs')).toEqual([null]);
+  });
+
+  test('on a full disk says so, and can be pressed again', async () => {
+    await user.cook('tomato-soup', 5);
+    disk.full = true;
+    await user.press('Finish');
+    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+    expect(screen.queryByText('How was it?')).toBeNull();
+
+    disk.full = false;
+    await user.press('Finish');
+    expect(disk.count('mealLogs')).toBe(1);
+  });
+});

@@ -1,0 +1,151 @@
+import {beginCook} from '../../src/domain/cooking/cook';
+import {finishCook, setCook} from '../../src/redux/features/cook/thunks';
+import {addFavorite, saveNote} from '../../src/redux/features/history/thunks';
+import {
+  loadOnlineRecipe,
+  refreshRecipes,
+  resummarizeCache,
+} from '../../src/redux/features/online/thunks';
+import {selectRecipe} from '../../src/redux/features/recipes/useRecipe';
+import {startTimer} from '../../src/redux/features/timers/thunks';
+import {backend, record} from '../phone/backend';
+import {disk} from '../phone/disk';
+import {HOUR, MINUTE, sleep} from '../phone/process';
+import {describeWithSharedData, readSharedJson} from '../sharedData';
+import {openStore, reopenStore} from './openStore';
+
+let store;
+beforeEach(async () => {
+  store = await openStore();
+});
+
+const summaries = () => store.getState().online.summaries;
+const cachedIds = () => disk.column('SELECT id FROM onlineRecipes ORDER BY id');
+const errorLog = () => disk.column('SELECT message FROM errorLog ORDER BY id');
+const records = (count) => Array.from({length: count}, (_, index) => record(`filler-${index}`));
+
+const fetchLater = async (mealType, reply) => {
+  await sleep(HOUR);
+  backend.replies[mealType] = reply;
+  await store.dispatch(refreshRecipes(mealType));
+};
+
+const open = async (id) => {
+  await store.dispatch(loadOnlineRecipe(id));
+  return selectRecipe(store.getState(), id);
+};
+
+test('a record served for two meal types, even at once, is one recipe in both', async () => {
+  backend.replies = {lunch: [record('beans')], dinner: [record('beans')]};
+  await Promise.all(['lunch', 'dinner'].map((meal) => store.dispatch(refreshRecipes(meal))));
+  store = await reopenStore();
+
+  expect(summaries()).toMatchObject([{id: 'online-beans', mealTypes: ['lunch', 'dinner']}]);
+});
+
+test('a later fetch updates a recipe in place, and keeps its favorite', async () => {
+  await fetchLater('dinner', [record('beans')]);
+  await store.dispatch(addFavorite('online-beans'));
+  await open('online-beans');
+  await fetchLater('dinner', [record('beans', {title: 'Better beans'})]);
+
+  expect(summaries()).toMatchObject([{title: 'Better beans'}]);
+  expect(await open('online-beans')).toMatchObject({title: 'Better beans', fetchedAt: Date.now()});
+  expect(disk.column('SELECT recipeId FROM favorites')).toEqual(cachedIds());
+});
+
+test('a meal type is asked for again after 15 minutes, and no sooner', async () => {
+  await fetchLater('dinner', []);
+  backend.replies.dinner = [record('beans')];
+  await sleep(14 * MINUTE);
+  await store.dispatch(refreshRecipes('dinner'));
+  expect(cachedIds()).toEqual([]);
+
+  await sleep(MINUTE);
+  await store.dispatch(refreshRecipes('dinner'));
+  expect(cachedIds()).toEqual(['online-beans']);
+});
+
+test('past 2,000 untouched recipes the oldest go, and never one that the user touched', async () => {
+  const touched = ['cooked', 'cooking', 'favorite', 'noted', 'timed'];
+  await fetchLater(
+    'lunch',
+    [...touched, 'untouched'].map((id) => record(id)),
+  );
+  const cookOf = async (id) => beginCook(await open(`online-${id}`), {id, servings: 2, now: 0});
+  const stepRef = {cook: await cookOf('timed'), step: 1, chip: 0};
+  await store.dispatch(finishCook(await cookOf('cooked')));
+  await store.dispatch(setCook(await cookOf('cooking')));
+  await store.dispatch(addFavorite('online-favorite'));
+  await store.dispatch(saveNote('online-noted', 'Less salt'));
+  await store.dispatch(startTimer({label: 'Beans', totalSec: 9000, checkSec: 0, stepRef}));
+  await fetchLater('dinner', records(2000));
+
+  expect(cachedIds().filter((id) => !id.includes('filler'))).toEqual(
+    touched.map((id) => `online-${id}`),
+  );
+  expect(summaries()).toHaveLength(2005);
+});
+
+test('a malformed record is skipped and logged, and the rest are kept', async () => {
+  await fetchLater('dinner', [record('a'), record('b', {title: ' '}), record('c'), null]);
+
+  expect(cachedIds()).toEqual(['online-a', 'online-c']);
+  expect(errorLog()).toEqual([
+    'Skipped dinner record 1: title is blank',
+    'Skipped dinner record 3: record is not an object',
+  ]);
+  expect(store.getState().online.lastFetchFailed).toBe(false);
+});
+
+test('the log keeps its latest 200 entries, each cut to 500 characters', async () => {
+  await fetchLater('dinner', Array(300).fill(null));
+  await fetchLater('dinner', new Error('x'.repeat(9000)));
+
+  expect(errorLog()).toHaveLength(200);
+  expect(errorLog()[0]).toMatch(/^Skipped dinner record 101:/);
+  expect(errorLog()[199]).toHaveLength(500);
+});
+
+test.each([
+  ['a failed reply', new Error('The server answered with status 500.'), false],
+  ['a reply that cannot be written', [record('beans', {title: 'Other'}), record('peas')], true],
+])('%s leaves the cache as it was', async (_, reply, full) => {
+  await fetchLater('dinner', [record('beans')]);
+  const cache = () => [summaries(), disk.rows('SELECT * FROM onlineRecipes')];
+  const before = cache();
+  disk.full = full;
+  await fetchLater('dinner', reply);
+
+  expect(cache()).toEqual(before);
+  expect(store.getState().online.lastFetchFailed).toBe(true);
+});
+
+test('after an upgrade, the summaries are derived again from their records', async () => {
+  await fetchLater('lunch', records(120));
+  const current = disk.rows('SELECT * FROM onlineRecipes ORDER BY id');
+  disk.run(
+    `UPDATE onlineRecipes SET readBy = '0.9.0', summary = json_set(summary, '$.effort', 'project')`,
+  );
+  store = await reopenStore();
+  await store.dispatch(resummarizeCache());
+
+  expect(disk.rows('SELECT * FROM onlineRecipes ORDER BY id')).toEqual(current);
+  expect(summaries().map(({effort}) => effort)).toEqual(Array(120).fill('easy'));
+});
+
+describeWithSharedData('published records', () => {
+  test('all 600 are stored, and open after a relaunch', async () => {
+    await fetchLater('dinner', readSharedJson('meals.json'));
+    await fetchLater('drink', readSharedJson('drinks.json'));
+    store = await reopenStore();
+    expect(summaries()).toHaveLength(600);
+    expect(errorLog()).toEqual([]);
+
+    for (const summary of summaries()) {
+      const recipe = await open(summary.id);
+      expect(recipe).toMatchObject(summary);
+      expect(Math.min(recipe.steps.length, recipe.ingredients.length)).toBeGreaterThan(0);
+    }
+  });
+});
