@@ -62,7 +62,7 @@ export const MealsScreen = (): ReactElement => {
           <FlashList
             key={filter}
             data={listed}
-            onEndReached={() => setLimit(2 * limit)}
+            onEndReached={() => limit < entries.length && setLimit(limit + PAGE)}
             onEndReachedThreshold={2}
             overrideProps={FIRST_SCREEN}
             keyExtractor={keyOf}
