@@ -1,0 +1,58 @@
+import {useIsFocused} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {Activity, type ReactElement, useMemo, useState} from 'react';
+import {Platform, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+
+import type {Favorite, MealLog} from '../../domain/history/types';
+import {layout} from '../../styles/layout';
+import {MealRow} from './MealRow';
+import {RecipeRow} from './RecipeRow';
+
+// The list lays out every row that it is given, so years of meals come a page at a time.
+const PAGE = 60;
+const FIRST_SCREEN = {initialDrawBatchSize: 8};
+// Keeping the position would hide a newly logged meal above the top.
+const FOLLOW_TOP = {disabled: true};
+
+export type Entry = MealLog | Favorite;
+
+const keyOf = (entry: Entry): string => ('id' in entry ? entry.id : entry.recipeId);
+
+interface Props {
+  entries: Entry[];
+  onDelete: (mealId: string) => void;
+}
+
+export const EntryList = ({entries, onDelete}: Props): ReactElement => {
+  const [limit, setLimit] = useState(PAGE);
+  const listed = useMemo(() => entries.slice(0, limit), [entries, limit]);
+  // A browser gives a hidden screen's rows no height, and the list would add rows without end.
+  const measurable = useIsFocused() || Platform.OS !== 'web';
+
+  return (
+    <GestureHandlerRootView style={[layout.column, styles.list]}>
+      <Activity mode={measurable ? 'visible' : 'hidden'}>
+        <FlashList
+          data={listed}
+          keyExtractor={keyOf}
+          onEndReached={() => limit < entries.length && setLimit(limit + PAGE)}
+          onEndReachedThreshold={2}
+          overrideProps={FIRST_SCREEN}
+          maintainVisibleContentPosition={FOLLOW_TOP}
+          renderItem={({item}) =>
+            'id' in item ? (
+              <MealRow meal={item} onDelete={onDelete} />
+            ) : (
+              <RecipeRow recipeId={item.recipeId} />
+            )
+          }
+        />
+      </Activity>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: {flex: 1, padding: 0},
+});
