@@ -19,9 +19,23 @@ export default defineConfig({
     viewport: {width: 390, height: 844},
     hasTouch: true,
     locale: 'en-US',
+    timezoneId: 'America/New_York',
+    actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findBrowser(), args: BROWSER_FLAGS},
   },
+  projects: [
+    {name: 'online build', testMatch: 'online/build.spec.ts'},
+    {name: 'app', testIgnore: 'online/**'},
+    // One at a time, since they share the backend's port.
+    {
+      name: 'online',
+      testMatch: 'online/*.spec.ts',
+      testIgnore: 'online/build.spec.ts',
+      dependencies: ['online build'],
+      workers: 1,
+    },
+  ],
   // It serves the folder in E2E_DIST, or dist.
   webServer: {command: 'npx tsx scripts/serve.ts', env: {E2E_PORT}, url},
 });

@@ -1,0 +1,51 @@
+import {expect, test} from './support/test';
+import {swipe} from './support/touch';
+
+test('meals are listed newest first, also after a reload', async ({app}) => {
+  await app.logMeal('tomato-soup', 5);
+  await app.openRecipe('buttermilk-pancakes');
+  await app.button('More servings').click();
+  await app.logMeal();
+  await app.reload('/meals');
+  await expect(app.part('meal-entry')).toHaveText([
+    /^Buttermilk pancakes.*5 servings[^★☆]*$/,
+    /^Tomato soup.*4 servings★★★★★/,
+  ]);
+});
+
+test('a recipe opens from My Meals, and Back returns there', async ({app, page}) => {
+  await app.logMeal('tomato-soup');
+  await app.goTo('meals');
+  for (const goBack of [() => app.button('Go back').click(), () => page.goBack()]) {
+    await app.button(/^Tomato soup/).click();
+    await expect(app.heading('Tomato soup')).toBeVisible();
+    await goBack();
+    await expect(app.heading('My Meals')).toBeVisible();
+    await expect(app.part('meal-entry')).toHaveCount(1);
+  }
+});
+
+test('a swipe deletes a meal only once confirmed, and the favorite stays', async ({app}) => {
+  await app.openRecipe('tomato-soup');
+  await app.addFavorite();
+  await app.logMeal();
+  await app.goTo('meals');
+  await app.button('Delete meal').click();
+  await app.button('Cancel').click();
+  await expect(app.dialog()).toBeHidden();
+
+  await swipe(app.part('meal-entry'), -160);
+  await app.button('Delete').click();
+  await expect(app.text('No meals yet — spin the fork')).toBeVisible();
+  await app.choose('Favorites');
+  await expect(app.part('meal-entry')).toHaveText('Tomato soup');
+});
+
+test('a double tap on Finish logs one meal and still asks for a rating', async ({app}) => {
+  await app.startCooking('tomato-soup');
+  await app.marker(5).click();
+  await app.button('Finish').dblclick();
+  await app.rate(3);
+  await app.reload('/meals');
+  await expect(app.part('meal-entry')).toHaveText([/★★★☆☆/]);
+});

@@ -1,0 +1,113 @@
+import {entryTitled, standIns, titlesMatching} from './support/catalog';
+import {localTime} from './support/clock';
+import {expect, test} from './support/test';
+
+const checkedMeal = (app) =>
+  app.role('radiogroup', 'What are we having?').getByRole('radio', {checked: true});
+
+const suggestions = async (app) => {
+  await expect(app.part('suggestion')).toHaveCount(3);
+  return app.part('suggestion').evaluateAll((cards) => cards.map((card) => card.ariaLabel));
+};
+
+const comeBackAt = async (app, time) => {
+  await app.goTo('settings');
+  await app.page.clock.setFixedTime(time);
+  await app.goTo('home');
+};
+
+test.use({contextOptions: {reducedMotion: 'reduce'}});
+
+test.beforeEach(async ({app, page}) => {
+  await page.clock.setFixedTime(localTime('19:00'));
+  await app.open();
+});
+
+test('the meal follows the clock to the minute', async ({app}) => {
+  const boundaries = {
+    '00:00': 'Snack',
+    '04:59': 'Snack',
+    '05:00': 'Breakfast',
+    '10:59': 'Breakfast',
+    '11:00': 'Lunch',
+    '15:59': 'Lunch',
+    '16:00': 'Dinner',
+    '21:59': 'Dinner',
+    '22:00': 'Snack',
+  };
+  for (const [time, meal] of Object.entries(boundaries)) {
+    await comeBackAt(app, localTime(time, 16));
+    await expect(checkedMeal(app), time).toHaveAccessibleName(`${meal}, Now`);
+  }
+});
+
+test('a chosen meal stands until the time band changes', async ({app}) => {
+  await app.choose('Dessert');
+  await comeBackAt(app, localTime('21:59'));
+  await expect(checkedMeal(app)).toHaveAccessibleName('Dessert');
+  await comeBackAt(app, localTime('22:00'));
+  await expect(checkedMeal(app)).toHaveAccessibleName('Snack, Now');
+});
+
+test('after a night in the background it is breakfast time', async ({app, page}) => {
+  await app.choose('Dessert');
+  await page.clock.setFixedTime(localTime('07:00', 16));
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(checkedMeal(app)).toHaveAccessibleName('Breakfast, Now');
+});
+
+test('a second tap clears a vibe or an effort, but not the meal', async ({app}) => {
+  await app.pick({meal: 'dinner', vibe: 'cozy', effort: 'easy'});
+  await expect(app.text('Hot, steamy or spiced, for a cold day.')).toBeVisible();
+  for (const name of ['Dinner', 'Cozy', 'Easy']) await app.radio(name).click();
+  await expect(app.page.getByRole('radio', {checked: true})).toHaveAccessibleName('Dinner, Now');
+});
+
+test('each vibe and effort counts the recipes that it would give', async ({app}) => {
+  const count = (name) => async () =>
+    Number((await app.radio(name).getAttribute('aria-label')).match(/(\d+) recipes?$/)[1]);
+  const inCatalog = (picks) => titlesMatching({meal: 'dinner', ...picks}).length;
+  const online = standIns.filter(({servedFor}) => servedFor.includes('dinner')).length;
+  const total = async () =>
+    (await count('Easy')()) + (await count('Medium')()) + (await count('Project')());
+  await expect.poll(total).toBe(inCatalog({}) + online);
+
+  // No online dinner is a project, or light.
+  await app.choose('Project');
+  await expect.poll(count('Cozy')).toBe(inCatalog({vibe: 'cozy', effort: 'project'}));
+  await app.choose('Light');
+  await expect.poll(count('Easy')).toBe(inCatalog({vibe: 'light', effort: 'easy'}));
+  await app.chooseDiet('vegan');
+  await expect.poll(count('Easy')).toBe(inCatalog({vibe: 'light', effort: 'easy', diet: 'vegan'}));
+});
+
+test('three suggestions suit the hour and stay until the time band changes', async ({app}) => {
+  const mealsOf = (titles) => titles.map((title) => entryTitled(title).mealType);
+  const evening = await suggestions(app);
+  expect(mealsOf(evening)).toEqual(['dinner', 'dinner', 'dinner']);
+
+  await app.choose('Drink');
+  await comeBackAt(app, localTime('21:59'));
+  expect(await suggestions(app)).toEqual(evening);
+  await app.reload();
+  expect(await suggestions(app)).toEqual(evening);
+
+  await comeBackAt(app, localTime('08:00', 16));
+  await expect(checkedMeal(app)).toHaveAccessibleName('Breakfast, Now');
+  const morning = await suggestions(app);
+  expect(mealsOf(morning)).toEqual(['breakfast', 'breakfast', 'breakfast']);
+  await app.button(morning[1]).click();
+  await expect(app.heading(morning[1])).toBeVisible();
+});
+
+test('a diet is remembered, applies to suggestions, and is never relaxed', async ({app}) => {
+  await app.chooseDiet('vegan');
+  await app.reload();
+  await expect(app.button('Diet: Vegan')).toContainText('Vegan');
+  const vegan = titlesMatching({meal: 'dinner', diet: 'vegan'});
+  expect(vegan).toEqual(expect.arrayContaining(await suggestions(app)));
+
+  await app.spin({meal: 'dinner', vibe: 'indulgent', effort: 'project'});
+  await expect(app.text(/was relaxed/)).toBeVisible();
+  expect(vegan).toEqual(expect.arrayContaining((await app.sliceTitles()).filter(entryTitled)));
+});

@@ -1,0 +1,49 @@
+import {test as base, expect} from '@playwright/test';
+
+import {App} from './app';
+
+export {expect};
+
+/** SQLite runs in a worker, which answers each message with one of its own. */
+const countUnansweredQueries = () => {
+  window.Worker = class extends Worker {
+    constructor(url, options) {
+      super(url, options);
+      this.addEventListener('message', () => globalThis.unansweredQueries--);
+    }
+
+    postMessage(message, transfer) {
+      globalThis.unansweredQueries++;
+      super.postMessage(message, transfer);
+    }
+  };
+};
+
+export const test = base.extend({
+  /** The one origin besides its own that the app may call. */
+  recipeSource: [null, {option: true}],
+
+  /** Fails any test in which a page throws, or calls a third party. */
+  watchdog: [
+    async ({context, baseURL, recipeSource}, run) => {
+      const errors = [];
+      const strangers = [];
+      context.on('weberror', (event) => errors.push(event.error().stack || String(event.error())));
+      context.on('request', (request) => {
+        const {protocol, origin, href} = new URL(request.url());
+        if (protocol !== 'data:' && ![baseURL, recipeSource].includes(origin)) strangers.push(href);
+      });
+      await run();
+      expect(errors, 'errors in the page').toEqual([]);
+      expect(strangers, 'requests to other origins').toEqual([]);
+    },
+    {auto: true},
+  ],
+
+  app: async ({context, page, locale}, run) => {
+    await context.addInitScript('globalThis.unansweredQueries = 0');
+    await context.addInitScript(countUnansweredQueries);
+    await page.evaluate('globalThis.unansweredQueries = 0');
+    await run(new App(page, locale?.slice(0, 2)));
+  },
+});
