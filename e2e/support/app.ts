@@ -54,7 +54,7 @@ export class App {
 
   /** Lets the writes under way finish, as the time that a hand takes would. */
   async databaseIdle() {
-    await expect.poll(() => this.page.evaluate('unansweredQueries')).toBe(0);
+    await expect.poll(() => this.page.evaluate(() => globalThis.unansweredQueries ?? 0)).toBe(0);
   }
 
   async reload(path = this.page.url()) {

@@ -5,10 +5,12 @@ import {App} from './app';
 export {expect};
 
 /** SQLite runs in a worker, which answers each message with one of its own. */
-const countUnansweredQueries = () => {
+const watchDatabase = () => {
+  globalThis.unansweredQueries = 0;
   window.Worker = class extends Worker {
     constructor(url, options) {
       super(url, options);
+      globalThis.databaseWorker = this;
       this.addEventListener('message', () => globalThis.unansweredQueries--);
     }
 
@@ -41,9 +43,7 @@ export const test = base.extend({
   ],
 
   app: async ({context, page, locale}, run) => {
-    await context.addInitScript('globalThis.unansweredQueries = 0');
-    await context.addInitScript(countUnansweredQueries);
-    await page.evaluate('globalThis.unansweredQueries = 0');
+    await context.addInitScript(watchDatabase);
     await run(new App(page, locale?.slice(0, 2)));
   },
 });
