@@ -1,6 +1,6 @@
 import {secondsLeft, type StepRef, type Timer, type Transition} from './timer';
 
-export const MAX_TIMERS = 10;
+const MAX_TIMERS = 10;
 
 export const isActive = (timer: Timer): boolean =>
   timer.state === 'running' || timer.state === 'paused';
