@@ -1,13 +1,13 @@
-import {useIsFocused} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
-import {Activity, type ReactElement, useMemo, useState} from 'react';
-import {Platform, StyleSheet} from 'react-native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {Activity, type ReactElement, useMemo, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 import type {Favorite, MealLog} from '../../domain/history/types';
 import {layout} from '../../styles/layout';
 import {MealRow} from './MealRow';
 import {RecipeRow} from './RecipeRow';
+import {useIsLaidOut} from './useIsLaidOut';
 
 // The list lays out every row that it is given, so years of meals come a page at a time.
 const PAGE = 60;
@@ -27,13 +27,14 @@ interface Props {
 export const EntryList = ({entries, onDelete}: Props): ReactElement => {
   const [limit, setLimit] = useState(PAGE);
   const listed = useMemo(() => entries.slice(0, limit), [entries, limit]);
-  // A browser gives a hidden screen's rows no height, and the list would add rows without end.
-  const measurable = useIsFocused() || Platform.OS !== 'web';
+  const list = useRef<FlashListRef<Entry>>(null);
+  const laidOut = useIsLaidOut(list);
 
   return (
     <GestureHandlerRootView style={[layout.column, styles.list]}>
-      <Activity mode={measurable ? 'visible' : 'hidden'}>
+      <Activity mode={laidOut ? 'visible' : 'hidden'}>
         <FlashList
+          ref={list}
           data={listed}
           keyExtractor={keyOf}
           onEndReached={() => limit < entries.length && setLimit(limit + PAGE)}
