@@ -1,10 +1,10 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text as Span, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import type {WordedIngredient} from '../domain/amounts/wordIngredient';
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
+import {Text} from './Text';
 import {Aside} from './Typography';
 
 interface Props extends Omit<WordedIngredient, 'text'> {

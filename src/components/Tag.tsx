@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import type {Vibe} from '../domain/recipes/tags';
 import {VIBE_ICONS} from '../styles/artwork';
@@ -9,6 +8,7 @@ import type {IconName} from '../styles/iconNames';
 import {layout} from '../styles/layout';
 import {type Tone, usePalette} from '../styles/themes';
 import {Icon} from './Icon';
+import {Text} from './Text';
 
 interface Props {
   label: string;

@@ -1,8 +1,8 @@
 import type {ComponentProps, ReactElement} from 'react';
-import {Text} from 'react-native-paper';
 
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
+import {Text} from './Text';
 
 type Props = ComponentProps<typeof Text>;
 

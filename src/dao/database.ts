@@ -52,6 +52,12 @@ export const write = (sql: string, ...params: (string | number | null)[]): Promi
 export const readAll = <Row>(sql: string, ...params: (string | number)[]): Promise<Row[]> =>
   withDatabase((db) => db.getAllAsync<Row>(sql, params));
 
+/** For a query that gives one value, named `json`. */
+export const readJson = async <Value>(sql: string): Promise<Value> => {
+  const row = await withDatabase((db) => db.getFirstAsync<{json: string}>(sql));
+  return JSON.parse(row?.json ?? 'null') as Value;
+};
+
 export const eraseAllRows = (): Promise<void> =>
   withDatabase(async (db) => {
     const tables = await db.getAllAsync<{name: string}>(

@@ -1,7 +1,7 @@
 import type {CookInProgress} from '../domain/cooking/cook';
 import type {Settings} from '../domain/settings/settings';
 import type {Timer} from '../domain/timers/timer';
-import {readAll, write} from './database';
+import {readJson, write} from './database';
 
 // The small state that the first screen needs, as one JSON value for each key.
 
@@ -26,12 +26,10 @@ export const saveDocument = <
 ): Promise<void> =>
   write(`INSERT OR REPLACE INTO ${table} VALUES (?, ?)`, key, JSON.stringify(value));
 
-export const readDocuments = async (): Promise<Documents> => {
-  const [row] = await readAll<{json: string}>(
+export const readDocuments = (): Promise<Documents> =>
+  readJson(
     `SELECT json_object(
        'settings', json((SELECT json_group_object(key, json(value)) FROM settings)),
        'kitchen', json((SELECT json_group_object(key, json(value)) FROM kitchen))
      ) AS json`,
   );
-  return JSON.parse(row?.json ?? '') as Documents;
-};

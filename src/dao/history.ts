@@ -1,5 +1,5 @@
 import type {Favorite, MealLog, Note, Rating} from '../domain/history/types';
-import {readAll, write} from './database';
+import {readAll, readJson, write} from './database';
 
 export const readFavorites = (): Promise<Favorite[]> =>
   readAll('SELECT * FROM favorites ORDER BY createdAt DESC');
@@ -18,8 +18,14 @@ export const upsertNote = ({recipeId, id, text, updatedAt}: Note): Promise<void>
 export const deleteNote = (recipeId: string): Promise<void> =>
   write('DELETE FROM notes WHERE recipeId = ?', recipeId);
 
+/** Thousands of meals cross from SQLite faster as one JSON text than as rows. */
 export const readMeals = (): Promise<MealLog[]> =>
-  readAll('SELECT * FROM mealLogs ORDER BY cookedAt DESC');
+  readJson(
+    `SELECT json_group_array(json_object(
+       'id', id, 'recipeId', recipeId, 'cookedAt', cookedAt, 'servings', servings,
+       'rating', rating, 'mealType', mealType, 'vibe', vibe, 'effort', effort
+     ) ORDER BY cookedAt DESC) AS json FROM mealLogs`,
+  );
 
 export const insertMeal = (meal: MealLog): Promise<void> =>
   write(

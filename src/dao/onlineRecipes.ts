@@ -1,6 +1,6 @@
 import type {OnlineRecord} from '../domain/online/record';
 import type {RecipeSummary} from '../domain/recipes/types';
-import {readAll, write} from './database';
+import {readAll, readJson, write} from './database';
 
 const MAX_UNTOUCHED_RECIPES = 2000;
 
@@ -30,12 +30,8 @@ export const readCachedRecipe = async (id: string): Promise<CachedRecipe | undef
 export const readSomeFromOtherBuilds = (build: string): Promise<CachedRecipe[]> =>
   readCached('readBy != ? LIMIT 50', build);
 
-export const readOnlineSummaries = async (): Promise<RecipeSummary[]> => {
-  const [row] = await readAll<{summaries: string | null}>(
-    'SELECT group_concat(summary) AS summaries FROM onlineRecipes',
-  );
-  return JSON.parse(`[${row?.summaries ?? ''}]`) as RecipeSummary[];
-};
+export const readOnlineSummaries = (): Promise<RecipeSummary[]> =>
+  readJson(`SELECT '[' || ifnull(group_concat(summary), '') || ']' AS json FROM onlineRecipes`);
 
 export const upsertCachedRecipes = (recipes: CachedRecipe[]): Promise<void> =>
   write(
@@ -46,9 +42,9 @@ export const upsertCachedRecipes = (recipes: CachedRecipe[]): Promise<void> =>
     JSON.stringify(recipes),
   );
 
-/** Drops the oldest recipes past the limit, and never one that the user's data refers to. */
-export const evictUntouchedRecipes = (): Promise<void> =>
-  write(
+/** Drops and gives the oldest recipes past the limit, never one that the user's data refers to. */
+export const evictUntouchedRecipes = (): Promise<{id: string}[]> =>
+  readAll(
     `DELETE FROM onlineRecipes WHERE id IN (
        SELECT id FROM onlineRecipes
        WHERE id NOT IN (
@@ -58,6 +54,6 @@ export const evictUntouchedRecipes = (): Promise<void> =>
          UNION SELECT tree.atom FROM kitchen, json_tree(kitchen.value) AS tree WHERE tree.key = 'recipeId'
        )
        ORDER BY fetchedAt DESC LIMIT -1 OFFSET ?
-     )`,
+     ) RETURNING id`,
     MAX_UNTOUCHED_RECIPES,
   );

@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text as Span} from 'react-native';
-import {Text} from 'react-native-paper';
 
+import {Text} from '../../components/Text';
 import type {UnitSystem} from '../../domain/amounts/types';
 import type {Recipe, Step} from '../../domain/recipes/types';
 import {stepSpans} from '../../domain/steps/stepSpans';

@@ -1,9 +1,9 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
 import {Countdown} from '../../components/timers/Countdown';
 import {Touchable} from '../../components/Touchable';
 import {type Cook, cookOf} from '../../domain/cooking/cook';

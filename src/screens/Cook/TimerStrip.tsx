@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Text} from 'react-native-paper';
 
+import {Text} from '../../components/Text';
 import {Countdown} from '../../components/timers/Countdown';
 import {Touchable} from '../../components/Touchable';
 import {bySoonest, isActive} from '../../domain/timers/timerList';

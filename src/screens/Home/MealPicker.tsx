@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {Illustration} from '../../components/Picture';
+import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {Heading} from '../../components/Typography';
 import {MEAL_TYPES, type MealType} from '../../domain/recipes/tags';

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {IconAction} from '../../components/IconAction';
 import {RecipePicture} from '../../components/Picture';
+import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {setCook} from '../../redux/features/cook/thunks';
 import {selectRecipesById} from '../../redux/features/recipes/summaries';

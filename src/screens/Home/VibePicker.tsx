@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {Aside, Heading} from '../../components/Typography';
 import {type Vibe, VIBES} from '../../domain/recipes/tags';

@@ -1,8 +1,8 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 
 import {IconAction} from '../../components/IconAction';
+import {Text} from '../../components/Text';
 import {Aside} from '../../components/Typography';
 import {type MealLog, RATINGS} from '../../domain/history/types';
 import {localDate} from '../../i18n/dates';

@@ -1,10 +1,10 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {Card} from '../../components/Card';
 import {StepNumber} from '../../components/StepNumber';
+import {Text} from '../../components/Text';
 import {Heading} from '../../components/Typography';
 import type {Recipe} from '../../domain/recipes/types';
 import {showTemperatures} from '../../domain/steps/showTemperatures';

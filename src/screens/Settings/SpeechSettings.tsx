@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {Card} from '../../components/Card';
 import {Stepper} from '../../components/Stepper';
+import {Text} from '../../components/Text';
 import {Toggle} from '../../components/Toggle';
 import {Heading} from '../../components/Typography';
 import {SPEECH_RATE} from '../../domain/settings/settings';

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Portal, Text} from 'react-native-paper';
+import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
 import {Countdown} from '../../components/timers/Countdown';
 import {cancel, type Timer} from '../../domain/timers/timer';
 import {changeTimer} from '../../redux/features/timers/thunks';

@@ -1,10 +1,10 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {Card} from '../../components/Card';
 import {IconAction} from '../../components/IconAction';
+import {Text} from '../../components/Text';
 import {Countdown} from '../../components/timers/Countdown';
 import {cancel, pause, resume, type Timer} from '../../domain/timers/timer';
 import {changeTimer} from '../../redux/features/timers/thunks';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {Card} from '../../components/Card';
+import {Text} from '../../components/Text';
 import {Aside, Heading} from '../../components/Typography';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';

@@ -1,8 +1,8 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {RecipePicture} from '../../components/Picture';
+import {Text} from '../../components/Text';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import {WHEEL_COLORS} from '../../styles/themes';
 import {FACE_RADIUS} from './WheelFace';

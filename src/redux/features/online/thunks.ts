@@ -17,13 +17,6 @@ const SLICE_MS = 12;
 // Replies are stored one at a time, so that each adds its meal type to what the last one left.
 const enqueue = createSerialQueue();
 
-const rereadSummaries =
-  (isWanted: () => boolean): AppThunk =>
-  async (dispatch) => {
-    const summaries = await cache.readOnlineSummaries();
-    if (isWanted()) dispatch(summariesRead(summaries));
-  };
-
 /** Gives a check that turns false once the user has begun to clear their data. */
 const untilWipe = (): AppThunk<() => boolean> => (_, getState) => {
   const {wipeCount} = getState().app;
@@ -33,7 +26,7 @@ const untilWipe = (): AppThunk<() => boolean> => (_, getState) => {
 const storeReply =
   (reply: RawRecipe[], mealType: MealType, isWanted: () => boolean): AppThunk =>
   async (dispatch, getState) => {
-    const knownFor = new Map(getState().online.summaries.map(({id, mealTypes}) => [id, mealTypes]));
+    const summaries = new Map(getState().online.summaries.map((summary) => [summary.id, summary]));
     const fetchedAt = Date.now();
     const skipped: string[] = [];
     const slice: cache.CachedRecipe[] = [];
@@ -41,20 +34,21 @@ const storeReply =
 
     for (const item of readReply(reply)) {
       if ('record' in item) {
-        const earlier = knownFor.get(onlineRecipeId(item.record)) ?? [];
+        const earlier = summaries.get(onlineRecipeId(item.record))?.mealTypes ?? [];
         slice.push(toCached(item.record, [...new Set([...earlier, mealType])], fetchedAt));
       } else {
         skipped.push(`Skipped ${mealType} record ${item.index}: ${item.reason}`);
       }
       if (item.index < reply.length - 1 && performance.now() - sliceBegan < SLICE_MS) continue;
       if (!isWanted()) return;
-      await cache.upsertCachedRecipes(slice.splice(0));
+      await cache.upsertCachedRecipes(slice);
+      for (const {summary} of slice.splice(0)) summaries.set(summary.id, summary);
       sliceBegan = performance.now();
     }
 
     if (isWanted() && skipped.length > 0) await logLocally(skipped);
-    await cache.evictUntouchedRecipes();
-    await dispatch(rereadSummaries(isWanted));
+    for (const {id} of await cache.evictUntouchedRecipes()) summaries.delete(id);
+    if (isWanted()) dispatch(summariesRead([...summaries.values()]));
   };
 
 /** Runs in the background: nothing on screen waits for it. */
@@ -90,7 +84,8 @@ export const resummarizeCache = (): AppThunk => (dispatch) => {
       );
       stale = await cache.readSomeFromOtherBuilds(THIS_BUILD);
     }
-    await dispatch(rereadSummaries(isWanted));
+    const summaries = await cache.readOnlineSummaries();
+    if (isWanted()) dispatch(summariesRead(summaries));
   }).catch((error: unknown) => logLocally([`The cache was not read again: ${String(error)}`]));
 };
 
