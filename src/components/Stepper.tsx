@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {layout} from '../styles/layout';
@@ -18,31 +18,38 @@ interface Props {
   onStep: (direction: 1 | -1) => void;
 }
 
-export const Stepper = ({value, down, up, onStep}: Props): ReactElement => {
+interface ButtonProps extends Direction, Pick<Props, 'onStep'> {
+  direction: 1 | -1;
+}
+
+const StepButton = memo(function StepButton({
+  direction,
+  label,
+  possible,
+  onStep,
+}: ButtonProps): ReactElement {
   const colors = usePalette();
-  const tone = {color: colors.onPrimaryContainer, fill: colors.primaryContainer};
   return (
-    <View style={styles.stepper}>
-      <IconAction
-        icon="minus"
-        label={down.label}
-        disabled={!down.possible}
-        onPress={() => onStep(-1)}
-        {...tone}
-      />
-      <Text aria-live="polite" variant="titleMedium" style={[layout.digits, styles.value]}>
-        {value}
-      </Text>
-      <IconAction
-        icon="plus"
-        label={up.label}
-        disabled={!up.possible}
-        onPress={() => onStep(1)}
-        {...tone}
-      />
-    </View>
+    <IconAction
+      icon={direction > 0 ? 'plus' : 'minus'}
+      label={label}
+      disabled={!possible}
+      onPress={() => onStep(direction)}
+      color={colors.onPrimaryContainer}
+      fill={colors.primaryContainer}
+    />
   );
-};
+});
+
+export const Stepper = ({value, down, up, onStep}: Props): ReactElement => (
+  <View style={styles.stepper}>
+    <StepButton direction={-1} onStep={onStep} {...down} />
+    <Text aria-live="polite" variant="titleMedium" style={[layout.digits, styles.value]}>
+      {value}
+    </Text>
+    <StepButton direction={1} onStep={onStep} {...up} />
+  </View>
+);
 
 const styles = StyleSheet.create({
   stepper: {flexDirection: 'row', alignItems: 'center', gap: 8, maxWidth: '100%'},

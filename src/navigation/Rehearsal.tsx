@@ -53,7 +53,10 @@ const PARTS = [Motion, Drawing, Gestures, Sheet, List];
 export const Rehearsal = (): ReactElement | null => {
   const [turn, setTurn] = useState(-1);
   useEffect(() => {
-    if (turn < PARTS.length) startTransition(() => setTurn(turn + 1));
+    if (turn === PARTS.length) return undefined;
+    // After a frame, so that the result of a tap is always painted first.
+    const frame = requestAnimationFrame(() => startTransition(() => setTurn(turn + 1)));
+    return () => cancelAnimationFrame(frame);
   }, [turn]);
 
   const Part = PARTS[turn];

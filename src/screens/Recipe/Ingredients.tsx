@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -9,7 +9,7 @@ import {Stepper} from '../../components/Stepper';
 import {Aside, Heading} from '../../components/Typography';
 import {UnitsToggle} from '../../components/UnitsToggle';
 import {scaledLines} from '../../domain/cooking/scaledLines';
-import {MAX_SERVINGS, MIN_SERVINGS} from '../../domain/recipes/servings';
+import {clampServings, MAX_SERVINGS, MIN_SERVINGS} from '../../domain/recipes/servings';
 import type {Recipe} from '../../domain/recipes/types';
 import {useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -24,6 +24,11 @@ export const Ingredients = ({recipe, firstServings, onServings}: Props): ReactEl
   const {t} = useTranslation();
   const units = useAppSelector((state) => state.settings.units);
   const [servings, setServings] = useState(firstServings);
+  const step = useCallback(
+    (direction: number) => setServings((before) => clampServings(before + direction)),
+    [],
+  );
+  useEffect(() => onServings(servings), [onServings, servings]);
   const base = {count: recipe.baseServings};
 
   return (
@@ -36,10 +41,7 @@ export const Ingredients = ({recipe, firstServings, onServings}: Props): ReactEl
         value={t('recipe.servings', {count: servings})}
         down={{label: t('recipe.fewerServings'), possible: servings > MIN_SERVINGS}}
         up={{label: t('recipe.moreServings'), possible: servings < MAX_SERVINGS}}
-        onStep={(direction) => {
-          setServings(servings + direction);
-          onServings(servings + direction);
-        }}
+        onStep={step}
       />
       {recipe.servingsEstimated && <Aside>{t('recipe.estimated', base)}</Aside>}
       <View>

@@ -5,7 +5,7 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {RecipeGate} from '../../components/RecipeGate';
 import {Screen} from '../../components/Screen';
 import {mealTypeFor, type Occasion} from '../../domain/cooking/cook';
-import {MAX_SERVINGS} from '../../domain/recipes/servings';
+import {clampServings} from '../../domain/recipes/servings';
 import type {Recipe} from '../../domain/recipes/types';
 import type {StackProps} from '../../navigation/routes';
 import {useAppStore} from '../../redux/hooks';
@@ -22,9 +22,7 @@ const RecipePage = ({recipe, occasion}: {recipe: Recipe; occasion: Occasion}): R
   const store = useAppStore();
   const [firstServings] = useState(() => {
     const {cook} = store.getState();
-    return cook?.recipeId === recipe.id
-      ? cook.servings
-      : Math.min(recipe.baseServings, MAX_SERVINGS);
+    return cook?.recipeId === recipe.id ? cook.servings : clampServings(recipe.baseServings);
   });
   // Not state, so that a step of the servings renders the ingredients and not the page.
   const servings = useRef(firstServings);
@@ -59,7 +57,9 @@ const RecipePage = ({recipe, occasion}: {recipe: Recipe; occasion: Occasion}): R
             <Ingredients
               recipe={recipe}
               firstServings={firstServings}
-              onServings={(chosen) => (servings.current = chosen)}
+              onServings={(chosen) => {
+                servings.current = chosen;
+              }}
             />
             {showAll && <Method recipe={recipe} />}
             {showAll && <NoteField recipeId={recipe.id} onWriting={setWriting} />}

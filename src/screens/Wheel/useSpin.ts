@@ -48,8 +48,7 @@ export const useSpin = (deal: Deal): {outcome: Outcome; motion: WheelMotion} => 
   const outcome = latest.deal === deal ? latest.outcome : SPINNING;
 
   useEffect(() => {
-    motion.load(drawSlice(deal.slices, null, Math.random));
-    motion.spin();
+    motion.spinTo(drawSlice(deal.slices, null, Math.random));
   }, [deal, motion]);
 
   useEffect(() => {

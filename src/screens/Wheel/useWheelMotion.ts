@@ -20,6 +20,13 @@ import {
 
 const FADE = {duration: 160, reduceMotion: ReduceMotion.Never};
 
+interface Target {
+  slice: number;
+  aim: number;
+}
+
+const aimAt = (slice: number): Target => ({slice, aim: Math.random()});
+
 interface Options {
   sliceCount: number;
   onStart: () => void;
@@ -33,6 +40,7 @@ export interface WheelMotion {
   /** 1 for clockwise, −1 for anticlockwise. */
   direction: SharedValue<number>;
   opacity: SharedValue<number>;
+  spinTo: (slice: number) => void;
   /** Sets the next winner. The wheel answers nothing until it has one. */
   load: (slice: number) => void;
   spin: () => void;
@@ -47,7 +55,7 @@ export const useWheelMotion = ({sliceCount, onStart, onLand, onTurn}: Options): 
   const rotation = useSharedValue(0);
   const direction = useSharedValue(1);
   const opacity = useSharedValue(1);
-  const loaded = useSharedValue<{slice: number; aim: number} | null>(null);
+  const loaded = useSharedValue<Target | null>(null);
 
   useAnimatedReaction(
     () => sliceUnderFork(rotation.get(), sliceCount),
@@ -58,10 +66,8 @@ export const useWheelMotion = ({sliceCount, onStart, onLand, onTurn}: Options): 
   );
 
   return useMemo(() => {
-    const launch = (speed: number): void => {
+    const throwAt = (next: Target, speed: number): void => {
       'worklet';
-      const next = loaded.get();
-      if (!next) return;
       loaded.set(null);
       direction.set(Math.sign(speed));
       scheduleOnRN(onStart);
@@ -90,6 +96,12 @@ export const useWheelMotion = ({sliceCount, onStart, onLand, onTurn}: Options): 
       else rotation.set(withTiming(to, {duration: durationMs, easing}, land));
     };
 
+    const launch = (speed: number): void => {
+      'worklet';
+      const next = loaded.get();
+      if (next) throwAt(next, speed);
+    };
+
     const turnBy = (degrees: number): void => {
       'worklet';
       if (!loaded.get() || degrees === 0) return;
@@ -112,7 +124,8 @@ export const useWheelMotion = ({sliceCount, onStart, onLand, onTurn}: Options): 
       opacity,
       turnBy,
       release,
-      load: (slice) => loaded.set({slice, aim: Math.random()}),
+      spinTo: (slice) => throwAt(aimAt(slice), BUTTON_SPIN_SPEED),
+      load: (slice) => loaded.set(aimAt(slice)),
       spin: () => scheduleOnUI(launch, BUTTON_SPIN_SPEED),
     };
   }, [direction, loaded, onLand, onStart, onTurn, opacity, reduceMotion, rotation, sliceCount]);
