@@ -21,6 +21,20 @@ let announcingTurn = 0;
 let reading = false;
 let announcement: Promise<void> | null = null;
 
+const readingWatchers = new Set<() => void>();
+
+const setReading = (value: boolean): void => {
+  reading = value;
+  readingWatchers.forEach((notify) => notify());
+};
+
+export const isReading = (): boolean => reading;
+
+export const watchReading = (notify: () => void): (() => void) => {
+  readingWatchers.add(notify);
+  return () => readingWatchers.delete(notify);
+};
+
 const say = async (utterance: Utterance, isCurrent: () => boolean): Promise<void> => {
   const [{language, voice}] = await Promise.all([chooseVoice(utterance.language), allowSound()]);
   if (!isCurrent()) return;
@@ -42,25 +56,28 @@ const say = async (utterance: Utterance, isCurrent: () => boolean): Promise<void
   });
 };
 
-/** Replaces any other reading, and waits for an announcement. Resolves once it is silent. */
+/** Replaces any other reading, and waits for an announcement. */
 export const read = async (utterance: Utterance): Promise<void> => {
   const turn = ++readingTurn;
-  reading = true;
+  setReading(true);
   while (announcement) await announcement;
   await say(utterance, () => turn === readingTurn);
-  if (turn === readingTurn) reading = false;
+  if (turn === readingTurn) setReading(false);
 };
 
 export const stopReading = (): void => {
   readingTurn++;
   if (reading && !announcement) void Speech.stop();
-  reading = false;
+  setReading(false);
 };
 
 /** Cuts into a reading. */
 export const announce = (utterance: Utterance): Promise<void> => {
   const turn = ++announcingTurn;
-  if (!announcement) readingTurn++;
+  if (!announcement) {
+    readingTurn++;
+    setReading(false);
+  }
   const isCurrent = (): boolean => turn === announcingTurn;
   const spoken = Promise.race([say(utterance, isCurrent), wait(LONGEST_ANNOUNCEMENT_MS)]).finally(
     () => {

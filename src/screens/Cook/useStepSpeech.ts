@@ -1,7 +1,7 @@
 import i18next from 'i18next';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useState, useSyncExternalStore} from 'react';
 
-import {read, stopReading} from '../../device/speech';
+import {isReading, read, stopReading, watchReading} from '../../device/speech';
 import {scaledLines} from '../../domain/cooking/scaledLines';
 import type {Language} from '../../domain/language';
 import type {Recipe} from '../../domain/recipes/types';
@@ -30,11 +30,10 @@ export interface StepSpeech {
 export const useStepSpeech = ({recipe, step, servings, active}: Options): StepSpeech => {
   const store = useAppStore();
   const [autoRead, setAutoRead] = useState(store.getState().settings.autoRead);
-  const [speaking, setSpeaking] = useState(false);
+  const speaking = useSyncExternalStore(watchReading, isReading);
   const [fellBack, setFellBack] = useState(false);
-  const readings = useRef(0);
 
-  const start = async (withAmounts: boolean): Promise<void> => {
+  const start = (withAmounts: boolean): void => {
     const {units, speechRate} = store.getState().settings;
     const textIn = (language: Language): string => {
       setFellBack(language !== recipe.language);
@@ -50,28 +49,22 @@ export const useStepSpeech = ({recipe, step, servings, active}: Options): StepSp
       return spokenText(showTemperatures(text, language, units) + amounts, language);
     };
 
-    const reading = ++readings.current;
-    setSpeaking(true);
-    await read({language: recipe.language, rate: speechRate, textIn});
-    if (reading === readings.current) setSpeaking(false);
-  };
-
-  const stop = (): void => {
-    stopReading();
-    setSpeaking(false);
+    void read({language: recipe.language, rate: speechRate, textIn});
   };
 
   const onArrival = useEffectEvent(() => {
-    if (autoRead && active) void start(true);
-    return stop;
+    if (autoRead && active) start(true);
   });
-  useEffect(() => onArrival(), [active, autoRead, step]);
+  useEffect(() => {
+    onArrival();
+    return stopReading;
+  }, [active, autoRead, step]);
 
   return {
     speaking,
     fellBack,
     autoRead,
     setAutoRead,
-    toggle: () => (speaking ? stop() : void start(false)),
+    toggle: () => (speaking ? stopReading() : start(false)),
   };
 };
