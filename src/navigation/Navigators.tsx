@@ -23,7 +23,7 @@ const MealsScreen = deferred((parts) => parts.MealsScreen, loading);
 const VibeScreen = deferred((parts) => parts.VibeScreen, loading);
 const SettingsScreen = deferred((parts) => parts.SettingsScreen, loading);
 const WheelScreen = deferred((parts) => parts.WheelScreen, loading);
-const RecipeScreen = deferred((parts) => parts.RecipeScreen, loading);
+const RecipeDetailScreen = deferred((parts) => parts.RecipeDetailScreen, loading);
 const CookScreen = deferred((parts) => parts.CookScreen, loading);
 const LicencesScreen = deferred((parts) => parts.LicencesScreen, loading);
 const OnlineRefresh = deferred((parts) => parts.OnlineRefresh);
@@ -70,7 +70,7 @@ export const Navigators = memo(function Navigators(): ReactElement {
       <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guardScreen}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Wheel" component={WheelScreen} options={EDGE_BACK_ONLY} />
-        <Stack.Screen name="Recipe" component={RecipeScreen} getId={recipeIdOf} />
+        <Stack.Screen name="Recipe" component={RecipeDetailScreen} getId={recipeIdOf} />
         <Stack.Screen
           name="Cook"
           component={CookScreen}

@@ -5,7 +5,7 @@ export {CookScreen} from '../screens/Cook/CookScreen';
 export {OnlineRefresh} from '../screens/Home/OnlineRefresh';
 export {LicencesScreen} from '../screens/Licences/LicencesScreen';
 export {MealsScreen} from '../screens/Meals/MealsScreen';
-export {RecipeScreen} from '../screens/Recipe/RecipeScreen';
+export {RecipeDetailScreen} from '../screens/Recipe/RecipeDetailScreen';
 export {SettingsScreen} from '../screens/Settings/SettingsScreen';
 export {StartFailureScreen} from '../screens/StartFailure/StartFailureScreen';
 export {TimersLayer} from '../screens/Timers/TimersLayer';

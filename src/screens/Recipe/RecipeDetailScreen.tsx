@@ -70,7 +70,7 @@ const RecipePage = ({recipe, occasion}: {recipe: Recipe; occasion: Occasion}): R
   );
 };
 
-export const RecipeScreen = ({route: {params}}: StackProps<'Recipe'>): ReactElement => (
+export const RecipeDetailScreen = ({route: {params}}: StackProps<'Recipe'>): ReactElement => (
   <RecipeGate id={params.id}>
     {(recipe) => <RecipePage recipe={recipe} occasion={params} />}
   </RecipeGate>
