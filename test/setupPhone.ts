@@ -1,3 +1,5 @@
+import {act} from '@testing-library/react-native';
+
 import {randomUUID as mockUuid} from 'node:crypto';
 
 import {appState as mockAppState} from './phone/appState';
@@ -47,7 +49,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  await settle();
+  await act(settle);
   await endProcess();
   jest.clearAllTimers();
 });
