@@ -1,9 +1,9 @@
 import * as Speech from 'expo-speech';
 
 import type {Language} from '../domain/language';
+import {wait} from '../domain/wait';
 import {allowSound} from './audioMode';
 import {chooseVoice} from './voices';
-import {wait} from './wait';
 
 /** An engine that fails may never report the end, and must not hold up the steps for ever. */
 const LONGEST_ANNOUNCEMENT_MS = 8000;

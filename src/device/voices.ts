@@ -1,7 +1,7 @@
 import {getAvailableVoicesAsync, type Voice, VoiceQuality, type WebVoice} from 'expo-speech';
 
 import type {Language} from '../domain/language';
-import {wait} from './wait';
+import {wait} from '../domain/wait';
 
 const VOICE_LIST_TIMEOUT_MS = 1000;
 

@@ -2,6 +2,7 @@ import axios, {isAxiosError, type AxiosRequestConfig} from 'axios';
 import {MAX_REPLY_BYTES} from '../../domain/online/limits';
 import {brokenLimit, parseReply, REPLY_TOO_LARGE} from '../../domain/online/reply';
 import type {MealType} from '../../domain/recipes/tags';
+import {wait} from '../../domain/wait';
 import type {RecipeSource} from './types';
 
 const TIME_LIMIT_MS = 10_000;
@@ -62,8 +63,11 @@ export const createHttpSource = (baseUrl: string, timeLimitMs = TIME_LIMIT_MS): 
   fetchRecipes: async (mealType) => {
     const text = await download(baseUrl, mealType, timeLimitMs);
     const records = parseReply(text);
+    // Each of these takes a few frames on a large reply, so the screen gets a turn between them.
+    await wait(0);
     const broken = brokenLimit(text, records);
     if (broken) throw new Error(broken);
+    await wait(0);
     return records;
   },
 });
