@@ -11,25 +11,6 @@ import {
 import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import Svg, {Circle, Path} from 'react-native-svg';
 
-import {scaledLines} from '../domain/cooking/scaledLines';
-import {stepSpans} from '../domain/steps/stepSpans';
-import {selectSuggestions} from '../redux/features/recipes/summaries';
-import {selectRecipe} from '../redux/features/recipes/useRecipe';
-import {useAppStore} from '../redux/hooks';
-
-const Wording = (): null => {
-  const store = useAppStore();
-  useEffect(() => {
-    const state = store.getState();
-    const {units} = state.settings;
-    const recipe = selectRecipe(state, selectSuggestions(state)[0]?.id ?? '');
-    if (!recipe?.steps[0]) return;
-    scaledLines(recipe, {servings: 1, units});
-    stepSpans(recipe, recipe.steps[0], units);
-  }, [store]);
-  return null;
-};
-
 const Motion = (): ReactElement => {
   const opacity = useSharedValue(1);
   return <Animated.View style={useAnimatedStyle(() => ({opacity: opacity.get()}))} />;
@@ -63,11 +44,11 @@ const Sheet = (): ReactElement => (
 
 const List = (): ReactElement => <FlashList data={[]} renderItem={() => null} />;
 
-const PARTS = [Wording, Motion, Drawing, Gestures, Sheet, List];
+const PARTS = [Motion, Drawing, Gestures, Sheet, List];
 
 /**
- * Code loads and sets itself up on its first use, which takes longer than a tap may. This uses
- * each heavy part once, unseen and in turn, while Home rests.
+ * A library loads and sets itself up on its first use, which takes longer than a tap may. This uses
+ * each heavy one once, unseen and in turn, while Home rests.
  */
 export const Rehearsal = (): ReactElement | null => {
   const [turn, setTurn] = useState(-1);
