@@ -5,7 +5,7 @@ import {configureFonts} from 'react-native-paper';
 import {usePalette} from '../styles/themes';
 
 interface Props extends TextProps {
-  variant?: keyof typeof styles;
+  variant?: `${keyof typeof styles}`;
 }
 
 /** Paper's type scale as ready-made styles, which Paper's own Text works out on every render. */
@@ -13,28 +13,4 @@ export const Text = ({variant = 'bodyMedium', style, ...props}: Props): ReactEle
   <NativeText style={[styles[variant], {color: usePalette().onSurface}, style]} {...props} />
 );
 
-const {
-  headlineSmall,
-  titleLarge,
-  titleMedium,
-  titleSmall,
-  bodyLarge,
-  bodyMedium,
-  bodySmall,
-  labelLarge,
-  labelMedium,
-  labelSmall,
-} = configureFonts({isV3: true});
-
-const styles = StyleSheet.create({
-  headlineSmall,
-  titleLarge,
-  titleMedium,
-  titleSmall,
-  bodyLarge,
-  bodyMedium,
-  bodySmall,
-  labelLarge,
-  labelMedium,
-  labelSmall,
-});
+const styles = StyleSheet.create(configureFonts({isV3: true}));
