@@ -1,11 +1,10 @@
 import {expect, type Page} from '@playwright/test';
 import {createInstance} from 'i18next';
 
-import en from '../../src/i18n/en.json';
-import es from '../../src/i18n/es.json';
-import fr from '../../src/i18n/fr.json';
+import {mapLanguages} from '../../src/domain/language';
+import {textsIn} from '../../src/i18n/texts';
 
-export const WORDS = {en, fr, es};
+export const WORDS = mapLanguages(textsIn);
 
 const TABS = {
   home: 'home.tab',

@@ -1,8 +1,8 @@
 import {appSource} from '../../test/appSource';
 import {CATEGORIES, CUISINES, DIETS, EFFORTS, MEAL_TYPES, VIBES} from '../domain/recipes/tags';
-import en from './en.json';
-import es from './es.json';
-import fr from './fr.json';
+import {textsIn} from './texts';
+
+const [en, fr, es] = ['en', 'fr', 'es'].map(textsIn);
 
 const entriesOf = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([name, value]) =>

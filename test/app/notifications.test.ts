@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {AndroidAudioUsage, AndroidImportance} from 'expo-notifications';
 import {Platform} from 'react-native';
 
-import fr from '../../src/i18n/fr.json';
+import {textsIn} from '../../src/i18n/texts';
 import {notifications} from '../phone/notifications';
 import {MINUTE, sleep, START} from '../phone/process';
 import {sound} from '../phone/sound';
@@ -62,7 +62,7 @@ test('a notification follows a change of language', async () => {
   await user.press('Français', 'radio');
 
   expect(notifications.pending()).toMatchObject([
-    {content: {title: 'Soup', body: fr.timers.timeIsUp}, trigger: {date: SOUP_IS_READY}},
+    {content: {title: 'Soup', body: textsIn('fr').timers.timeIsUp}, trigger: {date: SOUP_IS_READY}},
   ]);
 });
 

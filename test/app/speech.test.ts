@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import fr from '../../src/i18n/fr.json';
+import {textsIn} from '../../src/i18n/texts';
 import {backend, record} from '../phone/backend';
 import {notifications} from '../phone/notifications';
 import {MINUTE, SECOND} from '../phone/process';
@@ -19,7 +19,7 @@ const switchAutoRead = () => user.press('Auto-read', 'switch');
 const readLastStepInFrench = async () => {
   system.locale = 'fr-FR';
   await user.cook('tomato-soup', 5);
-  await user.press(fr.cook.readAloud);
+  await user.press(textsIn('fr').cook.readAloud);
 };
 
 const turnOnAutoReadByDefault = async () => {
@@ -33,11 +33,11 @@ test('acceptance 8: with the language set to French, the step is spoken in Frenc
   await user.press('Français', 'radio');
   await user.kill();
   await user.cook('tomato-soup', 5);
-  await user.press(fr.cook.readAloud);
+  await user.press(textsIn('fr').cook.readAloud);
 
   expect(speech.requests).toEqual([{text: LAST_STEP.fr, language: 'fr', voice: 'french', rate: 1}]);
   expect(sound.mode).toEqual({playsInSilentMode: true, interruptionMode: 'duckOthers'});
-  expect(screen.queryByText(fr.cook.noVoice)).toBeNull();
+  expect(screen.queryByText(textsIn('fr').cook.noVoice)).toBeNull();
 });
 
 test('the speaker button reads at the set rate, stops, and is ready again at the end', async () => {
@@ -112,7 +112,7 @@ describe('the voice', () => {
     expect(speech.requests).toEqual([
       {text: LAST_STEP.en, language: 'en', voice: 'english', rate: 1},
     ]);
-    expect(screen.getByText(fr.cook.noVoice)).toBeVisible();
+    expect(screen.getByText(textsIn('fr').cook.noVoice)).toBeVisible();
   });
 
   test.each([
@@ -124,7 +124,7 @@ describe('the voice', () => {
     await user.wait(SECOND);
 
     expect(speech.requests).toEqual([{text: LAST_STEP.fr, language: 'fr', rate: 1}]);
-    expect(screen.queryByText(fr.cook.noVoice)).toBeNull();
+    expect(screen.queryByText(textsIn('fr').cook.noVoice)).toBeNull();
   });
 
   test('an engine that starts late does not read a step that has been left', async () => {
@@ -145,11 +145,11 @@ describe('the voice', () => {
     await user.launch();
     await user.kill();
     await user.cook('online-beans');
-    await user.press(fr.cook.readAloud);
+    await user.press(textsIn('fr').cook.readAloud);
 
     expect(speech.requests).toEqual([
       {text: 'Rinse the beans.', language: 'en', voice: 'english', rate: 1},
     ]);
-    expect(screen.queryByText(fr.cook.noVoice)).toBeNull();
+    expect(screen.queryByText(textsIn('fr').cook.noVoice)).toBeNull();
   });
 });
