@@ -4,7 +4,7 @@ import {filesUnder, fingerprint} from './fingerprint';
 import {generatedPath, writeGenerated} from './generatedFiles';
 import {runNode} from './runNode';
 
-const INPUTS = ['assets', 'content', 'scripts', 'src/domain', 'src/styles', 'package-lock.json'];
+const INPUTS = ['assets', 'content', 'scripts', 'src', 'package-lock.json'];
 const BUILDS = ['scripts/buildCatalog.ts', 'scripts/buildAssets.ts'];
 const STAMP = 'stamp.json';
 
