@@ -11,7 +11,7 @@ export const entryTitled = (title) => catalog.find((entry) => entry.title.en ===
 
 export const titlesMatching = ({meal, vibe = '', effort = '', diet = ''}) =>
   catalog
-    .filter((entry) => entry.mealType === meal)
+    .filter((entry) => entry.mealTypes.includes(meal))
     .filter((entry) => !vibe || entry.vibes.includes(vibe))
     .filter((entry) => !effort || entry.effort === effort)
     .filter((entry) => !diet || entry.diets.includes(diet))

@@ -1,8 +1,6 @@
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync} from 'node:fs';
 import sharp from 'sharp';
 
-import {ONLINE_PICTURES} from '../../src/domain/online/pictures';
-import type {CatalogIndexEntry} from '../../src/domain/recipes/catalogTypes';
 import {MEAL_PICTURES} from '../../src/styles/artwork';
 import {generatedPath, lazyRequireModule, writeGenerated} from '../generatedFiles';
 import {pictureSvg} from './noto';
@@ -11,15 +9,7 @@ const SIZE = 320;
 
 /** Rasterized, since iOS draws the arcs of a minified SVG wrongly. Only those in use are bundled. */
 export const writePictures = async (): Promise<void> => {
-  const catalog = JSON.parse(
-    readFileSync(generatedPath('catalogIndex.json'), 'utf8'),
-  ) as CatalogIndexEntry[];
-  const used = [
-    ...catalog.flatMap(({picture}) => picture ?? []),
-    ...Object.values(MEAL_PICTURES),
-    ...ONLINE_PICTURES,
-  ];
-  const names = [...new Set(used)].sort();
+  const names = Object.values(MEAL_PICTURES);
   const fileOf = (name: string): string => `pictures/${name}-${SIZE}.webp`;
 
   await Promise.all(

@@ -11,8 +11,8 @@ const gapsIn = (entries) => {
 
 /** The catalog with only `count` of the recipes that have all these tags. */
 const keeping = (count, ...tags) => {
-  const tagged = catalogEntries.filter(({mealType, effort, vibes, diets}) =>
-    tags.every((tag) => [mealType, effort, ...vibes, ...diets].includes(tag)),
+  const tagged = catalogEntries.filter(({mealTypes, effort, vibes, diets}) =>
+    tags.every((tag) => [...mealTypes, effort, ...vibes, ...diets].includes(tag)),
   );
   return catalogEntries.filter((entry) => !tagged.slice(count).includes(entry));
 };

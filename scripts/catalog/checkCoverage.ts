@@ -31,7 +31,7 @@ export const checkCoverage = (
 
   let fullPicks = 0;
   for (const meal of MEAL_TYPES) {
-    const recipes = index.filter((recipe) => recipe.mealType === meal);
+    const recipes = index.filter((recipe) => recipe.mealTypes.includes(meal));
     const vegetarian = recipes.filter((recipe) => recipe.diets.includes('vegetarian'));
     const vegan = recipes.filter((recipe) => recipe.diets.includes('vegan'));
     expectAtLeast(MIN_RECIPES[meal], recipes.length, 'recipes', meal);

@@ -24,7 +24,6 @@ short: {en: Soup, fr: Gratinée, es: Sopa}
 description: {en: Sweet and deep., fr: Douce et dorée., es: Dulce y dorada.}
 cuisine: french
 category: soup
-picture: onion
 vibes: [cozy]
 effort: easy
 servings: 4
@@ -123,12 +122,11 @@ test.each([
   ['an easy recipe over 35 minutes', 'total: 30', 'total: 36', 'effort: Over 35'],
   ['13 servings', 'servings: 4', 'servings: 13', 'servings'],
   ['an unknown cuisine', 'french', 'martian', 'cuisine'],
-  ['an unknown picture', 'picture: onion', 'picture: onoin', 'picture: Not a Noto picture'],
   ['no vibe', '[cozy]', '[]', 'vibes'],
   ['four vibes', '[cozy]', '[cozy, light, fresh, indulgent]', 'vibes'],
   ['the same vibe twice', '[cozy]', '[cozy, cozy]', 'vibes'],
   ['no ingredient', /ingredients:[^]*(?=steps:)/, 'ingredients: []\n', 'ingredients: '],
-  ['a misspelt field', 'picture:', 'pictrue:', 'pictrue'],
+  ['a misspelt field', 'cuisine:', 'cusine:', 'cusine'],
   ['broken YAML', '[cozy]', '[cozy', 'YAML'],
 ])('a recipe with %s is refused', (_, from, to, field) => {
   expectRefusal(edit(RECIPE, from, to), `${RECIPE}: ${field}`);

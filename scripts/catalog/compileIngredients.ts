@@ -15,7 +15,7 @@ export const compileIngredients = (
   vocabulary: Vocabulary,
   report: Report,
 ): CatalogIngredient[] =>
-  recipe.ingredients.map(({item, amount, prep}, order) => {
+  recipe.ingredients.map(({item, amount, prep, whole}, order) => {
     const field = `ingredients.${order}`;
     const ingredient = vocabulary.ingredients.get(item);
     const pattern = prep === undefined ? undefined : vocabulary.preparations.get(prep);
@@ -30,7 +30,13 @@ export const compileIngredients = (
     }
     if (prep !== undefined && !pattern) report(`${field}.prep`, `Unknown preparation "${prep}"`);
 
-    return {item, amount, prep: ingredient && pattern && inflectPreparation(pattern, ingredient)};
+    return {
+      item,
+      amount,
+      prep: ingredient && pattern && inflectPreparation(pattern, ingredient),
+      prepIsState: pattern?.state,
+      whole,
+    };
   });
 
 /** Each step's ingredients, checked so that the steps together use every line exactly once. */

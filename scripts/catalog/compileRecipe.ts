@@ -1,8 +1,8 @@
 import {dietsOf} from '../../src/domain/ingredients/diets';
+import {foodGroupsOf} from '../../src/domain/ingredients/foodGroups';
 import {mapLanguages} from '../../src/domain/language';
 import type {CatalogBody, CatalogIndexEntry} from '../../src/domain/recipes/catalogTypes';
 import type {MealType} from '../../src/domain/recipes/tags';
-import {isPicture} from '../assets/noto';
 import {checkMinutes, checkStepText} from './checkSteps';
 import {compileIngredients, compileUses} from './compileIngredients';
 import type {Report} from './problems';
@@ -20,23 +20,25 @@ export const compileRecipe = (
   vocabulary: Vocabulary,
   report: Report,
 ): CompiledRecipe => {
-  if (recipe.picture && !isPicture(recipe.picture)) report('picture', 'Not a Noto picture');
   checkStepText(recipe, report);
   checkMinutes(recipe, report);
   const ingredients = compileIngredients(recipe, vocabulary, report);
   const uses = compileUses(recipe, report);
+  const entries = ingredients.flatMap(({item}) => vocabulary.ingredients.get(item)?.entry ?? []);
 
   return {
     entry: {
       id,
-      mealType,
+      mealTypes: [...new Set([mealType, ...recipe.alsoFor])],
       title: recipe.title,
       shortTitle: recipe.short,
       cuisine: recipe.cuisine,
       vibes: recipe.vibes,
       effort: recipe.effort,
-      diets: dietsOf(ingredients.map(({item}) => vocabulary.ingredients.get(item)?.entry.kind)),
-      picture: recipe.picture ?? null,
+      diets: dietsOf(entries.map(({kind}) => kind)),
+      ingredientIds: entries.map((entry) => entry.id),
+      contains: foodGroupsOf(entries),
+      needs: recipe.needs,
       totalMinutes: recipe.minutes.total,
     },
     body: {
@@ -44,7 +46,9 @@ export const compileRecipe = (
       description: recipe.description,
       activeMinutes: recipe.minutes.active,
       baseServings: recipe.servings,
-      dependsOnPan: recipe.pan,
+      ahead: recipe.ahead,
+      smallest: recipe.smallest,
+      pan: recipe.pan,
       ingredients,
       steps: recipe.steps.map((step, index) => ({
         text: mapLanguages((language) => step[language]),

@@ -1,7 +1,16 @@
 import * as v from 'valibot';
 
 import {INGREDIENT_KINDS} from '../../src/domain/ingredients/types';
-import {CATEGORIES, CUISINES, EFFORTS, VIBES} from '../../src/domain/recipes/tags';
+import {BATCH_LIMITS, PAN_KINDS} from '../../src/domain/recipes/batch';
+import {
+  CATEGORIES,
+  CUISINES,
+  EFFORTS,
+  EQUIPMENT,
+  FOOD_GROUPS,
+  MEAL_TYPES,
+  VIBES,
+} from '../../src/domain/recipes/tags';
 import {MAX_SERVINGS} from '../../src/domain/recipes/servings';
 
 const MAX_WHEEL_WORD = 12;
@@ -30,7 +39,8 @@ export const recipeSchema = v.strictObject({
   description: v.strictObject(inEachLanguage(text(100))),
   cuisine: v.picklist(CUISINES),
   category: v.picklist(CATEGORIES),
-  picture: v.optional(v.string()),
+  alsoFor: v.optional(v.array(v.picklist(MEAL_TYPES)), []),
+  picture: v.optional(v.unknown()),
   vibes: v.pipe(
     v.array(v.picklist(VIBES)),
     v.minLength(1),
@@ -40,13 +50,30 @@ export const recipeSchema = v.strictObject({
   effort: v.picklist(EFFORTS),
   servings: v.pipe(positiveInteger, v.maxValue(MAX_SERVINGS)),
   minutes: v.strictObject({active: positiveInteger, total: positiveInteger}),
-  pan: v.optional(v.boolean(), false),
+  needs: v.optional(v.array(v.picklist(EQUIPMENT)), []),
+  ahead: v.optional(v.strictObject(inEachLanguage(text(60)))),
+  smallest: v.optional(
+    v.strictObject({
+      servings: v.pipe(positiveInteger, v.minValue(2)),
+      because: v.picklist(BATCH_LIMITS),
+    }),
+  ),
+  pan: v.optional(
+    v.strictObject({
+      kind: v.picklist(PAN_KINDS),
+      cm: v.union([
+        v.strictTuple([positiveInteger]),
+        v.strictTuple([positiveInteger, positiveInteger]),
+      ]),
+    }),
+  ),
   ingredients: v.pipe(
     v.array(
       v.strictObject({
         item: v.string(),
         amount: v.pipe(v.union([v.string(), v.number()]), v.transform(String)),
         prep: v.optional(v.string()),
+        whole: v.optional(v.literal(true)),
       }),
     ),
     v.minLength(1),
@@ -78,15 +105,23 @@ export const lexiconSchema = v.record(
   v.string(),
   v.strictObject({
     kind: v.picklist(INGREDIENT_KINDS),
+    contains: v.optional(v.array(v.picklist(FOOD_GROUPS)), []),
+    from: v.optional(v.array(v.string())),
     en: words,
     fr: genderedNoun,
     es: genderedNoun,
     elide: v.optional(v.boolean()),
     cup: v.optional(positiveInteger),
     liquid: v.optional(v.literal(true)),
+    scooped: v.optional(v.literal(true)),
+    whole: v.optional(v.literal(true)),
     aka: v.optional(v.array(words)),
   }),
 );
 export type IngredientFile = v.InferOutput<typeof lexiconSchema>[string];
 
-export const preparationsSchema = v.record(v.string(), v.strictObject(inEachLanguage(words)));
+export const preparationsSchema = v.record(
+  v.string(),
+  v.strictObject({...inEachLanguage(words), state: v.optional(v.literal(true))}),
+);
+export type Preparation = v.InferOutput<typeof preparationsSchema>[string];

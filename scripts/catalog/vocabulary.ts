@@ -3,7 +3,7 @@ import {join} from 'node:path';
 import type {Inflected, LexiconEntry} from '../../src/domain/ingredients/types';
 import {mapLanguages, type Translated} from '../../src/domain/language';
 import {type Problem, readYaml, reporterFor, yamlNamesIn} from './problems';
-import {type IngredientFile, lexiconSchema, preparationsSchema} from './schemas';
+import {type IngredientFile, lexiconSchema, type Preparation, preparationsSchema} from './schemas';
 
 interface Noun extends Inflected {
   feminine: boolean;
@@ -18,7 +18,7 @@ export interface Ingredient {
 
 export interface Vocabulary {
   ingredients: Map<string, Ingredient>;
-  preparations: Map<string, Translated>;
+  preparations: Map<string, Preparation>;
 }
 
 const readNoun = (written: string): Noun => {
@@ -33,16 +33,21 @@ const readNoun = (written: string): Noun => {
   };
 };
 
-const readIngredient = (file: IngredientFile): Ingredient => {
+const readIngredient = (id: string, file: IngredientFile): Ingredient => {
   const nouns = mapLanguages((language) => readNoun(file[language]));
   return {
     nouns,
     entry: {
+      id,
       kind: file.kind,
+      contains: file.contains,
+      madeFrom: file.from,
       name: mapLanguages((language) => ({one: nouns[language].one, other: nouns[language].other})),
       elides: file.elide ?? /^[aàâeéèêiîoôœuhy]/i.test(nouns.fr.one),
       liquid: file.liquid,
       gramsPerCup: file.cup,
+      scooped: file.scooped,
+      whole: file.whole,
       aliases: file.aka,
     },
   };
@@ -68,7 +73,7 @@ export const readVocabulary = (contentDir: string, problems: Problem[]): Vocabul
     const report = reporterFor(file, problems);
     for (const [id, written] of Object.entries(readYaml(file, lexiconSchema, report) ?? {})) {
       if (ingredients.has(id)) report(id, 'Another file of the lexicon has this id');
-      else ingredients.set(id, readIngredient(written));
+      else ingredients.set(id, readIngredient(id, written));
     }
   }
 

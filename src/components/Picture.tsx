@@ -34,10 +34,10 @@ interface Props {
 /** The recipe's photograph, or else its own illustration, or else its meal type's. */
 export const RecipePicture = ({recipe, size, photoStyle}: Props): ReactElement => {
   const [failedUri, setFailedUri] = useState<string | null>(null);
-  const {imageUri, picture, mealTypes} = recipe;
+  const {imageUri, mealTypes} = recipe;
 
   if (imageUri === null || imageUri === failedUri) {
-    return <Illustration name={picture ?? MEAL_PICTURES[mealTypes[0] ?? 'dinner']} size={size} />;
+    return <Illustration name={MEAL_PICTURES[mealTypes[0] ?? 'dinner']} size={size} />;
   }
   return (
     <Image

@@ -6,7 +6,6 @@ description:
   es: Una barca de pan georgiana con queso fundido, huevo y mantequilla para mezclar en la mesa.
 cuisine: georgian
 category: bread
-picture: cheese-wedge
 vibes: [indulgent, adventurous, cozy]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Panes planos del Punyab, rellenos hasta el borde de patata especiada.
 cuisine: indian
 category: bread
-picture: potato
 vibes: [cozy, comforting, adventurous]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Avena cremosa coronada con manzana caliente glaseada con sirope de arce.
 cuisine: british
 category: grains
-picture: red-apple
 vibes: [cozy, comforting]
 effort: easy
 servings: 2

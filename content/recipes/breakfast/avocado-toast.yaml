@@ -6,7 +6,6 @@ description:
   es: Aguacate chafado con lima, rabanitos crujientes y pipas tostadas.
 cuisine: australian
 category: bread
-picture: avocado
 vibes: [fresh]
 effort: easy
 servings: 2

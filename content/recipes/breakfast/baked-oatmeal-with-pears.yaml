@@ -6,12 +6,10 @@ description:
   es: Tierna como un pudin, crujiente por arriba y con aroma de jengibre y cardamomo.
 cuisine: american
 category: grains
-picture: pear
 vibes: [cozy, comforting]
 effort: medium
 servings: 6
 minutes: {active: 15, total: 60}
-pan: true
 ingredients:
   - {item: butter, amount: 40 g, prep: melted}
   - {item: pear, amount: 3, prep: ripe}

@@ -6,7 +6,6 @@ description:
   es: Crujientes y aireados gracias a la levadura, con nata montada y fresas.
 cuisine: belgian
 category: pancakes
-picture: waffle
 vibes: [indulgent, comforting]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Las chillas del norte de la India, con un chutney verde, ácido y picante.
 cuisine: indian
 category: pancakes
-picture: flatbread
 vibes: [adventurous, fresh, light]
 effort: medium
 servings: 4

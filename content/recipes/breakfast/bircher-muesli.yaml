@@ -6,7 +6,6 @@ description:
   es: El cuenco suizo con más manzana rallada que avena, listo tras un remojo corto.
 cuisine: swiss
 category: grains
-picture: green-apple
 vibes: [light, fresh]
 effort: easy
 servings: 2

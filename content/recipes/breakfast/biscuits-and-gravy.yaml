@@ -6,7 +6,6 @@ description:
   es: Panecillos hojaldrados, abiertos en caliente y bañados en salsa cremosa con pimienta.
 cuisine: american
 category: bread
-picture: butter
 vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4

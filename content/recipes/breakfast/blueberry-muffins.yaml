@@ -6,12 +6,10 @@ description:
   es: Tiernos, con yogur, repletos de fruta y con costra de azúcar.
 cuisine: american
 category: cake
-picture: blueberries
 vibes: [comforting, cozy]
 effort: medium
 servings: 12
 minutes: {active: 15, total: 50}
-pan: true
 ingredients:
   - {item: flour, amount: 310 g}
   - {item: baking-powder, amount: 1 tbsp}

@@ -6,7 +6,6 @@ description:
   es: Beicon crujiente, patatas salteadas y huevo con queso en una tortilla dorada.
 cuisine: american
 category: tortillas
-picture: burrito
 vibes: [indulgent, comforting]
 effort: easy
 servings: 2

@@ -6,12 +6,10 @@ description:
   es: Un pan dorado y rico en mantequilla, de miga que se deshace en hebras.
 cuisine: french
 category: bread
-picture: bread
 vibes: [comforting, indulgent]
 effort: project
 servings: 8
 minutes: {active: 45, total: 810}
-pan: true
 ingredients:
   - {item: bread-flour, amount: 325 g}
   - {item: sugar, amount: 40 g}

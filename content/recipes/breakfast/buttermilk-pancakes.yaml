@@ -6,7 +6,6 @@ description:
   es: Una torre tierna y esponjosa, con los bordes dorados en mantequilla.
 cuisine: american
 category: pancakes
-picture: pancakes
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Arroz y fríjoles calentados en hogao de tomate y cebolla, con un huevo encima.
 cuisine: colombian
 category: rice
-picture: beans
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Totopos recién fritos en salsa de guajillo, con crema, queso y cebolla.
 cuisine: mexican
 category: tortillas
-picture: hot-pepper
 vibes: [adventurous, indulgent, cozy]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: El çılbır, huevos escalfados sobre yogur con ajo y mantequilla picante.
 cuisine: turkish
 category: eggs
-picture: egg
 vibes: [adventurous, indulgent]
 effort: easy
 servings: 2

@@ -6,12 +6,10 @@ description:
   es: Espirales mullidas de centro meloso, con glaseado de queso derritiéndose encima.
 cuisine: american
 category: pastry
-picture: bread
 vibes: [cozy, indulgent, comforting]
 effort: project
 servings: 12
 minutes: {active: 45, total: 210}
-pan: true
 ingredients:
   - {item: flour, amount: 530 g}
   - {item: sugar, amount: 50 g}

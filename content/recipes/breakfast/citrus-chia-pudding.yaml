@@ -6,7 +6,6 @@ description:
   es: Un pudin frío con aroma de naranja, cubierto de gajos de pomelo y naranja.
 cuisine: international
 category: fruit
-picture: tangerine
 vibes: [fresh, light]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: El pan dulce más querido de México, con su costra de vainilla o de cacao.
 cuisine: mexican
 category: bread
-picture: moon-cake
 vibes: [comforting, indulgent]
 effort: project
 servings: 10

@@ -6,7 +6,6 @@ description:
   es: Finas, con puntilla y dobladas en caliente sobre mantequilla y azúcar.
 cuisine: french
 category: pancakes
-picture: flatbread
 vibes: [comforting, indulgent]
 effort: medium
 servings: 4

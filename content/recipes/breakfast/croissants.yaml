@@ -6,12 +6,10 @@ description:
   es: Masa de un día para otro, plegada con paciencia en decenas de capas crujientes.
 cuisine: french
 category: pastry
-picture: croissant
 vibes: [indulgent, adventurous]
 effort: project
 servings: 12
 minutes: {active: 90, total: 970}
-pan: true
 ingredients:
   - {item: bread-flour, amount: 500 g}
   - {item: sugar, amount: 55 g}

@@ -6,12 +6,10 @@ description:
   es: El Dutch baby, una gran tortita de bordes inflados y centro cremoso.
 cuisine: american
 category: pancakes
-picture: lemon
 vibes: [cozy, indulgent]
 effort: medium
 servings: 2
 minutes: {active: 10, total: 45}
-pan: true
 ingredients:
   - {item: egg, amount: 3, prep: room-temperature}
   - {item: milk, amount: 180 ml, prep: warm}

@@ -6,7 +6,6 @@ description:
   es: Huevos escalfados y jamón sobre panecillos tostados, cubiertos de salsa holandesa.
 cuisine: american
 category: eggs
-picture: egg
 vibes: [indulgent]
 effort: medium
 servings: 4

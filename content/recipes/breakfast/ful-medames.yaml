@@ -6,7 +6,6 @@ description:
   es: Las habas calientes del desayuno egipcio, con ajo crudo, comino y guindilla verde.
 cuisine: middle-eastern
 category: pulses
-picture: stuffed-flatbread
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

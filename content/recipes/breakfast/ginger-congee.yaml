@@ -6,7 +6,6 @@ description:
   es: Arroz cocido hasta quedar sedoso, con jengibre, setas a la soja y cebolleta.
 cuisine: chinese
 category: rice
-picture: steaming-bowl
 vibes: [cozy, light, comforting]
 effort: medium
 servings: 4

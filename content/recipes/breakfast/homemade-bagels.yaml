@@ -6,7 +6,6 @@ description:
   es: Hervidos y luego horneados, de corteza brillante y miga densa y elástica.
 cuisine: american
 category: bread
-picture: bagel
 vibes: [comforting, adventurous]
 effort: project
 servings: 8

@@ -6,7 +6,6 @@ description:
   es: Huevos fritos sobre tortillas de maíz, bañados en salsa picante de tomate tatemado.
 cuisine: mexican
 category: eggs
-picture: hot-pepper
 vibes: [cozy, adventurous]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Salmón asado, arroz blanco, sopa de miso y pepino encurtido, cada uno en su cuenco.
 cuisine: japanese
 category: fish
-picture: bento-box
 vibes: [adventurous, light]
 effort: medium
 servings: 2

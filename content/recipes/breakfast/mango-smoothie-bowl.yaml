@@ -6,7 +6,6 @@ description:
   es: Mango congelado batido tan espeso que se come con cuchara, con fruta y semillas.
 cuisine: international
 category: smoothie
-picture: mango
 vibes: [fresh, light]
 effort: easy
 servings: 2

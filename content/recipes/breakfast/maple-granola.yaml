@@ -6,7 +6,6 @@ description:
   es: Trozos crujientes de avena y frutos secos, un tarro para toda la semana.
 cuisine: american
 category: grains
-picture: jar
 vibes: [comforting]
 effort: medium
 servings: 10

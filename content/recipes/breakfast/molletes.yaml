@@ -6,7 +6,6 @@ description:
   es: Pan tostado con frijoles refritos y una buena capa de queso gratinado.
 cuisine: mexican
 category: sandwich
-picture: baguette-bread
 vibes: [comforting, indulgent]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Los panes cuadrados de Marruecos, estirados finísimos y plegados en capas.
 cuisine: moroccan
 category: pancakes
-picture: flatbread
 vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Cazuelitas de huevo, nata y gruyer, con tiras de pan tostado para mojar.
 cuisine: french
 category: eggs
-picture: brown-mushroom
 vibes: [cozy, indulgent]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Enrollada, pálida y jugosa, con mucho perejil, cebollino y estragón.
 cuisine: french
 category: eggs
-picture: herb
 vibes: [fresh, comforting]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Pan de ayer empapado en leche con vainilla y caramelizado en mantequilla.
 cuisine: french
 category: bread
-picture: bread
 vibes: [indulgent, comforting, cozy]
 effort: easy
 servings: 4

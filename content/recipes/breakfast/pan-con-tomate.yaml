@@ -6,7 +6,6 @@ description:
   es: Pan crujiente, un toque de ajo y los tomates más maduros que encuentres.
 cuisine: spanish
 category: bread
-picture: tomato
 vibes: [fresh, light]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Copos de arroz esponjosos con semillas de mostaza, hojas de curry y lima.
 cuisine: indian
 category: rice
-picture: curry-rice
 vibes: [adventurous, cozy]
 effort: easy
 servings: 2

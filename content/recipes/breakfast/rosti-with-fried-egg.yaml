@@ -6,12 +6,10 @@ description:
   es: El desayuno del granjero bernés, una torta de patata con costra crujiente.
 cuisine: swiss
 category: vegetables
-picture: potato
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 50}
-pan: true
 ingredients:
   - {item: potato, amount: 900 g, prep: peeled}
   - {item: salt, amount: 1 tsp}

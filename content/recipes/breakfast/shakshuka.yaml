@@ -6,7 +6,6 @@ description:
   es: Huevos cuajados en un sofrito lento de pimiento y tomate con harissa.
 cuisine: tunisian
 category: eggs
-picture: shallow-pan-of-food
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

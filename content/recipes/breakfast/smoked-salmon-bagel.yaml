@@ -6,7 +6,6 @@ description:
   es: Queso crema al eneldo, salmón sedoso, pepino y cebolla morada al limón.
 cuisine: american
 category: sandwich
-picture: bagel
 vibes: [indulgent, fresh]
 effort: easy
 servings: 2

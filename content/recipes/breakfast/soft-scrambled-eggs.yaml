@@ -6,7 +6,6 @@ description:
   es: Cuajados despacio con mantequilla y servidos sobre pan recién tostado.
 cuisine: british
 category: eggs
-picture: egg
 vibes: [comforting, indulgent]
 effort: easy
 servings: 2

@@ -6,12 +6,10 @@ description:
   es: Espárragos, guisantes y mucha menta y albahaca, con rúcula al limón por encima.
 cuisine: italian
 category: eggs
-picture: pea-pod
 vibes: [fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 22, total: 50}
-pan: true
 ingredients:
   - {item: egg, amount: 8}
   - {item: salt, amount: 3/4 tsp}

@@ -6,7 +6,6 @@ description:
   es: El tamagoyaki, finas capas de huevo dulces y saladas, enrolladas una sobre otra.
 cuisine: japanese
 category: eggs
-picture: chopsticks
 vibes: [adventurous, light]
 effort: easy
 servings: 2

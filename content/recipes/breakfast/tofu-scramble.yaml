@@ -6,7 +6,6 @@ description:
   es: Dorado y jugoso, con comino, pimentón ahumado y mucha verdura.
 cuisine: american
 category: pulses
-picture: leafy-green
 vibes: [light, cozy]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Piña, mango y kiwi con un azúcar majado con menta y lima.
 cuisine: caribbean
 category: fruit
-picture: pineapple
 vibes: [fresh, light]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Capas de yogur frío, fruta jugosa y un crujiente rápido de avena.
 cuisine: american
 category: fruit
-picture: strawberry
 vibes: [light, fresh]
 effort: easy
 servings: 2

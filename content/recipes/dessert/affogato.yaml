@@ -6,7 +6,6 @@ description:
   es: Helado de vainilla ahogado en un café intenso y muy caliente.
 cuisine: italian
 category: frozen
-picture: hot-beverage
 vibes: [indulgent]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Tapas que se deshacen en la boca, con mucho dulce de leche y borde de coco.
 cuisine: argentinian
 category: cookie
-picture: cookie
 vibes: [indulgent, comforting]
 effort: project
 servings: 8

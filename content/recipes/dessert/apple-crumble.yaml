@@ -6,12 +6,10 @@ description:
   es: Manzana tierna con canela bajo una capa crujiente de migas de mantequilla.
 cuisine: british
 category: fruit
-picture: red-apple
 vibes: [cozy, comforting]
 effort: medium
 servings: 6
 minutes: {active: 20, total: 70}
-pan: true
 ingredients:
   - {item: flour, amount: 180 g}
   - {item: salt, amount: 1/4 tsp}

@@ -6,7 +6,6 @@ description:
   es: Cremoso y hecho sin prisa, con canela y piel de limón.
 cuisine: spanish
 category: rice
-picture: cooked-rice
 vibes: [comforting, cozy]
 effort: medium
 servings: 4

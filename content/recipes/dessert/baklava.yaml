@@ -6,12 +6,10 @@ description:
   es: Capas y capas de pasta filo y frutos secos, crujientes y bañadas en almíbar.
 cuisine: turkish
 category: pastry
-picture: honey-pot
 vibes: [indulgent, adventurous]
 effort: project
 servings: 12
 minutes: {active: 55, total: 370}
-pan: true
 ingredients:
   - {item: sugar, amount: 350 g}
   - {item: water, amount: 240 ml}

@@ -6,7 +6,6 @@ description:
   es: El vinagre y la pimienta sorprenden, pero sacan todo el sabor de las fresas.
 cuisine: italian
 category: fruit
-picture: strawberry
 vibes: [fresh, light, adventurous]
 effort: easy
 servings: 4

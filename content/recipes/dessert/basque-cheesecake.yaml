@@ -6,12 +6,10 @@ description:
   es: Tostada por fuera, cremosa por dentro y sin base de galleta.
 cuisine: spanish
 category: cake
-picture: shortcake
 vibes: [indulgent, comforting]
 effort: project
 servings: 8
 minutes: {active: 15, total: 330}
-pan: true
 ingredients:
   - {item: cream-cheese, amount: 680 g, prep: room-temperature}
   - {item: sugar, amount: 200 g}

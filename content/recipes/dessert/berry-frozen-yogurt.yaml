@@ -6,7 +6,6 @@ description:
   es: Ácido, de un rosa intenso y listo en unas vueltas de robot de cocina.
 cuisine: international
 category: frozen
-picture: soft-ice-cream
 vibes: [fresh, light]
 effort: easy
 servings: 4

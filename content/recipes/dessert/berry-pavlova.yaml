@@ -6,12 +6,10 @@ description:
   es: Merengue crujiente con corazón de nube, cubierto de nata y fruta fresca.
 cuisine: australian
 category: cake
-picture: blueberries
 vibes: [fresh, indulgent]
 effort: project
 servings: 8
 minutes: {active: 30, total: 225}
-pan: true
 ingredients:
   - {item: egg-white, amount: 4, prep: room-temperature}
   - {item: sugar, amount: 220 g}

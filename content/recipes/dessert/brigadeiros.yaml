@@ -6,7 +6,6 @@ description:
   es: Las trufas blanditas de cacao que no faltan en ningún cumpleaños brasileño.
 cuisine: brazilian
 category: sweets
-picture: candy
 vibes: [indulgent, comforting]
 effort: medium
 servings: 6

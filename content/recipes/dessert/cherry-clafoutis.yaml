@@ -6,12 +6,10 @@ description:
   es: Cerezas horneadas en una masa tierna, a medio camino entre el flan y la crepe.
 cuisine: french
 category: cake
-picture: cherries
 vibes: [comforting]
 effort: medium
 servings: 6
 minutes: {active: 20, total: 75}
-pan: true
 ingredients:
   - {item: butter, amount: 30 g, prep: melted}
   - {item: sugar, amount: 100 g}

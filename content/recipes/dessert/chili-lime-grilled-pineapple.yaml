@@ -6,7 +6,6 @@ description:
   es: Bastones jugosos y tostados, a la vez dulces, ácidos, salados y picantes.
 cuisine: mexican
 category: fruit
-picture: pineapple
 vibes: [adventurous, light, fresh]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Crujientes por el borde, tiernas en el centro y llenas de chocolate fundido.
 cuisine: american
 category: cookie
-picture: cookie
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 8

@@ -6,7 +6,6 @@ description:
   es: La clásica de bistró, intensa y aireada solo con claras montadas.
 cuisine: french
 category: cream
-picture: chocolate-bar
 vibes: [indulgent, comforting]
 effort: project
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Un bizcocho tierno y caliente hecho al microondas, con el centro fundido.
 cuisine: american
 category: cake
-picture: hot-beverage
 vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Recién fritos y crujientes, con un chocolate bien espeso para mojar.
 cuisine: spanish
 category: pastry
-picture: doughnut
 vibes: [indulgent, cozy]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Gajos de naranja y pomelo en una gelatina vegetal fresca, al estilo japonés.
 cuisine: japanese
 category: fruit
-picture: tangerine
 vibes: [light, fresh]
 effort: medium
 servings: 4

@@ -6,12 +6,10 @@ description:
   es: Crema fría de vainilla bajo una lámina de azúcar quemado que cruje como cristal.
 cuisine: french
 category: cream
-picture: custard
 vibes: [indulgent, comforting]
 effort: project
 servings: 4
 minutes: {active: 25, total: 345}
-pan: true
 ingredients:
   - {item: vanilla-bean, amount: 1}
   - {item: heavy-cream, amount: 480 ml}

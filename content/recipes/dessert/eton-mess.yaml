@@ -6,7 +6,6 @@ description:
   es: Fresas chafadas, nata suave y trozos de merengue, apenas mezclados.
 cuisine: british
 category: cream
-picture: strawberry
 vibes: [indulgent, fresh]
 effort: easy
 servings: 4

@@ -6,12 +6,10 @@ description:
   es: El de toda la vida, liso y tembloroso, bañado en su caramelo.
 cuisine: spanish
 category: cream
-picture: custard
 vibes: [comforting]
 effort: project
 servings: 6
 minutes: {active: 25, total: 480}
-pan: true
 ingredients:
   - {item: sugar, amount: 240 g}
   - {item: water, amount: 3 tbsp}

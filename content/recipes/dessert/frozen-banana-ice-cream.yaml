@@ -6,7 +6,6 @@ description:
   es: Con plátanos que ya tengas congelados, un helado suave sin nata ni heladera.
 cuisine: international
 category: frozen
-picture: banana
 vibes: [light, comforting]
 effort: easy
 servings: 4

@@ -6,12 +6,10 @@ description:
   es: Densos y oscuros, bajo una costra fina y cuarteada.
 cuisine: american
 category: cake
-picture: chocolate-bar
 vibes: [indulgent, comforting]
 effort: medium
 servings: 9
 minutes: {active: 15, total: 75}
-pan: true
 ingredients:
   - {item: butter, amount: 140 g, prep: cubed}
   - {item: dark-chocolate, amount: 180 g, prep: chopped}

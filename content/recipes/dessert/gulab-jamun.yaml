@@ -6,7 +6,6 @@ description:
   es: Bolitas de leche fritas despacio, calientes y empapadas en almíbar de rosas.
 cuisine: indian
 category: sweets
-picture: dango
 vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 6

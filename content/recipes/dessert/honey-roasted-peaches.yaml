@@ -6,7 +6,6 @@ description:
   es: Melocotones calientes y tiernos en su propio almíbar de miel y tomillo.
 cuisine: french
 category: fruit
-picture: peach
 vibes: [light, cozy]
 effort: easy
 servings: 4

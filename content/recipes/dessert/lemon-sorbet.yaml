@@ -6,7 +6,6 @@ description:
   es: Blanco como la nieve, fino y con mucho limón, hecho sin heladera.
 cuisine: italian
 category: frozen
-picture: shaved-ice
 vibes: [fresh, light]
 effort: project
 servings: 6

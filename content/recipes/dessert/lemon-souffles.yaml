@@ -6,12 +6,10 @@ description:
   es: Ácidos, calientes y ligerísimos, van del horno a la mesa sin esperar.
 cuisine: french
 category: eggs
-picture: lemon
 vibes: [light, fresh, adventurous]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 55}
-pan: true
 ingredients:
   - {item: butter, amount: for greasing}
   - {item: sugar, amount: 100 g}

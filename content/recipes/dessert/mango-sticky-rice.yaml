@@ -6,7 +6,6 @@ description:
   es: Mango fresco y maduro con arroz al vapor empapado en leche de coco dulce y salada.
 cuisine: thai
 category: rice
-picture: mango
 vibes: [fresh, comforting, adventurous]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Caramelo caliente y salado de miso sobre helado de vainilla, con sésamo crujiente.
 cuisine: international
 category: frozen
-picture: ice-cream
 vibes: [adventurous, indulgent]
 effort: easy
 servings: 4

@@ -6,12 +6,10 @@ description:
   es: Una capa fina de bizcocho que esconde un río de chocolate caliente.
 cuisine: french
 category: cake
-picture: chocolate-bar
 vibes: [indulgent, cozy]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 30}
-pan: true
 ingredients:
   - {item: butter, amount: 120 g}
   - {item: cocoa, amount: for dusting}

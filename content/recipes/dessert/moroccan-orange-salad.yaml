@@ -6,7 +6,6 @@ description:
   es: Rodajas frescas de naranja perfumadas con azahar, canela y menta.
 cuisine: moroccan
 category: fruit
-picture: tangerine
 vibes: [fresh, light]
 effort: easy
 servings: 4

@@ -6,12 +6,10 @@ description:
   es: Crema de yemas tostada en un hojaldre en espiral, para comer caliente con canela.
 cuisine: portuguese
 category: pastry
-picture: pie
 vibes: [indulgent, cozy, adventurous]
 effort: project
 servings: 6
 minutes: {active: 45, total: 100}
-pan: true
 ingredients:
   - {item: puff-pastry, amount: 320 g, prep: cold}
   - {item: butter, amount: for greasing}

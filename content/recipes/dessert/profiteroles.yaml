@@ -6,7 +6,6 @@ description:
   es: Petisús crujientes rellenos de helado y bañados en chocolate caliente.
 cuisine: french
 category: pastry
-picture: ice-cream
 vibes: [indulgent]
 effort: project
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Sémola tostada en ghee y empapada en almíbar de azafrán y cardamomo.
 cuisine: indian
 category: grains
-picture: custard
 vibes: [cozy, comforting, indulgent]
 effort: easy
 servings: 4

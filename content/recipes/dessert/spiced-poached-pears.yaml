@@ -6,7 +6,6 @@ description:
   es: Peras enteras, calientes y translúcidas, en almíbar de canela, anís y naranja.
 cuisine: french
 category: fruit
-picture: pear
 vibes: [light, cozy]
 effort: medium
 servings: 4

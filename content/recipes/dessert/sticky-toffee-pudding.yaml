@@ -10,7 +10,6 @@ vibes: [cozy, indulgent, comforting]
 effort: medium
 servings: 8
 minutes: {active: 25, total: 70}
-pan: true
 ingredients:
   - {item: date, amount: 200 g, prep: finely-chopped}
   - {item: baking-soda, amount: 3/4 tsp}

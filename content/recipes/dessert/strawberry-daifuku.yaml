@@ -6,7 +6,6 @@ description:
   es: Una fresa entera envuelta en pasta dulce de judía y mochi blando y elástico.
 cuisine: japanese
 category: sweets
-picture: dango
 vibes: [adventurous, fresh]
 effort: medium
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Panecillos de mantequilla abiertos y colmados de fresas jugosas y nata montada.
 cuisine: american
 category: cake
-picture: shortcake
 vibes: [fresh, indulgent]
 effort: medium
 servings: 6

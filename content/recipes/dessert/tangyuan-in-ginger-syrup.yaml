@@ -6,7 +6,6 @@ description:
   es: Bolitas de arroz con corazón fundido de sésamo negro, en caldo dulce de jengibre.
 cuisine: chinese
 category: dumpling
-picture: steaming-bowl
 vibes: [adventurous, cozy]
 effort: medium
 servings: 4

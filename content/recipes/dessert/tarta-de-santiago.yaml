@@ -6,12 +6,10 @@ description:
   es: La tarta gallega de almendra, jugosa y sin harina, bajo un manto de azúcar glas.
 cuisine: spanish
 category: cake
-picture: pie
 vibes: [comforting]
 effort: medium
 servings: 8
 minutes: {active: 15, total: 75}
-pan: true
 ingredients:
   - {item: butter, amount: for greasing}
   - {item: sugar, amount: 250 g}

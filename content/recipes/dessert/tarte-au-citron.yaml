@@ -6,12 +6,10 @@ description:
   es: Crema de limón bien ácida sobre una base dulce y crujiente.
 cuisine: french
 category: pie
-picture: lemon
 vibes: [fresh, indulgent]
 effort: project
 servings: 8
 minutes: {active: 50, total: 360}
-pan: true
 ingredients:
   - {item: flour, amount: 200 g}
   - {item: powdered-sugar, amount: 60 g}

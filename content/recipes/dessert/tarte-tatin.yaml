@@ -6,12 +6,10 @@ description:
   es: Manzanas confitadas en caramelo, horneadas bajo la masa y volteadas en caliente.
 cuisine: french
 category: pie
-picture: green-apple
 vibes: [cozy, indulgent, comforting]
 effort: project
 servings: 6
 minutes: {active: 45, total: 120}
-pan: true
 ingredients:
   - {item: puff-pastry, amount: 250 g, prep: cold}
   - {item: apple, amount: 8}

@@ -6,7 +6,6 @@ description:
   es: El kluai buat chi, plátano tierno en leche de coco caliente, dulce y algo salada.
 cuisine: thai
 category: fruit
-picture: coconut
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

@@ -6,12 +6,10 @@ description:
   es: Bizcochos empapados en café entre capas de mascarpone y cacao amargo.
 cuisine: italian
 category: cream
-picture: shortcake
 vibes: [indulgent, comforting]
 effort: project
 servings: 8
 minutes: {active: 30, total: 390}
-pan: true
 ingredients:
   - {item: egg, amount: 4, prep: separated}
   - {item: salt, amount: pinch}

@@ -6,7 +6,6 @@ description:
   es: Las de Semana Santa, jugosas por dentro y rebozadas en azúcar y canela.
 cuisine: spanish
 category: bread
-picture: bread
 vibes: [comforting, indulgent]
 effort: easy
 servings: 4

@@ -6,12 +6,10 @@ description:
   es: Un bizcocho ligero bien empapado en leche dulce, frío y cubierto de nata.
 cuisine: mexican
 category: cake
-picture: birthday-cake
 vibes: [comforting, indulgent]
 effort: project
 servings: 12
 minutes: {active: 35, total: 450}
-pan: true
 ingredients:
   - {item: butter, amount: for greasing}
   - {item: egg, amount: 5, prep: separated}

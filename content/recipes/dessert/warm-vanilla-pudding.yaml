@@ -6,7 +6,6 @@ description:
   es: Una crema sedosa hecha en un cazo, para comer sin esperar a que se enfríe.
 cuisine: american
 category: cream
-picture: custard
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

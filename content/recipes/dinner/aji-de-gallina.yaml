@@ -6,7 +6,6 @@ description:
   es: Pollo deshilachado a la limeña, en una crema de ají amarillo, pan y pecanas.
 cuisine: peruvian
 category: poultry
-picture: curry-rice
 vibes: [adventurous, comforting, indulgent]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Tiernas, con ajo y perejil, en una salsa de cebolla y vino que pide pan.
 cuisine: spanish
 category: meat
-picture: pot-of-food
 vibes: [comforting, cozy]
 effort: medium
 servings: 4

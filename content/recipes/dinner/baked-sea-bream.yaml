@@ -6,7 +6,6 @@ description:
   es: Pescado entero asado con limón sobre una cama de verduras que recoge su jugo.
 cuisine: spanish
 category: fish
-picture: fish
 vibes: [light, fresh]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Ternera caramelizada para envolver en lechuga fresca, con pepino y rabanitos.
 cuisine: korean
 category: meat
-picture: leafy-green
 vibes: [fresh, light]
 effort: easy
 servings: 4

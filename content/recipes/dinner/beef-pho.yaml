@@ -6,7 +6,6 @@ description:
   es: Caldo claro de huesos, jengibre tostado y anís, vertido hirviendo sobre fideos y carne.
 cuisine: vietnamese
 category: soup
-picture: steaming-bowl
 vibes: [cozy, adventurous, light]
 effort: project
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Ternera guisada toda una tarde en vino tinto, con beicon, champiñones y chalotas.
 cuisine: french
 category: stew
-picture: pot-of-food
 vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Ñoquis tiernos dorados en mantequilla, con salvia crujiente y avellanas.
 cuisine: italian
 category: pasta
-picture: butter
 vibes: [indulgent, comforting]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pimientos asados y colmados de bulgur con limón, menta y eneldo.
 cuisine: turkish
 category: vegetables
-picture: bell-pepper
 vibes: [light, fresh]
 effort: medium
 servings: 4

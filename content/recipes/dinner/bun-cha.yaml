@@ -6,7 +6,6 @@ description:
   es: Cerdo tostado al caramelo en un caldo agridulce, con fideos fríos y muchas hierbas.
 cuisine: vietnamese
 category: noodles
-picture: chopsticks
 vibes: [fresh, adventurous]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pollo marinado en yogur y tostado, en una salsa aterciopelada de tomate y nata.
 cuisine: indian
 category: curry
-picture: curry-rice
 vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Cerdo confitado en manteca y naranja hasta deshacerse, y dorado al final para los tacos.
 cuisine: mexican
 category: tortillas
-picture: taco
 vibes: [indulgent, comforting]
 effort: project
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Garbanzos en una salsa espesa de cebolla dorada, tomate y especias cálidas.
 cuisine: indian
 category: curry
-picture: curry-rice
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

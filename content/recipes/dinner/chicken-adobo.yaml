@@ -6,7 +6,6 @@ description:
   es: Pollo guisado en vinagre, soja y mucho ajo hasta quedar ácido y meloso.
 cuisine: filipino
 category: poultry
-picture: poultry-leg
 vibes: [adventurous, cozy]
 effort: medium
 servings: 4

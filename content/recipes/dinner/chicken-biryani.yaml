@@ -6,7 +6,6 @@ description:
   es: Arroz con azafrán, cebolla frita y pollo especiado, cocidos por capas en olla sellada.
 cuisine: indian
 category: rice
-picture: curry-rice
 vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 6

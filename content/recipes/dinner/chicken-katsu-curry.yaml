@@ -6,7 +6,6 @@ description:
   es: Filete crujiente empanado en panko, con arroz y una salsa de curry suave y dulce.
 cuisine: japanese
 category: curry
-picture: curry-rice
 vibes: [indulgent, comforting]
 effort: medium
 servings: 4

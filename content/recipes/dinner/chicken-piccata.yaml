@@ -6,7 +6,6 @@ description:
   es: Filetes finos y dorados en salsa de limón, mantequilla y alcaparras, con rúcula.
 cuisine: italian
 category: poultry
-picture: lemon
 vibes: [fresh, indulgent]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Brochetas al limón y orégano, con salsa fría de yogur y pepino y tomate maduro.
 cuisine: greek
 category: poultry
-picture: oden
 vibes: [fresh, light]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Ternera y alubias rojas en un guiso oscuro y ahumado, con chipotle y comino.
 cuisine: american
 category: stew
-picture: hot-pepper
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

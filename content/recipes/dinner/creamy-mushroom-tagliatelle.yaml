@@ -6,7 +6,6 @@ description:
   es: Champiñones bien dorados, vino blanco y tomillo en una salsa de nata envolvente.
 cuisine: italian
 category: pasta
-picture: brown-mushroom
 vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Fideos y cerdo crujiente sobre una salsa de sésamo, aceite picante y pimienta de Sichuan.
 cuisine: chinese
 category: noodles
-picture: chopsticks
 vibes: [adventurous, indulgent]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Rollitos tiernos de arroz, eneldo y menta, servidos frescos y con mucho limón.
 cuisine: greek
 category: vegetables
-picture: leafy-green
 vibes: [fresh, adventurous]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pollo y huevos en una salsa oscura y ardiente de berbere y cebolla muy pochada.
 cuisine: ethiopian
 category: stew
-picture: hot-pepper
 vibes: [adventurous, cozy]
 effort: project
 servings: 4

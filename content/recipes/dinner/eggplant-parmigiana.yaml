@@ -6,12 +6,10 @@ description:
   es: Capas de berenjena asada, salsa de tomate y mozzarella fundida.
 cuisine: italian
 category: casserole
-picture: eggplant
 vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 75}
-pan: true
 ingredients:
   - {item: eggplant, amount: 1 kg}
   - {item: olive-oil, amount: 6 tbsp}

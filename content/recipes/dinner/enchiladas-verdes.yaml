@@ -6,7 +6,6 @@ description:
   es: Tortillas rellenas de pollo, bañadas en salsa de tomatillo, con nata y queso.
 cuisine: mexican
 category: tortillas
-picture: burrito
 vibes: [comforting, indulgent]
 effort: medium
 servings: 4

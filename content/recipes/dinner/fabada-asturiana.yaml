@@ -6,7 +6,6 @@ description:
   es: Fabes mantecosas hechas sin prisa, con su compango de chorizo, morcilla y panceta.
 cuisine: spanish
 category: stew
-picture: beans
 vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 6

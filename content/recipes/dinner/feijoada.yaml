@@ -6,7 +6,6 @@ description:
   es: El festín de frijoles negros y cerdo ahumado, con arroz, col al ajillo y naranja.
 cuisine: brazilian
 category: stew
-picture: meat-on-bone
 vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 8

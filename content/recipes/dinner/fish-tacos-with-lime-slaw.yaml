@@ -6,7 +6,6 @@ description:
   es: Pescado especiado, col crujiente y yogur con chipotle en tortillas calientes.
 cuisine: mexican
 category: tortillas
-picture: taco
 vibes: [fresh, light]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: El guiso de las tabernas de Sevilla, con su majado de pan frito, ajo y comino.
 cuisine: spanish
 category: pulses
-picture: beans
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Filetes delicados al estilo cantonés, con hierbas y un golpe de aceite humeante.
 cuisine: chinese
 category: fish
-picture: ginger-root
 vibes: [light, fresh]
 effort: easy
 servings: 4

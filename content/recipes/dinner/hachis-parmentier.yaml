@@ -6,12 +6,10 @@ description:
   es: Carne jugosa bajo un puré con mantequilla y una costra dorada de gruyer.
 cuisine: french
 category: casserole
-picture: potato
 vibes: [comforting, cozy, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 70}
-pan: true
 ingredients:
   - {item: potato, amount: 1 kg, prep: peeled-chunks}
   - {item: butter, amount: 80 g}

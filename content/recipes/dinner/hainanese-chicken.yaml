@@ -6,7 +6,6 @@ description:
   es: Pollo jugoso con arroz cocido en su caldo, pepino y una salsa cruda de guindilla.
 cuisine: malaysian
 category: poultry
-picture: poultry-leg
 vibes: [light, comforting, adventurous]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Queso dorado con miel sobre un cuscús cargado de menta, perejil y pepino.
 cuisine: middle-eastern
 category: grains
-picture: cucumber
 vibes: [fresh]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pollo jamaicano muy picante y especiado, refrescado con mango y lima.
 cuisine: caribbean
 category: poultry
-picture: hot-pepper
 vibes: [adventurous, fresh]
 effort: medium
 servings: 4

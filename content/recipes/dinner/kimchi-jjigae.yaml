@@ -6,7 +6,6 @@ description:
   es: Un guiso rojo y burbujeante de panceta y tofu, mejor cuanto más ácido sea el kimchi.
 cuisine: korean
 category: stew
-picture: pot-of-food
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

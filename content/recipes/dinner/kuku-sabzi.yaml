@@ -6,12 +6,10 @@ description:
   es: Una tortilla persa con mucha más hierba que huevo, con nueces y yogur fresco.
 cuisine: persian
 category: eggs
-picture: herb
 vibes: [fresh, adventurous, light]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 55}
-pan: true
 ingredients:
   - {item: parsley, amount: 100 g}
   - {item: cilantro, amount: 100 g}

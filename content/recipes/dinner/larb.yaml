@@ -6,7 +6,6 @@ description:
   es: Ensalada templada y picante de pollo picado, lima, menta y arroz tostado.
 cuisine: thai
 category: salad
-picture: green-salad
 vibes: [fresh, adventurous, light]
 effort: easy
 servings: 4

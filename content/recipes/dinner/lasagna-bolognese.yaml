@@ -6,12 +6,10 @@ description:
   es: Capas finas de ragú a fuego lento, bechamel y parmesano, con las esquinas tostadas.
 cuisine: italian
 category: pasta
-picture: spaghetti
 vibes: [comforting, indulgent, cozy]
 effort: project
 servings: 8
 minutes: {active: 60, total: 230}
-pan: true
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}

@@ -6,7 +6,6 @@ description:
   es: Una salsa sin fuego, con limón y menta, que está lista antes que la pasta.
 cuisine: italian
 category: pasta
-picture: pea-pod
 vibes: [fresh, comforting]
 effort: easy
 servings: 4

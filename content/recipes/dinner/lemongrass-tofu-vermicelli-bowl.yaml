@@ -6,7 +6,6 @@ description:
   es: Tofu con costra picante de hierba limón, sobre fideos fríos y puñados de hierbas.
 cuisine: vietnamese
 category: noodles
-picture: lime
 vibes: [fresh, adventurous]
 effort: easy
 servings: 4

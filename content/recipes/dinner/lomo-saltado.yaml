@@ -6,7 +6,6 @@ description:
   es: Carne, cebolla y tomate a fuego vivo, con papas fritas que se empapan del jugo.
 cuisine: peruvian
 category: stir-fry
-picture: french-fries
 vibes: [indulgent, comforting]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Tofu sedoso en una salsa de Sichuan que pica y adormece, con setas en vez de carne.
 cuisine: chinese
 category: stir-fry
-picture: hot-pepper
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

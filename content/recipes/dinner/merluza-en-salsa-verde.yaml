@@ -6,7 +6,6 @@ description:
   es: El clásico vasco, con almejas, guisantes y una salsa ligada a golpe de muñeca.
 cuisine: spanish
 category: fish
-picture: shallow-pan-of-food
 vibes: [light, comforting]
 effort: easy
 servings: 4

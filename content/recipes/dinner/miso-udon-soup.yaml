@@ -6,7 +6,6 @@ description:
   es: Fideos gruesos y verduras en un caldo suave de shiitake y miso.
 cuisine: japanese
 category: noodles
-picture: steaming-bowl
 vibes: [cozy, light, comforting]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pescado y gambas con lima, guisados con pimientos en leche de coco.
 cuisine: brazilian
 category: stew
-picture: coconut
 vibes: [adventurous, cozy]
 effort: medium
 servings: 4

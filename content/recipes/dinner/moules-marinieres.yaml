@@ -6,7 +6,6 @@ description:
   es: Una olla humeante de mejillones con vino y chalota, y pan para el caldo.
 cuisine: french
 category: fish
-picture: oyster
 vibes: [light, cozy]
 effort: easy
 servings: 4

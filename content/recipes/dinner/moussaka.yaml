@@ -6,12 +6,10 @@ description:
   es: Berenjena melosa y cordero con canela bajo una gruesa capa de bechamel dorada.
 cuisine: greek
 category: casserole
-picture: eggplant
 vibes: [comforting, indulgent, cozy]
 effort: project
 servings: 6
 minutes: {active: 55, total: 150}
-pan: true
 ingredients:
   - {item: eggplant, amount: 1 kg, prep: in-thick-slices}
   - {item: potato, amount: 500 g, prep: peeled-sliced}

@@ -6,7 +6,6 @@ description:
   es: Arroz meloso con boletus, ligado con mantequilla y coronado de champiñones dorados.
 cuisine: italian
 category: rice
-picture: brown-mushroom
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pollo y huevo apenas cuajado en un caldo dulce de soja que empapa el arroz.
 cuisine: japanese
 category: rice
-picture: cooked-rice
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

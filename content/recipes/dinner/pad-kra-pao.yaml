@@ -6,7 +6,6 @@ description:
   es: El salteado más picante de las calles de Bangkok, con arroz y huevo con puntilla.
 cuisine: thai
 category: stir-fry
-picture: cooking
 vibes: [adventurous]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Dados de queso dorados en un curry de espinacas con mantequilla y nata.
 cuisine: indian
 category: curry
-picture: leafy-green
 vibes: [indulgent, cozy]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pescado blanco al horno en una salsa ligera de tomate, aceitunas, alcaparras y chile.
 cuisine: mexican
 category: fish
-picture: olive
 vibes: [light]
 effort: medium
 servings: 4

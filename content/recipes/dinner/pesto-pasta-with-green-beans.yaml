@@ -6,7 +6,6 @@ description:
   es: Pesto recién hecho, con patatas y judías cocidas junto a la pasta, como en Génova.
 cuisine: italian
 category: pasta
-picture: herb
 vibes: [fresh, comforting]
 effort: easy
 servings: 4

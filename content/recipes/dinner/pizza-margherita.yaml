@@ -6,7 +6,6 @@ description:
   es: Masa de fermentación lenta, tomate crudo y mozzarella fundida, en el horno de casa.
 cuisine: italian
 category: pizza
-picture: pizza
 vibes: [comforting, indulgent]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pollo guisado sobre pimientos, tomate y jamón, con un punto de Espelette.
 cuisine: french
 category: poultry
-picture: poultry-leg
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Verduras de verano doradas por separado y guisadas juntas con tomillo.
 cuisine: french
 category: vegetables
-picture: eggplant
 vibes: [light, comforting]
 effort: medium
 servings: 4

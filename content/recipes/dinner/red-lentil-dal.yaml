@@ -6,7 +6,6 @@ description:
   es: Lentejas melosas con un refrito de comino y ajo, sobre arroz basmati.
 cuisine: indian
 category: pulses
-picture: curry-rice
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: El pollo de los domingos, con la piel crujiente y las patatas hechas en su jugo.
 cuisine: french
 category: poultry
-picture: poultry-leg
 vibes: [comforting, cozy]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Gajos tostados con especias sobre salsa de sésamo y limón, cubiertos de hierbas.
 cuisine: lebanese
 category: vegetables
-picture: broccoli
 vibes: [fresh, adventurous]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Salmón hecho en su vapor con hinojo, calabacín y limón, para abrir en la mesa.
 cuisine: french
 category: fish
-picture: fish
 vibes: [light, fresh]
 effort: easy
 servings: 4

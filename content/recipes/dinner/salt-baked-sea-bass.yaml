@@ -6,12 +6,10 @@ description:
   es: Un pescado entero recién salido de su costra, con ensalada de cítricos y hierbas.
 cuisine: spanish
 category: fish
-picture: fish
 vibes: [light, fresh, adventurous]
 effort: project
 servings: 4
 minutes: {active: 45, total: 80}
-pan: true
 ingredients:
   - {item: whole-sea-bass, amount: 1.5 kg}
   - {item: lemon, amount: 2}

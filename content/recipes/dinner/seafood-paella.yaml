@@ -6,12 +6,10 @@ description:
   es: Una capa fina de arroz con azafrán, calamar, gambas, mejillones y su socarrat.
 cuisine: spanish
 category: rice
-picture: shallow-pan-of-food
 vibes: [adventurous, comforting]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 60}
-pan: true
 ingredients:
   - {item: fish-stock, amount: 1080 ml}
   - {item: saffron, amount: pinch}

@@ -6,7 +6,6 @@ description:
   es: Un guiso aterciopelado y rojizo de harina de garbanzo tostada y berbere picante.
 cuisine: ethiopian
 category: stew
-picture: flatbread
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Carne fina y crujiente en dos pisos, con queso fundido, pepinillos y salsa casera.
 cuisine: american
 category: sandwich
-picture: hamburger
 vibes: [indulgent, comforting]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Filetes dorados con mantequilla tostada, limón y perejil, y patatas nuevas.
 cuisine: french
 category: fish
-picture: fish
 vibes: [indulgent]
 effort: easy
 servings: 4

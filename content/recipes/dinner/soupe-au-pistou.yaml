@@ -6,7 +6,6 @@ description:
   es: La sopa de verduras del verano provenzal, con un majado crudo de albahaca y ajo.
 cuisine: french
 category: soup
-picture: herb
 vibes: [light, fresh, cozy]
 effort: medium
 servings: 4

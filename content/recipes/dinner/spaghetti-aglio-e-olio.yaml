@@ -6,7 +6,6 @@ description:
   es: La cena de la despensa vacía, brillante de aceite de oliva y ajo dorado.
 cuisine: italian
 category: pasta
-picture: garlic
 vibes: [comforting]
 effort: easy
 servings: 4

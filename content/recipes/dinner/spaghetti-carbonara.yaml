@@ -6,7 +6,6 @@ description:
   es: Panceta crujiente, mucha pimienta y una salsa sedosa solo de huevo y queso.
 cuisine: italian
 category: pasta
-picture: spaghetti
 vibes: [indulgent, comforting]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pasta al huevo hecha a mano, con un relleno suave y mantequilla de salvia.
 cuisine: italian
 category: pasta
-picture: dumpling
 vibes: [comforting, indulgent]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Lomo con costra de pimienta y una salsa de nata y brandy, como en un bistró.
 cuisine: french
 category: meat
-picture: cut-of-meat
 vibes: [indulgent]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Lomo a la plancha y patatas crujientes, con abundante salsa cruda de perejil.
 cuisine: argentinian
 category: meat
-picture: cut-of-meat
 vibes: [indulgent, fresh]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Macarrones en salsa de cheddar con migas crujientes, sin encender el horno.
 cuisine: american
 category: pasta
-picture: cheese-wedge
 vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Albondiguitas especiadas en salsa de nata, con puré y arándanos rojos.
 cuisine: swedish
 category: meat
-picture: shallow-pan-of-food
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4

@@ -6,12 +6,10 @@ description:
   es: Patatas, beicon y cebolla bajo un reblochon fundido, como en los Alpes.
 cuisine: french
 category: casserole
-picture: cheese-wedge
 vibes: [indulgent, cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 65}
-pan: true
 ingredients:
   - {item: potato, amount: 1 kg, prep: peeled}
   - {item: bacon, amount: 200 g, prep: in-lardons}

@@ -6,7 +6,6 @@ description:
   es: Pollo y berenjena en un caldo de coco bien picante, con lima makrut y albahaca.
 cuisine: thai
 category: curry
-picture: coconut
 vibes: [cozy, adventurous]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Tofu dorado y mucha verdura crujiente con un glaseado ligero de soja y jengibre.
 cuisine: chinese
 category: stir-fry
-picture: broccoli
 vibes: [light]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Un caldo claro, ácido y muy picante, perfumado con hierba limón y lima makrut.
 cuisine: thai
 category: soup
-picture: shrimp
 vibes: [light, adventurous, cozy]
 effort: easy
 servings: 4

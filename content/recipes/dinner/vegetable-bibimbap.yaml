@@ -6,7 +6,6 @@ description:
   es: Arroz bajo una corona de verduras al sésamo, con huevo frito y gochujang picante.
 cuisine: korean
 category: rice
-picture: cooked-rice
 vibes: [adventurous, fresh]
 effort: medium
 servings: 4

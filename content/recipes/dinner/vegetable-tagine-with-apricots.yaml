@@ -6,7 +6,6 @@ description:
   es: Calabaza, zanahoria y garbanzos en un caldo dulce y especiado, con cuscús.
 cuisine: moroccan
 category: stew
-picture: carrot
 vibes: [cozy, adventurous]
 effort: medium
 servings: 4

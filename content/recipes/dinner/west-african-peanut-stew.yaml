@@ -6,7 +6,6 @@ description:
   es: Boniato y col en una salsa espesa y picante de cacahuete, tomate y jengibre.
 cuisine: west-african
 category: stew
-picture: peanuts
 vibes: [adventurous, cozy, comforting]
 effort: medium
 servings: 4

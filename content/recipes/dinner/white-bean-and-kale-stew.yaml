@@ -6,7 +6,6 @@ description:
   es: Alubias caldosas con hojas verdes, romero, ajo y un chorrito de limón.
 cuisine: italian
 category: stew
-picture: beans
 vibes: [cozy, light, comforting]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pollo, pescado, tofu y verduras en una misma olla de caldo claro y humeante.
 cuisine: japanese
 category: soup
-picture: pot-of-food
 vibes: [cozy, light]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: De color rubí, ácida y refrescante, con lima recién exprimida.
 cuisine: mexican
 category: cold-drink
-picture: hibiscus
 vibes: [light, fresh]
 effort: medium
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Mosto macerado con cítricos y fruta de verano, con un poco de té que le da cuerpo.
 cuisine: spanish
 category: cold-drink
-picture: grapes
 vibes: [fresh, light]
 effort: medium
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: La bebida turca de yogur, salada, ácida y servida helada con su espuma.
 cuisine: turkish
 category: cold-drink
-picture: glass-of-milk
 vibes: [light, adventurous]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: La bebida de fruta de las abuelas del Este, clara y dulce, tibia o fría.
 cuisine: ukrainian
 category: cold-drink
-picture: cherries
 vibes: [comforting, light]
 effort: medium
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Perlas de tapioca hechas a mano, tibias y en almíbar, bajo un té con leche helado.
 cuisine: chinese
 category: cold-drink
-picture: bubble-tea
 vibes: [indulgent, adventurous]
 effort: medium
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Café de puchero a la mexicana, con piloncillo y aroma de canela.
 cuisine: mexican
 category: hot-drink
-picture: hot-beverage
 vibes: [cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Atole de chocolate, canela y piloncillo, tan espeso que es casi una comida.
 cuisine: mexican
 category: hot-drink
-picture: chocolate-bar
 vibes: [cozy, comforting, indulgent]
 effort: medium
 servings: 4

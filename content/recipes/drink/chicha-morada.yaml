@@ -6,7 +6,6 @@ description:
   es: El refresco peruano de maíz morado, piña y canela.
 cuisine: peruvian
 category: cold-drink
-picture: ear-of-corn
 vibes: [adventurous, light]
 effort: medium
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Una noche de reposo sin calor da un café solo suave y apenas amargo.
 cuisine: american
 category: cold-drink
-picture: cup-with-straw
 vibes: [light]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Unas natillas para beber, cocidas con mimo y servidas frías con nuez moscada.
 cuisine: american
 category: cold-drink
-picture: glass-of-milk
 vibes: [indulgent, comforting]
 effort: medium
 servings: 4

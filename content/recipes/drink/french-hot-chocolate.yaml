@@ -6,7 +6,6 @@ description:
   es: Oscuro, brillante y espeso, con un copete de nata.
 cuisine: french
 category: hot-drink
-picture: chocolate-bar
 vibes: [indulgent, cozy, comforting]
 effort: easy
 servings: 2

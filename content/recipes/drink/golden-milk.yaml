@@ -6,7 +6,6 @@ description:
   es: Leche caliente con cúrcuma, jengibre y miel para cerrar un día largo.
 cuisine: indian
 category: hot-drink
-picture: honey-pot
 vibes: [cozy, comforting]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Espinacas y pepino con la chispa de la piña, la lima y el jengibre.
 cuisine: international
 category: smoothie
-picture: leafy-green
 vibes: [fresh, light]
 effort: easy
 servings: 2

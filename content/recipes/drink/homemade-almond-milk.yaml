@@ -6,7 +6,6 @@ description:
   es: Blanca, limpia y apenas dulce, de almendras remojadas y dátiles.
 cuisine: spanish
 category: cold-drink
-picture: jar
 vibes: [light, comforting]
 effort: project
 servings: 4

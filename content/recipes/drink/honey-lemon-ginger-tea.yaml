@@ -6,7 +6,6 @@ description:
   es: Una taza humeante y algo picante que suaviza la garganta.
 cuisine: international
 category: hot-drink
-picture: ginger-root
 vibes: [cozy, light, comforting]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Arroz y canela remojados y triturados, como un arroz con leche para beber.
 cuisine: mexican
 category: cold-drink
-picture: glass-of-milk
 vibes: [comforting, indulgent]
 effort: project
 servings: 6

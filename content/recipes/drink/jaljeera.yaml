@@ -6,7 +6,6 @@ description:
   es: Un refresco indio ácido, salado y picante, de comino tostado y hierbas.
 cuisine: indian
 category: cold-drink
-picture: herb
 vibes: [adventurous, fresh, light]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Un refresco de limón suave y turbio, típico del verano inglés.
 cuisine: british
 category: cold-drink
-picture: lemon
 vibes: [light, fresh]
 effort: medium
 servings: 4

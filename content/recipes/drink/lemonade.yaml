@@ -6,7 +6,6 @@ description:
   es: La ralladura frotada con el azúcar le da todo el aroma del limón.
 cuisine: american
 category: cold-drink
-picture: lemon
 vibes: [fresh, light]
 effort: easy
 servings: 4

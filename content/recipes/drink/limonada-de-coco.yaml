@@ -6,7 +6,6 @@ description:
   es: Un granizado blanco, cremoso y ácido, como en Cartagena de Indias.
 cuisine: colombian
 category: cold-drink
-picture: coconut
 vibes: [fresh, indulgent]
 effort: easy
 servings: 2

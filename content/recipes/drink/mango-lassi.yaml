@@ -6,7 +6,6 @@ description:
   es: Mango maduro y yogur frío, batidos con un toque de cardamomo.
 cuisine: indian
 category: smoothie
-picture: mango
 vibes: [comforting, fresh]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Especias enteras tostadas y cocidas sin prisa, con té fuerte y leche.
 cuisine: indian
 category: hot-drink
-picture: teapot
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

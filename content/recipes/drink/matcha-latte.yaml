@@ -6,7 +6,6 @@ description:
   es: Té verde batido hasta hacer espuma y suavizado con bebida de avena caliente.
 cuisine: japanese
 category: hot-drink
-picture: teacup-without-handle
 vibes: [cozy, light]
 effort: easy
 servings: 2

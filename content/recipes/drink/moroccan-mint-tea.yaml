@@ -6,7 +6,6 @@ description:
   es: Té verde dulce, cargado de menta fresca y escanciado desde lo alto.
 cuisine: moroccan
 category: hot-drink
-picture: teapot
 vibes: [fresh, cozy, light]
 effort: easy
 servings: 4

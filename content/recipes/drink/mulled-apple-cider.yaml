@@ -6,7 +6,6 @@ description:
   es: Zumo de manzana sin filtrar, calentado despacio con naranja, canela y clavo.
 cuisine: american
 category: hot-drink
-picture: red-apple
 vibes: [cozy, comforting]
 effort: medium
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Té negro con melocotones maduros, limón y menta para una tarde de calor.
 cuisine: american
 category: cold-drink
-picture: peach
 vibes: [fresh, light]
 effort: medium
 servings: 4

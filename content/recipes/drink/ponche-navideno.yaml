@@ -6,7 +6,6 @@ description:
   es: La olla de las posadas, con guayaba, tamarindo, jamaica y fruta para comer a cucharadas.
 cuisine: mexican
 category: hot-drink
-picture: teapot
 vibes: [cozy, adventurous]
 effort: medium
 servings: 8

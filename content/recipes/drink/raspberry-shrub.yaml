@@ -6,7 +6,6 @@ description:
   es: Un sirope ácido de fruta cruda y vinagre, alargado con burbujas.
 cuisine: american
 category: cold-drink
-picture: tropical-drink
 vibes: [fresh, light]
 effort: project
 servings: 8

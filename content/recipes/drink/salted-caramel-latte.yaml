@@ -6,7 +6,6 @@ description:
   es: Caramelo casero de mantequilla, fundido en un café con leche espumoso.
 cuisine: international
 category: hot-drink
-picture: hot-beverage
 vibes: [indulgent, cozy]
 effort: medium
 servings: 4

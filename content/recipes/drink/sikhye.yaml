@@ -6,7 +6,6 @@ description:
   es: La malta endulza despacio el arroz en esta bebida coreana helada, con granos flotando.
 cuisine: korean
 category: cold-drink
-picture: teacup-without-handle
 vibes: [adventurous]
 effort: project
 servings: 6

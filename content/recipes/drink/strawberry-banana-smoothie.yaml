@@ -6,7 +6,6 @@ description:
   es: Rosa, espeso y sin más dulzor que el de la fruta.
 cuisine: american
 category: smoothie
-picture: strawberry
 vibes: [fresh, comforting]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Un ponche coreano helado pero picante, con caqui seco y piñones.
 cuisine: korean
 category: cold-drink
-picture: ginger-root
 vibes: [adventurous, light]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Agridulce e intensa, hecha a mano con vainas de tamarindo.
 cuisine: mexican
 category: cold-drink
-picture: cup-with-straw
 vibes: [adventurous, light]
 effort: medium
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Tan espeso que la pajita se queda de pie, como en una cafetería americana.
 cuisine: american
 category: cold-drink
-picture: cup-with-straw
 vibes: [indulgent, comforting]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: El café amargo de Hanói bajo una nube dulce de yema batida.
 cuisine: vietnamese
 category: hot-drink
-picture: hot-beverage
 vibes: [adventurous, indulgent]
 effort: easy
 servings: 2

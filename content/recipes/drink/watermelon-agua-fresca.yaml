@@ -6,7 +6,6 @@ description:
   es: Sandía fría y lima, tan ligera que la jarra se acaba sola.
 cuisine: mexican
 category: cold-drink
-picture: watermelon
 vibes: [fresh, light]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Arepas recién hechas, bien rellenas de pollo cremoso con aguacate.
 cuisine: venezuelan
 category: sandwich
-picture: avocado
 vibes: [comforting, indulgent]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: La sopa griega de pollo, ligada con huevo batido y mucho limón.
 cuisine: greek
 category: soup
-picture: lemon
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Jugosas y al horno, con comino, aceitunas, huevo duro y su repulgue.
 cuisine: argentinian
 category: pastry
-picture: dumpling
 vibes: [comforting, cozy]
 effort: project
 servings: 4

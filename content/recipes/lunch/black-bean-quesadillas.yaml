@@ -6,7 +6,6 @@ description:
   es: Tortillas crujientes con frijoles al chipotle y mucho queso fundido.
 cuisine: mexican
 category: tortillas
-picture: beans
 vibes: [comforting, indulgent]
 effort: easy
 servings: 4

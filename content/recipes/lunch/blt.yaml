@@ -6,7 +6,6 @@ description:
   es: Beicon crujiente, lechuga y tomate maduro en pan dorado en la sartén.
 cuisine: american
 category: sandwich
-picture: bacon
 vibes: [indulgent, comforting]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Sopa agridulce de remolacha y repollo, color rubí, con eneldo y nata agria.
 cuisine: ukrainian
 category: soup
-picture: root-vegetable
 vibes: [cozy, light]
 effort: medium
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Calabaza y manzana caramelizadas al horno, con salvia y pipas tostadas.
 cuisine: american
 category: soup
-picture: pot-of-food
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Una ensalada tailandesa de mortero, picante, ácida, salada y dulce a la vez.
 cuisine: thai
 category: salad
-picture: carrot
 vibes: [adventurous, fresh, light]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Capas frías de papa con ají amarillo y lima, atún y aguacate.
 cuisine: peruvian
 category: salad
-picture: potato
 vibes: [adventurous, fresh]
 effort: medium
 servings: 4

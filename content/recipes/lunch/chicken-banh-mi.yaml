@@ -6,7 +6,6 @@ description:
   es: Pollo caramelizado, encurtidos, guindilla y cilantro en pan crujiente.
 cuisine: vietnamese
 category: sandwich
-picture: baguette-bread
 vibes: [adventurous, fresh]
 effort: medium
 servings: 4

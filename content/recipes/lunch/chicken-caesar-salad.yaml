@@ -6,7 +6,6 @@ description:
   es: Lechuga crujiente, pollo dorado y picatostes con salsa cremosa de anchoas.
 cuisine: american
 category: salad
-picture: green-salad
 vibes: [fresh, indulgent]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Caldo dorado, pollo tierno y fideos, para cuando el cuerpo pide mimos.
 cuisine: american
 category: soup
-picture: poultry-leg
 vibes: [comforting, cozy, light]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Masa esponjosa y pollo al chipotle, cocidos al vapor en hojas de maíz.
 cuisine: mexican
 category: dumpling
-picture: tamale
 vibes: [adventurous, comforting, cozy]
 effort: project
 servings: 6

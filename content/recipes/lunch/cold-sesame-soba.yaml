@@ -6,7 +6,6 @@ description:
   es: Fideos de trigo sarraceno fríos con pepino, rabanitos y aliño de jengibre.
 cuisine: japanese
 category: noodles
-picture: chopsticks
 vibes: [fresh]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Maíz dulce y patata en una sopa espesa con nata y beicon.
 cuisine: american
 category: soup
-picture: ear-of-corn
 vibes: [cozy, indulgent, comforting]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: El sándwich de los cafés de París, gratinado con bechamel y gruyer.
 cuisine: french
 category: sandwich
-picture: bread
 vibes: [indulgent, comforting, cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Cerdo al mojo, jamón, queso y pepinillos en un pan prensado y crujiente.
 cuisine: cuban
 category: sandwich
-picture: sandwich
 vibes: [indulgent]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Fideos, pollo y gambas en un caldo picante de coco con pasta de especias casera.
 cuisine: malaysian
 category: noodles
-picture: steaming-bowl
 vibes: [adventurous, cozy, indulgent]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: El arroz de ayer, salteado a fuego vivo con huevo, guisantes y cebolleta.
 cuisine: chinese
 category: rice
-picture: takeout-box
 vibes: [comforting]
 effort: easy
 servings: 4

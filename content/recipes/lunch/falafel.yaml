@@ -6,7 +6,6 @@ description:
   es: De garbanzos remojados, crujiente por fuera y bien verde por dentro.
 cuisine: middle-eastern
 category: pulses
-picture: falafel
 vibes: [adventurous, indulgent]
 effort: project
 servings: 4

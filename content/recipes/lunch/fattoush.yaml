@@ -6,7 +6,6 @@ description:
   es: Hortalizas crujientes y trozos de pita tostada, con la acidez del zumaque.
 cuisine: lebanese
 category: salad
-picture: cucumber
 vibes: [fresh, light]
 effort: easy
 servings: 4

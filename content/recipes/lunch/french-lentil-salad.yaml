@@ -6,7 +6,6 @@ description:
   es: Lentejas templadas con vinagreta de mostaza, apio crujiente y hierbas.
 cuisine: french
 category: salad
-picture: beans
 vibes: [light, fresh]
 effort: medium
 servings: 4

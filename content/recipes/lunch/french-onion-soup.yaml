@@ -6,7 +6,6 @@ description:
   es: Cebolla dorada sin prisa en caldo de carne, bajo una capa de queso burbujeante.
 cuisine: french
 category: soup
-picture: onion
 vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 4

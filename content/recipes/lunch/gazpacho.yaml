@@ -6,7 +6,6 @@ description:
   es: Helado, fino y sin encender el fuego, para los días de más calor.
 cuisine: spanish
 category: soup
-picture: bell-pepper
 vibes: [fresh, light]
 effort: easy
 servings: 4

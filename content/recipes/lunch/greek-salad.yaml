@@ -6,7 +6,6 @@ description:
   es: Tomate jugoso, pepino crujiente y un buen trozo de feta con orégano.
 cuisine: greek
 category: salad
-picture: olive
 vibes: [fresh]
 effort: easy
 servings: 4

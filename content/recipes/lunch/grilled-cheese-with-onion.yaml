@@ -6,7 +6,6 @@ description:
   es: Cebolla dulce y cheddar fundido bajo una costra de mantequilla.
 cuisine: american
 category: sandwich
-picture: cheese-wedge
 vibes: [comforting, indulgent]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Picante, ácido, tostado por debajo y coronado con un huevo frito.
 cuisine: korean
 category: rice
-picture: cooking
 vibes: [adventurous, cozy]
 effort: easy
 servings: 2

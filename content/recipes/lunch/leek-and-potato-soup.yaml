@@ -6,7 +6,6 @@ description:
   es: Puerros pochados en mantequilla y patata, en una crema suave que reconforta.
 cuisine: french
 category: soup
-picture: potato
 vibes: [comforting, cozy]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: El plato de cuchara de toda la vida, con su patata y su pimentón.
 cuisine: spanish
 category: stew
-picture: pot-of-food
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

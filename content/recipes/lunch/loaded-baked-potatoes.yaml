@@ -6,7 +6,6 @@ description:
   es: Piel crujiente e interior mantecoso, con cheddar, beicon y nata agria.
 cuisine: american
 category: vegetables
-picture: potato
 vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4

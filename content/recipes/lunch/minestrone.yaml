@@ -6,7 +6,6 @@ description:
   es: Una olla bien cargada de verduras, alubias y pasta menuda.
 cuisine: italian
 category: soup
-picture: pot-of-food
 vibes: [cozy, light, comforting]
 effort: medium
 servings: 6

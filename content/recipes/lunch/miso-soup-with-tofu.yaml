@@ -6,7 +6,6 @@ description:
   es: Un caldo delicado de kombu y shiitake, con tofu sedoso y hojas verdes.
 cuisine: japanese
 category: soup
-picture: steaming-bowl
 vibes: [light, cozy]
 effort: easy
 servings: 4

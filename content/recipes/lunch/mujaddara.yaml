@@ -6,7 +6,6 @@ description:
   es: Lentejas y arroz al comino bajo una montaña de cebolla bien tostada.
 cuisine: lebanese
 category: pulses
-picture: onion
 vibes: [comforting, cozy]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: La gruesa torta de repollo y beicon de Osaka, con salsa y copos de bonito.
 cuisine: japanese
 category: pancakes
-picture: flatbread
 vibes: [adventurous, indulgent]
 effort: medium
 servings: 2

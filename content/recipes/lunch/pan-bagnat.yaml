@@ -6,7 +6,6 @@ description:
   es: El bocadillo de Niza, bañado en aceite y repleto de atún y hortalizas.
 cuisine: french
 category: sandwich
-picture: baguette-bread
 vibes: [fresh]
 effort: easy
 servings: 4

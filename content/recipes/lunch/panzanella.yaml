@@ -6,7 +6,6 @@ description:
   es: Pan tostado que se empapa de jugo de tomate, aceite de oliva y albahaca.
 cuisine: italian
 category: salad
-picture: bread
 vibes: [fresh]
 effort: easy
 servings: 4

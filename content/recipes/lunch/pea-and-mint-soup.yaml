@@ -6,7 +6,6 @@ description:
   es: De un verde intenso y apenas cocida, tan rica fría como caliente.
 cuisine: british
 category: soup
-picture: pea-pod
 vibes: [light, fresh]
 effort: easy
 servings: 4

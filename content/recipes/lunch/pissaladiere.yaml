@@ -6,12 +6,10 @@ description:
   es: Una capa gruesa de cebolla confitada sobre masa de pan, con anchoas y aceitunas.
 cuisine: french
 category: pizza
-picture: olive
 vibes: [adventurous, cozy]
 effort: project
 servings: 6
 minutes: {active: 45, total: 145}
-pan: true
 ingredients:
   - {item: flour, amount: 300 g}
   - {item: yeast, amount: 1 tsp}

@@ -6,7 +6,6 @@ description:
   es: Empanadillas plegadas a mano, tostadas por abajo y tiernas por arriba.
 cuisine: japanese
 category: dumpling
-picture: dumpling
 vibes: [adventurous, comforting]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Empanadillas polacas hervidas, con cebolla dorada en mantequilla y nata agria.
 cuisine: polish
 category: dumpling
-picture: dumpling
 vibes: [comforting, cozy, indulgent]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pollo y maíz pozolero en un caldo verde de tomatillo y pipas de calabaza.
 cuisine: mexican
 category: soup
-picture: pot-of-food
 vibes: [cozy, adventurous]
 effort: project
 servings: 6

@@ -6,12 +6,10 @@ description:
   es: Beicon ahumado y una crema suave de huevo y nata sobre masa quebrada casera.
 cuisine: french
 category: pie
-picture: pie
 vibes: [indulgent, comforting]
 effort: project
 servings: 6
 minutes: {active: 35, total: 165}
-pan: true
 ingredients:
   - {item: flour, amount: 200 g}
   - {item: salt, amount: 3/4 tsp}

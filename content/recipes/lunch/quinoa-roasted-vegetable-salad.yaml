@@ -6,7 +6,6 @@ description:
   es: Más verdura que grano, con rúcula, menta y mucho limón.
 cuisine: international
 category: salad
-picture: eggplant
 vibes: [light]
 effort: medium
 servings: 4

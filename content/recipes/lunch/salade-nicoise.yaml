@@ -6,7 +6,6 @@ description:
   es: La versión de bistró, con atún, huevo, judías verdes y patatas nuevas.
 cuisine: french
 category: salad
-picture: green-salad
 vibes: [fresh]
 effort: medium
 servings: 4

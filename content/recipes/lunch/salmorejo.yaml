@@ -6,7 +6,6 @@ description:
   es: Frío, espeso y untuoso, con su jamón y su huevo duro.
 cuisine: spanish
 category: soup
-picture: tomato
 vibes: [fresh, comforting]
 effort: easy
 servings: 4

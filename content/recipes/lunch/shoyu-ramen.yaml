@@ -6,7 +6,6 @@ description:
   es: Caldo claro de pollo hecho en casa, con panceta glaseada y huevo marinado.
 cuisine: japanese
 category: noodles
-picture: steaming-bowl
 vibes: [cozy, adventurous, comforting]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Gambas recién cocidas y marinadas en lima, con tomate, pepino y chile.
 cuisine: mexican
 category: fish
-picture: lime
 vibes: [fresh, light]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Tallarines al wok con tamarindo, salsa de pescado, guindilla y cacahuetes.
 cuisine: thai
 category: noodles
-picture: shrimp
 vibes: [adventurous]
 effort: easy
 servings: 2

@@ -6,7 +6,6 @@ description:
   es: Un relleno cremoso con limón, eneldo y un punto crujiente.
 cuisine: american
 category: sandwich
-picture: sandwich
 vibes: [fresh, comforting]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pan de ayer, ajo, pimentón y hebras de huevo, como en Castilla.
 cuisine: spanish
 category: soup
-picture: garlic
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Caldo de tomate tatemado y chile ancho sobre tiras de tortilla crujientes.
 cuisine: mexican
 category: soup
-picture: hot-pepper
 vibes: [cozy, adventurous]
 effort: medium
 servings: 4

@@ -6,12 +6,10 @@ description:
   es: Espinacas, feta y eneldo entre capas crujientes de pasta filo con mantequilla.
 cuisine: greek
 category: pie
-picture: pie
 vibes: [indulgent, cozy]
 effort: project
 servings: 6
 minutes: {active: 40, total: 95}
-pan: true
 ingredients:
   - {item: spinach, amount: 750 g, prep: frozen}
   - {item: olive-oil, amount: 2 tbsp}

@@ -6,7 +6,6 @@ description:
   es: Hierbas, tofu y verduras crujientes en papel de arroz translúcido.
 cuisine: vietnamese
 category: vegetables
-picture: leafy-green
 vibes: [fresh, light, adventurous]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Una montaña de perejil y menta con limón, para comer en hojas de lechuga.
 cuisine: lebanese
 category: salad
-picture: herb
 vibes: [fresh, light]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Suave, dulce y humeante, con las latas que ya tienes en casa.
 cuisine: international
 category: soup
-picture: tomato
 vibes: [cozy, comforting, light]
 effort: easy
 servings: 4

@@ -6,12 +6,10 @@ description:
   es: Jugosa y con cebolla, con la patata confitada sin prisa en aceite de oliva.
 cuisine: spanish
 category: eggs
-picture: egg
 vibes: [comforting]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 60}
-pan: true
 ingredients:
   - {item: olive-oil, amount: 360 ml}
   - {item: potato, amount: 700 g, prep: peeled-sliced}

@@ -6,7 +6,6 @@ description:
   es: Atún con mayonesa y tomate sobre pan tostado, bajo un manto de cheddar.
 cuisine: american
 category: sandwich
-picture: fish
 vibes: [comforting, indulgent]
 effort: easy
 servings: 2

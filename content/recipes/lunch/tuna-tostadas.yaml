@@ -6,7 +6,6 @@ description:
   es: Tortillas tostadas al horno con atún a la lima, jalapeño y aguacate.
 cuisine: mexican
 category: tortillas
-picture: taco
 vibes: [fresh, light]
 effort: easy
 servings: 4

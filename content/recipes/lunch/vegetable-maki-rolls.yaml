@@ -6,7 +6,6 @@ description:
   es: Arroz avinagrado enrollado con pepino crujiente, zanahoria y aguacate.
 cuisine: japanese
 category: rice
-picture: sushi
 vibes: [fresh, light, adventurous]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Tostas de queso fundente con miel sobre lechugas, manzana y nueces.
 cuisine: french
 category: salad
-picture: green-salad
 vibes: [indulgent, fresh]
 effort: easy
 servings: 4

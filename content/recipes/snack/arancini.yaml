@@ -6,7 +6,6 @@ description:
   es: Bolas de arroz sicilianas, doradas, con corazón de mozzarella fundida.
 cuisine: italian
 category: rice
-picture: falafel
 vibes: [indulgent, comforting]
 effort: project
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Berenjenas quemadas a propósito, para una crema de intenso sabor ahumado.
 cuisine: lebanese
 category: dip
-picture: eggplant
 vibes: [adventurous]
 effort: medium
 servings: 4

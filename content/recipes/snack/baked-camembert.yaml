@@ -6,7 +6,6 @@ description:
   es: Un queso entero fundido, con tomillo y nueces, para mojar tostaditas.
 cuisine: french
 category: dip
-picture: fondue
 vibes: [indulgent, cozy, comforting]
 effort: easy
 servings: 4

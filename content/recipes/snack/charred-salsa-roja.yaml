@@ -6,7 +6,6 @@ description:
   es: Tomates tatemados, avivados con cebolla cruda, cilantro y lima.
 cuisine: mexican
 category: dip
-picture: hot-pepper
 vibes: [fresh, light]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Un flan salado japonés, tembloroso, de huevo y dashi, cocido al vapor en taza.
 cuisine: japanese
 category: eggs
-picture: teacup-without-handle
 vibes: [light, adventurous, cozy]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Altos, esponjosos y con costra de cheddar, para abrir y untar en caliente.
 cuisine: british
 category: bread
-picture: butter
 vibes: [cozy, comforting]
 effort: medium
 servings: 8

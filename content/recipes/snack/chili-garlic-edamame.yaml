@@ -6,7 +6,6 @@ description:
   es: Vainas humeantes con un glaseado picante de soja, para chuparse los dedos.
 cuisine: japanese
 category: nibbles
-picture: pea-pod
 vibes: [light, cozy]
 effort: easy
 servings: 4

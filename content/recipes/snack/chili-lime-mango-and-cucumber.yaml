@@ -6,7 +6,6 @@ description:
   es: Bastones bien fríos, dulces, ácidos, salados y picantes a la vez.
 cuisine: mexican
 category: fruit
-picture: mango
 vibes: [fresh, light, adventurous]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Miga tierna y mantecosa bajo una costra crujiente de azúcar y canela.
 cuisine: american
 category: bread
-picture: bread
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Para comer a puñados recién hechos, con comino y pimentón ahumado.
 cuisine: middle-eastern
 category: nibbles
-picture: beans
 vibes: [light, cozy]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Bocados blanditos y sin horno, de dátil, cacao y crema de cacahuete.
 cuisine: international
 category: sweets
-picture: coconut
 vibes: [comforting]
 effort: easy
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Vasitos de maíz tostado con mayonesa, queso, chile y lima, como en la calle.
 cuisine: mexican
 category: vegetables
-picture: ear-of-corn
 vibes: [indulgent, adventurous, comforting]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Llegan chisporroteando a la mesa, con pan para no dejar ni gota.
 cuisine: spanish
 category: fish
-picture: shrimp
 vibes: [indulgent, cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Los bocaditos de queso de Borgoña, crujientes, huecos y recién horneados.
 cuisine: french
 category: pastry
-picture: cheese-wedge
 vibes: [indulgent, cozy]
 effort: medium
 servings: 8

@@ -6,7 +6,6 @@ description:
   es: Aguacate con tropezones, lima y jalapeño, para no soltar los totopos.
 cuisine: mexican
 category: dip
-picture: avocado
 vibes: [fresh]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Rebozado fino y una bechamel cremosísima, cargada de jamón.
 cuisine: spanish
 category: nibbles
-picture: falafel
 vibes: [indulgent, comforting]
 effort: project
 servings: 6

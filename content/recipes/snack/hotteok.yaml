@@ -6,7 +6,6 @@ description:
   es: Tortitas callejeras del invierno coreano, rellenas de azúcar fundido y nueces.
 cuisine: korean
 category: pancakes
-picture: pancakes
 vibes: [cozy, indulgent, adventurous]
 effort: project
 servings: 4

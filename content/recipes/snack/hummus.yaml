@@ -6,7 +6,6 @@ description:
   es: Garbanzos muy tiernos, batidos con tahini hasta quedar como la seda.
 cuisine: lebanese
 category: dip
-picture: flatbread
 vibes: [comforting]
 effort: easy
 servings: 6

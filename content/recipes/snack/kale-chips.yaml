@@ -6,7 +6,6 @@ description:
   es: Hojas ligerísimas que se quiebran al morder, con ajo y un toque de limón.
 cuisine: american
 category: nibbles
-picture: leafy-green
 vibes: [light]
 effort: easy
 servings: 4

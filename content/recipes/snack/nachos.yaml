@@ -6,7 +6,6 @@ description:
   es: Capas de totopos, frijoles y queso fundido, para comer de la bandeja.
 cuisine: mexican
 category: tortillas
-picture: cheese-wedge
 vibes: [indulgent, comforting]
 effort: easy
 servings: 4

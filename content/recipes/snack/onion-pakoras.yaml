@@ -6,7 +6,6 @@ description:
   es: Marañas de cebolla rebozadas y especiadas, la merienda india de los días de lluvia.
 cuisine: indian
 category: nibbles
-picture: onion
 vibes: [cozy, indulgent, adventurous]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Piel crujiente, salsa picante con mantequilla y crema de queso azul para mojar.
 cuisine: american
 category: poultry
-picture: poultry-leg
 vibes: [indulgent]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Panecillos de almidón de yuca, de corteza fina y miga elástica.
 cuisine: brazilian
 category: bread
-picture: bread
 vibes: [comforting, cozy, indulgent]
 effort: medium
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Tiernas por dentro, crujientes por fuera y con salsa de pimentón a la madrileña.
 cuisine: spanish
 category: vegetables
-picture: potato
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4

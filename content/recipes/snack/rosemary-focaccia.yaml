@@ -6,12 +6,10 @@ description:
   es: Aireada, con hoyuelos llenos de aceite de oliva y sin necesidad de amasar.
 cuisine: italian
 category: bread
-picture: flatbread
 vibes: [cozy, comforting]
 effort: project
 servings: 8
 minutes: {active: 25, total: 230}
-pan: true
 ingredients:
   - {item: bread-flour, amount: 500 g}
   - {item: yeast, amount: 1 1/2 tsp}

@@ -6,7 +6,6 @@ description:
   es: Glaseados con sirope de arce, con un punto picante y recién salidos del horno.
 cuisine: american
 category: nibbles
-picture: chestnut
 vibes: [cozy]
 effort: easy
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Masa escaldada y enroscada, que se abre en capas crujientes y elásticas.
 cuisine: chinese
 category: pancakes
-picture: flatbread
 vibes: [adventurous, comforting]
 effort: project
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Pepino frío, roto a golpes para que se empape de ajo, vinagre y guindilla.
 cuisine: chinese
 category: salad
-picture: cucumber
 vibes: [fresh, light, adventurous]
 effort: easy
 servings: 4

@@ -6,12 +6,10 @@ description:
   es: Una torta fina de garbanzo, tostada, con mucha pimienta y recién hecha.
 cuisine: french
 category: pancakes
-picture: flatbread
 vibes: [cozy]
 effort: medium
 servings: 4
 minutes: {active: 10, total: 55}
-pan: true
 ingredients:
   - {item: chickpea-flour, amount: 100 g}
   - {item: salt, amount: 1/2 tsp}

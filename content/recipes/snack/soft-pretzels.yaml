@@ -6,7 +6,6 @@ description:
   es: Lazos de color caoba, tiernos y salados, escaldados antes de hornear.
 cuisine: german
 category: bread
-picture: pretzel
 vibes: [cozy, comforting]
 effort: project
 servings: 8

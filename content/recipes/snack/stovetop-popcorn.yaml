@@ -6,7 +6,6 @@ description:
   es: Un bol enorme y calentito, listo antes de que empiece la película.
 cuisine: american
 category: nibbles
-picture: popcorn
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Un paté provenzal oscuro e intenso, de aceitunas, alcaparras y anchoas.
 cuisine: french
 category: dip
-picture: olive
 vibes: [adventurous]
 effort: easy
 servings: 4

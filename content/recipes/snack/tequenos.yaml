@@ -6,7 +6,6 @@ description:
   es: Palitos de queso envueltos en masa; en Venezuela no hay fiesta sin ellos.
 cuisine: venezuelan
 category: pastry
-picture: cheese-wedge
 vibes: [indulgent, comforting]
 effort: project
 servings: 6

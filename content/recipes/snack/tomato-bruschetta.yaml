@@ -6,7 +6,6 @@ description:
   es: Tomate jugoso y albahaca sobre pan tostado frotado con ajo.
 cuisine: italian
 category: bread
-picture: tomato
 vibes: [fresh]
 effort: easy
 servings: 4

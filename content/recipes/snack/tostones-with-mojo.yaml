@@ -6,7 +6,6 @@ description:
   es: Plátano verde frito, aplastado y vuelto a freír, con un mojo de ajo y cítricos.
 cuisine: cuban
 category: nibbles
-picture: banana
 vibes: [adventurous, indulgent]
 effort: medium
 servings: 4

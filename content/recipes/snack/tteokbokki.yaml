@@ -6,7 +6,6 @@ description:
   es: Pastelitos de arroz coreanos, elásticos, en una salsa roja dulce y picante.
 cuisine: korean
 category: rice
-picture: oden
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Triángulos de arroz tierno con corazón de atún cremoso y nori crujiente.
 cuisine: japanese
 category: rice
-picture: rice-ball
 vibes: [comforting]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Yogur frío con pepino, ajo y eneldo, y verduras crudas para mojar.
 cuisine: greek
 category: dip
-picture: carrot
 vibes: [fresh, light]
 effort: medium
 servings: 4

@@ -6,7 +6,6 @@ description:
   es: Conos de masa crujiente, plegados a mano, con patata especiada y guisantes.
 cuisine: indian
 category: pastry
-picture: dumpling
 vibes: [cozy, adventurous, indulgent]
 effort: project
 servings: 6

@@ -6,7 +6,6 @@ description:
   es: Verdes de tanto eneldo, menta y perejil, con yogur al limón.
 cuisine: turkish
 category: vegetables
-picture: herb
 vibes: [fresh]
 effort: medium
 servings: 4

@@ -4,6 +4,7 @@ export const UNSCALED_AMOUNTS = [
   'pinch',
   'to taste',
   'to serve',
+  'to cover',
   'for frying',
   'for greasing',
   'for dusting',

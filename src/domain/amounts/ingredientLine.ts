@@ -14,6 +14,8 @@ export {isCatalogAmount, UNSCALED_AMOUNTS} from './catalogAmount';
 export interface IngredientLine extends Measure {
   recipeId: string;
   order: number;
+  /** Null where the lexicon does not know an online recipe's ingredient. */
+  lexiconId: string | null;
   /** The display name, in the line's language. */
   name: string;
   source: 'catalog' | 'online';
@@ -45,13 +47,14 @@ interface OnlineLineInput extends LineInput {
   entry: LexiconEntry | undefined;
 }
 
-type Traits = Pick<IngredientLine, 'elides' | 'gramsPerCup' | 'poured' | 'isEgg'>;
+type Traits = Pick<IngredientLine, 'lexiconId' | 'elides' | 'gramsPerCup' | 'poured' | 'isEgg'>;
 
 const traitsOf = (entry: LexiconEntry | undefined, isDrink: boolean): Traits => ({
+  lexiconId: entry?.id ?? null,
   elides: entry?.elides ?? false,
   gramsPerCup: entry?.gramsPerCup ?? null,
   poured: isDrink && (!entry || entry.liquid === true),
-  isEgg: entry?.name.en.one === 'egg',
+  isEgg: entry?.id === 'egg',
 });
 
 export const catalogLine = (input: CatalogLineInput): IngredientLine => {

@@ -38,7 +38,7 @@ describeWithSharedData('published records', () => {
       ),
       ...recipe.steps.map((step) =>
         spokenText(
-          stepSpans(recipe, step, units)
+          stepSpans(recipe, showTemperatures(step.text, 'en', units))
             .map(({text}) => text)
             .join(''),
           'en',

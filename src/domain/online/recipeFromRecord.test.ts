@@ -1,7 +1,6 @@
 import type {IngredientKind, LexiconEntry} from '../ingredients/types';
 import type {MealType} from '../recipes/tags';
 import type {Recipe} from '../recipes/types';
-import {ONLINE_PICTURES} from './pictures';
 import {recipeFromRecord} from './recipeFromRecord';
 import type {OnlineRecord} from './record';
 
@@ -123,12 +122,6 @@ test.each([
   ['/a.jpg', false],
 ])('the image %s is allowed: %s', (image, isAllowed) => {
   expect(read({image}).imageUri).toBe(isAllowed ? image : null);
-});
-
-test('the picture comes from the category, then the tags', () => {
-  expect(read({category: 'Pasta', tags: ['Soup']}).picture).toBe('spaghetti');
-  expect(ONLINE_PICTURES).toContain(read({category: 'Side', tags: ['Soup']}).picture);
-  expect(read({category: 'Side'}).picture).toBeNull();
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import {dietsOf} from '../ingredients/diets';
+import {foodGroupsOf} from '../ingredients/foodGroups';
 import type {LexiconEntry} from '../ingredients/types';
 import type {Language} from '../language';
 import type {MealType} from '../recipes/tags';
@@ -8,7 +9,6 @@ import {cuisineOf} from './cuisine';
 import {isDrink} from './drinks';
 import {effortOf} from './effort';
 import {allowedImageUri} from './imageUri';
-import {pictureOf} from './pictures';
 import type {OnlineRecord} from './record';
 import {shortTitleOf} from './shortTitle';
 import {vibesOf} from './vibes';
@@ -31,6 +31,8 @@ export const summaryFromRecord = (
   {mealTypes, lookUp, imageOrigins, language = 'en'}: SummaryOptions,
 ): RecipeSummary => {
   const cuisine = cuisineOf(record);
+  const entries = record.ingredients.map(({name}) => lookUp(name));
+  const known = entries.filter((entry) => entry !== undefined);
   return {
     id: onlineRecipeId(record),
     source: 'online',
@@ -40,8 +42,11 @@ export const summaryFromRecord = (
     cuisine,
     vibes: vibesOf(record, cuisine, isDrink(record, mealTypes)),
     effort: effortOf(record.ingredients.length, splitSteps(record.instructions, language).length),
-    diets: dietsOf(record.ingredients.map(({name}) => lookUp(name)?.kind)),
-    picture: pictureOf(record),
+    diets: dietsOf(entries.map((entry) => entry?.kind)),
+    ingredientIds: [...new Set(known.map(({id}) => id))],
+    allIngredientsKnown: known.length === entries.length,
+    contains: foodGroupsOf(known),
+    needs: null,
     imageUri: allowedImageUri(record.image, imageOrigins),
     totalMinutes: null,
   };

@@ -1,14 +1,15 @@
 import type {Measure} from '../amounts/types';
 import type {Inflected} from '../ingredients/types';
 import type {Translated} from '../language';
-import type {MealType} from './tags';
+import type {Pan, SmallestBatch} from './batch';
+import type {Equipment} from './tags';
 import type {IngredientShare, RecipeSummary} from './types';
 
 export interface CatalogIndexEntry extends Pick<
   RecipeSummary,
-  'id' | 'vibes' | 'effort' | 'diets' | 'picture'
+  'id' | 'mealTypes' | 'vibes' | 'effort' | 'diets' | 'ingredientIds' | 'contains'
 > {
-  mealType: MealType;
+  needs: Equipment[];
   cuisine: string;
   totalMinutes: number;
   title: Translated;
@@ -22,6 +23,10 @@ export interface CatalogIngredient {
   amount: Measure['rawMeasure'];
   /** The preparation, already agreeing with the ingredient's gender. */
   prep?: Translated<Inflected>;
+  /** The preparation is a plain state, such as lukewarm, which takes no comma before it. */
+  prepIsState?: true;
+  /** It is cooked or served whole here, as a poached egg is. */
+  whole?: true;
 }
 
 export interface CatalogStep {
@@ -35,7 +40,9 @@ export interface CatalogBody {
   description: Translated;
   activeMinutes: number;
   baseServings: number;
-  dependsOnPan: boolean;
+  ahead?: Translated;
+  smallest?: SmallestBatch;
+  pan?: Pan;
   ingredients: CatalogIngredient[];
   steps: CatalogStep[];
 }

@@ -15,7 +15,7 @@ interface Parts {
 
 export const recipeFromCatalog = ({entry, body, lexicon, language}: Parts): Recipe => {
   const recipeId = entry.id;
-  const isDrink = entry.mealType === 'drink';
+  const isDrink = entry.mealTypes[0] === 'drink';
   return {
     ...summaryFromCatalog(entry, language),
     sourceId: recipeId,
@@ -25,7 +25,9 @@ export const recipeFromCatalog = ({entry, body, lexicon, language}: Parts): Reci
     activeMinutes: body.activeMinutes,
     baseServings: body.baseServings,
     servingsEstimated: false,
-    dependsOnPan: body.dependsOnPan,
+    ahead: body.ahead?.[language] ?? null,
+    smallest: body.smallest ?? null,
+    pan: body.pan ?? null,
     fetchedAt: null,
     ingredients: body.ingredients.map((ingredient, order) => {
       const known = lexicon[ingredient.item];

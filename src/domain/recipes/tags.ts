@@ -10,6 +10,39 @@ export type Effort = (typeof EFFORTS)[number];
 export const DIETS = ['pescatarian', 'vegetarian', 'vegan'] as const;
 export type Diet = (typeof DIETS)[number];
 
+export const FOOD_GROUPS = [
+  'pork',
+  'beef',
+  'lamb',
+  'poultry',
+  'fish',
+  'shellfish',
+  'egg',
+  'dairy',
+  'gluten',
+  'peanut',
+  'tree-nut',
+  'sesame',
+  'soy',
+  'mushroom',
+  'alcohol',
+  'chili',
+] as const;
+export type FoodGroup = (typeof FOOD_GROUPS)[number];
+
+export const EQUIPMENT = [
+  'oven',
+  'blender',
+  'mixer',
+  'microwave',
+  'deep-frying',
+  'waffle-iron',
+  'rice-cooker',
+  'coffee-maker',
+  'madeleine-pan',
+] as const;
+export type Equipment = (typeof EQUIPMENT)[number];
+
 export const CATEGORIES = [
   'bread',
   'cake',

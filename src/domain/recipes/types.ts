@@ -1,6 +1,7 @@
 import type {IngredientLine} from '../amounts/ingredientLine';
 import type {Language} from '../language';
-import type {Diet, Effort, MealType, Vibe} from './tags';
+import type {Pan, SmallestBatch} from './batch';
+import type {Diet, Effort, Equipment, FoodGroup, MealType, Vibe} from './tags';
 
 /** What Home and the wheel need to know, without reading the recipe's body. */
 export interface RecipeSummary {
@@ -9,15 +10,20 @@ export interface RecipeSummary {
   title: string;
   /** Fits a slice of the wheel. */
   shortTitle: string;
-  /** An online recipe is a candidate for each meal type that it was served for. */
+  /** It is a candidate for each. The first is its own. */
   mealTypes: MealType[];
   /** One of `CUISINES`, or an online record's own word. */
   cuisine: string | null;
   vibes: Vibe[];
   effort: Effort;
   diets: Diet[];
-  /** The name of a bundled picture. */
-  picture: string | null;
+  /** The lexicon ids of the ingredients that the lexicon knows. */
+  ingredientIds: string[];
+  /** False where an online recipe names an ingredient that the lexicon lacks. */
+  allIngredientsKnown: boolean;
+  contains: FoodGroup[];
+  /** Null where the recipe does not say. */
+  needs: Equipment[] | null;
   imageUri: string | null;
   totalMinutes: number | null;
 }
@@ -50,8 +56,10 @@ export interface Recipe extends RecipeSummary {
   activeMinutes: number | null;
   baseServings: number;
   servingsEstimated: boolean;
-  /** The pan size and the times hold only for the base servings. */
-  dependsOnPan: boolean;
+  /** What must have been made beforehand, such as cold rice. */
+  ahead: string | null;
+  smallest: SmallestBatch | null;
+  pan: Pan | null;
   ingredients: IngredientLine[];
   steps: Step[];
   /** Epoch milliseconds, or null for the catalog. */

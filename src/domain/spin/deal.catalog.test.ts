@@ -11,7 +11,7 @@ const dealFor = (picks, diet) => dealFrom(eligibleRecipes(catalog, picks.mealTyp
 describe.each([null, ...DIETS])('with the diet %s', (diet) => {
   test.each(MEAL_TYPES)('all 18 picks for %s give the right wheel and notice', (mealType) => {
     const allowed = catalog.filter(
-      ({mealTypes, diets}) => mealTypes[0] === mealType && [null, ...diets].includes(diet),
+      ({mealTypes, diets}) => mealTypes.includes(mealType) && [null, ...diets].includes(diet),
     );
     for (const [vibe, effort] of VIBES.flatMap((one) => EFFORTS.map((other) => [one, other]))) {
       const inVibe = allowed.filter(({vibes}) => vibes.includes(vibe));

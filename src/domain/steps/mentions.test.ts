@@ -1,6 +1,7 @@
 import {onlineLine, type IngredientLine} from '../amounts/ingredientLine';
 import type {Language} from '../language';
 import {findMentions} from './mentions';
+import {showTemperatures} from './showTemperatures';
 import {stepSpans} from './stepSpans';
 
 const linesOf = (names: string): IngredientLine[] =>
@@ -84,7 +85,7 @@ test.each<[name: string, language: Language, names: string, text: string, found:
 test('a step is cut into highlights that join to the shown text', () => {
   const recipe = {ingredients: linesOf('red onion, white onion'), language: 'en'} as const;
   const step = {text: 'Roast the onions at 200 °C (400 °F) for 20–25 minutes'};
-  expect(stepSpans(recipe, step, 'us')).toEqual([
+  expect(stepSpans(recipe, showTemperatures(step.text, 'en', 'us'))).toEqual([
     {text: 'Roast the ', kind: 'plain'},
     {text: 'onions', kind: 'ingredient'},
     {text: ' at ', kind: 'plain'},

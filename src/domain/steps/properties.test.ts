@@ -53,7 +53,10 @@ test('spans join to the shown text, which can be spoken', () => {
         entry: undefined,
         isDrink: false,
       });
-      const spans = stepSpans({ingredients: [line], language: lang}, {text}, system);
+      const spans = stepSpans(
+        {ingredients: [line], language: lang},
+        showTemperatures(text, lang, system),
+      );
       const shown = showTemperatures(text, lang, system);
       expect(spans.map((span) => span.text).join('')).toBe(shown);
       expect(spokenText(shown, lang)).not.toMatch(/NaN|undefined|Infinity/);

@@ -1,10 +1,8 @@
-import type {UnitSystem} from '../amounts/types';
-import type {Recipe, Step} from '../recipes/types';
+import type {Recipe} from '../recipes/types';
 import {findDurations} from './durations';
 import {inTextOrder} from './edits';
 import {findHeatReadings} from './heatReadings';
 import {findMentions} from './mentions';
-import {showTemperatures} from './showTemperatures';
 import type {TextRange} from './tokens';
 
 interface StepSpan {
@@ -20,10 +18,8 @@ const marked = (
 /** A step as it is shown, cut into the pieces that are highlighted and those between them. */
 export const stepSpans = (
   {ingredients, language}: Pick<Recipe, 'ingredients' | 'language'>,
-  step: Pick<Step, 'text'>,
-  units: UnitSystem,
+  shown: string,
 ): StepSpan[] => {
-  const shown = showTemperatures(step.text, language, units);
   const highlights = inTextOrder([
     ...marked(findDurations(shown, language), 'time'),
     ...marked(findHeatReadings(shown, language), 'temperature'),

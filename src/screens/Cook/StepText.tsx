@@ -3,6 +3,7 @@ import {StyleSheet, Text as Span} from 'react-native';
 
 import {Text} from '../../components/Text';
 import type {UnitSystem} from '../../domain/amounts/types';
+import {shownStep} from '../../domain/cooking/shownStep';
 import type {Recipe, Step} from '../../domain/recipes/types';
 import {stepSpans} from '../../domain/steps/stepSpans';
 import {layout} from '../../styles/layout';
@@ -32,14 +33,15 @@ export const StepText = memo(function StepText({
       accessibilityLanguage={recipe.language}
       style={styles.text}
     >
-      {stepSpans(recipe, step, units).map(({text, kind}, index) =>
-        kind === 'plain' ? (
-          text
-        ) : (
-          <Span key={index} style={[layout.bold, highlights[kind]]}>
-            {text}
-          </Span>
-        ),
+      {stepSpans(recipe, shownStep(recipe, step, {servings: recipe.baseServings, units}).text).map(
+        ({text, kind}, index) =>
+          kind === 'plain' ? (
+            text
+          ) : (
+            <Span key={index} style={[layout.bold, highlights[kind]]}>
+              {text}
+            </Span>
+          ),
       )}
     </Text>
   );

@@ -49,9 +49,7 @@ export const Ingredients = ({recipe, firstServings, onServings}: Props): ReactEl
           <IngredientRow key={order} amount={amount} rest={rest} hint={hint} />
         ))}
       </View>
-      {recipe.dependsOnPan && servings !== recipe.baseServings && (
-        <Notice text={t('recipe.pan', base)} />
-      )}
+      {recipe.pan && servings !== recipe.baseServings && <Notice text={t('recipe.pan', base)} />}
     </Card>
   );
 };
