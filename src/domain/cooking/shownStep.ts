@@ -1,12 +1,58 @@
+import {holdsAmount} from '../amounts/holdsAmount';
+import type {UnitSystem} from '../amounts/types';
+import {type Pan, pansFor} from '../recipes/batch';
 import type {Recipe, Step} from '../recipes/types';
+import {showLengths, wordPanSize} from '../steps/showLengths';
 import {showTemperatures} from '../steps/showTemperatures';
 import type {Portioning} from './scaledLines';
 
+export type StepNote =
+  /** The food no longer fits one pan. */
+  | {kind: 'severalPans'; count: number}
+  /** The times are for the recipe's own servings in its own pan. */
+  | {kind: 'goByCue'; servings: number; cm: Pan['cm']; units: UnitSystem}
+  /** The text holds amounts, which are not scaled. */
+  | {kind: 'writtenFor'; servings: number};
+
 export interface ShownStep {
   text: string;
+  notes: StepNote[];
 }
 
+const namesPan = ({text}: Step): boolean => text.includes('{pan}');
+
+/** A tin is lined long before it goes in the oven, and it is the time there that changes. */
+const longestInPan = ({steps}: Recipe): Step | undefined =>
+  steps
+    .slice(steps.findIndex(namesPan))
+    .filter(({text, englishText = text}) => /\b(?:bake|roast|cook|simmer)\b/i.test(englishText))
+    .sort((left, right) => (right.durationSec ?? 0) - (left.durationSec ?? 0))[0];
+
+const panNotes = (recipe: Recipe, step: Step, {servings, units}: Portioning): StepNote[] => {
+  const {pan, baseServings} = recipe;
+  if (!pan || servings === baseServings) return [];
+  const {count, cm} = pansFor(pan, servings / baseServings);
+  const notes: StepNote[] = [];
+  if (count > 1 && namesPan(step)) notes.push({kind: 'severalPans', count});
+  const cooksAsWritten = cm === pan.cm && count * baseServings === servings;
+  if (!cooksAsWritten && (namesPan(step) || step.order === longestInPan(recipe)?.order)) {
+    notes.push({kind: 'goByCue', servings: baseServings, cm: pan.cm, units});
+  }
+  return notes;
+};
+
 /** A step as the recipe page, cook mode and speech give it, for these servings and units. */
-export const shownStep = (recipe: Recipe, step: Step, {units}: Portioning): ShownStep => ({
-  text: showTemperatures(step.text, recipe.language, units),
-});
+export const shownStep = (recipe: Recipe, step: Step, portioning: Portioning): ShownStep => {
+  const {language, baseServings, pan} = recipe;
+  const {servings, units} = portioning;
+  const text = showTemperatures(step.text, language, units);
+  if (recipe.source === 'online') {
+    const isUnscaled = servings !== baseServings && holdsAmount(step.text, language);
+    return {text, notes: isUnscaled ? [{kind: 'writtenFor', servings: baseServings}] : []};
+  }
+  const panSize = pan ? wordPanSize(pansFor(pan, servings / baseServings).cm, language, units) : '';
+  return {
+    text: showLengths(text, language, units, panSize),
+    notes: panNotes(recipe, step, portioning),
+  };
+};

@@ -38,6 +38,7 @@ export const recipeFromCatalog = ({entry, body, lexicon, language}: Parts): Reci
       recipeId,
       order,
       text: text[language],
+      englishText: text.en,
       // Read on demand: opening a recipe should not pay for the duration reader.
       get durationSec() {
         return findDurations(text[language], language)[0]?.seconds ?? null;

@@ -33,12 +33,16 @@ export interface IngredientShare {
   order: number;
   /** The part of the line that this step takes: 1 for all of it. */
   share: number;
+  /** The step takes an unknown part of the line, so what is shown is the recipe's total. */
+  isTotal?: boolean;
 }
 
 export interface Step {
   recipeId: string;
   order: number;
   text: string;
+  /** Given where `text` may be a translation. */
+  englishText?: string;
   /** The first duration in the text. */
   durationSec: number | null;
   /** One name for each duration in the text, or none for an online recipe. */
