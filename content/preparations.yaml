@@ -24,7 +24,7 @@ bite-size: {en: cut into bite-size pieces, fr: en petits morceaux, es: en trozos
 cubed: {en: cubed, fr: en cubes, es: en dados}
 in-wedges: {en: cut into wedges, fr: en quartiers, es: en gajos}
 in-florets: {en: cut into florets, fr: en fleurettes, es: en ramilletes}
-in-lardons: {en: cut into small strips, fr: en lardons, es: en tiritas}
+in-lardons: {en: cut into small strips, fr: 'coupé{|e}{s} en lardons', es: en tiritas, state: true}
 halved: {en: halved, fr: 'coupé{|e}{s} en deux', es: 'partid{o|a}{s} por la mitad'}
 quartered: {en: quartered, fr: 'coupé{|e}{s} en quatre', es: en cuartos}
 shredded: {en: finely shredded, fr: en fines lanières, es: en juliana fina}
@@ -35,9 +35,9 @@ peeled-grated: {en: peeled and grated, fr: 'épluché{|e}{s} et râpé{|e}{s}', 
 shaved: {en: shaved, fr: en copeaux, es: en lascas}
 crushed: {en: crushed, fr: 'écrasé{|e}{s}', es: 'machacad{o|a}{s}'}
 cracked: {en: coarsely crushed, fr: 'concassé{|e}{s}', es: 'trocead{o|a}{s}'}
-mashed: {en: mashed, fr: 'écrasé{|e}{s}', es: 'chafad{o|a}{s}'}
+mashed: {en: mashed, fr: 'écrasé{|e}{s}', es: 'aplastad{o|a}{s}'}
 crumbled: {en: crumbled, fr: 'émietté{|e}{s}', es: 'desmenuzad{o|a}{s}'}
-torn: {en: torn, fr: 'déchiré{|e}{s} à la main', es: 'trocead{o|a}{s} a mano'}
+torn: {en: torn, fr: 'déchiré{|e}{s} en morceaux', es: 'trocead{o|a}{s} a mano'}
 peeled: {en: peeled, fr: 'épluché{|e}{s}', es: 'pelad{o|a}{s}'}
 pitted: {en: pitted, fr: 'dénoyauté{|e}{s}', es: sin hueso}
 hulled: {en: hulled, fr: 'équeuté{|e}{s}', es: sin rabito}
@@ -52,20 +52,20 @@ drained: {en: drained, fr: 'égoutté{|e}{s}', es: 'escurrid{o|a}{s}'}
 patted-dry: {en: patted dry, fr: 'épongé{|e}{s}', es: 'bien sec{o|a}{s}'}
 scrubbed: {en: scrubbed, fr: 'bien brossé{|e}{s}', es: 'bien lavad{o|a}{s}'}
 beaten: {en: beaten, fr: 'battu{|e}{s}', es: 'batid{o|a}{s}'}
-separated: {en: separated, fr: 'blanc{s} et jaune{s} séparés', es: con clara y yema separadas}
-melted: {en: melted, fr: 'fondu{|e}{s}', es: 'derretid{o|a}{s}'}
-softened: {en: softened, fr: 'ramolli{|e}{s}', es: en pomada}
-cold: {en: cold, fr: 'bien froid{|e}{s}', es: 'muy frí{o|a}{s}'}
+separated: {en: separated, fr: 'blanc{s} et jaune{s} séparés', es: con la clara separada de la yema}
+melted: {en: melted, fr: 'fondu{|e}{s}', es: 'derretid{o|a}{s}', state: true}
+softened: {en: softened, fr: 'ramolli{|e}{s}', es: en pomada, state: true}
+cold: {en: cold, fr: 'bien froid{|e}{s}', es: 'muy frí{o|a}{s}', state: true}
 cold-cubed: {en: cold and cubed, fr: 'froid{|e}{s} et coupé{|e}{s} en dés', es: 'frí{o|a}{s} y en dados'}
-warm: {en: lukewarm, fr: 'tiède{s}', es: 'templad{o|a}{s}'}
-hot: {en: hot, fr: 'chaud{|e}{s}', es: 'caliente{s}'}
-boiling: {en: boiling, fr: 'bouillant{|e}{s}', es: hirviendo}
-room-temperature: {en: at room temperature, fr: à température ambiante, es: a temperatura ambiente}
-frozen: {en: frozen, fr: 'surgelé{|e}{s}', es: 'congelad{o|a}{s}'}
-thawed: {en: thawed, fr: 'décongelé{|e}{s}', es: 'descongelad{o|a}{s}'}
-toasted: {en: toasted, fr: 'grillé{|e}{s}', es: 'tostad{o|a}{s}'}
-ripe: {en: ripe, fr: 'bien mûr{|e}{s}', es: 'madur{o|a}{s}'}
-stale: {en: a day old, fr: de la veille, es: del día anterior}
+warm: {en: lukewarm, fr: 'tiède{s}', es: 'templad{o|a}{s}', state: true}
+hot: {en: hot, fr: 'chaud{|e}{s}', es: 'caliente{s}', state: true}
+boiling: {en: boiling, fr: 'bouillant{|e}{s}', es: hirviendo, state: true}
+room-temperature: {en: at room temperature, fr: à température ambiante, es: a temperatura ambiente, state: true}
+frozen: {en: frozen, fr: 'surgelé{|e}{s}', es: 'congelad{o|a}{s}', state: true}
+thawed: {en: thawed, fr: 'décongelé{|e}{s}', es: 'descongelad{o|a}{s}', state: true}
+toasted: {en: toasted, fr: 'grillé{|e}{s}', es: 'tostad{o|a}{s}', state: true}
+ripe: {en: ripe, fr: 'bien mûr{|e}{s}', es: 'madur{o|a}{s}', state: true}
+stale: {en: a day old, fr: de la veille, es: del día anterior, state: true}
 juiced: {en: juiced, fr: 'pressé{|e}{s}', es: 'exprimid{o|a}{s}'}
 zested-juiced: {en: zested and juiced, fr: zeste et jus, es: ralladura y zumo}
-skinless: {en: skinless, fr: sans la peau, es: sin piel}
+skinless: {en: skinless, fr: sans peau, es: sin piel, state: true}
