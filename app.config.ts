@@ -41,6 +41,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.USE_EXACT_ALARM', 'android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: Object.values(blockedPermissions).flat(),
   },
+  experiments: {reactCompiler: true},
   web: {bundler: 'metro', output: 'single', favicon: artwork('favicon')},
   plugins: [
     // Plugins edit a file in reverse order, so these come first to have the last word.
