@@ -1,11 +1,11 @@
 import {Asset} from 'expo-asset';
-import {type AudioPlayer, createAudioPlayer} from 'expo-audio';
+import type {AudioPlayer} from 'expo-audio';
 import {Vibration} from 'react-native';
 
 import chime from '../../generated/sounds/timer_chime.wav';
 import {ALARM_VIBRATION} from './alarmPattern';
 import {watchInFront} from './appState';
-import {allowSound} from './audioMode';
+import {createLoop, disposeOf, holdSound} from './audioMode';
 
 /** A call or another app can refuse or pause the chime, so it is started again this often. */
 const RETRY_MS = 2000;
@@ -19,15 +19,15 @@ export const prepareAlarm = async (): Promise<void> => {
 
 /** Rings and vibrates until the returned function is called. */
 export const ringAlarm = (): (() => void) => {
+  const hold = holdSound();
   let player: AudioPlayer | undefined;
   let ringing = true;
 
   const play = async (): Promise<void> => {
     if (player?.playing) return;
-    await allowSound();
+    await hold.ready;
     if (!ringing) return;
-    player ??= createAudioPlayer(chime);
-    player.loop = true;
+    player ??= createLoop(chime);
     player.play();
   };
   const tryToPlay = (): void => void play().catch(() => undefined);
@@ -43,8 +43,7 @@ export const ringAlarm = (): (() => void) => {
     clearInterval(retry);
     stopWatching();
     Vibration.cancel();
-    player?.pause();
-    player?.remove();
-    player?.release();
+    disposeOf(player);
+    hold.release();
   };
 };

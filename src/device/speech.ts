@@ -1,95 +1,81 @@
-import * as Speech from 'expo-speech';
+import {say, type SpeechOutcome, type Utterance} from './say';
 
-import type {Language} from '../domain/language';
-import {wait} from '../domain/wait';
-import {allowSound} from './audioMode';
-import {chooseVoice} from './voices';
+export type {SpeechOutcome, Utterance};
 
 /** An engine that fails may never report the end, and must not hold up the steps for ever. */
-const LONGEST_ANNOUNCEMENT_MS = 8000;
+const LONGEST_ANNOUNCEMENT_MS = 20_000;
 
-export interface Utterance {
-  language: Language;
-  rate: number;
-  /** The words, in `language` or, where that has no voice, in English. */
-  textIn: (language: Language) => string;
+interface Reading {
+  utterance: Utterance;
+  resolve: (outcome: SpeechOutcome) => void;
+  /** Null while it waits for an announcement. */
+  attempt: AbortController | null;
+  cutOff: boolean;
 }
 
-// Each call takes a turn, and a call whose turn has passed while it waited says nothing.
-let readingTurn = 0;
-let announcingTurn = 0;
-let reading = false;
-let announcement: Promise<void> | null = null;
+let reading: Reading | null = null;
+let announcement: AbortController | null = null;
+let announcementRepeats = false;
 
 const readingWatchers = new Set<() => void>();
 
-const setReading = (value: boolean): void => {
-  reading = value;
+const replaceReading = (next: Reading | null, outcome: SpeechOutcome): void => {
+  reading?.attempt?.abort();
+  reading?.resolve(outcome);
+  reading = next;
   readingWatchers.forEach((notify) => notify());
 };
 
-export const isReading = (): boolean => reading;
+const readIfFree = (): void => {
+  if (!reading || reading.attempt || announcement) return;
+  // Between an alarm's announcements it would only be cut off again.
+  if (reading.cutOff && announcementRepeats) return;
+  const attempt = new AbortController();
+  reading.attempt = attempt;
+  void say(reading.utterance, attempt.signal).then((outcome) => {
+    if (!attempt.signal.aborted) replaceReading(null, outcome);
+  });
+};
+
+/** Also true of a reading that waits for an announcement. */
+export const isReading = (): boolean => reading !== null;
 
 export const watchReading = (notify: () => void): (() => void) => {
   readingWatchers.add(notify);
   return () => readingWatchers.delete(notify);
 };
 
-const say = async (utterance: Utterance, isCurrent: () => boolean): Promise<void> => {
-  const [{language, voice}] = await Promise.all([chooseVoice(utterance.language), allowSound()]);
-  if (!isCurrent()) return;
-  await Speech.stop();
-  if (!isCurrent()) return;
-  await new Promise<void>((resolve) => {
-    Speech.speak(utterance.textIn(language).slice(0, Speech.maxSpeechInputLength), {
-      language,
-      voice,
-      rate: utterance.rate,
-      // An Android engine too slow to list its voices holds the text where `stop` misses it.
-      onStart: () => {
-        if (voice === undefined && !isCurrent()) void Speech.stop();
-      },
-      onDone: resolve,
-      onStopped: resolve,
-      onError: () => resolve(),
-    });
+/** Replaces any other reading. If an announcement cuts it off, it starts again afterwards. */
+export const read = (utterance: Utterance): Promise<SpeechOutcome> =>
+  new Promise((resolve) => {
+    replaceReading({utterance, resolve, attempt: null, cutOff: false}, 'stopped');
+    readIfFree();
   });
-};
 
-/** Replaces any other reading, and waits for an announcement. */
-export const read = async (utterance: Utterance): Promise<void> => {
-  const turn = ++readingTurn;
-  setReading(true);
-  while (announcement) await announcement;
-  await say(utterance, () => turn === readingTurn);
-  if (turn === readingTurn) setReading(false);
-};
+export const stopReading = (): void => replaceReading(null, 'stopped');
 
-export const stopReading = (): void => {
-  readingTurn++;
-  if (reading && !announcement) void Speech.stop();
-  setReading(false);
-};
-
-/** Cuts into a reading. */
-export const announce = (utterance: Utterance): Promise<void> => {
-  const turn = ++announcingTurn;
-  if (!announcement) {
-    readingTurn++;
-    setReading(false);
+/** Cuts into a reading. With `repeats`, as for an alarm, that reading waits for `stopAnnouncing`. */
+export const announce = async (utterance: Utterance, {repeats = false} = {}): Promise<void> => {
+  if (reading?.attempt) {
+    reading.attempt.abort();
+    reading = {...reading, attempt: null, cutOff: true};
   }
-  const isCurrent = (): boolean => turn === announcingTurn;
-  const spoken = Promise.race([say(utterance, isCurrent), wait(LONGEST_ANNOUNCEMENT_MS)]).finally(
-    () => {
-      if (isCurrent()) announcement = null;
-    },
-  );
-  announcement = spoken;
-  return spoken;
+  announcement?.abort();
+  const current = new AbortController();
+  announcement = current;
+  announcementRepeats ||= repeats;
+
+  const tooLong = setTimeout(() => current.abort(), LONGEST_ANNOUNCEMENT_MS);
+  await say(utterance, current.signal);
+  clearTimeout(tooLong);
+  if (announcement !== current) return;
+  announcement = null;
+  readIfFree();
 };
 
 export const stopAnnouncing = (): void => {
-  announcingTurn++;
-  if (announcement) void Speech.stop();
+  announcement?.abort();
   announcement = null;
+  announcementRepeats = false;
+  readIfFree();
 };

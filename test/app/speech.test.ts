@@ -121,7 +121,7 @@ describe('the voice', () => {
   ])('a list that %s does not block speech', async (_, voices) => {
     speech.voices = voices;
     await readLastStepInFrench();
-    await user.wait(SECOND);
+    await user.wait(3 * SECOND);
 
     expect(speech.requests).toEqual([{text: LAST_STEP.fr, language: 'fr', rate: 1}]);
     expect(screen.queryByText(textsIn('fr').cook.noVoice)).toBeNull();
@@ -131,7 +131,7 @@ describe('the voice', () => {
     Object.assign(speech, {starting: true, voices: new Promise(() => {})});
     await user.cook('tomato-soup');
     await user.press('Read aloud');
-    await user.wait(SECOND);
+    await user.wait(3 * SECOND);
     await user.press('Go back');
     await user.happen(speech.finishStarting);
 

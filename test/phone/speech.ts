@@ -1,3 +1,5 @@
+import {sound} from './sound';
+
 // Follows expo-speech: utterances queue up, and each lasts until a test ends it or it is stopped.
 
 export const voice = (identifier, language, quality = 'Default') => ({
@@ -18,6 +20,10 @@ const fresh = () => ({
   ],
   /** While Android's engine starts, it holds utterances where `stop` does not reach them. */
   starting: false,
+  /** Ids of Android voices that are listed but not downloaded: with no network they report an error. */
+  missing: [],
+  /** An Android engine that has been shut down calls nothing back. */
+  dead: false,
   held: [],
   queue: [],
   /** Everything handed to `speak`, without the callbacks. */
@@ -25,6 +31,7 @@ const fresh = () => ({
 });
 
 const enqueue = (utterance) => {
+  sound.sessionActive = true;
   if (speech.queue.push(utterance) === 1) void Promise.resolve().then(utterance.onStart);
 };
 
@@ -53,7 +60,9 @@ export const expoSpeech = {
   getAvailableVoicesAsync: async () => speech.voices,
   speak: (text, options) => {
     speech.requests.push({text, ...JSON.parse(JSON.stringify(options))});
-    if (speech.starting) speech.held.push({text, ...options});
+    if (speech.dead) return;
+    if (speech.missing.includes(options.voice)) void Promise.resolve().then(options.onError);
+    else if (speech.starting) speech.held.push({text, ...options});
     else enqueue({text, ...options});
   },
   stop: async () => speech.queue.splice(0).forEach(({onStopped}) => onStopped?.()),
