@@ -3,6 +3,7 @@ import {sound} from '../../test/phone/sound';
 import {speech, voice} from '../../test/phone/speech';
 import {system} from '../../test/phone/system';
 import {ringAlarm} from './alarm';
+import {holdSound} from './audioMode';
 import {announce, isReading, read, stopAnnouncing, stopReading} from './speech';
 
 const words = (text, language = 'en') => ({
@@ -17,6 +18,8 @@ const voicesUsed = () => speech.requests.map((request) => request.voice);
 afterEach(async () => {
   stopReading();
   stopAnnouncing();
+  // The set-up has just cleared the timer that brings the music back.
+  holdSound().release();
   await wait(5000);
 });
 

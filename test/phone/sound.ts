@@ -37,8 +37,9 @@ export const sound = {
 
 const createAudioPlayer = (source) => {
   if (sound.broken) throw new Error('The current activity is no longer available');
+  let released = false;
   const whileHeld = (method) => () => {
-    if (!sound.players.includes(player)) throw new Error('The shared object has been released');
+    if (released) throw new Error('The shared object has been released');
     method();
   };
   const player = {
@@ -52,7 +53,10 @@ const createAudioPlayer = (source) => {
     }),
     pause: whileHeld(() => (player.playing = false)),
     remove: whileHeld(() => {}),
-    release: () => (sound.players = sound.players.filter((other) => other !== player)),
+    release: () => {
+      released = true;
+      sound.players = sound.players.filter((other) => other !== player);
+    },
   };
   sound.players.push(player);
   return player;

@@ -51,7 +51,10 @@ export const speech = {
     speech.held.splice(0).forEach(enqueue);
   },
 
-  reset: () => void Object.assign(speech, fresh()),
+  reset() {
+    void expoSpeech.stop();
+    Object.assign(speech, fresh());
+  },
 };
 
 export const expoSpeech = {
