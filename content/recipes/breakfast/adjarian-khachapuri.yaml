@@ -10,6 +10,7 @@ vibes: [indulgent, adventurous, cozy]
 effort: project
 servings: 4
 minutes: {active: 40, total: 150}
+needs: []
 ingredients:
   - {item: bread-flour, amount: 390 g}
   - {item: yeast, amount: 1 tsp}

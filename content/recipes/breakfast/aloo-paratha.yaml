@@ -10,6 +10,7 @@ vibes: [cozy, comforting, adventurous]
 effort: project
 servings: 4
 minutes: {active: 70, total: 115}
+needs: []
 ingredients:
   - {item: potato, amount: 500 g, prep: scrubbed}
   - {item: whole-wheat-flour, amount: 270 g}

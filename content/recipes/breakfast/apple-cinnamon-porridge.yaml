@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: easy
 servings: 2
 minutes: {active: 15, total: 20}
+needs: []
 ingredients:
   - {item: apple, amount: 2}
   - {item: maple-syrup, amount: 2 tbsp}

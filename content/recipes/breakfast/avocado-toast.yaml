@@ -10,6 +10,7 @@ vibes: [fresh]
 effort: easy
 servings: 2
 minutes: {active: 12, total: 12}
+needs: []
 ingredients:
   - {item: radish, amount: 4, prep: in-thin-rounds}
   - {item: lime, amount: 1, prep: zested-juiced}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: medium
 servings: 6
 minutes: {active: 15, total: 60}
+needs: []
 ingredients:
   - {item: butter, amount: 40 g, prep: melted}
   - {item: pear, amount: 3, prep: ripe}

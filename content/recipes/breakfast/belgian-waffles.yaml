@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 75}
+needs: []
 ingredients:
   - {item: flour, amount: 250 g}
   - {item: yeast, amount: 2 tsp}

@@ -10,6 +10,7 @@ vibes: [adventurous, fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 50, total: 60}
+needs: []
 ingredients:
   - {item: chickpea-flour, amount: 200 g}
   - {item: cumin-seeds, amount: 1 tsp}

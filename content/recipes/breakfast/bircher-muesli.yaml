@@ -10,6 +10,7 @@ vibes: [light, fresh]
 effort: easy
 servings: 2
 minutes: {active: 10, total: 25}
+needs: []
 ingredients:
   - {item: oats, amount: 60 g}
   - {item: raisins, amount: 2 tbsp}

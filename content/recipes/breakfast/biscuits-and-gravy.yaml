@@ -10,6 +10,7 @@ vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 45}
+needs: []
 ingredients:
   - {item: flour, amount: 280 g}
   - {item: baking-powder, amount: 1 tbsp}

@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: medium
 servings: 12
 minutes: {active: 15, total: 50}
+needs: []
 ingredients:
   - {item: flour, amount: 310 g}
   - {item: baking-powder, amount: 1 tbsp}

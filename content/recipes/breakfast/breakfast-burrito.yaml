@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: easy
 servings: 2
 minutes: {active: 30, total: 30}
+needs: []
 ingredients:
   - {item: bacon, amount: 100 g, prep: in-lardons}
   - {item: potato, amount: 200 g, prep: finely-diced}

@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: project
 servings: 8
 minutes: {active: 45, total: 810}
+needs: []
 ingredients:
   - {item: bread-flour, amount: 325 g}
   - {item: sugar, amount: 40 g}

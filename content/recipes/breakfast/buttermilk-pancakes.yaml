@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
+needs: []
 ingredients:
   - {item: flour, amount: 2 cups}
   - {item: sugar, amount: 2 tbsp}

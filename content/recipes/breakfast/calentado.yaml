@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
+needs: []
 ingredients:
   - {item: vegetable-oil, amount: 3 tbsp}
   - {item: spring-onion, amount: 4, prep: finely-chopped}

@@ -10,6 +10,7 @@ vibes: [adventurous, indulgent, cozy]
 effort: medium
 servings: 4
 minutes: {active: 45, total: 55}
+needs: []
 ingredients:
   - {item: guajillo-chili, amount: 4}
   - {item: tomato, amount: 5, prep: quartered}

@@ -10,6 +10,7 @@ vibes: [adventurous, indulgent]
 effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
+needs: []
 ingredients:
   - {item: greek-yogurt, amount: 250 g, prep: room-temperature}
   - {item: garlic-clove, amount: 1, prep: finely-grated}

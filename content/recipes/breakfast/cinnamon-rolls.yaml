@@ -10,6 +10,7 @@ vibes: [cozy, indulgent, comforting]
 effort: project
 servings: 12
 minutes: {active: 45, total: 210}
+needs: []
 ingredients:
   - {item: flour, amount: 530 g}
   - {item: sugar, amount: 50 g}

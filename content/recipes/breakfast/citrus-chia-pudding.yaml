@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 15, total: 70}
+needs: []
 ingredients:
   - {item: oat-milk, amount: 420 ml}
   - {item: maple-syrup, amount: 2 tbsp}

@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: project
 servings: 10
 minutes: {active: 50, total: 255}
+needs: []
 ingredients:
   - {item: bread-flour, amount: 420 g}
   - {item: sugar, amount: 80 g}

@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 65}
+needs: []
 ingredients:
   - {item: butter, amount: 80 g}
   - {item: flour, amount: 190 g}

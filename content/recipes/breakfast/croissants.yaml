@@ -10,6 +10,7 @@ vibes: [indulgent, adventurous]
 effort: project
 servings: 12
 minutes: {active: 90, total: 970}
+needs: []
 ingredients:
   - {item: bread-flour, amount: 500 g}
   - {item: sugar, amount: 55 g}

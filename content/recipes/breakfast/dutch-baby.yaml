@@ -10,6 +10,7 @@ vibes: [cozy, indulgent]
 effort: medium
 servings: 2
 minutes: {active: 10, total: 45}
+needs: []
 ingredients:
   - {item: egg, amount: 3, prep: room-temperature}
   - {item: milk, amount: 180 ml, prep: warm}

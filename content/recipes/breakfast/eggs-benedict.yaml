@@ -10,6 +10,7 @@ vibes: [indulgent]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 40}
+needs: []
 ingredients:
   - {item: egg-yolk, amount: 3}
   - {item: water, amount: 2 tbsp}

@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 22}
+needs: []
 ingredients:
   - {item: canned-fava-beans, amount: 700 g}
   - {item: water, amount: 240 ml}

@@ -10,6 +10,7 @@ vibes: [cozy, light, comforting]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 75}
+needs: []
 ingredients:
   - {item: jasmine-rice, amount: 140 g, prep: rinsed}
   - {item: ginger, amount: 40 g, prep: in-matchsticks}

@@ -10,6 +10,7 @@ vibes: [comforting, adventurous]
 effort: project
 servings: 8
 minutes: {active: 45, total: 180}
+needs: []
 ingredients:
   - {item: bread-flour, amount: 520 g}
   - {item: yeast, amount: 2 tsp}

@@ -10,6 +10,7 @@ vibes: [cozy, adventurous]
 effort: easy
 servings: 2
 minutes: {active: 28, total: 30}
+needs: []
 ingredients:
   - {item: tomato, amount: 3, prep: halved}
   - {item: onion, amount: 1/2, prep: in-wedges}

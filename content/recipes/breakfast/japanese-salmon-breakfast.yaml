@@ -10,6 +10,7 @@ vibes: [adventurous, light]
 effort: medium
 servings: 2
 minutes: {active: 25, total: 55}
+needs: []
 ingredients:
   - {item: salmon-fillet, amount: 2}
   - {item: salt, amount: 1 tsp}

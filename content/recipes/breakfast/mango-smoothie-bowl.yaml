@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 2
 minutes: {active: 10, total: 12}
+needs: []
 ingredients:
   - {item: frozen-mango, amount: 350 g}
   - {item: orange-juice, amount: 120 ml}

@@ -10,6 +10,7 @@ vibes: [comforting]
 effort: medium
 servings: 10
 minutes: {active: 10, total: 75}
+needs: []
 ingredients:
   - {item: maple-syrup, amount: 120 ml}
   - {item: coconut-oil, amount: 70 g, prep: melted}

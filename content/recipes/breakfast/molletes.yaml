@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: easy
 servings: 4
 minutes: {active: 27, total: 30}
+needs: []
 ingredients:
   - {item: tomato, amount: 2, prep: finely-diced}
   - {item: onion, amount: 1, prep: finely-chopped}

@@ -10,6 +10,7 @@ vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 4
 minutes: {active: 80, total: 120}
+needs: []
 ingredients:
   - {item: flour, amount: 250 g}
   - {item: semolina, amount: 120 g}

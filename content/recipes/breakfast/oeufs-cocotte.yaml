@@ -10,6 +10,7 @@ vibes: [cozy, indulgent]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
+needs: []
 ingredients:
   - {item: butter, amount: 20 g}
   - {item: mushroom, amount: 200 g, prep: finely-diced}

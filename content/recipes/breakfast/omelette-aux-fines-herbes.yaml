@@ -10,6 +10,7 @@ vibes: [fresh, comforting]
 effort: easy
 servings: 2
 minutes: {active: 12, total: 12}
+needs: []
 ingredients:
   - {item: egg, amount: 6}
   - {item: salt, amount: 1/4 tsp}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting, cozy]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 25}
+needs: []
 ingredients:
   - {item: egg, amount: 3}
   - {item: milk, amount: 360 ml}

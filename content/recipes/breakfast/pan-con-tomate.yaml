@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 2
 minutes: {active: 10, total: 10}
+needs: []
 ingredients:
   - {item: tomato, amount: 3, prep: ripe}
   - {item: salt, amount: 1/4 tsp}

@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: easy
 servings: 2
 minutes: {active: 18, total: 20}
+needs: []
 ingredients:
   - {item: flattened-rice, amount: 130 g}
   - {item: salt, amount: 1/2 tsp}

@@ -10,6 +10,7 @@ vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 50}
+needs: []
 ingredients:
   - {item: potato, amount: 900 g, prep: peeled}
   - {item: salt, amount: 1 tsp}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 50}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: onion, amount: 1, prep: thin-half-moons}

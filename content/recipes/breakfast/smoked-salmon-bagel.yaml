@@ -10,6 +10,7 @@ vibes: [indulgent, fresh]
 effort: easy
 servings: 2
 minutes: {active: 12, total: 15}
+needs: []
 ingredients:
   - {item: red-onion, amount: 1/4, prep: thin-half-moons}
   - {item: lemon-juice, amount: 1 tbsp}

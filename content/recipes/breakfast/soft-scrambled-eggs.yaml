@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: easy
 servings: 2
 minutes: {active: 10, total: 10}
+needs: []
 ingredients:
   - {item: egg, amount: 5}
   - {item: salt, amount: 1/4 tsp}

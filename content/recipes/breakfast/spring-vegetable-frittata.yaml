@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 22, total: 50}
+needs: []
 ingredients:
   - {item: egg, amount: 8}
   - {item: salt, amount: 3/4 tsp}

@@ -10,6 +10,7 @@ vibes: [adventurous, light]
 effort: easy
 servings: 2
 minutes: {active: 15, total: 20}
+needs: []
 ingredients:
   - {item: egg, amount: 4}
   - {item: water, amount: 2 tbsp}

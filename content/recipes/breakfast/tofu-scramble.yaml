@@ -10,6 +10,7 @@ vibes: [light, cozy]
 effort: easy
 servings: 2
 minutes: {active: 18, total: 18}
+needs: []
 ingredients:
   - {item: firm-tofu, amount: 350 g, prep: patted-dry}
   - {item: olive-oil, amount: 2 tsp}

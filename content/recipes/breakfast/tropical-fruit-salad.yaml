@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 25}
+needs: []
 ingredients:
   - {item: mint, amount: 3 tbsp, prep: chopped}
   - {item: sugar, amount: 1 tbsp}

@@ -10,6 +10,7 @@ vibes: [light, fresh]
 effort: easy
 servings: 2
 minutes: {active: 12, total: 15}
+needs: []
 ingredients:
   - {item: oats, amount: 30 g}
   - {item: sliced-almonds, amount: 2 tbsp}

@@ -10,6 +10,7 @@ vibes: [indulgent]
 effort: easy
 servings: 2
 minutes: {active: 10, total: 15}
+needs: []
 ingredients:
   - {item: vanilla-ice-cream, amount: 200 g}
   - {item: hazelnuts, amount: 2 tbsp}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: project
 servings: 8
 minutes: {active: 45, total: 175}
+needs: []
 ingredients:
   - {item: butter, amount: 130 g, prep: softened}
   - {item: powdered-sugar, amount: 100 g}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: medium
 servings: 6
 minutes: {active: 20, total: 70}
+needs: []
 ingredients:
   - {item: flour, amount: 180 g}
   - {item: salt, amount: 1/4 tsp}

@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 70}
+needs: []
 ingredients:
   - {item: short-grain-rice, amount: 120 g}
   - {item: water, amount: 240 ml}

@@ -10,6 +10,7 @@ vibes: [indulgent, adventurous]
 effort: project
 servings: 12
 minutes: {active: 55, total: 370}
+needs: []
 ingredients:
   - {item: sugar, amount: 350 g}
   - {item: water, amount: 240 ml}

@@ -10,6 +10,7 @@ vibes: [fresh, light, adventurous]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 25}
+needs: []
 ingredients:
   - {item: strawberry, amount: 600 g, prep: ripe}
   - {item: sugar, amount: 2 tbsp}

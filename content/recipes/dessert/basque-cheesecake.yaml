@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: project
 servings: 8
 minutes: {active: 15, total: 330}
+needs: []
 ingredients:
   - {item: cream-cheese, amount: 680 g, prep: room-temperature}
   - {item: sugar, amount: 200 g}

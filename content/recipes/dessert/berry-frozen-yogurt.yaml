@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 10}
+needs: []
 ingredients:
   - {item: greek-yogurt, amount: 200 g, prep: cold}
   - {item: honey, amount: 4 tbsp}

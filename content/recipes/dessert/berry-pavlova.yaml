@@ -10,6 +10,7 @@ vibes: [fresh, indulgent]
 effort: project
 servings: 8
 minutes: {active: 30, total: 225}
+needs: []
 ingredients:
   - {item: egg-white, amount: 4, prep: room-temperature}
   - {item: sugar, amount: 220 g}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: medium
 servings: 6
 minutes: {active: 30, total: 70}
+needs: []
 ingredients:
   - {item: cocoa, amount: 25 g}
   - {item: condensed-milk, amount: 395 g}

@@ -10,6 +10,7 @@ vibes: [comforting]
 effort: medium
 servings: 6
 minutes: {active: 20, total: 75}
+needs: []
 ingredients:
   - {item: butter, amount: 30 g, prep: melted}
   - {item: sugar, amount: 100 g}

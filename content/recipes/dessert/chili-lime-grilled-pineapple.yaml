@@ -10,6 +10,7 @@ vibes: [adventurous, light, fresh]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 20}
+needs: []
 ingredients:
   - {item: lime, amount: 1, prep: zested-juiced}
   - {item: brown-sugar, amount: 2 tbsp}

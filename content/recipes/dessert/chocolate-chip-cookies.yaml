@@ -10,6 +10,7 @@ vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 8
 minutes: {active: 20, total: 75}
+needs: []
 ingredients:
   - {item: butter, amount: 115 g, prep: melted}
   - {item: brown-sugar, amount: 110 g}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: project
 servings: 6
 minutes: {active: 25, total: 270}
+needs: []
 ingredients:
   - {item: dark-chocolate, amount: 200 g, prep: chopped}
   - {item: butter, amount: 30 g}

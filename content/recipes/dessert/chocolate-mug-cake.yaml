@@ -10,6 +10,7 @@ vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 2
 minutes: {active: 7, total: 10}
+needs: []
 ingredients:
   - {item: butter, amount: 45 g}
   - {item: milk, amount: 6 tbsp}

@@ -10,6 +10,7 @@ vibes: [indulgent, cozy]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 50}
+needs: []
 ingredients:
   - {item: water, amount: 300 ml}
   - {item: salt, amount: 1/2 tsp}

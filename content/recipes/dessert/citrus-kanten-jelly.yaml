@@ -10,6 +10,7 @@ vibes: [light, fresh]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 70}
+needs: []
 ingredients:
   - {item: orange, amount: 2}
   - {item: grapefruit, amount: 1}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: project
 servings: 4
 minutes: {active: 25, total: 345}
+needs: []
 ingredients:
   - {item: vanilla-bean, amount: 1}
   - {item: heavy-cream, amount: 480 ml}

@@ -10,6 +10,7 @@ vibes: [indulgent, fresh]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 20}
+needs: []
 ingredients:
   - {item: strawberry, amount: 450 g, prep: hulled}
   - {item: powdered-sugar, amount: 1 tbsp}

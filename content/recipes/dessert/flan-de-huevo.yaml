@@ -10,6 +10,7 @@ vibes: [comforting]
 effort: project
 servings: 6
 minutes: {active: 25, total: 480}
+needs: []
 ingredients:
   - {item: sugar, amount: 240 g}
   - {item: water, amount: 3 tbsp}

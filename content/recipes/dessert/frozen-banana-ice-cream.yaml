@@ -10,6 +10,7 @@ vibes: [light, comforting]
 effort: easy
 servings: 4
 minutes: {active: 7, total: 12}
+needs: []
 ingredients:
   - {item: frozen-banana-slices, amount: 450 g}
   - {item: oat-milk, amount: 60 ml, prep: cold}

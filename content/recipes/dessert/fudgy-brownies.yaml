@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: medium
 servings: 9
 minutes: {active: 15, total: 75}
+needs: []
 ingredients:
   - {item: butter, amount: 140 g, prep: cubed}
   - {item: dark-chocolate, amount: 180 g, prep: chopped}

@@ -10,6 +10,7 @@ vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 6
 minutes: {active: 45, total: 170}
+needs: []
 ingredients:
   - {item: sugar, amount: 300 g}
   - {item: water, amount: 360 ml}

@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: project
 servings: 6
 minutes: {active: 25, total: 480}
+needs: []
 ingredients:
   - {item: sugar, amount: 250 g}
   - {item: lemon-zest, amount: 1 tbsp}

@@ -10,6 +10,7 @@ vibes: [light, fresh, adventurous]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 55}
+needs: []
 ingredients:
   - {item: butter, amount: for greasing}
   - {item: sugar, amount: 100 g}

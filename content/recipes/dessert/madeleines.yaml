@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: medium
 servings: 6
 minutes: {active: 20, total: 75}
+needs: []
 ingredients:
   - {item: butter, amount: 110 g}
   - {item: honey, amount: 1 tbsp}

@@ -10,6 +10,7 @@ vibes: [fresh, comforting, adventurous]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 75}
+needs: []
 ingredients:
   - {item: glutinous-rice, amount: 200 g, prep: rinsed}
   - {item: coconut-milk, amount: 300 ml}

@@ -10,6 +10,7 @@ vibes: [adventurous, indulgent]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 20}
+needs: []
 ingredients:
   - {item: butter, amount: 40 g}
   - {item: panko, amount: 5 tbsp}

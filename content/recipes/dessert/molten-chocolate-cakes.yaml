@@ -10,6 +10,7 @@ vibes: [indulgent, cozy]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 30}
+needs: []
 ingredients:
   - {item: butter, amount: 120 g}
   - {item: cocoa, amount: for dusting}

@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 25}
+needs: []
 ingredients:
   - {item: orange, amount: 5}
   - {item: orange-blossom-water, amount: 2 tsp}

@@ -10,6 +10,7 @@ vibes: [indulgent, cozy, adventurous]
 effort: project
 servings: 6
 minutes: {active: 45, total: 100}
+needs: []
 ingredients:
   - {item: puff-pastry, amount: 320 g, prep: cold}
   - {item: butter, amount: for greasing}

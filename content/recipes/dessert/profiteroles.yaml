@@ -10,6 +10,7 @@ vibes: [indulgent]
 effort: project
 servings: 6
 minutes: {active: 40, total: 100}
+needs: []
 ingredients:
   - {item: water, amount: 120 ml}
   - {item: butter, amount: 55 g, prep: cubed}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting, indulgent]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 25}
+needs: []
 ingredients:
   - {item: water, amount: 420 ml}
   - {item: sugar, amount: 120 g}

@@ -10,6 +10,7 @@ vibes: [light, cozy]
 effort: medium
 servings: 4
 minutes: {active: 15, total: 65}
+needs: []
 ingredients:
   - {item: orange, amount: 1}
   - {item: water, amount: 840 ml}

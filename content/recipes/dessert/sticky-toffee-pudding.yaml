@@ -10,6 +10,7 @@ vibes: [cozy, indulgent, comforting]
 effort: medium
 servings: 8
 minutes: {active: 25, total: 70}
+needs: []
 ingredients:
   - {item: date, amount: 200 g, prep: finely-chopped}
   - {item: baking-soda, amount: 3/4 tsp}

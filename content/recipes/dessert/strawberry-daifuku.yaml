@@ -10,6 +10,7 @@ vibes: [adventurous, fresh]
 effort: medium
 servings: 6
 minutes: {active: 35, total: 45}
+needs: []
 ingredients:
   - {item: strawberry, amount: 6, prep: hulled}
   - {item: red-bean-paste, amount: 150 g, prep: cold}

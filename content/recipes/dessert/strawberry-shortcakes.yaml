@@ -10,6 +10,7 @@ vibes: [fresh, indulgent]
 effort: medium
 servings: 6
 minutes: {active: 25, total: 60}
+needs: []
 ingredients:
   - {item: strawberry, amount: 700 g, prep: quartered}
   - {item: sugar, amount: 100 g}

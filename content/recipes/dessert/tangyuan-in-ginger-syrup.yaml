@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: medium
 servings: 4
 minutes: {active: 45, total: 65}
+needs: []
 ingredients:
   - {item: black-sesame-seeds, amount: 60 g}
   - {item: sugar, amount: 40 g}

@@ -10,6 +10,7 @@ vibes: [comforting]
 effort: medium
 servings: 8
 minutes: {active: 15, total: 75}
+needs: []
 ingredients:
   - {item: butter, amount: for greasing}
   - {item: sugar, amount: 250 g}

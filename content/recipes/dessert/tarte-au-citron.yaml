@@ -10,6 +10,7 @@ vibes: [fresh, indulgent]
 effort: project
 servings: 8
 minutes: {active: 50, total: 360}
+needs: []
 ingredients:
   - {item: flour, amount: 200 g}
   - {item: powdered-sugar, amount: 60 g}

@@ -10,6 +10,7 @@ vibes: [cozy, indulgent, comforting]
 effort: project
 servings: 6
 minutes: {active: 45, total: 120}
+needs: []
 ingredients:
   - {item: puff-pastry, amount: 250 g, prep: cold}
   - {item: apple, amount: 8}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 15}
+needs: []
 ingredients:
   - {item: sesame-seeds, amount: 2 tsp}
   - {item: banana, amount: 4}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: project
 servings: 8
 minutes: {active: 30, total: 390}
+needs: []
 ingredients:
   - {item: egg, amount: 4, prep: separated}
   - {item: salt, amount: pinch}

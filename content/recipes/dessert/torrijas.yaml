@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 35}
+needs: []
 ingredients:
   - {item: milk, amount: 480 ml}
   - {item: sugar, amount: 100 g}

@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: project
 servings: 12
 minutes: {active: 35, total: 450}
+needs: []
 ingredients:
   - {item: butter, amount: for greasing}
   - {item: egg, amount: 5, prep: separated}

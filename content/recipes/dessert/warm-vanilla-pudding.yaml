@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 20}
+needs: []
 ingredients:
   - {item: sugar, amount: 70 g}
   - {item: cornstarch, amount: 30 g}

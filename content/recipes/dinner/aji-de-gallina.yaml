@@ -10,6 +10,7 @@ vibes: [adventurous, comforting, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 60}
+needs: []
 ingredients:
   - {item: chicken-breast, amount: 600 g}
   - {item: chicken-stock, amount: 600 ml}

@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 65}
+needs: []
 ingredients:
   - {item: bread-slice, amount: 2, prep: torn}
   - {item: milk, amount: 60 ml}

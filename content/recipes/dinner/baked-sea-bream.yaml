@@ -10,6 +10,7 @@ vibes: [light, fresh]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 65}
+needs: []
 ingredients:
   - {item: potato, amount: 600 g, prep: peeled-sliced}
   - {item: fennel-bulb, amount: 2, prep: thinly-sliced}

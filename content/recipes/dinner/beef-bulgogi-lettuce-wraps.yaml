@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 35}
+needs: []
 ingredients:
   - {item: pear, amount: 1/2, prep: peeled-grated}
   - {item: garlic-clove, amount: 3, prep: grated}

@@ -10,6 +10,7 @@ vibes: [cozy, adventurous, light]
 effort: project
 servings: 6
 minutes: {active: 50, total: 320}
+needs: []
 ingredients:
   - {item: beef-bones, amount: 2 kg}
   - {item: stewing-beef, amount: 500 g}

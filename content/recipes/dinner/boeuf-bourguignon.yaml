@@ -10,6 +10,7 @@ vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 6
 minutes: {active: 60, total: 230}
+needs: []
 ingredients:
   - {item: bacon, amount: 200 g, prep: in-lardons}
   - {item: stewing-beef, amount: 1.5 kg, prep: in-chunks}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 20}
+needs: []
 ingredients:
   - {item: hazelnuts, amount: 50 g, prep: cracked}
   - {item: butter, amount: 100 g}

@@ -10,6 +10,7 @@ vibes: [light, fresh]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 55}
+needs: []
 ingredients:
   - {item: red-bell-pepper, amount: 4, prep: halved}
   - {item: olive-oil, amount: 3 tbsp}

@@ -10,6 +10,7 @@ vibes: [fresh, adventurous]
 effort: project
 servings: 4
 minutes: {active: 60, total: 115}
+needs: []
 ingredients:
   - {item: sugar, amount: 8 tbsp}
   - {item: water, amount: 480 ml}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 65}
+needs: []
 ingredients:
   - {item: chicken-thigh, amount: 700 g, prep: in-chunks}
   - {item: greek-yogurt, amount: 100 g}

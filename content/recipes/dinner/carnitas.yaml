@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: project
 servings: 6
 minutes: {active: 35, total: 230}
+needs: []
 ingredients:
   - {item: pork-shoulder, amount: 1.6 kg, prep: in-chunks}
   - {item: salt, amount: 3 tsp}

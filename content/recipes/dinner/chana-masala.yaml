@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
+needs: []
 ingredients:
   - {item: vegetable-oil, amount: 3 tbsp}
   - {item: cumin-seeds, amount: 1 tsp}

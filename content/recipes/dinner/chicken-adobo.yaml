@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 60}
+needs: []
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: bone-in-chicken-thigh, amount: 8, prep: patted-dry}

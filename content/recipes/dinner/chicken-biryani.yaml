@@ -10,6 +10,7 @@ vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 6
 minutes: {active: 55, total: 165}
+needs: []
 ingredients:
   - {item: chicken-thigh, amount: 900 g, prep: halved}
   - {item: yogurt, amount: 250 g}

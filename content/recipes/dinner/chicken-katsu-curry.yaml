@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: medium
 servings: 4
 minutes: {active: 50, total: 60}
+needs: []
 ingredients:
   - {item: butter, amount: 40 g}
   - {item: onion, amount: 1, prep: chopped}

@@ -10,6 +10,7 @@ vibes: [fresh, indulgent]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 25}
+needs: []
 ingredients:
   - {item: chicken-breast, amount: 650 g}
   - {item: salt, amount: 3/4 tsp}

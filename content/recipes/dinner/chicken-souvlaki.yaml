@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 55}
+needs: []
 ingredients:
   - {item: chicken-breast, amount: 650 g, prep: bite-size}
   - {item: lemon, amount: 1, prep: zested-juiced}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 70}
+needs: []
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: ground-beef, amount: 500 g}

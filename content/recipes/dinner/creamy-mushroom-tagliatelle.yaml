@@ -10,6 +10,7 @@ vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: mushroom, amount: 500 g, prep: sliced}

@@ -10,6 +10,7 @@ vibes: [adventurous, indulgent]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 25}
+needs: []
 ingredients:
   - {item: sichuan-pepper, amount: 2 tsp}
   - {item: tahini, amount: 4 tbsp}

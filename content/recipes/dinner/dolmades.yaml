@@ -10,6 +10,7 @@ vibes: [fresh, adventurous]
 effort: project
 servings: 4
 minutes: {active: 65, total: 165}
+needs: []
 ingredients:
   - {item: grape-leaves, amount: 250 g}
   - {item: olive-oil, amount: 120 ml}

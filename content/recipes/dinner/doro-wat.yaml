@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: project
 servings: 4
 minutes: {active: 60, total: 140}
+needs: []
 ingredients:
   - {item: bone-in-chicken-thigh, amount: 8, prep: skinless}
   - {item: lemon-juice, amount: 2 tbsp}

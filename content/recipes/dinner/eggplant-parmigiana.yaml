@@ -10,6 +10,7 @@ vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 75}
+needs: []
 ingredients:
   - {item: eggplant, amount: 1 kg}
   - {item: olive-oil, amount: 6 tbsp}

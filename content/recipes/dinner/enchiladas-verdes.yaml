@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 55}
+needs: []
 ingredients:
   - {item: chicken-breast, amount: 500 g}
   - {item: chicken-stock, amount: 600 ml}

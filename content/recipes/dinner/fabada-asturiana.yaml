@@ -10,6 +10,7 @@ vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 6
 minutes: {active: 25, total: 945}
+needs: []
 ingredients:
   - {item: dried-large-white-beans, amount: 500 g}
   - {item: pancetta, amount: 200 g}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 8
 minutes: {active: 60, total: 710}
+needs: []
 ingredients:
   - {item: dried-black-beans, amount: 600 g}
   - {item: water, amount: 2400 ml}

@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 25}
+needs: []
 ingredients:
   - {item: red-cabbage, amount: 300 g, prep: shredded}
   - {item: lime-juice, amount: 4 tbsp}

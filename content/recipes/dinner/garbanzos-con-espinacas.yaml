@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 5 tbsp}
   - {item: country-bread, amount: 60 g, prep: cubed}

@@ -10,6 +10,7 @@ vibes: [light, fresh]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 25}
+needs: []
 ingredients:
   - {item: white-fish, amount: 600 g, prep: patted-dry}
   - {item: salt, amount: 1/4 tsp}

@@ -10,6 +10,7 @@ vibes: [comforting, cozy, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 70}
+needs: []
 ingredients:
   - {item: potato, amount: 1 kg, prep: peeled-chunks}
   - {item: butter, amount: 80 g}

@@ -10,6 +10,7 @@ vibes: [light, comforting, adventurous]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 60}
+needs: []
 ingredients:
   - {item: chicken-stock, amount: 1.5 l}
   - {item: ginger, amount: 60 g, prep: peeled-sliced}

@@ -10,6 +10,7 @@ vibes: [fresh]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 20}
+needs: []
 ingredients:
   - {item: couscous, amount: 240 g}
   - {item: salt, amount: 1/2 tsp}

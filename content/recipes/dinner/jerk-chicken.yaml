@@ -10,6 +10,7 @@ vibes: [adventurous, fresh]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 70}
+needs: []
 ingredients:
   - {item: scotch-bonnet, amount: 1}
   - {item: spring-onion, amount: 5, prep: roughly-chopped}

@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 35}
+needs: []
 ingredients:
   - {item: sesame-oil, amount: 1 tbsp}
   - {item: pork-belly, amount: 300 g, prep: thinly-sliced}

@@ -10,6 +10,7 @@ vibes: [fresh, adventurous, light]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 55}
+needs: []
 ingredients:
   - {item: parsley, amount: 100 g}
   - {item: cilantro, amount: 100 g}

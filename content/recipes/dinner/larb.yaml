@@ -10,6 +10,7 @@ vibes: [fresh, adventurous, light]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 25}
+needs: []
 ingredients:
   - {item: jasmine-rice, amount: 3 tbsp}
   - {item: water, amount: 60 ml}

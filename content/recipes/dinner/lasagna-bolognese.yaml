@@ -10,6 +10,7 @@ vibes: [comforting, indulgent, cozy]
 effort: project
 servings: 8
 minutes: {active: 60, total: 230}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}

@@ -10,6 +10,7 @@ vibes: [fresh, comforting]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 20}
+needs: []
 ingredients:
   - {item: salt, amount: 3 tsp}
   - {item: penne, amount: 350 g}

@@ -10,6 +10,7 @@ vibes: [fresh, adventurous]
 effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
+needs: []
 ingredients:
   - {item: rice-vermicelli, amount: 250 g}
   - {item: sugar, amount: 3 tbsp}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 35}
+needs: []
 ingredients:
   - {item: frozen-fries, amount: 600 g}
   - {item: sirloin, amount: 600 g, prep: in-strips}

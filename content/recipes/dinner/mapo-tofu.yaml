@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
+needs: []
 ingredients:
   - {item: jasmine-rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 480 ml}

@@ -10,6 +10,7 @@ vibes: [light, comforting]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 25}
+needs: []
 ingredients:
   - {item: clams, amount: 300 g}
   - {item: hake-fillet, amount: 700 g, prep: patted-dry}

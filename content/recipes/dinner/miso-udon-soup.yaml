@@ -10,6 +10,7 @@ vibes: [cozy, light, comforting]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 25}
+needs: []
 ingredients:
   - {item: sesame-oil, amount: 2 tsp}
   - {item: shiitake, amount: 250 g, prep: sliced}

@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 50}
+needs: []
 ingredients:
   - {item: white-fish, amount: 500 g, prep: in-chunks}
   - {item: shrimp, amount: 250 g}

@@ -10,6 +10,7 @@ vibes: [light, cozy]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
+needs: []
 ingredients:
   - {item: mussels, amount: 2.5 kg}
   - {item: butter, amount: 30 g}

@@ -10,6 +10,7 @@ vibes: [comforting, indulgent, cozy]
 effort: project
 servings: 6
 minutes: {active: 55, total: 150}
+needs: []
 ingredients:
   - {item: eggplant, amount: 1 kg, prep: in-thick-slices}
   - {item: potato, amount: 500 g, prep: peeled-sliced}

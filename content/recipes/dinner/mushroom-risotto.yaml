@@ -10,6 +10,7 @@ vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4
 minutes: {active: 45, total: 55}
+needs: []
 ingredients:
   - {item: vegetable-stock, amount: 1200 ml}
   - {item: dried-porcini, amount: 15 g, prep: rinsed}

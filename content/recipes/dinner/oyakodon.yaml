@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
+needs: []
 ingredients:
   - {item: short-grain-rice, amount: 360 g, prep: rinsed}
   - {item: water, amount: 480 ml}

@@ -10,6 +10,7 @@ vibes: [indulgent, cozy]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 50}
+needs: []
 ingredients:
   - {item: spinach, amount: 500 g}
   - {item: green-chili, amount: 1, prep: seeded-chopped}

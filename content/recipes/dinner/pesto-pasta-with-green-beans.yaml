@@ -10,6 +10,7 @@ vibes: [fresh, comforting]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
+needs: []
 ingredients:
   - {item: pine-nuts, amount: 40 g}
   - {item: garlic-clove, amount: 1}

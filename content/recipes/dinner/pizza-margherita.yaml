@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: project
 servings: 4
 minutes: {active: 55, total: 275}
+needs: []
 ingredients:
   - {item: bread-flour, amount: 560 g}
   - {item: yeast, amount: 1 tsp}

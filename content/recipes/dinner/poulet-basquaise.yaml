@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 70}
+needs: []
 ingredients:
   - {item: bone-in-chicken-thigh, amount: 8, prep: patted-dry}
   - {item: salt, amount: 1 tsp}

@@ -10,6 +10,7 @@ vibes: [light, comforting]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 70}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: eggplant, amount: 500 g, prep: cubed}

@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
+needs: []
 ingredients:
   - {item: red-lentils, amount: 300 g, prep: rinsed}
   - {item: water, amount: 1080 ml}

@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: project
 servings: 4
 minutes: {active: 30, total: 175}
+needs: []
 ingredients:
   - {item: whole-chicken, amount: 1.8 kg}
   - {item: salt, amount: 3 tsp}

@@ -10,6 +10,7 @@ vibes: [fresh, adventurous]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 55}
+needs: []
 ingredients:
   - {item: cauliflower, amount: 1200 g}
   - {item: olive-oil, amount: 4 tbsp}

@@ -10,6 +10,7 @@ vibes: [light, fresh]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 30}
+needs: []
 ingredients:
   - {item: fennel-bulb, amount: 1, prep: thinly-sliced}
   - {item: zucchini, amount: 2, prep: in-thin-rounds}

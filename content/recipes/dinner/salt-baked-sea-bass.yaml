@@ -10,6 +10,7 @@ vibes: [light, fresh, adventurous]
 effort: project
 servings: 4
 minutes: {active: 45, total: 80}
+needs: []
 ingredients:
   - {item: whole-sea-bass, amount: 1.5 kg}
   - {item: lemon, amount: 2}

@@ -10,6 +10,7 @@ vibes: [adventurous, comforting]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 60}
+needs: []
 ingredients:
   - {item: fish-stock, amount: 1080 ml}
   - {item: saffron, amount: pinch}

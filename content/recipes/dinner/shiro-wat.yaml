@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 35}
+needs: []
 ingredients:
   - {item: chickpea-flour, amount: 150 g}
   - {item: vegetable-oil, amount: 5 tbsp}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 25}
+needs: []
 ingredients:
   - {item: mayonnaise, amount: 4 tbsp}
   - {item: ketchup, amount: 2 tbsp}

@@ -10,6 +10,7 @@ vibes: [indulgent]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
+needs: []
 ingredients:
   - {item: new-potato, amount: 700 g, prep: halved}
   - {item: salt, amount: 2 tsp}

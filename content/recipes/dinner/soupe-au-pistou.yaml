@@ -10,6 +10,7 @@ vibes: [light, fresh, cozy]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 55}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: leek, amount: 1, prep: in-thin-rounds}

@@ -10,6 +10,7 @@ vibes: [comforting]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 20}
+needs: []
 ingredients:
   - {item: salt, amount: 1 tbsp}
   - {item: spaghetti, amount: 400 g}

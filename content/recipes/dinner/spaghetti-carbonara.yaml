@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 25}
+needs: []
 ingredients:
   - {item: egg, amount: 2}
   - {item: egg-yolk, amount: 4}

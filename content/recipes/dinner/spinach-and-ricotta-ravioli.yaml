@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: project
 servings: 4
 minutes: {active: 80, total: 120}
+needs: []
 ingredients:
   - {item: flour, amount: 330 g}
   - {item: egg, amount: 3}

@@ -10,6 +10,7 @@ vibes: [indulgent]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
+needs: []
 ingredients:
   - {item: peppercorns, amount: 2 tbsp}
   - {item: sirloin, amount: 800 g, prep: patted-dry}

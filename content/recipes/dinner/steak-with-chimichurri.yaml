@@ -10,6 +10,7 @@ vibes: [indulgent, fresh]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 50}
+needs: []
 ingredients:
   - {item: new-potato, amount: 800 g, prep: halved}
   - {item: vegetable-oil, amount: 3 tbsp}

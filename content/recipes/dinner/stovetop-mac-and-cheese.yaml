@@ -10,6 +10,7 @@ vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 25}
+needs: []
 ingredients:
   - {item: butter, amount: 45 g}
   - {item: panko, amount: 30 g}

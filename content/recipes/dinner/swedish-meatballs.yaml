@@ -10,6 +10,7 @@ vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4
 minutes: {active: 50, total: 60}
+needs: []
 ingredients:
   - {item: breadcrumbs, amount: 40 g}
   - {item: milk, amount: 240 ml}

@@ -10,6 +10,7 @@ vibes: [indulgent, cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 65}
+needs: []
 ingredients:
   - {item: potato, amount: 1 kg, prep: peeled}
   - {item: bacon, amount: 200 g, prep: in-lardons}

@@ -10,6 +10,7 @@ vibes: [cozy, adventurous]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
+needs: []
 ingredients:
   - {item: jasmine-rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 600 ml}

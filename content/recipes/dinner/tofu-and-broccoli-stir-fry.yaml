@@ -10,6 +10,7 @@ vibes: [light]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 25}
+needs: []
 ingredients:
   - {item: soy-sauce, amount: 4 tbsp}
   - {item: rice-vinegar, amount: 1 tbsp}

@@ -10,6 +10,7 @@ vibes: [light, adventurous, cozy]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 30}
+needs: []
 ingredients:
   - {item: lemongrass-stalk, amount: 3}
   - {item: red-chili, amount: 3, prep: halved}

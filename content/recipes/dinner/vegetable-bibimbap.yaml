@@ -10,6 +10,7 @@ vibes: [adventurous, fresh]
 effort: medium
 servings: 4
 minutes: {active: 45, total: 50}
+needs: []
 ingredients:
   - {item: short-grain-rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 420 ml}

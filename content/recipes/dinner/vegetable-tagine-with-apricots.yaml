@@ -10,6 +10,7 @@ vibes: [cozy, adventurous]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 60}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: onion, amount: 2, prep: thin-half-moons}

@@ -10,6 +10,7 @@ vibes: [adventurous, cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 55}
+needs: []
 ingredients:
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: chopped}

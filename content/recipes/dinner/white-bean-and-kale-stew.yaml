@@ -10,6 +10,7 @@ vibes: [cozy, light, comforting]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 30}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}

@@ -10,6 +10,7 @@ vibes: [cozy, light]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 60}
+needs: []
 ingredients:
   - {item: kombu, amount: 10 g}
   - {item: water, amount: 1200 ml, prep: cold}

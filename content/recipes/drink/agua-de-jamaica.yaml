@@ -10,6 +10,7 @@ vibes: [light, fresh]
 effort: medium
 servings: 6
 minutes: {active: 10, total: 55}
+needs: []
 ingredients:
   - {item: dried-hibiscus, amount: 40 g, prep: rinsed}
   - {item: water, amount: 1440 ml, prep: cold}

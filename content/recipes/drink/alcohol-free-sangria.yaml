@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: medium
 servings: 6
 minutes: {active: 15, total: 65}
+needs: []
 ingredients:
   - {item: black-tea, amount: 2 tsp}
   - {item: cinnamon-stick, amount: 1}

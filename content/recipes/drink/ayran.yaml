@@ -10,6 +10,7 @@ vibes: [light, adventurous]
 effort: easy
 servings: 2
 minutes: {active: 5, total: 5}
+needs: []
 ingredients:
   - {item: yogurt, amount: 250 g, prep: cold}
   - {item: salt, amount: 1/4 tsp}

@@ -10,6 +10,7 @@ vibes: [comforting, light]
 effort: medium
 servings: 6
 minutes: {active: 12, total: 70}
+needs: []
 ingredients:
   - {item: water, amount: 1.5 l}
   - {item: sugar, amount: 80 g}

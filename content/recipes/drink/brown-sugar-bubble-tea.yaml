@@ -10,6 +10,7 @@ vibes: [indulgent, adventurous]
 effort: medium
 servings: 2
 minutes: {active: 35, total: 65}
+needs: []
 ingredients:
   - {item: black-tea, amount: 1 tbsp}
   - {item: water, amount: 240 ml, prep: boiling}

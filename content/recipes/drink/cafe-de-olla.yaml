@@ -10,6 +10,7 @@ vibes: [cozy]
 effort: easy
 servings: 4
 minutes: {active: 5, total: 20}
+needs: []
 ingredients:
   - {item: water, amount: 960 ml}
   - {item: piloncillo, amount: 60 g, prep: chopped}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 40}
+needs: []
 ingredients:
   - {item: water, amount: 720 ml}
   - {item: piloncillo, amount: 80 g, prep: chopped}

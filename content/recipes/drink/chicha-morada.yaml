@@ -10,6 +10,7 @@ vibes: [adventurous, light]
 effort: medium
 servings: 6
 minutes: {active: 15, total: 75}
+needs: []
 ingredients:
   - {item: purple-corn, amount: 400 g, prep: rinsed}
   - {item: water, amount: 1800 ml}

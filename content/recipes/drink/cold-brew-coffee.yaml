@@ -10,6 +10,7 @@ vibes: [light]
 effort: project
 servings: 4
 minutes: {active: 15, total: 975}
+needs: []
 ingredients:
   - {item: ground-coffee, amount: 85 g}
   - {item: water, amount: 1080 ml, prep: cold}

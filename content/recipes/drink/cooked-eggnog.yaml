@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 60}
+needs: []
 ingredients:
   - {item: milk, amount: 480 ml}
   - {item: cinnamon-stick, amount: 1}

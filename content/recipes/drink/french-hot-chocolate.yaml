@@ -10,6 +10,7 @@ vibes: [indulgent, cozy, comforting]
 effort: easy
 servings: 2
 minutes: {active: 12, total: 12}
+needs: []
 ingredients:
   - {item: heavy-cream, amount: 60 ml, prep: cold}
   - {item: milk, amount: 420 ml}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: easy
 servings: 2
 minutes: {active: 5, total: 12}
+needs: []
 ingredients:
   - {item: milk, amount: 480 ml}
   - {item: turmeric, amount: 3/4 tsp}

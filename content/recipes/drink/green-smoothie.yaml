@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 2
 minutes: {active: 8, total: 8}
+needs: []
 ingredients:
   - {item: spinach, amount: 60 g, prep: rinsed}
   - {item: ginger, amount: 1 tsp, prep: peeled-grated}

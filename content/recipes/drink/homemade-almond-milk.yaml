@@ -10,6 +10,7 @@ vibes: [light, comforting]
 effort: project
 servings: 4
 minutes: {active: 20, total: 680}
+needs: []
 ingredients:
   - {item: almonds, amount: 140 g}
   - {item: water, amount: 960 ml, prep: cold}

@@ -10,6 +10,7 @@ vibes: [cozy, light, comforting]
 effort: easy
 servings: 2
 minutes: {active: 5, total: 18}
+needs: []
 ingredients:
   - {item: ginger, amount: 30 g, prep: thinly-sliced}
   - {item: water, amount: 600 ml}

@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: project
 servings: 6
 minutes: {active: 20, total: 560}
+needs: []
 ingredients:
   - {item: rice, amount: 185 g, prep: rinsed}
   - {item: cinnamon-stick, amount: 1}

@@ -10,6 +10,7 @@ vibes: [adventurous, fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 15}
+needs: []
 ingredients:
   - {item: cumin-seeds, amount: 2 tsp}
   - {item: mint, amount: 20 g, prep: leaves}

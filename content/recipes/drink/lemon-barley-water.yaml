@@ -10,6 +10,7 @@ vibes: [light, fresh]
 effort: medium
 servings: 4
 minutes: {active: 10, total: 65}
+needs: []
 ingredients:
   - {item: pearl-barley, amount: 100 g}
   - {item: water, amount: 1320 ml}

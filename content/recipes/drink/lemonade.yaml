@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 12, total: 22}
+needs: []
 ingredients:
   - {item: lemon-zest, amount: 1 tbsp}
   - {item: sugar, amount: 100 g}

@@ -10,6 +10,7 @@ vibes: [fresh, indulgent]
 effort: easy
 servings: 2
 minutes: {active: 8, total: 8}
+needs: []
 ingredients:
   - {item: lime, amount: 3}
   - {item: coconut-cream, amount: 180 ml, prep: cold}

@@ -10,6 +10,7 @@ vibes: [comforting, fresh]
 effort: easy
 servings: 2
 minutes: {active: 8, total: 8}
+needs: []
 ingredients:
   - {item: mango, amount: 1, prep: ripe}
   - {item: sugar, amount: 1 tbsp}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 15, total: 40}
+needs: []
 ingredients:
   - {item: cardamom-pod, amount: 8}
   - {item: cinnamon-stick, amount: 1}

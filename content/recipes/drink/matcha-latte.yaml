@@ -10,6 +10,7 @@ vibes: [cozy, light]
 effort: easy
 servings: 2
 minutes: {active: 8, total: 8}
+needs: []
 ingredients:
   - {item: water, amount: 120 ml}
   - {item: matcha, amount: 2 tsp}

@@ -10,6 +10,7 @@ vibes: [fresh, cozy, light]
 effort: easy
 servings: 4
 minutes: {active: 8, total: 15}
+needs: []
 ingredients:
   - {item: gunpowder-tea, amount: 1 tbsp}
   - {item: water, amount: 960 ml, prep: boiling}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: medium
 servings: 6
 minutes: {active: 10, total: 50}
+needs: []
 ingredients:
   - {item: orange, amount: 1, prep: scrubbed}
   - {item: clove, amount: 6}

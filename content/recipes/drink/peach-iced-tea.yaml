@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 15, total: 55}
+needs: []
 ingredients:
   - {item: peach, amount: 4, prep: in-wedges}
   - {item: sugar, amount: 65 g}

@@ -10,6 +10,7 @@ vibes: [cozy, adventurous]
 effort: medium
 servings: 8
 minutes: {active: 20, total: 60}
+needs: []
 ingredients:
   - {item: tamarind-pods, amount: 80 g}
   - {item: water, amount: 2400 ml}

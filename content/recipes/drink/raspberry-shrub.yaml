@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: project
 servings: 8
 minutes: {active: 15, total: 1455}
+needs: []
 ingredients:
   - {item: raspberry, amount: 250 g}
   - {item: sugar, amount: 150 g}

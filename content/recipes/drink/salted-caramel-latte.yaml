@@ -10,6 +10,7 @@ vibes: [indulgent, cozy]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 40}
+needs: []
 ingredients:
   - {item: sugar, amount: 100 g}
   - {item: water, amount: 2 tbsp}

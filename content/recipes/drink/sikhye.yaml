@@ -10,6 +10,7 @@ vibes: [adventurous]
 effort: project
 servings: 6
 minutes: {active: 35, total: 660}
+needs: []
 ingredients:
   - {item: barley-malt-flour, amount: 150 g}
   - {item: water, amount: 1800 ml, prep: warm}

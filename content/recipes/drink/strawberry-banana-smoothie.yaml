@@ -10,6 +10,7 @@ vibes: [fresh, comforting]
 effort: easy
 servings: 2
 minutes: {active: 5, total: 5}
+needs: []
 ingredients:
   - {item: milk, amount: 180 ml, prep: cold}
   - {item: greek-yogurt, amount: 125 g}

@@ -10,6 +10,7 @@ vibes: [adventurous, light]
 effort: medium
 servings: 4
 minutes: {active: 12, total: 75}
+needs: []
 ingredients:
   - {item: ginger, amount: 50 g, prep: peeled-sliced}
   - {item: cinnamon-stick, amount: 5, prep: rinsed}

@@ -10,6 +10,7 @@ vibes: [adventurous, light]
 effort: medium
 servings: 6
 minutes: {active: 25, total: 65}
+needs: []
 ingredients:
   - {item: tamarind-pods, amount: 250 g}
   - {item: water, amount: 1440 ml, prep: cold}

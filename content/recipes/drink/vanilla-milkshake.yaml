@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: easy
 servings: 2
 minutes: {active: 7, total: 12}
+needs: []
 ingredients:
   - {item: vanilla-ice-cream, amount: 350 g}
   - {item: heavy-cream, amount: 60 ml, prep: cold}

@@ -10,6 +10,7 @@ vibes: [adventurous, indulgent]
 effort: easy
 servings: 2
 minutes: {active: 12, total: 12}
+needs: []
 ingredients:
   - {item: egg-yolk, amount: 2, prep: room-temperature}
   - {item: condensed-milk, amount: 4 tbsp}

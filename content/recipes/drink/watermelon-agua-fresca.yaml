@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 10}
+needs: []
 ingredients:
   - {item: watermelon, amount: 800 g, prep: cubed}
   - {item: water, amount: 360 ml, prep: cold}

@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 55}
+needs: []
 ingredients:
   - {item: chicken-breast, amount: 400 g}
   - {item: water, amount: 420 ml, prep: warm}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 28}
+needs: []
 ingredients:
   - {item: chicken-stock, amount: 1.5 l}
   - {item: orzo, amount: 120 g}

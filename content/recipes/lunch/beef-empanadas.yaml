@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: project
 servings: 4
 minutes: {active: 70, total: 160}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: onion, amount: 350 g, prep: finely-chopped}

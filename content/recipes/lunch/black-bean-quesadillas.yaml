@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
+needs: []
 ingredients:
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
+needs: []
 ingredients:
   - {item: bacon-slice, amount: 6}
   - {item: tomato, amount: 1, prep: in-thick-slices}

@@ -10,6 +10,7 @@ vibes: [cozy, light]
 effort: medium
 servings: 6
 minutes: {active: 35, total: 70}
+needs: []
 ingredients:
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: chopped}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 65}
+needs: []
 ingredients:
   - {item: butternut-squash, amount: 1.2 kg, prep: peeled-chunks}
   - {item: onion, amount: 1, prep: in-wedges}

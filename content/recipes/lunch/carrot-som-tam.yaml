@@ -10,6 +10,7 @@ vibes: [adventurous, fresh, light]
 effort: easy
 servings: 2
 minutes: {active: 20, total: 25}
+needs: []
 ingredients:
   - {item: green-beans, amount: 120 g, prep: trimmed}
   - {item: garlic-clove, amount: 2}

@@ -10,6 +10,7 @@ vibes: [adventurous, fresh]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 75}
+needs: []
 ingredients:
   - {item: potato, amount: 800 g, prep: peeled-chunks}
   - {item: egg, amount: 2}

@@ -10,6 +10,7 @@ vibes: [adventurous, fresh]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 55}
+needs: []
 ingredients:
   - {item: lemongrass-stalk, amount: 2}
   - {item: garlic-clove, amount: 2, prep: finely-grated}

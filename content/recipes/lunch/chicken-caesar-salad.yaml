@@ -10,6 +10,7 @@ vibes: [fresh, indulgent]
 effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: country-bread, amount: 120 g, prep: cubed}

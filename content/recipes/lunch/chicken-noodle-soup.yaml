@@ -10,6 +10,7 @@ vibes: [comforting, cozy, light]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 60}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 1 tbsp}
   - {item: onion, amount: 1, prep: chopped}

@@ -10,6 +10,7 @@ vibes: [adventurous, comforting, cozy]
 effort: project
 servings: 6
 minutes: {active: 75, total: 190}
+needs: []
 ingredients:
   - {item: corn-husk, amount: 24}
   - {item: chicken-thigh, amount: 600 g}

@@ -10,6 +10,7 @@ vibes: [fresh]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 25}
+needs: []
 ingredients:
   - {item: sesame-seeds, amount: 3 tbsp}
   - {item: soy-sauce, amount: 4 tbsp}

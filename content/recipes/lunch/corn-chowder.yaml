@@ -10,6 +10,7 @@ vibes: [cozy, indulgent, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 50}
+needs: []
 ingredients:
   - {item: bacon, amount: 150 g, prep: in-lardons}
   - {item: butter, amount: 15 g}

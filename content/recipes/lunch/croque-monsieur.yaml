@@ -10,6 +10,7 @@ vibes: [indulgent, comforting, cozy]
 effort: easy
 servings: 4
 minutes: {active: 18, total: 30}
+needs: []
 ingredients:
   - {item: butter, amount: 60 g, prep: softened}
   - {item: flour, amount: 3 tbsp}

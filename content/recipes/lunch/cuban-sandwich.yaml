@@ -10,6 +10,7 @@ vibes: [indulgent]
 effort: easy
 servings: 4
 minutes: {active: 30, total: 35}
+needs: []
 ingredients:
   - {item: pork-tenderloin, amount: 400 g}
   - {item: garlic-clove, amount: 2, prep: finely-grated}

@@ -10,6 +10,7 @@ vibes: [adventurous, cozy, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 55}
+needs: []
 ingredients:
   - {item: lemongrass-stalk, amount: 2}
   - {item: shallot, amount: 4, prep: roughly-chopped}

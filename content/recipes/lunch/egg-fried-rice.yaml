@@ -10,6 +10,7 @@ vibes: [comforting]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 20}
+needs: []
 ingredients:
   - {item: cooked-rice, amount: 700 g, prep: cold}
   - {item: egg, amount: 5}

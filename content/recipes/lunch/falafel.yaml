@@ -10,6 +10,7 @@ vibes: [adventurous, indulgent]
 effort: project
 servings: 4
 minutes: {active: 50, total: 1160}
+needs: []
 ingredients:
   - {item: dried-chickpeas, amount: 250 g}
   - {item: onion, amount: 1/2, prep: roughly-chopped}

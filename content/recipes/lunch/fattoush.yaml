@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 25}
+needs: []
 ingredients:
   - {item: pita, amount: 2}
   - {item: olive-oil, amount: 4 tbsp}

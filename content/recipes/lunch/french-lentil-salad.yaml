@@ -10,6 +10,7 @@ vibes: [light, fresh]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 50}
+needs: []
 ingredients:
   - {item: green-lentils, amount: 250 g, prep: rinsed}
   - {item: bay-leaf, amount: 1}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 4
 minutes: {active: 65, total: 120}
+needs: []
 ingredients:
   - {item: butter, amount: 50 g}
   - {item: onion, amount: 1.2 kg, prep: thin-half-moons}

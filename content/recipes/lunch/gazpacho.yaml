@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
+needs: []
 ingredients:
   - {item: tomato, amount: 1 kg, prep: cold}
   - {item: cucumber, amount: 1/2, prep: peeled}

@@ -10,6 +10,7 @@ vibes: [fresh]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 20}
+needs: []
 ingredients:
   - {item: red-onion, amount: 1/2, prep: thin-half-moons}
   - {item: red-wine-vinegar, amount: 2 tbsp}

@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: easy
 servings: 2
 minutes: {active: 25, total: 28}
+needs: []
 ingredients:
   - {item: butter, amount: 45 g, prep: softened}
   - {item: onion, amount: 1, prep: thin-half-moons}

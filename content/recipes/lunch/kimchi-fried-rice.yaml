@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
+needs: []
 ingredients:
   - {item: kimchi, amount: 200 g}
   - {item: gochujang, amount: 1 tbsp}

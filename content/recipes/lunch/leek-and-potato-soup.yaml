@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 50}
+needs: []
 ingredients:
   - {item: leek, amount: 3}
   - {item: butter, amount: 40 g}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 70}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: chorizo, amount: 200 g, prep: in-thick-slices}

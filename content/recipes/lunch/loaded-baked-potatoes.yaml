@@ -10,6 +10,7 @@ vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 70}
+needs: []
 ingredients:
   - {item: potato, amount: 1.2 kg, prep: scrubbed}
   - {item: olive-oil, amount: 1 tbsp}

@@ -10,6 +10,7 @@ vibes: [cozy, light, comforting]
 effort: medium
 servings: 6
 minutes: {active: 25, total: 60}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: onion, amount: 1, prep: chopped}

@@ -10,6 +10,7 @@ vibes: [light, cozy]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 25}
+needs: []
 ingredients:
   - {item: water, amount: 1.2 l}
   - {item: kombu, amount: 10 g}

@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 70}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 6 tbsp}
   - {item: onion, amount: 4, prep: thin-half-moons}

@@ -10,6 +10,7 @@ vibes: [adventurous, indulgent]
 effort: medium
 servings: 2
 minutes: {active: 35, total: 55}
+needs: []
 ingredients:
   - {item: flour, amount: 100 g}
   - {item: baking-powder, amount: 1/2 tsp}

@@ -10,6 +10,7 @@ vibes: [fresh]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
+needs: []
 ingredients:
   - {item: egg, amount: 3}
   - {item: tomato, amount: 3, prep: in-rounds}

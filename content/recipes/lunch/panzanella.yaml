@@ -10,6 +10,7 @@ vibes: [fresh]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
+needs: []
 ingredients:
   - {item: tomato, amount: 900 g, prep: in-chunks}
   - {item: salt, amount: 1 tsp}

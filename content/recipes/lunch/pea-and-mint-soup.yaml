@@ -10,6 +10,7 @@ vibes: [light, fresh]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 22}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: spring-onion, amount: 6, prep: sliced}

@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: project
 servings: 6
 minutes: {active: 45, total: 145}
+needs: []
 ingredients:
   - {item: flour, amount: 300 g}
   - {item: yeast, amount: 1 tsp}

@@ -10,6 +10,7 @@ vibes: [adventurous, comforting]
 effort: project
 servings: 4
 minutes: {active: 70, total: 90}
+needs: []
 ingredients:
   - {item: cabbage, amount: 300 g, prep: finely-chopped}
   - {item: salt, amount: 3/4 tsp}

@@ -10,6 +10,7 @@ vibes: [comforting, cozy, indulgent]
 effort: project
 servings: 4
 minutes: {active: 80, total: 110}
+needs: []
 ingredients:
   - {item: flour, amount: 320 g}
   - {item: salt, amount: 1 1/2 tsp}

@@ -10,6 +10,7 @@ vibes: [cozy, adventurous]
 effort: project
 servings: 6
 minutes: {active: 50, total: 115}
+needs: []
 ingredients:
   - {item: bone-in-chicken-thigh, amount: 1.2 kg, prep: skinless}
   - {item: water, amount: 1.8 l}

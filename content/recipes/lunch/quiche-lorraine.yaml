@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: project
 servings: 6
 minutes: {active: 35, total: 165}
+needs: []
 ingredients:
   - {item: flour, amount: 200 g}
   - {item: salt, amount: 3/4 tsp}

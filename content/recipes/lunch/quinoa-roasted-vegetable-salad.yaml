@@ -10,6 +10,7 @@ vibes: [light]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 55}
+needs: []
 ingredients:
   - {item: eggplant, amount: 1, prep: cubed}
   - {item: zucchini, amount: 1, prep: cubed}

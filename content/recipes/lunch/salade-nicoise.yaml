@@ -10,6 +10,7 @@ vibes: [fresh]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 45}
+needs: []
 ingredients:
   - {item: new-potato, amount: 450 g, prep: scrubbed}
   - {item: salt, amount: 2 tsp}

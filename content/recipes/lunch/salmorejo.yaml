@@ -10,6 +10,7 @@ vibes: [fresh, comforting]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
+needs: []
 ingredients:
   - {item: egg, amount: 2}
   - {item: tomato, amount: 1 kg, prep: cold}

@@ -10,6 +10,7 @@ vibes: [cozy, adventurous, comforting]
 effort: project
 servings: 4
 minutes: {active: 55, total: 270}
+needs: []
 ingredients:
   - {item: chicken-wing, amount: 1 kg}
   - {item: pork-belly, amount: 500 g}

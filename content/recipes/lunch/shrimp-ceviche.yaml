@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 55}
+needs: []
 ingredients:
   - {item: shrimp, amount: 600 g}
   - {item: lime-juice, amount: 120 ml}

@@ -10,6 +10,7 @@ vibes: [adventurous]
 effort: easy
 servings: 2
 minutes: {active: 25, total: 30}
+needs: []
 ingredients:
   - {item: rice-noodles, amount: 150 g}
   - {item: tamarind-paste, amount: 2 tbsp}

@@ -10,6 +10,7 @@ vibes: [fresh, comforting]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 15}
+needs: []
 ingredients:
   - {item: tahini, amount: 4 tbsp}
   - {item: lemon-juice, amount: 3 tbsp}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: easy
 servings: 4
 minutes: {active: 18, total: 30}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 5 tbsp}
   - {item: garlic-clove, amount: 8, prep: thinly-sliced}

@@ -10,6 +10,7 @@ vibes: [cozy, adventurous]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 55}
+needs: []
 ingredients:
   - {item: ancho-chili, amount: 2}
   - {item: chicken-stock, amount: 1.2 l, prep: hot}

@@ -10,6 +10,7 @@ vibes: [indulgent, cozy]
 effort: project
 servings: 6
 minutes: {active: 40, total: 95}
+needs: []
 ingredients:
   - {item: spinach, amount: 750 g, prep: frozen}
   - {item: olive-oil, amount: 2 tbsp}

@@ -10,6 +10,7 @@ vibes: [fresh, light, adventurous]
 effort: medium
 servings: 4
 minutes: {active: 45, total: 50}
+needs: []
 ingredients:
   - {item: rice-vermicelli, amount: 80 g}
   - {item: vegetable-oil, amount: 1 tbsp}

@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
+needs: []
 ingredients:
   - {item: bulgur, amount: 100 g}
   - {item: water, amount: 180 ml, prep: boiling}

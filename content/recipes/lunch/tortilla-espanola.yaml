@@ -10,6 +10,7 @@ vibes: [comforting]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 60}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 360 ml}
   - {item: potato, amount: 700 g, prep: peeled-sliced}

@@ -10,6 +10,7 @@ vibes: [comforting, indulgent]
 effort: easy
 servings: 2
 minutes: {active: 15, total: 18}
+needs: []
 ingredients:
   - {item: canned-tuna, amount: 200 g}
   - {item: mayonnaise, amount: 4 tbsp}

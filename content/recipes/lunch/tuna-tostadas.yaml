@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 28}
+needs: []
 ingredients:
   - {item: corn-tortilla, amount: 8}
   - {item: vegetable-oil, amount: 1 tbsp}

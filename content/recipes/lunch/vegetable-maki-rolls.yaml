@@ -10,6 +10,7 @@ vibes: [fresh, light, adventurous]
 effort: project
 servings: 4
 minutes: {active: 50, total: 105}
+needs: []
 ingredients:
   - {item: short-grain-rice, amount: 400 g}
   - {item: water, amount: 480 ml}

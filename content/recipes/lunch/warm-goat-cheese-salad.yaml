@@ -10,6 +10,7 @@ vibes: [indulgent, fresh]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 25}
+needs: []
 ingredients:
   - {item: baguette, amount: 1/2}
   - {item: walnuts, amount: 60 g}

@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: project
 servings: 6
 minutes: {active: 70, total: 150}
+needs: []
 ingredients:
   - {item: butter, amount: 40 g}
   - {item: onion, amount: 1/2, prep: finely-chopped}

@@ -10,6 +10,7 @@ vibes: [adventurous]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 65}
+needs: []
 ingredients:
   - {item: eggplant, amount: 900 g}
   - {item: tahini, amount: 3 tbsp}

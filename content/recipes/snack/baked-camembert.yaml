@@ -10,6 +10,7 @@ vibes: [indulgent, cozy, comforting]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 30}
+needs: []
 ingredients:
   - {item: camembert, amount: 250 g}
   - {item: garlic-clove, amount: 1, prep: thinly-sliced}

@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 45}
+needs: []
 ingredients:
   - {item: tomato, amount: 500 g}
   - {item: jalapeno, amount: 2}

@@ -10,6 +10,7 @@ vibes: [light, adventurous, cozy]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 45}
+needs: []
 ingredients:
   - {item: egg, amount: 3}
   - {item: dashi, amount: 420 ml, prep: room-temperature}

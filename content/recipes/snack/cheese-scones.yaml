@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: medium
 servings: 8
 minutes: {active: 20, total: 45}
+needs: []
 ingredients:
   - {item: flour, amount: 300 g}
   - {item: baking-powder, amount: 1 tbsp}

@@ -10,6 +10,7 @@ vibes: [light, cozy]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 15}
+needs: []
 ingredients:
   - {item: edamame-pods, amount: 400 g, prep: frozen}
   - {item: sesame-oil, amount: 2 tsp}

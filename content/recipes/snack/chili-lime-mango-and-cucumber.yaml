@@ -10,6 +10,7 @@ vibes: [fresh, light, adventurous]
 effort: easy
 servings: 4
 minutes: {active: 12, total: 12}
+needs: []
 ingredients:
   - {item: lime, amount: 2}
   - {item: salt, amount: 1/2 tsp}

@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: easy
 servings: 4
 minutes: {active: 8, total: 20}
+needs: []
 ingredients:
   - {item: butter, amount: 60 g, prep: softened}
   - {item: sugar, amount: 3 tbsp}

@@ -10,6 +10,7 @@ vibes: [light, cozy]
 effort: medium
 servings: 4
 minutes: {active: 10, total: 55}
+needs: []
 ingredients:
   - {item: chickpeas, amount: 480 g, prep: then-rinsed}
   - {item: olive-oil, amount: 1 tbsp}

@@ -10,6 +10,7 @@ vibes: [comforting]
 effort: easy
 servings: 6
 minutes: {active: 15, total: 35}
+needs: []
 ingredients:
   - {item: date, amount: 200 g}
   - {item: oats, amount: 90 g}

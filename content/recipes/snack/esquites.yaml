@@ -10,6 +10,7 @@ vibes: [indulgent, adventurous, comforting]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 20}
+needs: []
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: corn, amount: 500 g, prep: patted-dry}

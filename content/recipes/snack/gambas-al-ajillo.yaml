@@ -10,6 +10,7 @@ vibes: [indulgent, cozy]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 15}
+needs: []
 ingredients:
   - {item: shrimp, amount: 400 g}
   - {item: salt, amount: 1/2 tsp}

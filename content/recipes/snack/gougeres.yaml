@@ -10,6 +10,7 @@ vibes: [indulgent, cozy]
 effort: medium
 servings: 8
 minutes: {active: 25, total: 55}
+needs: []
 ingredients:
   - {item: water, amount: 240 ml}
   - {item: butter, amount: 90 g, prep: cubed}

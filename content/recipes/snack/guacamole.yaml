@@ -10,6 +10,7 @@ vibes: [fresh]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 15}
+needs: []
 ingredients:
   - {item: onion, amount: 1/2, prep: finely-chopped}
   - {item: jalapeno, amount: 1, prep: seeded-chopped}

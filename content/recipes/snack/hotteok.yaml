@@ -10,6 +10,7 @@ vibes: [cozy, indulgent, adventurous]
 effort: project
 servings: 4
 minutes: {active: 40, total: 125}
+needs: []
 ingredients:
   - {item: flour, amount: 250 g}
   - {item: yeast, amount: 1 1/2 tsp}

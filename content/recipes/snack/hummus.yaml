@@ -10,6 +10,7 @@ vibes: [comforting]
 effort: easy
 servings: 6
 minutes: {active: 15, total: 35}
+needs: []
 ingredients:
   - {item: chickpeas, amount: 480 g}
   - {item: baking-soda, amount: 1/2 tsp}

@@ -10,6 +10,7 @@ vibes: [light]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 35}
+needs: []
 ingredients:
   - {item: kale, amount: 250 g}
   - {item: olive-oil, amount: 1 tbsp}

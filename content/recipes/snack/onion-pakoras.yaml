@@ -10,6 +10,7 @@ vibes: [cozy, indulgent, adventurous]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 45}
+needs: []
 ingredients:
   - {item: onion, amount: 400 g, prep: thin-half-moons}
   - {item: salt, amount: 1 tsp}

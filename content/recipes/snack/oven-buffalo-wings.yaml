@@ -10,6 +10,7 @@ vibes: [indulgent]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 65}
+needs: []
 ingredients:
   - {item: chicken-wing, amount: 1 kg}
   - {item: baking-powder, amount: 2 tsp}

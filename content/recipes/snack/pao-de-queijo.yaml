@@ -10,6 +10,7 @@ vibes: [comforting, cozy, indulgent]
 effort: medium
 servings: 6
 minutes: {active: 20, total: 55}
+needs: []
 ingredients:
   - {item: milk, amount: 120 ml}
   - {item: vegetable-oil, amount: 60 ml}

@@ -10,6 +10,7 @@ vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4
 minutes: {active: 45, total: 60}
+needs: []
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: onion, amount: 1/2, prep: chopped}

@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: project
 servings: 8
 minutes: {active: 25, total: 230}
+needs: []
 ingredients:
   - {item: bread-flour, amount: 500 g}
   - {item: yeast, amount: 1 1/2 tsp}

@@ -10,6 +10,7 @@ vibes: [cozy]
 effort: easy
 servings: 6
 minutes: {active: 10, total: 30}
+needs: []
 ingredients:
   - {item: maple-syrup, amount: 2 tbsp}
   - {item: olive-oil, amount: 1 tbsp}

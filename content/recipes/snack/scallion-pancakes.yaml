@@ -10,6 +10,7 @@ vibes: [adventurous, comforting]
 effort: project
 servings: 4
 minutes: {active: 55, total: 100}
+needs: []
 ingredients:
   - {item: flour, amount: 300 g}
   - {item: water, amount: 180 ml, prep: boiling}

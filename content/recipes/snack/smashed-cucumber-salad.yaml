@@ -10,6 +10,7 @@ vibes: [fresh, light, adventurous]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 25}
+needs: []
 ingredients:
   - {item: cucumber, amount: 2, prep: cold}
   - {item: salt, amount: 3/4 tsp}

@@ -10,6 +10,7 @@ vibes: [cozy]
 effort: medium
 servings: 4
 minutes: {active: 10, total: 55}
+needs: []
 ingredients:
   - {item: chickpea-flour, amount: 100 g}
   - {item: salt, amount: 1/2 tsp}

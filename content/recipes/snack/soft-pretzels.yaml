@@ -10,6 +10,7 @@ vibes: [cozy, comforting]
 effort: project
 servings: 8
 minutes: {active: 50, total: 150}
+needs: []
 ingredients:
   - {item: bread-flour, amount: 500 g}
   - {item: yeast, amount: 2 tsp}

@@ -10,6 +10,7 @@ vibes: [comforting, cozy]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 10}
+needs: []
 ingredients:
   - {item: butter, amount: 40 g}
   - {item: vegetable-oil, amount: 2 tbsp}

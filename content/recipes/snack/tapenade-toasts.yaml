@@ -10,6 +10,7 @@ vibes: [adventurous]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 15}
+needs: []
 ingredients:
   - {item: capers, amount: 2 tbsp, prep: rinsed}
   - {item: anchovy, amount: 4}

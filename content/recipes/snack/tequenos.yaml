@@ -10,6 +10,7 @@ vibes: [indulgent, comforting]
 effort: project
 servings: 6
 minutes: {active: 60, total: 110}
+needs: []
 ingredients:
   - {item: flour, amount: 250 g}
   - {item: sugar, amount: 1 1/2 tbsp}

@@ -10,6 +10,7 @@ vibes: [fresh]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 20}
+needs: []
 ingredients:
   - {item: tomato, amount: 500 g, prep: finely-diced}
   - {item: salt, amount: 1/2 tsp}

@@ -10,6 +10,7 @@ vibes: [adventurous, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 40}
+needs: []
 ingredients:
   - {item: garlic-clove, amount: 4}
   - {item: salt, amount: 1 tsp}

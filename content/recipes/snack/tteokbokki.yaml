@@ -10,6 +10,7 @@ vibes: [adventurous, cozy]
 effort: easy
 servings: 4
 minutes: {active: 18, total: 28}
+needs: []
 ingredients:
   - {item: korean-rice-cakes, amount: 450 g}
   - {item: vegetable-stock, amount: 480 ml}

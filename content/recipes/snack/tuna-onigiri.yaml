@@ -10,6 +10,7 @@ vibes: [comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 70}
+needs: []
 ingredients:
   - {item: short-grain-rice, amount: 300 g}
   - {item: water, amount: 360 ml}

@@ -10,6 +10,7 @@ vibes: [fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 60}
+needs: []
 ingredients:
   - {item: cucumber, amount: 1}
   - {item: salt, amount: 3/4 tsp}

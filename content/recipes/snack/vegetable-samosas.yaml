@@ -10,6 +10,7 @@ vibes: [cozy, adventurous, indulgent]
 effort: project
 servings: 6
 minutes: {active: 80, total: 110}
+needs: []
 ingredients:
   - {item: flour, amount: 250 g}
   - {item: salt, amount: 1 1/2 tsp}

@@ -10,6 +10,7 @@ vibes: [fresh]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 45}
+needs: []
 ingredients:
   - {item: zucchini, amount: 500 g, prep: grated}
   - {item: salt, amount: 3/4 tsp}
