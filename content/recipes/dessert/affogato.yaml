@@ -10,7 +10,7 @@ vibes: [indulgent]
 effort: easy
 servings: 2
 minutes: {active: 10, total: 15}
-needs: []
+needs: [coffee-maker]
 ingredients:
   - {item: vanilla-ice-cream, amount: 200 g}
   - {item: hazelnuts, amount: 2 tbsp}
@@ -18,7 +18,7 @@ ingredients:
   - {item: dark-chocolate, amount: 1 tbsp, prep: grated}
 steps:
   - uses: [vanilla-ice-cream]
-    timers: [{en: Freezer, fr: Congélateur, es: Congelador}]
+    timers: [{en: Ice cream, fr: Glace, es: Helado}]
     en: Scoop the ice cream into small cups or heatproof glasses and freeze for 10 minutes, until the scoops are hard.
     fr: Déposez des boules de glace dans des tasses ou des verres résistant à la chaleur, et placez-les 10 minutes au congélateur pour bien les raffermir.
     es: Reparte el helado en bolas en tazas o vasos resistentes al calor y congélalos 10 minutos, hasta que esté bien duro.

@@ -10,7 +10,8 @@ vibes: [indulgent, comforting]
 effort: project
 servings: 8
 minutes: {active: 45, total: 175}
-needs: []
+needs: [oven]
+smallest: {servings: 4, because: dough}
 ingredients:
   - {item: butter, amount: 130 g, prep: softened}
   - {item: powdered-sugar, amount: 100 g}
@@ -25,7 +26,7 @@ ingredients:
   - {item: shredded-coconut, amount: 40 g}
 steps:
   - uses: [butter, powdered-sugar, egg-yolk, vanilla, lemon-zest]
-    timers: [{en: Creaming, fr: Beurre et sucre, es: Batido}]
+    timers: [{en: Butter and sugar, fr: Beurre et sucre, es: Mantequilla y azúcar}]
     en: Beat the butter and sugar for 3 minutes, until pale and fluffy. Beat in the yolks, vanilla and lemon zest.
     fr: Battez le beurre et le sucre glace 3 minutes, jusqu'à obtenir une crème pâle et légère. Ajoutez les jaunes, la vanille et le zeste.
     es: Bate la mantequilla y el azúcar glas 3 minutos, hasta que blanqueen y esponjen. Añade las yemas, la vainilla y la ralladura.
@@ -35,15 +36,15 @@ steps:
     fr: Tamisez dessus la fécule, la farine, la levure et le sel. Rassemblez la pâte sans la pétrir, filmez-la et laissez-la raffermir 1 heure au frais.
     es: Tamiza encima la maicena, la harina, la levadura y la sal. Une la masa sin amasar, envuélvela y enfríala 1 hora, hasta que esté firme.
   - en: Heat the oven to 180 °C (350 °F). Roll the dough 6 mm (1/4 inch) thick between sheets of parchment. Cut 5 cm (2-inch) rounds, rerolling the scraps, and space them on lined baking sheets.
-    fr: Préchauffez le four à 180 °C (350 °F). Abaissez la pâte sur 6 mm (1/4 po) entre des feuilles de papier cuisson. Découpez des disques de 5 cm (2 po), chutes comprises, et espacez-les sur des plaques chemisées.
+    fr: Préchauffez le four à 180 °C (350 °F). Abaissez la pâte sur 6 mm (1/4 po) entre des feuilles de papier cuisson. Découpez des disques de 5 cm (2 po), en réutilisant les chutes, et espacez-les sur des plaques chemisées.
     es: Precalienta el horno a 180 °C (350 °F). Estira la masa a 6 mm (1/4 de pulgada) entre papeles de horno. Corta discos de 5 cm (2 pulgadas), aprovechando los recortes, y repártelos en bandejas forradas.
-  - timers: [{en: Cookies, fr: Sablés, es: Tapas}, {en: Cooling, fr: Repos, es: Enfriado}]
+  - timers: [{en: Cookies, fr: Sablés, es: Tapas}, {en: Cookies cooling, fr: Repos des sablés, es: Reposo de las tapas}]
     en: Bake a sheet at a time for 9–11 minutes, until dry on top but still white. They are fragile, so leave them on the sheet for 30 minutes, until cold.
     fr: Enfournez plaque par plaque 9 à 11 minutes, jusqu'à ce qu'ils soient secs mais encore blancs. Ils sont fragiles, alors laissez-les refroidir 30 minutes sans y toucher.
-    es: Hornea cada bandeja de 9 a 11 minutos, hasta que estén secos por encima pero aún blancos. Son frágiles, así que déjalos enfriar 30 minutos sin moverlos.
+    es: Hornea las bandejas por separado, de 9 a 11 minutos, hasta que las tapas estén secas por encima pero aún blancas. Son frágiles, así que déjalas enfriar 30 minutos sin moverlas.
   - uses: [dulce-de-leche]
     en: Turn half the cookies over and pipe a thick layer of dulce de leche on them. Top with the others and press gently until it bulges at the sides.
-    fr: Retournez la moitié des sablés et pochez-y une couche épaisse de confiture de lait. Couvrez avec les autres et pressez doucement pour qu'elle affleure.
+    fr: Retournez la moitié des sablés et garnissez-les, à la poche, d'une couche épaisse de confiture de lait. Couvrez avec les autres et pressez doucement pour qu'elle affleure.
     es: Da la vuelta a la mitad de las tapas y cúbrelas con una buena capa de dulce de leche. Pon las otras encima y aprieta con suavidad hasta que asome.
   - uses: [shredded-coconut]
     en: Roll the edges in the coconut. Kept in a closed box, they are even softer the next day.

@@ -11,6 +11,7 @@ effort: medium
 servings: 4
 minutes: {active: 30, total: 70}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: short-grain-rice, amount: 120 g}
   - {item: water, amount: 240 ml}
@@ -23,7 +24,7 @@ ingredients:
   - {item: cinnamon, amount: for dusting}
 steps:
   - uses: [short-grain-rice, water, salt]
-    timers: [{en: Rice, fr: Riz, es: Arroz}]
+    timers: [{en: Rice in water, fr: Riz à l'eau, es: Arroz en agua}]
     en: Put the unrinsed rice, water and salt in a wide, heavy saucepan. Simmer over medium heat for 5 minutes, until the water has almost gone.
     fr: Mettez le riz non rincé, l'eau et le sel dans une grande casserole à fond épais. Laissez frémir 5 minutes à feu moyen, jusqu'à ce que l'eau soit presque absorbée.
     es: Pon el arroz sin lavar, el agua y la sal en una cazuela de fondo grueso. Cuece a fuego medio 5 minutos, hasta que casi no quede agua.
@@ -31,12 +32,12 @@ steps:
     en: Pare the lemon peel in strips, leaving the bitter pith behind. Add it with the milk and cinnamon stick and bring to a simmer, stirring.
     fr: Prélevez le zeste du citron en rubans, sans la peau blanche. Ajoutez-le avec le lait et le bâton de cannelle, et portez à frémissement en remuant.
     es: Saca la piel del limón en tiras, sin la parte blanca. Añádela con la leche y la rama de canela, y remueve hasta que rompa a hervir.
-  - timers: [{en: Simmer, fr: Cuisson, es: Cocción}]
-    en: Cook uncovered over low heat for 35–40 minutes, scraping the bottom often, until the grains are completely soft and the milk is like cream.
-    fr: Laissez mijoter 35 à 40 minutes à découvert et à feu doux, en raclant souvent le fond, jusqu'à ce que les grains soient fondants et le lait crémeux.
-    es: Cuece destapado a fuego bajo de 35 a 40 minutos, removiendo a menudo el fondo, hasta que el grano esté muy tierno y la leche cremosa.
+  - timers: [{en: Rice in milk, fr: Riz au lait, es: Arroz con leche}]
+    en: Cook uncovered over low heat for 35–40 minutes, scraping the bottom often, until the grains are completely soft and the milk is like cream. Add a splash of hot water if it thickens too soon.
+    fr: Laissez mijoter 35 à 40 minutes à découvert et à feu doux, en raclant souvent le fond, jusqu'à ce que les grains soient fondants et le lait crémeux. Ajoutez un peu d'eau chaude s'il épaissit trop vite.
+    es: Cuece destapado a fuego bajo de 35 a 40 minutos, removiendo a menudo hasta el fondo, hasta que el grano esté muy tierno y la leche cremosa. Añade un chorrito de agua caliente si espesa antes de tiempo.
   - uses: [sugar, butter]
-    timers: [{en: Sugar, fr: Sucre, es: Azúcar}]
+    timers: [{en: Rice with sugar, fr: Riz sucré, es: Arroz con azúcar}]
     en: Add the sugar and butter and stir for 5 minutes, until glossy but still loose, since it thickens as it cools. Remove the peel and cinnamon stick.
     fr: Ajoutez le sucre et le beurre et remuez 5 minutes. Le riz doit briller et rester coulant, car il épaissit en refroidissant. Retirez le zeste et la cannelle.
     es: Añade el azúcar y la mantequilla y remueve 5 minutos, hasta que brille pero siga suelto, porque espesa al enfriarse. Retira la piel de limón y la canela.

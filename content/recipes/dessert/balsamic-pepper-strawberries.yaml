@@ -33,5 +33,5 @@ steps:
     es: Machaca la pimienta bastante fina en el mortero o con la base de un cazo, y mézclala con la fruta.
   - uses: [basil]
     en: Spoon into bowls with all the syrup and tear the basil over the top.
-    fr: Servez dans des coupelles avec tout le sirop et déchirez le basilic par-dessus.
+    fr: Servez dans des coupelles avec tout le sirop et parsemez de basilic déchiré à la main.
     es: Sirve en cuencos con todo el almíbar y esparce la albahaca troceada a mano.

@@ -3,14 +3,16 @@ short: {en: Frozen yogurt, fr: Yaourt glacé, es: Yogur helado}
 description:
   en: Tangy, deep pink and ready as fast as the food processor can spin.
   fr: Acidulé, d'un rose profond, et prêt en quelques tours de robot.
-  es: Ácido, de un rosa intenso y listo en unas vueltas de robot de cocina.
+  es: Refrescante, de un rosa intenso y listo en un momento con el robot de cocina.
 cuisine: international
 category: frozen
+alsoFor: [snack]
 vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 10}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: greek-yogurt, amount: 200 g, prep: cold}
   - {item: honey, amount: 4 tbsp}
@@ -25,11 +27,11 @@ steps:
   - uses: [mixed-berries]
     en: Take the berries straight from the freezer, choosing a pack labeled ready to eat, and pulse them to fine crumbs in a food processor.
     fr: Sortez les fruits rouges du congélateur, en vérifiant sur le sachet qu'ils se mangent crus, et réduisez-les en miettes au robot, par à-coups.
-    es: Saca los frutos rojos del congelador, comprueba en el envase que se pueden comer crudos y pícalos a golpes en el robot de cocina hasta hacerlos migas.
-  - timers: [{en: Blending, fr: Mixage, es: Triturado}]
+    es: Saca los frutos rojos del congelador, comprueba en el envase que se pueden comer crudos y tritúralos a intervalos cortos en el robot de cocina hasta hacerlos migas.
+  - timers: [{en: Frozen yogurt, fr: Yaourt glacé, es: Yogur helado}]
     en: Add the yogurt mixture and process for 1–2 minutes, scraping down the bowl, until smooth and thick. Stop before it starts to melt.
     fr: Ajoutez le yaourt et mixez 1 à 2 minutes en raclant le bol, jusqu'à obtenir une glace lisse et épaisse. Arrêtez avant qu'elle ne fonde.
-    es: Añade el yogur y tritura de 1 a 2 minutos, rebañando el vaso, hasta que quede liso y espeso. Detente antes de que empiece a derretirse.
+    es: Añade el yogur y tritura de 1 a 2 minutos, rebañando el vaso, hasta que quede liso y espeso. Para antes de que empiece a derretirse.
   - uses: [mint]
     en: Swirl into cold glasses, top with mint and serve at once.
     fr: Dressez dans des verres bien froids, décorez de menthe et servez sans attendre.

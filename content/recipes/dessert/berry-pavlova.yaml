@@ -9,10 +9,12 @@ category: cake
 vibes: [fresh, indulgent]
 effort: project
 servings: 8
-minutes: {active: 30, total: 225}
-needs: []
+minutes: {active: 35, total: 235}
+needs: [oven, mixer]
+smallest: {servings: 4, because: dough}
+pan: {kind: tin, cm: [20]}
 ingredients:
-  - {item: egg-white, amount: 4, prep: room-temperature}
+  - {item: egg-white, amount: 4, prep: room-temperature, whole: true}
   - {item: sugar, amount: 220 g}
   - {item: cornstarch, amount: 2 tsp}
   - {item: white-wine-vinegar, amount: 1 tsp}
@@ -24,27 +26,27 @@ ingredients:
 steps:
   - uses: [egg-white]
     timers: [{en: Whites, fr: Blancs, es: Claras}]
-    en: Heat the oven to 120 °C (250 °F) and line a baking sheet. In a spotless bowl, beat the egg whites at medium speed for 3 minutes, until they hold soft peaks.
-    fr: Préchauffez le four à 120 °C (250 °F) et couvrez une plaque de papier cuisson. Dans un bol impeccable, battez les blancs 3 minutes à vitesse moyenne, en neige souple.
-    es: Precalienta el horno a 120 °C (250 °F) y forra una bandeja. En un bol muy limpio, bate las claras 3 minutos a velocidad media, hasta que hagan picos blandos.
+    en: Heat the oven to 120 °C (250 °F) and line a baking sheet. In a spotless bowl, beat the egg whites with an electric mixer at medium speed for 3 minutes, until they hold soft peaks.
+    fr: Préchauffez le four à 120 °C (250 °F) et couvrez une plaque de papier cuisson. Dans un bol bien propre, montez les blancs au batteur 3 minutes à vitesse moyenne, jusqu'à obtenir une neige souple.
+    es: Precalienta el horno a 120 °C (250 °F) y forra una bandeja. En un bol muy limpio, bate las claras con varillas eléctricas 3 minutos a velocidad media, hasta que hagan picos blandos.
   - uses: [sugar, cornstarch, white-wine-vinegar]
-    timers: [{en: Meringue, fr: Meringue, es: Merengue}]
+    timers: [{en: Whites and sugar, fr: Blancs et sucre, es: Claras con azúcar}]
     en: Add the sugar very gradually, then beat at high speed for 6–8 minutes, until stiff and no grains can be felt between your fingers. Fold in the cornstarch and vinegar.
     fr: Ajoutez le sucre très progressivement, puis battez 6 à 8 minutes à grande vitesse, jusqu'à ce que la meringue soit ferme et sans grain sous les doigts. Incorporez la fécule et le vinaigre.
     es: Añade el azúcar muy poco a poco y bate de 6 a 8 minutos a velocidad alta, hasta que esté firme y no notes granos entre los dedos. Incorpora la maicena y el vinagre.
-  - timers: [{en: Baking, fr: Cuisson, es: Horno}]
-    en: Mound into a 20 cm (8-inch) round, sweep up the sides with a spatula and hollow the top slightly. Bake for 75 minutes, until pale and dry to the touch.
-    fr: Dressez un disque épais de 20 cm (8 po), lissez les côtés de bas en haut et creusez un peu le dessus. Enfournez 75 minutes, jusqu'à ce que la meringue soit sèche au toucher, sans colorer.
-    es: Forma un disco alto de 20 cm (8 pulgadas), alisa los lados de abajo arriba y ahueca un poco el centro. Hornea 75 minutos, hasta que esté seco al tacto pero pálido.
-  - timers: [{en: Cooling, fr: Repos, es: Enfriado}]
+  - timers: [{en: Meringue, fr: Meringue, es: Merengue}]
+    en: Mound into a {pan} round, sweep up the sides with a spatula and hollow the top slightly. Bake for 75 minutes, until pale and dry to the touch.
+    fr: Dressez un disque épais de {pan}, lissez les côtés de bas en haut et creusez un peu le dessus. Enfournez 75 minutes, jusqu'à ce que la meringue soit sèche au toucher, sans colorer.
+    es: Forma un disco alto de {pan}, alisa los lados de abajo arriba y ahueca un poco el centro. Hornea 75 minutos, hasta que esté seco al tacto pero pálido.
+  - timers: [{en: Meringue cooling, fr: Repos de la meringue, es: Reposo del merengue}]
     en: Switch off the oven and leave the meringue inside, door shut, for 2 hours, until cold. A few cracks are normal.
     fr: Éteignez le four et laissez-y refroidir la meringue 2 heures, porte fermée. Quelques fissures sont normales.
     es: Apaga el horno y deja dentro el merengue 2 horas, con la puerta cerrada, hasta que se enfríe. Es normal que se agriete un poco.
   - uses: [mixed-berries 1/4, powdered-sugar, lemon-juice]
     en: Crush the softest berries with the powdered sugar and lemon juice, and press through a sieve to make a sauce.
     fr: Écrasez les fruits rouges les plus mûrs avec le sucre glace et le jus de citron, puis passez ce coulis au tamis.
-    es: Chafa los frutos rojos más maduros con el azúcar glas y el zumo de limón, y pasa la salsa por un colador.
+    es: Aplasta los frutos rojos más maduros con el azúcar glas y el zumo de limón, y pasa la salsa por un colador.
   - uses: [heavy-cream, vanilla, mixed-berries 3/4]
     en: Just before serving, whip the cream and vanilla to soft peaks and spoon it onto the meringue. Heap on the remaining berries and drizzle with the sauce.
     fr: Au dernier moment, montez la crème avec la vanille en chantilly souple et déposez-la sur la meringue. Couvrez du reste des fruits rouges et arrosez de coulis.
-    es: Justo antes de servir, monta la nata con la vainilla y ponla sobre el merengue. Amontona el resto de los frutos rojos y riega con la salsa.
+    es: Justo antes de servir, monta la nata con la vainilla, sin que quede muy firme, y ponla sobre el merengue. Amontona el resto de los frutos rojos y riega con la salsa.

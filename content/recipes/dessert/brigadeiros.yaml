@@ -9,8 +9,9 @@ category: sweets
 vibes: [indulgent, comforting]
 effort: medium
 servings: 6
-minutes: {active: 30, total: 70}
+minutes: {active: 35, total: 75}
 needs: []
+smallest: {servings: 3, because: dough}
 ingredients:
   - {item: cocoa, amount: 25 g}
   - {item: condensed-milk, amount: 395 g}
@@ -22,12 +23,12 @@ steps:
     en: Sift the cocoa into a heavy saucepan and work in the condensed milk little by little, until smooth. Add the salt and most of the butter.
     fr: Tamisez le cacao dans une casserole à fond épais et délayez-le peu à peu avec le lait concentré. Ajoutez le sel et la plus grande partie du beurre.
     es: Tamiza el cacao en un cazo de fondo grueso y mézclalo poco a poco con la leche condensada, hasta que no haya grumos. Añade la sal y la mayor parte de la mantequilla.
-  - timers: [{en: Fudge, fr: Cuisson, es: Cocción}]
+  - timers: [{en: Fudge, fr: Pâte au cacao, es: Masa de cacao}]
     en: Stir without stopping over medium-low heat for 10–14 minutes, until a spatula leaves a lasting trail and the mixture slides as one mass when you tilt the pan.
     fr: Remuez sans arrêt 10 à 14 minutes à feu assez doux, jusqu'à ce que la spatule laisse un sillon net et que la masse glisse d'un bloc quand vous inclinez la casserole.
     es: Remueve sin parar a fuego medio-bajo de 10 a 14 minutos, hasta que la espátula deje un surco y la masa se despegue entera al inclinar el cazo.
   - uses: [butter 1/6]
-    timers: [{en: Chilling, fr: Au frais, es: Nevera}]
+    timers: [{en: Fudge chilling, fr: Pâte au frais, es: Masa en la nevera}]
     en: Smear a large plate with a little butter and spread the mixture thinly on it. Once it stops steaming, refrigerate for 35 minutes, until cool and firm.
     fr: Graissez une grande assiette d'un peu de beurre et étalez-y la pâte en couche fine. Quand elle ne fume plus, réfrigérez 35 minutes, jusqu'à ce qu'elle soit froide et ferme.
     es: Unta un plato grande con un poco de mantequilla y extiende la masa en una capa fina. Cuando deje de humear, métela en la nevera 35 minutos, hasta que esté fría y firme.

@@ -7,10 +7,12 @@ description:
 cuisine: french
 category: cake
 vibes: [comforting]
-effort: medium
+effort: project
 servings: 6
-minutes: {active: 20, total: 75}
-needs: []
+minutes: {active: 25, total: 80}
+needs: [oven]
+smallest: {servings: 2, because: tin}
+pan: {kind: dish, cm: [25]}
 ingredients:
   - {item: butter, amount: 30 g, prep: melted}
   - {item: sugar, amount: 100 g}
@@ -23,9 +25,9 @@ ingredients:
   - {item: powdered-sugar, amount: for dusting}
 steps:
   - uses: [butter 1/3, sugar 1/5, cherry]
-    en: Heat the oven to 180 °C (350 °F). Brush a 25 cm (10-inch) baking dish with a little of the butter and coat it with a little of the sugar. Pat the cherries dry and spread them in it.
-    fr: Préchauffez le four à 180 °C (350 °F). Badigeonnez un plat de 25 cm (10 po) d'un peu du beurre et poudrez-le d'un peu du sucre. Épongez les cerises et rangez-les au fond.
-    es: Precalienta el horno a 180 °C (350 °F). Pinta una fuente de 25 cm (10 pulgadas) con un poco de la mantequilla y cúbrela con un poco del azúcar. Seca las cerezas y repártelas dentro.
+    en: Heat the oven to 180 °C (350 °F). Brush a {pan} baking dish with a little of the butter and coat it with a little of the sugar. Pat the cherries dry and spread them in it.
+    fr: Préchauffez le four à 180 °C (350 °F). Badigeonnez un plat de {pan} d'une partie du beurre et saupoudrez-le d'une partie du sucre. Épongez les cerises et rangez-les au fond.
+    es: Precalienta el horno a 180 °C (350 °F). Pinta una fuente de {pan} con parte de la mantequilla y espolvoréala con parte del azúcar. Seca las cerezas y repártelas dentro.
   - uses: [egg, sugar 4/5, salt, flour]
     en: Whisk the eggs with the salt and remaining sugar, then beat in the flour until there are no lumps.
     fr: Fouettez les œufs avec le sel et le reste du sucre, puis incorporez la farine sans laisser de grumeaux.
@@ -39,7 +41,7 @@ steps:
     fr: Enfournez 35 à 40 minutes, jusqu'à ce qu'il soit gonflé et doré et qu'une lame plantée au centre ressorte propre.
     es: Hornea de 35 a 40 minutos, hasta que esté hinchado y dorado y un cuchillo salga limpio del centro.
   - uses: [powdered-sugar]
-    timers: [{en: Cooling, fr: Repos, es: Reposo}]
+    timers: [{en: Clafoutis cooling, fr: Repos du clafoutis, es: Reposo del clafoutis}]
     en: Cool for 15 minutes, until it sinks and is just warm. Dust with powdered sugar and serve from the dish.
     fr: Laissez tiédir 15 minutes, le temps qu'il retombe. Saupoudrez de sucre glace et servez dans le plat.
     es: Deja templar 15 minutos, hasta que baje. Espolvorea azúcar glas y sírvelo en la misma fuente.

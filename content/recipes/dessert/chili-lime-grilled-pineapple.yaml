@@ -1,15 +1,16 @@
-title: {en: Grilled pineapple with chili and lime, fr: Ananas grillé au piment et au citron vert, es: Piña asada con chile y lima}
-short: {en: Chili pineapple, fr: Ananas pimenté, es: Piña con chile}
+title: {en: Grilled pineapple with chili and lime, fr: Ananas grillé au piment et au citron vert, es: Piña asada con guindilla y lima}
+short: {en: Chili pineapple, fr: Ananas pimenté, es: Piña picante}
 description:
   en: Charred, juicy spears that are sweet, sour, salty and hot all at once.
   fr: Des quartiers juteux et caramélisés, à la fois sucrés, acides, salés et piquants.
   es: Bastones jugosos y tostados, a la vez dulces, ácidos, salados y picantes.
 cuisine: mexican
 category: fruit
+alsoFor: [snack]
 vibes: [adventurous, light, fresh]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 20}
+minutes: {active: 25, total: 25}
 needs: []
 ingredients:
   - {item: lime, amount: 1, prep: zested-juiced}
@@ -28,11 +29,11 @@ steps:
     en: Set a ridged grill pan over medium-high heat. Cut the pineapple into thumb-thick spears, pat dry and toss with the oil and the remaining sugar.
     fr: Chauffez une poêle-gril à feu assez vif. Taillez l'ananas en bâtons épais comme le pouce, épongez-les et enrobez-les de l'huile et du reste de cassonade.
     es: Calienta una plancha acanalada a fuego medio-alto. Corta la piña en bastones de un dedo de grosor, sécalos y mézclalos con el aceite y el resto del azúcar.
-  - timers: [{en: First side, fr: Première face, es: Primera cara}]
-    en: Lay the spears in a single layer and leave them untouched for 3–4 minutes, until deeply striped.
-    fr: Posez les bâtons côte à côte et laissez-les griller 3 à 4 minutes sans y toucher, jusqu'à ce qu'ils soient bien marqués.
-    es: Coloca los bastones sin amontonarlos y no los muevas de 3 a 4 minutos, hasta que queden bien marcados.
-  - timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
+  - timers: [{en: 'Pineapple, first side', fr: 'Ananas, première face', es: 'Piña, primera cara'}]
+    en: Lay the spears in a single layer, in batches if need be, and leave them untouched for 3–4 minutes, until deeply striped.
+    fr: Posez les bâtons côte à côte, en plusieurs fois au besoin, et laissez-les griller 3 à 4 minutes sans y toucher, jusqu'à ce qu'ils soient bien marqués.
+    es: Coloca los bastones sin amontonarlos, por tandas si hace falta, y ásalos sin moverlos de 3 a 4 minutos, hasta que queden bien marcados.
+  - timers: [{en: 'Pineapple, second side', fr: 'Ananas, seconde face', es: 'Piña, segunda cara'}]
     en: Turn and grill for 3 minutes more, until caramelized but still firm in the middle.
     fr: Retournez-les et poursuivez 3 minutes, pour qu'ils caramélisent en restant fermes à cœur.
     es: Dales la vuelta y ásalos 3 minutos más, hasta que se caramelicen pero sigan firmes por dentro.

@@ -6,11 +6,13 @@ description:
   es: Crujientes por el borde, tiernas en el centro y llenas de chocolate fundido.
 cuisine: american
 category: cookie
+alsoFor: [snack]
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 8
 minutes: {active: 20, total: 75}
-needs: []
+needs: [oven]
+smallest: {servings: 4, because: dough}
 ingredients:
   - {item: butter, amount: 115 g, prep: melted}
   - {item: brown-sugar, amount: 110 g}
@@ -23,7 +25,7 @@ ingredients:
   - {item: dark-chocolate, amount: 170 g, prep: roughly-chopped}
 steps:
   - uses: [butter, brown-sugar, sugar, egg, vanilla]
-    timers: [{en: Whisking, fr: Mélange, es: Batido}]
+    timers: [{en: Egg and sugar, fr: Œuf et sucre, es: Huevo y azúcar}]
     en: Whisk the barely warm butter with the brown sugar and white sugar. Add the egg and vanilla and whisk hard for 1 minute, until smooth and a shade paler.
     fr: Fouettez le beurre à peine tiède avec la cassonade et le sucre. Ajoutez l'œuf et la vanille, et battez vivement 1 minute, jusqu'à ce que le mélange soit lisse et plus clair.
     es: Mezcla la mantequilla apenas tibia con el azúcar moreno y el blanco. Añade el huevo y la vainilla, y bate con fuerza 1 minuto, hasta que quede liso y algo más claro.
@@ -38,8 +40,8 @@ steps:
   - timers: [{en: Cookies, fr: Cookies, es: Galletas}]
     en: Space them well apart and bake a sheet at a time for 11–13 minutes, until the edges are golden and the centers still look puffy and underdone.
     fr: Espacez-les bien et enfournez, plaque par plaque, 11 à 13 minutes, jusqu'à ce que les bords dorent. Le centre doit rester gonflé et paraître à peine cuit.
-    es: Sepáralas bien y hornea cada bandeja de 11 a 13 minutos, hasta que los bordes se doren y el centro siga hinchado y parezca poco hecho.
-  - timers: [{en: Cooling, fr: Repos, es: Reposo}]
+    es: Sepáralas bien y hornea las bandejas por separado, de 11 a 13 minutos, hasta que los bordes se doren y el centro siga hinchado y parezca poco hecho.
+  - timers: [{en: Cookies cooling, fr: Repos des cookies, es: Reposo de las galletas}]
     en: Leave on the sheet for 5 minutes, until firm enough to lift, and eat while the chocolate is soft.
     fr: Laissez-les 5 minutes sur la plaque, le temps qu'ils se tiennent, et dégustez tant que le chocolat est fondant.
     es: Déjalas 5 minutos en la bandeja, hasta que puedas levantarlas, y cómelas con el chocolate aún blando.

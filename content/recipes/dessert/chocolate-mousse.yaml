@@ -11,32 +11,33 @@ effort: project
 servings: 6
 minutes: {active: 25, total: 270}
 needs: []
+smallest: {servings: 2, because: dough}
 ingredients:
   - {item: dark-chocolate, amount: 200 g, prep: chopped}
   - {item: butter, amount: 30 g}
-  - {item: egg-yolk, amount: 4, prep: room-temperature}
-  - {item: egg-white, amount: 6, prep: room-temperature}
+  - {item: egg-yolk, amount: 4, prep: room-temperature, whole: true}
+  - {item: egg-white, amount: 6, prep: room-temperature, whole: true}
   - {item: salt, amount: pinch}
   - {item: sugar, amount: 30 g}
 steps:
   - uses: [dark-chocolate, butter]
-    timers: [{en: Cooling, fr: Repos, es: Reposo}]
+    timers: [{en: Chocolate, fr: Chocolat, es: Chocolate}]
     en: Melt the chocolate and butter in a large bowl over barely simmering water. Take off the heat and leave for 5 minutes, until just warm and still fluid.
-    fr: Faites fondre le chocolat et le beurre dans un saladier, au bain-marie frémissant. Laissez reposer 5 minutes hors du feu, pour qu'il soit tiède mais encore fluide.
+    fr: Faites fondre le chocolat et le beurre dans un saladier, au bain-marie frémissant. Laissez reposer 5 minutes hors du feu, pour que le mélange soit tiède mais encore fluide.
     es: Funde el chocolate y la mantequilla en un bol grande al baño maría suave. Retíralo y espera 5 minutos, hasta que esté templado pero aún fluido.
   - uses: [egg-yolk]
     en: Stir in the yolks one by one. The eggs are never cooked, so use pasteurized ones for anyone vulnerable.
     fr: Incorporez les jaunes un à un. Les œufs restent crus, alors choisissez-les pasteurisés pour les personnes fragiles.
-    es: Incorpora las yemas de una en una. Los huevos no se cocinan, así que úsalos pasteurizados para personas vulnerables.
+    es: Incorpora las yemas de una en una. Los huevos quedan crudos, así que úsalos pasteurizados para personas vulnerables.
   - uses: [egg-white, salt, sugar]
     timers: [{en: Whites, fr: Blancs, es: Claras}]
-    en: Beat the whites and salt to a foam, then sprinkle in the sugar. Beat at medium speed for 3 minutes, until the peaks are glossy and bend at the tip.
-    fr: Faites mousser les blancs avec le sel, puis versez le sucre en pluie. Battez 3 minutes à vitesse moyenne, jusqu'à ce qu'ils brillent et forment un bec d'oiseau.
-    es: Bate las claras con la sal hasta que espumen y añade el azúcar en lluvia. Sigue 3 minutos a velocidad media, hasta que hagan picos brillantes y flexibles.
+    en: Beat the whites and salt to a foam, then sprinkle in the sugar. Whisk briskly for 3–5 minutes, until the peaks are glossy and bend at the tip.
+    fr: Faites mousser les blancs avec le sel, puis versez le sucre en pluie. Fouettez vivement 3 à 5 minutes, jusqu'à ce qu'ils brillent et forment un bec d'oiseau.
+    es: Bate las claras con la sal hasta que espumen y añade el azúcar en lluvia. Sigue batiendo con energía de 3 a 5 minutos, hasta que hagan picos brillantes y flexibles.
   - en: Briskly whisk a large scoop of the whites into the chocolate to loosen it. Fold in the rest in stages, lifting from the bottom, just until no white shows.
     fr: Détendez le chocolat en y fouettant vivement une louche de blancs. Incorporez le reste en plusieurs fois, en soulevant la masse, jusqu'à ce qu'il n'y ait plus de trace blanche.
     es: Aligera el chocolate batiéndolo con un cucharón de las claras. Incorpora el resto por tandas, con movimientos envolventes, justo hasta que no se vea blanco.
-  - timers: [{en: Chilling, fr: Au frais, es: Nevera}]
+  - timers: [{en: Mousse, fr: Mousse, es: Mousse}]
     en: Spoon into cups, cover and refrigerate for 4 hours, until set. Eat by the next day.
     fr: Répartissez dans des coupes, couvrez et laissez prendre 4 heures au réfrigérateur. Dégustez au plus tard le lendemain.
-    es: Reparte en copas, tapa y deja 4 horas en la nevera, hasta que cuaje. Tómala como tarde al día siguiente.
+    es: Reparte en copas, tapa y deja 4 horas en la nevera, hasta que cuaje. Consúmela, como muy tarde, al día siguiente.

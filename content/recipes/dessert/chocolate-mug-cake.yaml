@@ -6,11 +6,12 @@ description:
   es: Un bizcocho tierno y caliente hecho al microondas, con el centro fundido.
 cuisine: american
 category: cake
+alsoFor: [snack]
 vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 2
 minutes: {active: 7, total: 10}
-needs: []
+needs: [microwave]
 ingredients:
   - {item: butter, amount: 45 g}
   - {item: milk, amount: 6 tbsp}
@@ -39,7 +40,7 @@ steps:
     en: Microwave each mug on its own at full power for 60–80 seconds, until risen and just set on top. Stop while it still has a slight shine, or it will turn rubbery.
     fr: Faites cuire chaque mug séparément 60 à 80 secondes à pleine puissance, jusqu'à ce que le gâteau soit gonflé et tout juste pris. Il doit encore briller un peu, sinon il sera caoutchouteux.
     es: Cuece cada taza por separado de 60 a 80 segundos a máxima potencia, hasta que suba y la superficie esté recién cuajada. Sácalo cuando aún brille un poco, o quedará gomoso.
-  - timers: [{en: Rest, fr: Repos, es: Reposo}]
+  - timers: [{en: Cake resting, fr: Repos du gâteau, es: Reposo del bizcocho}]
     en: Let stand for 2 minutes, until the middle is cool enough to eat, and serve in the mug.
     fr: Patientez 2 minutes, le temps que le cœur ne soit plus brûlant, et dégustez dans le mug.
     es: Espera 2 minutos, hasta que el centro deje de quemar, y cómelo en la misma taza.

@@ -6,11 +6,13 @@ description:
   es: Recién fritos y crujientes, con un chocolate bien espeso para mojar.
 cuisine: spanish
 category: pastry
+alsoFor: [breakfast, snack]
 vibes: [indulgent, cozy]
 effort: medium
 servings: 4
-minutes: {active: 40, total: 50}
-needs: []
+minutes: {active: 45, total: 55}
+needs: [deep-frying]
+smallest: {servings: 2, because: dough}
 ingredients:
   - {item: water, amount: 300 ml}
   - {item: salt, amount: 1/2 tsp}
@@ -24,7 +26,7 @@ steps:
   - uses: [water, salt, flour]
     timers: [{en: Dough, fr: Pâte, es: Masa}]
     en: Bring the water and salt to a full boil. Off the heat, tip in all the flour and beat with a wooden spoon to a stiff, smooth dough. Leave for 10 minutes, until cool enough to handle.
-    fr: Portez l'eau et le sel à gros bouillons. Hors du feu, jetez-y toute la farine et battez à la cuillère en bois pour obtenir une pâte ferme et lisse. Laissez tiédir 10 minutes, jusqu'à pouvoir la toucher.
+    fr: Portez l'eau et le sel à gros bouillons. Hors du feu, jetez-y toute la farine et battez à la cuillère en bois pour obtenir une pâte ferme et lisse. Laissez tiédir 10 minutes, jusqu'à ce qu'elle ne brûle plus les doigts.
     es: Pon a hervir el agua con la sal. Fuera del fuego, echa la harina de golpe y trabaja con una cuchara de madera hasta tener una masa firme y lisa. Déjala 10 minutos, hasta que no queme.
   - uses: [cornstarch, milk, sugar 1/2, dark-chocolate]
     timers: [{en: Chocolate, fr: Chocolat, es: Chocolate}]
@@ -35,13 +37,13 @@ steps:
     fr: Pétrissez un peu la pâte et tassez-la, sans bulles d'air, dans une presse ou une poche solide à douille cannelée. Dressez des bâtons épais comme un doigt sur du papier cuisson. Sans cannelures, ils peuvent éclater dans l'huile.
     es: Amasa un poco y aprieta la masa, sin dejar aire, en una churrera o una manga fuerte con boquilla de estrella. Forma tiras de un dedo de grosor sobre papel de horno. Las estrías importan, porque un churro liso puede reventar en el aceite.
   - uses: [vegetable-oil]
-    en: Pour oil 4 cm (1.5 inches) deep into a tall, heavy pot, keeping it well under half full. Heat to 190 °C (375 °F) over medium-high heat.
-    fr: Versez 4 cm (1,5 po) d'huile dans une cocotte haute, en restant bien sous la mi-hauteur. Chauffez à 190 °C (375 °F) à feu assez vif.
-    es: Vierte 4 cm (1,5 pulgadas) de aceite en una cazuela alta, sin llegar a media altura. Caliéntalo a 190 °C (375 °F) a fuego medio-alto.
-  - timers: [{en: Frying, fr: Friture, es: Fritura}]
+    en: Pour oil 4 cm (1½ inches) deep into a tall, heavy pot, keeping it well under half full. Heat to 190 °C (375 °F) over medium-high heat.
+    fr: Versez 4 cm (1½ po) d'huile dans une cocotte haute, en restant bien sous la mi-hauteur. Chauffez à 190 °C (375 °F) à feu assez vif.
+    es: Vierte 4 cm (1½ pulgadas) de aceite en una cazuela alta, sin llegar a media altura. Caliéntalo a 190 °C (375 °F) a fuego medio-alto.
+  - timers: [{en: Churros, fr: Churros, es: Churros}]
     en: Lower in a few churros at a time, standing back, and fry for 3–4 minutes, turning once, until deep gold and crisp. Drain on paper towels.
-    fr: Plongez-y quelques churros à la fois, en gardant vos distances, et faites-les frire 3 à 4 minutes en les retournant, jusqu'à ce qu'ils soient bien dorés. Égouttez sur du papier absorbant.
-    es: Echa unos pocos churros cada vez, sin acercarte demasiado, y fríelos de 3 a 4 minutos, dándoles la vuelta, hasta que estén dorados y crujientes. Escúrrelos en papel de cocina.
+    fr: Plongez-y quelques churros à la fois, en prenant garde aux projections, et faites-les frire 3 à 4 minutes en les retournant, jusqu'à ce qu'ils soient bien dorés et croustillants. Égouttez sur du papier absorbant.
+    es: Echa unos pocos churros cada vez, con cuidado de las salpicaduras, y fríelos de 3 a 4 minutos, dándoles la vuelta, hasta que estén dorados y crujientes. Escúrrelos en papel de cocina.
   - uses: [sugar 1/2]
     en: Sprinkle with the remaining sugar. Rewarm the chocolate, pour it into cups and dunk.
     fr: Saupoudrez du reste du sucre. Réchauffez le chocolat, versez-le dans des tasses et trempez-y les churros.

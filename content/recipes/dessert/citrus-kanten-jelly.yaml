@@ -9,8 +9,9 @@ category: fruit
 vibes: [light, fresh]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 70}
+minutes: {active: 25, total: 75}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: orange, amount: 2}
   - {item: grapefruit, amount: 1}
@@ -23,7 +24,7 @@ steps:
   - uses: [orange, grapefruit]
     en: Cut the peel and pith from the oranges and grapefruit, then slice the segments out of their membranes. Drain them and divide among small, wide heatproof glasses.
     fr: Pelez à vif les oranges et le pamplemousse, puis levez les suprêmes. Égouttez-les et répartissez-les dans des verrines larges résistant à la chaleur.
-    es: Pela a lo vivo las naranjas y el pomelo, y saca los gajos sin membrana. Escúrrelos y repártelos en vasitos anchos resistentes al calor.
+    es: Pela en vivo las naranjas y el pomelo, y saca los gajos sin membrana. Escúrrelos y repártelos en vasitos anchos resistentes al calor.
   - uses: [water, agar]
     timers: [{en: Agar, fr: Agar-agar, es: Agar-agar}]
     en: Whisk the agar into the cold water in a small pan. Bring to a boil over medium heat and simmer for 2 minutes, stirring, until no specks cling to the spoon.
@@ -33,7 +34,7 @@ steps:
     en: Dissolve the sugar in it, then take off the heat and whisk in the orange juice. Boiling the juice would weaken the set, and cold juice would make lumps.
     fr: Faites-y fondre le sucre, puis ajoutez le jus d'orange hors du feu, en fouettant. Bouilli, le jus affaiblirait la prise ; trop froid, il ferait des grumeaux.
     es: Disuelve el azúcar y, fuera del fuego, añade el zumo de naranja batiendo. Si el zumo hierve, cuaja peor; si está frío, hace grumos.
-  - timers: [{en: Setting, fr: Prise, es: Cuajado}]
+  - timers: [{en: Jelly, fr: Gelée, es: Gelatina}]
     en: Pour over the fruit straight away. Stand the glasses in a dish of cold water and refrigerate for 50 minutes, until cool and set.
     fr: Versez aussitôt sur les fruits. Posez les verrines dans un plat d'eau froide et réfrigérez 50 minutes, jusqu'à ce que la gelée soit fraîche et prise.
     es: Viértelo enseguida sobre la fruta. Pon los vasitos en una fuente con agua fría y déjalos 50 minutos en la nevera, hasta que estén fríos y cuajados.

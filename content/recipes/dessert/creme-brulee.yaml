@@ -10,18 +10,19 @@ vibes: [indulgent, comforting]
 effort: project
 servings: 4
 minutes: {active: 25, total: 345}
-needs: []
+needs: [oven]
+smallest: {servings: 2, because: dough}
 ingredients:
   - {item: vanilla-bean, amount: 1}
   - {item: heavy-cream, amount: 480 ml}
   - {item: salt, amount: pinch}
-  - {item: egg-yolk, amount: 5}
+  - {item: egg-yolk, amount: 5, whole: true}
   - {item: sugar, amount: 100 g}
 steps:
   - uses: [vanilla-bean, heavy-cream, salt]
-    timers: [{en: Infusing, fr: Infusion, es: Infusión}]
+    timers: [{en: Vanilla cream, fr: Crème vanillée, es: Nata con vainilla}]
     en: Split the vanilla bean, scrape the seeds into the cream and add the pod and salt. Warm over medium heat until steaming, cover and leave off the heat for 15 minutes, until fragrant. Heat the oven to 150 °C (300 °F).
-    fr: Fendez la vanille, grattez-la dans la crème et ajoutez la gousse et le sel. Chauffez à feu moyen jusqu'à ce qu'elle fume, puis laissez infuser 15 minutes à couvert, hors du feu. Préchauffez le four à 150 °C (300 °F).
+    fr: Fendez la vanille, grattez les graines au-dessus de la crème et ajoutez la gousse et le sel. Chauffez à feu moyen jusqu'à ce que la crème fume, puis laissez infuser 15 minutes à couvert, hors du feu. Préchauffez le four à 150 °C (300 °F).
     es: Abre la vainilla, raspa las semillas sobre la nata y añade la vaina y la sal. Calienta a fuego medio hasta que humee, tapa y deja infusionar 15 minutos fuera del fuego. Precalienta el horno a 150 °C (300 °F).
   - uses: [egg-yolk, sugar 3/5]
     en: Stir the yolks with a little over half the sugar without making foam. Slowly mix in the warm cream, strain into a pitcher and skim off any bubbles.
@@ -34,12 +35,12 @@ steps:
     en: Bake for 30–35 minutes, until set at the edges with a jelly-like quiver in the center.
     fr: Enfournez 30 à 35 minutes, jusqu'à ce que les bords soient pris et que le centre tremble comme une gelée.
     es: Hornea de 30 a 35 minutos, hasta que los bordes cuajen y el centro tiemble como una gelatina.
-  - timers: [{en: Cooling, fr: Repos, es: Reposo}, {en: Chilling, fr: Au frais, es: Nevera}]
+  - timers: [{en: Custards cooling, fr: Repos des crèmes, es: Reposo de las cremas}, {en: Custards chilling, fr: Crèmes au frais, es: Cremas en la nevera}]
     en: Lift out of the water and cool for 30 minutes, until lukewarm. Refrigerate for 4 hours, until cold and firm.
     fr: Sortez-les de l'eau et laissez tiédir 30 minutes. Réfrigérez 4 heures, jusqu'à ce qu'elles soient froides et fermes.
     es: Sácalas del agua y déjalas templar 30 minutos. Guárdalas 4 horas en la nevera, hasta que estén frías y firmes.
   - uses: [sugar 2/5]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
-    en: Blot the tops and sprinkle evenly with the remaining sugar. Melt it with a kitchen torch, moving in circles, until deep amber. Wait 2 minutes, until hard, and serve.
-    fr: Épongez la surface et poudrez-la régulièrement du reste du sucre. Caramélisez au chalumeau, en petits cercles, jusqu'à une couleur ambrée. Laissez durcir 2 minutes et servez.
-    es: Seca la superficie y cúbrela por igual con el resto del azúcar. Quémalo con un soplete, en círculos, hasta que tome color ámbar. Espera 2 minutos a que endurezca y sirve.
+    en: Blot the tops and sprinkle evenly with the remaining sugar. Melt it with a kitchen torch, or close under a very hot broiler, until deep amber. Wait 2 minutes, until hard, and serve.
+    fr: Épongez la surface et poudrez-la régulièrement du reste du sucre. Caramélisez au chalumeau, ou tout près du gril très chaud, jusqu'à obtenir une couleur ambrée. Laissez durcir 2 minutes et servez.
+    es: Seca la superficie y cúbrela por igual con el resto del azúcar. Quémalo con un soplete, o pegado al grill muy caliente, hasta que tome color ámbar. Espera 2 minutos a que se endurezca y sirve.

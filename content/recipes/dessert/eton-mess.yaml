@@ -3,7 +3,7 @@ short: {en: Eton mess, fr: Eton mess, es: Eton mess}
 description:
   en: Crushed strawberries, soft cream and shards of meringue, barely stirred together.
   fr: Fraises écrasées, crème fouettée et éclats de meringue, à peine mélangés.
-  es: Fresas chafadas, nata suave y trozos de merengue, apenas mezclados.
+  es: Fresas machacadas, nata suave y trozos de merengue, apenas mezclados.
 cuisine: british
 category: cream
 vibes: [indulgent, fresh]
@@ -22,7 +22,7 @@ steps:
   - uses: [strawberry 1/3, powdered-sugar, lemon-juice]
     en: Crush the softest strawberries with the sugar and lemon juice, using a fork, to make a rough sauce.
     fr: Écrasez les fraises les plus mûres à la fourchette avec le sucre glace et le jus de citron, pour obtenir un coulis grossier.
-    es: Chafa con un tenedor las fresas más maduras con el azúcar glas y el zumo de limón, hasta tener una salsa con trocitos.
+    es: Aplasta con un tenedor las fresas más maduras con el azúcar glas y el zumo de limón, hasta tener una salsa con trocitos.
   - uses: [strawberry 2/3]
     timers: [{en: Strawberries, fr: Fraises, es: Fresas}]
     en: Quarter the other strawberries, stir them into the sauce and leave for 10 minutes, until glossy and juicy.

@@ -10,7 +10,9 @@ vibes: [comforting]
 effort: project
 servings: 6
 minutes: {active: 25, total: 480}
-needs: []
+needs: [oven]
+smallest: {servings: 3, because: tin}
+pan: {kind: tin, cm: [18]}
 ingredients:
   - {item: sugar, amount: 240 g}
   - {item: water, amount: 3 tbsp}
@@ -21,11 +23,11 @@ ingredients:
 steps:
   - uses: [sugar 1/2, water]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
-    en: Cook half the sugar with the water over medium heat for 7–9 minutes, without stirring, until deep amber. Pour into a deep, one-piece 18 cm (7-inch) mold and tilt to coat the base, wearing oven mitts.
-    fr: Cuisez la moitié du sucre avec l'eau 7 à 9 minutes à feu moyen, sans remuer, jusqu'à un brun ambré. Versez dans un moule haut et étanche de 18 cm (7 po) et inclinez-le, avec des maniques, pour napper le fond.
-    es: Cuece la mitad del azúcar con el agua a fuego medio de 7 a 9 minutos, sin remover, hasta que tome color ámbar oscuro. Viértelo en una flanera de 18 cm (7 pulgadas) y gírala, con manoplas, para cubrir el fondo.
+    en: Cook half the sugar with the water over medium heat for 7–9 minutes, without stirring, until deep amber. Pour into a deep, one-piece {pan} mold and tilt to coat the base, wearing oven mitts.
+    fr: Cuisez la moitié du sucre avec l'eau 7 à 9 minutes à feu moyen, sans remuer, jusqu'à obtenir un caramel ambré. Versez dans un moule haut et étanche de {pan} et inclinez-le, avec des maniques, pour napper le fond.
+    es: Cuece la mitad del azúcar con el agua a fuego medio de 7 a 9 minutos, sin remover, hasta que tome color ámbar oscuro. Viértelo en una flanera de {pan} y gírala, con manoplas, para cubrir el fondo.
   - uses: [milk, lemon-zest, cinnamon-stick]
-    timers: [{en: Infusing, fr: Infusion, es: Infusión}]
+    timers: [{en: Milk, fr: Lait, es: Leche}]
     en: Heat the oven to 160 °C (325 °F). Warm the milk with the lemon zest and cinnamon until it steams, then cover and leave off the heat for 10 minutes, until fragrant.
     fr: Préchauffez le four à 160 °C (325 °F). Chauffez le lait avec le zeste et la cannelle jusqu'à ce qu'il fume, puis laissez-le se parfumer 10 minutes à couvert, hors du feu.
     es: Precalienta el horno a 160 °C (325 °F). Calienta la leche con la ralladura y la canela hasta que humee, tápala y deja que se aromatice 10 minutos fuera del fuego.
@@ -35,9 +37,9 @@ steps:
     es: Mezcla los huevos y el resto del azúcar con suavidad, porque la espuma deja agujeros. Añade la leche en hilo y cuela sobre la flanera.
   - timers: [{en: Flan, fr: Flan, es: Flan}]
     en: Cover with foil and stand in a deep pan with hot water halfway up the mold. Bake for 50–60 minutes, until the center wobbles but a knife near it comes out clean.
-    fr: Couvrez d'aluminium et placez au bain-marie, avec de l'eau chaude à mi-hauteur. Enfournez 50 à 60 minutes, jusqu'à ce que le centre tremble encore mais qu'une lame ressorte propre.
+    fr: Couvrez de papier d'aluminium et placez au bain-marie, avec de l'eau chaude à mi-hauteur. Enfournez 50 à 60 minutes, jusqu'à ce que le centre tremble encore mais qu'une lame ressorte propre.
     es: Tapa con papel de aluminio y ponla al baño maría, con agua caliente hasta media altura. Hornea de 50 a 60 minutos, hasta que el centro tiemble pero un cuchillo salga limpio.
-  - timers: [{en: Cooling, fr: Repos, es: Reposo}, {en: Chilling, fr: Au frais, es: Nevera}]
+  - timers: [{en: Flan cooling, fr: Repos du flan, es: Reposo del flan}, {en: Flan chilling, fr: Flan au frais, es: Flan en la nevera}]
     en: Cool out of the water for 30 minutes, until lukewarm. Refrigerate for 6 hours, until the flan is firm and the caramel has turned liquid.
     fr: Laissez tiédir 30 minutes hors de l'eau. Réfrigérez 6 heures, le temps que le flan se raffermisse et que le caramel se liquéfie.
     es: Déjalo templar 30 minutos fuera del agua. Guárdalo 6 horas en la nevera, hasta que esté firme y el caramelo se haya vuelto líquido.

@@ -6,11 +6,14 @@ description:
   es: Con plátanos que ya tengas congelados, un helado suave sin nata ni heladera.
 cuisine: international
 category: frozen
+alsoFor: [snack]
 vibes: [light, comforting]
 effort: easy
 servings: 4
 minutes: {active: 7, total: 12}
-needs: []
+needs: [blender]
+ahead: {en: frozen banana slices, fr: des rondelles de banane congelées, es: rodajas de plátano congeladas}
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: frozen-banana-slices, amount: 450 g}
   - {item: oat-milk, amount: 60 ml, prep: cold}
@@ -19,15 +22,15 @@ ingredients:
   - {item: dairy-free-dark-chocolate, amount: 2 tbsp, prep: grated}
 steps:
   - uses: [frozen-banana-slices]
-    timers: [{en: Softening, fr: Repos, es: Reposo}]
+    timers: [{en: Banana, fr: Banane, es: Plátano}]
     en: Tip the frozen banana into a food processor and leave for 5 minutes, until the slices come apart. Put the serving bowls in the freezer.
     fr: Versez les rondelles de banane dans le bol d'un robot et attendez 5 minutes qu'elles se décollent. Placez les coupes au congélateur.
     es: Pon el plátano congelado en un robot de cocina y espera 5 minutos, hasta que las rodajas se separen. Mete los cuencos en el congelador.
   - en: Pulse until the fruit looks like coarse gravel, then scrape down the sides.
     fr: Mixez par à-coups jusqu'à obtenir une grosse semoule, puis raclez les parois.
-    es: Tritura a golpes hasta que parezca gravilla y rebaña las paredes.
+    es: Tritura a intervalos cortos hasta obtener migas gruesas y rebaña las paredes.
   - uses: [oat-milk, vanilla, salt]
-    timers: [{en: Blending, fr: Mixage, es: Triturado}]
+    timers: [{en: Ice cream, fr: Glace, es: Helado}]
     en: Add the oat milk, vanilla and salt. Process for 2–3 minutes, scraping as needed, until the crumbs suddenly turn pale, smooth and airy.
     fr: Ajoutez la boisson à l'avoine, la vanille et le sel. Mixez 2 à 3 minutes en raclant au besoin, jusqu'à ce que la masse devienne d'un coup claire, lisse et aérée.
     es: Añade la bebida de avena, la vainilla y la sal. Tritura de 2 a 3 minutos, rebañando si hace falta, hasta que de pronto se vuelva una crema clara y aireada.

@@ -6,11 +6,14 @@ description:
   es: Densos y oscuros, bajo una costra fina y cuarteada.
 cuisine: american
 category: cake
+alsoFor: [snack]
 vibes: [indulgent, comforting]
 effort: medium
 servings: 9
 minutes: {active: 15, total: 75}
-needs: []
+needs: [oven]
+smallest: {servings: 4, because: tin}
+pan: {kind: tin, cm: [20, 20]}
 ingredients:
   - {item: butter, amount: 140 g, prep: cubed}
   - {item: dark-chocolate, amount: 180 g, prep: chopped}
@@ -23,14 +26,14 @@ ingredients:
   - {item: walnuts, amount: 80 g, prep: roughly-chopped}
 steps:
   - uses: [butter, dark-chocolate]
-    en: Heat the oven to 180 °C (350 °F) and line a 20 cm (8-inch) square pan with parchment. Melt the butter and chocolate over very low heat, stirring, and set aside.
-    fr: Préchauffez le four à 180 °C (350 °F) et chemisez un moule carré de 20 cm (8 po). Faites fondre le beurre et le chocolat à feu très doux en remuant, puis réservez.
-    es: Precalienta el horno a 180 °C (350 °F) y forra con papel un molde cuadrado de 20 cm (8 pulgadas). Funde la mantequilla y el chocolate a fuego muy bajo, removiendo, y aparta.
+    en: Heat the oven to 180 °C (350 °F) and line a {pan} pan with parchment. Melt the butter and chocolate over very low heat, stirring, and set aside.
+    fr: Préchauffez le four à 180 °C (350 °F) et chemisez un moule de {pan}. Faites fondre le beurre et le chocolat à feu très doux en remuant, puis réservez.
+    es: Precalienta el horno a 180 °C (350 °F) y forra con papel un molde de {pan}. Funde la mantequilla y el chocolate a fuego muy bajo, removiendo, y aparta.
   - uses: [egg, sugar, vanilla]
-    timers: [{en: Whisking, fr: Œufs, es: Batido}]
-    en: Beat the eggs, sugar and vanilla with an electric mixer for 3 minutes, until pale and thick. This is what gives the shiny crust.
-    fr: Fouettez les œufs, le sucre et la vanille 3 minutes au batteur, jusqu'à ce qu'ils blanchissent. C'est le secret de la croûte brillante.
-    es: Bate los huevos, el azúcar y la vainilla con varillas eléctricas 3 minutos, hasta que blanqueen y espesen. De ahí sale la costra brillante.
+    timers: [{en: Eggs and sugar, fr: Œufs et sucre, es: Huevos y azúcar}]
+    en: Whisk the eggs, sugar and vanilla hard for 3 minutes, until pale and thick. This is what gives the shiny crust.
+    fr: Fouettez vivement les œufs, le sucre et la vanille 3 minutes, jusqu'à ce que le mélange blanchisse et épaississe. C'est le secret de la croûte brillante.
+    es: Bate los huevos, el azúcar y la vainilla enérgicamente con varillas 3 minutos, hasta que blanqueen y espesen. De ahí sale la costra brillante.
   - uses: [flour, cocoa, salt, walnuts]
     en: Stir in the warm chocolate. Sift over the flour, cocoa and salt, add the walnuts and fold just until no dry patches remain.
     fr: Incorporez le chocolat tiède. Tamisez dessus la farine, le cacao et le sel, ajoutez les noix et mélangez juste assez pour que la pâte soit homogène.
@@ -39,7 +42,7 @@ steps:
     en: Spread in the pan and bake for 26–30 minutes, until the middle no longer wobbles and a skewer comes out with damp crumbs.
     fr: Étalez dans le moule et enfournez 26 à 30 minutes, jusqu'à ce que le centre ne tremble plus et qu'une pique ressorte avec des miettes humides.
     es: Extiende en el molde y hornea de 26 a 30 minutos, hasta que el centro no tiemble y un palillo salga con migas húmedas.
-  - timers: [{en: Cooling, fr: Repos, es: Enfriado}]
+  - timers: [{en: Brownies cooling, fr: Repos des brownies, es: Reposo de los brownies}]
     en: Cool in the pan on a rack for 30 minutes, until firm enough to lift out. Cut into squares, soft while warm and neater once cold.
-    fr: Laissez tiédir 30 minutes dans le moule, sur une grille, jusqu'à pouvoir démouler. Coupez en carrés, fondants s'ils sont tièdes, plus nets une fois froids.
+    fr: Laissez tiédir 30 minutes dans le moule, sur une grille, jusqu'à ce que le gâteau se tienne. Coupez en carrés, fondants s'ils sont tièdes, plus nets une fois froids.
     es: Deja templar 30 minutos en el molde, sobre una rejilla, hasta que puedas sacarlo. Corta en cuadrados; en frío salen más limpios.

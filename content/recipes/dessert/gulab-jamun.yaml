@@ -10,7 +10,8 @@ vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 6
 minutes: {active: 45, total: 170}
-needs: []
+needs: [deep-frying]
+smallest: {servings: 3, because: dough}
 ingredients:
   - {item: sugar, amount: 300 g}
   - {item: water, amount: 360 ml}
@@ -36,18 +37,18 @@ steps:
     fr: Mélangez le lait en poudre, la farine et la levure, puis sablez avec le ghee. Ajoutez juste assez de lait pour obtenir une pâte molle, sans pétrir. Couvrez 5 minutes, le temps qu'elle colle moins.
     es: Mezcla la leche en polvo, la harina y la levadura, e incorpora el ghee con los dedos. Añade la leche justa para formar una masa blanda, sin amasar. Tápala 5 minutos, hasta que se pegue menos.
   - en: With greased palms, lightly roll balls the size of a large marble. They must be free of cracks, so dampen the dough if you see any.
-    fr: Les paumes graissées, roulez sans serrer des boules de la taille d'une grosse bille. Elles ne doivent avoir aucune fissure ; sinon, humectez la pâte.
-    es: Con las manos engrasadas, forma sin apretar bolitas como canicas grandes. No deben tener grietas; si las ves, humedece la masa.
+    fr: Les paumes graissées, roulez sans serrer des boulettes de la taille d'une grosse bille. Elles ne doivent avoir aucune fissure ; sinon, humectez la pâte.
+    es: Con las manos engrasadas, forma sin apretar bolitas del tamaño de una canica grande. No deben tener grietas; si las ves, humedece la masa.
   - uses: [vegetable-oil]
-    en: Heat 5 cm (2 inches) of oil in a deep pan over medium-low heat to 145 °C (295 °F). A scrap of dough should sink, then rise slowly without coloring.
-    fr: Chauffez 5 cm (2 po) d'huile dans une casserole haute, à feu assez doux, à 145 °C (295 °F). Un brin de pâte doit couler, puis remonter lentement sans colorer.
-    es: Calienta 5 cm (2 pulgadas) de aceite en un cazo hondo a fuego medio-bajo, a 145 °C (295 °F). Un trocito de masa debe hundirse y subir despacio sin dorarse.
-  - timers: [{en: Frying, fr: Friture, es: Fritura}]
+    en: Heat 5 cm (2 inches) of oil in a deep pan, no more than a third full, over medium-low heat to 145 °C (295 °F). A scrap of dough should sink, then rise slowly without coloring.
+    fr: Chauffez 5 cm (2 po) d'huile dans une casserole haute, remplie au tiers au plus, à feu assez doux, à 145 °C (295 °F). Un petit morceau de pâte doit couler, puis remonter lentement sans colorer.
+    es: Calienta 5 cm (2 pulgadas) de aceite en un cazo hondo, lleno como mucho hasta un tercio, a fuego medio-bajo, a 145 °C (295 °F). Un trocito de masa debe hundirse y subir despacio sin dorarse.
+  - timers: [{en: Dumplings, fr: Boulettes, es: Bolitas}]
     en: Fry in batches for 6–8 minutes, keeping the balls gently rolling, until evenly chestnut brown. Drain briefly and slip into the syrup, which should be hot but not boiling.
-    fr: Faites frire par fournées 6 à 8 minutes en les faisant rouler doucement, jusqu'à un brun châtaigne uniforme. Égouttez-les et plongez-les dans le sirop chaud, mais non bouillant.
+    fr: Faites frire les boulettes en plusieurs fois, 6 à 8 minutes, en les faisant rouler doucement, jusqu'à ce qu'elles soient uniformément brunes. Égouttez-les et plongez-les dans le sirop chaud, mais non bouillant.
     es: Fríe por tandas de 6 a 8 minutos, haciéndolas rodar con suavidad, hasta que tengan un color castaño uniforme. Escúrrelas y pásalas al almíbar caliente, sin que hierva.
   - uses: [pistachios]
-    timers: [{en: Soaking, fr: Trempage, es: Remojo}]
+    timers: [{en: Dumplings soaking, fr: Boulettes dans le sirop, es: Bolitas en almíbar}]
     en: Soak for 2 hours, turning once, until swollen and soft to the center. Rewarm over low heat and serve with some syrup and the pistachios.
     fr: Laissez tremper 2 heures en les retournant, jusqu'à ce qu'elles soient gonflées et tendres à cœur. Réchauffez à feu doux et servez avec du sirop et les pistaches.
     es: Déjalas 2 horas en remojo, dándoles la vuelta, hasta que se hinchen y estén tiernas por dentro. Caliéntalas a fuego bajo y sirve con algo de almíbar y los pistachos.

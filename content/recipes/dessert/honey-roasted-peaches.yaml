@@ -10,7 +10,7 @@ vibes: [light, cozy]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 35}
-needs: []
+needs: [oven]
 ingredients:
   - {item: peach, amount: 4, prep: ripe}
   - {item: thyme-sprig, amount: 4}

@@ -11,6 +11,7 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 20}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: butter, amount: 40 g}
   - {item: panko, amount: 5 tbsp}
@@ -23,16 +24,16 @@ ingredients:
 steps:
   - uses: [butter 1/4, panko, sesame-seeds]
     timers: [{en: Crumbs, fr: Panko, es: Panko}]
-    en: Melt a little of the butter in a saucepan over medium heat. Stir in the panko and sesame seeds and toast for 3 minutes, until golden. Tip onto a plate and wipe the pan.
-    fr: Faites fondre un peu du beurre dans une casserole à feu moyen. Dorez-y le panko et le sésame 3 minutes en remuant. Réservez sur une assiette et essuyez la casserole.
-    es: Derrite un poco de la mantequilla en un cazo a fuego medio. Tuesta el panko y el sésamo 3 minutos, removiendo, hasta que se doren. Pásalos a un plato y limpia el cazo.
+    en: Melt a quarter of the butter in a saucepan over medium heat. Stir in the panko and sesame seeds and toast for 3 minutes, until golden. Tip onto a plate and wipe the pan.
+    fr: Faites fondre le quart du beurre dans une casserole à feu moyen. Dorez-y le panko et le sésame 3 minutes en remuant. Réservez sur une assiette et essuyez la casserole.
+    es: Derrite una cuarta parte de la mantequilla en un cazo a fuego medio. Tuesta el panko y el sésamo 3 minutos, removiendo, hasta que se doren. Pásalos a un plato y limpia el cazo.
   - uses: [butter 3/4, brown-sugar, heavy-cream]
     timers: [{en: Sauce, fr: Caramel, es: Caramelo}]
     en: Add the remaining butter, the sugar and the cream, and stir until melted. Let it bubble over medium heat for 3–4 minutes, until it coats the spoon.
     fr: Faites-y fondre le reste du beurre avec la cassonade et la crème. Laissez bouillonner 3 à 4 minutes à feu moyen, jusqu'à ce que la sauce nappe la cuillère.
-    es: Funde en él el resto de la mantequilla con el azúcar y la nata. Deja borbotear a fuego medio de 3 a 4 minutos, hasta que la salsa cubra la cuchara.
+    es: Funde en él el resto de la mantequilla con el azúcar y la nata. Deja borbotear a fuego medio de 3 a 4 minutos, hasta que la salsa nape la cuchara.
   - uses: [miso, rice-vinegar]
-    timers: [{en: Cooling, fr: Repos, es: Reposo}]
+    timers: [{en: Sauce cooling, fr: Repos du caramel, es: Reposo del caramelo}]
     en: Off the heat, whisk in the miso and vinegar until smooth. Cool for 5 minutes, until the sauce pours in a slow ribbon.
     fr: Hors du feu, incorporez le miso et le vinaigre au fouet. Laissez tiédir 5 minutes, jusqu'à ce que la sauce coule en ruban.
     es: Fuera del fuego, incorpora el miso y el vinagre con unas varillas. Deja templar 5 minutos, hasta que la salsa caiga despacio, formando una cinta.

@@ -9,7 +9,7 @@ category: fruit
 vibes: [fresh, light]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 25}
+minutes: {active: 15, total: 30}
 needs: []
 ingredients:
   - {item: orange, amount: 5}
@@ -22,9 +22,9 @@ steps:
   - uses: [orange]
     en: Slice the ends off the oranges and cut away the peel with all the white pith, catching the juice in a bowl. Cut into thin rounds, remove any seeds and overlap them on a platter.
     fr: Pelez les oranges à vif en recueillant le jus dans un bol. Coupez-les en fines rondelles, ôtez les pépins et disposez-les en rosace sur un plat.
-    es: Pela las naranjas a cuchillo sin dejar nada de blanco y recoge el zumo en un bol. Córtalas en rodajas finas, quita las pepitas y solápalas en una fuente.
+    es: Pela las naranjas a cuchillo sin dejar nada de la parte blanca y recoge el zumo en un bol. Córtalas en rodajas finas, quita las pepitas y colócalas en una fuente, algo superpuestas.
   - uses: [orange-blossom-water, powdered-sugar]
-    timers: [{en: Fridge, fr: Au frais, es: Nevera}]
+    timers: [{en: Oranges, fr: Oranges, es: Naranjas}]
     en: Stir the orange blossom water and sugar into the saved juice and spoon it over the slices. Refrigerate for 15 minutes, until cool and fragrant.
     fr: Mélangez l'eau de fleur d'oranger et le sucre glace au jus recueilli, et arrosez-en les fruits. Réservez 15 minutes au frais, le temps qu'ils se parfument.
     es: Mezcla el agua de azahar y el azúcar glas con el zumo y riega las rodajas. Déjalas 15 minutos en la nevera, hasta que estén frescas y perfumadas.

@@ -3,14 +3,15 @@ short: {en: Profiteroles, fr: Profiteroles, es: Profiteroles}
 description:
   en: Crisp choux puffs filled with ice cream and flooded with hot chocolate sauce.
   fr: Des choux croustillants garnis de glace et nappés de chocolat chaud.
-  es: Petisús crujientes rellenos de helado y bañados en chocolate caliente.
+  es: Bocaditos de pasta choux rellenos de helado y bañados en chocolate caliente.
 cuisine: french
 category: pastry
 vibes: [indulgent]
 effort: project
 servings: 6
-minutes: {active: 40, total: 100}
-needs: []
+minutes: {active: 40, total: 105}
+needs: [oven]
+smallest: {servings: 3, because: dough}
 ingredients:
   - {item: water, amount: 120 ml}
   - {item: butter, amount: 55 g, prep: cubed}
@@ -28,21 +29,21 @@ steps:
     fr: Préchauffez le four à 200 °C (400 °F) et couvrez une plaque de papier cuisson. Faites fondre le beurre dans l'eau avec le sucre et le sel, à feu moyen, et portez juste à ébullition.
     es: Precalienta el horno a 200 °C (400 °F) y forra una bandeja. Derrite la mantequilla en el agua con el azúcar y la sal a fuego medio, y espera a que rompa a hervir.
   - uses: [flour]
-    timers: [{en: Drying, fr: Panade, es: Secado}, {en: Cooling, fr: Repos, es: Reposo}]
+    timers: [{en: Dough, fr: Panade, es: Masa}, {en: Dough cooling, fr: Repos de la panade, es: Reposo de la masa}]
     en: Off the heat, beat in all the flour. Return to the heat and stir for 2 minutes, until it forms a ball and films the pan. Cool in a bowl for 5 minutes, until just warm.
     fr: Hors du feu, jetez-y toute la farine. Desséchez 2 minutes sur le feu en remuant, jusqu'à ce que la pâte forme une boule et laisse un film au fond. Laissez tiédir 5 minutes dans un saladier.
     es: Fuera del fuego, echa la harina de golpe. Vuelve al fuego y remueve 2 minutos, hasta que forme una bola y deje una película en el fondo. Déjala templar 5 minutos en un bol.
   - uses: [egg]
     en: Beat in the egg a little at a time. Stop as soon as the dough is glossy and hangs from the spoon in a V, even if some egg is left.
     fr: Incorporez l'œuf petit à petit, en battant. Arrêtez dès que la pâte brille et retombe de la cuillère en pointe, même s'il reste un peu d'œuf.
-    es: Incorpora el huevo poco a poco, batiendo. Detente en cuanto la masa brille y cuelgue de la cuchara en pico, aunque sobre algo de huevo.
-  - timers: [{en: Choux, fr: Choux, es: Petisús}]
+    es: Incorpora el huevo poco a poco, batiendo. Para en cuanto la masa brille y cuelgue de la cuchara en pico, aunque sobre algo de huevo.
+  - timers: [{en: Puffs, fr: Choux, es: Profiteroles}]
     en: Pipe walnut-sized mounds well apart and flatten the tips with a wet finger. Bake for 25–28 minutes without opening the door, until deep golden and firm.
-    fr: Pochez des choux gros comme une noix, bien espacés, et aplatissez la pointe d'un doigt mouillé. Enfournez 25 à 28 minutes sans ouvrir, jusqu'à ce qu'ils soient fermes et bien dorés.
-    es: Forma con la manga montoncitos como nueces, bien separados, y baja las puntas con el dedo mojado. Hornea de 25 a 28 minutos sin abrir, hasta que estén firmes y bien dorados.
-  - timers: [{en: Drying, fr: Séchage, es: Secado}, {en: Cooling, fr: Repos, es: Enfriado}]
+    fr: Dressez à la poche des choux gros comme une noix, bien espacés, et aplatissez la pointe d'un doigt mouillé. Enfournez 25 à 28 minutes sans ouvrir, jusqu'à ce qu'ils soient fermes et bien dorés.
+    es: Forma con la manga montoncitos del tamaño de una nuez, bien separados, y baja las puntas con el dedo mojado. Hornea de 25 a 28 minutos sin abrir, hasta que estén firmes y bien dorados.
+  - timers: [{en: Puffs drying, fr: Séchage des choux, es: Secado de los profiteroles}, {en: Puffs cooling, fr: Choux sur grille, es: Profiteroles en rejilla}]
     en: Pierce each puff and leave in the switched-off oven, door ajar, for 10 minutes to dry out. Move to a rack for 20 minutes, until cold.
-    fr: Percez chaque chou et laissez-les sécher 10 minutes dans le four éteint, porte entrouverte. Posez-les 20 minutes sur une grille, jusqu'à complet refroidissement.
+    fr: Percez chaque chou et laissez sécher 10 minutes dans le four éteint, porte entrouverte. Posez-les 20 minutes sur une grille, jusqu'à complet refroidissement.
     es: Pincha cada uno y déjalos secar 10 minutos en el horno apagado y entreabierto. Pásalos a una rejilla 20 minutos, hasta que se enfríen.
   - uses: [heavy-cream, dark-chocolate]
     en: Bring the cream to a simmer, pour it over the chocolate and let it soften, then stir from the center until glossy.

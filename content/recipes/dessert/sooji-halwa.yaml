@@ -9,8 +9,9 @@ category: grains
 vibes: [cozy, comforting, indulgent]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 25}
+minutes: {active: 25, total: 30}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: water, amount: 420 ml}
   - {item: sugar, amount: 120 g}
@@ -36,11 +37,11 @@ steps:
     en: Add the semolina to the pan and stir over medium-low heat for 7–9 minutes, until it is the color of sand and smells nutty.
     fr: Versez la semoule dans la cocotte et remuez 7 à 9 minutes à feu assez doux, jusqu'à ce qu'elle blondisse et sente la noisette.
     es: Echa la sémola en la cazuela y remueve a fuego medio-bajo de 7 a 9 minutos, hasta que tome color de arena y huela a tostado.
-  - timers: [{en: Thickening, fr: Cuisson, es: Cocción}]
+  - timers: [{en: Halwa, fr: Halwa, es: Halwa}]
     en: Turn the heat to low and pour in the syrup gradually, standing back, as it spits. Stir for 2–3 minutes, until the halwa comes away from the sides.
     fr: Baissez le feu et versez le sirop peu à peu, en prenant garde aux projections. Remuez 2 à 3 minutes, jusqu'à ce que le halwa se détache des parois.
     es: Baja el fuego y vierte el almíbar poco a poco, con cuidado porque salpica. Remueve de 2 a 3 minutos, hasta que se despegue de las paredes.
-  - timers: [{en: Rest, fr: Repos, es: Reposo}]
+  - timers: [{en: Halwa resting, fr: Repos du halwa, es: Reposo del halwa}]
     en: Cover and rest off the heat for 5 minutes, until the grains are soft. Fluff with a spoon, fold in the cashews and raisins and serve hot.
     fr: Couvrez et laissez gonfler 5 minutes hors du feu, pour que le grain soit tendre. Aérez à la cuillère, ajoutez les noix de cajou et les raisins, et servez chaud.
     es: Tapa y deja reposar 5 minutos fuera del fuego, hasta que el grano esté tierno. Ahueca con una cuchara, añade los anacardos y las pasas, y sirve caliente.

@@ -9,8 +9,10 @@ category: cake
 vibes: [cozy, indulgent, comforting]
 effort: medium
 servings: 8
-minutes: {active: 25, total: 70}
-needs: []
+minutes: {active: 30, total: 75}
+needs: [oven]
+smallest: {servings: 4, because: tin}
+pan: {kind: tin, cm: [20, 20]}
 ingredients:
   - {item: date, amount: 200 g, prep: finely-chopped}
   - {item: baking-soda, amount: 3/4 tsp}
@@ -26,11 +28,11 @@ ingredients:
 steps:
   - uses: [date, baking-soda, water]
     timers: [{en: Dates, fr: Dattes, es: Dátiles}]
-    en: Cover the dates and baking soda with the boiling water and leave for 10 minutes, until soft, then mash. Heat the oven to 180 °C (350 °F) and line a 20 cm (8-inch) square pan.
-    fr: Couvrez les dattes et le bicarbonate de l'eau bouillante et laissez ramollir 10 minutes, puis écrasez. Préchauffez le four à 180 °C (350 °F) et chemisez un moule carré de 20 cm (8 po).
-    es: Cubre los dátiles y el bicarbonato con el agua hirviendo, déjalos 10 minutos, hasta que se ablanden, y cháfalos. Precalienta el horno a 180 °C (350 °F) y forra un molde cuadrado de 20 cm (8 pulgadas).
+    en: Cover the dates and baking soda with the boiling water and leave for 10 minutes, until soft, then mash. Heat the oven to 180 °C (350 °F) and line a {pan} pan.
+    fr: Versez l'eau bouillante sur les dattes et le bicarbonate et laissez ramollir 10 minutes, puis écrasez. Préchauffez le four à 180 °C (350 °F) et chemisez un moule de {pan}.
+    es: Cubre los dátiles y el bicarbonato con el agua hirviendo, déjalos 10 minutos, hasta que se ablanden, y aplástalos. Precalienta el horno a 180 °C (350 °F) y forra un molde de {pan}.
   - uses: [butter 1/2, brown-sugar 1/2, egg, vanilla]
-    timers: [{en: Creaming, fr: Beurre et sucre, es: Batido}]
+    timers: [{en: Butter and sugar, fr: Beurre et sucre, es: Mantequilla y azúcar}]
     en: Beat half the butter with half the sugar for 3 minutes, until fluffy. Beat in the eggs one by one, then the vanilla.
     fr: Battez la moitié du beurre et la moitié de la cassonade 3 minutes, jusqu'à obtenir une crème légère. Ajoutez les œufs un à un, puis la vanille.
     es: Bate la mitad de la mantequilla con la mitad del azúcar 3 minutos, hasta que esponje. Añade los huevos de uno en uno, y después la vainilla.
@@ -45,9 +47,9 @@ steps:
   - uses: [butter 1/2, brown-sugar 1/2, salt 1/2, heavy-cream]
     timers: [{en: Sauce, fr: Caramel, es: Tofe}]
     en: Meanwhile, melt the remaining butter, sugar and salt with the cream over medium heat. Simmer for 3–4 minutes, stirring, until it coats the spoon.
-    fr: Pendant ce temps, faites fondre à feu moyen le reste du beurre, de la cassonade et du sel avec la crème. Laissez frémir 3 à 4 minutes en remuant, jusqu'à ce que la sauce nappe.
-    es: Mientras, funde a fuego medio el resto de la mantequilla, del azúcar y de la sal con la nata. Cuece de 3 a 4 minutos, removiendo, hasta que cubra la cuchara.
-  - timers: [{en: Soaking, fr: Repos, es: Reposo}]
+    fr: Pendant ce temps, faites fondre à feu moyen le reste du beurre, de la cassonade et du sel avec la crème. Laissez frémir 3 à 4 minutes en remuant, jusqu'à ce que la sauce nappe la cuillère.
+    es: Mientras, funde a fuego medio el resto de la mantequilla, del azúcar y de la sal con la nata. Cuece de 3 a 4 minutos, removiendo, hasta que la salsa nape la cuchara.
+  - timers: [{en: Sponge soaking, fr: Repos du gâteau, es: Reposo del bizcocho}]
     en: Prick the hot sponge all over, pour on a good ladleful of sauce and wait 10 minutes, until absorbed. Serve in squares with the rest of the sauce, hot.
     fr: Piquez le gâteau chaud, arrosez-le d'une bonne louche de sauce et laissez-le l'absorber 10 minutes. Servez en carrés, nappés du reste de sauce bien chaude.
     es: Pincha el bizcocho caliente, riégalo con un buen cucharón de salsa y espera 10 minutos a que la absorba. Sirve en cuadrados con el resto de la salsa caliente.

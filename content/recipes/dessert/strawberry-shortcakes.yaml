@@ -2,15 +2,16 @@ title: {en: Strawberry shortcakes, fr: Shortcakes aux fraises, es: Shortcakes de
 short: {en: Shortcakes, fr: Shortcakes fraise, es: Shortcakes de fresa}
 description:
   en: Crumbly butter biscuits, split and heaped with juicy berries and whipped cream.
-  fr: Des petits pains sablés débordant de fraises juteuses et de crème fouettée.
+  fr: De petits pains sablés débordant de fraises juteuses et de crème fouettée.
   es: Panecillos de mantequilla abiertos y colmados de fresas jugosas y nata montada.
 cuisine: american
 category: cake
 vibes: [fresh, indulgent]
 effort: medium
 servings: 6
-minutes: {active: 25, total: 60}
-needs: []
+minutes: {active: 30, total: 65}
+needs: [oven]
+smallest: {servings: 2, because: dough}
 ingredients:
   - {item: strawberry, amount: 700 g, prep: quartered}
   - {item: sugar, amount: 100 g}
@@ -26,16 +27,16 @@ steps:
   - uses: [strawberry, sugar 1/2, lemon-juice]
     en: Heat the oven to 220 °C (425 °F). Toss the strawberries with half the sugar and the lemon juice, crushing a few, and leave them to give up their juice.
     fr: Préchauffez le four à 220 °C (425 °F). Mélangez les fraises avec la moitié du sucre et le jus de citron, écrasez-en quelques-unes et laissez macérer.
-    es: Precalienta el horno a 220 °C (425 °F). Mezcla las fresas con la mitad del azúcar y el zumo de limón, chafa unas pocas y déjalas macerar.
+    es: Precalienta el horno a 220 °C (425 °F). Mezcla las fresas con la mitad del azúcar y el zumo de limón, aplasta unas pocas y déjalas macerar.
   - uses: [flour, baking-powder, salt, sugar 1/2, butter]
     en: Mix the flour, baking powder, salt and remaining sugar. Rub in the butter until the largest bits are the size of peas.
     fr: Mélangez la farine, la levure, le sel et le reste du sucre. Sablez avec le beurre en laissant des morceaux gros comme des petits pois.
-    es: Mezcla la harina, la levadura, la sal y el resto del azúcar. Incorpora la mantequilla con los dedos hasta que queden trocitos como guisantes.
+    es: Mezcla la harina, la levadura, la sal y el resto del azúcar. Incorpora la mantequilla con los dedos hasta que queden trocitos del tamaño de un guisante.
   - uses: [buttermilk]
     en: Stir in the buttermilk with a fork, keeping back a little to glaze. Pat the shaggy dough out on parchment, fold it over and pat to 2.5 cm (1 inch) thick. Cut a square per person and brush the tops.
-    fr: Ajoutez le lait fermenté à la fourchette, en gardant de quoi dorer. Aplatissez la pâte sur du papier cuisson, repliez-la et tapotez-la sur 2,5 cm (1 po) d'épaisseur. Coupez un carré par personne et badigeonnez.
+    fr: Ajoutez le lait fermenté à la fourchette, en gardant de quoi dorer. Aplatissez la pâte sur du papier cuisson, repliez-la et ramenez-la à 2,5 cm (1 po) d'épaisseur. Coupez un carré par personne et dorez le dessus.
     es: Añade el suero con un tenedor, reservando un poco para pintar. Aplasta la masa sobre papel de horno, dóblala y déjala de 2,5 cm (1 pulgada) de grosor. Corta un cuadrado por persona y píntalos.
-  - timers: [{en: Shortcakes, fr: Cuisson, es: Horno}, {en: Cooling, fr: Repos, es: Enfriado}]
+  - timers: [{en: Shortcakes, fr: Shortcakes, es: Panecillos}, {en: Shortcakes cooling, fr: Repos des shortcakes, es: Reposo de los panecillos}]
     en: Space them out on a baking sheet and bake for 14–16 minutes, until tall and golden. Cool on a rack for 15 minutes, until barely warm.
     fr: Espacez-les sur une plaque et enfournez 14 à 16 minutes, jusqu'à ce qu'ils soient levés et dorés. Laissez tiédir 15 minutes sur une grille.
     es: Sepáralos en una bandeja y hornea de 14 a 16 minutos, hasta que suban y se doren. Déjalos 15 minutos en una rejilla, hasta que estén apenas tibios.

@@ -9,8 +9,9 @@ category: dumpling
 vibes: [adventurous, cozy]
 effort: medium
 servings: 4
-minutes: {active: 45, total: 65}
+minutes: {active: 50, total: 70}
 needs: []
+smallest: {servings: 2, because: dough}
 ingredients:
   - {item: black-sesame-seeds, amount: 60 g}
   - {item: sugar, amount: 40 g}
@@ -22,17 +23,17 @@ ingredients:
 steps:
   - uses: [black-sesame-seeds, sugar, coconut-oil]
     timers: [{en: Sesame, fr: Sésame, es: Sésamo}]
-    en: Toast the sesame seeds in a dry pan over medium-low heat for 4 minutes, until they crackle. Cool a little, grind finely with the sugar and stir in the coconut oil.
-    fr: Torréfiez le sésame 4 minutes à sec, à feu assez doux, jusqu'à ce qu'il crépite. Laissez tiédir, mixez finement avec le sucre et ajoutez l'huile de coco.
-    es: Tuesta el sésamo sin grasa a fuego medio-bajo 4 minutos, hasta que crepite. Deja que se temple, muélelo fino con el azúcar y añade el aceite de coco.
+    en: Toast the sesame seeds in a dry pan over medium-low heat for 4 minutes, until they crackle. Cool a little, pound finely in a mortar with the sugar and stir in the coconut oil.
+    fr: Torréfiez le sésame 4 minutes à sec, à feu assez doux, jusqu'à ce qu'il crépite. Laissez tiédir, pilez finement au mortier avec le sucre et ajoutez l'huile de coco.
+    es: Tuesta el sésamo sin grasa a fuego medio-bajo 4 minutos, hasta que crepite. Deja que se temple, májalo fino en el mortero con el azúcar y añade el aceite de coco.
   - timers: [{en: Filling, fr: Farce, es: Relleno}]
     en: Spread on a plate and freeze for 15 minutes, until firm. Roll into marble-sized balls and return them to the freezer.
-    fr: Étalez sur une assiette et faites raffermir 15 minutes au congélateur. Roulez en billes et remettez-les au congélateur.
-    es: Extiéndelo en un plato y congélalo 15 minutos, hasta que esté firme. Forma bolitas como canicas y devuélvelas al congelador.
+    fr: Étalez sur une assiette et faites raffermir 15 minutes au congélateur. Façonnez des billes et remettez-les au congélateur.
+    es: Extiéndelo en un plato y congélalo 15 minutos, hasta que esté firme. Forma bolitas del tamaño de una canica y devuélvelas al congelador.
   - uses: [water 6/7, ginger, brown-sugar]
     timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
     en: Meanwhile, simmer most of the water with the ginger and brown sugar, covered, over low heat for 15 minutes, until it tastes fiery. Keep it hot.
-    fr: Pendant ce temps, faites frémir presque toute l'eau avec le gingembre et la cassonade 15 minutes, à couvert et à feu doux, jusqu'à ce que le sirop pique. Gardez au chaud.
+    fr: Pendant ce temps, faites frémir presque toute l'eau avec le gingembre et la cassonade 15 minutes, à couvert et à feu doux, jusqu'à ce que le sirop soit bien relevé. Gardez au chaud.
     es: Mientras, cuece casi toda el agua con el jengibre y el azúcar moreno 15 minutos, tapado y a fuego bajo, hasta que pique. Mantenlo caliente.
   - uses: [water 1/7, glutinous-rice-flour]
     en: Boil the remaining water and stir half of it into the rice flour. Let the rest cool a little, then knead in enough to make a smooth dough as soft as an earlobe.
@@ -43,8 +44,8 @@ steps:
     es: Corta un trozo de masa por cada bolita y tápalos con un paño húmedo. Ahueca cada uno, mete el relleno, cierra y bolea hasta que no se vean grietas.
   - timers: [{en: Dumplings, fr: Tangyuan, es: Tangyuan}]
     en: Slip them into a large pot of boiling water and stir gently. Simmer over medium heat for 5–6 minutes, until they have floated up and swollen.
-    fr: Plongez-les dans une grande casserole d'eau bouillante et remuez doucement. Laissez frémir 5 à 6 minutes à feu moyen, jusqu'à ce qu'ils flottent et aient gonflé.
-    es: Échalos en una olla de agua hirviendo y remueve con suavidad. Cuece a fuego medio de 5 a 6 minutos, hasta que floten y se hinchen.
+    fr: Plongez les tangyuan dans une grande casserole d'eau bouillante et remuez doucement. Laissez frémir 5 à 6 minutes à feu moyen, jusqu'à ce qu'ils flottent et aient gonflé.
+    es: Echa los tangyuan en una olla de agua hirviendo y remueve con suavidad. Cuece a fuego medio de 5 a 6 minutos, hasta que floten y se hinchen.
   - en: Lift into bowls and strain the syrup over. Take small bites, as they are very hot inside and too sticky for young children or anyone who has trouble swallowing.
-    fr: Répartissez dans des bols et couvrez de sirop filtré. Mangez par petites bouchées, car ils sont brûlants, et trop collants pour les jeunes enfants ou les personnes qui avalent mal.
+    fr: Répartissez dans des bols et couvrez de sirop filtré. Mangez par petites bouchées, car ils sont brûlants, et trop collants pour les jeunes enfants ou les personnes qui ont du mal à avaler.
     es: Pásalos a cuencos y cúbrelos con el almíbar colado. Come a bocados pequeños, porque queman y son demasiado pegajosos para niños pequeños o quien trague con dificultad.

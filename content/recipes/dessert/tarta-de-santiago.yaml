@@ -10,7 +10,9 @@ vibes: [comforting]
 effort: medium
 servings: 8
 minutes: {active: 15, total: 75}
-needs: []
+needs: [oven]
+smallest: {servings: 4, because: tin}
+pan: {kind: tin, cm: [25]}
 ingredients:
   - {item: butter, amount: for greasing}
   - {item: sugar, amount: 250 g}
@@ -22,11 +24,11 @@ ingredients:
   - {item: powdered-sugar, amount: for dusting}
 steps:
   - uses: [butter]
-    en: Heat the oven to 180 °C (350 °F). Butter a 25 cm (10-inch) springform pan and line the base with parchment.
-    fr: Préchauffez le four à 180 °C (350 °F). Beurrez un moule à charnière de 25 cm (10 po) et tapissez le fond de papier cuisson.
-    es: Precalienta el horno a 180 °C (350 °F). Unta con mantequilla un molde desmontable de 25 cm (10 pulgadas) y forra la base con papel.
+    en: Heat the oven to 180 °C (350 °F). Butter a {pan} springform pan and line the base with parchment.
+    fr: Préchauffez le four à 180 °C (350 °F). Beurrez un moule à charnière de {pan} et tapissez le fond de papier cuisson.
+    es: Precalienta el horno a 180 °C (350 °F). Unta con mantequilla un molde desmontable de {pan} y forra la base con papel.
   - uses: [sugar, lemon-zest, egg]
-    timers: [{en: Whisking, fr: Œufs, es: Batido}]
+    timers: [{en: Eggs and sugar, fr: Œufs et sucre, es: Huevos y azúcar}]
     en: Rub the sugar and lemon zest together. Add the eggs and whisk by hand for 1 minute, until just blended; this cake should be dense rather than airy.
     fr: Frottez le sucre avec le zeste. Ajoutez les œufs et fouettez 1 minute à la main, juste pour mélanger, car ce gâteau doit rester dense.
     es: Frota el azúcar con la ralladura. Añade los huevos y bate a mano 1 minuto, solo hasta mezclar; no hay que montarlos.
@@ -36,10 +38,10 @@ steps:
     es: Incorpora la almendra, la canela y la sal, deshaciendo los grumos, y vierte en el molde.
   - timers: [{en: Cake, fr: Gâteau, es: Tarta}]
     en: Bake for 30–35 minutes, until golden and firm in the center and a skewer comes out clean. Cover with foil if it browns early.
-    fr: Enfournez 30 à 35 minutes, jusqu'à ce que le centre soit ferme et doré et qu'une pique ressorte propre. Couvrez d'aluminium s'il colore trop vite.
+    fr: Enfournez 30 à 35 minutes, jusqu'à ce que le centre soit ferme et doré et qu'une pique ressorte propre. Couvrez de papier d'aluminium s'il colore trop vite.
     es: Hornea de 30 a 35 minutos, hasta que esté dorada y firme y un palillo salga limpio. Tápala con papel de aluminio si se tuesta antes de tiempo.
   - uses: [powdered-sugar]
-    timers: [{en: Cooling, fr: Repos, es: Enfriado}]
+    timers: [{en: Cake cooling, fr: Repos du gâteau, es: Reposo de la tarta}]
     en: Release the sides and cool on a rack for 25 minutes, until barely warm. Lay a paper cross of Saint James on top, dust thickly with powdered sugar and lift the cross away.
-    fr: Ôtez le cercle et laissez reposer 25 minutes sur une grille, jusqu'à ce qu'il soit à peine tiède. Posez une croix de Saint-Jacques en papier, couvrez de sucre glace et retirez-la.
+    fr: Ôtez le cercle et laissez reposer 25 minutes sur une grille, jusqu'à ce qu'il soit à peine tiède. Posez une croix de Saint-Jacques en papier, saupoudrez généreusement de sucre glace et retirez-la.
     es: Quita el aro y deja enfriar 25 minutos sobre una rejilla, hasta que esté apenas tibia. Pon encima una cruz de Santiago de papel, cubre de azúcar glas y retírala.

@@ -9,8 +9,10 @@ category: pie
 vibes: [cozy, indulgent, comforting]
 effort: project
 servings: 6
-minutes: {active: 45, total: 120}
-needs: []
+minutes: {active: 45, total: 130}
+needs: [oven]
+smallest: {servings: 4, because: tin}
+pan: {kind: tin, cm: [25]}
 ingredients:
   - {item: puff-pastry, amount: 250 g, prep: cold}
   - {item: apple, amount: 8}
@@ -21,25 +23,25 @@ ingredients:
   - {item: sour-cream, amount: to serve}
 steps:
   - uses: [puff-pastry, apple]
-    en: Roll out the pastry, cut a 28 cm (11-inch) round, prick it and refrigerate. Peel, quarter and core the apples, choosing a firm kind such as Braeburn.
-    fr: Étalez la pâte, découpez un disque de 28 cm (11 po), piquez-le et gardez-le au frais. Épluchez des pommes fermes, des reinettes par exemple, coupez-les en quartiers et ôtez le cœur.
-    es: Estira el hojaldre, corta un disco de 28 cm (11 pulgadas), pínchalo y guárdalo en la nevera. Pela unas manzanas firmes, como las golden, córtalas en cuartos y quita el corazón.
+    en: Roll out the pastry, cut a round a little wider than your skillet, prick it and refrigerate. Peel, quarter and core the apples, choosing a firm kind such as Braeburn.
+    fr: Étalez la pâte, découpez un disque un peu plus large que la poêle, piquez-le et gardez-le au frais. Épluchez des pommes fermes, des reinettes par exemple, coupez-les en quartiers et ôtez le cœur.
+    es: Estira el hojaldre, corta un disco algo más ancho que la sartén, pínchalo y guárdalo en la nevera. Pela unas manzanas firmes, como las golden, córtalas en cuartos y quita el corazón.
   - uses: [sugar, water, butter, salt]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
-    en: In a 25 cm (10-inch) ovenproof skillet, cook the sugar and water over medium heat for 7–9 minutes without stirring, until amber. Off the heat, stir in the butter and salt; it will spit.
-    fr: Dans une poêle de 25 cm (10 po) allant au four, cuisez le sucre et l'eau 7 à 9 minutes à feu moyen sans remuer, jusqu'à une couleur ambrée. Hors du feu, ajoutez le beurre et le sel, en prenant garde aux projections.
-    es: En una sartén de 25 cm (10 pulgadas) apta para horno, cuece el azúcar y el agua a fuego medio de 7 a 9 minutos sin remover, hasta que tome color ámbar. Fuera del fuego, añade la mantequilla y la sal, con cuidado porque salpica.
+    en: In a {pan} ovenproof skillet, cook the sugar and water over medium heat for 7–9 minutes without stirring, until amber. Off the heat, stir in the butter and salt; it will spit.
+    fr: Dans une poêle de {pan} allant au four, cuisez le sucre et l'eau 7 à 9 minutes à feu moyen sans remuer, jusqu'à obtenir un caramel ambré. Hors du feu, ajoutez le beurre et le sel, en prenant garde aux projections.
+    es: En una sartén de {pan} apta para horno, cuece el azúcar y el agua a fuego medio de 7 a 9 minutos sin remover, hasta que tome color ámbar. Fuera del fuego, añade la mantequilla y la sal, con cuidado porque salpica.
   - timers: [{en: Apples, fr: Pommes, es: Manzanas}]
     en: Pack in the apples in tight, overlapping rings, keeping your fingers clear of the scalding caramel. Simmer over medium heat for 15–20 minutes, basting, until they have shrunk and the juices are syrupy.
     fr: Serrez les pommes en rosace, sans mettre les doigts dans le caramel brûlant. Laissez confire 15 à 20 minutes à feu moyen en les arrosant, jusqu'à ce qu'elles se tassent et que le jus soit sirupeux.
     es: Coloca las manzanas en círculos muy apretados, sin tocar con los dedos el caramelo, que quema. Cuece a fuego medio de 15 a 20 minutos, regándolas, hasta que encojan y el jugo sea un almíbar.
-  - timers: [{en: Cooling, fr: Repos, es: Reposo}]
+  - timers: [{en: Apples cooling, fr: Repos des pommes, es: Reposo de las manzanas}]
     en: Cool for 15 minutes, until no longer steaming, and heat the oven to 200 °C (400 °F). Lay the pastry on top, tuck the edge down around the fruit and cut a slit in the middle.
     fr: Laissez tiédir 15 minutes, jusqu'à ce qu'elles ne fument plus, et préchauffez le four à 200 °C (400 °F). Couvrez de la pâte, rentrez les bords et faites une entaille au centre.
     es: Deja templar 15 minutos, hasta que no humeen, y precalienta el horno a 200 °C (400 °F). Cubre con el hojaldre, remete los bordes y haz un corte en el centro.
-  - timers: [{en: Tart, fr: Tarte, es: Tarta}, {en: Rest, fr: Repos, es: Reposo}]
+  - timers: [{en: Tart, fr: Tarte, es: Tarta}, {en: Tart resting, fr: Repos de la tarte, es: Reposo de la tarta}]
     en: Bake for 30–35 minutes, until the pastry is deep brown and crisp. Rest for 10 minutes, until the caramel stops bubbling and thickens.
-    fr: Enfournez 30 à 35 minutes, jusqu'à ce que la pâte soit bien brune et croustillante. Laissez reposer 10 minutes, le temps que le caramel épaississe.
+    fr: Enfournez 30 à 35 minutes, jusqu'à ce que la pâte soit bien dorée et croustillante. Laissez reposer 10 minutes, le temps que le caramel épaississe.
     es: Hornea de 30 a 35 minutos, hasta que el hojaldre esté bien tostado y crujiente. Deja reposar 10 minutos, hasta que el caramelo espese.
   - uses: [sour-cream]
     en: Loosen the edge and cover with a wide, rimmed plate. Wearing oven mitts, flip in one firm move. Nudge stray apples back into place and serve warm with sour cream.

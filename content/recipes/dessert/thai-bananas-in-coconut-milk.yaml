@@ -9,7 +9,7 @@ category: fruit
 vibes: [cozy, comforting]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 15}
+minutes: {active: 15, total: 20}
 needs: []
 ingredients:
   - {item: sesame-seeds, amount: 2 tsp}
@@ -30,7 +30,7 @@ steps:
     es: Elige plátanos firmes, poco maduros, para que no se deshagan. Pélalos, ábrelos a lo largo y córtalos en trozos del largo del pulgar.
   - uses: [coconut-milk 3/4, water, brown-sugar, salt]
     en: In the same pan, bring most of the coconut milk to a gentle simmer with the water, sugar and salt, stirring to dissolve them. A hard boil would split it.
-    fr: Dans la même casserole, portez à frémissement la plus grande partie du lait de coco avec l'eau, la cassonade et le sel, en remuant. À gros bouillons, il trancherait.
+    fr: Dans la même casserole, portez à frémissement la plus grande partie du lait de coco avec l'eau, la cassonade et le sel, en remuant. Ne le laissez pas bouillir fort, il se séparerait.
     es: En el mismo cazo, lleva a un hervor suave la mayor parte de la leche de coco con el agua, el azúcar y la sal, removiendo. Si hierve fuerte, se corta.
   - timers: [{en: Bananas, fr: Bananes, es: Plátanos}]
     en: Add the bananas and cook over low heat for 3–4 minutes, until tender but whole.

@@ -6,11 +6,14 @@ description:
   es: Las de Semana Santa, jugosas por dentro y rebozadas en azúcar y canela.
 cuisine: spanish
 category: bread
+alsoFor: [breakfast, snack]
 vibes: [comforting, indulgent]
-effort: easy
+effort: medium
 servings: 4
-minutes: {active: 25, total: 35}
+minutes: {active: 30, total: 45}
 needs: []
+ahead: {en: day-old bread, fr: du pain de la veille, es: pan del día anterior}
+smallest: {servings: 2, because: frying}
 ingredients:
   - {item: milk, amount: 480 ml}
   - {item: sugar, amount: 100 g}
@@ -22,24 +25,24 @@ ingredients:
   - {item: cinnamon, amount: 1 tsp}
 steps:
   - uses: [milk, sugar 1/2, cinnamon-stick, lemon-zest]
-    timers: [{en: Infusing, fr: Infusion, es: Infusión}]
+    timers: [{en: Milk, fr: Lait, es: Leche}]
     en: Warm the milk with half the sugar, the cinnamon stick and the lemon zest over medium heat until it steams. Pour into a wide dish and leave for 8 minutes, until fragrant and just warm.
     fr: Chauffez le lait à feu moyen avec la moitié du sucre, le bâton de cannelle et le zeste, jusqu'à ce qu'il fume. Versez dans un grand plat et laissez infuser 8 minutes, le temps qu'il tiédisse.
     es: Calienta la leche a fuego medio con la mitad del azúcar, la rama de canela y la ralladura hasta que humee. Pásala a una fuente amplia y déjala infusionar 8 minutos, hasta que se temple.
   - uses: [baguette]
-    timers: [{en: Soaking, fr: Trempage, es: Remojo}]
+    timers: [{en: Bread soaking, fr: Trempage du pain, es: Pan en remojo}]
     en: Cut the baguette on the diagonal into thumb-thick slices. Soak them in the milk for 8 minutes, turning once, until heavy and soft right through.
     fr: Coupez la baguette en biais, en tranches épaisses comme le pouce. Faites-les tremper 8 minutes dans le lait en les retournant, jusqu'à ce qu'elles soient imbibées à cœur.
     es: Corta la barra de pan al bies en rebanadas gruesas como el pulgar. Remójalas en la leche 8 minutos, dándoles la vuelta, hasta que estén empapadas por dentro.
   - uses: [olive-oil]
-    en: Meanwhile, heat a finger's depth of mild olive oil in a deep 28 cm (11-inch) frying pan over medium heat to 175 °C (350 °F), when a crumb sizzles at once.
-    fr: Pendant ce temps, chauffez un doigt d'huile d'olive douce à feu moyen dans une sauteuse de 28 cm (11 po), à 175 °C (350 °F). Une miette doit y grésiller aussitôt.
-    es: Mientras, calienta un dedo de aceite de oliva suave a fuego medio en una sartén honda de 28 cm (11 pulgadas), a 175 °C (350 °F). Una miga debe chisporrotear al instante.
+    en: Meanwhile, heat a finger's depth of mild olive oil in a deep frying pan over medium heat to 175 °C (350 °F), when a crumb sizzles at once.
+    fr: Pendant ce temps, chauffez un doigt d'huile d'olive douce à feu moyen dans une sauteuse, jusqu'à 175 °C (350 °F). Une miette doit y grésiller aussitôt.
+    es: Mientras, calienta un dedo de aceite de oliva suave a fuego medio en una sartén honda, hasta los 175 °C (350 °F). Una miga debe chisporrotear al instante.
   - uses: [egg]
-    timers: [{en: Frying, fr: Friture, es: Fritura}]
+    timers: [{en: Torrijas, fr: Torrijas, es: Torrijas}]
     en: Let each slice drip, coat it in the egg and slide it into the oil. Fry in batches for 3–4 minutes, turning once, until deep gold. Drain on paper towels.
-    fr: Égouttez chaque tranche, passez-la dans l'œuf et glissez-la dans l'huile. Faites frire par fournées 3 à 4 minutes en retournant, jusqu'à belle coloration. Déposez sur du papier absorbant.
-    es: Escurre cada rebanada, pásala por el huevo y échala al aceite con cuidado. Fríe por tandas de 3 a 4 minutos, dándoles la vuelta, hasta que se doren bien. Sácalas a papel de cocina.
+    fr: Égouttez chaque tranche, passez-la dans l'œuf et glissez-la dans l'huile. Faites frire les tranches en plusieurs fois, 3 à 4 minutes, en les retournant, jusqu'à ce qu'elles soient bien dorées. Déposez sur du papier absorbant.
+    es: Escurre cada rebanada, pásala por el huevo y échala al aceite con cuidado. Fríe por tandas de 3 a 4 minutos, dándoles la vuelta, hasta que se doren bien. Déjalas escurrir sobre papel de cocina.
   - uses: [sugar 1/2, cinnamon]
     en: Mix the remaining sugar with the ground cinnamon and turn the torrijas in it while hot. Eat warm or cold.
     fr: Mélangez le reste du sucre et la cannelle moulue, et roulez-y les torrijas encore chaudes. Dégustez-les tièdes ou froides.

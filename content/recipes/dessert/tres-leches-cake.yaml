@@ -9,11 +9,13 @@ category: cake
 vibes: [comforting, indulgent]
 effort: project
 servings: 12
-minutes: {active: 35, total: 450}
-needs: []
+minutes: {active: 35, total: 455}
+needs: [oven, mixer]
+smallest: {servings: 6, because: tin}
+pan: {kind: tin, cm: [23, 33]}
 ingredients:
   - {item: butter, amount: for greasing}
-  - {item: egg, amount: 5, prep: separated}
+  - {item: egg, amount: 5, prep: separated, whole: true}
   - {item: sugar, amount: 180 g}
   - {item: milk, amount: 80 ml}
   - {item: vanilla, amount: 2 tsp}
@@ -27,9 +29,9 @@ ingredients:
 steps:
   - uses: [butter, egg, sugar 1/3]
     timers: [{en: Whites, fr: Blancs, es: Claras}]
-    en: Heat the oven to 180 °C (350 °F) and butter only the base of a 23 × 33 cm (9 × 13-inch) dish. Beat the egg whites for 4 minutes, gradually adding a third of the sugar, until firm and glossy.
-    fr: Préchauffez le four à 180 °C (350 °F) et beurrez seulement le fond d'un plat de 23 × 33 cm (9 × 13 po). Montez les blancs d'œufs 4 minutes en ajoutant peu à peu un tiers du sucre, jusqu'à ce qu'ils soient fermes.
-    es: Precalienta el horno a 180 °C (350 °F) y unta con mantequilla solo el fondo de una fuente de 23 × 33 cm (9 × 13 pulgadas). Monta las claras de los huevos 4 minutos, añadiendo poco a poco un tercio del azúcar, hasta que estén firmes.
+    en: Heat the oven to 180 °C (350 °F) and butter only the base of a {pan} dish. Beat the egg whites with an electric mixer for 4 minutes, gradually adding a third of the sugar, until firm and glossy.
+    fr: Préchauffez le four à 180 °C (350 °F) et beurrez seulement le fond d'un plat de {pan}. Montez les blancs au batteur 4 minutes en ajoutant peu à peu un tiers du sucre, jusqu'à ce qu'ils soient fermes.
+    es: Precalienta el horno a 180 °C (350 °F) y unta con mantequilla solo el fondo de una fuente de {pan}. Monta las claras con varillas eléctricas 4 minutos, añadiendo poco a poco un tercio del azúcar, hasta que estén firmes.
   - uses: [sugar 2/3, milk, vanilla]
     timers: [{en: Yolks, fr: Jaunes, es: Yemas}]
     en: In another bowl, beat the yolks with the remaining sugar for 3 minutes, until pale and thick. Stir in the whole milk and vanilla.
@@ -39,12 +41,12 @@ steps:
     en: Sift the flour, baking powder and salt over the yolks and fold in. Fold in the whites in stages, keeping all the air you can, and spread in the dish.
     fr: Tamisez la farine, la levure et le sel sur les jaunes et mélangez. Incorporez les blancs en plusieurs fois, sans les casser, et étalez dans le plat.
     es: Tamiza la harina, la levadura y la sal sobre las yemas y mezcla. Incorpora las claras por tandas, sin que bajen, y extiende en la fuente.
-  - timers: [{en: Sponge, fr: Biscuit, es: Bizcocho}, {en: Cooling, fr: Repos, es: Enfriado}]
+  - timers: [{en: Sponge, fr: Biscuit, es: Bizcocho}, {en: Sponge cooling, fr: Repos du biscuit, es: Reposo del bizcocho}]
     en: Bake for 22–25 minutes, until golden and springy. Cool in the dish for 30 minutes, until barely warm, then prick it all over with a fork.
     fr: Enfournez 22 à 25 minutes, jusqu'à ce que le biscuit soit doré et souple. Laissez tiédir 30 minutes dans le plat, puis piquez-le partout à la fourchette.
-    es: Hornea de 22 a 25 minutos, hasta que esté dorado y recupere la forma al tocarlo. Déjalo templar 30 minutos en la fuente y pínchalo entero con un tenedor.
+    es: Hornea de 22 a 25 minutos, hasta que esté dorado y recupere la forma al tocarlo. Déjalo templar 30 minutos en la fuente y pínchalo por toda la superficie con un tenedor.
   - uses: [condensed-milk, evaporated-milk, heavy-cream 1/4]
-    timers: [{en: Soaking, fr: Au frais, es: Nevera}]
+    timers: [{en: Cake soaking, fr: Gâteau au frais, es: Pastel en la nevera}]
     en: Whisk the condensed milk and evaporated milk with a quarter of the cream. Pour slowly over the sponge, edges included. Cover and refrigerate for 6 hours, until it is all absorbed.
     fr: Fouettez le lait concentré sucré, le lait concentré non sucré et un quart de la crème. Versez lentement sur le biscuit, sans oublier les bords. Couvrez et réfrigérez 6 heures, jusqu'à ce que tout soit absorbé.
     es: Mezcla la leche condensada y la leche evaporada con un cuarto de la nata. Vierte despacio sobre el bizcocho, también por los bordes. Tapa y deja 6 horas en la nevera, hasta que lo absorba todo.

@@ -11,6 +11,7 @@ effort: medium
 servings: 6
 minutes: {active: 10, total: 55}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: dried-hibiscus, amount: 40 g, prep: rinsed}
   - {item: water, amount: 1440 ml, prep: cold}
@@ -19,21 +20,21 @@ ingredients:
   - {item: ice-cube, amount: to serve}
 steps:
   - uses: [dried-hibiscus, water 1/2]
-    timers: [{en: Simmer, fr: Cuisson, es: Hervor}]
+    timers: [{en: Hibiscus, fr: Hibiscus, es: Jamaica}]
     en: Bring the hibiscus and half the water to a boil in a stainless steel pan. Simmer over low heat for 5 minutes, until the flowers open out.
     fr: Portez à ébullition l'hibiscus et la moitié de l'eau dans une casserole en inox. Laissez frémir 5 minutes à feu doux, jusqu'à ce que les fleurs s'ouvrent.
     es: Lleva a ebullición la jamaica con la mitad del agua en un cazo de acero inoxidable. Cuece 5 minutos a fuego bajo, hasta que las flores se abran.
   - uses: [sugar]
-    timers: [{en: Steep, fr: Infusion, es: Reposo}]
+    timers: [{en: Hibiscus steeping, fr: Infusion de l'hibiscus, es: Reposo de la jamaica}]
     en: Stir in the sugar off the heat and steep for 20 minutes, until as dark as wine.
-    fr: Ajoutez le sucre hors du feu et laissez infuser 20 minutes, jusqu'à une couleur lie-de-vin.
+    fr: Ajoutez le sucre hors du feu et laissez infuser 20 minutes, jusqu'à obtenir une couleur lie-de-vin.
     es: Disuelve el azúcar fuera del fuego y deja reposar 20 minutos, hasta que esté oscura como el vino.
   - uses: [water 1/2]
-    timers: [{en: Chill, fr: Au frais, es: Enfriar}]
+    timers: [{en: Pitcher chilling, fr: Pichet au frais, es: Jarra en la nevera}]
     en: Strain into a pitcher, pressing the flowers and minding the splashes, which stain. Add the remaining water and refrigerate for 20 minutes, until cool.
     fr: Filtrez dans un pichet en pressant les fleurs ; attention, le jus tache. Ajoutez le reste de l'eau et laissez rafraîchir 20 minutes au réfrigérateur.
     es: Cuela sobre una jarra apretando las flores, con cuidado porque mancha. Añade el resto del agua y refrigera 20 minutos, hasta que esté fresca.
   - uses: [lime, ice-cube]
-    en: Squeeze in the limes, saving a few slices for the glasses, and serve over ice.
-    fr: Pressez-y les citrons verts, en gardant quelques rondelles pour les verres, et servez sur des glaçons.
-    es: Exprime dentro las limas, guardando unas rodajas para los vasos, y sirve con hielo.
+    en: Cut a few slices from the limes for the glasses, squeeze in the rest and serve over ice.
+    fr: Coupez quelques rondelles de citron vert pour les verres, pressez le reste dans le pichet et servez sur des glaçons.
+    es: Corta unas rodajas de lima para los vasos, exprime el resto en la jarra y sirve con hielo.

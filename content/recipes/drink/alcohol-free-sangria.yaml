@@ -33,10 +33,10 @@ steps:
     fr: Pressez la plupart des oranges et des citrons dans un grand pichet et tranchez finement le reste. Ajoutez ces tranches, les pêches et la pomme, et pilez légèrement à la cuillère en bois.
     es: Exprime en una jarra grande la mayor parte de las naranjas y los limones, y corta el resto en rodajas finas. Añádelas con los melocotones y la manzana, y aplasta un poco con una cuchara de madera.
   - uses: [grape-juice]
-    timers: [{en: Macerate, fr: Macération, es: Macerar}]
+    timers: [{en: Sangria, fr: Sangria, es: Sangría}]
     en: Add the grape juice, tea and cinnamon. Refrigerate for 45 minutes, until cold and the apple is stained pink.
     fr: Ajoutez le jus de raisin, le thé et la cannelle. Laissez macérer 45 minutes au réfrigérateur, jusqu'à ce que la pomme soit teintée de rose.
-    es: Incorpora el mosto, el té y la canela. Deja macerar 45 minutos en la nevera, hasta que esté fría y la manzana se tiña de rosa.
+    es: Incorpora el mosto, el té y la canela. Deja macerar 45 minutos en la nevera, hasta que la sangría esté fría y la manzana se tiña de rosa.
   - uses: [sparkling-water, ice-cube]
     en: Add the sparkling water at the last moment. Pour over ice and spoon some fruit into every glass.
     fr: Versez l'eau gazeuse au dernier moment. Servez sur des glaçons, avec des fruits dans chaque verre.

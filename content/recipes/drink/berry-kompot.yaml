@@ -2,15 +2,16 @@ title: {en: Berry kompot, fr: Kompot aux fruits rouges, es: Kompot de frutos roj
 short: {en: Berry kompot, fr: Kompot, es: Kompot}
 description:
   en: A grandmother's clear, gently sweet fruit drink, good warm or cold.
-  fr: La boisson aux fruits des grands-mères de l'Est, limpide et douce, tiède ou froide.
-  es: La bebida de fruta de las abuelas del Este, clara y dulce, tibia o fría.
+  fr: La boisson aux fruits des grands-mères d'Europe de l'Est, douce et limpide, tiède ou froide.
+  es: La bebida de fruta de las abuelas de Europa del Este, clara y dulce, tibia o fría.
 cuisine: ukrainian
 category: cold-drink
 vibes: [comforting, light]
 effort: medium
 servings: 6
-minutes: {active: 12, total: 70}
+minutes: {active: 15, total: 75}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: water, amount: 1.5 l}
   - {item: sugar, amount: 80 g}
@@ -30,7 +31,7 @@ steps:
     fr: Ajoutez les cerises et les fruits rouges, frais ou surgelés. À la reprise du frémissement, comptez 8 minutes à feu doux, jusqu'à ce qu'ils pâlissent. Ne remuez pas, le jus se troublerait.
     es: Echa las cerezas y los frutos rojos, frescos o congelados. Cuando vuelva a hervir, cuece 8 minutos a fuego bajo, hasta que palidezcan. No remuevas, o se enturbiará.
   - uses: [lemon-juice]
-    timers: [{en: Steep, fr: Infusion, es: Reposo}]
+    timers: [{en: Kompot, fr: Kompot, es: Kompot}]
     en: Add the lemon juice, cover and leave off the heat for 40 minutes, until the fruit sinks and the liquid is garnet red.
     fr: Ajoutez le jus de citron, couvrez et laissez infuser 40 minutes hors du feu, jusqu'à ce que les fruits tombent au fond et que le jus soit grenat.
     es: Añade el zumo de limón, tapa y deja reposar 40 minutos fuera del fuego, hasta que la fruta se hunda y el líquido esté granate.

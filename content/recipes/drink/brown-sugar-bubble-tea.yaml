@@ -9,8 +9,9 @@ category: cold-drink
 vibes: [indulgent, adventurous]
 effort: medium
 servings: 2
-minutes: {active: 35, total: 65}
+minutes: {active: 40, total: 70}
 needs: []
+smallest: {servings: 2, because: dough}
 ingredients:
   - {item: black-tea, amount: 1 tbsp}
   - {item: water, amount: 240 ml, prep: boiling}
@@ -26,9 +27,9 @@ steps:
     fr: Faites infuser le thé 5 minutes dans la moitié de l'eau bouillante, jusqu'à ce qu'il soit très foncé. Filtrez et laissez refroidir.
     es: Infusiona el té en la mitad del agua hirviendo 5 minutos, hasta que esté muy oscuro. Cuélalo y deja que se enfríe.
   - uses: [water 1/4, brown-sugar 1/4, tapioca-starch]
-    en: In a small pan, boil half the remaining water with a little of the sugar. Stir in a spoonful of the tapioca starch until gluey, then the rest off the heat. Once you can handle it, knead until smooth.
-    fr: Dans une petite casserole, faites bouillir la moitié de l'eau restante avec un peu de la cassonade. Ajoutez une cuillerée de la fécule, remuez jusqu'à obtenir une colle, puis incorporez le reste hors du feu. Pétrissez la pâte tiédie pour la lisser.
-    es: Hierve en un cazo la mitad del agua restante con un poco del azúcar. Añade algo del almidón y remueve hasta formar un engrudo; incorpora el resto fuera del fuego. Cuando no queme, amasa hasta que quede liso.
+    en: In a small pan, boil half the remaining water with a quarter of the sugar. Stir in a spoonful of the tapioca starch until gluey, then the rest off the heat. Once you can handle it, knead until smooth.
+    fr: Dans une petite casserole, faites bouillir la moitié de l'eau restante avec le quart de la cassonade. Ajoutez une cuillerée de fécule, remuez jusqu'à obtenir une pâte gluante, puis incorporez le reste hors du feu. Pétrissez la pâte tiédie pour la lisser.
+    es: Hierve en un cazo la mitad del agua restante con una cuarta parte del azúcar. Añade un poco de almidón y remueve hasta formar un engrudo; incorpora el resto fuera del fuego. Cuando no queme, amasa hasta que quede liso.
   - en: Roll the dough into ropes as thin as a pencil, cut into pea-sized pieces and roll them round. Keep the waiting dough covered, as it dries fast.
     fr: Roulez la pâte en boudins fins comme un crayon, détaillez des morceaux gros comme un petit pois et arrondissez-les. Couvrez la pâte en attente, qui sèche vite.
     es: Forma rulos finos como un lápiz, corta trocitos del tamaño de un guisante y redondéalos. Mantén tapada la masa, porque se seca enseguida.
@@ -44,4 +45,4 @@ steps:
   - uses: [ice-cube, milk, heavy-cream]
     en: Cool slightly, spoon into tall glasses and tilt to streak the sides. Add the ice, tea, milk and cream, and serve with wide straws. Small children can choke on the pearls, so leave them out of theirs.
     fr: Laissez tiédir, répartissez dans de grands verres et inclinez-les pour zébrer les parois. Ajoutez les glaçons, le thé, le lait et la crème. Servez avec de grosses pailles, et sans perles pour les jeunes enfants, qui pourraient s'étouffer.
-    es: Deja templar, reparte en vasos altos e inclínalos para manchar las paredes. Añade el hielo, el té, la leche y la nata, y sirve con pajitas anchas. No des perlas a niños pequeños, que podrían atragantarse.
+    es: Deja templar, reparte en vasos altos e inclínalos para que el almíbar resbale por las paredes. Añade el hielo, el té, la leche y la nata, y sirve con pajitas anchas. No des perlas a niños pequeños, que podrían atragantarse.

@@ -9,8 +9,9 @@ category: hot-drink
 vibes: [cozy]
 effort: easy
 servings: 4
-minutes: {active: 5, total: 20}
+minutes: {active: 5, total: 25}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: water, amount: 960 ml}
   - {item: piloncillo, amount: 60 g, prep: chopped}
@@ -22,11 +23,11 @@ steps:
     timers: [{en: Spices, fr: Épices, es: Especias}]
     en: Bring the water, piloncillo, cinnamon and cloves to a boil. Simmer over medium-low heat for 8 minutes, until the sugar has dissolved and the kitchen smells of spice.
     fr: Portez à ébullition l'eau, la panela, la cannelle et les clous de girofle. Laissez frémir 8 minutes à feu assez doux, jusqu'à ce que le sucre soit dissous et que les épices embaument.
-    es: Lleva a ebullición el agua con el piloncillo, la canela y los clavos. Cuece 8 minutos a fuego medio-bajo, hasta que el dulce se deshaga y la cocina huela a especias.
+    es: Lleva a ebullición el agua con el piloncillo, la canela y los clavos. Cuece 8 minutos a fuego medio-bajo, hasta que el piloncillo se disuelva y la cocina huela a especias.
   - uses: [ground-coffee]
     timers: [{en: Coffee, fr: Café, es: Café}]
     en: Turn off the heat and stir in the coffee. Cover and leave for 5 minutes, until most of the grounds have sunk.
-    fr: Éteignez le feu et ajoutez le café en remuant. Couvrez et attendez 5 minutes, que le marc descende au fond.
+    fr: Éteignez le feu et ajoutez le café en remuant. Couvrez et attendez 5 minutes que le marc descende au fond.
     es: Apaga el fuego, echa el café y remueve. Tapa y deja reposar 5 minutos, hasta que los posos bajen al fondo.
   - en: Pour slowly through a fine sieve or a cloth into mugs, leaving the last of the sediment behind.
     fr: Versez lentement dans les tasses à travers une passoire fine ou un linge, en laissant le dépôt dans la casserole.

@@ -6,11 +6,12 @@ description:
   es: El refresco peruano de maíz morado, piña y canela.
 cuisine: peruvian
 category: cold-drink
-vibes: [adventurous, light]
-effort: medium
+vibes: [light]
+effort: project
 servings: 6
-minutes: {active: 15, total: 75}
+minutes: {active: 20, total: 85}
 needs: []
+smallest: {servings: 3, because: simmer}
 ingredients:
   - {item: purple-corn, amount: 400 g, prep: rinsed}
   - {item: water, amount: 1800 ml}
@@ -31,7 +32,7 @@ steps:
     fr: Couvrez et laissez frémir 40 minutes à feu assez doux, jusqu'à ce que le liquide soit presque noir et que des grains éclatent.
     es: Tapa y cuece 40 minutos a fuego medio-bajo, hasta que el líquido esté casi negro y revienten algunos granos.
   - uses: [sugar]
-    timers: [{en: Cool, fr: Refroidir, es: Enfriar}]
+    timers: [{en: Chicha cooling, fr: Repos de la chicha, es: Enfriado de la chicha}]
     en: Strain into a metal bowl and dissolve the sugar in it. Stand the bowl in a sink of iced water and stir often for 15 minutes, until cool.
     fr: Filtrez dans un récipient en métal et faites-y fondre le sucre. Posez-le dans l'évier rempli d'eau glacée et remuez souvent pendant 15 minutes, jusqu'à refroidissement.
     es: Cuela sobre un bol metálico y disuelve el azúcar. Ponlo en el fregadero con agua helada y remueve a menudo durante 15 minutos, hasta que se enfríe.

@@ -24,7 +24,7 @@ steps:
     fr: Couvrez et laissez infuser 16 heures au réfrigérateur, jusqu'à ce que le liquide soit presque noir et le marc tombé au fond.
     es: Tapa y deja reposar 16 horas en la nevera, hasta que esté casi negro y los posos se hayan hundido.
   - en: Pour through a sieve, then through a rinsed paper filter. Let it drip at its own pace, since pressing makes it muddy.
-    fr: Passez dans une passoire, puis dans un filtre en papier rincé. Laissez couler sans presser, sinon le café se trouble.
+    fr: Filtrez à travers une passoire, puis un filtre en papier rincé. Laissez couler sans presser, sinon le café se trouble.
     es: Pásalo por un colador y luego por un filtro de papel enjuagado. Deja que gotee a su ritmo, porque si aprietas se enturbia.
   - uses: [water 1/3, ice-cube]
     en: Dilute with the remaining water, tasting as you go, and serve in glasses full of ice.

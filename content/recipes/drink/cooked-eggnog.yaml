@@ -9,20 +9,21 @@ category: cold-drink
 vibes: [indulgent, comforting]
 effort: medium
 servings: 4
-minutes: {active: 25, total: 60}
+minutes: {active: 25, total: 65}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: milk, amount: 480 ml}
   - {item: cinnamon-stick, amount: 1}
   - {item: nutmeg, amount: 1/2 tsp}
-  - {item: egg-yolk, amount: 4}
+  - {item: egg-yolk, amount: 4, whole: true}
   - {item: sugar, amount: 65 g}
   - {item: salt, amount: pinch}
   - {item: vanilla, amount: 1 tsp}
   - {item: heavy-cream, amount: 180 ml, prep: cold}
 steps:
   - uses: [milk, cinnamon-stick, nutmeg 1/2]
-    timers: [{en: Infuse, fr: Infusion, es: Infusión}]
+    timers: [{en: Milk, fr: Lait, es: Leche}]
     en: Heat the milk with the cinnamon and half the nutmeg over medium heat until steaming. Cover and leave off the heat for 10 minutes, until scented.
     fr: Chauffez le lait à feu moyen avec la cannelle et la moitié de la muscade, jusqu'à ce qu'il fume. Couvrez et laissez infuser 10 minutes hors du feu.
     es: Calienta la leche con la canela y la mitad de la nuez moscada a fuego medio, hasta que humee. Tapa y deja que se perfume 10 minutos fuera del fuego.
@@ -32,14 +33,14 @@ steps:
     es: Bate las yemas con el azúcar y la sal hasta que blanqueen. Añade la leche en hilo, sin dejar de batir, y devuélvelo todo al cazo.
   - timers: [{en: Custard, fr: Crème, es: Crema}]
     en: Stir constantly over medium-low heat for 5–7 minutes, until it reaches 74 °C (165 °F) and lightly coats the spoon. Do not let it boil.
-    fr: Remuez sans arrêt 5 à 7 minutes à feu assez doux, jusqu'à ce que le mélange atteigne 74 °C (165 °F) et voile la cuillère. Il ne doit pas bouillir.
-    es: Remueve sin parar de 5 a 7 minutos a fuego medio-bajo, hasta que alcance 74 °C (165 °F) y vele la cuchara. No dejes que hierva.
+    fr: Remuez sans arrêt 5 à 7 minutes à feu assez doux, jusqu'à ce que le mélange atteigne 74 °C (165 °F) et nappe légèrement la cuillère. Il ne doit pas bouillir.
+    es: Remueve sin parar de 5 a 7 minutos a fuego medio-bajo, hasta que alcance 74 °C (165 °F) y nape ligeramente la cuchara. No dejes que hierva.
   - uses: [vanilla]
-    timers: [{en: Chill, fr: Refroidir, es: Enfriar}]
+    timers: [{en: Eggnog cooling, fr: Lait de poule au froid, es: Enfriado del ponche}]
     en: Strain into a metal bowl and add the vanilla. Stand it in a larger bowl of iced water for 30 minutes, stirring now and then, until cold.
     fr: Filtrez dans un cul-de-poule et ajoutez la vanille. Posez-le 30 minutes dans un bain d'eau glacée, en remuant de temps en temps, jusqu'à complet refroidissement.
     es: Cuela sobre un bol metálico y añade la vainilla. Ponlo 30 minutos en un baño de agua helada, removiendo de vez en cuando, hasta que esté frío.
   - uses: [heavy-cream, nutmeg 1/2]
     en: Whip the cream until it just thickens and whisk it in. Pour into small glasses and dust with the remaining nutmeg.
-    fr: Fouettez la crème jusqu'à ce qu'elle épaississe à peine et incorporez-la. Servez dans de petits verres, poudré du reste de la muscade.
+    fr: Fouettez la crème liquide jusqu'à ce qu'elle épaississe à peine et incorporez-la. Servez dans de petits verres et saupoudrez du reste de la muscade.
     es: Bate la nata solo hasta que espese e incorpórala. Sirve en vasitos con el resto de la nuez moscada por encima.

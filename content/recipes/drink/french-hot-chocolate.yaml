@@ -9,7 +9,7 @@ category: hot-drink
 vibes: [indulgent, cozy, comforting]
 effort: easy
 servings: 2
-minutes: {active: 12, total: 12}
+minutes: {active: 15, total: 15}
 needs: []
 ingredients:
   - {item: heavy-cream, amount: 60 ml, prep: cold}
@@ -28,10 +28,10 @@ steps:
     fr: Dans une petite casserole, chauffez le lait avec la cassonade et le sel 3 à 4 minutes à feu moyen, jusqu'aux premiers frémissements.
     es: Calienta la leche con el azúcar y la sal en un cazo a fuego medio de 3 a 4 minutos, hasta que asomen burbujitas por el borde.
   - uses: [dark-chocolate]
-    timers: [{en: Thicken, fr: Cuisson, es: Espesar}]
+    timers: [{en: Chocolate, fr: Chocolat, es: Chocolate}]
     en: Off the heat, whisk in the chocolate until melted. Return to low heat and whisk for 3 minutes at the barest simmer, until it coats a spoon.
     fr: Hors du feu, faites-y fondre le chocolat en fouettant. Remettez à feu doux et fouettez 3 minutes à tout petits frémissements, jusqu'à ce qu'il nappe la cuillère.
-    es: Fuera del fuego, añade el chocolate y bate hasta fundirlo. Vuelve a ponerlo a fuego bajo y remueve 3 minutos sin que llegue a borbotear, hasta que cubra la cuchara.
+    es: Fuera del fuego, añade el chocolate y bate hasta fundirlo. Vuelve a ponerlo a fuego bajo y remueve 3 minutos sin que llegue a borbotear, hasta que nape la cuchara.
   - en: Pour into small warmed cups and float a spoonful of the whipped cream on each.
     fr: Versez dans de petites tasses chaudes et déposez sur chacune un peu de crème fouettée.
-    es: Sirve en tacitas calientes y corona cada una con un poco de la nata.
+    es: Sirve en tacitas calientes y corona cada una con un poco de nata.

@@ -9,7 +9,7 @@ category: hot-drink
 vibes: [cozy, comforting]
 effort: easy
 servings: 2
-minutes: {active: 5, total: 12}
+minutes: {active: 8, total: 15}
 needs: []
 ingredients:
   - {item: milk, amount: 480 ml}
@@ -24,11 +24,11 @@ steps:
     en: Whisk the milk and turmeric in a small saucepan until evenly yellow. Add the ginger, cardamom and pepper, and bring to a simmer over medium heat.
     fr: Délayez le curcuma dans le lait, dans une petite casserole. Ajoutez le gingembre, la cardamome et le poivre, puis portez à frémissement à feu moyen.
     es: Disuelve la cúrcuma en la leche, en un cazo. Añade el jengibre, el cardamomo y la pimienta, y calienta a fuego medio hasta que empiece a hervir.
-  - timers: [{en: Infuse, fr: Infusion, es: Infusión}]
+  - timers: [{en: Milk, fr: Lait, es: Leche}]
     en: Turn the heat to low and cook for 5 minutes, stirring often, until the color deepens and the turmeric no longer smells raw.
     fr: Laissez 5 minutes à feu doux en remuant souvent, jusqu'à ce que la couleur fonce et que le curcuma perde son odeur terreuse.
-    es: Baja el fuego y cuece 5 minutos, removiendo a menudo, hasta que suba el color y la cúrcuma deje de oler a crudo.
+    es: Baja el fuego y cuece 5 minutos, removiendo a menudo, hasta que el color se intensifique y la cúrcuma deje de oler a crudo.
   - uses: [honey, cinnamon]
     en: Stir in the honey off the heat. Strain into mugs from a little height to raise a froth, and dust with cinnamon.
-    fr: Ajoutez le miel hors du feu. Filtrez dans les tasses en versant d'un peu haut pour faire mousser, et poudrez de cannelle.
+    fr: Ajoutez le miel hors du feu. Filtrez dans les tasses en versant d'assez haut pour faire mousser, et poudrez de cannelle.
     es: Añade la miel fuera del fuego. Cuela sobre las tazas desde cierta altura para que haga espuma y espolvorea con canela.

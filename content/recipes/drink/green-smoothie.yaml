@@ -6,11 +6,12 @@ description:
   es: Espinacas y pepino con la chispa de la piña, la lima y el jengibre.
 cuisine: international
 category: smoothie
+alsoFor: [breakfast, snack]
 vibes: [fresh, light]
 effort: easy
 servings: 2
 minutes: {active: 8, total: 8}
-needs: []
+needs: [blender]
 ingredients:
   - {item: spinach, amount: 60 g, prep: rinsed}
   - {item: ginger, amount: 1 tsp, prep: peeled-grated}
@@ -28,9 +29,9 @@ steps:
   - uses: [pineapple, cucumber, banana]
     timers: [{en: Fruit, fr: Fruits, es: Fruta}]
     en: Add the pineapple, cucumber and peeled banana, and blend on high for 1 minute, until thick and smooth.
-    fr: Ajoutez l'ananas, le concombre et la banane pelée, puis mixez 1 minute à pleine vitesse, jusqu'à ce que ce soit épais et lisse.
+    fr: Ajoutez l'ananas, le concombre et la banane pelée, puis mixez 1 minute à pleine vitesse, jusqu'à ce que le smoothie soit épais et lisse.
     es: Añade la piña, el pepino y el plátano pelado, y bate 1 minuto a máxima potencia, hasta que quede espeso y fino.
   - uses: [lime-juice]
     en: Sharpen with the lime juice and drink while it is still frosty.
     fr: Relevez avec le jus de citron vert et buvez bien glacé.
-    es: Dale el punto con el zumo de lima y tómalo bien frío.
+    es: Añade el zumo de lima y tómalo bien frío.

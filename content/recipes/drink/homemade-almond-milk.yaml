@@ -3,14 +3,15 @@ short: {en: Almond milk, fr: Lait d'amande, es: Leche de almendras}
 description:
   en: Clean, white and faintly sweet, from soaked almonds and dates.
   fr: Tout blanc et à peine sucré, fait d'amandes trempées et de dattes.
-  es: Blanca, limpia y apenas dulce, de almendras remojadas y dátiles.
+  es: Blanca, suave y apenas dulce, de almendras remojadas y dátiles.
 cuisine: spanish
 category: cold-drink
 vibes: [light, comforting]
 effort: project
 servings: 4
 minutes: {active: 20, total: 680}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: almonds, amount: 140 g}
   - {item: water, amount: 960 ml, prep: cold}
@@ -19,20 +20,20 @@ ingredients:
   - {item: vanilla, amount: 1/2 tsp}
 steps:
   - uses: [almonds]
-    timers: [{en: Soak, fr: Trempage, es: Remojo}]
+    timers: [{en: Almonds, fr: Amandes, es: Almendras}]
     en: Cover the almonds generously with tap water and soak in the fridge for 10 hours, until plump.
     fr: Couvrez largement les amandes d'eau du robinet et laissez-les gonfler 10 heures au réfrigérateur.
     es: Cubre bien las almendras con agua del grifo y déjalas 10 horas en la nevera, hasta que se hinchen.
   - uses: [water, date, salt]
-    timers: [{en: Blend, fr: Mixage, es: Triturar}]
-    en: Drain and rinse them. Blend with the measured water, the dates and the salt on high for 2 minutes, until white and foamy.
-    fr: Égouttez-les et rincez-les. Mixez-les avec l'eau mesurée, les dattes et le sel 2 minutes à pleine vitesse, jusqu'à obtenir un liquide blanc et mousseux.
-    es: Escúrrelas y enjuágalas. Tritúralas con el agua medida, los dátiles y la sal 2 minutos a máxima potencia, hasta que quede blanco y espumoso.
+    timers: [{en: Almonds blending, fr: Mixage des amandes, es: Triturado de las almendras}]
+    en: Drain and rinse them. Blend with the listed water, the dates and the salt on high for 2 minutes, until white and foamy.
+    fr: Égouttez-les et rincez-les. Mixez-les avec la quantité d'eau indiquée, les dattes et le sel 2 minutes à pleine vitesse, jusqu'à obtenir un liquide blanc et mousseux.
+    es: Escúrrelas y enjuágalas. Tritúralas con el agua indicada, los dátiles y la sal 2 minutos a máxima potencia, hasta obtener un líquido blanco y espumoso.
   - en: Pour into a fine cloth set over a bowl. Gather the corners and wring until the pulp is dry and crumbly; it is good in oatmeal or cakes.
     fr: Versez dans une étamine posée sur un saladier. Rassemblez les coins et tordez jusqu'à ce que la pulpe soit sèche ; elle servira dans un porridge ou un gâteau.
     es: Vierte sobre un paño fino puesto en un bol. Junta las puntas y retuerce hasta que la pulpa quede seca; te servirá para gachas o bizcochos.
   - uses: [vanilla]
-    timers: [{en: Chill, fr: Au frais, es: Enfriar}]
+    timers: [{en: Almond milk, fr: Lait d'amande, es: Leche de almendras}]
     en: Add the vanilla, bottle and refrigerate for 1 hour, until cold. Shake before pouring, as it separates, and drink it within a couple of days.
-    fr: Ajoutez la vanille, mettez en bouteille et laissez refroidir 1 heure au réfrigérateur. Secouez avant de servir, car il se sépare, et buvez-le d'ici le surlendemain.
+    fr: Ajoutez la vanille, mettez en bouteille et laissez refroidir 1 heure au réfrigérateur. Secouez avant de servir, car il se sépare, et buvez-le au plus tard le surlendemain.
     es: Añade la vainilla, embotella y enfría 1 hora en la nevera. Agita antes de servir, porque se separa, y tómala en un par de días.

@@ -9,7 +9,7 @@ category: hot-drink
 vibes: [cozy, light, comforting]
 effort: easy
 servings: 2
-minutes: {active: 5, total: 18}
+minutes: {active: 5, total: 20}
 needs: []
 ingredients:
   - {item: ginger, amount: 30 g, prep: thinly-sliced}
@@ -27,6 +27,6 @@ steps:
     fr: Pendant ce temps, coupez une fine rondelle de citron par tasse et pressez le reste.
     es: Mientras, corta una rodaja fina de limón por taza y exprime el resto.
   - uses: [honey]
-    en: Take the pan off the heat, then stir in the honey and the juice, which stays brighter if it never boils. Strain over the slices.
-    fr: Hors du feu, ajoutez le miel et le jus, qui garde son parfum s'il ne bout pas. Filtrez sur les rondelles.
-    es: Aparta el cazo y añade la miel y el zumo, que conserva su aroma si no hierve. Cuela sobre las rodajas.
+    en: Take the pan off the heat, then stir in the honey and the juice, which stays brighter if it never boils. Strain into the mugs, over the lemon slices.
+    fr: Hors du feu, ajoutez le miel et le jus, qui garde son parfum s'il ne bout pas. Filtrez dans les tasses, sur les rondelles de citron.
+    es: Aparta el cazo y añade la miel y el zumo, que conserva su aroma si no hierve. Cuela en las tazas, sobre las rodajas de limón.

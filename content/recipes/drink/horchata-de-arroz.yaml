@@ -10,7 +10,8 @@ vibes: [comforting, indulgent]
 effort: project
 servings: 6
 minutes: {active: 20, total: 560}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: rice, amount: 185 g, prep: rinsed}
   - {item: cinnamon-stick, amount: 1}
@@ -22,11 +23,11 @@ ingredients:
   - {item: cinnamon, amount: for dusting}
 steps:
   - uses: [rice, cinnamon-stick, water]
-    timers: [{en: Soak, fr: Trempage, es: Remojo}]
+    timers: [{en: Rice soaking, fr: Trempage du riz, es: Arroz en remojo}]
     en: Put the rice and broken cinnamon stick in a jar with the water. Cover and soak in the fridge for 8 hours, until a grain crumbles between your fingers.
     fr: Mettez le riz et le bâton de cannelle brisé dans un bocal avec l'eau. Couvrez et laissez tremper 8 heures au réfrigérateur, jusqu'à ce qu'un grain s'effrite entre les doigts.
     es: Pon el arroz y la rama de canela troceada en un tarro con el agua. Tapa y deja en remojo 8 horas en la nevera, hasta que el grano se deshaga entre los dedos.
-  - timers: [{en: Blend, fr: Mixage, es: Triturar}]
+  - timers: [{en: Rice blending, fr: Mixage du riz, es: Triturado del arroz}]
     en: Blend everything, soaking water included, on high for 3 minutes, until the rice is as fine as sand.
     fr: Mixez le tout, eau de trempage comprise, 3 minutes à pleine vitesse, jusqu'à ce que le riz soit fin comme du sable.
     es: Tritura todo, con el agua del remojo, 3 minutos a máxima potencia, hasta que el arroz quede fino como arena.
@@ -34,11 +35,11 @@ steps:
     fr: Filtrez dans un pichet à travers une étamine, en la tordant bien. Si la boisson reste farineuse, filtrez de nouveau.
     es: Cuela sobre una jarra con un paño fino, retorciéndolo bien. Si aún queda arenosa, cuélala otra vez.
   - uses: [evaporated-milk, condensed-milk, vanilla]
-    timers: [{en: Chill, fr: Au frais, es: Enfriar}]
+    timers: [{en: Horchata, fr: Horchata, es: Horchata}]
     en: Whisk in the evaporated milk, condensed milk and vanilla. Refrigerate for 1 hour, until very cold.
     fr: Incorporez au fouet le lait concentré non sucré, le lait concentré sucré et la vanille. Placez 1 heure au réfrigérateur, pour qu'elle soit très froide.
     es: Añade la leche evaporada, la leche condensada y la vainilla, y bate. Refrigera 1 hora, hasta que esté muy fría.
   - uses: [ice-cube, cinnamon]
     en: Stir up from the bottom, pour over ice and dust with ground cinnamon. Keep it cold and finish it by the next day.
-    fr: Remuez bien, versez sur des glaçons et poudrez de cannelle. Gardez-la au frais et finissez-la le lendemain au plus tard.
-    es: Remueve desde el fondo, sirve con hielo y espolvorea canela. Guárdala en frío y termínala como tarde al día siguiente.
+    fr: Remuez bien, versez sur des glaçons et poudrez de cannelle. Gardez-la au frais et buvez-la le lendemain au plus tard.
+    es: Remueve desde el fondo, sirve con hielo y espolvorea canela. Guárdala en frío y consúmela, como muy tarde, al día siguiente.

@@ -10,7 +10,8 @@ vibes: [adventurous, fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 15}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: cumin-seeds, amount: 2 tsp}
   - {item: mint, amount: 20 g, prep: leaves}
@@ -28,11 +29,11 @@ steps:
     timers: [{en: Cumin, fr: Cumin, es: Comino}]
     en: Shake the cumin in a small dry pan over medium heat for 2 minutes, until a shade darker and smelling nutty. Grind it in a mortar.
     fr: Grillez le cumin à sec 2 minutes à feu moyen en secouant la poêle, jusqu'à ce qu'il fonce un peu et embaume. Pilez-le au mortier.
-    es: Tuesta el comino en una sartén sin aceite 2 minutos a fuego medio, moviéndola, hasta que se oscurezca un poco y huela. Májalo en el mortero.
+    es: Tuesta el comino en una sartén sin aceite 2 minutos a fuego medio, moviéndola, hasta que se oscurezca un poco y suelte su aroma. Májalo en el mortero.
   - uses: [mint, cilantro, ginger, green-chili, tamarind-paste, sugar, water 1/4]
     en: Blend it with the mint, cilantro, ginger, chili, tamarind, sugar and a little of the water to a smooth, dark green liquid.
-    fr: Mixez-le avec la menthe, la coriandre, le gingembre, le piment, le tamarin, le sucre et un peu de l'eau, jusqu'à obtenir un jus lisse et vert foncé.
-    es: Tritúralo con la menta, el cilantro, el jengibre, la guindilla, el tamarindo, el azúcar y un poco del agua, hasta tener un líquido fino y verde oscuro.
+    fr: Mixez-le avec la menthe, la coriandre, le gingembre, le piment, le tamarin, le sucre et une partie de l'eau, jusqu'à obtenir un jus lisse et vert foncé.
+    es: Tritúralo con la menta, el cilantro, el jengibre, la guindilla, el tamarindo, el azúcar y parte del agua, hasta tener un líquido fino y verde oscuro.
   - uses: [water 3/4, lime-juice, black-salt, ice-cube]
     en: Strain into a pitcher and stir in the remaining water, the lime juice and the black salt, whose eggy smell soon fades. Serve over plenty of ice.
     fr: Filtrez dans un pichet, puis ajoutez le reste de l'eau, le jus de citron vert et le sel noir, dont l'odeur soufrée s'estompe vite. Servez avec beaucoup de glaçons.

@@ -2,7 +2,7 @@ title: {en: Lemon barley water, fr: Eau d'orge au citron, es: Agua de cebada con
 short: {en: Barley water, fr: Eau d'orge, es: Agua de cebada}
 description:
   en: A soft, cloudy lemon drink from the English summer.
-  fr: Une boisson citronnée, douce et voilée, tout droit venue de l'été anglais.
+  fr: Une boisson citronnée, douce et un peu trouble, tout droit venue de l'été anglais.
   es: Un refresco de limón suave y turbio, típico del verano inglés.
 cuisine: british
 category: cold-drink
@@ -11,6 +11,7 @@ effort: medium
 servings: 4
 minutes: {active: 10, total: 65}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: pearl-barley, amount: 100 g}
   - {item: water, amount: 1320 ml}
@@ -20,14 +21,14 @@ ingredients:
 steps:
   - uses: [pearl-barley, water]
     timers: [{en: Barley, fr: Orge, es: Cebada}]
-    en: Rinse the barley until the water runs clear. Bring it to a boil with the measured water, half cover and simmer over low heat for 25 minutes, until the liquid is cloudy and silky.
-    fr: Rincez l'orge perlé jusqu'à ce que l'eau soit claire. Portez-le à ébullition avec l'eau mesurée, couvrez à moitié et laissez frémir 25 minutes à feu doux, jusqu'à obtenir un liquide trouble et soyeux.
-    es: Lava la cebada hasta que el agua salga clara. Llévala a ebullición con el agua medida y cuece medio tapada 25 minutos a fuego bajo, hasta que el líquido esté turbio y sedoso.
+    en: Rinse the barley until the water runs clear. Bring it to a boil with the listed water, half cover and simmer over low heat for 25 minutes, until the liquid is cloudy and silky.
+    fr: Rincez l'orge perlé jusqu'à ce que l'eau soit claire. Portez-le à ébullition avec la quantité d'eau indiquée, couvrez à moitié et laissez frémir 25 minutes à feu doux, jusqu'à obtenir un liquide trouble et soyeux.
+    es: Lava la cebada hasta que el agua salga clara. Llévala a ebullición con el agua indicada y cuece medio tapada 25 minutos a fuego bajo, hasta que el líquido esté turbio y sedoso.
   - uses: [lemon, honey]
     en: Meanwhile, pare the zest from the lemons into a heatproof bowl and add the honey. Squeeze the juice and keep it cold.
     fr: Pendant ce temps, prélevez le zeste des citrons dans un saladier résistant à la chaleur et ajoutez le miel. Pressez les fruits et gardez le jus au frais.
     es: Mientras, pela finamente los limones sobre un bol resistente al calor y añade la miel. Exprímelos y guarda el zumo en frío.
-  - timers: [{en: Cool, fr: Refroidir, es: Enfriar}]
+  - timers: [{en: Barley water cooling, fr: Repos de l'eau d'orge, es: Enfriado del agua de cebada}]
     en: Strain the hot liquid over the zest and stir; save the grains for a soup. Stand the bowl in cold water for 25 minutes, until cool.
     fr: Filtrez le liquide chaud sur les zestes et remuez ; gardez les grains pour une soupe. Laissez refroidir 25 minutes, le saladier posé dans l'eau froide.
     es: Cuela el líquido caliente sobre las pieles y remueve; guarda el grano para una sopa. Deja el bol 25 minutos en un baño de agua fría, hasta que se enfríe.

@@ -6,11 +6,12 @@ description:
   es: Mango maduro y yogur frío, batidos con un toque de cardamomo.
 cuisine: indian
 category: smoothie
+alsoFor: [snack]
 vibes: [comforting, fresh]
 effort: easy
 servings: 2
 minutes: {active: 8, total: 8}
-needs: []
+needs: [blender]
 ingredients:
   - {item: mango, amount: 1, prep: ripe}
   - {item: sugar, amount: 1 tbsp}
@@ -25,11 +26,11 @@ steps:
     fr: Pelez la mangue et coupez sa chair au-dessus du blender, en raclant le noyau pour ne pas perdre de jus.
     es: Pela el mango y corta la pulpa sobre el vaso de la batidora, raspando el hueso para aprovechar el jugo.
   - uses: [sugar, ground-cardamom, milk]
-    timers: [{en: Blend, fr: Mixage, es: Batir}]
+    timers: [{en: Mango, fr: Mangue, es: Mango}]
     en: Add the sugar, cardamom and milk, and blend for 1 minute, until no fibers remain.
     fr: Ajoutez le sucre, la cardamome et le lait, puis mixez 1 minute, jusqu'à ce qu'il ne reste plus de fibres.
     es: Añade el azúcar, el cardamomo y la leche, y tritura 1 minuto, hasta que no queden hebras.
   - uses: [yogurt, ice-cube, pistachios]
     en: Add the yogurt and ice and blend just until frothy. Pour into tall glasses and scatter with the pistachios.
-    fr: Ajoutez le yaourt et les glaçons et mixez juste pour faire mousser. Servez dans de grands verres, parsemé de pistaches.
+    fr: Ajoutez le yaourt et les glaçons et mixez juste pour faire mousser. Servez dans de grands verres et parsemez de pistaches.
     es: Incorpora el yogur y el hielo y bate lo justo para que haga espuma. Sirve en vasos altos con los pistachos por encima.

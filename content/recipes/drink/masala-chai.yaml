@@ -9,8 +9,9 @@ category: hot-drink
 vibes: [cozy, comforting]
 effort: medium
 servings: 4
-minutes: {active: 15, total: 40}
+minutes: {active: 15, total: 45}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: cardamom-pod, amount: 8}
   - {item: cinnamon-stick, amount: 1}
@@ -24,12 +25,12 @@ ingredients:
   - {item: sugar, amount: 3 tbsp}
 steps:
   - uses: [cardamom-pod, cinnamon-stick, clove, peppercorns, fennel-seeds]
-    timers: [{en: Toast, fr: Griller, es: Tostar}]
+    timers: [{en: Spices toasting, fr: Épices à griller, es: Tostado de las especias}]
     en: Toast the cardamom, cinnamon, cloves, peppercorns and fennel in a deep, dry saucepan over medium heat for 2 minutes, until fragrant. Crush coarsely in a mortar.
     fr: Grillez à sec la cardamome, la cannelle, les clous de girofle, le poivre et le fenouil 2 minutes à feu moyen dans une casserole haute, jusqu'à ce qu'ils embaument. Concassez-les au mortier.
-    es: Tuesta el cardamomo, la canela, los clavos, la pimienta y el hinojo en un cazo hondo 2 minutos a fuego medio, hasta que huelan. Machácalos un poco en el mortero.
+    es: Tuesta el cardamomo, la canela, los clavos, la pimienta y el hinojo en un cazo hondo 2 minutos a fuego medio, hasta que suelten su aroma. Machácalos un poco en el mortero.
   - uses: [water, ginger]
-    timers: [{en: Spices, fr: Épices, es: Especias}]
+    timers: [{en: Spices simmering, fr: Infusion des épices, es: Cocción de las especias}]
     en: Return them to the pan with the water and ginger. Simmer, half covered, over low heat for 20 minutes, until brown and reduced by about a quarter.
     fr: Remettez-les dans la casserole avec l'eau et le gingembre. Laissez frémir 20 minutes à feu doux, à demi couvert, jusqu'à ce que l'eau brunisse et réduise d'un quart.
     es: Devuélvelos al cazo con el agua y el jengibre. Cuece medio tapado 20 minutos a fuego bajo, hasta que el agua se oscurezca y merme una cuarta parte.
@@ -41,5 +42,5 @@ steps:
   - uses: [milk, sugar]
     timers: [{en: Milk, fr: Lait, es: Leche}]
     en: Add the milk and sugar and raise the heat. When the foam climbs the pan, turn it to low and simmer for 4 minutes, until caramel colored. Strain into cups.
-    fr: Ajoutez le lait et le sucre et montez le feu. Dès que la mousse grimpe, baissez et laissez frémir 4 minutes, jusqu'à une couleur caramel. Filtrez dans les tasses.
-    es: Incorpora la leche y el azúcar y sube el fuego. Cuando la espuma suba, bájalo y cuece 4 minutos, hasta que tenga color caramelo. Cuela sobre las tazas.
+    fr: Ajoutez le lait et le sucre et augmentez le feu. Dès que le lait mousse et monte, baissez et laissez frémir 4 minutes, jusqu'à obtenir une couleur caramel. Filtrez dans les tasses.
+    es: Incorpora la leche y el azúcar y sube el fuego. Cuando suba la espuma, baja el fuego y cuece 4 minutos, hasta que tenga color caramelo. Cuela sobre las tazas.

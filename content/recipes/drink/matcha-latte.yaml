@@ -9,7 +9,7 @@ category: hot-drink
 vibes: [cozy, light]
 effort: easy
 servings: 2
-minutes: {active: 8, total: 8}
+minutes: {active: 10, total: 10}
 needs: []
 ingredients:
   - {item: water, amount: 120 ml}
@@ -21,12 +21,11 @@ steps:
     en: Heat the water to about 80 °C (175 °F), steaming but short of a boil, which would turn the tea bitter. Sift the matcha into a wide bowl.
     fr: Chauffez l'eau à environ 80 °C (175 °F), sans la faire bouillir, ce qui rendrait le thé amer. Tamisez le matcha dans un bol large.
     es: Calienta el agua a unos 80 °C (175 °F), sin que hierva, porque amargaría el té. Tamiza el matcha en un cuenco ancho.
-  - timers: [{en: Whisk, fr: Fouetter, es: Batir}]
-    en: Work a splash of the water into the powder to make a paste. Add the rest and whisk in a fast zigzag for 30 seconds, until covered in fine foam. Share between mugs.
-    fr: Délayez la poudre avec un filet de cette eau. Versez le reste et fouettez vivement en zigzag 30 secondes, jusqu'à obtenir une mousse fine. Répartissez dans les tasses.
-    es: Haz una pasta con el polvo y un chorrito del agua. Añade el resto y bate rápido en zigzag 30 segundos, hasta que se cubra de espuma fina. Reparte en tazas.
+  - en: Work a splash of the water into the powder to make a paste. Add the rest and whisk in a fast zigzag until covered in fine foam. Share between mugs.
+    fr: Délayez la poudre avec un filet de cette eau. Versez le reste et fouettez vivement en zigzag jusqu'à obtenir une mousse fine. Répartissez dans les tasses.
+    es: Haz una pasta con el polvo y un chorrito de esa agua. Añade el resto y bate rápido en zigzag hasta que se cubra de espuma fina. Reparte en tazas.
   - uses: [oat-milk, maple-syrup]
-    timers: [{en: Oat milk, fr: Avoine, es: Avena}]
+    timers: [{en: Oat milk, fr: Boisson à l'avoine, es: Bebida de avena}]
     en: Heat the oat milk and maple syrup over medium heat for 3 minutes, whisking hard, until steaming and frothy. Pour over the tea and spoon the foam on top.
     fr: Chauffez la boisson à l'avoine et le sirop d'érable 3 minutes à feu moyen en fouettant fort, jusqu'à ce qu'elle fume et mousse. Versez sur le thé et terminez par la mousse.
     es: Calienta la bebida de avena con el sirope 3 minutos a fuego medio, batiendo con fuerza, hasta que humee y espume. Viértela sobre el té y termina con la espuma.

@@ -10,7 +10,7 @@ vibes: [fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 15, total: 55}
-needs: []
+needs: [blender]
 ingredients:
   - {item: peach, amount: 4, prep: in-wedges}
   - {item: sugar, amount: 65 g}
@@ -24,14 +24,14 @@ steps:
     timers: [{en: Peaches, fr: Pêches, es: Melocotones}]
     en: Crush most of the peaches with the sugar and lemon juice. Leave for 25 minutes, until they sit in their own syrup.
     fr: Écrasez la plus grande partie des pêches avec le sucre et le jus de citron. Laissez macérer 25 minutes, jusqu'à ce qu'elles baignent dans leur sirop.
-    es: Chafa la mayor parte de los melocotones con el azúcar y el zumo de limón. Deja macerar 25 minutos, hasta que naden en su almíbar.
+    es: Aplasta la mayor parte de los melocotones con el azúcar y el zumo de limón. Deja macerar 25 minutos, hasta que suelten abundante jugo.
   - uses: [water 1/2, black-tea]
     timers: [{en: Tea, fr: Thé, es: Té}]
     en: Meanwhile, boil half the water, pour it over the tea and steep for 4 minutes, until copper colored. Strain without pressing the leaves and let it cool.
-    fr: Pendant ce temps, faites bouillir la moitié de l'eau et laissez-y infuser le thé 4 minutes, jusqu'à une teinte cuivrée. Filtrez sans presser les feuilles et laissez tiédir.
+    fr: Pendant ce temps, faites bouillir la moitié de l'eau et laissez-y infuser le thé 4 minutes, jusqu'à obtenir une teinte cuivrée. Filtrez sans presser les feuilles et laissez tiédir.
     es: Mientras, hierve la mitad del agua e infusiona el té 4 minutos, hasta que tenga color cobre. Cuela sin apretar las hojas y deja que se temple.
   - uses: [water 1/2]
-    timers: [{en: Chill, fr: Au frais, es: Enfriar}]
+    timers: [{en: Pitcher chilling, fr: Pichet au frais, es: Jarra en la nevera}]
     en: Blend the crushed fruit with the remaining water and pass through a fine sieve into a pitcher. Add the tea and refrigerate for 20 minutes, until cool.
     fr: Mixez les fruits macérés avec le reste de l'eau et passez au tamis dans un pichet. Ajoutez le thé et laissez rafraîchir 20 minutes au réfrigérateur.
     es: Tritura la fruta macerada con el resto del agua y pásala a una jarra por un colador fino. Añade el té y refrigera 20 minutos, hasta que esté fresco.

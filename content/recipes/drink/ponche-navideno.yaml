@@ -9,8 +9,9 @@ category: hot-drink
 vibes: [cozy, adventurous]
 effort: medium
 servings: 8
-minutes: {active: 20, total: 60}
+minutes: {active: 25, total: 70}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: tamarind-pods, amount: 80 g}
   - {item: water, amount: 2400 ml}
@@ -26,13 +27,13 @@ steps:
   - uses: [tamarind-pods, water, dried-hibiscus]
     timers: [{en: Tamarind, fr: Tamarin, es: Tamarindo}]
     en: Crack off the tamarind shells and pull away the strings. Boil the pulp with the water and hibiscus over medium heat for 10 minutes, until deep red. Strain into a large pot, pressing hard.
-    fr: Ôtez la coque et les fils du tamarin. Faites bouillir la pulpe avec l'eau et l'hibiscus 10 minutes à feu moyen, jusqu'à un rouge profond. Filtrez dans une marmite en pressant bien.
+    fr: Ôtez la coque et les fils du tamarin. Faites bouillir la pulpe avec l'eau et l'hibiscus 10 minutes à feu moyen, jusqu'à ce que le liquide soit rouge foncé. Filtrez dans une marmite en pressant bien.
     es: Quita la cáscara y las hebras al tamarindo. Hierve la pulpa con el agua y la jamaica 10 minutos a fuego medio, hasta que esté bien roja. Cuela sobre una olla grande, apretando bien.
   - uses: [piloncillo, cinnamon-stick, apple, pear, prune]
     timers: [{en: Fruit, fr: Fruits, es: Fruta}]
     en: Add the piloncillo, cinnamon, apples, pear and prunes. Simmer, half covered, over low heat for 15 minutes, until the sugar has dissolved and the prunes are plump.
     fr: Ajoutez la panela, la cannelle, les pommes, la poire et les pruneaux. Laissez frémir 15 minutes à feu doux, à demi couvert, jusqu'à ce que le sucre soit fondu et les pruneaux gonflés.
-    es: Añade el piloncillo, la canela, las manzanas, la pera y las ciruelas. Cuece medio tapado 15 minutos a fuego bajo, hasta que el dulce se deshaga y las ciruelas se hinchen.
+    es: Añade el piloncillo, la canela, las manzanas, la pera y las ciruelas. Cuece medio tapado 15 minutos a fuego bajo, hasta que el piloncillo se disuelva y las ciruelas se hinchen.
   - uses: [guava]
     timers: [{en: Guavas, fr: Goyaves, es: Guayabas}]
     en: Add the guavas and simmer for 12 minutes, until soft but still in one piece.

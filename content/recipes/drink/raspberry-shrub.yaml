@@ -3,7 +3,7 @@ short: {en: Raspberry shrub, fr: Shrub framboise, es: Shrub de frambuesa}
 description:
   en: A tangy syrup of raw berries and vinegar, lengthened with bubbles.
   fr: Un sirop acidulé de fruits crus et de vinaigre, allongé d'eau pétillante.
-  es: Un sirope ácido de fruta cruda y vinagre, alargado con burbujas.
+  es: Un sirope ácido de fruta cruda y vinagre, rebajado con agua con gas.
 cuisine: american
 category: cold-drink
 vibes: [fresh, light]
@@ -22,13 +22,13 @@ steps:
   - uses: [raspberry, sugar]
     en: Crush the raspberries with the sugar in a very clean glass jar, until no berry is whole.
     fr: Écrasez les framboises avec le sucre dans un bocal en verre bien propre, sans laisser de fruit entier.
-    es: Chafa las frambuesas con el azúcar en un tarro de cristal muy limpio, hasta que no quede ninguna entera.
-  - timers: [{en: Macerate, fr: Macération, es: Macerar}]
+    es: Aplasta las frambuesas con el azúcar en un tarro de cristal muy limpio, hasta que no quede ninguna entera.
+  - timers: [{en: Raspberries, fr: Framboises, es: Frambuesas}]
     en: Cover and refrigerate for 12 hours, until the fruit is swimming in syrup.
     fr: Couvrez et laissez macérer 12 heures au réfrigérateur, jusqu'à ce que les fruits baignent dans le sirop.
-    es: Tapa y refrigera 12 horas, hasta que la fruta nade en almíbar.
+    es: Tapa y refrigera 12 horas, hasta que la fruta quede cubierta de su jugo.
   - uses: [cider-vinegar]
-    timers: [{en: Mellow, fr: Repos, es: Reposo}]
+    timers: [{en: Syrup, fr: Sirop, es: Sirope}]
     en: Stir in the vinegar to dissolve the last of the sugar. Chill for 12 hours more, until it smells of fruit first and vinegar second.
     fr: Ajoutez le vinaigre et remuez pour dissoudre le sucre restant. Remettez 12 heures au frais, jusqu'à ce que le parfum du fruit l'emporte.
     es: Añade el vinagre y remueve para disolver el azúcar que quede. Refrigera otras 12 horas, hasta que huela más a fruta que a vinagre.

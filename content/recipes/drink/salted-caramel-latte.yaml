@@ -11,6 +11,7 @@ effort: medium
 servings: 4
 minutes: {active: 25, total: 40}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: sugar, amount: 100 g}
   - {item: water, amount: 2 tbsp}
@@ -23,14 +24,14 @@ steps:
   - uses: [sugar, water]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
     en: Dissolve the sugar in the water in a deep saucepan over medium heat. Boil for 6–8 minutes, swirling but not stirring, until deep amber. Stay close, and never touch or taste it hot.
-    fr: Faites fondre le sucre avec l'eau à feu moyen dans une casserole haute. Laissez bouillir 6 à 8 minutes sans remuer, en inclinant la casserole, jusqu'à un ambre soutenu. Surveillez-le sans le toucher ni le goûter, car il est brûlant.
-    es: Disuelve el azúcar con el agua en un cazo hondo a fuego medio. Hierve de 6 a 8 minutos, moviendo el cazo pero sin remover, hasta que esté ámbar oscuro. Vigílalo y no lo toques ni lo pruebes, porque quema mucho.
+    fr: Faites fondre le sucre avec l'eau à feu moyen dans une casserole haute. Laissez bouillir 6 à 8 minutes sans remuer, en inclinant la casserole, jusqu'à obtenir une couleur ambrée soutenue. Surveillez-le sans le toucher ni le goûter, car il est brûlant.
+    es: Disuelve el azúcar con el agua en un cazo hondo a fuego medio. Hierve de 6 a 8 minutos, moviendo el cazo pero sin remover, hasta que tome un color ámbar oscuro. Vigílalo y no lo toques ni lo pruebes, porque quema mucho.
   - uses: [heavy-cream 1/2, butter, salt]
     en: Warm half the cream. Off the heat, pour it slowly into the caramel at arm's length, as it will surge. Add the butter and salt and stir over low heat until smooth.
     fr: Tiédissez la moitié de la crème. Hors du feu, versez-la lentement dans le caramel, bras tendu, car il va bouillonner. Ajoutez le beurre et le sel et lissez à feu doux.
     es: Templa la mitad de la nata. Fuera del fuego, viértela despacio en el caramelo, con el brazo estirado porque subirá. Añade la mantequilla y la sal y remueve a fuego bajo hasta que quede liso.
   - uses: [heavy-cream 1/2]
-    timers: [{en: Cool, fr: Tiédir, es: Templar}]
+    timers: [{en: Caramel cooling, fr: Repos du caramel, es: Reposo del caramelo}]
     en: Cool the caramel for 15 minutes, until it falls in a ribbon. Meanwhile, whip the remaining cold cream to soft peaks.
     fr: Laissez tiédir le caramel 15 minutes, jusqu'à ce qu'il coule en ruban. Pendant ce temps, montez le reste de la crème bien froide en chantilly souple.
     es: Deja templar el caramelo 15 minutos, hasta que caiga en cinta. Mientras, semimonta el resto de la nata bien fría.

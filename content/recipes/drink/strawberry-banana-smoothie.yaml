@@ -2,15 +2,16 @@ title: {en: Strawberry banana smoothie, fr: Smoothie fraise-banane, es: Batido d
 short: {en: Strawberry smoothie, fr: Smoothie fraise, es: Batido de fresa}
 description:
   en: Pink, thick and sweetened only by the fruit.
-  fr: Rose, épais et sucré par les fruits seuls.
+  fr: Rose, épais et sans autre sucre que celui des fruits.
   es: Rosa, espeso y sin más dulzor que el de la fruta.
 cuisine: american
 category: smoothie
+alsoFor: [breakfast, snack]
 vibes: [fresh, comforting]
 effort: easy
 servings: 2
-minutes: {active: 5, total: 5}
-needs: []
+minutes: {active: 8, total: 8}
+needs: [blender]
 ingredients:
   - {item: milk, amount: 180 ml, prep: cold}
   - {item: greek-yogurt, amount: 125 g}
@@ -23,9 +24,9 @@ steps:
     en: Pour the milk and yogurt into a blender first, so that the blades turn freely. Add the peeled banana in pieces, the strawberries and the ice.
     fr: Versez d'abord le lait et le yaourt dans le blender, pour que les lames tournent bien. Ajoutez la banane pelée en morceaux, les fraises et les glaçons.
     es: Echa primero la leche y el yogur en la batidora para que las cuchillas giren bien. Añade el plátano pelado y troceado, las fresas y el hielo.
-  - timers: [{en: Blend, fr: Mixage, es: Batir}]
+  - timers: [{en: Smoothie, fr: Smoothie, es: Batido}]
     en: Start on low speed, then blend on high for 1 minute, until the ice stops rattling and the color is even.
-    fr: Démarrez doucement, puis mixez 1 minute à pleine vitesse, jusqu'à ne plus entendre la glace et obtenir un rose uniforme.
+    fr: Démarrez doucement, puis mixez 1 minute à pleine vitesse, jusqu'à ce que les glaçons soient broyés et la couleur uniforme.
     es: Empieza despacio y bate después 1 minuto a máxima potencia, hasta que el hielo deje de sonar y el color sea uniforme.
   - uses: [lemon-juice]
     en: Stir in the lemon juice to wake up the berries, and serve right away.

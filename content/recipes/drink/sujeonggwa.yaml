@@ -11,6 +11,7 @@ effort: medium
 servings: 4
 minutes: {active: 12, total: 75}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: ginger, amount: 50 g, prep: peeled-sliced}
   - {item: cinnamon-stick, amount: 5, prep: rinsed}
@@ -21,19 +22,19 @@ ingredients:
   - {item: pine-nuts, amount: 2 tsp}
 steps:
   - uses: [ginger, cinnamon-stick, water]
-    timers: [{en: Simmer, fr: Décoction, es: Cocción}]
+    timers: [{en: Ginger and cinnamon, fr: Gingembre et cannelle, es: Jengibre y canela}]
     en: Bring the ginger, cinnamon and water to a boil. Cover and simmer over medium-low heat for 35 minutes, until red-brown and hot on the tongue.
     fr: Portez à ébullition le gingembre, la cannelle et l'eau. Couvrez et laissez frémir 35 minutes à feu assez doux, jusqu'à ce que le liquide soit acajou et pique la langue.
     es: Lleva a ebullición el jengibre, la canela y el agua. Tapa y cuece 35 minutos a fuego medio-bajo, hasta que tenga color caoba y pique en la lengua.
   - uses: [brown-sugar]
     en: Pour through a cloth-lined sieve into a metal bowl, so that it is perfectly clear, and stir in the sugar until dissolved.
-    fr: Filtrez à travers un linge dans un récipient en métal, pour que ce soit bien limpide, et faites-y fondre la cassonade.
+    fr: Filtrez à travers un linge dans un récipient en métal, pour que le liquide soit bien limpide, et faites-y fondre la cassonade.
     es: Cuela con un paño sobre un bol metálico, para que quede bien limpio, y disuelve el azúcar.
   - uses: [dried-persimmon]
-    timers: [{en: Chill, fr: Refroidir, es: Enfriar}]
+    timers: [{en: Punch cooling, fr: Repos de la boisson, es: Enfriado del ponche}]
     en: Add the persimmons, without their stems or seeds. Set the bowl in iced water for 25 minutes, until the punch is cold and the fruit has softened.
     fr: Ajoutez les kakis, sans pédoncule ni pépins. Posez le récipient 25 minutes dans l'eau glacée, jusqu'à ce que la boisson soit froide et les fruits assouplis.
-    es: Añade los caquis, sin rabo ni pepitas. Deja el bol 25 minutos en agua helada, hasta que el ponche esté frío y la fruta, blanda.
+    es: Añade los caquis, sin rabito ni pepitas. Deja el bol 25 minutos en agua helada, hasta que el ponche esté frío y la fruta, blanda.
   - uses: [ice-cube, pine-nuts]
     en: Ladle into small bowls with the ice and some persimmon, and float a few pine nuts on each.
     fr: Servez dans de petits bols avec les glaçons et du kaki, et faites flotter quelques pignons à la surface.

@@ -2,7 +2,7 @@ title: {en: Tamarind agua fresca, fr: Agua fresca au tamarin, es: Agua de tamari
 short: {en: Tamarind cooler, fr: Eau de tamarin, es: Agua de tamarindo}
 description:
   en: Sweet, sour and earthy, worked by hand from whole tamarind pods.
-  fr: Aigre-douce et profonde, tirée à la main de gousses de tamarin entières.
+  fr: Aigre-douce et parfumée, préparée à la main avec des gousses de tamarin entières.
   es: Agridulce e intensa, hecha a mano con vainas de tamarindo.
 cuisine: mexican
 category: cold-drink
@@ -11,6 +11,7 @@ effort: medium
 servings: 6
 minutes: {active: 25, total: 65}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: tamarind-pods, amount: 250 g}
   - {item: water, amount: 1440 ml, prep: cold}
@@ -23,15 +24,15 @@ steps:
     fr: Cassez les gousses de tamarin, ôtez toute la coque et tirez sur les fils pour les retirer.
     es: Rompe las vainas de tamarindo, quita toda la cáscara y tira de las hebras para sacarlas.
   - uses: [water 1/2]
-    timers: [{en: Simmer, fr: Cuisson, es: Hervor}]
+    timers: [{en: Tamarind, fr: Tamarin, es: Tamarindo}]
     en: Bring the pulp to a boil with half the water and simmer over medium-low heat for 10 minutes, until it starts to fall from the seeds.
     fr: Portez la pulpe à ébullition avec la moitié de l'eau et laissez frémir 10 minutes à feu assez doux, jusqu'à ce qu'elle se détache des graines.
     es: Lleva la pulpa a ebullición con la mitad del agua y cuece 10 minutos a fuego medio-bajo, hasta que empiece a soltarse de las semillas.
   - uses: [sugar, salt]
-    timers: [{en: Soak, fr: Trempage, es: Remojo}]
+    timers: [{en: Tamarind soaking, fr: Trempage du tamarin, es: Tamarindo en remojo}]
     en: Stir in the sugar and salt, and leave off the heat for 30 minutes, until very soft.
-    fr: Ajoutez le sucre et le sel, puis laissez ramollir 30 minutes hors du feu.
-    es: Disuelve el azúcar y la sal, y deja reposar 30 minutos fuera del fuego, hasta que esté muy blanda.
+    fr: Ajoutez le sucre et le sel, puis laissez reposer 30 minutes hors du feu, jusqu'à ce que la pulpe soit très tendre.
+    es: Disuelve el azúcar y la sal, y deja reposar 30 minutos fuera del fuego, hasta que la pulpa esté muy blanda.
   - uses: [water 1/2, ice-cube]
     en: Add the remaining cold water and, once it is cool to the touch, rub the pulp off the seeds with your fingers. Press through a sieve into a pitcher, stir well and serve over ice.
     fr: Ajoutez le reste de l'eau froide et, quand le mélange est tiède, frottez la pulpe entre vos doigts pour dégager les graines. Passez au tamis dans un pichet, remuez et servez sur des glaçons.

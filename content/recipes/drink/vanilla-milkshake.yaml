@@ -10,7 +10,7 @@ vibes: [indulgent, comforting]
 effort: easy
 servings: 2
 minutes: {active: 7, total: 12}
-needs: []
+needs: [blender]
 ingredients:
   - {item: vanilla-ice-cream, amount: 350 g}
   - {item: heavy-cream, amount: 60 ml, prep: cold}
@@ -19,16 +19,16 @@ ingredients:
   - {item: salt, amount: pinch}
 steps:
   - uses: [vanilla-ice-cream]
-    timers: [{en: Soften, fr: Glace, es: Helado}]
+    timers: [{en: Ice cream, fr: Glace, es: Helado}]
     en: Put tall glasses in the freezer. Scoop the ice cream into a blender and leave it for 5 minutes, until the edges shine.
     fr: Placez de grands verres au congélateur. Mettez la glace dans le blender et laissez-la ramollir 5 minutes, jusqu'à ce que les bords brillent.
     es: Mete unos vasos altos en el congelador. Pon el helado en la batidora y déjalo 5 minutos, hasta que brillen los bordes.
   - uses: [heavy-cream]
     en: Meanwhile, whip the cream until it holds soft peaks.
     fr: Pendant ce temps, montez la crème en chantilly souple.
-    es: Mientras, monta la nata hasta que forme picos suaves.
+    es: Mientras, monta la nata hasta que forme picos blandos.
   - uses: [milk, vanilla, salt]
-    timers: [{en: Blend, fr: Mixage, es: Batir}]
+    timers: [{en: Milkshake, fr: Milk-shake, es: Batido}]
     en: Add the milk, vanilla and salt to the blender and run it on low for 20 seconds, just until smooth; any longer thins the shake. Pour into the glasses and top with the whipped cream.
-    fr: Ajoutez le lait, la vanille et le sel, puis mixez 20 secondes à petite vitesse, juste pour lisser sans liquéfier. Versez dans les verres et couronnez de chantilly.
-    es: Añade la leche, la vainilla y la sal, y bate 20 segundos a velocidad baja, lo justo para que quede liso sin licuarse. Sirve en los vasos y corona con la nata.
+    fr: Ajoutez le lait, la vanille et le sel dans le blender, puis mixez 20 secondes à petite vitesse, juste pour lisser sans liquéfier. Versez dans les verres et couronnez de chantilly.
+    es: Añade a la batidora la leche, la vainilla y la sal, y bate 20 segundos a velocidad baja, lo justo para que quede liso sin licuarse. Sirve en los vasos y corona con la nata.

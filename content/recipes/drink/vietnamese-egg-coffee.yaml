@@ -9,10 +9,11 @@ category: hot-drink
 vibes: [adventurous, indulgent]
 effort: easy
 servings: 2
-minutes: {active: 12, total: 12}
-needs: []
+minutes: {active: 15, total: 15}
+needs: [mixer]
+smallest: {servings: 2, because: dough}
 ingredients:
-  - {item: egg-yolk, amount: 2, prep: room-temperature}
+  - {item: egg-yolk, amount: 2, prep: room-temperature, whole: true}
   - {item: condensed-milk, amount: 4 tbsp}
   - {item: vanilla, amount: 1/4 tsp}
   - {item: coffee, amount: 180 ml, prep: hot}
@@ -22,7 +23,7 @@ steps:
     en: Put the yolks, condensed milk and vanilla in a narrow, deep bowl. The yolks stay raw, so use pasteurized eggs for anyone pregnant, very young, elderly or unwell.
     fr: Mettez les jaunes, le lait concentré et la vanille dans un bol haut et étroit. Les jaunes restent crus, prenez donc des œufs pasteurisés pour les femmes enceintes, les enfants et les personnes âgées ou fragiles.
     es: Pon las yemas, la leche condensada y la vainilla en un bol alto y estrecho. Las yemas quedan crudas, así que usa huevos pasteurizados para embarazadas, niños y personas mayores o delicadas.
-  - timers: [{en: Whip, fr: Fouetter, es: Montar}]
+  - timers: [{en: Yolks, fr: Jaunes, es: Yemas}]
     en: Beat with an electric mixer on high for 4–5 minutes, until pale, much increased in volume and light enough for a drop to float on water.
     fr: Fouettez au batteur 4 à 5 minutes à pleine vitesse, jusqu'à obtenir une mousse pâle et gonflée, dont une goutte flotte sur l'eau.
     es: Bate con varillas eléctricas de 4 a 5 minutos a máxima velocidad, hasta lograr una crema pálida y tan aireada que una gota flote en agua.

@@ -9,8 +9,8 @@ category: cold-drink
 vibes: [fresh, light]
 effort: easy
 servings: 4
-minutes: {active: 10, total: 10}
-needs: []
+minutes: {active: 15, total: 15}
+needs: [blender]
 ingredients:
   - {item: watermelon, amount: 800 g, prep: cubed}
   - {item: water, amount: 360 ml, prep: cold}
@@ -21,7 +21,7 @@ ingredients:
   - {item: ice-cube, amount: to serve}
 steps:
   - uses: [watermelon, water, sugar, salt]
-    timers: [{en: Blend, fr: Mixage, es: Triturar}]
+    timers: [{en: Watermelon, fr: Pastèque, es: Sandía}]
     en: Blend the watermelon, water, sugar and salt on low speed for 30 seconds, in batches if need be, until the flesh is liquid but any seeds are still whole.
     fr: Mixez la pastèque, l'eau, le sucre et le sel 30 secondes à petite vitesse, en plusieurs fois au besoin, pour liquéfier la chair sans broyer les pépins.
     es: Tritura la sandía con el agua, el azúcar y la sal 30 segundos a velocidad baja, por tandas si hace falta, hasta licuar la pulpa sin romper las pepitas.

@@ -3,14 +3,15 @@ short: {en: Pakoras, fr: Pakoras, es: Pakoras}
 description:
   en: Spiced tangles of onion in chickpea batter, India's rainy-day snack.
   fr: Des beignets d'oignon épicés, le goûter indien des jours de pluie.
-  es: Marañas de cebolla rebozadas y especiadas, la merienda india de los días de lluvia.
+  es: Buñuelos de cebolla con especias, la merienda india de los días de lluvia.
 cuisine: indian
 category: nibbles
 vibes: [cozy, indulgent, adventurous]
 effort: medium
 servings: 4
-minutes: {active: 30, total: 45}
-needs: []
+minutes: {active: 35, total: 50}
+needs: [deep-frying]
+smallest: {servings: 2, because: frying}
 ingredients:
   - {item: onion, amount: 400 g, prep: thin-half-moons}
   - {item: salt, amount: 1 tsp}
@@ -40,12 +41,12 @@ steps:
     es: Incorpora la harina de garbanzo y la maicena, y después solo el agua necesaria para que una pasta espesa envuelva cada tira.
   - uses: [vegetable-oil]
     en: Fill a deep pot a third full of oil and heat it to 175 °C (350 °F). A speck of batter should sizzle and rise at once.
-    fr: Remplissez d'huile le tiers d'une casserole haute et chauffez à 175 °C (350 °F). Une goutte de pâte doit remonter aussitôt en grésillant.
-    es: Llena de aceite un tercio de una cazuela honda y caliéntalo a 175 °C (350 °F). Una gota de masa debe subir enseguida burbujeando.
+    fr: Remplissez une casserole haute d'huile au tiers et chauffez à 175 °C (350 °F). Une goutte de pâte doit remonter aussitôt en grésillant.
+    es: Llena una cazuela honda de aceite hasta un tercio y caliéntalo a 175 °C (350 °F). Una gota de masa debe subir enseguida burbujeando.
   - timers: [{en: Pakoras, fr: Pakoras, es: Pakoras}]
     en: Slip in loose, straggly spoonfuls, a few at a time. Fry for 4–5 minutes, turning, until deep gold with no wet batter inside.
-    fr: Faites-y glisser quelques cuillerées à la fois, sans les tasser. Laissez frire 4 à 5 minutes en les retournant, jusqu'à ce qu'elles soient bien dorées et cuites à cœur.
-    es: Echa cucharadas sueltas, sin apretar y por tandas. Fríelas de 4 a 5 minutos, girándolas, hasta que estén muy doradas y sin masa cruda dentro.
+    fr: Déposez-y des cuillerées de préparation, sans les tasser et en plusieurs fois. Laissez frire 4 à 5 minutes en les retournant, jusqu'à ce qu'elles soient bien dorées et cuites à cœur.
+    es: Echa cucharadas de la mezcla, sin apretarlas y por tandas. Fríelas de 4 a 5 minutos, girándolas, hasta que estén muy doradas y sin masa cruda dentro.
   - uses: [lemon]
     en: Drain on a rack and eat piping hot, with a squeeze of lemon.
     fr: Égouttez sur une grille et dégustez brûlant, avec un filet de citron.

@@ -9,8 +9,8 @@ category: poultry
 vibes: [indulgent]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 65}
-needs: []
+minutes: {active: 20, total: 70}
+needs: [oven]
 ingredients:
   - {item: chicken-wing, amount: 1 kg}
   - {item: baking-powder, amount: 2 tsp}
@@ -26,8 +26,8 @@ ingredients:
 steps:
   - uses: [chicken-wing]
     en: Heat the oven to 220 °C (425 °F) and set a rack in a foil-lined sheet pan. Cut the wings apart at the joints, discard the tips and pat very dry.
-    fr: Préchauffez le four à 220 °C (425 °F) et posez une grille sur une plaque couverte d'aluminium. Coupez les ailes aux articulations, jetez les pointes et épongez bien.
-    es: Precalienta el horno a 220 °C (425 °F) y pon una rejilla sobre una bandeja con aluminio. Corta las alitas por las articulaciones, desecha las puntas y sécalas muy bien.
+    fr: Préchauffez le four à 220 °C (425 °F) et posez une grille sur une plaque couverte de papier d'aluminium. Coupez les ailes aux articulations, jetez les pointes et épongez bien.
+    es: Precalienta el horno a 220 °C (425 °F) y pon una rejilla sobre una bandeja forrada con papel de aluminio. Corta las alitas por las articulaciones, desecha las puntas y sécalas muy bien.
   - uses: [baking-powder, salt, garlic-powder]
     en: Toss them with the baking powder, salt and garlic powder, which will dry and blister the skin. Space them out on the rack and wash your hands.
     fr: Enrobez-les de levure chimique, de sel et d'ail en poudre, qui feront croustiller la peau. Espacez-les sur la grille et lavez-vous les mains.

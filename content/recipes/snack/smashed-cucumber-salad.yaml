@@ -25,8 +25,8 @@ ingredients:
 steps:
   - uses: [cucumber]
     en: Trim the cucumbers and whack them with a rolling pin until they split along their length. Cut on a slant into rough bite-size pieces.
-    fr: Ôtez les bouts des concombres et frappez-les au rouleau à pâtisserie pour les fendre sur toute la longueur. Coupez-les en biais, en bouchées.
-    es: Despunta los pepinos y golpéalos con un rodillo hasta que se abran a lo largo. Córtalos al bies en trozos de bocado.
+    fr: Ôtez les bouts des concombres et frappez-les au rouleau à pâtisserie pour les fendre sur toute la longueur. Coupez-les en biais, en morceaux de la taille d'une bouchée.
+    es: Despunta los pepinos y golpéalos con un rodillo hasta que se abran a lo largo. Córtalos al bies en trozos del tamaño de un bocado.
   - uses: [salt]
     timers: [{en: Cucumber, fr: Concombre, es: Pepino}]
     en: Toss with the salt in a colander set over a bowl. Chill for 15 minutes, until a pool of juice has collected.

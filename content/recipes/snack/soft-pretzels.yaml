@@ -9,8 +9,9 @@ category: bread
 vibes: [cozy, comforting]
 effort: project
 servings: 8
-minutes: {active: 50, total: 150}
-needs: []
+minutes: {active: 50, total: 155}
+needs: [oven]
+smallest: {servings: 4, because: dough}
 ingredients:
   - {item: bread-flour, amount: 500 g}
   - {item: yeast, amount: 2 tsp}
@@ -24,18 +25,18 @@ ingredients:
   - {item: flaky-salt, amount: 2 tsp}
 steps:
   - uses: [bread-flour, yeast, brown-sugar, salt, milk, butter]
-    timers: [{en: Kneading, fr: Pétrissage, es: Amasado}]
+    timers: [{en: Kneading the dough, fr: Pétrissage de la pâte, es: Amasado}]
     en: Mix the flour, yeast, sugar and fine salt, then work in the milk and butter. Knead for 10 minutes, until smooth and quite stiff.
     fr: Mélangez la farine, la levure, la cassonade et le sel fin, puis incorporez le lait et le beurre. Pétrissez 10 minutes, jusqu'à obtenir une pâte lisse et assez ferme.
-    es: Mezcla la harina, la levadura, el azúcar y la sal fina e incorpora la leche y la mantequilla. Amasa 10 minutos, hasta tener una masa lisa y bastante dura.
-  - timers: [{en: Rising, fr: Pousse, es: Levado}]
+    es: Mezcla la harina, la levadura, el azúcar y la sal fina e incorpora la leche y la mantequilla. Amasa 10 minutos, hasta tener una masa lisa y bastante firme.
+  - timers: [{en: Dough rising, fr: Pousse, es: Levado}]
     en: Cover and leave somewhere warm for 1 hour, until nearly doubled.
-    fr: Couvrez et laissez lever 1 heure au chaud, jusqu'à ce qu'elle ait presque doublé.
+    fr: Couvrez et laissez lever 1 heure dans un endroit tiède, jusqu'à ce que la pâte ait presque doublé de volume.
     es: Tápala y déjala 1 hora en un sitio cálido, hasta que casi doble su tamaño.
   - en: Divide into lemon-sized pieces. On an unfloured counter, roll each into a rope as long as your arm, plump in the middle and thin at the ends.
     fr: Divisez en pâtons gros comme un citron. Sans fariner, roulez chacun en un boudin long comme le bras, renflé au milieu et effilé aux bouts.
-    es: Divídela en porciones como un limón. Sin enharinar la mesa, estira cada una en un cordón largo como un brazo, grueso en el centro y fino en las puntas.
-  - timers: [{en: Firming, fr: Au frais, es: Nevera}]
+    es: Divídela en porciones del tamaño de un limón. Sin enharinar la mesa, estira cada una en un cordón largo como un brazo, grueso en el centro y fino en las puntas.
+  - timers: [{en: Pretzels chilling, fr: Bretzels au frais, es: Pretzels en la nevera}]
     en: Bend each into a U, twist the ends around each other and press them onto the curve. Chill uncovered on parchment for 20 minutes, until firm. Heat the oven to 220 °C (425 °F).
     fr: Formez un U, torsadez les bouts et rabattez-les sur l'arrondi en appuyant. Laissez raffermir 20 minutes au frais sur du papier cuisson, sans couvrir. Préchauffez le four à 220 °C (425 °F).
     es: Forma una U, retuerce las puntas entre sí y pégalas sobre la curva. Enfríalos sin tapar 20 minutos sobre papel de horno, hasta que estén firmes. Precalienta el horno a 220 °C (425 °F).
@@ -50,5 +51,5 @@ steps:
     es: Colócalos separados en bandejas con papel seco. Píntalos con el huevo, haz un corte en la parte gruesa y reparte la sal en escamas.
   - timers: [{en: Pretzels, fr: Bretzels, es: Pretzels}]
     en: Bake for 13–16 minutes, until deep chestnut brown. They are best while still warm.
-    fr: Enfournez 13 à 16 minutes, jusqu'à ce qu'ils soient d'un brun soutenu. Ils sont meilleurs encore chauds.
-    es: Hornea de 13 a 16 minutos, hasta que tengan un color castaño oscuro. Como mejor están es aún calientes.
+    fr: Enfournez 13 à 16 minutes, jusqu'à ce qu'ils soient d'un brun soutenu. Dégustez-les de préférence encore tièdes.
+    es: Hornea de 13 a 16 minutos, hasta que tengan un color castaño oscuro. Están más ricos recién hechos.

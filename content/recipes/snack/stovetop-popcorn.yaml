@@ -1,7 +1,7 @@
 title: {en: Buttered stovetop popcorn, fr: Pop-corn au beurre, es: Palomitas con mantequilla}
 short: {en: Popcorn, fr: Pop-corn, es: Palomitas}
 description:
-  en: A big hot bowl, buttery and salty, ready before the film starts.
+  en: A big hot bowl, buttery and salty, ready before the movie starts.
   fr: Un grand saladier tout chaud, prêt avant le début du film.
   es: Un bol enorme y calentito, listo antes de que empiece la película.
 cuisine: american
@@ -9,7 +9,7 @@ category: nibbles
 vibes: [comforting, cozy]
 effort: easy
 servings: 4
-minutes: {active: 10, total: 10}
+minutes: {active: 12, total: 12}
 needs: []
 ingredients:
   - {item: butter, amount: 40 g}
@@ -20,7 +20,7 @@ steps:
   - uses: [butter]
     timers: [{en: Butter, fr: Beurre, es: Mantequilla}]
     en: Melt the butter in a small pan over low heat and let it bubble for 2 minutes, until the sputtering dies down. With its water gone, it won't make the popcorn soggy.
-    fr: Faites fondre le beurre à feu doux et laissez-le grésiller 2 minutes, jusqu'à ce qu'il se taise. Débarrassé de son eau, il ne ramollira pas le pop-corn.
+    fr: Faites fondre le beurre à feu doux et laissez-le grésiller 2 minutes, jusqu'à ce qu'il cesse de crépiter. Débarrassé de son eau, il ne ramollira pas le pop-corn.
     es: Derrite la mantequilla en un cazo a fuego bajo y déjala burbujear 2 minutos, hasta que deje de chisporrotear. Así pierde el agua y no ablanda las palomitas.
   - uses: [vegetable-oil, popcorn-kernels]
     en: Heat the oil with a few of the popcorn kernels in a large covered pot over medium heat. When they pop, add the rest, cover again and shake to coat.
@@ -28,8 +28,8 @@ steps:
     es: Calienta el aceite a fuego medio en una olla grande tapada, con unos granos de maíz. Cuando exploten, echa el resto, vuelve a tapar y agita.
   - timers: [{en: Popcorn, fr: Pop-corn, es: Palomitas}]
     en: Cook for 3–4 minutes, shaking often, with the lid open a crack on the far side to let out steam. Take it off the heat when you hear only the odd pop.
-    fr: Laissez éclater 3 à 4 minutes en secouant souvent, couvercle à peine entrouvert du côté opposé. Retirez du feu quand les claquements s'espacent.
-    es: Cocina de 3 a 4 minutos, agitando a menudo y dejando una rendija hacia el otro lado para que salga el vapor. Retira cuando solo se oiga algún estallido suelto.
+    fr: Laissez éclater 3 à 4 minutes en secouant souvent, couvercle à peine entrouvert pour laisser sortir la vapeur. Retirez du feu quand les claquements s'espacent.
+    es: Cocina de 3 a 4 minutos, agitando a menudo y con la tapa apenas entreabierta para que salga el vapor. Retira cuando solo se oiga algún estallido suelto.
   - uses: [salt]
     en: Tip into a very large bowl. Drizzle with the butter and sprinkle with the salt in stages, tossing as you go.
     fr: Versez dans un très grand saladier. Ajoutez le beurre et le sel en plusieurs fois, en faisant sauter le pop-corn.

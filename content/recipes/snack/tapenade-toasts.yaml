@@ -9,7 +9,7 @@ category: dip
 vibes: [adventurous]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 15}
+minutes: {active: 20, total: 20}
 needs: []
 ingredients:
   - {item: capers, amount: 2 tbsp, prep: rinsed}
@@ -23,19 +23,19 @@ ingredients:
   - {item: baguette, amount: 1/2}
 steps:
   - uses: [capers, anchovy, garlic-clove, thyme-sprig]
-    en: Grind the capers, anchovies, garlic and thyme to a paste in a small food processor or a mortar.
-    fr: Réduisez en pâte les câpres, les anchois, l'ail et le thym, au petit hachoir ou au mortier.
-    es: Tritura las alcaparras, las anchoas, el ajo y el tomillo en la picadora o en el mortero hasta tener una pasta.
+    en: Grind the capers, anchovies, garlic and thyme to a paste in a mortar, or chop and crush them with a knife.
+    fr: Réduisez en pâte les câpres, les anchois, l'ail et le thym, au mortier ou au couteau.
+    es: Maja las alcaparras, las anchoas, el ajo y el tomillo en el mortero, o pícalos a cuchillo, hasta tener una pasta.
   - uses: [black-olives]
-    en: Add the olives, the wrinkled or Kalamata kind if you can, and pulse until finely chopped but not puréed.
-    fr: Ajoutez les olives, à la grecque de préférence, et mixez par à-coups pour garder un peu de grain.
-    es: Añade las aceitunas, mejor si son de Aragón o kalamata, y pica a golpes cortos sin llegar a hacer puré.
+    en: Finely chop the olives, the wrinkled or Kalamata kind if you can, and pound them into the paste, leaving a little texture.
+    fr: Hachez finement les olives, à la grecque de préférence, et pilez-les avec le reste en gardant un peu de texture.
+    es: Pica finas las aceitunas, mejor si son de Aragón o kalamata, y májalas con lo demás sin llegar a hacer puré.
   - uses: [olive-oil, lemon-juice, black-pepper]
     en: Stir in the olive oil, lemon juice and plenty of pepper. It will be salty enough already.
     fr: Incorporez à la cuillère l'huile d'olive, le jus de citron et une bonne dose de poivre. Inutile de saler.
     es: Incorpora con una cuchara el aceite, el zumo de limón y bastante pimienta. No hace falta salar.
   - uses: [baguette]
     timers: [{en: Toasts, fr: Toasts, es: Tostas}]
-    en: Slice the baguette on a slant and toast under a hot broiler for 2–3 minutes, turning once, until golden. Spread with the tapenade.
-    fr: Tranchez la baguette en biais et dorez-la 2 à 3 minutes sous le gril bien chaud, en la retournant. Tartinez de tapenade.
-    es: Corta el pan al bies y tuéstalo bajo el grill de 2 a 3 minutos, dándole la vuelta, hasta que se dore. Úntalo con la tapenade.
+    en: Slice the baguette on a slant and toast in a dry skillet over medium-high heat for 2–3 minutes, turning once, until golden. Spread with the tapenade.
+    fr: Tranchez la baguette en biais et dorez-la 2 à 3 minutes dans une poêle sèche, à feu assez vif, en la retournant à mi-cuisson. Tartinez de tapenade.
+    es: Corta el pan al bies y tuéstalo en una sartén sin grasa, a fuego medio-alto, de 2 a 3 minutos, dándole la vuelta, hasta que se dore. Úntalo con la tapenade.

@@ -9,13 +9,13 @@ category: bread
 vibes: [fresh]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 20}
+minutes: {active: 20, total: 25}
 needs: []
 ingredients:
   - {item: tomato, amount: 500 g, prep: finely-diced}
   - {item: salt, amount: 1/2 tsp}
   - {item: country-bread, amount: 200 g}
-  - {item: garlic-clove, amount: 1, prep: halved}
+  - {item: garlic-clove, amount: 1, prep: halved, whole: true}
   - {item: basil, amount: 15 g, prep: torn}
   - {item: olive-oil, amount: 2 tbsp}
   - {item: red-wine-vinegar, amount: 1 tsp}
@@ -29,7 +29,7 @@ steps:
   - uses: [country-bread]
     timers: [{en: Toast, fr: Pain, es: Pan}]
     en: Cut the bread into finger-thick slices. Toast on a grill pan over high heat for 3–4 minutes, turning once, until striped and crisp outside.
-    fr: Coupez le pain en tranches d'un doigt d'épaisseur. Faites-les griller 3 à 4 minutes à feu vif sur un gril, en les retournant, pour bien les marquer.
+    fr: Coupez le pain en tranches d'un doigt d'épaisseur. Faites-les griller 3 à 4 minutes à feu vif dans une poêle-gril, en les retournant, jusqu'à ce qu'elles soient marquées et croustillantes.
     es: Corta el pan en rebanadas de un dedo de grosor. Tuéstalas en una plancha a fuego fuerte de 3 a 4 minutos, dándoles la vuelta, hasta que estén marcadas y crujientes.
   - uses: [garlic-clove]
     en: Rub the hot toast lightly with the cut side of the garlic.

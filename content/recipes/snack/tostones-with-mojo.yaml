@@ -9,8 +9,9 @@ category: nibbles
 vibes: [adventurous, indulgent]
 effort: medium
 servings: 4
-minutes: {active: 40, total: 40}
-needs: []
+minutes: {active: 45, total: 45}
+needs: [deep-frying]
+smallest: {servings: 2, because: frying}
 ingredients:
   - {item: garlic-clove, amount: 4}
   - {item: salt, amount: 1 tsp}
@@ -30,16 +31,16 @@ steps:
     fr: Prenez des bananes plantains vertes et dures. Ôtez les bouts, fendez la peau le long des arêtes et décollez-la au pouce. Coupez des tronçons de deux doigts d'épaisseur.
     es: Usa plátanos machos verdes y duros. Corta las puntas, raja la piel a lo largo y despégala con el pulgar. Pártelos en rodajas de dos dedos de grosor.
   - uses: [vegetable-oil]
-    timers: [{en: First fry, fr: Premier bain, es: Primera fritura}]
+    timers: [{en: 'Plantain, first fry', fr: 'Plantain, premier bain', es: 'Plátano, primera fritura'}]
     en: Fill a deep pan a third full of vegetable oil and heat to 160 °C (325 °F). Fry the rounds for 6–7 minutes, turning, until bright yellow and tender to a knife. Lift out.
-    fr: Remplissez d'huile neutre le tiers d'une sauteuse et chauffez à 160 °C (325 °F). Faites frire les tronçons 6 à 7 minutes en les tournant, jusqu'à ce qu'ils soient jaune vif et tendres. Égouttez.
-    es: Llena un tercio de una sartén honda con aceite de girasol y caliéntalo a 160 °C (325 °F). Fríe las rodajas de 6 a 7 minutos, girándolas, hasta que estén amarillas y tiernas. Sácalas.
+    fr: Remplissez une sauteuse haute d'huile neutre au tiers et chauffez à 160 °C (325 °F). Faites frire les tronçons 6 à 7 minutes en les tournant, jusqu'à ce qu'ils soient jaune vif et tendres. Égouttez.
+    es: Llena una sartén honda de aceite de girasol hasta un tercio y caliéntalo a 160 °C (325 °F). Fríe las rodajas de 6 a 7 minutos, girándolas, hasta que estén amarillas y tiernas. Sácalas.
   - en: While they are hot, flatten each one between sheets of parchment with the bottom of a mug, to the thickness of a pencil.
     fr: Tant qu'ils sont chauds, aplatissez-les sous le fond d'une tasse, entre des feuilles de papier cuisson, à l'épaisseur d'un crayon.
-    es: Aún calientes, aplástalas entre papel de horno con la base de una taza hasta dejarlas del grosor de un lápiz.
-  - timers: [{en: Second fry, fr: Second bain, es: Segunda fritura}]
+    es: Aún calientes, aplástalas entre hojas de papel de horno con la base de una taza hasta dejarlas del grosor de un lápiz.
+  - timers: [{en: 'Plantain, second fry', fr: 'Plantain, second bain', es: 'Plátano, segunda fritura'}]
     en: Raise the oil to 190 °C (375 °F) and fry in batches for 2–3 minutes, turning once, until golden with crisp, ragged edges.
-    fr: Montez l'huile à 190 °C (375 °F) et faites-les frire par fournées 2 à 3 minutes, en les retournant, jusqu'à ce que les bords soient dorés et croustillants.
+    fr: Montez l'huile à 190 °C (375 °F) et faites-les frire en plusieurs fois, 2 à 3 minutes, en les retournant, jusqu'à ce que les bords soient dorés et croustillants.
     es: Sube el aceite a 190 °C (375 °F) y fríelas por tandas de 2 a 3 minutos, dándoles la vuelta, hasta que estén doradas y con los bordes crujientes.
   - uses: [salt 1/2]
     en: Drain on paper towels, sprinkle with the remaining salt and dip in the mojo.

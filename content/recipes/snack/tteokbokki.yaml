@@ -6,11 +6,13 @@ description:
   es: Pastelitos de arroz coreanos, elásticos, en una salsa roja dulce y picante.
 cuisine: korean
 category: rice
+alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4
-minutes: {active: 18, total: 28}
+minutes: {active: 20, total: 30}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: korean-rice-cakes, amount: 450 g}
   - {item: vegetable-stock, amount: 480 ml}
@@ -24,7 +26,7 @@ ingredients:
   - {item: sesame-seeds, amount: 1 tsp, prep: toasted}
 steps:
   - uses: [korean-rice-cakes]
-    timers: [{en: Soaking, fr: Trempage, es: Remojo}]
+    timers: [{en: Rice cakes soaking, fr: Trempage des gâteaux, es: Pastelitos en remojo}]
     en: Soak the rice cakes in warm water for 10 minutes, until they pull apart easily, then drain.
     fr: Faites tremper les gâteaux de riz 10 minutes dans de l'eau tiède, jusqu'à ce qu'ils se séparent facilement, puis égouttez-les.
     es: Remoja los pastelitos de arroz 10 minutos en agua templada, hasta que se separen con facilidad, y escúrrelos.
@@ -35,14 +37,14 @@ steps:
   - uses: [cabbage]
     timers: [{en: Rice cakes, fr: Gâteaux de riz, es: Pastelitos}]
     en: Add the rice cakes and cabbage. Simmer over medium heat for 8–10 minutes, stirring often so that nothing sticks, until the cakes are soft right through.
-    fr: Ajoutez les gâteaux de riz et le chou. Laissez mijoter 8 à 10 minutes à feu moyen, en remuant souvent, jusqu'à ce qu'ils soient tendres à cœur.
+    fr: Ajoutez les gâteaux de riz et le chou. Laissez mijoter 8 à 10 minutes à feu moyen, en remuant souvent pour que rien n'attache, jusqu'à ce que les gâteaux soient tendres à cœur.
     es: Añade los pastelitos y el repollo. Cuece a fuego medio de 8 a 10 minutos, removiendo a menudo para que no se peguen, hasta que estén blandos por dentro.
   - uses: [spring-onion]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
-    en: Stir in the spring onions and bubble for 2 minutes more, until the sauce is thick and glossy.
+    en: Stir in the scallions and bubble for 2 minutes more, until the sauce is thick and glossy.
     fr: Ajoutez les oignons nouveaux et laissez réduire 2 minutes, jusqu'à ce que la sauce soit épaisse et brillante.
-    es: Incorpora las cebolletas y deja reducir 2 minutos, hasta que la salsa esté espesa y brillante.
+    es: Incorpora las cebolletas finas y deja reducir 2 minutos, hasta que la salsa esté espesa y brillante.
   - uses: [sesame-oil, sesame-seeds]
     en: Finish with the sesame oil and sesame seeds and eat hot. The cakes are very chewy, so cut them small for children.
     fr: Terminez par l'huile et les graines de sésame, et servez bien chaud. Les gâteaux sont très élastiques, coupez-les menu pour les enfants.
-    es: Termina con el aceite y las semillas de sésamo y sirve caliente. Los pastelitos son muy gomosos, así que córtalos pequeños para los niños.
+    es: Termina con el aceite y las semillas de sésamo y sirve caliente. Los pastelitos son muy elásticos, así que córtalos pequeños para los niños.

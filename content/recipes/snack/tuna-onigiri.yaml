@@ -6,11 +6,13 @@ description:
   es: Triángulos de arroz tierno con corazón de atún cremoso y nori crujiente.
 cuisine: japanese
 category: rice
+alsoFor: [lunch]
 vibes: [comforting]
 effort: medium
 servings: 4
-minutes: {active: 25, total: 70}
+minutes: {active: 25, total: 75}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: short-grain-rice, amount: 300 g}
   - {item: water, amount: 360 ml}
@@ -22,11 +24,11 @@ ingredients:
   - {item: sesame-seeds, amount: 2 tsp, prep: toasted}
 steps:
   - uses: [short-grain-rice, water]
-    timers: [{en: Soaking, fr: Trempage, es: Remojo}]
-    en: Rinse the rice, sushi rice if you have it, until the water runs almost clear. Drain, put in a saucepan with the measured water and soak for 20 minutes, until the grains turn chalk white.
-    fr: Rincez le riz, à sushi de préférence, jusqu'à ce que l'eau soit presque claire. Égouttez-le et laissez-le tremper 20 minutes dans une casserole avec l'eau mesurée, le temps que les grains blanchissent.
-    es: Lava el arroz, mejor si es de sushi, hasta que el agua salga casi clara. Escúrrelo y déjalo 20 minutos en un cazo con el agua medida, hasta que los granos se vuelvan blancos.
-  - timers: [{en: Rice, fr: Riz, es: Arroz}, {en: Steaming, fr: Repos, es: Reposo}]
+    timers: [{en: Rice soaking, fr: Trempage du riz, es: Arroz en remojo}]
+    en: Rinse the rice, sushi rice if you have it, until the water runs almost clear. Drain, put in a saucepan with the listed water and soak for 20 minutes, until the grains turn chalk white.
+    fr: Rincez le riz, à sushi de préférence, jusqu'à ce que l'eau soit presque claire. Égouttez-le et laissez-le tremper 20 minutes dans une casserole avec la quantité d'eau indiquée, le temps que les grains blanchissent.
+    es: Lava el arroz, mejor si es de sushi, hasta que el agua salga casi clara. Escúrrelo y déjalo 20 minutos en un cazo con el agua indicada, hasta que los granos se vuelvan blancos.
+  - timers: [{en: Rice, fr: Riz, es: Arroz}, {en: Rice resting, fr: Repos du riz, es: Reposo del arroz}]
     en: Bring to a boil, cover and cook on the lowest heat for 12 minutes, until the water is absorbed. Leave off the heat, still covered, for 10 minutes to finish softening.
     fr: Portez à ébullition, couvrez et cuisez 12 minutes à feu très doux, jusqu'à absorption de l'eau. Laissez gonfler 10 minutes hors du feu, sans découvrir.
     es: Llévalo a ebullición, tapa y cuece 12 minutos al mínimo, hasta que absorba el agua. Déjalo reposar 10 minutos fuera del fuego, sin destapar.
@@ -37,7 +39,7 @@ steps:
   - uses: [salt]
     en: Wet your palms and rub them with a little of the salt. Take a tangerine-sized scoop of rice, hollow it, add a spoonful of tuna and close the rice over it.
     fr: Mouillez vos paumes et frottez-les d'un peu de sel. Prenez une boule de riz grosse comme une clémentine, creusez-la, garnissez de thon et refermez.
-    es: Mójate las manos y frótalas con un poco de la sal. Coge una bola de arroz como una mandarina, haz un hueco, rellénalo de atún y ciérralo.
+    es: Mójate las manos y frótalas con un poco de sal. Coge una bola de arroz del tamaño de una mandarina, haz un hueco, rellénalo de atún y ciérralo.
   - en: Cup one hand over the other like a roof and press gently, turning, to make a thick triangle. Shape the rest, wetting and salting your hands each time.
     fr: Pressez doucement sous votre autre main pliée en toit, en tournant, pour former un triangle épais. Continuez en mouillant et en salant vos mains à chaque fois.
     es: Presiona con suavidad con la otra mano en forma de tejado, girando, hasta formar un triángulo grueso. Haz el resto, mojando y salando las manos cada vez.

@@ -9,7 +9,7 @@ category: dip
 vibes: [fresh, light]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 60}
+minutes: {active: 20, total: 65}
 needs: []
 ingredients:
   - {item: cucumber, amount: 1}
@@ -32,13 +32,13 @@ steps:
     fr: Enfermez-le dans un torchon propre et tordez fort pour en extraire toute l'eau. C'est le secret d'un tzatziki épais.
     es: Envuélvelo en un paño limpio y retuerce con fuerza hasta que no salga más líquido; así la salsa queda espesa.
   - uses: [greek-yogurt, garlic-clove, red-wine-vinegar, dill, salt 1/3]
-    timers: [{en: Chilling, fr: Au frais, es: Nevera}]
+    timers: [{en: Tzatziki, fr: Tzatziki, es: Tzatziki}]
     en: Stir it into the yogurt with the garlic, vinegar, dill and remaining salt. Chill for 30 minutes, until the garlic mellows.
     fr: Mélangez-le au yaourt avec l'ail, le vinaigre, l'aneth et le reste du sel. Réservez 30 minutes au frais, le temps que l'ail s'adoucisse.
     es: Mézclalo con el yogur, el ajo, el vinagre, el eneldo y el resto de la sal. Enfría 30 minutos, hasta que el ajo se suavice.
   - uses: [carrot, red-bell-pepper, radish]
     en: Meanwhile, cut the carrots into sticks and the bell pepper into strips, and halve the radishes. Keep them crisp in ice water.
-    fr: Pendant ce temps, taillez les carottes en bâtonnets et le poivron en lanières, et fendez les radis. Gardez-les croquants dans de l'eau glacée.
+    fr: Pendant ce temps, taillez les carottes en bâtonnets et le poivron en lanières, et coupez les radis en deux. Gardez-les croquants dans de l'eau glacée.
     es: Mientras, corta las zanahorias en bastones, el pimiento en tiras y los rabanitos por la mitad. Mantenlos crujientes en agua helada.
   - uses: [olive-oil]
     en: Dry the vegetables and arrange them around the tzatziki. Finish with a thread of olive oil.

@@ -9,12 +9,13 @@ category: pastry
 vibes: [cozy, adventurous, indulgent]
 effort: project
 servings: 6
-minutes: {active: 80, total: 110}
-needs: []
+minutes: {active: 85, total: 120}
+needs: [deep-frying]
+smallest: {servings: 3, because: dough}
 ingredients:
   - {item: flour, amount: 250 g}
   - {item: salt, amount: 1 1/2 tsp}
-  - {item: coconut-oil, amount: 75 g, prep: melted}
+  - {item: coconut-oil, amount: 80 g, prep: melted}
   - {item: water, amount: 6 tbsp}
   - {item: potato, amount: 500 g, prep: peeled-chunks}
   - {item: cumin-seeds, amount: 1 tsp}
@@ -29,15 +30,15 @@ steps:
   - uses: [flour, salt 1/3, coconut-oil 3/4, water]
     timers: [{en: Dough, fr: Pâte, es: Masa}]
     en: Rub most of the coconut oil into the flour with a third of the salt. Add the water gradually and knead briefly to a stiff dough. Cover and rest for 30 minutes, until pliable.
-    fr: Sablez la farine avec la plus grande partie de l'huile de coco et le tiers du sel. Ajoutez l'eau peu à peu et pétrissez brièvement en une pâte ferme. Laissez-la s'assouplir 30 minutes à couvert.
-    es: Frota la harina con la mayor parte del aceite de coco y un tercio de la sal. Añade el agua poco a poco y amasa lo justo para tener una masa dura. Tápala 30 minutos, hasta que esté flexible.
+    fr: Sablez la farine avec la plus grande partie de l'huile de coco et le tiers du sel. Ajoutez l'eau peu à peu et pétrissez brièvement, jusqu'à obtenir une pâte ferme. Laissez-la s'assouplir 30 minutes à couvert.
+    es: Mezcla con los dedos la harina, la mayor parte del aceite de coco y un tercio de la sal. Añade el agua poco a poco y amasa lo justo para tener una masa firme. Tápala y déjala reposar 30 minutos, hasta que esté flexible.
   - uses: [potato]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Meanwhile, boil the potatoes for 15 minutes, until tender. Drain, let them steam dry and crush coarsely.
     fr: Pendant ce temps, cuisez les pommes de terre 15 minutes à l'eau bouillante, jusqu'à ce qu'elles soient tendres. Égouttez bien et écrasez grossièrement.
-    es: Mientras, cuece las patatas 15 minutos, hasta que estén tiernas. Escúrrelas, deja que se sequen y cháfalas un poco.
+    es: Mientras, cuece las patatas 15 minutos, hasta que estén tiernas. Escúrrelas, deja que se sequen y aplástalas un poco.
   - uses: [coconut-oil 1/4, cumin-seeds, ginger, green-chili, peas]
-    timers: [{en: Spices, fr: Épices, es: Especias}]
+    timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Heat the remaining coconut oil in a frying pan over medium heat and let the cumin crackle. Add the ginger, chilies and peas and stir for 3 minutes, until the peas are hot.
     fr: Chauffez le reste de l'huile de coco à feu moyen dans une poêle et faites-y crépiter le cumin. Ajoutez le gingembre, les piments et les petits pois, et remuez 3 minutes pour bien les chauffer.
     es: Calienta el resto del aceite de coco en una sartén a fuego medio y deja que crepite el comino. Añade el jengibre, las guindillas y los guisantes y rehoga 3 minutos, hasta que estén calientes.
@@ -47,13 +48,13 @@ steps:
     fr: Incorporez les pommes de terre, le garam masala et le reste du sel. Hors du feu, ajoutez le jus de citron et la coriandre, puis laissez refroidir 15 minutes sur un plat.
     es: Incorpora las patatas, el garam masala y el resto de la sal. Fuera del fuego, añade el zumo de limón y el cilantro y deja enfriar 15 minutos en un plato.
   - en: Divide the dough into egg-sized balls. Roll each into a thin oval as long as your hand and cut it in half crosswise.
-    fr: Divisez la pâte en boules de la taille d'un œuf. Abaissez chacune en un ovale fin, long comme la main, et coupez-le par le milieu dans la largeur.
+    fr: Divisez la pâte en boules de la taille d'un œuf. Abaissez chacune en un ovale fin, long comme la main, et coupez-le par le milieu, dans le sens de la largeur.
     es: Divide la masa en bolas del tamaño de un huevo. Estira cada una en un óvalo fino, largo como la mano, y córtalo por la mitad a lo ancho.
   - en: Wet a straight edge and overlap its ends to make a cone. Pack in some filling, wet the rim and pinch it tightly shut.
     fr: Mouillez le bord droit et superposez ses extrémités pour former un cornet. Garnissez de farce, humectez l'ouverture et pincez fort pour la souder.
     es: Humedece el lado recto y monta un extremo sobre el otro para formar un cucurucho. Rellénalo, moja el borde y séllalo bien con los dedos.
   - uses: [vegetable-oil]
     timers: [{en: Samosas, fr: Samoussas, es: Samosas}]
-    en: Fill a deep pot a third full of vegetable oil and heat to just 160 °C (325 °F). Fry in batches for 10–12 minutes, turning, until hard and golden. Drain on a rack and serve hot.
-    fr: Remplissez d'huile neutre le tiers d'une cocotte et chauffez à 160 °C (325 °F), pas plus. Faites frire par fournées 10 à 12 minutes, en les tournant, jusqu'à ce qu'ils soient dorés et croquants. Égouttez et servez chaud.
-    es: Llena un tercio de una cazuela honda con aceite de girasol y caliéntalo solo a 160 °C (325 °F). Fríe por tandas de 10 a 12 minutos, girándolas, hasta que estén duras y doradas. Escúrrelas y sírvelas calientes.
+    en: Fill a deep pot a third full of vegetable oil and heat to just 160 °C (325 °F). Fry in batches for 10–12 minutes, turning, until crisp and golden. Drain on a rack and serve hot.
+    fr: Remplissez une cocotte d'huile neutre au tiers et chauffez à 160 °C (325 °F), pas plus. Faites frire les samoussas en plusieurs fois, 10 à 12 minutes, en les tournant, jusqu'à ce qu'ils soient dorés et croquants. Égouttez et servez chaud.
+    es: Llena una cazuela honda de aceite de girasol hasta un tercio y caliéntalo solo a 160 °C (325 °F). Fríe por tandas de 10 a 12 minutos, girándolas, hasta que estén crujientes y doradas. Escúrrelas y sírvelas calientes.

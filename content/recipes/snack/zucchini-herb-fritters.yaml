@@ -1,16 +1,18 @@
 title: {en: Zucchini and herb fritters, fr: Galettes de courgette aux herbes, es: Tortitas de calabacín y hierbas}
-short: {en: Zucchini fritters, fr: Galettes aux herbes, es: Tortas de calabacín}
+short: {en: Zucchini fritters, fr: Galettes aux herbes, es: Tortitas de hierbas}
 description:
   en: Green with dill, mint and parsley, and served with lemony yogurt.
   fr: Toutes vertes d'aneth, de menthe et de persil, avec un yaourt au citron.
   es: Verdes de tanto eneldo, menta y perejil, con yogur al limón.
 cuisine: turkish
 category: vegetables
+alsoFor: [lunch]
 vibes: [fresh]
 effort: medium
 servings: 4
-minutes: {active: 30, total: 45}
+minutes: {active: 35, total: 50}
 needs: []
+smallest: {servings: 2, because: dough}
 ingredients:
   - {item: zucchini, amount: 500 g, prep: grated}
   - {item: salt, amount: 3/4 tsp}
@@ -19,7 +21,7 @@ ingredients:
   - {item: egg, amount: 2}
   - {item: spring-onion, amount: 3, prep: thinly-sliced}
   - {item: dill, amount: 25 g, prep: chopped}
-  - {item: mint, amount: 25 g, prep: chopped}
+  - {item: mint, amount: 20 g, prep: chopped}
   - {item: parsley, amount: 25 g, prep: chopped}
   - {item: feta, amount: 80 g, prep: crumbled}
   - {item: flour, amount: 60 g}
@@ -36,15 +38,15 @@ steps:
     fr: Pendant ce temps, mélangez le yaourt avec la moitié du zeste et du jus de citron et la moitié de la menthe. Réservez au frais.
     es: Mientras, mezcla el yogur con la mitad de la ralladura y del zumo de limón y la mitad de la menta. Resérvalo en frío.
   - uses: [egg, spring-onion, dill, parsley, mint 1/2, feta, flour, baking-powder]
-    en: Beat the eggs and mix in the zucchini, spring onions, dill, parsley, remaining mint and feta. Fold in the flour and baking powder.
-    fr: Battez les œufs et ajoutez les courgettes, les oignons, l'aneth, le persil, le reste de la menthe et la feta. Incorporez la farine et la levure.
-    es: Bate los huevos y añade el calabacín, las cebolletas, el eneldo, el perejil, el resto de la menta y el queso. Incorpora la harina y la levadura.
+    en: Beat the eggs and mix in the zucchini, scallions, dill, parsley, remaining mint and feta. Fold in the flour and baking powder.
+    fr: Battez les œufs et ajoutez les courgettes, les oignons nouveaux, l'aneth, le persil, le reste de la menthe et la feta. Incorporez la farine et la levure.
+    es: Bate los huevos y añade el calabacín, las cebolletas finas, el eneldo, el perejil, el resto de la menta y el queso. Incorpora la harina y la levadura.
   - uses: [olive-oil]
-    timers: [{en: First side, fr: Première face, es: Primera cara}]
+    timers: [{en: 'Fritters, first side', fr: 'Galettes, première face', es: 'Tortitas, primera cara'}]
     en: Heat some of the olive oil in a large nonstick pan over medium heat. Add heaped spoonfuls, flatten them and cook for 3–4 minutes, until browned underneath.
-    fr: Chauffez un peu de l'huile à feu moyen dans une grande poêle antiadhésive. Déposez de grosses cuillerées, aplatissez-les et laissez dorer le dessous 3 à 4 minutes.
+    fr: Chauffez une partie de l'huile à feu moyen dans une grande poêle antiadhésive. Déposez de grosses cuillerées, aplatissez-les et laissez dorer le dessous 3 à 4 minutes.
     es: Calienta parte del aceite a fuego medio en una sartén grande antiadherente. Echa cucharadas colmadas, aplánalas y hazlas de 3 a 4 minutos, hasta que se doren por debajo.
-  - timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
+  - timers: [{en: 'Fritters, second side', fr: 'Galettes, seconde face', es: 'Tortitas, segunda cara'}]
     en: Flip and cook for 3 minutes, until firm in the center. Move to a rack and cook the rest, oiling the pan for each batch.
     fr: Retournez et cuisez 3 minutes, jusqu'à ce que le centre soit ferme. Posez-les sur une grille et continuez en huilant la poêle à chaque fournée.
     es: Dales la vuelta y cocina 3 minutos, hasta que el centro esté firme. Pásalas a una rejilla y haz el resto, con más aceite en cada tanda.
