@@ -6,16 +6,18 @@ description:
   es: Pollo deshilachado a la limeña, en una crema de ají amarillo, pan y pecanas.
 cuisine: peruvian
 category: poultry
+alsoFor: [lunch]
 vibes: [adventurous, comforting, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 60}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: chicken-breast, amount: 600 g}
   - {item: chicken-stock, amount: 600 ml}
   - {item: potato, amount: 700 g, prep: in-thick-slices}
-  - {item: egg, amount: 2}
+  - {item: egg, amount: 2, whole: true}
   - {item: bread-slice, amount: 4, prep: torn}
   - {item: evaporated-milk, amount: 240 ml}
   - {item: pecans, amount: 40 g}
@@ -35,7 +37,7 @@ steps:
   - uses: [potato, egg]
     timers: [{en: Potatoes and eggs, fr: Pommes de terre et œufs, es: Patatas y huevos}]
     en: Meanwhile, lower the potatoes and eggs into boiling salted water for 12 minutes, until the potatoes are tender and the eggs hard. Drain, then cool and peel the eggs.
-    fr: Pendant ce temps, plongez les pommes de terre et les œufs 12 minutes dans l'eau bouillante salée, pour qu'elles soient tendres et les œufs durs. Égouttez, puis refroidissez et écalez les œufs.
+    fr: Pendant ce temps, plongez les pommes de terre et les œufs 12 minutes dans l'eau bouillante salée, jusqu'à ce que les unes soient tendres et les autres durs. Égouttez, puis refroidissez et écalez les œufs.
     es: Mientras, cuece las patatas y los huevos 12 minutos en agua hirviendo con sal, hasta que las patatas estén tiernas y los huevos, duros. Escúrrelo todo; enfría los huevos y pélalos.
   - uses: [bread-slice, evaporated-milk, pecans]
     en: Soak the bread, without its crusts, in the evaporated milk. Blend with the pecans and half the poaching stock to a smooth cream.
@@ -44,10 +46,10 @@ steps:
   - uses: [vegetable-oil, red-onion, garlic-clove, aji-amarillo-paste]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}, {en: Ají, fr: Ají, es: Ají}]
     en: Soften the onion in the oil in a deep pan over medium heat for 7 minutes. Add the garlic and ají amarillo and fry for 4 minutes, until the oil separates.
-    fr: Dans une sauteuse, faites fondre l'oignon dans l'huile 7 minutes à feu moyen. Ajoutez l'ail et l'ají amarillo et faites revenir 4 minutes, jusqu'à ce que l'huile ressorte.
+    fr: Dans une sauteuse, faites fondre l'oignon dans l'huile 7 minutes à feu moyen. Ajoutez l'ail et l'ají amarillo et faites revenir 4 minutes, jusqu'à ce que l'huile se sépare.
     es: Pocha la cebolla en el aceite en una cazuela 7 minutos a fuego medio. Añade el ajo y el ají amarillo y sofríe 4 minutos, hasta que el aceite se separe.
   - uses: [salt, parmesan]
-    timers: [{en: Sauce, fr: Sauce, es: Crema}]
+    timers: [{en: Chicken in sauce, fr: Poulet en sauce, es: Pollo en salsa}]
     en: Add the bread cream, chicken and salt. Stir over low heat for 6 minutes, until thick and bubbling, then add the Parmesan. Loosen with more stock until it slides off the spoon.
     fr: Ajoutez la crème de pain, le poulet et le sel. Remuez 6 minutes à feu doux, jusqu'à épaississement, puis ajoutez le parmesan. Détendez avec du bouillon pour que la sauce glisse de la cuillère.
     es: Incorpora la crema de pan, el pollo y la sal. Remueve 6 minutos a fuego bajo, hasta que espese, y añade el parmesano. Aligera con más caldo hasta que resbale de la cuchara.

@@ -9,8 +9,10 @@ category: fish
 vibes: [light, fresh]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 65}
-needs: []
+minutes: {active: 20, total: 70}
+needs: [oven]
+smallest: {servings: 2, because: whole}
+pan: {kind: dish, cm: [28, 38]}
 ingredients:
   - {item: potato, amount: 600 g, prep: peeled-sliced}
   - {item: fennel-bulb, amount: 2, prep: thinly-sliced}
@@ -23,17 +25,17 @@ ingredients:
   - {item: garlic-clove, amount: 1, prep: finely-grated}
 steps:
   - uses: [potato, fennel-bulb, olive-oil 1/3, salt 1/2, white-wine]
-    en: Heat the oven to 200 °C (400 °F). In your largest roasting pan, toss the potatoes and fennel with a little of the oil and half the salt. Spread them thinly and pour in the wine.
-    fr: Préchauffez le four à 200 °C (400 °F). Dans un très grand plat, mélangez les pommes de terre et le fenouil avec un peu de l'huile et la moitié du sel. Étalez en couche mince et versez le vin.
-    es: Calienta el horno a 200 °C (400 °F). En una bandeja grande, mezcla las patatas y el hinojo con un poco del aceite y la mitad de la sal. Extiéndelos en una capa fina y riega con el vino.
+    en: Heat the oven to 200 °C (400 °F). In a {pan} roasting pan, toss the potatoes and fennel with a little of the oil and half the salt. Spread them thinly and pour in the wine.
+    fr: Préchauffez le four à 200 °C (400 °F). Dans un plat de {pan}, mélangez les pommes de terre et le fenouil avec une partie de l'huile et la moitié du sel. Étalez en couche mince et versez le vin.
+    es: Calienta el horno a 200 °C (400 °F). En una fuente de {pan}, mezcla las patatas y el hinojo con un poco del aceite y la mitad de la sal. Extiéndelos en una capa fina y riega con el vino.
   - timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Cover with foil and bake for 25 minutes, until a fork goes almost through the potatoes.
-    fr: Couvrez d'aluminium et enfournez 25 minutes, jusqu'à ce que les pommes de terre soient presque tendres.
+    fr: Couvrez de papier d'aluminium et enfournez 25 minutes, jusqu'à ce que les pommes de terre soient presque tendres.
     es: Tapa con papel de aluminio y hornea 25 minutos, hasta que las patatas estén casi tiernas.
   - uses: [sea-bream, olive-oil 1/3, salt 1/2, lemon 1/2]
-    en: Meanwhile, slash the bream to the bone on both sides. Rub inside and out with more oil and the remaining salt. Slice half the lemons and tuck the slices into the cuts and bellies.
-    fr: Pendant ce temps, entaillez les dorades jusqu'à l'arête sur les deux faces. Frottez-les dedans et dehors d'un peu d'huile et du reste du sel. Tranchez la moitié des citrons et glissez-les dans les entailles et le ventre.
-    es: Mientras, haz unos cortes hasta la espina en ambos lados de las doradas. Úntalas por dentro y por fuera con más aceite y la sal restante. Corta la mitad de los limones en rodajas y mételas en los cortes y la tripa.
+    en: Meanwhile, slash the scaled and gutted bream to the bone on both sides. Rub inside and out with more oil and the remaining salt. Slice half the lemons and tuck the slices into the cuts and bellies.
+    fr: Pendant ce temps, entaillez les dorades, écaillées et vidées, jusqu'à l'arête sur les deux faces. Frottez-les dedans et dehors d'un peu d'huile et du reste du sel. Tranchez la moitié des citrons et glissez-les dans les entailles et le ventre.
+    es: Mientras, haz unos cortes hasta la espina en ambos lados de las doradas, ya limpias y sin escamas. Úntalas por dentro y por fuera con más aceite y la sal restante. Corta la mitad de los limones en rodajas y mételas en los cortes y la tripa.
   - timers: [{en: Fish, fr: Poisson, es: Pescado}]
     en: Lay the fish on the vegetables and bake uncovered for 20–25 minutes, until the flesh is opaque and lifts cleanly from the backbone.
     fr: Couchez les poissons sur les légumes et enfournez 20 à 25 minutes à découvert, jusqu'à ce que la chair soit opaque et se détache de l'arête.

@@ -7,9 +7,9 @@ description:
 cuisine: korean
 category: meat
 vibes: [fresh, light]
-effort: easy
+effort: medium
 servings: 4
-minutes: {active: 25, total: 35}
+minutes: {active: 30, total: 40}
 needs: []
 ingredients:
   - {item: pear, amount: 1/2, prep: peeled-grated}
@@ -18,6 +18,7 @@ ingredients:
   - {item: brown-sugar, amount: 1 tbsp}
   - {item: sesame-oil, amount: 1 tbsp}
   - {item: sirloin, amount: 600 g, prep: thinly-sliced}
+  - {item: jasmine-rice, amount: 280 g, prep: rinsed}
   - {item: gochujang, amount: 2 tbsp}
   - {item: miso, amount: 1 tbsp}
   - {item: rice-vinegar, amount: 3 tbsp}
@@ -33,9 +34,14 @@ steps:
     en: Mix the pear, garlic, soy sauce, sugar and sesame oil, and work them into the steak with your hands. Leave for 15 minutes, until it has drunk most of the marinade.
     fr: Mélangez la poire, l'ail, la sauce soja, la cassonade et l'huile de sésame, puis massez-en le faux-filet. Laissez mariner 15 minutes, le temps qu'il absorbe presque tout.
     es: Mezcla la pera, el ajo, la salsa de soja, el azúcar y el aceite de sésamo y masajea con ello el lomo. Déjalo 15 minutos, hasta que absorba casi todo.
+  - uses: [jasmine-rice]
+    timers: [{en: Rice, fr: Riz, es: Arroz}]
+    en: Meanwhile, boil the rice in plenty of water for 10–12 minutes, until tender, then drain and cover it.
+    fr: Pendant ce temps, faites cuire le riz 10 à 12 minutes dans un grand volume d'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le.
+    es: Mientras, cuece el arroz de 10 a 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo.
   - uses: [gochujang, miso, rice-vinegar 1/3]
     en: For the dipping paste, stir the gochujang and miso smooth with a little of the vinegar.
-    fr: Pour le condiment, lissez le gochujang et le miso avec un peu du vinaigre.
+    fr: Pour le condiment, délayez le gochujang et le miso avec une partie du vinaigre.
     es: Para la salsa, deslíe el gochujang y el miso con un poco del vinagre.
   - uses: [cucumber, radish, rice-vinegar 2/3]
     en: Toss the cucumber and radishes in the remaining vinegar and keep them cold.
@@ -44,9 +50,9 @@ steps:
   - uses: [vegetable-oil]
     timers: [{en: Beef, fr: Bœuf, es: Ternera}]
     en: Heat a film of the vegetable oil in a 30 cm (12-inch) frying pan until smoking. Sear the beef in uncrowded batches for 2–3 minutes, turning once, until the edges caramelize. Wipe the pan between batches.
-    fr: Faites fumer un voile d'huile neutre dans une poêle de 30 cm (12 po). Saisissez le bœuf par petites fournées 2 à 3 minutes, en le retournant, jusqu'à ce qu'il caramélise. Essuyez la poêle entre les fournées.
-    es: Calienta un velo de aceite de girasol en una sartén de 30 cm (12 pulgadas) hasta que humee. Marca la carne en tandas pequeñas de 2 a 3 minutos, hasta que se caramelice por ambos lados. Limpia la sartén entre tandas.
+    fr: Faites chauffer un filet d'huile neutre à feu vif dans une poêle de 30 cm (12 po). Saisissez le bœuf par petites fournées 2 à 3 minutes, en le retournant une fois, jusqu'à ce qu'il caramélise. Essuyez la poêle entre les fournées.
+    es: Calienta un hilo de aceite de girasol en una sartén de 30 cm (12 pulgadas) hasta que humee. Marca la carne en tandas pequeñas de 2 a 3 minutos, hasta que se caramelice por ambos lados. Limpia la sartén entre tandas.
   - uses: [spring-onion, sesame-seeds, lettuce-leaf]
-    en: Shower the beef with spring onions and sesame seeds. At the table, fill each lettuce leaf with meat, vegetables and a dab of paste, and fold it shut.
-    fr: Parsemez la viande d'oignons nouveaux et de sésame. À table, garnissez chaque feuille de laitue de bœuf, de légumes et d'une pointe de condiment, puis repliez.
-    es: Cubre la carne con la cebolleta y el sésamo. En la mesa, rellena cada hoja de lechuga con ternera, verduras y un toque de salsa, y ciérrala.
+    en: Shower the beef with scallions and sesame seeds. At the table, fill each lettuce leaf with rice, meat, vegetables and a dab of paste, and fold it shut.
+    fr: Parsemez la viande d'oignons nouveaux et de sésame. À table, garnissez chaque feuille de laitue de riz, de bœuf, de légumes et d'une pointe de condiment, puis repliez.
+    es: Cubre la carne con la cebolleta fina y el sésamo. En la mesa, rellena cada hoja de lechuga con arroz, ternera, verduras y un toque de salsa, y ciérrala.

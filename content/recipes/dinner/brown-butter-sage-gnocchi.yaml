@@ -9,8 +9,9 @@ category: pasta
 vibes: [indulgent, comforting]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 20}
+minutes: {active: 20, total: 25}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: hazelnuts, amount: 50 g, prep: cracked}
   - {item: butter, amount: 100 g}
@@ -23,24 +24,24 @@ ingredients:
 steps:
   - uses: [hazelnuts]
     timers: [{en: Hazelnuts, fr: Noisettes, es: Avellanas}]
-    en: While a large pot of water comes to a boil, toast the hazelnuts in a dry 30 cm (12-inch) frying pan over medium heat for 3 minutes, until fragrant. Set them aside.
-    fr: Pendant que chauffe une grande casserole d'eau, torréfiez les noisettes à sec dans une poêle de 30 cm (12 po), 3 minutes à feu moyen, jusqu'à ce qu'elles embaument. Réservez-les.
-    es: Mientras se calienta una olla grande de agua, tuesta las avellanas en una sartén de 30 cm (12 pulgadas) sin grasa, 3 minutos a fuego medio, hasta que huelan. Resérvalas.
+    en: While a large pot of water comes to a boil, toast the hazelnuts in a dry {pan} frying pan over medium heat for 3 minutes, until fragrant. Set them aside.
+    fr: Pendant que chauffe une grande casserole d'eau, torréfiez les noisettes à sec dans une poêle de {pan}, 3 minutes à feu moyen, jusqu'à ce qu'elles embaument. Réservez-les.
+    es: Mientras se calienta una olla grande de agua, tuesta las avellanas en una sartén de {pan} sin grasa, 3 minutos a fuego medio, hasta que suelten su aroma. Resérvalas.
   - uses: [butter, sage-leaf]
     timers: [{en: Brown butter, fr: Beurre noisette, es: Mantequilla}]
     en: Melt the butter in the same pan, add the sage and swirl for 3–4 minutes, until the foam subsides and brown flecks appear. Lift the crisp leaves onto paper towel and pour most of the butter into a bowl.
-    fr: Faites fondre le beurre dans la poêle, ajoutez la sauge et laissez mousser 3 à 4 minutes, jusqu'à la couleur noisette. Égouttez les feuilles sur du papier absorbant et versez presque tout le beurre dans un bol.
+    fr: Faites fondre le beurre dans la poêle, ajoutez la sauge et laissez mousser 3 à 4 minutes, jusqu'à ce qu'il prenne une couleur noisette. Égouttez les feuilles sur du papier absorbant et versez presque tout le beurre dans un bol.
     es: Derrite la mantequilla en la sartén, añade la salvia y deja que espume de 3 a 4 minutos, hasta que salgan motas tostadas. Saca las hojas a un papel de cocina y pasa casi toda la mantequilla a un cuenco.
   - uses: [salt, gnocchi]
     timers: [{en: Gnocchi, fr: Gnocchis, es: Ñoquis}]
     en: Add the salt to the boiling water and poach the gnocchi for 2 minutes, until they bob to the surface. Drain them well, keeping a ladle of the water.
     fr: Ajoutez le sel à l'eau bouillante et pochez les gnocchis 2 minutes, jusqu'à ce qu'ils remontent. Égouttez-les bien en gardant une louche d'eau.
-    es: Echa la sal al agua hirviendo y cuece los ñoquis 2 minutos, hasta que floten. Escúrrelos bien y guarda un cazo del agua.
-  - timers: [{en: Browning, fr: Coloration, es: Dorado}]
+    es: Echa la sal al agua hirviendo y cuece los ñoquis 2 minutos, hasta que floten. Escúrrelos bien y guarda un cucharón del agua.
+  - timers: [{en: Browning gnocchi, fr: Gnocchis à dorer, es: Dorar ñoquis}]
     en: Fry the gnocchi in the buttery pan over medium-high heat for 4 minutes, turning only once, until golden in patches.
     fr: Faites rissoler les gnocchis dans la poêle beurrée 4 minutes à feu assez vif, en ne les retournant qu'une fois, jusqu'à ce qu'ils soient dorés par endroits.
-    es: Saltea los ñoquis en la sartén 4 minutos a fuego medio-alto, dándoles una sola vuelta, hasta que se doren a trozos.
+    es: Saltea los ñoquis en la sartén 4 minutos a fuego medio-alto, dándoles una sola vuelta, hasta que se doren por zonas.
   - uses: [lemon-juice, black-pepper, vegetarian-hard-cheese]
     en: Off the heat, add the brown butter, lemon juice and a splash of the cooking water and shake until glossy. Finish with pepper, the cheese, hazelnuts and sage.
     fr: Hors du feu, ajoutez le beurre noisette, le jus de citron et un trait d'eau de cuisson, puis secouez pour lier. Terminez par le poivre, le fromage, les noisettes et la sauge.
-    es: Fuera del fuego, añade la mantequilla tostada, el zumo de limón y un chorrito del agua, y menea hasta que brille. Termina con pimienta, el queso, las avellanas y la salvia.
+    es: Fuera del fuego, añade la mantequilla tostada, el zumo de limón y un chorrito del agua de cocción, y menea hasta que brille. Termina con pimienta, el queso, las avellanas y la salvia.

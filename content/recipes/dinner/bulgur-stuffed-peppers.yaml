@@ -6,13 +6,14 @@ description:
   es: Pimientos asados y colmados de bulgur con limón, menta y eneldo.
 cuisine: turkish
 category: vegetables
+alsoFor: [lunch]
 vibes: [light, fresh]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 55}
-needs: []
+needs: [oven]
 ingredients:
-  - {item: red-bell-pepper, amount: 4, prep: halved}
+  - {item: red-bell-pepper, amount: 4, prep: halved, whole: true}
   - {item: olive-oil, amount: 3 tbsp}
   - {item: salt, amount: 1 1/2 tsp}
   - {item: onion, amount: 1, prep: finely-chopped}

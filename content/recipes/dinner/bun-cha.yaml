@@ -6,11 +6,13 @@ description:
   es: Cerdo tostado al caramelo en un caldo agridulce, con fideos fríos y muchas hierbas.
 cuisine: vietnamese
 category: noodles
+alsoFor: [lunch]
 vibes: [fresh, adventurous]
 effort: project
 servings: 4
 minutes: {active: 60, total: 115}
-needs: []
+needs: [oven]
+smallest: {servings: 2, because: frying}
 ingredients:
   - {item: sugar, amount: 8 tbsp}
   - {item: water, amount: 480 ml}
@@ -33,18 +35,18 @@ steps:
   - uses: [sugar 1/4, water 1/8]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
     en: Melt a small share of the sugar in a little pan over medium heat for 4–5 minutes, until as dark as coffee. Off the heat, standing well back, add a splash of the water and swirl to dissolve. Let it cool.
-    fr: Faites fondre une petite part du sucre 4 à 5 minutes à feu moyen, jusqu'à la couleur du café. Hors du feu, en vous écartant, décuisez avec un peu de l'eau et remuez pour dissoudre. Laissez refroidir.
+    fr: Faites fondre une petite partie du sucre 4 à 5 minutes à feu moyen, jusqu'à obtenir un caramel couleur café. Hors du feu, en vous écartant, décuisez avec un peu d'eau et remuez pour dissoudre. Laissez refroidir.
     es: Funde una parte pequeña del azúcar en un cazo de 4 a 5 minutos a fuego medio, hasta que esté oscuro como el café. Fuera del fuego y apartándote, añade un poco del agua y mueve hasta disolverlo. Deja enfriar.
   - uses: [fish-sauce 1/3, shallot, garlic-clove 2/3, black-pepper, ground-pork, pork-belly]
     timers: [{en: Marinade, fr: Marinade, es: Marinado}]
     en: Mix the caramel with the smaller share of the fish sauce, the shallots, most of the garlic and the pepper. Knead half into the ground pork and toss the belly in the rest. Chill for 1 hour, until firm and stained brown.
-    fr: Mélangez le caramel avec la plus petite part de sauce nuoc-mâm, les échalotes, presque tout l'ail et le poivre. Malaxez-en la moitié avec le porc haché et enrobez la poitrine du reste. Laissez raffermir 1 heure au frais.
-    es: Mezcla el caramelo con la parte menor de la salsa de pescado, las chalotas, casi todo el ajo y la pimienta. Amasa la mitad con la carne picada y adoba la panceta con el resto. Enfría 1 hora, hasta que tomen color.
+    fr: Mélangez le caramel avec une petite partie de la sauce nuoc-mâm, les échalotes, presque tout l'ail et le poivre. Malaxez-en la moitié avec le porc haché et enrobez la poitrine du reste. Laissez raffermir 1 heure au frais.
+    es: Mezcla el caramelo con una parte pequeña de la salsa de pescado, las chalotas, casi todo el ajo y la pimienta. Amasa la mitad con la carne picada y adoba la panceta con el resto. Deja 1 hora en la nevera, hasta que tomen color.
   - uses: [carrot, radish, rice-vinegar, sugar 1/4]
     timers: [{en: Pickles, fr: Légumes marinés, es: Encurtido}]
     en: Meanwhile, toss the carrots and radishes with the vinegar and another small share of the sugar. Leave for 30 minutes, until bendy but still crunchy.
-    fr: Pendant ce temps, mélangez les carottes et les radis avec le vinaigre et une autre petite part du sucre. Laissez 30 minutes, pour qu'ils soient souples mais croquants.
-    es: Mientras, mezcla las zanahorias y los rabanitos con el vinagre y otra parte pequeña del azúcar. Déjalos 30 minutos, hasta que se doblen pero sigan crujientes.
+    fr: Pendant ce temps, mélangez les carottes et les radis avec le vinaigre et une autre partie du sucre. Laissez 30 minutes, pour qu'ils soient souples mais croquants.
+    es: Mientras, mezcla las zanahorias y los rabanitos con el vinagre y otra parte del azúcar. Déjalos 30 minutos, hasta que estén flexibles pero sigan crujientes.
   - uses: [rice-vermicelli]
     timers: [{en: Vermicelli, fr: Vermicelles, es: Fideos}]
     en: Cook the vermicelli in boiling water for 3–4 minutes, until soft. Rinse cold, drain and twist into small nests on a platter.
@@ -52,12 +54,12 @@ steps:
     es: Cuece los fideos de 3 a 4 minutos en agua hirviendo, hasta que estén blandos. Refréscalos, escúrrelos y forma nidos pequeños en una fuente.
   - uses: [water 7/8, sugar 1/2, fish-sauce 2/3, lime-juice, garlic-clove 1/3, red-chili]
     en: Warm the remaining water, sugar and fish sauce until the sugar dissolves. Off the heat, add the lime juice, the rest of the garlic and the chilies. It should be mild enough to sip.
-    fr: Faites tiédir le reste de l'eau, du sucre et de la sauce nuoc-mâm, jusqu'à dissolution. Hors du feu, ajoutez le jus de citron vert, le reste d'ail et les piments. On doit pouvoir le boire à la cuillère.
+    fr: Faites tiédir le reste de l'eau, du sucre et de la sauce nuoc-mâm, jusqu'à dissolution. Hors du feu, ajoutez le jus de citron vert, le reste d'ail et les piments. Le bouillon doit pouvoir se boire à la cuillère.
     es: Templa el resto del agua, el azúcar y la salsa de pescado hasta que el azúcar se disuelva. Fuera del fuego, añade el zumo de lima, el ajo restante y las guindillas. Debe poder tomarse a cucharadas.
   - timers: [{en: Pork, fr: Porc, es: Cerdo}]
     en: Heat a grill or the broiler to high. Flatten walnut-sized balls of the ground pork into patties. Grill them and the belly for 8–10 minutes, turning halfway, until charred at the edges and at 71 °C (160 °F).
-    fr: Chauffez fortement le barbecue ou le gril du four. Aplatissez en palets des boulettes de porc grosses comme une noix. Grillez-les avec la poitrine 8 à 10 minutes en les retournant, jusqu'à ce que les bords brunissent et que le cœur soit à 71 °C (160 °F).
-    es: Calienta al máximo la parrilla o el grill. Aplasta bolas de carne picada del tamaño de una nuez. Ásalas con la panceta de 8 a 10 minutos, dándoles la vuelta, hasta que los bordes se tuesten y alcancen 71 °C (160 °F).
+    fr: Chauffez fortement le barbecue ou le gril du four. Aplatissez en palets des boulettes de porc grosses comme une noix. Grillez-les avec la poitrine 8 à 10 minutes en retournant à mi-cuisson, jusqu'à ce que les bords brunissent et que le cœur soit à 71 °C (160 °F).
+    es: Calienta al máximo la parrilla o el grill. Aplasta bolas de carne picada del tamaño de una nuez. Ásalas con la panceta de 8 a 10 minutos, dándoles la vuelta a media cocción, hasta que los bordes se tuesten y alcancen 71 °C (160 °F).
   - uses: [lettuce-leaf, mint, cilantro]
     en: Put the hot pork and drained pickles in bowls and pour the warm broth over. Heap the lettuce, mint and cilantro by the noodles, and dunk a little of each into the bowl as you eat.
     fr: Répartissez le porc chaud et les légumes égouttés dans des bols et couvrez de bouillon tiède. Présentez la laitue, la menthe et la coriandre avec les vermicelles, à tremper bouchée après bouchée.

@@ -10,7 +10,8 @@ vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 65}
-needs: []
+needs: [oven, blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: chicken-thigh, amount: 700 g, prep: in-chunks}
   - {item: greek-yogurt, amount: 100 g}
@@ -43,7 +44,7 @@ steps:
     en: Fry the remaining garam masala, garlic and ginger with the paprika and cayenne until fragrant. Add the passata, sugar and remaining salt. Simmer, half covered, over low heat for 15 minutes, until thick, then blend smooth.
     fr: Faites-y revenir le reste du garam masala, de l'ail et du gingembre avec le paprika et le piment. Ajoutez le coulis, le sucre et le reste du sel. Laissez épaissir 15 minutes à feu doux, à demi couvert, puis mixez.
     es: Rehoga el resto del garam masala, del ajo y del jengibre con el pimentón y la cayena. Añade el tomate, el azúcar y la sal restante. Cuece medio tapado 15 minutos a fuego bajo, hasta que espese, y tritura.
-  - timers: [{en: Broil, fr: Gril, es: Grill}]
+  - timers: [{en: Broiled chicken, fr: Poulet au gril, es: Pollo al grill}]
     en: Heat the broiler to high. Spread the chicken on a foil-lined sheet and broil close to the heat for 10 minutes, turning once, until charred at the edges.
     fr: Allumez le gril du four au maximum. Étalez le poulet sur une plaque couverte d'aluminium et grillez-le 10 minutes tout en haut, en le retournant une fois, jusqu'à ce que les bords noircissent un peu.
     es: Enciende el grill del horno al máximo. Extiende el pollo en una bandeja con papel de aluminio y ásalo arriba del todo 10 minutos, girándolo una vez, hasta que se tuesten los bordes.
@@ -53,10 +54,10 @@ steps:
     fr: Pendant ce temps, cuisez le riz 10 minutes dans beaucoup d'eau salée, jusqu'à ce qu'il soit tendre. Égouttez et couvrez.
     es: Mientras, hierve el arroz 10 minutos en abundante agua con sal, hasta que esté tierno. Escúrrelo y tápalo.
   - uses: [heavy-cream]
-    timers: [{en: Chicken, fr: Poulet, es: Pollo}]
+    timers: [{en: Chicken in sauce, fr: Poulet en sauce, es: Pollo en salsa}]
     en: Add the cream and the chicken with its juices to the sauce. Simmer gently for 6 minutes, until the thickest piece reaches 74 °C (165 °F).
     fr: Ajoutez à la sauce la crème et le poulet avec son jus. Laissez frémir 6 minutes, jusqu'à ce que le plus gros morceau atteigne 74 °C (165 °F).
-    es: Añade a la salsa la nata y el pollo con su jugo. Cuece suave 6 minutos, hasta que el trozo más grueso alcance 74 °C (165 °F).
+    es: Añade a la salsa la nata y el pollo con su jugo. Cuece a fuego suave 6 minutos, hasta que el trozo más grueso alcance 74 °C (165 °F).
   - uses: [butter 1/2, cilantro]
     en: Off the heat, swirl in the rest of the butter until glossy. Scatter with cilantro and serve with the rice.
     fr: Hors du feu, incorporez le reste du beurre pour faire briller la sauce. Parsemez de coriandre et servez avec le riz.

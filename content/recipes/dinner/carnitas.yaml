@@ -6,11 +6,13 @@ description:
   es: Cerdo confitado en manteca y naranja hasta deshacerse, y dorado al final para los tacos.
 cuisine: mexican
 category: tortillas
+alsoFor: [lunch]
 vibes: [indulgent, comforting]
 effort: project
 servings: 6
 minutes: {active: 35, total: 230}
-needs: []
+needs: [oven]
+smallest: {servings: 4, because: simmer}
 ingredients:
   - {item: pork-shoulder, amount: 1.6 kg, prep: in-chunks}
   - {item: salt, amount: 3 tsp}
@@ -44,11 +46,11 @@ steps:
     es: Pica fina la cebolla restante y enjuágala. Mézclala con el cilantro, los jalapeños, algo de lima exprimida y el resto de la sal.
   - en: Lift the pork onto a rimmed baking sheet and pull it into rough pieces. Strain the liquid, let the fat rise, and moisten the meat with some of the juices and a few spoonfuls of fat.
     fr: Déposez le porc sur une plaque à rebords et effilochez-le grossièrement. Filtrez le liquide, laissez remonter le gras, puis arrosez la viande d'un peu de jus et de quelques cuillerées de graisse.
-    es: Pasa el cerdo a una bandeja y deshébralo en trozos. Cuela el líquido, deja que suba la grasa y riega la carne con algo de jugo y un poco de esa grasa.
-  - timers: [{en: Crisping, fr: Gril, es: Dorado}]
+    es: Pasa el cerdo a una bandeja y deshébralo en trozos. Cuela el líquido, deja que suba la grasa y riega la carne con parte del jugo y un poco de esa grasa.
+  - timers: [{en: Crisping pork, fr: Porc à griller, es: Dorar las carnitas}]
     en: Broil on high for 8–10 minutes, tossing halfway, until the tips are dark and crunchy.
     fr: Passez sous le gril bien chaud 8 à 10 minutes, en remuant à mi-cuisson, jusqu'à ce que les pointes croustillent.
-    es: Dórala bajo el grill, al máximo, de 8 a 10 minutos, removiendo a la mitad, hasta que las puntas estén tostadas y crujientes.
+    es: Dórala bajo el grill, al máximo, de 8 a 10 minutos, removiendo a media cocción, hasta que las puntas estén tostadas y crujientes.
   - uses: [corn-tortilla, lime 2/3]
     en: Soften the tortillas in a hot dry pan and fill with pork and the onion relish. Cut the remaining limes into wedges for the table.
     fr: Assouplissez les tortillas dans une poêle sèche bien chaude et garnissez-les de porc et de condiment à l'oignon. Servez avec les citrons verts restants, en quartiers.

@@ -6,10 +6,11 @@ description:
   es: Garbanzos en una salsa espesa de cebolla dorada, tomate y especias cálidas.
 cuisine: indian
 category: curry
+alsoFor: [lunch]
 vibes: [cozy, comforting]
-effort: easy
+effort: medium
 servings: 4
-minutes: {active: 20, total: 35}
+minutes: {active: 25, total: 40}
 needs: []
 ingredients:
   - {item: vegetable-oil, amount: 3 tbsp}
@@ -26,7 +27,7 @@ ingredients:
   - {item: water, amount: 300 ml}
   - {item: garam-masala, amount: 2 tsp}
   - {item: lemon-juice, amount: 2 tbsp}
-  - {item: pita, amount: 4}
+  - {item: pita, amount: 4, whole: true}
 steps:
   - uses: [vegetable-oil, cumin-seeds, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
@@ -41,13 +42,13 @@ steps:
   - uses: [canned-tomatoes, salt]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomate}]
     en: Cook the tomatoes and salt in the pot for 5 minutes, crushing them, until you have a paste with oil showing at its edge.
-    fr: Faites réduire les tomates avec le sel 5 minutes en les écrasant, jusqu'à obtenir une pâte où l'huile perle sur les bords.
+    fr: Faites réduire les tomates avec le sel 5 minutes en les écrasant, jusqu'à obtenir une pâte et voir l'huile perler sur les bords.
     es: Sofríe el tomate con la sal 5 minutos, aplastándolo, hasta tener una pasta con el aceite asomando por los bordes.
   - uses: [chickpeas, water]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
     en: Add the chickpeas and water and simmer over medium-low heat for 10 minutes, until the gravy is thick. Mash a ladleful against the side of the pot.
     fr: Versez les pois chiches et l'eau et laissez mijoter 10 minutes à feu assez doux, jusqu'à ce que la sauce épaississe. Écrasez-en une louche contre la paroi.
-    es: Incorpora los garbanzos y el agua y cuece 10 minutos a fuego medio-bajo, hasta que la salsa espese. Chafa unos cuantos contra la pared de la cazuela.
+    es: Incorpora los garbanzos y el agua y cuece 10 minutos a fuego medio-bajo, hasta que la salsa espese. Aplasta unos cuantos contra la pared de la cazuela.
   - uses: [garam-masala, lemon-juice, pita]
     en: Stir in the garam masala and lemon juice. Warm the pitas in a dry pan and use them for scooping.
     fr: Incorporez le garam masala et le jus de citron. Tiédissez les pains pita dans une poêle sèche et servez-les pour saucer.

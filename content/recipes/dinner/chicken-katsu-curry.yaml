@@ -9,8 +9,9 @@ category: curry
 vibes: [indulgent, comforting]
 effort: medium
 servings: 4
-minutes: {active: 50, total: 60}
-needs: []
+minutes: {active: 50, total: 65}
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: butter, amount: 40 g}
   - {item: onion, amount: 1, prep: chopped}
@@ -36,7 +37,7 @@ steps:
   - uses: [curry-powder, flour 1/3, chicken-stock, apple, soy-sauce]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the curry powder and a little of the flour until fragrant, then the stock, gradually. Add the apple and soy sauce and simmer over low heat for 15 minutes, until thick. Blend smooth and keep warm.
-    fr: Faites-y revenir le curry et un peu de la farine, puis délayez avec le bouillon. Ajoutez la pomme et la sauce soja et laissez épaissir 15 minutes à feu doux. Mixez et gardez au chaud.
+    fr: Faites-y revenir le curry et une partie de la farine, puis délayez avec le bouillon. Ajoutez la pomme et la sauce soja et laissez épaissir 15 minutes à feu doux. Mixez et gardez au chaud.
     es: Rehoga el curry y un poco de la harina, y añade el caldo poco a poco. Incorpora la manzana y la salsa de soja y cuece 15 minutos a fuego bajo, hasta que espese. Tritura y mantén caliente.
   - uses: [short-grain-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
@@ -45,12 +46,12 @@ steps:
     es: Mientras, lleva a ebullición el arroz con el agua. Tapa, cuece 15 minutos al mínimo, hasta que la absorba, y apártalo sin destapar.
   - uses: [chicken-breast, salt, flour 2/3, egg, panko]
     en: Slice the chicken through its thickness into cutlets no thicker than a finger, and season with the salt. Coat in the remaining flour, then the egg, then the panko, pressing it on firmly.
-    fr: Tranchez le poulet dans l'épaisseur en escalopes épaisses d'un doigt au plus et assaisonnez-les avec le sel. Passez-les dans le reste de la farine, dans l'œuf, puis dans le panko en appuyant bien.
+    fr: Tranchez le poulet en escalopes d'un doigt d'épaisseur au plus et assaisonnez-les avec le sel. Passez-les dans le reste de la farine, dans l'œuf, puis dans le panko en appuyant bien.
     es: Corta el pollo en filetes de un dedo de grosor como mucho y sazónalos con la sal. Pásalos por la harina restante, el huevo y el panko, apretando bien.
   - uses: [vegetable-oil]
-    timers: [{en: First side, fr: Première face, es: Primera cara}, {en: Second side, fr: Seconde face, es: Segunda cara}]
+    timers: [{en: 'Cutlets, first side', fr: 'Escalopes, première face', es: 'Filetes, primera cara'}, {en: 'Cutlets, second side', fr: 'Escalopes, seconde face', es: 'Filetes, segunda cara'}]
     en: Heat a finger's depth of oil in a deep pan to 175 °C (350 °F). In batches, fry for 3 minutes, turn and fry for 3 minutes more, until deep gold and 74 °C (165 °F) inside. Drain on a rack.
-    fr: Chauffez un doigt d'huile à 175 °C (350 °F) dans une sauteuse. Par fournées, faites frire 3 minutes, retournez et comptez encore 3 minutes, jusqu'à une panure dorée et 74 °C (165 °F) à cœur. Égouttez sur une grille.
+    fr: Chauffez un doigt d'huile à 175 °C (350 °F) dans une sauteuse. Par fournées, faites frire 3 minutes, retournez et comptez encore 3 minutes, jusqu'à ce que la panure soit dorée et le cœur à 74 °C (165 °F). Égouttez sur une grille.
     es: Calienta un dedo de aceite a 175 °C (350 °F) en una sartén honda. Fríe por tandas 3 minutos, da la vuelta y deja otros 3 minutos, hasta que estén dorados y a 74 °C (165 °F) por dentro. Escurre en una rejilla.
   - en: Cut the cutlets into strips and lean them on the rice. Pour the curry beside them, so that the crust stays crisp.
     fr: Tranchez les escalopes et posez-les contre le riz. Versez la sauce à côté, pour que la panure reste croustillante.

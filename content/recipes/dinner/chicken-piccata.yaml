@@ -9,7 +9,7 @@ category: poultry
 vibes: [fresh, indulgent]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 needs: []
 ingredients:
   - {item: chicken-breast, amount: 650 g}
@@ -24,16 +24,17 @@ ingredients:
   - {item: butter, amount: 60 g, prep: cold-cubed}
   - {item: parsley, amount: 4 tbsp, prep: chopped}
   - {item: arugula, amount: 120 g}
+  - {item: country-bread, amount: to serve}
 steps:
   - uses: [chicken-breast, salt, black-pepper, flour]
     en: Slice the chicken through its thickness into cutlets and pound them between sheets of parchment until pencil-thin. Season with the salt and pepper and dust with the flour.
     fr: Tranchez le poulet dans l'épaisseur et aplatissez les escalopes entre des feuilles de papier cuisson, à l'épaisseur d'un crayon. Assaisonnez de sel et de poivre et passez-les dans la farine.
-    es: Abre el pollo en filetes y aplánalos entre papeles de horno hasta el grosor de un lápiz. Sazónalos con la sal y pimienta y pásalos por la harina.
+    es: Abre el pollo en filetes y aplánalos entre hojas de papel de horno hasta dejarlos del grosor de un lápiz. Salpimiéntalos y pásalos por la harina.
   - uses: [olive-oil]
-    timers: [{en: First side, fr: Première face, es: Primera cara}, {en: Second side, fr: Seconde face, es: Segunda cara}]
+    timers: [{en: 'Cutlets, first side', fr: 'Escalopes, première face', es: 'Filetes, primera cara'}, {en: 'Cutlets, second side', fr: 'Escalopes, seconde face', es: 'Filetes, segunda cara'}]
     en: Heat the oil in a 30 cm (12-inch) frying pan over medium-high heat. Working in batches, brown the cutlets for 3 minutes, then turn and give them 2 minutes, to reach 74 °C (165 °F). Set aside.
-    fr: Chauffez l'huile à feu assez vif dans une poêle de 30 cm (12 po). Par fournées, dorez les escalopes 3 minutes, puis 2 minutes sur l'autre face, jusqu'à 74 °C (165 °F). Réservez.
-    es: Calienta el aceite a fuego medio-alto en una sartén de 30 cm (12 pulgadas). Dora los filetes por tandas 3 minutos, y 2 minutos por el otro lado, hasta 74 °C (165 °F). Resérvalos.
+    fr: Chauffez l'huile à feu assez vif dans une poêle de 30 cm (12 po). Par fournées, dorez les escalopes 3 minutes, puis 2 minutes sur l'autre face, jusqu'à 74 °C (165 °F) à cœur. Réservez.
+    es: Calienta el aceite a fuego medio-alto en una sartén de 30 cm (12 pulgadas). Dora los filetes por tandas 3 minutos, y 2 minutos por el otro lado, hasta que alcancen 74 °C (165 °F). Resérvalos.
   - uses: [white-wine, chicken-stock, capers]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Drain off the oil, pour in the wine and loosen the browned bits. Add the stock and capers and boil for 4 minutes, until reduced by half.
@@ -43,7 +44,7 @@ steps:
     en: On the lowest heat, add the lemon juice and swirl in the cold butter piece by piece, until the sauce turns opaque. Turn the cutlets in it to warm them.
     fr: À feu minimum, ajoutez le jus de citron et montez la sauce avec le beurre froid, morceau par morceau. Retournez-y les escalopes pour les réchauffer.
     es: Con el fuego al mínimo, añade el zumo de limón y liga la salsa con la mantequilla fría, dado a dado. Calienta en ella los filetes.
-  - uses: [parsley, arugula]
-    en: Add the parsley and serve on the arugula, letting the sauce dress the leaves.
-    fr: Ajoutez le persil et servez sur la roquette ; la sauce tient lieu de vinaigrette.
-    es: Echa el perejil y sirve sobre la rúcula, que se aliña con la propia salsa.
+  - uses: [parsley, arugula, country-bread]
+    en: Add the parsley and lay the cutlets on the arugula, letting the sauce dress the leaves. Serve with bread.
+    fr: Ajoutez le persil et servez sur la roquette ; la sauce tient lieu de vinaigrette. Accompagnez de pain.
+    es: Echa el perejil y sirve sobre la rúcula, que se aliña con la propia salsa. Acompaña con pan.

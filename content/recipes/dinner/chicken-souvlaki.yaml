@@ -6,6 +6,7 @@ description:
   es: Brochetas al limón y orégano, con salsa fría de yogur y pepino y tomate maduro.
 cuisine: greek
 category: poultry
+alsoFor: [lunch]
 vibes: [fresh, light]
 effort: medium
 servings: 4
@@ -24,7 +25,7 @@ ingredients:
   - {item: tomato, amount: 4, prep: in-wedges}
   - {item: red-onion, amount: 1/2, prep: thin-half-moons}
   - {item: red-wine-vinegar, amount: 2 tsp}
-  - {item: pita, amount: 4}
+  - {item: pita, amount: 4, whole: true}
 steps:
   - uses: [chicken-breast, lemon, dried-oregano, olive-oil 2/3, garlic-clove 2/3, salt 2/3]
     timers: [{en: Marinade, fr: Marinade, es: Marinada}]

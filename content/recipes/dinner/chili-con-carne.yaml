@@ -6,11 +6,13 @@ description:
   es: Ternera y alubias rojas en un guiso oscuro y ahumado, con chipotle y comino.
 cuisine: american
 category: stew
+alsoFor: [lunch]
 vibes: [cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 70}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: ground-beef, amount: 500 g}
@@ -33,7 +35,7 @@ steps:
   - uses: [vegetable-oil, ground-beef]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
     en: Heat the oil in a heavy pot over high heat. Press in the beef and let it form a crust before breaking it up; cook for 7 minutes, until well browned.
-    fr: Chauffez l'huile à feu vif dans une cocotte. Étalez-y le bœuf, laissez-le croûter avant de l'émietter et faites-le bien dorer pendant 7 minutes.
+    fr: Chauffez l'huile à feu vif dans une cocotte. Étalez-y le bœuf, laissez une croûte se former avant de l'émietter et faites-le bien dorer pendant 7 minutes.
     es: Calienta el aceite a fuego fuerte en una cazuela. Extiende la carne, deja que haga costra antes de desmenuzarla y cocínala 7 minutos, hasta que esté bien dorada.
   - uses: [onion, red-bell-pepper]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
@@ -46,10 +48,10 @@ steps:
     fr: Ajoutez l'ail, le cumin, le paprika, l'origan et le chipotle, et remuez 1 minute, jusqu'à ce que le gras rougisse.
     es: Echa el ajo, el comino, el pimentón, el orégano y el chipotle, y remueve 1 minuto, hasta que la grasa se tiña de rojo.
   - uses: [canned-tomatoes, beef-stock, cocoa, salt]
-    timers: [{en: Simmer, fr: Mijotage, es: Guiso}]
-    en: Add the tomatoes, stock, cocoa and salt, scraping the bottom. Simmer, half covered, over low heat for 30 minutes, until dark and the beef is tender, well past 71 °C (160 °F).
-    fr: Ajoutez les tomates, le bouillon, le cacao et le sel en grattant le fond. Laissez mijoter 30 minutes à feu doux, à demi couvert, jusqu'à ce que la sauce fonce et que la viande soit tendre, bien au-delà de 71 °C (160 °F).
-    es: Incorpora el tomate, el caldo, el cacao y la sal, raspando el fondo. Cuece medio tapado 30 minutos a fuego bajo, hasta que oscurezca y la carne esté tierna, muy por encima de 71 °C (160 °F).
+    timers: [{en: Chili, fr: Chili, es: Chili}]
+    en: Add the tomatoes, stock, cocoa and salt, scraping the bottom. Simmer, half covered, over low heat for 30 minutes, until dark and the beef is tender, well past 71 °C (160 °F). Add water if it sticks.
+    fr: Ajoutez les tomates, le bouillon, le cacao et le sel en grattant le fond. Laissez mijoter 30 minutes à feu doux, à demi couvert, jusqu'à ce que la sauce fonce et que la viande soit tendre, bien au-delà de 71 °C (160 °F). Ajoutez de l'eau si le fond attache.
+    es: Incorpora el tomate, el caldo, el cacao y la sal, raspando el fondo. Cuece medio tapado 30 minutos a fuego bajo, hasta que oscurezca y la carne esté tierna, muy por encima de 71 °C (160 °F). Añade agua si se agarra.
   - uses: [kidney-beans]
     timers: [{en: Beans, fr: Haricots, es: Alubias}]
     en: Add the beans and cook uncovered for 12 minutes, stirring now and then, until the chili mounds on a spoon.

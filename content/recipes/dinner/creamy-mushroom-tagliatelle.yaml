@@ -11,6 +11,7 @@ effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: mushroom, amount: 500 g, prep: sliced}
@@ -27,19 +28,19 @@ ingredients:
 steps:
   - uses: [olive-oil, mushroom]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
-    en: Put a pot of water on for the pasta. Heat the oil in a 30 cm (12-inch) frying pan over high heat and fry the mushrooms for 8–10 minutes, stirring seldom, until their juices have gone and they are well browned.
-    fr: Mettez de l'eau à chauffer pour les pâtes. Dans une poêle de 30 cm (12 po), saisissez les champignons dans l'huile 8 à 10 minutes à feu vif, en remuant peu, jusqu'à ce qu'ils soient secs et bien dorés.
-    es: Pon agua a calentar para la pasta. En una sartén de 30 cm (12 pulgadas), saltea los champiñones en el aceite de 8 a 10 minutos a fuego fuerte, sin moverlos mucho, hasta que pierdan el agua y se doren bien.
+    en: Put a pot of water on for the pasta. Heat the oil in a {pan} frying pan over high heat and fry the mushrooms for 8–10 minutes, stirring seldom, until their juices have gone and they are well browned.
+    fr: Mettez de l'eau à chauffer pour les pâtes. Dans une poêle de {pan}, saisissez les champignons dans l'huile 8 à 10 minutes à feu vif, en remuant peu, jusqu'à ce qu'ils soient secs et bien dorés.
+    es: Pon agua a calentar para la pasta. En una sartén de {pan}, saltea los champiñones en el aceite de 8 a 10 minutos a fuego fuerte, sin moverlos mucho, hasta que pierdan el agua y se doren bien.
   - uses: [butter, shallot, garlic-clove, thyme-sprig, salt 1/4]
     timers: [{en: Shallots, fr: Échalotes, es: Chalotas}]
     en: Turn the heat to medium. Add the butter, shallots, garlic, thyme and a little of the salt and cook for 3 minutes, until the shallots are translucent.
-    fr: Passez à feu moyen. Ajoutez le beurre, les échalotes, l'ail, le thym et un peu du sel, et faites suer 3 minutes, jusqu'à ce que les échalotes soient translucides.
+    fr: Passez à feu moyen. Ajoutez le beurre, les échalotes, l'ail, le thym et une partie du sel, et faites suer 3 minutes, jusqu'à ce que les échalotes soient translucides.
     es: Baja a fuego medio. Añade la mantequilla, las chalotas, el ajo, el tomillo y un poco de la sal, y rehoga 3 minutos, hasta que la chalota esté transparente.
   - uses: [white-wine, heavy-cream]
     timers: [{en: Wine, fr: Vin, es: Vino}, {en: Cream, fr: Crème, es: Nata}]
     en: Pour in the wine and bubble for 2 minutes, scraping the pan, until nearly dry. Add the cream and simmer gently for 3 minutes, until it coats a spoon.
     fr: Déglacez au vin et laissez réduire 2 minutes, presque à sec. Versez la crème et laissez frémir 3 minutes, jusqu'à ce qu'elle nappe la cuillère.
-    es: Vierte el vino y redúcelo 2 minutos, rascando el fondo, hasta que casi desaparezca. Añade la nata y cuece suavemente 3 minutos, hasta que cubra la cuchara.
+    es: Vierte el vino y redúcelo 2 minutos, rascando el fondo, hasta que casi desaparezca. Añade la nata y cuece a fuego suavemente 3 minutos, hasta que cubra la cuchara.
   - uses: [salt 3/4, tagliatelle]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Boil the tagliatelle with the remaining salt for 5–6 minutes, until al dente, then lift them straight into the sauce with tongs.

@@ -6,11 +6,14 @@ description:
   es: Rollitos tiernos de arroz, eneldo y menta, servidos frescos y con mucho limón.
 cuisine: greek
 category: vegetables
+alsoFor: [lunch]
 vibes: [fresh, adventurous]
 effort: project
 servings: 4
 minutes: {active: 65, total: 165}
 needs: []
+smallest: {servings: 4, because: simmer}
+pan: {kind: skillet, cm: [24]}
 ingredients:
   - {item: grape-leaves, amount: 250 g}
   - {item: olive-oil, amount: 120 ml}
@@ -29,9 +32,9 @@ ingredients:
 steps:
   - uses: [grape-leaves]
     timers: [{en: Leaves, fr: Feuilles, es: Hojas}]
-    en: Unroll and rinse the grape leaves, then blanch them in boiling water for 2 minutes, until supple. Snip off the stems. Use the torn ones to line a heavy 24 cm (9-inch) pot.
-    fr: Déroulez et rincez les feuilles de vigne, puis blanchissez-les 2 minutes pour les assouplir. Coupez les queues. Tapissez des feuilles abîmées une cocotte de 24 cm (9 po).
-    es: Desenrolla y enjuaga las hojas de parra y escáldalas 2 minutos, hasta que estén flexibles. Corta los rabitos. Forra con las rotas una cazuela de 24 cm (9 pulgadas).
+    en: Unroll and rinse the grape leaves, then blanch them in boiling water for 2 minutes, until supple. Snip off the stems. Use the torn ones to line a heavy {pan} pot.
+    fr: Déroulez et rincez les feuilles de vigne, puis blanchissez-les 2 minutes pour les assouplir. Coupez les queues. Avec les feuilles abîmées, tapissez une cocotte de {pan}.
+    es: Desenrolla y enjuaga las hojas de parra y escáldalas 2 minutos, hasta que estén flexibles. Corta los rabitos. Forra con las rotas una cazuela de {pan}.
   - uses: [olive-oil 1/2, onion, pine-nuts]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: In a frying pan, cook the onions and pine nuts in half the oil over medium heat for 8 minutes, until the onions are soft and the nuts blond.
@@ -40,21 +43,21 @@ steps:
   - uses: [short-grain-rice, salt, water 1/3]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Add the rice, salt and the smaller share of the water and simmer for 5 minutes, until the liquid has gone. The grains will still be hard.
-    fr: Ajoutez le riz, le sel et la plus petite part de l'eau et laissez frémir 5 minutes, jusqu'à absorption. Les grains restent durs.
-    es: Añade el arroz, la sal y la parte menor del agua y cuece 5 minutos, hasta que la absorba. El grano seguirá duro.
+    fr: Ajoutez le riz, le sel et une petite partie de l'eau et laissez frémir 5 minutes, jusqu'à absorption. Les grains restent durs.
+    es: Añade el arroz, la sal y una parte pequeña del agua y cuece 5 minutos, hasta que la absorba. El grano seguirá duro.
   - uses: [spring-onion, dill 3/4, mint 2/3, lemon-zest]
-    en: Let it cool a little, then mix in the spring onions, most of the dill and mint, and the lemon zest.
+    en: Let it cool a little, then mix in the scallions, most of the dill and mint, and the lemon zest.
     fr: Laissez tiédir, puis incorporez les oignons nouveaux, presque tout l'aneth et la menthe, et le zeste de citron.
-    es: Deja templar y mezcla con las cebolletas, casi todo el eneldo y la menta, y la ralladura de limón.
+    es: Deja templar y mezcla con las cebolletas finas, casi todo el eneldo y la menta, y la ralladura de limón.
   - en: Lay a leaf veins up and put a small spoonful of rice near the stem. Fold in the sides and roll like a cigar, snug but with room for the rice to swell. Pack the rolls in the pot, seams down, in tight layers.
     fr: Posez une feuille nervures dessus et déposez une petite cuillerée de riz à sa base. Rabattez les côtés et roulez en cigare, sans trop serrer, car le riz gonfle. Rangez les rouleaux côte à côte dans la cocotte, pli dessous.
-    es: Extiende una hoja con los nervios hacia arriba y pon un poco de arroz en la base. Dobla los lados y enrolla como un puro, sin apretar mucho, que el arroz crece. Colócalos muy juntos en la cazuela, con el cierre abajo.
+    es: Extiende cada hoja con los nervios hacia arriba y pon un poco de arroz en la base. Dobla los lados y enrolla como un puro, sin apretar mucho, que el arroz crece. Colócalos muy juntos en la cazuela, con el cierre abajo.
   - uses: [olive-oil 1/2, lemon-juice 1/2, water 2/3]
-    timers: [{en: Rolls, fr: Cuisson, es: Cocción}]
+    timers: [{en: Rolls, fr: Rouleaux, es: Rollitos}]
     en: Pour over the remaining oil and water and half the lemon juice. Weigh down with a heatproof plate, cover and simmer on low for 35–40 minutes, until leaf and rice are both tender.
     fr: Arrosez du reste d'huile et d'eau et de la moitié du jus de citron. Lestez d'une assiette résistant à la chaleur, couvrez et laissez frémir 35 à 40 minutes à feu doux, jusqu'à ce que feuilles et riz soient tendres.
     es: Riega con el resto del aceite y del agua y la mitad del zumo de limón. Pon encima un plato resistente al calor, tapa y cuece de 35 a 40 minutos a fuego suave, hasta que la hoja y el arroz estén tiernos.
-  - timers: [{en: Cooling, fr: Refroidissement, es: Enfriado}]
+  - timers: [{en: Cooling rolls, fr: Repos des rouleaux, es: Enfriar rollitos}]
     en: Uncover and cool for 45 minutes, until the rolls are firm enough to lift. Refrigerate any that you will not eat straight away.
     fr: Découvrez et laissez refroidir 45 minutes, le temps que les rouleaux se raffermissent. Réfrigérez ceux que vous ne mangez pas tout de suite.
     es: Destapa y deja enfriar 45 minutos, hasta que los rollitos estén firmes. Guarda en la nevera los que no vayas a comer enseguida.

@@ -10,9 +10,10 @@ vibes: [adventurous, cozy]
 effort: project
 servings: 4
 minutes: {active: 60, total: 140}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: simmer}
 ingredients:
-  - {item: bone-in-chicken-thigh, amount: 8, prep: skinless}
+  - {item: bone-in-chicken-thigh, amount: 8, prep: skinless, whole: true}
   - {item: lemon-juice, amount: 2 tbsp}
   - {item: salt, amount: 2 tsp}
   - {item: red-onion, amount: 1 kg, prep: quartered}
@@ -21,7 +22,7 @@ ingredients:
   - {item: ginger, amount: 30 g, prep: peeled-grated}
   - {item: berbere, amount: 4 tbsp}
   - {item: water, amount: 360 ml}
-  - {item: egg, amount: 4}
+  - {item: egg, amount: 4, whole: true}
   - {item: ground-cardamom, amount: 1/2 tsp}
   - {item: pita, amount: to serve}
 steps:
@@ -33,9 +34,9 @@ steps:
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: Mince the onions almost to a purée in a food processor. Cook them with the remaining salt and no fat in a heavy pot over medium-low heat for 35–40 minutes, stirring often, until dry, shrunken and tan.
     fr: Hachez les oignons au robot, presque en purée. Faites-les cuire sans matière grasse avec le reste du sel, en cocotte, 35 à 40 minutes à feu assez doux, en remuant souvent, jusqu'à ce qu'ils soient secs et blonds.
-    es: Pica las cebollas en la picadora hasta casi hacerlas puré. Cocínalas sin grasa, con la sal restante, en una cazuela gruesa de 35 a 40 minutos a fuego medio-bajo, removiendo a menudo, hasta que estén secas y tostadas.
+    es: Tritura las cebollas en la picadora hasta casi hacerlas puré. Cocínalas sin grasa, con la sal restante, en una cazuela gruesa de 35 a 40 minutos a fuego medio-bajo, removiendo a menudo, hasta que estén secas y tostadas.
   - uses: [butter 3/4, garlic-clove, ginger]
-    timers: [{en: Frying, fr: Rissolage, es: Sofrito}]
+    timers: [{en: Garlic and ginger, fr: Ail et gingembre, es: Ajo y jengibre}]
     en: Add most of the butter, the garlic and the ginger and fry for 10 minutes, until the onions are brown and jammy.
     fr: Ajoutez presque tout le beurre, l'ail et le gingembre et faites revenir 10 minutes, jusqu'à obtenir une compotée brune.
     es: Añade casi toda la mantequilla, el ajo y el jengibre y sofríe 10 minutos, hasta que parezca una mermelada oscura.
@@ -43,12 +44,12 @@ steps:
     timers: [{en: Berbere, fr: Berbéré, es: Berbere}]
     en: Stir in the berbere and cook on low for 15 minutes, adding splashes of the water whenever it sticks, until the paste is maroon and no longer tastes dusty.
     fr: Incorporez le berbéré et laissez cuire 15 minutes à feu doux, avec un trait d'eau dès que cela attache, jusqu'à ce que la pâte soit bordeaux et ait perdu son âcreté.
-    es: Incorpora el berbere y cocina 15 minutos a fuego suave, con chorritos del agua cuando se agarre, hasta que la pasta esté granate y no sepa a especia cruda.
+    es: Incorpora el berbere y cocina 15 minutos a fuego suave, añadiendo un chorrito de agua cuando se agarre, hasta que la pasta esté granate y no sepa a especia cruda.
   - uses: [water 2/3]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Turn the chicken in the paste, add the rest of the water and cover. Simmer gently for 40 minutes, turning occasionally, until it pulls from the bone and is past 74 °C (165 °F).
     fr: Roulez le poulet dans la pâte, versez le reste de l'eau et couvrez. Laissez mijoter 40 minutes en le retournant parfois, jusqu'à ce qu'il se détache de l'os et dépasse 74 °C (165 °F).
-    es: Envuelve el pollo en la pasta, añade el resto del agua y tapa. Guisa 40 minutos a fuego suave, dándole alguna vuelta, hasta que se separe del hueso y supere los 74 °C (165 °F).
+    es: Embadurna el pollo con la pasta, añade el resto del agua y tapa. Guisa 40 minutos a fuego suave, dándole alguna vuelta, hasta que se separe del hueso y supere los 74 °C (165 °F).
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: While it simmers, boil the eggs for 10 minutes, until hard. Cool them in cold water, peel, and score the whites lightly from end to end.

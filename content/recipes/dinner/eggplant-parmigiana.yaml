@@ -7,10 +7,12 @@ description:
 cuisine: italian
 category: casserole
 vibes: [indulgent, comforting, cozy]
-effort: medium
+effort: project
 servings: 4
-minutes: {active: 30, total: 75}
-needs: []
+minutes: {active: 35, total: 85}
+needs: [oven]
+smallest: {servings: 2, because: tin}
+pan: {kind: dish, cm: [20, 20]}
 ingredients:
   - {item: eggplant, amount: 1 kg}
   - {item: olive-oil, amount: 6 tbsp}
@@ -21,10 +23,11 @@ ingredients:
   - {item: mozzarella, amount: 250 g, prep: patted-dry}
   - {item: vegetarian-hard-cheese, amount: 90 g, prep: finely-grated}
   - {item: breadcrumbs, amount: 2 tbsp}
+  - {item: country-bread, amount: to serve}
 steps:
   - uses: [eggplant, olive-oil 2/3, salt 1/2]
     en: Heat the oven to 220 °C (425 °F). Cut the eggplants lengthwise into slices as thick as a pencil and spread on lined baking sheets. Brush both sides with most of the oil and sprinkle with half the salt.
-    fr: Préchauffez le four à 220 °C (425 °F). Coupez les aubergines dans la longueur, en tranches de l'épaisseur d'un crayon. Étalez-les sur des plaques chemisées, badigeonnez-les de la plus grande partie de l'huile et ajoutez la moitié du sel.
+    fr: Préchauffez le four à 220 °C (425 °F). Coupez les aubergines dans la longueur, en tranches de l'épaisseur d'un crayon. Étalez-les sur des plaques chemisées, badigeonnez les deux faces de la plus grande partie de l'huile et ajoutez la moitié du sel.
     es: Calienta el horno a 220 °C (425 °F). Corta las berenjenas a lo largo, del grosor de un lápiz, y extiéndelas en bandejas con papel. Píntalas por ambas caras con casi todo el aceite y échales la mitad de la sal.
   - timers: [{en: Eggplant, fr: Aubergines, es: Berenjenas}]
     en: Roast for 20 minutes, swapping the sheets halfway, until golden and floppy. Start the sauce meanwhile.
@@ -36,15 +39,16 @@ steps:
     fr: Faites blondir l'ail dans le reste de l'huile à feu moyen. Ajoutez le coulis et le reste du sel, puis laissez réduire 15 minutes, jusqu'à ce que la cuillère laisse une trace.
     es: Dora ligeramente el ajo en el aceite restante a fuego medio. Añade el tomate y el resto de la sal, y cuece 15 minutos, hasta que la cuchara deje surco.
   - uses: [basil, mozzarella, vegetarian-hard-cheese 2/3]
-    en: Smear a 20 cm (8-inch) square baking dish with sauce. Layer the eggplant, sauce, basil, torn mozzarella and most of the grated cheese, repeating and ending with sauce.
-    fr: Nappez de sauce un plat carré de 20 cm (8 po). Alternez aubergines, sauce, basilic, mozzarella en morceaux et la plus grande partie du fromage râpé, en terminant par de la sauce.
-    es: Cubre con salsa el fondo de una fuente cuadrada de 20 cm (8 pulgadas). Alterna berenjena, salsa, albahaca, mozzarella troceada y la mayor parte del queso rallado, y termina con salsa.
+    en: Smear a {pan} baking dish with sauce. Layer the eggplant, sauce, basil, torn mozzarella and most of the grated cheese, repeating and ending with sauce.
+    fr: Nappez de sauce un plat de {pan}. Alternez aubergines, sauce, basilic, mozzarella en morceaux et la plus grande partie du fromage râpé, en terminant par de la sauce.
+    es: Cubre con salsa el fondo de una fuente de {pan}. Alterna berenjena, salsa, albahaca, mozzarella troceada y la mayor parte del queso rallado, y termina con salsa.
   - uses: [vegetarian-hard-cheese 1/3, breadcrumbs]
-    timers: [{en: Bake, fr: Gratin, es: Horno}]
+    timers: [{en: Parmigiana, fr: Parmigiana, es: Parmesana}]
     en: Scatter with the remaining cheese and the breadcrumbs. Bake for 20 minutes, until browned and bubbling in the center.
     fr: Parsemez du reste du fromage et de la chapelure. Enfournez 20 minutes, jusqu'à ce que le dessus soit gratiné et que le centre bouillonne.
     es: Reparte el queso restante y el pan rallado. Hornea 20 minutos, hasta que esté gratinada y burbujee en el centro.
-  - timers: [{en: Rest, fr: Repos, es: Reposo}]
-    en: Let it stand for 10 minutes, until the layers are firm enough to cut.
-    fr: Laissez reposer 10 minutes, pour que les couches se tiennent à la découpe.
-    es: Deja reposar 10 minutos, para que las capas se asienten antes de cortar.
+  - uses: [country-bread]
+    timers: [{en: Resting parmigiana, fr: Repos du gratin, es: Reposo de la parmesana}]
+    en: Let it stand for 10 minutes, until the layers are firm enough to cut. Serve with bread.
+    fr: Laissez reposer 10 minutes, pour que les couches se tiennent à la découpe. Accompagnez de pain.
+    es: Deja reposar 10 minutos, para que las capas se asienten antes de cortar. Acompaña con pan.

@@ -6,11 +6,13 @@ description:
   es: Tortillas rellenas de pollo, bañadas en salsa de tomatillo, con nata y queso.
 cuisine: mexican
 category: tortillas
+alsoFor: [lunch]
 vibes: [comforting, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 55}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: chicken-breast, amount: 500 g}
   - {item: chicken-stock, amount: 600 ml}
@@ -23,7 +25,7 @@ ingredients:
   - {item: vegetable-oil, amount: 4 tbsp}
   - {item: corn-tortilla, amount: 12}
   - {item: sour-cream, amount: 120 g}
-  - {item: feta, amount: 100 g, prep: crumbled}
+  - {item: queso-fresco, amount: 100 g, prep: crumbled}
 steps:
   - uses: [chicken-breast, chicken-stock]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
@@ -33,7 +35,7 @@ steps:
   - uses: [tomatillo, jalapeno]
     timers: [{en: Tomatillos, fr: Tomatilles, es: Tomatillos}]
     en: Meanwhile, husk and rinse the tomatillos and stem the jalapeños. Simmer both in water for 8 minutes, until olive green but not burst, and drain. Canned tomatillos need only draining.
-    fr: Pendant ce temps, ôtez l'enveloppe des tomatilles, rincez-les et équeutez les jalapeños. Pochez le tout 8 minutes à l'eau, jusqu'à un vert olive, et égouttez. En conserve, les tomatilles sont déjà cuites.
+    fr: Pendant ce temps, ôtez l'enveloppe des tomatilles, rincez-les et équeutez les jalapeños. Pochez le tout 8 minutes à l'eau, jusqu'à ce qu'elles virent au vert olive, et égouttez. En conserve, les tomatilles sont déjà cuites.
     es: Mientras, pela y lava los tomatillos y quita el rabo a los jalapeños. Cuécelos en agua 8 minutos, hasta que estén verde oliva, sin que revienten, y escúrrelos. Si son de lata, basta con escurrirlos.
   - uses: [garlic-clove, onion 1/2, cilantro, salt]
     en: Blend them with the garlic, half the onion, the cilantro, the salt and about half the poaching stock, until smooth.
@@ -42,13 +44,13 @@ steps:
   - uses: [vegetable-oil 1/4]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Heat a little of the oil in a deep pan over medium heat and pour in the sauce, which will spit. Simmer for 10 minutes, until it coats a spoon. Moisten the chicken with a ladleful.
-    fr: Chauffez un peu de l'huile à feu moyen dans une sauteuse et versez-y la sauce, en prenant garde aux projections. Laissez réduire 10 minutes, jusqu'à ce qu'elle nappe. Arrosez-en un peu le poulet.
-    es: Calienta un poco del aceite en una cazuela a fuego medio y vierte la salsa con cuidado, porque salpica. Cuece 10 minutos, hasta que cubra la cuchara. Moja el pollo con un poco.
+    fr: Chauffez une partie de l'huile à feu moyen dans une sauteuse et versez-y la sauce, en prenant garde aux projections. Laissez réduire 10 minutes, jusqu'à ce qu'elle nappe. Mouillez le poulet d'une louche de sauce.
+    es: Calienta un poco del aceite en una cazuela a fuego medio y vierte la salsa con cuidado, porque salpica. Cuece 10 minutos, hasta que cubra la cuchara. Moja el pollo con un cucharón de salsa.
   - uses: [vegetable-oil 3/4, corn-tortilla]
     en: Heat the remaining oil in a small frying pan over medium-high heat. Pass each tortilla through it, turning once, just until pliable. Fill with chicken, roll up and lay on warm plates.
     fr: Chauffez le reste de l'huile à feu assez vif dans une petite poêle. Passez-y chaque tortilla sur ses deux faces, juste pour l'assouplir. Garnissez de poulet, roulez et posez sur des assiettes chaudes.
     es: Calienta el aceite restante en una sartén pequeña a fuego medio-alto. Pasa cada tortilla vuelta y vuelta, solo para ablandarla. Rellénalas de pollo, enróllalas y ponlas en platos calientes.
-  - uses: [sour-cream, feta, onion 1/2]
-    en: Flood with the very hot sauce, top with the sour cream, feta and remaining onion, and eat before the tortillas go soft.
-    fr: Nappez largement de sauce brûlante, garnissez de crème, de feta et du reste de l'oignon, et servez sans attendre.
+  - uses: [sour-cream, queso-fresco, onion 1/2]
+    en: Flood with the very hot sauce, top with Mexican crema or sour cream, the queso fresco (or mild feta) and the remaining onion, and eat before the tortillas go soft.
+    fr: Nappez largement de sauce brûlante, garnissez de crème, de queso fresco (ou de feta douce) et du reste de l'oignon, et servez sans attendre.
     es: Báñalas con la salsa muy caliente, termina con la nata, el queso y el resto de la cebolla, y sirve al momento.

@@ -6,11 +6,13 @@ description:
   es: El festín de frijoles negros y cerdo ahumado, con arroz, col al ajillo y naranja.
 cuisine: brazilian
 category: stew
+alsoFor: [lunch]
 vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 8
 minutes: {active: 60, total: 710}
 needs: []
+smallest: {servings: 4, because: simmer}
 ingredients:
   - {item: dried-black-beans, amount: 600 g}
   - {item: water, amount: 2400 ml}
@@ -28,30 +30,30 @@ ingredients:
   - {item: orange, amount: 4, prep: in-wedges}
 steps:
   - uses: [dried-black-beans]
-    timers: [{en: Soaking, fr: Trempage, es: Remojo}]
+    timers: [{en: Soaking beans, fr: Trempage des haricots, es: Remojo de los frijoles}]
     en: Soak the beans under plenty of cold water for 8 hours, until plump, then drain and rinse them.
     fr: Faites tremper les haricots 8 heures dans beaucoup d'eau froide, jusqu'à ce qu'ils aient gonflé, puis égouttez-les et rincez-les.
     es: Pon los frijoles a remojo 8 horas en abundante agua fría, hasta que se hinchen. Escúrrelos y enjuágalos.
   - uses: [water, bay-leaf]
-    timers: [{en: Hard boil, fr: Gros bouillons, es: Hervor fuerte}]
-    en: Put them in a very large pot with the measured water and bay leaves. Boil hard for 10 minutes, skimming until the foam clears, then turn the heat to low.
-    fr: Mettez-les dans un très grand faitout avec l'eau mesurée et le laurier. Faites bouillir 10 minutes à gros bouillons en écumant bien, puis passez à feu doux.
-    es: Ponlos en una olla muy grande con el agua medida y el laurel. Hiérvelos a borbotones 10 minutos, espumando hasta que el caldo quede limpio, y baja el fuego.
+    timers: [{en: 'Beans, hard boil', fr: Haricots à gros bouillons, es: 'Frijoles, hervor fuerte'}]
+    en: Put them in a very large pot with the water and bay leaves. Boil hard for 10 minutes, skimming until the foam clears, then turn the heat to low.
+    fr: Mettez-les dans un très grand faitout avec l'eau indiquée et le laurier. Faites bouillir 10 minutes à gros bouillons en écumant bien, puis passez à feu doux.
+    es: Ponlos en una olla muy grande con el agua indicada y el laurel. Hiérvelos a borbotones 10 minutos, espumando hasta que el caldo quede limpio, y baja el fuego.
   - uses: [bacon, pork-ribs, pork-shoulder, salt 1/2]
     timers: [{en: Bacon, fr: Poitrine fumée, es: Beicon}, {en: Pork, fr: Porc, es: Cerdo}]
     en: Crisp the bacon in a large frying pan over medium-high heat for 5 minutes and add it to the beans. Cut the ribs apart, season them and the shoulder with half the salt, and brown in the fat in batches of 8 minutes.
-    fr: Dorez la poitrine fumée 5 minutes à feu assez vif dans une grande poêle et ajoutez-la aux haricots. Séparez les travers, assaisonnez-les ainsi que l'épaule de la moitié du sel, et colorez-les dans le gras par fournées de 8 minutes.
-    es: Dora el beicon 5 minutos a fuego medio-alto en una sartén grande y échalo a la olla. Separa las costillas, sazónalas junto a la paleta con la mitad de la sal y dóralas en esa grasa en tandas de 8 minutos.
+    fr: Dorez la poitrine fumée 5 minutes à feu assez vif dans une grande poêle et ajoutez-la aux haricots. Séparez les travers, assaisonnez-les ainsi que l'épaule de la moitié du sel, et colorez-les dans le gras en plusieurs fois, 8 minutes par fournée.
+    es: Dora el beicon 5 minutos a fuego medio-alto en una sartén grande y échalo a la olla. Separa las costillas, sazónalas junto a la paleta con la mitad de la sal y dóralas en esa grasa por tandas, 8 minutos cada una.
   - timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Add the pork to the pot, keeping the fat in the pan. Simmer with the lid ajar for 2 hours, until the beans are creamy and the ribs loosen. Top up with hot water if the beans show.
-    fr: Plongez le porc dans le faitout et gardez le gras dans la poêle. Laissez mijoter 2 heures, couvercle entrouvert, jusqu'à ce que les haricots soient fondants et que les os se détachent. Ajoutez de l'eau chaude s'ils affleurent.
-    es: Pasa el cerdo a la olla y guarda la grasa en la sartén. Cuece 2 horas a medio tapar, hasta que los frijoles estén cremosos y el hueso se suelte. Añade agua caliente si asoman.
+    fr: Plongez le porc dans le faitout et gardez le gras dans la poêle. Laissez mijoter 2 heures, couvercle entrouvert, jusqu'à ce que les haricots soient fondants et que les os se détachent. Ajoutez de l'eau chaude si les haricots affleurent.
+    es: Pasa el cerdo a la olla y guarda la grasa en la sartén. Cuece 2 horas a medio tapar, hasta que los frijoles estén cremosos y el hueso se suelte. Añade agua caliente si los frijoles quedan al descubierto.
   - uses: [smoked-sausage, onion, garlic-clove 3/4]
     timers: [{en: Onions, fr: Oignons, es: Sofrito}]
     en: Fry the sausage, onions and most of the garlic in the saved fat over medium heat for 10 minutes, until golden. Mash a few ladles of beans into them and scrape it all into the pot.
     fr: Faites dorer la saucisse, les oignons et presque tout l'ail dans le gras réservé, 10 minutes à feu moyen. Écrasez-y quelques louches de haricots et reversez le tout dans le faitout.
-    es: Sofríe la salchicha, las cebollas y casi todo el ajo en la grasa reservada 10 minutos a fuego medio, hasta que se doren. Chafa encima unos cazos de frijoles y vuélcalo todo en la olla.
-  - timers: [{en: Thickening, fr: Réduction, es: Espesar}]
+    es: Sofríe la salchicha, las cebollas y casi todo el ajo en la grasa reservada 10 minutos a fuego medio, hasta que se doren. Aplasta encima unos cucharones de frijoles y vuélcalo todo en la olla.
+  - timers: [{en: Feijoada, fr: Feijoada, es: Feijoada}]
     en: Simmer uncovered for 30 minutes, stirring from the bottom now and then, until the broth is thick and black.
     fr: Laissez réduire 30 minutes à découvert en raclant parfois le fond, jusqu'à ce que le jus soit épais et noir.
     es: Cuece destapado 30 minutos, removiendo el fondo de vez en cuando, hasta que el caldo esté espeso y negro.
@@ -64,4 +66,4 @@ steps:
     timers: [{en: Greens, fr: Chou, es: Col}]
     en: Toss the kale in the oil with the last of the garlic and salt over high heat for 3 minutes, until glossy and just wilted. Serve the beans and meats with the rice, greens and oranges.
     fr: Faites sauter le chou dans l'huile avec le reste d'ail et de sel 3 minutes à feu vif, jusqu'à ce qu'il soit à peine tombé. Servez haricots et viandes avec le riz, le chou et les oranges.
-    es: Saltea la col en el aceite con el resto del ajo y la sal 3 minutos a fuego fuerte, hasta que brille y ceda un poco. Sirve los frijoles y las carnes con el arroz, la col y las naranjas.
+    es: Saltea la col en el aceite con el resto del ajo y la sal 3 minutos a fuego fuerte, hasta que brille y se ablande un poco. Sirve los frijoles y las carnes con el arroz, la col y las naranjas.

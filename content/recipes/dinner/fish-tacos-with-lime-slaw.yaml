@@ -6,10 +6,11 @@ description:
   es: Pescado especiado, col crujiente y yogur con chipotle en tortillas calientes.
 cuisine: mexican
 category: tortillas
+alsoFor: [lunch]
 vibes: [fresh, light]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 needs: []
 ingredients:
   - {item: red-cabbage, amount: 300 g, prep: shredded}
@@ -31,18 +32,17 @@ steps:
     es: Estruja la col con casi todo el zumo de lima y la mitad de la sal, hasta que se ablande y se vuelva fucsia. Añade el cilantro.
   - uses: [greek-yogurt, chipotle, lime-juice 1/4]
     en: Stir the yogurt, chipotle and remaining lime juice into a sauce loose enough to drizzle.
-    fr: Mélangez le yaourt, le chipotle et le reste du jus en une sauce coulante.
+    fr: Mélangez le yaourt, le chipotle et le reste du jus pour obtenir une sauce coulante.
     es: Mezcla el yogur, el chipotle y el zumo restante hasta tener una salsa fluida.
   - uses: [white-fish, paprika, ground-cumin, salt 1/2, vegetable-oil]
     timers: [{en: Fish, fr: Poisson, es: Pescado}]
     en: Dry the fish and rub it with the paprika, cumin and remaining salt. Sear in the oil in a large nonstick pan over medium-high heat for 4–5 minutes, turning once, until browned and flaky.
-    fr: Épongez le poisson et frottez-le de paprika, de cumin et du reste de sel. Saisissez-le dans l'huile, dans une grande poêle antiadhésive, 4 à 5 minutes à feu assez vif, jusqu'à ce qu'il soit doré des deux côtés et s'effeuille.
-    es: Seca el pescado y frótalo con el pimentón, el comino y el resto de la sal. Márcalo con el aceite en una sartén antiadherente grande de 4 a 5 minutos a fuego medio-alto, hasta que esté dorado por ambos lados y se abra en lascas.
+    fr: Épongez le poisson et frottez-le de paprika, de cumin et du reste de sel. Saisissez-le dans l'huile, dans une grande poêle antiadhésive, 4 à 5 minutes à feu assez vif, en le retournant une fois, jusqu'à ce qu'il soit doré des deux côtés et s'effeuille.
+    es: Seca el pescado y frótalo con el pimentón, el comino y el resto de la sal. Márcalo con el aceite en una sartén antiadherente grande de 4 a 5 minutos a fuego medio-alto, girándolo una vez, hasta que esté dorado y se abra en lascas.
   - uses: [corn-tortilla]
-    timers: [{en: Tortilla, fr: Tortilla, es: Tortilla}]
-    en: Toast the tortillas in a hot dry pan for 30 seconds a side, until freckled and supple, stacking them in a cloth as you go.
-    fr: Passez les tortillas dans une poêle sèche bien chaude, 30 secondes par face, jusqu'à ce qu'elles soient tachetées et souples. Empilez-les dans un torchon.
-    es: Calienta las tortillas en un comal o sartén seca, 30 segundos por lado, hasta que estén moteadas y flexibles. Ve guardándolas en un paño.
+    en: Toast the tortillas in a hot dry pan, turning once, until freckled and supple, stacking them in a cloth as you go.
+    fr: Passez les tortillas dans une poêle sèche bien chaude, en les retournant une fois, jusqu'à ce qu'elles soient tachetées et souples. Empilez-les dans un torchon.
+    es: Calienta las tortillas en un comal o sartén seca, vuelta y vuelta, hasta que estén moteadas y flexibles. Ve guardándolas en un paño.
   - uses: [avocado]
     en: Fill each with slaw, fish and avocado, and drizzle with the sauce.
     fr: Garnissez-les de chou, de poisson et d'avocat et terminez par un filet de sauce.

@@ -6,6 +6,7 @@ description:
   es: El guiso de las tabernas de Sevilla, con su majado de pan frito, ajo y comino.
 cuisine: spanish
 category: pulses
+alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy
 servings: 4
@@ -23,6 +24,7 @@ ingredients:
   - {item: passata, amount: 120 ml}
   - {item: spinach, amount: 500 g}
   - {item: chickpeas, amount: 720 g, prep: then-rinsed}
+  - {item: baguette, amount: to serve}
 steps:
   - uses: [olive-oil 4/5, country-bread, garlic-clove]
     timers: [{en: Bread, fr: Pain, es: Pan}]
@@ -31,20 +33,20 @@ steps:
     es: Calienta casi todo el aceite en una cazuela ancha a fuego medio. Fríe el pan y los ajos 4 minutos, hasta que estén dorados por igual, y sácalos al mortero.
   - uses: [ground-cumin, sherry-vinegar, salt, water 1/5]
     en: Pound them with the cumin, vinegar and salt, working in a splash of the water to make a thick paste.
-    fr: Pilez-les avec le cumin, le vinaigre et le sel, en ajoutant un peu de l'eau pour obtenir une pâte épaisse.
+    fr: Pilez-les avec le cumin, le vinaigre et le sel, en ajoutant une partie de l'eau pour obtenir une pâte épaisse.
     es: Májalos con el comino, el vinagre y la sal, añadiendo un poco del agua hasta tener una pasta espesa.
   - uses: [olive-oil 1/5, smoked-paprika, passata]
     timers: [{en: Tomato, fr: Tomate, es: Tomate}]
     en: Off the heat, stir the paprika into the pot with the remaining oil, then quickly add the passata so that it cannot scorch. Cook over medium heat for 3 minutes, until jammy.
-    fr: Hors du feu, mettez le reste d'huile et le paprika dans la cocotte, puis aussitôt le coulis pour qu'il ne brûle pas. Faites épaissir 3 minutes à feu moyen.
+    fr: Hors du feu, mettez le reste d'huile et le paprika dans la cocotte, puis aussitôt le coulis pour que l'épice ne brûle pas. Faites épaissir 3 minutes à feu moyen.
     es: Fuera del fuego, echa a la cazuela el aceite restante y el pimentón, y enseguida el tomate para que no se queme. Sofríe 3 minutos a fuego medio, hasta que espese.
   - uses: [spinach]
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
     en: Add the spinach by the handful and turn it for 3 minutes, until it has all wilted.
-    fr: Ajoutez les épinards par poignées et retournez-les 3 minutes, jusqu'à ce qu'ils soient tombés.
-    es: Añade las espinacas a puñados y dales vueltas 3 minutos, hasta que bajen del todo.
-  - uses: [chickpeas, water 4/5]
+    fr: Ajoutez les épinards par poignées et remuez 3 minutes, jusqu'à ce qu'ils soient tombés.
+    es: Añade las espinacas a puñados y dales vueltas 3 minutos, hasta que mengüen.
+  - uses: [chickpeas, water 4/5, baguette]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
-    en: Stir in the chickpeas, the bread paste and the rest of the water. Simmer gently for 10 minutes, until moist and creamy rather than soupy.
-    fr: Incorporez les pois chiches, la pâte de pain et le reste de l'eau. Laissez mijoter 10 minutes, jusqu'à ce que l'ensemble soit moelleux et sans bouillon.
-    es: Incorpora los garbanzos, el majado y el resto del agua. Cuece a fuego suave 10 minutos, hasta que queden melosos, no caldosos.
+    en: Stir in the chickpeas, the bread paste and the rest of the water. Simmer gently for 10 minutes, until moist and creamy rather than soupy. Serve with the baguette.
+    fr: Incorporez les pois chiches, la pâte de pain et le reste de l'eau. Laissez mijoter 10 minutes, jusqu'à ce que l'ensemble soit moelleux et sans bouillon. Servez avec de la baguette.
+    es: Incorpora los garbanzos, el majado y el resto del agua. Cuece a fuego suave 10 minutos, hasta que queden melosos, no caldosos. Sirve con pan.

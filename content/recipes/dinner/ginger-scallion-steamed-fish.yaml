@@ -9,9 +9,10 @@ category: fish
 vibes: [light, fresh]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 25}
+minutes: {active: 20, total: 30}
 needs: []
 ingredients:
+  - {item: jasmine-rice, amount: 280 g, prep: rinsed}
   - {item: white-fish, amount: 600 g, prep: patted-dry}
   - {item: salt, amount: 1/4 tsp}
   - {item: ginger, amount: 40 g, prep: in-matchsticks}
@@ -23,6 +24,11 @@ ingredients:
   - {item: cilantro, amount: 15 g}
   - {item: vegetable-oil, amount: 2 tbsp}
 steps:
+  - uses: [jasmine-rice]
+    timers: [{en: Rice, fr: Riz, es: Arroz}]
+    en: Boil the rice in plenty of water for 10–12 minutes, until tender, then drain and cover it. Carry on while it cooks.
+    fr: Faites cuire le riz 10 à 12 minutes dans un grand volume d'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le. Poursuivez la recette pendant la cuisson.
+    es: Cuece el arroz de 10 a 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo. Sigue con la receta mientras se hace.
   - uses: [white-fish, salt, ginger 1/2]
     en: Set a rack in a lidded wok and bring a shallow pool of water to a boil beneath it. Lay the fish on a heatproof plate that fits inside, and sprinkle with the salt and half the ginger.
     fr: Placez une grille dans un wok à couvercle et faites-y bouillir un fond d'eau. Disposez le poisson sur une assiette résistant à la chaleur, avec le sel et la moitié du gingembre.
@@ -30,17 +36,17 @@ steps:
   - timers: [{en: Fish, fr: Poisson, es: Pescado}]
     en: Set the plate on the rack and steam, covered, over high heat for 7–9 minutes, until a chopstick slips through the thickest part. Lift out the plate with a cloth and tip away its liquid.
     fr: Posez l'assiette sur la grille, couvrez et laissez cuire à la vapeur 7 à 9 minutes à feu vif, jusqu'à ce qu'une baguette traverse la chair sans résistance. Sortez l'assiette avec un torchon et jetez le jus.
-    es: Pon el plato en la rejilla, tapa y cuece al vapor de 7 a 9 minutos a fuego fuerte, hasta que un palillo atraviese la parte gruesa sin resistencia. Saca el plato con un paño y tira el líquido.
+    es: Pon el plato en la rejilla, tapa y cuece al vapor de 7 a 9 minutos a fuego fuerte, hasta que un palillo chino atraviese la parte gruesa sin resistencia. Saca el plato con un paño y tira el líquido.
   - uses: [bok-choy]
     timers: [{en: Bok choy, fr: Pak-choï, es: Pak choi}]
     en: Put the bok choy on the rack and steam for 3 minutes, until the stems are crisp-tender.
     fr: Posez le pak-choï sur la grille et couvrez 3 minutes ; les côtes doivent rester un peu croquantes.
     es: Pon el pak choi en la rejilla y tápalo 3 minutos, hasta que las pencas estén tiernas pero firmes.
   - uses: [soy-sauce, sugar, water, spring-onion, cilantro, ginger 1/2]
-    en: Stir the soy sauce, sugar and hot water together and pour around the fish. Mound the spring onions, cilantro and remaining ginger on top.
+    en: Stir the soy sauce, sugar and hot water together and pour around the fish. Mound the scallions, cilantro and remaining ginger on top.
     fr: Mélangez la sauce soja, le sucre et l'eau chaude et versez autour du poisson. Couvrez-le d'oignons nouveaux, de coriandre et du reste de gingembre.
-    es: Mezcla la salsa de soja, el azúcar y el agua caliente y viértelo alrededor del pescado. Amontona encima la cebolleta, el cilantro y el resto del jengibre.
+    es: Mezcla la salsa de soja, el azúcar y el agua caliente y viértelo alrededor del pescado. Amontona encima la cebolleta fina, el cilantro y el resto del jengibre.
   - uses: [vegetable-oil]
-    en: Heat the oil in a small pan until it shimmers and pour it over the herbs, which should hiss loudly. Serve straight away with the greens.
-    fr: Chauffez l'huile dans une petite casserole jusqu'à ce qu'elle ondule et versez-la sur les herbes, qui doivent crépiter. Servez sans attendre avec les légumes.
-    es: Calienta el aceite en un cacito hasta que casi humee y échalo sobre las hierbas, que deben chisporrotear. Sirve al momento con la verdura.
+    en: Heat the oil in a small pan until it shimmers and pour it over the herbs, which should hiss loudly. Serve straight away with the rice and greens.
+    fr: Chauffez l'huile dans une petite casserole jusqu'à ce qu'elle ondule et versez-la sur les herbes, qui doivent crépiter. Servez sans attendre avec le riz et le pak-choï.
+    es: Calienta el aceite en un cacito hasta que casi humee y échalo sobre las hierbas, que deben chisporrotear. Sirve al momento con el arroz y el pak choi.

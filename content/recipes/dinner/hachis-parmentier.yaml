@@ -6,11 +6,14 @@ description:
   es: Carne jugosa bajo un puré con mantequilla y una costra dorada de gruyer.
 cuisine: french
 category: casserole
+alsoFor: [lunch]
 vibes: [comforting, cozy, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 70}
-needs: []
+needs: [oven]
+smallest: {servings: 2, because: tin}
+pan: {kind: dish, cm: [20, 28]}
 ingredients:
   - {item: potato, amount: 1 kg, prep: peeled-chunks}
   - {item: butter, amount: 80 g}
@@ -26,6 +29,7 @@ ingredients:
   - {item: milk, amount: 180 ml, prep: hot}
   - {item: nutmeg, amount: pinch}
   - {item: gruyere, amount: 80 g, prep: grated}
+  - {item: salad-leaves, amount: to serve}
 steps:
   - uses: [potato]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
@@ -35,7 +39,7 @@ steps:
   - uses: [butter 1/4, onion, carrot]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: Meanwhile, cook the onions and carrot in a little of the butter in a wide pan over medium heat for 7 minutes, until soft.
-    fr: Pendant ce temps, faites fondre les oignons et la carotte 7 minutes à feu moyen dans une sauteuse, avec un peu du beurre.
+    fr: Pendant ce temps, faites fondre les oignons et la carotte 7 minutes à feu moyen dans une sauteuse, avec une partie du beurre.
     es: Mientras, pocha la cebolla y la zanahoria con un poco de la mantequilla en una sartén amplia, 7 minutos a fuego medio, hasta que estén blandas.
   - uses: [ground-beef, garlic-clove]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
@@ -43,16 +47,16 @@ steps:
     fr: Passez à feu vif, ajoutez le bœuf et l'ail et faites dorer 5 minutes en émiettant la viande.
     es: Sube el fuego, añade la carne y el ajo y saltea 5 minutos, desmenuzándola, hasta que se dore.
   - uses: [tomato-paste, beef-stock, salt 1/2, parsley, black-pepper]
-    timers: [{en: Simmer, fr: Mijotage, es: Reducir}]
-    en: Add the tomato paste, stock and half the salt. Simmer over medium heat for 8 minutes, until moist but not soupy. Add the parsley and pepper, and spread in a 28 cm (11-inch) baking dish.
-    fr: Ajoutez le concentré, le bouillon et la moitié du sel. Laissez réduire 8 minutes à feu moyen, pour que la viande reste moelleuse sans baigner. Ajoutez le persil et du poivre, puis étalez dans un plat de 28 cm (11 po).
-    es: Añade el concentrado, el caldo y la mitad de la sal. Reduce 8 minutos a fuego medio, hasta que quede jugosa pero sin caldo. Agrega el perejil y pimienta, y extiéndela en una fuente de 28 cm (11 pulgadas).
+    timers: [{en: Meat sauce, fr: Viande en sauce, es: Carne en salsa}]
+    en: Add the tomato paste, stock and half the salt. Simmer over medium heat for 8 minutes, until moist but not soupy. Add the parsley and pepper, and spread in a {pan} baking dish.
+    fr: Ajoutez le concentré, le bouillon et la moitié du sel. Laissez réduire 8 minutes à feu moyen, pour que la viande reste moelleuse sans baigner. Ajoutez le persil et du poivre, puis étalez dans un plat de {pan}.
+    es: Añade el concentrado, el caldo y la mitad de la sal. Reduce 8 minutos a fuego medio, hasta que quede jugosa pero sin caldo. Agrega el perejil y pimienta, y extiéndela en una fuente de {pan}.
   - uses: [butter 3/4, milk, nutmeg, salt 1/2]
     en: Drain the potatoes and mash with the remaining butter, then beat in the milk, nutmeg and the rest of the salt.
     fr: Égouttez les pommes de terre et écrasez-les avec le reste du beurre, puis incorporez le lait, la muscade et le reste du sel.
-    es: Escurre las patatas y cháfalas con la mantequilla restante. Incorpora la leche, la nuez moscada y el resto de la sal.
-  - uses: [gruyere]
-    timers: [{en: Bake, fr: Gratin, es: Horno}]
-    en: Spread the mash over the meat, ridge it with a fork and scatter with the Gruyère. Bake for 20 minutes, until golden, bubbling at the sides and at least 71 °C (160 °F) in the center.
-    fr: Étalez la purée sur la viande, striez-la à la fourchette et parsemez de gruyère. Enfournez 20 minutes, jusqu'à ce que le dessus soit doré et le cœur à 71 °C (160 °F) au moins.
-    es: Cubre la carne con el puré, ráyalo con un tenedor y reparte el gruyer. Hornea 20 minutos, hasta que esté dorado y el centro alcance al menos 71 °C (160 °F).
+    es: Escurre las patatas y aplástalas con la mantequilla restante. Incorpora la leche, la nuez moscada y el resto de la sal.
+  - uses: [gruyere, salad-leaves]
+    timers: [{en: Parmentier, fr: Parmentier, es: Pastel}]
+    en: Spread the mash over the meat, ridge it with a fork and scatter with the Gruyère. Bake for 20 minutes, until golden, bubbling at the sides and at least 71 °C (160 °F) in the center. Serve with a green salad.
+    fr: Étalez la purée sur la viande, striez-la à la fourchette et parsemez de gruyère. Enfournez 20 minutes, jusqu'à ce que le dessus soit doré et le cœur à 71 °C (160 °F) au moins. Accompagnez d'une salade verte.
+    es: Cubre la carne con el puré, ráyalo con un tenedor y reparte el gruyer. Hornea 20 minutos, hasta que esté dorado y el centro alcance al menos 71 °C (160 °F). Acompaña con una ensalada verde.

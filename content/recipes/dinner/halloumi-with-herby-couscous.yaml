@@ -6,10 +6,11 @@ description:
   es: Queso dorado con miel sobre un cuscús cargado de menta, perejil y pepino.
 cuisine: middle-eastern
 category: grains
+alsoFor: [lunch]
 vibes: [fresh]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 20}
+minutes: {active: 25, total: 25}
 needs: []
 ingredients:
   - {item: couscous, amount: 240 g}
@@ -31,18 +32,18 @@ steps:
     fr: Mélangez la semoule, le sel et l'eau bouillante dans un grand plat. Couvrez 5 minutes, le temps qu'elle gonfle, puis égrenez à la fourchette et laissez tiédir.
     es: Mezcla el cuscús, la sal y el agua hirviendo en una fuente. Tápalo 5 minutos, hasta que se hinche, suéltalo con un tenedor y deja que se temple.
   - uses: [lemon, olive-oil 3/4, spring-onion]
-    en: Whisk the lemon zest and juice with most of the oil, add the spring onions and pour over the warm grains.
+    en: Whisk the lemon zest and juice with most of the oil, add the scallions and pour over the warm grains.
     fr: Fouettez le zeste et le jus des citrons avec presque toute l'huile, ajoutez les oignons nouveaux et versez sur la semoule tiède.
-    es: Bate la ralladura y el zumo de los limones con casi todo el aceite, añade la cebolleta y viértelo sobre el cuscús templado.
+    es: Bate la ralladura y el zumo de los limones con casi todo el aceite, añade la cebolleta fina y viértelo sobre el cuscús templado.
   - uses: [cucumber, parsley, mint]
     en: When the couscous has cooled a little more, toss through the cucumber, parsley and mint.
     fr: Quand elle a encore un peu refroidi, ajoutez le concombre, le persil et la menthe.
     es: Cuando se haya enfriado un poco más, mézclalo con el pepino, el perejil y la menta.
   - uses: [halloumi, olive-oil 1/4]
     timers: [{en: Halloumi, fr: Halloumi, es: Halloumi}]
-    en: Blot the halloumi and fry it in the remaining oil in a large nonstick pan over medium-high heat for 2 minutes a side, until browned and soft in the middle.
-    fr: Épongez le halloumi et poêlez-le dans le reste d'huile à feu assez vif, 2 minutes par face, jusqu'à ce qu'il soit doré et souple au centre.
-    es: Seca el halloumi y hazlo con el aceite restante en una sartén antiadherente a fuego medio-alto, 2 minutos por lado, hasta que esté dorado y blando por dentro.
+    en: Blot the halloumi and fry it in the remaining oil in a large nonstick pan over medium-high heat for 4 minutes, turning halfway, until browned and soft in the middle.
+    fr: Épongez le halloumi et poêlez-le dans le reste d'huile à feu assez vif, 4 minutes, en le retournant à mi-cuisson, jusqu'à ce qu'il soit doré et souple au centre.
+    es: Seca el halloumi y fríelo con el aceite restante en una sartén antiadherente a fuego medio-alto, 4 minutos, dándole la vuelta a media cocción, hasta que esté dorado y blando por dentro.
   - uses: [honey, pomegranate-seeds]
     en: Trickle the honey over the cheese, lay it on the couscous and scatter with the pomegranate seeds. Eat while the cheese is hot.
     fr: Arrosez le fromage de miel, posez-le sur la semoule et parsemez de grenade. Dégustez tant qu'il est chaud.

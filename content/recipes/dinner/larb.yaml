@@ -1,17 +1,19 @@
 title: {en: Chicken larb, fr: Larb de poulet aux herbes, es: Larb de pollo con hierbas}
 short: {en: Larb, fr: Larb, es: Larb}
 description:
-  en: A warm, fiery salad of minced chicken, lime and mint, with toasted rice for crunch.
+  en: A warm, fiery salad of ground chicken, lime and mint, with toasted rice for crunch.
   fr: Une salade tiède et ardente de poulet haché, citron vert, menthe et riz grillé.
   es: Ensalada templada y picante de pollo picado, lima, menta y arroz tostado.
 cuisine: thai
 category: salad
+alsoFor: [lunch]
 vibes: [fresh, adventurous, light]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 needs: []
 ingredients:
+  - {item: rice, amount: 250 g, prep: rinsed}
   - {item: jasmine-rice, amount: 3 tbsp}
   - {item: water, amount: 60 ml}
   - {item: ground-chicken, amount: 600 g}
@@ -25,15 +27,20 @@ ingredients:
   - {item: romaine, amount: 1}
   - {item: cucumber, amount: 1, prep: in-rounds}
 steps:
+  - uses: [rice]
+    timers: [{en: Rice, fr: Riz, es: Arroz}]
+    en: Boil the rinsed rice in plenty of water for 12 minutes, until tender, then drain and cover it. Carry on while it cooks.
+    fr: Faites cuire le riz rincé 12 minutes dans un grand volume d'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le. Poursuivez la recette pendant la cuisson.
+    es: Cuece el arroz enjuagado 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo. Sigue con la receta mientras se hace.
   - uses: [jasmine-rice]
     timers: [{en: Toasted rice, fr: Riz grillé, es: Arroz tostado}]
-    en: Shake the raw rice in a dry frying pan over medium heat for 6–8 minutes, until tan and smelling of popcorn. Pound it in a mortar to the texture of sand.
-    fr: Faites griller le riz cru à sec dans une poêle 6 à 8 minutes à feu moyen, jusqu'à ce qu'il soit brun clair et sente le pop-corn. Pilez-le en un sable fin.
-    es: Tuesta el arroz crudo en una sartén seca de 6 a 8 minutos a fuego medio, hasta que esté color canela y huela a palomitas. Májalo hasta que parezca arena.
+    en: Shake the raw jasmine rice in a dry frying pan over medium heat for 6–8 minutes, until tan and smelling of popcorn. Pound it in a mortar to the texture of sand.
+    fr: Faites griller le riz thaï cru à sec dans une poêle 6 à 8 minutes à feu moyen, jusqu'à ce qu'il soit brun clair et sente le pop-corn. Pilez-le au mortier en une poudre sableuse.
+    es: Tuesta el arroz jazmín crudo en una sartén seca de 6 a 8 minutos a fuego medio, hasta que esté color canela y huela a palomitas. Májalo hasta que parezca arena.
   - uses: [water, ground-chicken]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Bring the water to a simmer in the pan and add the chicken. Break it up over medium-high heat for 6–7 minutes, until crumbly and at 74 °C (165 °F). It should stay pale and juicy.
-    fr: Faites frémir l'eau dans la poêle et ajoutez le poulet. Égrenez-le 6 à 7 minutes à feu assez vif, jusqu'à 74 °C (165 °F). Il doit rester pâle et juteux.
+    fr: Faites frémir l'eau dans la poêle et ajoutez le poulet. Égrenez-le 6 à 7 minutes à feu assez vif, jusqu'à ce qu'il atteigne 74 °C (165 °F). Il doit rester pâle et juteux.
     es: Calienta el agua en la sartén y añade el pollo. Deshazlo de 6 a 7 minutos a fuego medio-alto, hasta que esté suelto y a 74 °C (165 °F). Debe quedar pálido y jugoso.
   - uses: [fish-sauce, lime-juice, chili-flakes, sugar, shallot]
     en: Off the heat, stir in the fish sauce, lime juice, chili flakes, sugar and shallots, which will mellow in the warmth.
@@ -44,6 +51,6 @@ steps:
     fr: Quand la viande ne fume plus, incorporez la menthe, la coriandre et la poudre de riz.
     es: Cuando la carne deje de humear, incorpora la menta, el cilantro y el polvo de arroz.
   - uses: [romaine, cucumber]
-    en: Separate the lettuce into leaves to use as scoops, and put the cucumber alongside to cool the burn.
-    fr: Effeuillez la laitue, qui servira de cuillère, et présentez le concombre à côté pour calmer le feu.
-    es: Separa las hojas de lechuga para usarlas de cuchara y sirve el pepino al lado para calmar el picor.
+    en: Separate the lettuce into leaves to use as scoops, and put the boiled rice and cucumber alongside to cool the burn.
+    fr: Effeuillez la laitue, qui servira de cuillère, et présentez le riz cuit et le concombre à côté pour apaiser le feu du piment.
+    es: Separa las hojas de lechuga para usarlas de cuchara y sirve el arroz cocido y el pepino al lado para calmar el picor.

@@ -6,10 +6,11 @@ description:
   es: Una salsa sin fuego, con limón y menta, que está lista antes que la pasta.
 cuisine: italian
 category: pasta
+alsoFor: [lunch]
 vibes: [fresh, comforting]
 effort: easy
 servings: 4
-minutes: {active: 10, total: 20}
+minutes: {active: 10, total: 25}
 needs: []
 ingredients:
   - {item: salt, amount: 3 tsp}
@@ -34,12 +35,12 @@ steps:
   - uses: [peas]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Tip the peas into the pot and cook for 3 minutes, until they are bright and the pasta is al dente. Scoop out a mug of water and drain.
-    fr: Jetez les petits pois dans la casserole et comptez 3 minutes, pour qu'ils soient vert vif et les pâtes al dente. Prélevez un bol d'eau et égouttez.
-    es: Echa los guisantes a la olla y cuece 3 minutos, hasta que estén de un verde vivo y la pasta al dente. Saca un tazón de agua y escurre.
+    fr: Jetez les petits pois dans la casserole et comptez 3 minutes, pour qu'ils soient vert vif et les pâtes al dente. Prélevez un bol d'eau de cuisson et égouttez.
+    es: Echa los guisantes a la olla y cuece 3 minutos, hasta que estén de un verde vivo y la pasta al dente. Reserva un tazón del agua de cocción y escurre.
   - en: Whisk hot pasta water into the ricotta, a splash at a time, until it pours like cream. Add the pasta and peas and turn to coat.
     fr: Délayez peu à peu la ricotta avec l'eau chaude, jusqu'à ce qu'elle coule comme une crème. Enrobez-en les pâtes et les petits pois.
-    es: Ve añadiendo agua caliente a la ricota, batiendo, hasta que caiga como una crema. Envuelve en ella la pasta y los guisantes.
+    es: Ve añadiendo agua caliente a la ricota, batiendo, hasta que caiga como una crema. Mézclala con la pasta y los guisantes.
   - uses: [mint, olive-oil 1/3, black-pepper]
     en: Tear in the mint, drizzle with the last of the oil and grind over lots of pepper.
-    fr: Déchirez la menthe par-dessus, arrosez du reste d'huile et donnez de bons tours de poivre.
-    es: Rompe la menta por encima, riega con el aceite restante y muele bastante pimienta.
+    fr: Parsemez de menthe déchirée, arrosez du reste d'huile et poivrez généreusement.
+    es: Trocea la menta por encima, riega con el aceite restante y termina con abundante pimienta recién molida.

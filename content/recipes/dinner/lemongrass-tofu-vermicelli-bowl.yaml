@@ -6,10 +6,11 @@ description:
   es: Tofu con costra picante de hierba limón, sobre fideos fríos y puñados de hierbas.
 cuisine: vietnamese
 category: noodles
+alsoFor: [lunch]
 vibes: [fresh, adventurous]
 effort: easy
 servings: 4
-minutes: {active: 30, total: 30}
+minutes: {active: 35, total: 35}
 needs: []
 ingredients:
   - {item: rice-vermicelli, amount: 250 g}
@@ -36,7 +37,7 @@ steps:
     es: Hierve los fideos 3 minutos, hasta que estén blancos y tiernos. Pásalos por agua fría y deja que escurran bien.
   - uses: [sugar, water, soy-sauce 4/5, lime-juice]
     en: For the dressing, dissolve the sugar in the water, then add the lime juice and most of the soy sauce.
-    fr: Pour la sauce, faites fondre le sucre dans l'eau, puis ajoutez le jus de citron vert et presque toute la sauce soja.
+    fr: Pour la sauce, faites dissoudre le sucre dans l'eau, puis ajoutez le jus de citron vert et presque toute la sauce soja.
     es: Para el aliño, disuelve el azúcar en el agua y añade el zumo de lima y casi toda la salsa de soja.
   - uses: [lemongrass-stalk, red-chili, garlic-clove]
     en: Peel the lemongrass down to its pale, tender core and slice it. Mince it with the chilies and garlic until as fine as breadcrumbs.
@@ -46,7 +47,7 @@ steps:
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Dry the tofu and fry it in the oil in a large nonstick pan over medium-high heat for 8 minutes, turning, until it has a golden skin.
     fr: Épongez le tofu et faites-le rissoler dans l'huile, dans une grande poêle antiadhésive, 8 minutes à feu assez vif, jusqu'à ce qu'il soit bien doré.
-    es: Seca el tofu y fríelo en el aceite, en una sartén antiadherente grande, 8 minutos a fuego medio-alto, hasta que tenga una piel dorada.
+    es: Seca el tofu y fríelo en el aceite, en una sartén antiadherente grande, 8 minutos a fuego medio-alto, hasta que esté dorado por todos lados.
   - uses: [turmeric, soy-sauce 1/5]
     timers: [{en: Lemongrass, fr: Citronnelle, es: Hierba limón}]
     en: Lower the heat to medium, add the lemongrass mixture and turmeric and stir for 3 minutes, until toasty. Sprinkle in the remaining soy sauce so that it all sticks.

@@ -3,14 +3,15 @@ short: {en: Lomo saltado, fr: Lomo saltado, es: Lomo saltado}
 description:
   en: Peru's smoky stir-fry of steak, onion and tomato, with fries tossed into the juices.
   fr: Bœuf, oignon et tomate saisis au wok, avec des frites qui s'imbibent de jus.
-  es: Carne, cebolla y tomate a fuego vivo, con papas fritas que se empapan del jugo.
+  es: Carne, cebolla y tomate a fuego vivo, con patatas fritas que se empapan del jugo.
 cuisine: peruvian
 category: stir-fry
+alsoFor: [lunch]
 vibes: [indulgent, comforting]
-effort: easy
+effort: medium
 servings: 4
-minutes: {active: 25, total: 35}
-needs: []
+minutes: {active: 25, total: 40}
+needs: [oven]
 ingredients:
   - {item: frozen-fries, amount: 600 g}
   - {item: sirloin, amount: 600 g, prep: in-strips}
@@ -39,14 +40,14 @@ steps:
   - uses: [vegetable-oil 2/3]
     timers: [{en: Steak, fr: Bœuf, es: Carne}]
     en: Heat most of the oil in a wok until it smokes. Sear the meat in small batches for 2 minutes, until charred outside and pink within, and lift it out.
-    fr: Faites fumer la plus grande partie de l'huile dans un wok. Saisissez la viande par petites quantités 2 minutes, pour qu'elle soit grillée dehors et rosée dedans, puis retirez-la.
+    fr: Dans un wok, chauffez la plus grande partie de l'huile jusqu'à ce qu'elle fume. Saisissez la viande par petites quantités 2 minutes, pour qu'elle soit grillée dehors et rosée dedans, puis retirez-la.
     es: Calienta casi todo el aceite en un wok hasta que humee. Saltea la carne en tandas pequeñas 2 minutos, hasta que esté tostada por fuera y rosada por dentro, y sácala.
   - uses: [vegetable-oil 1/3, red-onion, red-chili, garlic-clove, tomato]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}, {en: Tomatoes, fr: Tomates, es: Tomate}]
-    en: Still on high heat, blister the onions and chili in the remaining oil for 2 minutes, keeping their crunch. Add the garlic and tomatoes for 1 minute, until just softening.
-    fr: Toujours à feu vif, faites sauter les oignons et le piment dans le reste d'huile 2 minutes, en les gardant croquants. Ajoutez l'ail et les tomates 1 minute, sans les laisser fondre.
-    es: Siempre a fuego fuerte, saltea las cebollas y la guindilla en el aceite restante 2 minutos, sin que pierdan el crujiente. Añade el ajo y los tomates 1 minuto, sin que se deshagan.
+    en: Still on high heat, blister the onions and chili (fresh ají amarillo, or else red chili) in the remaining oil for 2 minutes, keeping their crunch. Add the garlic and tomatoes for 1 minute, until just softening.
+    fr: Toujours à feu vif, faites sauter les oignons et le piment (ají amarillo frais ou, à défaut, piment rouge) dans le reste d'huile 2 minutes, en les gardant croquants. Ajoutez l'ail et les tomates 1 minute, sans les laisser fondre.
+    es: Siempre a fuego fuerte, saltea las cebollas y el ají amarillo fresco (o, en su lugar, la guindilla) en el aceite restante 2 minutos, sin que dejen de estar crujientes. Añade el ajo y los tomates 1 minuto, sin que se deshagan.
   - uses: [cilantro]
     en: Return the meat, pour the sauce down the side of the wok and let it boil up. Fold in the fries and cilantro and serve before they soften.
     fr: Remettez la viande, versez la sauce le long de la paroi et donnez un bouillon. Ajoutez les frites et la coriandre et servez avant qu'elles ne ramollissent.
-    es: Devuelve la carne, vierte la salsa por la pared del wok y deja que dé un hervor. Mezcla con las patatas y el cilantro y sirve antes de que se ablanden.
+    es: Vuelve a poner la carne, vierte la salsa por la pared del wok y deja que dé un hervor. Mezcla con las patatas y el cilantro y sirve antes de que se ablanden.

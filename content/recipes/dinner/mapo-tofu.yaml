@@ -9,7 +9,7 @@ category: stir-fry
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 30}
+minutes: {active: 30, total: 30}
 needs: []
 ingredients:
   - {item: jasmine-rice, amount: 300 g, prep: rinsed}
@@ -29,9 +29,9 @@ ingredients:
 steps:
   - uses: [jasmine-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Start with the rice. Boil it with the water, then cover and steam on very low heat for 12 minutes, until holes dot the surface. Keep it covered, off the heat.
-    fr: Commencez par le riz. Faites-le bouillir avec l'eau, couvrez et comptez 12 minutes à feu très doux, jusqu'à ce que la surface se creuse de petits trous. Gardez couvert hors du feu.
-    es: Empieza por el arroz. Cuando hierva con el agua, tápalo y déjalo 12 minutos a fuego muy suave, hasta que salgan agujeritos en la superficie. Resérvalo tapado.
+    en: Start with the rice. Bring it to a boil with the water, then cover and steam on very low heat for 12 minutes, until holes dot the surface. Keep it covered, off the heat.
+    fr: Commencez par le riz. Portez-le à ébullition avec l'eau, couvrez et comptez 12 minutes à feu très doux, jusqu'à ce que la surface se creuse de petits trous. Gardez couvert hors du feu.
+    es: Empieza por el arroz. Llévalo a ebullición con el agua, tápalo y déjalo 12 minutos a fuego muy suave, hasta que salgan agujeritos en la superficie. Resérvalo tapado.
   - uses: [sichuan-pepper]
     timers: [{en: Pepper, fr: Poivre, es: Pimienta}]
     en: Toast the Sichuan pepper in a dry wok over medium heat for 1 minute, until it smells citrusy, and pound it to a powder.
@@ -51,9 +51,9 @@ steps:
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Pour in the soy sauce and most of the stock. Slide in the tofu and simmer for 5 minutes, until hot and stained with sauce, nudging it rather than stirring.
     fr: Mouillez avec la sauce soja et presque tout le bouillon. Glissez-y le tofu et laissez frémir 5 minutes, jusqu'à ce qu'il se colore, en le poussant sans le briser.
-    es: Moja con la salsa de soja y casi todo el caldo. Desliza dentro el tofu y cuece 5 minutos, hasta que tome color, empujándolo con cuidado para no romperlo.
+    es: Moja con la salsa de soja y casi todo el caldo. Añade el tofu y cuece 5 minutos, hasta que tome color, empujándolo con cuidado para no romperlo.
   - uses: [cornstarch, vegetable-stock 1/5, spring-onion]
-    timers: [{en: Thickening, fr: Liaison, es: Espesar}]
-    en: Mix the cornstarch with the remaining cold stock, drizzle it in and bubble for 1 minute, until glossy. Sprinkle with the ground pepper and spring onions and serve with the rice.
+    timers: [{en: Sauce, fr: Sauce, es: Salsa}]
+    en: Mix the cornstarch with the remaining cold stock, drizzle it in and bubble for 1 minute, until glossy. Sprinkle with the ground pepper and scallions and serve with the rice.
     fr: Délayez la fécule dans le reste de bouillon froid, versez en filet et laissez épaissir 1 minute. Parsemez de poivre pilé et d'oignons nouveaux et servez avec le riz.
-    es: Disuelve la maicena en el caldo frío restante, viértela en hilo y hierve 1 minuto, hasta que brille. Espolvorea la pimienta molida y la cebolleta y sirve con el arroz.
+    es: Disuelve la maicena en el caldo frío restante, viértela en hilo y hierve 1 minuto, hasta que brille. Espolvorea la pimienta molida y la cebolleta fina y sirve con el arroz.

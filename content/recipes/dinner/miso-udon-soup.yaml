@@ -6,10 +6,11 @@ description:
   es: Fideos gruesos y verduras en un caldo suave de shiitake y miso.
 cuisine: japanese
 category: noodles
+alsoFor: [lunch]
 vibes: [cozy, light, comforting]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 25}
+minutes: {active: 15, total: 30}
 needs: []
 ingredients:
   - {item: sesame-oil, amount: 2 tsp}
@@ -39,13 +40,13 @@ steps:
   - uses: [udon, spinach, silken-tofu]
     timers: [{en: Udon, fr: Udon, es: Udon}]
     en: Drop in the udon and cook for 2 minutes, until the strands come apart by themselves. Press in the spinach, add the tofu and turn off the heat.
-    fr: Plongez-y les udon 2 minutes, le temps qu'elles se détachent d'elles-mêmes. Enfoncez les épinards dans le bouillon, ajoutez le tofu et coupez le feu.
-    es: Echa los udon y cuécelos 2 minutos, hasta que se separen solos. Hunde las espinacas, añade el tofu y apaga el fuego.
+    fr: Plongez-y les udon 2 minutes, le temps que les nouilles se détachent. Ajoutez les épinards et le tofu, immergez-les et coupez le feu.
+    es: Echa los udon y cuécelos 2 minutos, hasta que se separen solos. Sumerge las espinacas, añade el tofu y apaga el fuego.
   - uses: [miso]
     en: Dissolve the miso in a ladleful of broth and stir it gently back in. Do not boil the soup again, or it will lose its aroma.
     fr: Délayez le miso dans une louche de bouillon et reversez délicatement. Ne faites plus bouillir, il perdrait son parfum.
-    es: Disuelve el miso en un cazo de caldo y devuélvelo a la olla con suavidad. No dejes que vuelva a hervir o perderá el aroma.
+    es: Disuelve el miso en un cucharón de caldo y devuélvelo a la olla con suavidad. No dejes que vuelva a hervir o perderá el aroma.
   - uses: [spring-onion, nori-sheet]
-    en: Share the noodles among deep bowls, ladle over the rest and finish with the spring onions and crumbled nori.
+    en: Share the noodles among deep bowls, ladle over the rest and finish with the scallions and crumbled nori.
     fr: Répartissez les nouilles dans de grands bols, couvrez de soupe et terminez par les oignons nouveaux et le nori émietté.
-    es: Reparte los fideos en cuencos hondos, cúbrelos de sopa y termina con la cebolleta y el nori desmenuzado.
+    es: Reparte los fideos en cuencos hondos, cúbrelos de sopa y termina con la cebolleta fina y el nori desmenuzado.

@@ -6,6 +6,7 @@ description:
   es: Pescado y gambas con lima, guisados con pimientos en leche de coco.
 cuisine: brazilian
 category: stew
+alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: medium
 servings: 4
@@ -40,8 +41,8 @@ steps:
   - uses: [tomato, coconut-milk, salt 1/3]
     timers: [{en: Broth, fr: Sauce, es: Caldo}]
     en: Lay the tomatoes on top and add the coconut milk and remaining salt. Simmer for 10 minutes, until the tomatoes melt and the broth turns orange.
-    fr: Couvrez des tomates, puis ajoutez le lait de coco et le reste du sel. Laissez frémir 10 minutes, jusqu'à ce que les tomates fondent et que la sauce soit orangée.
-    es: Cubre con los tomates y añade la leche de coco y el resto de la sal. Cuece suave 10 minutos, hasta que el tomate se deshaga y el caldo se vuelva naranja.
+    fr: Disposez les tomates dessus, puis ajoutez le lait de coco et le reste du sel. Laissez frémir 10 minutes, jusqu'à ce que les tomates fondent et que la sauce soit orangée.
+    es: Cubre con los tomates y añade la leche de coco y el resto de la sal. Cuece a fuego suave 10 minutos, hasta que el tomate se deshaga y el caldo se vuelva naranja.
   - uses: [rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Meanwhile, boil the rice in salted water for 12 minutes, until tender, then drain and cover it.
@@ -49,9 +50,9 @@ steps:
     es: Mientras, cuece el arroz 12 minutos en agua con sal, hasta que esté tierno; escúrrelo y tápalo.
   - timers: [{en: Fish, fr: Poisson, es: Pescado}]
     en: Sink the fish into the broth with its marinade and scatter the shrimp over. Cover and cook over medium-low heat for 7–8 minutes without stirring, until the fish flakes and the shrimp are opaque.
-    fr: Enfoncez le poisson dans la sauce avec sa marinade et posez les crevettes dessus. Couvrez et cuisez 7 à 8 minutes à feu assez doux sans remuer, jusqu'à ce que le poisson s'effeuille et que les crevettes soient opaques.
-    es: Hunde el pescado en el caldo con su adobo y pon las gambas encima. Tapa y cuece de 7 a 8 minutos a fuego medio-bajo sin remover, hasta que el pescado se abra en lascas y las gambas estén opacas.
+    fr: Plongez le poisson dans la sauce avec sa marinade et posez les crevettes dessus. Couvrez et cuisez 7 à 8 minutes à feu assez doux sans remuer, jusqu'à ce que le poisson s'effeuille et que les crevettes soient opaques.
+    es: Sumerge el pescado en el caldo con su adobo y pon las gambas encima. Tapa y cuece de 7 a 8 minutos a fuego medio-bajo sin remover, hasta que el pescado se abra en lascas y las gambas estén opacas.
   - uses: [lime-juice 1/3, cilantro]
     en: Add the rest of the lime juice and the cilantro, swirl the pot and serve with the rice.
-    fr: Ajoutez le reste du jus de citron vert et la coriandre, faites tourner la cocotte et servez avec le riz.
+    fr: Ajoutez le reste du jus de citron vert et la coriandre, secouez doucement la cocotte et servez avec le riz.
     es: Añade el resto del zumo de lima y el cilantro, menea la cazuela y sirve con el arroz.

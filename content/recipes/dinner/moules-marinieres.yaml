@@ -6,10 +6,11 @@ description:
   es: Una olla humeante de mejillones con vino y chalota, y pan para el caldo.
 cuisine: french
 category: fish
+alsoFor: [lunch]
 vibes: [light, cozy]
-effort: easy
+effort: medium
 servings: 4
-minutes: {active: 25, total: 30}
+minutes: {active: 35, total: 40}
 needs: []
 ingredients:
   - {item: mussels, amount: 2.5 kg}
@@ -43,5 +44,5 @@ steps:
     es: Echa los mejillones, tapa y cuece de 5 a 7 minutos, sacudiendo la olla de vez en cuando, hasta que se abran bien. Desecha los que sigan cerrados.
   - uses: [parsley, black-pepper, baguette]
     en: Toss with the parsley and pepper; the broth is salty enough. Ladle into deep bowls, leaving the gritty last drops behind, and serve with the baguette.
-    fr: Ajoutez le persil et du poivre ; le jus est assez salé. Servez à la louche en laissant le fond sableux, avec la baguette.
+    fr: Ajoutez le persil et du poivre ; le jus est assez salé. Servez en assiettes creuses, avec la baguette, en laissant dans le faitout le fond de jus sableux.
     es: Mezcla con el perejil y pimienta; el caldo ya está salado. Sirve en platos hondos, sin apurar el fondo por si tiene arena, con el pan.

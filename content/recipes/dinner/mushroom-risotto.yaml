@@ -38,7 +38,7 @@ steps:
   - uses: [butter 1/4, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Over medium-low heat, melt a little of the butter and soften the onion for 5 minutes, until translucent.
-    fr: À feu assez doux, faites fondre un peu du beurre et laissez-y suer l'oignon 5 minutes, jusqu'à ce qu'il soit translucide.
+    fr: À feu assez doux, faites fondre une partie du beurre et laissez-y suer l'oignon 5 minutes, jusqu'à ce qu'il soit translucide.
     es: A fuego medio-bajo, derrite un poco de la mantequilla y pocha la cebolla 5 minutos, hasta que esté transparente.
   - uses: [risotto-rice, white-wine]
     timers: [{en: Toast the rice, fr: Nacrer le riz, es: Nacarar el arroz}]
@@ -48,13 +48,13 @@ steps:
   - timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Ladle in the stock little by little, stirring often and letting each addition be absorbed, for 17–19 minutes, until the rice is tender with a slight bite. Leave any grit in the stock pan.
     fr: Versez le bouillon louche par louche, en remuant souvent et en attendant qu'il soit absorbé, pendant 17 à 19 minutes, jusqu'à ce que le riz soit tendre mais encore ferme à cœur. Laissez le dépôt au fond de la casserole.
-    es: Añade el caldo cazo a cazo, removiendo a menudo y dejando que se absorba, de 17 a 19 minutos, hasta que el arroz esté al dente. No apures el fondo del caldo, que puede tener tierra.
+    es: Añade el caldo cucharón a cucharón, removiendo a menudo y dejando que se absorba, de 17 a 19 minutos, hasta que el arroz esté al dente. No apures el fondo del caldo, que puede tener tierra.
   - uses: [butter 3/4, vegetarian-hard-cheese]
-    timers: [{en: Rest, fr: Repos, es: Reposo}]
+    timers: [{en: Resting risotto, fr: Repos du risotto, es: Reposo del risotto}]
     en: Off the heat, beat in the remaining butter, the cheese and most of the mushrooms. Cover for 2 minutes; it should ripple when you shake the pot.
     fr: Hors du feu, incorporez vivement le reste du beurre, le fromage et la plupart des champignons. Couvrez 2 minutes ; le risotto doit onduler quand on secoue la sauteuse.
     es: Fuera del fuego, incorpora con energía el resto de la mantequilla, el queso y casi todos los champiñones. Tapa 2 minutos; debe hacer ondas al mover la cazuela.
   - uses: [parsley, black-pepper]
     en: Spoon onto warm plates and finish with the last mushrooms, the parsley and plenty of pepper.
-    fr: Servez dans des assiettes chaudes avec les derniers champignons, le persil et un bon tour de poivre.
+    fr: Servez dans des assiettes chaudes avec les derniers champignons, le persil et un bon tour de moulin à poivre.
     es: Sirve en platos calientes con los champiñones restantes, el perejil y bastante pimienta.

@@ -6,10 +6,11 @@ description:
   es: El salteado más picante de las calles de Bangkok, con arroz y huevo con puntilla.
 cuisine: thai
 category: stir-fry
+alsoFor: [lunch]
 vibes: [adventurous]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 needs: []
 ingredients:
   - {item: jasmine-rice, amount: 300 g, prep: rinsed}
@@ -21,31 +22,31 @@ ingredients:
   - {item: soy-sauce, amount: 1 tbsp}
   - {item: sugar, amount: 2 tsp}
   - {item: vegetable-oil, amount: 4 tbsp}
-  - {item: egg, amount: 4}
+  - {item: egg, amount: 4, whole: true}
   - {item: ground-pork, amount: 500 g}
   - {item: thai-basil, amount: 50 g, prep: leaves}
 steps:
   - uses: [jasmine-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Put the rice and water in a saucepan, and when it boils, cover and give it 12 minutes on low, until the water has gone. It can wait under its lid.
-    fr: Mettez le riz et l'eau dans une casserole ; à ébullition, couvrez et laissez 12 minutes à feu doux, jusqu'à ce qu'il ait tout bu. Il attendra sous son couvercle.
+    fr: Mettez le riz et l'eau dans une casserole ; à ébullition, couvrez et laissez 12 minutes à feu doux, jusqu'à absorption. Réservez à couvert.
     es: Pon el arroz y el agua en un cazo y, cuando hierva, tapa y cuece 12 minutos a fuego suave, hasta que no quede líquido. Puede esperar tapado.
   - uses: [garlic-clove, red-chili, oyster-sauce, fish-sauce, soy-sauce, sugar]
     en: Pound the garlic and chilies to a rough paste in a mortar. In a cup, stir together the oyster sauce, fish sauce, soy sauce and sugar.
     fr: Pilez grossièrement l'ail et les piments au mortier. Dans une tasse, mélangez la sauce d'huître, la sauce nuoc-mâm, la sauce soja et le sucre.
-    es: Maja los ajos y las guindillas en el mortero, sin afinar. Mezcla en una taza la salsa de ostras, la salsa de pescado, la salsa de soja y el azúcar.
+    es: Maja los ajos y las guindillas en el mortero hasta tener una pasta gruesa. Mezcla en una taza la salsa de ostras, la salsa de pescado, la salsa de soja y el azúcar.
   - uses: [vegetable-oil, egg]
     timers: [{en: Egg, fr: Œuf, es: Huevo}]
     en: Get the oil very hot in a wok and fry the eggs in turn for 1 minute each, basting, until the edges are brown and frilly. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.
     fr: Chauffez fortement l'huile dans un wok et faites-y frire les œufs tour à tour 1 minute, en les arrosant, jusqu'à ce que les bords dorent. Le jaune reste coulant ; prenez des œufs pasteurisés pour les personnes fragiles.
     es: Calienta mucho el aceite en un wok y fríe los huevos por turnos, 1 minuto cada vez, hasta que hagan puntilla. La yema queda líquida, así que usa huevos pasteurizados para personas vulnerables.
   - uses: [ground-pork]
-    timers: [{en: Garlic, fr: Ail, es: Majado}, {en: Pork, fr: Porc, es: Carne}]
-    en: Pour off some of the oil and fry the paste over high heat for 30 seconds, until it makes you cough. Add the pork and break it up for 5 minutes, until browned and at 71 °C (160 °F).
-    fr: Retirez un peu d'huile et faites revenir la pâte 30 secondes à feu vif, jusqu'à ce qu'elle pique le nez. Ajoutez le porc et égrenez-le 5 minutes, jusqu'à ce qu'il soit doré et à 71 °C (160 °F).
-    es: Retira parte del aceite y fríe el majado 30 segundos a fuego fuerte, hasta que haga toser. Añade la carne y desmenúzala 5 minutos, hasta que esté dorada y a 71 °C (160 °F).
+    timers: [{en: Pork, fr: Porc, es: Carne}]
+    en: Pour off some of the oil and fry the paste over high heat just until pungent. Add the pork and break it up for 5 minutes, until browned and at 71 °C (160 °F).
+    fr: Retirez un peu d'huile et faites revenir la pâte un instant à feu vif, jusqu'à ce qu'elle pique le nez. Ajoutez le porc et égrenez-le 5 minutes, jusqu'à ce qu'il soit doré et à 71 °C (160 °F).
+    es: Retira parte del aceite y fríe el majado un momento a fuego fuerte, hasta que suelte su aroma. Añade la carne y desmenúzala 5 minutos, hasta que esté dorada y a 71 °C (160 °F).
   - uses: [thai-basil]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Toss with the sauce for 1 minute, until the meat shines. Off the heat, wilt in the basil. Pile onto the rice and top with the eggs.
-    fr: Versez la sauce et faites sauter 1 minute, jusqu'à ce que la viande brille. Hors du feu, faites-y tomber le basilic. Dressez sur le riz et couronnez avec les œufs.
+    fr: Versez la sauce et faites sauter 1 minute, jusqu'à ce que la viande brille. Hors du feu, faites-y tomber le basilic. Dressez sur le riz et posez les œufs dessus.
     es: Vierte la salsa y saltea 1 minuto, hasta que la carne brille. Fuera del fuego, mezcla con la albahaca. Sirve sobre el arroz, con los huevos encima.

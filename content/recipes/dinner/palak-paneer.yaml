@@ -10,7 +10,8 @@ vibes: [indulgent, cozy]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 50}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: spinach, amount: 500 g}
   - {item: green-chili, amount: 1, prep: seeded-chopped}
@@ -30,14 +31,14 @@ ingredients:
 steps:
   - uses: [spinach, green-chili, water]
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
-    en: Plunge the spinach into boiling water for 1 minute, until wilted, then cool it under the tap to keep its color. Drain and blend with the chili and the measured water.
-    fr: Ébouillantez les épinards 1 minute, juste pour les flétrir, puis rafraîchissez-les pour fixer leur couleur. Égouttez-les et mixez-les avec le piment et l'eau mesurée.
-    es: Escalda las espinacas 1 minuto, hasta que se ablanden, y enfríalas bajo el grifo para fijar el color. Escúrrelas y tritúralas con la guindilla y el agua medida.
+    en: Plunge the spinach into boiling water for 1 minute, until wilted, then cool it under the tap to keep its color. Drain and blend with the chili and the fresh water.
+    fr: Ébouillantez les épinards 1 minute, juste pour les flétrir, puis rafraîchissez-les pour fixer leur couleur. Égouttez-les et mixez-les avec le piment et l'eau indiquée.
+    es: Escalda las espinacas 1 minuto, hasta que se ablanden, y enfríalas bajo el grifo para fijar el color. Escúrrelas y tritúralas con la guindilla y el agua indicada.
   - uses: [basmati-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Boil the rice in plenty of salted water for 10 minutes, until just tender. Drain and keep covered in its pot.
     fr: Faites cuire le riz 10 minutes dans beaucoup d'eau salée, jusqu'à ce qu'il soit juste tendre. Égouttez-le et gardez-le à couvert.
-    es: Cuece el arroz 10 minutos en abundante agua con sal, hasta que esté justo tierno. Escúrrelo y guárdalo tapado.
+    es: Cuece el arroz 10 minutos en abundante agua con sal, hasta que esté en su punto. Escúrrelo y guárdalo tapado.
   - uses: [butter 1/3, paneer]
     timers: [{en: Paneer, fr: Paneer, es: Paneer}]
     en: Melt some of the butter in a deep nonstick pan over medium heat. Fry the paneer for 5 minutes, turning, until golden in patches, and lift it out.
@@ -51,7 +52,7 @@ steps:
   - uses: [garlic-clove, ginger, tomato, garam-masala, salt]
     timers: [{en: Masala, fr: Masala, es: Masala}]
     en: Stir in the garlic and ginger, then the tomato, garam masala and salt. Cook for 5 minutes, mashing, until the butter separates at the edges.
-    fr: Ajoutez l'ail et le gingembre, puis la tomate, le garam masala et le sel. Cuisez 5 minutes en écrasant, jusqu'à ce que le beurre ressorte sur les bords.
+    fr: Ajoutez l'ail et le gingembre, puis la tomate, le garam masala et le sel. Cuisez 5 minutes en écrasant, jusqu'à ce que le beurre perle sur les bords.
     es: Añade el ajo y el jengibre, y luego el tomate, el garam masala y la sal. Cocina 5 minutos, aplastando, hasta que la mantequilla se separe por los bordes.
   - uses: [heavy-cream, lemon-juice]
     timers: [{en: Curry, fr: Curry, es: Curry}]

@@ -3,14 +3,16 @@ short: {en: Veracruz fish, fr: Poisson Veracruz, es: Pescado Veracruz}
 description:
   en: White fish baked in a thin tomato sauce, briny with olives, capers and chili.
   fr: Du poisson blanc cuit au four dans une sauce tomate aux olives, câpres et piment.
-  es: Pescado blanco al horno en una salsa ligera de tomate, aceitunas, alcaparras y chile.
+  es: Pescado blanco al horno en una salsa ligera de tomate, aceitunas, alcaparras y jalapeño.
 cuisine: mexican
 category: fish
+alsoFor: [lunch]
 vibes: [light]
 effort: medium
 servings: 4
-minutes: {active: 25, total: 50}
-needs: []
+minutes: {active: 25, total: 55}
+needs: [oven]
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: thin-half-moons}
@@ -29,14 +31,14 @@ ingredients:
 steps:
   - uses: [olive-oil, onion, jalapeno, garlic-clove]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Heat the oven to 190 °C (375 °F). In a wide ovenproof pan, cook the onion and jalapeños in the oil over medium heat for 6 minutes, until soft, adding the garlic near the end.
-    fr: Préchauffez le four à 190 °C (375 °F). Dans une sauteuse allant au four, faites fondre l'oignon et les jalapeños dans l'huile 6 minutes à feu moyen, en ajoutant l'ail vers la fin.
-    es: Calienta el horno a 190 °C (375 °F). En una cazuela ancha apta para horno, sofríe la cebolla y los jalapeños en el aceite 6 minutos a fuego medio, hasta que se ablanden; añade el ajo casi al final.
+    en: Heat the oven to 190 °C (375 °F). In a {pan} ovenproof pan, cook the onion and jalapeños in the oil over medium heat for 6 minutes, until soft, adding the garlic near the end.
+    fr: Préchauffez le four à 190 °C (375 °F). Dans une sauteuse de {pan} allant au four, faites fondre l'oignon et les jalapeños dans l'huile 6 minutes à feu moyen, en ajoutant l'ail vers la fin.
+    es: Calienta el horno a 190 °C (375 °F). En una cazuela de {pan} apta para horno, sofríe la cebolla y los jalapeños en el aceite 6 minutos a fuego medio, hasta que se ablanden; añade el ajo casi al final.
   - uses: [tomato, bay-leaf, dried-oregano, salt 1/3]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Add the tomatoes, bay leaves, oregano and a little of the salt. Simmer for 15 minutes, until the tomatoes have broken down but the sauce is still juicy.
-    fr: Ajoutez les tomates, le laurier, l'origan et un peu du sel. Laissez mijoter 15 minutes, jusqu'à ce que les tomates se défassent, sans que la sauce sèche.
-    es: Incorpora el tomate, el laurel, el orégano y un poco de la sal. Cuece 15 minutos, hasta que el tomate se deshaga y la salsa siga jugosa.
+    fr: Ajoutez les tomates, le laurier, l'origan et une partie du sel. Laissez mijoter 15 minutes, jusqu'à ce que les tomates se défassent, sans que la sauce sèche.
+    es: Incorpora el tomate, el laurel, el orégano y un poco de la sal. Cuece 15 minutos, hasta que el tomate se deshaga sin que la salsa se seque.
   - uses: [green-olives, capers, white-fish, lime-juice, salt 2/3]
     en: Stir in the olives and capers. Sprinkle the fish with the lime juice and remaining salt, lay it in the pan and spoon sauce over each piece.
     fr: Ajoutez les olives et les câpres. Assaisonnez le poisson avec le jus de citron vert et le reste du sel, couchez-le dans la sauteuse et nappez-le de sauce.

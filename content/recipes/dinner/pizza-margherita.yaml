@@ -10,7 +10,8 @@ vibes: [comforting, indulgent]
 effort: project
 servings: 4
 minutes: {active: 55, total: 275}
-needs: []
+needs: [oven]
+smallest: {servings: 2, because: dough}
 ingredients:
   - {item: bread-flour, amount: 560 g}
   - {item: yeast, amount: 1 tsp}
@@ -25,15 +26,15 @@ steps:
   - uses: [bread-flour, yeast, salt 4/5, water, olive-oil 1/3]
     timers: [{en: Kneading, fr: Pétrissage, es: Amasado}]
     en: Mix the bread flour, yeast and most of the salt, then add the water and a little of the oil. Knead for 10 minutes, until the dough is smooth and lets go of the counter.
-    fr: Mélangez la farine de force, la levure et presque tout le sel, puis ajoutez l'eau et un peu de l'huile. Pétrissez 10 minutes, jusqu'à ce que la pâte soit lisse et ne colle plus.
+    fr: Mélangez la farine de force, la levure et presque tout le sel, puis ajoutez l'eau et une partie de l'huile. Pétrissez 10 minutes, jusqu'à ce que la pâte soit lisse et ne colle plus.
     es: Mezcla la harina de fuerza, la levadura y casi toda la sal, y añade el agua y un poco del aceite. Amasa 10 minutos, hasta que esté lisa y se despegue de la mesa.
-  - timers: [{en: First rise, fr: Première pousse, es: Primer levado}]
+  - timers: [{en: Dough, fr: Pâte, es: Masa}]
     en: Cover in a bowl and leave at room temperature for 2 hours, until doubled.
-    fr: Laissez lever 2 heures à température ambiante dans un saladier couvert, jusqu'à ce qu'elle double.
+    fr: Laissez lever 2 heures à température ambiante dans un saladier couvert, jusqu'à ce que la pâte double de volume.
     es: Déjala 2 horas a temperatura ambiente en un bol tapado, hasta que doble su volumen.
-  - timers: [{en: Second rise, fr: Seconde pousse, es: Segundo levado}]
-    en: Cut a piece per person and roll each into a taut ball. Cover and leave for 90 minutes, until puffy and slack. Halfway through, put a pizza stone or upturned baking sheet high in the oven and heat it to 260 °C (500 °F).
-    fr: Boulez bien serré un pâton par personne. Couvrez et laissez gonfler et se détendre 90 minutes. À mi-temps, placez une pierre ou une plaque retournée en haut du four et préchauffez à 260 °C (500 °F).
+  - timers: [{en: Dough balls, fr: Pâtons, es: Bolas de masa}]
+    en: Cut a piece per person and roll each into a taut ball. Cover and leave for 90 minutes, until puffy and slack. Partway through, put a pizza stone or upturned baking sheet high in the oven and heat it to 260 °C (500 °F).
+    fr: Divisez la pâte en un pâton par personne et boulez-les bien serré. Couvrez et laissez gonfler et se détendre 90 minutes. À mi-parcours, placez une pierre ou une plaque retournée en haut du four et préchauffez à 260 °C (500 °F).
     es: Forma una bola tensa por persona. Tápalas y espera 90 minutos, hasta que estén hinchadas y relajadas. A mitad de la espera, pon una piedra o una bandeja del revés en lo alto del horno y caliéntalo a 260 °C (500 °F).
   - uses: [canned-tomatoes, salt 1/5, mozzarella]
     en: Drain the thin juice from the tomatoes and crush them with the remaining salt; the sauce needs no cooking. Spread the mozzarella on paper towel to dry.
@@ -41,11 +42,11 @@ steps:
     es: Escurre un poco el tomate y aplástalo con la sal restante; la salsa va en crudo. Extiende la mozzarella sobre papel de cocina para que se seque.
   - uses: [flour]
     en: Dust a ball with flour and press it out from the center, sparing the rim. Stretch it over your knuckles to 28 cm (11 inches) and lay it on a well-floured peel or board.
-    fr: Poudrez un pâton de farine et aplatissez-le du centre vers le bord, sans écraser celui-ci. Étirez-le sur vos poings jusqu'à 28 cm (11 po) et posez-le sur une pelle ou une planche bien farinée.
+    fr: Farinez un pâton et aplatissez-le du centre vers le bord, sans écraser celui-ci. Étirez-le sur vos poings jusqu'à 28 cm (11 po) et posez-le sur une pelle ou une planche bien farinée.
     es: Espolvorea una bola con harina y aplástala desde el centro, respetando el borde. Estírala sobre los nudillos hasta 28 cm (11 pulgadas) y ponla en una pala o tabla bien enharinada.
   - timers: [{en: Pizza, fr: Pizza, es: Pizza}]
     en: Spread thinly with tomato and dot with cheese. Check that it slides, shuffle it onto the hot stone and bake for 6–8 minutes, until the rim is puffed and spotted brown.
-    fr: Couvrez d'une fine couche de tomate et parsemez de fromage. Vérifiez qu'elle glisse, déposez-la sur la pierre et laissez cuire 6 à 8 minutes, jusqu'à ce que le bord soit gonflé et tacheté.
+    fr: Couvrez d'une fine couche de tomate et parsemez de fromage. Vérifiez que la pizza glisse, déposez-la sur la pierre et laissez cuire 6 à 8 minutes, jusqu'à ce que le bord soit gonflé et tacheté.
     es: Extiende una capa fina de tomate y reparte el queso. Comprueba que resbala, deslízala sobre la piedra y hornea de 6 a 8 minutos, hasta que el borde esté inflado y con manchas tostadas.
   - uses: [basil, olive-oil 2/3]
     en: Finish each pizza with basil and a thread of the remaining oil, and share it while the next one bakes.

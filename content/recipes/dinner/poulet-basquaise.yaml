@@ -6,13 +6,15 @@ description:
   es: Pollo guisado sobre pimientos, tomate y jamón, con un punto de Espelette.
 cuisine: french
 category: poultry
+alsoFor: [lunch]
 vibes: [cozy, comforting]
 effort: medium
 servings: 4
-minutes: {active: 30, total: 70}
+minutes: {active: 35, total: 75}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
-  - {item: bone-in-chicken-thigh, amount: 8, prep: patted-dry}
+  - {item: bone-in-chicken-thigh, amount: 8, prep: patted-dry, whole: true}
   - {item: salt, amount: 1 tsp}
   - {item: olive-oil, amount: 1 tbsp}
   - {item: serrano-ham, amount: 60 g, prep: in-strips}
@@ -27,7 +29,7 @@ ingredients:
   - {item: country-bread, amount: to serve}
 steps:
   - uses: [bone-in-chicken-thigh, salt, olive-oil]
-    timers: [{en: Brown, fr: Dorer, es: Dorar}]
+    timers: [{en: Browning chicken, fr: Poulet à dorer, es: Dorar el pollo}]
     en: Season the chicken with the salt. Brown it in the oil in a wide pot over medium-high heat for 10 minutes, mostly on the skin side, until deep gold. Lift out and pour off all but a film of fat.
     fr: Frottez le poulet avec le sel. Faites-le bien dorer dans l'huile 10 minutes à feu assez vif, surtout côté peau, dans une large cocotte. Réservez-le et ne gardez qu'un fond de graisse.
     es: Sazona el pollo con la sal. Dóralo bien en el aceite 10 minutos a fuego medio-alto, sobre todo por la piel, en una cazuela ancha. Sácalo y deja solo un fondo de grasa.
@@ -40,12 +42,12 @@ steps:
     en: Pour in the wine and scrape up the browned bits as it boils down by half. Stir in the tomatoes, thyme and Espelette pepper.
     fr: Déglacez au vin blanc et laissez réduire de moitié. Ajoutez les tomates, le thym et le piment d'Espelette.
     es: Vierte el vino y raspa el fondo mientras se reduce a la mitad. Añade el tomate, el tomillo y el pimiento de Espelette.
-  - timers: [{en: Braise, fr: Mijotage, es: Guiso}]
+  - timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Nestle in the chicken, skin up. Cover and simmer over low heat for 25 minutes, until tender and at least 74 °C (165 °F) by the bone.
     fr: Remettez le poulet, peau vers le haut. Couvrez et laissez mijoter 25 minutes à feu doux, jusqu'à ce qu'il soit tendre et à 74 °C (165 °F) au moins près de l'os.
     es: Acomoda el pollo con la piel hacia arriba. Tapa y guisa 25 minutos a fuego bajo, hasta que esté tierno y alcance al menos 74 °C (165 °F) junto al hueso.
   - uses: [country-bread]
-    timers: [{en: Reduce, fr: Réduction, es: Reducir}]
+    timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Uncover and bubble over medium heat for 8 minutes, until the sauce clings to the peppers. Remove the thyme and serve with bread.
     fr: Découvrez et faites réduire 8 minutes à feu moyen, jusqu'à ce que la sauce enrobe les poivrons. Ôtez le thym et servez avec du pain.
     es: Destapa y reduce 8 minutos a fuego medio, hasta que la salsa envuelva los pimientos. Retira el tomillo y sirve con pan.

@@ -6,11 +6,13 @@ description:
   es: Verduras de verano doradas por separado y guisadas juntas con tomillo.
 cuisine: french
 category: vegetables
+alsoFor: [lunch]
 vibes: [light, comforting]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 70}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: eggplant, amount: 500 g, prep: cubed}
@@ -46,10 +48,10 @@ steps:
     en: Add the garlic, tomatoes, thyme and bay leaf. Cook for 5 minutes, scraping the bottom, until the tomatoes collapse.
     fr: Ajoutez l'ail, les tomates, le thym et le laurier. Laissez cuire 5 minutes en grattant le fond, jusqu'à ce que les tomates se défassent.
     es: Añade el ajo, el tomate, el tomillo y el laurel. Cocina 5 minutos raspando el fondo, hasta que el tomate se deshaga.
-  - timers: [{en: Stew, fr: Mijotage, es: Guiso}]
+  - timers: [{en: Ratatouille, fr: Ratatouille, es: Ratatouille}]
     en: Return the browned vegetables and simmer, half covered, over low heat for 25 minutes, until everything is soft and the juices are thick.
     fr: Remettez les légumes dorés et laissez mijoter 25 minutes à feu doux, à demi couvert, jusqu'à ce que tout soit fondant et le jus épais.
-    es: Devuelve las verduras doradas y guisa medio tapado 25 minutos a fuego bajo, hasta que todo esté tierno y el jugo espese.
+    es: Reincorpora las verduras doradas y guisa medio tapado 25 minutos a fuego bajo, hasta que todo esté tierno y el jugo espese.
   - uses: [basil, black-pepper, country-bread]
     en: Pick out the thyme and bay, then fold in the basil and some black pepper. Serve warm rather than hot, with bread.
     fr: Retirez le thym et le laurier, puis ajoutez le basilic et du poivre. Servez tiède plutôt que brûlant, avec du pain.

@@ -2,15 +2,17 @@ title: {en: Red lentil dal, fr: Dal de lentilles corail, es: Dal de lentejas roj
 short: {en: Red lentil dal, fr: Dal de lentilles, es: Dal de lentejas}
 description:
   en: Soft golden lentils woken up with sizzling cumin and garlic, over basmati rice.
-  fr: Des lentilles fondantes réveillées par le cumin et l'ail grésillants, sur du riz basmati.
+  fr: Des lentilles fondantes relevées de cumin et d'ail frits, sur du riz basmati.
   es: Lentejas melosas con un refrito de comino y ajo, sobre arroz basmati.
 cuisine: indian
 category: pulses
+alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: red-lentils, amount: 300 g, prep: rinsed}
   - {item: water, amount: 1080 ml}
@@ -45,7 +47,7 @@ steps:
   - uses: [garlic-clove, chili-flakes, tomato]
     timers: [{en: Garlic, fr: Ail, es: Ajo}, {en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Stir in the garlic and chili flakes for 1 minute, until fragrant, then cook the tomatoes with them for 4 minutes, until pulpy.
-    fr: Faites-y blondir l'ail avec le piment 1 minute, puis ajoutez les tomates et laissez-les fondre 4 minutes en compotée.
+    fr: Faites-y blondir l'ail avec le piment 1 minute, puis ajoutez les tomates et laissez-les compoter 4 minutes.
     es: Dora el ajo con la guindilla 1 minuto, agrega los tomates y sofríe 4 minutos, hasta que estén deshechos.
   - uses: [lemon-juice, cilantro]
     en: Whisk the lentils until creamy, then swirl in the contents of the frying pan and the lemon juice. Ladle over the rice and top with cilantro.

@@ -6,11 +6,14 @@ description:
   es: El pollo de los domingos, con la piel crujiente y las patatas hechas en su jugo.
 cuisine: french
 category: poultry
+alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: project
 servings: 4
 minutes: {active: 30, total: 175}
-needs: []
+needs: [oven]
+smallest: {servings: 4, because: whole}
+pan: {kind: dish, cm: [28, 38]}
 ingredients:
   - {item: whole-chicken, amount: 1.8 kg}
   - {item: salt, amount: 3 tsp}
@@ -24,19 +27,19 @@ ingredients:
   - {item: chicken-stock, amount: 180 ml}
 steps:
   - uses: [whole-chicken, salt 2/3, black-pepper]
-    timers: [{en: Salting, fr: Salage, es: Salado}]
+    timers: [{en: Salting chicken, fr: Salage du poulet, es: Pollo en sal}]
     en: Dry the chicken with paper towel, without washing it. Rub it inside and out with the pepper and most of the salt, and chill uncovered for at least 45 minutes, until the salt has sunk in.
     fr: Séchez le poulet au papier absorbant, sans le laver. Frottez-le dedans et dehors avec le poivre et la plus grande partie du sel. Laissez-le au moins 45 minutes au réfrigérateur, à découvert, pour que le sel pénètre.
     es: Seca el pollo con papel de cocina, sin lavarlo. Frótalo por dentro y por fuera con la pimienta y la mayor parte de la sal, y déjalo destapado en la nevera al menos 45 minutos, hasta que la sal penetre.
   - uses: [potato, garlic-clove, olive-oil, salt 1/3]
-    en: Heat the oven to 220 °C (425 °F). Toss the potatoes and unpeeled garlic with the oil and remaining salt in a flameproof roasting pan, and clear a space in the middle.
-    fr: Préchauffez le four à 220 °C (425 °F). Dans un plat à rôtir allant sur le feu, mélangez les pommes de terre et l'ail en chemise avec l'huile et le reste du sel. Dégagez le centre.
-    es: Calienta el horno a 220 °C (425 °F). En una bandeja honda apta para el fuego, mezcla las patatas y los ajos sin pelar con el aceite y la sal restante. Deja un hueco en el centro.
+    en: Heat the oven to 220 °C (425 °F). Toss the potatoes and unpeeled garlic with the oil and remaining salt in a {pan} flameproof roasting pan, and clear a space in the middle.
+    fr: Préchauffez le four à 220 °C (425 °F). Dans un plat à rôtir de {pan} allant sur le feu, mélangez les pommes de terre et l'ail en chemise avec l'huile et le reste du sel. Dégagez le centre.
+    es: Calienta el horno a 220 °C (425 °F). En una bandeja honda de {pan} apta para el fuego, mezcla las patatas y los ajos sin pelar con el aceite y la sal restante. Deja un hueco en el centro.
   - uses: [butter, thyme-sprig, lemon]
     en: Blot the bird again. Ease the skin from the breast with your fingers and spread the butter under it and over the legs. Put the thyme and lemon inside, tie the legs and set it in the pan.
     fr: Épongez de nouveau la volaille. Décollez du doigt la peau des blancs, glissez-y du beurre et étalez le reste sur les cuisses. Farcissez de thym et de citron, ficelez et posez dans le plat.
     es: Vuelve a secar el ave. Despega con los dedos la piel de la pechuga y unta la mantequilla por debajo y sobre los muslos. Mete dentro el tomillo y el limón, ata las patas y ponlo en la bandeja.
-  - timers: [{en: High heat, fr: Four vif, es: Horno fuerte}]
+  - timers: [{en: 'Chicken, turn oven down', fr: 'Poulet, baisser le four', es: 'Pollo, bajar el horno'}]
     en: Roast for 25 minutes, until the skin starts to color. Turn the potatoes in the fat and lower the oven to 190 °C (375 °F).
     fr: Enfournez 25 minutes, jusqu'à ce que la peau commence à dorer. Retournez les pommes de terre dans le gras et baissez à 190 °C (375 °F).
     es: Asa 25 minutos, hasta que la piel empiece a dorarse. Da la vuelta a las patatas en la grasa y baja el horno a 190 °C (375 °F).
@@ -44,12 +47,12 @@ steps:
     en: Roast for 45–55 minutes more, until the thickest part of the thigh reads 74 °C (165 °F), away from the bone.
     fr: Poursuivez 45 à 55 minutes, jusqu'à 74 °C (165 °F) au plus épais de la cuisse, sans toucher l'os.
     es: Sigue asando de 45 a 55 minutos, hasta que la parte más gruesa del muslo marque 74 °C (165 °F), sin tocar el hueso.
-  - timers: [{en: Rest, fr: Repos, es: Reposo}]
+  - timers: [{en: Resting chicken, fr: Repos du poulet, es: Reposo del pollo}]
     en: Tip the juices from the cavity into the pan and rest the chicken on a board for 15 minutes, so that it stays moist when carved. Keep the potatoes hot in a dish in the switched-off oven.
     fr: Videz le jus du poulet dans le plat et laissez-le reposer 15 minutes sur une planche, pour qu'il reste moelleux. Gardez les pommes de terre à part dans le four éteint.
     es: Vacía en la bandeja el jugo del interior y deja reposar el pollo 15 minutos en una tabla, para que quede jugoso. Guarda las patatas en una fuente, en el horno apagado.
   - uses: [chicken-stock]
     timers: [{en: Pan juices, fr: Jus, es: Salsa}]
     en: Spoon off the fat, add the stock and boil for 3 minutes, scraping, until slightly syrupy. Squeeze in some of the soft garlic. Carve, and pass the juices at the table.
-    fr: Dégraissez le plat, déglacez au bouillon et faites réduire 3 minutes, jusqu'à un jus un peu sirupeux. Pressez-y un peu d'ail confit. Découpez et servez le jus en saucière.
-    es: Desgrasa la bandeja, añade el caldo y hierve 3 minutos, rascando, hasta que espese un poco. Exprime dentro algo de ajo asado. Trincha y sirve la salsa aparte.
+    fr: Dégraissez le plat, déglacez au bouillon et faites réduire 3 minutes, jusqu'à obtenir un jus un peu sirupeux. Pressez-y un peu d'ail confit. Découpez et servez le jus en saucière.
+    es: Desgrasa la bandeja, añade el caldo y hierve 3 minutos, rascando, hasta que espese un poco. Añade la pulpa de algunos ajos asados. Trincha y sirve la salsa aparte.

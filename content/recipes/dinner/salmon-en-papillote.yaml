@@ -9,18 +9,19 @@ category: fish
 vibes: [light, fresh]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 30}
-needs: []
+minutes: {active: 15, total: 35}
+needs: [oven]
 ingredients:
   - {item: fennel-bulb, amount: 1, prep: thinly-sliced}
   - {item: zucchini, amount: 2, prep: in-thin-rounds}
   - {item: olive-oil, amount: 2 tbsp}
   - {item: salt, amount: 1 tsp}
-  - {item: salmon-fillet, amount: 4, prep: skinless}
+  - {item: salmon-fillet, amount: 4, prep: skinless, whole: true}
   - {item: black-pepper, amount: to taste}
   - {item: lemon, amount: 1}
   - {item: white-wine, amount: 4 tbsp}
   - {item: dill, amount: 4 tbsp, prep: snipped}
+  - {item: country-bread, amount: to serve}
 steps:
   - en: Heat the oven to 200 °C (400 °F) with a baking sheet inside. For each person, cut a square of parchment paper as long as your forearm and crease it down the middle.
     fr: Préchauffez le four à 200 °C (400 °F) avec une plaque. Découpez pour chaque convive un carré de papier cuisson long comme l'avant-bras et marquez un pli au milieu.
@@ -35,9 +36,9 @@ steps:
     es: Coloca encima el salmón, con el resto de la sal y pimienta. Cúbrelo con la mitad del limón en rodajas finas y riega con el vino.
   - timers: [{en: Parcels, fr: Papillotes, es: Papillotes}]
     en: Fold the paper over and pleat the edges tightly. Bake on the hot sheet for 13–15 minutes, until the parcels puff and the fish flakes.
-    fr: Rabattez le papier et plissez les bords bien serré. Enfournez sur la plaque chaude 13 à 15 minutes, jusqu'à ce que les papillotes gonflent et que la chair s'effeuille.
+    fr: Rabattez le papier et fermez hermétiquement en plissant les bords. Enfournez sur la plaque chaude 13 à 15 minutes, jusqu'à ce que les papillotes gonflent et que la chair s'effeuille.
     es: Dobla el papel y sella los bordes con pliegues apretados. Hornea en la bandeja caliente de 13 a 15 minutos, hasta que se inflen y el pescado se separe en lascas.
-  - uses: [dill, lemon 1/2]
-    en: Slit the parcels open on the plates, minding the steam. Add the dill and a squeeze from the rest of the lemon.
-    fr: Fendez les papillotes dans les assiettes en prenant garde à la vapeur. Ajoutez l'aneth et pressez le reste du citron.
-    es: Abre los paquetes en el plato, con cuidado del vapor. Añade el eneldo y exprime el limón restante.
+  - uses: [dill, lemon 1/2, country-bread]
+    en: Slit the parcels open on the plates, minding the steam. Add the dill and a squeeze from the rest of the lemon. Serve with bread.
+    fr: Fendez les papillotes dans les assiettes en prenant garde à la vapeur. Ajoutez l'aneth et pressez le reste du citron. Accompagnez de pain.
+    es: Abre los papillotes en el plato, con cuidado de no quemarte con el vapor. Añade el eneldo y exprime el limón restante. Acompaña con pan.

@@ -6,11 +6,13 @@ description:
   es: Un guiso aterciopelado y rojizo de harina de garbanzo tostada y berbere picante.
 cuisine: ethiopian
 category: stew
+alsoFor: [lunch]
 vibes: [adventurous, cozy]
-effort: easy
+effort: medium
 servings: 4
-minutes: {active: 25, total: 35}
+minutes: {active: 30, total: 40}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: chickpea-flour, amount: 150 g}
   - {item: vegetable-oil, amount: 5 tbsp}
@@ -21,7 +23,7 @@ ingredients:
   - {item: water, amount: 960 ml}
   - {item: salt, amount: 1 1/4 tsp}
   - {item: jalapeno, amount: 2, prep: halved}
-  - {item: pita, amount: 4}
+  - {item: pita, amount: 4, whole: true}
 steps:
   - uses: [chickpea-flour]
     timers: [{en: Flour, fr: Farine, es: Harina}]
@@ -41,7 +43,7 @@ steps:
   - uses: [water, salt]
     timers: [{en: Shiro, fr: Shiro, es: Shiro}]
     en: Whisk the water and salt gradually into the flour, pour into the pot and stir until it boils. Simmer on low, lid ajar, for 12 minutes, stirring often, until it has no raw taste and falls thickly from the spoon.
-    fr: Délayez peu à peu la farine avec l'eau et le sel, versez dans la cocotte et remuez jusqu'à ébullition. Laissez mijoter 12 minutes à feu doux, couvercle entrouvert, en remuant souvent, jusqu'à ce que le goût de cru disparaisse.
+    fr: Délayez peu à peu la farine avec l'eau et le sel, versez dans la cocotte et remuez jusqu'à ébullition. Laissez mijoter 12 minutes à feu doux, couvercle entrouvert, en remuant souvent, jusqu'à ce que le goût de cru disparaisse et que le shiro nappe la cuillère.
     es: Deslíe poco a poco la harina con el agua y la sal, viértela en la cazuela y remueve hasta que hierva. Cuece 12 minutos a fuego suave, medio tapado y removiendo a menudo, hasta que espese y no sepa a crudo.
   - uses: [jalapeno, pita]
     en: Push the jalapeños into the stew and serve it still bubbling, with warm pita for scooping, or injera if you can find it.

@@ -6,10 +6,11 @@ description:
   es: Carne fina y crujiente en dos pisos, con queso fundido, pepinillos y salsa casera.
 cuisine: american
 category: sandwich
+alsoFor: [lunch]
 vibes: [indulgent, comforting]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 needs: []
 ingredients:
   - {item: mayonnaise, amount: 4 tbsp}
@@ -17,7 +18,7 @@ ingredients:
   - {item: dijon-mustard, amount: 2 tsp}
   - {item: cornichon, amount: 6, prep: finely-chopped}
   - {item: butter, amount: 20 g, prep: softened}
-  - {item: burger-bun, amount: 4}
+  - {item: burger-bun, amount: 4, whole: true}
   - {item: ground-beef, amount: 600 g, prep: cold}
   - {item: vegetable-oil, amount: 2 tsp}
   - {item: salt, amount: 1 tsp}
@@ -36,13 +37,13 @@ steps:
     es: Unta con la mantequilla el interior de los panes y dóralos de 1 a 2 minutos a fuego medio en una sartén de hierro de 30 cm (12 pulgadas). Límpiala y sube el fuego al máximo.
   - uses: [ground-beef, vegetable-oil]
     en: Gather the beef, ideally a fatty grind, into loose egg-sized balls. Rub the pan with the oil. When it smokes, add a few balls and crush them very thin with a stiff spatula, through a square of parchment.
-    fr: Formez des boules de bœuf, plutôt gras, de la taille d'un œuf, sans tasser. Graissez la poêle avec l'huile. Quand elle fume, posez-y quelques boules et écrasez-les très finement à la spatule, sous un carré de papier cuisson.
-    es: Haz con la carne, mejor si tiene grasa, bolas sueltas del tamaño de un huevo. Unta la sartén con el aceite. Cuando humee, pon unas pocas y aplástalas muy finas con una espátula, a través de un papel de horno.
+    fr: Formez des boules de bœuf, plutôt gras, de la taille d'un œuf, sans tasser. Graissez la poêle avec l'huile. Quand elle fume, posez-y quelques boules et aplatissez-les au maximum à la spatule, sous un carré de papier cuisson.
+    es: Haz con la carne, mejor si tiene grasa, bolas sueltas del tamaño de un huevo. Unta la sartén con el aceite. Cuando humee, pon unas pocas y aplástalas muy finas con una espátula, con un trozo de papel de horno en medio.
   - uses: [salt]
-    timers: [{en: Crust, fr: Croûte, es: Costra}]
+    timers: [{en: Patties, fr: Steaks, es: Carne}]
     en: Peel off the paper, season with the salt and leave alone for 2 minutes, until the edges are lacy and dark brown.
     fr: Retirez le papier, saupoudrez de sel et ne touchez plus à rien pendant 2 minutes, jusqu'à ce que les bords soient bruns et dentelés.
-    es: Quita el papel, sazona con la sal y no las toques durante 2 minutos, hasta que los bordes estén tostados como un encaje.
+    es: Quita el papel, sazona con la sal y no las toques durante 2 minutos, hasta que los bordes estén bien tostados y crujientes.
   - uses: [cheddar]
     timers: [{en: Cheese, fr: Fromage, es: Queso}]
     en: Scrape the patties up with all their crust and flip. Top with the cheddar and cook for 1 minute, until it melts and the meat is at 71 °C (160 °F). Stack in pairs and cook the rest.

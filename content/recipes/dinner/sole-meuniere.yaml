@@ -6,6 +6,7 @@ description:
   es: Filetes dorados con mantequilla tostada, limón y perejil, y patatas nuevas.
 cuisine: french
 category: fish
+alsoFor: [lunch]
 vibes: [indulgent]
 effort: easy
 servings: 4
@@ -30,12 +31,12 @@ steps:
   - uses: [sole-fillet, salt 1/2, black-pepper, flour]
     en: Just before frying, season the sole with the remaining salt and some pepper. Press into the flour and pat off all but a veil.
     fr: Au dernier moment, assaisonnez la sole avec le reste du sel et du poivre. Passez les filets dans la farine et tapotez pour n'en laisser qu'un voile.
-    es: Justo antes de freír, sazona el lenguado con el resto de la sal y pimienta. Pásalo por la harina y sacúdelo hasta dejar solo un velo.
+    es: Justo antes de freír, sazona el lenguado con el resto de la sal y pimienta. Pásalo por la harina y sacúdelo para quitar el exceso.
   - uses: [vegetable-oil, butter 1/4]
-    timers: [{en: First side, fr: Première face, es: Primera cara}, {en: Second side, fr: Seconde face, es: Segunda cara}]
+    timers: [{en: 'Sole, first side', fr: 'Sole, première face', es: 'Lenguado, primera cara'}, {en: 'Sole, second side', fr: 'Sole, seconde face', es: 'Lenguado, segunda cara'}]
     en: Heat the oil and a knob of the butter in a 30 cm (12-inch) nonstick pan over medium-high heat. Fry the fish in batches for 2 minutes, until golden, then turn for 1 minute, until opaque. Move to warm plates.
-    fr: Chauffez l'huile et une noix du beurre à feu assez vif dans une poêle antiadhésive de 30 cm (12 po). Dorez les filets par fournées 2 minutes, puis retournez-les 1 minute, jusqu'à ce qu'ils soient opaques. Gardez au chaud.
-    es: Calienta el aceite y una nuez de la mantequilla a fuego medio-alto en una sartén antiadherente de 30 cm (12 pulgadas). Dora los filetes por tandas 2 minutos y dales la vuelta 1 minuto, hasta que estén opacos. Resérvalos calientes.
+    fr: Chauffez l'huile et une noix de beurre à feu assez vif dans une poêle antiadhésive de 30 cm (12 po). Dorez les filets par fournées 2 minutes, puis 1 minute sur l'autre face, jusqu'à ce qu'ils soient opaques. Gardez au chaud.
+    es: Calienta el aceite y una nuez de mantequilla a fuego medio-alto en una sartén antiadherente de 30 cm (12 pulgadas). Dora los filetes por tandas 2 minutos y 1 minuto por la otra cara, hasta que estén opacos. Resérvalos calientes.
   - uses: [butter 3/4]
     timers: [{en: Brown butter, fr: Beurre noisette, es: Mantequilla}]
     en: Wipe out the pan and cook the rest of the butter over medium heat for 2–3 minutes, until it falls quiet and turns the color of hazelnuts.

@@ -2,15 +2,17 @@ title: {en: Soupe au pistou, fr: Soupe au pistou, es: Sopa provenzal al pistou}
 short: {en: Pistou soup, fr: Soupe au pistou, es: Sopa al pistou}
 description:
   en: Provence's summer vegetable soup, lit up by pounded raw basil and garlic.
-  fr: La soupe d'été provençale, illuminée de basilic et d'ail pilés.
+  fr: La soupe d'été provençale, parfumée de basilic et d'ail pilés.
   es: La sopa de verduras del verano provenzal, con un majado crudo de albahaca y ajo.
 cuisine: french
 category: soup
+alsoFor: [lunch]
 vibes: [light, fresh, cozy]
 effort: medium
 servings: 4
 minutes: {active: 30, total: 55}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: leek, amount: 1, prep: in-thin-rounds}
@@ -26,17 +28,18 @@ ingredients:
   - {item: garlic-clove, amount: 3, prep: peeled}
   - {item: basil, amount: 50 g, prep: leaves}
   - {item: black-pepper, amount: to taste}
+  - {item: country-bread, amount: to serve}
 steps:
   - uses: [olive-oil 1/4, leek, carrot]
     timers: [{en: Leek, fr: Poireau, es: Puerro}]
     en: Sweat the leek and carrots in a little of the oil in a large pot over medium heat for 5 minutes, until the leek is soft but not colored.
-    fr: Dans une marmite, faites suer le poireau et les carottes 5 minutes à feu moyen avec un peu de l'huile, sans les colorer.
+    fr: Dans une marmite, faites suer le poireau et les carottes 5 minutes à feu moyen avec une partie de l'huile, sans les colorer.
     es: Rehoga el puerro y las zanahorias en una olla con un poco del aceite, 5 minutos a fuego medio, hasta que el puerro se ablande sin dorarse.
   - uses: [potato, water, salt 3/4]
     timers: [{en: Potato, fr: Pommes de terre, es: Patata}]
     en: Add the potato, water and most of the salt. Bring to a boil and simmer for 10 minutes, until the potato is nearly tender.
     fr: Ajoutez les pommes de terre, l'eau et la plus grande partie du sel. Portez à ébullition et laissez frémir 10 minutes, jusqu'à ce qu'elles soient presque tendres.
-    es: Añade la patata, el agua y casi toda la sal. Lleva a ebullición y cuece suave 10 minutos, hasta que la patata esté casi tierna.
+    es: Añade la patata, el agua y casi toda la sal. Lleva a ebullición y cuece a fuego suave 10 minutos, hasta que la patata esté casi tierna.
   - uses: [green-beans, zucchini, white-beans, small-pasta]
     timers: [{en: Soup, fr: Soupe, es: Sopa}]
     en: Add the green beans, zucchini and white beans, and the pasta once it boils again. Simmer for 12 minutes, until the pasta and green beans are soft.
@@ -46,7 +49,7 @@ steps:
     en: Meanwhile, halve the tomatoes and grate their flesh. Pound the garlic with the remaining salt, then with the basil, to a paste. Work in the rest of the oil and the tomato pulp.
     fr: Pendant ce temps, coupez les tomates en deux et râpez leur chair. Pilez l'ail avec le reste du sel, puis avec le basilic, jusqu'à obtenir une pommade. Incorporez le reste de l'huile et la pulpe.
     es: Mientras, parte los tomates y ralla la pulpa. Maja el ajo con la sal restante y luego con la albahaca, hasta hacer una pasta. Liga con el resto del aceite y el tomate.
-  - uses: [black-pepper]
-    en: Take the pot off the heat, since pistou must never boil. Stir in half of it, season with pepper and pass the rest at the table.
-    fr: Retirez la marmite du feu, car le pistou ne doit jamais bouillir. Incorporez-en la moitié, donnez un tour de poivre et servez le reste à table.
-    es: Aparta la olla del fuego, porque el pistou no debe hervir. Mezcla la mitad con la sopa, añade pimienta y lleva el resto a la mesa.
+  - uses: [black-pepper, country-bread]
+    en: Take the pot off the heat, since pistou must never boil. Stir in half of it, season with pepper and pass the rest at the table. Serve with bread.
+    fr: Retirez la marmite du feu, car le pistou ne doit jamais bouillir. Incorporez-en la moitié, poivrez et servez le reste à table. Accompagnez de pain.
+    es: Aparta la olla del fuego, porque el pistou no debe hervir. Mezcla la mitad con la sopa, añade pimienta y lleva el resto a la mesa. Acompaña con pan.

@@ -6,13 +6,15 @@ description:
   es: La cena de la despensa vacía, brillante de aceite de oliva y ajo dorado.
 cuisine: italian
 category: pasta
+alsoFor: [lunch]
 vibes: [comforting]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 20}
+minutes: {active: 15, total: 25}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
-  - {item: salt, amount: 1 tbsp}
+  - {item: salt, amount: 2 tsp}
   - {item: spaghetti, amount: 400 g}
   - {item: olive-oil, amount: 120 ml}
   - {item: garlic-clove, amount: 8, prep: thinly-sliced}
@@ -26,14 +28,14 @@ steps:
     es: Hierve el agua justa para cubrir bien la pasta, así quedará cargada de almidón. Añade la sal y los espaguetis y cuécelos 8 minutos, hasta que estén flexibles pero duros en el centro.
   - uses: [olive-oil, garlic-clove]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
-    en: Meanwhile, warm the oil and garlic together in a 30 cm (12-inch) frying pan over medium-low heat for 5–6 minutes, until the slices are pale gold. Any darker and they turn bitter.
-    fr: Pendant ce temps, chauffez l'huile et l'ail ensemble dans une poêle de 30 cm (12 po), 5 à 6 minutes à feu assez doux, jusqu'à ce que les lamelles blondissent. Plus foncées, elles seraient amères.
-    es: Mientras, calienta el aceite con el ajo en una sartén de 30 cm (12 pulgadas) a fuego medio-bajo de 5 a 6 minutos, hasta que las láminas estén rubias. Si se oscurecen, amargan.
+    en: Meanwhile, warm the oil and garlic together in a {pan} frying pan over medium-low heat for 5–6 minutes, until the slices are pale gold. Any darker and they turn bitter.
+    fr: Pendant ce temps, chauffez l'huile et l'ail ensemble dans une poêle de {pan}, 5 à 6 minutes à feu assez doux, jusqu'à ce que les lamelles blondissent. Plus foncées, elles seraient amères.
+    es: Mientras, calienta el aceite con el ajo en una sartén de {pan} a fuego medio-bajo de 5 a 6 minutos, hasta que las láminas estén apenas doradas. Si se oscurecen, amargan.
   - uses: [chili-flakes]
     en: Take the pan off the heat and stir in the chili flakes. Stand back and add a ladle of pasta water to stop the frying; it will spit.
     fr: Hors du feu, ajoutez le piment, puis une louche d'eau des pâtes pour arrêter la friture. Attention aux projections.
-    es: Fuera del fuego, echa la guindilla y después un cazo de agua de la pasta para cortar la fritura. Cuidado, que salpica.
-  - timers: [{en: Toss, fr: Liaison, es: Ligar}]
+    es: Fuera del fuego, echa la guindilla y después un cucharón de agua de la pasta para cortar la fritura. Cuidado, que salpica.
+  - timers: [{en: Spaghetti in sauce, fr: Spaghettis en sauce, es: Espaguetis en salsa}]
     en: Lift the spaghetti into the pan and toss over high heat for 2 minutes, adding more pasta water, until it is al dente and the oil has become a creamy glaze.
     fr: Transférez les spaghettis dans la poêle et faites-les sauter 2 minutes à feu vif en rajoutant de leur eau, jusqu'à ce qu'ils soient al dente et enrobés d'une sauce onctueuse.
     es: Pasa los espaguetis a la sartén y saltéalos 2 minutos a fuego fuerte, añadiendo más agua, hasta que estén al dente y el aceite haya ligado.

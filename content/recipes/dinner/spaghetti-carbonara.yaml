@@ -6,11 +6,13 @@ description:
   es: Panceta crujiente, mucha pimienta y una salsa sedosa solo de huevo y queso.
 cuisine: italian
 category: pasta
+alsoFor: [lunch]
 vibes: [indulgent, comforting]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 25}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: egg, amount: 2}
   - {item: egg-yolk, amount: 4}
@@ -22,13 +24,13 @@ ingredients:
 steps:
   - uses: [egg, egg-yolk, pecorino 3/4, black-pepper]
     en: Put a large pot of water on to boil. Beat the eggs, yolks, pepper and most of the pecorino to a thick paste. The sauce is barely cooked, so use pasteurized eggs for anyone vulnerable.
-    fr: Mettez une grande casserole d'eau à bouillir. Battez les œufs, les jaunes, le poivre et presque tout le pecorino en une crème épaisse. La sauce cuit à peine ; prenez des œufs pasteurisés pour les personnes fragiles.
+    fr: Mettez une grande casserole d'eau à bouillir. Battez les œufs, les jaunes, le poivre et presque tout le pecorino jusqu'à obtenir une crème épaisse. La sauce cuit à peine ; prenez des œufs pasteurisés pour les personnes fragiles.
     es: Pon a hervir una olla grande de agua. Bate los huevos, las yemas, la pimienta y casi todo el queso hasta tener una pasta espesa. La salsa apenas se cocina, así que usa huevos pasteurizados para personas vulnerables.
   - uses: [pancetta]
     timers: [{en: Pancetta, fr: Pancetta, es: Panceta}]
-    en: Start the pancetta in a cold 30 cm (12-inch) frying pan and cook over medium heat for 7–8 minutes, until the fat has run and the edges are crisp. Take the pan off the heat.
-    fr: Mettez la pancetta dans une poêle froide de 30 cm (12 po) et faites-la fondre 7 à 8 minutes à feu moyen, jusqu'à ce que les bords croustillent. Retirez du feu.
-    es: Pon la panceta en una sartén fría de 30 cm (12 pulgadas) y hazla a fuego medio de 7 a 8 minutos, hasta que suelte la grasa y los bordes estén crujientes. Aparta del fuego.
+    en: Start the pancetta in a cold {pan} frying pan and cook over medium heat for 7–8 minutes, until the fat has run and the edges are crisp. Take the pan off the heat.
+    fr: Mettez la pancetta dans une poêle froide de {pan} et faites-la fondre 7 à 8 minutes à feu moyen, jusqu'à ce que les bords croustillent. Retirez du feu.
+    es: Pon la panceta en una sartén fría de {pan} y dórala a fuego medio de 7 a 8 minutos, hasta que suelte la grasa y los bordes estén crujientes. Aparta del fuego.
   - uses: [salt, spaghetti]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Add the salt to the boiling water and cook the spaghetti for 9–10 minutes, until just firm to the bite. Scoop out a mug of the water, then drain.
@@ -36,8 +38,8 @@ steps:
     es: Echa la sal al agua hirviendo y cuece los espaguetis de 9 a 10 minutos, hasta que estén al dente. Guarda un tazón del agua y escúrrelos.
   - timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Still off the heat, turn the pasta in the pancetta fat. Loosen the egg mixture with a splash of pasta water, pour it in and toss for 1 minute, until it clings like cream. If it stays thin, stir briefly over very low heat.
-    fr: Toujours hors du feu, roulez les pâtes dans le gras de la pancetta. Détendez les œufs d'un trait d'eau de cuisson, versez et remuez 1 minute, jusqu'à ce que la sauce nappe. Si elle reste liquide, passez brièvement sur feu très doux.
-    es: Fuera del fuego, revuelve la pasta en la grasa de la panceta. Aligera el huevo con un chorrito del agua, viértelo y remueve 1 minuto, hasta que quede cremoso. Si sigue líquido, dale unas vueltas a fuego muy suave.
+    fr: Toujours hors du feu, enrobez les pâtes du gras de la pancetta. Détendez les œufs d'un trait d'eau de cuisson, versez et remuez 1 minute, jusqu'à ce que la sauce nappe. Si elle reste liquide, passez brièvement sur feu très doux.
+    es: Fuera del fuego, revuelve la pasta en la grasa de la panceta. Aligera el huevo con un chorrito del agua de cocción, viértelo y remueve 1 minuto, hasta que quede cremoso. Si sigue líquido, dale unas vueltas a fuego muy suave.
   - uses: [pecorino 1/4]
     en: Add more pasta water if the strands stick together, and serve at once in warm bowls with the rest of the pecorino.
     fr: Rajoutez de l'eau de cuisson si les pâtes collent et servez aussitôt dans des assiettes chaudes, avec le reste du pecorino.

@@ -11,6 +11,7 @@ effort: project
 servings: 4
 minutes: {active: 80, total: 120}
 needs: []
+smallest: {servings: 2, because: dough}
 ingredients:
   - {item: flour, amount: 330 g}
   - {item: egg, amount: 3}
@@ -24,10 +25,10 @@ ingredients:
   - {item: butter, amount: 80 g}
   - {item: sage-leaf, amount: 10}
 steps:
-  - uses: [flour 9/10, egg, olive-oil]
+  - uses: [flour 10/11, egg, olive-oil]
     timers: [{en: Kneading, fr: Pétrissage, es: Amasado}]
     en: Heap nearly all the flour on the counter, make a well and add the eggs and oil. Draw in the flour with a fork, then knead for 10 minutes, until firm and satiny. Wet your hands if it stays crumbly.
-    fr: Versez presque toute la farine en fontaine et mettez-y les œufs et l'huile. Amalgamez à la fourchette, puis pétrissez 10 minutes, jusqu'à une pâte ferme et satinée. Mouillez vos mains si elle s'effrite.
+    fr: Versez presque toute la farine en fontaine et mettez-y les œufs et l'huile. Amalgamez à la fourchette, puis pétrissez 10 minutes, jusqu'à obtenir une pâte ferme et satinée. Mouillez vos mains si elle s'effrite.
     es: Haz un volcán con casi toda la harina y pon dentro los huevos y el aceite. Mezcla con un tenedor y amasa 10 minutos, hasta que esté firme y satinada. Mójate las manos si se desmigaja.
   - timers: [{en: Dough, fr: Pâte, es: Masa}]
     en: Wrap the dough and rest it for 45 minutes, until a fingerprint stays in it.
@@ -37,18 +38,18 @@ steps:
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
     en: Meanwhile, cook the damp spinach in a covered pot over medium heat for 3 minutes, until collapsed. Cool, wring it as dry as you can in a cloth, and chop finely.
     fr: Pendant ce temps, faites tomber les épinards humides 3 minutes à couvert, à feu moyen. Laissez refroidir, essorez-les à fond dans un torchon et hachez-les finement.
-    es: Mientras, cuece las espinacas húmedas en una olla tapada 3 minutos a fuego medio, hasta que bajen. Déjalas enfriar, estrújalas a fondo en un paño y pícalas finas.
+    es: Mientras, cuece las espinacas húmedas en una olla tapada 3 minutos a fuego medio, hasta que mengüen. Déjalas enfriar, estrújalas a fondo en un paño y pícalas finas.
   - uses: [ricotta, vegetarian-hard-cheese 2/3, egg-yolk, nutmeg, salt 1/6]
     en: Beat the spinach with the ricotta, most of the cheese, the yolk, nutmeg and a little of the salt. The filling should stand up on a spoon.
-    fr: Travaillez les épinards avec la ricotta, la plus grande partie du fromage, le jaune, la muscade et un peu du sel. La farce doit tenir sur la cuillère.
+    fr: Travaillez les épinards avec la ricotta, la plus grande partie du fromage, le jaune, la muscade et une partie du sel. La farce doit tenir sur la cuillère.
     es: Mezcla las espinacas con la ricota, la mayor parte del queso, la yema, la nuez moscada y un poco de la sal. El relleno debe sostenerse en la cuchara.
-  - uses: [flour 1/10]
+  - uses: [flour 1/11]
     en: Take a lemon-sized piece of dough at a time, keeping the rest wrapped. Dust with the remaining flour and roll, by machine or with a pin, into a long strip thin enough to show your hand through.
-    fr: Prélevez un morceau de pâte gros comme un citron, en gardant le reste couvert. Poudrez du reste de farine et abaissez, au laminoir ou au rouleau, en une bande assez fine pour voir votre main au travers.
-    es: Toma cada vez un trozo de masa como un limón y deja el resto tapado. Espolvorea con la harina restante y estíralo, a máquina o con rodillo, en una tira tan fina que se transparente la mano.
+    fr: Prélevez un morceau de pâte gros comme un citron, en gardant le reste couvert. Saupoudrez du reste de farine et abaissez, au laminoir ou au rouleau, en une bande assez fine pour voir votre main au travers.
+    es: Toma cada vez un trozo de masa del tamaño de un limón y deja el resto tapado. Espolvorea con la harina restante y estíralo, a máquina o con rodillo, en una tira tan fina que se transparente la mano.
   - en: Set cherry-sized mounds of filling along one side, well apart. Dampen the edges, fold the pasta over and press out the air around each mound. Cut into squares and lay on a floured cloth.
-    fr: Alignez sur un côté des noix de farce bien espacées. Humectez les bords, rabattez la pâte et chassez l'air autour de chaque noix. Découpez en carrés et déposez sur un torchon fariné.
-    es: Pon a un lado montoncitos de relleno como cerezas, bien separados. Humedece los bordes, dobla la pasta y saca el aire alrededor de cada uno. Corta en cuadrados y déjalos en un paño enharinado.
+    fr: Alignez sur un côté de la bande des noix de farce bien espacées. Humectez les bords, rabattez la pâte et chassez l'air autour de chaque noix. Découpez en carrés et déposez sur un torchon fariné.
+    es: Reparte a lo largo de un lado de la tira montoncitos de relleno del tamaño de una cereza, bien separados. Humedece los bordes, dobla la pasta y saca el aire alrededor de cada uno. Corta en cuadrados y déjalos en un paño enharinado.
   - uses: [butter, sage-leaf]
     timers: [{en: Sage butter, fr: Beurre de sauge, es: Mantequilla}]
     en: Bring a wide pot of water to a boil. In a large frying pan, warm the butter and sage over low heat for 4 minutes, until fragrant and barely golden.
@@ -58,4 +59,4 @@ steps:
     timers: [{en: Ravioli, fr: Raviolis, es: Raviolis}]
     en: Add the remaining salt to the water and simmer the ravioli in batches for 3–4 minutes, until the seams are tender. Lift them, dripping, into the butter, swirl to coat and serve with the rest of the cheese.
     fr: Ajoutez le reste du sel à l'eau et pochez les raviolis par fournées 3 à 4 minutes, jusqu'à ce que les bords soient tendres. Déposez-les à peine égouttés dans le beurre, enrobez-les et servez avec le reste du fromage.
-    es: Echa la sal restante al agua y cuece los raviolis por tandas de 3 a 4 minutos, hasta que los bordes estén tiernos. Pásalos sin escurrir mucho a la mantequilla, menea la sartén y sirve con el resto del queso.
+    es: Echa la sal restante al agua y cuece los raviolis por tandas, de 3 a 4 minutos, hasta que los bordes estén tiernos. Pásalos sin escurrir mucho a la mantequilla, menea la sartén y sirve con el resto del queso.

@@ -9,8 +9,8 @@ category: meat
 vibes: [indulgent, fresh]
 effort: medium
 servings: 4
-minutes: {active: 30, total: 50}
-needs: []
+minutes: {active: 30, total: 55}
+needs: [oven]
 ingredients:
   - {item: new-potato, amount: 800 g, prep: halved}
   - {item: vegetable-oil, amount: 3 tbsp}
@@ -27,10 +27,10 @@ steps:
   - uses: [new-potato, vegetable-oil 2/3, salt 1/4]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Heat the oven to 220 °C (425 °F). Toss the potatoes with most of the vegetable oil and a little of the salt. Roast cut side down for 35 minutes, until crisp beneath and soft within.
-    fr: Préchauffez le four à 220 °C (425 °F). Enrobez les pommes de terre de la plus grande partie de l'huile neutre et d'un peu du sel. Rôtissez-les 35 minutes, côté coupé dessous, jusqu'à ce qu'elles soient croustillantes et tendres.
-    es: Calienta el horno a 220 °C (425 °F). Mezcla las patatas con la mayor parte del aceite de girasol y un poco de la sal. Ásalas boca abajo 35 minutos, hasta que estén crujientes por fuera y tiernas por dentro.
+    fr: Préchauffez le four à 220 °C (425 °F). Enrobez les pommes de terre de la plus grande partie de l'huile neutre et d'une partie du sel. Faites-les rôtir 35 minutes, côté coupé dessous, jusqu'à ce qu'elles soient croustillantes et tendres.
+    es: Calienta el horno a 220 °C (425 °F). Mezcla las patatas con la mayor parte del aceite de girasol y un poco de la sal. Ásalas con el corte hacia abajo 35 minutos, hasta que estén crujientes por fuera y tiernas por dentro.
   - uses: [garlic-clove, dried-oregano, chili-flakes, red-wine-vinegar, salt 1/4]
-    timers: [{en: Soak, fr: Macération, es: Macerar}]
+    timers: [{en: Chimichurri, fr: Chimichurri, es: Chimichurri}]
     en: Meanwhile, stir the garlic, oregano and chili flakes into the vinegar with a little more salt. Leave for 10 minutes, until the oregano swells and the garlic mellows.
     fr: Pendant ce temps, mettez l'ail, l'origan et le piment dans le vinaigre avec encore un peu de sel. Attendez 10 minutes, que l'origan gonfle et que l'ail s'adoucisse.
     es: Mientras, pon el ajo, el orégano y la guindilla en el vinagre con otro poco de sal. Deja 10 minutos, hasta que el orégano se hidrate y el ajo se suavice.
@@ -39,16 +39,16 @@ steps:
     fr: Incorporez le persil et l'huile d'olive à la cuillère ; la sauce doit rester fluide, sans être mixée.
     es: Añade el perejil y el aceite de oliva y mezcla con cuchara; la salsa debe quedar suelta, no triturada.
   - uses: [sirloin, salt 1/2, vegetable-oil 1/3]
-    timers: [{en: First side, fr: Première face, es: Primera cara}]
+    timers: [{en: 'Steaks, first side', fr: 'Steaks, première face', es: 'Carne, primera cara'}]
     en: Dry the sirloin, cut it into thumb-thick steaks and rub them with the remaining salt and vegetable oil. Heat a heavy pan over high heat until it just smokes. Sear without moving for 3 minutes, until darkly crusted.
-    fr: Épongez le faux-filet, taillez-le en steaks épais comme le pouce et frottez-les du reste du sel et de l'huile neutre. Chauffez une poêle épaisse à feu vif jusqu'à ce qu'elle fume un peu. Saisissez la viande 3 minutes sans y toucher, jusqu'à une croûte brune.
+    fr: Épongez le faux-filet, taillez-le en steaks épais comme le pouce et frottez-les du reste du sel et de l'huile neutre. Chauffez une poêle épaisse à feu vif jusqu'à ce qu'elle fume un peu. Saisissez la viande 3 minutes sans y toucher, pour former une croûte brune.
     es: Seca el lomo, córtalo en filetes gruesos como el pulgar y úntalos con el resto de la sal y del aceite de girasol. Calienta una sartén gruesa a fuego fuerte hasta que humee un poco. Marca la carne 3 minutos sin moverla, hasta que haga costra.
-  - timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
+  - timers: [{en: 'Steaks, second side', fr: 'Steaks, seconde face', es: 'Carne, segunda cara'}]
     en: Turn and cook for 2–4 minutes, to 54 °C (130 °F) for medium-rare or 63 °C (145 °F) for anyone vulnerable. Hold the fat edge against the pan to brown it.
     fr: Retournez et cuisez 2 à 4 minutes, jusqu'à 54 °C (130 °F) pour une viande saignante ou 63 °C (145 °F) pour les personnes fragiles. Dorez aussi la bordure de gras.
     es: Dale la vuelta y cocina de 2 a 4 minutos, hasta 54 °C (130 °F) si te gusta poco hecha o 63 °C (145 °F) para personas vulnerables. Dora también el borde de grasa.
   - uses: [black-pepper]
-    timers: [{en: Rest, fr: Repos, es: Reposo}]
+    timers: [{en: Resting steaks, fr: Repos de la viande, es: Reposo de la carne}]
     en: Season with pepper and rest on a board for 5 minutes, so that the juices settle. Slice across the grain, spoon on plenty of chimichurri and serve with the potatoes.
-    fr: Donnez un tour de poivre et laissez reposer 5 minutes sur une planche. Tranchez en travers des fibres, arrosez généreusement de chimichurri et servez avec les pommes de terre.
+    fr: Poivrez et laissez reposer 5 minutes sur une planche. Tranchez en travers des fibres, arrosez généreusement de chimichurri et servez avec les pommes de terre.
     es: Añade pimienta y deja reposar 5 minutos en una tabla para que se asienten los jugos. Corta a contrafibra, riega con bastante chimichurri y sirve con las patatas.

@@ -6,10 +6,11 @@ description:
   es: Macarrones en salsa de cheddar con migas crujientes, sin encender el horno.
 cuisine: american
 category: pasta
+alsoFor: [lunch]
 vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 25}
+minutes: {active: 20, total: 30}
 needs: []
 ingredients:
   - {item: butter, amount: 45 g}
@@ -21,12 +22,13 @@ ingredients:
   - {item: cayenne, amount: pinch}
   - {item: cheddar, amount: 280 g, prep: grated}
   - {item: cornstarch, amount: 2 tsp}
+  - {item: salad-leaves, amount: to serve}
 steps:
   - uses: [butter 1/3, panko]
     timers: [{en: Crumbs, fr: Chapelure, es: Migas}]
     en: Put a large pot of water on to boil. Melt a knob of the butter in a small frying pan over medium heat and stir the panko in it for 3 minutes, until deep gold. Tip onto a plate.
-    fr: Mettez une grande casserole d'eau à bouillir. Dans une petite poêle, faites dorer le panko 3 minutes à feu moyen avec une noix du beurre, en remuant. Débarrassez sur une assiette.
-    es: Pon a hervir una olla grande de agua. Derrite una nuez de la mantequilla en una sartén pequeña y tuesta el panko 3 minutos a fuego medio, hasta que esté bien dorado. Sácalo a un plato.
+    fr: Mettez une grande casserole d'eau à bouillir. Dans une petite poêle, faites dorer le panko 3 minutes à feu moyen avec une noix de beurre, en remuant. Débarrassez sur une assiette.
+    es: Pon a hervir una olla grande de agua. Derrite una nuez de mantequilla en una sartén pequeña y tuesta el panko 3 minutos a fuego medio, hasta que esté bien dorado. Sácalo a un plato.
   - uses: [salt, macaroni]
     timers: [{en: Macaroni, fr: Macaronis, es: Macarrones}]
     en: Add the salt and macaroni to the water and boil for 7–8 minutes, until not quite tender. Save a mug of the water and drain.
@@ -42,6 +44,7 @@ steps:
     en: Toss the cheddar with the cornstarch. Lower the heat and stir it in by handfuls for about 3 minutes, until the sauce is smooth, thick and just starting to bubble.
     fr: Mélangez le cheddar et la fécule. Baissez le feu et incorporez-le par poignées pendant environ 3 minutes, jusqu'à ce que la sauce soit lisse, épaisse et frémisse à peine.
     es: Mezcla el queso con la maicena. Baja el fuego e incorpóralo a puñados durante unos 3 minutos, hasta que la salsa esté lisa, espesa y empiece a burbujear.
-  - en: Fold in the macaroni with enough pasta water to keep things loose, as the sauce firms up in the bowl. Serve under the crumbs.
-    fr: Ajoutez les macaronis et assez d'eau de cuisson pour garder une sauce coulante, car elle épaissit dans l'assiette. Parsemez de chapelure.
-    es: Incorpora los macarrones y agua de cocción suficiente para que queden jugosos, porque la salsa espesa en el plato. Sirve con las migas encima.
+  - uses: [salad-leaves]
+    en: Fold in the macaroni with enough pasta water to keep things loose, as the sauce firms up in the bowl. Top with the crumbs. Serve with a green salad.
+    fr: Ajoutez les macaronis et assez d'eau de cuisson pour garder une sauce coulante, car elle épaissit dans l'assiette. Parsemez de chapelure. Accompagnez d'une salade verte.
+    es: Incorpora los macarrones y agua de cocción suficiente para que queden jugosos, porque la salsa espesa en el plato. Reparte el panko tostado por encima. Acompaña con una ensalada verde.

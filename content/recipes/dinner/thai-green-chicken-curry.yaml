@@ -2,14 +2,15 @@ title: {en: Thai green chicken curry, fr: Curry vert de poulet, es: Curry verde 
 short: {en: Green curry, fr: Curry vert, es: Curry verde}
 description:
   en: Chicken and eggplant in a fiery coconut broth scented with lime leaves and basil.
-  fr: Poulet et aubergine dans un lait de coco ardent, parfumé au combava et au basilic.
+  fr: Poulet et aubergine dans un lait de coco bien relevé, parfumé au combava et au basilic.
   es: Pollo y berenjena en un caldo de coco bien picante, con lima makrut y albahaca.
 cuisine: thai
 category: curry
+alsoFor: [lunch]
 vibes: [cozy, adventurous]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 30}
+minutes: {active: 25, total: 35}
 needs: []
 ingredients:
   - {item: jasmine-rice, amount: 300 g, prep: rinsed}
@@ -28,7 +29,7 @@ steps:
   - uses: [jasmine-rice, water 3/4]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Bring the rice to a boil with most of the water. Cover and cook on the lowest heat for 12 minutes, until dry, then leave it off the heat with the lid on.
-    fr: Portez le riz à ébullition avec la plus grande partie de l'eau. Couvrez, laissez absorber 12 minutes à feu minimum, puis réservez hors du feu sans découvrir.
+    fr: Portez le riz à ébullition avec la plus grande partie de l'eau. Couvrez, laissez cuire 12 minutes à feu minimum, jusqu'à absorption, puis réservez hors du feu sans découvrir.
     es: Lleva a ebullición el arroz con la mayor parte del agua. Tapa, cuece 12 minutos al mínimo, hasta que esté seco, y apártalo sin destapar.
   - uses: [vegetable-oil, coconut-milk 1/4, green-curry-paste]
     timers: [{en: Curry paste, fr: Pâte de curry, es: Pasta de curry}]

@@ -6,12 +6,15 @@ description:
   es: Tofu dorado y mucha verdura crujiente con un glaseado ligero de soja y jengibre.
 cuisine: chinese
 category: stir-fry
+alsoFor: [lunch]
 vibes: [light]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
+  - {item: jasmine-rice, amount: 280 g, prep: rinsed}
   - {item: soy-sauce, amount: 4 tbsp}
   - {item: rice-vinegar, amount: 1 tbsp}
   - {item: brown-sugar, amount: 2 tsp}
@@ -26,27 +29,31 @@ ingredients:
   - {item: ginger, amount: 4 tsp, prep: finely-chopped}
   - {item: sesame-seeds, amount: 1 tbsp, prep: toasted}
 steps:
+  - uses: [jasmine-rice]
+    timers: [{en: Rice, fr: Riz, es: Arroz}]
+    en: Boil the rice in plenty of water for 10–12 minutes, until tender, then drain and cover it. Carry on while it cooks.
+    fr: Faites cuire le riz 10 à 12 minutes dans un grand volume d'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le. Poursuivez la recette pendant la cuisson.
+    es: Cuece el arroz de 10 a 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo. Sigue con la receta mientras se hace.
   - uses: [soy-sauce, rice-vinegar, brown-sugar, cornstarch, water 2/3]
     en: Shake the soy sauce, vinegar, sugar, cornstarch and most of the water together in a jar.
     fr: Secouez dans un bocal la sauce soja, le vinaigre, la cassonade, la fécule et la plus grande partie de l'eau.
     es: Agita en un tarro la salsa de soja, el vinagre, el azúcar, la maicena y la mayor parte del agua.
   - uses: [firm-tofu, salt, vegetable-oil 1/2]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
-    en: Press the tofu dry in a cloth and sprinkle with the salt. Sear it in half the oil in a 30 cm (12-inch) nonstick pan over medium-high heat for 8 minutes, until golden on several sides. Take it out.
-    fr: Séchez le tofu dans un torchon et saupoudrez-le de sel. Dorez-le sur plusieurs faces dans la moitié de l'huile, 8 minutes à feu assez vif, dans une poêle antiadhésive de 30 cm (12 po). Réservez.
-    es: Seca el tofu con un paño y espolvoréalo con la sal. Dóralo por varias caras con la mitad del aceite, 8 minutos a fuego medio-alto, en una sartén antiadherente de 30 cm (12 pulgadas). Sácalo.
+    en: Press the tofu dry in a cloth and sprinkle with the salt. Sear it in half the oil in a {pan} nonstick pan over medium-high heat for 8 minutes, until golden on several sides. Take it out.
+    fr: Séchez le tofu dans un torchon et saupoudrez-le de sel. Dorez-le sur plusieurs faces dans la moitié de l'huile, 8 minutes à feu assez vif, dans une poêle antiadhésive de {pan}. Réservez.
+    es: Seca el tofu con un paño y espolvoréalo con la sal. Dóralo por varias caras con la mitad del aceite, 8 minutos a fuego medio-alto, en una sartén antiadherente de {pan}. Sácalo.
   - uses: [broccoli, red-bell-pepper, water 1/3]
     timers: [{en: Broccoli, fr: Brocoli, es: Brócoli}]
     en: Add the broccoli, bell pepper and remaining water. Cover and steam for 3 minutes, until vivid and still snappy, then let the pan cook dry.
-    fr: Mettez le brocoli, le poivron et le reste de l'eau dans la poêle. Couvrez 3 minutes, pour des légumes vifs et croquants, puis laissez l'eau s'évaporer.
+    fr: Mettez le brocoli, le poivron et le reste de l'eau dans la poêle. Couvrez 3 minutes, jusqu'à ce que les légumes soient bien colorés et encore croquants, puis laissez l'eau s'évaporer.
     es: Echa el brócoli, el pimiento y el agua restante. Tapa 3 minutos, hasta que estén de color vivo y aún crujientes, y deja que se evapore el líquido.
   - uses: [vegetable-oil 1/2, garlic-clove, ginger]
-    timers: [{en: Aromatics, fr: Aromates, es: Ajo y jengibre}]
-    en: Clear a space in the middle and fry the garlic and ginger there in the rest of the oil for 30 seconds, until fragrant.
-    fr: Dégagez le centre et faites-y revenir l'ail et le gingembre dans le reste d'huile 30 secondes, jusqu'à ce qu'ils embaument.
-    es: Haz un hueco en el centro y sofríe ahí el ajo y el jengibre con el resto del aceite 30 segundos, hasta que huelan.
+    en: Clear a space in the middle and fry the garlic and ginger there in the rest of the oil, just until fragrant.
+    fr: Dégagez le centre et faites-y revenir l'ail et le gingembre dans le reste d'huile, juste jusqu'à ce qu'ils embaument.
+    es: Haz un hueco en el centro y sofríe ahí el ajo y el jengibre con el resto del aceite, solo hasta que suelten su aroma.
   - uses: [sesame-seeds]
     timers: [{en: Glaze, fr: Sauce, es: Glaseado}]
-    en: Put back the tofu, shake the sauce again and pour it in. Toss for 1 minute, until it turns clear and clings, and sprinkle with the sesame seeds.
-    fr: Remettez le tofu, secouez de nouveau la sauce et versez-la. Remuez 1 minute, jusqu'à ce qu'elle soit translucide et nappante, puis parsemez de sésame.
-    es: Devuelve el tofu, agita otra vez la salsa y viértela. Saltea 1 minuto, hasta que se vuelva transparente y se adhiera, y esparce el sésamo.
+    en: Put back the tofu, shake the sauce again and pour it in. Toss for 1 minute, until it turns clear and clings, and sprinkle with the sesame seeds. Serve over the rice.
+    fr: Remettez le tofu, secouez de nouveau la sauce et versez-la. Remuez 1 minute, jusqu'à ce qu'elle soit translucide et nappante, puis parsemez de sésame. Servez sur le riz.
+    es: Reincorpora el tofu, agita otra vez la salsa y viértela. Saltea 1 minuto, hasta que se vuelva transparente y se adhiera, y esparce el sésamo. Sirve sobre el arroz.

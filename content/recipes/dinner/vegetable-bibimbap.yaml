@@ -6,6 +6,7 @@ description:
   es: Arroz bajo una corona de verduras al sésamo, con huevo frito y gochujang picante.
 cuisine: korean
 category: rice
+alsoFor: [lunch]
 vibes: [adventurous, fresh]
 effort: medium
 servings: 4
@@ -25,7 +26,7 @@ ingredients:
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: shiitake, amount: 200 g, prep: sliced}
   - {item: soy-sauce, amount: 1 tbsp}
-  - {item: egg, amount: 4}
+  - {item: egg, amount: 4, whole: true}
   - {item: carrot, amount: 2, prep: in-matchsticks}
   - {item: cucumber, amount: 1/2, prep: in-thin-rounds}
   - {item: radish, amount: 6, prep: in-thin-rounds}
@@ -38,13 +39,13 @@ steps:
     es: Lleva a ebullición el arroz con el agua, tapa y cuece 15 minutos al mínimo, hasta que la absorba. Déjalo tapado fuera del fuego hasta servir.
   - uses: [gochujang, rice-vinegar, sugar, sesame-oil 1/2]
     en: Stir the gochujang, vinegar, sugar and half the sesame oil into a glossy sauce.
-    fr: Mélangez le gochujang, le vinaigre, le sucre et la moitié de l'huile de sésame en une sauce brillante.
+    fr: Mélangez le gochujang, le vinaigre, le sucre et la moitié de l'huile de sésame jusqu'à obtenir une sauce brillante.
     es: Mezcla el gochujang, el vinagre, el azúcar y la mitad del aceite de sésamo hasta tener una salsa brillante.
   - uses: [bean-sprouts, spinach]
-    timers: [{en: Sprouts, fr: Pousses, es: Brotes}, {en: Spinach, fr: Épinards, es: Espinacas}]
-    en: Boil the bean sprouts for 2 minutes, until translucent, and scoop them out. Dip the spinach in the same pot for 30 seconds, until wilted. Cool both under the tap and squeeze dry.
-    fr: Ébouillantez les pousses 2 minutes, jusqu'à ce qu'elles soient translucides, et retirez-les. Plongez les épinards 30 secondes dans la même eau, juste pour les flétrir. Rafraîchissez le tout et pressez bien.
-    es: Escalda los brotes 2 minutos, hasta que estén translúcidos, y sácalos. Mete las espinacas en la misma agua 30 segundos, hasta que se ablanden. Enfría todo bajo el grifo y estrújalo.
+    timers: [{en: Sprouts, fr: Pousses, es: Brotes}]
+    en: Boil the bean sprouts for 2 minutes, until translucent, and scoop them out. Dip the spinach in the same pot, just until wilted. Cool both under the tap and squeeze dry.
+    fr: Ébouillantez les pousses 2 minutes, jusqu'à ce qu'elles soient translucides, et retirez-les. Plongez les épinards un instant dans la même eau, juste pour les flétrir. Rafraîchissez le tout et pressez bien.
+    es: Escalda los brotes 2 minutos, hasta que estén translúcidos, y sácalos. Mete las espinacas en la misma agua un momento, solo hasta que se ablanden. Enfría todo bajo el grifo y estrújalo.
   - uses: [sesame-oil 1/2, garlic-clove, salt]
     en: Mix the remaining sesame oil with the garlic and salt, and dress the sprouts and the spinach with it, keeping them apart.
     fr: Mélangez le reste de l'huile de sésame avec l'ail et le sel, puis assaisonnez-en séparément les pousses et les épinards.

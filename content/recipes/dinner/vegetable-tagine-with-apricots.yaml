@@ -9,8 +9,9 @@ category: stew
 vibes: [cozy, adventurous]
 effort: medium
 servings: 4
-minutes: {active: 25, total: 60}
+minutes: {active: 25, total: 65}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: onion, amount: 2, prep: thin-half-moons}
@@ -50,7 +51,7 @@ steps:
     timers: [{en: Tagine, fr: Tajine, es: Tayín}]
     en: Tuck in the squash, chickpeas and apricots. Cover again and cook for 20 minutes without stirring, until a knife slides into the squash.
     fr: Ajoutez la courge, les pois chiches et les abricots. Couvrez et poursuivez 20 minutes sans remuer, jusqu'à ce qu'un couteau traverse la courge sans effort.
-    es: Acomoda la calabaza, los garbanzos y los orejones. Vuelve a tapar y cuece 20 minutos sin remover, hasta que el cuchillo entre fácil en la calabaza.
+    es: Añade la calabaza, los garbanzos y los orejones. Vuelve a tapar y cuece 20 minutos sin remover, hasta que el cuchillo entre con facilidad en la calabaza.
   - uses: [couscous, olive-oil 1/4, salt 1/2, water]
     timers: [{en: Couscous, fr: Semoule, es: Cuscús}]
     en: Meanwhile, rub the couscous with the remaining oil and salt. Pour on the boiling water, cover for 5 minutes, until swollen, and fluff with a fork.

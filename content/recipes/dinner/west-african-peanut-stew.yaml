@@ -6,11 +6,13 @@ description:
   es: Boniato y col en una salsa espesa y picante de cacahuete, tomate y jengibre.
 cuisine: west-african
 category: stew
+alsoFor: [lunch]
 vibes: [adventurous, cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 55}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: chopped}
@@ -56,4 +58,4 @@ steps:
   - uses: [lime-juice, peanuts]
     en: Sharpen with the lime juice, ladle over the rice and sprinkle with the peanuts.
     fr: Relevez de jus de citron vert, servez sur le riz et parsemez de cacahuètes.
-    es: Aviva con el zumo de lima, sirve sobre el arroz y esparce los cacahuetes.
+    es: Añade el zumo de lima, sirve sobre el arroz y esparce los cacahuetes.

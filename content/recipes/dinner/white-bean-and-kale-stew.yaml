@@ -6,11 +6,13 @@ description:
   es: Alubias caldosas con hojas verdes, romero, ajo y un chorrito de limón.
 cuisine: italian
 category: stew
+alsoFor: [lunch]
 vibes: [cozy, light, comforting]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}
@@ -24,12 +26,13 @@ ingredients:
   - {item: kale, amount: 250 g}
   - {item: lemon-juice, amount: 1 tbsp}
   - {item: black-pepper, amount: to taste}
+  - {item: country-bread, amount: to serve}
 steps:
   - uses: [olive-oil, onion, salt]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: In a deep 30 cm (12-inch) skillet, cook the onion with the oil and salt over medium heat for 5 minutes, until soft.
-    fr: Dans une sauteuse de 30 cm (12 po), faites fondre l'oignon avec l'huile et le sel 5 minutes à feu moyen.
-    es: En una sartén honda de 30 cm (12 pulgadas), pocha la cebolla con el aceite y la sal 5 minutos a fuego medio, hasta que esté blanda.
+    en: In a deep {pan} skillet, cook the onion with the oil and salt over medium heat for 5 minutes, until soft.
+    fr: Dans une sauteuse de {pan}, faites fondre l'oignon avec l'huile et le sel 5 minutes à feu moyen.
+    es: En una sartén honda de {pan}, pocha la cebolla con el aceite y la sal 5 minutos a fuego medio, hasta que esté blanda.
   - uses: [garlic-clove, rosemary-sprig, chili-flakes, cherry-tomato]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Add the garlic, rosemary, chili flakes and tomatoes and cook for 4 minutes, until the tomatoes give up their juice.
@@ -38,14 +41,14 @@ steps:
   - uses: [white-beans, vegetable-stock]
     timers: [{en: Beans, fr: Haricots, es: Alubias}]
     en: Tip in the beans and stock and crush a corner of the beans with a fork. Simmer for 6 minutes, until the broth turns cloudy and gains some body.
-    fr: Versez les haricots et le bouillon et écrasez-en une partie à la fourchette. Laissez frémir 6 minutes, jusqu'à ce que le bouillon se trouble et prenne du corps.
-    es: Incorpora las alubias y el caldo y chafa una parte con un tenedor. Cuece 6 minutos, hasta que el caldo se enturbie y coja cuerpo.
+    fr: Versez les haricots et le bouillon et écrasez une partie des haricots à la fourchette. Laissez frémir 6 minutes, jusqu'à ce que le bouillon se trouble et prenne du corps.
+    es: Incorpora las alubias y el caldo y aplasta una parte con un tenedor. Cuece 6 minutos, hasta que el caldo se enturbie y coja cuerpo.
   - uses: [kale]
     timers: [{en: Kale, fr: Chou kale, es: Col kale}]
     en: Strip the kale from its ribs and tear it into the pan. Cover and cook for 6 minutes, until tender to chew.
-    fr: Ôtez les côtes du chou kale et déchirez les feuilles dans la sauteuse. Couvrez 6 minutes, jusqu'à ce qu'elles soient tendres.
+    fr: Ôtez les côtes du chou kale et ajoutez les feuilles déchirées en morceaux. Couvrez 6 minutes, jusqu'à ce qu'elles soient tendres.
     es: Quita los nervios a la col y trocéala sobre la sartén. Tapa y cuece 6 minutos, hasta que esté tierna.
-  - uses: [lemon-juice, black-pepper]
-    en: Pull out the rosemary and sharpen with the lemon juice and pepper. Serve in shallow bowls, with spoons.
-    fr: Retirez le romarin et relevez avec le jus de citron et du poivre. Servez en assiettes creuses.
-    es: Retira el romero y aviva con el zumo de limón y pimienta. Sirve en platos hondos.
+  - uses: [lemon-juice, black-pepper, country-bread]
+    en: Pull out the rosemary and sharpen with the lemon juice and pepper. Ladle into shallow bowls. Serve with bread.
+    fr: Retirez le romarin et relevez avec le jus de citron et du poivre. Servez en assiettes creuses. Accompagnez de pain.
+    es: Retira el romero y sazona con el zumo de limón y pimienta. Sirve en platos hondos. Acompaña con pan.

@@ -11,6 +11,7 @@ effort: medium
 servings: 4
 minutes: {active: 30, total: 60}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: kombu, amount: 10 g}
   - {item: water, amount: 1200 ml, prep: cold}
@@ -52,9 +53,9 @@ steps:
     timers: [{en: Seafood, fr: Poisson, es: Pescado}]
     en: Tuck in the cod and shrimp and cover for 4 minutes, until both are opaque and the chicken has reached 74 °C (165 °F). Bring the pot to the table and let everyone help themselves.
     fr: Glissez-y le cabillaud et les crevettes et couvrez 4 minutes, jusqu'à ce qu'ils soient opaques et le poulet à 74 °C (165 °F). Posez la marmite sur la table, où chacun se sert.
-    es: Acomoda el bacalao y las gambas y tapa 4 minutos, hasta que estén opacos y el pollo alcance 74 °C (165 °F). Lleva la cazuela a la mesa para que cada cual se sirva.
+    es: Añade el bacalao y las gambas y tapa 4 minutos, hasta que estén opacos y el pollo alcance 74 °C (165 °F). Lleva la cazuela a la mesa para que cada cual se sirva.
   - uses: [udon]
     timers: [{en: Udon, fr: Udon, es: Udon}]
     en: When only broth is left, bring it back to a boil and heat the udon in it for 2 minutes, until the strands loosen, to end the meal.
-    fr: Quand il ne reste que le bouillon, refaites-le bouillir et réchauffez-y les udon 2 minutes, jusqu'à ce qu'elles se détachent, pour clore le repas.
+    fr: Quand il ne reste que le bouillon, refaites-le bouillir et réchauffez-y les udon 2 minutes, jusqu'à ce que les nouilles se détachent, pour clore le repas.
     es: Cuando solo quede caldo, vuelve a hervirlo y calienta en él los udon 2 minutos, hasta que se suelten, para rematar la cena.

@@ -6,11 +6,13 @@ description:
   es: La sopa griega de pollo, ligada con huevo batido y mucho limón.
 cuisine: greek
 category: soup
+alsoFor: [dinner]
 vibes: [cozy, comforting]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 28}
+minutes: {active: 15, total: 30}
 needs: []
+ahead: {en: cooked chicken, fr: du poulet cuit, es: pollo cocido}
 ingredients:
   - {item: chicken-stock, amount: 1.5 l}
   - {item: orzo, amount: 120 g}
@@ -20,6 +22,7 @@ ingredients:
   - {item: salt, amount: to taste}
   - {item: black-pepper, amount: to taste}
   - {item: dill, amount: 3 tbsp, prep: chopped}
+  - {item: country-bread, amount: to serve}
 steps:
   - uses: [chicken-stock, orzo]
     timers: [{en: Orzo, fr: Orzo, es: Orzo}]
@@ -32,18 +35,18 @@ steps:
     fr: Ajoutez le poulet et laissez frémir 3 minutes, jusqu'à 74 °C (165 °F) à cœur. Retirez du feu.
     es: Incorpora el pollo y cuece 3 minutos, hasta que alcance 74 °C (165 °F) por dentro. Aparta del fuego.
   - uses: [egg, lemon-juice]
-    timers: [{en: Whisking, fr: Fouet, es: Batido}]
+    timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Whisk the eggs hard in a large bowl for 2 minutes, until pale and frothy, then whisk in the lemon juice.
     fr: Fouettez vivement les œufs 2 minutes dans un saladier, jusqu'à ce qu'ils soient pâles et mousseux, puis ajoutez le jus de citron.
     es: Bate los huevos con energía 2 minutos en un bol grande, hasta que estén pálidos y espumosos, y añade el zumo de limón.
   - en: Still whisking, trickle in hot broth a ladle at a time until the bowl feels hot. This keeps the eggs from curdling.
     fr: Sans cesser de fouetter, versez du bouillon en filet, louche après louche, jusqu'à ce que le saladier soit chaud. Ainsi, les œufs ne coaguleront pas.
-    es: Sin dejar de batir, vierte caldo en hilo, cazo a cazo, hasta que notes el bol caliente. Así el huevo no se cortará.
-  - timers: [{en: Thickening, fr: Liaison, es: Ligado}]
+    es: Sin dejar de batir, vierte caldo en hilo, cucharón a cucharón, hasta que notes el bol caliente. Así el huevo no se cortará.
+  - timers: [{en: Soup, fr: Soupe, es: Sopa}]
     en: Pour it all back into the pan and stir over low heat for 3–4 minutes, until the soup coats the spoon and reaches 71 °C (160 °F). Do not let it boil.
     fr: Reversez le tout dans la casserole et remuez 3 à 4 minutes à feu doux, jusqu'à ce que la soupe nappe la cuillère et atteigne 71 °C (160 °F). Elle ne doit pas bouillir.
     es: Devuélvelo todo a la cazuela y remueve a fuego bajo de 3 a 4 minutos, hasta que la sopa nape la cuchara y llegue a 71 °C (160 °F). No debe hervir.
-  - uses: [salt, black-pepper, dill]
-    en: Season with salt and pepper and serve with the dill on top.
-    fr: Rectifiez en sel et en poivre et servez parsemé d'aneth.
-    es: Ajusta de sal y pimienta y sirve con el eneldo por encima.
+  - uses: [salt, black-pepper, dill, country-bread]
+    en: Season with salt and pepper and top with the dill. Serve with bread.
+    fr: Rectifiez l'assaisonnement et parsemez d'aneth. Accompagnez de pain.
+    es: Ajusta de sal y pimienta y esparce el eneldo por encima. Acompaña con pan.

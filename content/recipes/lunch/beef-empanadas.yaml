@@ -6,11 +6,13 @@ description:
   es: Jugosas y al horno, con comino, aceitunas, huevo duro y su repulgue.
 cuisine: argentinian
 category: pastry
+alsoFor: [dinner]
 vibes: [comforting, cozy]
 effort: project
 servings: 4
 minutes: {active: 70, total: 160}
-needs: []
+needs: [oven]
+smallest: {servings: 4, because: dough}
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: onion, amount: 350 g, prep: finely-chopped}
@@ -23,7 +25,7 @@ ingredients:
   - {item: flour, amount: 375 g}
   - {item: butter, amount: 90 g, prep: melted}
   - {item: water, amount: 150 ml, prep: warm}
-  - {item: egg, amount: 3}
+  - {item: egg, amount: 3, whole: true}
   - {item: green-olives, amount: 60 g, prep: chopped}
 steps:
   - uses: [olive-oil, onion]
@@ -39,11 +41,11 @@ steps:
   - timers: [{en: Filling, fr: Farce, es: Relleno}]
     en: Spread in a dish and chill for 1 hour, until the juices set. They will melt again inside the pastry.
     fr: Étalez dans un plat et réservez 1 heure au frais, le temps que le jus fige. Il refondra dans la pâte.
-    es: Extiende el relleno en una fuente y enfríalo 1 hora, hasta que el jugo cuaje. Volverá a fundirse dentro de la masa.
+    es: Extiende el relleno en una fuente y refrigéralo 1 hora, hasta que el jugo cuaje. Volverá a fundirse dentro de la masa.
   - uses: [flour, salt 1/2, butter, water]
-    timers: [{en: Kneading, fr: Pétrissage, es: Amasado}, {en: Dough, fr: Repos, es: Reposo}]
+    timers: [{en: Kneading, fr: Pétrissage, es: Amasado}, {en: Resting dough, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Meanwhile, mix the flour, remaining salt, butter and water. Knead for 6 minutes, until smooth and firm, then cover and rest for 30 minutes, until easy to roll.
-    fr: Pendant ce temps, mélangez la farine, le reste du sel, le beurre et l'eau. Pétrissez 6 minutes en une pâte lisse et ferme, puis laissez-la se détendre 30 minutes à couvert.
+    fr: Pendant ce temps, mélangez la farine, le reste du sel, le beurre et l'eau. Pétrissez 6 minutes, jusqu'à obtenir une pâte lisse et ferme, puis laissez-la se détendre 30 minutes à couvert.
     es: Mientras, mezcla la harina, el resto de la sal, la mantequilla y el agua. Amasa 6 minutos, hasta que esté lisa y firme, y déjala tapada 30 minutos para que se estire bien.
   - uses: [egg 2/3, green-olives]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
@@ -59,5 +61,5 @@ steps:
   - uses: [egg 1/3]
     timers: [{en: Empanadas, fr: Empanadas, es: Empanadas}]
     en: Set on a parchment-lined sheet pan and brush with the remaining egg, beaten. Bake for 20–22 minutes, until well browned. Bite carefully, as the juice is hot.
-    fr: Posez-les sur une plaque tapissée de papier cuisson et dorez avec le reste d'œuf battu. Enfournez 20 à 22 minutes, jusqu'à belle coloration. Attention au jus brûlant.
+    fr: Posez-les sur une plaque tapissée de papier cuisson et dorez avec le reste d'œuf battu. Enfournez 20 à 22 minutes, jusqu'à ce qu'elles soient bien dorées. Attention au jus brûlant.
     es: Ponlas en una bandeja con papel y píntalas con el huevo restante, batido. Hornea de 20 a 22 minutos, hasta que estén bien doradas. Muerde con cuidado, que el jugo quema.

@@ -2,7 +2,7 @@ title: {en: BLT sandwich, fr: Sandwich BLT, es: Sándwich BLT}
 short: {en: BLT, fr: Sandwich BLT, es: Sándwich BLT}
 description:
   en: Crisp bacon, cold lettuce and ripe tomato on bread toasted in the drippings.
-  fr: Lard croustillant, laitue et tomate mûre, sur un pain doré à la poêle.
+  fr: Poitrine fumée croustillante, laitue et tomate mûre, sur un pain doré à la poêle.
   es: Beicon crujiente, lechuga y tomate maduro en pan dorado en la sartén.
 cuisine: american
 category: sandwich
@@ -12,19 +12,19 @@ servings: 2
 minutes: {active: 20, total: 20}
 needs: []
 ingredients:
-  - {item: bacon-slice, amount: 6}
+  - {item: bacon-slice, amount: 6, whole: true}
   - {item: tomato, amount: 1, prep: in-thick-slices}
   - {item: salt, amount: pinch}
   - {item: black-pepper, amount: to taste}
-  - {item: bread-slice, amount: 4}
+  - {item: bread-slice, amount: 4, whole: true}
   - {item: mayonnaise, amount: 3 tbsp}
   - {item: lettuce-leaf, amount: 4, prep: patted-dry}
 steps:
   - uses: [bacon-slice]
-    timers: [{en: Bacon, fr: Lard, es: Beicon}]
+    timers: [{en: Bacon, fr: Poitrine fumée, es: Beicon}]
     en: Lay the bacon in a large cold frying pan and set it over medium heat. Cook for 8–10 minutes, turning now and then, until deep brown and crisp. Drain on paper towels.
     fr: Rangez la poitrine fumée dans une grande poêle froide et chauffez à feu moyen. Laissez cuire 8 à 10 minutes en la retournant, jusqu'à ce qu'elle croustille. Égouttez sur du papier absorbant.
-    es: Pon el beicon en una sartén grande fría y enciende a fuego medio. Cocínalo de 8 a 10 minutos, dándole vueltas, hasta que esté tostado y crujiente. Escúrrelo sobre papel.
+    es: Pon el beicon en una sartén grande fría y ponla a fuego medio. Cocínalo de 8 a 10 minutos, dándole vueltas, hasta que esté tostado y crujiente. Escúrrelo sobre papel de cocina.
   - uses: [tomato, salt, black-pepper]
     en: Meanwhile, spread the tomato out on a plate and season with the salt and plenty of pepper.
     fr: Pendant ce temps, étalez la tomate sur une assiette et assaisonnez-la de sel et de beaucoup de poivre.
@@ -32,7 +32,7 @@ steps:
   - uses: [bread-slice]
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Spoon off all but a film of fat. Fry the bread on one side only for 2 minutes, until golden.
-    fr: Ne gardez qu'un film de graisse dans la poêle. Faites-y dorer le pain 2 minutes, sur une seule face.
+    fr: Ne gardez qu'une pellicule de graisse dans la poêle. Faites-y dorer le pain 2 minutes, sur une seule face.
     es: Deja solo una película de grasa en la sartén. Tuesta el pan por una sola cara 2 minutos, hasta que se dore.
   - uses: [mayonnaise, lettuce-leaf]
     en: Spread the soft sides with the mayonnaise. On half the slices, stack lettuce, tomato, bacon and more lettuce, which keeps the bread dry.

@@ -6,11 +6,13 @@ description:
   es: Sopa agridulce de remolacha y repollo, color rubí, con eneldo y nata agria.
 cuisine: ukrainian
 category: soup
+alsoFor: [dinner]
 vibes: [cozy, light]
 effort: medium
 servings: 6
 minutes: {active: 35, total: 70}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: chopped}
@@ -27,6 +29,7 @@ ingredients:
   - {item: salt, amount: 1 tsp}
   - {item: dill, amount: 15 g, prep: chopped}
   - {item: sour-cream, amount: to serve}
+  - {item: country-bread, amount: to serve}
 steps:
   - uses: [vegetable-oil, onion, carrot]
     timers: [{en: Onion, fr: Oignon, es: Sofrito}]
@@ -41,18 +44,18 @@ steps:
   - uses: [vegetable-stock 7/8, potato, bay-leaf, cabbage]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Meanwhile, bring the remaining stock to a boil in a large pot. Add the potatoes, bay leaves and cabbage and simmer for 15 minutes, until the potatoes are fully soft.
-    fr: Pendant ce temps, faites bouillir le reste du bouillon dans une marmite. Ajoutez les pommes de terre, le laurier et le chou et laissez frémir 15 minutes, jusqu'à ce que les pommes de terre soient bien cuites.
+    fr: Pendant ce temps, portez à ébullition le reste du bouillon dans une marmite. Ajoutez les pommes de terre, le laurier et le chou et laissez frémir 15 minutes, jusqu'à ce que les pommes de terre soient bien cuites.
     es: Mientras, hierve el resto del caldo en una olla grande. Añade las patatas, el laurel y el repollo y cuece 15 minutos, hasta que la patata esté bien blanda.
   - timers: [{en: Soup, fr: Soupe, es: Sopa}]
     en: Scrape the beets into the pot and keep at the barest simmer for 5 minutes, until the broth is deep red.
     fr: Versez les betteraves dans la marmite et laissez à peine frémir 5 minutes, jusqu'à ce que le bouillon soit d'un rouge profond.
     es: Pasa la remolacha a la olla y deja que hierva muy suave 5 minutos, hasta que el caldo sea de un rojo intenso.
   - uses: [garlic-clove, salt, dill]
-    timers: [{en: Rest, fr: Repos, es: Reposo}]
+    timers: [{en: Resting soup, fr: Repos de la soupe, es: Reposo de la sopa}]
     en: Crush the garlic with the salt and stir it in with the dill. Cover and leave off the heat for 10 minutes, until the garlic mellows.
     fr: Pilez l'ail avec le sel et ajoutez-le avec l'aneth. Couvrez et laissez infuser 10 minutes hors du feu, le temps que l'ail s'adoucisse.
     es: Maja los ajos con la sal y añádelos con el eneldo. Tapa y deja 10 minutos fuera del fuego, hasta que el ajo se suavice.
-  - uses: [sour-cream]
-    en: Remove the bay leaves and serve each bowl with a spoonful of sour cream.
-    fr: Retirez le laurier et servez avec une cuillerée de crème dans chaque bol.
-    es: Retira el laurel y sirve cada plato con un poco de nata agria.
+  - uses: [sour-cream, country-bread]
+    en: Remove the bay leaves and top each bowl with a spoonful of sour cream. Serve with bread.
+    fr: Retirez le laurier et servez avec une cuillerée de crème dans chaque bol. Accompagnez de pain.
+    es: Retira el laurel y sirve cada plato con un poco de nata agria. Acompaña con pan.

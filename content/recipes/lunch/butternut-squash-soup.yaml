@@ -6,11 +6,13 @@ description:
   es: Calabaza y manzana caramelizadas al horno, con salvia y pipas tostadas.
 cuisine: american
 category: soup
+alsoFor: [dinner]
 vibes: [cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 65}
-needs: []
+needs: [oven, blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: butternut-squash, amount: 1.2 kg, prep: peeled-chunks}
   - {item: onion, amount: 1, prep: in-wedges}
@@ -22,26 +24,27 @@ ingredients:
   - {item: vegetable-stock, amount: 1 l}
   - {item: nutmeg, amount: 1/4 tsp}
   - {item: cider-vinegar, amount: 2 tsp}
+  - {item: country-bread, amount: to serve}
 steps:
   - uses: [butternut-squash, onion, apple, olive-oil 1/2, salt]
     en: Preheat the oven to 220 °C (425 °F). Toss the squash, onion and apple with half the olive oil and the salt, and spread out on a large lined baking sheet.
     fr: Préchauffez le four à 220 °C (425 °F). Mélangez la courge, l'oignon et la pomme avec la moitié de l'huile et le sel, puis étalez sur une grande plaque couverte de papier cuisson.
     es: Precalienta el horno a 220 °C (425 °F). Mezcla la calabaza, la cebolla y la manzana con la mitad del aceite y la sal y extiéndelas en una bandeja grande con papel.
-  - timers: [{en: Roasting, fr: Four, es: Horno}]
+  - timers: [{en: Squash, fr: Courge, es: Calabaza}]
     en: Roast for 30–35 minutes, turning once, until the squash is soft and brown at the corners.
     fr: Faites rôtir 30 à 35 minutes en retournant une fois, jusqu'à ce que la courge soit tendre et brunie aux angles.
-    es: Asa de 30 a 35 minutos, removiendo una vez, hasta que la calabaza esté blanda y tostada por las esquinas.
+    es: Asa de 30 a 35 minutos, removiendo una vez, hasta que la calabaza esté blanda y tostada por los bordes.
   - uses: [olive-oil 1/2, sage-leaf, pumpkin-seeds]
     timers: [{en: Seeds, fr: Graines, es: Pipas}]
     en: Meanwhile, heat the remaining oil in a large pot over medium heat. Fry the sage and pumpkin seeds for 2 minutes, until the leaves stiffen and the seeds pop. Spoon them onto a plate.
     fr: Entre-temps, chauffez le reste d'huile à feu moyen dans une marmite. Faites frire la sauge et les graines 2 minutes, jusqu'à ce que les feuilles raidissent et que les graines éclatent. Réservez.
     es: Mientras, calienta el resto del aceite en una olla a fuego medio. Fríe la salvia y las pipas 2 minutos, hasta que las hojas estén tiesas y las pipas salten. Sácalas a un plato.
   - uses: [vegetable-stock, nutmeg]
-    timers: [{en: Soup, fr: Soupe, es: Cocción}]
+    timers: [{en: Soup, fr: Velouté, es: Crema}]
     en: Tip everything from the oven into the pot with the stock and nutmeg. Simmer for 5 minutes, until the squash falls apart.
     fr: Versez le contenu de la plaque dans la marmite avec le bouillon et la muscade. Laissez frémir 5 minutes, jusqu'à ce que la courge se défasse.
     es: Vuelca las verduras asadas en la olla con el caldo y la nuez moscada. Cuece 5 minutos, hasta que la calabaza se deshaga.
-  - uses: [cider-vinegar]
-    en: Off the heat, add the vinegar and purée with an immersion blender until velvety. Serve with the seeds and crumbled sage.
-    fr: Hors du feu, ajoutez le vinaigre et mixez en velouté au mixeur plongeant. Servez avec les graines et la sauge émiettée.
-    es: Fuera del fuego, añade el vinagre y tritura con la batidora de mano hasta que quede sedosa. Sirve con las pipas y la salvia desmenuzada.
+  - uses: [cider-vinegar, country-bread]
+    en: Off the heat, add the vinegar and purée with an immersion blender until velvety. Top with the seeds and crumbled sage. Serve with bread.
+    fr: Hors du feu, ajoutez le vinaigre et passez au mixeur plongeant jusqu'à obtenir un velouté. Parsemez de graines et de sauge émiettée. Accompagnez de pain.
+    es: Fuera del fuego, añade el vinagre y tritura con la batidora de mano hasta obtener una crema sedosa. Termina con las pipas y la salvia desmenuzada. Acompaña con pan.

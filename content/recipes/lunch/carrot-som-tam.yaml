@@ -9,7 +9,7 @@ category: salad
 vibes: [adventurous, fresh, light]
 effort: easy
 servings: 2
-minutes: {active: 20, total: 25}
+minutes: {active: 25, total: 25}
 needs: []
 ingredients:
   - {item: green-beans, amount: 120 g, prep: trimmed}
@@ -37,11 +37,11 @@ steps:
     fr: Ajoutez les haricots et les tomates et écrasez-les à peine au pilon, pour fendre les uns et faire rendre leur jus aux autres.
     es: Agrega las judías y los tomates y golpéalos con la mano del mortero, hasta que las judías se abran y los tomates suelten su jugo.
   - uses: [carrot]
-    timers: [{en: Pounding, fr: Pilon, es: Majado}]
+    timers: [{en: Carrots, fr: Carottes, es: Zanahorias}]
     en: Shred the carrots into long strands with a julienne peeler or coarse grater. Add to the bowl, then pound lightly and turn for 1 minute, until they soften slightly.
     fr: Taillez les carottes en longs filaments, à l'éplucheur à julienne ou à la grosse râpe. Ajoutez-les, puis pilez doucement 1 minute en les retournant, pour les assouplir.
-    es: Corta las zanahorias en hebras largas con un pelador de juliana o un rallador grueso. Añádelas y golpea con suavidad 1 minuto, removiendo, hasta que cedan un poco.
+    es: Corta las zanahorias en hebras largas con un pelador de juliana o un rallador grueso. Añádelas y golpea con suavidad 1 minuto, removiendo, hasta que se ablanden un poco.
   - uses: [peanuts, cabbage]
     en: Heap onto plates with all the dressing and scatter with the peanuts. Serve with the raw cabbage, to nibble when the heat builds.
-    fr: Dressez avec toute la sauce et parsemez de cacahuètes. Servez avec le chou cru, à croquer pour calmer le feu.
+    fr: Dressez avec toute la sauce et parsemez de cacahuètes. Servez avec le chou cru, à croquer pour apaiser le feu du piment.
     es: Sirve con todo el aliño y los cacahuetes por encima. Acompaña con el repollo crudo, que alivia el picante.

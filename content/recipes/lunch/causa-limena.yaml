@@ -3,17 +3,17 @@ short: {en: Causa limeña, fr: Causa limeña, es: Causa limeña}
 description:
   en: Chilled layers of golden chili-lime potato, tuna and avocado.
   fr: Un dôme frais de pomme de terre au piment jaune, de thon et d'avocat.
-  es: Capas frías de papa con ají amarillo y lima, atún y aguacate.
+  es: Capas frías de patata con ají amarillo y lima, atún y aguacate.
 cuisine: peruvian
 category: salad
 vibes: [adventurous, fresh]
-effort: medium
+effort: project
 servings: 4
-minutes: {active: 30, total: 75}
+minutes: {active: 35, total: 125}
 needs: []
 ingredients:
   - {item: potato, amount: 800 g, prep: peeled-chunks}
-  - {item: egg, amount: 2}
+  - {item: egg, amount: 2, whole: true}
   - {item: aji-amarillo-paste, amount: 3 tbsp}
   - {item: vegetable-oil, amount: 3 tbsp}
   - {item: lime-juice, amount: 4 tbsp}
@@ -27,9 +27,9 @@ steps:
   - uses: [potato, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}, {en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Lower the potatoes, a floury yellow kind, and the eggs into boiling water. After 10 minutes, move the hard eggs to cold water. Give the potatoes 8–10 minutes more, until they crumble.
-    fr: Plongez les pommes de terre, jaunes et farineuses, et les œufs dans l'eau bouillante. Après 10 minutes, mettez les œufs durs dans l'eau froide. Laissez les pommes de terre encore 8 à 10 minutes, jusqu'à ce qu'elles s'écrasent.
+    fr: Plongez les pommes de terre, jaunes et farineuses, et les œufs dans l'eau bouillante. Après 10 minutes, mettez les œufs durs dans l'eau froide. Laissez les pommes de terre encore 8 à 10 minutes, jusqu'à ce qu'elles s'écrasent facilement.
     es: Echa las patatas, amarillas y harinosas, y los huevos en agua hirviendo. A los 10 minutos, pasa los huevos duros a agua fría. Deja las patatas de 8 a 10 minutos más, hasta que se deshagan.
-  - timers: [{en: Cooling, fr: Refroidir, es: Enfriado}]
+  - timers: [{en: Cooling potato, fr: Purée à tiédir, es: Enfriar el puré}]
     en: Drain well and press through a ricer, or mash very smooth. Spread on a tray and leave for 10 minutes, until no longer steaming.
     fr: Égouttez bien et passez au presse-purée. Étalez sur un plateau et laissez 10 minutes, jusqu'à ce que la purée ne fume plus.
     es: Escúrrelas bien y pásalas por el pasapurés. Extiende el puré en una bandeja y déjalo 10 minutos, hasta que no humee.
@@ -42,10 +42,10 @@ steps:
     fr: Mélangez le thon avec la mayonnaise, l'oignon et le reste du jus.
     es: Mezcla el atún con la mayonesa, la cebolla y el resto del zumo.
   - uses: [avocado]
-    timers: [{en: Chilling, fr: Au frais, es: Nevera}]
-    en: Line small bowls with plastic wrap. Press in half the potato, add the avocado and tuna, then seal with the rest of the potato. Refrigerate for 20 minutes, until cool and firm.
-    fr: Chemisez des petits bols de film alimentaire. Tassez-y la moitié de la purée, ajoutez l'avocat et le thon, puis fermez avec le reste. Réfrigérez 20 minutes, jusqu'à ce que ce soit frais et ferme.
-    es: Forra unos cuencos pequeños con film. Aprieta dentro la mitad de la masa, añade el aguacate y el atún y cierra con el resto. Refrigera 20 minutos, hasta que esté fresca y firme.
+    timers: [{en: Causa, fr: Causa, es: Causa}]
+    en: Line small bowls with plastic wrap. Press in half the potato, add the avocado and tuna, then seal with the rest of the potato. Refrigerate for 1 hour, until cold and firm.
+    fr: Chemisez de petits bols de film alimentaire. Tassez-y la moitié de la purée, ajoutez l'avocat et le thon, puis fermez avec le reste. Réfrigérez 1 heure, jusqu'à ce que la causa soit froide et ferme.
+    es: Forra unos cuencos pequeños con film. Aprieta dentro la mitad de la masa, añade el aguacate y el atún y cierra con el resto. Refrigera 1 hora, hasta que la causa esté fría y firme.
   - uses: [black-olives]
     en: Turn out onto plates and lift off the wrap. Peel and quarter the eggs and arrange them on top with the olives.
     fr: Démoulez sur les assiettes et ôtez le film. Décorez avec les œufs, écalés et coupés en quartiers, et les olives.

@@ -6,11 +6,12 @@ description:
   es: Pollo caramelizado, encurtidos, guindilla y cilantro en pan crujiente.
 cuisine: vietnamese
 category: sandwich
+alsoFor: [dinner]
 vibes: [adventurous, fresh]
 effort: medium
 servings: 4
 minutes: {active: 35, total: 55}
-needs: []
+needs: [oven]
 ingredients:
   - {item: lemongrass-stalk, amount: 2}
   - {item: garlic-clove, amount: 2, prep: finely-grated}
@@ -33,10 +34,10 @@ steps:
     fr: Ne gardez que le cœur tendre de la citronnelle et hachez-le très fin. Mélangez avec l'ail, le nuoc-mâm et un tiers du sucre, enrobez-en le poulet et mettez au frais.
     es: Pela la hierba limón hasta el corazón tierno y pícala muy fina. Mézclala con el ajo, la salsa de pescado y un tercio del azúcar, adoba el pollo y mételo en la nevera.
   - uses: [rice-vinegar, sugar 2/3, salt, carrot, radish]
-    timers: [{en: Pickles, fr: Marinade, es: Encurtidos}]
+    timers: [{en: Pickles, fr: Légumes marinés, es: Encurtidos}]
     en: Dissolve the remaining sugar and the salt in the vinegar. Add the carrots and radishes, squeeze them in the brine and leave for 20 minutes, until they bend. Preheat the oven to 180 °C (350 °F).
     fr: Dissolvez le reste du sucre et le sel dans le vinaigre. Malaxez-y les carottes et les radis et laissez mariner 20 minutes, jusqu'à ce qu'ils soient souples. Préchauffez le four à 180 °C (350 °F).
-    es: Disuelve el resto del azúcar y la sal en el vinagre. Añade las zanahorias y los rabanitos, estrújalos y déjalos 20 minutos, hasta que se doblen. Precalienta el horno a 180 °C (350 °F).
+    es: Disuelve el resto del azúcar y la sal en el vinagre. Añade las zanahorias y los rabanitos, estrújalos y déjalos 20 minutos, hasta que estén flexibles. Precalienta el horno a 180 °C (350 °F).
   - uses: [vegetable-oil]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Heat the oil in a large frying pan over medium heat. Cook the chicken, opened flat, for 12–14 minutes, turning a few times, until caramelized and 74 °C (165 °F) inside. Move to a clean board.

@@ -6,6 +6,7 @@ description:
   es: Lechuga crujiente, pollo dorado y picatostes con salsa cremosa de anchoas.
 cuisine: american
 category: salad
+alsoFor: [dinner]
 vibes: [fresh, indulgent]
 effort: easy
 servings: 4
@@ -35,7 +36,7 @@ steps:
     fr: Coupez les blancs de poulet dans l'épaisseur pour obtenir des escalopes, puis assaisonnez-les de sel et de poivre.
     es: Abre las pechugas de pollo en filetes y sazónalos con la sal y la pimienta.
   - uses: [olive-oil 1/3]
-    timers: [{en: First side, fr: Première face, es: Primera cara}, {en: Second side, fr: Seconde face, es: Segunda cara}]
+    timers: [{en: 'Chicken, first side', fr: 'Poulet, première face', es: 'Pollo, primera cara'}, {en: 'Chicken, second side', fr: 'Poulet, seconde face', es: 'Pollo, segunda cara'}]
     en: Sear the chicken in the remaining oil over medium-high heat for 4 minutes, until browned. Turn and cook for 3–4 minutes, until it reaches 74 °C (165 °F) inside. Rest it on a clean board.
     fr: Faites dorer le poulet 4 minutes à feu assez vif dans le reste d'huile. Retournez-le et poursuivez 3 à 4 minutes, jusqu'à 74 °C (165 °F) à cœur. Laissez-le reposer sur une planche propre.
     es: Dora el pollo 4 minutos a fuego medio-alto en el resto del aceite. Dale la vuelta y cocina de 3 a 4 minutos, hasta que alcance 74 °C (165 °F) por dentro. Déjalo reposar en una tabla limpia.

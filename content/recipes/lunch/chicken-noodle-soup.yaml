@@ -6,16 +6,18 @@ description:
   es: Caldo dorado, pollo tierno y fideos, para cuando el cuerpo pide mimos.
 cuisine: american
 category: soup
+alsoFor: [dinner]
 vibes: [comforting, cozy, light]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 60}
+minutes: {active: 20, total: 65}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: olive-oil, amount: 1 tbsp}
   - {item: onion, amount: 1, prep: chopped}
   - {item: celery-stalk, amount: 2, prep: diced}
-  - {item: bone-in-chicken-thigh, amount: 4, prep: skinless}
+  - {item: bone-in-chicken-thigh, amount: 4, prep: skinless, whole: true}
   - {item: chicken-stock, amount: 1.8 l}
   - {item: thyme-sprig, amount: 3}
   - {item: bay-leaf, amount: 1}
@@ -47,5 +49,5 @@ steps:
     es: Sube a fuego medio y cuece los fideos en el caldo de 5 a 7 minutos, hasta que estén tiernos. Mientras, deshuesa y desmenuza la carne.
   - uses: [parsley, salt, black-pepper]
     en: Return the chicken to the pot with the parsley. Add salt a little at a time until the broth tastes full, then some pepper.
-    fr: Remettez le poulet dans le faitout avec le persil. Ajoutez du sel peu à peu, en goûtant, puis un tour de poivre.
+    fr: Remettez le poulet dans le faitout avec le persil. Salez peu à peu, en goûtant, puis poivrez.
     es: Devuelve el pollo a la olla con el perejil. Añade sal poco a poco, probando el caldo, y un toque de pimienta.

@@ -6,6 +6,7 @@ description:
   es: Fideos de trigo sarraceno fríos con pepino, rabanitos y aliño de jengibre.
 cuisine: japanese
 category: noodles
+alsoFor: [dinner]
 vibes: [fresh]
 effort: easy
 servings: 4
@@ -42,6 +43,6 @@ steps:
     fr: Égouttez et rincez à l'eau froide en frottant doucement les nouilles, jusqu'à ce qu'elles soient froides et ne collent plus. Secouez bien la passoire.
     es: Escurre y lava bajo el grifo, frotando los fideos con suavidad hasta que estén fríos y no se peguen. Escúrrelos a conciencia.
   - uses: [cucumber, radish, spring-onion]
-    en: Toss the noodles and edamame in the dressing with the cucumber and radishes. Top with the spring onions.
+    en: Toss the noodles and edamame in the dressing with the cucumber and radishes. Top with the scallions.
     fr: Mélangez nouilles et edamames à la sauce avec le concombre et les radis. Parsemez d'oignons nouveaux.
-    es: Mezcla los fideos y el edamame con el aliño, el pepino y los rabanitos. Termina con las cebolletas.
+    es: Mezcla los fideos y el edamame con el aliño, el pepino y los rabanitos. Termina con las cebolletas finas.

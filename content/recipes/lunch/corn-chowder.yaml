@@ -6,13 +6,15 @@ description:
   es: Maíz dulce y patata en una sopa espesa con nata y beicon.
 cuisine: american
 category: soup
+alsoFor: [dinner]
 vibes: [cozy, indulgent, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 50}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: simmer}
 ingredients:
-  - {item: bacon, amount: 150 g, prep: in-lardons}
+  - {item: lardons, amount: 150 g}
   - {item: butter, amount: 15 g}
   - {item: onion, amount: 1, prep: chopped}
   - {item: celery-stalk, amount: 2, prep: finely-diced}
@@ -26,11 +28,11 @@ ingredients:
   - {item: cayenne, amount: pinch}
   - {item: chives, amount: 2 tbsp, prep: snipped}
 steps:
-  - uses: [bacon]
+  - uses: [lardons]
     timers: [{en: Bacon, fr: Lardons, es: Beicon}]
     en: Cook the bacon in a large, heavy pot over medium heat for 7 minutes, until crisp. Scoop it out, leaving the fat.
-    fr: Faites rissoler la poitrine fumée 7 minutes à feu moyen dans une cocotte, jusqu'à ce qu'elle croustille. Retirez-la en laissant la graisse.
-    es: Dora el beicon en una olla de fondo grueso a fuego medio 7 minutos, hasta que cruja. Sácalo y deja la grasa.
+    fr: Faites rissoler les lardons 7 minutes à feu moyen dans une cocotte, jusqu'à ce qu'ils croustillent. Retirez-les en laissant la graisse.
+    es: Dora el beicon en una olla de fondo grueso a fuego medio 7 minutos, hasta que esté crujiente. Sácalo y deja la grasa.
   - uses: [butter, onion, celery-stalk, flour]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}, {en: Flour, fr: Farine, es: Harina}]
     en: Add the butter, onion and celery and cook for 5 minutes, until soft. Sprinkle in the flour and stir for 1 minute, until it smells toasty.
@@ -45,7 +47,7 @@ steps:
     timers: [{en: Corn, fr: Maïs, es: Maíz}]
     en: Stir in the corn and cream and simmer gently for 6–8 minutes, until the kernels are tender and the potatoes soft.
     fr: Ajoutez le maïs et la crème et laissez frémir 6 à 8 minutes, jusqu'à ce que les grains soient tendres et les pommes de terre fondantes.
-    es: Incorpora el maíz y la nata y cuece suave de 6 a 8 minutos, hasta que los granos estén tiernos y la patata blanda.
+    es: Incorpora el maíz y la nata y cuece a fuego suave de 6 a 8 minutos, hasta que los granos estén tiernos y la patata blanda.
   - uses: [salt, cayenne, chives]
     en: Off the heat, give the soup a few bursts with an immersion blender, to thicken it while leaving it chunky. Season with the salt and cayenne and top with the bacon and chives.
     fr: Hors du feu, donnez quelques coups de mixeur plongeant pour épaissir la soupe en gardant des morceaux. Ajoutez le sel et le piment de Cayenne, puis garnissez de lardons et de ciboulette.

@@ -6,21 +6,23 @@ description:
   es: El sándwich de los cafés de París, gratinado con bechamel y gruyer.
 cuisine: french
 category: sandwich
+alsoFor: [dinner]
 vibes: [indulgent, comforting, cozy]
 effort: easy
 servings: 4
-minutes: {active: 18, total: 30}
-needs: []
+minutes: {active: 20, total: 35}
+needs: [oven]
 ingredients:
   - {item: butter, amount: 60 g, prep: softened}
   - {item: flour, amount: 3 tbsp}
   - {item: milk, amount: 300 ml}
   - {item: nutmeg, amount: pinch}
   - {item: salt, amount: 1/4 tsp}
-  - {item: bread-slice, amount: 8}
+  - {item: bread-slice, amount: 8, whole: true}
   - {item: dijon-mustard, amount: 1 tbsp}
-  - {item: ham-slice, amount: 4}
+  - {item: ham-slice, amount: 4, whole: true}
   - {item: gruyere, amount: 180 g, prep: grated}
+  - {item: salad-leaves, amount: to serve}
 steps:
   - uses: [butter 1/2, flour]
     timers: [{en: Roux, fr: Roux, es: Harina}]
@@ -40,7 +42,8 @@ steps:
     en: Add the ham and half the Gruyère and close the sandwiches. Cover the tops right to the edges with the remaining béchamel, then the rest of the cheese.
     fr: Ajoutez le jambon et la moitié du gruyère, puis refermez. Nappez jusqu'aux bords avec la béchamel restante et couvrez du reste de fromage.
     es: Reparte el jamón y la mitad del queso y cierra los sándwiches. Cúbrelos hasta los bordes con la bechamel que queda y el resto del gruyer.
-  - timers: [{en: Oven, fr: Four, es: Horno}]
-    en: Bake in the upper part of the oven for 10–12 minutes, until bubbling and spotted brown. Serve with a knife and fork.
-    fr: Enfournez en haut du four 10 à 12 minutes, jusqu'à ce que le dessus bouillonne et gratine. Dégustez au couteau et à la fourchette.
-    es: Hornea en la parte alta de 10 a 12 minutos, hasta que burbujeen y se doren. Se comen con cuchillo y tenedor.
+  - uses: [salad-leaves]
+    timers: [{en: Croques, fr: Croque-monsieur, es: Sándwiches}]
+    en: Bake in the upper part of the oven for 10–12 minutes, until bubbling and spotted brown. Serve with a green salad.
+    fr: Enfournez en haut du four 10 à 12 minutes, jusqu'à ce que le dessus bouillonne et gratine. Accompagnez d'une salade verte.
+    es: Hornea en la parte alta de 10 a 12 minutos, hasta que burbujeen y se doren. Acompaña con una ensalada verde.

@@ -6,10 +6,11 @@ description:
   es: Cerdo al mojo, jamón, queso y pepinillos en un pan prensado y crujiente.
 cuisine: cuban
 category: sandwich
+alsoFor: [dinner]
 vibes: [indulgent]
-effort: easy
+effort: medium
 servings: 4
-minutes: {active: 30, total: 35}
+minutes: {active: 35, total: 40}
 needs: []
 ingredients:
   - {item: pork-tenderloin, amount: 400 g}
@@ -18,7 +19,7 @@ ingredients:
   - {item: salt, amount: 1/2 tsp}
   - {item: olive-oil, amount: 1 tbsp}
   - {item: orange-juice, amount: 60 ml}
-  - {item: sandwich-roll, amount: 4}
+  - {item: sandwich-roll, amount: 4, whole: true}
   - {item: yellow-mustard, amount: 3 tbsp}
   - {item: emmental, amount: 160 g, prep: in-slices}
   - {item: ham-slice, amount: 4}
@@ -34,15 +35,15 @@ steps:
     fr: Saisissez-les 5 minutes à feu assez vif dans une grande poêle, en les retournant une fois, jusqu'à ce qu'ils soient dorés et à 63 °C (145 °F) à cœur.
     es: Márcalos en una sartén grande a fuego medio-alto 5 minutos, girándolos una vez, hasta que estén dorados y a 63 °C (145 °F) por dentro.
   - uses: [orange-juice]
-    timers: [{en: Rest, fr: Repos, es: Reposo}]
+    timers: [{en: Resting pork, fr: Repos du porc, es: Reposo de la carne}]
     en: Pour in the orange juice and let it bubble to a glaze. Rest the meat on a plate for 3 minutes, until the juices settle, then slice it thinly. Wash and dry the pan.
-    fr: Déglacez au jus d'orange et faites réduire en sirop. Laissez reposer la viande 3 minutes sur une assiette, le temps que les sucs se répartissent, puis émincez-la. Lavez et séchez la poêle.
-    es: Vierte el zumo de naranja y deja que se reduzca a un glaseado. Deja reposar la carne 3 minutos en un plato, para que se asienten los jugos, y córtala fina. Lava y seca la sartén.
+    fr: Déglacez au jus d'orange et faites réduire jusqu'à consistance sirupeuse. Laissez reposer la viande 3 minutes sur une assiette, le temps que les sucs se répartissent, puis émincez-la. Lavez et séchez la poêle.
+    es: Vierte el zumo de naranja y redúcelo hasta que glasee la carne. Deja reposar la carne 3 minutos en un plato, para que se asienten los jugos, y córtala fina. Lava y seca la sartén.
   - uses: [sandwich-roll, yellow-mustard, emmental, ham-slice, dill-pickle, butter]
     en: Split the rolls and spread with the mustard. Fill with Emmental, ham, pork, pickles and more Emmental. Close and spread the butter over the outsides.
     fr: Ouvrez les petits pains et tartinez-les de moutarde. Garnissez d'emmental, de jambon, de porc, de cornichons et encore d'emmental. Refermez et étalez le beurre à l'extérieur.
     es: Abre los panecillos y úntalos con la mostaza. Rellena con emmental, jamón, cerdo, pepinillos y más emmental. Ciérralos y úntalos por fuera con la mantequilla.
-  - timers: [{en: First side, fr: Première face, es: Primera cara}, {en: Second side, fr: Seconde face, es: Segunda cara}]
-    en: Put them in the pan over medium-low heat and weigh down with a heavy pot. Cook for 4 minutes, until crisp, then turn and press for 3 minutes more, until the cheese oozes. Halve on the diagonal.
-    fr: Mettez-les dans la poêle à feu assez doux, sous une cocotte lourde. Laissez dorer 4 minutes, puis retournez et pressez encore 3 minutes, jusqu'à ce que le fromage coule. Coupez en biais.
-    es: Ponlos en la sartén a fuego medio-bajo con una olla pesada encima. Tuéstalos 4 minutos, dales la vuelta y prénsalos otros 3 minutos, hasta que el queso se derrita. Córtalos en diagonal.
+  - timers: [{en: 'Sandwiches, first side', fr: 'Sandwichs, première face', es: 'Sándwiches, primera cara'}, {en: 'Sandwiches, second side', fr: 'Sandwichs, seconde face', es: 'Sándwiches, segunda cara'}]
+    en: Put them in the pan, in batches if need be, over medium-low heat and weigh down with a heavy pot. Cook for 4 minutes, until crisp, then turn and press for 3 minutes more, until the cheese oozes. Halve on the diagonal.
+    fr: Mettez-les dans la poêle, en plusieurs fois au besoin, à feu assez doux, sous une cocotte lourde. Laissez dorer 4 minutes, puis retournez et pressez encore 3 minutes, jusqu'à ce que le fromage coule. Coupez en biais.
+    es: Ponlos en la sartén, por tandas si hace falta, a fuego medio-bajo con una olla pesada encima. Tuéstalos 4 minutos, dales la vuelta y prénsalos otros 3 minutos, hasta que el queso se derrita. Córtalos en diagonal.

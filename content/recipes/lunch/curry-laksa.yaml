@@ -6,11 +6,13 @@ description:
   es: Fideos, pollo y gambas en un caldo picante de coco con pasta de especias casera.
 cuisine: malaysian
 category: noodles
+alsoFor: [dinner]
 vibes: [adventurous, cozy, indulgent]
 effort: medium
 servings: 4
 minutes: {active: 40, total: 55}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: lemongrass-stalk, amount: 2}
   - {item: shallot, amount: 4, prep: roughly-chopped}
@@ -33,10 +35,10 @@ ingredients:
 steps:
   - uses: [lemongrass-stalk, shallot, garlic-clove, ginger, red-chili, cashews, vegetable-oil]
     en: Thinly slice the tender core of the lemongrass. Blend it with the shallots, garlic, ginger, chilies, cashews and oil to a smooth paste, scraping down the sides.
-    fr: Émincez le cœur tendre de la citronnelle. Mixez-le en pâte lisse avec les échalotes, l'ail, le gingembre, les piments, les noix de cajou et l'huile, en raclant les parois.
+    fr: Émincez le cœur tendre de la citronnelle. Réduisez-le en pâte lisse au mixeur avec les échalotes, l'ail, le gingembre, les piments, les noix de cajou et l'huile, en raclant les parois.
     es: Corta fino el corazón de la hierba limón. Tritúralo con las chalotas, los ajos, el jengibre, las guindillas, los anacardos y el aceite hasta tener una pasta lisa.
   - uses: [curry-powder]
-    timers: [{en: Paste, fr: Pâte, es: Pasta}]
+    timers: [{en: Spice paste, fr: Pâte d'épices, es: Pasta de especias}]
     en: Fry the paste with the curry powder in a large pot over medium-low heat for 10 minutes, stirring often, until it darkens and the oil seeps out.
     fr: Faites revenir la pâte avec le curry dans une cocotte 10 minutes à feu assez doux, en remuant souvent, jusqu'à ce qu'elle fonce et rende son huile.
     es: Sofríe la pasta con el curry en una olla a fuego medio-bajo 10 minutos, removiendo a menudo, hasta que oscurezca y suelte el aceite.
@@ -44,7 +46,7 @@ steps:
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Add the stock and chicken and bring to a boil. Simmer for 12 minutes, until the meat is tender and 74 °C (165 °F) inside.
     fr: Ajoutez le bouillon et le poulet et portez à ébullition. Laissez frémir 12 minutes, jusqu'à ce que la viande soit tendre et à 74 °C (165 °F) à cœur.
-    es: Añade el caldo y el pollo y lleva a ebullición. Cuece suave 12 minutos, hasta que la carne esté tierna y a 74 °C (165 °F) por dentro.
+    es: Añade el caldo y el pollo y lleva a ebullición. Cuece a fuego suave 12 minutos, hasta que la carne esté tierna y a 74 °C (165 °F) por dentro.
   - uses: [rice-vermicelli]
     timers: [{en: Vermicelli, fr: Vermicelles, es: Fideos}]
     en: Meanwhile, cover the vermicelli with boiling water for 4 minutes, until soft. Drain and divide among deep bowls.

@@ -1,16 +1,18 @@
 title: {en: Egg fried rice, fr: Riz sauté aux œufs, es: Arroz frito con huevo}
 short: {en: Egg fried rice, fr: Riz sauté aux œufs, es: Arroz frito}
 description:
-  en: Yesterday's rice, tossed hot with fluffy egg, peas and spring onion.
+  en: Yesterday's rice, tossed hot with fluffy egg, peas and scallion.
   fr: Le riz de la veille, sauté à feu vif avec des œufs et des petits pois.
   es: El arroz de ayer, salteado a fuego vivo con huevo, guisantes y cebolleta.
 cuisine: chinese
 category: rice
+alsoFor: [dinner]
 vibes: [comforting]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 20}
 needs: []
+ahead: {en: cold cooked rice, fr: du riz cuit et refroidi, es: arroz cocido y frío}
 ingredients:
   - {item: cooked-rice, amount: 700 g, prep: cold}
   - {item: egg, amount: 5}
@@ -42,6 +44,6 @@ steps:
     fr: Ajoutez le riz et faites-le sauter 4 à 5 minutes en le plaquant contre la paroi, jusqu'à ce que les grains se détachent et soient brûlants.
     es: Echa el arroz y saltéalo de 4 a 5 minutos, apretándolo contra el wok, hasta que esté suelto y muy caliente.
   - uses: [soy-sauce, sesame-oil, spring-onion]
-    en: Pour the soy sauce around the edge of the wok. Return the eggs, chop them up with the spatula and toss with the sesame oil and spring onions.
+    en: Pour the soy sauce around the edge of the wok. Return the eggs, chop them up with the spatula and toss with the sesame oil and scallions.
     fr: Versez la sauce soja le long de la paroi. Remettez les œufs, morcelez-les à la spatule et mélangez avec l'huile de sésame et les oignons nouveaux.
-    es: Vierte la salsa de soja por el borde. Devuelve el huevo al wok, trocéalo con la espátula y mezcla con el aceite de sésamo y las cebolletas.
+    es: Vierte la salsa de soja por el borde. Devuelve el huevo al wok, trocéalo con la espátula y mezcla con el aceite de sésamo y las cebolletas finas.

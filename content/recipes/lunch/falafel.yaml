@@ -6,11 +6,13 @@ description:
   es: De garbanzos remojados, crujiente por fuera y bien verde por dentro.
 cuisine: middle-eastern
 category: pulses
+alsoFor: [dinner]
 vibes: [adventurous, indulgent]
 effort: project
 servings: 4
 minutes: {active: 50, total: 1160}
-needs: []
+needs: [blender, deep-frying]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: dried-chickpeas, amount: 250 g}
   - {item: onion, amount: 1/2, prep: roughly-chopped}
@@ -25,7 +27,7 @@ ingredients:
   - {item: water, amount: 60 ml, prep: cold}
   - {item: baking-powder, amount: 1 tsp}
   - {item: vegetable-oil, amount: for frying}
-  - {item: pita, amount: 4}
+  - {item: pita, amount: 4, whole: true}
   - {item: tomato, amount: 2, prep: diced}
   - {item: cucumber, amount: 1/2, prep: diced}
 steps:
@@ -33,28 +35,28 @@ steps:
     en: Cover the chickpeas with plenty of cold water and soak in the fridge for 18 hours, until doubled in size. Drain, rinse and dry well. Don't boil them, as cooked or canned ones fall apart in the oil.
     fr: Couvrez largement les pois chiches d'eau froide et laissez-les doubler de volume 18 heures au frais. Égouttez, rincez et séchez bien. Ne les faites pas bouillir, car cuits ou en conserve ils se défont dans l'huile.
     es: Cubre los garbanzos con mucha agua fría y déjalos 18 horas en la nevera, hasta que doblen su tamaño. Escúrrelos, lávalos y sécalos bien. No los cuezas, porque cocidos o de bote se deshacen en el aceite.
-  - uses: [onion, garlic-clove, parsley, cilantro, ground-cumin, ground-coriander, salt 3/4]
+  - uses: [onion, garlic-clove, parsley, cilantro, ground-cumin, ground-coriander, salt 5/6]
     en: Grind them in a food processor with the onion, garlic, parsley, cilantro, cumin, coriander and most of the salt, until as fine as couscous and a squeezed handful holds. Don't taste it raw.
-    fr: Mixez-les avec l'oignon, l'ail, le persil, la coriandre fraîche, le cumin, la coriandre moulue et la plus grande partie du sel, en une semoule qui se tient quand on la presse. Ne la goûtez pas crue.
+    fr: Mixez-les avec l'oignon, l'ail, le persil, la coriandre fraîche, le cumin, la coriandre moulue et la plus grande partie du sel, jusqu'à obtenir une semoule qui se tient quand on la presse. Ne la goûtez pas crue.
     es: Pícalos en el robot con la cebolla, el ajo, el perejil, el cilantro fresco, el comino, el cilantro molido y la mayor parte de la sal, hasta tener un grano como de cuscús que se compacte al apretar. No lo pruebes crudo.
-  - timers: [{en: Chilling, fr: Au frais, es: Nevera}]
+  - timers: [{en: Chickpea mixture, fr: Pâte à falafels, es: Masa de garbanzos}]
     en: Cover and chill for 30 minutes, until the mixture binds more readily.
     fr: Couvrez et réservez 30 minutes au frais, le temps que le mélange se lie.
-    es: Tapa y enfría 30 minutos, hasta que la masa ligue mejor.
-  - uses: [tahini, lemon-juice, water, salt 1/4]
+    es: Tapa y refrigera 30 minutos, hasta que la masa ligue mejor.
+  - uses: [tahini, lemon-juice, water, salt 1/6]
     en: Whisk the tahini with the lemon juice and remaining salt. It will seize; whisk in the water until it pours like cream.
     fr: Fouettez le tahini avec le jus de citron et le reste du sel. Quand il épaissit, détendez-le avec l'eau jusqu'à ce qu'il coule comme une crème.
     es: Bate el tahini con el zumo de limón y el resto de la sal. Se pondrá espeso; añade el agua hasta que caiga como una crema.
   - uses: [baking-powder]
     en: Stir the baking powder into the chickpea mixture. Press into walnut-sized balls with wet hands and flatten them a little, so that they cook through.
-    fr: Incorporez la levure aux pois chiches. Les mains mouillées, pressez des boulettes grosses comme une noix et aplatissez-les un peu pour qu'elles cuisent à cœur.
-    es: Mezcla la levadura con la masa. Con las manos mojadas, forma bolas como nueces y aplánalas un poco para que se hagan por dentro.
+    fr: Incorporez la levure aux pois chiches. Les mains mouillées, façonnez des boulettes grosses comme une noix et aplatissez-les un peu pour qu'elles cuisent à cœur.
+    es: Mezcla la levadura con la masa. Con las manos mojadas, forma bolas del tamaño de una nuez y aplánalas un poco para que se hagan por dentro.
   - uses: [vegetable-oil]
     timers: [{en: Falafel, fr: Falafels, es: Falafel}]
     en: Fill a deep pot a third full of oil and heat to 170 °C (340 °F). Fry a few at a time for 5–6 minutes, turning, until dark brown. Break one open; it should be fluffy and steaming, with no wet center.
-    fr: Remplissez d'huile le tiers d'une casserole haute et chauffez à 170 °C (340 °F). Faites frire par petites fournées 5 à 6 minutes, jusqu'à ce qu'ils soient bien bruns. Ouvrez-en un pour vérifier. Le cœur doit être fumant et aéré, jamais humide.
-    es: Llena de aceite un tercio de una cazuela honda y caliéntalo a 170 °C (340 °F). Fríe pocos cada vez, de 5 a 6 minutos, hasta que estén bien tostados. Abre uno; debe estar esponjoso y humeante, sin centro húmedo.
+    fr: Remplissez d'huile une casserole haute, au tiers seulement, et chauffez à 170 °C (340 °F). Faites frire par petites fournées 5 à 6 minutes, jusqu'à ce qu'ils soient bien bruns. Ouvrez-en un pour vérifier. Le cœur doit être fumant et aéré, jamais humide.
+    es: Llena de aceite un tercio de una cazuela honda y caliéntalo a 170 °C (340 °F). Fríe pocos cada vez, de 5 a 6 minutos, hasta que estén bien tostados. Abre uno; debe estar esponjoso y humeante, sin humedad en el centro.
   - uses: [pita, tomato, cucumber]
     en: Drain the falafel on paper towels. Warm the pitas in a dry pan, stuff with the falafel, tomatoes and cucumber and pour in the sauce.
     fr: Égouttez les falafels sur du papier absorbant. Tiédissez les pains pita à la poêle et garnissez-les de falafels, de tomates et de concombre. Arrosez de sauce.
-    es: Escurre el falafel sobre papel. Calienta los panes de pita en una sartén, rellénalos con el falafel, el tomate y el pepino y riega con la salsa.
+    es: Escurre el falafel sobre papel de cocina. Calienta los panes de pita en una sartén, rellénalos con el falafel, el tomate y el pepino y riega con la salsa.

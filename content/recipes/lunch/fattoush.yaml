@@ -10,7 +10,7 @@ vibes: [fresh, light]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 25}
-needs: []
+needs: [oven]
 ingredients:
   - {item: pita, amount: 2}
   - {item: olive-oil, amount: 4 tbsp}
@@ -28,7 +28,7 @@ ingredients:
 steps:
   - uses: [pita, olive-oil 1/4, sumac 1/4]
     en: Preheat the oven to 190 °C (375 °F). Split the pitas into thin rounds, brush with a little of the olive oil and dust with a little of the sumac.
-    fr: Préchauffez le four à 190 °C (375 °F). Dédoublez les pains pita, badigeonnez-les d'un peu d'huile et poudrez-les d'un peu de sumac.
+    fr: Préchauffez le four à 190 °C (375 °F). Ouvrez les pains pita en disques, badigeonnez-les d'un peu d'huile et saupoudrez-les d'un peu de sumac.
     es: Precalienta el horno a 190 °C (375 °F). Abre los panes de pita en discos, píntalos con un poco del aceite y espolvoréalos con un poco del zumaque.
   - timers: [{en: Pita, fr: Pita, es: Pita}]
     en: Bake on a sheet for 6–8 minutes, until golden and dry enough to snap. Leave to cool.
@@ -39,9 +39,9 @@ steps:
     fr: Dans un grand saladier, fouettez le jus de citron, l'ail et le sel avec le reste du sumac et de l'huile.
     es: Bate en una ensaladera grande el zumo de limón, el ajo y la sal con el resto del zumaque y del aceite.
   - uses: [tomato, cucumber, radish, spring-onion]
-    en: Add the tomatoes, cucumber, radishes and spring onions and turn them in the dressing.
+    en: Add the tomatoes, cucumber, radishes and scallions and turn them in the dressing.
     fr: Ajoutez les tomates, le concombre, les radis et les oignons nouveaux, et enrobez-les de sauce.
-    es: Añade los tomates, el pepino, los rabanitos y las cebolletas y mézclalos con el aliño.
+    es: Añade los tomates, el pepino, los rabanitos y las cebolletas finas y mézclalos con el aliño.
   - uses: [romaine, mint, parsley]
     en: At the table, add the romaine, mint and parsley, shatter the pita over the top and toss.
     fr: Au moment de servir, ajoutez la romaine, la menthe et le persil, brisez le pain par-dessus et mélangez.

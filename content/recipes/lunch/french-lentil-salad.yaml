@@ -6,6 +6,7 @@ description:
   es: Lentejas templadas con vinagreta de mostaza, apio crujiente y hierbas.
 cuisine: french
 category: salad
+alsoFor: [dinner]
 vibes: [light, fresh]
 effort: medium
 servings: 4
@@ -26,6 +27,7 @@ ingredients:
   - {item: parsley, amount: 30 g, prep: chopped}
   - {item: tarragon, amount: 1 tbsp, prep: chopped}
   - {item: black-pepper, amount: to taste}
+  - {item: country-bread, amount: to serve}
 steps:
   - uses: [green-lentils, bay-leaf, thyme-sprig]
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
@@ -41,11 +43,11 @@ steps:
     en: While they cook, stir the shallots, vinegar and remaining salt in a salad bowl. Whisk in the mustard, then the olive oil.
     fr: Pendant la cuisson, mélangez les échalotes, le vinaigre et le reste du sel dans un saladier. Ajoutez la moutarde, puis l'huile en fouettant.
     es: Mientras, mezcla las chalotas, el vinagre y el resto de la sal en una ensaladera. Añade la mostaza y después el aceite, batiendo.
-  - timers: [{en: Cooling, fr: Tiédir, es: Reposo}]
+  - timers: [{en: Cooling lentils, fr: Lentilles à tiédir, es: Templar las lentejas}]
     en: Drain the lentils, discard the bay leaf and thyme and toss with the dressing while hot. Leave for 15 minutes, until lukewarm and the dressing is absorbed.
     fr: Égouttez les lentilles, ôtez le laurier et le thym et versez-les toutes chaudes dans la vinaigrette. Mélangez et laissez tiédir 15 minutes, le temps qu'elles s'en imprègnent.
     es: Escurre las lentejas, retira el laurel y el tomillo y alíñalas en caliente. Déjalas 15 minutos, hasta que se templen y absorban la vinagreta.
-  - uses: [celery-stalk, radish, parsley, tarragon, black-pepper]
-    en: Fold in the celery, radishes, parsley and tarragon and finish with pepper.
-    fr: Incorporez le céleri, les radis, le persil et l'estragon, et donnez un bon tour de poivre.
-    es: Incorpora el apio, los rabanitos, el perejil y el estragón y termina con pimienta.
+  - uses: [celery-stalk, radish, parsley, tarragon, black-pepper, country-bread]
+    en: Fold in the celery, radishes, parsley and tarragon and finish with pepper. Serve with bread.
+    fr: Incorporez le céleri, les radis, le persil et l'estragon, et poivrez généreusement. Accompagnez de pain.
+    es: Incorpora el apio, los rabanitos, el perejil y el estragón y termina con pimienta. Acompaña con pan.
