@@ -1,0 +1,46 @@
+title: {en: Baked ziti, fr: Gratin de pâtes à la tomate et à la ricotta, es: Pasta al horno con tomate y ricota}
+short: {en: Baked ziti, fr: Gratin de pâtes, es: Pasta al horno}
+description:
+  en: Pasta tubes baked with tomato sauce, pockets of ricotta and plenty of mozzarella.
+  fr: Des pâtes gratinées à la sauce tomate, avec de la ricotta et beaucoup de mozzarella.
+  es: Pasta gratinada con salsa de tomate, cucharadas de ricota y mucha mozzarella.
+cuisine: american
+category: casserole
+vibes: [comforting, indulgent, cozy]
+effort: medium
+servings: 6
+minutes: {active: 25, total: 60}
+needs: [oven]
+smallest: {servings: 2, because: simmer}
+pan: {kind: dish, cm: [23, 33]}
+ingredients:
+  - {item: olive-oil, amount: 3 tbsp}
+  - {item: onion, amount: 1, prep: finely-chopped}
+  - {item: garlic-clove, amount: 4, prep: finely-chopped}
+  - {item: dried-oregano, amount: 2 tsp}
+  - {item: passata, amount: 1080 ml}
+  - {item: salt, amount: to taste}
+  - {item: penne, amount: 450 g}
+  - {item: ricotta, amount: 400 g}
+  - {item: mozzarella, amount: 300 g, prep: grated}
+  - {item: basil, amount: 10 g, prep: torn}
+steps:
+  - uses: [olive-oil, onion, garlic-clove, dried-oregano, passata, salt]
+    timers: [{en: Onion, fr: Oignon, es: Cebolla}, {en: Sauce, fr: Sauce, es: Salsa}]
+    en: Heat the oven to 200 °C (400 °F) and put a pot of water on to boil. Soften the onion in the oil for 5 minutes. Add the garlic, oregano, passata and some salt and simmer for 12 minutes, until slightly thickened.
+    fr: Préchauffez le four à 200 °C (400 °F) et mettez de l'eau à bouillir. Faites fondre l'oignon 5 minutes dans l'huile. Ajoutez l'ail, l'origan et le coulis, salez et laissez épaissir 12 minutes.
+    es: Calienta el horno a 200 °C (400 °F) y pon a hervir una olla de agua. Pocha la cebolla 5 minutos en el aceite. Añade el ajo, el orégano, el tomate y sal y cuece 12 minutos, hasta que espese un poco.
+  - uses: [penne, salt]
+    timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
+    en: Meanwhile, boil the pasta, penne or ziti, in the salted water for 8 minutes, until still quite firm. Drain and stir into the sauce.
+    fr: 'Pendant ce temps, cuisez les pâtes 8 minutes dans l''eau salée : elles doivent rester bien fermes. Égouttez et mêlez-les à la sauce.'
+    es: Mientras, cuece la pasta 8 minutos en el agua con sal, hasta que esté aún bastante entera. Escúrrela y mézclala con la salsa.
+  - uses: [ricotta, mozzarella]
+    en: Spread half the pasta in a {pan} baking dish. Dot with the ricotta and half the mozzarella, then add the rest of the pasta and mozzarella.
+    fr: Étalez la moitié des pâtes dans un plat de {pan}. Répartissez la ricotta et la moitié de la mozzarella, puis couvrez du reste des pâtes et de la mozzarella.
+    es: Extiende la mitad de la pasta en una fuente de {pan}. Reparte la ricota y la mitad de la mozzarella y cubre con el resto de la pasta y de la mozzarella.
+  - uses: [basil]
+    timers: [{en: Baked ziti, fr: Gratin, es: Gratinado}, {en: Resting ziti, fr: Repos du gratin, es: Reposo de la pasta}]
+    en: Bake for 22 minutes, until bubbling and browned in spots. Rest for 5 minutes and scatter with the basil.
+    fr: Enfournez 22 minutes, jusqu'à ce que le gratin bouillonne et dore. Laissez reposer 5 minutes et parsemez de basilic.
+    es: Hornea 22 minutos, hasta que burbujee y se dore. Deja reposar 5 minutos y esparce la albahaca.

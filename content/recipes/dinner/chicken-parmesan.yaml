@@ -1,0 +1,51 @@
+title: {en: Chicken Parmesan, fr: Poulet pané à la parmigiana, es: Pollo a la parmesana}
+short: {en: Chicken Parmesan, fr: Poulet parmigiana, es: Pollo a la parmesana}
+description:
+  en: Crisp cutlets under tomato sauce and bubbling mozzarella, with spaghetti.
+  fr: Des escalopes panées sous la sauce tomate et la mozzarella fondue, avec des spaghettis.
+  es: Filetes empanados con tomate y mozzarella fundida, acompañados de espaguetis.
+cuisine: american
+category: poultry
+vibes: [indulgent, comforting]
+effort: medium
+servings: 4
+minutes: {active: 35, total: 50}
+needs: [oven]
+ingredients:
+  - {item: olive-oil, amount: 1 tbsp}
+  - {item: garlic-clove, amount: 3, prep: finely-chopped}
+  - {item: passata, amount: 720 ml}
+  - {item: salt, amount: to taste}
+  - {item: chicken-breast, amount: 600 g}
+  - {item: flour, amount: 40 g}
+  - {item: egg, amount: 2, prep: beaten}
+  - {item: breadcrumbs, amount: 120 g}
+  - {item: parmesan, amount: 50 g, prep: finely-grated}
+  - {item: vegetable-oil, amount: for frying}
+  - {item: mozzarella, amount: 200 g, prep: in-slices}
+  - {item: spaghetti, amount: 300 g}
+steps:
+  - uses: [olive-oil, garlic-clove, passata, salt]
+    timers: [{en: Sauce, fr: Sauce, es: Salsa}]
+    en: Heat the oven to 220 °C (425 °F). Sizzle the garlic in the olive oil until fragrant, add the passata and some salt and simmer gently for 15 minutes, until thick.
+    fr: Préchauffez le four à 220 °C (425 °F). Faites revenir l'ail dans l'huile d'olive, ajoutez le coulis, salez et laissez épaissir 15 minutes à feu doux.
+    es: Calienta el horno a 220 °C (425 °F). Sofríe el ajo en el aceite de oliva, añade el tomate y sal y cuece 15 minutos a fuego suave, hasta que espese.
+  - uses: [chicken-breast, salt, flour, egg, breadcrumbs, parmesan]
+    en: Meanwhile, slice the chicken into cutlets 1 cm (½ inch) thick and salt them. Coat in the flour, then the egg, then the breadcrumbs mixed with the Parmesan.
+    fr: Pendant ce temps, tranchez le poulet en escalopes de 1 cm (½ po) et salez-les. Passez-les dans la farine, l'œuf, puis la chapelure mêlée au parmesan.
+    es: Mientras, corta el pollo en filetes de 1 cm (½ pulgada) y sálalos. Pásalos por la harina, el huevo y el pan rallado mezclado con el parmesano.
+  - uses: [vegetable-oil]
+    timers: [{en: Frying cutlets, fr: Escalopes à dorer, es: Freír los filetes}]
+    en: Put a pot of salted water on to boil. Heat a shallow layer of oil in a large skillet and fry each batch of cutlets for 5 minutes, turning halfway, until golden.
+    fr: Mettez une casserole d'eau salée à bouillir. Chauffez un fond d'huile dans une grande poêle et faites dorer chaque fournée d'escalopes 5 minutes, en les retournant à mi-cuisson.
+    es: Pon a hervir una olla de agua con sal. Calienta un fondo de aceite en una sartén grande y fríe cada tanda de filetes 5 minutos, dándoles la vuelta a media cocción, hasta que se doren.
+  - uses: [mozzarella]
+    timers: [{en: Chicken in oven, fr: Poulet au four, es: Pollo al horno}]
+    en: Lay the cutlets on a sheet pan and top each with a little sauce and the mozzarella. Bake for 10 minutes, until the cheese bubbles and the chicken reaches 74 °C (165 °F).
+    fr: Posez les escalopes sur une plaque et couvrez chacune d'un peu de sauce et de mozzarella. Enfournez 10 minutes, jusqu'à ce que le fromage bouillonne et que le poulet atteigne 74 °C (165 °F).
+    es: Pon los filetes en una bandeja y cubre cada uno con un poco de salsa y la mozzarella. Hornea 10 minutos, hasta que el queso burbujee y el pollo alcance 74 °C (165 °F).
+  - uses: [spaghetti]
+    timers: [{en: Spaghetti, fr: Spaghettis, es: Espaguetis}]
+    en: Meanwhile, boil the spaghetti for 9 minutes, until al dente. Drain, toss with the remaining sauce and serve with the chicken.
+    fr: Pendant ce temps, cuisez les spaghettis 9 minutes, al dente. Égouttez, mêlez-les au reste de la sauce et servez avec le poulet.
+    es: Mientras, cuece los espaguetis 9 minutos, hasta que estén al dente. Escúrrelos, mézclalos con la salsa restante y sirve con el pollo.

@@ -1,0 +1,49 @@
+title: {en: Chicken tinga, fr: Tinga de poulet, es: Tinga de pollo}
+short: {en: Chicken tinga, fr: Tinga de poulet, es: Tinga de pollo}
+description:
+  en: Shredded chicken in smoky chipotle and tomato sauce, with tortillas and avocado.
+  fr: Du poulet effiloché à la tomate et au chipotle fumé, avec tortillas et avocat.
+  es: Pollo deshebrado en salsa de tomate y chipotle, con tortillas y aguacate.
+cuisine: mexican
+category: tortillas
+alsoFor: [lunch]
+vibes: [cozy, comforting]
+effort: easy
+servings: 4
+minutes: {active: 25, total: 30}
+needs: []
+ahead: {en: cooked or rotisserie chicken, fr: du poulet cuit ou rôti, es: pollo cocido o asado}
+ingredients:
+  - {item: vegetable-oil, amount: 2 tbsp}
+  - {item: onion, amount: 2, prep: thin-half-moons}
+  - {item: garlic-clove, amount: 2, prep: finely-chopped}
+  - {item: chipotle, amount: 4 tsp}
+  - {item: dried-oregano, amount: 1 tsp}
+  - {item: passata, amount: 360 ml}
+  - {item: chicken-stock, amount: 120 ml}
+  - {item: cooked-chicken, amount: 450 g, prep: pulled}
+  - {item: salt, amount: to taste}
+  - {item: corn-tortilla, amount: 12}
+  - {item: avocado, amount: 1, prep: sliced}
+  - {item: romaine, amount: 1/2, prep: shredded}
+  - {item: lime, amount: 1, prep: in-wedges}
+steps:
+  - uses: [vegetable-oil, onion]
+    timers: [{en: Onions, fr: Oignons, es: Cebolla}]
+    en: Cook the onions in the oil in a wide pan over medium heat for 8 minutes, until soft and lightly golden.
+    fr: Dans une sauteuse, faites fondre les oignons dans l'huile 8 minutes à feu moyen, jusqu'à ce qu'ils blondissent.
+    es: En una sartén amplia, pocha la cebolla en el aceite 8 minutos a fuego medio, hasta que empiece a dorarse.
+  - uses: [garlic-clove, chipotle, dried-oregano, passata, chicken-stock]
+    timers: [{en: Sauce, fr: Sauce, es: Salsa}]
+    en: Stir in the garlic, chipotle and oregano, then the passata and stock. Simmer for 6 minutes, until the sauce darkens.
+    fr: Ajoutez l'ail, le chipotle et l'origan, puis le coulis et le bouillon. Laissez mijoter 6 minutes, jusqu'à ce que la sauce fonce.
+    es: Añade el ajo, el chipotle y el orégano, y después el tomate y el caldo. Cuece 6 minutos, hasta que la salsa se oscurezca.
+  - uses: [cooked-chicken, salt]
+    timers: [{en: Chicken, fr: Poulet, es: Pollo}]
+    en: Add the chicken and simmer for 6 minutes, until it has soaked up most of the sauce and reaches 74 °C (165 °F). Season with salt.
+    fr: Ajoutez le poulet et laissez mijoter 6 minutes, jusqu'à ce qu'il ait absorbé presque toute la sauce et atteigne 74 °C (165 °F). Salez.
+    es: Incorpora el pollo y cuece 6 minutos, hasta que absorba casi toda la salsa y alcance 74 °C (165 °F). Ajusta de sal.
+  - uses: [corn-tortilla, avocado, romaine, lime]
+    en: Meanwhile, warm the tortillas in a dry skillet until pliable. Fill with the tinga, lettuce and avocado and serve with the lime.
+    fr: Pendant ce temps, assouplissez les tortillas dans une poêle chaude, à sec. Garnissez-les de tinga, de salade et d'avocat et servez avec le citron vert.
+    es: Mientras, calienta las tortillas en una sartén sin aceite hasta que estén flexibles. Rellénalas con la tinga, la lechuga y el aguacate y sirve con la lima.

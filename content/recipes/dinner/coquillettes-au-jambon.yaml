@@ -1,0 +1,44 @@
+title: {en: Creamy ham and cheese pasta, fr: Coquillettes au jambon, es: Coditos con jamón y queso}
+short: {en: Ham and cheese pasta, fr: Coquillettes jambon, es: Coditos con jamón}
+description:
+  en: 'The French nursery supper: little pasta with ham, peas and melting cheese.'
+  fr: 'Le dîner de l''enfance : coquillettes, jambon, petits pois et fromage fondant.'
+  es: 'La cena de los niños franceses: pasta pequeña con jamón, guisantes y queso fundido.'
+cuisine: french
+category: pasta
+alsoFor: [lunch]
+vibes: [comforting]
+effort: easy
+servings: 4
+minutes: {active: 15, total: 25}
+needs: []
+ingredients:
+  - {item: salt, amount: to taste}
+  - {item: small-pasta, amount: 350 g}
+  - {item: peas, amount: 200 g}
+  - {item: butter, amount: 20 g}
+  - {item: ham-slice, amount: 4, prep: diced}
+  - {item: sour-cream, amount: 120 g}
+  - {item: emmental, amount: 100 g, prep: grated}
+  - {item: nutmeg, amount: pinch}
+  - {item: black-pepper, amount: to taste}
+steps:
+  - uses: [salt, small-pasta]
+    timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
+    en: Bring a large pot of salted water to a boil and cook the pasta for 5 minutes, until almost al dente.
+    fr: 'Portez une grande casserole d''eau salée à ébullition et cuisez-y les pâtes 5 minutes : elles doivent rester fermes.'
+    es: Lleva a ebullición una olla grande de agua con sal y cuece la pasta 5 minutos, hasta que esté casi al dente.
+  - uses: [peas]
+    timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
+    en: Add the peas and boil for 3 minutes more, until both are tender. Save a ladleful of the water and drain.
+    fr: Ajoutez les petits pois et poursuivez 3 minutes, jusqu'à ce que tout soit tendre. Gardez une louche d'eau de cuisson et égouttez.
+    es: Añade los guisantes y cuece 3 minutos más, hasta que todo esté tierno. Reserva un cucharón del agua y escurre.
+  - uses: [butter, ham-slice]
+    timers: [{en: Ham, fr: Jambon, es: Jamón}]
+    en: Melt the butter in the empty pot over medium heat and warm the ham for 1 minute, until it sizzles.
+    fr: Faites fondre le beurre à feu moyen dans la casserole vide et faites-y revenir le jambon 1 minute, sans le colorer.
+    es: Derrite la mantequilla a fuego medio en la olla vacía y saltea el jamón 1 minuto, sin que se dore.
+  - uses: [sour-cream, emmental, nutmeg, black-pepper]
+    en: Off the heat, add the pasta and peas, sour cream, cheese, nutmeg and pepper. Stir in pasta water a little at a time until creamy.
+    fr: Hors du feu, ajoutez les pâtes et les petits pois, la crème, le fromage, la muscade et du poivre. Détendez peu à peu avec l'eau de cuisson, jusqu'à ce que ce soit crémeux.
+    es: Fuera del fuego, añade la pasta con los guisantes, la nata agria, el queso, la nuez moscada y pimienta. Liga poco a poco con el agua de cocción hasta que quede cremoso.

@@ -1,0 +1,47 @@
+title: {en: Cuban black beans and rice, fr: Riz aux haricots noirs à la cubaine, es: Moros y cristianos}
+short: {en: Black beans and rice, fr: Riz haricots noirs, es: Moros y cristianos}
+description:
+  en: Rice and black beans cooked together with cumin, with avocado and tomato.
+  fr: Du riz et des haricots noirs cuits ensemble au cumin, avec avocat et tomate.
+  es: Arroz y frijoles negros cocidos juntos con comino, con aguacate y tomate.
+cuisine: cuban
+category: rice
+alsoFor: [lunch]
+vibes: [comforting, cozy]
+effort: easy
+servings: 4
+minutes: {active: 15, total: 30}
+needs: []
+ingredients:
+  - {item: olive-oil, amount: 3 tbsp}
+  - {item: onion, amount: 1, prep: finely-chopped}
+  - {item: green-bell-pepper, amount: 1, prep: finely-diced}
+  - {item: garlic-clove, amount: 3, prep: finely-chopped}
+  - {item: ground-cumin, amount: 2 tsp}
+  - {item: dried-oregano, amount: 1 tsp}
+  - {item: rice, amount: 280 g, prep: rinsed}
+  - {item: black-beans, amount: 480 g}
+  - {item: water, amount: 540 ml, prep: boiling}
+  - {item: salt, amount: 1 1/4 tsp}
+  - {item: avocado, amount: 2, prep: sliced}
+  - {item: tomato, amount: 2, prep: in-wedges}
+  - {item: lime, amount: 1, prep: juiced}
+steps:
+  - uses: [olive-oil, onion, green-bell-pepper, garlic-clove, ground-cumin, dried-oregano]
+    timers: [{en: Sofrito, fr: Oignon et poivron, es: Sofrito}]
+    en: Soften the onion and bell pepper in the oil in a pot over medium-high heat for 4 minutes. Stir in the garlic, cumin and oregano until fragrant.
+    fr: Dans une cocotte, faites fondre l'oignon et le poivron dans l'huile 4 minutes à feu assez vif. Faites-y revenir un instant l'ail, le cumin et l'origan.
+    es: En una cazuela, sofríe la cebolla y el pimiento en el aceite 4 minutos a fuego medio-alto, hasta que se ablanden. Rehoga un momento el ajo, el comino y el orégano.
+  - uses: [rice, black-beans, water, salt 4/5]
+    timers: [{en: Rice, fr: Riz, es: Arroz}]
+    en: Stir in the rice, beans, boiling water and most of the salt. Cover and cook over low heat for 16 minutes, until the rice is tender and the water absorbed.
+    fr: Ajoutez le riz, les haricots, l'eau bouillante et presque tout le sel. Couvrez et cuisez 16 minutes à feu doux, jusqu'à ce que le riz soit tendre et l'eau absorbée.
+    es: Añade el arroz, los frijoles, el agua hirviendo y casi toda la sal. Tapa y cuece 16 minutos a fuego bajo, hasta que el arroz esté tierno y seco.
+  - uses: [avocado, tomato, lime, salt 1/5]
+    en: Meanwhile, dress the avocados and tomatoes with the lime juice and remaining salt.
+    fr: Pendant ce temps, assaisonnez les avocats et les tomates avec le jus de citron vert et le reste du sel.
+    es: Mientras, aliña el aguacate y el tomate con el zumo de lima y la sal restante.
+  - timers: [{en: Resting rice, fr: Repos du riz, es: Reposo del arroz}]
+    en: Rest the rice off the heat for 3 minutes, still covered. Fluff with a fork and serve with the salad.
+    fr: Laissez reposer le riz 3 minutes hors du feu, à couvert. Égrenez-le à la fourchette et servez avec la salade.
+    es: Deja reposar el arroz 3 minutos fuera del fuego, tapado. Suéltalo con un tenedor y sirve con la ensalada.

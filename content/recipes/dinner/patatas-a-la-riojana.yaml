@@ -1,0 +1,45 @@
+title: {en: Rioja potato and chorizo stew, fr: Pommes de terre au chorizo de la Rioja, es: Patatas a la riojana}
+short: {en: Potato chorizo stew, fr: Ragoût au chorizo, es: Patatas a la riojana}
+description:
+  en: Potatoes simmered with chorizo and paprika until they thicken their own broth.
+  fr: Des pommes de terre mijotées au chorizo et au paprika, dans un bouillon bien lié.
+  es: Patatas chascadas y guisadas con chorizo y pimentón, con el caldo bien trabado.
+cuisine: spanish
+category: stew
+alsoFor: [lunch]
+vibes: [cozy, comforting]
+effort: medium
+servings: 4
+minutes: {active: 20, total: 55}
+needs: []
+smallest: {servings: 2, because: simmer}
+ingredients:
+  - {item: olive-oil, amount: 3 tbsp}
+  - {item: onion, amount: 1, prep: finely-chopped}
+  - {item: green-bell-pepper, amount: 1, prep: diced}
+  - {item: garlic-clove, amount: 2, prep: finely-chopped}
+  - {item: chorizo, amount: 250 g, prep: in-thick-slices}
+  - {item: potato, amount: 1100 g, prep: peeled}
+  - {item: paprika, amount: 2 tsp}
+  - {item: bay-leaf, amount: 1}
+  - {item: water, amount: to cover}
+  - {item: salt, amount: to taste}
+steps:
+  - uses: [olive-oil, onion, green-bell-pepper, garlic-clove, chorizo]
+    timers: [{en: Vegetables, fr: Légumes, es: Sofrito}, {en: Chorizo, fr: Chorizo, es: Chorizo}]
+    en: Soften the onion, bell pepper and garlic in the oil in a pot over medium heat for 8 minutes. Add the chorizo and fry for 2 minutes, until the oil turns red.
+    fr: Dans une cocotte, faites fondre l'oignon, le poivron et l'ail dans l'huile 8 minutes à feu moyen. Ajoutez le chorizo et faites-le revenir 2 minutes, jusqu'à ce que l'huile rougisse.
+    es: Pocha la cebolla, el pimiento y el ajo en el aceite 8 minutos a fuego medio en una cazuela. Añade el chorizo y rehógalo 2 minutos, hasta que tiña el aceite.
+  - uses: [potato, paprika]
+    en: Cut partway into the potatoes and snap off walnut-sized pieces; the rough edges thicken the broth. Stir them into the pot with the paprika.
+    fr: 'Entaillez les pommes de terre et cassez-les en morceaux gros comme des noix : leur amidon liera le bouillon. Mettez-les dans la cocotte avec le paprika et remuez.'
+    es: Chasca las patatas en trozos como nueces, para que suelten almidón y espesen el caldo. Rehógalas en la cazuela con el pimentón.
+  - uses: [bay-leaf, water, salt]
+    timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
+    en: Add the bay leaf, some salt and water just to cover. Simmer, half covered, for 25 minutes, topping up if needed, until the potatoes are very tender.
+    fr: Ajoutez le laurier, salez et mouillez à hauteur. Laissez mijoter 25 minutes à demi couvert, en rajoutant de l'eau au besoin, jusqu'à ce que les pommes de terre soient fondantes.
+    es: Añade el laurel, sal y agua justo hasta cubrir. Cuece 25 minutos medio tapado, reponiendo agua si hace falta, hasta que las patatas estén muy tiernas.
+  - timers: [{en: Resting stew, fr: Repos du ragoût, es: Reposo del guiso}]
+    en: Crush a few pieces of potato into the broth and rest off the heat for 5 minutes, until it thickens.
+    fr: Écrasez quelques morceaux dans le bouillon et laissez-le épaissir 5 minutes hors du feu.
+    es: Aplasta algunos trozos de patata en el caldo y deja reposar 5 minutos fuera del fuego, hasta que espese.

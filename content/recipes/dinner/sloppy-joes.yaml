@@ -1,0 +1,48 @@
+title: {en: Sloppy joes, fr: Sloppy joes au bœuf, es: Sloppy joes de ternera}
+short: {en: Sloppy joes, fr: Sloppy joes, es: Sloppy joes}
+description:
+  en: Sweet and tangy beef piled into toasted buns, with carrot sticks and pickles.
+  fr: Du bœuf en sauce aigre-douce dans des pains toastés, avec carottes et cornichons.
+  es: Carne en salsa agridulce dentro de panes tostados, con zanahoria y pepinillos.
+cuisine: american
+category: sandwich
+alsoFor: [lunch]
+vibes: [comforting, indulgent]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 25}
+needs: []
+ingredients:
+  - {item: vegetable-oil, amount: 1 tbsp}
+  - {item: ground-beef, amount: 500 g}
+  - {item: onion, amount: 1, prep: finely-chopped}
+  - {item: green-bell-pepper, amount: 1, prep: finely-diced}
+  - {item: ketchup, amount: 6 tbsp}
+  - {item: passata, amount: 240 ml}
+  - {item: worcestershire, amount: 1 tbsp}
+  - {item: yellow-mustard, amount: 1 tbsp}
+  - {item: brown-sugar, amount: 2 tsp}
+  - {item: salt, amount: 1/2 tsp}
+  - {item: burger-bun, amount: 4, whole: true}
+  - {item: carrot, amount: 4, prep: in-sticks}
+  - {item: dill-pickle, amount: 2, prep: in-rounds}
+steps:
+  - uses: [vegetable-oil, ground-beef, onion, green-bell-pepper]
+    timers: [{en: Beef, fr: Bœuf, es: Carne}]
+    en: Heat the oil in a large skillet over medium-high heat. Fry the beef, onion and bell pepper for 8 minutes, breaking up the meat, until browned. Spoon off excess fat.
+    fr: Dans une grande poêle, faites dorer le bœuf, l'oignon et le poivron dans l'huile 8 minutes à feu assez vif, en égrenant la viande. Retirez l'excès de gras.
+    es: En una sartén grande, sofríe en el aceite la carne, la cebolla y el pimiento 8 minutos a fuego medio-alto, deshaciendo la carne, hasta que se dore. Retira el exceso de grasa.
+  - uses: [ketchup, passata, worcestershire, yellow-mustard, brown-sugar, salt]
+    timers: [{en: Sauce, fr: Sauce, es: Salsa}]
+    en: Stir in the ketchup, passata, Worcestershire sauce, mustard, sugar and salt. Simmer gently for 8 minutes, until the mixture mounds on a spoon.
+    fr: Ajoutez le ketchup, le coulis, la sauce Worcestershire, la moutarde, le sucre et le sel. Laissez réduire 8 minutes à feu doux, jusqu'à ce que le mélange tienne dans la cuillère.
+    es: Añade el kétchup, el tomate, la salsa Worcestershire, la mostaza, el azúcar y la sal. Cuece 8 minutos a fuego suave, hasta que quede bien espeso.
+  - uses: [burger-bun]
+    timers: [{en: Buns, fr: Pains, es: Panes}]
+    en: Meanwhile, split the buns and toast them cut side down in a dry pan for 2 minutes, until golden.
+    fr: Pendant ce temps, ouvrez les pains et faites-les dorer 2 minutes côté mie dans une poêle à sec.
+    es: Mientras, abre los panes y tuéstalos 2 minutos por la miga en una sartén sin aceite, hasta que se doren.
+  - uses: [carrot, dill-pickle]
+    en: Pile the beef into the buns, top with the pickles and serve with the carrot sticks.
+    fr: Garnissez les pains de viande et de cornichons et servez avec les bâtonnets de carotte.
+    es: Rellena los panes con la carne y los pepinillos y sirve con los bastones de zanahoria.

@@ -1,0 +1,46 @@
+title: {en: Spaghetti with meat sauce, fr: Spaghettis à la sauce bolognaise rapide, es: Espaguetis con carne y tomate}
+short: {en: Meat sauce spaghetti, fr: Spaghettis bolo, es: Espaguetis con carne}
+description:
+  en: A quick beef and tomato sauce that simmers while the pasta cooks.
+  fr: Une sauce au bœuf et à la tomate qui mijote pendant que les pâtes cuisent.
+  es: Una salsa rápida de carne y tomate que se hace mientras cuece la pasta.
+cuisine: american
+category: pasta
+vibes: [comforting, cozy]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 30}
+needs: []
+smallest: {servings: 2, because: simmer}
+ingredients:
+  - {item: olive-oil, amount: 1 tbsp}
+  - {item: ground-beef, amount: 450 g}
+  - {item: onion, amount: 1, prep: finely-chopped}
+  - {item: garlic-clove, amount: 3, prep: finely-chopped}
+  - {item: tomato-paste, amount: 2 tbsp}
+  - {item: dried-oregano, amount: 2 tsp}
+  - {item: passata, amount: 720 ml}
+  - {item: salt, amount: to taste}
+  - {item: spaghetti, amount: 350 g}
+  - {item: black-pepper, amount: to taste}
+  - {item: parmesan, amount: 40 g, prep: grated}
+steps:
+  - uses: [olive-oil, ground-beef, onion]
+    timers: [{en: Beef, fr: Bœuf, es: Carne}]
+    en: Put a large pot of water on to boil. Heat the oil in a deep skillet over medium-high heat and fry the beef and onion for 7 minutes, breaking up the meat, until browned.
+    fr: Mettez une grande casserole d'eau à bouillir. Dans une sauteuse, faites dorer le bœuf et l'oignon dans l'huile 7 minutes à feu assez vif, en égrenant la viande.
+    es: Pon a hervir una olla grande de agua. Sofríe la carne y la cebolla en el aceite 7 minutos a fuego medio-alto en una sartén honda, deshaciendo la carne, hasta que se dore.
+  - uses: [garlic-clove, tomato-paste, dried-oregano, passata, salt]
+    timers: [{en: Sauce, fr: Sauce, es: Salsa}]
+    en: Stir in the garlic, tomato paste and oregano until fragrant. Add the passata and some salt and simmer, half covered, for 15 minutes, until thick.
+    fr: Faites-y revenir l'ail, le concentré et l'origan. Ajoutez le coulis, salez et laissez mijoter 15 minutes à demi couvert, jusqu'à ce que la sauce épaississe.
+    es: Rehoga el ajo, el concentrado y el orégano. Añade el tomate triturado y sal y cuece 15 minutos medio tapado, hasta que espese.
+  - uses: [spaghetti, salt]
+    timers: [{en: Spaghetti, fr: Spaghettis, es: Espaguetis}]
+    en: Meanwhile, salt the boiling water and cook the spaghetti for 9 minutes, until al dente. Save a ladleful of the water and drain.
+    fr: Pendant ce temps, salez l'eau bouillante et cuisez-y les spaghettis 9 minutes, al dente. Gardez une louche d'eau de cuisson et égouttez.
+    es: Mientras, sala el agua hirviendo y cuece los espaguetis 9 minutos, hasta que estén al dente. Reserva un cucharón del agua y escúrrelos.
+  - uses: [black-pepper, parmesan]
+    en: Toss the spaghetti in the sauce with enough pasta water to coat every strand. Season with pepper and serve with the Parmesan.
+    fr: Mêlez les pâtes à la sauce en la détendant avec un peu d'eau de cuisson. Poivrez et servez avec le parmesan.
+    es: Mezcla la pasta con la salsa y aligérala con un poco del agua de cocción. Añade pimienta y sirve con el parmesano.

@@ -1,0 +1,48 @@
+title: {en: Tuna noodle casserole, fr: Gratin de nouilles au thon, es: Gratinado de pasta con atún}
+short: {en: Tuna casserole, fr: Gratin au thon, es: Gratinado de atún}
+description:
+  en: Noodles, tuna and peas in mushroom sauce, under a crunchy cheddar top.
+  fr: Nouilles, thon et petits pois en sauce aux champignons, sous une croûte au cheddar.
+  es: Pasta, atún y guisantes en salsa de champiñones, bajo una costra de cheddar.
+cuisine: american
+category: casserole
+vibes: [comforting, cozy]
+effort: medium
+servings: 4
+minutes: {active: 25, total: 50}
+needs: [oven]
+pan: {kind: dish, cm: [20, 30]}
+ingredients:
+  - {item: egg-noodles, amount: 250 g}
+  - {item: salt, amount: to taste}
+  - {item: butter, amount: 50 g}
+  - {item: onion, amount: 1, prep: finely-chopped}
+  - {item: mushroom, amount: 200 g, prep: sliced}
+  - {item: flour, amount: 35 g}
+  - {item: milk, amount: 720 ml}
+  - {item: canned-tuna, amount: 280 g}
+  - {item: peas, amount: 150 g}
+  - {item: black-pepper, amount: to taste}
+  - {item: cheddar, amount: 120 g, prep: grated}
+  - {item: panko, amount: 40 g}
+steps:
+  - uses: [egg-noodles, salt]
+    timers: [{en: Noodles, fr: Nouilles, es: Pasta}]
+    en: Heat the oven to 200 °C (400 °F). Boil the noodles in salted water for 4 minutes, until still firm, and drain.
+    fr: Préchauffez le four à 200 °C (400 °F). Cuisez les nouilles 4 minutes à l'eau bouillante salée, en les gardant fermes, et égouttez.
+    es: Calienta el horno a 200 °C (400 °F). Hierve la pasta 4 minutos en agua con sal, dejándola entera, y escúrrela.
+  - uses: [butter, onion, mushroom]
+    timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
+    en: Meanwhile, cook the onion and mushrooms in the butter in a large pan over medium-high heat for 7 minutes, until dry and golden.
+    fr: Pendant ce temps, faites revenir l'oignon et les champignons au beurre 7 minutes à feu assez vif dans une sauteuse, jusqu'à ce qu'ils soient secs et dorés.
+    es: Mientras, saltea la cebolla y los champiñones con la mantequilla 7 minutos a fuego medio-alto en una cazuela, hasta que pierdan el agua y se doren.
+  - uses: [flour, milk, canned-tuna, peas, salt, black-pepper]
+    timers: [{en: Sauce, fr: Sauce, es: Salsa}]
+    en: Stir in the flour, then the milk little by little. Simmer for 4 minutes, stirring, until it coats a spoon. Fold in the tuna, peas and noodles and season.
+    fr: Ajoutez la farine, puis le lait peu à peu. Laissez frémir 4 minutes en remuant, jusqu'à ce que la sauce soit nappante. Incorporez le thon, les petits pois et les nouilles, et assaisonnez.
+    es: Rehoga la harina y añade la leche poco a poco. Cuece 4 minutos sin dejar de remover, hasta que espese. Incorpora el atún, los guisantes y la pasta y salpimienta.
+  - uses: [cheddar, panko]
+    timers: [{en: Casserole, fr: Gratin, es: Gratinado}]
+    en: Spread in a {pan} baking dish and top with the cheddar and panko. Bake for 20 minutes, until golden and bubbling.
+    fr: Versez dans un plat de {pan} et parsemez de cheddar et de panko. Enfournez 20 minutes, jusqu'à ce que le gratin dore et bouillonne.
+    es: Pasa todo a una fuente de {pan} y cubre con el cheddar y el panko. Hornea 20 minutos, hasta que se dore y burbujee.
