@@ -6,11 +6,13 @@ description:
   es: Cebolla dorada sin prisa en caldo de carne, bajo una capa de queso burbujeante.
 cuisine: french
 category: soup
+alsoFor: [dinner]
 vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 4
-minutes: {active: 65, total: 120}
-needs: []
+minutes: {active: 70, total: 125}
+needs: [oven]
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: butter, amount: 50 g}
   - {item: onion, amount: 1.2 kg, prep: thin-half-moons}
@@ -22,15 +24,15 @@ ingredients:
   - {item: bay-leaf, amount: 1}
   - {item: black-pepper, amount: to taste}
   - {item: baguette, amount: 1/2}
-  - {item: garlic-clove, amount: 1, prep: halved}
+  - {item: garlic-clove, amount: 1, prep: halved, whole: true}
   - {item: gruyere, amount: 200 g, prep: grated}
 steps:
   - uses: [butter, onion, salt]
-    timers: [{en: Softening, fr: Étuvage, es: Pochado}]
+    timers: [{en: Soften onions, fr: Oignons à couvert, es: Pochar la cebolla}]
     en: Melt the butter in a large heavy pot over medium heat. Add the onions and salt, cover and cook for 15 minutes, until collapsed and swimming in their juice.
     fr: Faites fondre le beurre à feu moyen dans une grande cocotte. Ajoutez les oignons et le sel, couvrez et laissez étuver 15 minutes, jusqu'à ce qu'ils s'affaissent dans leur jus.
     es: Derrite la mantequilla a fuego medio en una cazuela grande de fondo grueso. Añade la cebolla y la sal, tapa y pocha 15 minutos, hasta que merme y suelte su jugo.
-  - timers: [{en: Browning, fr: Caramélisation, es: Caramelizado}]
+  - timers: [{en: Brown onions, fr: Oignons confits, es: Dorar la cebolla}]
     en: Uncover and cook for 45–50 minutes, stirring often and lowering the heat as they dry, until jammy and chestnut brown. Whenever the bottom darkens, scrape it up with a splash of water.
     fr: Découvrez et cuisez 45 à 50 minutes en remuant souvent et en baissant le feu peu à peu, jusqu'à ce qu'ils soient confits et bruns. Dès que le fond attache, déglacez d'un trait d'eau.
     es: Destapa y cocina de 45 a 50 minutos, removiendo a menudo y bajando el fuego según se seque, hasta que esté melosa y de color castaño. Si se agarra, despégala con un chorrito de agua.
@@ -41,9 +43,9 @@ steps:
     es: Añade la harina y remueve hasta que no se vea. Vierte el vino y hierve 3 minutos, raspando el fondo, hasta que casi se evapore.
   - uses: [beef-stock, thyme-sprig, bay-leaf, black-pepper]
     timers: [{en: Soup, fr: Soupe, es: Sopa}]
-    en: Add the stock, thyme and bay leaf and simmer gently, half covered, for 25 minutes, until dark and mellow. Remove the herbs and season with pepper.
-    fr: Ajoutez le bouillon, le thym et le laurier, et laissez frémir 25 minutes à demi couvert, jusqu'à ce que la soupe soit brune et parfumée. Retirez les herbes et ajoutez du poivre.
-    es: Agrega el caldo, el tomillo y el laurel y cuece suave 25 minutos, a medio tapar, hasta que esté oscura y sabrosa. Retira las hierbas y sazona con pimienta.
+    en: Add the stock, thyme and bay leaf and simmer gently, half covered, for 25 minutes, until dark and mellow, adding water if it gets too thick. Remove the herbs and season with pepper.
+    fr: Ajoutez le bouillon, le thym et le laurier, et laissez frémir 25 minutes à demi couvert, jusqu'à ce que la soupe soit brune et parfumée, en l'allongeant d'eau au besoin. Retirez les herbes et poivrez.
+    es: Agrega el caldo, el tomillo y el laurel y cuece suave 25 minutos, a medio tapar, hasta que esté oscura y sabrosa, con algo de agua si espesa demasiado. Retira las hierbas y sazona con pimienta.
   - uses: [baguette, garlic-clove]
     timers: [{en: Toasts, fr: Croûtons, es: Pan}]
     en: Heat the broiler. Slice the baguette and toast for 3–4 minutes, turning once, until golden and dry. Rub with the garlic.

@@ -3,14 +3,16 @@ short: {en: Gazpacho, fr: Gaspacho, es: Gazpacho}
 description:
   en: Ice-cold, silky and raw, for days too hot to cook.
   fr: Glacé, soyeux et tout cru, pour les jours de canicule.
-  es: Helado, fino y sin encender el fuego, para los días de más calor.
+  es: Bien frío, fino y sin encender el fuego, para los días de más calor.
 cuisine: spanish
 category: soup
 vibes: [fresh, light]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 30}
-needs: []
+minutes: {active: 25, total: 35}
+needs: [blender]
+smallest: {servings: 2, because: blend}
+ahead: {en: well-chilled tomatoes, fr: des tomates bien froides, es: tomates bien fríos}
 ingredients:
   - {item: tomato, amount: 1 kg, prep: cold}
   - {item: cucumber, amount: 1/2, prep: peeled}
@@ -31,13 +33,13 @@ steps:
     fr: Mélangez les morceaux avec l'ail, le vinaigre et le sel. Laissez dégorger 10 minutes au réfrigérateur.
     es: Mezcla los trozos con el ajo, el vinagre y la sal. Déjalos 10 minutos en la nevera, hasta que suelten su jugo.
   - uses: [olive-oil]
-    timers: [{en: Blender, fr: Mixeur, es: Batidora}]
+    timers: [{en: Gazpacho, fr: Gaspacho, es: Gazpacho}]
     en: Blend on high speed for 2 minutes, until smooth. With the motor running, pour in the olive oil; the soup will turn orange and creamy.
     fr: Mixez 2 minutes à pleine puissance, jusqu'à ce que tout soit lisse. Versez l'huile en filet sans arrêter le moteur, pour que la soupe devienne orangée et onctueuse.
     es: Tritura a máxima potencia 2 minutos, hasta que quede fino. Sin parar la batidora, añade el aceite en hilo y verás que se vuelve anaranjado y cremoso.
   - uses: [ice-cube]
     en: Push through a sieve into a pitcher. Add the ice cubes and stir until they have mostly melted and the soup is very cold.
-    fr: Passez au chinois au-dessus d'un pichet. Ajoutez les glaçons et remuez jusqu'à ce qu'ils aient presque fondu.
+    fr: Passez au chinois au-dessus d'un pichet. Ajoutez les glaçons et remuez jusqu'à ce qu'ils aient presque fondu et que la soupe soit glacée.
     es: Pásalo por un colador a una jarra. Añade los cubitos de hielo y remueve hasta que casi se deshagan y esté muy frío.
   - en: Pour into glasses or bowls and top with the diced vegetables.
     fr: Servez dans des verres ou des bols, avec les dés de légumes.

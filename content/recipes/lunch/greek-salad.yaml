@@ -6,6 +6,7 @@ description:
   es: Tomate jugoso, pepino crujiente y un buen trozo de feta con orégano.
 cuisine: greek
 category: salad
+alsoFor: [dinner]
 vibes: [fresh]
 effort: easy
 servings: 4
@@ -26,7 +27,7 @@ ingredients:
 steps:
   - uses: [red-onion, red-wine-vinegar]
     en: Toss the onion with the vinegar in a cup and set it aside to lose its bite.
-    fr: Mélangez l'oignon et le vinaigre dans une tasse et laissez-le perdre son piquant.
+    fr: Faites macérer l'oignon dans le vinaigre, dans une tasse, pour l'adoucir.
     es: Mezcla la cebolla con el vinagre en una taza y resérvala para que pierda fuerza.
   - uses: [tomato, salt]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
@@ -44,4 +45,4 @@ steps:
   - uses: [feta, dried-oregano, olive-oil 1/2, country-bread]
     en: Lay the feta on top in slabs, rub the oregano over it and finish with the remaining oil. Serve with bread for the juices.
     fr: Posez la feta dessus en larges tranches, effritez l'origan et arrosez du reste d'huile. Servez avec du pain pour saucer.
-    es: Coloca encima el feta en trozos grandes, frota el orégano sobre él y termina con el resto del aceite. Sirve con pan para mojar.
+    es: Coloca encima el feta en trozos grandes, espolvorea el orégano frotándolo entre los dedos y termina con el resto del aceite. Sirve con pan para mojar.

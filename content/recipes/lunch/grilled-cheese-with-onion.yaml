@@ -6,10 +6,11 @@ description:
   es: Cebolla dulce y cheddar fundido bajo una costra de mantequilla.
 cuisine: american
 category: sandwich
+alsoFor: [dinner]
 vibes: [comforting, indulgent]
 effort: easy
 servings: 2
-minutes: {active: 25, total: 28}
+minutes: {active: 28, total: 30}
 needs: []
 ingredients:
   - {item: butter, amount: 45 g, prep: softened}
@@ -22,7 +23,7 @@ ingredients:
 steps:
   - uses: [butter 1/3, onion, salt]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Melt a third of the butter in a large frying pan over medium heat. Cook the onion with the salt for 12 minutes, stirring often, until limp and deep gold.
+    en: Melt a third of the butter in a large skillet over medium heat. Cook the onion with the salt for 12 minutes, stirring often, until limp and deep gold.
     fr: Faites fondre un tiers du beurre à feu moyen dans une grande poêle. Faites-y revenir l'oignon avec le sel 12 minutes en remuant souvent, jusqu'à ce qu'il soit fondant et bien doré.
     es: Derrite un tercio de la mantequilla en una sartén grande a fuego medio. Sofríe la cebolla con la sal 12 minutos, removiendo a menudo, hasta que esté blanda y bien dorada.
   - uses: [cider-vinegar]
@@ -31,13 +32,13 @@ steps:
     es: Rocía con el vinagre y raspa el fondo. Pasa la cebolla a un plato y limpia la sartén con papel.
   - uses: [bread-slice, dijon-mustard, cheddar, butter 2/3]
     en: Spread half the bread with the mustard, then layer on cheddar, onion and more cheddar. Close the sandwiches and spread the remaining butter over both outer sides.
-    fr: Tartinez la moitié du pain de moutarde, puis superposez du cheddar, l'oignon et encore du cheddar. Refermez et étalez le reste du beurre sur les faces extérieures.
-    es: Unta la mitad del pan con la mostaza y pon encima cheddar, la cebolla y más cheddar. Cierra los sándwiches y úntalos por fuera con el resto de la mantequilla.
-  - timers: [{en: First side, fr: Première face, es: Primera cara}]
+    fr: Tartinez la moitié des tranches de moutarde, puis superposez du cheddar, l'oignon et encore du cheddar. Refermez et étalez le reste du beurre sur les faces extérieures.
+    es: Unta la mitad de las rebanadas con la mostaza y pon encima cheddar, la cebolla y más cheddar. Cierra los sándwiches y úntalos por fuera con el resto de la mantequilla.
+  - timers: [{en: "Sandwiches, flip", fr: Sandwichs à retourner, es: Girar los sándwiches}]
     en: Cook covered over medium-low heat for 3–4 minutes, until evenly golden underneath.
     fr: Faites cuire à couvert 3 à 4 minutes à feu assez doux, jusqu'à ce que le dessous soit uniformément doré.
     es: Cocínalos tapados a fuego medio-bajo de 3 a 4 minutos, hasta que la base esté dorada por igual.
-  - timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
+  - timers: [{en: Sandwiches, fr: Sandwichs, es: Sándwiches}]
     en: Flip, press with a spatula and cook uncovered for 3 minutes, until the cheese runs at the edges. Cut corner to corner.
-    fr: Retournez, appuyez avec une spatule et poursuivez 3 minutes à découvert, jusqu'à ce que le fromage s'échappe. Coupez en diagonale.
+    fr: Retournez, appuyez avec une spatule et poursuivez 3 minutes à découvert, jusqu'à ce que le fromage coule sur les bords. Coupez en diagonale.
     es: Dales la vuelta, aprieta con la espátula y déjalos 3 minutos sin tapa, hasta que asome el queso. Córtalos en diagonal.

@@ -6,11 +6,13 @@ description:
   es: Picante, ácido, tostado por debajo y coronado con un huevo frito.
 cuisine: korean
 category: rice
+alsoFor: [dinner]
 vibes: [adventurous, cozy]
 effort: easy
 servings: 2
-minutes: {active: 20, total: 20}
+minutes: {active: 22, total: 22}
 needs: []
+ahead: {en: cold cooked rice, fr: du riz cuit et refroidi, es: arroz cocido y frío}
 ingredients:
   - {item: kimchi, amount: 200 g}
   - {item: gochujang, amount: 1 tbsp}
@@ -20,7 +22,7 @@ ingredients:
   - {item: spring-onion, amount: 3, prep: sliced}
   - {item: cooked-rice, amount: 400 g, prep: cold}
   - {item: sesame-oil, amount: 2 tsp}
-  - {item: egg, amount: 2}
+  - {item: egg, amount: 2, whole: true}
   - {item: nori-sheet, amount: 1, prep: in-thin-strips}
 steps:
   - uses: [kimchi, gochujang, soy-sauce, sugar]
@@ -29,19 +31,19 @@ steps:
     es: Estruja el kimchi sobre un bol y pícalo. Disuelve en su jugo el gochujang, la salsa de soja y el azúcar.
   - uses: [vegetable-oil 2/3, spring-onion]
     timers: [{en: Kimchi, fr: Kimchi, es: Kimchi}]
-    en: Heat most of the vegetable oil in a large frying pan over medium-high heat. Fry the kimchi and spring onions for 4 minutes, until browning at the edges.
-    fr: Chauffez la plus grande partie de l'huile neutre à feu assez vif dans une grande poêle. Faites revenir le kimchi et les oignons nouveaux 4 minutes, jusqu'à ce qu'ils caramélisent.
-    es: Calienta la mayor parte del aceite de girasol en una sartén grande a fuego medio-alto. Sofríe el kimchi y las cebolletas 4 minutos, hasta que se tuesten los bordes.
+    en: Heat two thirds of the vegetable oil in a large skillet over medium-high heat. Fry the kimchi and scallions for 4 minutes, until browning at the edges.
+    fr: Chauffez les deux tiers de l'huile neutre à feu assez vif dans une grande poêle. Faites revenir le kimchi et les oignons nouveaux 4 minutes, jusqu'à ce qu'ils caramélisent.
+    es: Calienta dos tercios del aceite de girasol en una sartén grande a fuego medio-alto. Sofríe el kimchi y las cebolletas finas 4 minutos, hasta que se tuesten los bordes.
   - uses: [cooked-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Crumble in the rice, which should have been chilled soon after cooking, and add the sauce. Stir-fry for 4 minutes, until evenly red and steaming hot.
     fr: Égrenez dans la poêle le riz, mis au frais aussitôt après sa cuisson, et versez la sauce. Faites sauter 4 minutes, jusqu'à ce qu'il soit bien rouge et brûlant.
     es: Añade el arroz, refrigerado nada más cocerlo, y la salsa. Saltea 4 minutos, deshaciendo los grumos, hasta que esté rojo por igual y muy caliente.
   - uses: [sesame-oil]
-    timers: [{en: Crust, fr: Croûte, es: Costra}]
+    timers: [{en: Rice crust, fr: Croûte du riz, es: Costra del arroz}]
     en: Stir in the sesame oil, press the rice flat and leave it alone for 2 minutes, until it crackles. Scrape into bowls.
     fr: Ajoutez l'huile de sésame, tassez le riz et n'y touchez plus pendant 2 minutes, jusqu'à ce qu'il crépite. Répartissez dans des bols.
-    es: Mezcla con el aceite de sésamo, aplana el arroz y no lo toques durante 2 minutos, hasta que crepite. Repártelo en cuencos.
+    es: Incorpora el aceite de sésamo, aplana el arroz y no lo toques durante 2 minutos, hasta que crepite. Repártelo en cuencos.
   - uses: [vegetable-oil 1/3, egg, nori-sheet]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Wipe the pan and fry the eggs in the remaining oil for 2–3 minutes, until the whites are set. Put them on the rice with the nori. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.

@@ -6,11 +6,13 @@ description:
   es: El plato de cuchara de toda la vida, con su patata y su pimentón.
 cuisine: spanish
 category: stew
+alsoFor: [dinner]
 vibes: [cozy, comforting]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 70}
+minutes: {active: 25, total: 75}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: chorizo, amount: 200 g, prep: in-thick-slices}
@@ -49,10 +51,10 @@ steps:
     es: Incorpora las lentejas, el laurel, el agua y el chorizo. Lleva a ebullición, desespuma y cuece a medio tapar y a fuego suave 20 minutos, hasta que las lentejas se hinchen.
   - uses: [potato, salt]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
-    en: Add the potatoes and salt and simmer for 20 minutes more, shaking the pot now and then, until both potatoes and lentils are soft.
-    fr: Ajoutez les pommes de terre et le sel et poursuivez 20 minutes, en secouant parfois la cocotte, jusqu'à ce que tout soit fondant.
-    es: Echa las patatas y la sal y cuece otros 20 minutos, meneando la olla de vez en cuando, hasta que todo esté tierno.
+    en: Add the potatoes and salt and simmer for 20 minutes more, shaking the pot now and then, until both potatoes and lentils are soft. Add hot water if the lentils are no longer covered.
+    fr: Ajoutez les pommes de terre et le sel et poursuivez 20 minutes, en secouant parfois la cocotte, jusqu'à ce que tout soit fondant. Ajoutez de l'eau chaude si les lentilles ne sont plus couvertes.
+    es: Echa las patatas y la sal y cuece otros 20 minutos, meneando la olla de vez en cuando, hasta que todo esté tierno. Añade agua caliente si las lentejas se quedan sin caldo.
   - uses: [sherry-vinegar]
-    en: Remove the bay leaf and crush a few pieces of potato into the broth to thicken it. Sharpen with the vinegar and serve in deep plates.
+    en: Remove the bay leaf and crush a few pieces of potato into the broth to thicken it. Sharpen with the vinegar and serve in shallow bowls.
     fr: Ôtez le laurier et écrasez quelques morceaux de pomme de terre pour lier le jus. Relevez avec le vinaigre et servez en assiettes creuses.
-    es: Retira el laurel y chafa unos trozos de patata para engordar el caldo. Alegra con el vinagre y sirve en plato hondo.
+    es: Retira el laurel y aplasta unos trozos de patata para engordar el caldo. Añade el vinagre y sirve en plato hondo.

@@ -6,11 +6,12 @@ description:
   es: Piel crujiente e interior mantecoso, con cheddar, beicon y nata agria.
 cuisine: american
 category: vegetables
+alsoFor: [dinner]
 vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 70}
-needs: []
+needs: [oven]
 ingredients:
   - {item: potato, amount: 1.2 kg, prep: scrubbed}
   - {item: olive-oil, amount: 1 tbsp}
@@ -33,7 +34,7 @@ steps:
   - uses: [bacon]
     timers: [{en: Bacon, fr: Lardons, es: Beicon}]
     en: Meanwhile, fry the bacon in a dry pan over medium heat for 7 minutes, until crunchy. Drain on paper towels.
-    fr: Pendant ce temps, faites rissoler la poitrine fumée à sec 7 minutes à feu moyen, jusqu'à ce qu'elle croustille. Égouttez sur du papier absorbant.
+    fr: Pendant ce temps, faites rissoler les lardons à sec 7 minutes à feu moyen, jusqu'à ce qu'ils croustillent. Égouttez sur du papier absorbant.
     es: Mientras, fríe el beicon sin aceite a fuego medio 7 minutos, hasta que esté crujiente. Escúrrelo sobre papel.
   - uses: [butter, salt 1/2, black-pepper]
     en: Turn the potatoes over and slash the golden faces. Holding each in a towel, fork the butter, remaining salt and some pepper into the flesh until fluffy.
@@ -46,5 +47,5 @@ steps:
     es: Cúbrelas con el cheddar y hornea de 5 a 7 minutos, hasta que burbujee y chorree por los lados.
   - uses: [sour-cream, chives]
     en: Crown with the sour cream, bacon and chives.
-    fr: Couronnez de crème, de lardons et de ciboulette.
-    es: Corona con la nata agria, el beicon y el cebollino.
+    fr: Garnissez de crème, de lardons et de ciboulette.
+    es: Termina con la nata agria, el beicon y el cebollino.

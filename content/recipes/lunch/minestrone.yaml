@@ -1,16 +1,18 @@
 title: {en: Minestrone, fr: Minestrone, es: Sopa minestrone}
 short: {en: Minestrone, fr: Minestrone, es: Minestrone}
 description:
-  en: A spoon-standing pot of vegetables, white beans and little pasta.
+  en: A thick, hearty pot of vegetables, white beans and small pasta.
   fr: Une marmite généreuse de légumes, de haricots blancs et de petites pâtes.
   es: Una olla bien cargada de verduras, alubias y pasta menuda.
 cuisine: italian
 category: soup
+alsoFor: [dinner]
 vibes: [cozy, light, comforting]
 effort: medium
 servings: 6
-minutes: {active: 25, total: 60}
+minutes: {active: 30, total: 65}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: onion, amount: 1, prep: chopped}
@@ -30,9 +32,9 @@ ingredients:
 steps:
   - uses: [olive-oil 2/3, onion, carrot, celery-stalk, salt]
     timers: [{en: Vegetables, fr: Légumes, es: Sofrito}]
-    en: Heat most of the olive oil in a large pot over medium heat. Cook the onion, carrots and celery with the salt for 10 minutes, until sweet and lightly golden.
-    fr: Chauffez la plus grande partie de l'huile à feu moyen dans une marmite. Faites revenir l'oignon, les carottes et le céleri avec le sel 10 minutes, jusqu'à ce qu'ils blondissent.
-    es: Calienta la mayor parte del aceite en una olla grande a fuego medio. Sofríe la cebolla, las zanahorias y el apio con la sal 10 minutos, hasta que tomen algo de color.
+    en: Heat two thirds of the olive oil in a large pot over medium heat. Cook the onion, carrots and celery with the salt for 10 minutes, until sweet and lightly golden.
+    fr: Chauffez les deux tiers de l'huile à feu moyen dans une marmite. Faites revenir l'oignon, les carottes et le céleri avec le sel 10 minutes, jusqu'à ce qu'ils blondissent.
+    es: Calienta dos tercios del aceite en una olla grande a fuego medio. Sofríe la cebolla, las zanahorias y el apio con la sal 10 minutos, hasta que tomen algo de color.
   - uses: [garlic-clove, rosemary-sprig, canned-tomatoes]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomate}]
     en: Stir in the garlic and rosemary, then the tomatoes. Cook for 5 minutes, until thick and jammy.
@@ -47,7 +49,7 @@ steps:
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Mash a handful of the beans to thicken the broth. Add them with the whole beans, zucchini and pasta and simmer for 10 minutes, stirring often, until the pasta is cooked.
     fr: Écrasez une poignée de haricots pour lier le bouillon. Ajoutez-les avec les haricots entiers, la courgette et les pâtes, et laissez frémir 10 minutes en remuant souvent, jusqu'à ce que les pâtes soient cuites.
-    es: Chafa un puñado de alubias para espesar el caldo. Añádelas con las enteras, el calabacín y la pasta y cuece 10 minutos, removiendo a menudo, hasta que la pasta esté hecha.
+    es: Aplasta un puñado de alubias para espesar el caldo. Añádelas con las enteras, el calabacín y la pasta y cuece 10 minutos, removiendo a menudo, hasta que la pasta esté hecha.
   - uses: [basil, black-pepper, olive-oil 1/3]
     en: Fish out the rosemary. Stir in the basil and plenty of pepper, and drizzle each bowl with the remaining oil.
     fr: Retirez le romarin. Ajoutez le basilic et beaucoup de poivre, puis arrosez chaque assiette du reste d'huile.

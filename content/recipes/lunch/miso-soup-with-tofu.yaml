@@ -6,10 +6,11 @@ description:
   es: Un caldo delicado de kombu y shiitake, con tofu sedoso y hojas verdes.
 cuisine: japanese
 category: soup
+alsoFor: [breakfast]
 vibes: [light, cozy]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 25}
+minutes: {active: 15, total: 28}
 needs: []
 ingredients:
   - {item: water, amount: 1.2 l}
@@ -42,6 +43,6 @@ steps:
     fr: Coupez le feu. Délayez le miso dans une louche de bouillon, puis versez-le dans la casserole avec la sauce soja. Ne faites plus bouillir.
     es: Apaga el fuego. Disuelve el miso en un cucharón de caldo y añádelo a la sopa con la salsa de soja. No dejes que vuelva a hervir.
   - uses: [spring-onion]
-    en: Ladle into bowls while still cloudy and add the spring onions.
+    en: Ladle into bowls while still cloudy and add the scallions.
     fr: Servez avant que le miso ne se dépose, parsemé d'oignons nouveaux.
-    es: Sirve antes de que el miso se pose, con las cebolletas por encima.
+    es: Sirve antes de que el miso se pose, con las cebolletas finas por encima.

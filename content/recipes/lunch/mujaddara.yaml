@@ -6,11 +6,13 @@ description:
   es: Lentejas y arroz al comino bajo una montaña de cebolla bien tostada.
 cuisine: lebanese
 category: pulses
+alsoFor: [dinner]
 vibes: [comforting, cozy]
 effort: medium
 servings: 4
-minutes: {active: 35, total: 70}
+minutes: {active: 40, total: 75}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: olive-oil, amount: 6 tbsp}
   - {item: onion, amount: 4, prep: thin-half-moons}
@@ -26,7 +28,7 @@ steps:
   - uses: [olive-oil, onion, salt 1/3]
     timers: [{en: Onions, fr: Oignons, es: Cebollas}]
     en: Heat the olive oil in a wide, heavy pot over medium-high heat. Fry the onions with a third of the salt for 25–30 minutes, stirring often and lowering the heat as they color, until chestnut brown. Start the lentils meanwhile.
-    fr: Chauffez l'huile à feu assez vif dans une large cocotte. Faites revenir les oignons avec un tiers du sel 25 à 30 minutes, en remuant souvent et en baissant le feu peu à peu, jusqu'à ce qu'ils soient bien bruns. Lancez les lentilles entre-temps.
+    fr: Chauffez l'huile à feu assez vif dans une large cocotte. Faites revenir les oignons avec un tiers du sel 25 à 30 minutes, en remuant souvent et en baissant le feu peu à peu, jusqu'à ce qu'ils soient bien bruns. Faites cuire les lentilles pendant ce temps.
     es: Calienta el aceite en una cazuela ancha a fuego medio-alto. Fríe las cebollas con un tercio de la sal de 25 a 30 minutos, removiendo y bajando el fuego según se doren, hasta que tomen un color castaño. Mientras, ve cociendo las lentejas.
   - uses: [brown-lentils]
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
@@ -44,7 +46,7 @@ steps:
     fr: Ajoutez les lentilles, l'eau et le reste du sel, et portez à ébullition. Couvrez bien et cuisez 15 minutes à feu doux, jusqu'à absorption.
     es: Incorpora las lentejas, el agua y el resto de la sal y lleva a ebullición. Tapa bien y cuece 15 minutos a fuego bajo, hasta que no quede líquido.
   - uses: [parsley, lemon]
-    timers: [{en: Rest, fr: Repos, es: Reposo}]
+    timers: [{en: "Mujaddara, resting", fr: Repos du riz, es: Reposo del arroz}]
     en: Leave covered off the heat for 10 minutes, until the grains firm up. Fluff with a fork, heap with the saved onions and the parsley, and serve with the lemon.
     fr: Laissez reposer 10 minutes à couvert, hors du feu, pour que les grains se détachent. Égrenez, couvrez des oignons réservés et de persil, et servez avec le citron.
     es: Deja reposar 10 minutos sin destapar y fuera del fuego, para que el grano quede suelto. Ahueca con un tenedor, cubre con la cebolla reservada y el perejil y sirve con el limón.

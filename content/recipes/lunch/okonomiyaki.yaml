@@ -6,6 +6,7 @@ description:
   es: La gruesa torta de repollo y beicon de Osaka, con salsa y copos de bonito.
 cuisine: japanese
 category: pancakes
+alsoFor: [dinner]
 vibes: [adventurous, indulgent]
 effort: medium
 servings: 2
@@ -32,21 +33,21 @@ steps:
     timers: [{en: Batter, fr: Pâte, es: Masa}]
     en: Whisk the flour, baking powder, water and soy sauce in a large bowl. Rest for 15 minutes, until smooth and slack.
     fr: Fouettez la farine, la levure, l'eau et la sauce soja dans un saladier. Laissez la pâte se détendre 15 minutes.
-    es: Bate la harina, la levadura, el agua y la salsa de soja en un bol grande. Deja reposar 15 minutos, hasta que la masa esté lisa y relajada.
+    es: Bate la harina, la levadura, el agua y la salsa de soja en un bol grande. Deja reposar la masa 15 minutos, hasta que esté lisa.
   - uses: [ketchup, worcestershire, oyster-sauce]
     en: For the glaze, stir the ketchup, Worcestershire sauce and oyster sauce together in a cup.
     fr: Pour le nappage, mélangez dans une tasse le ketchup, la sauce Worcestershire et la sauce d'huître.
     es: Para el glaseado, mezcla en una taza el kétchup, la salsa Worcestershire y la salsa de ostras.
   - uses: [egg, cabbage, spring-onion, ginger]
-    en: Fold the eggs, cabbage, spring onions and ginger into the batter. It should look like barely coated cabbage.
+    en: Fold the eggs, cabbage, scallions and ginger into the batter. It should look like barely coated cabbage.
     fr: Incorporez à la pâte les œufs, le chou, les oignons nouveaux et le gingembre. Le chou doit être tout juste enrobé.
-    es: Incorpora a la masa los huevos, el repollo, las cebolletas y el jengibre. El repollo debe quedar apenas cubierto.
+    es: Incorpora a la masa los huevos, el repollo, las cebolletas finas y el jengibre. La masa apenas debe envolver el repollo.
   - uses: [vegetable-oil, bacon-slice]
-    timers: [{en: First side, fr: Première face, es: Primera cara}]
-    en: Heat a little of the oil in a nonstick pan over medium-low heat. Shape one serving of the mixture into a thumb-thick round and lay its share of bacon on top. Cover and cook for 5 minutes, until browned underneath.
-    fr: Chauffez un peu d'huile à feu assez doux dans une poêle antiadhésive. Formez-y une galette individuelle épaisse d'un doigt et couvrez-la de sa part de poitrine fumée. Cuisez 5 minutes à couvert, jusqu'à ce que le dessous dore.
-    es: Calienta un poco del aceite en una sartén antiadherente a fuego medio-bajo. Forma una torta individual de un dedo de grosor y cúbrela con su parte de beicon. Tapa y cocina 5 minutos, hasta que la base se dore.
-  - timers: [{en: Bacon side, fr: Côté lard, es: Lado del beicon}, {en: Finish, fr: Fin de cuisson, es: Última vuelta}]
+    timers: [{en: "Pancake, first side", fr: "Galette, 1re face", es: "Torta, primera cara"}]
+    en: Heat a little oil in a nonstick pan over medium-low heat. Shape one serving of the mixture into a thumb-thick round and lay its share of bacon on top. Cover and cook for 5 minutes, until browned underneath.
+    fr: Chauffez un peu d'huile à feu assez doux dans une poêle antiadhésive. Formez-y une galette individuelle épaisse d'un doigt et couvrez-la de tranches de lard. Cuisez 5 minutes à couvert, jusqu'à ce que le dessous dore.
+    es: Calienta un poco de aceite en una sartén antiadherente a fuego medio-bajo. Forma una torta individual de un dedo de grosor y cúbrela con lonchas de beicon. Tapa y cocina 5 minutos, hasta que la base se dore.
+  - timers: [{en: Bacon side, fr: Côté lard, es: Lado del beicon}, {en: Pancake center, fr: Cœur de la galette, es: Centro de la torta}]
     en: Flip with a wide spatula, without pressing. Cover and cook for 5 minutes, until the bacon is browned. Flip again and cook uncovered for 2 minutes, until no wet batter shows in the center. Repeat with the rest.
     fr: Retournez avec une large spatule, sans appuyer. Couvrez et laissez dorer le lard 5 minutes. Retournez encore et finissez 2 minutes à découvert, jusqu'à ce que la pâte soit prise au centre. Recommencez avec le reste.
     es: Dale la vuelta con una espátula ancha, sin aplastar. Tapa y cocina 5 minutos, hasta que el beicon se dore. Gírala otra vez y déjala 2 minutos sin tapa, hasta que cuaje el centro. Repite con el resto.

@@ -1,7 +1,7 @@
 title: {en: Pan bagnat, fr: Pan bagnat, es: Pan bagnat de Niza}
 short: {en: Pan bagnat, fr: Pan bagnat, es: Pan bagnat}
 description:
-  en: Nice's picnic roll, soaked in olive oil and packed with tuna and raw vegetables.
+  en: The picnic roll of Nice, soaked in olive oil and packed with tuna and raw vegetables.
   fr: Le casse-croûte niçois, baigné d'huile d'olive, au thon et aux crudités.
   es: El bocadillo de Niza, bañado en aceite y repleto de atún y hortalizas.
 cuisine: french
@@ -9,15 +9,15 @@ category: sandwich
 vibes: [fresh]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 35}
+minutes: {active: 22, total: 35}
 needs: []
 ingredients:
-  - {item: egg, amount: 3}
+  - {item: egg, amount: 3, whole: true}
   - {item: tomato, amount: 3, prep: in-rounds}
   - {item: salt, amount: 1/4 tsp}
   - {item: red-wine-vinegar, amount: 1 tbsp}
   - {item: sandwich-roll, amount: 4}
-  - {item: garlic-clove, amount: 1, prep: halved}
+  - {item: garlic-clove, amount: 1, prep: halved, whole: true}
   - {item: olive-oil, amount: 6 tbsp}
   - {item: canned-tuna, amount: 200 g}
   - {item: green-bell-pepper, amount: 1/2, prep: in-thin-strips}
@@ -41,10 +41,10 @@ steps:
     fr: Ouvrez les petits pains, ronds de préférence, et ôtez un peu de mie. Frottez-les d'ail, puis imbibez-les d'huile et du jus des tomates.
     es: Abre los panecillos, mejor redondos, y quítales algo de miga. Frótalos con el ajo y empápalos con el aceite y el jugo de los tomates.
   - uses: [canned-tuna, green-bell-pepper, radish, spring-onion, anchovy, black-olives, basil]
-    en: Layer in the tomatoes, tuna, bell pepper, radishes and spring onions. Finish with the eggs, anchovies, olives and basil.
+    en: Layer in the tomatoes, tuna, bell pepper, radishes and scallions. Finish with the eggs, anchovies, olives and basil.
     fr: Garnissez de tomates, de thon, de poivron, de radis et d'oignons nouveaux. Terminez par les œufs, les anchois, les olives et le basilic.
-    es: Rellénalos con los tomates, el atún, el pimiento, los rabanitos y las cebolletas. Termina con los huevos, las anchoas, las aceitunas y la albahaca.
-  - timers: [{en: Pressing, fr: Repos, es: Prensado}]
+    es: Rellénalos con los tomates, el atún, el pimiento, los rabanitos y las cebolletas finas. Termina con los huevos, las anchoas, las aceitunas y la albahaca.
+  - timers: [{en: Sandwiches, fr: Pans bagnats, es: Bocadillos}]
     en: Close, wrap tightly and press under a heavy board for 10 minutes, until the crumb is moist. They keep in the fridge until evening.
     fr: Refermez, emballez serré et laissez 10 minutes sous une planche lourde, pour que la mie s'imprègne. Ils se gardent au frais jusqu'au soir.
     es: Ciérralos, envuélvelos bien y déjalos 10 minutos bajo una tabla pesada, hasta que la miga se empape. Aguantan en la nevera hasta la noche.

@@ -10,7 +10,7 @@ vibes: [fresh]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
-needs: []
+needs: [oven]
 ingredients:
   - {item: tomato, amount: 900 g, prep: in-chunks}
   - {item: salt, amount: 1 tsp}
@@ -36,11 +36,11 @@ steps:
     fr: Retirez la passoire. Fouettez le jus des tomates avec le vinaigre et le reste d'huile, puis ajoutez l'oignon et les câpres.
     es: Retira el colador. Bate el jugo de los tomates con el vinagre y el resto del aceite y añade la cebolla y las alcaparras.
   - uses: [cucumber]
-    timers: [{en: Soaking, fr: Repos, es: Reposo}]
+    timers: [{en: Salad, fr: Salade, es: Ensalada}]
     en: Add the bread, tomatoes and cucumber and mix with your hands. Leave for 10 minutes, until no dressing is left in the bottom of the bowl.
     fr: Ajoutez le pain, les tomates et le concombre et mélangez à la main. Laissez reposer 10 minutes, jusqu'à ce que toute la sauce soit absorbée.
     es: Agrega el pan, los tomates y el pepino y mezcla con las manos. Deja reposar 10 minutos, hasta que no quede aliño en el fondo.
   - uses: [basil]
     en: Tear in the basil, toss once more and serve at room temperature.
-    fr: Déchirez le basilic par-dessus, mélangez une dernière fois et servez à température ambiante.
+    fr: Ajoutez le basilic déchiré à la main, mélangez une dernière fois et servez à température ambiante.
     es: Trocea la albahaca con las manos por encima, remueve de nuevo y sirve a temperatura ambiente.

@@ -1,5 +1,5 @@
 title: {en: Pea and mint soup, fr: Velouté de petits pois à la menthe, es: Crema de guisantes y menta}
-short: {en: Pea and mint soup, fr: Velouté de pois, es: Crema de guisantes}
+short: {en: Pea and mint soup, fr: Soupe de petits pois, es: Crema de guisantes}
 description:
   en: Vivid green and barely cooked, as good chilled as it is hot.
   fr: Vert vif et à peine cuit, aussi bon glacé que chaud.
@@ -9,8 +9,9 @@ category: soup
 vibes: [light, fresh]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 22}
-needs: []
+minutes: {active: 18, total: 25}
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: spring-onion, amount: 6, prep: sliced}
@@ -23,10 +24,10 @@ ingredients:
   - {item: black-pepper, amount: to taste}
 steps:
   - uses: [olive-oil 1/2, spring-onion, garlic-clove]
-    timers: [{en: Onions, fr: Oignons, es: Cebolletas}]
-    en: Soften the spring onions and garlic in half the olive oil in a large saucepan over medium heat for 3 minutes, until glossy and limp.
+    timers: [{en: Scallions, fr: Oignons, es: Cebolletas}]
+    en: Soften the scallions and garlic in half the olive oil in a large saucepan over medium heat for 3 minutes, until glossy and limp.
     fr: Dans une grande casserole, faites suer les oignons nouveaux et l'ail 3 minutes à feu moyen avec la moitié de l'huile, jusqu'à ce qu'ils soient tendres.
-    es: Rehoga las cebolletas y el ajo con la mitad del aceite en una cazuela a fuego medio 3 minutos, hasta que se ablanden.
+    es: Rehoga las cebolletas finas y el ajo con la mitad del aceite en una cazuela a fuego medio 3 minutos, hasta que se ablanden.
   - uses: [vegetable-stock, peas]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Add the stock and bring to a boil over high heat. Add the peas, return to a boil and cook uncovered for 3 minutes, until tender and still bright.
@@ -34,11 +35,11 @@ steps:
     es: Añade el caldo y llévalo a ebullición a fuego fuerte. Echa los guisantes y, cuando vuelva a hervir, cuécelos 3 minutos sin tapa, hasta que estén tiernos y muy verdes.
   - uses: [mint]
     en: Off the heat, scoop out a ladle of peas for the garnish. Add the mint to the pan and purée with an immersion blender until very smooth.
-    fr: Hors du feu, prélevez une louche de petits pois pour le décor. Ajoutez la menthe et mixez longuement au mixeur plongeant.
-    es: Fuera del fuego, reserva un cucharón de guisantes para decorar. Añade la menta y tritura con la batidora de mano hasta que quede muy fina.
+    fr: Hors du feu, prélevez une louche de petits pois pour le décor. Ajoutez la menthe et passez au mixeur plongeant jusqu'à obtenir un velouté bien lisse.
+    es: Fuera del fuego, reserva un cucharón de guisantes para decorar. Añade la menta a la cazuela y tritura con la batidora de mano hasta que quede muy fina.
   - uses: [lemon-juice, salt, black-pepper]
     en: Season with the salt and pepper. Stir in the lemon juice just before serving, since it dulls the color as it stands.
-    fr: Ajoutez le sel et le poivre. Ne mettez le jus de citron qu'au dernier moment, car il ternit la couleur.
+    fr: Salez et poivrez. Ne mettez le jus de citron qu'au dernier moment, car il ternit la couleur.
     es: Sazona con la sal y la pimienta. Añade el zumo de limón justo antes de servir, porque apaga el color.
   - uses: [olive-oil 1/2]
     en: Top each bowl with the whole peas and a thread of the remaining oil.

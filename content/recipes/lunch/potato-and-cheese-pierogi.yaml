@@ -6,11 +6,13 @@ description:
   es: Empanadillas polacas hervidas, con cebolla dorada en mantequilla y nata agria.
 cuisine: polish
 category: dumpling
+alsoFor: [dinner]
 vibes: [comforting, cozy, indulgent]
 effort: project
 servings: 4
-minutes: {active: 80, total: 110}
+minutes: {active: 85, total: 115}
 needs: []
+smallest: {servings: 2, because: dough}
 ingredients:
   - {item: flour, amount: 320 g}
   - {item: salt, amount: 1 1/2 tsp}
@@ -24,18 +26,18 @@ ingredients:
   - {item: sour-cream, amount: 120 g}
 steps:
   - uses: [flour, salt 1/3, water, butter 1/4]
-    timers: [{en: Kneading, fr: Pétrissage, es: Amasado}, {en: Dough, fr: Repos, es: Reposo}]
+    timers: [{en: Knead dough, fr: Pétrissage, es: Amasado}, {en: Dough resting, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Melt a quarter of the butter in the hot water and stir into the flour with a third of the salt. Knead for 6 minutes, until silky, then cover and rest for 30 minutes, until stretchy.
-    fr: Faites fondre le quart du beurre dans l'eau chaude et versez sur la farine avec le tiers du sel. Pétrissez 6 minutes en une pâte soyeuse, puis laissez-la se détendre 30 minutes à couvert.
-    es: Derrite un cuarto de la mantequilla en el agua caliente y mézclala con la harina y un tercio de la sal. Amasa 6 minutos, hasta que esté sedosa, y déjala tapada 30 minutos para que se relaje.
+    fr: Faites fondre le quart du beurre dans l'eau chaude et versez sur la farine avec le tiers du sel. Pétrissez 6 minutes jusqu'à obtenir une pâte soyeuse, puis laissez-la se détendre 30 minutes à couvert.
+    es: Derrite un cuarto de la mantequilla en el agua caliente y mézclala con la harina y un tercio de la sal. Amasa 6 minutos, hasta que esté sedosa, y déjala tapada 30 minutos para que repose y se estire bien.
   - uses: [potato]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Meanwhile, boil the potatoes for 15–18 minutes, until a knife slides in. Drain, let them steam dry and mash.
-    fr: Pendant ce temps, cuisez les pommes de terre 15 à 18 minutes à l'eau bouillante, jusqu'à ce que le couteau s'y enfonce. Égouttez bien et écrasez.
+    fr: Pendant ce temps, cuisez les pommes de terre 15 à 18 minutes à l'eau bouillante, jusqu'à ce que le couteau s'y enfonce. Égouttez, laissez la vapeur s'échapper et écrasez.
     es: Mientras, cuece las patatas de 15 a 18 minutos, hasta que el cuchillo entre sin esfuerzo. Escúrrelas, deja que se sequen y hazlas puré.
   - uses: [butter 3/4, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
-    en: Cook the onions in the remaining butter in a large frying pan over medium-low heat for 15 minutes, until soft and golden.
+    en: Cook the onions in the remaining butter in a large skillet over medium-low heat for 15 minutes, until soft and golden.
     fr: Dans une grande poêle, faites fondre les oignons 15 minutes à feu assez doux dans le reste du beurre, jusqu'à ce qu'ils soient dorés.
     es: Pocha las cebollas con el resto de la mantequilla en una sartén grande, a fuego medio-bajo, 15 minutos, hasta que estén doradas.
   - uses: [ricotta, feta, black-pepper, salt 1/3]
@@ -48,8 +50,8 @@ steps:
   - uses: [salt 1/3]
     timers: [{en: Pierogi, fr: Pierogi, es: Pierogi}]
     en: Bring a large pot of water to a gentle boil with the last of the salt. Slip in the pierogi in batches and, once they float, cook for 2–3 minutes, until the seams are tender.
-    fr: Portez une grande casserole d'eau à petite ébullition avec le reste du sel. Plongez-y les pierogi par fournées et, dès qu'ils remontent, comptez 2 à 3 minutes, jusqu'à ce que le bord soit tendre.
-    es: Pon una olla de agua a hervir suave con la sal que queda. Echa los pierogi por tandas y, cuando floten, cuécelos de 2 a 3 minutos, hasta que el borde esté tierno.
+    fr: Portez une grande casserole d'eau à petite ébullition avec le reste du sel. Plongez-y les pierogi en plusieurs fois et, dès qu'ils remontent, comptez 2 à 3 minutes, jusqu'à ce que le bord soit tendre.
+    es: Lleva a un hervor suave una olla de agua con la sal que queda. Echa los pierogi por tandas y, cuando floten, cuécelos de 2 a 3 minutos, hasta que el borde esté tierno.
   - uses: [sour-cream]
     en: Lift them into the pan of onions and turn over medium heat until glossy. Serve with the sour cream.
     fr: Transférez-les à l'écumoire dans la poêle d'oignons et enrobez-les de beurre à feu moyen. Servez avec la crème.

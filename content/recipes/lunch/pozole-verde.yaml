@@ -6,11 +6,13 @@ description:
   es: Pollo y maíz pozolero en un caldo verde de tomatillo y pipas de calabaza.
 cuisine: mexican
 category: soup
+alsoFor: [dinner]
 vibes: [cozy, adventurous]
 effort: project
 servings: 6
-minutes: {active: 50, total: 115}
-needs: []
+minutes: {active: 55, total: 125}
+needs: [oven, blender]
+smallest: {servings: 3, because: simmer}
 ingredients:
   - {item: bone-in-chicken-thigh, amount: 1.2 kg, prep: skinless}
   - {item: water, amount: 1.8 l}
@@ -33,7 +35,7 @@ steps:
   - uses: [bone-in-chicken-thigh, water, onion 1/2, garlic-clove 1/2, salt]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Bring the chicken, water, salt and half the onion and garlic to a boil in a large pot. Skim, half cover and simmer for 45 minutes, until the meat leaves the bone and is at least 74 °C (165 °F).
-    fr: Portez à ébullition le poulet, l'eau, le sel et la moitié des oignons et de l'ail. Écumez et laissez frémir 45 minutes à demi couvert, jusqu'à ce que la chair se détache et atteigne au moins 74 °C (165 °F).
+    fr: Dans un faitout, portez à ébullition le poulet, l'eau, le sel et la moitié des oignons et de l'ail. Écumez et laissez frémir 45 minutes à demi couvert, jusqu'à ce que la chair se détache et atteigne au moins 74 °C (165 °F).
     es: Lleva a ebullición en una olla el pollo, el agua, la sal y la mitad de la cebolla y del ajo. Desespuma y cuece suave 45 minutos a medio tapar, hasta que la carne se suelte del hueso y esté al menos a 74 °C (165 °F).
   - uses: [pumpkin-seeds]
     timers: [{en: Seeds, fr: Graines, es: Pipas}]
@@ -42,9 +44,9 @@ steps:
     es: Mientras, tuesta las pipas en una sartén a fuego medio de 3 a 4 minutos, hasta que se hinchen y salten. Muélelas finas en la batidora de vaso.
   - uses: [tomatillo, green-bell-pepper, jalapeno, onion 1/2, garlic-clove 1/2]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
-    en: Husk and rinse the tomatillos, and stem and seed the bell pepper and jalapeños. Broil them with the remaining onion and garlic for 10–12 minutes, until soft and blistered. Canned tomatillos need only draining.
-    fr: Ôtez l'enveloppe des tomatilles et rincez-les, épépinez le poivron et les piments. Passez le tout 10 à 12 minutes sous le gril avec le reste des oignons et de l'ail, jusqu'à ce qu'ils cloquent. Si les tomatilles sont en conserve, égouttez-les simplement.
-    es: Pela y lava los tomatillos y limpia el pimiento y los jalapeños. Ásalos bajo el grill con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablanden y se tuesten. Si los tomatillos son de lata, solo escúrrelos.
+    en: Heat the broiler. Husk and rinse the tomatillos, and stem and seed the bell pepper and jalapeños. Broil them with the remaining onion and garlic for 10–12 minutes, until soft and blistered. Canned tomatillos need only draining.
+    fr: Allumez le gril. Ôtez l'enveloppe des tomatilles et rincez-les, épépinez le poivron et les piments. Passez le tout 10 à 12 minutes sous le gril avec le reste des oignons et de l'ail, jusqu'à ce qu'ils cloquent. Si les tomatilles sont en conserve, égouttez-les simplement.
+    es: Enciende el grill. Pela y lava los tomatillos y limpia el pimiento y los jalapeños. Ásalos bajo el grill con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablanden y se tuesten. Si los tomatillos son de lata, solo escúrrelos.
   - uses: [cilantro, dried-oregano]
     en: Let the vegetables cool a little, then blend them with the seeds, cilantro, oregano and a ladle of broth until very smooth.
     fr: Laissez tiédir les légumes, puis mixez-les très finement avec les graines, la coriandre, l'origan et une louche de bouillon.
@@ -58,10 +60,10 @@ steps:
     fr: Chauffez-y l'huile à feu moyen et versez la purée, en prenant garde aux projections. Remuez 10 minutes, jusqu'à ce qu'elle épaississe et vire au vert olive.
     es: Calienta el aceite en la olla a fuego medio y vierte la salsa con cuidado, que salpica. Sofríe 10 minutos, removiendo, hasta que espese y se oscurezca.
   - uses: [hominy]
-    timers: [{en: Pozole, fr: Pozole, es: Pozole}, {en: Reheating, fr: Réchauffage, es: Calentar}]
-    en: Add the broth and hominy and simmer gently for 25 minutes, until the kernels are plump. Return the chicken for 5 minutes, until hot through.
-    fr: Ajoutez le bouillon et le maïs, et laissez mijoter 25 minutes, jusqu'à ce que les grains soient gonflés. Remettez le poulet 5 minutes pour bien le réchauffer.
-    es: Añade el caldo y el maíz y cuece suave 25 minutos, hasta que los granos se hinchen. Devuelve el pollo a la olla 5 minutos, hasta que esté bien caliente.
+    timers: [{en: Pozole, fr: Pozole, es: Pozole}, {en: Reheat chicken, fr: Réchauffer le poulet, es: Calentar el pollo}]
+    en: Add the broth and hominy and simmer gently for 25 minutes, until the kernels are plump, adding water if it gets too thick. Return the chicken for 5 minutes, until hot through.
+    fr: Ajoutez le bouillon et le maïs, et laissez mijoter 25 minutes, jusqu'à ce que les grains soient gonflés, en ajoutant de l'eau au besoin. Remettez le poulet 5 minutes pour bien le réchauffer.
+    es: Añade el caldo y el maíz y cuece suave 25 minutos, hasta que los granos se hinchen, con más agua si espesa demasiado. Devuelve el pollo a la olla 5 minutos, hasta que esté bien caliente.
   - uses: [radish, lettuce-leaf, avocado, lime]
     en: Ladle into deep bowls and pass the radishes, lettuce, avocado and limes at the table.
     fr: Servez dans de grands bols. Chacun ajoute à table radis, laitue, avocat et citron vert.

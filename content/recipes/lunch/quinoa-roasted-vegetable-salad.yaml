@@ -6,11 +6,12 @@ description:
   es: Más verdura que grano, con rúcula, menta y mucho limón.
 cuisine: international
 category: salad
+alsoFor: [dinner]
 vibes: [light]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 55}
-needs: []
+needs: [oven]
 ingredients:
   - {item: eggplant, amount: 1, prep: cubed}
   - {item: zucchini, amount: 1, prep: cubed}
@@ -40,10 +41,10 @@ steps:
     fr: Pendant ce temps, portez à ébullition le quinoa, l'eau et le reste du sel. Couvrez et cuisez 15 minutes à feu doux, jusqu'à ce que l'eau soit absorbée et le germe visible.
     es: Mientras, lleva a ebullición la quinoa con el agua y el resto de la sal. Tapa y cuece 15 minutos a fuego bajo, hasta que esté seca y asome el germen.
   - uses: [lemon, olive-oil 1/3]
-    timers: [{en: Cooling, fr: Tiédir, es: Templado}]
+    timers: [{en: "Salad, cooling", fr: Salade, es: Ensalada}]
     en: Fork the quinoa into a wide bowl with the lemon zest and juice and the remaining oil. Add the vegetables and leave for 5 minutes, until just warm.
     fr: Égrenez le quinoa dans un grand saladier avec le zeste et le jus du citron et le reste d'huile. Ajoutez les légumes et laissez tiédir 5 minutes.
-    es: Suelta la quinoa en una ensaladera ancha con la ralladura y el zumo del limón y el resto del aceite. Añade las verduras y deja 5 minutos, hasta que se temple.
+    es: Ahueca la quinoa con un tenedor y mézclala en una ensaladera con la ralladura y el zumo del limón y el resto del aceite. Añade las verduras y deja templar 5 minutos.
   - uses: [arugula, mint, sliced-almonds]
     en: Fold in the arugula and mint and scatter the almonds on top.
     fr: Incorporez la roquette et la menthe, puis parsemez d'amandes.

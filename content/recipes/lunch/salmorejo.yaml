@@ -10,9 +10,11 @@ vibes: [fresh, comforting]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: blend}
+ahead: {en: well-chilled tomatoes, fr: des tomates bien froides, es: tomates bien fríos}
 ingredients:
-  - {item: egg, amount: 2}
+  - {item: egg, amount: 2, whole: true}
   - {item: tomato, amount: 1 kg, prep: cold}
   - {item: country-bread, amount: 200 g, prep: stale}
   - {item: garlic-clove, amount: 1, prep: sliced}
@@ -22,9 +24,9 @@ ingredients:
 steps:
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
-    en: Put serving bowls in the freezer. Boil the eggs for 10 minutes, until hard, then leave them in cold water.
+    en: Put serving bowls in the freezer. Lower the eggs into boiling water and cook for 10 minutes, until hard, then leave them in cold water.
     fr: Placez des bols au congélateur. Faites durcir les œufs 10 minutes à l'eau bouillante, puis laissez-les dans l'eau froide.
-    es: Mete unos cuencos en el congelador. Hierve los huevos 10 minutos, hasta que estén duros, y déjalos en agua fría.
+    es: Mete unos cuencos en el congelador. Cuece los huevos 10 minutos en agua hirviendo, hasta que estén duros, y déjalos en agua fría.
   - uses: [tomato]
     en: Meanwhile, quarter the tomatoes, which should be very ripe and well chilled. Blend until liquid, sieve out the skins and seeds and return the juice to the blender.
     fr: Pendant ce temps, coupez en quartiers les tomates, très mûres et bien froides. Mixez-les, filtrez pour ôter peaux et pépins et remettez le jus dans le blender.
@@ -35,7 +37,7 @@ steps:
     fr: Ôtez la croûte dure du pain et mettez-le en morceaux dans le jus. Ajoutez l'ail et le sel et réservez 10 minutes au frais, jusqu'à ce qu'il soit détrempé.
     es: Quita al pan la corteza más dura y trocéalo sobre el tomate. Añade el ajo y la sal y deja 10 minutos en la nevera, hasta que se empape.
   - uses: [olive-oil]
-    timers: [{en: Blender, fr: Mixeur, es: Batidora}]
+    timers: [{en: Salmorejo, fr: Salmorejo, es: Salmorejo}]
     en: Blend on high speed for 2 minutes, adding the olive oil in a thin stream, until glossy and thick enough to hold a spoon's trail.
     fr: Mixez 2 minutes à pleine puissance en versant l'huile en filet, jusqu'à obtenir une crème brillante où la cuillère laisse une trace.
     es: Tritura 2 minutos a máxima potencia, echando el aceite en hilo, hasta que brille y la cuchara deje surco.

@@ -6,6 +6,7 @@ description:
   es: Gambas recién cocidas y marinadas en lima, con tomate, pepino y chile.
 cuisine: mexican
 category: fish
+alsoFor: [dinner]
 vibes: [fresh, light]
 effort: medium
 servings: 4
@@ -33,7 +34,7 @@ steps:
     fr: Rafraîchissez-les aussitôt dans de l'eau glacée pour qu'elles restent fermes. Épongez-les et coupez-les en petits morceaux.
     es: Pásalas enseguida a agua helada para que queden tersas. Sécalas y córtalas en trocitos.
   - uses: [lime-juice, orange-juice, salt, red-onion, jalapeno]
-    timers: [{en: Marinade, fr: Marinade, es: Marinado}]
+    timers: [{en: Ceviche, fr: Ceviche, es: Ceviche}]
     en: Mix in a glass bowl with the lime juice, orange juice, salt, onion and jalapeño. Refrigerate for 30 minutes, stirring once, until cold and the onion is bright pink.
     fr: Dans un saladier en verre, mélangez-les avec les jus de citron vert et d'orange, le sel, l'oignon et le jalapeño. Réfrigérez 30 minutes en remuant une fois, jusqu'à ce que l'oignon soit rose vif.
     es: Mézclalas en un bol de cristal con los zumos de lima y de naranja, la sal, la cebolla y el jalapeño. Refrigera 30 minutos, removiendo una vez, hasta que la cebolla esté rosa.

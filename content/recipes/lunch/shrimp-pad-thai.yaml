@@ -6,10 +6,11 @@ description:
   es: Tallarines al wok con tamarindo, salsa de pescado, guindilla y cacahuetes.
 cuisine: thai
 category: noodles
+alsoFor: [dinner]
 vibes: [adventurous]
 effort: easy
 servings: 2
-minutes: {active: 25, total: 30}
+minutes: {active: 30, total: 32}
 needs: []
 ingredients:
   - {item: rice-noodles, amount: 150 g}
@@ -29,7 +30,7 @@ ingredients:
   - {item: lime, amount: 1, prep: in-wedges}
 steps:
   - uses: [rice-noodles]
-    timers: [{en: Soaking, fr: Trempage, es: Remojo}]
+    timers: [{en: Soak noodles, fr: Trempage des nouilles, es: Remojo de tallarines}]
     en: Cover the noodles with just-boiled water and soak for 5–7 minutes, until bendy but still too firm to eat. Rinse cold and drain.
     fr: Couvrez les nouilles d'eau frémissante et laissez tremper 5 à 7 minutes, jusqu'à ce qu'elles soient souples mais encore fermes. Rincez à l'eau froide et égouttez.
     es: Cubre los tallarines con agua recién hervida y déjalos de 5 a 7 minutos, hasta que estén flexibles pero aún duros. Pásalos por agua fría y escúrrelos.
@@ -46,7 +47,7 @@ steps:
     timers: [{en: Noodles, fr: Nouilles, es: Tallarines}]
     en: Sizzle the shallot and garlic in the remaining oil until fragrant. Add the noodles and sauce and toss for 2–3 minutes, until tender and the wok is nearly dry.
     fr: Faites grésiller l'échalote et l'ail dans le reste d'huile. Ajoutez les nouilles et la sauce et faites sauter 2 à 3 minutes, jusqu'à ce qu'elles soient tendres et aient tout absorbé.
-    es: Sofríe un momento la chalota y el ajo en el resto del aceite. Añade los tallarines y la salsa y saltea de 2 a 3 minutos, hasta que estén tiernos y la hayan absorbido.
+    es: Sofríe un momento la chalota y el ajo en el resto del aceite. Añade los tallarines y la salsa y saltea de 2 a 3 minutos, hasta que estén tiernos y hayan absorbido la salsa.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Push the noodles aside and pour the eggs into the gap. Scramble for 1 minute, until set, then toss everything together.
@@ -54,6 +55,6 @@ steps:
     es: Aparta los tallarines a un lado y vierte los huevos en el hueco. Revuélvelos 1 minuto, hasta que cuajen, y mezcla todo.
   - uses: [bean-sprouts, spring-onion, peanuts, lime]
     timers: [{en: Sprouts, fr: Pousses, es: Brotes}]
-    en: Add the shrimp, bean sprouts and spring onions and toss for 1–2 minutes, until steaming hot. Serve with the peanuts and lime.
+    en: Add the shrimp, bean sprouts and scallions and toss for 1–2 minutes, until steaming hot. Serve with the peanuts and lime.
     fr: Ajoutez les crevettes, les pousses et les oignons nouveaux et faites sauter 1 à 2 minutes, jusqu'à ce que tout soit brûlant. Servez avec les cacahuètes et le citron vert.
-    es: Añade las gambas, los brotes y las cebolletas y saltea de 1 a 2 minutos, hasta que humee. Sirve con los cacahuetes y la lima.
+    es: Añade las gambas, los brotes y las cebolletas finas y saltea de 1 a 2 minutos, hasta que humee. Sirve con los cacahuetes y la lima.

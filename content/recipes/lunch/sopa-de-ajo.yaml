@@ -1,15 +1,16 @@
 title: {en: Castilian garlic soup, fr: Soupe à l'ail castillane, es: Sopa de ajo}
 short: {en: Garlic soup, fr: Soupe à l'ail, es: Sopa de ajo}
 description:
-  en: Old bread, garlic and smoked paprika, with ribbons of egg.
+  en: Stale bread, garlic and smoked paprika, with ribbons of egg.
   fr: Du pain rassis, de l'ail et du paprika fumé, avec des filaments d'œuf.
   es: Pan de ayer, ajo, pimentón y hebras de huevo, como en Castilla.
 cuisine: spanish
 category: soup
+alsoFor: [dinner]
 vibes: [cozy, comforting]
 effort: easy
 servings: 4
-minutes: {active: 18, total: 30}
+minutes: {active: 22, total: 32}
 needs: []
 ingredients:
   - {item: olive-oil, amount: 5 tbsp}
@@ -28,7 +29,7 @@ steps:
     es: Calienta el aceite con los ajos en una cazuela ancha a fuego medio-bajo de 3 a 4 minutos, hasta que empiecen a dorarse.
   - uses: [serrano-ham, country-bread]
     timers: [{en: Bread, fr: Pain, es: Pan}]
-    en: Cut the bread into small, thin slices and add it with the ham. Turn over medium heat for 3 minutes, until it has drunk the oil and is lightly toasted.
+    en: Cut the bread into small, thin slices and add it with the ham. Turn over medium heat for 3 minutes, until it has soaked up the oil and is lightly toasted.
     fr: Taillez le pain en petites tranches fines et ajoutez-le avec le jambon. Remuez 3 minutes à feu moyen, jusqu'à ce qu'il ait bu l'huile et commence à dorer.
     es: Corta el pan en rebanaditas finas y añádelo con el jamón. Rehoga 3 minutos a fuego medio, hasta que absorba el aceite y se tueste un poco.
   - uses: [smoked-paprika, chicken-stock]
@@ -42,5 +43,5 @@ steps:
   - uses: [egg, salt]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Pour in the eggs in a thin stream, stirring slowly, and simmer for 2 minutes, until set in ribbons. Taste before adding salt, and serve very hot.
-    fr: Versez les œufs en filet en remuant lentement et laissez frémir 2 minutes, jusqu'à ce qu'ils prennent en filaments. Goûtez avant d'ajouter du sel et servez brûlant.
+    fr: Versez les œufs en filet en remuant lentement et laissez frémir 2 minutes, jusqu'à ce qu'ils prennent en filaments. Goûtez avant de saler et servez brûlant.
     es: Vierte los huevos en hilo, removiendo despacio, y cuece 2 minutos, hasta que cuajen en hebras. Prueba antes de añadir sal y sirve muy caliente.

@@ -6,18 +6,20 @@ description:
   es: Caldo de tomate tatemado y chile ancho sobre tiras de tortilla crujientes.
 cuisine: mexican
 category: soup
+alsoFor: [dinner]
 vibes: [cozy, adventurous]
 effort: medium
 servings: 4
-minutes: {active: 40, total: 55}
-needs: []
+minutes: {active: 45, total: 60}
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: ancho-chili, amount: 2}
   - {item: chicken-stock, amount: 1.2 l, prep: hot}
   - {item: tomato, amount: 500 g, prep: halved}
   - {item: onion, amount: 1, prep: in-thick-slices}
   - {item: garlic-clove, amount: 3, prep: peeled}
-  - {item: vegetable-oil, amount: 120 ml}
+  - {item: vegetable-oil, amount: for frying}
   - {item: corn-tortilla, amount: 8, prep: in-thin-strips}
   - {item: salt, amount: 1/2 tsp}
   - {item: avocado, amount: 1, prep: diced}
@@ -27,11 +29,11 @@ ingredients:
 steps:
   - uses: [ancho-chili, chicken-stock]
     timers: [{en: Chilies, fr: Piments, es: Chiles}]
-    en: Open the chilies and discard the stems and seeds. Press them in a dry frying pan over medium heat for 30 seconds, until fragrant, then drop them into the hot stock to soften.
+    en: Open the chilies and discard the stems and seeds. Press them in a dry skillet over medium heat for 30 seconds, until fragrant, then drop them into the hot stock to soften.
     fr: Ouvrez les piments et ôtez queues et graines. Pressez-les 30 secondes dans une poêle sèche à feu moyen, jusqu'à ce qu'ils embaument, puis laissez-les ramollir dans le bouillon chaud.
     es: Abre los chiles y quítales el rabo y las semillas. Tuéstalos 30 segundos en una sartén seca a fuego medio, hasta que suelten su aroma, y déjalos ablandar en el caldo caliente.
   - uses: [tomato, onion, garlic-clove]
-    timers: [{en: Charring, fr: Légumes, es: Verduras}]
+    timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Raise the heat to medium-high and char the tomatoes, skin side down, with the onion and garlic for 10 minutes, until blackened in patches. Turn the onion once and take out the garlic as soon as it browns.
     fr: À feu assez vif, faites griller les tomates côté peau avec l'oignon et l'ail 10 minutes, jusqu'à ce qu'ils noircissent par endroits. Retournez l'oignon une fois et sortez l'ail dès qu'il brunit.
     es: Sube a fuego medio-alto y asa los tomates por el lado de la piel, con la cebolla y los ajos, 10 minutos, hasta que tengan manchas negras. Gira la cebolla una vez y saca los ajos en cuanto se doren.
@@ -40,15 +42,15 @@ steps:
     es: Tritura las verduras asadas y los chiles remojados con un cucharón de caldo, hasta que no queden trozos.
   - uses: [vegetable-oil, corn-tortilla]
     timers: [{en: Tortillas, fr: Tortillas, es: Tortillas}]
-    en: Heat the oil in a deep pot over medium-high heat. Fry the tortilla strips by the handful for 2 minutes, until golden, and drain on paper towels. Off the heat, spoon out all but a film of oil.
-    fr: Chauffez l'huile à feu assez vif dans une cocotte. Faites dorer les lanières de tortilla 2 minutes, par poignées, et égouttez-les sur du papier. Hors du feu, ne gardez qu'un film d'huile.
-    es: Calienta el aceite en una olla a fuego medio-alto. Fríe las tiras de tortilla a puñados 2 minutos, hasta que se doren, y escúrrelas sobre papel. Fuera del fuego, retira casi todo el aceite.
+    en: Heat a finger's depth of oil in a deep pot over medium-high heat. Fry the tortilla strips by the handful for 2 minutes, until golden, and drain on paper towels. Off the heat, spoon out all but a film of oil.
+    fr: Chauffez un doigt d'huile à feu assez vif dans une cocotte. Faites dorer les lanières de tortilla 2 minutes, par poignées, et égouttez-les sur du papier. Hors du feu, ne gardez qu'un film d'huile.
+    es: Calienta un dedo de aceite en una olla a fuego medio-alto. Fríe las tiras de tortilla a puñados 2 minutos, hasta que se doren, y escúrrelas sobre papel. Fuera del fuego, retira casi todo el aceite.
   - uses: [salt]
     timers: [{en: Purée, fr: Purée, es: Salsa}, {en: Soup, fr: Soupe, es: Sopa}]
     en: Pour in the purée, standing back as it spits, and stir over medium heat for 5 minutes, until darker. Add the rest of the stock and the salt and simmer for 15 minutes, until the chili tastes mellow.
-    fr: Versez la purée, gare aux projections, et remuez 5 minutes à feu moyen, jusqu'à ce qu'elle fonce. Ajoutez le reste du bouillon et le sel et laissez frémir 15 minutes, le temps que le piment s'adoucisse.
+    fr: Versez la purée, en prenant garde aux projections, et remuez 5 minutes à feu moyen, jusqu'à ce qu'elle fonce. Ajoutez le reste du bouillon et le sel et laissez frémir 15 minutes, le temps que le piment s'adoucisse.
     es: Vierte la salsa con cuidado, que salpica, y remueve 5 minutos a fuego medio, hasta que oscurezca. Añade el resto del caldo y la sal y cuece 15 minutos, hasta que el chile se suavice.
   - uses: [avocado, feta, sour-cream, lime]
-    en: Pile the strips into bowls and ladle the broth around them. Top with the avocado, feta and sour cream, and serve with the lime.
-    fr: Répartissez les lanières dans des bols et versez le bouillon autour. Garnissez d'avocat, de feta et de crème, et servez avec le citron vert.
-    es: Reparte las tiras en cuencos y vierte el caldo alrededor. Corona con el aguacate, el feta y la nata agria y sirve con la lima.
+    en: Pile the strips into bowls and ladle the broth around them. Top with the avocado, queso fresco (or feta) and sour cream, and serve with the lime.
+    fr: Répartissez les lanières dans des bols et versez le bouillon autour. Garnissez d'avocat, de queso fresco (ou de feta) et de crème, et servez avec le citron vert.
+    es: Reparte las tiras en cuencos y vierte el caldo alrededor. Termina con el aguacate, el queso fresco (o feta) y la nata agria y sirve con la lima.

@@ -6,6 +6,7 @@ description:
   es: Hierbas, tofu y verduras crujientes en papel de arroz translúcido.
 cuisine: vietnamese
 category: vegetables
+alsoFor: [dinner, snack]
 vibes: [fresh, light, adventurous]
 effort: medium
 servings: 4
@@ -37,10 +38,10 @@ steps:
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Pat the tofu dry and brown it in the oil in a nonstick pan over medium-high heat for 8 minutes, turning, until golden. Off the heat, toss with the soy sauce and let cool.
     fr: Épongez le tofu et faites-le dorer dans l'huile 8 minutes à feu assez vif, dans une poêle antiadhésive, en le retournant. Hors du feu, enrobez-le de sauce soja et laissez refroidir.
-    es: Seca el tofu y hazlo con el aceite en una sartén antiadherente a fuego medio-alto 8 minutos, girándolo, hasta que se dore. Fuera del fuego, báñalo con la salsa de soja y deja que se enfríe.
+    es: Seca el tofu y saltéalo con el aceite en una sartén antiadherente a fuego medio-alto 8 minutos, girándolo, hasta que se dore. Fuera del fuego, báñalo con la salsa de soja y deja que se enfríe.
   - uses: [peanut-butter, hoisin, lime-juice, water, red-chili]
     en: Whisk the peanut butter, hoisin and lime juice, then thin with the hot water until it drips from the spoon. Top with the chili.
-    fr: Fouettez le beurre de cacahuète, la sauce hoisin et le jus de citron vert, puis détendez avec l'eau chaude. Parsemez de piment.
+    fr: Fouettez le beurre de cacahuète, la sauce hoisin et le jus de citron vert, puis détendez avec l'eau chaude, jusqu'à ce que la sauce coule de la cuillère. Parsemez de piment.
     es: Bate la crema de cacahuete con la salsa hoisin y el zumo de lima y aligera con el agua caliente hasta que caiga de la cuchara. Pon encima la guindilla.
   - uses: [rice-paper]
     en: Working one at a time, dip a rice paper wrapper in lukewarm water and lay it on a damp board while still a little stiff. It softens as you fill it.

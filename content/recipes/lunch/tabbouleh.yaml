@@ -34,9 +34,9 @@ steps:
     fr: Pendant ce temps, lavez le persil et la menthe et séchez-les avec soin. Ôtez les grosses tiges, serrez les feuilles en bouquet et ciselez-les avec un couteau bien affûté.
     es: Mientras, lava el perejil y la menta y sécalos muy bien. Quita los tallos gruesos, aprieta las hojas en un manojo y córtalas finas con un cuchillo afilado.
   - uses: [tomato, spring-onion, salt, allspice]
-    en: Drain off any water left in the bulgur and spread it around a large bowl to cool. Mix in the tomatoes, spring onions, salt and allspice.
-    fr: Égouttez le boulgour au besoin et étalez-le dans un saladier pour le refroidir. Ajoutez les tomates, les oignons, le sel et le piment de la Jamaïque.
-    es: Escurre el bulgur si hace falta y extiéndelo en una ensaladera para que se enfríe. Mézclalo con los tomates, las cebolletas, la sal y la pimienta de Jamaica.
+    en: Drain off any water left in the bulgur and spread it around a large bowl to cool. Mix in the tomatoes, scallions, salt and allspice.
+    fr: Égouttez le boulgour au besoin et étalez-le dans un saladier pour le refroidir. Ajoutez les tomates, les oignons nouveaux, le sel et le piment de la Jamaïque.
+    es: Escurre el bulgur si hace falta y extiéndelo en una ensaladera para que se enfríe. Mézclalo con los tomates, las cebolletas finas, la sal y la pimienta de Jamaica.
   - uses: [lemon-juice, olive-oil]
     en: Add the herbs, lemon juice and olive oil and toss lightly. It should taste distinctly sour.
     fr: Ajoutez les herbes, le jus de citron et l'huile, puis mélangez sans tasser. Le taboulé doit être franchement acidulé.

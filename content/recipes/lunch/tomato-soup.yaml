@@ -10,7 +10,7 @@ vibes: [cozy, comforting, light]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
-needs: []
+needs: [blender]
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}
@@ -32,7 +32,7 @@ steps:
   - uses: [garlic-clove, tomato-paste]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
     en: Add the garlic and tomato paste and stir for 1 minute, until the paste turns brick red.
-    fr: Ajoutez l'ail et le concentré de tomate, puis remuez 1 minute, jusqu'à ce qu'il prenne une teinte brique.
+    fr: Ajoutez l'ail et le concentré de tomate, puis remuez 1 minute, jusqu'à ce que le concentré prenne une teinte brique.
     es: Añade el ajo y el concentrado de tomate y remueve 1 minuto, hasta que tome un color teja.
   - uses: [canned-tomatoes, vegetable-stock, sugar]
     timers: [{en: Soup, fr: Soupe, es: Sopa}]
@@ -41,7 +41,7 @@ steps:
     es: Incorpora el tomate, el caldo y el azúcar y lleva a ebullición. Cuece a medio tapar y a fuego medio-bajo 10 minutos, hasta que el tomate se deshaga.
   - uses: [salt, black-pepper]
     en: Take the pan off the heat and purée with an immersion blender until completely smooth. Season with salt and pepper, tasting as you go.
-    fr: Hors du feu, passez la soupe au mixeur plongeant jusqu'à ce qu'elle soit bien lisse. Goûtez, puis ajustez le sel et le poivre.
+    fr: Hors du feu, passez la soupe au mixeur plongeant jusqu'à ce qu'elle soit bien lisse. Goûtez, puis rectifiez l'assaisonnement.
     es: Aparta del fuego y tritura con la batidora de mano hasta que quede muy fina. Prueba y ajusta de sal y pimienta.
   - uses: [basil]
     en: Ladle into warm bowls and scatter with the basil.

@@ -6,11 +6,12 @@ description:
   es: Atún con mayonesa y tomate sobre pan tostado, bajo un manto de cheddar.
 cuisine: american
 category: sandwich
+alsoFor: [dinner]
 vibes: [comforting, indulgent]
 effort: easy
 servings: 2
-minutes: {active: 15, total: 18}
-needs: []
+minutes: {active: 15, total: 20}
+needs: [oven]
 ingredients:
   - {item: canned-tuna, amount: 200 g}
   - {item: mayonnaise, amount: 4 tbsp}
@@ -26,11 +27,11 @@ steps:
   - uses: [canned-tuna, mayonnaise]
     en: Heat the broiler to high. Press the tuna dry in a sieve, then mash it with the mayonnaise.
     fr: Allumez le gril du four au maximum. Pressez le thon dans une passoire, puis écrasez-le avec la mayonnaise.
-    es: Enciende el grill del horno al máximo. Aprieta el atún en un colador y cháfalo con la mayonesa.
+    es: Enciende el grill del horno al máximo. Escurre bien el atún en un colador y mézclalo con la mayonesa.
   - uses: [celery-stalk, spring-onion, cornichon, black-pepper]
-    en: Fold in the celery, spring onion, cornichons and pepper.
+    en: Fold in the celery, scallion, cornichons and pepper.
     fr: Incorporez le céleri, l'oignon nouveau, les cornichons et le poivre.
-    es: Incorpora el apio, la cebolleta, los pepinillos y la pimienta.
+    es: Incorpora el apio, la cebolleta fina, los pepinillos y la pimienta.
   - uses: [bread-slice]
     timers: [{en: Toast, fr: Pain, es: Pan}]
     en: Broil the bread on a baking sheet for 1–2 minutes, until golden on top, then turn it over.
@@ -38,9 +39,9 @@ steps:
     es: Tuesta el pan en una bandeja bajo el grill de 1 a 2 minutos, hasta que se dore, y dale la vuelta.
   - uses: [tomato, salt, cheddar]
     en: Spread the tuna right to the crusts, so that they don't burn. Add the tomato, sprinkle with the salt and cover with the cheddar.
-    fr: Étalez le thon jusqu'à la croûte pour qu'elle ne brûle pas. Ajoutez la tomate et le sel, puis couvrez de cheddar.
-    es: Extiende el atún hasta la corteza para que no se queme. Añade el tomate y la sal y cubre con el cheddar.
-  - timers: [{en: Broiler, fr: Gril, es: Gratinado}]
+    fr: Étalez le thon jusqu'aux bords pour qu'ils ne brûlent pas. Ajoutez la tomate et le sel, puis couvrez de cheddar.
+    es: Extiende el atún hasta los bordes para que no se quemen. Añade el tomate y la sal y cubre con el cheddar.
+  - timers: [{en: Cheese, fr: Fromage, es: Queso}]
     en: Broil on the middle rack for 3–4 minutes, until the cheese blisters and the filling is warm.
     fr: Faites gratiner à mi-hauteur 3 à 4 minutes, jusqu'à ce que le fromage cloque et que la garniture soit chaude.
     es: Gratina a media altura de 3 a 4 minutos, hasta que el queso burbujee y el relleno esté caliente.

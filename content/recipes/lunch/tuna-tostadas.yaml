@@ -2,15 +2,16 @@ title: {en: Tuna tostadas, fr: Tostadas au thon, es: Tostadas mexicanas de atún
 short: {en: Tuna tostadas, fr: Tostadas au thon, es: Tostadas de atún}
 description:
   en: Oven-crisp tortillas piled with limey tuna, jalapeño and avocado.
-  fr: Tortillas croustillantes au four, thon au citron vert, piment et avocat.
+  fr: Tortillas dorées au four, thon au citron vert, piment et avocat.
   es: Tortillas tostadas al horno con atún a la lima, jalapeño y aguacate.
 cuisine: mexican
 category: tortillas
+alsoFor: [dinner]
 vibes: [fresh, light]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 28}
-needs: []
+minutes: {active: 22, total: 30}
+needs: [oven]
 ingredients:
   - {item: corn-tortilla, amount: 8}
   - {item: vegetable-oil, amount: 1 tbsp}
@@ -40,8 +41,8 @@ steps:
     es: Añade el atún en lascas, los tomates y el cilantro y mezcla sin deshacerlo.
   - uses: [avocado, lime-juice 1/4, salt 1/3]
     en: Mash the avocado flesh with the remaining lime juice and salt and spread it over the cooled tortillas.
-    fr: Écrasez la chair de l'avocat avec le reste du jus et du sel, et tartinez-en les tortillas refroidies.
-    es: Chafa la pulpa del aguacate con el resto del zumo y de la sal y úntala en las tostadas ya frías.
+    fr: Écrasez la chair de l'avocat avec le reste du jus de citron vert et du sel, et tartinez-en les tortillas refroidies.
+    es: Aplasta la pulpa del aguacate con el resto del zumo y de la sal y úntala en las tostadas ya frías.
   - uses: [cabbage, hot-sauce]
     en: Top with the cabbage, then the tuna, leaving its liquid behind. Add hot sauce and eat at once.
     fr: Garnissez de chou, puis de thon, sans son jus. Ajoutez un trait de sauce piquante et mangez aussitôt.

@@ -6,11 +6,13 @@ description:
   es: Arroz avinagrado enrollado con pepino crujiente, zanahoria y aguacate.
 cuisine: japanese
 category: rice
+alsoFor: [dinner]
 vibes: [fresh, light, adventurous]
 effort: project
 servings: 4
-minutes: {active: 50, total: 105}
+minutes: {active: 50, total: 110}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: short-grain-rice, amount: 400 g}
   - {item: water, amount: 480 ml}
@@ -26,16 +28,16 @@ ingredients:
   - {item: wasabi, amount: to serve}
 steps:
   - uses: [short-grain-rice, water]
-    timers: [{en: Soaking, fr: Trempage, es: Remojo}]
-    en: Wash the rice, ideally sushi rice, in several changes of water and drain. Soak it in the measured water in a heavy saucepan for 30 minutes, until opaque.
-    fr: Lavez le riz, à sushi de préférence, dans plusieurs eaux et égouttez-le. Faites-le tremper 30 minutes dans l'eau mesurée, dans une casserole épaisse, jusqu'à ce qu'il soit opaque.
-    es: Lava el arroz, a ser posible de sushi, cambiando el agua varias veces, y escúrrelo. Déjalo 30 minutos con el agua medida en un cazo de fondo grueso, hasta que esté opaco.
-  - timers: [{en: Rice, fr: Riz, es: Arroz}, {en: Steaming, fr: Repos, es: Reposo}]
-    en: Cover, bring to a boil, then cook over very low heat for 13 minutes, until dry on top. Without lifting the lid again, let it stand off the heat for 10 minutes.
+    timers: [{en: Soak rice, fr: Trempage du riz, es: Remojo del arroz}]
+    en: Wash the rice, ideally sushi rice, in several changes of water and drain. Put it in a heavy saucepan with the listed water and soak for 30 minutes, until opaque.
+    fr: Lavez le riz, à sushi de préférence, dans plusieurs eaux et égouttez-le. Faites-le tremper 30 minutes dans l'eau indiquée, dans une casserole épaisse, jusqu'à ce qu'il soit opaque.
+    es: Lava el arroz, a ser posible de sushi, cambiando el agua varias veces, y escúrrelo. Déjalo 30 minutos en remojo con el agua indicada en un cazo de fondo grueso, hasta que esté opaco.
+  - timers: [{en: Rice, fr: Riz, es: Arroz}, {en: "Rice, resting", fr: Repos du riz, es: Reposo del arroz}]
+    en: Cover, bring to a boil, then cook over very low heat for 13 minutes, until dry on top. Keeping the lid on, let it stand off the heat for 10 minutes.
     fr: Couvrez, portez à ébullition, puis cuisez 13 minutes à tout petit feu, jusqu'à ce que la surface soit sèche. Laissez reposer 10 minutes hors du feu, à couvert.
     es: Tapa, lleva a ebullición y cuece a fuego muy bajo 13 minutos, hasta que la superficie esté seca. Apártalo y déjalo tapado 10 minutos.
   - uses: [rice-vinegar, sugar, salt]
-    timers: [{en: Cooling, fr: Tiédir, es: Templar}]
+    timers: [{en: "Rice, cooling", fr: Riz à tiédir, es: Templar el arroz}]
     en: Dissolve the sugar and salt in the vinegar. Tip the rice into a wide dish, sprinkle with the vinegar and fold with slicing strokes, fanning, until glossy. Leave under a damp cloth for 15 minutes, until barely warm.
     fr: Dissolvez le sucre et le sel dans le vinaigre. Arrosez-en le riz étalé dans un grand plat et mélangez sans l'écraser, en l'éventant, jusqu'à ce qu'il brille. Laissez tiédir 15 minutes sous un linge humide.
     es: Disuelve el azúcar y la sal en el vinagre. Pasa el arroz a una fuente ancha, rocíalo con el vinagre y mézclalo sin aplastar, abanicando, hasta que brille. Déjalo templar 15 minutos bajo un paño húmedo.
@@ -46,7 +48,7 @@ steps:
   - uses: [nori-sheet, sesame-seeds]
     en: Lay a nori sheet shiny side down on a bamboo mat. With wet fingers, spread a thin layer of rice over it, leaving a bare strip at the far edge. Sprinkle with sesame seeds and line up vegetables near you.
     fr: Posez une feuille de nori sur une natte, face brillante dessous. Les doigts mouillés, étalez une fine couche de riz en laissant une bande libre en haut. Parsemez de sésame et alignez des légumes en bas.
-    es: Pon una hoja de nori en la esterilla, con el brillo hacia abajo. Con los dedos mojados, extiende una capa fina de arroz, dejando libre la franja del fondo. Espolvorea sésamo y alinea verduras en tu lado.
+    es: Pon una hoja de nori en la esterilla, con la cara brillante hacia abajo. Con los dedos mojados, extiende una capa fina de arroz, dejando libre la franja del fondo. Espolvorea con sésamo y coloca una hilera de verduras en el borde más cercano.
   - en: Holding the filling in place, lift the mat and roll away from you, tightening as you go. Dampen the bare strip to seal, rest the roll on its seam and make the others.
     fr: En retenant la garniture, soulevez la natte et roulez en serrant. Humectez la bande libre pour souder, posez le rouleau sur sa jointure et préparez les suivants.
     es: Sujetando el relleno, levanta la esterilla y enrolla hacia delante, apretando. Humedece la franja libre para sellar, apoya el rollo sobre el cierre y haz los demás.

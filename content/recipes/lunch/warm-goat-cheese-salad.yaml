@@ -3,14 +3,15 @@ short: {en: Goat cheese salad, fr: Chèvre chaud, es: Ensalada de queso}
 description:
   en: Honeyed, melting cheese toasts on leaves with apple and walnuts.
   fr: Des toasts de chèvre au miel sur un mesclun aux noix et à la pomme.
-  es: Tostas de queso fundente con miel sobre lechugas, manzana y nueces.
+  es: Tostas de queso fundido con miel sobre lechugas, manzana y nueces.
 cuisine: french
 category: salad
+alsoFor: [dinner]
 vibes: [indulgent, fresh]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 25}
-needs: []
+minutes: {active: 15, total: 28}
+needs: [oven]
 ingredients:
   - {item: baguette, amount: 1/2}
   - {item: walnuts, amount: 60 g}
