@@ -1,0 +1,46 @@
+title: {en: White beans with pisto, fr: Haricots blancs au pisto, es: Alubias con pisto}
+short: {en: Beans with pisto, fr: Haricots au pisto, es: Alubias con pisto}
+description:
+  en: White beans warmed in La Mancha's stew of zucchini, pepper and tomato, with bread.
+  fr: Des haricots blancs dans une compotée de courgette, poivron et tomate, avec du pain.
+  es: Alubias blancas con un pisto rápido de calabacín, pimiento y tomate, y pan para mojar.
+cuisine: spanish
+category: pulses
+alsoFor: [lunch]
+vibes: [comforting, light]
+effort: easy
+servings: 4
+minutes: {active: 25, total: 30}
+needs: []
+ingredients:
+  - {item: olive-oil, amount: 4 tbsp}
+  - {item: onion, amount: 1, prep: chopped}
+  - {item: green-bell-pepper, amount: 1, prep: finely-diced}
+  - {item: zucchini, amount: 2, prep: diced}
+  - {item: garlic-clove, amount: 2, prep: finely-chopped}
+  - {item: paprika, amount: 1 tsp}
+  - {item: passata, amount: 420 ml}
+  - {item: salt, amount: to taste}
+  - {item: white-beans, amount: 480 g}
+  - {item: country-bread, amount: 250 g}
+steps:
+  - uses: [olive-oil, onion, green-bell-pepper]
+    timers: [{en: Onion and pepper, fr: Oignon et poivron, es: Cebolla y pimiento}]
+    en: Fry the onion and bell pepper in the oil in a wide pan over medium-high heat for 5 minutes, until softening. Dice the zucchini while they cook.
+    fr: Dans une sauteuse, faites fondre l'oignon et le poivron dans l'huile 5 minutes à feu assez vif. Coupez les courgettes pendant ce temps.
+    es: En una sartén amplia, sofríe la cebolla y el pimiento en el aceite 5 minutos a fuego medio-alto, hasta que se ablanden. Mientras, corta el calabacín.
+  - uses: [zucchini, garlic-clove]
+    timers: [{en: Zucchini, fr: Courgettes, es: Calabacín}]
+    en: Add the zucchini and garlic and fry for 5 minutes, until lightly golden.
+    fr: Ajoutez les courgettes et l'ail et faites-les légèrement dorer 5 minutes.
+    es: Añade el calabacín y el ajo y rehoga 5 minutos, hasta que empiecen a dorarse.
+  - uses: [paprika, passata, salt]
+    timers: [{en: Pisto, fr: Pisto, es: Pisto}]
+    en: Stir in the paprika, passata and some salt. Simmer, half covered, for 10 minutes, until thick and tender.
+    fr: Ajoutez le paprika et le coulis, et salez. Laissez compoter 10 minutes à demi couvert, jusqu'à ce que les légumes soient fondants.
+    es: Agrega el pimentón, el tomate y sal. Cuece 10 minutos medio tapado, hasta que espese y la verdura esté tierna.
+  - uses: [white-beans, country-bread]
+    timers: [{en: Beans, fr: Haricots, es: Alubias}]
+    en: Fold in the beans and simmer for 3 minutes, until hot. Serve with the bread.
+    fr: Incorporez les haricots et réchauffez-les 3 minutes. Servez avec le pain.
+    es: Incorpora las alubias y cuece 3 minutos, hasta que estén calientes. Sirve con el pan.
