@@ -3,9 +3,10 @@ short: {en: Avocado toast, fr: Tartine d'avocat, es: Tostada de aguacate}
 description:
   en: Chunky avocado sharpened with lime, under crisp radishes and toasted seeds.
   fr: De l'avocat écrasé au citron vert, des radis croquants et des graines grillées.
-  es: Aguacate chafado con lima, rabanitos crujientes y pipas tostadas.
+  es: Aguacate machacado con lima, rabanitos crujientes y pipas tostadas.
 cuisine: australian
 category: bread
+alsoFor: [lunch, snack]
 vibes: [fresh]
 effort: easy
 servings: 2
@@ -33,11 +34,11 @@ steps:
   - uses: [avocado, lime 1/2, salt]
     en: Scoop the avocado flesh into a bowl and crush it with the rest of the lime and the salt, leaving plenty of chunks.
     fr: Prélevez la chair des avocats et écrasez-la à la fourchette avec le reste du citron vert et le sel, en gardant des morceaux.
-    es: Saca la pulpa de los aguacates y cháfala con un tenedor junto con el resto de la lima y la sal, dejando trozos.
+    es: Saca la pulpa de los aguacates y aplástala con un tenedor junto con el resto de la lima y la sal, dejando trozos.
   - uses: [bread-slice]
     en: Toast the bread until deep golden and firm, then heap on the avocado, right to the crusts.
-    fr: Faites bien dorer les tranches de pain au grille-pain, puis couvrez-les d'avocat jusqu'à la croûte.
-    es: Tuesta las rebanadas de pan hasta que estén bien doradas y firmes, y cúbrelas de aguacate hasta la corteza.
+    fr: Faites bien dorer les tranches de pain au grille-pain, puis couvrez-les d'avocat jusqu'aux bords.
+    es: Tuesta las rebanadas de pan hasta que estén bien doradas y firmes, y cúbrelas de aguacate hasta los bordes.
   - uses: [cilantro, chili-flakes]
     en: Top with the drained radishes, the seeds, the cilantro and the chili flakes.
     fr: Garnissez des radis égouttés, des graines, de la coriandre et du piment.

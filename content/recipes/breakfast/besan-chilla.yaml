@@ -6,11 +6,13 @@ description:
   es: Las chillas del norte de la India, con un chutney verde, ácido y picante.
 cuisine: indian
 category: pancakes
+alsoFor: [lunch]
 vibes: [adventurous, fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 50, total: 60}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: chickpea-flour, amount: 200 g}
   - {item: cumin-seeds, amount: 1 tsp}
@@ -30,7 +32,7 @@ steps:
     timers: [{en: Batter, fr: Pâte, es: Masa}]
     en: Mix the chickpea flour, cumin, turmeric and most of the salt. Gradually whisk in most of the water, keeping a little for the chutney. Rest for 20 minutes, until smooth and like pouring cream.
     fr: Mélangez la farine de pois chiche, le cumin, le curcuma et les trois quarts du sel. Réservez un peu d'eau pour le chutney et délayez avec le reste. Laissez reposer 20 minutes, jusqu'à ce que la pâte soit lisse et nappante.
-    es: Mezcla la harina de garbanzo, el comino, la cúrcuma y la mayor parte de la sal. Añade el agua poco a poco, batiendo, y guarda un poco para el chutney. Deja reposar 20 minutos, hasta que quede lisa como una crema ligera.
+    es: Mezcla la harina de garbanzo, el comino, la cúrcuma y la mayor parte de la sal. Añade el agua poco a poco, batiendo, y guarda un poco para el chutney. Deja reposar 20 minutos, hasta que la masa quede lisa como una crema ligera.
   - uses: [cilantro, mint, green-chili 1/2, ginger 1/2, lime-juice, salt 1/4, water 1/6]
     en: Blend the cilantro, stems included, with the mint, half the chilies, half the ginger, the lime juice and the remaining salt and water, to a smooth green chutney.
     fr: Mixez la coriandre et ses tiges avec la menthe, la moitié des piments et du gingembre, le jus de citron vert et le reste du sel et de l'eau, jusqu'à obtenir un chutney lisse.
@@ -40,11 +42,11 @@ steps:
     fr: Ajoutez à la pâte l'oignon, la tomate et le reste des piments et du gingembre.
     es: Incorpora a la masa la cebolla, el tomate y el resto de las guindillas y del jengibre.
   - uses: [vegetable-oil]
-    timers: [{en: First side, fr: Première face, es: Primera cara}]
+    timers: [{en: "Chilla, flip", fr: Galette à retourner, es: Girar la tortita}]
     en: Film a nonstick pan with a little of the oil over medium heat. Add a ladle of batter and spread it to about 16 cm (6 inches) with the back of the ladle. Cook for 2 minutes, until the top is dry.
-    fr: Graissez une poêle antiadhésive avec un peu de l'huile, à feu moyen. Versez une louche de pâte et étalez-la sur environ 16 cm (6 po) avec le dos de la louche. Cuisez 2 minutes, jusqu'à ce que le dessus soit sec.
-    es: Unta una sartén antiadherente con un poco del aceite, a fuego medio. Vierte un cucharón de masa y extiéndelo con el dorso hasta unos 16 cm (6 pulgadas). Cocina 2 minutos, hasta que la superficie se seque.
-  - timers: [{en: Second side, fr: Autre face, es: Otra cara}]
+    fr: Graissez une poêle antiadhésive avec un peu d'huile, à feu moyen. Versez une louche de pâte et étalez-la sur environ 16 cm (6 po) avec le dos de la louche. Cuisez 2 minutes, jusqu'à ce que le dessus soit sec.
+    es: Unta una sartén antiadherente con un poco de aceite, a fuego medio. Vierte un cucharón de masa y extiéndelo con la base del cucharón hasta que mida unos 16 cm (6 pulgadas). Cocina 2 minutos, hasta que la superficie se seque.
+  - timers: [{en: Chilla, fr: Galette, es: Tortita}]
     en: Flip, press lightly and cook for 1–2 minutes, until spotted brown and cooked through. Repeat with the rest, oiling the pan each time, and serve folded, with the chutney.
     fr: Retournez, appuyez un peu et cuisez 1 à 2 minutes, jusqu'à ce que la galette soit tachetée et cuite à cœur. Continuez en huilant à chaque fois, et servez-les pliées avec le chutney.
     es: Dale la vuelta, presiona un poco y cocina de 1 a 2 minutos, hasta que tenga manchas tostadas y esté hecha por dentro. Repite, engrasando cada vez, y sírvelas dobladas con el chutney.

@@ -23,15 +23,15 @@ ingredients:
   - {item: maple-syrup, amount: to serve}
 steps:
   - uses: [flour, sugar, baking-powder, baking-soda, salt]
-    en: Whisk the flour, sugar, baking powder, baking soda and salt in a large bowl, so that no pocket of raising agent is left.
+    en: Whisk the flour, sugar, baking powder, baking soda and salt in a large bowl, so that no pocket of leavening is left.
     fr: Dans un saladier, fouettez la farine, le sucre, la levure, le bicarbonate et le sel pour bien les répartir.
     es: Mezcla con unas varillas la harina, el azúcar, la levadura, el bicarbonato y la sal en un bol grande.
   - uses: [buttermilk, egg, butter 3/4]
-    en: Beat the buttermilk, eggs and most of the butter in a jug. Pour into the bowl and fold just until no dry flour shows; lumps are fine.
-    fr: Battez le lait fermenté avec les œufs et la plus grande partie du beurre. Versez dans le saladier et mélangez à peine, même s'il reste des grumeaux.
+    en: Beat the buttermilk, eggs and most of the butter in a pitcher. Pour into the bowl and fold just until no dry flour shows; lumps are fine.
+    fr: Battez le lait fermenté avec les œufs et la plus grande partie du beurre. Versez dans le saladier et mélangez juste assez pour absorber la farine, même s'il reste des grumeaux.
     es: Bate el suero con los huevos y casi toda la mantequilla. Viértelo en el bol y mezcla lo justo para que no se vea harina seca, aunque queden grumos.
   - timers: [{en: Batter, fr: Pâte, es: Masa}]
-    en: Rest the batter for 5 minutes, until it thickens and bubbles. Meanwhile, warm a 28 cm (11-inch) frying pan over medium heat.
+    en: Rest the batter for 5 minutes, until it thickens and bubbles. Meanwhile, warm a 28 cm (11-inch) skillet over medium heat.
     fr: Laissez reposer la pâte 5 minutes, le temps qu'elle épaississe et fasse des bulles. Chauffez une poêle de 28 cm (11 po) à feu moyen.
     es: Deja reposar la masa 5 minutos, hasta que espese y haga burbujas. Mientras, calienta una sartén de 28 cm (11 pulgadas) a fuego medio.
   - uses: [butter 1/4]
@@ -42,7 +42,7 @@ steps:
   - timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
     en: Flip and cook for 1–2 minutes, until golden and springy in the middle. Keep them under a cloth while you cook the rest, buttering the pan each time.
     fr: Retournez et laissez dorer 1 à 2 minutes, jusqu'à ce que le centre soit souple sous le doigt. Gardez-les sous un torchon et continuez en beurrant la poêle à chaque fournée.
-    es: Dales la vuelta y cocina de 1 a 2 minutos, hasta que estén doradas y el centro rebote al tocarlo. Tápalas con un paño y haz el resto, engrasando la sartén en cada tanda.
+    es: Dales la vuelta y cocina de 1 a 2 minutos, hasta que estén doradas y el centro esté esponjoso al tacto. Tápalas con un paño y haz el resto, engrasando la sartén en cada tanda.
   - uses: [maple-syrup]
     en: Stack the pancakes on warm plates and pour over the maple syrup.
     fr: Empilez les pancakes sur des assiettes chaudes et arrosez-les de sirop d'érable.

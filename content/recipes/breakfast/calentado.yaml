@@ -3,14 +3,16 @@ short: {en: Calentado, fr: Calentado, es: Calentado}
 description:
   en: Rice and red beans warmed in a soft tomato and onion hogao, with an egg on top.
   fr: Riz et haricots rouges réchauffés dans un hogao de tomate et d'oignon, coiffés d'un œuf.
-  es: Arroz y fríjoles calentados en hogao de tomate y cebolla, con un huevo encima.
+  es: Arroz con alubias rojas, recalentado en hogao de tomate y cebolla, con un huevo encima.
 cuisine: colombian
 category: rice
+alsoFor: [lunch, dinner]
 vibes: [comforting, cozy]
 effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
 needs: []
+ahead: {en: cold cooked rice, fr: du riz cuit et refroidi, es: arroz cocido y frío}
 ingredients:
   - {item: vegetable-oil, amount: 3 tbsp}
   - {item: spring-onion, amount: 4, prep: finely-chopped}
@@ -21,14 +23,14 @@ ingredients:
   - {item: kidney-beans, amount: 400 g}
   - {item: water, amount: 120 ml}
   - {item: cooked-rice, amount: 450 g, prep: cold}
-  - {item: egg, amount: 4}
+  - {item: egg, amount: 4, whole: true}
   - {item: avocado, amount: 1, prep: sliced}
 steps:
   - uses: [vegetable-oil 2/3, spring-onion, garlic-clove]
-    timers: [{en: Onions, fr: Oignons, es: Cebolletas}]
-    en: Heat most of the oil in a 28 cm (11-inch) sauté pan over medium heat. Cook the spring onions and garlic for 2 minutes, until limp and fragrant.
-    fr: Chauffez la plus grande partie de l'huile à feu moyen dans une sauteuse de 28 cm (11 po). Faites suer les oignons nouveaux et l'ail 2 minutes, jusqu'à ce qu'ils embaument.
-    es: Calienta la mayor parte del aceite a fuego medio en una sartén honda de 28 cm (11 pulgadas). Sofríe las cebolletas y el ajo 2 minutos, hasta que se ablanden.
+    timers: [{en: Scallions, fr: Oignons, es: Cebolletas}]
+    en: Heat most of the oil in a large sauté pan over medium heat. Cook the scallions and garlic for 2 minutes, until limp and fragrant.
+    fr: Chauffez la plus grande partie de l'huile à feu moyen dans une grande sauteuse. Faites suer les oignons nouveaux et l'ail 2 minutes, jusqu'à ce qu'ils embaument.
+    es: Calienta la mayor parte del aceite a fuego medio en una sartén honda y amplia. Sofríe las cebolletas finas y el ajo 2 minutos, hasta que se ablanden.
   - uses: [tomato, ground-cumin, salt]
     timers: [{en: Hogao, fr: Hogao, es: Hogao}]
     en: Add the tomatoes, cumin and salt and cook for 6–7 minutes, until they collapse into a thick sauce. This is the hogao.
@@ -43,7 +45,7 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Add the rice, which should have been chilled promptly and be no more than a day old. Break up the lumps and stir for 4–5 minutes, until steaming hot all through.
     fr: Ajoutez le riz, mis au frais sans tarder après sa cuisson et datant au plus de la veille. Égrenez-le et remuez 4 à 5 minutes, jusqu'à ce qu'il soit brûlant à cœur.
-    es: Agrega el arroz, que debe haberse refrigerado pronto y ser como mucho de la víspera. Suéltalo y remueve de 4 a 5 minutos, hasta que todo esté muy caliente y humee.
+    es: Agrega el arroz, que debe haberse refrigerado pronto y ser como mucho de la víspera. Deshaz los grumos y remueve de 4 a 5 minutos, hasta que todo esté muy caliente y humee.
   - uses: [vegetable-oil 1/3, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: In another pan, fry the eggs in the remaining oil over medium heat for 3 minutes, until the whites set. For anyone vulnerable, use pasteurized eggs or cook the yolks firm.

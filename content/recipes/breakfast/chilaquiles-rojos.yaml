@@ -3,14 +3,16 @@ short: {en: Chilaquiles, fr: Chilaquiles, es: Chilaquiles}
 description:
   en: Fried tortillas tossed in guajillo chili sauce, with cream, cheese and raw onion.
   fr: Des tortillas frites enrobées de sauce au piment guajillo, avec crème, fromage et oignon.
-  es: Totopos recién fritos en salsa de guajillo, con crema, queso y cebolla.
+  es: Totopos recién fritos en salsa de guajillo, con nata agria, queso y cebolla.
 cuisine: mexican
 category: tortillas
+alsoFor: [lunch, dinner]
 vibes: [adventurous, indulgent, cozy]
 effort: medium
 servings: 4
 minutes: {active: 45, total: 55}
-needs: []
+needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: guajillo-chili, amount: 4}
   - {item: tomato, amount: 5, prep: quartered}
@@ -22,7 +24,7 @@ ingredients:
   - {item: vegetable-oil, amount: for frying}
   - {item: corn-tortilla, amount: 14}
   - {item: sour-cream, amount: 120 g}
-  - {item: feta, amount: 80 g, prep: crumbled}
+  - {item: queso-fresco, amount: 80 g, prep: crumbled}
   - {item: cilantro, amount: 3 tbsp, prep: chopped}
 steps:
   - uses: [guajillo-chili]
@@ -31,12 +33,12 @@ steps:
     fr: Ouvrez les piments guajillo et retirez queues et graines. Grillez-les à sec 1 minute à feu moyen dans une casserole, jusqu'à ce qu'ils embaument. Noircis, ils rendraient la sauce amère.
     es: Abre los chiles guajillos y quítales rabo y semillas. Tuéstalos en un cazo sin aceite a fuego medio 1 minuto, girándolos, hasta que suelten su aroma. Si se queman, la salsa amarga.
   - uses: [tomato, onion 3/4, garlic-clove, water]
-    timers: [{en: Simmering, fr: Cuisson, es: Cocción}]
+    timers: [{en: Tomatoes and chilies, fr: Tomates et piments, es: Tomates y chiles}]
     en: Add the tomatoes, most of the onion, the garlic and the water. Cover and simmer for 15 minutes, until the chilies are completely soft.
     fr: Ajoutez les tomates, la plus grande partie de l'oignon, l'ail et l'eau. Couvrez et laissez frémir 15 minutes, jusqu'à ce que les piments soient bien ramollis.
     es: Añade los tomates, casi toda la cebolla, el ajo y el agua. Tapa y cuece 15 minutos, hasta que los chiles estén muy blandos.
   - uses: [vegetable-oil, corn-tortilla]
-    timers: [{en: Each batch, fr: Par fournée, es: Cada tanda}]
+    timers: [{en: Tortilla chips, fr: Tortillas, es: Totopos}]
     en: Meanwhile, cut the tortillas into triangles and heat a finger's depth of oil in a deep sauté pan to 180 °C (350 °F). Fry in batches for 2–3 minutes, until golden and barely bubbling. Drain on paper towels.
     fr: Pendant ce temps, coupez les tortillas en triangles et chauffez un doigt d'huile à 180 °C (350 °F) dans une sauteuse profonde. Faites-les frire 2 à 3 minutes par fournée, jusqu'à ce qu'elles soient dorées et ne grésillent presque plus. Égouttez sur du papier.
     es: Mientras, corta las tortillas en triángulos y calienta un dedo de aceite a 180 °C (350 °F) en una sartén honda. Fríelas por tandas de 2 a 3 minutos, hasta que se doren y apenas burbujeen. Escúrrelas sobre papel.
@@ -46,9 +48,9 @@ steps:
     es: Deja templar el contenido del cazo y tritúralo muy fino con el chipotle y la sal, dejando salir el vapor. Pásalo por un colador.
   - timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Once the oil has cooled a little, pour all but a film of it into a heatproof bowl. Add the sauce to the pan, minding the spatter, and simmer over medium heat for 6–8 minutes, until brick red and slightly thickened.
-    fr: Quand l'huile a un peu refroidi, videz-la dans un bol résistant à la chaleur en n'en gardant qu'un film. Versez la sauce, gare aux projections, et faites-la réduire 6 à 8 minutes à feu moyen, jusqu'à ce qu'elle soit rouge brique.
+    fr: Quand l'huile a un peu refroidi, videz-la dans un bol résistant à la chaleur en n'en gardant qu'un film. Versez la sauce avec précaution et faites-la réduire 6 à 8 minutes à feu moyen, jusqu'à ce qu'elle soit rouge brique.
     es: Cuando el aceite se haya templado, pásalo a un bol resistente al calor y deja solo una película. Vierte la salsa con cuidado y cuécela a fuego medio de 6 a 8 minutos, hasta que espese un poco y tome color ladrillo.
-  - uses: [sour-cream, feta, onion 1/4, cilantro]
-    en: Off the heat, fold in the chips until just coated. Serve while they still have some crunch, topped with the sour cream, feta, remaining onion and cilantro.
-    fr: Hors du feu, enrobez rapidement les tortillas de sauce. Servez tant qu'elles croquent encore, avec la crème, la feta, le reste d'oignon et la coriandre.
-    es: Fuera del fuego, mezcla los totopos lo justo para bañarlos. Sirve mientras aún crujen, con la nata agria, el queso feta, el resto de la cebolla y el cilantro.
+  - uses: [sour-cream, queso-fresco, onion 1/4, cilantro]
+    en: Off the heat, fold in the chips until just coated. Serve while they still have some crunch, topped with the sour cream, queso fresco (or feta), remaining onion and cilantro.
+    fr: Hors du feu, enrobez rapidement les tortillas de sauce. Servez tant qu'elles croquent encore, avec la crème, le queso fresco (ou de la feta), le reste d'oignon et la coriandre.
+    es: Fuera del fuego, mezcla los totopos lo justo para bañarlos. Sirve mientras aún estén crujientes, con la nata agria, el queso fresco (o feta), el resto de la cebolla y el cilantro.

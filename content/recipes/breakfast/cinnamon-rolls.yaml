@@ -6,11 +6,14 @@ description:
   es: Espirales mullidas de centro meloso, con glaseado de queso derritiéndose encima.
 cuisine: american
 category: pastry
+alsoFor: [snack, dessert]
 vibes: [cozy, indulgent, comforting]
 effort: project
 servings: 12
-minutes: {active: 45, total: 210}
-needs: []
+minutes: {active: 45, total: 220}
+needs: [oven]
+smallest: {servings: 6, because: dough}
+pan: {kind: tin, cm: [23, 33]}
 ingredients:
   - {item: flour, amount: 530 g}
   - {item: sugar, amount: 50 g}
@@ -27,7 +30,7 @@ ingredients:
   - {item: vanilla, amount: 1 tsp}
 steps:
   - uses: [flour, sugar, yeast, salt, milk, egg, butter 1/2]
-    timers: [{en: Kneading, fr: Pétrissage, es: Amasado}]
+    timers: [{en: Knead dough, fr: Pétrissage, es: Amasado}]
     en: Mix the flour, sugar, yeast, salt, milk and eggs to a rough dough. Work in half the butter and knead for 10 minutes, until soft, stretchy and only slightly tacky.
     fr: Mélangez la farine, le sucre, la levure, le sel, le lait et les œufs. Incorporez la moitié du beurre et pétrissez 10 minutes, jusqu'à ce que la pâte soit souple, élastique et à peine collante.
     es: Mezcla la harina, el azúcar, la levadura, la sal, la leche y los huevos. Incorpora la mitad de la mantequilla y amasa 10 minutos, hasta que la masa esté suave, elástica y apenas pegajosa.
@@ -36,22 +39,22 @@ steps:
     fr: Couvrez le saladier et laissez lever au chaud 60 à 75 minutes, jusqu'à ce que la pâte ait doublé.
     es: Tapa el bol y déjalo en un sitio cálido de 60 a 75 minutos, hasta que la masa doble su tamaño.
   - uses: [vegetable-oil, butter 1/2, brown-sugar, cinnamon]
-    en: Rub the counter with oil and roll the dough into a rectangle 45 cm (18 inches) long and 30 cm (12 inches) wide. Mash the remaining butter with the brown sugar and cinnamon and spread it over.
-    fr: Passez un peu d'huile sur le plan de travail et abaissez la pâte en un rectangle de 45 cm (18 po) sur 30 cm (12 po). Travaillez le reste du beurre avec la cassonade et la cannelle, et tartinez-en la pâte.
-    es: Unta la encimera de aceite y estira la masa en un rectángulo de 45 cm (18 pulgadas) por 30 cm (12 pulgadas). Mezcla el resto de la mantequilla con el azúcar moreno y la canela, y extiéndelo por encima.
-  - en: Roll up snugly from a long side. Cut one roll per serving by looping a thread around the log and pulling, and arrange in a lined 23 × 33 cm (9 × 13-inch) pan.
-    fr: Roulez serré depuis un grand côté. Tranchez une brioche par portion à l'aide d'un fil croisé autour du boudin, et rangez-les dans un moule chemisé de 23 × 33 cm (9 × 13 po).
-    es: Enrolla apretando desde un lado largo. Corta un rollo por ración rodeando el cilindro con un hilo y tirando, y colócalos en un molde forrado de 23 × 33 cm (9 × 13 pulgadas).
+    en: Rub the counter with oil and roll the dough into a rectangle 30 cm (12 inches) wide and 5 mm (¼ inch) thick. Mash the remaining butter with the brown sugar and cinnamon and spread it over.
+    fr: Passez un peu d'huile sur le plan de travail et abaissez la pâte en un rectangle de 30 cm (12 po) de large et 5 mm (¼ po) d'épaisseur. Travaillez le reste du beurre avec la cassonade et la cannelle, et tartinez-en la pâte.
+    es: Unta la encimera de aceite y estira la masa en un rectángulo de 30 cm (12 pulgadas) de ancho y 5 mm (¼ de pulgada) de grosor. Mezcla el resto de la mantequilla con el azúcar moreno y la canela, y extiéndelo por encima.
+  - en: Roll up snugly from a long side. Cut one roll per serving by looping a thread around the log and pulling, and arrange in a lined {pan} pan.
+    fr: Roulez serré en partant d'un grand côté. Tranchez une brioche par portion à l'aide d'un fil croisé autour du boudin, et rangez-les dans un moule chemisé de {pan}.
+    es: Enrolla la masa desde un lado largo, apretando. Corta un rollo por ración rodeando el cilindro con un hilo y tirando, y colócalos en un molde forrado de {pan}.
   - timers: [{en: Second rise, fr: Apprêt, es: Último levado}]
     en: Cover and let rise for 45 minutes, until puffy and touching. Toward the end, heat the oven to 180 °C (350 °F).
     fr: Couvrez et laissez pousser 45 minutes, jusqu'à ce qu'elles soient gonflées et se touchent. Vers la fin, préchauffez le four à 180 °C (350 °F).
     es: Tapa y deja levar 45 minutos, hasta que se hinchen y se toquen. Hacia el final, precalienta el horno a 180 °C (350 °F).
-  - timers: [{en: Baking, fr: Cuisson, es: Horno}]
+  - timers: [{en: Rolls, fr: Brioches, es: Rollos}]
     en: Bake for 24–28 minutes, until light golden and the middle rolls spring back when pressed.
     fr: Enfournez 24 à 28 minutes, jusqu'à ce qu'elles soient blondes et que celles du centre résistent sous le doigt.
     es: Hornea de 24 a 28 minutos, hasta que estén algo dorados y los del centro recuperen la forma al presionarlos.
   - uses: [cream-cheese, powdered-sugar, vanilla]
-    timers: [{en: Cooling, fr: Repos, es: Reposo}]
+    timers: [{en: "Rolls, cooling", fr: Brioches à tiédir, es: Templar los rollos}]
     en: Cool for 10 minutes, until warm rather than hot. Beat the cream cheese, powdered sugar and vanilla smooth and spread over the rolls.
     fr: Laissez-les tiédir 10 minutes. Battez le fromage frais, le sucre glace et la vanille en une crème lisse et étalez-la sur les brioches.
     es: Deja que se templen 10 minutos. Bate el queso crema, el azúcar glas y la vainilla hasta que quede liso y extiéndelo sobre los rollos.

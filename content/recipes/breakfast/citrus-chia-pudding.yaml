@@ -6,6 +6,7 @@ description:
   es: Un pudin frío con aroma de naranja, cubierto de gajos de pomelo y naranja.
 cuisine: international
 category: fruit
+alsoFor: [snack]
 vibes: [fresh, light]
 effort: medium
 servings: 4
@@ -26,19 +27,19 @@ steps:
     en: Whisk the oat milk, maple syrup, orange zest and cardamom in a bowl, then sprinkle in the chia seeds, still whisking.
     fr: Fouettez la boisson à l'avoine, le sirop d'érable, le zeste d'orange et la cardamome, puis versez les graines de chia en pluie sans cesser de remuer.
     es: Bate en un bol la bebida de avena, el sirope de arce, la ralladura de naranja y el cardamomo, y añade las semillas de chía en lluvia sin dejar de remover.
-  - timers: [{en: Swelling, fr: Repos, es: Hidratar}]
+  - timers: [{en: "Chia, whisk again", fr: Chia à fouetter, es: Batir la chía}]
     en: Leave for 10 minutes, until the seeds begin to swell, and whisk again to break up any clumps at the bottom.
     fr: Attendez 10 minutes que les graines commencent à gonfler, puis fouettez de nouveau pour défaire les amas au fond du bol.
     es: Espera 10 minutos, hasta que las semillas empiecen a hincharse, y bate de nuevo para deshacer los grumos del fondo.
-  - timers: [{en: Chilling, fr: Au frais, es: Nevera}]
+  - timers: [{en: Pudding, fr: Pudding, es: Pudin}]
     en: Cover and chill for 50 minutes, until the pudding mounds on a spoon. It can also wait overnight.
     fr: Couvrez et réservez 50 minutes au frais, jusqu'à ce que le pudding tienne sur la cuillère. Il peut aussi attendre toute la nuit.
     es: Tapa y refrigera 50 minutos, hasta que el pudin se sostenga en la cuchara. También puedes dejarlo toda la noche.
   - uses: [orange, grapefruit]
     en: Meanwhile, slice the peel and pith from the oranges and grapefruit. Working over a bowl, cut between the membranes to free the segments, and squeeze what is left for its juice.
     fr: Pendant ce temps, pelez à vif les oranges et le pamplemousse. Levez les suprêmes au-dessus d'un bol, puis pressez les membranes pour en recueillir le jus.
-    es: Mientras, pela las naranjas y el pomelo a lo vivo. Saca los gajos sobre un bol, cortando entre las membranas, y exprime lo que quede para aprovechar el zumo.
+    es: Mientras, pela las naranjas y el pomelo al vivo. Saca los gajos sobre un bol, cortando entre las membranas, y exprime lo que quede para aprovechar el zumo.
   - uses: [pistachios, mint]
     en: Loosen the pudding with a little of the juice and spoon it into glasses. Top with the fruit, the pistachios and a few mint leaves.
-    fr: Détendez le pudding avec un peu du jus et répartissez-le dans des verres. Garnissez d'agrumes, de pistaches et de quelques feuilles de menthe.
-    es: Aligera el pudin con un poco del zumo y repártelo en vasos. Termina con la fruta, los pistachos y unas hojas de menta.
+    fr: Détendez le pudding avec un peu de jus et répartissez-le dans des verres. Garnissez d'agrumes, de pistaches et de quelques feuilles de menthe.
+    es: Aligera el pudin con un poco de zumo y repártelo en vasos. Termina con la fruta, los pistachos y unas hojas de menta.

@@ -6,11 +6,14 @@ description:
   es: El Dutch baby, una gran tortita de bordes inflados y centro cremoso.
 cuisine: american
 category: pancakes
+alsoFor: [dessert]
 vibes: [cozy, indulgent]
 effort: medium
 servings: 2
 minutes: {active: 10, total: 45}
-needs: []
+needs: [oven]
+pan: {kind: skillet, cm: [25]}
+smallest: {servings: 2, because: tin}
 ingredients:
   - {item: egg, amount: 3, prep: room-temperature}
   - {item: milk, amount: 180 ml, prep: warm}
@@ -22,19 +25,19 @@ ingredients:
   - {item: lemon-juice, amount: 1 tbsp}
   - {item: powdered-sugar, amount: 2 tbsp}
 steps:
-  - en: Put a 25 cm (10-inch) cast-iron skillet on the middle rack, with room above it, and heat the oven to 220 °C (425 °F).
-    fr: Placez une poêle en fonte de 25 cm (10 po) à mi-hauteur du four, avec de la place au-dessus, et préchauffez à 220 °C (425 °F).
-    es: Mete una sartén de hierro de 25 cm (10 pulgadas) a media altura, con espacio por encima, y precalienta el horno a 220 °C (425 °F).
+  - en: Put a {pan} cast-iron skillet on the middle rack, with room above it, and heat the oven to 220 °C (425 °F).
+    fr: Placez une poêle en fonte de {pan} à mi-hauteur du four, avec de la place au-dessus, et préchauffez à 220 °C (425 °F).
+    es: Mete una sartén de hierro de {pan} a media altura, con espacio por encima, y precalienta el horno a 220 °C (425 °F).
   - uses: [egg, milk, flour, sugar, lemon-zest, salt]
     timers: [{en: Batter, fr: Pâte, es: Masa}]
-    en: Blend the eggs, milk, flour, sugar, lemon zest and salt to a thin, smooth batter. Rest it for 20 minutes, until the foam settles and the oven is fully hot.
-    fr: Mixez les œufs, le lait, la farine, le sucre, le zeste de citron et le sel en une pâte fluide. Laissez-la reposer 20 minutes, le temps que la mousse retombe et que le four soit bien chaud.
-    es: Bate con la batidora los huevos, la leche, la harina, el azúcar, la ralladura de limón y la sal hasta tener una masa líquida. Déjala 20 minutos, hasta que baje la espuma y el horno esté bien caliente.
+    en: Whisk the eggs, milk, flour, sugar, lemon zest and salt to a thin, smooth batter. Rest it for 20 minutes, until the foam settles and the oven is fully hot.
+    fr: Fouettez les œufs, le lait, la farine, le sucre, le zeste de citron et le sel jusqu'à obtenir une pâte lisse et fluide. Laissez-la reposer 20 minutes, le temps que la mousse retombe et que le four soit bien chaud.
+    es: Bate con varillas los huevos, la leche, la harina, el azúcar, la ralladura de limón y la sal hasta tener una masa líquida y sin grumos. Déjala 20 minutos, hasta que baje la espuma y el horno esté bien caliente.
   - uses: [butter]
     en: With oven mitts, take out the skillet and swirl the butter in it until melted and foaming up the sides. Pour the batter into the center all at once.
-    fr: Sortez la poêle avec des maniques et faites-y tourner le beurre jusqu'à ce qu'il mousse sur les parois. Versez toute la pâte au centre, d'un coup.
-    es: Saca la sartén con manoplas y haz girar en ella la mantequilla hasta que espume y cubra las paredes. Vierte toda la masa de golpe en el centro.
-  - timers: [{en: Baking, fr: Cuisson, es: Horno}]
+    fr: Sortez la poêle avec des maniques et faites-y fondre le beurre en l'inclinant, jusqu'à ce qu'il mousse et nappe les parois. Versez toute la pâte au centre, d'un coup.
+    es: Saca la sartén con manoplas y derrite en ella la mantequilla, moviéndola, hasta que espume y cubra las paredes. Vierte toda la masa de golpe en el centro.
+  - timers: [{en: Dutch baby, fr: Crêpe, es: Tortita}]
     en: Bake for 15–18 minutes without opening the door, until the sides have climbed above the rim and are deep brown.
     fr: Enfournez 15 à 18 minutes sans ouvrir la porte, jusqu'à ce que les bords, bien bruns, dépassent de la poêle.
     es: Hornea de 15 a 18 minutos sin abrir la puerta, hasta que los bordes sobresalgan de la sartén y estén bien tostados.

@@ -6,6 +6,7 @@ description:
   es: Las habas calientes del desayuno egipcio, con ajo crudo, comino y guindilla verde.
 cuisine: middle-eastern
 category: pulses
+alsoFor: [lunch, dinner]
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4
@@ -44,5 +45,5 @@ steps:
     es: Extiende en una fuente templada, amontona en el centro los tomates y el perejil, y vierte el aceite de oliva alrededor.
   - uses: [pita]
     en: Warm the pitas in a toaster until they puff, and tear off pieces to scoop up the beans.
-    fr: Faites gonfler les pains pita au grille-pain et servez-vous-en comme d'une cuillère.
+    fr: Faites gonfler les pains pita au grille-pain, puis détachez-en des morceaux pour prendre les fèves.
     es: Calienta los panes de pita en la tostadora hasta que se inflen y úsalos a modo de cuchara.

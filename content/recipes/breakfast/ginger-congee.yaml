@@ -1,16 +1,18 @@
 title: {en: Ginger congee with shiitake, fr: Congee au gingembre et aux shiitakés, es: Congee de jengibre con shiitake}
 short: {en: Ginger congee, fr: Congee au gingembre, es: Congee de jengibre}
 description:
-  en: Rice simmered until silky, with ginger, soy-glazed mushrooms and spring onion.
+  en: Rice simmered until silky, with ginger, soy-glazed mushrooms and scallion.
   fr: Une soupe de riz soyeuse au gingembre, garnie de champignons laqués au soja.
-  es: Arroz cocido hasta quedar sedoso, con jengibre, setas a la soja y cebolleta.
+  es: Arroz cocido hasta quedar sedoso, con jengibre, setas a la soja y cebolleta fina.
 cuisine: chinese
 category: rice
+alsoFor: [lunch]
 vibes: [cozy, light, comforting]
 effort: medium
 servings: 4
 minutes: {active: 20, total: 75}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: jasmine-rice, amount: 140 g, prep: rinsed}
   - {item: ginger, amount: 40 g, prep: in-matchsticks}
@@ -27,19 +29,19 @@ steps:
     fr: Mettez le riz, la plus grande partie du gingembre, l'eau et le sel dans une grande cocotte. Portez à ébullition à feu vif, en remuant pour que rien n'attache.
     es: Pon el arroz, casi todo el jengibre, el agua y la sal en una olla grande de fondo grueso. Lleva a ebullición a fuego fuerte, removiendo para que no se pegue.
   - timers: [{en: Congee, fr: Congee, es: Congee}]
-    en: Set the lid ajar and simmer over low heat for 50–55 minutes, scraping the bottom now and then, until the grains have burst and the liquid is milky.
-    fr: Couvrez à demi et laissez mijoter 50 à 55 minutes à feu doux, en raclant le fond de temps en temps, jusqu'à ce que les grains éclatent et que le bouillon soit laiteux.
-    es: Deja la tapa entreabierta y cuece a fuego bajo de 50 a 55 minutos, rascando el fondo de vez en cuando, hasta que los granos se abran y el caldo quede lechoso.
+    en: Set the lid ajar and simmer over low heat for 50–55 minutes, scraping the bottom now and then, until the grains have burst and the liquid is milky. Add hot water if it gets too thick.
+    fr: Couvrez à demi et laissez mijoter 50 à 55 minutes à feu doux, en raclant le fond de temps en temps, jusqu'à ce que les grains éclatent et que le bouillon soit laiteux. Ajoutez de l'eau chaude s'il épaissit trop.
+    es: Deja la tapa entreabierta y cuece a fuego bajo de 50 a 55 minutos, rascando el fondo de vez en cuando, hasta que los granos se abran y el caldo quede lechoso. Añade agua caliente si espesa demasiado.
   - uses: [vegetable-oil, shiitake, soy-sauce 1/2]
     timers: [{en: Mushrooms, fr: Shiitakés, es: Setas}]
     en: Toward the end, sear the shiitake mushrooms in the vegetable oil over medium-high heat for 6 minutes, until browned. Add half the soy sauce and toss until it is absorbed.
     fr: Vers la fin de la cuisson, faites dorer les shiitakés dans l'huile neutre 6 minutes à feu assez vif. Ajoutez la moitié de la sauce soja et remuez jusqu'à ce qu'elle soit absorbée.
     es: Hacia el final, saltea las setas en el aceite de girasol a fuego medio-alto 6 minutos, hasta que se doren. Añade la mitad de la salsa de soja y remueve hasta que la absorban.
-  - timers: [{en: Whisking, fr: Fouetter, es: Batir}]
+  - timers: [{en: Whisk congee, fr: Congee à fouetter, es: Batir el congee}]
     en: Whisk the congee briskly for 1 minute, until the rice breaks down and it pours like a creamy soup.
     fr: Fouettez vivement le congee 1 minute, jusqu'à ce que le riz se défasse et donne un velouté.
     es: Bate el congee con unas varillas 1 minuto, hasta que el arroz se deshaga y quede como una crema.
   - uses: [spring-onion, ginger 1/4, soy-sauce 1/2, sesame-oil]
-    en: Ladle into bowls. Top with the mushrooms, spring onions and remaining ginger, then trickle over the rest of the soy sauce and the sesame oil.
+    en: Ladle into bowls. Top with the mushrooms, scallions and remaining ginger, then trickle over the rest of the soy sauce and the sesame oil.
     fr: Servez dans des bols. Garnissez de champignons, d'oignons nouveaux et du reste de gingembre, puis arrosez du reste de sauce soja et d'huile de sésame.
-    es: Sirve en cuencos con las setas, las cebolletas y el jengibre restante, y riega con el resto de la salsa de soja y el aceite de sésamo.
+    es: Sirve en cuencos con las setas, las cebolletas finas y el jengibre restante, y riega con el resto de la salsa de soja y el aceite de sésamo.

@@ -6,11 +6,12 @@ description:
   es: Huevos fritos sobre tortillas de maíz, bañados en salsa picante de tomate tatemado.
 cuisine: mexican
 category: eggs
+alsoFor: [lunch, dinner]
 vibes: [cozy, adventurous]
 effort: easy
 servings: 2
-minutes: {active: 28, total: 30}
-needs: []
+minutes: {active: 32, total: 35}
+needs: [blender]
 ingredients:
   - {item: tomato, amount: 3, prep: halved}
   - {item: onion, amount: 1/2, prep: in-wedges}
@@ -19,29 +20,28 @@ ingredients:
   - {item: salt, amount: 1/2 tsp}
   - {item: vegetable-oil, amount: 3 tbsp}
   - {item: corn-tortilla, amount: 4}
-  - {item: egg, amount: 4}
+  - {item: egg, amount: 4, whole: true}
   - {item: avocado, amount: 1/2, prep: sliced}
   - {item: cilantro, amount: 2 tbsp, prep: chopped}
 steps:
   - uses: [tomato, onion, jalapeno, garlic-clove]
-    timers: [{en: Charring, fr: Légumes, es: Tatemar}]
+    timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Char the tomatoes, skin down, with the onion, jalapeños and garlic in a dry heavy pan over high heat for 8 minutes, until blackened in patches. Turn the smaller pieces often and lift out the garlic once spotted.
-    fr: Dans une poêle épaisse à feu vif, faites griller à sec les tomates côté peau, l'oignon, les jalapeños et l'ail 8 minutes, jusqu'à ce qu'ils noircissent par endroits. Retournez souvent les petits morceaux et retirez l'ail dès qu'il se tache.
+    fr: Dans une poêle épaisse à feu vif, faites griller à sec les tomates côté peau, l'oignon, les jalapeños et l'ail 8 minutes, jusqu'à ce qu'ils noircissent par endroits. Retournez souvent les petits morceaux et retirez l'ail dès qu'il colore.
     es: Asa los tomates con la piel hacia abajo, la cebolla, los jalapeños y el ajo en una sartén gruesa sin aceite, 8 minutos a fuego fuerte, hasta que tengan manchas negras. Gira a menudo los trozos pequeños y saca el ajo en cuanto se tueste.
   - uses: [salt]
     en: Pull the stems off the chilies, and remove the seeds for less heat. Pulse all the vegetables with the salt in a blender, lid vented, to a chunky salsa.
     fr: Équeutez les piments, et épépinez-les pour une sauce plus douce. Mixez grossièrement tous les légumes avec le sel, en laissant la vapeur s'échapper du couvercle.
-    es: Quita el rabo a los chiles, y las semillas si quieres menos picante. Tritura todo a golpes con la sal, dejando salir el vapor por la tapa, hasta tener una salsa con tropezones.
+    es: Quita el rabo a los chiles, y las semillas si quieres menos picante. Tritura todo con toques cortos con la sal, dejando salir el vapor por la tapa, hasta tener una salsa con tropezones.
   - uses: [vegetable-oil 1/3]
     timers: [{en: Salsa, fr: Sauce, es: Salsa}]
     en: Heat a third of the oil in a saucepan over medium heat. Add the salsa, which will spit, and simmer for 6 minutes, until darker and thick enough to coat a spoon.
-    fr: Chauffez un tiers de l'huile dans une casserole à feu moyen. Versez la sauce, gare aux projections, et laissez mijoter 6 minutes, jusqu'à ce qu'elle fonce et nappe la cuillère.
+    fr: Chauffez un tiers de l'huile dans une casserole à feu moyen. Versez la sauce, en prenant garde aux projections, et laissez mijoter 6 minutes, jusqu'à ce qu'elle fonce et nappe la cuillère.
     es: Calienta un tercio del aceite en un cazo a fuego medio. Vierte la salsa, con cuidado porque salpica, y cuécela 6 minutos, hasta que se oscurezca y cubra la cuchara.
   - uses: [vegetable-oil 2/3, corn-tortilla]
-    timers: [{en: Tortillas, fr: Tortillas, es: Tortillas}]
-    en: Heat the remaining oil in a 28 cm (11-inch) nonstick pan over medium heat. Fry each tortilla for 30 seconds, turning once, until blistered but still supple. Drain and lay on plates.
-    fr: Chauffez le reste de l'huile à feu moyen dans une poêle antiadhésive de 28 cm (11 po). Passez-y chaque tortilla 30 secondes en la retournant, pour qu'elle cloque tout en restant souple. Égouttez et posez sur les assiettes.
-    es: Calienta el resto del aceite a fuego medio en una sartén antiadherente de 28 cm (11 pulgadas). Pasa cada tortilla 30 segundos, dándole la vuelta, hasta que se ampolle sin endurecerse. Escúrrelas y ponlas en los platos.
+    en: Heat the remaining oil in a 28 cm (11-inch) nonstick pan over medium heat. Fry each tortilla briefly, turning once, until blistered but still supple. Drain and lay on plates.
+    fr: Chauffez le reste de l'huile à feu moyen dans une poêle antiadhésive de 28 cm (11 po). Passez-y chaque tortilla quelques instants en la retournant, pour qu'elle cloque tout en restant souple. Égouttez et posez sur les assiettes.
+    es: Calienta el resto del aceite a fuego medio en una sartén antiadherente de 28 cm (11 pulgadas). Fríe cada tortilla un momento, dándole la vuelta, hasta que haga burbujas sin endurecerse. Escúrrelas y ponlas en los platos.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Fry the eggs in the same pan for 3 minutes, until the whites are set and the yolks still runny. Use pasteurized eggs for anyone vulnerable.

@@ -6,11 +6,12 @@ description:
   es: Mango congelado batido tan espeso que se come con cuchara, con fruta y semillas.
 cuisine: international
 category: smoothie
+alsoFor: [snack]
 vibes: [fresh, light]
 effort: easy
 servings: 2
 minutes: {active: 10, total: 12}
-needs: []
+needs: [blender]
 ingredients:
   - {item: frozen-mango, amount: 350 g}
   - {item: orange-juice, amount: 120 ml}
@@ -22,15 +23,15 @@ ingredients:
   - {item: shredded-coconut, amount: 1 tbsp}
 steps:
   - uses: [frozen-mango]
-    timers: [{en: Softening, fr: Attente, es: Atemperar}]
+    timers: [{en: Mango, fr: Mangue, es: Mango}]
     en: Leave the mango out for 5 minutes, until the frost on it melts, and put the bowls in the freezer meanwhile.
     fr: Sortez la mangue 5 minutes à l'avance, le temps que le givre fonde, et placez les bols au congélateur.
     es: Saca el mango del congelador y espera 5 minutos, hasta que pierda la escarcha. Mientras, mete los cuencos a enfriar.
   - uses: [orange-juice, banana, ginger]
     en: Put the orange juice, peeled banana and ginger in a blender, with the mango on top. Pulse to break up the pieces.
     fr: Mettez dans un blender le jus d'orange, la banane pelée et le gingembre, puis la mangue. Mixez par à-coups pour casser les morceaux.
-    es: Pon en la batidora de vaso el zumo de naranja, el plátano pelado y el jengibre, y encima el mango. Tritura a golpes para romper los trozos.
-  - timers: [{en: Blending, fr: Mixage, es: Triturar}]
+    es: Pon en la batidora de vaso el zumo de naranja, el plátano pelado y el jengibre, y encima el mango. Tritura con toques cortos para romper los trozos.
+  - timers: [{en: Smoothie, fr: Smoothie, es: Batido}]
     en: Blend for 1–2 minutes, switching off to scrape the sides as needed, until as smooth and thick as soft sorbet.
     fr: Mixez 1 à 2 minutes, en arrêtant l'appareil pour racler les parois, jusqu'à obtenir la texture d'un sorbet souple.
     es: Tritura de 1 a 2 minutos, apagando la máquina para rebañar las paredes, hasta lograr la textura de un sorbete blando.

@@ -6,11 +6,13 @@ description:
   es: Trozos crujientes de avena y frutos secos, un tarro para toda la semana.
 cuisine: american
 category: grains
+alsoFor: [snack]
 vibes: [comforting]
-effort: medium
+effort: project
 servings: 10
-minutes: {active: 10, total: 75}
-needs: []
+minutes: {active: 10, total: 85}
+needs: [oven]
+smallest: {servings: 4, because: tin}
 ingredients:
   - {item: maple-syrup, amount: 120 ml}
   - {item: coconut-oil, amount: 70 g, prep: melted}
@@ -32,16 +34,16 @@ steps:
     en: Stir in the oats, pecans, pumpkin seeds and ground almonds until everything is damp. Spread evenly on the sheet.
     fr: Ajoutez les flocons d'avoine, les noix de pécan, les graines de courge et la poudre d'amandes, et enrobez bien le tout. Étalez sur la plaque.
     es: Añade los copos de avena, las pecanas, las pipas de calabaza y la almendra molida, y remueve hasta que todo se humedezca. Extiende en la bandeja.
-  - timers: [{en: First bake, fr: Première cuisson, es: Primer horneado}]
+  - timers: [{en: "Granola, stir", fr: Granola à remuer, es: Remover la granola}]
     en: Bake for 15 minutes, until the edges begin to color. Stir the edges into the middle, then press the granola flat with a spatula so that it forms clusters.
     fr: Enfournez 15 minutes, jusqu'à ce que les bords blondissent. Ramenez-les au centre, puis tassez bien à la spatule pour former des pépites.
     es: Hornea 15 minutos, hasta que los bordes tomen color. Llévalos hacia el centro y aplasta bien con una espátula para que se formen trozos grandes.
-  - timers: [{en: Second bake, fr: Fin de cuisson, es: Último horneado}]
+  - timers: [{en: Granola, fr: Granola, es: Granola}]
     en: Bake for 15–18 minutes more without stirring, until evenly golden. It will still feel soft.
     fr: Poursuivez la cuisson 15 à 18 minutes sans remuer, jusqu'à ce que tout soit doré. Le granola est encore mou à ce stade.
     es: Hornea de 15 a 18 minutos más sin remover, hasta que esté dorada por igual. Aún se notará blanda.
   - uses: [raisins, oat-milk]
-    timers: [{en: Cooling, fr: Refroidir, es: Enfriar}]
+    timers: [{en: "Granola, cooling", fr: Refroidissement, es: Enfriar la granola}]
     en: Cool on the sheet for 30 minutes, until crisp. Break it up, mix in the raisins and serve with oat milk. Keep the rest in an airtight jar.
     fr: Laissez refroidir 30 minutes sur la plaque, jusqu'à ce qu'il croustille. Cassez-le, ajoutez les raisins secs et servez avec de la boisson à l'avoine. Gardez le reste en bocal hermétique.
     es: Deja enfriar en la bandeja 30 minutos, hasta que cruja. Trocéala, añade las pasas y sirve con bebida de avena. Guarda el resto en un tarro hermético.

@@ -6,11 +6,12 @@ description:
   es: Pan tostado con frijoles refritos y una buena capa de queso gratinado.
 cuisine: mexican
 category: sandwich
+alsoFor: [lunch, dinner]
 vibes: [comforting, indulgent]
 effort: easy
 servings: 4
 minutes: {active: 27, total: 30}
-needs: []
+needs: [oven]
 ingredients:
   - {item: tomato, amount: 2, prep: finely-diced}
   - {item: onion, amount: 1, prep: finely-chopped}
@@ -27,10 +28,10 @@ steps:
   - uses: [tomato, onion 1/2, jalapeno, cilantro, lime-juice, salt 1/2]
     en: Heat the broiler. For the pico de gallo, mix the tomatoes, half the onion, the jalapeño, cilantro, lime juice and half the salt.
     fr: Allumez le gril du four. Pour le pico de gallo, mélangez les tomates, la moitié de l'oignon, le jalapeño, la coriandre, le jus de citron vert et la moitié du sel.
-    es: Enciende el gratinador. Para el pico de gallo, mezcla los tomates, la mitad de la cebolla, el jalapeño, el cilantro, el zumo de lima y la mitad de la sal.
+    es: Enciende el grill. Para el pico de gallo, mezcla los tomates, la mitad de la cebolla, el jalapeño, el cilantro, el zumo de lima y la mitad de la sal.
   - uses: [butter 1/2, onion 1/2]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Melt half the butter in a frying pan over medium heat and cook the rest of the onion for 4 minutes, until golden at the edges.
+    en: Melt half the butter in a skillet over medium heat and cook the rest of the onion for 4 minutes, until golden at the edges.
     fr: Faites fondre la moitié du beurre dans une poêle à feu moyen et faites-y blondir le reste de l'oignon 4 minutes.
     es: Derrite la mitad de la mantequilla en una sartén a fuego medio y sofríe el resto de la cebolla 4 minutos, hasta que empiece a dorarse.
   - uses: [black-beans, water, salt 1/2]
@@ -44,7 +45,7 @@ steps:
     fr: Coupez la baguette en tronçons, ouvrez-les et retirez un peu de mie. Tartinez du reste de beurre et passez 1 à 2 minutes sous le gril, sur une plaque, pour les dorer.
     es: Corta la barra de pan en trozos, ábrelos y quita un poco de miga. Úntalos con la mantequilla restante y tuéstalos en una bandeja de 1 a 2 minutos, hasta que se doren.
   - uses: [mozzarella]
-    timers: [{en: Cheese, fr: Gratiner, es: Gratinar}]
-    en: Spread thickly with the beans, cover with the mozzarella and broil for 3 minutes, until bubbling and spotted brown. Spoon on the pico de gallo at the table.
-    fr: Garnissez généreusement de haricots, couvrez de mozzarella et faites gratiner 3 minutes, jusqu'à ce que le fromage bouillonne et dore. Ajoutez le pico de gallo à table.
-    es: Unta una capa gruesa de frijoles, cubre con la mozzarella y gratina 3 minutos, hasta que burbujee y se dore. Añade el pico de gallo en la mesa.
+    timers: [{en: Cheese, fr: Fromage, es: Queso}]
+    en: Spread thickly with the beans, cover with the mozzarella, which stands in for Oaxaca cheese, and broil for 3 minutes, until bubbling and spotted brown. Spoon on the pico de gallo at the table.
+    fr: Garnissez généreusement de haricots, couvrez de mozzarella, qui remplace le fromage Oaxaca, et faites gratiner 3 minutes, jusqu'à ce que le fromage bouillonne et dore. Ajoutez le pico de gallo à table.
+    es: Unta una capa gruesa de frijoles, cubre con la mozzarella, que sustituye al queso Oaxaca, y gratina 3 minutos, hasta que burbujee y se dore. Añade el pico de gallo en la mesa.

@@ -2,15 +2,17 @@ title: {en: Msemen with honey, fr: Msemen au miel, es: Msemen con miel}
 short: {en: Msemen, fr: Msemen, es: Msemen}
 description:
   en: Moroccan square flatbreads, stretched paper-thin and folded into buttery layers.
-  fr: Les crêpes feuilletées marocaines, étirées très fin et pliées en carré.
+  fr: Les crêpes feuilletées marocaines, étirées finement et pliées en carré.
   es: Los panes cuadrados de Marruecos, estirados finísimos y plegados en capas.
 cuisine: moroccan
 category: pancakes
+alsoFor: [snack]
 vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 4
 minutes: {active: 80, total: 120}
 needs: []
+smallest: {servings: 2, because: dough}
 ingredients:
   - {item: flour, amount: 250 g}
   - {item: semolina, amount: 120 g}
@@ -23,15 +25,15 @@ ingredients:
   - {item: honey, amount: 4 tbsp}
 steps:
   - uses: [flour, semolina 3/4, sugar, salt, yeast, water]
-    timers: [{en: Kneading, fr: Pétrissage, es: Amasado}]
-    en: Mix the flour, most of the semolina, the sugar, salt and yeast with the water. Knead for 12 minutes, until very smooth, soft and elastic.
-    fr: Mélangez la farine, la plus grande partie de la semoule, le sucre, le sel et la levure avec l'eau. Pétrissez 12 minutes, jusqu'à ce que la pâte soit très lisse, souple et élastique.
-    es: Mezcla la harina, la mayor parte de la sémola, el azúcar, la sal y la levadura con el agua. Amasa 12 minutos, hasta que esté muy lisa, blanda y elástica.
+    timers: [{en: Knead dough, fr: Pétrissage, es: Amasado}]
+    en: Mix the flour, most of the semolina (use a fine one), the sugar, salt and yeast with the water. Knead for 12 minutes, until very smooth, soft and elastic.
+    fr: Mélangez la farine, la plus grande partie de la semoule, fine de préférence, le sucre, le sel et la levure avec l'eau. Pétrissez 12 minutes, jusqu'à ce que la pâte soit très lisse, souple et élastique.
+    es: Mezcla la harina, la mayor parte de la sémola, mejor fina, el azúcar, la sal y la levadura con el agua. Amasa 12 minutos, hasta que la masa esté muy lisa, blanda y elástica.
   - uses: [vegetable-oil 1/4]
-    timers: [{en: Resting, fr: Repos, es: Reposo}]
+    timers: [{en: Dough balls, fr: Pâtons, es: Bolas de masa}]
     en: Pinch off egg-sized balls and coat them in a little of the oil. Cover and rest for 25 minutes, until they stretch without pulling back.
-    fr: Détachez des boules de la taille d'un œuf et enduisez-les d'un peu de l'huile. Couvrez et laissez reposer 25 minutes, jusqu'à ce qu'elles s'étirent sans se rétracter.
-    es: Separa bolas del tamaño de un huevo y úntalas con un poco del aceite. Tapa y deja reposar 25 minutos, hasta que se estiren sin encogerse.
+    fr: Détachez des boules de la taille d'un œuf et enduisez-les d'un peu d'huile. Couvrez et laissez reposer 25 minutes, jusqu'à ce qu'elles s'étirent sans se rétracter.
+    es: Separa bolas del tamaño de un huevo y úntalas con un poco de aceite. Tapa y deja reposar 25 minutos, hasta que se estiren sin encogerse.
   - uses: [vegetable-oil 3/4]
     en: Use the remaining oil to keep your hands and the counter slick. Press a ball outward with your fingers until it is about 30 cm (12 inches) across and see-through. Small holes do no harm.
     fr: Avec le reste de l'huile, graissez bien vos mains et le plan de travail. Étalez une boule du bout des doigts sur environ 30 cm (12 po), jusqu'à voir au travers. Les petits trous sont sans importance.
@@ -39,9 +41,9 @@ steps:
   - uses: [butter 3/4, semolina 1/4]
     timers: [{en: Squares, fr: Carrés, es: Cuadrados}]
     en: Dab with butter and sprinkle with semolina. Fold like a letter, then fold the strip the same way into a square. Shape the others, saving a little butter, and rest for 15 minutes, until slack.
-    fr: Badigeonnez de beurre et saupoudrez de semoule. Pliez comme une lettre, puis repliez la bande de même pour former un carré. Façonnez les autres, en gardant un peu de beurre, et laissez-les se détendre 15 minutes.
-    es: Unta con mantequilla y espolvorea con sémola. Dobla como una carta y pliega igual la tira para formar un cuadrado. Haz los demás, guardando algo de mantequilla, y déjalos 15 minutos, hasta que se relajen.
-  - timers: [{en: Each msemen, fr: Par msemen, es: Cada msemen}]
+    fr: Badigeonnez de beurre et saupoudrez de semoule. Pliez en trois, puis repliez la bande de même pour former un carré. Façonnez les autres, en gardant un peu de beurre, et laissez-les se détendre 15 minutes.
+    es: Unta con mantequilla y espolvorea con sémola. Pliega en tríptico y pliega igual la tira para formar un cuadrado. Haz los demás, guardando algo de mantequilla, y déjalos reposar 15 minutos, hasta que se estiren con facilidad.
+  - timers: [{en: Msemen, fr: Msemen, es: Msemen}]
     en: Starting with the first you folded, pat each square to twice its width. Cook in a heavy pan over medium heat for 4–5 minutes, turning several times, until puffed and blotched with gold.
     fr: En commençant par le premier plié, aplatissez chaque carré pour doubler sa largeur. Cuisez-le 4 à 5 minutes à feu moyen dans une poêle épaisse, en le retournant plusieurs fois, jusqu'à ce qu'il gonfle et dore.
     es: Empezando por el primero que doblaste, aplana cada cuadrado hasta el doble de ancho. Cocínalo en una sartén gruesa a fuego medio de 4 a 5 minutos, girándolo varias veces, hasta que se hinche y se dore.

@@ -6,17 +6,18 @@ description:
   es: Cazuelitas de huevo, nata y gruyer, con tiras de pan tostado para mojar.
 cuisine: french
 category: eggs
+alsoFor: [lunch]
 vibes: [cozy, indulgent]
 effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
-needs: []
+needs: [oven]
 ingredients:
   - {item: butter, amount: 20 g}
   - {item: mushroom, amount: 200 g, prep: finely-diced}
   - {item: shallot, amount: 1, prep: finely-chopped}
   - {item: salt, amount: 1/4 tsp}
-  - {item: egg, amount: 4}
+  - {item: egg, amount: 4, whole: true}
   - {item: heavy-cream, amount: 120 ml}
   - {item: gruyere, amount: 40 g, prep: grated}
   - {item: black-pepper, amount: to taste}
@@ -24,8 +25,8 @@ ingredients:
 steps:
   - uses: [butter 1/4]
     en: Heat the oven to 180 °C (350 °F) and put some water on to boil. Use a little of the butter to grease one ramekin per person, and stand them in a baking dish.
-    fr: Préchauffez le four à 180 °C (350 °F) et mettez une bouilloire à chauffer. Graissez un ramequin par personne avec un peu du beurre et rangez-les dans un plat à four.
-    es: Precalienta el horno a 180 °C (350 °F) y pon agua a hervir. Engrasa una cazuelita por persona con un poco de la mantequilla y colócalas en una fuente de horno.
+    fr: Préchauffez le four à 180 °C (350 °F) et mettez une bouilloire à chauffer. Graissez un ramequin par personne avec un peu de beurre et rangez-les dans un plat à four.
+    es: Precalienta el horno a 180 °C (350 °F) y pon agua a hervir. Engrasa una cazuelita por persona con un poco de mantequilla y colócalas en una fuente de horno.
   - uses: [butter 3/4, mushroom, shallot, salt]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
     en: Fry the mushrooms and shallot with the salt in the remaining butter over medium-high heat for 6 minutes, until dry and browned. Divide among the ramekins.

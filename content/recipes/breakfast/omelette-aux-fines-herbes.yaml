@@ -6,10 +6,11 @@ description:
   es: Enrollada, pálida y jugosa, con mucho perejil, cebollino y estragón.
 cuisine: french
 category: eggs
+alsoFor: [lunch, dinner]
 vibes: [fresh, comforting]
 effort: easy
 servings: 2
-minutes: {active: 12, total: 12}
+minutes: {active: 15, total: 15}
 needs: []
 ingredients:
   - {item: egg, amount: 6}
@@ -29,14 +30,12 @@ steps:
     en: Make one omelet per person. For each, heat its share of the butter in a 20 cm (8-inch) nonstick pan over medium heat until it foams without browning.
     fr: Faites une omelette par personne. Pour chacune, chauffez sa part de beurre à feu moyen dans une poêle antiadhésive de 20 cm (8 po), jusqu'à ce qu'il mousse sans colorer.
     es: Haz una tortilla por persona. Para cada una, calienta su parte de mantequilla a fuego medio en una sartén antiadherente de 20 cm (8 pulgadas), hasta que espume sin dorarse.
-  - timers: [{en: Stirring, fr: Brouiller, es: Remover}]
-    en: Pour in one portion of egg. Stir briskly with a spatula for 45 seconds, shaking the pan, until it looks like very loose scrambled egg.
-    fr: Versez une portion d'œufs. Remuez vivement à la spatule 45 secondes en secouant la poêle, jusqu'à obtenir une brouillade très coulante.
-    es: Vierte una ración de huevo. Remueve deprisa con una espátula 45 segundos, agitando la sartén, hasta que parezca un revuelto muy suelto.
-  - timers: [{en: Setting, fr: Prise, es: Cuajar}]
-    en: Spread it into an even layer and leave for 20 seconds, until the underside holds together and the top is still moist.
-    fr: Étalez en couche régulière et laissez prendre 20 secondes, le temps que le dessous se tienne et que le dessus reste humide.
-    es: Extiéndelo en una capa uniforme y déjalo 20 segundos, hasta que la base cuaje y la superficie siga húmeda.
+  - en: Pour in one portion of egg. Stir briskly with a spatula, shaking the pan, until it looks like very loose scrambled egg.
+    fr: Versez une portion d'œufs. Remuez vivement à la spatule en secouant la poêle, jusqu'à obtenir une brouillade très coulante.
+    es: Vierte una ración de huevo. Remueve deprisa con una espátula, agitando la sartén, hasta que parezca un revuelto muy suelto.
+  - en: Spread it into an even layer and leave it for a moment, until the underside holds together and the top is still moist.
+    fr: Étalez en couche régulière et laissez prendre un instant, le temps que le dessous se tienne et que le dessus reste humide.
+    es: Extiéndelo en una capa uniforme y déjalo un momento, hasta que la base cuaje y la superficie siga húmeda.
   - uses: [salad-leaves]
     en: Tilt the pan, roll the omelet away from the handle and tip it onto a plate, seam down. Serve at once with salad leaves and make the next.
     fr: Inclinez la poêle, roulez l'omelette en partant du manche et renversez-la sur l'assiette, soudure dessous. Servez aussitôt avec du mesclun et passez à la suivante.

@@ -6,6 +6,7 @@ description:
   es: Pan de ayer empapado en leche con vainilla y caramelizado en mantequilla.
 cuisine: french
 category: bread
+alsoFor: [dessert, snack]
 vibes: [indulgent, comforting, cozy]
 effort: easy
 servings: 4
@@ -26,17 +27,17 @@ steps:
     fr: Dans un grand plat creux, fouettez les œufs, le lait, la moitié du sucre, la vanille et le sel.
     es: Bate en una fuente honda los huevos, la leche, la mitad del azúcar, la vainilla y la sal.
   - uses: [bread-slice]
-    timers: [{en: Soaking, fr: Trempage, es: Remojo}]
+    timers: [{en: Soak bread, fr: Trempage du pain, es: Remojo del pan}]
     en: Soak the bread, a panful at a time, for 2 minutes, turning it halfway, until heavy but not falling apart. Thick slices work best.
-    fr: Faites tremper les tranches de pain 2 minutes, une poêlée à la fois, en les retournant, jusqu'à ce qu'elles soient gorgées sans se défaire. Choisissez-les épaisses.
+    fr: Faites tremper les tranches de pain en plusieurs fois, 2 minutes en les retournant une fois, jusqu'à ce qu'elles soient bien imbibées sans se défaire. Choisissez-les épaisses.
     es: Remoja las rebanadas de pan por tandas 2 minutos, dándoles la vuelta, hasta que se empapen sin llegar a romperse. Mejor si son gruesas.
   - uses: [butter]
-    timers: [{en: First side, fr: Première face, es: Primera cara}]
-    en: Melt some of the butter in a 28 cm (11-inch) frying pan over medium heat. Let the slices drip, lay them in and cook for 3 minutes, until golden underneath.
+    timers: [{en: "Toast, flip", fr: Pain à retourner, es: Girar las tostadas}]
+    en: Melt some of the butter in a 28 cm (11-inch) skillet over medium heat. Let the slices drip, lay them in and cook for 3 minutes, until golden underneath.
     fr: Faites fondre une partie du beurre à feu moyen dans une poêle de 28 cm (11 po). Égouttez les tranches et faites-les cuire 3 minutes, jusqu'à ce que le dessous soit doré.
     es: Derrite parte de la mantequilla a fuego medio en una sartén de 28 cm (11 pulgadas). Escurre las rebanadas y cocínalas 3 minutos, hasta que se doren por debajo.
   - uses: [sugar 1/2]
-    timers: [{en: Caramelizing, fr: Caramélisation, es: Caramelizar}]
+    timers: [{en: Sugared side, fr: Côté sucre, es: Lado del azúcar}]
     en: Sprinkle the tops with some of the remaining sugar, flip and cook for 2–3 minutes, until caramelized and set in the middle. Wipe the pan and repeat with the other slices.
     fr: Saupoudrez d'un peu du sucre restant, retournez et laissez caraméliser 2 à 3 minutes, jusqu'à ce que le cœur soit pris. Essuyez la poêle et recommencez avec les autres tranches.
     es: Espolvorea con parte del azúcar restante, dales la vuelta y deja que se caramelicen de 2 a 3 minutos, hasta que cuaje el centro. Limpia la sartén y repite con las demás.

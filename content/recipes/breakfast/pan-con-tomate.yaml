@@ -6,16 +6,17 @@ description:
   es: Pan crujiente, un toque de ajo y los tomates más maduros que encuentres.
 cuisine: spanish
 category: bread
+alsoFor: [snack]
 vibes: [fresh, light]
 effort: easy
 servings: 2
-minutes: {active: 10, total: 10}
+minutes: {active: 12, total: 12}
 needs: []
 ingredients:
   - {item: tomato, amount: 3, prep: ripe}
   - {item: salt, amount: 1/4 tsp}
   - {item: country-bread, amount: 140 g}
-  - {item: garlic-clove, amount: 1, prep: halved}
+  - {item: garlic-clove, amount: 1, prep: halved, whole: true}
   - {item: olive-oil, amount: 4 tsp}
 steps:
   - uses: [tomato]

@@ -6,6 +6,7 @@ description:
   es: Copos de arroz esponjosos con semillas de mostaza, hojas de curry y lima.
 cuisine: indian
 category: rice
+alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: easy
 servings: 2
@@ -28,26 +29,25 @@ ingredients:
   - {item: lime, amount: 1/2, prep: juiced}
 steps:
   - uses: [flattened-rice, salt, sugar]
-    timers: [{en: Draining, fr: Égouttage, es: Escurrir}]
+    timers: [{en: Flattened rice, fr: Flocons de riz, es: Copos de arroz}]
     en: Rinse the flattened rice briefly in a sieve, without soaking it. Sprinkle with the salt and sugar and drain for 5 minutes, until a flake crushes easily between your fingers.
     fr: Rincez rapidement les flocons de riz dans une passoire, sans les faire tremper. Saupoudrez de sel et de sucre et laissez égoutter 5 minutes, jusqu'à ce qu'ils s'écrasent entre les doigts.
     es: Enjuaga un momento los copos de arroz en un colador, sin remojarlos. Espolvorea la sal y el azúcar y deja escurrir 5 minutos, hasta que se aplasten fácilmente entre los dedos.
   - uses: [vegetable-oil, mustard-seeds, curry-leaf]
-    timers: [{en: Seeds, fr: Graines, es: Semillas}]
-    en: Heat the oil in a wide pan over medium heat. Fry the mustard seeds for 30 seconds, until they pop, then drop in the curry leaves and stand back as they splutter.
-    fr: Chauffez l'huile à feu moyen dans une sauteuse. Faites-y frire les graines de moutarde 30 secondes, jusqu'à ce qu'elles éclatent, puis jetez-y les feuilles de curry en vous écartant.
-    es: Calienta el aceite a fuego medio en una sartén amplia. Fríe las semillas de mostaza 30 segundos, hasta que salten, y echa las hojas de curry con cuidado, porque salpican.
+    en: Heat the oil in a wide pan over medium heat. Fry the mustard seeds until they pop, then drop in the curry leaves and stand back as they splutter.
+    fr: Chauffez l'huile à feu moyen dans une sauteuse. Faites-y frire les graines de moutarde jusqu'à ce qu'elles éclatent, puis ajoutez les feuilles de curry en prenant garde aux projections.
+    es: Calienta el aceite a fuego medio en una sartén amplia. Fríe las semillas de mostaza hasta que salten, y echa las hojas de curry con cuidado, porque salpican.
   - uses: [onion, green-chili, peas]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Add the onion, chili and peas and cook for 5 minutes, until the onion is translucent but not browned.
     fr: Ajoutez l'oignon, le piment et les petits pois et faites revenir 5 minutes, jusqu'à ce que l'oignon soit translucide, sans colorer.
     es: Añade la cebolla, la guindilla y los guisantes, y rehoga 5 minutos, hasta que la cebolla esté transparente sin dorarse.
   - uses: [turmeric, water]
-    timers: [{en: Steaming, fr: Vapeur, es: Vapor}]
+    timers: [{en: Poha, fr: Poha, es: Poha}]
     en: Stir in the turmeric, then gently fold in the rice. Sprinkle with the water, cover and steam over low heat for 3 minutes, until hot and fluffy.
-    fr: Ajoutez le curcuma, puis incorporez délicatement le riz. Aspergez avec l'eau, couvrez et laissez 3 minutes à feu doux, jusqu'à ce qu'il soit chaud et gonflé.
+    fr: Ajoutez le curcuma, puis incorporez délicatement le riz. Arrosez avec l'eau, couvrez et laissez 3 minutes à feu doux, jusqu'à ce qu'il soit chaud et gonflé.
     es: Agrega la cúrcuma e incorpora el arroz con suavidad. Rocía con el agua, tapa y deja 3 minutos a fuego bajo, hasta que esté caliente y esponjoso.
   - uses: [peanuts, cilantro, lime]
     en: Fork through the peanuts, cilantro and lime juice and serve at once.
     fr: Mêlez-y à la fourchette les cacahuètes, la coriandre et le jus de citron vert, et servez aussitôt.
-    es: Mezcla con un tenedor los cacahuetes, el cilantro y el zumo de lima, y sirve enseguida.
+    es: Incorpora con un tenedor los cacahuetes, el cilantro y el zumo de lima, y sirve enseguida.

@@ -6,11 +6,13 @@ description:
   es: Huevos cuajados en un sofrito lento de pimiento y tomate con harissa.
 cuisine: tunisian
 category: eggs
+alsoFor: [lunch, dinner]
 vibes: [cozy, comforting]
 effort: medium
 servings: 4
 minutes: {active: 25, total: 50}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: onion, amount: 1, prep: thin-half-moons}
@@ -21,15 +23,15 @@ ingredients:
   - {item: ground-cumin, amount: 1 tsp}
   - {item: paprika, amount: 2 tsp}
   - {item: canned-tomatoes, amount: 800 g}
-  - {item: egg, amount: 8}
+  - {item: egg, amount: 8, whole: true}
   - {item: parsley, amount: 2 tbsp, prep: chopped}
   - {item: country-bread, amount: to serve}
 steps:
   - uses: [olive-oil, onion, red-bell-pepper, salt]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
-    en: Warm the oil in a 30 cm (12-inch) sauté pan over medium heat. Cook the onion and peppers with the salt for 12–15 minutes, until slumped and starting to brown.
-    fr: Chauffez l'huile à feu moyen dans une sauteuse de 30 cm (12 po). Faites-y fondre l'oignon et les poivrons avec le sel 12 à 15 minutes, jusqu'à ce qu'ils commencent à dorer.
-    es: Calienta el aceite a fuego medio en una sartén honda de 30 cm (12 pulgadas). Pocha la cebolla y los pimientos con la sal de 12 a 15 minutos, hasta que empiecen a dorarse.
+    en: Warm the oil in a {pan} sauté pan over medium heat. Cook the onion and peppers with the salt for 12–15 minutes, until slumped and starting to brown.
+    fr: Chauffez l'huile à feu moyen dans une sauteuse de {pan}. Faites-y fondre l'oignon et les poivrons avec le sel 12 à 15 minutes, jusqu'à ce qu'ils commencent à dorer.
+    es: Calienta el aceite a fuego medio en una sartén honda de {pan}. Pocha la cebolla y los pimientos con la sal de 12 a 15 minutos, hasta que empiecen a dorarse.
   - uses: [garlic-clove, harissa, ground-cumin, paprika]
     timers: [{en: Spices, fr: Épices, es: Especias}]
     en: Stir in the garlic, harissa, cumin and paprika and fry for 1 minute, until the oil turns red.

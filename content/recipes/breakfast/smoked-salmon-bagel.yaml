@@ -6,6 +6,7 @@ description:
   es: Queso crema al eneldo, salmón sedoso, pepino y cebolla morada al limón.
 cuisine: american
 category: sandwich
+alsoFor: [lunch]
 vibes: [indulgent, fresh]
 effort: easy
 servings: 2
@@ -27,7 +28,7 @@ steps:
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Scrunch the onion with the lemon juice and leave for 10 minutes, until bright pink and mellow.
     fr: Malaxez l'oignon avec le jus de citron et laissez-le mariner 10 minutes, jusqu'à ce qu'il soit rose vif et adouci.
-    es: Estruja la cebolla con el zumo de limón y déjala 10 minutos, hasta que se ponga rosa y pierda fuerza.
+    es: Masajea la cebolla con el zumo de limón y déjala 10 minutos, hasta que se ponga rosa y pierda fuerza.
   - uses: [cream-cheese, dill, lemon-zest, black-pepper]
     en: Beat the cream cheese with the dill, lemon zest and plenty of pepper. It needs no salt, as the salmon and capers bring enough.
     fr: Travaillez le fromage frais avec l'aneth, le zeste de citron et une bonne dose de poivre. Inutile de saler, le saumon et les câpres s'en chargent.
@@ -38,5 +39,5 @@ steps:
     es: Abre los bagels y tuéstalos hasta que la miga se dore. Deja que se templen y unta el queso en las bases y las tapas.
   - uses: [cucumber, smoked-salmon, capers]
     en: Layer the bottoms with the cucumber, loose folds of salmon, the drained onion and the capers. Close and cut with a bread knife.
-    fr: Disposez sur les bases le concombre, le saumon en plis souples, l'oignon égoutté et les câpres. Refermez et coupez au couteau à pain.
-    es: Coloca sobre las bases el pepino, el salmón en pliegues sueltos, la cebolla escurrida y las alcaparras. Cierra y corta con un cuchillo de sierra.
+    fr: Disposez sur les bases le concombre, le saumon en chiffonnade, l'oignon égoutté et les câpres. Refermez et coupez au couteau à pain.
+    es: Coloca sobre las bases el pepino, el salmón formando ondas, la cebolla escurrida y las alcaparras. Cierra y corta con un cuchillo de sierra.

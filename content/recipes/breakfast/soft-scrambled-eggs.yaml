@@ -9,8 +9,9 @@ category: eggs
 vibes: [comforting, indulgent]
 effort: easy
 servings: 2
-minutes: {active: 10, total: 10}
+minutes: {active: 12, total: 12}
 needs: []
+pan: {kind: skillet, cm: [20]}
 ingredients:
   - {item: egg, amount: 5}
   - {item: salt, amount: 1/4 tsp}
@@ -22,7 +23,7 @@ ingredients:
 steps:
   - uses: [egg, salt]
     en: Beat the eggs with the salt until no streaks of white remain. They will be served soft, so use pasteurized eggs for anyone vulnerable.
-    fr: Battez les œufs avec le sel jusqu'à ne plus voir de filets de blanc. Comme ils restent baveux, prenez des œufs pasteurisés pour les personnes fragiles.
+    fr: Battez les œufs avec le sel jusqu'à ce que le mélange soit homogène. Comme ils restent baveux, prenez des œufs pasteurisés pour les personnes fragiles.
     es: Bate los huevos con la sal hasta que no queden hilos de clara. Quedarán poco cuajados, así que usa huevos pasteurizados para personas vulnerables.
   - uses: [bread-slice, butter 1/2]
     en: Toast the bread, spread it with half the butter and set it on warm plates, because the eggs will not wait.
@@ -30,9 +31,9 @@ steps:
     es: Tuesta las rebanadas de pan, úntalas con la mitad de la mantequilla y déjalas en platos templados, porque el revuelto no espera.
   - uses: [butter 1/2]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
-    en: Melt the remaining butter in a 20 cm (8-inch) nonstick pan over low heat. Add the eggs and stir with a spatula for 4–5 minutes, scraping the base and sides, until they form small, shiny curds.
-    fr: Faites fondre le reste du beurre à feu doux dans une poêle antiadhésive de 20 cm (8 po). Versez les œufs et remuez à la spatule 4 à 5 minutes, en raclant fond et bords, jusqu'à obtenir de petits grains brillants.
-    es: Derrite el resto de la mantequilla a fuego bajo en una sartén antiadherente de 20 cm (8 pulgadas). Echa los huevos y remueve con una espátula de 4 a 5 minutos, rebañando fondo y bordes, hasta que formen grumos pequeños y brillantes.
+    en: Melt the remaining butter in a {pan} nonstick pan over low heat. Add the eggs and stir with a spatula for 4–5 minutes, scraping the base and sides, until they form small, shiny curds.
+    fr: Faites fondre le reste du beurre à feu doux dans une poêle antiadhésive de {pan}. Versez les œufs et remuez à la spatule 4 à 5 minutes, en raclant fond et bords, jusqu'à obtenir une brouillade fine et brillante.
+    es: Derrite el resto de la mantequilla a fuego bajo en una sartén antiadherente de {pan}. Echa los huevos y remueve con una espátula de 4 a 5 minutos, rebañando fondo y bordes, hasta que cuajen en un revuelto fino y brillante.
   - uses: [heavy-cream]
     en: Take the pan off the heat while the eggs still look slightly wet and stir in the cream, which stops the cooking.
     fr: Retirez la poêle du feu quand les œufs sont encore un peu coulants et incorporez la crème pour arrêter la cuisson.

@@ -6,11 +6,14 @@ description:
   es: Espárragos, guisantes y mucha menta y albahaca, con rúcula al limón por encima.
 cuisine: italian
 category: eggs
+alsoFor: [lunch, dinner]
 vibes: [fresh, light]
 effort: medium
 servings: 4
 minutes: {active: 22, total: 50}
-needs: []
+needs: [oven]
+pan: {kind: skillet, cm: [26]}
+smallest: {servings: 2, because: tin}
 ingredients:
   - {item: egg, amount: 8}
   - {item: salt, amount: 3/4 tsp}
@@ -32,18 +35,18 @@ steps:
     es: Precalienta el horno a 180 °C (350 °F). Bate los huevos con la sal, la menta, la albahaca y la ralladura de limón.
   - uses: [olive-oil, asparagus, spring-onion, peas]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
-    en: Warm the oil in a 26 cm (10-inch) ovenproof nonstick pan over medium heat. Cook the asparagus, spring onions and peas for 5–6 minutes, until bright green and still a little crisp.
-    fr: Chauffez l'huile à feu moyen dans une poêle antiadhésive de 26 cm (10 po) allant au four. Faites revenir les asperges, les oignons nouveaux et les petits pois 5 à 6 minutes, en les gardant verts et un peu croquants.
-    es: Calienta el aceite a fuego medio en una sartén antiadherente de 26 cm (10 pulgadas) apta para horno. Saltea los espárragos, las cebolletas y los guisantes de 5 a 6 minutos, hasta que estén muy verdes y al dente.
+    en: Warm the oil in a {pan} ovenproof nonstick pan over medium heat. Cook the asparagus, scallions and peas for 5–6 minutes, until bright green and still a little crisp.
+    fr: Chauffez l'huile à feu moyen dans une poêle antiadhésive de {pan} allant au four. Faites revenir les asperges, les oignons nouveaux et les petits pois 5 à 6 minutes, en les gardant verts et un peu croquants.
+    es: Calienta el aceite a fuego medio en una sartén antiadherente de {pan} apta para horno. Saltea los espárragos, las cebolletas finas y los guisantes de 5 a 6 minutos, hasta que estén muy verdes y al dente.
   - uses: [ricotta]
-    timers: [{en: Edges, fr: Bords, es: Bordes}]
+    timers: [{en: Frittata edge, fr: Bord de la frittata, es: Borde de la frittata}]
     en: Pour in the eggs, spread the vegetables evenly and dot with the ricotta. Cook undisturbed for 2 minutes, until the edge sets.
     fr: Versez les œufs, répartissez les légumes et déposez la ricotta par petites cuillerées. Laissez 2 minutes sans remuer, jusqu'à ce que le bord prenne.
     es: Vierte los huevos, reparte bien las verduras y añade la ricota en montoncitos. Deja 2 minutos sin tocar, hasta que cuaje el borde.
-  - timers: [{en: Baking, fr: Four, es: Horno}, {en: Resting, fr: Repos, es: Reposo}]
+  - timers: [{en: Frittata, fr: Frittata, es: Frittata}, {en: "Frittata, resting", fr: Repos de la frittata, es: Reposo de la frittata}]
     en: Bake for 15–18 minutes, until puffed and firm in the center. Minding the hot handle, rest it for 10 minutes, until it shrinks from the sides, then slide it onto a plate.
     fr: Enfournez 15 à 18 minutes, jusqu'à ce que la frittata soit gonflée et ferme au centre. Attention au manche brûlant. Attendez 10 minutes qu'elle se décolle, puis glissez-la sur un plat.
-    es: Hornea de 15 a 18 minutos, hasta que suba y el centro esté firme. Con cuidado de no tocar el mango, déjala 10 minutos, hasta que se despegue, y pásala a un plato.
+    es: Hornea de 15 a 18 minutos, hasta que suba y el centro esté firme. Con cuidado de no tocar el mango, que quema, déjala reposar 10 minutos, hasta que se despegue, y pásala a un plato.
   - uses: [arugula, radish, lemon-juice]
     en: Toss the arugula and radishes with the lemon juice, pile on the frittata and serve just warm.
     fr: Assaisonnez la roquette et les radis avec le jus de citron, dressez-les sur la frittata et servez tiède.

@@ -9,7 +9,7 @@ category: eggs
 vibes: [adventurous, light]
 effort: easy
 servings: 2
-minutes: {active: 15, total: 20}
+minutes: {active: 18, total: 23}
 needs: []
 ingredients:
   - {item: egg, amount: 4}
@@ -28,14 +28,13 @@ steps:
     en: Soak a folded paper towel in the oil and wipe it over a rectangular omelet pan or a 20 cm (8-inch) nonstick pan. Set over medium-low heat until a drop of egg sizzles gently.
     fr: Imbibez d'huile un papier absorbant plié et passez-le dans une poêle rectangulaire ou une poêle antiadhésive de 20 cm (8 po). Chauffez à feu assez doux, jusqu'à ce qu'une goutte d'œuf y grésille.
     es: Empapa en el aceite un papel de cocina doblado y pásalo por una sartén rectangular o una antiadherente de 20 cm (8 pulgadas). Calienta a fuego medio-bajo hasta que una gota de huevo chisporrotee.
-  - timers: [{en: First layer, fr: Première couche, es: Primera capa}]
-    en: Pour in just enough egg to coat the base. Cook for 45 seconds, until set underneath and tacky on top, then roll it toward you with a spatula, tucking in the sides if the pan is round.
-    fr: Versez juste assez d'œuf pour couvrir le fond. Laissez prendre 45 secondes, le dessus encore collant, puis roulez vers vous à la spatule, en rabattant les côtés si la poêle est ronde.
-    es: Vierte el huevo justo para cubrir el fondo. Cuaja 45 segundos, con la superficie aún pegajosa, y enróllalo hacia ti con una espátula, doblando los lados si la sartén es redonda.
+  - en: Pour in just enough egg to coat the base. Cook briefly, until set underneath and tacky on top, then roll it toward you with a spatula, tucking in the sides if the pan is round.
+    fr: Versez juste assez d'œuf pour couvrir le fond. Dès que le dessous est pris et le dessus encore collant, roulez vers vous à la spatule, en rabattant les côtés si la poêle est ronde.
+    es: Vierte el huevo justo para cubrir el fondo. Cuando cuaje por debajo y la superficie siga pegajosa, enróllalo hacia ti con una espátula, doblando los lados si la sartén es redonda.
   - en: Push the roll to the far side, wipe with oil again and add another thin layer, lifting the roll so that it runs beneath. When it is nearly set, roll it up around the first. Repeat until the egg is used up.
     fr: Repoussez le rouleau contre le bord opposé, huilez de nouveau et versez une autre fine couche, en le soulevant pour qu'elle coule dessous. Dès qu'elle est presque prise, enroulez-la autour. Continuez jusqu'à épuisement de l'œuf.
     es: Empuja el rollo al borde opuesto, engrasa de nuevo y vierte otra capa fina, levantándolo para que pase por debajo. Cuando esté casi cuajada, enróllala sobre la anterior. Repite hasta acabar el huevo.
-  - timers: [{en: Firming, fr: Finition, es: Cuajar}, {en: Shaping, fr: Repos, es: Reposo}]
+  - timers: [{en: "Roll, firming", fr: Cuisson du rouleau, es: Cuajar el rollo}, {en: "Roll, resting", fr: Repos du rouleau, es: Reposo del rollo}]
     en: Turn the roll in the pan for 1 minute, until firm right through. Wrap it snugly in a sushi mat or foil, press into a block and rest for 5 minutes, until it keeps its shape.
     fr: Retournez le rouleau dans la poêle pendant 1 minute, jusqu'à ce qu'il soit ferme à cœur. Serrez-le en pavé dans une natte à sushis ou du papier d'aluminium et laissez-le prendre forme 5 minutes.
     es: Gira el rollo en la sartén 1 minuto, hasta que esté firme por dentro. Envuélvelo en una esterilla o en papel de aluminio, dale forma de bloque y déjalo 5 minutos, hasta que la mantenga.

@@ -6,6 +6,7 @@ description:
   es: Dorado y jugoso, con comino, pimentón ahumado y mucha verdura.
 cuisine: american
 category: pulses
+alsoFor: [lunch]
 vibes: [light, cozy]
 effort: easy
 servings: 2
@@ -30,9 +31,9 @@ steps:
     es: Desmenuza el tofu con los dedos en trozos desiguales, no mayores que una avellana.
   - uses: [olive-oil, red-bell-pepper, spring-onion]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
-    en: Heat the oil in a 28 cm (11-inch) nonstick pan over medium heat. Cook the bell pepper and spring onions for 4 minutes, until softened.
+    en: Heat the oil in a 28 cm (11-inch) nonstick pan over medium heat. Cook the bell pepper and scallions for 4 minutes, until softened.
     fr: Chauffez l'huile à feu moyen dans une poêle antiadhésive de 28 cm (11 po). Faites-y revenir le poivron et les oignons nouveaux 4 minutes, jusqu'à ce qu'ils soient tendres.
-    es: Calienta el aceite a fuego medio en una sartén antiadherente de 28 cm (11 pulgadas). Rehoga el pimiento y las cebolletas 4 minutos, hasta que se ablanden.
+    es: Calienta el aceite a fuego medio en una sartén antiadherente de 28 cm (11 pulgadas). Rehoga el pimiento y las cebolletas finas 4 minutos, hasta que se ablanden.
   - uses: [turmeric, ground-cumin, smoked-paprika]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Stir in the turmeric, cumin and paprika, then the tofu. Cook for 4–5 minutes, turning often, until evenly yellow and no water is left in the pan.
@@ -45,5 +46,5 @@ steps:
     es: Agrega la bebida de avena, la salsa de soja y las espinacas. Remueve de 1 a 2 minutos, hasta que las hojas mengüen y el revuelto quede jugoso.
   - uses: [salt]
     en: Taste, add salt, since tofu takes more than eggs do, and serve steaming hot.
-    fr: Goûtez, ajoutez du sel, le tofu en demandant plus que les œufs, et servez bien chaud.
+    fr: Goûtez et salez, car le tofu demande plus de sel que les œufs, puis servez bien chaud.
     es: Prueba y ajusta de sal, que el tofu pide más que el huevo, y sirve bien caliente.

@@ -6,10 +6,11 @@ description:
   es: Piña, mango y kiwi con un azúcar majado con menta y lima.
 cuisine: caribbean
 category: fruit
+alsoFor: [dessert, snack]
 vibes: [fresh, light]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 25}
+minutes: {active: 20, total: 30}
 needs: []
 ingredients:
   - {item: mint, amount: 3 tbsp, prep: chopped}
@@ -23,8 +24,8 @@ ingredients:
 steps:
   - uses: [mint, sugar, lime]
     en: Pound the mint, sugar and lime zest in a mortar to a damp green sand, then stir in the lime juice.
-    fr: Pilez au mortier la menthe, le sucre et le zeste de citron vert jusqu'à obtenir un sable vert et humide, puis délayez avec le jus.
-    es: Maja en el mortero la menta, el azúcar y la ralladura de lima hasta obtener una arena verde y húmeda, y dilúyela con el zumo.
+    fr: Pilez au mortier la menthe, le sucre et le zeste de citron vert jusqu'à obtenir un sucre vert et humide, puis délayez avec le jus.
+    es: Maja en el mortero la menta, el azúcar y la ralladura de lima hasta obtener un azúcar verde y húmedo, y dilúyelo con el zumo.
   - uses: [pineapple, mango, kiwi]
     timers: [{en: Fruit, fr: Fruits, es: Fruta}]
     en: Toss the pineapple, mango and kiwis with this dressing in a large bowl. Chill for 10 minutes, until juice pools at the bottom.
@@ -34,7 +35,7 @@ steps:
     timers: [{en: Coconut, fr: Coco, es: Coco}]
     en: Meanwhile, stir the coconut in a dry pan over medium-low heat for 2 minutes, until pale gold. Tip it out at once, as it burns quickly.
     fr: Pendant ce temps, faites blondir la noix de coco à sec 2 minutes à feu assez doux, en remuant. Retirez-la aussitôt de la poêle, car elle brûle vite.
-    es: Mientras, remueve el coco en una sartén a fuego medio-bajo 2 minutos, hasta que tome un color rubio. Sácalo enseguida, porque se quema rápido.
+    es: Mientras, remueve el coco en una sartén a fuego medio-bajo 2 minutos, hasta que se dore ligeramente. Sácalo enseguida, porque se quema rápido.
   - uses: [banana]
     en: Fold in the bananas last so that they stay firm. Serve with the juices and a sprinkling of toasted coconut.
     fr: Ajoutez les bananes en dernier pour qu'elles restent fermes. Servez avec le jus et parsemez de noix de coco grillée.

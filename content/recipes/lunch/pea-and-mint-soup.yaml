@@ -1,5 +1,5 @@
 title: {en: Pea and mint soup, fr: Velouté de petits pois à la menthe, es: Crema de guisantes y menta}
-short: {en: Pea and mint soup, fr: Soupe de petits pois, es: Crema de guisantes}
+short: {en: Pea and mint soup, fr: Soupe aux pois, es: Crema de guisantes}
 description:
   en: Vivid green and barely cooked, as good chilled as it is hot.
   fr: Vert vif et à peine cuit, aussi bon glacé que chaud.

@@ -23,7 +23,7 @@ ingredients:
   - {item: corn-tortilla, amount: 8, prep: in-thin-strips}
   - {item: salt, amount: 1/2 tsp}
   - {item: avocado, amount: 1, prep: diced}
-  - {item: feta, amount: 80 g, prep: crumbled}
+  - {item: queso-fresco, amount: 80 g, prep: crumbled}
   - {item: sour-cream, amount: 4 tbsp}
   - {item: lime, amount: 1, prep: in-wedges}
 steps:
@@ -50,7 +50,7 @@ steps:
     en: Pour in the purée, standing back as it spits, and stir over medium heat for 5 minutes, until darker. Add the rest of the stock and the salt and simmer for 15 minutes, until the chili tastes mellow.
     fr: Versez la purée, en prenant garde aux projections, et remuez 5 minutes à feu moyen, jusqu'à ce qu'elle fonce. Ajoutez le reste du bouillon et le sel et laissez frémir 15 minutes, le temps que le piment s'adoucisse.
     es: Vierte la salsa con cuidado, que salpica, y remueve 5 minutos a fuego medio, hasta que oscurezca. Añade el resto del caldo y la sal y cuece 15 minutos, hasta que el chile se suavice.
-  - uses: [avocado, feta, sour-cream, lime]
+  - uses: [avocado, queso-fresco, sour-cream, lime]
     en: Pile the strips into bowls and ladle the broth around them. Top with the avocado, queso fresco (or feta) and sour cream, and serve with the lime.
     fr: Répartissez les lanières dans des bols et versez le bouillon autour. Garnissez d'avocat, de queso fresco (ou de feta) et de crème, et servez avec le citron vert.
     es: Reparte las tiras en cuencos y vierte el caldo alrededor. Termina con el aguacate, el queso fresco (o feta) y la nata agria y sirve con la lima.

@@ -9,8 +9,8 @@ category: dip
 vibes: [adventurous]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 65}
-needs: []
+minutes: {active: 20, total: 70}
+needs: [oven]
 ingredients:
   - {item: eggplant, amount: 900 g}
   - {item: tahini, amount: 3 tbsp}
@@ -26,14 +26,14 @@ steps:
     timers: [{en: Eggplants, fr: Aubergines, es: Berenjenas}]
     en: Heat the broiler to high and open a window. Prick the eggplants all over so that they can't burst. Broil on a foil-lined pan for 30–35 minutes, turning now and then, until black and collapsed.
     fr: Allumez le gril du four au maximum et aérez. Piquez les aubergines de toutes parts pour qu'elles n'éclatent pas. Grillez-les 30 à 35 minutes sur une feuille d'aluminium, en les tournant, jusqu'à ce qu'elles soient noires et affaissées.
-    es: Enciende el grill al máximo y abre la ventana. Pincha bien las berenjenas para que no revienten. Ásalas sobre papel de aluminio de 30 a 35 minutos, girándolas de vez en cuando, hasta que estén negras y hundidas.
-  - timers: [{en: Draining, fr: Égouttage, es: Escurrido}]
+    es: Enciende el grill al máximo y abre la ventana. Pincha bien las berenjenas para que no revienten. Ásalas sobre papel de aluminio de 30 a 35 minutos, girándolas de vez en cuando, hasta que estén negras y muy blandas.
+  - timers: [{en: "Eggplant, draining", fr: Chair à égoutter, es: Escurrir la pulpa}]
     en: Slit them open, minding the steam, and scoop the flesh into a sieve. Drain for 15 minutes, until cool and no longer dripping.
-    fr: Fendez-les en prenant garde à la vapeur et recueillez la chair dans une passoire. Laissez-la 15 minutes, le temps qu'elle tiédisse et ne goutte plus.
-    es: Ábrelas, con cuidado de no quemarte con el vapor, y pasa la pulpa a un colador. Déjala 15 minutos, hasta que se temple y deje de gotear.
+    fr: Fendez-les en prenant garde à la vapeur et recueillez la chair dans une passoire. Laissez-la s'égoutter 15 minutes, le temps qu'elle tiédisse et ne goutte plus.
+    es: Ábrelas, con cuidado de no quemarte con el vapor, y pasa la pulpa a un colador. Déjala escurrir 15 minutos, hasta que se temple y deje de gotear.
   - uses: [tahini, lemon-juice, garlic-clove, salt]
     en: Meanwhile, stir the tahini, lemon juice, garlic and salt into a thick paste.
-    fr: Pendant ce temps, mélangez le tahini, le jus de citron, l'ail et le sel en une pâte épaisse.
+    fr: Pendant ce temps, mélangez le tahini, le jus de citron, l'ail et le sel pour obtenir une pâte épaisse.
     es: Mientras, mezcla el tahini, el zumo de limón, el ajo y la sal hasta tener una pasta espesa.
   - en: Chop the eggplant to shorten its fibers, then beat it into the paste with a fork until pale, with some texture left.
     fr: Hachez l'aubergine au couteau pour couper les fibres, puis battez-la à la fourchette avec cette pâte, sans chercher à la rendre lisse.

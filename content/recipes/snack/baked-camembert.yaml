@@ -10,7 +10,8 @@ vibes: [indulgent, cozy, comforting]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 30}
-needs: []
+needs: [oven]
+smallest: {servings: 4, because: whole}
 ingredients:
   - {item: camembert, amount: 250 g}
   - {item: garlic-clove, amount: 1, prep: thinly-sliced}
@@ -32,7 +33,7 @@ steps:
     es: Mete el ajo y trocitos de tomillo en los cortes. Hornea 10 minutos, hasta que empiece a hincharse.
   - uses: [baguette, olive-oil]
     en: Meanwhile, slice the baguette thinly, spread it on a baking sheet and brush with the olive oil.
-    fr: Pendant ce temps, tranchez finement la baguette, étalez-la sur une plaque et badigeonnez-la d'huile d'olive.
+    fr: Pendant ce temps, tranchez finement la baguette, disposez les tranches sur une plaque et badigeonnez-les d'huile d'olive.
     es: Mientras, corta el pan en rebanadas finas, extiéndelas en una bandeja y píntalas con el aceite.
   - uses: [walnuts]
     timers: [{en: Toasts, fr: Pain, es: Tostadas}]
@@ -42,4 +43,4 @@ steps:
   - uses: [honey, black-pepper]
     en: Drizzle with the honey, grind over some pepper and start dipping before it sets.
     fr: Arrosez de miel, donnez un tour de moulin à poivre et servez avant qu'il ne fige.
-    es: Riégalo con la miel, muele pimienta por encima y a mojar antes de que se enfríe.
+    es: Riégalo con la miel, termina con pimienta recién molida y sírvelo antes de que se enfríe.

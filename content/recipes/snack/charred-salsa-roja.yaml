@@ -9,8 +9,9 @@ category: dip
 vibes: [fresh, light]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 45}
-needs: []
+minutes: {active: 22, total: 50}
+needs: [oven, blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: tomato, amount: 500 g}
   - {item: jalapeno, amount: 2}
@@ -23,22 +24,22 @@ ingredients:
   - {item: lime-juice, amount: 2 tbsp}
 steps:
   - uses: [tomato, jalapeno, garlic-clove]
-    timers: [{en: Charring, fr: Gril, es: Tatemado}]
+    timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Heat the broiler to high. Broil the whole tomatoes, jalapeños and unpeeled garlic on a sheet pan for 10–12 minutes, turning once, until blackened in patches. Take out the garlic as soon as it is soft.
     fr: Allumez le gril au maximum. Passez-y les tomates et les piments entiers et l'ail en chemise 10 à 12 minutes, en les retournant, jusqu'à ce qu'ils noircissent par endroits. Sortez l'ail dès qu'il est tendre.
     es: Enciende el grill al máximo. Asa los tomates y los jalapeños enteros y los ajos sin pelar de 10 a 12 minutos, dándoles la vuelta, hasta que tengan manchas negras. Saca los ajos en cuanto estén blandos.
   - uses: [corn-tortilla, vegetable-oil, salt 1/4]
     en: Leave them to cool and set the oven to 180 °C (350 °F). Brush the tortillas thinly with the oil, cut into wedges, spread on baking sheets and sprinkle with a little of the salt.
-    fr: Laissez refroidir et réglez le four à 180 °C (350 °F). Badigeonnez les tortillas d'un voile d'huile, coupez-les en pointes, étalez-les sur des plaques et saupoudrez-les d'un peu de sel.
-    es: Déjalos enfriar y pon el horno a 180 °C (350 °F). Pinta las tortillas con el aceite, córtalas en triángulos, extiéndelas en bandejas y échales un poco de la sal.
+    fr: Laissez refroidir et réglez le four à 180 °C (350 °F). Badigeonnez les tortillas d'un voile d'huile, coupez-les en triangles, étalez-les sur des plaques et saupoudrez-les d'un peu de sel.
+    es: Déjalos enfriar y pon el horno a 180 °C (350 °F). Pinta las tortillas con el aceite, córtalas en triángulos, extiéndelas en bandejas y échales un poco de sal.
   - timers: [{en: Chips, fr: Chips, es: Totopos}]
     en: Bake for 12–15 minutes, turning halfway, until golden and curling. They crisp further as they cool.
     fr: Enfournez 12 à 15 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles dorent et se recourbent. Elles durciront en refroidissant.
     es: Hornea de 12 a 15 minutos, girándolas a media cocción, hasta que se doren y se curven. Al enfriarse quedan más crujientes.
   - uses: [salt 3/4]
-    en: Peel the garlic and stem the jalapeños, seeding them for less heat. Pulse with the tomatoes, black skin and all, and the remaining salt to a rough purée.
+    en: Peel the garlic and stem the jalapeños, seeding them for less heat. Pulse in a blender with the tomatoes, black skin and all, and the remaining salt to a rough purée.
     fr: Pelez l'ail et équeutez les piments, en les épépinant pour moins de piquant. Mixez-les grossièrement avec les tomates non pelées et le reste du sel.
-    es: Pela los ajos y quita el rabo a los jalapeños, y las semillas si quieres menos picante. Tritúralos a golpes cortos con los tomates sin pelar y el resto de la sal.
+    es: Pela los ajos y quita el rabo a los jalapeños, y las semillas si quieres menos picante. Tritúralos con toques cortos con los tomates sin pelar y el resto de la sal.
   - uses: [onion, cilantro, lime-juice]
     en: Rinse the onion in cold water and stir it in with the cilantro and lime juice. Serve cool, with the chips.
     fr: Rincez l'oignon à l'eau froide et ajoutez-le avec la coriandre et le jus de citron vert. Servez frais, avec les chips.

@@ -9,7 +9,7 @@ category: nibbles
 vibes: [light, cozy]
 effort: easy
 servings: 4
-minutes: {active: 10, total: 15}
+minutes: {active: 10, total: 20}
 needs: []
 ingredients:
   - {item: edamame-pods, amount: 400 g, prep: frozen}
@@ -27,7 +27,7 @@ steps:
     es: Echa el edamame en abundante agua hirviendo y cuécelo de 4 a 5 minutos, hasta que los granos estén tiernos. Escúrrelo bien.
   - uses: [sesame-oil, garlic-clove, chili-flakes]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
-    en: Warm the sesame oil in a large frying pan over medium heat. Stir in the garlic and chili flakes for 1 minute, until fragrant but still pale.
+    en: Warm the sesame oil in a large skillet over medium heat. Stir in the garlic and chili flakes for 1 minute, until fragrant but still pale.
     fr: Chauffez l'huile de sésame à feu moyen dans une grande poêle. Faites-y revenir l'ail et le piment 1 minute, sans coloration.
     es: Calienta el aceite de sésamo a fuego medio en una sartén grande. Rehoga el ajo y los copos de guindilla 1 minuto, sin que tomen color.
   - uses: [soy-sauce, mirin]

@@ -6,11 +6,12 @@ description:
   es: Miga tierna y mantecosa bajo una costra crujiente de azúcar y canela.
 cuisine: american
 category: bread
+alsoFor: [breakfast]
 vibes: [comforting, cozy]
 effort: easy
 servings: 4
-minutes: {active: 8, total: 20}
-needs: []
+minutes: {active: 8, total: 22}
+needs: [oven]
 ingredients:
   - {item: butter, amount: 60 g, prep: softened}
   - {item: sugar, amount: 3 tbsp}
@@ -25,13 +26,13 @@ steps:
     es: Precalienta el horno a 180 °C (350 °F). Trabaja la mantequilla con el azúcar, la canela, la vainilla y la sal hasta que tenga un color uniforme.
   - uses: [bread-slice]
     en: Lay the bread on a baking sheet and spread the butter right to the crusts, since bare corners burn.
-    fr: Posez les tranches de pain sur une plaque et tartinez-les jusqu'à la croûte, car les coins nus brûlent.
-    es: Coloca las rebanadas de pan en una bandeja y úntalas hasta la corteza, porque las esquinas sin cubrir se queman.
+    fr: Posez les tranches de pain sur une plaque et tartinez-les jusqu'aux bords, qui brûleraient sans beurre.
+    es: Coloca las rebanadas de pan en una bandeja y úntalas hasta los bordes, porque las esquinas sin cubrir se queman.
   - timers: [{en: Toast, fr: Tartines, es: Tostadas}]
     en: Bake for 7 minutes, until the butter has sunk into the bread.
     fr: Enfournez 7 minutes, le temps que le beurre imprègne la mie.
     es: Hornea 7 minutos, hasta que la mantequilla empape la miga.
-  - timers: [{en: Broiler, fr: Gril, es: Gratinado}]
+  - timers: [{en: Sugar crust, fr: Croûte de sucre, es: Costra de azúcar}]
     en: Switch to the broiler and watch for 1–2 minutes, until the sugar bubbles all over. Let it cool to a crust before you bite, as it is scalding.
     fr: Passez sous le gril 1 à 2 minutes en surveillant, jusqu'à ce que le sucre bouillonne. Comme il est brûlant, laissez-le durcir avant de croquer.
     es: Gratina de 1 a 2 minutos sin perderlas de vista, hasta que el azúcar burbujee. Espera a que se endurezca antes de morder, porque quema.

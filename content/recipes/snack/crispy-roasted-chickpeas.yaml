@@ -9,8 +9,8 @@ category: nibbles
 vibes: [light, cozy]
 effort: medium
 servings: 4
-minutes: {active: 10, total: 55}
-needs: []
+minutes: {active: 10, total: 60}
+needs: [oven]
 ingredients:
   - {item: chickpeas, amount: 480 g, prep: then-rinsed}
   - {item: olive-oil, amount: 1 tbsp}
@@ -24,17 +24,17 @@ steps:
     en: Heat the oven to 200 °C (400 °F). Roll the chickpeas in a clean towel until they look matte, and discard any skins that come loose.
     fr: Préchauffez le four à 200 °C (400 °F). Roulez les pois chiches dans un torchon jusqu'à ce qu'ils soient mats et jetez les peaux qui se détachent.
     es: Precalienta el horno a 200 °C (400 °F). Frota los garbanzos con un paño hasta que queden mates y tira las pieles que se suelten.
-  - timers: [{en: Drying, fr: Séchage, es: Secado}]
+  - timers: [{en: Dry chickpeas, fr: Séchage des pois chiches, es: Secar los garbanzos}]
     en: Spread them on a bare sheet pan and bake for 15 minutes, until dry to the touch.
     fr: Étalez-les sur une plaque, sans matière grasse, et enfournez 15 minutes, jusqu'à ce qu'ils soient secs au toucher.
     es: Extiéndelos en una bandeja, sin nada de grasa, y hornéalos 15 minutos, hasta que estén secos al tacto.
   - uses: [olive-oil, salt]
-    timers: [{en: Roasting, fr: Cuisson, es: Tostado}]
+    timers: [{en: Roast chickpeas, fr: Pois chiches à rôtir, es: Tostar los garbanzos}]
     en: Toss with the olive oil and salt. Roast for 20–25 minutes, shaking now and then, until deep gold and rattling in the pan.
     fr: Enrobez-les d'huile d'olive et de sel. Faites rôtir 20 à 25 minutes en secouant de temps en temps, jusqu'à ce qu'ils soient bien dorés et sonnent creux.
     es: Mézclalos con el aceite y la sal. Tuéstalos de 20 a 25 minutos, moviendo la bandeja de vez en cuando, hasta que estén bien dorados y suenen al rodar.
   - uses: [ground-cumin, smoked-paprika, sumac, cayenne]
-    timers: [{en: Cooling, fr: Repos, es: Reposo}]
-    en: Toss straight away with the cumin, paprika, sumac and cayenne, which would have burnt in the oven. Wait 5 minutes, until fully crunchy, and eat warm.
+    timers: [{en: "Chickpeas, cooling", fr: Repos des pois chiches, es: Reposo de los garbanzos}]
+    en: Toss straight away with the cumin, paprika, sumac and cayenne, which would have burned in the oven. Wait 5 minutes, until fully crunchy, and eat warm.
     fr: Ajoutez aussitôt le cumin, le paprika, le sumac et le piment, qui auraient brûlé au four. Attendez 5 minutes qu'ils soient bien croquants et servez chaud.
     es: Añade enseguida el comino, el pimentón, el zumaque y la cayena, que en el horno se quemarían. Espera 5 minutos, hasta que crujan, y tómalos calientes.

@@ -10,7 +10,8 @@ vibes: [comforting]
 effort: easy
 servings: 6
 minutes: {active: 15, total: 35}
-needs: []
+needs: [blender]
+smallest: {servings: 3, because: blend}
 ingredients:
   - {item: date, amount: 200 g}
   - {item: oats, amount: 90 g}
@@ -27,17 +28,17 @@ steps:
     es: Cubre los dátiles con agua muy caliente y déjalos 5 minutos, hasta que se ablanden. Escúrrelos y guarda un poco del agua.
   - uses: [oats, cocoa, salt]
     en: Pulse the oats, cocoa and salt in a food processor to a coarse meal.
-    fr: Mixez par à-coups les flocons d'avoine, le cacao et le sel en une poudre grossière.
+    fr: Mixez par à-coups les flocons d'avoine, le cacao et le sel jusqu'à obtenir une poudre grossière.
     es: Pica los copos de avena con el cacao y la sal en el robot hasta tener una harina gruesa.
   - uses: [peanut-butter, vanilla]
     en: Add the dates, peanut butter and vanilla and blend until it clumps. If a pinch of it crumbles, work in a splash of the soaking water.
     fr: Ajoutez les dattes, le beurre de cacahuète et la vanille, et mixez jusqu'à ce que la pâte s'agglomère. Si elle s'effrite, ajoutez un filet d'eau de trempage.
-    es: Añade los dátiles, la crema de cacahuete y la vainilla y tritura hasta que se apelmace. Si se desmiga, echa un chorrito del agua del remojo.
+    es: Añade los dátiles, la crema de cacahuete y la vainilla y tritura hasta que se forme una masa. Si se desmiga, echa un chorrito del agua del remojo.
   - uses: [shredded-coconut]
     en: With damp hands, roll into walnut-sized balls and turn them in the coconut.
     fr: Les mains humides, façonnez des boules de la taille d'une noix et roulez-les dans la noix de coco.
     es: Con las manos húmedas, forma bolas del tamaño de una nuez y pásalas por el coco.
-  - timers: [{en: Freezer, fr: Congélateur, es: Congelador}]
+  - timers: [{en: Date bites, fr: Bouchées, es: Bolitas}]
     en: Freeze for 15 minutes, until firm. Store any left over in a closed box in the fridge.
     fr: Laissez raffermir 15 minutes au congélateur. Conservez celles qui restent au réfrigérateur, dans une boîte fermée.
     es: Mételas 15 minutos en el congelador, hasta que estén firmes. Guarda las que sobren en la nevera, en un táper.

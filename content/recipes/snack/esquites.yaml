@@ -22,12 +22,12 @@ ingredients:
   - {item: lime-juice, amount: 2 tbsp}
   - {item: cilantro, amount: 3 tbsp, prep: chopped}
   - {item: mayonnaise, amount: 4 tbsp}
-  - {item: feta, amount: 60 g, prep: crumbled}
+  - {item: queso-fresco, amount: 60 g, prep: crumbled}
   - {item: cayenne, amount: 1/4 tsp}
 steps:
   - uses: [vegetable-oil, corn]
     timers: [{en: Corn, fr: Maïs, es: Maíz}]
-    en: Heat the oil in a large frying pan over high heat. Add the corn and cook for 6–7 minutes, seldom stirring, until well spotted with brown. Stand back, as kernels may jump.
+    en: Heat the oil in a large skillet over high heat. Add the corn and cook for 6–7 minutes, seldom stirring, until well spotted with brown. Stand back, as kernels may jump.
     fr: Chauffez l'huile à feu vif dans une grande poêle. Faites-y griller le maïs 6 à 7 minutes en remuant peu, jusqu'à ce qu'il soit tacheté de brun. Attention, les grains peuvent sauter.
     es: Calienta el aceite a fuego fuerte en una sartén grande. Tuesta el maíz de 6 a 7 minutos, removiendo poco, hasta que tenga manchas oscuras. Cuidado, que algún grano salta.
   - uses: [butter, onion, jalapeno, salt]
@@ -36,7 +36,7 @@ steps:
     fr: Baissez à feu moyen. Ajoutez le beurre, l'oignon, le piment et le sel, et remuez 3 minutes, le temps que l'oignon fonde.
     es: Baja a fuego medio. Añade la mantequilla, la cebolla, el jalapeño y la sal y rehoga 3 minutos, hasta que la cebolla se ablande.
   - uses: [water]
-    timers: [{en: Simmer, fr: Mijotage, es: Hervor}]
+    timers: [{en: Broth, fr: Jus, es: Caldo}]
     en: Pour in the water, scrape up the browned bits and simmer for 2 minutes, until only a little buttery broth is left.
     fr: Versez l'eau, décollez les sucs et laissez frémir 2 minutes, jusqu'à ce qu'il ne reste qu'un fond de jus.
     es: Vierte el agua, raspa el fondo y deja hervir 2 minutos, hasta que quede solo un poco de caldito.
@@ -44,7 +44,7 @@ steps:
     en: Off the heat, stir in the lime juice and cilantro and spoon into cups.
     fr: Hors du feu, ajoutez le jus de citron vert et la coriandre, puis répartissez dans des gobelets.
     es: Fuera del fuego, agrega el zumo de lima y el cilantro y reparte en vasos.
-  - uses: [mayonnaise, feta, cayenne]
-    en: Top with the mayonnaise, feta and cayenne, and let everyone stir their own while it is hot.
-    fr: Couronnez de mayonnaise, de feta et de piment de Cayenne. Chacun mélange sa part tant qu'elle est chaude.
-    es: Corona con la mayonesa, el queso y la cayena, y que cada uno remueva el suyo en caliente.
+  - uses: [mayonnaise, queso-fresco, cayenne]
+    en: Top with the mayonnaise, queso fresco (or cotija or feta) and cayenne, and let everyone stir their own while it is hot.
+    fr: Garnissez de mayonnaise, de queso fresco (ou de feta) et de piment de Cayenne. Chacun mélange sa part tant qu'elle est chaude.
+    es: Termina con la mayonesa, el queso fresco (o feta) y la cayena, y que cada uno remueva el suyo en caliente.

@@ -11,6 +11,7 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 15}
 needs: []
+pan: {kind: skillet, cm: [25]}
 ingredients:
   - {item: shrimp, amount: 400 g}
   - {item: salt, amount: 1/2 tsp}
@@ -22,13 +23,13 @@ ingredients:
 steps:
   - uses: [shrimp, salt]
     en: Dry the shrimp very well on paper towels, or the oil will spit, and season with the salt.
-    fr: Épongez soigneusement les crevettes pour éviter les projections d'huile, puis assaisonnez-les avec le sel.
+    fr: Épongez soigneusement les crevettes pour éviter les projections d'huile, puis salez-les.
     es: Seca muy bien las gambas con papel de cocina, para que no salte el aceite, y sazónalas con la sal.
   - uses: [olive-oil, garlic-clove, chili-flakes]
     timers: [{en: Garlic, fr: Ail, es: Ajos}]
-    en: Put the olive oil and garlic in a cold 25 cm (10-inch) frying pan. Cook over medium-low heat for 4–5 minutes, until the edges turn pale gold, then add the chili flakes.
-    fr: Mettez l'huile et l'ail dans une poêle froide de 25 cm (10 po). Chauffez 4 à 5 minutes à feu assez doux, jusqu'à ce que l'ail blondisse, puis ajoutez le piment.
-    es: Pon el aceite y los ajos en frío en una sartén de 25 cm (10 pulgadas). Sofríe a fuego medio-bajo de 4 a 5 minutos, hasta que empiecen a dorarse, y añade los copos de guindilla.
+    en: Put the olive oil and garlic in a cold {pan} skillet. Cook over medium-low heat for 4–5 minutes, until the edges turn pale gold, then add the chili flakes.
+    fr: Mettez l'huile et l'ail dans une poêle froide de {pan}. Chauffez 4 à 5 minutes à feu assez doux, jusqu'à ce que l'ail blondisse, puis ajoutez le piment.
+    es: Pon el aceite y los ajos en frío en una sartén de {pan}. Sofríe a fuego medio-bajo de 4 a 5 minutos, hasta que empiecen a dorarse, y añade los copos de guindilla.
   - timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
     en: Raise the heat to medium-high and add the shrimp. Cook for 2–3 minutes, turning once, until pink and just opaque in the center.
     fr: Montez à feu assez vif et ajoutez les crevettes. Cuisez 2 à 3 minutes en les retournant, jusqu'à ce qu'elles soient roses et tout juste opaques à cœur.
@@ -36,4 +37,4 @@ steps:
   - uses: [parsley, baguette]
     en: Throw in the parsley and take the pan straight to the table, with the baguette torn up for dipping.
     fr: Parsemez de persil et portez aussitôt la poêle à table, avec la baguette pour saucer.
-    es: Espolvorea el perejil y lleva la sartén directa a la mesa, con el pan para mojar.
+    es: Espolvorea el perejil y lleva la sartén directamente a la mesa, con el pan para mojar.

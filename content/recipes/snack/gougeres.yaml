@@ -9,15 +9,16 @@ category: pastry
 vibes: [indulgent, cozy]
 effort: medium
 servings: 8
-minutes: {active: 25, total: 55}
-needs: []
+minutes: {active: 30, total: 60}
+needs: [oven]
+smallest: {servings: 4, because: dough}
 ingredients:
   - {item: water, amount: 240 ml}
   - {item: butter, amount: 90 g, prep: cubed}
   - {item: salt, amount: 1/2 tsp}
   - {item: flour, amount: 140 g}
   - {item: egg, amount: 4, prep: beaten}
-  - {item: gruyere, amount: 150 g, prep: grated}
+  - {item: gruyere, amount: 160 g, prep: grated}
   - {item: nutmeg, amount: pinch}
   - {item: black-pepper, amount: 1/4 tsp}
 steps:
@@ -31,7 +32,7 @@ steps:
     fr: Hors du feu, jetez-y la farine d'un coup et mélangez vivement. Desséchez 2 minutes à feu moyen, jusqu'à ce que la pâte forme une boule et laisse une pellicule au fond.
     es: Fuera del fuego, echa la harina de golpe y remueve con energía. Trabájala 2 minutos a fuego medio, hasta que forme una bola y deje una película en el fondo.
   - uses: [egg]
-    timers: [{en: Cooling, fr: Tiédir, es: Templar}]
+    timers: [{en: "Paste, cooling", fr: Pâte à tiédir, es: Templar la masa}]
     en: Cool in a bowl for 5 minutes, until just warm. Beat in the eggs a little at a time, stopping when the paste is glossy and hangs from the spoon in a point.
     fr: Laissez tiédir 5 minutes dans un saladier. Incorporez les œufs petit à petit, en vous arrêtant quand la pâte brille et forme un bec au bout de la spatule.
     es: Déjala templar 5 minutos en un bol. Incorpora los huevos poco a poco y detente cuando la masa brille y cuelgue de la cuchara formando un pico.
@@ -45,5 +46,5 @@ steps:
     es: Forma con cuchara o manga montoncitos como nueces, bien separados, y reparte encima el resto del queso.
   - timers: [{en: Gougères, fr: Gougères, es: Gougères}]
     en: Bake for 22–25 minutes without opening the door, until puffed, firm and browned even in the cracks. Prick each to let out the steam and serve warm.
-    fr: Enfournez 22 à 25 minutes sans ouvrir la porte, jusqu'à ce qu'elles soient gonflées et dorées jusque dans les fissures. Piquez-les pour libérer la vapeur et servez chaud.
+    fr: Enfournez 22 à 25 minutes sans ouvrir la porte, jusqu'à ce qu'elles soient gonflées, fermes et dorées jusque dans les fissures. Piquez-les pour libérer la vapeur et servez chaud.
     es: Hornea de 22 a 25 minutos sin abrir la puerta, hasta que estén infladas y doradas incluso en las grietas. Pínchalas para que salga el vapor y sírvelas calientes.

@@ -14,7 +14,7 @@ needs: []
 ingredients:
   - {item: onion, amount: 1/2, prep: finely-chopped}
   - {item: jalapeno, amount: 1, prep: seeded-chopped}
-  - {item: cilantro, amount: 15 g, prep: chopped}
+  - {item: cilantro, amount: 4 tbsp, prep: chopped}
   - {item: salt, amount: 3/4 tsp}
   - {item: avocado, amount: 3, prep: ripe}
   - {item: lime-juice, amount: 2 tbsp}

@@ -9,8 +9,9 @@ category: nibbles
 vibes: [indulgent, comforting]
 effort: project
 servings: 6
-minutes: {active: 70, total: 310}
-needs: []
+minutes: {active: 75, total: 335}
+needs: [deep-frying]
+smallest: {servings: 3, because: frying}
 ingredients:
   - {item: butter, amount: 80 g}
   - {item: onion, amount: 1/2, prep: finely-chopped}
@@ -30,15 +31,15 @@ steps:
     es: Derrite la mantequilla en una cazuela a fuego medio-bajo y pocha la cebolla 8 minutos, sin que tome color. Añade el jamón y dale unas vueltas, hasta que la grasa se transparente.
   - uses: [flour 3/4]
     timers: [{en: Roux, fr: Roux, es: Harina}]
-    en: Add three quarters of the flour and stir for 3 minutes, until it smells biscuity.
+    en: Add three quarters of the flour and stir for 3 minutes, until it smells toasty.
     fr: Versez les trois quarts de la farine et remuez 3 minutes, jusqu'à ce qu'elle sente le biscuit.
-    es: Echa tres cuartas partes de la harina y rehógala 3 minutos, hasta que huela a galleta.
+    es: Echa tres cuartas partes de la harina y rehógala 3 minutos, hasta que pierda el olor a crudo.
   - uses: [milk, nutmeg, salt]
     timers: [{en: Béchamel, fr: Béchamel, es: Bechamel}]
     en: Whisk in the milk a ladle at a time. Stir constantly for 15–20 minutes, until very thick and pulling away from the pan. Add the nutmeg and taste before you salt.
-    fr: Incorporez le lait louche par louche, au fouet. Remuez sans cesse 15 à 20 minutes, jusqu'à ce que la béchamel, très épaisse, se détache des parois. Ajoutez la muscade et goûtez avant de mettre du sel.
-    es: Incorpora la leche cazo a cazo, con varillas. Remueve sin parar de 15 a 20 minutos, hasta que espese mucho y se despegue de las paredes. Añade la nuez moscada y rectifica de sal.
-  - timers: [{en: Chilling, fr: Au frais, es: Nevera}]
+    fr: Incorporez le lait louche par louche, au fouet. Remuez sans cesse 15 à 20 minutes, jusqu'à ce que la béchamel, très épaisse, se détache des parois. Ajoutez la muscade et goûtez avant de saler.
+    es: Incorpora la leche cucharón a cucharón, con varillas. Remueve sin parar de 15 a 20 minutos, hasta que espese mucho y se despegue de las paredes. Añade la nuez moscada y rectifica de sal.
+  - timers: [{en: "Béchamel, chilling", fr: Béchamel au frais, es: Masa en la nevera}]
     en: Spread in a shallow dish and press plastic wrap onto the surface. Once it stops steaming, chill for 4 hours, until firm.
     fr: Étalez dans un plat et filmez au contact. Une fois tiédie, réservez-la 4 heures au réfrigérateur, jusqu'à ce qu'elle soit ferme.
     es: Extiende la masa en una fuente y tápala con film pegado a la superficie. Cuando se temple, enfríala 4 horas en la nevera, hasta que esté firme.
@@ -49,5 +50,5 @@ steps:
   - uses: [vegetable-oil]
     timers: [{en: Croquetas, fr: Croquettes, es: Croquetas}]
     en: Fill a deep pot a third full of oil and heat to 180 °C (350 °F). Fry a few at a time for 2–3 minutes, until golden and hot inside. Drain on paper towels and let them cool a little.
-    fr: Remplissez d'huile le tiers d'une casserole haute et chauffez à 180 °C (350 °F). Faites frire par petites fournées 2 à 3 minutes, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez et laissez un peu tiédir.
-    es: Llena de aceite un tercio de una cazuela honda y caliéntalo a 180 °C (350 °F). Fríe pocas cada vez, de 2 a 3 minutos, hasta que estén doradas y calientes por dentro. Escúrrelas sobre papel y espera un poco, que queman.
+    fr: Remplissez d'huile une casserole haute jusqu'au tiers et chauffez à 180 °C (350 °F). Faites frire les croquettes par petites quantités, 2 à 3 minutes, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez et laissez un peu tiédir.
+    es: Llena de aceite un tercio de una cazuela honda y caliéntalo a 180 °C (350 °F). Fríe las croquetas en tandas pequeñas, de 2 a 3 minutos, hasta que estén doradas y calientes por dentro. Escúrrelas sobre papel y espera un poco, que queman.

@@ -10,7 +10,8 @@ vibes: [comforting]
 effort: easy
 servings: 6
 minutes: {active: 15, total: 35}
-needs: []
+needs: [blender]
+smallest: {servings: 3, because: blend}
 ingredients:
   - {item: chickpeas, amount: 480 g}
   - {item: baking-soda, amount: 1/2 tsp}
@@ -38,11 +39,11 @@ steps:
     fr: Ajoutez le tahini et mixez en versant l'eau froide petit à petit, jusqu'à obtenir une crème claire.
     es: Añade el tahini y bate, echando el agua fría poco a poco, hasta tener una crema clara.
   - uses: [ground-cumin]
-    timers: [{en: Blending, fr: Mixage, es: Triturado}]
+    timers: [{en: Hummus, fr: Houmous, es: Hummus}]
     en: Add the chickpeas and cumin and blend for 3 minutes, scraping down the sides, until no graininess is left.
-    fr: Ajoutez les pois chiches et le cumin, puis mixez 3 minutes en raclant les parois, jusqu'à ce qu'il ne reste aucun grain.
+    fr: Ajoutez les pois chiches et le cumin, puis mixez 3 minutes en raclant les parois, jusqu'à ce que la crème soit parfaitement lisse.
     es: Agrega los garbanzos y el comino y tritura 3 minutos, rebañando las paredes, hasta que no quede ningún grumo.
   - uses: [pita, olive-oil, paprika]
     en: Warm the pitas in a dry pan and cut into wedges. Swirl the hummus over a plate, fill the hollows with the olive oil and dust with paprika.
-    fr: Tiédissez les pains pita à la poêle et coupez-les en pointes. Étalez le houmous en creusant un sillon, versez-y l'huile d'olive et poudrez de paprika.
+    fr: Tiédissez les pains pita à la poêle et coupez-les en triangles. Étalez le houmous en creusant un sillon, versez-y l'huile d'olive et poudrez de paprika.
     es: Calienta los panes de pita en una sartén y córtalos en triángulos. Extiende el hummus haciendo un surco, llénalo con el aceite y espolvorea el pimentón.

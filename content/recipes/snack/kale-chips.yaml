@@ -10,7 +10,7 @@ vibes: [light]
 effort: easy
 servings: 4
 minutes: {active: 10, total: 35}
-needs: []
+needs: [oven]
 ingredients:
   - {item: kale, amount: 250 g}
   - {item: olive-oil, amount: 1 tbsp}
@@ -28,10 +28,10 @@ steps:
     es: Masajea las hojas con el aceite, llegando a todos los rizos, y sazónalas con el ajo en polvo y la sal.
   - timers: [{en: Kale, fr: Chou kale, es: Kale}]
     en: Spread on sheet pans with no leaves overlapping. Bake for 16–20 minutes, swapping the pans halfway, until dry and rustling but still green. Brown kale is bitter.
-    fr: Étalez sur des plaques sans superposer. Enfournez 16 à 20 minutes en intervertissant les plaques à mi-cuisson. Les feuilles doivent sécher en restant vertes, car brunes elles sont amères.
+    fr: Étalez sur des plaques sans superposer. Enfournez 16 à 20 minutes en intervertissant les plaques à mi-cuisson. Les feuilles doivent sécher en restant vertes, car elles deviennent amères en brunissant.
     es: Extiéndelas en bandejas sin que se monten. Hornea de 16 a 20 minutos, cambiando las bandejas a media cocción, hasta que estén secas pero aún verdes. Si se tuestan, amargan.
   - uses: [lemon-zest]
-    timers: [{en: Cooling, fr: Repos, es: Reposo}]
+    timers: [{en: "Kale, cooling", fr: Repos des chips, es: Reposo del kale}]
     en: Sprinkle with the lemon zest and leave on the pans for 3 minutes, until brittle.
     fr: Parsemez de zeste de citron et laissez 3 minutes sur les plaques, le temps qu'elles deviennent cassantes.
     es: Reparte la ralladura de limón y déjalas 3 minutos en las bandejas, hasta que estén quebradizas.

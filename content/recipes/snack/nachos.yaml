@@ -10,7 +10,7 @@ vibes: [indulgent, comforting]
 effort: easy
 servings: 4
 minutes: {active: 15, total: 25}
-needs: []
+needs: [oven]
 ingredients:
   - {item: black-beans, amount: 240 g}
   - {item: chipotle, amount: 2 tsp}
