@@ -45,7 +45,7 @@ steps:
     timers: [{en: "Chilla, flip", fr: Galette à retourner, es: Girar la tortita}]
     en: Film a nonstick pan with a little of the oil over medium heat. Add a ladle of batter and spread it to about 16 cm (6 inches) with the back of the ladle. Cook for 2 minutes, until the top is dry.
     fr: Graissez une poêle antiadhésive avec un peu d'huile, à feu moyen. Versez une louche de pâte et étalez-la sur environ 16 cm (6 po) avec le dos de la louche. Cuisez 2 minutes, jusqu'à ce que le dessus soit sec.
-    es: Unta una sartén antiadherente con un poco de aceite, a fuego medio. Vierte un cucharón de masa y extiéndelo con la base del cucharón hasta que mida unos 16 cm (6 pulgadas). Cocina 2 minutos, hasta que la superficie se seque.
+    es: Unta una sartén antiadherente con un poco de aceite, a fuego medio. Vierte un cucharón de masa y extiéndelo en círculo hasta que mida unos 16 cm (6 pulgadas). Cocina 2 minutos, hasta que la superficie se seque.
   - timers: [{en: Chilla, fr: Galette, es: Tortita}]
     en: Flip, press lightly and cook for 1–2 minutes, until spotted brown and cooked through. Repeat with the rest, oiling the pan each time, and serve folded, with the chutney.
     fr: Retournez, appuyez un peu et cuisez 1 à 2 minutes, jusqu'à ce que la galette soit tachetée et cuite à cœur. Continuez en huilant à chaque fois, et servez-les pliées avec le chutney.

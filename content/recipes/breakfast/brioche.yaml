@@ -41,9 +41,9 @@ steps:
     fr: Couvrez et laissez lever 90 minutes, jusqu'à ce qu'elle ait presque doublé. Rabattez-la pour la dégazer, filmez et réfrigérez 8 heures, jusqu'à ce qu'elle soit ferme.
     es: Tapa y deja levar 90 minutos, hasta que casi doble su volumen. Pliégala para quitarle el gas, cúbrela bien y refrigérala 8 horas, hasta que esté firme.
   - uses: [flour]
-    en: Line a {pan} loaf pan with parchment. With a dusting of flour, divide the cold dough into an even number of egg-sized pieces, roll each into a tight ball and set them in the pan in pairs.
-    fr: Chemisez un moule à cake de {pan}. Avec un voile de farine, divisez la pâte froide en un nombre pair de pâtons gros comme un œuf, boulez-les bien serré et rangez-les par paires dans le moule.
-    es: Forra un molde alargado de {pan}. Con un poco de harina, divide la masa fría en un número par de piezas del tamaño de un huevo, boléalas bien tensas y colócalas por parejas en el molde.
+    en: Line a {pan} loaf pan with parchment. With a dusting of flour, divide the cold dough into an even number of tangerine-sized pieces, roll each into a tight ball and set them in the pan in pairs.
+    fr: Chemisez un moule à cake de {pan}. Avec un voile de farine, divisez la pâte froide en un nombre pair de pâtons gros comme une mandarine, boulez-les bien serré et rangez-les par paires dans le moule.
+    es: Forra un molde alargado de {pan}. Con un poco de harina, divide la masa fría en un número par de piezas del tamaño de una mandarina, boléalas bien tensas y colócalas por parejas en el molde.
   - timers: [{en: Proofing, fr: Apprêt, es: Último levado}]
     en: Cover and proof at room temperature for 2 hours, or longer in a cool kitchen, until the dough reaches the rim. Toward the end, heat the oven to 180 °C (350 °F).
     fr: Couvrez et laissez pousser 2 heures à température ambiante, davantage s'il fait frais, jusqu'à ce que la pâte atteigne le bord. Vers la fin, préchauffez le four à 180 °C (350 °F).

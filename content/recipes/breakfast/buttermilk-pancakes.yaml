@@ -37,8 +37,8 @@ steps:
   - uses: [butter 1/4]
     timers: [{en: First side, fr: Première face, es: Primera cara}]
     en: Brush the pan with a little of the remaining butter and add small ladles of batter, well apart. Cook for 2–3 minutes, until bubbles burst on top and the edges look dry.
-    fr: Graissez la poêle avec un peu du beurre restant et déposez-y de petites louches de pâte bien espacées. Laissez cuire 2 à 3 minutes, jusqu'à ce que les bulles éclatent et que les bords sèchent.
-    es: Unta la sartén con un poco de la mantequilla restante y echa cacitos de masa bien separados. Cocina de 2 a 3 minutos, hasta que las burbujas revienten y los bordes se vean secos.
+    fr: Graissez la poêle avec une partie du beurre restant et déposez-y de petites louches de pâte bien espacées. Laissez cuire 2 à 3 minutes, jusqu'à ce que les bulles éclatent et que les bords sèchent.
+    es: Unta la sartén con parte de la mantequilla restante y echa cacitos de masa bien separados. Cocina de 2 a 3 minutos, hasta que las burbujas revienten y los bordes se vean secos.
   - timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
     en: Flip and cook for 1–2 minutes, until golden and springy in the middle. Keep them under a cloth while you cook the rest, buttering the pan each time.
     fr: Retournez et laissez dorer 1 à 2 minutes, jusqu'à ce que le centre soit souple sous le doigt. Gardez-les sous un torchon et continuez en beurrant la poêle à chaque fournée.

@@ -38,7 +38,7 @@ steps:
   - uses: [orange, grapefruit]
     en: Meanwhile, slice the peel and pith from the oranges and grapefruit. Working over a bowl, cut between the membranes to free the segments, and squeeze what is left for its juice.
     fr: Pendant ce temps, pelez à vif les oranges et le pamplemousse. Levez les suprêmes au-dessus d'un bol, puis pressez les membranes pour en recueillir le jus.
-    es: Mientras, pela las naranjas y el pomelo al vivo. Saca los gajos sobre un bol, cortando entre las membranas, y exprime lo que quede para aprovechar el zumo.
+    es: Mientras, pela las naranjas y el pomelo a lo vivo. Saca los gajos sobre un bol, cortando entre las membranas, y exprime lo que quede para aprovechar el zumo.
   - uses: [pistachios, mint]
     en: Loosen the pudding with a little of the juice and spoon it into glasses. Top with the fruit, the pistachios and a few mint leaves.
     fr: Détendez le pudding avec un peu de jus et répartissez-le dans des verres. Garnissez d'agrumes, de pistaches et de quelques feuilles de menthe.

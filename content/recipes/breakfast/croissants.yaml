@@ -35,7 +35,7 @@ steps:
     es: Entre hojas de papel de horno, golpea y estira el resto de la mantequilla fría en un cuadrado de 1 cm (½ pulgada) de grosor. Refrigera 15 minutos, hasta que esté fría pero se doble sin romperse.
   - uses: [flour]
     en: On a counter dusted with flour, roll the dough to a square half as wide again as the butter. Set the butter on it like a diamond, fold the corners over to meet and pinch the seams shut.
-    fr: Sur un plan saupoudré de farine, abaissez la pâte en un carré une fois et demie plus large que le beurre. Posez le beurre en losange, rabattez les coins vers le centre et soudez bien.
+    fr: Sur un plan saupoudré de farine, abaissez la pâte en un carré d'une fois et demie la largeur du beurre. Posez le beurre en losange, rabattez les coins vers le centre et soudez bien.
     es: En la encimera con un poco de harina, estira la masa en un cuadrado de una vez y media el ancho de la mantequilla. Pon la mantequilla en rombo, dobla las esquinas hacia el centro y sella las juntas.
   - timers: [{en: First turn, fr: Premier tour, es: Primer pliegue}]
     en: Roll into a long strip 8 mm (⅓ inch) thick, brush off loose flour and fold like a letter. Wrap and chill for 40 minutes, until firm. Whenever the butter feels soft, stop and chill.
@@ -44,7 +44,7 @@ steps:
   - timers: [{en: Second turn, fr: Tour suivant, es: Otro pliegue}, {en: Last turn, fr: Dernier tour, es: Último pliegue}]
     en: With an open end facing you, roll and fold in the same way and chill for 40 minutes. Roll and fold one last time, then chill for 1 hour, until the dough is firm and relaxed.
     fr: Un côté ouvert face à vous, donnez un nouveau tour identique et réfrigérez 40 minutes. Donnez un dernier tour, puis réfrigérez 1 heure, jusqu'à ce que la pâte soit ferme et détendue.
-    es: Con un extremo abierto hacia ti, estira y dobla igual y enfría 40 minutos. Estira y dobla por última vez y enfría 1 hora, hasta que la masa esté firme y haya reposado.
+    es: Con un extremo abierto hacia ti, estira y dobla igual y enfría 40 minutos. Estira y dobla por última vez y enfría 1 hora, hasta que la masa esté bien firme.
   - en: Roll into a band 30 cm (12 inches) wide and 5 mm (¼ inch) thick and trim the edges. Cut across it into tall triangles with a 9 cm (3.5-inch) base.
     fr: Abaissez en une bande de 30 cm (12 po) de large et 5 mm (¼ po) d'épaisseur et parez les bords. Détaillez en triangles allongés de 9 cm (3,5 po) de base.
     es: Estira en una banda de 30 cm (12 pulgadas) de ancho y 5 mm (¼ de pulgada) de grosor y recorta los bordes. Corta triángulos altos de 9 cm (3,5 pulgadas) de base.

@@ -32,7 +32,7 @@ steps:
   - uses: [salt]
     en: Pull the stems off the chilies, and remove the seeds for less heat. Pulse all the vegetables with the salt in a blender, lid vented, to a chunky salsa.
     fr: Équeutez les piments, et épépinez-les pour une sauce plus douce. Mixez grossièrement tous les légumes avec le sel, en laissant la vapeur s'échapper du couvercle.
-    es: Quita el rabo a los chiles, y las semillas si quieres menos picante. Tritura todo con toques cortos con la sal, dejando salir el vapor por la tapa, hasta tener una salsa con tropezones.
+    es: Quita el rabo a los chiles, y las semillas si quieres menos picante. Tritura brevemente las verduras con la sal, dejando salir el vapor por la tapa, hasta tener una salsa con tropezones.
   - uses: [vegetable-oil 1/3]
     timers: [{en: Salsa, fr: Sauce, es: Salsa}]
     en: Heat a third of the oil in a saucepan over medium heat. Add the salsa, which will spit, and simmer for 6 minutes, until darker and thick enough to coat a spoon.

@@ -42,7 +42,7 @@ steps:
     timers: [{en: Squares, fr: Carrés, es: Cuadrados}]
     en: Dab with butter and sprinkle with semolina. Fold like a letter, then fold the strip the same way into a square. Shape the others, saving a little butter, and rest for 15 minutes, until slack.
     fr: Badigeonnez de beurre et saupoudrez de semoule. Pliez en trois, puis repliez la bande de même pour former un carré. Façonnez les autres, en gardant un peu de beurre, et laissez-les se détendre 15 minutes.
-    es: Unta con mantequilla y espolvorea con sémola. Pliega en tríptico y pliega igual la tira para formar un cuadrado. Haz los demás, guardando algo de mantequilla, y déjalos reposar 15 minutos, hasta que se estiren con facilidad.
+    es: Unta con mantequilla y espolvorea con sémola. Pliega en tríptico y dobla igual la tira para formar un cuadrado. Haz los demás, guardando algo de mantequilla, y déjalos reposar 15 minutos, hasta que se estiren con facilidad.
   - timers: [{en: Msemen, fr: Msemen, es: Msemen}]
     en: Starting with the first you folded, pat each square to twice its width. Cook in a heavy pan over medium heat for 4–5 minutes, turning several times, until puffed and blotched with gold.
     fr: En commençant par le premier plié, aplatissez chaque carré pour doubler sa largeur. Cuisez-le 4 à 5 minutes à feu moyen dans une poêle épaisse, en le retournant plusieurs fois, jusqu'à ce qu'il gonfle et dore.

@@ -29,7 +29,7 @@ steps:
   - uses: [bread-slice]
     timers: [{en: Soak bread, fr: Trempage du pain, es: Remojo del pan}]
     en: Soak the bread, a panful at a time, for 2 minutes, turning it halfway, until heavy but not falling apart. Thick slices work best.
-    fr: Faites tremper les tranches de pain en plusieurs fois, 2 minutes en les retournant une fois, jusqu'à ce qu'elles soient bien imbibées sans se défaire. Choisissez-les épaisses.
+    fr: En procédant par petites quantités, faites tremper les tranches de pain, épaisses de préférence, 2 minutes en les retournant, jusqu'à ce qu'elles soient bien imbibées sans se défaire.
     es: Remoja las rebanadas de pan por tandas 2 minutos, dándoles la vuelta, hasta que se empapen sin llegar a romperse. Mejor si son gruesas.
   - uses: [butter]
     timers: [{en: "Toast, flip", fr: Pain à retourner, es: Girar las tostadas}]
@@ -39,7 +39,7 @@ steps:
   - uses: [sugar 1/2]
     timers: [{en: Sugared side, fr: Côté sucre, es: Lado del azúcar}]
     en: Sprinkle the tops with some of the remaining sugar, flip and cook for 2–3 minutes, until caramelized and set in the middle. Wipe the pan and repeat with the other slices.
-    fr: Saupoudrez d'un peu du sucre restant, retournez et laissez caraméliser 2 à 3 minutes, jusqu'à ce que le cœur soit pris. Essuyez la poêle et recommencez avec les autres tranches.
+    fr: Saupoudrez d'une partie du sucre restant, retournez et laissez caraméliser 2 à 3 minutes, jusqu'à ce que le cœur soit pris. Essuyez la poêle et recommencez avec les autres tranches.
     es: Espolvorea con parte del azúcar restante, dales la vuelta y deja que se caramelicen de 2 a 3 minutos, hasta que cuaje el centro. Limpia la sartén y repite con las demás.
   - uses: [mixed-berries]
     en: Serve hot, caramel side up, with the berries.

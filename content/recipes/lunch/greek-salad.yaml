@@ -27,7 +27,7 @@ ingredients:
 steps:
   - uses: [red-onion, red-wine-vinegar]
     en: Toss the onion with the vinegar in a cup and set it aside to lose its bite.
-    fr: Faites macérer l'oignon dans le vinaigre, dans une tasse, pour l'adoucir.
+    fr: Faites macérer l'oignon dans le vinaigre pour l'adoucir.
     es: Mezcla la cebolla con el vinagre en una taza y resérvala para que pierda fuerza.
   - uses: [tomato, salt]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]

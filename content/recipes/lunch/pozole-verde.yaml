@@ -46,7 +46,7 @@ steps:
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Heat the broiler. Husk and rinse the tomatillos, and stem and seed the bell pepper and jalapeños. Broil them with the remaining onion and garlic for 10–12 minutes, until soft and blistered. Canned tomatillos need only draining.
     fr: Allumez le gril. Ôtez l'enveloppe des tomatilles et rincez-les, épépinez le poivron et les piments. Passez le tout 10 à 12 minutes sous le gril avec le reste des oignons et de l'ail, jusqu'à ce qu'ils cloquent. Si les tomatilles sont en conserve, égouttez-les simplement.
-    es: Enciende el grill. Pela y lava los tomatillos y limpia el pimiento y los jalapeños. Ásalos bajo el grill con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablanden y se tuesten. Si los tomatillos son de lata, solo escúrrelos.
+    es: Enciende el grill. Pela y lava los tomatillos y limpia el pimiento y los jalapeños. Ásalos con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablanden y se tuesten. Si los tomatillos son de lata, solo escúrrelos.
   - uses: [cilantro, dried-oregano]
     en: Let the vegetables cool a little, then blend them with the seeds, cilantro, oregano and a ladle of broth until very smooth.
     fr: Laissez tiédir les légumes, puis mixez-les très finement avec les graines, la coriandre, l'origan et une louche de bouillon.
@@ -62,7 +62,7 @@ steps:
   - uses: [hominy]
     timers: [{en: Pozole, fr: Pozole, es: Pozole}, {en: Reheat chicken, fr: Réchauffer le poulet, es: Calentar el pollo}]
     en: Add the broth and hominy and simmer gently for 25 minutes, until the kernels are plump, adding water if it gets too thick. Return the chicken for 5 minutes, until hot through.
-    fr: Ajoutez le bouillon et le maïs, et laissez mijoter 25 minutes, jusqu'à ce que les grains soient gonflés, en ajoutant de l'eau au besoin. Remettez le poulet 5 minutes pour bien le réchauffer.
+    fr: Ajoutez le bouillon et le maïs, et laissez mijoter 25 minutes, jusqu'à ce que les grains soient gonflés, en allongeant d'eau au besoin. Remettez le poulet 5 minutes pour bien le réchauffer.
     es: Añade el caldo y el maíz y cuece suave 25 minutos, hasta que los granos se hinchen, con más agua si espesa demasiado. Devuelve el pollo a la olla 5 minutos, hasta que esté bien caliente.
   - uses: [radish, lettuce-leaf, avocado, lime]
     en: Ladle into deep bowls and pass the radishes, lettuce, avocado and limes at the table.

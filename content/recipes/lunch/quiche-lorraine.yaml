@@ -39,7 +39,7 @@ steps:
   - timers: [{en: Blind bake, fr: Cuisson à blanc, es: Horneado en blanco}, {en: "Shell, no weights", fr: Fond sans les billes, es: Base sin peso}]
     en: Line with parchment, fill with baking weights and bake for 18 minutes, until the rim is set. Lift them out and bake for 7 minutes more, until the base is dry and pale gold.
     fr: Couvrez de papier cuisson, lestez de billes de cuisson et enfournez 18 minutes, jusqu'à ce que les bords tiennent. Retirez le tout et poursuivez 7 minutes, pour que le fond sèche et blondisse.
-    es: Cúbrela con papel y bolitas de hornear y hornea 18 minutos, hasta que el borde esté firme. Retíralos y hornea 7 minutos más, hasta que el fondo esté seco y algo dorado.
+    es: Cúbrela con papel y bolitas de cerámica y hornea 18 minutos, hasta que el borde esté firme. Retira el papel y las bolitas y hornea 7 minutos más, hasta que el fondo esté seco y algo dorado.
   - uses: [bacon]
     timers: [{en: Bacon, fr: Lardons, es: Beicon}]
     en: Meanwhile, fry the bacon in a dry pan over medium heat for 5–6 minutes, until lightly browned but still tender. Drain on paper towels.

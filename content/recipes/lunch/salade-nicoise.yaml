@@ -45,8 +45,8 @@ steps:
     es: Hierve las judías verdes en el agua de las patatas de 5 a 6 minutos, hasta que estén al dente. Pásalas a agua fría y sécalas.
   - uses: [shallot, red-wine-vinegar, dijon-mustard, salt 1/4, olive-oil]
     en: Shake the shallot, vinegar, mustard, remaining salt and olive oil in a jar. Slice the potatoes while warm and toss them and the beans with half of this dressing.
-    fr: Pour la vinaigrette, secouez dans un bocal l'échalote, le vinaigre, la moutarde, le reste du sel et l'huile. Tranchez les pommes de terre encore tièdes et assaisonnez-les, avec les haricots, de la moitié de la vinaigrette.
-    es: Para la vinagreta, agita en un tarro la chalota, el vinagre, la mostaza, el resto de la sal y el aceite. Corta las patatas aún templadas y alíñalas, junto con las judías, con la mitad de la vinagreta.
+    fr: Secouez dans un bocal l'échalote, le vinaigre, la moutarde, le reste du sel et l'huile. Tranchez les pommes de terre encore tièdes et assaisonnez-les, avec les haricots, de la moitié de cette vinaigrette.
+    es: Agita en un tarro la chalota, el vinagre, la mostaza, el resto de la sal y el aceite. Corta las patatas aún templadas y alíñalas, junto con las judías, con la mitad de esta vinagreta.
   - uses: [lettuce-leaf, tomato, canned-tuna]
     en: Line a platter with the lettuce. Arrange the potatoes, beans, tomatoes, eggs and big chunks of tuna in separate heaps.
     fr: Tapissez un grand plat de laitue. Disposez-y en bouquets les pommes de terre, les haricots, les tomates, les œufs et le thon en gros morceaux.

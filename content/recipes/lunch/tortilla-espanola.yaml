@@ -24,7 +24,7 @@ steps:
   - uses: [olive-oil, potato, onion]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Put the potatoes and onion in a deep, wide pan with enough olive oil to almost cover them. Warm over medium heat and keep at a lazy bubble for 20–25 minutes, turning now and then, until they break under a spoon with hardly any color.
-    fr: Dans une sauteuse, couvrez presque d'huile les pommes de terre et l'oignon. Faites-les confire à feu moyen 20 à 25 minutes à petits bouillons, en les retournant parfois, jusqu'à ce qu'ils cèdent sous la cuillère sans avoir bruni.
+    fr: Dans une sauteuse, versez de l'huile presque à hauteur sur les pommes de terre et l'oignon. Faites-les confire à feu moyen 20 à 25 minutes à petits bouillons, en les retournant parfois, jusqu'à ce qu'ils cèdent sous la cuillère sans avoir bruni.
     es: Pon las patatas y la cebolla en una sartén honda y cúbrelas casi por completo de aceite. Póchalas a fuego medio de 20 a 25 minutos, con un burbujeo suave y volteando de vez en cuando, hasta que se rompan con la cuchara sin apenas dorarse.
   - en: Drain in a metal colander over a heatproof bowl. Keep the oil; you need a little now, and the rest is good for other cooking.
     fr: Égouttez dans une passoire en métal posée sur un récipient qui supporte la chaleur. Gardez l'huile, car il en faudra un peu et le reste resservira.

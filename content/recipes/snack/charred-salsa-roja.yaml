@@ -39,7 +39,7 @@ steps:
   - uses: [salt 3/4]
     en: Peel the garlic and stem the jalapeños, seeding them for less heat. Pulse in a blender with the tomatoes, black skin and all, and the remaining salt to a rough purée.
     fr: Pelez l'ail et équeutez les piments, en les épépinant pour moins de piquant. Mixez-les grossièrement avec les tomates non pelées et le reste du sel.
-    es: Pela los ajos y quita el rabo a los jalapeños, y las semillas si quieres menos picante. Tritúralos con toques cortos con los tomates sin pelar y el resto de la sal.
+    es: Pela los ajos y quita el rabo a los jalapeños, y las semillas si quieres menos picante. Tritúralos solo un poco con los tomates sin pelar y el resto de la sal.
   - uses: [onion, cilantro, lime-juice]
     en: Rinse the onion in cold water and stir it in with the cilantro and lime juice. Serve cool, with the chips.
     fr: Rincez l'oignon à l'eau froide et ajoutez-le avec la coriandre et le jus de citron vert. Servez frais, avec les chips.

@@ -23,7 +23,7 @@ steps:
   - uses: [lime, salt, paprika, cayenne]
     en: Finely grate a little zest from the limes, saving the fruit. Rub the zest into the salt, paprika and cayenne until it looks like damp red sand.
     fr: Râpez finement un peu de zeste de citron vert et gardez les fruits. Mélangez ce zeste au sel, au paprika et au piment pour obtenir un sel rouge et humide.
-    es: Ralla un poco de la piel de las limas y guárdalas. Mezcla la ralladura con la sal, el pimentón y la cayena hasta que parezca arena roja húmeda.
+    es: Ralla un poco de piel de lima y reserva las frutas. Mezcla la ralladura con la sal, el pimentón y la cayena hasta que parezca arena roja húmeda.
   - uses: [mango]
     en: Peel the mangoes, slice the flesh off each side of the pit and cut it into long spears.
     fr: Épluchez les mangues, levez la chair de chaque côté du noyau et taillez-la en longs bâtonnets.

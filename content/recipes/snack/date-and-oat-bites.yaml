@@ -25,7 +25,7 @@ steps:
     timers: [{en: Dates, fr: Dattes, es: Dátiles}]
     en: Cover the dates with very hot water and soak for 5 minutes, until they squash easily. Drain, saving a little of the water.
     fr: Couvrez les dattes d'eau très chaude et laissez-les ramollir 5 minutes. Égouttez-les en gardant un peu d'eau.
-    es: Cubre los dátiles con agua muy caliente y déjalos 5 minutos, hasta que se ablanden. Escúrrelos y guarda un poco del agua.
+    es: Cubre los dátiles con agua muy caliente y déjalos 5 minutos, hasta que se ablanden. Escúrrelos y reserva parte del agua.
   - uses: [oats, cocoa, salt]
     en: Pulse the oats, cocoa and salt in a food processor to a coarse meal.
     fr: Mixez par à-coups les flocons d'avoine, le cacao et le sel jusqu'à obtenir une poudre grossière.

@@ -39,7 +39,7 @@ steps:
     es: Mezcla el azúcar moreno, la canela y las nueces, deshaciendo los terrones.
   - uses: [vegetable-oil 1/4]
     en: Coat your hands and a plate with a little of the oil. Flatten an egg-sized piece of dough in your palm, add a heaped spoonful of filling and pinch the edges firmly over it. Fill the rest.
-    fr: Enduisez vos mains et une assiette d'un peu d'huile. Aplatissez dans la paume un pâton gros comme un œuf, garnissez d'une bonne cuillerée de garniture et soudez bien les bords. Façonnez les autres.
+    fr: Enduisez vos mains et une assiette d'un peu d'huile. Aplatissez dans la paume un pâton gros comme un œuf, déposez-y une bonne cuillerée de garniture et soudez bien les bords. Façonnez les autres.
     es: Úntate las manos y un plato con un poco de aceite. Aplana en la palma una porción de masa del tamaño de un huevo, pon una cucharada colmada de relleno y ciérrala pellizcando bien. Haz el resto.
   - uses: [vegetable-oil 1/2]
     timers: [{en: Seam side, fr: Côté soudure, es: Lado del cierre}]
