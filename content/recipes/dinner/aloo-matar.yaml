@@ -1,0 +1,45 @@
+title: {en: Potato and pea curry, fr: Curry de pommes de terre aux petits pois, es: Curry de patatas y guisantes}
+short: {en: Aloo matar, fr: Aloo matar, es: Aloo matar}
+description:
+  en: Aloo matar, the everyday North Indian curry, in a gingery tomato sauce with rice.
+  fr: L'aloo matar, curry de tous les jours en Inde du Nord, à la tomate et au gingembre.
+  es: Aloo matar, el curry de diario del norte de la India, con tomate, jengibre y arroz.
+cuisine: indian
+category: curry
+vibes: [cozy, adventurous]
+effort: easy
+servings: 4
+minutes: {active: 15, total: 30}
+needs: []
+ingredients:
+  - {item: rice, amount: 300 g, prep: rinsed}
+  - {item: water, amount: 900 ml}
+  - {item: vegetable-oil, amount: 3 tbsp}
+  - {item: cumin-seeds, amount: 1 tsp}
+  - {item: ginger, amount: 1 tbsp, prep: grated}
+  - {item: turmeric, amount: 1/2 tsp}
+  - {item: garam-masala, amount: 2 tsp}
+  - {item: new-potato, amount: 500 g, prep: finely-diced}
+  - {item: salt, amount: 1 tsp}
+  - {item: passata, amount: 240 ml}
+  - {item: peas, amount: 300 g}
+steps:
+  - uses: [rice, water 3/5]
+    timers: [{en: Rice, fr: Riz, es: Arroz}]
+    en: Bring the rice to a boil with a little more than half the water. Cover and cook on low for 15 minutes, until absorbed, then leave covered off the heat. Make the curry meanwhile.
+    fr: Portez le riz à ébullition avec un peu plus de la moitié de l'eau. Couvrez et cuisez 15 minutes à feu doux, jusqu'à absorption, puis gardez à couvert hors du feu. Préparez le curry pendant ce temps.
+    es: Lleva a ebullición el arroz con algo más de la mitad del agua. Tapa y cuece 15 minutos a fuego suave, hasta que la absorba, y déjalo tapado fuera del fuego. Mientras, haz el curry.
+  - uses: [vegetable-oil, cumin-seeds, ginger, turmeric, garam-masala]
+    en: Heat the oil in a wide pan over medium heat. Sizzle the cumin until it darkens, then stir in the ginger, turmeric and garam masala.
+    fr: Chauffez l'huile à feu moyen dans une sauteuse. Faites-y grésiller le cumin jusqu'à ce qu'il fonce, puis ajoutez le gingembre, le curcuma et le garam masala.
+    es: Calienta el aceite a fuego medio en una cazuela ancha. Fríe el comino hasta que se oscurezca y añade el jengibre, la cúrcuma y el garam masala.
+  - uses: [new-potato, water 2/5, salt]
+    timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
+    en: Add the potatoes, the remaining water and the salt. Cover and boil for 10 minutes, until tender.
+    fr: Ajoutez les pommes de terre, le reste de l'eau et le sel. Couvrez et faites bouillir 10 minutes, jusqu'à ce qu'elles soient tendres.
+    es: Añade las patatas, el resto del agua y la sal. Tapa y hierve 10 minutos, hasta que estén tiernas.
+  - uses: [passata, peas]
+    timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
+    en: Add the passata and peas and simmer uncovered for 6 minutes, until thick. Serve with the rice.
+    fr: Ajoutez le coulis de tomate et les petits pois et laissez épaissir 6 minutes à découvert. Servez avec le riz.
+    es: Añade el tomate y los guisantes y cuece 6 minutos sin tapar, hasta que espese. Sirve con el arroz.

@@ -1,0 +1,47 @@
+title: {en: Ground beef tacos, fr: Tacos au bœuf haché, es: Tacos de carne picada}
+short: {en: Beef tacos, fr: Tacos au bœuf, es: Tacos de carne}
+description:
+  en: Spiced beef in warm corn tortillas, with lettuce, tomato and cheddar.
+  fr: Du bœuf épicé dans des tortillas de maïs chaudes, avec salade, tomate et cheddar.
+  es: Carne especiada en tortillas de maíz calientes, con lechuga, tomate y cheddar.
+cuisine: american
+category: tortillas
+alsoFor: [lunch]
+vibes: [comforting]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 20}
+needs: []
+ingredients:
+  - {item: vegetable-oil, amount: 2 tsp}
+  - {item: ground-beef, amount: 500 g}
+  - {item: salt, amount: 3/4 tsp}
+  - {item: ground-cumin, amount: 2 tsp}
+  - {item: smoked-paprika, amount: 2 tsp}
+  - {item: garlic-powder, amount: 1 tsp}
+  - {item: tomato-paste, amount: 2 tbsp}
+  - {item: water, amount: 120 ml}
+  - {item: corn-tortilla, amount: 12}
+  - {item: lettuce-leaf, amount: 6, prep: shredded}
+  - {item: tomato, amount: 2, prep: diced}
+  - {item: cheddar, amount: 100 g, prep: grated}
+  - {item: hot-sauce, amount: to serve}
+steps:
+  - uses: [vegetable-oil, ground-beef, salt]
+    timers: [{en: Beef, fr: Bœuf, es: Carne}]
+    en: Heat the oil in a large skillet over high heat. Add the beef and salt and cook for 6 minutes, breaking it up, until browned and at 71 °C (160 °F). Cut the lettuce and tomatoes meanwhile.
+    fr: Chauffez l'huile à feu vif dans une grande poêle. Faites-y dorer le bœuf avec le sel 6 minutes en l'égrenant, jusqu'à 71 °C (160 °F). Pendant ce temps, coupez la salade et les tomates.
+    es: Calienta el aceite a fuego fuerte en una sartén grande. Dora la carne con la sal 6 minutos, desmenuzándola, hasta que alcance 71 °C (160 °F). Mientras, corta la lechuga y los tomates.
+  - uses: [ground-cumin, smoked-paprika, garlic-powder, tomato-paste, water]
+    timers: [{en: Filling, fr: Garniture, es: Relleno}]
+    en: Spoon off excess fat. Stir in the cumin, paprika, garlic powder, tomato paste and water. Simmer over medium heat for 4 minutes, until the sauce clings.
+    fr: Retirez l'excès de gras. Ajoutez le cumin, le paprika, l'ail en poudre, le concentré de tomate et l'eau. Laissez mijoter 4 minutes à feu moyen, jusqu'à ce que la sauce enrobe la viande.
+    es: Retira el exceso de grasa. Añade el comino, el pimentón, el ajo en polvo, el tomate concentrado y el agua. Cuece 4 minutos a fuego medio, hasta que la salsa espese.
+  - uses: [corn-tortilla]
+    en: Meanwhile, warm the tortillas a few at a time in a hot dry pan until pliable, and wrap them in a towel.
+    fr: Pendant ce temps, réchauffez les tortillas par petites quantités dans une poêle sèche pour les assouplir, puis gardez-les dans un torchon.
+    es: Mientras, calienta las tortillas por tandas en una sartén sin aceite hasta que estén flexibles y envuélvelas en un paño.
+  - uses: [lettuce-leaf, tomato, cheddar, hot-sauce]
+    en: Fill the tortillas with the beef, lettuce, tomatoes and cheddar. Pass the hot sauce at the table.
+    fr: Garnissez les tortillas de bœuf, de salade, de tomates et de cheddar. Servez la sauce piquante à part.
+    es: Rellena las tortillas con la carne, la lechuga, el tomate y el cheddar. Sirve la salsa picante aparte.

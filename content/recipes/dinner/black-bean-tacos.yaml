@@ -1,0 +1,39 @@
+title: {en: Black bean and avocado tacos, fr: Tacos aux haricots noirs et à l'avocat, es: Tacos de frijoles negros y aguacate}
+short: {en: Black bean tacos, fr: Tacos aux haricots, es: Tacos de frijoles}
+description:
+  en: Crushed cumin beans with crunchy lime cabbage and avocado.
+  fr: Haricots écrasés au cumin, chou croquant au citron vert et avocat.
+  es: Frijoles machacados con comino, col crujiente con lima y aguacate.
+cuisine: mexican
+category: tortillas
+alsoFor: [lunch]
+vibes: [fresh, comforting]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 20}
+needs: []
+ingredients:
+  - {item: red-cabbage, amount: 200 g, prep: shredded}
+  - {item: lime, amount: 1, prep: juiced}
+  - {item: salt, amount: 1/2 tsp}
+  - {item: olive-oil, amount: 2 tbsp}
+  - {item: garlic-clove, amount: 2, prep: finely-chopped}
+  - {item: ground-cumin, amount: 2 tsp}
+  - {item: black-beans, amount: 500 g, prep: then-rinsed}
+  - {item: water, amount: 120 ml}
+  - {item: corn-tortilla, amount: 12}
+  - {item: avocado, amount: 2, prep: sliced}
+steps:
+  - uses: [red-cabbage, lime, salt 1/2]
+    en: Scrunch the cabbage with the lime juice and half the salt until it softens.
+    fr: Malaxez le chou avec le jus de citron vert et la moitié du sel pour l'attendrir.
+    es: Estruja la col con el zumo de lima y la mitad de la sal hasta que se ablande.
+  - uses: [olive-oil, garlic-clove, ground-cumin, black-beans, water, salt 1/2]
+    timers: [{en: Beans, fr: Haricots, es: Frijoles}]
+    en: Fry the garlic and cumin in the oil over medium heat until fragrant. Add the beans, water and remaining salt and simmer for 5 minutes, crushing them roughly, until thick.
+    fr: Faites revenir l'ail et le cumin dans l'huile à feu moyen. Dès qu'ils embaument, ajoutez les haricots, l'eau et le reste du sel. Laissez épaissir 5 minutes en écrasant grossièrement.
+    es: Sofríe el ajo y el comino en el aceite a fuego medio hasta que suelten su aroma. Añade los frijoles, el agua y el resto de la sal y cuece 5 minutos, machacándolos un poco, hasta que espesen.
+  - uses: [corn-tortilla, avocado]
+    en: Warm the tortillas a few at a time in a hot dry pan until pliable. Fill with the beans, cabbage and avocado.
+    fr: Assouplissez les tortillas par petites quantités dans une poêle sèche bien chaude. Garnissez-les de haricots, de chou et d'avocat.
+    es: Calienta las tortillas por tandas en una sartén sin aceite hasta que estén flexibles. Rellénalas con los frijoles, la col y el aguacate.

@@ -1,0 +1,44 @@
+title: {en: Chicken fajitas, fr: Fajitas de poulet, es: Fajitas de pollo}
+short: {en: Chicken fajitas, fr: Fajitas de poulet, es: Fajitas de pollo}
+description:
+  en: Seared chicken, charred peppers and lime, to roll up at the table.
+  fr: Poulet saisi, poivrons grillés et citron vert, à rouler à table.
+  es: Pollo dorado, pimientos tostados y lima, para enrollar en la mesa.
+cuisine: mexican
+category: tortillas
+vibes: [comforting, fresh]
+effort: easy
+servings: 4
+minutes: {active: 25, total: 25}
+needs: []
+ingredients:
+  - {item: chicken-breast, amount: 600 g, prep: in-strips}
+  - {item: ground-cumin, amount: 2 tsp}
+  - {item: smoked-paprika, amount: 2 tsp}
+  - {item: garlic-powder, amount: 1 tsp}
+  - {item: salt, amount: 1 tsp}
+  - {item: vegetable-oil, amount: 2 tbsp}
+  - {item: red-bell-pepper, amount: 2, prep: in-strips}
+  - {item: onion, amount: 1, prep: thin-half-moons}
+  - {item: lime, amount: 1, prep: juiced}
+  - {item: flour-tortilla, amount: 8}
+  - {item: avocado, amount: 1, prep: sliced}
+steps:
+  - uses: [chicken-breast, ground-cumin, smoked-paprika, garlic-powder, salt]
+    en: Toss the chicken with the cumin, paprika, garlic powder and salt.
+    fr: Mélangez le poulet avec le cumin, le paprika, l'ail en poudre et le sel.
+    es: Mezcla el pollo con el comino, el pimentón, el ajo en polvo y la sal.
+  - uses: [vegetable-oil 1/2, red-bell-pepper, onion]
+    timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
+    en: Heat half the oil in a large skillet over high heat. Fry the peppers and onion for 6 minutes, until charred at the edges. Tip onto a plate.
+    fr: Chauffez la moitié de l'huile à feu vif dans une grande poêle. Faites sauter les poivrons et l'oignon 6 minutes, jusqu'à ce que les bords grillent. Réservez.
+    es: Calienta la mitad del aceite a fuego fuerte en una sartén grande. Saltea los pimientos y la cebolla 6 minutos, hasta que se tuesten los bordes. Reserva.
+  - uses: [vegetable-oil 1/2, lime]
+    timers: [{en: Chicken, fr: Poulet, es: Pollo}]
+    en: Sear the chicken in the rest of the oil for 6 minutes, turning halfway, until browned and at 74 °C (165 °F). Toss in the vegetables and lime juice.
+    fr: Saisissez le poulet dans le reste de l'huile 6 minutes en le retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Ajoutez les légumes et le jus de citron vert.
+    es: Dora el pollo en el resto del aceite 6 minutos, dándole la vuelta a media cocción, hasta que alcance 74 °C (165 °F). Mezcla con las verduras y el zumo de lima.
+  - uses: [flour-tortilla, avocado]
+    en: Warm the tortillas in a dry pan until soft. Fill with the chicken, vegetables and avocado, and roll up.
+    fr: Réchauffez les tortillas dans une poêle sèche. Garnissez-les de poulet, de légumes et d'avocat, puis roulez-les.
+    es: Calienta las tortillas en una sartén sin aceite. Rellénalas con el pollo, las verduras y el aguacate, y enróllalas.

@@ -1,0 +1,42 @@
+title: {en: Egg bhurji, fr: Œufs brouillés à l'indienne, es: Revuelto indio con especias}
+short: {en: Egg bhurji, fr: Œufs bhurji, es: Huevos bhurji}
+description:
+  en: Mumbai's spiced scrambled eggs with onion, tomato and green chili.
+  fr: Les œufs brouillés de Bombay, à l'oignon, à la tomate et au piment vert.
+  es: El revuelto de Bombay, con cebolla, tomate y guindilla verde.
+cuisine: indian
+category: eggs
+alsoFor: [breakfast,lunch]
+vibes: [adventurous, comforting]
+effort: easy
+servings: 2
+minutes: {active: 15, total: 15}
+needs: []
+pan: {kind: skillet, cm: [24]}
+ingredients:
+  - {item: butter, amount: 30 g}
+  - {item: onion, amount: 1/2, prep: finely-chopped}
+  - {item: green-chili, amount: 1, prep: seeded-chopped}
+  - {item: tomato, amount: 2, prep: diced}
+  - {item: turmeric, amount: 1/4 tsp}
+  - {item: garam-masala, amount: 1 tsp}
+  - {item: salt, amount: 1/2 tsp}
+  - {item: egg, amount: 5, prep: beaten}
+  - {item: cilantro, amount: 2 tbsp, prep: chopped}
+  - {item: bread-slice, amount: 4, prep: toasted}
+steps:
+  - uses: [butter, onion, green-chili]
+    timers: [{en: Onion, fr: Oignon, es: Cebolla}]
+    en: Melt the butter in a {pan} skillet over medium-high heat. Fry the onion and chili for 3 minutes, until soft.
+    fr: Faites fondre le beurre à feu assez vif dans une poêle de {pan}. Faites revenir l'oignon et le piment 3 minutes, jusqu'à ce qu'ils soient tendres.
+    es: Derrite la mantequilla a fuego medio-alto en una sartén de {pan}. Sofríe la cebolla y la guindilla 3 minutos, hasta que estén tiernas.
+  - uses: [tomato, turmeric, garam-masala, salt]
+    timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
+    en: Add the tomatoes, turmeric, garam masala and salt. Cook for 3 minutes, until pulpy.
+    fr: Ajoutez les tomates, le curcuma, le garam masala et le sel. Laissez compoter 3 minutes.
+    es: Añade los tomates, la cúrcuma, el garam masala y la sal. Sofríe 3 minutos, hasta que se deshagan.
+  - uses: [egg, cilantro, bread-slice]
+    timers: [{en: Eggs, fr: Œufs, es: Huevos}]
+    en: Lower the heat, add the eggs and stir for 2 minutes, until set in small curds. Add the cilantro and serve with the toast.
+    fr: Baissez le feu, versez les œufs et remuez 2 minutes, jusqu'à ce qu'ils soient pris. Ajoutez la coriandre et servez avec le pain grillé.
+    es: Baja el fuego, añade los huevos y remueve 2 minutos, hasta que cuajen. Echa el cilantro y sirve con las tostadas.

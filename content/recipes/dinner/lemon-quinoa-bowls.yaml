@@ -1,0 +1,40 @@
+title: {en: Quinoa bowls with chickpeas and tahini, fr: Bols de quinoa aux pois chiches et au tahini, es: Boles de quinoa con garbanzos y tahini}
+short: {en: Quinoa bowls, fr: Bols de quinoa, es: Boles de quinoa}
+description:
+  en: Warm quinoa, cumin chickpeas and raw vegetables under a lemon tahini sauce.
+  fr: Quinoa tiède, pois chiches au cumin et crudités, avec une sauce au tahini.
+  es: Quinoa templada, garbanzos al comino y hortalizas crudas con salsa de tahini.
+cuisine: middle-eastern
+category: grains
+alsoFor: [lunch]
+vibes: [fresh, light]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 30}
+needs: []
+ingredients:
+  - {item: quinoa, amount: 250 g, prep: rinsed}
+  - {item: water, amount: 540 ml}
+  - {item: salt, amount: 1 tsp}
+  - {item: olive-oil, amount: 2 tbsp}
+  - {item: chickpeas, amount: 480 g, prep: then-rinsed}
+  - {item: ground-cumin, amount: 2 tsp}
+  - {item: tahini, amount: 4 tbsp}
+  - {item: lemon-juice, amount: 3 tbsp}
+  - {item: cucumber, amount: 1, prep: diced}
+  - {item: cherry-tomato, amount: 250 g, prep: halved}
+steps:
+  - uses: [quinoa, water 8/9, salt 1/2]
+    timers: [{en: Quinoa, fr: Quinoa, es: Quinoa}]
+    en: Bring the quinoa to a boil with most of the water and half the salt. Cover and cook on low for 15 minutes, until the water is absorbed. Leave covered.
+    fr: Portez le quinoa à ébullition avec presque toute l'eau et la moitié du sel. Couvrez et cuisez 15 minutes à feu doux, jusqu'à absorption. Gardez à couvert.
+    es: Lleva a ebullición la quinoa con casi toda el agua y la mitad de la sal. Tapa y cuece 15 minutos a fuego suave, hasta que la absorba. Déjala tapada.
+  - uses: [olive-oil, chickpeas, ground-cumin]
+    timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
+    en: Meanwhile, dry the chickpeas and fry them in the oil over medium-high heat for 6 minutes, until golden. Toss with the cumin.
+    fr: Pendant ce temps, séchez les pois chiches et dorez-les dans l'huile 6 minutes à feu assez vif. Ajoutez le cumin.
+    es: Mientras, seca los garbanzos y dóralos en el aceite 6 minutos a fuego medio-alto. Añade el comino.
+  - uses: [tahini, lemon-juice, water 1/9, salt 1/2, cucumber, cherry-tomato]
+    en: Whisk the tahini and lemon juice with the remaining water and salt until smooth. Top the quinoa with the chickpeas, cucumber and tomatoes, and pour the sauce over.
+    fr: Fouettez le tahini et le jus de citron avec le reste de l'eau et du sel. Garnissez le quinoa de pois chiches, de concombre et de tomates, puis nappez de sauce.
+    es: Bate el tahini y el zumo de limón con el resto del agua y de la sal. Reparte sobre la quinoa los garbanzos, el pepino y los tomates, y riega con la salsa.

@@ -1,0 +1,41 @@
+title: {en: Seared mushrooms on tahini beans, fr: Champignons poêlés sur purée de haricots au tahini, es: Champiñones sobre puré de alubias con tahini}
+short: {en: Mushrooms and beans, fr: Champignons épicés, es: Puré con champiñones}
+description:
+  en: Spiced mushrooms over a warm, lemony mash of white beans.
+  fr: Des champignons aux épices sur une purée tiède et citronnée de haricots blancs.
+  es: Champiñones especiados sobre un puré templado de alubias al limón.
+cuisine: middle-eastern
+category: pulses
+alsoFor: [lunch]
+vibes: [adventurous, comforting]
+effort: easy
+servings: 2
+minutes: {active: 20, total: 20}
+needs: []
+ingredients:
+  - {item: olive-oil, amount: 3 tbsp}
+  - {item: mushroom, amount: 350 g, prep: quartered}
+  - {item: white-beans, amount: 480 g, prep: then-rinsed}
+  - {item: water, amount: 120 ml}
+  - {item: tahini, amount: 3 tbsp}
+  - {item: lemon-juice, amount: 2 tbsp}
+  - {item: salt, amount: 1/2 tsp}
+  - {item: garlic-clove, amount: 2, prep: finely-chopped}
+  - {item: ground-cumin, amount: 1 tsp}
+  - {item: cinnamon, amount: 1/4 tsp}
+  - {item: parsley, amount: 2 tbsp, prep: chopped}
+steps:
+  - uses: [olive-oil, mushroom]
+    timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
+    en: Heat the oil in a large skillet over high heat. Sear the mushrooms for 8 minutes, tossing halfway, until deep brown.
+    fr: Chauffez l'huile à feu vif dans une grande poêle. Saisissez les champignons 8 minutes en remuant à mi-cuisson, jusqu'à ce qu'ils soient bien dorés.
+    es: Calienta el aceite a fuego fuerte en una sartén grande. Saltea los champiñones 8 minutos, removiendo a media cocción, hasta que estén bien dorados.
+  - uses: [white-beans, water, tahini, lemon-juice, salt 1/2]
+    timers: [{en: Beans, fr: Haricots, es: Alubias}]
+    en: Meanwhile, simmer the beans in the water for 4 minutes, until very soft. Mash with the tahini, lemon juice and half the salt.
+    fr: Pendant ce temps, faites frémir les haricots dans l'eau 4 minutes, jusqu'à ce qu'ils soient fondants. Écrasez-les avec le tahini, le jus de citron et la moitié du sel.
+    es: Mientras, cuece las alubias en el agua 4 minutos, hasta que estén muy tiernas. Aplástalas con el tahini, el zumo de limón y la mitad de la sal.
+  - uses: [garlic-clove, ground-cumin, cinnamon, salt 1/2, parsley]
+    en: Stir the garlic, cumin, cinnamon and remaining salt into the mushrooms until fragrant. Pile onto the mash and scatter with the parsley.
+    fr: Ajoutez aux champignons l'ail, le cumin, la cannelle et le reste du sel, et remuez jusqu'à ce qu'ils embaument. Dressez sur la purée et parsemez de persil.
+    es: Añade a los champiñones el ajo, el comino, la canela y el resto de la sal, y remueve hasta que suelten su aroma. Sirve sobre el puré, con el perejil.

@@ -1,0 +1,38 @@
+title: {en: Patty melts, fr: Croques au steak haché et aux oignons, es: Sándwiches de hamburguesa con queso}
+short: {en: Patty melts, fr: Patty melts, es: Patty melts}
+description:
+  en: A diner burger with browned onions, griddled between slices of bread.
+  fr: Un steak haché, des oignons dorés et du fromage, entre deux tranches de pain grillé.
+  es: Hamburguesa, cebolla dorada y queso fundido en pan tostado a la plancha.
+cuisine: american
+category: sandwich
+alsoFor: [lunch]
+vibes: [indulgent, comforting]
+effort: easy
+servings: 2
+minutes: {active: 25, total: 25}
+needs: []
+ingredients:
+  - {item: butter, amount: 30 g}
+  - {item: onion, amount: 1, prep: thin-half-moons}
+  - {item: ground-beef, amount: 260 g}
+  - {item: salt, amount: 1/2 tsp}
+  - {item: bread-slice, amount: 4}
+  - {item: emmental, amount: 80 g, prep: grated}
+  - {item: dill-pickle, amount: 2}
+steps:
+  - uses: [butter 1/3, onion]
+    timers: [{en: Onion, fr: Oignon, es: Cebolla}]
+    en: Melt a little of the butter in a large skillet over medium-high heat. Fry the onion for 7 minutes, until soft and browned. Push it aside.
+    fr: Faites fondre une partie du beurre à feu assez vif dans une grande poêle. Faites revenir l'oignon 7 minutes, jusqu'à ce qu'il soit tendre et doré. Poussez-le sur le côté.
+    es: Derrite parte de la mantequilla a fuego medio-alto en una sartén grande. Sofríe la cebolla 7 minutos, hasta que esté tierna y dorada. Apártala a un lado.
+  - uses: [ground-beef, salt]
+    timers: [{en: Patties, fr: Steaks, es: Hamburguesas}]
+    en: Press the beef into thin patties the shape of the bread and season with the salt. Sear for 6 minutes, turning halfway, until crusty and at 71 °C (160 °F).
+    fr: Aplatissez le bœuf en steaks fins de la forme du pain et salez-les. Saisissez-les 6 minutes en les retournant à mi-cuisson, jusqu'à 71 °C (160 °F) à cœur.
+    es: Forma hamburguesas finas del tamaño del pan y sálalas. Dóralas 6 minutos, dándoles la vuelta a media cocción, hasta 71 °C (160 °F).
+  - uses: [bread-slice, emmental, butter 2/3, dill-pickle]
+    timers: [{en: Sandwiches, fr: Croques, es: Sándwiches}]
+    en: Sandwich the patties, onion and cheese in the bread. Wipe the pan, melt the remaining butter over medium heat and toast for 5 minutes, turning halfway, until golden. Serve with the pickles.
+    fr: Garnissez le pain de viande, d'oignon et de fromage. Essuyez la poêle et dorez les croques 5 minutes à feu moyen dans le reste du beurre, en les retournant à mi-cuisson. Servez avec les cornichons.
+    es: Monta los sándwiches con la carne, la cebolla y el queso. Limpia la sartén y dóralos 5 minutos a fuego medio con el resto de la mantequilla, dándoles la vuelta a media cocción. Sirve con los pepinillos.

@@ -1,0 +1,36 @@
+title: {en: Penne all'arrabbiata, fr: Penne all'arrabbiata, es: Penne all'arrabbiata}
+short: {en: Penne arrabbiata, fr: Penne arrabbiata, es: Penne arrabbiata}
+description:
+  en: Pasta in a quick tomato sauce with plenty of garlic and chili.
+  fr: Des pâtes dans une sauce tomate rapide, bien relevée d'ail et de piment.
+  es: Pasta con una salsa de tomate rápida, con mucho ajo y guindilla.
+cuisine: italian
+category: pasta
+vibes: [cozy, comforting]
+effort: easy
+servings: 4
+minutes: {active: 10, total: 25}
+needs: []
+ingredients:
+  - {item: salt, amount: to taste}
+  - {item: olive-oil, amount: 4 tbsp}
+  - {item: garlic-clove, amount: 4, prep: sliced}
+  - {item: chili-flakes, amount: 1 tsp}
+  - {item: canned-tomatoes, amount: 800 g}
+  - {item: penne, amount: 400 g}
+  - {item: parsley, amount: 3 tbsp, prep: chopped}
+steps:
+  - uses: [salt, olive-oil, garlic-clove, chili-flakes]
+    timers: [{en: Garlic, fr: Ail, es: Ajo}]
+    en: Put a pot of salted water on to boil. Warm the oil, garlic and chili flakes in a large skillet over medium heat for 2 minutes, until pale gold.
+    fr: Mettez une grande casserole d'eau salée à bouillir. Faites blondir l'ail avec le piment dans l'huile 2 minutes à feu moyen, dans une sauteuse.
+    es: Pon a hervir una olla de agua con sal. Dora ligeramente el ajo con la guindilla en el aceite 2 minutos a fuego medio, en una sartén grande.
+  - uses: [canned-tomatoes, salt, penne]
+    timers: [{en: Penne, fr: Penne, es: Pasta}]
+    en: Add the tomatoes and salt to the skillet and let them simmer and thicken. When the water boils, cook the penne for 11 minutes, until al dente. Save a ladle of the water and drain.
+    fr: Ajoutez les tomates, salez et laissez la sauce réduire doucement. Quand l'eau bout, cuisez-y les penne 11 minutes, jusqu'à ce qu'elles soient al dente. Gardez une louche d'eau de cuisson et égouttez.
+    es: Añade el tomate y sal a la sartén y deja que espese a fuego suave. Cuando hierva el agua, cuece la pasta 11 minutos, hasta que esté al dente. Reserva un cucharón del agua y escurre.
+  - uses: [parsley]
+    en: Toss the penne in the sauce with the parsley, adding enough of the saved water to make it glossy.
+    fr: Mélangez les penne à la sauce avec le persil, en ajoutant assez d'eau de cuisson pour bien les enrober.
+    es: Mezcla la pasta con la salsa y el perejil, añadiendo el agua reservada que necesite para quedar jugosa.

@@ -1,0 +1,40 @@
+title: {en: Spiced lamb pitas, fr: Pitas à l'agneau épicé, es: Pitas de cordero especiado}
+short: {en: Lamb pitas, fr: Pitas à l'agneau, es: Pitas de cordero}
+description:
+  en: Crisp lamb with cumin and cinnamon, cooled by minty cucumber yogurt.
+  fr: De l'agneau rissolé au cumin et à la cannelle, avec un yaourt au concombre et à la menthe.
+  es: Cordero crujiente con comino y canela, con yogur de pepino y menta.
+cuisine: middle-eastern
+category: sandwich
+alsoFor: [lunch]
+vibes: [adventurous, fresh]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 20}
+needs: []
+ingredients:
+  - {item: olive-oil, amount: 1 tsp}
+  - {item: ground-lamb, amount: 500 g}
+  - {item: ground-cumin, amount: 2 tsp}
+  - {item: cinnamon, amount: 1/2 tsp}
+  - {item: chili-flakes, amount: 1/2 tsp}
+  - {item: salt, amount: 1 tsp}
+  - {item: greek-yogurt, amount: 200 g}
+  - {item: cucumber, amount: 1/2, prep: diced}
+  - {item: mint, amount: 3 tbsp, prep: chopped}
+  - {item: pita, amount: 4}
+  - {item: tomato, amount: 2, prep: diced}
+steps:
+  - uses: [olive-oil, ground-lamb, ground-cumin, cinnamon, chili-flakes, salt 3/4]
+    timers: [{en: Lamb, fr: Agneau, es: Cordero}]
+    en: Heat the oil in a large skillet over medium-high heat. Fry the lamb with the cumin, cinnamon, chili flakes and most of the salt for 8 minutes, breaking it up, until crisp and at 71 °C (160 °F). Drain off the fat.
+    fr: Chauffez l'huile à feu assez vif dans une grande poêle. Faites rissoler l'agneau 8 minutes en l'égrenant, avec le cumin, la cannelle, le piment et presque tout le sel, jusqu'à 71 °C (160 °F). Dégraissez.
+    es: Calienta el aceite a fuego medio-alto en una sartén grande. Dora el cordero 8 minutos, desmenuzándolo, con el comino, la canela, la guindilla y casi toda la sal, hasta 71 °C (160 °F). Escurre la grasa.
+  - uses: [greek-yogurt, cucumber, mint, salt 1/4]
+    en: Meanwhile, mix the yogurt, cucumber, mint and remaining salt.
+    fr: Pendant ce temps, mélangez le yaourt, le concombre, la menthe et le reste du sel.
+    es: Mientras, mezcla el yogur, el pepino, la menta y el resto de la sal.
+  - uses: [pita, tomato]
+    en: Warm the pitas in a dry pan until soft. Split and fill with the lamb, tomatoes and yogurt.
+    fr: Réchauffez les pitas dans une poêle sèche. Ouvrez-les et garnissez-les d'agneau, de tomates et de yaourt.
+    es: Calienta las pitas en una sartén sin aceite. Ábrelas y rellénalas con el cordero, el tomate y el yogur.

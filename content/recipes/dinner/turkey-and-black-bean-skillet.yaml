@@ -1,0 +1,40 @@
+title: {en: Turkey and black bean skillet, fr: Poêlée de dinde aux haricots noirs, es: Sartén de pavo con frijoles negros}
+short: {en: Turkey skillet, fr: Poêlée de dinde, es: Sartén de pavo}
+description:
+  en: Smoky ground turkey, beans and corn, to scoop up with tortilla chips.
+  fr: Dinde hachée au paprika fumé, haricots et maïs, avec des chips de maïs.
+  es: Pavo picado con pimentón, frijoles y maíz, para comer con totopos.
+cuisine: american
+category: poultry
+vibes: [cozy, comforting]
+effort: easy
+servings: 4
+minutes: {active: 20, total: 20}
+needs: []
+ingredients:
+  - {item: olive-oil, amount: 2 tbsp}
+  - {item: ground-turkey, amount: 500 g}
+  - {item: salt, amount: 3/4 tsp}
+  - {item: ground-cumin, amount: 2 tsp}
+  - {item: smoked-paprika, amount: 2 tsp}
+  - {item: canned-tomatoes, amount: 400 g}
+  - {item: black-beans, amount: 250 g, prep: then-rinsed}
+  - {item: corn, amount: 150 g}
+  - {item: avocado, amount: 1, prep: diced}
+  - {item: lime, amount: 1, prep: in-wedges}
+  - {item: tortilla-chips, amount: 120 g}
+steps:
+  - uses: [olive-oil, ground-turkey, salt]
+    timers: [{en: Turkey, fr: Dinde, es: Pavo}]
+    en: Heat the oil in a large skillet over high heat. Cook the turkey and salt for 6 minutes, breaking it up, until browned.
+    fr: Chauffez l'huile à feu vif dans une grande poêle. Faites dorer la dinde avec le sel 6 minutes, en l'égrenant.
+    es: Calienta el aceite a fuego fuerte en una sartén grande. Dora el pavo con la sal 6 minutos, desmenuzándolo.
+  - uses: [ground-cumin, smoked-paprika, canned-tomatoes, black-beans, corn]
+    timers: [{en: Beans, fr: Haricots, es: Frijoles}]
+    en: Stir in the cumin and paprika, then the tomatoes, beans and corn. Simmer over medium heat for 7 minutes, until thick and the turkey is at 74 °C (165 °F).
+    fr: Ajoutez le cumin et le paprika, puis les tomates, les haricots et le maïs. Laissez épaissir 7 minutes à feu moyen ; la dinde doit atteindre 74 °C (165 °F).
+    es: Añade el comino y el pimentón, y luego el tomate, los frijoles y el maíz. Cuece 7 minutos a fuego medio, hasta que espese y el pavo alcance 74 °C (165 °F).
+  - uses: [avocado, lime, tortilla-chips]
+    en: Top with the avocado and serve with the lime and tortilla chips.
+    fr: Garnissez d'avocat et servez avec le citron vert et les chips.
+    es: Reparte el aguacate por encima y sirve con la lima y los totopos.
