@@ -8,6 +8,7 @@ barley-malt-flour: {kind: plant, contains: [gluten], from: [pearl-barley], en: c
 black-sesame-seeds: {kind: plant, contains: [sesame], from: [sesame-seeds], en: black sesame seeds, fr: graines de sésame noir (fp), es: semillas de sésamo negro (fp), cup: 145, scooped: true}
 bread-flour: {kind: plant, contains: [gluten], en: bread flour, fr: farine de force (f), es: harina de fuerza (f), cup: 130, scooped: true, aka: [strong white bread flour, strong white flour, strong flour, white bread flour]}
 brown-sugar: {kind: plant, contains: [], en: brown sugar, fr: cassonade (f), es: azúcar moreno (m), cup: 210, scooped: true, aka: [muscovado sugar, demerara sugar, light brown sugar, dark brown sugar, light brown soft sugar, dark brown soft sugar, dark soft brown sugar]}
+buckwheat-flour: {kind: plant, contains: [], en: buckwheat flour, fr: farine de sarrasin (f), es: harina de trigo sarraceno (f), cup: 120, scooped: true}
 candied-peel: {kind: plant, contains: [], from: [lemon, orange], en: candied peel, fr: écorces d'agrumes confites (fp), es: piel de cítricos confitada (f), cup: 160, scooped: true, aka: [mixed peel]}
 cashews: {kind: plant, contains: [tree-nut], en: cashews, fr: noix de cajou (fp), es: anacardos (mp), cup: 135, scooped: true, aka: [cashew nuts]}
 chia-seeds: {kind: plant, contains: [], en: chia seeds, fr: graines de chia (fp), es: semillas de chía (fp), cup: 170, scooped: true}

@@ -12,6 +12,7 @@ egg-yolk: {kind: animal, contains: [egg], from: [egg], en: egg yolk/egg yolks, f
 emmental: {kind: meat, contains: [dairy], en: Emmental, fr: emmental (m), es: queso emmental (m), cup: 110, scooped: true, aka: [Swiss cheese, Emmentaler]}
 evaporated-milk: {kind: animal, contains: [dairy], from: [milk], en: evaporated milk, fr: lait concentré non sucré (m), es: leche evaporada (f), liquid: true}
 feta: {kind: animal, contains: [dairy], en: feta, fr: feta (f), es: queso feta (m), cup: 150, scooped: true, aka: [feta cheese]}
+frying-cheese: {kind: animal, contains: [dairy], en: firm queso blanco or halloumi, fr: queso blanco ferme ou halloumi (m), es: queso blanco firme o halloumi (m), aka: [queso de freir]}
 ghee: {kind: animal, contains: [dairy], from: [butter], en: ghee, fr: ghee (m), es: ghee (m), cup: 215, scooped: true, aka: [clarified butter]}
 goat-cheese: {kind: animal, contains: [dairy], en: soft goat cheese, fr: fromage de chèvre frais (m), es: queso de cabra tierno (m), cup: 225, aka: [goat cheese, goat's cheese]}
 goat-cheese-log: {kind: animal, contains: [dairy], from: [goat-cheese], en: goat cheese log, fr: bûche de chèvre (f), es: rulo de cabra (m)}
@@ -25,9 +26,11 @@ mayonnaise: {kind: animal, contains: [egg, soy], from: [dijon-mustard, egg], en:
 milk: {kind: animal, contains: [dairy], en: whole milk, fr: lait entier (m), es: leche entera (f), liquid: true, aka: [milk, semi-skimmed milk, skimmed milk, skim milk, full-fat milk]}
 milk-powder: {kind: animal, contains: [dairy], from: [milk], en: whole milk powder, fr: lait entier en poudre (m), es: leche entera en polvo (f), cup: 125, scooped: true, aka: [milk powder]}
 mozzarella: {kind: animal, contains: [dairy], en: mozzarella, fr: mozzarella (f), es: mozzarella (f), cup: 113, aka: [mozzarella cheese, mozzarella balls]}
+oaxaca-cheese: {kind: animal, contains: [dairy], en: Oaxaca cheese, fr: fromage Oaxaca (m), es: queso Oaxaca (m), cup: 113, scooped: true, aka: [queso Oaxaca]}
 paneer: {kind: animal, contains: [dairy], en: paneer, fr: paneer (m), es: queso paneer (m)}
 parmesan: {kind: meat, contains: [dairy], en: Parmesan, fr: parmesan (m), es: queso parmesano (m), cup: 90, scooped: true, aka: [Parmesan cheese, Parmigiano-Reggiano, Parmigiano]}
 pecorino: {kind: meat, contains: [dairy], en: pecorino romano, fr: pecorino romano (m), es: queso pecorino (m), cup: 90, scooped: true, aka: [pecorino]}
+queso-fresco: {kind: animal, contains: [dairy], en: queso fresco, fr: queso fresco (m), es: queso fresco (m), cup: 125, scooped: true}
 reblochon: {kind: meat, contains: [dairy], en: Reblochon, fr: reblochon (m), es: queso reblochon (m)}
 ricotta: {kind: animal, contains: [dairy], en: ricotta, fr: ricotta (f), es: ricota (f), cup: 245, scooped: true, aka: [ricotta cheese]}
 sour-cream: {kind: animal, contains: [dairy], from: [heavy-cream], en: sour cream, fr: crème fraîche épaisse (f), es: nata agria (f), cup: 240, scooped: true, aka: [soured cream, crème fraîche]}

@@ -26,6 +26,7 @@ gnocchi: {kind: animal, contains: [egg, dairy, gluten], from: [egg, potato], en:
 green-lentils: {kind: plant, contains: [], en: green lentils, fr: lentilles vertes (fp), es: lentejas verdes (fp), cup: 200, scooped: true, aka: [lentils, French lentils, Puy lentils]}
 gyoza-wrapper: {kind: animal, contains: [egg, gluten], from: [egg], en: gyoza wrapper/gyoza wrappers, fr: feuille à gyoza/feuilles à gyoza (f), es: oblea para gyozas/obleas para gyozas (f), whole: true}
 hominy: {kind: plant, contains: [], from: [corn], en: drained canned hominy, fr: maïs à pozole en conserve égoutté (m), es: maíz pozolero cocido escurrido (m), cup: 165, aka: [hominy]}
+instant-polenta: {kind: plant, contains: [], from: [corn, polenta], en: instant polenta, fr: polenta précuite (f), es: polenta instantánea (f), cup: 160, scooped: true, aka: [quick-cooking polenta]}
 jasmine-rice: {kind: plant, contains: [], from: [rice], en: jasmine rice, fr: riz thaï (m), es: arroz jazmín (m), cup: 185, scooped: true}
 kidney-beans: {kind: plant, contains: [], en: drained canned kidney beans, fr: haricots rouges en conserve égouttés (mp), es: alubias rojas cocidas escurridas (fp), cup: 175, elide: false, aka: [kidney beans, red kidney beans, pinto beans, borlotti beans]}
 korean-rice-cakes: {kind: plant, contains: [gluten], from: [rice], en: Korean rice cakes, fr: gâteaux de riz coréens (mp), es: pastelitos de arroz coreanos (mp)}

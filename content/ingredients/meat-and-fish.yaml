@@ -23,10 +23,12 @@ ground-beef: {kind: meat, contains: [beef], en: ground beef, fr: bœuf haché (m
 ground-chicken: {kind: meat, contains: [poultry], from: [whole-chicken], en: ground chicken, fr: poulet haché (m), es: carne picada de pollo (f), aka: [chicken mince, minced chicken]}
 ground-lamb: {kind: meat, contains: [lamb], en: ground lamb, fr: agneau haché (m), es: carne picada de cordero (f), aka: [minced lamb, lamb mince]}
 ground-pork: {kind: meat, contains: [pork], en: ground pork, fr: porc haché (m), es: carne picada de cerdo (f), aka: [minced pork, pork mince]}
+ground-turkey: {kind: meat, contains: [poultry], en: ground turkey, fr: dinde hachée (f), es: carne picada de pavo (f), aka: [turkey mince, minced turkey]}
 hake-fillet: {kind: fish, contains: [fish], en: hake fillet/hake fillets, fr: filet de merlu/filets de merlu (m), es: lomo de merluza/lomos de merluza (m)}
 ham-slice: {kind: meat, contains: [pork], en: ham slice/ham slices, fr: tranche de jambon blanc/tranches de jambon blanc (f), es: loncha de jamón cocido/lonchas de jamón cocido (f), whole: true, aka: [ham]}
 lamb-shoulder: {kind: meat, contains: [lamb], en: boneless lamb shoulder, fr: épaule d'agneau désossée (f), es: paletilla de cordero deshuesada (f), aka: [lamb, lamb shoulder, lamb leg, leg of lamb]}
 lard: {kind: meat, contains: [pork], en: lard, fr: saindoux (m), es: manteca de cerdo (f), cup: 205, scooped: true}
+lardons: {kind: meat, contains: [pork], from: [bacon], en: diced thick-cut bacon, fr: lardons fumés (mp), es: tiras de beicon (fp)}
 meat-stock-cube: {kind: meat, contains: [pork, beef, poultry, dairy, gluten, soy], from: [carrot, celery-stalk, garlic-clove, onion, whole-chicken], en: meat stock cube/meat stock cubes, fr: cube de bouillon de viande/cubes de bouillon de viande (m), es: pastilla de caldo de carne/pastillas de caldo de carne (f), aka: [chicken stock cube, beef stock cube, chicken bouillon cube, beef bouillon cube]}
 morcilla: {kind: meat, contains: [pork, beef, gluten], from: [garlic-clove, onion, paprika, sausage], en: smoked morcilla, fr: boudin noir fumé (m), es: morcilla asturiana (f), aka: [morcilla, black pudding]}
 mussels: {kind: fish, contains: [shellfish], en: mussels, fr: moules (fp), es: mejillones (mp)}
@@ -49,6 +51,9 @@ smoked-sausage: {kind: meat, contains: [pork, beef, gluten], from: [garlic-clove
 sole-fillet: {kind: fish, contains: [fish], en: sole fillet/sole fillets, fr: filet de sole/filets de sole (m), es: filete de lenguado/filetes de lenguado (m)}
 squid: {kind: fish, contains: [shellfish], en: cleaned squid, fr: calamars nettoyés (mp), es: calamares limpios (mp), aka: [squid]}
 stewing-beef: {kind: meat, contains: [beef], en: beef chuck, fr: paleron de bœuf (m), es: aguja de ternera (f), aka: [beef, stewing beef, beef brisket, beef shin, chuck roast, braising steak]}
+trout-fillet: {kind: fish, contains: [fish], en: trout fillet/trout fillets, fr: filet de truite/filets de truite (m), es: filete de trucha/filetes de trucha (m), whole: true, aka: [trout, rainbow trout]}
+turkey-cutlet: {kind: meat, contains: [poultry], en: turkey cutlet/turkey cutlets, fr: escalope de dinde/escalopes de dinde (f), es: filete de pavo/filetes de pavo (m), whole: true, aka: [turkey breast steak, turkey escalope]}
+veal-shoulder: {kind: meat, contains: [beef], en: boneless veal shoulder, fr: épaule de veau désossée (f), es: espaldilla de ternera blanca (f), aka: [veal, stewing veal]}
 white-fish: {kind: fish, contains: [fish], from: [cod-fillet, hake-fillet], en: white fish fillet/white fish fillets, fr: filet de poisson blanc/filets de poisson blanc (m), es: filete de pescado blanco/filetes de pescado blanco (m), aka: [white fish, fish fillet, haddock, smoked haddock, monkfish]}
 whole-chicken: {kind: meat, contains: [poultry], en: whole chicken, fr: poulet entier (m), es: pollo entero (m)}
 whole-sea-bass: {kind: fish, contains: [fish], en: whole sea bass, fr: bar entier (m), es: lubina entera (f), aka: [sea bass]}

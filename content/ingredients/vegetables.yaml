@@ -3,6 +3,7 @@ asparagus: {kind: plant, contains: [], en: asparagus, fr: asperges vertes (fp), 
 avocado: {kind: plant, contains: [], en: avocado/avocados, fr: avocat/avocats (m), es: aguacate/aguacates (m)}
 bean-sprouts: {kind: plant, contains: [], en: bean sprouts, fr: pousses de haricot mungo (fp), es: brotes de soja (mp), cup: 100, aka: [beansprouts]}
 beet: {kind: plant, contains: [], en: raw beet/raw beets, fr: betterave crue/betteraves crues (f), es: remolacha cruda/remolachas crudas (f), aka: [beet, beetroot]}
+belgian-endive: {kind: plant, contains: [], en: Belgian endive/Belgian endives, fr: endive/endives (f), es: endibia/endibias (f), whole: true, aka: [endive, witloof]}
 bok-choy: {kind: plant, contains: [], en: bok choy, fr: pak-choï (m), es: pak choi (m), aka: [pak choi]}
 broccoli: {kind: plant, contains: [], en: broccoli, fr: brocoli (m), es: brócoli (m)}
 butternut-squash: {kind: plant, contains: [], from: [pumpkin], en: butternut squash, fr: courge butternut (f), es: calabaza cacahuete (f), aka: [squash]}

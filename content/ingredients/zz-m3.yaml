@@ -1,1 +1,0 @@
-frying-cheese: {kind: animal, contains: [dairy], en: firm queso blanco or halloumi, fr: queso blanco ferme ou halloumi (m), es: queso blanco firme o halloumi (m), aka: [queso de freir]} # dairy-and-eggs

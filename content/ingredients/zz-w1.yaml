@@ -1,3 +1,0 @@
-instant-polenta: {kind: plant, contains: [], from: [corn, polenta], en: instant polenta, fr: polenta précuite (f), es: polenta instantánea (f), cup: 160, scooped: true, aka: [quick-cooking polenta]} # grains-and-pulses
-trout-fillet: {kind: fish, contains: [fish], en: trout fillet/trout fillets, fr: filet de truite/filets de truite (m), es: filete de trucha/filetes de trucha (m), whole: true, aka: [trout, rainbow trout]} # meat-and-fish
-turkey-cutlet: {kind: meat, contains: [poultry], en: turkey cutlet/turkey cutlets, fr: escalope de dinde/escalopes de dinde (f), es: filete de pavo/filetes de pavo (m), whole: true, aka: [turkey breast steak, turkey escalope]} # meat-and-fish
