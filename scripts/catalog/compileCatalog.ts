@@ -4,6 +4,7 @@ import {basename, join} from 'node:path';
 import type {Lexicon} from '../../src/domain/ingredients/types';
 import {MEAL_TYPES} from '../../src/domain/recipes/tags';
 import {checkCoverage} from './checkCoverage';
+import {checkWeeknights} from './checkWeeknights';
 import {type CompiledRecipe, compileRecipe} from './compileRecipe';
 import {type Problem, readYaml, reporterFor, yamlNamesIn} from './problems';
 import {recipeSchema} from './schemas';
@@ -44,6 +45,11 @@ export const compileCatalog = (contentDir: string): Catalog => {
   checkCoverage(
     recipes.map(({entry}) => entry),
     (mealType) => reporterFor(join(recipesDir, mealType ?? ''), problems),
+  );
+
+  checkWeeknights(
+    recipes.map(({entry}) => entry),
+    reporterFor(join(recipesDir, 'dinner'), problems),
   );
 
   const lexicon = Object.fromEntries(

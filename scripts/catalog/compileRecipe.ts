@@ -3,6 +3,7 @@ import {foodGroupsOf} from '../../src/domain/ingredients/foodGroups';
 import {mapLanguages} from '../../src/domain/language';
 import type {CatalogBody, CatalogIndexEntry} from '../../src/domain/recipes/catalogTypes';
 import type {MealType} from '../../src/domain/recipes/tags';
+import {checkBatch, checkMeasures, checkNeeds, checkTimerNames} from './checkKitchen';
 import {checkMinutes, checkStepText} from './checkSteps';
 import {compileIngredients, compileUses} from './compileIngredients';
 import type {Report} from './problems';
@@ -24,6 +25,10 @@ export const compileRecipe = (
   checkMinutes(recipe, report);
   const ingredients = compileIngredients(recipe, vocabulary, report);
   const uses = compileUses(recipe, report);
+  checkNeeds(recipe, report);
+  checkBatch(recipe, report);
+  checkTimerNames(recipe, report);
+  checkMeasures(id, recipe, uses.flat(), vocabulary, report);
   const entries = ingredients.flatMap(({item}) => vocabulary.ingredients.get(item)?.entry ?? []);
 
   return {

@@ -50,7 +50,7 @@ export const recipeSchema = v.strictObject({
   effort: v.picklist(EFFORTS),
   servings: v.pipe(positiveInteger, v.maxValue(MAX_SERVINGS)),
   minutes: v.strictObject({active: positiveInteger, total: positiveInteger}),
-  needs: v.optional(v.array(v.picklist(EQUIPMENT)), []),
+  needs: v.array(v.picklist(EQUIPMENT)),
   ahead: v.optional(v.strictObject(inEachLanguage(text(60)))),
   smallest: v.optional(
     v.strictObject({
@@ -105,7 +105,7 @@ export const lexiconSchema = v.record(
   v.string(),
   v.strictObject({
     kind: v.picklist(INGREDIENT_KINDS),
-    contains: v.optional(v.array(v.picklist(FOOD_GROUPS)), []),
+    contains: v.array(v.picklist(FOOD_GROUPS)),
     from: v.optional(v.array(v.string())),
     en: words,
     fr: genderedNoun,

@@ -77,6 +77,13 @@ export const readVocabulary = (contentDir: string, problems: Problem[]): Vocabul
     }
   }
 
+  for (const [id, {entry}] of ingredients) {
+    const report = reporterFor(lexiconDir, problems);
+    for (const source of entry.madeFrom ?? [])
+      if (!ingredients.has(source)) report(`${id}.from`, `Unknown ingredient "${source}"`);
+    if (entry.scooped && !entry.gramsPerCup) report(`${id}.scooped`, 'Needs `cup`');
+  }
+
   const file = join(contentDir, 'preparations.yaml');
   const preparations = readYaml(file, preparationsSchema, reporterFor(file, problems)) ?? {};
   return {ingredients, preparations: new Map(Object.entries(preparations))};
