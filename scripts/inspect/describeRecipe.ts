@@ -1,20 +1,34 @@
 import type {Measure} from '../../src/domain/amounts/types';
-import {wordIngredient} from '../../src/domain/amounts/wordIngredient';
+import {type ScaledLine, scaledLines} from '../../src/domain/cooking/scaledLines';
+import {shownStep} from '../../src/domain/cooking/shownStep';
+import {MIN_SERVINGS} from '../../src/domain/recipes/servings';
 import type {MealType} from '../../src/domain/recipes/tags';
-import type {Recipe} from '../../src/domain/recipes/types';
+import type {IngredientShare, Recipe} from '../../src/domain/recipes/types';
 import {findDurations} from '../../src/domain/steps/durations';
-import {showTemperatures} from '../../src/domain/steps/showTemperatures';
 import {findTemperatures, type Temperature} from '../../src/domain/steps/temperatures';
 import type {InspectOptions} from './options';
 
 type Facts =
-  'id' | 'sourceId' | 'title' | 'cuisine' | 'vibes' | 'effort' | 'baseServings' | 'diets';
+  | 'id'
+  | 'sourceId'
+  | 'title'
+  | 'mealTypes'
+  | 'cuisine'
+  | 'vibes'
+  | 'effort'
+  | 'baseServings'
+  | 'diets'
+  | 'contains'
+  | 'needs';
 
 export interface RecipeDescription extends Pick<Recipe, Facts> {
   mealType: MealType;
-  ingredients: (Measure & {name: string; line: string})[];
+  minutes: {active: number | null; total: number | null};
+  smallestServings: number;
+  ingredients: (Measure & {name: string; line: string; hint: string | null})[];
   steps: {
     text: string;
+    lines: string[];
     durationsSec: number[];
     temperatures: Pick<Temperature, 'value' | 'scale'>[];
   }[];
@@ -22,41 +36,38 @@ export interface RecipeDescription extends Pick<Recipe, Facts> {
 
 /** What was read from a recipe, beside what the screen shows for it. */
 export const describeRecipe = (recipe: Recipe, options: InspectOptions): RecipeDescription => {
-  const {id, sourceId, title, cuisine, vibes, effort, baseServings, diets, language} = recipe;
-  const {units} = options;
-  const factor = (options.servings ?? baseServings) / baseServings;
+  const {id, sourceId, title, mealTypes, cuisine, vibes, effort, baseServings, language} = recipe;
+  const portioning = {servings: options.servings ?? baseServings, units: options.units};
+  // A file's ingredient names are English, whatever language its steps are read in.
+  const listed: Recipe = recipe.source === 'online' ? {...recipe, language: 'en'} : recipe;
+  const linesOf = (uses?: IngredientShare[]): ScaledLine[] => scaledLines(listed, portioning, uses);
+  const lines = linesOf();
   return {
     id,
     sourceId,
     title,
-    mealType: recipe.mealTypes[0] ?? options.meal,
+    mealType: mealTypes[0] ?? options.meal,
+    mealTypes,
     cuisine,
     vibes,
     effort,
+    minutes: {active: recipe.activeMinutes, total: recipe.totalMinutes},
     baseServings,
-    diets,
-    ingredients: recipe.ingredients.map((ingredient) => {
-      const {name, rawMeasure, qty, qtyMax, unit, scalable} = ingredient;
-      // A file's ingredient names are English, whatever language its steps are read in.
-      const wording = {
-        factor,
-        units,
-        language: recipe.source === 'online' ? 'en' : language,
-      } as const;
-      return {
-        name,
-        rawMeasure,
-        qty,
-        qtyMax,
-        unit,
-        scalable,
-        line: wordIngredient(ingredient, wording).text,
-      };
-    }),
-    steps: recipe.steps.map(({text}) => ({
-      text: showTemperatures(text, language, units),
-      durationsSec: findDurations(text, language).map(({seconds}) => seconds),
-      temperatures: findTemperatures(text, language).map(({value, scale}) => ({value, scale})),
+    smallestServings: recipe.smallest?.servings ?? MIN_SERVINGS,
+    diets: recipe.diets,
+    contains: recipe.contains,
+    needs: recipe.needs,
+    ingredients: recipe.ingredients.map(
+      ({name, rawMeasure, qty, qtyMax, unit, scalable, order}) => {
+        const {text: line = '', hint = null} = lines[order] ?? {};
+        return {name, rawMeasure, qty, qtyMax, unit, scalable, line, hint};
+      },
+    ),
+    steps: recipe.steps.map((step) => ({
+      text: shownStep(recipe, step, portioning).text,
+      lines: linesOf(step.uses).map(({text, hint}) => (hint ? `${text} (${hint})` : text)),
+      durationsSec: findDurations(step.text, language).map(({seconds}) => seconds),
+      temperatures: findTemperatures(step.text, language).map(({value, scale}) => ({value, scale})),
     })),
   };
 };

@@ -23,7 +23,7 @@ const SCONES = {
   title: 'Scones',
   category: 'dessert',
   area: 'British',
-  instructions: 'Bake at 425°F for 10-12 minutes.',
+  instructions: 'Bake the flour at 425°F for 10-12 minutes.',
   ingredients: [{name: 'flour', measure: '2 cups'}],
 };
 
@@ -44,6 +44,11 @@ test('prints what was read beside what is shown, and what was skipped', () => {
         sourceId: '7',
         title: 'Scones',
         mealType: 'snack',
+        mealTypes: ['snack'],
+        minutes: {active: null, total: null},
+        smallestServings: 1,
+        contains: ['gluten'],
+        needs: null,
         cuisine: 'british',
         vibes: ['indulgent'],
         effort: 'easy',
@@ -58,11 +63,13 @@ test('prints what was read beside what is shown, and what was skipped', () => {
             unit: 'cup',
             scalable: true,
             line: '240 ml flour',
+            hint: '≈ 125 g',
           },
         ],
         steps: [
           {
-            text: 'Bake at 220 °C for 10-12 minutes.',
+            text: 'Bake the flour at 220 °C for 10-12 minutes.',
+            lines: ['240 ml flour (≈ 125 g)'],
             durationsSec: [720],
             temperatures: [{value: 425, scale: 'F'}],
           },

@@ -1,3 +1,4 @@
+import {numberValue} from './numbers';
 import type {Measure, Unit} from './types';
 
 export const UNSCALED_AMOUNTS = [
@@ -19,17 +20,11 @@ const AMOUNT = new RegExp(
   `^(${NUMBER})(?:-(${NUMBER}))?(?: (g|kg|ml|l|tsp|tbsp|cup)(?:(?<=cup)s)?)?$`,
 );
 
-const valueOf = (number: string): number =>
-  number.split(' ').reduce((sum, part) => {
-    const [numerator, denominator = 1] = part.split('/');
-    return sum + Number(numerator) / Number(denominator);
-  }, 0);
-
 /** The catalog's grammar is strict, so a recipe opens without starting the free-text reader. */
 export const readCatalogAmount = (text: string): Measure => {
   const [, low = '0', high, unit] = AMOUNT.exec(text) ?? [];
-  const qty = valueOf(low);
-  const qtyMax = high ? valueOf(high) : null;
+  const qty = numberValue(low);
+  const qtyMax = high ? numberValue(high) : null;
   return qty > 0 && (qtyMax === null || qtyMax > qty)
     ? {qty, qtyMax, unit: (unit as Unit | undefined) ?? null, rawMeasure: text, scalable: true}
     : {qty: null, qtyMax: null, unit: null, rawMeasure: text, scalable: false};

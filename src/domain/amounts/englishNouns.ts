@@ -1,72 +1,42 @@
 import type {Inflected} from '../ingredients/types';
-import {wordSet} from './measureWords';
+import {isDescription} from './measureWords';
+import {pluralOf, singularOf} from './plurals';
 
-const IRREGULAR: [one: string, other: string][] = [
-  ['leaf', 'leaves'],
-  ['loaf', 'loaves'],
-  ['half', 'halves'],
-  ['chili', 'chilies'],
-  ['chilli', 'chillies'],
-  ['tomato', 'tomatoes'],
-  ['potato', 'potatoes'],
-  ['mango', 'mangoes'],
-  ['cookie', 'cookies'],
-  ['brownie', 'brownies'],
-  ['smoothie', 'smoothies'],
-  ['pie', 'pies'],
-  ['brioche', 'brioches'],
-  ['quiche', 'quiches'],
-  ['goose', 'geese'],
-  ['foot', 'feet'],
-];
-const PLURALS = new Map(IRREGULAR);
-const SINGULARS = new Map([
-  ...IRREGULAR.map(([one, other]): [string, string] => [other, one]),
-  ['chilis', 'chili'],
-  ['chillis', 'chilli'],
-  ['yolkes', 'yolk'],
-]);
+/** Where a name ends and its author's remarks begin. */
+export const NOTE_START = /[,;]| ?[([]| [-–+] | plus /i;
 
-const INVARIABLE = wordSet(`
-  allspice anise asparagus bacon basil bass beef bitters bread broccoli butter cardamom celery cheese
-  choi choy cinnamon cod coriander corn couscous cream dozen fennel fish flour garlic ginger haddock
-  ham hummus ice juice lamb lemongrass mackerel milk mint molasses monkfish mozzarella oil parsley
-  pastry pork rice rosemary sage salmon salt schnapps shrimp spinach squash squid stock sugar
-  sweetcorn thyme tofu trout tuna vanilla water zest zucchini
-  coffee dough paste powder pulp salsa sauce syrup yoghurt yogurt`);
+const QUALIFIER = /[,;]| ?[([]| (?:[-–+]|of|in|into|on|at|to|from|with|without|for|plus|per|cut) /i;
 
-/** Takes and gives one word in lower case. */
-export const singularOf = (word: string): string => {
-  if (!word.endsWith('s') || INVARIABLE.has(word) || /(?:ss|us|'s)$/.test(word)) {
-    return SINGULARS.get(word) ?? word;
-  }
-  return (
-    SINGULARS.get(word) ??
-    word.replace(
-      /(?:(ch|sh|ss|x)es|(i)es|s)$/,
-      (_, hiss?: string, i?: string) => hiss ?? (i ? 'y' : ''),
-    )
-  );
-};
+/** Every word, in lower case and in the singular. */
+export const nounsIn = (text: string): string[] =>
+  (text.toLowerCase().match(/[a-zà-ÿ]+/g) ?? []).map(singularOf);
 
-const pluralOf = (singular: string): string => {
-  const irregular = PLURALS.get(singular);
-  if (irregular) return irregular;
-  if (INVARIABLE.has(singular)) return singular;
-  if (/[^aeiou]y$/.test(singular)) return `${singular.slice(0, -1)}ies`;
-  return /(?:ch|sh|s|x)$/.test(singular) ? `${singular}es` : `${singular}s`;
+/** The noun that a phrase is about: the last word before any qualifier that is no description. */
+const headOf = (phrase: string): RegExpExecArray | undefined => {
+  const [named = ''] = phrase.split(QUALIFIER);
+  const head = [...named.matchAll(/\S+/g)]
+    .reverse()
+    .find(([word]) => !isDescription(word.toLowerCase()) || /egg white$/i.test(named));
+  return head && /[a-zé]{2}$/i.test(head[0]) ? head : undefined;
 };
 
 /** Both forms of a noun phrase given in either: "bay leaves", "clove of garlic", "Egg, large". */
 export const inflectEnglish = (phrase: string): Inflected => {
-  const qualifierAt = phrase.search(/,| \(| (?:of|in|with|for) /i);
-  const headEnd = qualifierAt < 0 ? phrase.length : qualifierAt;
-  const headStart = phrase.lastIndexOf(' ', headEnd - 1) + 1;
-  const head = phrase.slice(headStart, headEnd);
-  if (!/[a-zé]{2}$/i.test(head)) return {one: phrase, other: phrase};
-
-  const withHead = (form: string): string =>
-    phrase.slice(0, headStart + 1) + form.slice(1) + phrase.slice(headEnd);
-  const singular = singularOf(head.toLowerCase());
+  const head = headOf(phrase);
+  if (!head) return {one: phrase, other: phrase};
+  const {0: word, index} = head;
+  const withHead = (form: string): string => {
+    // The letters that stay keep their case.
+    const kept = [...form].findIndex((letter, at) => letter !== word.charAt(at).toLowerCase());
+    const cased = kept < 0 ? word.slice(0, form.length) : word.slice(0, kept) + form.slice(kept);
+    return phrase.slice(0, index) + cased + phrase.slice(index + word.length);
+  };
+  const singular = singularOf(word.toLowerCase());
   return {one: withHead(singular), other: withHead(pluralOf(singular))};
+};
+
+/** Inflects only a phrase that its author made agree with its count, unlike "3 pak choi". */
+export const inflectLike = (phrase: string, count: number): Inflected => {
+  const forms = inflectEnglish(phrase);
+  return forms[count > 1 ? 'other' : 'one'] === phrase ? forms : {one: phrase, other: phrase};
 };

@@ -25,7 +25,8 @@ export const roundTo = (value: number, parts: number[]): number => {
   return whole + nearestBy(parts, (part) => Math.abs(whole + part - value));
 };
 
-export const roundCount = (value: number): number => Math.max(1 / 4, roundTo(value, FRIENDLY));
+export const roundCount = (value: number): number =>
+  value < 3 / 16 ? 1 / 8 : roundTo(value, FRIENDLY);
 
 export const formatFraction = (value: number): string => {
   const whole = Math.floor(value);

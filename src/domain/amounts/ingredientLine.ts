@@ -2,96 +2,86 @@ import type {Inflected, LexiconEntry} from '../ingredients/types';
 import type {Language} from '../language';
 import type {CatalogIngredient} from '../recipes/catalogTypes';
 import {readCatalogAmount} from './catalogAmount';
-import {inflectEnglish} from './englishNouns';
-import {readMeasure, tidy} from './readMeasure';
-import {inSentenceCase} from './sentenceCase';
-import type {Measure, Unit} from './types';
-import {UNITS} from './units';
+import type {Measure} from './types';
 
 export {isCatalogAmount, UNSCALED_AMOUNTS} from './catalogAmount';
 
-/** Plain data, so that a recipe can be stored as JSON. */
-export interface IngredientLine extends Measure {
+/** What decides how an ingredient is measured. */
+export interface Traits {
+  gramsPerCup: number | null;
+  /** Null where an online name does not tell. */
+  consistency: 'liquid' | 'solid' | null;
+  /** Its weight is shown to Americans in cups and spoons. */
+  scooped: boolean;
+  /** Its count is never a fraction. */
+  isWhole: boolean;
+  /** A part of one can be spooned once it is beaten. */
+  isEgg: boolean;
+  inDrink: boolean;
+}
+
+interface Line extends Measure, Traits {
   recipeId: string;
   order: number;
   /** Null where the lexicon does not know an online recipe's ingredient. */
   lexiconId: string | null;
   /** The display name, in the line's language. */
   name: string;
-  source: 'catalog' | 'online';
   noun: Inflected;
+}
+
+export interface CatalogLine extends Line {
+  source: 'catalog';
+  /** With the comma or the space that joins it to the name. */
   prep: Inflected | null;
   /** French takes "d'" rather than "de" before the name. */
   elides: boolean;
-  gramsPerCup: number | null;
-  /** Ounces of it are fluid ounces, as they are in a drink. */
-  poured: boolean;
-  isEgg: boolean;
 }
 
-interface LineInput {
+export interface OnlineLine extends Line {
+  source: 'online';
+  /** The raw measure, and any words of it that the source put before the name. */
+  measure: string;
+  /** Ounces of it are fluid ounces. */
+  poured: boolean;
+  isPlant: boolean;
+}
+
+/** Plain data, so that a recipe can be stored as JSON. */
+export type IngredientLine = CatalogLine | OnlineLine;
+
+interface CatalogLineInput {
   recipeId: string;
   order: number;
   isDrink: boolean;
-}
-
-interface CatalogLineInput extends LineInput {
   ingredient: CatalogIngredient;
   entry: LexiconEntry;
   language: Language;
 }
 
-interface OnlineLineInput extends LineInput {
-  name: string;
-  measure: string;
-  entry: LexiconEntry | undefined;
-}
-
-type Traits = Pick<IngredientLine, 'lexiconId' | 'elides' | 'gramsPerCup' | 'poured' | 'isEgg'>;
-
-const traitsOf = (entry: LexiconEntry | undefined, isDrink: boolean): Traits => ({
-  lexiconId: entry?.id ?? null,
-  elides: entry?.elides ?? false,
-  gramsPerCup: entry?.gramsPerCup ?? null,
-  poured: isDrink && (!entry || entry.liquid === true),
-  isEgg: entry?.id === 'egg',
-});
-
-export const catalogLine = (input: CatalogLineInput): IngredientLine => {
+export const catalogLine = (input: CatalogLineInput): CatalogLine => {
   const {recipeId, order, ingredient, entry, language, isDrink} = input;
   const measure = readCatalogAmount(ingredient.amount);
   const noun = entry.name[language];
   const isSingle = measure.scalable && !measure.unit && (measure.qtyMax ?? measure.qty ?? 0) <= 1;
+  const prep = ingredient.prep?.[language];
+  const join = ingredient.prepIsState && language !== 'en' ? ' ' : ', ';
   return {
     ...measure,
-    ...traitsOf(entry, isDrink),
-    recipeId,
-    order,
-    name: isSingle ? noun.one : noun.other,
     source: 'catalog',
-    noun,
-    prep: ingredient.prep?.[language] ?? null,
-  };
-};
-
-export const onlineLine = (input: OnlineLineInput): IngredientLine => {
-  const {recipeId, order, measure, entry, isDrink} = input;
-  const name = inSentenceCase(tidy(input.name), entry, isDrink);
-  const traits = traitsOf(entry, isDrink);
-  return {
-    ...readMeasure(measure),
-    ...traits,
-    // The lexicon's density is that of the ingredient as bought.
-    gramsPerCup: /cooked|boiled|steamed|whipped|mashed|dried/i.test(measure)
-      ? null
-      : traits.gramsPerCup,
-    isEgg: traits.isEgg && !/yolk|white/i.test(measure),
     recipeId,
     order,
-    name,
-    source: 'online',
-    noun: inflectEnglish(name),
-    prep: null,
+    lexiconId: entry.id,
+    name: isSingle ? noun.one : noun.other,
+    noun,
+    prep: prep ? {one: join + prep.one, other: join + prep.other} : null,
+    elides: entry.elides,
+    gramsPerCup: entry.gramsPerCup ?? null,
+    consistency: entry.liquid ? 'liquid' : 'solid',
+    scooped: entry.scooped ?? false,
+    isWhole: ingredient.whole ?? entry.whole ?? false,
+    isEgg: entry.id === 'egg',
+    inDrink: isDrink,
   };
 };
 
@@ -99,14 +89,3 @@ export const onlineLine = (input: OnlineLineInput): IngredientLine => {
 export const nameForms = ({name, noun}: IngredientLine): string[] => [
   ...new Set([noun.one, noun.other, name]),
 ];
-
-/** The unit that a written unit stands for in this line. */
-export const meantUnit = (unit: Unit, {poured}: IngredientLine): Unit =>
-  unit === 'oz' && poured ? 'floz' : unit;
-
-/** Zero for anything but a volume. A range counts as its middle. */
-export const liquidMl = (line: IngredientLine): number => {
-  if (line.qty === null || line.unit === null) return 0;
-  const {dimension, size} = UNITS[meantUnit(line.unit, line)];
-  return dimension === 'volume' ? ((line.qty + (line.qtyMax ?? line.qty)) / 2) * size : 0;
-};

@@ -11,6 +11,8 @@ interface LineWords {
   rangeTo: string;
   egg: Inflected;
   beatenEgg: string;
+  /** Marks an amount in a step as that of the whole recipe. */
+  total: string;
   unscaled: Record<UnscaledAmount, string>;
 }
 
@@ -23,6 +25,7 @@ export const LINE_WORDS: Translated<LineWords> = {
     rangeTo: 'to',
     egg: {one: 'egg', other: 'eggs'},
     beatenEgg: 'beaten egg',
+    total: 'total for the recipe',
     unscaled: {
       pinch: 'a pinch',
       'to taste': 'to taste',
@@ -41,6 +44,7 @@ export const LINE_WORDS: Translated<LineWords> = {
     rangeTo: 'à',
     egg: {one: 'œuf', other: 'œufs'},
     beatenEgg: "d'œuf battu",
+    total: 'total de la recette',
     unscaled: {
       pinch: 'une pincée',
       'to taste': 'selon le goût',
@@ -59,6 +63,7 @@ export const LINE_WORDS: Translated<LineWords> = {
     rangeTo: 'a',
     egg: {one: 'huevo', other: 'huevos'},
     beatenEgg: 'de huevo batido',
+    total: 'total de la receta',
     unscaled: {
       pinch: 'una pizca',
       'to taste': 'al gusto',

@@ -1,6 +1,7 @@
-// The English words of online measures, apart from the units. Nouns are singular.
+import {wordSet} from './patterns';
+import {singularOf} from './plurals';
 
-export const wordSet = (words: string): Set<string> => new Set(words.trim().split(/\s+/));
+// The English words of online measures, apart from the units. Nouns are singular.
 
 export const NUMBER_WORDS: Record<string, string> = {
   one: '1',
@@ -58,11 +59,25 @@ export const PARTS = wordSet(`
   breast chop fillet floret half leaf leg pod quarter ring shaving spear steak tail thigh tip wedge
   wing yolk`);
 
+/** Of the parts, those that are bought by the weight of each. */
+export const CUTS = wordSet('breast chop cutlet filet fillet steak');
+
+/** Nobody divides one. */
+export const WHOLE_PORTIONS = wordSet('leaf pod sprig');
+
+/** The last word of a name that the lexicon does not know, where it shows how it is measured. */
+export const LIQUIDS = wordSet(`
+  ale beer brandy broth buttermilk cider cola cream juice lager lemonade liqueur milk oil port rum
+  sherry soda stock stout vinegar vodka water whiskey whisky wine`);
+export const SOLIDS = wordSet(`
+  crumb flake flour herb leaf masala meal paste pepper powder rub salt seasoning seed spice starch
+  sugar yeast zest`);
+
 /** Preparations that do not end in "ed". */
-export const IRREGULAR_PREPARATIONS = wordSet('beaten broken cut split torn');
+const IRREGULAR_PREPARATIONS = wordSet('beaten broken cut split torn');
 
 /** End in "ed" but describe what is bought, so they stay before the name. */
-export const BOUGHT_STATES = wordSet(`
+const BOUGHT_STATES = wordSet(`
   aged blended candied canned cured dried pickled red salted seed skimmed sized smoked sweetened
   tinned unsalted unsweetened unwaxed`);
 
@@ -75,7 +90,38 @@ export const REMARK_OPENERS = wordSet(`
 export const RUN_ON_OPENERS = wordSet('+ as for or to');
 
 /** Are neither preparations nor portions, but are sure not to be proper nouns. */
-export const COMMON_WORDS = wordSet(`
+const COMMON_WORDS = wordSet(`
   a add and approx around big black boiling cold fill fine float fresh frozen fry full green ground
   hot large long medium of or small strong taste serve glaze frying greasing brushing the thick thin thumb
   top up warm white whole`);
+
+/** A word of a line as the lists above have it. */
+export const nounOf = (word: string): string => singularOf(word.toLowerCase().replace(/[.,]$/, ''));
+
+export const namesContainer = (text: string): boolean =>
+  text.split(/[^a-z]+/i).some((word) => CONTAINERS.has(nounOf(word)));
+
+export const isCountedNoun = (word: string): boolean =>
+  PORTIONS.has(nounOf(word)) || PARTS.has(nounOf(word));
+
+// The rest take a word in lower case.
+
+export const isAdverb = (word: string): boolean =>
+  /[a-z]{3}ly,?$/.test(word) && !/^(?:curly|belly|jelly)/.test(word);
+
+export const isPreparation = (word: string): boolean => {
+  const bare = word.replace(/,$/, '');
+  return (
+    IRREGULAR_PREPARATIONS.has(bare) || (/^[a-z]{2,}[^e]ed$/.test(bare) && !BOUGHT_STATES.has(bare))
+  );
+};
+
+export const isDescription = (word: string): boolean =>
+  COMMON_WORDS.has(word) ||
+  /^(?:optional|only|raw|ripe|soft|room|temperature|each)$/.test(word) ||
+  isPreparation(word) ||
+  isAdverb(word);
+
+/** Sure not to be a proper noun. */
+export const isCommonWord = (word: string): boolean =>
+  isDescription(word) || isCountedNoun(word) || BOUGHT_STATES.has(word) || REMARK_OPENERS.has(word);

@@ -1,16 +1,18 @@
 import type {Inflected} from '../ingredients/types';
-import {inflectEnglish, singularOf} from './englishNouns';
-import type {IngredientLine} from './ingredientLine';
+import {inflectEnglish} from './englishNouns';
+import type {OnlineLine} from './ingredientLine';
 import {
-  BOUGHT_STATES,
-  COMMON_WORDS,
-  IRREGULAR_PREPARATIONS,
+  isAdverb,
+  isCommonWord,
+  isCountedNoun,
+  isPreparation,
+  namesContainer,
+  nounOf,
   PARTS,
   PORTIONS,
   REMARK_OPENERS,
   RUN_ON_OPENERS,
 } from './measureWords';
-import {GLYPHS} from './patterns';
 import type {WordedAmount} from './wordAmount';
 
 // Online recipes keep the measure and the name apart, so "2 cloves minced" and "Garlic" have to be
@@ -18,29 +20,14 @@ import type {WordedAmount} from './wordAmount';
 
 type Position = Pick<WordedAmount, 'form'> & {kind: WordedAmount['kind'] | 'unscaled'};
 
-const nounOf = (word: string): string => singularOf(word.toLowerCase().replace(/[.,]$/, ''));
-const isCountedNoun = (word: string): boolean =>
-  PORTIONS.has(nounOf(word)) || PARTS.has(nounOf(word));
-const isAdverb = (word: string): boolean => /[a-z]{3}ly,?$/.test(word) && word !== 'curly';
-const isPreparation = (word: string): boolean => {
-  const bare = word.replace(/,$/, '');
-  return (
-    IRREGULAR_PREPARATIONS.has(bare) || (/^[a-z]{3,}ed$/.test(bare) && !BOUGHT_STATES.has(bare))
-  );
-};
 const opensRemark = (word: string): boolean => /^[(,;]/.test(word) || REMARK_OPENERS.has(word);
-const isNumeric = (word: string): boolean =>
-  [...word].some((char) => `0123456789${GLYPHS}`.includes(char));
+const isSize = (word = ''): boolean => /^\(.*[\d¼-¾⅐-⅞]/.test(word);
 
 /** Lowers the case of the words that are sure not to be names, and leaves "Bacardi" alone. */
 export const lowerCommonWords = (text: string): string =>
-  text.replace(/[A-Za-z]+/g, (word) => {
-    const lower = word.toLowerCase();
-    const isCommon =
-      [COMMON_WORDS, BOUGHT_STATES, REMARK_OPENERS].some((words) => words.has(lower)) ||
-      [isCountedNoun, isPreparation, isAdverb].some((test) => test(lower));
-    return isCommon ? lower : word;
-  });
+  text.replace(/[A-Za-z]+/g, (word) =>
+    isCommonWord(word.toLowerCase()) ? word.toLowerCase() : word,
+  );
 
 /** A bracket is one word, as are the inches of "2 in", and a comma is a word of its own. */
 const wordsOf = (text: string): string[] =>
@@ -85,16 +72,18 @@ const countedNounAt = (words: string[]): number => {
 };
 
 /** The words that follow an amount: the rest of the measure, woven around the name. */
-export const weaveName = (tail: string, line: IngredientLine, {kind, form}: Position): string => {
+export const weaveName = (tail: string, line: OnlineLine, {kind, form}: Position): string => {
   const nameNouns = new Set(line.name.split(' ').map(nounOf));
   const all = wordsOf(tail);
   const nounAt = countedNounAt(all);
   const counted = all[nounAt];
   // "3 cloves" of "garlic cloves" are not said twice, but "1 slice" of "bread" needs its noun.
   const noun = counted !== undefined && !nameNouns.has(nounOf(counted)) ? counted : undefined;
-  const sizeWords = all[0]?.startsWith('(') && kind === 'count' && isNumeric(all[0]) ? 1 : 0;
+  const sizeWords = kind === 'count' && isSize(all[0]) ? 1 : 0;
   const opening = all.slice(0, nounAt < 0 ? sizeWords : nounAt);
   const following = all.slice(nounAt < 0 ? sizeWords : nounAt + 1);
+  // In "1 can (12 oz)" the size stays with its can.
+  const packSize = namesContainer(noun ?? '') && isSize(following[0]) ? following.shift() : '';
 
   const cut = remarkStart(following, noun && kind === 'unscaled' ? 'count' : kind);
   const descriptions = following.slice(0, cut).filter((word) => !nameNouns.has(nounOf(word)));
@@ -109,13 +98,13 @@ export const weaveName = (tail: string, line: IngredientLine, {kind, form}: Posi
     words = [...opening, ...adjectives, line.noun.one, nounInForm];
   } else if (noun !== undefined) {
     const of = kind === 'unscaled' && descriptions[0] !== 'of' ? 'of' : '';
-    words = [...opening, nounInForm, of, ...descriptions, line.name];
+    words = [...opening, nounInForm, packSize ?? '', of, ...descriptions, line.name];
   }
   return withRemark(sentence(words), following.slice(cut));
 };
 
 /** A line whose measure has no quantity: "salt to taste", "pinch of salt", "top up with soda". */
-export const weaveUnscaled = (measure: string, line: IngredientLine): string => {
+export const weaveUnscaled = (measure: string, line: OnlineLine): string => {
   const words = wordsOf(measure);
   const [first = ''] = words;
   if (/^(?:with|of|over)$/.test(words[words.length - 1] ?? '') && countedNounAt(words) < 0) {

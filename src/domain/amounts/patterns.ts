@@ -11,11 +11,13 @@ export const DASH = '[-‐‑–—]';
 
 const FRACTION = `(?:[${GLYPHS}]|\\d{1,2}[/⁄]\\d{1,2}(?!\\d))`;
 const MIXED = `\\d{1,3}(?:\\s?[${GLYPHS}]|(?:\\s|\\s?-\\s?|\\s(?:and|&)\\s)${FRACTION})`;
-const DECIMAL = '\\d{1,6}(?:[.,]\\d{1,4})?|\\.\\d{1,3}';
+const DECIMAL = '\\d{1,6}(?:[.,]\\d{1,20})?|\\.\\d{1,20}';
 
 export const NUMBER = `(?:${MIXED}|${FRACTION}|${DECIMAL})(?![\\d${GLYPHS}])`;
 /** Keeps a match from starting inside a word or another number. */
 export const NUMBER_START = `(?<![${LETTER}\\d${GLYPHS}]|\\d[.,/⁄])`;
+
+export const wordSet = (words: string): Set<string> => new Set(words.trim().split(/\s+/));
 
 export const anyOf = (phrases: Iterable<string>): string => {
   const longestFirst = [...phrases].sort((a, b) => b.length - a.length);

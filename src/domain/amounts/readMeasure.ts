@@ -1,14 +1,16 @@
-import {singularOf} from './englishNouns';
+import {nounsIn} from './englishNouns';
 import {CONTAINERS, FILL_WORDS, NUMBER_WORDS, PARTS, PORTIONS} from './measureWords';
 import {anyOf, DASH, GLYPHS, lazily, NUMBER, NUMBER_START, unitPattern, WORD_END} from './patterns';
-import {type Amount, measureUnitPattern, QUANTITY, readAmount} from './readAmount';
-import type {Measure} from './types';
+import {measureUnitPattern, QUANTITY, readAmount} from './readAmount';
+import type {Amount, Measure} from './types';
 import {UNITS} from './units';
 
 /** A measure cut around its amount: "Juice of" 2 "large". */
-interface MeasureParts {
+export interface MeasureParts {
   lead: string;
   amount: Amount;
+  /** The numbers and units that the amount was read from. */
+  figures: string;
   /** Such as "heaped" in "2 heaped tbsp". */
   fill: string;
   tail: string;
@@ -27,9 +29,15 @@ const patterns = lazily(() => {
   const weighed = `${QUANTITY}[\\s-]?${unit}`;
   const restated = `${weighed}(?: ?(?:to|${DASH})? ?${weighed})?`;
   const about = '(?:(?:about|approx\\.?|around|roughly|~)\\s?)?';
+  const opening = '(?<=^|\\(|(?:\\b(?:of|from|about|add|or|to|plus)|[+,]) )';
   return {
+    // "a cup" and "a 400g tin" are one, but "a handful" is no number.
+    article: new RegExp(
+      `${opening}an?(?= (?:${anyOf(FILL_WORDS)} )?(?:${unitPattern('en', 'amount')}|(?:${weighed} )?${anyOf(CONTAINERS)}\\b))`,
+      'gi',
+    ),
     numberWord: new RegExp(
-      `(?<=^|\\b(?:of|from|about|add|or|to) )${anyOf(Object.keys(NUMBER_WORDS)).replace(/\\s/g, '[ -]')}\\b(?![ -](?:and|&)[ -]half|-(?!inch|pint|pound|ounce|cup)[a-z])`,
+      `${opening}${anyOf(Object.keys(NUMBER_WORDS)).replace(/\\s/g, '[ -]')}\\b(?![ -](?:and|&)[ -]half| spice|-(?!inch|pint|pound|ounce|cup)[a-z])`,
       'gi',
     ),
     amount: new RegExp(
@@ -37,7 +45,7 @@ const patterns = lazily(() => {
       'i',
     ),
     notAQuantity: new RegExp(
-      `^(?:[.,:]\\d|e\\d|(?:st|nd|rd|th)\\b| ?[%°º]| ?(?:proof|percent|degrees?|up|years?|min(?:ute)?s?|hours?)\\b| ?${DASH}[a-z])`,
+      `^(?:[.,:]\\d|e\\d|(?:st|nd|rd|th)\\b| ?[%°º]| ?(?:proof|percent|degrees?|up|count|sec(?:ond)?s?|days?|weeks?|months?|years?|yr|spice|grain|island|min(?:ute)?s?|hours?)\\b| ?${DASH}[a-z])`,
       'i',
     ),
     // A garbled fraction, or a sum whose unit comes last: the number is only a part of the amount.
@@ -60,8 +68,11 @@ const patterns = lazily(() => {
 
 export const tidy = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
-const firstNoun = (tail: string): string =>
-  singularOf(/[a-z]+/.exec(tail.toLowerCase())?.[0] ?? '');
+const firstNoun = (tail: string): string => nounsIn(tail)[0] ?? '';
+
+/** Whether the words after a number make it a size, a strength or a part of a name. */
+export const describesSomething = (following: string): boolean =>
+  patterns().notAQuantity.test(following) || patterns().size.test(following);
 
 /** Folds in "1 lb 8 oz", "1 cup + 2 tbsp" and "750g-1kg", in the first unit. */
 const joinSecondAmount = ({amount, tail}: Reading): Reading => {
@@ -90,17 +101,23 @@ const isCountOfPacks = ({amount: {qty, qtyMax, unit}, tail}: Reading): boolean =
   unit !== null && (qtyMax ?? 0) >= qty * MIN_PACK_RATIO && CONTAINERS.has(firstNoun(tail));
 
 /** A fraction after a number word is a size and no part of it: "two 1/2-pint tubs". */
-const withDigits = (text: string): string =>
-  text.replace(patterns().numberWord, (word: string, at: number) => {
-    const digits = NUMBER_WORDS[word.toLowerCase().replace(/-/g, ' ')] ?? word;
-    return /^ (?:\d\/\d|[¼-¾])-/.test(text.slice(at + word.length)) ? `${digits} x` : digits;
-  });
+export const withDigits = (text: string): string =>
+  text
+    .replace(patterns().numberWord, (word: string, at: number) => {
+      const digits = NUMBER_WORDS[word.toLowerCase().replace(/-/g, ' ')] ?? word;
+      return /^ (?:\d\/\d|[¼-¾])-/.test(text.slice(at + word.length)) ? `${digits} x` : digits;
+    })
+    .replace(patterns().article, (article: string, at: number, whole: string) => {
+      // "half of a cup" has its number already.
+      if (/[\d¼-¾⅐-⅞] of $/.test(whole.slice(0, at))) return article;
+      return /^ \d/.test(whole.slice(at + article.length)) ? '1 x' : '1';
+    });
 
 /** Null where the measure holds no quantity that can be trusted. */
 export const splitMeasure = (measure: string): MeasureParts | null => {
   const written = tidy(measure);
   if (written.length > MAX_MEASURE_LENGTH) return null;
-  const {notAQuantity, unfinished, size, countLead, firstOfRange} = patterns();
+  const {unfinished, countLead, firstOfRange} = patterns();
   const text = withDigits(
     written.replace(/(\d) ?\/ ?(?=\d{1,2}\b)/g, '$1/').replace(/^x(?=\d)/i, ''),
   );
@@ -117,16 +134,25 @@ export const splitMeasure = (measure: string): MeasureParts | null => {
   if (amount.unit === null) {
     const noun = firstNoun(tail);
     const counts = countLead.test(lead) || PORTIONS.has(noun) || PARTS.has(noun);
-    if (!counts || [notAQuantity, unfinished, size].some((other) => other.test(tail))) return null;
-    return {lead, amount, fill, tail: tail.replace(/^ (?:of )?an?\b/i, '').trim()};
+    if (!counts || describesSomething(tail) || unfinished.test(tail)) return null;
+    return {
+      lead,
+      amount,
+      figures: quantity,
+      fill,
+      tail: tail.replace(/^ (?:of )?an?\b/i, '').trim(),
+    };
   }
 
   if (isCountOfPacks({amount, tail}) && firstOfRange.test(matched)) {
     const count = {qty: amount.qty, qtyMax: null, unit: null};
-    return {lead, amount: count, fill, tail: matched.replace(firstOfRange, '') + tail};
+    const size = matched.replace(firstOfRange, '');
+    return {lead, amount: count, figures: String(amount.qty), fill, tail: size + tail};
   }
   const joined = joinSecondAmount({amount, tail});
-  return {lead, amount: joined.amount, fill, tail: dropRestatements(joined.tail).trim()};
+  const second = joined.amount === amount ? '' : tail.slice(0, tail.length - joined.tail.length);
+  const figures = `${quantity} ${unit}${second.replace(/^(?=\d)/, ' ')}`;
+  return {lead, amount: joined.amount, figures, fill, tail: dropRestatements(joined.tail).trim()};
 };
 
 /** True for "2 inch piece", which cannot be scaled but does depend on the servings. */

@@ -1,5 +1,6 @@
 import type {LexiconEntry} from '../ingredients/types';
-import {wordSet} from './measureWords';
+import {isCommonWord} from './measureWords';
+import {wordSet} from './patterns';
 
 const PROPER_WORDS = wordSet(`
   American Brazil Brussels Cajun Chinese Christmas Dijon Dutch English French Greek Indian Irish Italian
@@ -22,17 +23,33 @@ const spellingsOf = (entry: LexiconEntry): Map<string, string> => {
   return spellings;
 };
 
-/** Sources capitalize at random: "2 tbsp Olive Oil". An unknown drink is often a brand, and stays. */
+interface Evidence {
+  lookUp: (englishName: string) => LexiconEntry | undefined;
+  prose: string;
+  inDrink: boolean;
+}
+
+/** Sources capitalize at random: "2 tbsp Olive Oil". A name that may be a brand stays as it is. */
 export const inSentenceCase = (
   name: string,
   entry: LexiconEntry | undefined,
-  isDrink: boolean,
+  {lookUp, prose, inDrink}: Evidence,
 ): string => {
-  if (!entry && isDrink) return name;
   const lower = name.toLowerCase();
+  // "Southern Comfort" and "Wild Turkey" are made of common words.
+  const isPlain = (word: string): boolean =>
+    !inDrink &&
+    (properWords.has(word) ||
+      isCommonWord(word) ||
+      lookUp(word) !== undefined ||
+      prose.includes(` ${word}`));
+  const isCertain =
+    entry !== undefined ||
+    prose.includes(lower) ||
+    name.split(/[ -]/).every((word) => !/^[A-Z]/.test(word) || isPlain(word.toLowerCase()));
+  if (!isCertain) return name;
   const spellings = entry && spellingsOf(entry);
-  return (
-    spellings?.get(lower) ??
-    lower.replace(/\S+/g, (word) => spellings?.get(word) ?? properWords.get(word) ?? word)
-  );
+  const respelled = (word: string): string =>
+    spellings?.get(word.toLowerCase()) ?? properWords.get(word.toLowerCase()) ?? word.toLowerCase();
+  return spellings?.get(lower) ?? name.replace(/(?<!\S)[^\s\d]+(?!\S)/g, respelled);
 };

@@ -1,5 +1,6 @@
 import type {Language} from '../language';
 import {LINE_WORDS} from './lineWords';
+import {decimalValue} from './numbers';
 import {
   DASH,
   lazilyByLanguage,
@@ -73,7 +74,7 @@ const speakNumber = (
   const words = SPOKEN_WORDS[language];
   const gender = noun?.feminine ? 1 : 0;
   const count = whole === '1' && noun ? words.one[gender] : whole;
-  const value = Number(whole.replace(',', '.'));
+  const value = decimalValue(whole);
   const named = (amount: number): string =>
     noun
       ? ` ${Number.isNaN(amount) || LINE_WORDS[language].isPlural(amount) ? noun.other : noun.one}`

@@ -18,6 +18,12 @@ export type Unit =
   | 'oz'
   | 'lb';
 
+export interface Amount {
+  qty: number;
+  qtyMax: number | null;
+  unit: Unit | null;
+}
+
 /** A measure as it was written, before any scaling or conversion. */
 export interface Measure {
   qty: number | null;

@@ -1,4 +1,4 @@
-import {EPSILON, FRIENDLY, HALVES, nearestBy, roundCount, roundTo, WHOLES} from './fractions';
+import {EPSILON, FRIENDLY, HALVES, nearestBy, roundTo, WHOLES} from './fractions';
 import type {Unit} from './types';
 import {sizeOf, type Term, UNITS} from './units';
 
@@ -26,18 +26,29 @@ const inTwoUnits =
     ].filter((term) => term.value > 0);
   };
 
+const MOST_EXTRA_TEASPOONS = 2;
+
+const inTablespoons = (most: number): Style[] => [
+  inUnit('tbsp', WHOLES, 2, Math.floor(most)),
+  inUnit('tbsp', HALVES, 2, most),
+];
+const WITH_TEASPOONS = [
+  inTwoUnits('tbsp', 1, 'tsp', WHOLES),
+  inTwoUnits('tbsp', 1, 'tsp', HALVES),
+  inUnit('tbsp', FRIENDLY, 2),
+];
+
 // In order of preference: the first that is close enough is shown.
 const STYLES = {
   volume: [
     inUnit('quart', HALVES, 4),
     inUnit('cup', FRIENDLY, 1 / 4),
-    inUnit('tbsp', WHOLES, 2, 7),
-    inUnit('tbsp', HALVES, 2, 7),
+    ...inTablespoons(7.5),
     inTwoUnits('cup', 1 / 4, 'tbsp', WHOLES),
     inTwoUnits('cup', 1 / 4, 'tsp', WHOLES),
-    inTwoUnits('tbsp', 1, 'tsp', WHOLES),
-    inTwoUnits('tbsp', 1, 'tsp', HALVES),
+    ...WITH_TEASPOONS,
   ],
+  spoons: [...inTablespoons(Infinity), ...WITH_TEASPOONS],
   weight: [
     inUnit('lb', FRIENDLY, 1),
     inUnit('oz', HALVES, 4, 15),
@@ -48,6 +59,7 @@ const STYLES = {
 
 /** An author who measures in one of these keeps it for as long as it reads well. */
 const AUTHOR_STYLES: Partial<Record<Unit, Style>> = {
+  cup: inUnit('cup', FRIENDLY, 1 / 4),
   floz: inUnit('floz', FRIENDLY, 1 / 4, 24),
   pint: inUnit('pint', HALVES, 1 / 2, 6),
   quart: inUnit('quart', FRIENDLY, 1),
@@ -78,8 +90,8 @@ const errorOf = (terms: Term[], size: number): number => Math.abs(sizeOf(terms) 
 const fits = (terms: Term[], size: number): boolean => errorOf(terms, size) <= TOLERANCE + EPSILON;
 
 /** Rounds milliliters or grams to what a US cook would measure. */
-const usTerms = (size: number, written: Unit): Term[] => {
-  const asAuthor = AUTHOR_STYLES[written]?.(size);
+const usTerms = (size: number, written: Unit, inSpoons: boolean): Term[] => {
+  const asAuthor = inSpoons ? undefined : AUTHOR_STYLES[written]?.(size);
   if (asAuthor && fits(asAuthor, size)) return asAuthor;
 
   const {dimension} = UNITS[written];
@@ -87,30 +99,30 @@ const usTerms = (size: number, written: Unit): Term[] => {
     return [nearestBy(SPOONFULS, (term) => errorOf([term], size))];
   }
   if (dimension === 'weight' && size < 4 * UNITS.oz.size) {
-    return [{value: roundCount(size / UNITS.oz.size), unit: 'oz'}];
+    return inUnit('oz', FRIENDLY, 1 / 4)(size);
   }
-  const proposals = STYLES[dimension].map((style) => style(size));
+  const proposals = STYLES[inSpoons ? 'spoons' : dimension]
+    .map((style) => style(size))
+    .filter(([, extra]) => extra?.unit !== 'tsp' || extra.value <= MOST_EXTRA_TEASPOONS);
   return (
     proposals.find((terms) => fits(terms, size)) ??
     nearestBy(proposals, (terms) => errorOf(terms, size))
   );
 };
 
+const SPOON_RANGES = [inUnit('tbsp', HALVES, 1 / 2, 16), inUnit('tsp', FRIENDLY, 1 / 4, 12)];
 const RANGE_STYLES = {
-  volume: [
-    inUnit('cup', FRIENDLY, 1 / 4),
-    inUnit('tbsp', HALVES, 1 / 2, 16),
-    inUnit('tsp', FRIENDLY, 1 / 4, 12),
-  ],
+  volume: [inUnit('cup', FRIENDLY, 1 / 4), ...SPOON_RANGES],
+  spoons: SPOON_RANGES,
   weight: [inUnit('lb', FRIENDLY, 1 / 2), inUnit('oz', HALVES, 1, 32)],
 };
 
 /** Both ends in one unit where one suits both: "3–4 tbsp" rather than "3 tbsp to ¼ cup". */
-export const usRange = (sizes: number[], written: Unit): Term[][] => {
-  const ends = sizes.map((size) => usTerms(size, written));
+export const usRange = (sizes: number[], written: Unit, inSpoons: boolean): Term[][] => {
+  const ends = sizes.map((size) => usTerms(size, written, inSpoons));
   const units = new Set(ends.flat().map(({unit}) => unit));
   if (sizes.length === 1 || units.size === 1) return ends;
-  const shared = RANGE_STYLES[UNITS[written].dimension].find((style) =>
+  const shared = RANGE_STYLES[inSpoons ? 'spoons' : UNITS[written].dimension].find((style) =>
     sizes.every((size) => fits(style(size), size)),
   );
   return shared ? sizes.map((size) => shared(size)) : ends;

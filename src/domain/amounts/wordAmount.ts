@@ -3,8 +3,7 @@ import type {Language} from '../language';
 import {formatFraction, roundCount} from './fractions';
 import {formFor, LINE_WORDS} from './lineWords';
 import {metricRange} from './metricAmount';
-import type {Amount} from './readAmount';
-import type {UnitSystem} from './types';
+import type {Amount, Unit, UnitSystem} from './types';
 import {UNIT_NAMES} from './unitNames';
 import {type Term, UNITS} from './units';
 import {PINCH, usRange} from './usAmount';
@@ -15,6 +14,9 @@ export interface WordingOptions {
   units: UnitSystem;
   language: Language;
 }
+
+/** A metric kitchen has spoons, but no cups. */
+export type Measures = UnitSystem | 'spoons';
 
 export interface WordedAmount {
   text: string;
@@ -30,14 +32,17 @@ const wordNumber = ({value, unit}: Term, language: Language): string =>
     ? formatFraction(value)
     : String(value).replace('.', LINE_WORDS[language].decimalMark);
 
-const wordTerm = (term: Term, language: Language): string => {
-  if (term === PINCH) return LINE_WORDS[language].unscaled.pinch;
-  const {short, full} = UNIT_NAMES[language][term.unit];
-  const name = short ?? full[LINE_WORDS[language].isPlural(term.value) ? 1 : 0];
-  return `${wordNumber(term, language)} ${name}`;
+export const unitName = (unit: Unit, value: number, language: Language): string => {
+  const {short, full} = UNIT_NAMES[language][unit];
+  return short ?? full[LINE_WORDS[language].isPlural(value) ? 1 : 0];
 };
 
-export const wordTerms = (terms: Term[], language: Language): string =>
+const wordTerm = (term: Term, language: Language): string =>
+  term === PINCH
+    ? LINE_WORDS[language].unscaled.pinch
+    : `${wordNumber(term, language)} ${unitName(term.unit, term.value, language)}`;
+
+const wordTerms = (terms: Term[], language: Language): string =>
   terms.map((term) => wordTerm(term, language)).join(terms[0]?.unit === 'lb' ? ' ' : ' + ');
 
 const wordRange = ([low = [], high = low]: Term[][], language: Language): string => {
@@ -53,7 +58,7 @@ const wordRange = ([low = [], high = low]: Term[][], language: Language): string
 /** Scales, converts, chooses the unit and rounds once. */
 export const wordAmount = (
   {qty, qtyMax, unit}: Amount,
-  {factor, units, language}: WordingOptions,
+  {factor, units, language}: Omit<WordingOptions, 'units'> & {units: Measures},
 ): WordedAmount => {
   const values = (qtyMax === null ? [qty] : [qty, qtyMax]).map((value) => value * factor);
   if (unit === null) {
@@ -68,7 +73,8 @@ export const wordAmount = (
     };
   }
   const sizes = values.map((value) => value * UNITS[unit].size);
-  const ends = (units === 'us' ? usRange : metricRange)(sizes, unit);
+  const ends =
+    units === 'metric' ? metricRange(sizes, unit) : usRange(sizes, unit, units === 'spoons');
   const kind = ends.flat().every((term) => term === PINCH) ? 'pinch' : 'measured';
   return {text: wordRange(ends, language), kind, isLinked: true, form: 'other'};
 };

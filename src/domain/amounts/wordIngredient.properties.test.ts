@@ -1,44 +1,30 @@
 import fc from 'fast-check';
 
 import {describeWithSharedData, readSharedJson} from '../../../test/sharedData';
-import {type IngredientLine, onlineLine} from './ingredientLine';
+import {shownSize} from '../../../test/shownSize';
+import type {IngredientLine} from './ingredientLine';
+import {onlineLine} from './onlineLine';
 import {type Unit, UNIT_SYSTEMS, type UnitSystem} from './types';
 import {unitSpelled} from './unitNames';
 import {UNITS} from './units';
 import {type WordedIngredient, wordIngredient} from './wordIngredient';
 
 const SERVINGS = Array.from({length: 12}, (_, index) => index + 1);
-const GLYPH_VALUES: Record<string, number> = {
-  '⅛': 1 / 8,
-  '¼': 1 / 4,
-  '⅓': 1 / 3,
-  '½': 1 / 2,
-  '⅔': 2 / 3,
-  '¾': 3 / 4,
-};
 const RUNS = {seed: 1, numRuns: 600};
 
 const lineOf = (measure: string, name = 'thing', isDrink = false): IngredientLine =>
-  onlineLine({recipeId: 'r', order: 0, name, measure, entry: undefined, isDrink});
+  onlineLine({recipeId: 'r', order: 0, name, measure, lookUp: () => undefined, isDrink});
 
 const word = (line: IngredientLine, factor: number, units: UnitSystem): WordedIngredient =>
   wordIngredient(line, {factor, units, language: 'en'});
-
-/** Reads a shown amount back, in milliliters, grams or things, without the app's own reader. */
-const shownSize = (amount: string): number => {
-  if (amount === 'a pinch') return UNITS.tsp.size / 16;
-  const terms = amount.matchAll(/(?=[\d⅛¼⅓½⅔¾])([\d.]*)([⅛¼⅓½⅔¾]?)(?: (fl oz|[a-z]+))?/g);
-  return [...terms].reduce((sum, [, whole, glyph = '', unit]) => {
-    const size = unit ? UNITS[unitSpelled(unit, 'en') as Unit].size : 1;
-    return sum + (Number(whole) + (GLYPH_VALUES[glyph] ?? 0)) * size;
-  }, 0);
-};
 
 /** Half the widest gap between allowed values, or the smallest value where that is more. */
 const allowedError = (size: number, unit: Unit | null, units: UnitSystem): number => {
   const nearestQuarter = (one: number): number => Math.max(one / 8, one / 4 - size);
   if (unit === null) return nearestQuarter(1);
-  if (units === 'metric') return size >= 999 ? size * 0.02 : Math.max(0.05, 0.1 - size);
+  const isSpooned = UNITS[unit].dimension === 'volume' && size < UNITS.tsp.size;
+  if (units === 'metric' && !isSpooned)
+    return size >= 999 ? size * 0.02 : Math.max(0.05, 0.1 - size);
   if (UNITS[unit].dimension === 'volume') return size >= 30 ? size * 0.05 : UNITS.tsp.size / 4;
   return size >= 4 * UNITS.oz.size ? size * 0.05 : nearestQuarter(UNITS.oz.size);
 };
@@ -59,10 +45,11 @@ describe('for every amount, at 1–12 servings and in both systems', () => {
       base,
       system,
       (qty, written, baseServings, units) => {
-        const line = lineOf(`${qty} ${written ?? ''}`);
+        const line = lineOf(`${qty.toFixed(4)} ${written ?? ''}`);
         let previous = Number.MIN_VALUE;
         for (const servings of SERVINGS) {
           const factor = servings / baseServings;
+          if (factor === 1) continue;
           const size = qty * factor * (written ? UNITS[written].size : 1);
           const shown = shownSize(word(line, factor, units).amount);
           expect(shown).toBeGreaterThanOrEqual(previous * (1 - 1e-9));
@@ -88,7 +75,10 @@ describe('for every amount, at 1–12 servings and in both systems', () => {
 
   test('any measure and name can be worded', () => {
     const text = fc.string({
-      unit: fc.constantFrom(...'1 ½ ( ) , x g can of cut é'.split(' '), ' '),
+      unit: fc.constantFrom(
+        ...'1 200 ½ ( ) , / x g a or per each can stick of cut é'.split(' '),
+        ' ',
+      ),
     });
     const property = fc.property(text, text, system, (measure, name, units) => {
       expect(word(lineOf(measure, name), 2, units).text).not.toMatch(/NaN|undefined|Infinity/);

@@ -1,13 +1,9 @@
 import {isUnscaledAmount} from './catalogAmount';
-import {inflectEnglish} from './englishNouns';
-import {amountHint, factorHint} from './hints';
-import {type IngredientLine, meantUnit} from './ingredientLine';
+import type {CatalogLine, IngredientLine} from './ingredientLine';
+import {kitchenAmount} from './kitchenAmount';
 import {LINE_WORDS} from './lineWords';
-import {lowerCommonWords, weaveName, weaveUnscaled} from './onlinePhrase';
-import {namesContainer, rewordTail, wordPackSize} from './packSizes';
-import type {Amount} from './readAmount';
-import {splitMeasure, statesSize, tidy} from './readMeasure';
-import {wordAmount, type WordedAmount, type WordingOptions} from './wordAmount';
+import type {WordedAmount, WordingOptions} from './wordAmount';
+import {wordOnlineLine} from './wordOnlineLine';
 
 export interface WordedIngredient {
   /** Shown in bold. Empty where the line has no amount. */
@@ -18,83 +14,39 @@ export interface WordedIngredient {
   hint: string | null;
 }
 
-type Phrase = Pick<WordedIngredient, 'amount' | 'rest'>;
+export type LineParts = Omit<WordedIngredient, 'text'>;
 
-const linkingWord = (
-  {kind, isLinked}: WordedAmount,
-  line: IngredientLine,
-  options: WordingOptions,
+const nameAfter = (
+  {kind, isLinked, form}: Omit<WordedAmount, 'text'>,
+  {noun, prep, elides}: CatalogLine,
+  {language}: WordingOptions,
 ): string => {
-  if (!isLinked) return '';
-  if (options.language === 'fr' && line.elides) return "d'";
-  return LINE_WORDS[options.language][kind === 'pinch' ? 'afterPinch' : 'afterUnit'];
+  const name = noun[form] + (prep?.[form] ?? '');
+  if (!isLinked) return name;
+  if (language === 'fr' && elides) return `d'${name}`;
+  return LINE_WORDS[language][kind === 'pinch' ? 'afterPinch' : 'afterUnit'] + name;
 };
 
-const catalogPhrase = (
-  worded: WordedAmount,
-  line: IngredientLine,
-  options: WordingOptions,
-): Phrase => {
-  const name = linkingWord(worded, line, options) + line.noun[worded.form];
-  return {amount: worded.text, rest: line.prep ? `${name}, ${line.prep[worded.form]}` : name};
-};
-
-const unscaledCatalogPhrase = (line: IngredientLine, options: WordingOptions): Phrase => {
-  const {rawMeasure, noun, prep} = line;
-  const text = isUnscaledAmount(rawMeasure)
-    ? LINE_WORDS[options.language].unscaled[rawMeasure]
-    : rawMeasure;
-  if (rawMeasure === 'pinch')
-    return catalogPhrase({text, kind: 'pinch', isLinked: true, form: 'other'}, line, options);
-  return {
-    amount: '',
-    rest: prep ? `${noun.other}, ${prep.other}, ${text}` : `${noun.other} ${text}`,
-  };
-};
-
-const onlinePhrase = (
-  worded: WordedAmount,
-  line: IngredientLine,
-  options: WordingOptions,
-): Phrase => {
-  const parts = splitMeasure(line.rawMeasure);
-  if (!parts) return {amount: worded.text, rest: line.name};
-  const {lead, fill} = parts;
-  // A bar writes fluid ounces as plain "oz".
-  const shown = line.unit === 'oz' ? worded.text.replace(/fl oz/g, 'oz') : worded.text;
-  const amount = tidy(`${lowerCommonWords(lead)} ${shown}`);
-
-  let tail = rewordTail(parts.tail, line, options);
-  const [firstWord = ''] = tail.split(/[ ,]/);
-  // Twice a "400g can" is not an 800 g can, so the can and its size move behind the name.
-  if (line.unit !== null && options.factor !== 1 && namesContainer(firstWord)) {
-    const container = inflectEnglish(firstWord.toLowerCase())[options.factor > 1 ? 'other' : 'one'];
-    tail = `${tail.slice(firstWord.length)} (${wordPackSize(parts.amount, line, options)} ${container})`;
+const wordCatalogLine = (line: CatalogLine, options: WordingOptions): LineParts => {
+  const {qty, qtyMax, unit, rawMeasure, noun, prep} = line;
+  if (qty !== null) {
+    const worded = kitchenAmount({qty, qtyMax, unit}, line, options);
+    return {amount: worded.text, rest: nameAfter(worded, line, options), hint: worded.hint};
   }
-  if (fill) tail = `${tail} (${fill})`;
-  return {amount, rest: linkingWord(worded, line, options) + weaveName(tail, line, worded)};
+  const words = LINE_WORDS[options.language].unscaled;
+  if (rawMeasure === 'pinch') {
+    const rest = nameAfter({kind: 'pinch', isLinked: true, form: 'other'}, line, options);
+    return {amount: words.pinch, rest, hint: null};
+  }
+  const use = isUnscaledAmount(rawMeasure) ? words[rawMeasure] : rawMeasure;
+  const aside = prep?.other ?? '';
+  const rest = `${noun.other}${aside}${aside.startsWith(',') ? ',' : ''} ${use}`;
+  return {amount: '', rest, hint: null};
 };
-
-const assemble = ({amount, rest}: Phrase, hint: string | null): WordedIngredient => ({
-  amount,
-  rest,
-  text: `${amount} ${rest}`.trim(),
-  hint,
-});
 
 /** Words a line for the recipe page, cook mode and speech alike. */
 export const wordIngredient = (line: IngredientLine, options: WordingOptions): WordedIngredient => {
-  const {qty, qtyMax, unit, rawMeasure, source} = line;
-  if (qty === null) {
-    if (source === 'catalog') return assemble(unscaledCatalogPhrase(line, options), null);
-    const growsWithServings = statesSize(rawMeasure) || namesContainer(rawMeasure);
-    const rest = weaveUnscaled(tidy(rawMeasure), line);
-    return assemble({amount: '', rest}, growsWithServings ? factorHint(options) : null);
-  }
-  const amount: Amount = {qty, qtyMax, unit: unit && meantUnit(unit, line)};
-  const phrase = source === 'catalog' ? catalogPhrase : onlinePhrase;
-  return assemble(
-    phrase(wordAmount(amount, options), line, options),
-    amountHint(amount, line, options),
-  );
+  const parts =
+    line.source === 'catalog' ? wordCatalogLine(line, options) : wordOnlineLine(line, options);
+  return {...parts, text: `${parts.amount} ${parts.rest}`.trim()};
 };

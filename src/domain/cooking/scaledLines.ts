@@ -1,3 +1,4 @@
+import {LINE_WORDS} from '../amounts/lineWords';
 import type {UnitSystem} from '../amounts/types';
 import {type WordedIngredient, wordIngredient} from '../amounts/wordIngredient';
 import type {IngredientShare, Recipe} from '../recipes/types';
@@ -17,10 +18,12 @@ export const scaledLines = (
   {servings, units}: Portioning,
   uses: IngredientShare[] = recipe.ingredients.map(({order}) => ({order, share: 1})),
 ): ScaledLine[] =>
-  uses.flatMap(({order, share}) => {
+  uses.flatMap(({order, share, isTotal}) => {
     const line = recipe.ingredients[order];
-    const factor = (servings / recipe.baseServings) * share;
-    return line
-      ? [{order, ...wordIngredient(line, {factor, units, language: recipe.language})}]
-      : [];
+    if (!line) return [];
+    const {language, baseServings} = recipe;
+    const factor = (servings / baseServings) * share;
+    const worded = wordIngredient(line, {factor, units, language});
+    const hints = [isTotal && line.scalable && LINE_WORDS[language].total, worded.hint];
+    return [{order, ...worded, hint: hints.filter(Boolean).join(', ') || null}];
   });

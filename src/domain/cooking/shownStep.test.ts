@@ -4,7 +4,15 @@ import {shownStep} from './shownStep';
 const shown = (texts, servings, units, recipe = {}) => {
   const steps = texts.map((text, order) => ({text, order, durationSec: order * 600}));
   const pan = {kind: 'skillet', cm: [30]};
-  const whole = {source: 'catalog', language: 'en', baseServings: 4, pan, steps, ...recipe};
+  const whole = {
+    source: 'catalog',
+    language: 'en',
+    baseServings: 4,
+    pan,
+    steps,
+    ingredients: [],
+    ...recipe,
+  };
   return steps.map((step) => shownStep(whole, step, {servings, units}));
 };
 

@@ -1,9 +1,11 @@
 import {holdsAmount} from '../amounts/holdsAmount';
 import type {UnitSystem} from '../amounts/types';
+import {UNITS} from '../amounts/units';
 import {type Pan, pansFor} from '../recipes/batch';
 import type {Recipe, Step} from '../recipes/types';
+import type {Scale} from '../steps/scales';
 import {showLengths, wordPanSize} from '../steps/showLengths';
-import {showTemperatures} from '../steps/showTemperatures';
+import {SCALES, showTemperatures} from '../steps/showTemperatures';
 import type {Portioning} from './scaledLines';
 
 export type StepNote =
@@ -18,6 +20,16 @@ export interface ShownStep {
   text: string;
   notes: StepNote[];
 }
+
+/** The scale that goes with the recipe's units, if they are all of one system. Everyone has spoons. */
+const scaleOf = ({ingredients}: Recipe): Scale | null => {
+  const [system, other] = new Set(
+    ingredients.flatMap(({unit}) =>
+      unit && unit !== 'tsp' && unit !== 'tbsp' ? [UNITS[unit].system] : [],
+    ),
+  );
+  return system && !other ? SCALES[system] : null;
+};
 
 const namesPan = ({text}: Step): boolean => text.includes('{pan}');
 
@@ -45,7 +57,7 @@ const panNotes = (recipe: Recipe, step: Step, {servings, units}: Portioning): St
 export const shownStep = (recipe: Recipe, step: Step, portioning: Portioning): ShownStep => {
   const {language, baseServings, pan} = recipe;
   const {servings, units} = portioning;
-  const text = showTemperatures(step.text, language, units);
+  const text = showTemperatures(step.text, language, units, scaleOf(recipe));
   if (recipe.source === 'online') {
     const isUnscaled = servings !== baseServings && holdsAmount(step.text, language);
     return {text, notes: isUnscaled ? [{kind: 'writtenFor', servings: baseServings}] : []};

@@ -1,5 +1,5 @@
-import {singularOf} from '../amounts/englishNouns';
-import {wordSet} from '../amounts/measureWords';
+import {wordSet} from '../amounts/patterns';
+import {singularOf} from '../amounts/plurals';
 import type {Lexicon, LexiconEntry} from './types';
 
 /**

@@ -3,6 +3,7 @@ import {UNIT_SYSTEMS} from '../amounts/types';
 import {wordIngredient} from '../amounts/wordIngredient';
 import {VIBES, type MealType} from '../recipes/tags';
 import type {Recipe} from '../recipes/types';
+import {showTemperatures} from '../steps/showTemperatures';
 import {spokenText} from '../steps/spokenText';
 import {stepSpans} from '../steps/stepSpans';
 import {recipeFromRecord} from './recipeFromRecord';

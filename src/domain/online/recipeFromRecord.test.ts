@@ -1,3 +1,4 @@
+import {scaledLines} from '../cooking/scaledLines';
 import type {IngredientKind, LexiconEntry} from '../ingredients/types';
 import type {MealType} from '../recipes/tags';
 import type {Recipe} from '../recipes/types';
@@ -9,7 +10,7 @@ const KINDS: Record<string, IngredientKind> = {leek: 'plant', butter: 'animal', 
 const lookUp = (name: string): LexiconEntry | undefined => {
   const noun = {one: name, other: name};
   const kind = KINDS[name];
-  return kind && {kind, name: {en: noun, fr: noun, es: noun}, elides: false};
+  return kind && {kind, contains: [], name: {en: noun, fr: noun, es: noun}, elides: false};
 };
 
 const listed = (...names: string[]): OnlineRecord['ingredients'] =>
@@ -59,6 +60,11 @@ describe('base servings', () => {
     ['a meal', gin('2 l'), 'dinner', 4, true],
     ['one glass', gin('2 oz'), 'drink', 1, true],
     ['a punch', gin('2 l'), 'drink', 6, true],
+    ['two bottles', gin('2 bottles'), 'drink', 5, true],
+    ['bottles of a stated size', gin('6 (330 ml) bottles'), 'drink', 6, true],
+    ['"Makes 6 servings"', {instructions: 'Stir. Makes 6 servings.'}, 'drink', 6, false],
+    ['"Serves two"', {instructions: 'Stir.\nServes two'}, 'dinner', 2, false],
+    ['other yields', {instructions: 'Makes 24 cookies. Serve 2 each.'}, 'dinner', 4, true],
     ['a drink served at breakfast', {...gin('1 cup'), category: 'Smoothie'}, 'breakfast', 1, true],
   ])('%s', (_, change, mealType, baseServings, servingsEstimated) => {
     expect(read(change, [mealType])).toMatchObject({baseServings, servingsEstimated});
@@ -131,4 +137,29 @@ test.each([
   ['Lauchcremesuppenschüsselchen', 'Lauchcremesuppenschüsse…'],
 ])('the short title of %s is %s', (title, shortTitle) => {
   expect(read({title}).shortTitle).toBe(shortTitle);
+});
+
+test.each([
+  ['Chicken', 'poultry'],
+  ['BEEF', 'meat'],
+  ['Seafood', 'fish'],
+  ['Soups', 'soup'],
+  ['Coffee / Tea', 'coffee-tea'],
+  ['Dessert', null],
+  ['Miscellaneous', null],
+  ['Tapas', 'Tapas'],
+])('the category %s is %s', (category, own) => {
+  expect(read({category}).category).toBe(own);
+});
+
+test.each([
+  ['Melt the butter.\nAdd the leek.', [null, null]],
+  ['Melt the butter.\nDot with butter.', ['total for the recipe', 'total for the recipe']],
+  ['Melt half of the butter.\nAdd the leek.', ['total for the recipe', null]],
+])('the lines for the steps of %j have the hints %j', (instructions, hints) => {
+  const recipe = read({instructions});
+  const lines = recipe.steps.flatMap(({uses}) =>
+    scaledLines(recipe, {servings: 4, units: 'us'}, uses),
+  );
+  expect(lines.map(({hint}) => hint)).toEqual(hints);
 });

@@ -1,13 +1,14 @@
-import {liquidMl, onlineLine, type IngredientLine} from '../amounts/ingredientLine';
-import {CATEGORIES} from '../recipes/tags';
-import type {Recipe, Step} from '../recipes/types';
+import type {OnlineLine} from '../amounts/ingredientLine';
+import {onlineLine} from '../amounts/onlineLine';
+import type {Language} from '../language';
+import type {IngredientShare, Recipe, Step} from '../recipes/types';
 import {findDurations} from '../steps/durations';
 import {findMentions} from '../steps/mentions';
 import {splitSteps} from '../steps/splitSteps';
-import {isDrink} from './drinks';
-import {keywordOf} from './keywords';
-import {MAX_BASE_SERVINGS} from './limits';
+import {categoryOf} from './category';
+import {estimateGlasses, isDrink} from './drinks';
 import type {OnlineRecord} from './record';
+import {statedServings} from './statedServings';
 import {summaryFromRecord, type SummaryOptions} from './summaryFromRecord';
 
 interface RecipeOptions extends SummaryOptions {
@@ -15,17 +16,29 @@ interface RecipeOptions extends SummaryOptions {
 }
 
 const USUAL_SERVINGS = 4;
-const GLASS_ML = 300;
 
-const estimateGlasses = (lines: IngredientLine[]): number => {
-  const ml = lines.reduce((sum, line) => sum + liquidMl(line), 0);
-  return Math.min(MAX_BASE_SERVINGS, Math.max(1, Math.floor(ml / GLASS_ML)));
-};
+/** "half of the oil", "2 tbsp of the butter", "a splash more water" */
+const TAKES_A_PART =
+  /\b(?:(?:half|of)(?: the| your)|remaining|reserved|more|extra|some|little) (?:[a-z-]+ )?$/i;
 
-/** The app's own name for the category, which has translations, or else the record's word. */
-const categoryOf = ({category}: OnlineRecord): string | null => {
-  const keyword = keywordOf(category ?? '');
-  return CATEGORIES.find((known) => keywordOf(known) === keyword) ?? category;
+/** What each step names. Nothing says how a line is divided, so such a step gets its total. */
+const usesOf = (texts: string[], lines: OnlineLine[], language: Language): IngredientShare[][] => {
+  const mentions = texts.map((text) => findMentions(text, lines, language));
+  const named = mentions.map((inStep) => new Set(inStep.map(({order}) => order)));
+  const divided = new Set(
+    texts.flatMap((text, step) =>
+      (mentions[step] ?? [])
+        .filter(
+          ({order, start}) =>
+            named.some((other, at) => at !== step && other.has(order)) ||
+            TAKES_A_PART.test(text.slice(Math.max(0, start - 40), start)),
+        )
+        .map(({order}) => order),
+    ),
+  );
+  return named.map((orders) =>
+    [...orders].map((order) => ({order, share: 1, isTotal: divided.has(order)})),
+  );
 };
 
 export const recipeFromRecord = (record: OnlineRecord, options: RecipeOptions): Recipe => {
@@ -34,30 +47,31 @@ export const recipeFromRecord = (record: OnlineRecord, options: RecipeOptions): 
   const recipeId = summary.id;
   const drink = isDrink(record, mealTypes);
 
+  const prose = record.instructions;
   const ingredients = record.ingredients.map(({name, measure}, order) =>
-    onlineLine({recipeId, order, name, measure, entry: lookUp(name), isDrink: drink}),
+    onlineLine({recipeId, order, name, measure, lookUp, prose, isDrink: drink}),
   );
-  const steps = splitSteps(record.instructions, language).map((text, order): Step => {
-    const mentioned = new Set(findMentions(text, ingredients, language).map((one) => one.order));
-    return {
-      recipeId,
-      order,
-      text,
-      durationSec: findDurations(text, language)[0]?.seconds ?? null,
-      timerNames: [],
-      uses: [...mentioned].map((line) => ({order: line, share: 1})),
-    };
-  });
+  const texts = splitSteps(prose, language);
+  const uses = usesOf(texts, ingredients, language);
+  const steps = texts.map((text, order): Step => ({
+    recipeId,
+    order,
+    text,
+    durationSec: findDurations(text, language)[0]?.seconds ?? null,
+    timerNames: [],
+    uses: uses[order] ?? [],
+  }));
+  const servings = record.servings ?? statedServings(prose) ?? statedServings(record.title);
 
   return {
     ...summary,
     sourceId: record.sourceId,
     language,
-    category: categoryOf(record),
+    category: categoryOf(record.category),
     description: null,
     activeMinutes: null,
-    baseServings: record.servings ?? (drink ? estimateGlasses(ingredients) : USUAL_SERVINGS),
-    servingsEstimated: record.servings === null,
+    baseServings: servings ?? (drink ? estimateGlasses(ingredients) : USUAL_SERVINGS),
+    servingsEstimated: servings === null,
     ahead: null,
     smallest: null,
     pan: null,

@@ -1,6 +1,9 @@
 import * as v from 'valibot';
+import {splitLine} from '../amounts/lineParts';
 import {splitSteps} from '../steps/splitSteps';
 import {MAX_BASE_SERVINGS, MAX_RECORD_CHARACTERS, MAX_RECORD_INGREDIENTS} from './limits';
+import {plainText, wellFormed} from './plainText';
+import {statedServings} from './statedServings';
 
 /** One item of the backend's reply, of which nothing is known yet. */
 export type RawRecipe = unknown;
@@ -20,25 +23,32 @@ export interface OnlineRecord {
 
 export type RecordResult = {record: OnlineRecord} | {reason: string};
 
-const oneLine = (text: string | number): string =>
-  String(text)
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+const oneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+const plainLine = (text: string): string => oneLine(plainText(text));
 
 const NOT_TEXT = 'is not text';
-const Line = v.pipe(
+const Text = v.pipe(
   v.union([v.string(), v.pipe(v.number(), v.finite())], NOT_TEXT),
-  v.transform(oneLine),
+  v.transform(String),
 );
-const RequiredLine = v.pipe(Line, v.nonEmpty('is blank'));
+const Line = v.pipe(Text, v.transform(plainLine));
+/** An id or an address is not prose, so its "&" and "<" stay. */
+const verbatim = (text: string): string => oneLine(wellFormed(text));
+
+const Instructions = v.pipe(
+  v.union([v.string(), v.array(v.string())], NOT_TEXT),
+  v.transform((steps) => plainText([steps].flat().join('\n')).trim()),
+);
 
 // A recipe can be cooked without the fields below, so an unusable value counts as none.
-const OptionalLine = v.fallback(v.pipe(v.string(), v.transform<string, string>(oneLine)), '');
+const OptionalLine = v.fallback(v.pipe(v.string(), v.transform(plainLine)), '');
 
 const Tags = v.fallback(
   v.pipe(
     v.union([v.string(), v.array(OptionalLine)]),
-    v.transform((tags) => (typeof tags === 'string' ? tags.split(',').map(oneLine) : tags)),
+    v.transform((tags) =>
+      typeof tags === 'string' ? plainText(tags).split(',').map(oneLine) : tags,
+    ),
     v.filterItems((tag) => tag !== ''),
   ),
   () => [],
@@ -46,7 +56,13 @@ const Tags = v.fallback(
 
 const Servings = v.fallback(
   v.nullable(
-    v.pipe(Line, v.transform(Number), v.integer(), v.minValue(1), v.maxValue(MAX_BASE_SERVINGS)),
+    v.pipe(
+      Line,
+      v.transform((text) => statedServings(text) ?? Number(text)),
+      v.integer(),
+      v.minValue(1),
+      v.maxValue(MAX_BASE_SERVINGS),
+    ),
   ),
   null,
 );
@@ -58,18 +74,19 @@ const Ingredient = v.pipe(
   // Sources with a fixed number of slots leave the unused ones null or blank.
   v.transform((slot): unknown => (typeof slot === 'string' ? slot.trim() : slot) || {}),
   v.object({name: v.nullish(Line, ''), measure: v.nullish(Line, '')}, NOT_AN_INGREDIENT),
+  v.transform((parts) => (parts.measure === '' && splitLine(parts.name)) || parts),
 );
 
 const RawRecord = v.object(
   {
-    id: RequiredLine,
-    title: RequiredLine,
+    id: v.pipe(Text, v.transform(verbatim), v.nonEmpty('is blank')),
+    title: v.pipe(Line, v.nonEmpty('is blank')),
     category: OptionalLine,
     area: OptionalLine,
-    image: OptionalLine,
+    image: v.fallback(v.pipe(v.string(), v.transform(verbatim)), ''),
     tags: Tags,
     servings: Servings,
-    instructions: v.pipe(v.string(NOT_TEXT), v.trim()),
+    instructions: Instructions,
     ingredients: v.pipe(
       v.array(Ingredient, 'is not a list'),
       v.filterItems(({name}) => name !== ''),

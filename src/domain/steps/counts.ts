@@ -1,3 +1,4 @@
+import {numberValue} from '../amounts/numbers';
 import type {TimeText} from './timeVocabulary';
 import {isAttached, textAt} from './tokens';
 
@@ -12,9 +13,6 @@ export interface Count {
   pair?: {left: number; mark: string; right: string};
 }
 
-const FRACTION_SIGNS = new Map(
-  Object.entries({'¼': 1 / 4, '⅓': 1 / 3, '½': 1 / 2, '⅔': 2 / 3, '¾': 3 / 4}),
-);
 const PAIR_MARKS = new Set([...".,:'/"]);
 const MOST_FILLERS = 3;
 /** Above this, the number before a fraction is something else: "at 180 1/2 hour". */
@@ -30,12 +28,12 @@ export const skipFillers = ({tokens, words}: TimeText, count: Count): number => 
 };
 
 const readDigits = ({tokens}: TimeText, at: number): Count | null => {
-  const sign = FRACTION_SIGNS.get(textAt(tokens, at));
-  if (sign) return {value: sign, next: at + 1, form: 'part'};
+  const sign = textAt(tokens, at);
+  if (/^[¼-¾⅓⅔]$/.test(sign)) return {value: numberValue(sign), next: at + 1, form: 'part'};
   const isLeadingPoint =
     textAt(tokens, at) === '.' && !isAttached(tokens, at) && isAttached(tokens, at + 1);
   if (isLeadingPoint && /^[27]?5$/.test(textAt(tokens, at + 1))) {
-    return {value: Number(`.${textAt(tokens, at + 1)}`), next: at + 2, form: 'digits'};
+    return {value: numberValue(`.${textAt(tokens, at + 1)}`), next: at + 2, form: 'digits'};
   }
   if (tokens[at]?.kind !== 'digits') return null;
 
@@ -48,8 +46,8 @@ const readDigits = ({tokens}: TimeText, at: number): Count | null => {
   const right = textAt(tokens, at + 2);
   const pair = {left, mark, right};
   return mark === '/'
-    ? {value: left / Number(right), next: at + 3, form: 'part', pair}
-    : {value: Number(`${left}.${right}`), next: at + 3, form: 'digits', pair};
+    ? {value: numberValue(`${left}/${right}`), next: at + 3, form: 'part', pair}
+    : {value: numberValue(`${left}.${right}`), next: at + 3, form: 'digits', pair};
 };
 
 const readNumberWords = ({tokens, words}: TimeText, at: number): Count | null => {

@@ -33,6 +33,8 @@ const CASES: Record<Language, Case[]> = {
     ['an article', 'Stir another minute, then a good hour', [MIN, HOUR]],
     ['a borrowed unit', 'Toss for a minute or two', [2 * MIN]],
     ['a filler', 'Give it 3 more minutes', [3 * MIN]],
+    ['a range of minutes after hours', 'Roast 2 hours and 15 to 20 minutes', [140 * MIN]],
+    ['the same time again', 'Bake 5 minutes. After another 5 minutes, turn', [300, 300]],
     ['an adjective', 'Melt in 15-second bursts', [15]],
     ['a gas mark before a fraction', 'Bake at gas 4 1/2 hour', [30 * MIN]],
     ['twelve hours', 'Brine 12 hours', [12 * HOUR]],

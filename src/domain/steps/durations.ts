@@ -3,13 +3,15 @@ import {afterJoin, isDialSetting, joinsRange} from './commonWords';
 import {readCount} from './counts';
 import {HOUR, readTimeSpan, readUnitlessEnd, type TimeSpan} from './timeSpans';
 import {timeText, type TimeText} from './timeVocabulary';
-import {rangeOf, textAt, tokenize, type TextRange} from './tokens';
+import {isAttached, rangeOf, textAt, tokenize, type TextRange} from './tokens';
 
 export interface Duration extends TextRange {
   /** The length, or the upper bound of a range. */
   seconds: number;
   /** The lower bound of a range. */
   fromSeconds: number | null;
+  /** It only refers to the time before it. */
+  isRepeat: boolean;
 }
 
 const LONGEST_TIMER = 12 * HOUR;
@@ -56,11 +58,39 @@ const readDuration = (text: TimeText, at: number): TimeSpan | null => {
   return first ? (readRangeFromSpan(text, at, first) ?? first) : readRangeFromCount(text, at);
 };
 
+/** "2 minute steaks", "the 5-minute rice" */
+const isName = ({tokens, words}: TimeText, {next}: TimeSpan): boolean => {
+  const following = textAt(tokens, next);
+  if (words.notBefore.has(following)) return true;
+  const isAdjective =
+    textAt(tokens, next - 2) === '-' &&
+    isAttached(tokens, next - 1) &&
+    /^(?:second|minute|hour)$/.test(textAt(tokens, next - 1)) &&
+    tokens[next]?.kind === 'word';
+  const isActivity = (word: string): boolean =>
+    words.activities.has(word) || /^(?!pudding|dressing|icing|frosting)\w+ing$/.test(word);
+  return isAdjective && ![following, textAt(tokens, next + 1)].some(isActivity);
+};
+
+/** Whether the time at `at` opens the next sentence, only to say that the one before it is over. */
+const looksBack = ({tokens, words}: TimeText, from: number, at: number, next: number): boolean => {
+  const wordsIn = (first: number, end: number): string[] =>
+    tokens.slice(first, end).map(({text}) => text);
+  const opening = from + wordsIn(from, at).indexOf('.') + 1;
+  return (
+    opening > from &&
+    at - opening <= 3 &&
+    wordsIn(opening, at).some((word) => words.after.has(word)) &&
+    !wordsIn(opening, next + 1).some((word) => words.more.has(word))
+  );
+};
+
 /** Every stated length of time, however long, in order. */
 export const findLengthsOfTime = (text: string, language: Language): Duration[] => {
   const source = timeText(tokenize(text), language);
-  const {tokens, words} = source;
+  const {tokens} = source;
   const durations: Duration[] = [];
+  let previousEnd = 0;
   let at = 0;
   while (at < tokens.length) {
     const span = readDuration(source, at);
@@ -69,10 +99,13 @@ export const findLengthsOfTime = (text: string, language: Language): Duration[] 
       continue;
     }
     const seconds = Math.round(span.seconds);
-    const isName = words.notBefore.has(textAt(tokens, span.next));
-    if (span.seconds >= 1 && Number.isSafeInteger(seconds) && !isName) {
+    if (span.seconds >= 1 && Number.isSafeInteger(seconds) && !isName(source, span)) {
       const fromSeconds = span.fromSeconds ? Math.round(span.fromSeconds) : null;
-      durations.push({seconds, fromSeconds, ...rangeOf(tokens, at, span.next)});
+      const isRepeat =
+        seconds === durations[durations.length - 1]?.seconds &&
+        looksBack(source, previousEnd, at, span.next);
+      durations.push({seconds, fromSeconds, isRepeat, ...rangeOf(tokens, at, span.next)});
+      previousEnd = span.next;
     }
     at = span.next;
   }
@@ -81,4 +114,6 @@ export const findLengthsOfTime = (text: string, language: Language): Duration[] 
 
 /** Every length of time in the text that a timer can count, in order. */
 export const findDurations = (text: string, language: Language): Duration[] =>
-  findLengthsOfTime(text, language).filter(({seconds}) => seconds <= LONGEST_TIMER);
+  findLengthsOfTime(text, language).filter(
+    ({seconds, isRepeat}) => seconds <= LONGEST_TIMER && !isRepeat,
+  );

@@ -1,3 +1,4 @@
+import {decimalValue} from '../amounts/numbers';
 import type {Language} from '../language';
 import {afterJoin, isDialSetting, joinsRange} from './commonWords';
 import {isDifference} from './heatDifference';
@@ -14,6 +15,8 @@ interface Figure extends TextRange {
 export interface HeatReading extends TextRange {
   figures: [Figure] | [Figure, Figure];
   scale: Scale;
+  /** The text names no scale for it. */
+  isGuess: boolean;
 }
 
 /** A number, and the degree sign and scale after it, if any. */
@@ -48,8 +51,11 @@ const readDegrees = (text: HeatText, at: number): Degrees | null => {
     /^[.,]\d$/.test(textAt(tokens, digitsAt + 1) + textAt(tokens, digitsAt + 2)) &&
     isAttached(tokens, digitsAt + 2);
   let next = digitsAt + (hasDecimal ? 3 : 1);
-  const written = tokens.slice(at, next).map((token) => token.text);
-  const figure = {value: Number(written.join('').replace(',', '.')), ...rangeOf(tokens, at, next)};
+  const written = tokens.slice(digitsAt, next).map((token) => token.text);
+  const figure = {
+    value: (isNegative ? -1 : 1) * decimalValue(written.join('')),
+    ...rangeOf(tokens, at, next),
+  };
 
   const signAt = next;
   // "350-degree", "180*C", "350 deg. F", "180º grados"
@@ -123,7 +129,8 @@ const readAt = (text: HeatText, at: number): [HeatReading | null, number] => {
   const scale = scaleOf(text, at, first, last);
   if (!scale) return [null, at + 1];
   const figures: HeatReading['figures'] = end ? [first.figure, end.figure] : [first.figure];
-  return [{figures, scale, ...rangeOf(text.tokens, at, last.next)}, last.next];
+  const isGuess = !last.scale && !scaleFromTwin(text, first);
+  return [{figures, scale, isGuess, ...rangeOf(text.tokens, at, last.next)}, last.next];
 };
 
 export const findHeatReadings = (written: string, language: Language): HeatReading[] => {

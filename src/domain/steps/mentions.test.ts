@@ -1,4 +1,5 @@
-import {onlineLine, type IngredientLine} from '../amounts/ingredientLine';
+import type {IngredientLine} from '../amounts/ingredientLine';
+import {onlineLine} from '../amounts/onlineLine';
 import type {Language} from '../language';
 import {findMentions} from './mentions';
 import {showTemperatures} from './showTemperatures';
@@ -6,7 +7,14 @@ import {stepSpans} from './stepSpans';
 
 const linesOf = (names: string): IngredientLine[] =>
   names.split(', ').map((name, order) => ({
-    ...onlineLine({recipeId: 'r', order, name, measure: '', entry: undefined, isDrink: false}),
+    ...onlineLine({
+      recipeId: 'r',
+      order,
+      name,
+      measure: '',
+      lookUp: () => undefined,
+      isDrink: false,
+    }),
     noun: {one: name, other: name},
   }));
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import {onlineLine} from '../amounts/ingredientLine';
+import {onlineLine} from '../amounts/onlineLine';
 import {UNIT_SYSTEMS} from '../amounts/types';
 import {LANGUAGES} from '../language';
 import {findDurations} from './durations';
@@ -50,7 +50,7 @@ test('spans join to the shown text, which can be spoken', () => {
         order: 0,
         name,
         measure: '',
-        entry: undefined,
+        lookUp: () => undefined,
         isDrink: false,
       });
       const spans = stepSpans(

@@ -6,8 +6,9 @@ import {findHeatReadings, type HeatReading} from './heatReadings';
 import {heatVocabulary} from './heatVocabulary';
 import {inOtherScale, LOWEST_OVEN_CELSIUS, toCelsius, type Scale} from './scales';
 import {tokenize, type TextRange} from './tokens';
+import {isLikely} from './unnamedScale';
 
-const SCALES: Record<UnitSystem, Scale> = {us: 'F', metric: 'C'};
+export const SCALES: Record<UnitSystem, Scale> = {us: 'F', metric: 'C'};
 
 /** Authors round loosely ("200 °C (425 °F)"), but a fan oven's figure is only 20 °C off too. */
 const TOLERANCE_CELSIUS = {sideBySide: 25, inOneList: 10, belowOven: 6};
@@ -78,8 +79,26 @@ const converted = (text: string, {figures, scale}: HeatReading, shown: Scale): s
   return `${figures.map(({value}) => inOtherScale(value, scale)).join(join)} °${shown}`;
 };
 
-/** The text with each temperature once, in the user's scale: the author's figure if there is one. */
-export const showTemperatures = (text: string, language: Language, units: UnitSystem): string => {
+/** "200C/180 fan" names the scale of both. */
+const isListedWith = (
+  text: string,
+  [previous, reading]: [HeatReading | undefined, HeatReading],
+  language: Language,
+): boolean =>
+  previous?.isGuess === false &&
+  previous.scale === reading.scale &&
+  gapBetween(text.slice(previous.end, reading.start), language) !== 'prose';
+
+/**
+ * The text with each temperature once, in the user's scale: the author's figure if there is one.
+ * A figure with no scale stays, and its conversion follows if that or `recipeScale` leaves no doubt.
+ */
+export const showTemperatures = (
+  text: string,
+  language: Language,
+  units: UnitSystem,
+  recipeScale: Scale | null = null,
+): string => {
   const shown = SCALES[units];
   const readings = findHeatReadings(text, language);
   const twins = new Set<HeatReading>();
@@ -93,6 +112,17 @@ export const showTemperatures = (text: string, language: Language, units: UnitSy
       edits.push({...withPunctuation(text, twin, language), text: ''});
     }
     if (reading.scale === shown) return;
+    if (
+      reading.isGuess &&
+      !isFree &&
+      !isListedWith(text, [readings[index - 1], reading], language)
+    ) {
+      const {figures, scale, end} = reading;
+      if (isLikely(figures[0].value, scale, language === 'en' ? recipeScale : 'C')) {
+        edits.push({start: end, end, text: ` (${converted(text, reading, shown)})`});
+      }
+      return;
+    }
     const figure = isFree ? text.slice(twin.start, twin.end) : converted(text, reading, shown);
     edits.push(wordEdit(text, reading, figure));
   });

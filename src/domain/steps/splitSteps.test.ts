@@ -14,6 +14,8 @@ test.each<[string, string, string[]]>([
     ['Chop.', 'Fry.', 'Stir.', 'Eat.'],
   ],
   ['bare numbers in a row', '1 Chop.\n2 Fry.', ['Chop.', 'Fry.']],
+  ['numbers on one line', '1) Chop it 2) Fry it', ['Chop it', 'Fry it']],
+  ['a number that ends a sentence', '1. Heat to gas 2. Add it.', ['Heat to gas 2. Add it.']],
   ['bullets', '- Chop.\n• Fry.', ['Chop.', 'Fry.']],
   [
     'a leading amount',

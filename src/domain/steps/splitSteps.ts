@@ -1,7 +1,7 @@
 import type {Language} from '../language';
 import {layoutVocabulary} from './layoutVocabulary';
 import {splitSentences} from './sentences';
-import {hasWords, withoutLabel, withoutLabels, type Line} from './stepLabels';
+import {hasWords, splitNumbered, withoutLabel, withoutLabels, type Line} from './stepLabels';
 import {tokenize} from './tokens';
 
 const LONGEST_BLOCK = 300;
@@ -48,8 +48,10 @@ const isHeading = ({text, isMarked}: Line, next: Line, language: Language): bool
   if (/\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text) && /\p{Ll}/u.test(next.text)) return true;
   if (endsWithStop(text) || /^\d/.test(text) || (isMarked && next.isMarked)) return false;
 
-  const {prepositions} = layoutVocabulary(language);
-  const isInstruction = tokenize(text)
+  const {prepositions, headings} = layoutVocabulary(language);
+  const tokens = tokenize(text);
+  if (tokens.length <= 3 && tokens.some((token) => headings.has(token.text))) return true;
+  const isInstruction = tokens
     .slice(1)
     .some((token) => token.kind === 'digits' || prepositions.has(token.text));
   const isOverProse =
@@ -74,6 +76,7 @@ export const splitSteps = (instructions: string, language: Language): string[] =
   const lines = instructions
     .split(LINE_BREAK)
     .map((line) => line.replace(INVISIBLE, '').replace(SPACES, ' ').trim())
+    .flatMap((line) => splitNumbered(line, language))
     .filter((line) => line !== '');
   const blocks = rejoinWrapped(withoutLabels(lines, language), language);
 

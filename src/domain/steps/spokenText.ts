@@ -78,12 +78,16 @@ const spokenDuration = (text: string, duration: Duration, language: Language): s
   return [...from, ...join, count, ...fillers, ...rest].join(' ');
 };
 
-const spokenHeat = (text: string, {figures, scale}: HeatReading, language: Language): string => {
+const spokenHeat = (
+  text: string,
+  {figures, scale, isGuess}: HeatReading,
+  language: Language,
+): string => {
   const {minus, degrees} = SPEECH_WORDS[language];
   const [first, last] = figures;
   const join = rangeWord(tokenize(text.slice(first.end, last?.start ?? first.end)), language);
   const values = figures.map(({start, end}) => text.slice(start, end).replace(/^\D/, `${minus} `));
-  return `${values.join(` ${join} `)} ${degrees[scale]}`;
+  return `${values.join(` ${join} `)} ${degrees[isGuess ? 'unnamed' : scale]}`;
 };
 
 /** Shown text, rewritten so that a voice says its times, temperatures and amounts as words. */

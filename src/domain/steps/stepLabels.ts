@@ -1,5 +1,6 @@
 import type {Language} from '../language';
 import {commonVocabulary} from './commonWords';
+import {layoutVocabulary} from './layoutVocabulary';
 import {tokenize} from './tokens';
 import {LAYOUT_WORDS} from './words/layout';
 import {perLanguage} from './wordTables';
@@ -27,6 +28,40 @@ export const withoutLabel = (text: string, language: Language): string =>
     .replace(labelPattern(language), '')
     .replace(NUMBER, '')
     .replace(BULLET, '');
+
+const numberInLine = perLanguage(LAYOUT_WORDS, ({labels}) => {
+  const label = `(?:[${labels.charAt(0).toUpperCase()}${labels.charAt(0)}](?:${labels.slice(1)}|${labels.slice(1).toUpperCase()}) ?)`;
+  return new RegExp(
+    `(?<=^|\\s|\\D[.!?)])(?:${label}(\\d{1,2})[.:)]?|\\(?(\\d{1,2})[.)])(?= ?[\\p{Lu}¡¿])`,
+    'gu',
+  );
+});
+
+/** "1. Rinse. 2. Boil." is two lines. Only numbers that count up start a step. */
+export const splitNumbered = (line: string, language: Language): string[] => {
+  const {dials} = commonVocabulary(language);
+  const {unfinished} = layoutVocabulary(language);
+  const starts: number[] = [];
+  let expected = 1;
+  for (const {1: labelled, 2: bare, index} of line.matchAll(numberInLine(language))) {
+    const number = Number(labelled ?? bare);
+    const previous = tokenize(line.slice(Math.max(0, index - 20), index)).pop()?.text ?? '';
+    // "Heat to gas 2. Add…" and "Repeat from step 2. Then…" end in a number of their own.
+    const endsSentence =
+      dials.has(previous) ||
+      unfinished.has(previous) ||
+      /^(?:in|from|serves|makes)$/.test(previous);
+    if (
+      index === 0 ||
+      (number === expected && !endsSentence && (!labelled || !hasWords(previous)))
+    ) {
+      starts.push(index);
+      expected = number + 1;
+    }
+  }
+  if (starts.length < 2) return [line];
+  return [0, ...starts].map((start, at) => line.slice(start, starts[at]).trim());
+};
 
 export const hasWords = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
 

@@ -89,3 +89,18 @@ describe('showTemperatures', () => {
     expect(showTemperatures(text, 'en', 'metric')).toBe(metric);
   });
 });
+
+test.each([
+  ['Bake at 350 degrees.', 'metric', null, 'Bake at 350 degrees (175 °C).'],
+  ['Bake at 180°.', 'us', 'F', 'Bake at 180° (355 °F).'],
+  ['Bake at 200°.', 'us', null, 'Bake at 200°.'],
+  ['Bake at 200°.', 'us', 'C', 'Bake at 200° (390 °F).'],
+  ['Until the thermometer reads 120°.', 'metric', 'C', 'Until the thermometer reads 120°.'],
+  ['Hold the knife at 45 degrees.', 'us', 'C', 'Hold the knife at 45 degrees.'],
+  ['Oven to 200C/180 fan.', 'us', null, 'Oven to 390 °F/355 °F fan.'],
+])(
+  'a guess never replaces the figure: %s in %s, from a recipe in %s',
+  (text, units, scale, shown) => {
+    expect(showTemperatures(text, 'en', units, scale)).toBe(shown);
+  },
+);

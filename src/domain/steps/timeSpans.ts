@@ -1,3 +1,4 @@
+import {joinsRange} from './commonWords';
 import {readAddedFraction, readCount, skipFillers, type Count} from './counts';
 import type {TimeText} from './timeVocabulary';
 import {isAttached, isElided, textAt} from './tokens';
@@ -119,6 +120,19 @@ const withSmallerUnit = (text: TimeText, span: TimeSpan): TimeSpan | null => {
   return extended(span, rest.seconds, rest.next);
 };
 
+/** "1 hour *10-15 minutes*" */
+const withSmallerRange = (text: TimeText, span: TimeSpan): TimeSpan | null => {
+  const {tokens, words} = text;
+  const at = words.and.has(textAt(tokens, span.next)) ? span.next + 1 : span.next;
+  const lower = readCount(text, at);
+  if (!lower || !joinsRange(tokens, at, lower.next, words)) return null;
+  const upper = readCountAndUnit(text, lower.next + 1);
+  if (!upper || upper.unit * 60 !== span.unit || upper.seconds >= span.unit) return null;
+  const from = lower.value * upper.unit;
+  if (from >= upper.seconds) return null;
+  return {...extended(span, upper.seconds, upper.next), fromSeconds: span.seconds + from};
+};
+
 /** "1 h *30*", "une heure *trente*", "2 min *30*" */
 const withBareNumber = (text: TimeText, span: TimeSpan): TimeSpan | null => {
   const {tokens} = text;
@@ -149,7 +163,11 @@ export const readTimeSpan = (text: TimeText, at: number): TimeSpan | null => {
   }
   if (span.unit === 1 || span.seconds % span.unit !== 0) return span;
   return (
-    withFraction(text, span) ?? withSmallerUnit(text, span) ?? withBareNumber(text, span) ?? span
+    withFraction(text, span) ??
+    withSmallerUnit(text, span) ??
+    withSmallerRange(text, span) ??
+    withBareNumber(text, span) ??
+    span
   );
 };
 

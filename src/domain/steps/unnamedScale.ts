@@ -35,10 +35,13 @@ const isBareOvenFigure = (
 const isAboutHeat = ({tokens, words}: HeatText, {value, at, next}: UnscaledFigure): boolean => {
   const before = wordsNear(tokens, at, -7);
   if (value < LOWEST_UNMARKED && !words.prepositions.has(before[0] ?? '')) return false;
-  const around = [...before.slice(0, 3), ...wordsNear(tokens, next - 1, 2)];
+  const around = [...before.slice(0, TURNS.has(value) ? 7 : 3), ...wordsNear(tokens, next - 1, 2)];
   if (value <= 100 && around.some((word) => words.otherDegrees.has(word))) return false;
-  const clue = before.find((word) => words.ovens.has(word) || words.turns.has(word));
-  return !(TURNS.has(value) && clue !== undefined && words.turns.has(clue));
+  if (!TURNS.has(value)) return true;
+  // "Turn the oven to 180°" is heat, and "turn the pan in the oven 180°" is not.
+  const isSetting = words.prepositions.has(before[0] ?? '');
+  const clue = before.find((word) => words.turns.has(word) || (isSetting && words.ovens.has(word)));
+  return clue === undefined || !words.turns.has(clue);
 };
 
 const likelyScale = ({tokens, words}: HeatText, {value, at}: UnscaledFigure): Scale | null => {
@@ -63,3 +66,12 @@ export const unnamedScale = (text: HeatText, figure: UnscaledFigure): Scale | nu
   (figure.hasSign ? isAboutHeat : isBareOvenFigure)(text, figure)
     ? likelyScale(text, figure)
     : null;
+
+/** Americans set an oven in steps of 25°, so these are not theirs. */
+const isEuropeanOven = (value: number): boolean => value > 150 && value < 250 && value % 25 !== 0;
+
+/** Whether a guessed scale is likely enough to convert, given that of the recipe's other units. */
+export const isLikely = (value: number, guess: Scale, recipeScale: Scale | null): boolean => {
+  if (guess === recipeScale) return true;
+  return guess === 'C' ? isEuropeanOven(value) : value > 250 || recipeScale === null;
+};

@@ -47,7 +47,7 @@ export const HEAT_WORDS: Translated<HeatWords> = {
     prepositions: 'to at on',
     settings: 'fan forced conventional convection',
     restatements: 'or about approx approximately around roughly',
-    otherDegrees: 'angle angles incision diagonal proof',
+    otherDegrees: 'angle angles angled incision diagonal proof knife blade tilt slant bias',
     turns: 'turn turning turned rotate rotating rotated spin twist flip',
     changes:
       'rise rises raise increase increases decrease reduce lower drop climb another additional',
@@ -59,7 +59,8 @@ export const HEAT_WORDS: Translated<HeatWords> = {
       baking: 'oven preheat preheated bake baked baking roast fan conventional',
       frying: 'oil fry fryer',
       inside: 'internal internally thickest',
-      doubtful: 'lowest keep overnight meringue meringues refrigerate refrigerator fridge ice',
+      doubtful: `lowest keep hold overnight meringue meringues dry dehydrate jars sterilize sterilise
+        chill refrigerate refrigerator fridge ice`,
     },
   },
   fr: {

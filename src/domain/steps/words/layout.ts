@@ -12,6 +12,8 @@ export interface LayoutWords {
   unfinished: string;
   /** Inside a short line, these show it to be an instruction and not a heading. */
   prepositions: string;
+  /** In a line of a few words, these make it a heading. */
+  headings: string;
 }
 
 const UNITS = 'g gr kg ml cl dl l cm mm min mins mn sec secs h hr hrs etc c f';
@@ -24,6 +26,8 @@ export const LAYOUT_WORDS: Translated<LayoutWords> = {
     lastAbbreviations: `${UNITS} in no deg temp med lg sm ca`,
     unfinished: 'a an the and or of to for with into until about at then your',
     prepositions: 'with into in to over on for at until',
+    headings: `alternative assembly directions instructions method note notes option preparation tip
+      tips variant variation variations version`,
   },
   fr: {
     labels: 'étape',
@@ -31,6 +35,7 @@ export const LAYOUT_WORDS: Translated<LayoutWords> = {
     lastAbbreviations: `${UNITS} env s vit max`,
     unfinished: 'le la les un une du des de et ou à au aux avec dans sur pendant puis',
     prepositions: 'avec dans sur pendant',
+    headings: 'astuce conseil dressage montage variante version',
   },
   es: {
     labels: 'paso',
@@ -38,5 +43,6 @@ export const LAYOUT_WORDS: Translated<LayoutWords> = {
     lastAbbreviations: `${UNITS} aprox grs seg temp`,
     unfinished: 'el la los las un una unos unas de del y o a al con en durante hasta por',
     prepositions: 'con en durante hasta sobre',
+    headings: 'consejo elaboración montaje truco variante versión',
   },
 };

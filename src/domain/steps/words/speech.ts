@@ -13,7 +13,7 @@ interface SpeechWords {
   units: SpokenUnit[];
   to: string;
   minus: string;
-  degrees: Record<Scale, string>;
+  degrees: Record<Scale | 'unnamed', string>;
   /** Other abbreviations, and what is said for them. */
   expansions: [RegExp, string][];
 }
@@ -27,7 +27,7 @@ export const SPEECH_WORDS: Translated<SpeechWords> = {
     ],
     to: 'to',
     minus: 'minus',
-    degrees: {C: 'degrees Celsius', F: 'degrees Fahrenheit'},
+    degrees: {C: 'degrees Celsius', F: 'degrees Fahrenheit', unnamed: 'degrees'},
     expansions: [
       [/\bapprox\b(\.(?= \S))?/gi, 'about'],
       [/\bmins\b/gi, 'minutes'],
@@ -43,7 +43,7 @@ export const SPEECH_WORDS: Translated<SpeechWords> = {
     ],
     to: 'à',
     minus: 'moins',
-    degrees: {C: 'degrés Celsius', F: 'degrés Fahrenheit'},
+    degrees: {C: 'degrés Celsius', F: 'degrés Fahrenheit', unnamed: 'degrés'},
     expansions: [
       [/\bth\.? ?(?=\d)/gi, 'thermostat '],
       [/\benv\.(?= \d)/gi, 'environ'],
@@ -57,7 +57,7 @@ export const SPEECH_WORDS: Translated<SpeechWords> = {
     ],
     to: 'a',
     minus: 'menos',
-    degrees: {C: 'grados centígrados', F: 'grados Fahrenheit'},
+    degrees: {C: 'grados centígrados', F: 'grados Fahrenheit', unnamed: 'grados'},
     expansions: [
       [/\bvel\.? ?(?=\d)/gi, 'velocidad '],
       [/\baprox\b(\.(?= \d))?/gi, 'aproximadamente'],

@@ -19,6 +19,12 @@ export interface TimeWords {
   before: string;
   /** After a would-be time, these make it the name of something: "2 minute steaks". */
   notBefore: string;
+  /** "A 10-minute rest" is a time only before one of these: "5-minute rice" is a name. */
+  activities: string;
+  /** Brings in a time that has just been given: "Rest 10 minutes. *After* 10 minutes, slice." */
+  after: string;
+  /** Makes it a new time after all. */
+  more: string;
 }
 
 export const TIME_WORDS: Translated<TimeWords> = {
@@ -44,6 +50,12 @@ export const TIME_WORDS: Translated<TimeWords> = {
     links: 'of a an',
     before: 'before',
     notBefore: 'steak steaks amount quantity',
+    activities: `bake blast blitz boil break burst bursts chill cook cool increment increments interval
+      intervals mark pause period periods poach proof prove pulse pulses rest rise roast sear session
+      shake simmer soak spurts steam steep stint stints stir time timer wait
+      and or then until`,
+    after: 'after once when',
+    more: 'another further more',
   },
   fr: {
     units: {
@@ -71,6 +83,9 @@ export const TIME_WORDS: Translated<TimeWords> = {
     links: "de d '",
     before: 'avant',
     notBefore: 'fois couche pâte',
+    activities: '',
+    after: 'après bout',
+    more: 'autres plus',
   },
   es: {
     units: {
@@ -94,5 +109,8 @@ export const TIME_WORDS: Translated<TimeWords> = {
     links: 'de',
     before: 'antes',
     notBefore: 'plato platos',
+    activities: '',
+    after: 'después pasados pasadas tras transcurridos cabo',
+    more: 'otros otras más',
   },
 };
