@@ -5,13 +5,16 @@ import {Provider} from 'react-redux';
 
 import {loadIconFont} from './src/components/Icon';
 import {startI18n} from './src/i18n';
+import {loadOnlineThunks} from './src/navigation/lazy';
 import {Root} from './src/navigation/Root';
 import {openApp} from './src/redux/features/app/startUp';
-import {createAppStore} from './src/redux/store';
+import {onlineServices} from './src/redux/features/online/services';
+import {type AppStore, createAppStore} from './src/redux/store';
+
+export const createStore = (): AppStore => createAppStore(onlineServices(loadOnlineThunks));
 
 /** Begins to open the database at once, so that it overlaps the first render. */
-export const createApp = (): ComponentType => {
-  const store = createAppStore();
+export const createApp = (store: AppStore): ComponentType => {
   void store.dispatch(openApp());
   void preventAutoHideAsync();
   void loadIconFont();

@@ -1,5 +1,5 @@
 import {registerRootComponent} from 'expo';
 
-import {createApp} from './App';
+import {createApp, createStore} from './App';
 
-registerRootComponent(createApp());
+registerRootComponent(createApp(createStore()));

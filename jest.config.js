@@ -18,6 +18,13 @@ const phone = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testPathIgnorePatterns: ['/src/domain/', '\\.node\\.test\\.ts$'],
   setupFilesAfterEnv: ['<rootDir>/test/setupPhone.ts'],
+  // As Metro builds it, with React Compiler.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {caller: {name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true}},
+    ],
+  },
   moduleNameMapper: {
     // Metro takes the sheet's source. In its CommonJS build, worklets capture whole modules.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',

@@ -16,6 +16,7 @@ import './phone/views';
 
 const mockDefault = (value) => ({__esModule: true, default: value});
 
+jest.mock('expo/src/environment/ExpoGo', () => ({isRunningInExpoGo: jest.fn()}));
 jest.mock('expo-sqlite', () => mockSqlite);
 jest.mock('expo-notifications', () => mockNotifications);
 jest.mock('expo-speech', () => mockSpeech);

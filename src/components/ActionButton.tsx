@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import type {IconName} from '../styles/iconNames';
 import {layout} from '../styles/layout';
 import {type Palette, type Tone, usePalette} from '../styles/themes';
 import {Icon} from './Icon';
-import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 type Look = 'filled' | 'accent' | 'tonal' | 'text' | 'danger';

@@ -30,7 +30,6 @@ export const ClearDataButton = ({onClear}: {onClear: () => void}): ReactElement 
           title={t(`clearData.${question}.title`)}
           explanation={t(`clearData.${question}.explanation`)}
           confirmLabel={t(`clearData.${question}.confirm`)}
-          // The second button stands elsewhere, so that a double tap cannot answer both.
           confirmFirst={question === 'second'}
           onConfirm={confirm}
           onDismiss={() => setQuestion(null)}

@@ -1,55 +1,46 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
+import {Dialog as PaperDialog, Portal} from 'react-native-paper';
 
 import {useDismissKey} from '../device/useDismissKey';
 import {layout} from '../styles/layout';
-import {usePalette} from '../styles/themes';
 import {ActionButton} from './ActionButton';
+import {Heading, SupportingText} from './Typography';
 import {useTakeFocus} from './useTakeFocus';
-import {Aside, Heading} from './Typography';
+import {useTap} from './useTap';
 
 interface Props {
   title: string;
   onDismiss: () => void;
-  /** A tap beside it does nothing. */
-  insistent?: boolean;
   children: ReactNode;
 }
 
-const DialogSurface = ({title, children}: Omit<Props, 'onDismiss'>): ReactElement => (
+/** Paper's dialog has no role or name of its own. */
+const Body = ({title, children}: Omit<Props, 'onDismiss'>): ReactElement => (
   <View
     ref={useTakeFocus()}
     tabIndex={-1}
     role="dialog"
     aria-modal
     aria-label={title}
-    style={[styles.surface, {backgroundColor: usePalette().elevation.level3}]}
+    style={styles.body}
   >
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <Heading variant="titleLarge">{title}</Heading>
       {children}
     </ScrollView>
   </View>
 );
 
-/** Drawn in the app and not as a native modal, so that a ringing timer shows above it. */
-export const Dialog = ({onDismiss, insistent, ...props}: Props): ReactElement => {
-  const {t} = useTranslation();
+/** Drawn in the app and not as a native modal, so that a ringing timer stays in reach. */
+export const Dialog = ({onDismiss, ...props}: Props): ReactElement => {
   useDismissKey(onDismiss);
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        dismissable={!insistent}
-        dismissableBackButton
-        overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={styles.frame}
-      >
-        <DialogSurface {...props} />
-      </Modal>
+      <PaperDialog visible onDismiss={useTap(onDismiss)} style={styles.frame}>
+        <Body {...props} />
+      </PaperDialog>
     </Portal>
   );
 };
@@ -57,6 +48,7 @@ export const Dialog = ({onDismiss, insistent, ...props}: Props): ReactElement =>
 interface ConfirmProps extends Omit<Props, 'children'> {
   explanation: string;
   confirmLabel: string;
+  /** For a second question, whose button should stand where the first one's did not. */
   confirmFirst?: boolean;
   onConfirm: () => void;
 }
@@ -71,7 +63,7 @@ export const ConfirmDialog = ({
   const {t} = useTranslation();
   return (
     <Dialog {...props}>
-      <Aside variant="bodyLarge">{explanation}</Aside>
+      <SupportingText variant="bodyLarge">{explanation}</SupportingText>
       <View style={[layout.wrap, confirmFirst ? styles.reversed : styles.actions]}>
         <ActionButton look="text" label={t('common.cancel')} onPress={props.onDismiss} />
         <ActionButton look="danger" label={confirmLabel} onPress={onConfirm} />
@@ -81,8 +73,8 @@ export const ConfirmDialog = ({
 };
 
 const styles = StyleSheet.create({
-  frame: {alignSelf: 'center', width: '92%', maxWidth: 420, maxHeight: '90%', borderRadius: 28},
-  surface: {flexShrink: 1, borderRadius: 28, outlineWidth: 0},
+  frame: {alignSelf: 'center', width: '92%', maxWidth: 420, maxHeight: '90%', marginHorizontal: 0},
+  body: {flexShrink: 1, outlineWidth: 0},
   content: {padding: 20, gap: 16},
   actions: {justifyContent: 'flex-end'},
   reversed: {flexDirection: 'row-reverse', justifyContent: 'space-between'},

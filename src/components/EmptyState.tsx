@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import type {IconName} from '../styles/iconNames';
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 import {Icon} from './Icon';
-import {Text} from './Text';
-import {Aside} from './Typography';
+import {SupportingText} from './Typography';
 
 interface Props {
   icon: IconName;
@@ -22,7 +22,7 @@ export const EmptyState = ({icon, title, explanation, children}: Props): ReactEl
     <Text variant="titleLarge" style={styles.text}>
       {title}
     </Text>
-    {explanation && <Aside style={styles.text}>{explanation}</Aside>}
+    {explanation && <SupportingText style={styles.text}>{explanation}</SupportingText>}
     {children}
   </ScrollView>
 );

@@ -1,7 +1,10 @@
 import {Component, type ReactNode} from 'react';
 
+import {logCrash} from '../redux/features/app/crashes';
+
 interface Props {
-  fallback: (reset: () => void) => ReactNode;
+  fallback?: (reset: () => void) => ReactNode;
+  onCrash?: () => void;
   children: ReactNode;
 }
 
@@ -12,8 +15,13 @@ export class ErrorBoundary extends Component<Props, {crashed: boolean}> {
     return {crashed: true};
   }
 
+  override componentDidCatch(error: unknown): void {
+    logCrash(error);
+    this.props.onCrash?.();
+  }
+
   override render(): ReactNode {
     const {fallback, children} = this.props;
-    return this.state.crashed ? fallback(() => this.setState({crashed: false})) : children;
+    return this.state.crashed ? fallback?.(() => this.setState({crashed: false})) : children;
   }
 }

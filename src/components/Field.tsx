@@ -1,55 +1,23 @@
-import type {ComponentType, ReactElement} from 'react';
-import {
-  type StyleProp,
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-  View,
-  type ViewStyle,
-} from 'react-native';
-import {useTheme} from 'react-native-paper';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {TextInput, type TextInputProps, useTheme} from 'react-native-paper';
 
-import {Aside} from './Typography';
+export type FieldProps = TextInputProps & {label: string};
 
-interface Props extends TextInputProps {
-  label: string;
-  /** For an input that must be of a special kind, as inside a sheet. */
-  Input?: ComponentType<TextInputProps>;
-  frameStyle?: StyleProp<ViewStyle>;
-}
-
-export const Field = ({
-  label,
-  Input = TextInput,
-  frameStyle,
-  style,
-  ...props
-}: Props): ReactElement => {
-  const {colors, fonts, dark} = useTheme();
+export const Field = ({style, ...props}: FieldProps): ReactElement => {
+  const {colors, dark} = useTheme();
   return (
-    <View style={[styles.frame, frameStyle]}>
-      <Aside aria-hidden>{label}</Aside>
-      <Input
-        aria-label={label}
-        keyboardAppearance={dark ? 'dark' : 'light'}
-        placeholderTextColor={colors.onSurfaceVariant}
-        style={[
-          styles.input,
-          {
-            fontFamily: fonts.bodyLarge.fontFamily,
-            color: colors.onSurface,
-            backgroundColor: colors.surface,
-            borderColor: colors.outline,
-          },
-          style,
-        ]}
-        {...props}
-      />
-    </View>
+    <TextInput
+      mode="outlined"
+      aria-label={props.label}
+      keyboardAppearance={dark ? 'dark' : 'light'}
+      outlineStyle={styles.outline}
+      style={[{backgroundColor: colors.surface}, style]}
+      {...props}
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  frame: {gap: 4},
-  input: {minHeight: 48, borderWidth: 1, borderRadius: 12, padding: 12, fontSize: 16},
+  outline: {borderRadius: 12},
 });

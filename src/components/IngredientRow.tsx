@@ -1,11 +1,11 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, Text as Span, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import type {WordedIngredient} from '../domain/amounts/wordIngredient';
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
-import {Text} from './Text';
-import {Aside} from './Typography';
+import {SupportingText} from './Typography';
 
 interface Props extends Omit<WordedIngredient, 'text'> {
   large?: boolean;
@@ -13,14 +13,14 @@ interface Props extends Omit<WordedIngredient, 'text'> {
   testID?: string;
 }
 
-export const IngredientRow = memo(function IngredientRow({
+export const IngredientRow = ({
   amount,
   rest,
   hint,
   large,
   struck,
   testID = 'ingredient-line',
-}: Props): ReactElement {
+}: Props): ReactElement => {
   const colors = usePalette();
   const dimmed = struck && [styles.struck, {color: colors.onSurfaceVariant}];
   return (
@@ -35,10 +35,10 @@ export const IngredientRow = memo(function IngredientRow({
         )}
         {rest}
       </Text>
-      {hint && <Aside>{hint}</Aside>}
+      {hint && <SupportingText>{hint}</SupportingText>}
     </View>
   );
-});
+};
 
 const styles = StyleSheet.create({
   row: {

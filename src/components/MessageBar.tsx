@@ -1,34 +1,52 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Portal, Snackbar} from 'react-native-paper';
 
-import {messageChanged} from '../redux/features/app/slice';
-import {useAppDispatch, useAppSelector} from '../redux/hooks';
+import {type Message, messageChanged} from '../redux/features/app/slice';
+import {useAppDispatch} from '../redux/hooks';
+import {MIN_TOUCH} from '../styles/layout';
+import {useTap} from './useTap';
 
 const SHOWN_FOR_MS = 6000;
 
-export const MessageBar = (): ReactElement | null => {
+export const MessageBar = ({message}: {message: Message}): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const message = useAppSelector((state) => state.app.message);
-  if (!message) return null;
+  const {text, undo} = message;
+  const [shown, setShown] = useState({message, turn: 0});
+  if (shown.message !== message) setShown({message, turn: shown.turn + 1});
+
+  // Paper would also close on a tap on Undo that the double-tap rule has refused.
+  useEffect(() => {
+    const timeout = setTimeout(() => dispatch(messageChanged(null)), SHOWN_FOR_MS);
+    return () => clearTimeout(timeout);
+  }, [dispatch, message]);
+
+  const onUndo = useTap(() => {
+    dispatch(messageChanged(null));
+    if (undo) dispatch(undo);
+  });
 
   // A portal that opens later stands above an open dialog or sheet.
   return (
-    <Portal key={message}>
+    <Portal key={shown.turn}>
       <Snackbar
         visible
-        duration={SHOWN_FOR_MS}
-        onDismiss={() => dispatch(messageChanged(null))}
-        wrapperStyle={styles.aboveButtons}
+        duration={Infinity}
+        onDismiss={() => undefined}
+        action={undo && {label: t('common.undo'), onPress: onUndo, contentStyle: styles.action}}
+        wrapperStyle={[styles.aboveButtons, !undo && styles.untouchable]}
+        style={!undo && styles.untouchable}
       >
-        {t(`message.${message}`)}
+        {text}
       </Snackbar>
     </Portal>
   );
 };
 
 const styles = StyleSheet.create({
-  aboveButtons: {bottom: 80, pointerEvents: 'none'},
+  aboveButtons: {bottom: 80},
+  untouchable: {pointerEvents: 'none'},
+  action: {minHeight: MIN_TOUCH},
 });

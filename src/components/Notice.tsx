@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import type {IconName} from '../styles/iconNames';
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 import {Icon} from './Icon';
-import {Text} from './Text';
 
 interface Props {
   text: string;

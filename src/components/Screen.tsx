@@ -3,11 +3,11 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Text} from 'react-native-paper';
 
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 import {IconAction} from './IconAction';
-import {Text} from './Text';
 import {TimerBadge} from './timers/TimerBadge';
 
 interface Props {

@@ -1,10 +1,10 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 import {IconAction} from './IconAction';
-import {Text} from './Text';
 
 interface Direction {
   label: string;
@@ -22,12 +22,7 @@ interface ButtonProps extends Direction, Pick<Props, 'onStep'> {
   direction: 1 | -1;
 }
 
-const StepButton = memo(function StepButton({
-  direction,
-  label,
-  possible,
-  onStep,
-}: ButtonProps): ReactElement {
+const StepButton = ({direction, label, possible, onStep}: ButtonProps): ReactElement => {
   const colors = usePalette();
   return (
     <IconAction
@@ -39,7 +34,7 @@ const StepButton = memo(function StepButton({
       fill={colors.primaryContainer}
     />
   );
-});
+};
 
 export const Stepper = ({value, down, up, onStep}: Props): ReactElement => (
   <View style={styles.stepper}>

@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {Chip} from 'react-native-paper';
 
 import type {Vibe} from '../domain/recipes/tags';
 import {VIBE_ICONS} from '../styles/artwork';
 import type {IconName} from '../styles/iconNames';
-import {layout} from '../styles/layout';
 import {type Tone, usePalette} from '../styles/themes';
 import {Icon} from './Icon';
-import {Text} from './Text';
 
 interface Props {
+  /** A word or two, since a chip does not wrap. */
   label: string;
   icon?: IconName;
   tone?: Tone;
@@ -20,12 +20,15 @@ export const Tag = ({label, icon, tone}: Props): ReactElement => {
   const colors = usePalette();
   const {fill, ink} = tone ?? {fill: colors.surfaceVariant, ink: colors.onSurface};
   return (
-    <View style={[styles.tag, {backgroundColor: fill}]}>
-      {icon && <Icon name={icon} color={ink} size={16} />}
-      <Text variant="labelLarge" style={[layout.shrink, {color: ink}]}>
-        {label}
-      </Text>
-    </View>
+    <Chip
+      compact
+      accessibilityRole="text"
+      icon={icon && (() => <Icon name={icon} color={ink} size={16} />)}
+      style={[styles.tag, {backgroundColor: fill}]}
+      textStyle={[styles.label, {color: ink}]}
+    >
+      {label}
+    </Chip>
   );
 };
 
@@ -41,13 +44,6 @@ export const VibeTag = ({vibe, icon}: {vibe: Vibe; icon?: IconName}): ReactEleme
 };
 
 const styles = StyleSheet.create({
-  tag: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    maxWidth: '100%',
-    borderRadius: 8,
-    paddingHorizontal: 8,
-    paddingVertical: 4,
-  },
+  tag: {maxWidth: '100%', borderWidth: 0},
+  label: {marginVertical: 4, marginLeft: 6, marginRight: 8},
 });

@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Switch, Text} from 'react-native-paper';
 
 import {layout} from '../styles/layout';
-import {usePalette} from '../styles/themes';
-import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+/** Keeps a browser's keyboard off the switch itself. React Native has no type for it. */
+const INERT = {inert: true};
 
 interface Props {
   label: string;
@@ -13,35 +15,24 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A Material 3 switch whose label is part of the target. */
-export const Toggle = ({label, on, onChange, style}: Props): ReactElement => {
-  const colors = usePalette();
-  const track = on
-    ? {
-        backgroundColor: colors.primary,
-        borderColor: colors.primary,
-        alignItems: 'flex-end' as const,
-      }
-    : {backgroundColor: colors.surfaceVariant, borderColor: colors.outline};
-  return (
-    <Touchable
-      role="switch"
-      aria-checked={on}
-      onPress={() => onChange(!on)}
-      style={[styles.row, style]}
-    >
-      <Text variant="bodyLarge" style={layout.shrink}>
-        {label}
-      </Text>
-      <View style={[styles.track, track]}>
-        <View style={[styles.thumb, {backgroundColor: on ? colors.onPrimary : colors.outline}]} />
-      </View>
-    </Touchable>
-  );
-};
+/** Paper's switch, in a row that makes its label part of the target. */
+export const Toggle = ({label, on, onChange, style}: Props): ReactElement => (
+  <Touchable
+    role="switch"
+    aria-checked={on}
+    onPress={() => onChange(!on)}
+    style={[styles.row, style]}
+  >
+    <Text variant="bodyLarge" style={layout.shrink}>
+      {label}
+    </Text>
+    <View aria-hidden style={styles.picture} {...INERT}>
+      <Switch value={on} />
+    </View>
+  </Touchable>
+);
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', justifyContent: 'space-between', gap: 8, maxWidth: '100%'},
-  track: {width: 48, borderWidth: 2, borderRadius: 14, padding: 3},
-  thumb: {width: 18, height: 18, borderRadius: 9},
+  picture: {pointerEvents: 'none', paddingRight: 2},
 });

@@ -1,25 +1,33 @@
-import type {ReactElement} from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {TouchableRipple, type TouchableRippleProps} from 'react-native-paper';
 
 import {MIN_TOUCH} from '../styles/layout';
+import {useTap} from './useTap';
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<TouchableRippleProps, 'style' | 'children' | 'onPress'> {
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
 
-/** Big enough for a thumb, and dims while pressed. */
-export const Touchable = ({style, role = 'button', ...props}: Props): ReactElement => (
-  <Pressable
+/** Paper's ripple, big enough for a thumb and under the double-tap rule. */
+export const Touchable = ({
+  style,
+  role = 'button',
+  onPress,
+  children,
+  ...props
+}: Props): ReactElement => (
+  <TouchableRipple
+    borderless
     role={role}
-    style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
+    onPress={useTap(onPress)}
+    style={[styles.target, style]}
     {...props}
-  />
+  >
+    <>{children}</>
+  </TouchableRipple>
 );
 
 const styles = StyleSheet.create({
@@ -29,5 +37,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pressed: {opacity: 0.65},
 });

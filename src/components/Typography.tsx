@@ -1,10 +1,10 @@
-import type {ComponentProps, ReactElement} from 'react';
+import type {ReactElement} from 'react';
+import {Text, type TextProps} from 'react-native-paper';
 
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
-import {Text} from './Text';
 
-type Props = ComponentProps<typeof Text>;
+type Props = TextProps<never>;
 
 export const Heading = ({style, ...props}: Props): ReactElement => (
   <Text
@@ -16,8 +16,7 @@ export const Heading = ({style, ...props}: Props): ReactElement => (
   />
 );
 
-/** Quieter text that supports something else. */
-export const Aside = ({style, ...props}: Props): ReactElement => (
+export const SupportingText = ({style, ...props}: Props): ReactElement => (
   <Text
     variant="bodyMedium"
     style={[layout.shrink, {color: usePalette().onSurfaceVariant}, style]}

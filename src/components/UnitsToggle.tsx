@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {UNIT_SYSTEMS} from '../domain/amounts/types';
@@ -6,7 +6,7 @@ import {changeSetting} from '../redux/features/settings/thunks';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {Segments} from './Segments';
 
-export const UnitsToggle = memo(function UnitsToggle(): ReactElement {
+export const UnitsToggle = (): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const units = useAppSelector((state) => state.settings.units);
@@ -18,4 +18,4 @@ export const UnitsToggle = memo(function UnitsToggle(): ReactElement {
       onSelect={(value) => void dispatch(changeSetting('units', value))}
     />
   );
-});
+};

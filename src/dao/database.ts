@@ -21,7 +21,9 @@ const migrate = async (db: SQLiteDatabase): Promise<void> => {
   );
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < version) continue;
-    await db.execAsync(`BEGIN; ${migration} PRAGMA user_version = ${index + 1}; COMMIT`);
+    await db.execAsync('BEGIN');
+    await migration(db);
+    await db.execAsync(`PRAGMA user_version = ${index + 1}; COMMIT`);
   }
 };
 
@@ -44,10 +46,27 @@ export const withDatabase = <T>(task: (db: SQLiteDatabase) => Promise<T>): Promi
 export const preopenDatabase = (): void =>
   void withDatabase(() => Promise.resolve()).catch(() => undefined);
 
-export const write = (sql: string, ...params: (string | number | null)[]): Promise<void> =>
+type Param = string | number | null;
+
+export const write = (sql: string, ...params: Param[]): Promise<void> =>
   withDatabase(async (db) => {
     await db.runAsync(sql, params);
   });
+
+const waiting = new Map<string, {sql: string; params: Param[]; done: Promise<void>}>();
+
+/** Takes the place of a write with the same key that has not begun, so that none piles up. */
+export const writeLatest = (key: string, sql: string, ...params: Param[]): Promise<void> => {
+  const earlier = waiting.get(key);
+  if (earlier) return Object.assign(earlier, {sql, params}).done;
+  const done = enqueue(async () => {
+    if (waiting.get(key) === latest) waiting.delete(key);
+    await (connection ??= await connect()).runAsync(latest.sql, latest.params);
+  });
+  const latest = {sql, params, done};
+  waiting.set(key, latest);
+  return done;
+};
 
 export const readAll = <Row>(sql: string, ...params: (string | number)[]): Promise<Row[]> =>
   withDatabase((db) => db.getAllAsync<Row>(sql, params));
@@ -58,8 +77,10 @@ export const readJson = async <Value>(sql: string): Promise<Value> => {
   return JSON.parse(row?.json ?? 'null') as Value;
 };
 
-export const eraseAllRows = (): Promise<void> =>
-  withDatabase(async (db) => {
+export const eraseAllRows = (): Promise<void> => {
+  // A later write must not be moved ahead of this.
+  waiting.clear();
+  return withDatabase(async (db) => {
     const tables = await db.getAllAsync<{name: string}>(
       "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
     );
@@ -67,6 +88,7 @@ export const eraseAllRows = (): Promise<void> =>
       db.execAsync(tables.map(({name}) => `DELETE FROM "${name}"`).join(';')),
     );
   });
+};
 
 /** Leaves no deleted text in the file or its journal. */
 export const compactDatabase = (): Promise<void> =>

@@ -1,6 +1,10 @@
+import * as v from 'valibot';
+
 import type {OnlineRecord} from '../domain/online/record';
 import type {RecipeSummary} from '../domain/recipes/types';
 import {readAll, readJson, write} from './database';
+import {fromJson, RecordSchema, SummarySchema} from './schemas';
+import {keepSoundRows, setAside} from './setAside';
 
 const MAX_UNTOUCHED_RECIPES = 2000;
 
@@ -13,25 +17,60 @@ export interface CachedRecipe {
   fetchedAt: number;
 }
 
-const readCached = async (where: string, param: string): Promise<CachedRecipe[]> => {
-  const rows = await readAll<
-    Omit<CachedRecipe, 'record' | 'summary'> & {record: string; summary: string}
-  >(`SELECT record, summary, readBy, fetchedAt FROM onlineRecipes WHERE ${where}`, param);
-  return rows.map((row) => ({
-    ...row,
-    record: JSON.parse(row.record) as OnlineRecord,
-    summary: JSON.parse(row.summary) as RecipeSummary,
-  }));
+/** A recipe whose summary was damaged is on no wheel until it is fetched again. */
+const RowSchema = v.pipe(
+  v.object({
+    id: v.string(),
+    fetchedAt: v.number(),
+    record: fromJson(RecordSchema),
+    summary: v.fallback(fromJson(v.pick(SummarySchema, ['mealTypes'])), {mealTypes: []}),
+  }),
+  v.check(({id, record}) => id === `online-${record.sourceId}`, 'Its record has another id'),
+  v.transform(({record, summary, fetchedAt}) => ({
+    record,
+    mealTypes: summary.mealTypes,
+    fetchedAt,
+  })),
+);
+
+/** All that a recipe is made from. */
+export type StoredRecord = v.InferOutput<typeof RowSchema>;
+
+const readRecords = async (where: string, param: string): Promise<StoredRecord[]> =>
+  keepSoundRows(
+    'onlineRecipes',
+    'id',
+    RowSchema,
+    await readAll(`SELECT * FROM onlineRecipes WHERE ${where}`, param),
+  );
+
+export const readStoredRecord = async (id: string): Promise<StoredRecord | undefined> =>
+  (await readRecords('id = ?', id))[0];
+
+export const readIdsFromOtherBuilds = async (build: string): Promise<string[]> =>
+  (await readAll<{id: string}>('SELECT id FROM onlineRecipes WHERE readBy != ?', build)).map(
+    ({id}) => id,
+  );
+
+export const readStoredRecords = (ids: string[]): Promise<StoredRecord[]> =>
+  readRecords('id IN (SELECT value FROM json_each(?))', JSON.stringify(ids));
+
+/** A damaged summary is marked as another build's, and so is derived again from its record. */
+export const readOnlineSummaries = async (): Promise<RecipeSummary[]> => {
+  const rows = await readJson<[id: string, summary: unknown][]>(
+    `SELECT json_group_array(json_array(id, iif(json_valid(summary), json(summary), summary))) AS json
+     FROM onlineRecipes WHERE summary != 'null'`,
+  );
+  const summaries: RecipeSummary[] = [];
+  for (const [id, summary] of rows) {
+    if (v.is(SummarySchema, summary) && summary.id === id) summaries.push(summary);
+    else
+      await setAside(`onlineRecipes.summary ${id}`, summary, () =>
+        write(`UPDATE onlineRecipes SET summary = 'null', readBy = '' WHERE id = ?`, id),
+      );
+  }
+  return summaries;
 };
-
-export const readCachedRecipe = async (id: string): Promise<CachedRecipe | undefined> =>
-  (await readCached('id = ?', id))[0];
-
-export const readSomeFromOtherBuilds = (build: string): Promise<CachedRecipe[]> =>
-  readCached('readBy != ? LIMIT 50', build);
-
-export const readOnlineSummaries = (): Promise<RecipeSummary[]> =>
-  readJson(`SELECT '[' || ifnull(group_concat(summary), '') || ']' AS json FROM onlineRecipes`);
 
 export const upsertCachedRecipes = (recipes: CachedRecipe[]): Promise<void> =>
   write(

@@ -5,7 +5,7 @@ import {summaryFromRecord} from '../domain/online/summaryFromRecord';
 import type {MealType} from '../domain/recipes/tags';
 import type {Recipe} from '../domain/recipes/types';
 import {lookUpIngredient as lookUp} from './lexicon';
-import type {CachedRecipe} from './onlineRecipes';
+import type {CachedRecipe, StoredRecord} from './onlineRecipes';
 import {imageOrigins} from './recipeSource';
 
 /** Another release may know other ingredients or allow other image origins. */
@@ -22,5 +22,5 @@ export const toCached = (
   fetchedAt,
 });
 
-export const recipeFromCached = ({record, summary, fetchedAt}: CachedRecipe): Recipe =>
-  recipeFromRecord(record, {mealTypes: summary.mealTypes, lookUp, imageOrigins, fetchedAt});
+export const recipeFromStored = ({record, mealTypes, fetchedAt}: StoredRecord): Recipe =>
+  recipeFromRecord(record, {mealTypes, lookUp, imageOrigins, fetchedAt});

@@ -1,62 +1,73 @@
+import {isRunningInExpoGo} from 'expo';
 import * as Notifications from 'expo-notifications';
 import {Linking, Platform} from 'react-native';
 
 import {ALARM_VIBRATION} from './alarmPattern';
-import {alertTime} from './alertTime';
 import {isInFront} from './appState';
-import type {Notifier, StepLink, TimerNotification} from './notificationTypes';
+import type {AlertNames, Notifier, TimerNotification} from './notificationTypes';
 
 // Android fixes a channel's sound and importance once it exists, so a change needs a new id.
-const CHANNEL_ID = 'timers-v1';
-const SOUND = 'timer_alert.wav';
+const CHANNELS = {alarm: 'timers-v1', nudge: 'nudges-v1'};
+const ALARM_BUTTONS = 'timer';
+const BUTTONS = ['dismiss', 'addMinute'] as const;
 
-const createChannel = async (name: string): Promise<void> => {
+/** Expo Go lacks the app's sound, and logs an error if it is named. */
+const alarmSound = (): string | undefined => (isRunningInExpoGo() ? undefined : 'timer_alert.wav');
+
+const createChannels = async (names: AlertNames): Promise<void> => {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name,
+  const audioAttributes = {usage: Notifications.AndroidAudioUsage.ALARM};
+  const sound = alarmSound();
+  await Notifications.setNotificationChannelAsync(CHANNELS.alarm, {
+    name: names.alarm,
     importance: Notifications.AndroidImportance.MAX,
-    sound: SOUND,
-    audioAttributes: {usage: Notifications.AndroidAudioUsage.ALARM},
+    ...(sound && {sound}),
+    audioAttributes,
     enableVibrate: true,
     vibrationPattern: ALARM_VIBRATION,
   });
+  await Notifications.setNotificationChannelAsync(CHANNELS.nudge, {
+    name: names.nudge,
+    importance: Notifications.AndroidImportance.HIGH,
+    audioAttributes,
+    enableVibrate: true,
+  });
 };
+
+/** Each opens the app, since a button that did not would be lost on an app that is not running. */
+const createButtons = (names: AlertNames): Promise<unknown> =>
+  Notifications.setNotificationCategoryAsync(
+    ALARM_BUTTONS,
+    BUTTONS.map((identifier) => ({
+      identifier,
+      buttonTitle: names[identifier],
+      options: {opensAppToForeground: true},
+    })),
+  );
 
 const isChannelOff = async (): Promise<boolean> => {
   if (Platform.OS !== 'android') return false;
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  const channel = await Notifications.getNotificationChannelAsync(CHANNELS.alarm);
   return channel?.importance === Notifications.AndroidImportance.NONE;
 };
 
-const schedule = ({id, title, body, endsAt, link}: TimerNotification): Promise<string> =>
+const schedule = ({id, title, body, at, kind}: TimerNotification): Promise<string> =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
     content: {
       title,
       body,
-      data: link ? {link} : {},
-      sound: SOUND,
+      sound: (kind === 'alarm' && alarmSound()) || true,
+      ...(kind === 'alarm' && {categoryIdentifier: ALARM_BUTTONS}),
       priority: Notifications.AndroidNotificationPriority.MAX,
       interruptionLevel: 'timeSensitive',
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: alertTime(endsAt),
-      channelId: CHANNEL_ID,
+      date: at,
+      channelId: CHANNELS[kind],
     },
   });
-
-const cancelOthers = async (keptIds: string[]): Promise<void> => {
-  const scheduled = await Notifications.getAllScheduledNotificationsAsync();
-  const stale = scheduled.map(({identifier}) => identifier).filter((id) => !keptIds.includes(id));
-  await settleAll(stale.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
-};
-
-const dismissOthers = async (keptIds: string[]): Promise<void> => {
-  const shown = await Notifications.getPresentedNotificationsAsync();
-  const stale = shown.map(({request}) => request.identifier).filter((id) => !keptIds.includes(id));
-  await settleAll(stale.map((id) => Notifications.dismissNotificationAsync(id)));
-};
 
 /** Like `Promise.all`, but lets every call end first, so that none overtakes the next pass. */
 const settleAll = async (calls: Promise<unknown>[]): Promise<void> => {
@@ -64,7 +75,30 @@ const settleAll = async (calls: Promise<unknown>[]): Promise<void> => {
   await Promise.all(calls);
 };
 
+const cancelOthers = async (wanted: TimerNotification[]): Promise<void> => {
+  const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+  const stale = scheduled.filter(({identifier}) => !wanted.some(({id}) => id === identifier));
+  await settleAll(
+    stale.map(({identifier}) => Notifications.cancelScheduledNotificationAsync(identifier)),
+  );
+};
+
+/** Each is scheduled again under its id, as a force-stop cancels alarms that are still listed. */
+const replaceScheduled = (wanted: TimerNotification[]): Promise<void> =>
+  // The stale ones go first, or iOS would count them against its limit.
+  cancelOthers(wanted).finally(() =>
+    settleAll(wanted.filter(({at}) => at > Date.now()).map(schedule)),
+  );
+
+const dismissShown = async (keep: (id: string) => boolean): Promise<void> => {
+  const shown = await Notifications.getPresentedNotificationsAsync();
+  const stale = shown.map(({request}) => request.identifier).filter((id) => !keep(id));
+  await settleAll(stale.map((id) => Notifications.dismissNotificationAsync(id)));
+};
+
 export const notifier: Notifier = {
+  soundsInFront: Platform.OS === 'android',
+
   permission: async () => {
     // On Android, `granted` stays true where notifications are off but the permission is held.
     const {status, canAskAgain} = await Notifications.getPermissionsAsync();
@@ -74,42 +108,39 @@ export const notifier: Notifier = {
     return canAskAgain ? 'unasked' : 'denied';
   },
 
-  askPermission: async (channelName) => {
+  askPermission: async (names) => {
     // Android shows no prompt until a channel exists.
-    await createChannel(channelName);
+    await createChannels(names);
     await Notifications.requestPermissionsAsync({ios: {allowAlert: true, allowSound: true}});
   },
 
-  // Each is scheduled again under its id, as a force-stop cancels alarms that are still listed.
-  match: async (wanted, endedIds, channelName) => {
-    await settleAll([
+  match: (wanted, keep, names) =>
+    settleAll([
       // Android looks for the channel only when it alerts, and has a fallback should this fail.
-      ...(wanted.length > 0 ? [createChannel(channelName)] : []),
-      ...wanted.map(schedule),
-      cancelOthers([...wanted.map(({id}) => id), ...endedIds]),
-      dismissOthers(endedIds),
-    ]);
-  },
+      ...(wanted.length > 0 ? [createChannels(names), createButtons(names)] : []),
+      replaceScheduled(wanted),
+      dismissShown(keep),
+    ]),
 
-  watchTaps: (onTap) => {
-    // In front, the app rings by itself.
+  watchAnswers: (onAnswer) => {
     Notifications.setNotificationHandler({
       handleNotification: () =>
         Promise.resolve({
           shouldShowBanner: !isInFront(),
-          shouldPlaySound: !isInFront(),
+          shouldPlaySound: !isInFront() || notifier.soundsInFront,
           shouldShowList: true,
           shouldSetBadge: false,
         }),
     });
 
-    const open = (response: Notifications.NotificationResponse | null): void => {
+    const report = (response: Notifications.NotificationResponse | null): void => {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      onTap((response.notification.request.content.data?.link as StepLink | undefined) ?? null);
+      const answer = BUTTONS.find((button) => button === response.actionIdentifier) ?? 'open';
+      onAnswer(response.notification.request.identifier, answer);
     };
-    open(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    report(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(report);
     return () => subscription.remove();
   },
 

@@ -2,9 +2,10 @@ import type {Notifier} from './notificationTypes';
 
 /** A page cannot schedule a notification, so in a browser timers ring only in the app. */
 export const notifier: Notifier = {
+  soundsInFront: false,
   permission: () => Promise.resolve('denied'),
   askPermission: () => Promise.resolve(),
   match: () => Promise.resolve(),
-  watchTaps: () => () => undefined,
+  watchAnswers: () => () => undefined,
   openSettings: null,
 };

@@ -1,15 +1,15 @@
 import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {memo, type ReactElement, useMemo} from 'react';
+import type {ReactElement} from 'react';
 import {useTheme} from 'react-native-paper';
-
 import {enableScreens} from 'react-native-screens';
 
 import {HomeScreen} from '../screens/Home/HomeScreen';
-import {deferred} from './deferred';
+import {lazyView} from './lazy';
+import {Overlays} from './Overlays';
 import {linking, type StackRoutes, type TabRoutes} from './routes';
-import {guardScreen, LoadingScreen} from './ScreenStates';
+import {guardScreen} from './ScreenStates';
 import {TabBar} from './TabBar';
 
 // On by default only on phones. It takes the tabs that are not in view off a web page.
@@ -18,23 +18,13 @@ enableScreens();
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const loading = <LoadingScreen />;
-const MealsScreen = deferred((parts) => parts.MealsScreen, loading);
-const VibeScreen = deferred((parts) => parts.VibeScreen, loading);
-const SettingsScreen = deferred((parts) => parts.SettingsScreen, loading);
-const WheelScreen = deferred((parts) => parts.WheelScreen, loading);
-const RecipeDetailScreen = deferred((parts) => parts.RecipeDetailScreen, loading);
-const CookScreen = deferred((parts) => parts.CookScreen, loading);
-const LicencesScreen = deferred((parts) => parts.LicencesScreen, loading);
-const OnlineRefresh = deferred((parts) => parts.OnlineRefresh);
-const TimersLayer = deferred((parts) => parts.TimersLayer);
-
-const Home = (): ReactElement => (
-  <>
-    <HomeScreen />
-    <OnlineRefresh />
-  </>
-);
+const meals = lazyView('Meals');
+const vibe = lazyView('Vibe');
+const settings = lazyView('Settings');
+const wheel = lazyView('Wheel');
+const recipe = lazyView('Recipe');
+const cook = lazyView('Cook');
+const licences = lazyView('Licences');
 
 // Each screen draws its own app bar.
 const NO_HEADER = {headerShown: false};
@@ -47,39 +37,31 @@ const recipeIdOf = ({params}: {params: {id: string}}): string => params.id;
 
 const Tabs = (): ReactElement => (
   <Tab.Navigator screenOptions={NO_HEADER} screenLayout={guardScreen} tabBar={tabBar}>
-    <Tab.Screen name="Home" component={Home} />
-    <Tab.Screen name="Meals" component={MealsScreen} />
-    <Tab.Screen name="Vibe" component={VibeScreen} />
-    <Tab.Screen name="Settings" component={SettingsScreen} />
+    <Tab.Screen name="Home" component={HomeScreen} />
+    <Tab.Screen name="Meals" getComponent={meals} />
+    <Tab.Screen name="Vibe" getComponent={vibe} />
+    <Tab.Screen name="Settings" getComponent={settings} />
   </Tab.Navigator>
 );
 
-export const Navigators = memo(function Navigators(): ReactElement {
+export const Navigators = (): ReactElement => {
   const {dark, colors} = useTheme();
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark,
-      colors: {...DefaultTheme.colors, background: colors.background},
-    }),
-    [dark, colors],
-  );
+  const theme = {
+    ...DefaultTheme,
+    dark,
+    colors: {...DefaultTheme.colors, background: colors.background},
+  };
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={PAGE_TITLE}>
       <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guardScreen}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Wheel" component={WheelScreen} options={EDGE_BACK_ONLY} />
-        <Stack.Screen name="Recipe" component={RecipeDetailScreen} getId={recipeIdOf} />
-        <Stack.Screen
-          name="Cook"
-          component={CookScreen}
-          getId={recipeIdOf}
-          options={EDGE_BACK_ONLY}
-        />
-        <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Screen name="Wheel" getComponent={wheel} options={EDGE_BACK_ONLY} />
+        <Stack.Screen name="Recipe" getComponent={recipe} getId={recipeIdOf} />
+        <Stack.Screen name="Cook" getComponent={cook} options={EDGE_BACK_ONLY} />
+        <Stack.Screen name="Licences" getComponent={licences} />
       </Stack.Navigator>
-      <TimersLayer />
+      <Overlays />
     </NavigationContainer>
   );
-});
+};

@@ -1,6 +1,7 @@
 import {hide as hideSplash} from 'expo-splash-screen';
 import {StatusBar} from 'expo-status-bar';
 import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, useColorScheme, View} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
@@ -8,15 +9,15 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {applyAppearance} from '../device/appearance';
 import {useAppSelector} from '../redux/hooks';
+import {StartFailureScreen} from '../screens/StartFailure/StartFailureScreen';
+import {layout} from '../styles/layout';
 import {darkTheme, lightTheme} from '../styles/themes';
-import {deferred, DeferredProvider} from './deferred';
+import {fetchParts, GestureRoot} from './lazy';
 import {Navigators} from './Navigators';
-
-const StartFailureScreen = deferred((parts) => parts.StartFailureScreen);
-const Rehearsal = deferred((parts) => parts.Rehearsal);
-const MessageBar = deferred((parts) => parts.MessageBar);
+import {CrashNotice} from './ScreenStates';
 
 export const Root = (): ReactElement => {
+  const {t} = useTranslation();
   const failure = useAppSelector((state) => state.app.failure);
   const opened = useAppSelector((state) => state.app.stage !== 'opening');
   const language = useAppSelector((state) => state.settings.language);
@@ -31,32 +32,32 @@ export const Root = (): ReactElement => {
 
   useEffect(() => {
     if (opened || failure) hideSplash();
+    if (opened) fetchParts();
   }, [opened, failure]);
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <PaperProvider theme={theme}>
-        <StatusBar style="light" />
-        <DeferredProvider>
-          {failure ? (
-            <StartFailureScreen failure={failure} />
-          ) : (
-            // Rendered while the database opens, and shown once it has.
-            <View style={opened ? styles.shown : styles.hidden}>
-              <Navigators />
-            </View>
-          )}
-          <MessageBar />
-          <ErrorBoundary fallback={() => null}>
-            <Rehearsal />
+    <GestureRoot style={layout.fill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PaperProvider theme={theme}>
+          <StatusBar style="light" />
+          <ErrorBoundary
+            fallback={(reset) => <CrashNotice label={t('common.retry')} onPress={reset} />}
+          >
+            {failure ? (
+              <StartFailureScreen failure={failure} />
+            ) : (
+              // Rendered while the database opens, and shown once it has.
+              <View style={opened ? layout.fill : styles.hidden}>
+                <Navigators />
+              </View>
+            )}
           </ErrorBoundary>
-        </DeferredProvider>
-      </PaperProvider>
-    </SafeAreaProvider>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureRoot>
   );
 };
 
 const styles = StyleSheet.create({
-  shown: {flex: 1},
   hidden: {display: 'none'},
 });

@@ -1,27 +1,44 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {ActionButton} from '../components/ActionButton';
 import {EmptyState} from '../components/EmptyState';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {Screen} from '../components/Screen';
-import {layout} from '../styles/layout';
+import {useAppSelector} from '../redux/hooks';
 import {usePalette} from '../styles/themes';
 import {goHome} from './routes';
 
-export const LoadingScreen = (): ReactElement => {
+export const LoadingView = (): ReactElement => {
   const {t} = useTranslation();
   return (
-    <Screen title="Forkspin">
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        size="large"
-        color={usePalette().primary}
-        style={layout.fill}
-      />
-    </Screen>
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      size="large"
+      color={usePalette().primary}
+      style={styles.loading}
+    />
+  );
+};
+
+export const CrashNotice = ({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('crash.title')}
+      explanation={t('crash.explanation')}
+    >
+      <ActionButton label={label} onPress={onPress} />
+    </EmptyState>
   );
 };
 
@@ -34,18 +51,30 @@ const CrashScreen = ({onLeave}: {onLeave: () => void}): ReactElement => {
   };
   return (
     <Screen title="Forkspin">
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('crash.title')}
-        explanation={t('crash.explanation')}
-      >
-        <ActionButton label={t('common.goHome')} onPress={leave} />
-      </EmptyState>
+      <CrashNotice label={t('common.goHome')} onPress={leave} />
     </Screen>
   );
 };
 
+/** The others draw on the history or the cache, which are read after the first screen. */
+const FIRST_SCREENS = ['Tabs', 'Home'];
+
+const OnceLoaded = ({children}: {children: ReactElement}): ReactElement =>
+  useAppSelector((state) => state.app.stage === 'complete') ? children : <LoadingView />;
+
 /** A crash stays within its screen, and the timers keep running. */
-export const guardScreen = ({children}: {children: ReactElement}): ReactElement => (
-  <ErrorBoundary fallback={(reset) => <CrashScreen onLeave={reset} />}>{children}</ErrorBoundary>
+export const guardScreen = ({
+  route,
+  children,
+}: {
+  route: {name: string};
+  children: ReactElement;
+}): ReactElement => (
+  <ErrorBoundary fallback={(reset) => <CrashScreen onLeave={reset} />}>
+    {FIRST_SCREENS.includes(route.name) ? children : <OnceLoaded>{children}</OnceLoaded>}
+  </ErrorBoundary>
 );
+
+const styles = StyleSheet.create({
+  loading: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+});

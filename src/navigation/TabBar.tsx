@@ -2,9 +2,9 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {Icon} from '../components/Icon';
-import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {MAX_COLUMN_WIDTH} from '../styles/layout';
 import {usePalette} from '../styles/themes';

@@ -13,9 +13,9 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Wheel: undefined;
-  Recipe: {id: string} & Occasion;
-  /** `step` comes from a timer's notification. */
-  Cook: {id: string; step?: number};
+  Recipe: {id: string; /** Those of a logged meal. */ servings?: number} & Occasion;
+  /** The id is a cook's. */
+  Cook: {id: string};
   Licences: undefined;
 };
 
@@ -39,8 +39,8 @@ export const linking: LinkingOptions<StackRoutes> = {
     screens: {
       Tabs: {screens: {Home: '', Meals: 'meals', Vibe: 'vibe', Settings: 'settings'}},
       Wheel: 'wheel',
-      Recipe: 'recipe/:id',
-      Cook: {path: 'cook/:id', parse: {step: (text) => parseInt(text, 10) || 0}},
+      Recipe: {path: 'recipe/:id', parse: {servings: (text) => parseInt(text, 10) || undefined}},
+      Cook: 'cook/:id',
       Licences: 'licences',
     },
   },

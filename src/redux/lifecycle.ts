@@ -1,6 +1,6 @@
 import {createAction} from '@reduxjs/toolkit';
 
-import type {CookInProgress} from '../domain/cooking/cook';
+import type {Cook} from '../domain/cooking/cook';
 import type {Favorite, MealLog, Note} from '../domain/history/types';
 import type {RecipeSummary} from '../domain/recipes/types';
 import type {Settings} from '../domain/settings/settings';
@@ -12,7 +12,8 @@ import type {Timer} from '../domain/timers/timer';
 export const opened = createAction<{
   settings: Settings;
   timers: Timer[];
-  cook: CookInProgress | null;
+  cooks: Cook[];
+  askedForAlerts: boolean;
 }>('opened');
 
 /** What grows with use has been read, after the first screen. */

@@ -44,7 +44,7 @@ test('a chip tapped twice is one timer, and counts down after leaving its step',
 
   expect(screen.getByTestId('timer-chip')).toHaveTextContent(/9:57/);
   expect(screen.getAllByTestId('running-timer')).toHaveLength(1);
-  expect(notifications.pending()).toHaveLength(1);
+  expect(notifications.pendingEnds()).toHaveLength(1);
 });
 
 describe('the cook in progress', () => {
@@ -79,16 +79,26 @@ describe('the cook in progress', () => {
     expect(resumeOffer()).toBeNull();
   });
 
-  test('stays when the back button answers the question about replacing it', async () => {
+  test('comes back with Undo after it was discarded', async () => {
     await user.cook('tomato-soup', 2);
-    await user.relaunch('recipe/buttermilk-pancakes');
-    await user.press('Start cooking');
-    expect(screen.getByText('Start this recipe instead?')).toBeOnTheScreen();
+    await user.relaunch();
+    await user.press(/^Discard/);
+    await user.press('Undo');
+    await user.tap(resumeOffer());
+    expect(screen.getByText('Step 2 of 5')).toBeVisible();
+  });
 
-    await user.pressBackButton();
-    expect(screen.queryByText('Start this recipe instead?')).toBeNull();
+  test('keeps its place and its timer when a second batch is begun', async () => {
+    await user.cook('tomato-soup', 3);
+    await user.tapChip();
     await user.press('Go back');
-    expect(resumeOffer()).toHaveTextContent(/Tomato soup/);
+    await user.press('Start cooking');
+    await user.press('Step 3', 'tab');
+    expect(user.button(/^Start timer/)).toBeVisible();
+
+    await user.relaunch();
+    await user.tap(screen.getAllByRole('button', {name: /Resume cooking/})[0]);
+    expect(screen.getByTestId('timer-chip')).not.toHaveAccessibleName(/^Start timer/);
   });
 });
 
@@ -105,7 +115,7 @@ describe('Finish', () => {
     ]);
     expect(resumeOffer()).toBeNull();
     expect(system.isAwake()).toBe(false);
-    expect(notifications.pending()).toHaveLength(1);
+    expect(notifications.pendingEnds()).toHaveLength(1);
     await user.openTab('My Meals');
     expect(screen.getAllByTestId('meal-entry')).toHaveLength(1);
   });

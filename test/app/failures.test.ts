@@ -95,6 +95,10 @@ test('a crash in a screen shows a way Home, and timers still ring', async () => 
   [report, fault].forEach((spy) => spy.mockRestore());
   expect(screen.getByText('This screen ran into a problem')).toBeVisible();
 
+  expect(disk.column('SELECT message FROM errorLog')).toContain(
+    'A view crashed: Error: A fault in cook mode',
+  );
+
   await user.wait(60 * SECOND);
   expect(sound.chimes()).toBe(1);
   await user.press('Go to Home');

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
 import {disk} from '../phone/disk';
 import {notifications} from '../phone/notifications';
@@ -31,7 +32,8 @@ test('a timer rings, vibrates and says its name on any screen until it is dismis
   await user.wait(12 * SECOND);
   expect(noise()).toEqual(ringing('Eggs'));
   expect(alarms()).toEqual([expect.stringMatching(/Eggs.*Ended 0:12 ago/)]);
-  expect(notifications.sounded).toEqual([]);
+  // Android's chime follows the media volume, so there the alarm channel sounds as well.
+  expect(notifications.sounded).toHaveLength(Platform.select({android: 1, ios: 0}));
 
   await user.press('Dismiss, Eggs');
   await user.wait(20 * SECOND);
@@ -45,7 +47,7 @@ test('+1 minute silences it, and it rings again a minute from then', async () =>
   await user.press('+1 minute, Eggs');
   await user.wait(MINUTE - 1);
   expect(noise()).toEqual(SILENCE);
-  expect(notifications.pending()).toHaveLength(1);
+  expect(notifications.pendingEnds()).toHaveLength(1);
 
   await user.wait(1);
   expect(noise()).toEqual(ringing('Eggs'));
@@ -63,23 +65,40 @@ test('timers that end together each show, and ring until the last is dismissed',
   expect(noise()).toEqual(SILENCE);
 });
 
-test('one that ended while the app was killed shows as overdue, and sounded once', async () => {
+test('a locked phone alerts for 2 minutes, and the timer rings on return until dismissed', async () => {
   await startFiveSecondTimers('Eggs');
   await user.kill();
   await sleep(3 * MINUTE);
-  await user.launch();
+  const times = notifications.sounded.map(({at}) => at);
+  expect([times.length, times.at(-1) - times[0]]).toEqual([9, 2 * MINUTE]);
 
+  await user.launch();
   expect(alarms()).toEqual([expect.stringMatching(/Eggs.*Ended 2:55 ago/)]);
-  expect(notifications.sounded).toHaveLength(1);
-  expect(noise()).toEqual(SILENCE);
+  await user.relaunch();
+  expect(noise()).toEqual(ringing('Eggs'));
+  await user.press('Dismiss, Eggs');
+  expect([...notifications.pending(), ...notifications.tray]).toEqual([]);
+});
+
+test('one that ended over 10 minutes before the return shows as overdue, and is silent', async () => {
+  await startFiveSecondTimers('Eggs');
+  await user.stayAway(11 * MINUTE);
+  expect([alarms().length, noise(), notifications.tray.size]).toEqual([1, SILENCE, 0]);
+});
+
+test('locking the phone while it rings hands it back to notifications', async () => {
+  await startFiveSecondTimers('Eggs');
+  await user.wait(3 * MINUTE);
+  await user.leaveApp();
+  notifications.sounded = [];
+  await sleep(3 * MINUTE);
+  expect([noise(), notifications.sounded.length]).toEqual([SILENCE, 8]);
 });
 
 test('one that ended a moment before the return, too late for the system, rings', async () => {
   await startFiveSecondTimers('Eggs');
   await user.stayAway(5 * SECOND + 100);
   await user.wait(SECOND);
-
-  expect(notifications.sounded).toEqual([]);
   expect(noise()).toEqual(ringing('Eggs'));
 });
 

@@ -93,7 +93,6 @@ describe('auto-read', () => {
     await user.tapChip();
     await user.relaunch('recipe/buttermilk-pancakes');
     await user.press('Start cooking');
-    await user.press('Replace');
     const pancakeStep = speech.saying();
     await user.stayAway(2 * MINUTE);
 

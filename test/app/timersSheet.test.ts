@@ -7,7 +7,7 @@ import * as user from './user';
 const timesLeft = () =>
   screen.queryAllByTestId('timer-row').map((row) => user.textOf(within(row).getByRole('timer')));
 /** When each notification is due, from the start of the test. */
-const dueAfter = () => notifications.pending().map(({trigger}) => trigger.date - 750 - START);
+const dueAfter = () => notifications.pendingEnds().map(({trigger}) => trigger.date - 750 - START);
 
 const openSheet = async () => {
   await user.launch();
@@ -37,6 +37,10 @@ test('pause, resume, +1 minute and cancel each leave one notification or none', 
   await user.press('Cancel, Rice');
   expect([timesLeft(), dueAfter()]).toEqual([[], []]);
   expect(screen.getByText('No timer is running.')).toBeOnTheScreen();
+
+  await user.wait(2 * SECOND);
+  await user.press('Undo');
+  expect([timesLeft(), dueAfter()]).toEqual([['2:48'], [8 * MINUTE]]);
 });
 
 test('a custom timer runs from 1 second to 12 hours, and anything else is explained', async () => {
@@ -56,7 +60,10 @@ test('a custom timer runs from 1 second to 12 hours, and anything else is explai
   await user.addTimer('Stock', {Hours: 12});
   await user.addTimer('', {Seconds: 1});
   expect(dueAfter()).toEqual([12 * HOUR, SECOND]);
-  expect(notifications.pending().map(({content}) => content.title)).toEqual(['Stock', '1 s timer']);
+  expect(notifications.pendingEnds().map(({content}) => content.title)).toEqual([
+    'Stock',
+    '1 s timer',
+  ]);
   expect(screen.queryByText(OUT_OF_RANGE)).toBeNull();
 });
 
@@ -68,7 +75,7 @@ test('an eleventh timer is refused, paused ones counting, and what was typed sta
 
   expect(screen.getByText(/10 timers at most/)).toBeOnTheScreen();
   expect(timesLeft()).toHaveLength(10);
-  expect(notifications.pending()).toHaveLength(9);
+  expect(notifications.pendingEnds()).toHaveLength(9);
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('One too many');
 });
 

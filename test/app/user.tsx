@@ -1,13 +1,13 @@
 // Loaded here, so that compiling it does not count against the first test's time limit.
-import '../../src/navigation/deferredParts';
+import '../../src/navigation/parts';
 
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 
-import {createApp} from '../../App';
+import {createApp, createStore} from '../../App';
 import {appState} from '../phone/appState';
 import {notifications} from '../phone/notifications';
-import {endProcess, settle, sleep} from '../phone/process';
+import {endProcess, running, settle, sleep} from '../phone/process';
 import {system} from '../phone/system';
 
 // What a person does with the phone. Each action resolves once the app has answered it.
@@ -30,7 +30,7 @@ export const wait = async (ms) => {
   while (Date.now() < until) {
     const stop = Math.min(until, notifications.nextDueAt());
     await happen(async () => {
-      await jest.advanceTimersByTimeAsync(stop - Date.now());
+      await jest.advanceTimersByTimeAsync(Math.max(0, stop - Date.now()));
       await notifications.deliverDue();
     });
   }
@@ -39,7 +39,8 @@ export const wait = async (ms) => {
 export const launch = async (path?) => {
   system.link = path ? `forkspin://${path}` : null;
   appState.currentState = 'active';
-  const App = createApp();
+  running.store = createStore();
+  const App = createApp(running.store);
   render(
     <Profiler id="app" onRender={onCommit}>
       <App />
@@ -69,7 +70,18 @@ export const stayAway = async (ms) => {
 };
 
 export const button = (name) => screen.getByRole('button', {name});
-export const tap = (element) => happen(() => fireEvent.press(element));
+
+let fingerTime = 0;
+
+/** Every tap is on one spot, so that only the time since the last tells a double tap. */
+export const tap = (element, sinceLastMs = 1000) =>
+  happen(() =>
+    fireEvent.press(element, {
+      timeStamp: (fingerTime += sinceLastMs),
+      nativeEvent: {pageX: 200, pageY: 700},
+    }),
+  );
+
 export const press = (name, role = 'button') => tap(screen.getByRole(role, {name}));
 export const openTab = (name) => press(name, 'tab');
 export const pressBackButton = () => happen(system.pressBack);

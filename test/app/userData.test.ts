@@ -76,11 +76,8 @@ describe.each([
     expect(screen.getByText(text)).toBeVisible();
     expect(screen.getByLabelText('Notes').props.value).toBe(`${text}\n${text}`);
 
-    await user.relaunch('recipe/tomato-soup');
-    await user.press('Start cooking');
-    expect(screen.getByText(/^You will lose/)).toHaveTextContent(
-      `You will lose your place in ${text}. Its timers keep running.`,
-    );
+    await user.relaunch();
+    expect(user.button(/Resume cooking/)).toHaveTextContent(text, {exact: false});
   });
 
   test('in a timer label, its notification and its announcement', async () => {
@@ -89,7 +86,7 @@ describe.each([
     await user.addTimer(text, {Seconds: 2});
     await user.relaunch();
     expect(user.button(`Timers: ${text}`)).toBeVisible();
-    expect(notifications.pending()).toMatchObject([{content: {title: text}}]);
+    expect(notifications.pendingEnds()).toMatchObject([{content: {title: text}}]);
 
     await user.wait(2 * SECOND);
     expect(speech.saying()).toEqual([`${text}: time is up.`]);

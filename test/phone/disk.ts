@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 
 import initSqlJs from 'sql.js/dist/sql-wasm.js';
 
@@ -42,6 +43,12 @@ const close = () => {
 export const disk = {
   full: false,
   unreadable: false,
+  /** Every query takes a turn of the event loop, and this long on the test's clock besides. */
+  latencyMs: 0,
+  /** Queries that wait on no clock. */
+  busy: 0,
+  /** Lets go of those that do. */
+  held: new Set(),
 
   /** The bytes of the database, or null if there is none. */
   get file() {
@@ -71,7 +78,7 @@ export const disk = {
   count: (table) => disk.column(`SELECT count(*) FROM ${table}`)[0],
 
   reset() {
-    Object.assign(disk, {file: null, full: false, unreadable: false});
+    Object.assign(disk, {file: null, full: false, unreadable: false, latencyMs: 0});
   },
 };
 
@@ -81,11 +88,25 @@ const connected = () => {
   return live;
 };
 
+const slowly =
+  (query) =>
+  async (...args) => {
+    if (disk.latencyMs > 0)
+      await new Promise((resolve) => {
+        disk.held.add(resolve);
+        setTimeout(resolve, disk.latencyMs);
+      });
+    disk.busy++;
+    await nextTurn();
+    disk.busy--;
+    return query(...args);
+  };
+
 const database = {
-  execAsync: async (sql) => void connected().exec(sql),
-  runAsync: async (sql, params) => void connected().run(sql, params),
-  getAllAsync: async (sql, params) => rowsOf(connected(), sql, params),
-  getFirstAsync: async (sql, params) => rowsOf(connected(), sql, params)[0] ?? null,
+  execAsync: slowly((sql) => void connected().exec(sql)),
+  runAsync: slowly((sql, params) => void connected().run(sql, params)),
+  getAllAsync: slowly((sql, params) => rowsOf(connected(), sql, params)),
+  getFirstAsync: slowly((sql, params) => rowsOf(connected(), sql, params)[0] ?? null),
   closeAsync: async () => close(),
   withTransactionAsync: async (task) => {
     try {

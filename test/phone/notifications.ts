@@ -1,3 +1,4 @@
+import {isRunningInExpoGo} from 'expo';
 import * as channelTypes from 'expo-notifications/build/NotificationChannelManager.types';
 import * as notificationTypes from 'expo-notifications/build/Notifications.types';
 import {Platform} from 'react-native';
@@ -19,6 +20,9 @@ const fresh = () => ({
   /** Makes every call that schedules or cancels reject. */
   failing: false,
   channels: new Map(),
+  categories: new Map(),
+  /** What Expo Go would have shown in red. */
+  errors: [],
   scheduled: new Map(),
   tray: new Map(),
   /** Every request that the system has sounded, with when it did. */
@@ -47,6 +51,8 @@ export const notifications = {
   ...fresh(),
 
   pending: () => [...notifications.scheduled.values()],
+  /** Without the follow-ups and nudges. */
+  pendingEnds: () => notifications.pending().filter(({identifier}) => !identifier.includes('/')),
   nextDueAt: () => Math.min(...notifications.pending().map(firesAt)),
 
   async deliverDue() {
@@ -54,11 +60,16 @@ export const notifications = {
       if (firesAt(request) <= Date.now()) await deliver(request);
   },
 
-  tap(title) {
-    const request = [...notifications.tray.values()].find(({content}) => content.title === title);
+  /** On the notification, or on the button with this title. */
+  tap(title, buttonTitle?) {
+    const request = [...notifications.tray.values()].find(({content}) => content.title.startsWith(title));
     if (!request) throw new Error(`No notification is called "${title}"`);
     notifications.tray.delete(request.identifier);
-    const response = {notification: {request}};
+    const buttons = notifications.categories.get(request.content.categoryIdentifier) ?? [];
+    const actionIdentifier = buttonTitle
+      ? buttons.find((button) => button.buttonTitle === buttonTitle).identifier
+      : 'expo.modules.notifications.actions.DEFAULT';
+    const response = {notification: {request}, actionIdentifier};
     lastResponse = response;
     tapListeners.forEach((listener) => listener(response));
   },
@@ -78,12 +89,18 @@ const getPermissionsAsync = async () => {
   return {
     status: permission === 'unasked' ? unasked : permission,
     granted: permission === 'granted',
-    canAskAgain: permission !== 'denied',
+    // Android makes only a second refusal final.
+    canAskAgain: permission !== 'denied' || (isAndroid() && notifications.prompts === 1),
   };
 };
 
 const mayFail = () => {
   if (notifications.failing) throw new Error('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
+};
+
+const checkSound = (sound) => {
+  if (isRunningInExpoGo() && typeof sound === 'string')
+    notifications.errors.push(`Custom sound '${sound}' not found`);
 };
 
 export const expoNotifications = {
@@ -93,7 +110,11 @@ export const expoNotifications = {
 
   requestPermissionsAsync: async () => {
     const mayPrompt = !isAndroid() || notifications.channels.size > 0;
-    if (notifications.permission === 'unasked' && mayPrompt) {
+    if (
+      notifications.permission !== 'granted' &&
+      mayPrompt &&
+      (await getPermissionsAsync()).canAskAgain
+    ) {
       notifications.prompts++;
       notifications.permission = notifications.answer;
     }
@@ -101,19 +122,31 @@ export const expoNotifications = {
   },
 
   // Only the name of a channel can be changed once it exists.
-  setNotificationChannelAsync: async (id, channel) =>
-    void notifications.channels.set(id, {
+  setNotificationChannelAsync: async (id, channel) => {
+    checkSound(channel.sound);
+    notifications.channels.set(id, {
       ...(notifications.channels.get(id) ?? channel),
       name: channel.name,
-    }),
+    });
+  },
+  setNotificationCategoryAsync: async (id, buttons) =>
+    void notifications.categories.set(id, buttons),
   getNotificationChannelAsync: async (id) => notifications.channels.get(id) ?? null,
 
   scheduleNotificationAsync: async (request) => {
     mayFail();
+    checkSound(request.content.sound);
     if (firesAt(request) > Date.now())
       notifications.scheduled.set(request.identifier, JSON.parse(JSON.stringify(request)));
     else if (isAndroid()) notifications.scheduled.delete(request.identifier);
     else throw new Error('time interval must be greater than 0');
+    // iOS keeps the soonest 64, and says nothing.
+    if (!isAndroid())
+      for (const {identifier} of notifications
+        .pending()
+        .sort((a, b) => firesAt(a) - firesAt(b))
+        .slice(64))
+        notifications.scheduled.delete(identifier);
     return request.identifier;
   },
   cancelScheduledNotificationAsync: async (id) => {

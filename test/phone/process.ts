@@ -1,3 +1,7 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
+
+import {clearAllListeners} from '@reduxjs/toolkit';
+
 import {deleteDatabase} from '../../src/dao/database';
 import {appState} from './appState';
 import {disk} from './disk';
@@ -10,8 +14,16 @@ export const HOUR = 60 * MINUTE;
 /** Every test begins on a Wednesday at dinner time, a little past a whole second. */
 export const START = new Date(2027, 0, 6, 18, 30, 0, 250).getTime();
 
+/** The store of the app that is running. */
+export const running = {store: null};
+
 /** Lets everything that waits on no clock run to its end. */
-export const settle = () => jest.advanceTimersByTimeAsync(0);
+export const settle = async () => {
+  do {
+    while (disk.busy > 0) await nextTurn();
+    await jest.advanceTimersByTimeAsync(0);
+  } while (disk.busy > 0);
+};
 
 /** Time passes with no JavaScript running, as in the background. */
 export const sleep = async (ms) => {
@@ -19,11 +31,18 @@ export const sleep = async (ms) => {
   await notifications.deliverDue();
 };
 
-/** The app loses its connection and its listeners. The file and the system's alarms stay. */
+/** The app loses its services, and the writes still queued. The file and the system's alarms stay. */
 export const endProcess = async () => {
-  const {file} = disk;
+  running.store?.dispatch(clearAllListeners());
+  running.store = null;
+  const {file, latencyMs} = disk;
+  disk.latencyMs = 0;
+  disk.held.forEach((release) => release());
+  disk.held.clear();
   await deleteDatabase();
-  disk.file = file;
+  await settle();
+  await deleteDatabase();
+  Object.assign(disk, {file, latencyMs});
   notifications.forgetProcess();
   appState.currentState = 'background';
 };

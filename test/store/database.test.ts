@@ -33,8 +33,9 @@ test('a version 1 database ends with the tables of a new one, and none is emptie
   expect(tables.filter((table) => disk.count(table) === 0)).toEqual([]);
 });
 
-test('a version 1 database opens whole', async () => {
-  restoreDatabase(1);
+test.each([1, 2])('a version %i database opens whole', async (version) => {
+  restoreDatabase(version);
+  jest.setSystemTime(1799200100000);
   const {dispatch, getState} = await openStore();
   await dispatch(loadOnlineRecipe('online-beans'));
 
@@ -50,22 +51,59 @@ test('a version 1 database opens whole', async () => {
     },
     history: {
       favorites: [{recipeId: 'online-beans'}, {recipeId: 'tomato-soup'}],
-      notes: {'tomato-soup': {text: "Mamie's way 🍅\nMore basil."}},
+      notes: [{recipeId: 'tomato-soup', text: "Mamie's way 🍅\nMore basil."}],
       meals: [
         {recipeId: 'online-beans', cookedAt: 1798905000000, servings: 6, rating: null},
         {recipeId: 'tomato-soup', rating: 4, mealType: 'lunch', vibe: 'cozy', effort: 'easy'},
       ],
     },
-    cook: {recipeId: 'tomato-soup', servings: 3, step: 2, ticked: [0, 1]},
+    cooks: [
+      {
+        id: 'cook-1',
+        recipeId: 'tomato-soup',
+        servings: 3,
+        step: 2,
+        ticked: [0, 1],
+        stage: 'cooking',
+        autoRead: true,
+      },
+    ],
     timers: {
       list: [
-        {label: 'Soupe', state: 'running', endsAt: 1799200600000, stepRef: {step: 2}},
-        {label: 'Pain', state: 'paused', remainingSec: 90},
+        {
+          label: {fr: 'Soupe'},
+          state: 'running',
+          endsAt: 1799200600000,
+          stepRef: {cookId: 'cook-1', step: 2, chip: 0},
+        },
+        {label: {fr: 'Pain'}, state: 'paused', remainingSec: 90},
       ],
     },
     online: {summaries: [{title: 'Bean pot', mealTypes: ['lunch', 'dinner']}]},
   });
   expect(selectRecipe(getState(), 'online-beans').steps).toHaveLength(2);
+});
+
+test("each version 1 timer's copy of its cook becomes that cook", async () => {
+  const timerOf = (id, recipeId) =>
+    `json_set(value -> 0, '$.id', 'timer-${id}', '$.stepRef.cook.id', '${id}', '$.stepRef.cook.recipeId', '${recipeId}')`;
+  restoreDatabase(
+    1,
+    `UPDATE kitchen SET value = json_insert(value, '$[#]', ${timerOf('meal-1', 'tomato-soup')}, '$[#]', ${timerOf('replaced', 'online-beans')}) WHERE key = 'timers'`,
+  );
+  const {cooks, timers} = (await openStore()).getState();
+
+  expect(cooks).toMatchObject([
+    {id: 'cook-1', stage: 'cooking', ticked: [0, 1]},
+    {id: 'meal-1', stage: 'finished', step: 2},
+    {id: 'replaced', stage: 'discarded', record: {title: 'Bean pot'}},
+  ]);
+  expect(timers.list.map(({stepRef}) => stepRef?.cookId)).toEqual([
+    'cook-1',
+    undefined,
+    'meal-1',
+    'replaced',
+  ]);
 });
 
 test('a migration that fails at its last statement is rolled back', async () => {

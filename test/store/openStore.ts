@@ -1,17 +1,19 @@
-import {loadLibrary, openApp} from '../../src/redux/features/app/startUp';
-import {createAppStore} from '../../src/redux/store';
 import {startI18n} from '../../src/i18n';
+import {openApp} from '../../src/redux/features/app/startUp';
+import {createAppStore} from '../../src/redux/store';
 import {appState} from '../phone/appState';
-import {endProcess} from '../phone/process';
+import {endProcess, running, settle} from '../phone/process';
 
 startI18n('en');
 
-/** The app's state and storage after a launch, with no screen. */
-export const openStore = async () => {
+/** The app's state, storage and timers after a launch, with no screen and no fetching. */
+export const openStore = async (onCreated = () => {}) => {
   appState.currentState = 'active';
   const store = createAppStore();
+  running.store = store;
+  onCreated(store);
   await store.dispatch(openApp());
-  if (!store.getState().app.failure) await store.dispatch(loadLibrary());
+  await settle();
   return store;
 };
 

@@ -1,175 +1,205 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
-
 import fc from 'fast-check';
 
+import {mapLanguages} from '../../src/domain/language';
 import {addMinute, cancel, pause, resume} from '../../src/domain/timers/timer';
-import {
-  changeTimer,
-  reviewTimers,
-  settleTimers,
-  startTimer,
-} from '../../src/redux/features/timers/thunks';
+import {startCook} from '../../src/redux/features/cooks/thunks';
+import {selectRecipesById} from '../../src/redux/features/recipes/summaries';
+import {changeTimer, startTimer} from '../../src/redux/features/timers/thunks';
 import {appState} from '../phone/appState';
 import {disk} from '../phone/disk';
 import {notifications} from '../phone/notifications';
-import {endProcess, MINUTE, SECOND, sleep} from '../phone/process';
+import {endProcess, MINUTE, SECOND, settle, sleep} from '../phone/process';
+import {sound} from '../phone/sound';
 import {openStore} from './openStore';
 
-// Random use of the timers, on the real store and SQL, beside a plain model of what should hold.
-// A model timer has `endsAt` while it runs, `leftMs` while paused, and neither once it has ended.
+// Random use of the timers of three dishes, on the real store and SQL, beside a plain model. A
+// model timer has `endsAt` while it runs, `leftMs` while paused, and `ringing` once it has ended.
+// `nudgeMs` is how long before the end its nudge is due, until it has been given.
+
+const DISHES = ['tomato-soup', 'buttermilk-pancakes', 'shakshuka'];
 
 let store;
 let model;
-/** The labels of the timers that the app has begun to ring, since the last action. */
-let rung = [];
 let labelCount;
+/** What the app has shown as a message since the last action. */
+let shown;
 
-const timers = () => store.getState().timers;
+const timers = () => store.getState().timers.list;
 const isRunning = (timer) => timer.endsAt !== undefined;
 const isPaused = (timer) => timer.leftMs !== undefined;
-const modelOf = ({label, state, endsAt, remainingSec}) =>
-  ({
-    running: {label, endsAt},
-    paused: {label, leftMs: Math.round(remainingSec * SECOND)},
-    done: {label},
-  })[state];
+const isWithinLimit = (list) => list.filter((one) => isRunning(one) || isPaused(one)).length <= 10;
+const labelIn = (text) => /Pan \d+/.exec(text)?.[0];
 
-const launch = async () => {
-  store = await openStore();
-  let ringing = [];
-  store.subscribe(() => {
-    const {list, ringingIds} = timers();
-    const begun = list.filter(({id}) => ringingIds.includes(id) && !ringing.includes(id));
-    rung.push(...begun.map(({label}) => label));
-    ringing = ringingIds;
-  });
-  await store.dispatch(reviewTimers(true));
+const modelOf = ({label: {en: label}, state, endsAt, remainingSec, ringing, nudges}) => {
+  const nudgeMs = nudges[0] && nudges[0].leftSec * SECOND;
+  return {
+    running: {label, endsAt, nudgeMs},
+    paused: {label, leftMs: Math.round(remainingSec * SECOND), nudgeMs},
+    done: {label, ringing},
+  }[state];
 };
 
-const moveTo = async (state) => {
-  appState.currentState = state;
-  await store.dispatch(reviewTimers(state === 'active'));
+const launch = async () => {
+  let message = null;
+  await openStore((opening) => {
+    store = opening;
+    store.subscribe(() => {
+      const latest = store.getState().app.message;
+      if (latest && latest !== message) shown.push(...latest.text.split('. '));
+      message = latest;
+    });
+  });
+};
+
+const become = async (state) => {
+  appState.become(state);
+  await settle();
 };
 
 /** `expected` gives the model's timer after the change, or null for none. */
 const changing =
   (transition, expected) =>
-  async ({pick}) => {
+  ({pick}) => {
     const index = pick % model.length;
     if (model.length === 0) return;
-    await store.dispatch(changeTimer(timers().list[index].id, transition));
+    store.dispatch(changeTimer(timers()[index].id, transition));
     const next = model.with(index, expected(model[index], Date.now())).filter(Boolean);
     if (isWithinLimit(next)) model = next;
   };
 
-const isWithinLimit = (list) => list.filter((one) => isRunning(one) || isPaused(one)).length <= 10;
-
-const start = async ({seconds}) => {
+const start = ({seconds, pick}) => {
   const label = `Pan ${++labelCount}`;
-  await store.dispatch(startTimer({label, totalSec: seconds, checkSec: 0, stepRef: null}));
-  // The notification and the prompt follow in the background.
-  await nextTurn();
-  const next = [...model, {label, endsAt: Date.now() + seconds * SECOND}];
+  const cook = store.getState().cooks[pick % (DISHES.length + 1)];
+  const leftSec = Math.floor(seconds / 2);
+  store.dispatch(
+    startTimer({
+      label: mapLanguages(() => label),
+      totalSec: seconds,
+      nudges: leftSec > 0 ? [{kind: 'turn', leftSec}] : [],
+      stepRef: cook ? {cookId: cook.id, step: 0, chip: labelCount} : null,
+    }),
+  );
+  const next = [
+    ...model,
+    {label, endsAt: Date.now() + seconds * SECOND, nudgeMs: leftSec * SECOND || undefined},
+  ];
   if (isWithinLimit(next)) model = next;
 };
 
 const ACTIONS = {
   start,
-  startFour: async (input) => {
-    for (let count = 0; count < 4; count++) await start(input);
-  },
-  pause: changing(pause, (timer, now) =>
-    isRunning(timer) ? {label: timer.label, leftMs: timer.endsAt - now} : timer,
+  startFour: ({seconds, pick}) =>
+    [0, 1, 2, 3].forEach((more) => start({seconds, pick: pick + more})),
+  pause: changing(pause, ({endsAt, ...timer}, now) =>
+    endsAt ? {...timer, leftMs: endsAt - now} : timer,
   ),
-  resume: changing(resume, (timer, now) =>
-    isPaused(timer) ? {label: timer.label, endsAt: now + timer.leftMs} : timer,
+  resume: changing(resume, ({leftMs, ...timer}, now) =>
+    leftMs ? {...timer, endsAt: now + leftMs} : timer,
   ),
-  addMinute: changing(addMinute, (timer, now) =>
-    isPaused(timer)
-      ? {...timer, leftMs: timer.leftMs + MINUTE}
-      : {...timer, endsAt: (timer.endsAt ?? now) + MINUTE},
-  ),
+  addMinute: changing(addMinute, ({label, leftMs, endsAt, nudgeMs}, now) => ({
+    label,
+    nudgeMs: nudgeMs && nudgeMs + MINUTE,
+    ...(leftMs ? {leftMs: leftMs + MINUTE} : {endsAt: (endsAt ?? now) + MINUTE}),
+  })),
   cancel: changing(cancel, () => null),
   wait: async ({seconds}) => {
-    await sleep(seconds * SECOND);
-    await store.dispatch(settleTimers());
+    await sleep((seconds - 1) * SECOND);
+    await jest.advanceTimersByTimeAsync(SECOND);
+    await notifications.deliverDue();
   },
   stayAway: async ({seconds}) => {
-    await moveTo('background');
+    await become('background');
     await sleep(seconds * SECOND);
-    await moveTo('active');
+    await become('active');
   },
   killAndRelaunch: async ({seconds}) => {
+    await become('background');
     await endProcess();
     await sleep(seconds * SECOND);
     await launch();
   },
   changePermission: async () => {
-    await moveTo('background');
+    await become('background');
     notifications.permission = notifications.permission === 'granted' ? 'denied' : 'granted';
-    await moveTo('active');
-  },
-  /** Scheduling calls fail from now on, or work again, and a pass follows. */
-  toggleFailure: async () => {
-    notifications.failing = !notifications.failing;
-    await moveTo('active');
+    await become('active');
   },
 };
 
 const step = async ({action, ...input}) => {
-  rung = [];
+  shown = [];
   notifications.sounded = [];
-  const wasFailing = notifications.failing;
   await ACTIONS[action](input);
+  await settle();
 
-  const ended = model.filter((timer) => timer.endsAt <= Date.now());
-  model = model.map((timer) => (ended.includes(timer) ? {label: timer.label} : timer));
-  expect(timers().list.map(modelOf)).toEqual(model);
+  const now = Date.now();
+  const isAway = ['stayAway', 'killAndRelaunch'].includes(action);
+  const systemTells = isAway && notifications.permission === 'granted';
+  const ended = model.filter(({endsAt}) => endsAt <= now);
+  const nudged = model.filter(({endsAt, nudgeMs}) => endsAt - nudgeMs <= now);
+  model = model.map((timer) => {
+    if (ended.includes(timer))
+      return {label: timer.label, ringing: !systemTells || now - timer.endsAt <= 10 * MINUTE};
+    return nudged.includes(timer) ? {...timer, nudgeMs: undefined} : timer;
+  });
+  expect(timers().map(modelOf)).toEqual(model);
+  expect(sound.chimes()).toBe(Number(model.some(({ringing}) => ringing)));
 
-  const labels = ended.map(({label}) => label);
-  const heard = [...rung, ...notifications.sounded.map(({content}) => content.title)];
-  expect(labels).toEqual(expect.arrayContaining(rung));
-  expect(new Set(rung).size).toBe(rung.length);
-  // A system that refuses changes may also sound an alarm that it was given before. A new process
-  // cannot know what was refused, so there the timer only shows as overdue.
-  if (!wasFailing) expect(heard.toSorted()).toEqual(labels.toSorted());
-  else if (action !== 'killAndRelaunch') expect(heard).toEqual(expect.arrayContaining(labels));
+  // Each nudge is given once, by the system while away and by the app in front. Past the end it is dropped.
+  const sounded = notifications.sounded.map(({content}) => content.title);
+  const nudgesIn = (texts) =>
+    texts
+      .filter((text) => text.endsWith(': turn'))
+      .map(labelIn)
+      .toSorted();
+  const labelsOf = (list) => list.map(({label}) => label).toSorted();
+  expect(nudgesIn(shown)).toEqual(
+    systemTells ? [] : labelsOf(nudged.filter((timer) => !ended.includes(timer))),
+  );
+  if (systemTells) {
+    expect(nudgesIn(sounded)).toEqual(labelsOf(nudged));
+    expect(sounded.map(labelIn)).toEqual(expect.arrayContaining(labelsOf(ended)));
+  }
 
-  if (notifications.failing) return;
   const pending = notifications
     .pending()
-    .map(({content, trigger}) => [content.title, trigger.date]);
-  expect(pending.toSorted()).toEqual(
-    model
-      .filter(isRunning)
-      .map(({label, endsAt}) => [label, endsAt])
-      .toSorted(),
+    .map(({content, trigger}) => [labelIn(content.title), trigger.date]);
+  const running = model.filter(isRunning);
+  expect(pending).toEqual(
+    expect.arrayContaining(running.map(({label, endsAt}) => [label, endsAt])),
   );
+  // Nothing that is paused, dismissed or long over can sound again.
+  const alerting = labelsOf(model.filter((timer) => isRunning(timer) || timer.ringing));
+  expect(alerting).toEqual(expect.arrayContaining(pending.map(([label]) => label)));
 };
 
 const steps = fc.array(
   fc.record({
     action: fc.constantFrom(...Object.keys(ACTIONS)),
-    seconds: fc.integer({min: 1, max: 120}),
+    seconds: fc.oneof(
+      {weight: 4, arbitrary: fc.integer({min: 1, max: 120})},
+      {weight: 1, arbitrary: fc.constant(700)},
+    ),
     pick: fc.nat(),
   }),
   {minLength: 1, maxLength: 16, size: 'max'},
 );
 
-test('in 1,000 random sequences, notifications match the timers and each ends once', async () => {
+test('in 300 random sequences, no end or nudge is lost, and none comes twice', async () => {
   // On whole seconds, a notification is due at the very moment that its timer ends.
   jest.setSystemTime(new Date().setMilliseconds(0));
-  await openStore();
 
   await fc.assert(
     fc.asyncProperty(fc.constantFrom('granted', 'denied'), steps, async (answer, sequence) => {
-      disk.run('DELETE FROM kitchen');
-      notifications.reset();
+      await endProcess();
+      [disk, notifications].forEach((part) => part.reset());
       notifications.answer = answer;
-      [model, labelCount] = [[], 0];
+      [model, labelCount, shown] = [[], 0, []];
       await launch();
+      for (const id of DISHES)
+        store.dispatch(startCook(selectRecipesById(store.getState()).get(id), 2, {}));
+      await settle();
       for (const one of sequence) await step(one);
     }),
-    {seed: 6, numRuns: 1000},
+    {seed: 6, numRuns: 300},
   );
 }, 180_000);

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type StyleProp, type TextStyle} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {clockFace} from '../../domain/timers/clockFace';
 import type {Timer} from '../../domain/timers/timer';
 import {layout} from '../../styles/layout';
-import {Text} from '../Text';
 import {useSecondsLeft} from './useSecondsLeft';
 
 interface Props {

@@ -1,9 +1,10 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {bySoonest} from '../../domain/timers/timerList';
-import {sheetToggled} from '../../redux/features/timers/slice';
+import {sheetChanged} from '../../redux/features/app/slice';
+import {selectTimerName} from '../../redux/features/timers/selectors';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {usePalette} from '../../styles/themes';
 import {Icon} from '../Icon';
@@ -12,13 +13,14 @@ import {Touchable} from '../Touchable';
 import {Countdown} from './Countdown';
 
 /** Floats on the app bar, the one place where it can cover no control, and opens the sheet. */
-export const TimerBadge = memo(function TimerBadge({plain}: {plain?: boolean}): ReactElement {
+export const TimerBadge = ({plain}: {plain?: boolean}): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const timers = useAppSelector((state) => state.timers.list);
   const [soonest] = bySoonest(timers);
-  const open = (): void => void dispatch(sheetToggled(true));
+  const label = useAppSelector((state) => soonest && selectTimerName(state, soonest));
+  const open = (): void => void dispatch(sheetChanged('timers'));
 
   if (plain || !soonest)
     return (
@@ -31,7 +33,7 @@ export const TimerBadge = memo(function TimerBadge({plain}: {plain?: boolean}): 
     );
   return (
     <Touchable
-      aria-label={t('timers.badge', {count: timers.length, label: soonest.label})}
+      aria-label={t('timers.badge', {count: timers.length, label})}
       onPress={open}
       style={[styles.badge, {backgroundColor: colors.accent}]}
     >
@@ -43,7 +45,7 @@ export const TimerBadge = memo(function TimerBadge({plain}: {plain?: boolean}): 
       <Countdown brief timer={soonest} style={{color: colors.onAccent}} />
     </Touchable>
   );
-});
+};
 
 const styles = StyleSheet.create({
   badge: {

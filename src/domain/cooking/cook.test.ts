@@ -1,5 +1,5 @@
 import {aRecipe, HOUR, NOW} from '../../../test/domainFixtures';
-import {beginCook, isResumable, mealFrom} from './cook';
+import {beginCook, isStale, mealFrom} from './cook';
 
 const soup = aRecipe('soup', {
   mealTypes: ['lunch', 'dinner'],
@@ -7,7 +7,7 @@ const soup = aRecipe('soup', {
   effort: 'medium',
 });
 const cookSoup = (occasion = {}) =>
-  beginCook(soup, {id: 'cook', servings: 3, now: NOW, ...occasion});
+  beginCook(soup, occasion, {id: 'cook', servings: 3, updatedAt: NOW});
 
 test('a cook begins at the first step, with nothing ticked', () => {
   expect(cookSoup()).toMatchObject({step: 0, ticked: [], updatedAt: NOW});
@@ -41,5 +41,5 @@ test.each([
   ['3 days later', 72 * HOUR, false],
   ['after the clock was set back', -HOUR, true],
 ])('resuming a cook %s', (_, wait, isOffered) => {
-  expect(isResumable(cookSoup(), NOW + wait)).toBe(isOffered);
+  expect(!isStale(cookSoup(), NOW + wait)).toBe(isOffered);
 });

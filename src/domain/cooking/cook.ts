@@ -1,10 +1,12 @@
 import dayjs from 'dayjs';
 
 import type {MealLog} from '../history/types';
+import type {OnlineRecord} from '../online/record';
 import type {Effort, MealType, Vibe} from '../recipes/tags';
 import type {RecipeSummary} from '../recipes/types';
 
 const RESUMABLE_HOURS = 72;
+export const MAX_DISHES = 4;
 
 /** One cooking of a recipe. Its id becomes the meal's, so that it is logged once at most. */
 export interface Cook {
@@ -14,12 +16,14 @@ export interface Cook {
   mealType: MealType;
   vibe: Vibe;
   effort: Effort;
-}
-
-export interface CookInProgress extends Cook {
   step: number;
   /** The `order` of each ingredient that has been ticked off. */
   ticked: number[];
+  autoRead: boolean;
+  /** Finished and discarded cooks stay for a while, so that their timers still lead to a step. */
+  stage: 'cooking' | 'finished' | 'discarded';
+  /** The text that an online recipe had at the start, which a later fetch must not change. */
+  record: OnlineRecord | null;
   updatedAt: number;
 }
 
@@ -29,45 +33,34 @@ export interface Occasion {
   vibe?: Vibe;
 }
 
-const preferring = <T>(own: T[], wanted: T | undefined): T => {
-  const chosen = own.find((value) => value === wanted) ?? own[0];
-  if (chosen === undefined) throw new Error('A recipe has at least one meal type and one vibe');
-  return chosen;
-};
+const preferring = <T>(own: T[], wanted: T | undefined): T | undefined =>
+  own.find((value) => value === wanted) ?? own[0];
 
-export const mealTypeFor = (recipe: RecipeSummary, occasion: Occasion): MealType =>
-  preferring(recipe.mealTypes, occasion.mealType);
+/** An online recipe that the backend has withdrawn has no meal type of its own. */
+export const mealTypeFor = (recipe: RecipeSummary, {mealType}: Occasion): MealType =>
+  preferring(recipe.mealTypes, mealType) ?? mealType ?? 'dinner';
 
 export const beginCook = (
   recipe: RecipeSummary,
-  {id, servings, now, ...occasion}: Occasion & {id: string; servings: number; now: number},
-): CookInProgress => ({
-  id,
+  occasion: Occasion,
+  start: Pick<Cook, 'id' | 'servings' | 'autoRead' | 'record' | 'updatedAt'>,
+): Cook => ({
+  ...start,
   recipeId: recipe.id,
-  servings,
   mealType: mealTypeFor(recipe, occasion),
-  vibe: preferring(recipe.vibes, occasion.vibe),
+  vibe: preferring(recipe.vibes, occasion.vibe) ?? 'comforting',
   effort: recipe.effort,
   step: 0,
   ticked: [],
-  updatedAt: now,
+  stage: 'cooking',
 });
 
-export const isResumable = (cook: CookInProgress, now: number): boolean =>
-  dayjs(now).diff(cook.updatedAt, 'hour') < RESUMABLE_HOURS;
+export const isUnderWay = (cook: Cook): boolean => cook.stage === 'cooking';
 
-/** Leaves out any progress. */
-export const cookOf = ({id, recipeId, servings, mealType, vibe, effort}: Cook): Cook => ({
-  id,
-  recipeId,
-  servings,
-  mealType,
-  vibe,
-  effort,
-});
+export const isStale = (cook: Cook, now: number): boolean =>
+  dayjs(now).diff(cook.updatedAt, 'hour') >= RESUMABLE_HOURS;
 
-export const mealFrom = (cook: Cook, now: number): MealLog => ({
-  ...cookOf(cook),
-  cookedAt: now,
-  rating: null,
-});
+export const mealFrom = (
+  {id, recipeId, servings, mealType, vibe, effort}: Cook,
+  now: number,
+): MealLog => ({id, recipeId, servings, mealType, vibe, effort, cookedAt: now, rating: null});

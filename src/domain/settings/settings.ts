@@ -1,17 +1,32 @@
 import type {UnitSystem} from '../amounts/types';
 import {type Language, LANGUAGES} from '../language';
-import type {Diet} from '../recipes/tags';
+import type {Diet, Equipment, FoodGroup} from '../recipes/tags';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 export const SPEECH_RATE = {min: 0.5, max: 1.5, step: 0.1};
 
-export interface Settings {
+export const stepSpeechRate = (rate: number, direction: number): number => {
+  const {min, max, step} = SPEECH_RATE;
+  return Math.min(max, Math.max(min, Number((rate + direction * step).toFixed(1))));
+};
+
+/** Who is eating, and what the kitchen lacks. None of it is ever relaxed. */
+export interface Household {
+  people: number | null;
+  diet: Diet | null;
+  leftOutGroups: FoodGroup[];
+  /** Lexicon ids. */
+  leftOutIngredients: string[];
+  missingEquipment: Equipment[];
+  hiddenRecipeIds: string[];
+}
+
+export interface Settings extends Household {
   language: Language;
   units: UnitSystem;
   speechRate: number;
   autoRead: boolean;
   theme: (typeof THEMES)[number];
-  diet: Diet | null;
 }
 
 export interface DeviceLocale {
@@ -30,5 +45,10 @@ export const defaultSettings = (locales: DeviceLocale[]): Settings => ({
   speechRate: 1,
   autoRead: false,
   theme: 'system',
+  people: null,
   diet: null,
+  leftOutGroups: [],
+  leftOutIngredients: [],
+  missingEquipment: [],
+  hiddenRecipeIds: [],
 });

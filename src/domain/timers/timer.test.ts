@@ -2,7 +2,7 @@ import {NOW} from '../../../test/domainFixtures';
 import {addMinute, cancel, isDue, pause, resume, secondsLeft, settle, start} from './timer';
 
 const at = (seconds) => NOW + seconds * 1000;
-const pasta = start('id', {label: 'Pasta', totalSec: 600, checkSec: 0, stepRef: null}, NOW);
+const pasta = start('id', {label: 'Pasta', totalSec: 600, nudges: [], stepRef: null}, NOW);
 
 /** Each event is a transition and the second at which it happens. */
 const after = (events) =>
@@ -36,6 +36,11 @@ test.each([
   ['never ends once cancelled', [[cancel, 100], [settle, 900]], {state: 'cancelled', endsAt: null}],
 ])('a 10-minute timer %s', (_, events, expected) => {
   expect(after(events)).toMatchObject(expected);
+});
+
+test('+1 minute stops at 12 hours', () => {
+  const stock = start('id', {totalSec: 43_200, nudges: []}, NOW);
+  expect(addMinute(stock, at(20))).toMatchObject(running(43_200, 43_220));
 });
 
 test.each([

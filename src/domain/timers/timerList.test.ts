@@ -1,9 +1,9 @@
 import {HOUR, idsOf, MINUTE, NOW} from '../../../test/domainFixtures';
 import {addMinute, cancel, pause, settle, start} from './timer';
-import {applyTransition, bySoonest, exceedsLimit, nextEnd, timerOfChip} from './timerList';
+import {applyTransition, bySoonest, exceedsLimit, nextMoment, timerOfChip} from './timerList';
 
 const running = (id, minutes = 10, stepRef = null) =>
-  start(id, {label: id, totalSec: minutes * 60, checkSec: 0, stepRef}, NOW);
+  start(id, {label: id, totalSec: minutes * 60, nudges: [], stepRef}, NOW);
 const paused = (id, minutes = 10) => pause(running(id, minutes), NOW);
 const done = (id) => settle(running(id, 1), NOW + HOUR);
 const several = (count, make) => Array.from({length: count}, (_, index) => make(`timer${index}`));
@@ -33,19 +33,14 @@ test.each([
 });
 
 describe('a chip', () => {
-  const chip = {cook: {id: 'first', recipeId: 'soup'}, step: 2, chip: 0};
+  const chip = {cookId: 'first', step: 2, chip: 0};
   const timers = [running('custom'), running('simmer', 10, chip)];
 
   test.each([
     ['finds the timer that it started', {}, 'simmer'],
-    [
-      'finds it when the recipe is cooked again',
-      {cook: {id: 'second', recipeId: 'soup'}},
-      'simmer',
-    ],
     ['beside it finds none', {chip: 1}, undefined],
     ['of another step finds none', {step: 3}, undefined],
-    ['of another recipe finds none', {cook: {id: 'second', recipeId: 'stew'}}, undefined],
+    ['of a second batch finds none', {cookId: 'second'}, undefined],
   ])('%s', (_, difference, id) => {
     expect(timerOfChip(timers, {...chip, ...difference})?.id).toBe(id);
   });
@@ -65,7 +60,7 @@ describe('among timers in every state', () => {
   });
 
   test('the next end is that of a running one', () => {
-    expect(nextEnd(timers)).toBe(NOW + 70 * MINUTE);
-    expect(nextEnd([paused('tea'), done('eggs')])).toBeNull();
+    expect(nextMoment(timers)).toBe(NOW + 70 * MINUTE);
+    expect(nextMoment([paused('tea'), done('eggs')])).toBe(Infinity);
   });
 });

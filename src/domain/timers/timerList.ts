@@ -1,4 +1,4 @@
-import {secondsLeft, type StepRef, type Timer, type Transition} from './timer';
+import {nudgeTime, secondsLeft, type StepRef, type Timer, type Transition} from './timer';
 
 const MAX_TIMERS = 10;
 
@@ -18,10 +18,9 @@ export const applyTransition = (
     .map((timer) => (timer.id === id ? transition(timer, now) : timer))
     .filter((timer) => timer.state !== 'cancelled');
 
-export const timerOfChip = (timers: Timer[], {cook, step, chip}: StepRef): Timer | undefined =>
+export const timerOfChip = (timers: Timer[], {cookId, step, chip}: StepRef): Timer | undefined =>
   timers.find(
-    ({stepRef}) =>
-      stepRef?.cook.recipeId === cook.recipeId && stepRef.step === step && stepRef.chip === chip,
+    ({stepRef}) => stepRef?.cookId === cookId && stepRef.step === step && stepRef.chip === chip,
   );
 
 /** Ended timers first, then running ones by when they end, then paused ones. */
@@ -32,5 +31,13 @@ export const bySoonest = (timers: Timer[]): Timer[] =>
       secondsLeft(a, 0) - secondsLeft(b, 0),
   );
 
-export const nextEnd = (timers: Timer[]): number | null =>
-  bySoonest(timers).find((timer) => timer.state === 'running')?.endsAt ?? null;
+/** When a timer next ends or nudges. Infinity if none is running. */
+export const nextMoment = (timers: Timer[]): number =>
+  Math.min(
+    ...timers
+      .filter((timer) => timer.state === 'running')
+      .flatMap((timer) => [
+        timer.endsAt ?? Infinity,
+        ...timer.nudges.map((nudge) => nudgeTime(timer, nudge)),
+      ]),
+  );

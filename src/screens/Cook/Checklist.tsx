@@ -1,4 +1,4 @@
-import {memo, type ReactElement, useDeferredValue} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -16,17 +16,9 @@ interface Props extends Portioning {
   onTick: (order: number) => void;
 }
 
-export const Checklist = memo(function Checklist({
-  recipe,
-  servings,
-  units,
-  ticked,
-  onTick,
-}: Props): ReactElement | null {
+export const Checklist = ({recipe, servings, units, ticked, onTick}: Props): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
-  // The step comes first; this list follows a frame later.
-  if (!useDeferredValue(true, false)) return null;
 
   return (
     <View>
@@ -51,7 +43,7 @@ export const Checklist = memo(function Checklist({
       })}
     </View>
   );
-});
+};
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 12},

@@ -7,10 +7,11 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ActionButton} from '../../components/ActionButton';
 import {IconAction} from '../../components/IconAction';
 import {Screen} from '../../components/Screen';
-import type {CookInProgress} from '../../domain/cooking/cook';
+import type {Cook} from '../../domain/cooking/cook';
 import type {Recipe} from '../../domain/recipes/types';
 import {goHome} from '../../navigation/routes';
-import {finishCook} from '../../redux/features/cook/thunks';
+import {cookChanged, pageTurned, tickToggled} from '../../redux/features/cooks/slice';
+import {finishCook} from '../../redux/features/cooks/thunks';
 import {useAppDispatch} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
@@ -19,7 +20,6 @@ import {RatingDialog} from './RatingDialog';
 import {StepMarkers} from './StepMarkers';
 import {StepPage} from './StepPage';
 import {TimerStrip} from './TimerStrip';
-import {useProgress} from './useProgress';
 import {useStepSpeech} from './useStepSpeech';
 
 const WIDE_FROM = 640;
@@ -31,11 +31,10 @@ const StayAwake = (): null => {
 
 interface Props {
   recipe: Recipe;
-  initial: CookInProgress;
-  link: {step?: number};
+  cook: Cook;
 }
 
-export const CookMode = ({recipe, initial: cook, link}: Props): ReactElement => {
+export const CookMode = ({recipe, cook}: Props): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
   const dispatch = useAppDispatch();
@@ -44,12 +43,19 @@ export const CookMode = ({recipe, initial: cook, link}: Props): ReactElement => 
   const wide = useWindowDimensions().width >= WIDE_FROM;
 
   const count = recipe.steps.length;
-  const {step, ticked, goTo, toggleTick} = useProgress(cook, count, link);
+  const {id, ticked} = cook;
+  // An update of the app may have left the recipe with fewer steps.
+  const step = Math.min(cook.step, count - 1);
+  const goTo = (wanted: number): void => void dispatch(cookChanged({id, step: wanted}));
+  const turn = (by: number): void => void dispatch(pageTurned({id, by, stepCount: count}));
+  const toggleTick = (order: number): void => void dispatch(tickToggled({id, order}));
   const [finished, setFinished] = useState(false);
   const active = focused && !finished;
-  const speech = useStepSpeech({recipe, step, servings: cook.servings, active});
+  const speech = useStepSpeech({recipe, step, cook, active});
 
-  const finish = async (): Promise<void> => setFinished(await dispatch(finishCook(cook)));
+  const finish = async (): Promise<void> => {
+    if (await dispatch(finishCook(id))) setFinished(true);
+  };
   const markers = <StepMarkers count={count} current={step} onSelect={goTo} />;
 
   return (
@@ -73,21 +79,24 @@ export const CookMode = ({recipe, initial: cook, link}: Props): ReactElement => 
             icon="arrow-left"
             label={t('cook.back')}
             disabled={step === 0}
-            onPress={() => goTo(step - 1)}
+            onPress={() => turn(-1)}
             style={wide ? styles.wideButton : layout.grow}
           />
           {wide && <View style={styles.footerMarkers}>{markers}</View>}
           {step < count - 1 ? (
             <ActionButton
+              key="next"
               large
               icon="arrow-right"
               label={t('cook.next')}
-              onPress={() => goTo(step + 1)}
+              onPress={() => turn(1)}
               style={wide ? styles.wideButton : styles.onward}
             />
           ) : (
             <ActionButton
+              key="finish"
               large
+              disabled={cook.stage === 'finished'}
               look="accent"
               icon="check"
               label={t('cook.finish')}

@@ -1,28 +1,23 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useEffect} from 'react';
 
-import {RecipeGate} from '../../components/RecipeGate';
 import type {StackProps} from '../../navigation/routes';
-import {selectCookOf} from '../../redux/features/cook/selectors';
-import {useAppStore} from '../../redux/hooks';
+import {selectCook} from '../../redux/features/cooks/selectors';
+import {selectCookRecipe} from '../../redux/features/recipes/useRecipe';
+import {useAppSelector} from '../../redux/hooks';
 import {CookMode} from './CookMode';
 
 export const CookScreen = ({
   route: {params},
   navigation,
 }: StackProps<'Cook'>): ReactElement | null => {
-  const store = useAppStore();
-  const [cook] = useState(() => selectCookOf(store.getState(), params.id));
+  const cook = useAppSelector((state) => selectCook(state, params.id));
+  const recipe = useAppSelector((state) => cook && selectCookRecipe(state, cook));
+  const recipeId = cook?.recipeId ?? params.id;
 
-  // A link to a recipe that nobody is cooking leads to the page where cooking starts.
+  // With nothing to cook, the recipe's page is where cooking starts, or says that there is none.
   useEffect(() => {
-    if (!cook) navigation.replace('Recipe', {id: params.id});
-  }, [cook, navigation, params.id]);
+    if (!recipe) navigation.replace('Recipe', {id: recipeId});
+  }, [navigation, recipe, recipeId]);
 
-  return (
-    cook && (
-      <RecipeGate id={params.id}>
-        {(recipe) => <CookMode recipe={recipe} initial={cook} link={params} />}
-      </RecipeGate>
-    )
-  );
+  return cook && recipe ? <CookMode key={cook.id} recipe={recipe} cook={cook} /> : null;
 };

@@ -1,4 +1,4 @@
-import {type ReactElement, useDeferredValue, useEffect, useRef, useState} from 'react';
+import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import PagerView from 'react-native-pager-view';
 
@@ -9,8 +9,6 @@ export const Pager = ({count, current, enabled, onTurn, children}: PagerProps): 
   const pager = useRef<PagerView>(null);
   const [initialPage] = useState(current);
   const shown = useRef(current);
-  // Only the neighbours are drawn, and after the page itself.
-  const settled = useDeferredValue(current, -Infinity);
 
   useEffect(() => {
     // Without animation, as an animated turn reports late and would undo a quick second tap.
@@ -32,7 +30,7 @@ export const Pager = ({count, current, enabled, onTurn, children}: PagerProps): 
     >
       {Array.from({length: count}, (_, page) => (
         <View key={page} collapsable={false} aria-hidden={page !== current}>
-          {(page === current || Math.abs(page - settled) <= 1) && children(page)}
+          {Math.abs(page - current) <= 1 && children(page)}
         </View>
       ))}
     </PagerView>

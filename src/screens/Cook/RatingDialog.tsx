@@ -6,7 +6,7 @@ import {ActionButton} from '../../components/ActionButton';
 import {Dialog} from '../../components/Dialog';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
-import {Aside} from '../../components/Typography';
+import {SupportingText} from '../../components/Typography';
 import {type Rating, RATINGS} from '../../domain/history/types';
 import {rateMeal} from '../../redux/features/history/thunks';
 import {useAppDispatch} from '../../redux/hooks';
@@ -28,9 +28,8 @@ export const RatingDialog = ({mealId, onDone}: Props): ReactElement => {
   };
 
   return (
-    // The second half of a double tap on Finish lands beside the dialog, and must not skip it.
-    <Dialog insistent title={t('cook.rating.title')} onDismiss={onDone}>
-      <Aside variant="bodyLarge">{t('cook.rating.logged')}</Aside>
+    <Dialog title={t('cook.rating.title')} onDismiss={onDone}>
+      <SupportingText variant="bodyLarge">{t('cook.rating.logged')}</SupportingText>
       <View style={styles.stars}>
         {RATINGS.map((rating) => (
           <Touchable

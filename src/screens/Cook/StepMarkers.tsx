@@ -1,4 +1,4 @@
-import {memo, type ReactElement, useEffect, useRef, useState} from 'react';
+import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
@@ -11,7 +11,7 @@ interface MarkerProps {
   onSelect: (step: number) => void;
 }
 
-const Marker = memo(function Marker({order, state, onSelect}: MarkerProps): ReactElement {
+const Marker = ({order, state, onSelect}: MarkerProps): ReactElement => {
   const {t} = useTranslation();
   return (
     <Touchable
@@ -24,7 +24,7 @@ const Marker = memo(function Marker({order, state, onSelect}: MarkerProps): Reac
       <StepNumber order={order} state={state} />
     </Touchable>
   );
-});
+};
 
 interface Props {
   count: number;

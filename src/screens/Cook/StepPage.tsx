@@ -7,7 +7,7 @@ import {IngredientRow} from '../../components/IngredientRow';
 import {Notice} from '../../components/Notice';
 import {AlertsBanner} from '../../components/timers/AlertsBanner';
 import {Toggle} from '../../components/Toggle';
-import {Aside, Heading} from '../../components/Typography';
+import {SupportingText, Heading} from '../../components/Typography';
 import {holdsAmount} from '../../domain/amounts/holdsAmount';
 import type {Cook} from '../../domain/cooking/cook';
 import {scaledLines} from '../../domain/cooking/scaledLines';
@@ -69,9 +69,9 @@ export const StepPage = ({
     >
       <View style={[styles.section, wide && styles.mainColumn]}>
         <View style={styles.header}>
-          <Aside variant="titleSmall" style={styles.title}>
+          <SupportingText variant="titleSmall" style={styles.title}>
             {recipe.title}
-          </Aside>
+          </SupportingText>
           <Toggle label={t('cook.autoRead')} on={speech.autoRead} onChange={speech.setAutoRead} />
         </View>
         <StepText recipe={recipe} step={step} units={units} isCurrent={isCurrent} />
@@ -98,9 +98,9 @@ export const StepPage = ({
           </Card>
         )}
         {next && (
-          <Aside testID="next-step" variant="bodyLarge" numberOfLines={1}>
+          <SupportingText testID="next-step" variant="bodyLarge" numberOfLines={1}>
             {t('cook.upNext', {text: showTemperatures(next.text, recipe.language, units)})}
-          </Aside>
+          </SupportingText>
         )}
         <Checklist
           recipe={recipe}

@@ -1,7 +1,7 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, Text as Span} from 'react-native';
+import {Text} from 'react-native-paper';
 
-import {Text} from '../../components/Text';
 import type {UnitSystem} from '../../domain/amounts/types';
 import {shownStep} from '../../domain/cooking/shownStep';
 import type {Recipe, Step} from '../../domain/recipes/types';
@@ -16,12 +16,7 @@ interface Props {
   isCurrent: boolean;
 }
 
-export const StepText = memo(function StepText({
-  recipe,
-  step,
-  units,
-  isCurrent,
-}: Props): ReactElement {
+export const StepText = ({recipe, step, units, isCurrent}: Props): ReactElement => {
   const colors = usePalette();
   const marked = {backgroundColor: colors.marker};
   const highlights = {ingredient: {color: colors.primary}, time: marked, temperature: marked};
@@ -45,7 +40,7 @@ export const StepText = memo(function StepText({
       )}
     </Text>
   );
-});
+};
 
 const styles = StyleSheet.create({
   text: {fontSize: 24, lineHeight: 34},

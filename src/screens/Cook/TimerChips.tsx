@@ -1,24 +1,25 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
 import {Countdown} from '../../components/timers/Countdown';
 import {Touchable} from '../../components/Touchable';
-import {type Cook, cookOf} from '../../domain/cooking/cook';
+import type {Cook} from '../../domain/cooking/cook';
 import type {Recipe, Step} from '../../domain/recipes/types';
-import {findDurations} from '../../domain/steps/durations';
+import {stepTimers} from '../../domain/steps/stepTimers';
+import {nudgesFor} from '../../domain/timers/nudges';
 import type {StepRef, TimerRequest} from '../../domain/timers/timer';
 import {timerOfChip} from '../../domain/timers/timerList';
 import {lengthOfTime} from '../../i18n/phrases';
-import {startTimer} from '../../redux/features/timers/thunks';
+import {selectChipLabel, startChipTimer} from '../../redux/features/timers/chips';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
 interface ChipProps {
-  request: TimerRequest & {stepRef: StepRef};
+  request: Omit<TimerRequest, 'label'> & {stepRef: StepRef};
   testID: string | undefined;
 }
 
@@ -27,14 +28,15 @@ const TimerChip = ({request, testID}: ChipProps): ReactElement => {
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const timer = useAppSelector((state) => timerOfChip(state.timers.list, request.stepRef));
+  const label = useAppSelector((state) => selectChipLabel(state, request.stepRef));
   const length = lengthOfTime(t, request.totalSec);
   const color = timer ? colors.onPrimaryContainer : colors.onAccent;
 
   return (
     <Touchable
       testID={testID}
-      aria-label={timer ? undefined : t('cook.startTimer', {label: request.label, length})}
-      onPress={() => void dispatch(startTimer(request))}
+      aria-label={timer ? undefined : t('cook.startTimer', {label, length})}
+      onPress={() => dispatch(startChipTimer(request))}
       style={[styles.chip, {backgroundColor: timer ? colors.primaryContainer : colors.accent}]}
     >
       <Icon name={timer ? 'timer-outline' : 'play'} color={color} />
@@ -47,7 +49,7 @@ const TimerChip = ({request, testID}: ChipProps): ReactElement => {
           </Text>
         )}
         <Text variant="bodyLarge" style={[layout.shrink, {color}]}>
-          {request.label}
+          {label}
         </Text>
       </View>
     </Touchable>
@@ -61,35 +63,26 @@ interface Props {
   isCurrent: boolean;
 }
 
-export const TimerChips = memo(function TimerChips({
-  recipe,
-  step,
-  cook,
-  isCurrent,
-}: Props): ReactElement | null {
-  const {t} = useTranslation();
-  const durations = findDurations(step.text, recipe.language);
+export const TimerChips = ({recipe, step, cook, isCurrent}: Props): ReactElement | null => {
+  const durations = stepTimers(recipe, step);
   if (durations.length === 0) return null;
 
   return (
     <View style={layout.wrap}>
-      {durations.map(({seconds, fromSeconds}, chip) => (
+      {durations.map((time, chip) => (
         <TimerChip
           key={chip}
           testID={isCurrent ? 'timer-chip' : undefined}
           request={{
-            label:
-              step.timerNames[chip] ??
-              t('cook.timerName', {title: recipe.shortTitle, step: step.order + 1}),
-            totalSec: seconds,
-            checkSec: seconds - (fromSeconds ?? seconds),
-            stepRef: {cook: cookOf(cook), step: step.order, chip},
+            totalSec: time.seconds,
+            nudges: nudgesFor(time),
+            stepRef: {cookId: cook.id, step: step.order, chip},
           }}
         />
       ))}
     </View>
   );
-});
+};
 
 const styles = StyleSheet.create({
   chip: {

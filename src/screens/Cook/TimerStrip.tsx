@@ -1,19 +1,21 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import {Text} from 'react-native-paper';
 
-import {Text} from '../../components/Text';
 import {Countdown} from '../../components/timers/Countdown';
 import {Touchable} from '../../components/Touchable';
 import {bySoonest, isActive} from '../../domain/timers/timerList';
-import {sheetToggled} from '../../redux/features/timers/slice';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {sheetChanged} from '../../redux/features/app/slice';
+import {selectTimerName} from '../../redux/features/timers/selectors';
+import {useAppDispatch, useAppSelector, useAppStore} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
 /** Every timer that is counting, whichever step or recipe it belongs to. */
-export const TimerStrip = memo(function TimerStrip(): ReactElement | null {
+export const TimerStrip = (): ReactElement | null => {
   const colors = usePalette();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const timers = bySoonest(useAppSelector((state) => state.timers.list).filter(isActive));
   if (timers.length === 0) return null;
 
@@ -24,18 +26,18 @@ export const TimerStrip = memo(function TimerStrip(): ReactElement | null {
         <Touchable
           key={timer.id}
           testID="running-timer"
-          onPress={() => dispatch(sheetToggled(true))}
+          onPress={() => dispatch(sheetChanged('timers'))}
           style={[styles.pill, {backgroundColor: colors.primaryContainer}]}
         >
           <Countdown timer={timer} style={[layout.centeredText, ink]} />
           <Text variant="labelMedium" style={[styles.label, ink]}>
-            {timer.label}
+            {selectTimerName(store.getState(), timer)}
           </Text>
         </Touchable>
       ))}
     </ScrollView>
   );
-});
+};
 
 const styles = StyleSheet.create({
   strip: {flexGrow: 0, flexShrink: 0, maxHeight: '36%'},

@@ -2,18 +2,20 @@ import i18next from 'i18next';
 import {useEffect, useEffectEvent, useState, useSyncExternalStore} from 'react';
 
 import {isReading, read, stopReading, watchReading} from '../../device/speech';
+import type {Cook} from '../../domain/cooking/cook';
 import {scaledLines} from '../../domain/cooking/scaledLines';
 import type {Language} from '../../domain/language';
 import type {Recipe} from '../../domain/recipes/types';
 import {showTemperatures} from '../../domain/steps/showTemperatures';
 import {spokenText} from '../../domain/steps/spokenText';
-import {selectRecipe} from '../../redux/features/recipes/useRecipe';
+import {cookChanged} from '../../redux/features/cooks/slice';
+import {selectCookRecipe} from '../../redux/features/recipes/useRecipe';
 import {useAppStore} from '../../redux/hooks';
 
 interface Options {
   recipe: Recipe;
   step: number;
-  servings: number;
+  cook: Cook;
   /** False once the cook has finished or another screen is in front. */
   active: boolean;
 }
@@ -27,9 +29,10 @@ export interface StepSpeech {
   toggle: () => void;
 }
 
-export const useStepSpeech = ({recipe, step, servings, active}: Options): StepSpeech => {
+export const useStepSpeech = ({recipe, step, cook, active}: Options): StepSpeech => {
   const store = useAppStore();
-  const [autoRead, setAutoRead] = useState(store.getState().settings.autoRead);
+  const {id, servings, autoRead} = cook;
+  const setAutoRead = (on: boolean): void => void store.dispatch(cookChanged({id, autoRead: on}));
   const speaking = useSyncExternalStore(watchReading, isReading);
   const [fellBack, setFellBack] = useState(false);
 
@@ -37,7 +40,7 @@ export const useStepSpeech = ({recipe, step, servings, active}: Options): StepSp
     const {units, speechRate} = store.getState().settings;
     const textIn = (language: Language): string => {
       setFellBack(language !== recipe.language);
-      const spoken = selectRecipe(store.getState(), recipe.id, language) ?? recipe;
+      const spoken = selectCookRecipe(store.getState(), cook, language) ?? recipe;
       const {text = '', uses = []} = spoken.steps[step] ?? {};
       const lines = withAmounts
         ? scaledLines(spoken, {servings, units}, uses).map((line) => line.text)

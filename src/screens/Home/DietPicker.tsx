@@ -1,10 +1,10 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {Icon} from '../../components/Icon';
 import {Segments} from '../../components/Segments';
-import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {type Diet, DIETS} from '../../domain/recipes/tags';
 import {changeSetting} from '../../redux/features/settings/thunks';

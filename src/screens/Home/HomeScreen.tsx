@@ -1,35 +1,29 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {memo, type ReactElement, useCallback} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Screen} from '../../components/Screen';
-import {watchInFront} from '../../device/appState';
-import {timeBandAt} from '../../domain/spin/timeBand';
-import {dropStaleCook} from '../../redux/features/cook/thunks';
-import {clockRead} from '../../redux/features/picks/slice';
+import {readClock} from '../../redux/features/app/services';
+import {homeShown} from '../../redux/features/picks/slice';
 import {useAppDispatch} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 import {EffortPicker} from './EffortPicker';
 import {MealPicker} from './MealPicker';
-import {ResumeCard} from './ResumeCard';
+import {ResumeCards} from './ResumeCards';
 import {Suggestions} from './Suggestions';
 import {VibePicker} from './VibePicker';
 
-export const HomeScreen = memo(function HomeScreen(): ReactElement {
+export const HomeScreen = (): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
 
   useFocusEffect(
     useCallback(() => {
-      const readClock = (): void => {
-        dispatch(clockRead(timeBandAt(Date.now())));
-        void dispatch(dropStaleCook());
-      };
-      readClock();
-      return watchInFront(readClock);
+      dispatch(readClock());
+      dispatch(homeShown());
     }, [dispatch]),
   );
 
@@ -48,7 +42,7 @@ export const HomeScreen = memo(function HomeScreen(): ReactElement {
       }
     >
       <ScrollView contentContainerStyle={[layout.column, styles.content]}>
-        <ResumeCard />
+        <ResumeCards />
         <MealPicker />
         <VibePicker />
         <EffortPicker />
@@ -56,7 +50,7 @@ export const HomeScreen = memo(function HomeScreen(): ReactElement {
       </ScrollView>
     </Screen>
   );
-});
+};
 
 const styles = StyleSheet.create({
   content: {gap: 12, paddingTop: 8, paddingBottom: 4},

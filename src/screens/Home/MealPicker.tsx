@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {Illustration} from '../../components/Picture';
-import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {Heading} from '../../components/Typography';
 import {MEAL_TYPES, type MealType} from '../../domain/recipes/tags';
@@ -74,8 +74,8 @@ const styles = StyleSheet.create({
   name: {fontSize: 13, letterSpacing: 0, textAlign: 'center'},
   now: {
     position: 'absolute',
-    top: -8,
-    right: -4,
+    top: 3,
+    right: 3,
     overflow: 'hidden',
     borderRadius: 9,
     paddingHorizontal: 7,

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {RecipePicture} from '../../components/Picture';
-import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {Heading} from '../../components/Typography';
 import {selectSuggestions} from '../../redux/features/recipes/summaries';

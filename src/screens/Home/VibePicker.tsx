@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {Aside, Heading} from '../../components/Typography';
+import {SupportingText, Heading} from '../../components/Typography';
 import {type Vibe, VIBES} from '../../domain/recipes/tags';
 import {vibeToggled} from '../../redux/features/picks/slice';
 import {selectMatchCounts} from '../../redux/features/recipes/summaries';
@@ -49,9 +49,9 @@ const VibeMeaning = (): ReactElement => {
   const {t} = useTranslation();
   const vibe = useAppSelector((state) => state.picks.vibe);
   return (
-    <Aside aria-live="polite" variant="bodySmall" style={styles.meaning}>
+    <SupportingText aria-live="polite" variant="bodySmall" style={styles.meaning}>
       {t(`vibeMeaning.${vibe ?? 'none'}`)}
-    </Aside>
+    </SupportingText>
   );
 };
 

@@ -5,7 +5,7 @@ import {ScrollView} from 'react-native';
 import licences from '../../../generated/licences.json';
 import {Card} from '../../components/Card';
 import {Screen} from '../../components/Screen';
-import {Aside, Heading} from '../../components/Typography';
+import {SupportingText, Heading} from '../../components/Typography';
 import {layout} from '../../styles/layout';
 
 export const LicencesScreen = (): ReactElement => {
@@ -13,18 +13,18 @@ export const LicencesScreen = (): ReactElement => {
   return (
     <Screen stacked title={t('licences.title')}>
       <ScrollView tabIndex={0} contentContainerStyle={layout.column}>
-        <Aside variant="bodyLarge">{t('licences.recipes')}</Aside>
-        <Aside variant="bodyLarge">{t('licences.intro')}</Aside>
+        <SupportingText variant="bodyLarge">{t('licences.recipes')}</SupportingText>
+        <SupportingText variant="bodyLarge">{t('licences.intro')}</SupportingText>
         {licences.texts.map(({licence, text}) => (
           <Card key={licence}>
             <Heading>{licence}</Heading>
-            <Aside>
+            <SupportingText>
               {licences.packages
                 .filter((part) => part.licence === licence)
                 .map(({name, copyright}) => `${name}: ${copyright}`)
                 .join('\n')}
-            </Aside>
-            <Aside variant="bodySmall">{text}</Aside>
+            </SupportingText>
+            <SupportingText variant="bodySmall">{text}</SupportingText>
           </Card>
         ))}
       </ScrollView>

@@ -1,7 +1,6 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {Activity, type ReactElement, useMemo, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Activity, type ReactElement, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import type {Favorite, MealLog} from '../../domain/history/types';
 import {layout} from '../../styles/layout';
@@ -26,12 +25,12 @@ interface Props {
 
 export const EntryList = ({entries, onDelete}: Props): ReactElement => {
   const [limit, setLimit] = useState(PAGE);
-  const listed = useMemo(() => entries.slice(0, limit), [entries, limit]);
+  const listed = entries.slice(0, limit);
   const list = useRef<FlashListRef<Entry>>(null);
   const laidOut = useIsLaidOut(list);
 
   return (
-    <GestureHandlerRootView style={[layout.column, styles.list]}>
+    <View style={[layout.column, styles.list]}>
       <Activity mode={laidOut ? 'visible' : 'hidden'}>
         <FlashList
           ref={list}
@@ -50,7 +49,7 @@ export const EntryList = ({entries, onDelete}: Props): ReactElement => {
           }
         />
       </Activity>
-    </GestureHandlerRootView>
+    </View>
   );
 };
 

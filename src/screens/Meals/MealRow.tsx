@@ -1,9 +1,9 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
 
 import {IconAction} from '../../components/IconAction';
-import {Text} from '../../components/Text';
-import {Aside} from '../../components/Typography';
+import {SupportingText} from '../../components/Typography';
 import {type MealLog, RATINGS} from '../../domain/history/types';
 import {localDate} from '../../i18n/dates';
 import {usePalette} from '../../styles/themes';
@@ -15,7 +15,7 @@ interface Props {
   onDelete: (id: string) => void;
 }
 
-export const MealRow = memo(function MealRow({meal, onDelete}: Props): ReactElement {
+export const MealRow = ({meal, onDelete}: Props): ReactElement => {
   const {t, i18n} = useTranslation();
   const colors = usePalette();
   const {id, recipeId, mealType, cookedAt, servings, rating} = meal;
@@ -33,7 +33,7 @@ export const MealRow = memo(function MealRow({meal, onDelete}: Props): ReactElem
           />
         }
       >
-        <Aside>{`${localDate(cookedAt, i18n.language)} · ${t('recipe.servings', {count: servings})}`}</Aside>
+        <SupportingText>{`${localDate(cookedAt, i18n.language)} · ${t('recipe.servings', {count: servings})}`}</SupportingText>
         {rating !== null && (
           <Text
             role="img"
@@ -47,4 +47,4 @@ export const MealRow = memo(function MealRow({meal, onDelete}: Props): ReactElem
       </RecipeRow>
     </SwipeToDelete>
   );
-});
+};

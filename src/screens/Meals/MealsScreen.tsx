@@ -21,7 +21,7 @@ export const MealsScreen = (): ReactElement => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const [doomedId, setDoomedId] = useState<string | null>(null);
+  const [mealIdToDelete, setMealIdToDelete] = useState<string | null>(null);
   const entries = useAppSelector(({history}): Entry[] =>
     filter === 'all' ? history.meals : history.favorites,
   );
@@ -44,18 +44,18 @@ export const MealsScreen = (): ReactElement => {
           <ActionButton label={t('common.goHome')} onPress={() => goHome(navigation)} />
         </EmptyState>
       ) : (
-        <EntryList key={filter} entries={entries} onDelete={setDoomedId} />
+        <EntryList key={filter} entries={entries} onDelete={setMealIdToDelete} />
       )}
-      {doomedId !== null && (
+      {mealIdToDelete !== null && (
         <ConfirmDialog
           title={t('meals.delete.title')}
           explanation={t('meals.delete.explanation')}
           confirmLabel={t('meals.delete.confirm')}
           onConfirm={() => {
-            void dispatch(deleteMeal(doomedId));
-            setDoomedId(null);
+            void dispatch(deleteMeal(mealIdToDelete));
+            setMealIdToDelete(null);
           }}
-          onDismiss={() => setDoomedId(null)}
+          onDismiss={() => setMealIdToDelete(null)}
         />
       )}
     </Screen>

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {RecipePicture} from '../../components/Picture';
-import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {MealType} from '../../domain/recipes/tags';
 import {selectRecipesById} from '../../redux/features/recipes/summaries';

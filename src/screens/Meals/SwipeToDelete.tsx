@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useMemo} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -20,18 +20,14 @@ export const SwipeToDelete = ({onSwipe, children}: Props): ReactElement => {
   const offset = useSharedValue(0);
   const sliding = useAnimatedStyle(() => ({transform: [{translateX: offset.get()}]}));
 
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .activeOffsetX(-16)
-        .failOffsetY([-12, 12])
-        .onUpdate(({translationX}) => offset.set(Math.min(0, translationX)))
-        .onEnd(({translationX}, completed) => {
-          if (completed && translationX < -FAR_ENOUGH) scheduleOnRN(onSwipe);
-          offset.set(withTiming(0));
-        }),
-    [offset, onSwipe],
-  );
+  const swipe = Gesture.Pan()
+    .activeOffsetX(-16)
+    .failOffsetY([-12, 12])
+    .onUpdate(({translationX}) => offset.set(Math.min(0, translationX)))
+    .onEnd(({translationX}, completed) => {
+      if (completed && translationX < -FAR_ENOUGH) scheduleOnRN(onSwipe);
+      offset.set(withTiming(0));
+    });
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">

@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {IconAction} from '../../components/IconAction';
@@ -6,11 +6,7 @@ import {addFavorite, removeFavorite} from '../../redux/features/history/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {usePalette} from '../../styles/themes';
 
-export const FavoriteHeart = memo(function FavoriteHeart({
-  recipeId,
-}: {
-  recipeId: string;
-}): ReactElement {
+export const FavoriteHeart = ({recipeId}: {recipeId: string}): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
   const dispatch = useAppDispatch();
@@ -25,4 +21,4 @@ export const FavoriteHeart = memo(function FavoriteHeart({
       onPress={() => void dispatch(saved ? removeFavorite(recipeId) : addFavorite(recipeId))}
     />
   );
-});
+};

@@ -1,4 +1,4 @@
-import {type ReactElement, useCallback, useEffect, useState} from 'react';
+import type {Dispatch, ReactElement, SetStateAction} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -6,7 +6,7 @@ import {Card} from '../../components/Card';
 import {IngredientRow} from '../../components/IngredientRow';
 import {Notice} from '../../components/Notice';
 import {Stepper} from '../../components/Stepper';
-import {Aside, Heading} from '../../components/Typography';
+import {SupportingText, Heading} from '../../components/Typography';
 import {UnitsToggle} from '../../components/UnitsToggle';
 import {scaledLines} from '../../domain/cooking/scaledLines';
 import {clampServings, MAX_SERVINGS, MIN_SERVINGS} from '../../domain/recipes/servings';
@@ -16,19 +16,15 @@ import {layout} from '../../styles/layout';
 
 interface Props {
   recipe: Recipe;
-  firstServings: number;
-  onServings: (servings: number) => void;
+  servings: number;
+  setServings: Dispatch<SetStateAction<number>>;
 }
 
-export const Ingredients = ({recipe, firstServings, onServings}: Props): ReactElement => {
+export const Ingredients = ({recipe, servings, setServings}: Props): ReactElement => {
   const {t} = useTranslation();
   const units = useAppSelector((state) => state.settings.units);
-  const [servings, setServings] = useState(firstServings);
-  const step = useCallback(
-    (direction: number) => setServings((before) => clampServings(before + direction)),
-    [],
-  );
-  useEffect(() => onServings(servings), [onServings, servings]);
+  const step = (direction: number): void =>
+    setServings((before) => clampServings(before + direction));
   const base = {count: recipe.baseServings};
 
   return (
@@ -43,7 +39,7 @@ export const Ingredients = ({recipe, firstServings, onServings}: Props): ReactEl
         up={{label: t('recipe.moreServings'), possible: servings < MAX_SERVINGS}}
         onStep={step}
       />
-      {recipe.servingsEstimated && <Aside>{t('recipe.estimated', base)}</Aside>}
+      {recipe.servingsEstimated && <SupportingText>{t('recipe.estimated', base)}</SupportingText>}
       <View>
         {scaledLines(recipe, {servings, units}).map(({order, amount, rest, hint}) => (
           <IngredientRow key={order} amount={amount} rest={rest} hint={hint} />

@@ -1,16 +1,16 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {Card} from '../../components/Card';
 import {StepNumber} from '../../components/StepNumber';
-import {Text} from '../../components/Text';
 import {Heading} from '../../components/Typography';
 import type {Recipe} from '../../domain/recipes/types';
 import {showTemperatures} from '../../domain/steps/showTemperatures';
 import {useAppSelector} from '../../redux/hooks';
 
-export const Method = memo(function Method({recipe}: {recipe: Recipe}): ReactElement {
+export const Method = ({recipe}: {recipe: Recipe}): ReactElement => {
   const {t} = useTranslation();
   const units = useAppSelector((state) => state.settings.units);
   return (
@@ -26,7 +26,7 @@ export const Method = memo(function Method({recipe}: {recipe: Recipe}): ReactEle
       ))}
     </Card>
   );
-});
+};
 
 const styles = StyleSheet.create({
   step: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},

@@ -1,11 +1,12 @@
-import {memo, type ReactElement, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Field} from '../../components/Field';
-import {Aside, ErrorText} from '../../components/Typography';
+import {SupportingText, ErrorText} from '../../components/Typography';
 import {MAX_NOTE_LENGTH} from '../../domain/history/types';
+import {selectNote, selectUnsavedNote} from '../../redux/features/history/notes';
 import {saveNote} from '../../redux/features/history/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -15,12 +16,12 @@ interface Props {
   onWriting: (writing: boolean) => void;
 }
 
-/** Every keystroke is written, so there is no moment at which leaving loses text. */
-export const NoteField = memo(function NoteField({recipeId, onWriting}: Props): ReactElement {
+/** The latest text is written at once, so there is no moment at which leaving loses text. */
+export const NoteField = ({recipeId, onWriting}: Props): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const saved = useAppSelector((state) => state.history.notes[recipeId]?.text ?? '');
-  const unsaved = useAppSelector((state) => state.history.unsavedNotes[recipeId]);
+  const saved = useAppSelector((state) => selectNote(state, recipeId)?.text ?? '');
+  const unsaved = useAppSelector((state) => selectUnsavedNote(state, recipeId)?.text);
   const [text, setText] = useState(unsaved ?? saved);
 
   const change = (typed: string): void => {
@@ -43,11 +44,13 @@ export const NoteField = memo(function NoteField({recipeId, onWriting}: Props): 
       />
       <View style={layout.spread}>
         {unsaved === undefined ? (
-          <Aside>{text !== '' && text === saved && t('note.saved')}</Aside>
+          <SupportingText>{text !== '' && text === saved && t('note.saved')}</SupportingText>
         ) : (
           <ErrorText>{t('note.notSaved')}</ErrorText>
         )}
-        <Aside>{t('note.counter', {length: text.length, limit: MAX_NOTE_LENGTH})}</Aside>
+        <SupportingText>
+          {t('note.counter', {length: text.length, limit: MAX_NOTE_LENGTH})}
+        </SupportingText>
       </View>
       {text.length >= MAX_NOTE_LENGTH && (
         <ErrorText>{t('note.full', {limit: MAX_NOTE_LENGTH})}</ErrorText>
@@ -57,9 +60,9 @@ export const NoteField = memo(function NoteField({recipeId, onWriting}: Props): 
       )}
     </View>
   );
-});
+};
 
 const styles = StyleSheet.create({
   note: {gap: 4},
-  input: {minHeight: 104, maxHeight: 160, textAlignVertical: 'top'},
+  input: {minHeight: 104, maxHeight: 160},
 });

@@ -1,10 +1,10 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {RecipePicture} from '../../components/Picture';
 import {Tag, VibeTag} from '../../components/Tag';
-import {Aside, Heading} from '../../components/Typography';
+import {SupportingText, Heading} from '../../components/Typography';
 import {DIETS, type MealType} from '../../domain/recipes/tags';
 import type {Recipe} from '../../domain/recipes/types';
 import {categoryName, cuisineName, lengthOfTime} from '../../i18n/phrases';
@@ -16,7 +16,7 @@ interface Props {
   mealType: MealType;
 }
 
-export const Overview = memo(function Overview({recipe, mealType}: Props): ReactElement {
+export const Overview = ({recipe, mealType}: Props): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
   const {category, cuisine, totalMinutes, activeMinutes, vibes} = recipe;
@@ -36,21 +36,17 @@ export const Overview = memo(function Overview({recipe, mealType}: Props): React
         <RecipePicture recipe={recipe} size={128} photoStyle={styles.photo} />
       </View>
       <View style={[layout.column, styles.text]}>
-        <Aside variant="labelLarge">{kinds.filter(Boolean).join(' · ')}</Aside>
+        <SupportingText variant="labelLarge">{kinds.filter(Boolean).join(' · ')}</SupportingText>
         <Heading variant="headlineSmall">{recipe.title}</Heading>
         {recipe.description && (
-          <Aside variant="bodyLarge" style={styles.description}>
+          <SupportingText variant="bodyLarge" style={styles.description}>
             {recipe.description}
-          </Aside>
+          </SupportingText>
         )}
         <View style={[layout.wrap, styles.tags]}>
           <Tag icon="chef-hat" label={t(`effort.${recipe.effort}`)} />
-          {total && (
-            <Tag
-              icon="clock-outline"
-              label={active && active !== total ? t('recipe.times', {total, active}) : total}
-            />
-          )}
+          {total && <Tag icon="clock-outline" label={total} />}
+          {active && active !== total && <Tag label={t('recipe.active', {active})} />}
           {vibes.map((vibe) => (
             <VibeTag key={vibe} vibe={vibe} />
           ))}
@@ -62,7 +58,7 @@ export const Overview = memo(function Overview({recipe, mealType}: Props): React
       </View>
     </>
   );
-});
+};
 
 const styles = StyleSheet.create({
   hero: {minHeight: 168, alignItems: 'center', justifyContent: 'center'},

@@ -1,13 +1,14 @@
-import {type ReactElement, useDeferredValue, useRef, useState} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 
 import {RecipeGate} from '../../components/RecipeGate';
 import {Screen} from '../../components/Screen';
-import {mealTypeFor, type Occasion} from '../../domain/cooking/cook';
-import {clampServings} from '../../domain/recipes/servings';
+import {mealTypeFor} from '../../domain/cooking/cook';
+import {openingServings} from '../../domain/recipes/servings';
 import type {Recipe} from '../../domain/recipes/types';
-import type {StackProps} from '../../navigation/routes';
+import type {StackProps, StackRoutes} from '../../navigation/routes';
+import {selectCookOfRecipe} from '../../redux/features/cooks/selectors';
 import {useAppStore} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 import {FavoriteHeart} from './FavoriteHeart';
@@ -17,17 +18,20 @@ import {NoteField} from './NoteField';
 import {Overview} from './Overview';
 import {StartCooking} from './StartCooking';
 
-const RecipePage = ({recipe, occasion}: {recipe: Recipe; occasion: Occasion}): ReactElement => {
+const RecipePage = ({
+  recipe,
+  route,
+}: {
+  recipe: Recipe;
+  route: StackRoutes['Recipe'];
+}): ReactElement => {
   const {t} = useTranslation();
   const store = useAppStore();
-  const [firstServings] = useState(() => {
-    const {cook} = store.getState();
-    return cook?.recipeId === recipe.id ? cook.servings : clampServings(recipe.baseServings);
+  const [servings, setServings] = useState(() => {
+    const state = store.getState();
+    const logged = route.servings ?? selectCookOfRecipe(state, recipe.id)?.servings;
+    return openingServings(recipe, {people: state.settings.people, logged});
   });
-  // Not state, so that a step of the servings renders the ingredients and not the page.
-  const servings = useRef(firstServings);
-  // What is below the fold follows the first frame.
-  const showAll = useDeferredValue(true, false);
 
   const scroller = useRef<ScrollView>(null);
   const [writing, setWriting] = useState(false);
@@ -42,9 +46,7 @@ const RecipePage = ({recipe, occasion}: {recipe: Recipe; occasion: Occasion}): R
         stacked
         title={t('recipe.title')}
         action={<FavoriteHeart recipeId={recipe.id} />}
-        footer={
-          <StartCooking recipe={recipe} getServings={() => servings.current} occasion={occasion} />
-        }
+        footer={<StartCooking recipe={recipe} servings={servings} occasion={route} />}
       >
         <ScrollView
           ref={scroller}
@@ -52,17 +54,11 @@ const RecipePage = ({recipe, occasion}: {recipe: Recipe; occasion: Occasion}): R
           onLayout={revealNote}
           onContentSizeChange={revealNote}
         >
-          <Overview recipe={recipe} mealType={mealTypeFor(recipe, occasion)} />
+          <Overview recipe={recipe} mealType={mealTypeFor(recipe, route)} />
           <View style={layout.column}>
-            <Ingredients
-              recipe={recipe}
-              firstServings={firstServings}
-              onServings={(chosen) => {
-                servings.current = chosen;
-              }}
-            />
-            {showAll && <Method recipe={recipe} />}
-            {showAll && <NoteField recipeId={recipe.id} onWriting={setWriting} />}
+            <Ingredients recipe={recipe} servings={servings} setServings={setServings} />
+            <Method recipe={recipe} />
+            <NoteField recipeId={recipe.id} onWriting={setWriting} />
           </View>
         </ScrollView>
       </Screen>
@@ -72,6 +68,6 @@ const RecipePage = ({recipe, occasion}: {recipe: Recipe; occasion: Occasion}): R
 
 export const RecipeDetailScreen = ({route: {params}}: StackProps<'Recipe'>): ReactElement => (
   <RecipeGate id={params.id}>
-    {(recipe) => <RecipePage recipe={recipe} occasion={params} />}
+    {(recipe) => <RecipePage recipe={recipe} route={params} />}
   </RecipeGate>
 );

@@ -1,95 +1,57 @@
 import {useNavigation} from '@react-navigation/native';
-import {randomUUID} from 'expo-crypto';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
-import {ConfirmDialog} from '../../components/Dialog';
-import {
-  beginCook,
-  type CookInProgress,
-  isResumable,
-  type Occasion,
-} from '../../domain/cooking/cook';
+import type {Occasion} from '../../domain/cooking/cook';
 import type {Recipe} from '../../domain/recipes/types';
-import {setCook} from '../../redux/features/cook/thunks';
-import {selectRecipesById} from '../../redux/features/recipes/summaries';
-import {useAppSelector, useAppStore} from '../../redux/hooks';
+import {selectCookOfRecipe, selectHasProgress} from '../../redux/features/cooks/selectors';
+import {cookChanged} from '../../redux/features/cooks/slice';
+import {startCook} from '../../redux/features/cooks/thunks';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 
 interface Props {
   recipe: Recipe;
-  getServings: () => number;
+  servings: number;
   occasion: Occasion;
 }
 
-export const StartCooking = ({
-  recipe,
-  getServings,
-  occasion: {mealType, vibe},
-}: Props): ReactElement => {
+/** Beside Resume, Start cooking begins another batch and keeps the first. */
+export const StartCooking = ({recipe, servings, occasion}: Props): ReactElement => {
   const {t} = useTranslation();
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const underWay = useAppSelector(
-    ({cook}) => cook?.recipeId === recipe.id && (cook.step > 0 || cook.ticked.length > 0),
-  );
-  const [otherTitle, setOtherTitle] = useState<string | null>(null);
+  const begunId = useAppSelector((state) => {
+    const cook = selectCookOfRecipe(state, recipe.id);
+    return cook && selectHasProgress(state, cook) ? cook.id : null;
+  });
 
-  const open = (cook: CookInProgress): void => {
+  const open = (id: string | null): void => {
     Keyboard.dismiss();
-    setOtherTitle(null);
-    void store.dispatch(setCook(cook));
-    navigation.navigate('Cook', {id: recipe.id});
+    if (id !== null) navigation.navigate('Cook', {id});
   };
-  const begin = (): void =>
-    open(
-      beginCook(recipe, {
-        id: randomUUID(),
-        servings: getServings(),
-        mealType,
-        vibe,
-        now: Date.now(),
-      }),
-    );
-
-  const resume = (): void => {
-    const {cook} = store.getState();
-    if (cook) open({...cook, servings: getServings(), updatedAt: Date.now()});
-  };
-
-  const askOrBegin = (): void => {
-    const state = store.getState();
-    const {cook} = state;
-    const other =
-      cook &&
-      cook.recipeId !== recipe.id &&
-      isResumable(cook, Date.now()) &&
-      selectRecipesById(state).get(cook.recipeId);
-    if (other) setOtherTitle(other.title);
-    else begin();
+  const resume = (id: string): void => {
+    dispatch(cookChanged({id, servings}));
+    open(id);
   };
 
   return (
     <>
       <ActionButton
         large
-        look={underWay ? 'tonal' : 'filled'}
+        look={begunId ? 'tonal' : 'filled'}
         label={t('recipe.startCooking')}
-        onPress={askOrBegin}
+        onPress={() => open(dispatch(startCook(recipe, servings, occasion)))}
         style={layout.grow}
       />
-      {underWay && (
-        <ActionButton large label={t('cook.resume')} onPress={resume} style={layout.grow} />
-      )}
-      {otherTitle !== null && (
-        <ConfirmDialog
-          title={t('recipe.replace.title')}
-          explanation={t('recipe.replace.explanation', {title: otherTitle})}
-          confirmLabel={t('recipe.replace.confirm')}
-          onConfirm={begin}
-          onDismiss={() => setOtherTitle(null)}
+      {begunId && (
+        <ActionButton
+          large
+          label={t('cook.resume')}
+          onPress={() => resume(begunId)}
+          style={layout.grow}
         />
       )}
     </>

@@ -9,7 +9,7 @@ import {Card} from '../../components/Card';
 import {ClearDataButton} from '../../components/ClearDataButton';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
-import {Aside, Heading} from '../../components/Typography';
+import {SupportingText, Heading} from '../../components/Typography';
 import {UnitsToggle} from '../../components/UnitsToggle';
 import {LANGUAGES, type Translated} from '../../domain/language';
 import {THEMES} from '../../domain/settings/settings';
@@ -61,13 +61,15 @@ export const SettingsScreen = (): ReactElement => {
           <Heading style={{color: colors.error}}>{t('settings.yourData')}</Heading>
           <ClearDataButton onClear={() => void dispatch(clearAllData())} />
         </Card>
-        <Aside style={layout.centeredText}>{t('settings.privacy')}</Aside>
+        <SupportingText style={layout.centeredText}>{t('settings.privacy')}</SupportingText>
         <ActionButton
           look="text"
           label={t('licences.title')}
           onPress={() => navigation.navigate('Licences')}
         />
-        <Aside style={layout.centeredText}>{t('settings.version', {version})}</Aside>
+        <SupportingText style={layout.centeredText}>
+          {t('settings.version', {version})}
+        </SupportingText>
       </ScrollView>
     </Screen>
   );

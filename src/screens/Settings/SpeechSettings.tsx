@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {Card} from '../../components/Card';
 import {Stepper} from '../../components/Stepper';
-import {Text} from '../../components/Text';
 import {Toggle} from '../../components/Toggle';
 import {Heading} from '../../components/Typography';
-import {SPEECH_RATE} from '../../domain/settings/settings';
-import {changeSetting} from '../../redux/features/settings/thunks';
+import {SPEECH_RATE, stepSpeechRate} from '../../domain/settings/settings';
+import {changeSetting, updateSetting} from '../../redux/features/settings/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 
@@ -18,9 +18,7 @@ export const SpeechSettings = (): ReactElement => {
   const rate = useAppSelector((state) => state.settings.speechRate);
   const autoRead = useAppSelector((state) => state.settings.autoRead);
   const stepRate = (direction: number): void =>
-    void dispatch(
-      changeSetting('speechRate', Number((rate + direction * SPEECH_RATE.step).toFixed(1))),
-    );
+    void dispatch(updateSetting('speechRate', (before) => stepSpeechRate(before, direction)));
 
   return (
     <Card>

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {ActionButton} from '../../components/ActionButton';
 import {ClearDataButton} from '../../components/ClearDataButton';
 import {EmptyState} from '../../components/EmptyState';
+import {ErrorText} from '../../components/Typography';
 import {restart} from '../../device/restart';
 import type {OpenFailure} from '../../redux/features/app/slice';
 import {discardDatabase, openApp} from '../../redux/features/app/startUp';
@@ -17,9 +18,11 @@ export const StartFailureScreen = ({failure}: {failure: OpenFailure}): ReactElem
   const {t} = useTranslation();
   const colors = usePalette();
   const dispatch = useAppDispatch();
+  const [clearFailed, setClearFailed] = useState(false);
   const retry = (): void => restart(() => void dispatch(openApp()));
   const startAfresh = async (): Promise<void> => {
-    if (await dispatch(discardDatabase())) retry();
+    if (await discardDatabase()) retry();
+    else setClearFailed(true);
   };
   // In a browser, the usual cause is another tab that holds the file.
   const cause = failure === 'unreadable' && Platform.OS === 'web' ? 'otherTab' : failure;
@@ -34,6 +37,7 @@ export const StartFailureScreen = ({failure}: {failure: OpenFailure}): ReactElem
         >
           <ActionButton large icon="refresh" label={t('common.retry')} onPress={retry} />
           <ClearDataButton onClear={() => void startAfresh()} />
+          {clearFailed && <ErrorText>{t('message.clearFailed')}</ErrorText>}
         </EmptyState>
       </View>
     </SafeAreaView>

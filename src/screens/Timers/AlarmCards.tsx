@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Portal} from 'react-native-paper';
+import {Portal, Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
 import {Countdown} from '../../components/timers/Countdown';
 import {cancel, type Timer} from '../../domain/timers/timer';
+import {selectTimerName} from '../../redux/features/timers/selectors';
 import {changeTimer} from '../../redux/features/timers/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -20,6 +20,7 @@ const AlarmCard = ({timer}: {timer: Timer}): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
   const dispatch = useAppDispatch();
+  const name = useAppSelector((state) => selectTimerName(state, timer));
   const ink = {color: colors.onTertiaryContainer};
 
   return (
@@ -31,7 +32,7 @@ const AlarmCard = ({timer}: {timer: Timer}): ReactElement => {
         <Icon name="alarm" color={ink.color} size={36} />
         <View style={layout.fill}>
           <Text role="alert" variant="titleLarge" style={[layout.bold, ink]}>
-            {timer.label}
+            {name}
           </Text>
           <Countdown timer={timer} style={ink} />
         </View>
@@ -41,8 +42,8 @@ const AlarmCard = ({timer}: {timer: Timer}): ReactElement => {
         <ActionButton
           large
           label={t('timers.dismiss')}
-          spokenLabel={`${t('timers.dismiss')}, ${timer.label}`}
-          onPress={() => void dispatch(changeTimer(timer.id, cancel))}
+          spokenLabel={`${t('timers.dismiss')}, ${name}`}
+          onPress={() => dispatch(changeTimer(timer.id, cancel))}
           style={layout.grow}
         />
       </View>

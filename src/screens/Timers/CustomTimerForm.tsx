@@ -4,8 +4,9 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Card} from '../../components/Card';
-import {Field} from '../../components/Field';
+import {Field, type FieldProps} from '../../components/Field';
 import {ErrorText, Heading} from '../../components/Typography';
+import {mapLanguages} from '../../domain/language';
 import {readCustomLength} from '../../domain/timers/customLength';
 import {MAX_LABEL_LENGTH} from '../../domain/timers/timer';
 import {lengthOfTime} from '../../i18n/phrases';
@@ -17,33 +18,37 @@ import {SheetInput} from './SheetInput';
 const BLANK = {label: '', hours: '', minutes: '', seconds: ''};
 
 export const CustomTimerForm = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState(BLANK);
   const [error, setError] = useState<'notANumber' | 'outOfRange' | null>(null);
 
-  const submit = async (): Promise<void> => {
+  const [startedCount, setStartedCount] = useState(0);
+
+  const submit = (): void => {
     const length = readCustomLength(typed);
     setError('error' in length ? length.error : null);
     if ('error' in length) return;
 
     Keyboard.dismiss();
-    // Emptied at once, so that a double tap cannot start two.
+    const label = mapLanguages((language) => {
+      const inLanguage = i18n.getFixedT(language);
+      return (
+        typed.label.trim() ||
+        inLanguage('timers.defaultLabel', {length: lengthOfTime(inLanguage, length.seconds)})
+      );
+    });
+    if (!dispatch(startTimer({label, totalSec: length.seconds, nudges: [], stepRef: null}))) return;
     setTyped(BLANK);
-    const label =
-      typed.label.trim() || t('timers.defaultLabel', {length: lengthOfTime(t, length.seconds)});
-    const started = await dispatch(
-      startTimer({label, totalSec: length.seconds, checkSec: 0, stepRef: null}),
-    );
-    if (!started) setTyped(typed);
+    setStartedCount(startedCount + 1);
   };
 
-  const bind = (name: keyof typeof BLANK): Parameters<typeof Field>[0] => ({
-    Input: SheetInput,
+  const bind = (name: keyof typeof BLANK): FieldProps => ({
+    render: ({ref, ...props}) => <SheetInput ref={(input) => ref?.(input ?? null)} {...props} />,
     label: t(`timers.form.${name}`),
     value: typed[name],
     onChangeText: (text) => setTyped((before) => ({...before, [name]: text})),
-    onSubmitEditing: () => void submit(),
+    onSubmitEditing: submit,
   });
 
   return (
@@ -58,22 +63,23 @@ export const CustomTimerForm = (): ReactElement => {
             inputMode="decimal"
             placeholder="0"
             maxLength={8}
-            frameStyle={layout.grow}
             style={styles.number}
           />
         ))}
       </View>
       {error && <ErrorText>{t(`timers.form.${error}`)}</ErrorText>}
       <ActionButton
+        // The emptied form is a new one, which a double tap must not submit.
+        key={startedCount}
         large
         icon="play"
         label={t('timers.form.start')}
-        onPress={() => void submit()}
+        onPress={submit}
       />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  number: {width: 72, minWidth: '100%', textAlign: 'center'},
+  number: {flexGrow: 1, flexBasis: 0, minWidth: 100},
 });

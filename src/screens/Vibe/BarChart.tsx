@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {Card} from '../../components/Card';
-import {Text} from '../../components/Text';
-import {Aside, Heading} from '../../components/Typography';
+import {SupportingText, Heading} from '../../components/Typography';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
@@ -34,7 +34,7 @@ export const BarChart = ({title, bars}: Props): ReactElement | null => {
               <Text variant="bodyMedium" style={layout.shrink}>
                 {label}
               </Text>
-              <Aside>{value}</Aside>
+              <SupportingText>{value}</SupportingText>
             </View>
             <View style={[styles.track, {backgroundColor: colors.surfaceVariant}]}>
               <View

@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {RATINGS} from '../../domain/history/types';
@@ -9,11 +9,7 @@ import {type Bar, BarChart} from './BarChart';
 
 const TOP_CUISINES = 5;
 
-export const TasteCharts = memo(function TasteCharts({
-  profile,
-}: {
-  profile: TasteProfile;
-}): ReactElement {
+export const TasteCharts = ({profile}: {profile: TasteProfile}): ReactElement => {
   const {t} = useTranslation();
 
   const barsOf = <Key,>(tallies: Tally<Key>[], nameOf: (key: Key) => string): Bar[] =>
@@ -58,4 +54,4 @@ export const TasteCharts = memo(function TasteCharts({
       />
     </>
   );
-});
+};

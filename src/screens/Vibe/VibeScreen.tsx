@@ -1,10 +1,12 @@
-import {type ReactElement, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
+import {watchInFront} from '../../device/appState';
 import {MIN_MEALS_FOR_PROFILE} from '../../domain/taste/tasteProfile';
 import {selectTasteProfile} from '../../redux/features/history/selectors';
 import {useAppSelector} from '../../redux/hooks';
@@ -12,11 +14,21 @@ import {layout} from '../../styles/layout';
 import {TasteCharts} from './TasteCharts';
 
 const PERIODS = [30, 90, null];
+const MINUTE_MS = 60_000;
 
 export const VibeScreen = (): ReactElement => {
   const {t} = useTranslation();
   const [days, setDays] = useState<number | null>(30);
-  const profile = useAppSelector((state) => selectTasteProfile(state, days));
+  const [now, setNow] = useState(Date.now);
+  useFocusEffect(
+    useCallback(() => {
+      const readClock = (): void =>
+        setNow((before) => (Math.abs(Date.now() - before) < MINUTE_MS ? before : Date.now()));
+      readClock();
+      return watchInFront(readClock);
+    }, []),
+  );
+  const profile = useAppSelector((state) => selectTasteProfile(state, days, now));
 
   return (
     <Screen title={t('taste.title')}>

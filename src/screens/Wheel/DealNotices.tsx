@@ -12,7 +12,9 @@ export const DealNotices = ({deal: {table, relaxed}}: {deal: Deal}): ReactElemen
   const reasons = relaxed.map(({filter, reason, matches}) =>
     t(`wheel.relaxed.${filter}.${reason}`, {count: matches, pick: pickNames[filter]}),
   );
-  const fromSaved = useAppSelector(({online}) => online.offline || online.lastFetchFailed);
+  const fromSaved = useAppSelector(
+    ({online}) => online.offline || online.failedFor[table.picks.mealType],
+  );
 
   return (
     <>

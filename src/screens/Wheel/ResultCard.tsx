@@ -5,7 +5,7 @@ import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {RecipePicture} from '../../components/Picture';
 import {Tag, VibeTag} from '../../components/Tag';
-import {Aside, Heading} from '../../components/Typography';
+import {SupportingText, Heading} from '../../components/Typography';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import type {Picks} from '../../domain/spin/picks';
 import {lengthOfTime} from '../../i18n/phrases';
@@ -42,7 +42,7 @@ export const ResultCard = ({recipe, picks}: Props): ReactElement => {
           <Heading testID="wheel-result" style={styles.title}>
             {recipe.title}
           </Heading>
-          {description && <Aside style={styles.description}>{description}</Aside>}
+          {description && <SupportingText style={styles.description}>{description}</SupportingText>}
         </View>
       </View>
       <View style={[layout.wrap, styles.tags]}>

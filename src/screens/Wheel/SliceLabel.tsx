@@ -1,8 +1,8 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {RecipePicture} from '../../components/Picture';
-import {Text} from '../../components/Text';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import {WHEEL_COLORS} from '../../styles/themes';
 import {FACE_RADIUS} from './WheelFace';
@@ -26,13 +26,7 @@ interface Props {
 }
 
 /** Reads across its slice, so that the winner stands upright under the fork. */
-export const SliceLabel = memo(function SliceLabel({
-  recipe,
-  index,
-  sliceCount,
-  size,
-  repeated,
-}: Props): ReactElement {
+export const SliceLabel = ({recipe, index, sliceCount, size, repeated}: Props): ReactElement => {
   const radius = (size / 2) * FACE_RADIUS;
   const width = 2 * radius * NAME_WAIST * Math.tan(Math.PI / sliceCount);
   const nameHeight = radius * (NAME_TOP - NAME_BOTTOM);
@@ -73,7 +67,7 @@ export const SliceLabel = memo(function SliceLabel({
       <RecipePicture recipe={recipe} size={pictureSize} />
     </View>
   );
-});
+};
 
 const styles = StyleSheet.create({
   slice: {position: 'absolute', alignItems: 'center', pointerEvents: 'none'},

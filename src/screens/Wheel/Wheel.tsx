@@ -1,4 +1,4 @@
-import {memo, type ReactElement, useMemo} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
@@ -21,7 +21,7 @@ interface Props {
   motion: WheelMotion;
 }
 
-export const Wheel = memo(function Wheel({slices, size, winner, motion}: Props): ReactElement {
+export const Wheel = ({slices, size, winner, motion}: Props): ReactElement => {
   const {t} = useTranslation();
   const {rotation, direction, opacity, turnBy, release} = motion;
   const sliceCount = slices.length;
@@ -87,7 +87,7 @@ export const Wheel = memo(function Wheel({slices, size, winner, motion}: Props):
       </Animated.View>
     </View>
   );
-});
+};
 
 const styles = StyleSheet.create({
   frame: {alignSelf: 'center', alignItems: 'center', paddingTop: FORK_RISE},

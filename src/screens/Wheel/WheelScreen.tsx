@@ -1,11 +1,11 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {GestureHandlerRootView, ScrollView} from 'react-native-gesture-handler';
+import {ScrollView} from 'react-native-gesture-handler';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Screen} from '../../components/Screen';
-import {Aside} from '../../components/Typography';
+import {SupportingText} from '../../components/Typography';
 import type {StackProps} from '../../navigation/routes';
 import {dealWheel} from '../../redux/features/picks/thunks';
 import {useAppDispatch} from '../../redux/hooks';
@@ -68,27 +68,25 @@ export const WheelScreen = ({navigation}: StackProps<'Wheel'>): ReactElement => 
 
   return (
     <Screen stacked title={t(`mealType.${picks.mealType}`)} footer={!sideways && buttons}>
-      <GestureHandlerRootView style={layout.fill}>
-        <ScrollView
-          contentContainerStyle={[layout.column, styles.content, sideways && styles.sideways]}
-        >
-          <Wheel slices={deal.slices} size={size} winner={winnerSlice} motion={motion} />
-          <View style={[layout.stack, sideways && layout.fill]}>
-            {sideways && <View style={layout.wrap}>{buttons}</View>}
-            <DealNotices deal={deal} />
-            <View aria-live="polite">
-              {winner ? (
-                <ResultCard recipe={winner} picks={picks} />
-              ) : (
-                <Aside variant="bodyLarge" style={styles.prompt}>
-                  {t(spinning ? 'wheel.spinning' : 'wheel.flick')}
-                </Aside>
-              )}
-            </View>
-            {!spinning && <DealActions deal={deal} winnerId={winner?.id} onDeal={setDeal} />}
+      <ScrollView
+        contentContainerStyle={[layout.column, styles.content, sideways && styles.sideways]}
+      >
+        <Wheel slices={deal.slices} size={size} winner={winnerSlice} motion={motion} />
+        <View style={[layout.stack, sideways && layout.fill]}>
+          {sideways && <View style={layout.wrap}>{buttons}</View>}
+          <DealNotices deal={deal} />
+          <View aria-live="polite">
+            {winner ? (
+              <ResultCard recipe={winner} picks={picks} />
+            ) : (
+              <SupportingText variant="bodyLarge" style={styles.prompt}>
+                {t(spinning ? 'wheel.spinning' : 'wheel.flick')}
+              </SupportingText>
+            )}
           </View>
-        </ScrollView>
-      </GestureHandlerRootView>
+          {!spinning && <DealActions deal={deal} winnerId={winner?.id} onDeal={setDeal} />}
+        </View>
+      </ScrollView>
     </Screen>
   );
 };

@@ -1,4 +1,5 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
+import {t} from 'i18next';
 
 import type {AppThunk} from '../../store';
 import {messageChanged} from './slice';
@@ -10,7 +11,7 @@ export const persist =
     try {
       await writing;
     } catch {
-      dispatch(messageChanged('saveFailed'));
+      dispatch(messageChanged({text: t('message.saveFailed')}));
       return false;
     }
     if (onSaved) dispatch(onSaved);

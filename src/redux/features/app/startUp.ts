@@ -1,11 +1,11 @@
 import {freeze} from '@reduxjs/toolkit';
+import {t} from 'i18next';
 
 import {deleteDatabase, NewerDatabaseError} from '../../../dao/database';
 import {readDocuments} from '../../../dao/documents';
 import {readFavorites, readMeals, readNotes} from '../../../dao/history';
 import {readOnlineSummaries} from '../../../dao/onlineRecipes';
 import {deviceSettings} from '../../../device/locale';
-import {isResumable} from '../../../domain/cooking/cook';
 import {libraryLoaded, opened} from '../../lifecycle';
 import type {AppThunk} from '../../store';
 import {messageChanged, openFailed} from './slice';
@@ -15,14 +15,9 @@ const failed = (error: unknown): ReturnType<typeof openFailed> =>
 
 export const openApp = (): AppThunk => async (dispatch) => {
   try {
-    const {settings, kitchen} = await readDocuments();
-    dispatch(
-      opened({
-        settings: {...deviceSettings(), ...settings},
-        timers: kitchen.timers ?? [],
-        cook: kitchen.cook && isResumable(kitchen.cook, Date.now()) ? kitchen.cook : null,
-      }),
-    );
+    const {settings, kitchen, lostSetting} = await readDocuments();
+    dispatch(opened({settings: {...deviceSettings(), ...settings}, ...kitchen}));
+    if (lostSetting) dispatch(messageChanged({text: t('message.lostSetting')}));
   } catch (error) {
     dispatch(failed(error));
   }
@@ -46,12 +41,8 @@ export const loadLibrary = (): AppThunk => async (dispatch) => {
 };
 
 /** Resolves to whether the file that would not open is gone. */
-export const discardDatabase = (): AppThunk<Promise<boolean>> => async (dispatch) => {
-  try {
-    await deleteDatabase();
-    return true;
-  } catch {
-    dispatch(messageChanged('clearFailed'));
-    return false;
-  }
-};
+export const discardDatabase = (): Promise<boolean> =>
+  deleteDatabase().then(
+    () => true,
+    () => false,
+  );

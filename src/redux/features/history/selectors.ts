@@ -8,10 +8,10 @@ export const selectTasteProfile = createSelector(
   [
     (state: RootState) => state.history.meals,
     selectRecipesById,
-    (state: RootState) => state.picks.band.readAt,
     (_: RootState, days: number | null) => days,
+    (_: RootState, __: number | null, now: number) => now,
   ],
-  (meals, recipes, now, days) =>
+  (meals, recipes, days, now) =>
     tasteProfile(mealsWithin(meals, days, now), (id) => recipes.get(id)?.cuisine ?? null),
   {memoize: lruMemoize},
 );

@@ -7,17 +7,20 @@ interface HistoryState {
   /** Newest first, as are the meals. */
   favorites: Favorite[];
   meals: MealLog[];
-  notes: Record<string, Note>;
-  /** What was typed but could not be written, by recipe id. */
-  unsavedNotes: Record<string, string>;
+  notes: Note[];
+  /** What was typed but could not be written. */
+  unsavedNotes: Note[];
 }
 
-const initialState: HistoryState = {favorites: [], meals: [], notes: {}, unsavedNotes: {}};
+const initialState: HistoryState = {favorites: [], meals: [], notes: [], unsavedNotes: []};
 
 /** Works on the plain list, since a draft of thousands of meals is slow to go through. */
 const changeMeals = (state: HistoryState, change: (meals: MealLog[]) => MealLog[]): void => {
   state.meals = freeze(change(original(state.meals) ?? []));
 };
+
+const besides = (notes: Note[], {recipeId}: Note): Note[] =>
+  (original(notes) ?? []).filter((note) => note.recipeId !== recipeId);
 
 export const historySlice = createSlice({
   name: 'history',
@@ -31,12 +34,11 @@ export const historySlice = createSlice({
       state.favorites = state.favorites.filter(({recipeId}) => recipeId !== payload);
     },
     noteSaved: (state, {payload}: PayloadAction<Note>) => {
-      if (payload.text === '') delete state.notes[payload.recipeId];
-      else state.notes[payload.recipeId] = payload;
-      delete state.unsavedNotes[payload.recipeId];
+      state.notes = besides(state.notes, payload).concat(payload.text === '' ? [] : payload);
+      state.unsavedNotes = besides(state.unsavedNotes, payload);
     },
     noteNotSaved: (state, {payload}: PayloadAction<Note>) => {
-      state.unsavedNotes[payload.recipeId] = payload.text;
+      state.unsavedNotes = [...besides(state.unsavedNotes, payload), payload];
     },
     mealLogged: (state, {payload}: PayloadAction<MealLog>) =>
       changeMeals(state, (meals) =>
@@ -54,8 +56,8 @@ export const historySlice = createSlice({
       .addCase(libraryLoaded, (_, {payload: {favorites, meals, notes}}) => ({
         favorites,
         meals,
-        notes: Object.fromEntries(notes.map((note) => [note.recipeId, note])),
-        unsavedNotes: {},
+        notes,
+        unsavedNotes: [],
       }))
       .addCase(dataCleared, () => initialState),
 });

@@ -4,6 +4,7 @@ import * as dao from '../../../dao/history';
 import type {Rating} from '../../../domain/history/types';
 import type {AppThunk} from '../../store';
 import {persist} from '../app/persist';
+import {selectNote} from './notes';
 import {
   favoriteAdded,
   favoriteRemoved,
@@ -27,10 +28,10 @@ export const removeFavorite = (recipeId: string): Saving =>
 export const saveNote =
   (recipeId: string, text: string): AppThunk =>
   async (dispatch, getState) => {
-    const id = getState().history.notes[recipeId]?.id ?? randomUUID();
+    const id = selectNote(getState(), recipeId)?.id ?? randomUUID();
     const note = {id, recipeId, text, updatedAt: Date.now()};
-    const writing = text === '' ? dao.deleteNote(recipeId) : dao.upsertNote(note);
-    if (!(await dispatch(persist(writing, noteSaved(note))))) dispatch(noteNotSaved(note));
+    if (!(await dispatch(persist(dao.saveNote(note), noteSaved(note)))))
+      dispatch(noteNotSaved(note));
   };
 
 export const rateMeal = (id: string, rating: Rating): Saving =>

@@ -1,25 +1,31 @@
 import {createSlice, freeze, type PayloadAction} from '@reduxjs/toolkit';
 
-import type {CachedRecipe} from '../../../dao/onlineRecipes';
+import type {StoredRecord} from '../../../dao/onlineRecipes';
 import type {MealType} from '../../../domain/recipes/tags';
 import type {RecipeSummary} from '../../../domain/recipes/types';
 import {dataCleared, libraryLoaded} from '../../lifecycle';
 
+interface OpenedRecord {
+  id: string;
+  /** Null where the cache does not hold it. */
+  stored: StoredRecord | null;
+}
+
 interface OnlineState {
   summaries: RecipeSummary[];
-  /** The recipes that have been opened. Null marks one that the cache does not hold. */
-  bodies: Record<string, CachedRecipe | null>;
+  records: OpenedRecord[];
   /** When each meal type was last asked for, unless that failed. */
   askedAt: Partial<Record<MealType, number>>;
-  lastFetchFailed: boolean;
+  /** The meal types whose last fetch failed. */
+  failedFor: Partial<Record<MealType, true>>;
   offline: boolean;
 }
 
 const initialState: OnlineState = {
   summaries: [],
-  bodies: {},
+  records: [],
   askedAt: {},
-  lastFetchFailed: false,
+  failedFor: {},
   offline: false,
 };
 
@@ -32,16 +38,16 @@ export const onlineSlice = createSlice({
     },
     fetchFailed: (state, {payload}: PayloadAction<MealType>) => {
       delete state.askedAt[payload];
-      state.lastFetchFailed = true;
+      state.failedFor[payload] = true;
     },
-    fetchSucceeded: (state) => {
-      state.lastFetchFailed = false;
+    fetchSucceeded: (state, {payload}: PayloadAction<MealType>) => {
+      delete state.failedFor[payload];
     },
     summariesRead: (state, {payload}: PayloadAction<RecipeSummary[]>) => {
       state.summaries = freeze(payload);
     },
-    bodyRead: (state, {payload}: PayloadAction<{id: string; cached: CachedRecipe | null}>) => {
-      state.bodies[payload.id] = payload.cached;
+    recordRead: (state, {payload}: PayloadAction<OpenedRecord>) => {
+      state.records = [payload, ...state.records.filter(({id}) => id !== payload.id)];
     },
     offlineChanged: (state, {payload}: PayloadAction<boolean>) => {
       state.offline = payload;
@@ -55,5 +61,5 @@ export const onlineSlice = createSlice({
       .addCase(dataCleared, ({offline}) => ({...initialState, offline})),
 });
 
-export const {fetchBegan, fetchFailed, fetchSucceeded, summariesRead, bodyRead, offlineChanged} =
+export const {fetchBegan, fetchFailed, fetchSucceeded, summariesRead, recordRead, offlineChanged} =
   onlineSlice.actions;

@@ -8,11 +8,12 @@ import {onlineRecipeId} from '../../../domain/online/summaryFromRecord';
 import type {MealType} from '../../../domain/recipes/tags';
 import {createSerialQueue} from '../../../domain/serialQueue';
 import type {AppThunk} from '../../store';
-import {bodyRead, fetchBegan, fetchFailed, fetchSucceeded, summariesRead} from './slice';
+import {fetchBegan, fetchFailed, fetchSucceeded, recordRead, summariesRead} from './slice';
 
 const FRESH_FOR_MS = 15 * 60 * 1000;
 /** Records are read for this long at a time. The write that follows lets the screen catch up. */
 const SLICE_MS = 12;
+const RESUMMARIZED_AT_ONCE = 50;
 
 // Replies are stored one at a time, so that each adds its meal type to what the last one left.
 const enqueue = createSerialQueue();
@@ -64,7 +65,7 @@ export const refreshRecipes =
     try {
       const reply = await recipeSource.fetchRecipes(mealType);
       await enqueue(() => dispatch(storeReply(reply, mealType, isWanted)));
-      dispatch(fetchSucceeded());
+      dispatch(fetchSucceeded(mealType));
     } catch (error) {
       if (!isWanted()) return;
       dispatch(fetchFailed(mealType));
@@ -76,13 +77,14 @@ export const refreshRecipes =
 export const resummarizeCache = (): AppThunk => (dispatch) => {
   const isWanted = dispatch(untilWipe());
   return enqueue(async () => {
-    let stale = await cache.readSomeFromOtherBuilds(THIS_BUILD);
-    if (stale.length === 0) return;
-    while (stale.length > 0 && isWanted()) {
+    const ids = await cache.readIdsFromOtherBuilds(THIS_BUILD);
+    if (ids.length === 0) return;
+    while (ids.length > 0) {
+      const stale = await cache.readStoredRecords(ids.splice(0, RESUMMARIZED_AT_ONCE));
+      if (!isWanted()) return;
       await cache.upsertCachedRecipes(
-        stale.map(({record, summary, fetchedAt}) => toCached(record, summary.mealTypes, fetchedAt)),
+        stale.map(({record, mealTypes, fetchedAt}) => toCached(record, mealTypes, fetchedAt)),
       );
-      stale = await cache.readSomeFromOtherBuilds(THIS_BUILD);
     }
     const summaries = await cache.readOnlineSummaries();
     if (isWanted()) dispatch(summariesRead(summaries));
@@ -92,6 +94,6 @@ export const resummarizeCache = (): AppThunk => (dispatch) => {
 export const loadOnlineRecipe =
   (id: string): AppThunk =>
   async (dispatch) => {
-    const cached = await cache.readCachedRecipe(id).catch(() => undefined);
-    dispatch(bodyRead({id, cached: cached ?? null}));
+    const stored = await cache.readStoredRecord(id).catch(() => undefined);
+    dispatch(recordRead({id, stored: stored ?? null}));
   };

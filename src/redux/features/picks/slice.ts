@@ -8,10 +8,13 @@ import {mealLogged} from '../history/slice';
 
 interface PicksState extends Picks {
   band: TimeBand;
+  /** Goes up each time that Home comes into view, which is when recipes are fetched. */
+  homeVisits: number;
 }
 
 const picksFor = (band: TimeBand): PicksState => ({
   band,
+  homeVisits: 0,
   mealType: band.mealType,
   vibe: null,
   effort: null,
@@ -23,6 +26,9 @@ export const picksSlice = createSlice({
   reducers: {
     clockRead: (state, {payload: band}: PayloadAction<TimeBand>) =>
       band.key === state.band.key ? state : {...state, band, mealType: band.mealType},
+    homeShown: (state) => {
+      state.homeVisits++;
+    },
     mealTypePicked: (state, {payload}: PayloadAction<MealType>) => {
       state.mealType = payload;
     },
@@ -38,7 +44,8 @@ export const picksSlice = createSlice({
       .addCase(mealLogged, (state) => {
         state.mealType = state.band.mealType;
       })
-      .addCase(dataCleared, (state) => picksFor(state.band)),
+      .addCase(dataCleared, (state) => ({...picksFor(state.band), homeVisits: state.homeVisits})),
 });
 
-export const {clockRead, mealTypePicked, vibeToggled, effortToggled} = picksSlice.actions;
+export const {clockRead, homeShown, mealTypePicked, vibeToggled, effortToggled} =
+  picksSlice.actions;

@@ -1,50 +1,75 @@
 import {t} from 'i18next';
 
-import type {TimerNotification} from '../../../device/notificationTypes';
+import {saveDocument} from '../../../dao/documents';
+import type {AlertNames, TimerNotification} from '../../../device/notificationTypes';
 import {notifier} from '../../../device/notifier';
 import {createSerialQueue} from '../../../domain/serialQueue';
-import {isDue, type Timer} from '../../../domain/timers/timer';
-import type {AppThunk} from '../../store';
-import {systemAlertsChanged} from './slice';
+import {type Alert, planAlerts, timerIdOf} from '../../../domain/timers/alerts';
+import type {AppThunk, RootState} from '../../store';
+import {messageChanged} from '../app/slice';
+import {selectNudgeText, selectTimerName} from './selectors';
+import {alertsAskedFor, systemAlertsChanged} from './slice';
 
 const enqueue = createSerialQueue();
 
-const notificationsFor = ({id, label, endsAt, stepRef}: Timer): TimerNotification[] => {
-  if (endsAt === null) return [];
-  const link = stepRef && {recipeId: stepRef.cook.recipeId, step: stepRef.step};
-  return [{id, title: label, body: t('timers.timeIsUp'), endsAt, link}];
+const alertNames = (): AlertNames => ({
+  alarm: t('timers.title'),
+  nudge: t('timers.nudges'),
+  dismiss: t('timers.dismiss'),
+  addMinute: t('timers.addMinute'),
+});
+
+const notificationFor = (state: RootState, {id, at, timer, nudge}: Alert): TimerNotification =>
+  nudge
+    ? {
+        id,
+        at,
+        kind: 'nudge',
+        title: selectNudgeText(state, timer, nudge),
+        body: t('timers.stillRunning'),
+      }
+    : {id, at, kind: 'alarm', title: selectTimerName(state, timer), body: t('timers.timeIsUp')};
+
+const matchNotifications = (state: RootState): Promise<void> => {
+  const inFront = state.app.inFrontSince !== null;
+  // In front, the app rings by itself.
+  const timers = state.timers.list.filter(
+    ({ringing}) => !ringing || !inFront || notifier.soundsInFront,
+  );
+  const isAlerting = (id: string): boolean =>
+    timers.some((timer) => timer.id === timerIdOf(id) && (timer.ringing || !inFront));
+  const wanted = planAlerts(timers, Date.now()).map((alert) => notificationFor(state, alert));
+  return notifier.match(wanted, isAlerting, alertNames());
 };
 
 /** Makes the system's notifications match the timers. Every change to either goes through here. */
 export const syncNotifications = (): AppThunk => (dispatch, getState) =>
   enqueue(async () => {
-    const permission = await notifier.permission().catch(() => null);
-    const timers = getState().timers.list;
-    const now = Date.now();
-    const ended = timers.filter((timer) => timer.state === 'done' || isDue(timer, now));
-    const matched = await notifier
-      .match(
-        timers.filter((timer) => !ended.includes(timer)).flatMap(notificationsFor),
-        ended.map(({id}) => id),
-        t('timers.title'),
-      )
-      .then(
-        () => true,
-        () => false,
-      );
-
-    if (permission === 'granted' && matched) dispatch(systemAlertsChanged('on'));
+    const [permission, matched] = await Promise.allSettled([
+      notifier.permission(),
+      matchNotifications(getState()),
+    ]);
+    if (permission.status === 'fulfilled' && permission.value !== 'granted')
+      dispatch(systemAlertsChanged('denied'));
     else
-      dispatch(systemAlertsChanged(permission && permission !== 'granted' ? 'denied' : 'failed'));
+      dispatch(
+        systemAlertsChanged(
+          permission.status === 'fulfilled' && matched.status === 'fulfilled' ? 'on' : 'failed',
+        ),
+      );
   });
 
-/** Asked with a timer, when the reason is plain, and never at launch. */
-export const askForAlerts = (): AppThunk => async (dispatch) => {
+/** Asked with the first timer, when the reason is plain, and never at launch or again. */
+export const askForAlerts = (): AppThunk => async (dispatch, getState) => {
+  if (getState().timers.askedForAlerts) return;
+  dispatch(alertsAskedFor());
   try {
-    if ((await notifier.permission()) === 'unasked')
-      await notifier.askPermission(t('timers.title'));
+    if ((await notifier.permission()) === 'unasked') await notifier.askPermission(alertNames());
+    await saveDocument('kitchen', 'askedForAlerts', true);
   } catch {
-    // The pass below finds out what came of it, and the banner says so.
+    // The pass below finds out what came of it.
   }
   await dispatch(syncNotifications());
+  if (getState().timers.systemAlerts !== 'on')
+    dispatch(messageChanged({text: t('timers.onlyWhileOpen')}));
 };

@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {Timer} from '../../../domain/timers/timer';
+import {exceedsLimit, timerOfChip} from '../../../domain/timers/timerList';
 import {opened} from '../../lifecycle';
 
 /** Whether the system will alert the user while the app is away. */
@@ -8,47 +9,38 @@ export type SystemAlerts = 'unknown' | 'on' | 'denied' | 'failed';
 
 interface TimersState {
   list: Timer[];
-  /** The ended timers that are sounding. Not stored, so that none rings twice. */
-  ringingIds: string[];
   systemAlerts: SystemAlerts;
-  /** Null while the app is in the background. */
-  inFrontSince: number | null;
-  sheetOpen: boolean;
+  askedForAlerts: boolean;
 }
 
-const initialState: TimersState = {
-  list: [],
-  ringingIds: [],
-  systemAlerts: 'unknown',
-  inFrontSince: null,
-  sheetOpen: false,
-};
+const initialState: TimersState = {list: [], systemAlerts: 'unknown', askedForAlerts: false};
 
 export const timersSlice = createSlice({
   name: 'timers',
   initialState,
   reducers: {
-    timersChanged: (state, {payload}: PayloadAction<{list: Timer[]; startRinging: string[]}>) => {
-      const ringing = [...state.ringingIds, ...payload.startRinging];
-      state.list = payload.list;
-      state.ringingIds = payload.list
-        .filter((timer) => timer.state === 'done' && ringing.includes(timer.id))
-        .map(({id}) => id);
+    timersChanged: (state, {payload}: PayloadAction<Timer[]>) => {
+      state.list = payload;
+    },
+    /** It comes back as if it had never stopped, unless another has taken its place. */
+    timerRestored: (state, {payload: timer}: PayloadAction<Timer>) => {
+      const list = [...state.list.filter(({id}) => id !== timer.id), timer];
+      const replaced = timer.stepRef && timerOfChip(state.list, timer.stepRef);
+      if (!replaced && !exceedsLimit(list)) state.list = list;
     },
     systemAlertsChanged: (state, {payload}: PayloadAction<SystemAlerts>) => {
       state.systemAlerts = payload;
     },
-    frontChanged: (state, {payload}: PayloadAction<number | null>) => {
-      state.inFrontSince = payload === null ? null : (state.inFrontSince ?? payload);
-    },
-    sheetToggled: (state, {payload}: PayloadAction<boolean>) => {
-      state.sheetOpen = payload;
+    alertsAskedFor: (state) => {
+      state.askedForAlerts = true;
     },
   },
   extraReducers: (builder) =>
     builder.addCase(opened, (state, {payload}) => {
       state.list = payload.timers;
+      state.askedForAlerts = payload.askedForAlerts;
     }),
 });
 
-export const {timersChanged, systemAlertsChanged, frontChanged, sheetToggled} = timersSlice.actions;
+export const {timersChanged, timerRestored, systemAlertsChanged, alertsAskedFor} =
+  timersSlice.actions;

@@ -1,100 +1,122 @@
 import {randomUUID} from 'expo-crypto';
+import {t} from 'i18next';
 
-import {saveDocument} from '../../../dao/documents';
-import {alertTime} from '../../../device/alertTime';
-import {createSerialQueue} from '../../../domain/serialQueue';
+import {landingTick} from '../../../device/haptics';
+import type {Answer} from '../../../device/notificationTypes';
+import {announce} from '../../../device/speech';
+import {alertTime} from '../../../domain/timers/alerts';
 import {
+  addMinute,
+  answer,
+  cancel,
   isDue,
+  nudgeTime,
+  secondsLeft,
   settle,
   start,
   type Timer,
   type TimerRequest,
   type Transition,
 } from '../../../domain/timers/timer';
-import {applyTransition, exceedsLimit, timerOfChip} from '../../../domain/timers/timerList';
+import {
+  applyTransition,
+  exceedsLimit,
+  nextMoment,
+  timerOfChip,
+} from '../../../domain/timers/timerList';
 import type {AppThunk} from '../../store';
-import {persist} from '../app/persist';
-import {messageChanged} from '../app/slice';
-import {askForAlerts, syncNotifications} from './notifications';
-import {frontChanged, timersChanged} from './slice';
+import {cookWanted, messageChanged} from '../app/slice';
+import {selectCook} from '../cooks/selectors';
+import {cookChanged} from '../cooks/slice';
+import {askForAlerts} from './notifications';
+import {selectAlertsInApp, selectNudgeText, selectTimerName} from './selectors';
+import {timerRestored, timersChanged} from './slice';
 
-// Each change starts from the result of the one before, so a double tap cannot make two timers.
-const enqueue = createSerialQueue();
+/** A timer that the system announced longer ago than this shows as overdue, and is silent. */
+const RINGS_ON_RETURN_SEC = 10 * 60;
 
-type Change = (timers: Timer[]) => {list: Timer[]; startRinging?: string[]};
-
-/** Resolves to false if the change would pass the limit. */
-const changeTimers =
-  (change: Change): AppThunk<Promise<boolean>> =>
-  (dispatch, getState) =>
-    enqueue(async () => {
-      const {list, startRinging = []} = change(getState().timers.list);
-      if (exceedsLimit(list)) {
-        dispatch(messageChanged('timerLimit'));
-        return false;
-      }
-      // A timer that cannot be written still runs and rings.
-      await dispatch(persist(saveDocument('kitchen', 'timers', list)));
-      dispatch(timersChanged({list, startRinging}));
-      return true;
-    });
+/** Gives false if the change would pass the limit. */
+const setTimers =
+  (list: Timer[]): AppThunk<boolean> =>
+  (dispatch) => {
+    const refused = exceedsLimit(list);
+    dispatch(refused ? messageChanged({text: t('message.timerLimit')}) : timersChanged(list));
+    return !refused;
+  };
 
 export const startTimer =
-  (request: TimerRequest): AppThunk<Promise<boolean>> =>
-  async (dispatch) => {
-    const timer = start(randomUUID(), request, Date.now());
-    const started = await dispatch(
-      changeTimers((timers) => ({
-        list: request.stepRef && timerOfChip(timers, request.stepRef) ? timers : [...timers, timer],
-      })),
-    );
-    // Scheduled before the prompt as well, which the user may leave unanswered.
-    if (started) void dispatch(syncNotifications()).then(() => dispatch(askForAlerts()));
+  (request: TimerRequest): AppThunk<boolean> =>
+  (dispatch, getState) => {
+    const {list} = getState().timers;
+    if (request.stepRef && timerOfChip(list, request.stepRef)) return false;
+    const started = dispatch(setTimers([...list, start(randomUUID(), request, Date.now())]));
+    if (started) void dispatch(askForAlerts());
     return started;
   };
 
 export const changeTimer =
-  (id: string, transition: Transition): AppThunk =>
-  async (dispatch) => {
-    const now = Date.now();
-    await dispatch(
-      changeTimers((timers) => ({list: applyTransition(timers, id, transition, now)})),
-    );
-    await dispatch(syncNotifications());
+  (id: string, transition: Transition): AppThunk<boolean> =>
+  (dispatch, getState) =>
+    dispatch(setTimers(applyTransition(getState().timers.list, id, transition, Date.now())));
+
+export const cancelWithUndo =
+  (timer: Timer): AppThunk<void> =>
+  (dispatch, getState) => {
+    const text = t('message.timerCancelled', {label: selectTimerName(getState(), timer)});
+    dispatch(changeTimer(timer.id, cancel));
+    dispatch(messageChanged({text, undo: timerRestored(timer)}));
   };
 
-export const cancelAllTimers = (): AppThunk => async (dispatch) => {
-  await dispatch(changeTimers(() => ({list: []})));
-  await dispatch(syncNotifications());
-};
+/** Leads to the step that started the timer, if one did. */
+export const showTimerStep =
+  ({stepRef}: Timer): AppThunk<void> =>
+  (dispatch, getState) => {
+    if (!stepRef || !selectCook(getState(), stepRef.cookId)) return;
+    dispatch(cookChanged({id: stepRef.cookId, step: stepRef.step}));
+    dispatch(cookWanted(stepRef.cookId));
+  };
 
-/** Ends the timers that are due, and rings those of which the system has not told the user. */
-export const settleTimers = (): AppThunk => async (dispatch, getState) => {
-  const {list, inFrontSince, systemAlerts} = getState().timers;
+const ANSWERS: Record<Answer, Transition> = {open: answer, dismiss: cancel, addMinute};
+
+export const answerNotification =
+  (timerId: string, how: Answer): AppThunk<void> =>
+  (dispatch, getState) => {
+    const timer = getState().timers.list.find(({id}) => id === timerId);
+    if (!timer) return;
+    dispatch(changeTimer(timerId, ANSWERS[how]));
+    if (how === 'open') dispatch(showTimerStep(timer));
+  };
+
+/** Says the nudges that are due, unless the system said them while the app was away. */
+const sayNudges =
+  (now: number): AppThunk<void> =>
+  (dispatch, getState) => {
+    const state = getState();
+    const saidUntil = state.timers.systemAlerts === 'on' ? (state.app.inFrontSince ?? now) : 0;
+    const due = state.timers.list
+      .filter((timer) => !isDue(timer, now))
+      .flatMap((timer) =>
+        timer.nudges.map((nudge) => ({timer, nudge, at: nudgeTime(timer, nudge)})),
+      )
+      .filter(({at}) => at <= now && alertTime(at) > saidUntil);
+    if (due.length === 0) return;
+
+    const {language, speechRate: rate} = state.settings;
+    const textIn = (spoken = language): string =>
+      due.map(({timer, nudge}) => selectNudgeText(state, timer, nudge, spoken)).join('. ');
+    dispatch(messageChanged({text: textIn()}));
+    landingTick();
+    void announce({language, rate, textIn});
+  };
+
+/** Ends the timers that are due, and passes their nudges. */
+export const settleTimers = (): AppThunk<void> => (dispatch, getState) => {
   const now = Date.now();
-  const leftToSystem = (timer: Timer): boolean =>
-    systemAlerts === 'on' &&
-    (inFrontSince === null || alertTime(timer.endsAt ?? 0) <= inFrontSince);
-  // Until the first pass, it is not known whether the system has told the user.
-  if (systemAlerts === 'unknown' || !list.some((timer) => isDue(timer, now))) return;
+  const {list, systemAlerts} = getState().timers;
+  if (!selectAlertsInApp(getState()) || nextMoment(list) > now) return;
 
-  await dispatch(
-    changeTimers((timers) => ({
-      list: timers.map((timer) => settle(timer, now)),
-      startRinging: timers
-        .filter((timer) => isDue(timer, now) && !leftToSystem(timer))
-        .map(({id}) => id),
-    })),
-  );
+  const isLongOver = (timer: Timer): boolean =>
+    systemAlerts === 'on' && isDue(timer, now) && -secondsLeft(timer, now) > RINGS_ON_RETURN_SEC;
+  dispatch(sayNudges(now));
+  dispatch(timersChanged(list.map((timer) => (isLongOver(timer) ? answer : settle)(timer, now))));
 };
-
-/** At launch, and whenever the app comes to the front or leaves it. */
-export const reviewTimers =
-  (inFront: boolean): AppThunk =>
-  async (dispatch, getState) => {
-    dispatch(frontChanged(inFront ? Date.now() : null));
-    // A pass that succeeds now would hide that the system had not been told of these timers.
-    if (getState().timers.systemAlerts !== 'on') await dispatch(settleTimers());
-    await dispatch(syncNotifications());
-    await dispatch(settleTimers());
-  };

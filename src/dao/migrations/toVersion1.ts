@@ -1,9 +1,7 @@
-/**
- * Entry n takes the database from format version n to n + 1. A released entry never changes: add
- * another, and a dump of the new version to `test/databases`.
- */
-export const MIGRATIONS: readonly string[] = [
-  `
+import type {SQLiteDatabase} from 'expo-sqlite';
+
+export const toVersion1 = (db: SQLiteDatabase): Promise<void> =>
+  db.execAsync(`
   CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
   CREATE TABLE favorites (recipeId TEXT PRIMARY KEY, createdAt INTEGER NOT NULL) WITHOUT ROWID;
   CREATE TABLE notes (
@@ -40,5 +38,4 @@ export const MIGRATIONS: readonly string[] = [
     record TEXT NOT NULL
   );
   CREATE TABLE errorLog (id INTEGER PRIMARY KEY, loggedAt INTEGER NOT NULL, message TEXT NOT NULL);
-  `,
-];
+  `);

@@ -2,31 +2,31 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Text} from 'react-native-paper';
 
 import {IconAction} from '../../components/IconAction';
 import {RecipePicture} from '../../components/Picture';
-import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {setCook} from '../../redux/features/cook/thunks';
+import type {Cook} from '../../domain/cooking/cook';
+import {selectCooksUnderWay} from '../../redux/features/cooks/selectors';
+import {discardCook} from '../../redux/features/cooks/thunks';
 import {selectRecipesById} from '../../redux/features/recipes/summaries';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {CARD_RADIUS, layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
-export const ResumeCard = (): ReactElement | null => {
+const ResumeCard = ({cook}: {cook: Cook}): ReactElement | null => {
   const {t} = useTranslation();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const recipe = useAppSelector(
-    (state) => state.cook && selectRecipesById(state).get(state.cook.recipeId),
-  );
+  const recipe = useAppSelector((state) => selectRecipesById(state).get(cook.recipeId));
   if (!recipe) return null;
 
   const ink = {color: colors.onTertiaryContainer};
   return (
     <View style={[styles.card, {backgroundColor: colors.tertiaryContainer}]}>
-      <Touchable onPress={() => navigation.navigate('Cook', {id: recipe.id})} style={styles.resume}>
+      <Touchable onPress={() => navigation.navigate('Cook', {id: cook.id})} style={styles.resume}>
         <RecipePicture recipe={recipe} size={36} />
         <View style={layout.fill}>
           <Text variant="titleSmall" style={[layout.bold, ink]}>
@@ -41,11 +41,14 @@ export const ResumeCard = (): ReactElement | null => {
         icon="close"
         label={t('home.discard')}
         color={ink.color}
-        onPress={() => void dispatch(setCook(null))}
+        onPress={() => dispatch(discardCook(cook))}
       />
     </View>
   );
 };
+
+export const ResumeCards = (): ReactElement[] =>
+  useAppSelector(selectCooksUnderWay).map((cook) => <ResumeCard key={cook.id} cook={cook} />);
 
 const styles = StyleSheet.create({
   card: {

@@ -1,0 +1,30 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import {type Cook, isUnderWay} from '../../../domain/cooking/cook';
+import {shortTitleOf} from '../../../domain/online/shortTitle';
+import type {RootState} from '../../store';
+import {selectRecipesById} from '../recipes/summaries';
+
+export const selectCook = ({cooks}: RootState, id: string | undefined): Cook | undefined =>
+  cooks.find((cook) => cook.id === id);
+
+export const selectCooksUnderWay = createSelector([(state: RootState) => state.cooks], (cooks) =>
+  cooks.filter(isUnderWay),
+);
+
+/** The latest batch of this recipe that is under way. */
+export const selectCookOfRecipe = (state: RootState, recipeId: string): Cook | undefined =>
+  selectCooksUnderWay(state).findLast((cook) => cook.recipeId === recipeId);
+
+export const selectHasProgress = ({timers}: RootState, {id, step, ticked}: Cook): boolean =>
+  step > 0 || ticked.length > 0 || timers.list.some(({stepRef}) => stepRef?.cookId === id);
+
+/** The short name, with a number where several batches of the recipe are under way. */
+export const selectDishName = (state: RootState, cook: Cook): string => {
+  const name = cook.record
+    ? shortTitleOf(cook.record.title)
+    : (selectRecipesById(state).get(cook.recipeId)?.shortTitle ?? '');
+  const batches = selectCooksUnderWay(state).filter(({recipeId}) => recipeId === cook.recipeId);
+  const batch = batches.findIndex(({id}) => id === cook.id);
+  return batch > 0 ? `${name} ${batch + 1}` : name;
+};
