@@ -48,7 +48,9 @@ const config: ExpoConfig = {
     './plugins/withoutPush.ts',
     './plugins/withHttpsOnly.ts',
     './plugins/withoutAndroidBackup.ts',
-    './plugins/withoutICloudBackup.ts',
+    './plugins/withIosPrivacy.ts',
+    // Built with Xcode 27, an app without scenes is stopped at launch by iOS 27.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}}],
     [
       'expo-notifications',
       {

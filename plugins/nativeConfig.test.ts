@@ -7,7 +7,7 @@ import {join, resolve} from 'node:path';
 
 import {version} from '../package.json';
 import {LANGUAGES} from '../src/domain/language';
-import {excludeDatabaseAtLaunch} from './withoutICloudBackup';
+import {insertAtLaunch} from './withIosPrivacy';
 
 interface Introspected {
   ios: {infoPlist: InfoPlist; entitlements: Record<string, unknown>};
@@ -91,11 +91,11 @@ describe('Android', () => {
     expect(application?.service ?? []).toEqual([]);
   });
 
-  test("the database's folder stays out of the cloud and of device transfers", async () => {
+  test("the database's folder stays out of the cloud, but goes with a device transfer", async () => {
     const rules = written('android/app/src/main/res/xml/data_extraction_rules.xml');
     const noFiles = [{exclude: expect.arrayContaining([{$: {domain: 'file', path: '.'}}])}];
     expect(await XML.parseXMLAsync(rules)).toEqual({
-      'data-extraction-rules': {'cloud-backup': noFiles, 'device-transfer': noFiles},
+      'data-extraction-rules': {'cloud-backup': noFiles},
     });
   });
 
@@ -151,12 +151,24 @@ describe('Android', () => {
 
   test('the database is excluded from iCloud at launch, before any JavaScript runs', () => {
     expect(appDelegate()).toMatch(
-      /didFinishLaunchingWithOptions[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*startReactNative/,
+      /didFinishLaunchingWithOptions[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*reactNativeFactory = /,
     );
   });
 
+  test('the HTTP cache is turned off at launch', () => {
+    expect(appDelegate()).toContain('URLCache(memoryCapacity: 0, diskCapacity: 0');
+  });
+
+  test('the app starts from a scene, as iOS 27 demands', () => {
+    expect(written('ios/Forkspin/Info.plist')).toContain('EXExpoAppSceneDelegate');
+    expect(appDelegate()).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(appDelegate()).not.toContain('startReactNative');
+  });
+
   test('a second prebuild adds nothing, and an unknown AppDelegate stops the build', () => {
-    expect(excludeDatabaseAtLaunch(appDelegate())).toBe(appDelegate());
-    expect(() => excludeDatabaseAtLaunch('class AppDelegate {}')).toThrow('launch method');
+    expect(insertAtLaunch(appDelegate(), '    URLCache.shared.removeAllCachedResponses()')).toBe(
+      appDelegate(),
+    );
+    expect(() => insertAtLaunch('class AppDelegate {}', 'launch()')).toThrow('launch method');
   });
 });

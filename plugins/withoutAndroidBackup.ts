@@ -19,13 +19,13 @@ const withRulesFile: ConfigPlugin = (config) =>
       const nothing = {exclude: DOMAINS.map((domain) => ({$: {domain, path: '.'}}))};
       await XML.writeXMLAsync({
         path: join(mod.modRequest.platformProjectRoot, `app/src/main/res/xml/${RULES_NAME}.xml`),
-        xml: {'data-extraction-rules': {'cloud-backup': nothing, 'device-transfer': nothing}},
+        xml: {'data-extraction-rules': {'cloud-backup': nothing}},
       });
       return mod;
     },
   ]);
 
-/** From Android 12, `allowBackup: false` no longer stops a transfer to another device. */
+/** The rules of Android 12 and later. They name no `device-transfer`, which leaves it on. */
 const withoutAndroidBackup: ConfigPlugin = (config) =>
   withAndroidManifest(withRulesFile(config), (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
