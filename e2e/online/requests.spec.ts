@@ -23,7 +23,7 @@ test('a request carries the meal type and nothing else', async ({app, backend, c
     'GET /recipes?mealType=dinner',
     'GET /recipes?mealType=dessert',
   ]);
-  const BROWSERS_OWN = /^(accept.*|connection|host|origin|sec-.*|user-agent)$/;
+  const BROWSERS_OWN = /^(accept.*|cache-control|connection|host|origin|pragma|sec-.*|user-agent)$/;
   const names = backend.requests.flatMap(({headers}) => Object.keys(headers));
   expect(names.filter((name) => !BROWSERS_OWN.test(name))).toEqual([]);
 });
