@@ -1,30 +1,16 @@
-import {spawnSync} from 'node:child_process';
 import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
 import {runExpo} from './expoCli';
+import {findHermesc} from './hermesc';
 
 const BUDGET_BYTES = 8_500_000;
 const PHONES = ['ios', 'android'] as const;
 
-const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
-
 interface ExportMetadata {
   fileMetadata: Record<(typeof PHONES)[number], {bundle: string; assets: {path: string}[]}>;
 }
-
-/** React Native ships no compiler for some systems, such as Linux on Arm. */
-const canCompile = (): boolean => {
-  const file = HERMESC[process.platform];
-  if (!file) return false;
-  const compilers = join(require.resolve('hermes-compiler/package.json'), '../hermesc');
-  return spawnSync(join(compilers, file), ['-version']).status === 0;
-};
 
 const megabytes = (bytes: number): string => `${(bytes / 1e6).toFixed(2)} MB`;
 
@@ -51,7 +37,7 @@ const checkSizes = (folder: string, codeKind: string): void => {
 const exportPhones = async (): Promise<void> => {
   const folder = mkdtempSync(join(tmpdir(), 'forkspin-phones-'));
   process.on('exit', () => rmSync(folder, {recursive: true, force: true}));
-  const bytecode = canCompile();
+  const bytecode = findHermesc() !== null;
   await runExpo([
     'export',
     ...PHONES.flatMap((phone) => ['--platform', phone]),
