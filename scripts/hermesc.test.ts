@@ -33,10 +33,10 @@ const compile = (literals: string[]) => {
 };
 
 const exerciseReaders = () => {
-  const {reportCatalog, reportFile} = require('./inspect/report');
-  const {spokenText} = require('../src/domain/steps/spokenText');
-  const {stepTimers} = require('../src/domain/steps/stepTimers');
-  const {holdsAmount} = require('../src/domain/amounts/holdsAmount');
+  const {reportCatalog, reportFile} = jest.requireActual('./inspect/report');
+  const {spokenText} = jest.requireActual('../src/domain/steps/spokenText');
+  const {stepTimers} = jest.requireActual('../src/domain/steps/stepTimers');
+  const {holdsAmount} = jest.requireActual('../src/domain/amounts/holdsAmount');
   const file = join(folder, 'reply.json');
   writeFileSync(file, JSON.stringify([RECORD]));
   for (const language of LANGUAGES) {
@@ -71,7 +71,7 @@ const filesThatBuildPatterns = () =>
       },
     });
     try {
-      filesThatBuildPatterns().forEach((file) => require(file));
+      filesThatBuildPatterns().forEach((file) => jest.requireActual(file));
       exerciseReaders();
     } finally {
       globalThis.RegExp = Original;
