@@ -2,7 +2,7 @@ title: {en: Apple pie, fr: Tourte aux pommes à l'américaine, es: Pastel de man
 short: {en: Apple pie, fr: Tourte aux pommes, es: Pastel de manzana}
 description:
   en: Cinnamon apples piled high between two layers of flaky butter crust.
-  fr: Des pommes à la cannelle entre deux abaisses de pâte friable au beurre.
+  fr: Des pommes à la cannelle entre deux abaisses de pâte brisée pur beurre.
   es: Manzanas con canela entre dos capas de masa hojaldrada de mantequilla.
 cuisine: american
 category: pie
@@ -29,7 +29,7 @@ steps:
     timers: [{en: Chilling dough, fr: Pâte au frais, es: Enfriar la masa}]
     en: Rub the butter into the flour and salt, leaving pea-sized bits. Stir in just enough of the water to make a dough. Divide in half, flatten, wrap and chill for 1 hour, until firm.
     fr: Sablez la farine, le sel et le beurre en gardant des morceaux gros comme des pois. Ajoutez juste assez d'eau pour lier. Partagez la pâte en deux, aplatissez, filmez et réfrigérez 1 heure.
-    es: Frota la mantequilla con la harina y la sal, dejando trocitos como guisantes. Añade el agua justa para ligar la masa. Divídela por la mitad, aplánala, envuélvela y refrigérala 1 hora.
+    es: Mezcla con los dedos la mantequilla, la harina y la sal, dejando trocitos como guisantes. Añade el agua justa para ligar la masa. Divídela por la mitad, aplánala, envuélvela y refrigérala 1 hora.
   - uses: [apple, sugar, cornstarch, cinnamon, lemon-juice]
     en: Heat the oven to 200 °C (400 °F) with a sheet pan on the lowest rack. Toss the apples with the sugar, cornstarch, cinnamon and lemon juice.
     fr: Préchauffez le four à 200 °C (400 °F), avec une plaque tout en bas. Mélangez les pommes avec le sucre, la fécule, la cannelle et le jus de citron.

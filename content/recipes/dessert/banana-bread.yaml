@@ -40,5 +40,5 @@ steps:
     es: Tamiza encima la harina, el bicarbonato, la canela y la sal y mezcla lo justo para integrarlos. Vierte en el molde.
   - timers: [{en: Banana bread, fr: Cake, es: Pan de plátano}, {en: Cooling loaf, fr: Cake à tiédir, es: Enfriar el pan}]
     en: Bake for 60 minutes, until a skewer comes out clean, covering with foil if it darkens early. Cool for 30 minutes before turning out and slicing.
-    fr: Enfournez 60 minutes, jusqu'à ce qu'une lame ressorte sèche ; couvrez d'aluminium s'il brunit trop vite. Laissez tiédir 30 minutes avant de démouler et de trancher.
-    es: Hornea 60 minutos, hasta que una brocheta salga limpia; cúbrelo con aluminio si se tuesta pronto. Deja enfriar 30 minutos antes de desmoldar y cortar.
+    fr: Enfournez 60 minutes, jusqu'à ce qu'une lame ressorte sèche ; couvrez d'aluminium si le cake brunit trop vite. Laissez tiédir 30 minutes avant de démouler et de trancher.
+    es: Hornea 60 minutos, hasta que una brocheta salga limpia; cúbrelo con papel de aluminio si se dora demasiado. Deja enfriar 30 minutos antes de desmoldar y cortar.

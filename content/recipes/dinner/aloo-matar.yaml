@@ -35,9 +35,9 @@ steps:
     es: Calienta el aceite a fuego medio en una cazuela ancha. Fríe el comino hasta que se oscurezca y añade el jengibre, la cúrcuma y el garam masala.
   - uses: [new-potato, water 2/5, salt]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
-    en: Add the potatoes, the remaining water and the salt. Cover and boil for 10 minutes, until tender.
-    fr: Ajoutez les pommes de terre, le reste de l'eau et le sel. Couvrez et faites bouillir 10 minutes, jusqu'à ce qu'elles soient tendres.
-    es: Añade las patatas, el resto del agua y la sal. Tapa y hierve 10 minutos, hasta que estén tiernas.
+    en: Add the potatoes, the remaining water and the salt. Cover and boil for 10 minutes, until tender, topping up if the pan runs dry.
+    fr: Ajoutez les pommes de terre, le reste de l'eau et le sel. Couvrez et faites bouillir 10 minutes, jusqu'à ce qu'elles soient tendres, en rajoutant de l'eau au besoin.
+    es: Añade las patatas, el resto del agua y la sal. Tapa y hierve 10 minutos, hasta que estén tiernas, reponiendo agua si hace falta.
   - uses: [passata, peas]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Add the passata and peas and simmer uncovered for 6 minutes, until thick. Serve with the rice.

@@ -36,9 +36,9 @@ steps:
     es: Añade el calabacín y el ajo y rehoga 5 minutos, hasta que empiecen a dorarse.
   - uses: [paprika, passata, salt]
     timers: [{en: Pisto, fr: Pisto, es: Pisto}]
-    en: Stir in the paprika, passata and some salt. Simmer, half covered, for 10 minutes, until thick and tender.
-    fr: Ajoutez le paprika et le coulis, et salez. Laissez compoter 10 minutes à demi couvert, jusqu'à ce que les légumes soient fondants.
-    es: Agrega el pimentón, el tomate y sal. Cuece 10 minutos medio tapado, hasta que espese y la verdura esté tierna.
+    en: Stir in the paprika, passata and some salt. Simmer, half covered, for 8 minutes, until thick and tender.
+    fr: Ajoutez le paprika et le coulis, et salez. Laissez compoter 8 minutes à demi couvert, jusqu'à ce que les légumes soient fondants.
+    es: Agrega el pimentón, el tomate y sal. Cuece 8 minutos medio tapado, hasta que espese y la verdura esté tierna.
   - uses: [white-beans, country-bread]
     timers: [{en: Beans, fr: Haricots, es: Alubias}]
     en: Fold in the beans and simmer for 3 minutes, until hot. Serve with the bread.

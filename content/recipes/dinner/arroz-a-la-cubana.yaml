@@ -36,7 +36,7 @@ steps:
   - uses: [olive-oil 1/2, banana]
     timers: [{en: Bananas, fr: Bananes, es: Plátanos}]
     en: Peel the bananas and halve them lengthwise. Fry in the remaining oil in a nonstick skillet for 3 minutes, turning halfway, until golden. Lift out.
-    fr: Épluchez les bananes et fendez-les en long. Faites-les dorer 3 minutes dans le reste de l'huile, dans une poêle antiadhésive, en les retournant à mi-cuisson. Réservez.
+    fr: Épluchez les bananes et fendez-les dans la longueur. Faites-les dorer 3 minutes dans le reste de l'huile, dans une poêle antiadhésive, en les retournant à mi-cuisson. Réservez.
     es: Pela los plátanos y ábrelos a lo largo. Dóralos 3 minutos en una sartén antiadherente con el aceite restante, dándoles la vuelta a media cocción. Sácalos.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]

@@ -31,7 +31,7 @@ steps:
   - uses: [bone-in-chicken-thigh, salt 2/3, olive-oil]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Season the chicken with two thirds of the salt. Brown it in the oil in a deep {pan} skillet over medium-high heat for 10 minutes, turning halfway. Lift it out.
-    fr: Salez le poulet avec les deux tiers du sel. Dans une sauteuse de {pan}, faites-le dorer dans l'huile 10 minutes à feu assez vif, en le retournant à mi-cuisson. Réservez.
+    fr: Assaisonnez le poulet avec les deux tiers du sel. Dans une sauteuse de {pan}, faites-le dorer dans l'huile 10 minutes à feu assez vif, en le retournant à mi-cuisson. Réservez.
     es: Sazona el pollo con dos tercios de la sal. Dóralo en el aceite 10 minutos a fuego medio-alto en una cazuela de {pan}, dándole la vuelta a media cocción. Sácalo.
   - uses: [onion, red-bell-pepper, garlic-clove, ground-cumin, turmeric, passata]
     timers: [{en: Sofrito, fr: Oignon et poivron, es: Sofrito}]

@@ -27,9 +27,9 @@ ingredients:
 steps:
   - uses: [sirloin, salt, black-pepper, vegetable-oil]
     timers: [{en: Beef, fr: Bœuf, es: Ternera}]
-    en: Put a pot of salted water on to boil. Season the beef and sear it in the oil in your widest skillet over high heat for 3 minutes, until browned outside. Move it to a plate.
-    fr: Mettez une casserole d'eau salée à bouillir. Assaisonnez le bœuf et saisissez-le dans l'huile 3 minutes à feu vif dans une très grande poêle, jusqu'à ce qu'il soit doré. Réservez.
-    es: Pon a hervir una olla de agua con sal. Salpimienta la ternera y dórala en el aceite 3 minutos a fuego fuerte en una sartén muy amplia. Pásala a un plato.
+    en: Put a pot of salted water on to boil. Season the beef and sear it in the oil in your widest skillet over high heat for 3 minutes, until browned outside, in batches if crowded. Move it to a plate.
+    fr: Mettez une casserole d'eau salée à bouillir. Assaisonnez le bœuf et saisissez-le dans l'huile 3 minutes à feu vif dans une très grande poêle, jusqu'à ce qu'il soit doré, en plusieurs fois au besoin. Réservez.
+    es: Pon a hervir una olla de agua con sal. Salpimienta la ternera y dórala en el aceite 3 minutos a fuego fuerte en una sartén muy amplia, por tandas si hace falta. Pásala a un plato.
   - uses: [butter, mushroom, onion]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
     en: Melt the butter in the skillet over medium-high heat and cook the mushrooms and onion for 7 minutes, until dry and golden.
@@ -38,13 +38,13 @@ steps:
   - uses: [egg-noodles]
     timers: [{en: Noodles, fr: Nouilles, es: Fideos}]
     en: Meanwhile, boil the noodles for 6 minutes, or as the package says, until tender. Drain.
-    fr: Pendant ce temps, cuisez les nouilles 6 minutes, ou selon le paquet, jusqu'à ce qu'elles soient tendres. Égouttez.
+    fr: Pendant ce temps, cuisez les nouilles 6 minutes, ou le temps indiqué sur le paquet, jusqu'à ce qu'elles soient tendres. Égouttez.
     es: Mientras, cuece los fideos 6 minutos, o lo que indique el paquete, hasta que estén tiernos. Escúrrelos.
   - uses: [flour, beef-stock, dijon-mustard]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir the flour into the mushrooms, then the stock and mustard. Simmer for 4 minutes, until the sauce coats a spoon.
     fr: Saupoudrez les champignons de farine, remuez, puis ajoutez le bouillon et la moutarde. Laissez frémir 4 minutes, jusqu'à ce que la sauce nappe la cuillère.
-    es: Rehoga la harina con los champiñones y añade el caldo y la mostaza. Cuece 4 minutos, hasta que la salsa cubra la cuchara.
+    es: Rehoga la harina con los champiñones y añade el caldo y la mostaza. Cuece 4 minutos, hasta que la salsa nape la cuchara.
   - uses: [sour-cream]
     en: Over low heat, stir in the sour cream and the beef with its juices. Warm through without boiling and spoon over the noodles.
     fr: À feu doux, incorporez la crème et le bœuf avec son jus. Réchauffez sans faire bouillir et servez sur les nouilles.

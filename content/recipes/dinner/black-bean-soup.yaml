@@ -10,7 +10,7 @@ alsoFor: [lunch]
 vibes: [cozy, light]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 25}
+minutes: {active: 20, total: 30}
 needs: []
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}

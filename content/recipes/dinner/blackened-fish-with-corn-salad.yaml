@@ -14,7 +14,7 @@ needs: []
 ingredients:
   - {item: corn, amount: 280 g, prep: drained}
   - {item: cherry-tomato, amount: 200 g, prep: halved}
-  - {item: spring-onion, amount: 2, prep: sliced}
+  - {item: spring-onion, amount: 2, prep: in-thin-rounds}
   - {item: lime-juice, amount: 2 tbsp}
   - {item: olive-oil, amount: 2 tbsp}
   - {item: salt, amount: 1/2 tsp}
@@ -31,7 +31,7 @@ steps:
   - uses: [paprika, dried-thyme, garlic-powder, cayenne, salt 1/2, white-fish]
     en: Mix the paprika, thyme, garlic powder, cayenne and remaining salt, and press onto both sides of the fish.
     fr: Mélangez le paprika, le thym, l'ail en poudre, le piment de Cayenne et le reste du sel, puis enrobez-en le poisson.
-    es: Mezcla el pimentón, el tomillo, el ajo en polvo, la cayena y el resto de la sal, y cubre con ello el pescado por ambos lados.
+    es: Mezcla el pimentón, el tomillo, el ajo en polvo, la cayena y el resto de la sal, y reboza en la mezcla el pescado por ambos lados.
   - uses: [olive-oil 1/2]
     timers: [{en: Fish, fr: Poisson, es: Pescado}]
     en: Heat the rest of the oil in a nonstick skillet over medium-high heat. Fry the fish for 6 minutes, turning halfway, until dark outside and flaking within. Serve on the salad.

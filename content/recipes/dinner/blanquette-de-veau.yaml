@@ -9,7 +9,7 @@ category: stew
 vibes: [comforting, cozy]
 effort: project
 servings: 6
-minutes: {active: 40, total: 135}
+minutes: {active: 40, total: 150}
 needs: []
 smallest: {servings: 3, because: simmer}
 ingredients:
@@ -32,7 +32,7 @@ steps:
     timers: [{en: Veal, fr: Veau, es: Ternera}]
     en: Just cover the veal with cold water, bring to a simmer and skim well. Add the onion, carrots, herbs and some salt. Cover and simmer gently for 90 minutes, until tender, topping up as needed.
     fr: Couvrez le veau d'eau froide à hauteur, portez à frémissement et écumez. Ajoutez l'oignon, les carottes et les herbes, salez. Laissez frémir 90 minutes à couvert, jusqu'à ce qu'il soit fondant, en rajoutant de l'eau au besoin.
-    es: Cubre la ternera con agua fría, llévala a un hervor suave y espuma. Añade la cebolla, las zanahorias, las hierbas y sal. Cuece tapado 90 minutos, hasta que esté tierna, reponiendo agua si hace falta.
+    es: Cubre la ternera con agua fría, llévala a un hervor suave y retira la espuma. Añade la cebolla, las zanahorias, las hierbas y sal. Cuece tapado 90 minutos, hasta que esté tierna, reponiendo agua si hace falta.
   - uses: [rice, salt]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: When the veal is tender, boil the rice in salted water for 13 minutes, until cooked through. Drain and cover.
@@ -47,9 +47,9 @@ steps:
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the flour, then enough broth, a ladleful at a time, to make a sauce that coats a spoon. Add the veal and carrots and simmer for 8 minutes, until silky.
     fr: Ajoutez la farine, puis du bouillon, louche après louche, jusqu'à obtenir une sauce nappante. Remettez le veau et les carottes et laissez frémir 8 minutes.
-    es: Añade la harina y después caldo, cucharón a cucharón, hasta lograr una salsa que cubra la cuchara. Devuelve la carne y las zanahorias y cuece suave 8 minutos.
+    es: Añade la harina y después caldo, cucharón a cucharón, hasta lograr una salsa que nape la cuchara. Incorpora la carne y las zanahorias y cuece a fuego suave 8 minutos.
   - uses: [heavy-cream, egg-yolk, lemon-juice]
-    timers: [{en: Thickening, fr: Liaison, es: Ligar la salsa}]
-    en: Whisk the cream and yolks with a little hot sauce from the pot. Stir into the stew over low heat for 2 minutes, until it reaches 71 °C (160 °F); do not let it boil. Add the lemon juice and serve with the rice.
-    fr: Fouettez la crème et les jaunes avec un peu de sauce chaude. Versez dans la cocotte et remuez 2 minutes à feu doux, jusqu'à 71 °C (160 °F), sans faire bouillir. Ajoutez le citron et servez avec le riz.
-    es: Bate la nata y las yemas con un poco de salsa caliente. Viértelo en la cazuela y remueve 2 minutos a fuego bajo, hasta alcanzar 71 °C (160 °F), sin que hierva. Añade el limón y sirve con el arroz.
+    timers: [{en: Cream and yolks, fr: Liaison, es: Ligar la salsa}]
+    en: Whisk the cream and yolks with a little of the liquid from the pot. Stir into the stew over low heat for 2 minutes, until it reaches 71 °C (160 °F); do not let it boil. Add the lemon juice and serve with the rice.
+    fr: Fouettez la crème et les jaunes avec un peu de sauce chaude. Versez dans la cocotte et remuez 2 minutes à feu doux, jusqu'à 71 °C (160 °F), sans faire bouillir. Ajoutez le jus de citron et servez avec le riz.
+    es: Bate la nata y las yemas con un poco de salsa caliente. Viértelo en la cazuela y remueve 2 minutos a fuego bajo, hasta alcanzar 71 °C (160 °F), sin que hierva. Añade el zumo de limón y sirve con el arroz.

@@ -43,5 +43,5 @@ steps:
     es: Incorpora los frijoles y cuece 3 minutos sin tapa, hasta que estén calientes.
   - uses: [corn-tortilla, cilantro, lime]
     en: Warm the tortillas in a dry skillet. Scatter the vegetables with cilantro and serve with the tortillas and lime.
-    fr: Chauffez les tortillas dans une poêle à sec. Parsemez les légumes de coriandre et servez avec les tortillas et le citron vert.
+    fr: Chauffez les tortillas à sec dans une poêle. Parsemez les légumes de coriandre et servez avec les tortillas et le citron vert.
     es: Calienta las tortillas en una sartén sin aceite. Esparce el cilantro sobre las verduras y sirve con las tortillas y la lima.

@@ -24,7 +24,7 @@ steps:
   - uses: [butter 1/2, mushroom, salt 1/2]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
     en: Melt half the butter in a large skillet over medium-high heat. Fry the mushrooms with half the salt for 8 minutes, until browned.
-    fr: Faites fondre la moitié du beurre à feu assez vif dans une grande poêle. Dorez les champignons 8 minutes avec la moitié du sel.
+    fr: Faites fondre la moitié du beurre à feu assez vif dans une grande poêle. Faites dorer les champignons 8 minutes avec la moitié du sel.
     es: Derrite la mitad de la mantequilla a fuego medio-alto en una sartén grande. Dora los champiñones 8 minutos con la mitad de la sal.
   - uses: [water, salt 1/2, instant-polenta, butter 1/2, cheddar]
     timers: [{en: Polenta, fr: Polenta, es: Polenta}]
@@ -33,5 +33,5 @@ steps:
     es: Mientras, hierve el agua con el resto de la sal. Echa la polenta en forma de lluvia y remueve 4 minutos a fuego suave, hasta que espese. Incorpora el queso y el resto de la mantequilla.
   - uses: [garlic-clove, spinach]
     en: Toss the garlic and spinach with the mushrooms until wilted, and spoon over the polenta.
-    fr: Ajoutez l'ail et les épinards aux champignons, laissez-les tomber et servez sur la polenta.
-    es: Saltea el ajo y las espinacas con los champiñones hasta que mermen y sirve sobre la polenta.
+    fr: Ajoutez l'ail et les épinards aux champignons, remuez jusqu'à ce que les feuilles soient fondues et servez sur la polenta.
+    es: Saltea el ajo y las espinacas con los champiñones hasta que las hojas pierdan volumen y sirve sobre la polenta.

@@ -9,7 +9,7 @@ category: stir-fry
 vibes: [light, comforting]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 needs: []
 ingredients:
   - {item: rice, amount: 300 g, prep: rinsed}
@@ -39,6 +39,6 @@ steps:
     es: Calienta el aceite a fuego fuerte en un wok. Saltea el pollo 4 minutos, hasta que se dore. Añade el ajo y remueve hasta que suelte su aroma.
   - uses: [broccoli, chicken-stock 2/3]
     timers: [{en: Broccoli, fr: Brocoli, es: Brócoli}]
-    en: Add the broccoli and the remaining stock. Cover for 3 minutes, until bright green and the chicken is at 74 °C (165 °F). Stir the sauce, pour it in and toss until it boils and thickens. Serve on the rice.
-    fr: 'Ajoutez le brocoli et le reste du bouillon. Couvrez 3 minutes : il doit être vert vif et le poulet à 74 °C (165 °F). Remuez la sauce, versez-la et laissez-la épaissir à ébullition. Servez sur le riz.'
-    es: Añade el brócoli y el resto del caldo. Tapa 3 minutos, hasta que esté verde vivo y el pollo a 74 °C (165 °F). Remueve la salsa, viértela y saltea hasta que hierva y espese. Sirve sobre el arroz.
+    en: Add the broccoli and the remaining stock. Cover for 3 minutes, until the broccoli is bright green and the chicken is at 74 °C (165 °F). Stir the sauce, pour it in and toss until it boils and thickens. Serve on the rice.
+    fr: 'Ajoutez le brocoli et le reste du bouillon. Couvrez 3 minutes : le brocoli doit être vert vif et le poulet à 74 °C (165 °F). Remuez la sauce, versez-la et laissez-la épaissir à ébullition. Servez sur le riz.'
+    es: Añade el brócoli y el resto del caldo. Tapa 3 minutos, hasta que el brócoli esté de un verde vivo y el pollo a 74 °C (165 °F). Remueve la salsa, viértela y saltea hasta que hierva y espese. Sirve sobre el arroz.

@@ -9,7 +9,7 @@ category: tortillas
 vibes: [comforting, fresh]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 needs: []
 ingredients:
   - {item: chicken-breast, amount: 600 g, prep: in-strips}
@@ -30,7 +30,7 @@ steps:
     es: Mezcla el pollo con el comino, el pimentón, el ajo en polvo y la sal.
   - uses: [vegetable-oil 1/2, red-bell-pepper, onion]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
-    en: Heat half the oil in a large skillet over high heat. Fry the peppers and onion for 6 minutes, until charred at the edges. Tip onto a plate.
+    en: Heat half the oil in a large skillet over high heat. Fry the peppers and onion for 6 minutes, until charred at the edges. Move to a plate.
     fr: Chauffez la moitié de l'huile à feu vif dans une grande poêle. Faites sauter les poivrons et l'oignon 6 minutes, jusqu'à ce que les bords grillent. Réservez.
     es: Calienta la mitad del aceite a fuego fuerte en una sartén grande. Saltea los pimientos y la cebolla 6 minutos, hasta que se tuesten los bordes. Reserva.
   - uses: [vegetable-oil 1/2, lime]
@@ -40,5 +40,5 @@ steps:
     es: Dora el pollo en el resto del aceite 6 minutos, dándole la vuelta a media cocción, hasta que alcance 74 °C (165 °F). Mezcla con las verduras y el zumo de lima.
   - uses: [flour-tortilla, avocado]
     en: Warm the tortillas in a dry pan until soft. Fill with the chicken, vegetables and avocado, and roll up.
-    fr: Réchauffez les tortillas dans une poêle sèche. Garnissez-les de poulet, de légumes et d'avocat, puis roulez-les.
+    fr: Réchauffez les tortillas à sec dans une poêle. Garnissez-les de poulet, de légumes et d'avocat, puis roulez-les.
     es: Calienta las tortillas en una sartén sin aceite. Rellénalas con el pollo, las verduras y el aguacate, y enróllalas.

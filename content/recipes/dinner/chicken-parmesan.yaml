@@ -37,8 +37,8 @@ steps:
   - uses: [vegetable-oil]
     timers: [{en: Frying cutlets, fr: Escalopes à dorer, es: Freír los filetes}]
     en: Put a pot of salted water on to boil. Heat a shallow layer of oil in a large skillet and fry each batch of cutlets for 5 minutes, turning halfway, until golden.
-    fr: Mettez une casserole d'eau salée à bouillir. Chauffez un fond d'huile dans une grande poêle et faites dorer chaque fournée d'escalopes 5 minutes, en les retournant à mi-cuisson.
-    es: Pon a hervir una olla de agua con sal. Calienta un fondo de aceite en una sartén grande y fríe cada tanda de filetes 5 minutos, dándoles la vuelta a media cocción, hasta que se doren.
+    fr: Mettez une casserole d'eau salée à bouillir. Chauffez un fond d'huile dans une grande poêle et faites-y dorer les escalopes 5 minutes, en les retournant à mi-cuisson. Procédez en plusieurs fois.
+    es: Pon a hervir una olla de agua con sal. Calienta un fondo de aceite en una sartén grande y fríe los filetes por tandas 5 minutos, dándoles la vuelta a media cocción, hasta que se doren.
   - uses: [mozzarella]
     timers: [{en: Chicken in oven, fr: Poulet au four, es: Pollo al horno}]
     en: Lay the cutlets on a sheet pan and top each with a little sauce and the mozzarella. Bake for 10 minutes, until the cheese bubbles and the chicken reaches 74 °C (165 °F).
@@ -47,5 +47,5 @@ steps:
   - uses: [spaghetti]
     timers: [{en: Spaghetti, fr: Spaghettis, es: Espaguetis}]
     en: Meanwhile, boil the spaghetti for 9 minutes, until al dente. Drain, toss with the remaining sauce and serve with the chicken.
-    fr: Pendant ce temps, cuisez les spaghettis 9 minutes, al dente. Égouttez, mêlez-les au reste de la sauce et servez avec le poulet.
+    fr: Pendant ce temps, cuisez les spaghettis 9 minutes, jusqu'à ce qu'ils soient al dente. Égouttez, mêlez-les au reste de la sauce et servez avec le poulet.
     es: Mientras, cuece los espaguetis 9 minutos, hasta que estén al dente. Escúrrelos, mézclalos con la salsa restante y sirve con el pollo.

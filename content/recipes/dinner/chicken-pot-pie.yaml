@@ -37,7 +37,7 @@ steps:
   - uses: [flour, chicken-stock, milk, dried-thyme, peas, salt, black-pepper]
     timers: [{en: Gravy, fr: Sauce, es: Salsa}]
     en: Stir in the flour, then gradually the stock and milk. Add the thyme and simmer for 5 minutes, until thick. Off the heat, add the peas and season.
-    fr: Ajoutez la farine, puis peu à peu le bouillon et le lait. Ajoutez le thym et laissez épaissir 5 minutes. Hors du feu, incorporez les petits pois et assaisonnez.
+    fr: Ajoutez la farine, puis peu à peu le bouillon et le lait. Parfumez de thym et laissez épaissir 5 minutes. Hors du feu, incorporez les petits pois et assaisonnez.
     es: Añade la harina y, poco a poco, el caldo y la leche. Agrega el tomillo y cuece 5 minutos, hasta que espese. Fuera del fuego, incorpora los guisantes y salpimienta.
   - uses: [puff-pastry, egg]
     timers: [{en: Cooling filling, fr: Garniture à tiédir, es: Templar el relleno}]

@@ -10,7 +10,7 @@ alsoFor: [lunch]
 vibes: [fresh, light]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 15}
+minutes: {active: 20, total: 20}
 needs: []
 ingredients:
   - {item: water, amount: 300 ml}
@@ -27,7 +27,7 @@ ingredients:
 steps:
   - uses: [water, couscous, salt 1/3]
     timers: [{en: Couscous, fr: Semoule, es: Cuscús}]
-    en: Bring the water to a boil in a saucepan. Off the heat, stir in the couscous and a little of the salt, cover and leave for 5 minutes, until tender. Carry on while it swells.
+    en: Bring the water to a boil in a saucepan. Off the heat, stir in the couscous and a little of the salt, cover and leave for 5 minutes, until tender. Go on to the next step while it swells.
     fr: Portez l'eau à ébullition dans une casserole. Hors du feu, versez la semoule et une partie du sel, couvrez et laissez gonfler 5 minutes, jusqu'à ce qu'elle soit tendre. Passez à la suite sans attendre.
     es: Hierve el agua en un cazo. Fuera del fuego, añade el cuscús y parte de la sal, tapa y deja reposar 5 minutos, hasta que esté tierno. Sigue con la receta mientras tanto.
   - uses: [olive-oil, lemon, ras-el-hanout, salt 2/3, chickpeas, cucumber, dried-apricot]

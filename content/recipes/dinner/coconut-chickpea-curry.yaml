@@ -1,8 +1,8 @@
-title: {en: Coconut chickpea and spinach curry, fr: Curry de pois chiches au coco et aux épinards, es: Curry de garbanzos con coco y espinacas}
-short: {en: Chickpea curry, fr: Pois chiches coco, es: Curry de garbanzos}
+title: {en: Coconut chickpea and spinach curry, fr: Curry de pois chiches et d'épinards au lait de coco, es: Curry de garbanzos con coco y espinacas}
+short: {en: Chickpea curry, fr: Pois chiches au coco, es: Curry de garbanzos}
 description:
   en: A mild, creamy curry from cans, ready when the rice is.
-  fr: Un curry doux et crémeux tiré du placard, prêt en même temps que le riz.
+  fr: Un curry doux et crémeux avec les réserves du placard, prêt en même temps que le riz.
   es: Un curry suave y cremoso de despensa, listo a la vez que el arroz.
 cuisine: indian
 category: curry
@@ -39,8 +39,8 @@ steps:
     timers: [{en: Curry, fr: Curry, es: Curry}]
     en: Add the chickpeas, coconut milk, tomato paste and salt. Simmer for 8 minutes, until the sauce coats a spoon.
     fr: Ajoutez les pois chiches, le lait de coco, le concentré de tomate et le sel. Laissez mijoter 8 minutes, jusqu'à ce que la sauce nappe la cuillère.
-    es: Añade los garbanzos, la leche de coco, el tomate concentrado y la sal. Cuece 8 minutos, hasta que la salsa cubra la cuchara.
+    es: Añade los garbanzos, la leche de coco, el concentrado de tomate y la sal. Cuece 8 minutos, hasta que la salsa nape la cuchara.
   - uses: [spinach, lime-juice]
     en: Stir in the spinach until wilted, add the lime juice and serve over the rice.
     fr: Faites tomber les épinards dans la sauce, ajoutez le jus de citron vert et servez sur le riz.
-    es: Incorpora las espinacas hasta que mermen, añade el zumo de lima y sirve sobre el arroz.
+    es: Incorpora las espinacas hasta que pierdan volumen, añade el zumo de lima y sirve sobre el arroz.

@@ -40,5 +40,5 @@ steps:
     es: Derrite la mantequilla a fuego medio en la olla vacía y saltea el jamón 1 minuto, sin que se dore.
   - uses: [sour-cream, emmental, nutmeg, black-pepper]
     en: Off the heat, add the pasta and peas, sour cream, cheese, nutmeg and pepper. Stir in pasta water a little at a time until creamy.
-    fr: Hors du feu, ajoutez les pâtes et les petits pois, la crème, le fromage, la muscade et du poivre. Détendez peu à peu avec l'eau de cuisson, jusqu'à ce que ce soit crémeux.
+    fr: Hors du feu, ajoutez les pâtes et les petits pois, la crème, le fromage, la muscade et du poivre. Détendez peu à peu avec l'eau de cuisson, jusqu'à obtenir une sauce crémeuse.
     es: Fuera del fuego, añade la pasta con los guisantes, la nata agria, el queso, la nuez moscada y pimienta. Liga poco a poco con el agua de cocción hasta que quede cremoso.

@@ -9,7 +9,7 @@ category: pasta
 vibes: [indulgent, fresh]
 effort: easy
 servings: 2
-minutes: {active: 15, total: 15}
+minutes: {active: 20, total: 20}
 needs: []
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
@@ -24,7 +24,7 @@ steps:
   - uses: [olive-oil, gnocchi]
     timers: [{en: Gnocchi, fr: Gnocchis, es: Ñoquis}]
     en: Heat the oil in a large nonstick skillet over medium-high heat. Fry the gnocchi for 6 minutes, tossing halfway, until golden.
-    fr: Chauffez l'huile à feu assez vif dans une grande poêle antiadhésive. Dorez les gnocchis 6 minutes en remuant à mi-cuisson.
+    fr: Chauffez l'huile à feu assez vif dans une grande poêle antiadhésive. Faites dorer les gnocchis 6 minutes en remuant à mi-cuisson.
     es: Calienta el aceite a fuego medio-alto en una sartén antiadherente grande. Dora los ñoquis 6 minutos, removiendo a media cocción.
   - uses: [cherry-tomato, garlic-clove, water, salt]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]

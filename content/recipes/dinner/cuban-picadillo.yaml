@@ -9,7 +9,7 @@ category: meat
 vibes: [comforting, cozy]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 30}
+minutes: {active: 20, total: 35}
 needs: []
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
@@ -33,9 +33,9 @@ steps:
     es: Pon a hervir una olla de agua. En una sartén grande, sofríe la cebolla y el pimiento en el aceite 4 minutos a fuego medio-alto, hasta que se ablanden.
   - uses: [ground-beef, garlic-clove, ground-cumin, dried-oregano]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
-    en: Add the beef, garlic, cumin and oregano. Fry for 5 minutes, breaking up the meat, until no pink remains.
-    fr: Ajoutez le bœuf, l'ail, le cumin et l'origan. Faites revenir 5 minutes en égrenant la viande, jusqu'à ce qu'elle ne soit plus rosée.
-    es: Añade la carne, el ajo, el comino y el orégano. Rehoga 5 minutos, deshaciendo la carne, hasta que pierda el color rosado.
+    en: Add the beef, garlic, cumin and oregano. Fry for 5 minutes, breaking up the meat, until no pink remains and it reaches 71 °C (160 °F).
+    fr: Ajoutez le bœuf, l'ail, le cumin et l'origan. Faites revenir 5 minutes en égrenant la viande, jusqu'à ce qu'elle ne soit plus rosée et atteigne 71 °C (160 °F).
+    es: Añade la carne, el ajo, el comino y el orégano. Rehoga 5 minutos, deshaciendo la carne, hasta que pierda el color rosado y alcance 71 °C (160 °F).
   - uses: [rice, salt]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Salt the boiling water and cook the rice for 13 minutes, until tender, then drain.

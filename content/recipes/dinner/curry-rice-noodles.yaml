@@ -3,7 +3,7 @@ short: {en: Curry noodles, fr: Vermicelles au curry, es: Fideos al curry}
 description:
   en: Singapore-style noodles, golden with curry powder and full of crunch.
   fr: Des vermicelles façon Singapour, dorés au curry, aux légumes croquants.
-  es: Fideos al estilo de Singapur, dorados de curry y con verduras crujientes.
+  es: Fideos al estilo de Singapur, con curry y verduras crujientes.
 cuisine: chinese
 category: noodles
 alsoFor: [lunch]
@@ -34,7 +34,7 @@ steps:
     fr: Chauffez l'huile à feu vif dans un wok. Faites sauter le poivron, le chou et les edamames 5 minutes, jusqu'à ce qu'ils soient bien chauds et légèrement grillés.
     es: Calienta el aceite a fuego fuerte en un wok. Saltea el pimiento, la col y el edamame 5 minutos, hasta que estén bien calientes y algo tostados.
   - uses: [curry-powder, soy-sauce, sugar]
-    timers: [{en: Stir-fry, fr: Sauté, es: Salteado}]
+    timers: [{en: Noodles in the wok, fr: Vermicelles au wok, es: Fideos en el wok}]
     en: Stir in the curry powder, then the noodles, soy sauce and sugar. Toss for 2 minutes, until evenly golden.
     fr: Ajoutez le curry, puis les vermicelles, la sauce soja et le sucre. Faites sauter 2 minutes, jusqu'à ce que la couleur soit uniforme.
     es: Añade el curry y después los fideos, la salsa de soja y el azúcar. Saltea 2 minutos, hasta que el color sea uniforme.

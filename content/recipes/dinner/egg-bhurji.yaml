@@ -10,7 +10,7 @@ alsoFor: [breakfast,lunch]
 vibes: [adventurous, comforting]
 effort: easy
 servings: 2
-minutes: {active: 15, total: 15}
+minutes: {active: 20, total: 20}
 needs: []
 pan: {kind: skillet, cm: [24]}
 ingredients:

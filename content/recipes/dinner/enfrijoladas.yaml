@@ -10,7 +10,7 @@ alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 needs: [blender]
 smallest: {servings: 2, because: blend}
 ingredients:
@@ -35,7 +35,7 @@ steps:
     timers: [{en: Bean sauce, fr: Sauce aux haricots, es: Salsa de frijol}]
     en: Blend them with the beans, stock and chipotle until smooth. Return to the skillet and simmer for 5 minutes, stirring often, until it coats a spoon. Season with salt.
     fr: Mixez-les finement avec les haricots, le bouillon et le chipotle. Reversez dans la sauteuse et laissez frémir 5 minutes en remuant souvent, jusqu'à ce que la sauce soit nappante. Salez.
-    es: Tritúralos con los frijoles, el caldo y el chipotle. Devuelve la salsa a la sartén y cuécela 5 minutos, removiendo a menudo, hasta que cubra la cuchara. Ajusta de sal.
+    es: Tritúralos con los frijoles, el caldo y el chipotle. Vierte la salsa en la sartén y cuécela 5 minutos, removiendo a menudo, hasta que nape la cuchara. Ajusta de sal.
   - uses: [vegetable-oil 2/3, corn-tortilla]
     en: Brush the tortillas with the remaining oil and heat them in a hot skillet, turning, until soft and pliable. Stack them under a towel.
     fr: Badigeonnez les tortillas du reste de l'huile et assouplissez-les des deux côtés dans une poêle chaude. Empilez-les sous un torchon.

@@ -30,9 +30,9 @@ steps:
     es: Pon a hervir una olla de agua con sal. Corta el solomillo en medallones de 2 cm (¾ de pulgada) y salpimienta. Dóralos en la mantequilla 5 minutos a fuego medio-alto, dándoles la vuelta a media cocción, y sácalos.
   - uses: [green-beans, tagliatelle]
     timers: [{en: Pasta and beans, fr: Pâtes et haricots, es: Pasta y judías}]
-    en: Boil the green beans and tagliatelle together for 8 minutes, until tender, then drain.
-    fr: Cuisez ensemble les haricots et les tagliatelles 8 minutes, jusqu'à ce qu'ils soient tendres, puis égouttez.
-    es: Cuece juntas las judías y la pasta 8 minutos, hasta que estén tiernas, y escúrrelas.
+    en: Once the water boils, cook the green beans and tagliatelle together for 8 minutes, until tender, then drain.
+    fr: Quand l'eau bout, cuisez-y ensemble les haricots et les tagliatelles 8 minutes, jusqu'à ce qu'ils soient tendres, puis égouttez.
+    es: Cuando hierva el agua, cuece juntas las judías y la pasta 8 minutos, hasta que estén tiernas, y escúrrelas.
   - uses: [shallot, chicken-stock, heavy-cream]
     timers: [{en: Shallots, fr: Échalotes, es: Chalotas}, {en: Sauce, fr: Sauce, es: Salsa}]
     en: Meanwhile, soften the shallots in the pork pan for 2 minutes. Add the stock and cream, scrape the pan and boil for 3 minutes, until slightly thickened.
@@ -42,4 +42,4 @@ steps:
     timers: [{en: Pork in sauce, fr: Porc en sauce, es: Solomillo en salsa}, {en: Resting pork, fr: Repos du porc, es: Reposo de la carne}]
     en: Stir in the mustard, return the pork and simmer gently for 3 minutes, until it reaches 63 °C (145 °F). Rest off the heat for 3 minutes and serve with the pasta and beans.
     fr: Incorporez la moutarde, remettez le porc et laissez frémir 3 minutes, jusqu'à 63 °C (145 °F) à cœur. Laissez reposer 3 minutes hors du feu et servez avec les pâtes et les haricots.
-    es: Incorpora la mostaza y la carne y cuece suave 3 minutos, hasta que alcance 63 °C (145 °F). Deja reposar 3 minutos fuera del fuego y sirve con la pasta y las judías.
+    es: Incorpora la mostaza y la carne y cuece a fuego suave 3 minutos, hasta que alcance 63 °C (145 °F). Deja reposar 3 minutos fuera del fuego y sirve con la pasta y las judías.

@@ -3,13 +3,13 @@ short: {en: Garlic shrimp, fr: Crevettes à l'ail, es: Gambas con cuscús}
 description:
   en: Shrimp and peas in lemony garlic butter, with couscous to soak it up.
   fr: Crevettes et petits pois dans un beurre d'ail citronné, sur de la semoule.
-  es: Gambas y guisantes en mantequilla de ajo y limón, sobre un cuscús que la recoge.
+  es: Gambas y guisantes en mantequilla de ajo y limón, sobre un lecho de cuscús.
 cuisine: american
 category: fish
 vibes: [fresh, indulgent]
 effort: easy
 servings: 4
-minutes: {active: 15, total: 15}
+minutes: {active: 20, total: 20}
 needs: []
 ingredients:
   - {item: water, amount: 300 ml}
@@ -24,13 +24,13 @@ ingredients:
 steps:
   - uses: [water, couscous, salt 1/3]
     timers: [{en: Couscous, fr: Semoule, es: Cuscús}]
-    en: Bring the water to a boil in a saucepan. Off the heat, stir in the couscous and a little of the salt, cover and leave for 5 minutes, until tender. Carry on while it swells.
+    en: Bring the water to a boil in a saucepan. Off the heat, stir in the couscous and a little of the salt, cover and leave for 5 minutes, until tender. Go on to the next step while it swells.
     fr: Portez l'eau à ébullition dans une casserole. Hors du feu, versez la semoule et une partie du sel, couvrez et laissez gonfler 5 minutes, jusqu'à ce qu'elle soit tendre. Passez à la suite sans attendre.
     es: Hierve el agua en un cazo. Fuera del fuego, añade el cuscús y parte de la sal, tapa y deja reposar 5 minutos, hasta que esté tierno. Sigue con la receta mientras tanto.
   - uses: [butter, garlic-clove, peas]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Melt the butter in a large skillet over medium heat. Cook the garlic and peas for 3 minutes, until the peas are hot, without letting the garlic brown.
-    fr: Faites fondre le beurre à feu moyen dans une grande poêle. Faites-y revenir l'ail et les petits pois 3 minutes, jusqu'à ce qu'ils soient chauds, sans laisser l'ail brunir.
+    fr: Faites fondre le beurre à feu moyen dans une grande poêle. Faites-y revenir l'ail et les petits pois 3 minutes, le temps de réchauffer les petits pois, sans laisser l'ail brunir.
     es: Derrite la mantequilla a fuego medio en una sartén grande. Rehoga el ajo y los guisantes 3 minutos, hasta que estén calientes, sin que el ajo se dore.
   - uses: [shrimp, salt 2/3]
     timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]

@@ -2,7 +2,7 @@ title: {en: Sticky gochujang tofu with rice, fr: Tofu laqué au gochujang et riz
 short: {en: Gochujang tofu, fr: Tofu au gochujang, es: Tofu con gochujang}
 description:
   en: Crisp tofu in a sweet chili glaze, with cool cucumber.
-  fr: Du tofu croustillant dans une laque douce et pimentée, avec du concombre frais.
+  fr: Du tofu croustillant laqué d'une sauce douce et pimentée, avec du concombre frais.
   es: Tofu crujiente con un glaseado dulce y picante, y pepino fresco.
 cuisine: korean
 category: rice
@@ -31,7 +31,7 @@ steps:
   - uses: [firm-tofu, cornstarch, vegetable-oil]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Pat the tofu dry and toss with the cornstarch. Fry in the oil in a large nonstick skillet over medium-high heat for 10 minutes, turning now and then, until crisp.
-    fr: Épongez le tofu et enrobez-le de fécule. Dorez-le dans l'huile 10 minutes à feu assez vif, dans une grande poêle antiadhésive, en le retournant de temps en temps, jusqu'à ce qu'il croustille.
+    fr: Épongez le tofu et enrobez-le de fécule. Faites-le dorer dans l'huile 10 minutes à feu assez vif, dans une grande poêle antiadhésive, en le retournant de temps en temps, jusqu'à ce qu'il croustille.
     es: Seca el tofu y rebózalo en la maicena. Dóralo en el aceite 10 minutos a fuego medio-alto, en una sartén antiadherente grande y moviéndolo de vez en cuando, hasta que esté crujiente.
   - uses: [gochujang, soy-sauce, maple-syrup, rice-vinegar, cucumber]
     en: Mix the gochujang, soy sauce, syrup and vinegar. Pour over the tofu on low heat and toss until sticky. Serve on the rice with the cucumber.

@@ -1,5 +1,5 @@
 title: {en: Peas with ham and eggs, fr: Petits pois au jambon et aux œufs, es: Guisantes con jamón y huevo}
-short: {en: Peas with ham, fr: Pois au jambon, es: Guisantes con jamón}
+short: {en: Peas with ham, fr: Petits pois et œufs, es: Guisantes con jamón}
 description:
   en: Sweet peas braised with serrano ham, with eggs set on top.
   fr: Des petits pois étuvés au jambon serrano, avec des œufs cuits dessus.
@@ -21,6 +21,7 @@ ingredients:
   - {item: chicken-stock, amount: 120 ml}
   - {item: egg, amount: 4, whole: true}
   - {item: black-pepper, amount: to taste}
+  - {item: country-bread, amount: to serve}
 steps:
   - uses: [olive-oil, onion, serrano-ham]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
@@ -30,10 +31,10 @@ steps:
   - uses: [peas, chicken-stock]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Add the peas and stock, cover and cook over high heat for 5 minutes, until bubbling and bright green.
-    fr: Ajoutez les petits pois et le bouillon, couvrez et cuisez 5 minutes à feu vif, jusqu'à ce qu'ils bouillonnent et soient vert vif.
+    fr: Ajoutez les petits pois et le bouillon, couvrez et cuisez 5 minutes à feu vif, jusqu'à ce que le liquide bouillonne et que les petits pois soient vert vif.
     es: Añade los guisantes y el caldo, tapa y cuece 5 minutos a fuego fuerte, hasta que hiervan y estén de un verde vivo.
-  - uses: [egg, black-pepper]
+  - uses: [egg, black-pepper, country-bread]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
-    en: Make hollows and crack in the eggs. Cover and cook over medium-low heat for 4 minutes, until the whites set. Season with pepper. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.
-    fr: Creusez des nids et cassez-y les œufs. Couvrez et cuisez 4 minutes à feu assez doux, jusqu'à ce que le blanc soit pris. Poivrez. Le jaune reste coulant ; prenez des œufs pasteurisés pour les personnes fragiles.
-    es: Haz huecos y casca en ellos los huevos. Tapa y cuece 4 minutos a fuego medio-bajo, hasta que cuaje la clara. Pon pimienta. La yema queda líquida, así que usa huevos pasteurizados para personas vulnerables.
+    en: Make hollows and crack in the eggs. Cover and cook over medium-low heat for 4 minutes, until the whites set. Season with pepper and serve with bread. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.
+    fr: Creusez des nids et cassez-y les œufs. Couvrez et cuisez 4 minutes à feu assez doux, jusqu'à ce que le blanc soit pris. Poivrez et servez avec du pain. Le jaune reste coulant ; prenez des œufs pasteurisés pour les personnes fragiles.
+    es: Haz huecos y casca en ellos los huevos. Tapa y cuece 4 minutos a fuego medio-bajo, hasta que cuaje la clara. Sazona con pimienta y sirve con pan. La yema queda líquida, así que usa huevos pasteurizados para personas vulnerables.

@@ -10,7 +10,7 @@ alsoFor: [lunch]
 vibes: [cozy, comforting]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 30}
+minutes: {active: 20, total: 35}
 needs: []
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}

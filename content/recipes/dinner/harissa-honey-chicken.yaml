@@ -24,13 +24,13 @@ ingredients:
 steps:
   - uses: [water, couscous, salt 1/3]
     timers: [{en: Couscous, fr: Semoule, es: Cuscús}]
-    en: Bring the water to a boil in a saucepan. Off the heat, stir in the couscous and a little of the salt, cover and leave for 5 minutes, until tender. Carry on while it swells.
+    en: Bring the water to a boil in a saucepan. Off the heat, stir in the couscous and a little of the salt, cover and leave for 5 minutes, until tender. Go on to the next step while it swells.
     fr: Portez l'eau à ébullition dans une casserole. Hors du feu, versez la semoule et une partie du sel, couvrez et laissez gonfler 5 minutes, jusqu'à ce qu'elle soit tendre. Passez à la suite sans attendre.
     es: Hierve el agua en un cazo. Fuera del fuego, añade el cuscús y parte de la sal, tapa y deja reposar 5 minutos, hasta que esté tierno. Sigue con la receta mientras tanto.
   - uses: [olive-oil, chicken-thigh, salt 2/3]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Heat the oil in a large skillet over high heat. Fry the chicken with the remaining salt for 6 minutes, turning halfway, until browned.
-    fr: Chauffez l'huile à feu vif dans une grande poêle. Dorez le poulet avec le reste du sel 6 minutes, en le retournant à mi-cuisson.
+    fr: Chauffez l'huile à feu vif dans une grande poêle. Faites dorer le poulet avec le reste du sel 6 minutes, en le retournant à mi-cuisson.
     es: Calienta el aceite a fuego fuerte en una sartén grande. Dora el pollo con el resto de la sal 6 minutos, dándole la vuelta a media cocción.
   - uses: [cherry-tomato, harissa, honey, lemon-juice]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]

@@ -27,9 +27,9 @@ steps:
     es: Calienta un dedo de aceite a fuego medio en una sartén de {pan}. Seca las patatas y póchalas 12 minutos, moviéndolas de vez en cuando, hasta que estén tiernas.
   - uses: [salt]
     timers: [{en: 'Potatoes, to brown', fr: 'Pommes de terre, à dorer', es: 'Patatas, dorar'}]
-    en: Raise the heat for 4 minutes, until the edges are golden. Lift onto a platter with a slotted spoon and season with salt.
-    fr: Montez le feu 4 minutes pour dorer les bords. Sortez-les à l'écumoire, déposez-les sur un plat et salez.
-    es: Sube el fuego 4 minutos, hasta que se doren los bordes. Sácalas a una fuente con la espumadera y sálalas.
+    en: Raise the heat and fry for 4 minutes, until the edges are golden. Lift onto a platter with a slotted spoon and season with salt.
+    fr: Montez le feu et poursuivez 4 minutes, jusqu'à ce que les bords dorent. Sortez-les à l'écumoire, déposez-les sur un plat et salez.
+    es: Sube el fuego y fríelas 4 minutos, hasta que se doren los bordes. Sácalas a una fuente con la espumadera y sálalas.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Carefully ladle out most of the oil. Fry the eggs for 2 minutes, basting, until the whites set. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.

@@ -9,7 +9,7 @@ category: meat
 vibes: [cozy, comforting]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 25}
+minutes: {active: 20, total: 30}
 needs: []
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
@@ -25,7 +25,7 @@ steps:
   - uses: [vegetable-oil, smoked-sausage]
     timers: [{en: Sausage, fr: Saucisse, es: Salchicha}]
     en: Heat the oil in a large pot over medium-high heat. Brown the sausage for 5 minutes, turning halfway. Cut the vegetables meanwhile.
-    fr: Chauffez l'huile à feu assez vif dans une cocotte. Dorez la saucisse 5 minutes en la retournant à mi-cuisson. Pendant ce temps, coupez les légumes.
+    fr: Chauffez l'huile à feu assez vif dans une cocotte. Faites dorer la saucisse 5 minutes en la retournant à mi-cuisson. Pendant ce temps, coupez les légumes.
     es: Calienta el aceite a fuego medio-alto en una cazuela grande. Dora la salchicha 5 minutos, dándole la vuelta a media cocción. Mientras, corta las verduras.
   - uses: [onion, cabbage, salt, water]
     timers: [{en: Cabbage, fr: Chou, es: Col}]

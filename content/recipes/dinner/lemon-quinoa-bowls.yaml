@@ -32,7 +32,7 @@ steps:
   - uses: [olive-oil, chickpeas, ground-cumin]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
     en: Meanwhile, dry the chickpeas and fry them in the oil over medium-high heat for 6 minutes, until golden. Toss with the cumin.
-    fr: Pendant ce temps, séchez les pois chiches et dorez-les dans l'huile 6 minutes à feu assez vif. Ajoutez le cumin.
+    fr: Pendant ce temps, épongez les pois chiches et faites-les dorer dans l'huile 6 minutes à feu assez vif. Ajoutez le cumin.
     es: Mientras, seca los garbanzos y dóralos en el aceite 6 minutos a fuego medio-alto. Añade el comino.
   - uses: [tahini, lemon-juice, water 1/9, salt 1/2, cucumber, cherry-tomato]
     en: Whisk the tahini and lemon juice with the remaining water and salt until smooth. Top the quinoa with the chickpeas, cucumber and tomatoes, and pour the sauce over.

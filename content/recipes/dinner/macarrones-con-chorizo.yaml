@@ -41,7 +41,7 @@ steps:
   - uses: [macaroni, salt]
     timers: [{en: Macaroni, fr: Macaronis, es: Macarrones}]
     en: Meanwhile, salt the boiling water and cook the macaroni for 9 minutes, until just tender. Drain.
-    fr: Pendant ce temps, salez l'eau bouillante et cuisez-y les macaronis 9 minutes, al dente. Égouttez.
+    fr: Pendant ce temps, salez l'eau bouillante et cuisez-y les macaronis 9 minutes, jusqu'à ce qu'ils soient al dente. Égouttez.
     es: Mientras, sala el agua hirviendo y cuece los macarrones 9 minutos, hasta que estén al dente. Escúrrelos.
   - uses: [manchego]
     timers: [{en: Cheese, fr: Fromage, es: Queso}]

@@ -3,7 +3,7 @@ short: {en: Meatloaf, fr: Pain de viande, es: Pastel de carne}
 description:
   en: A ketchup-glazed loaf, sliced thick and served with mashed potatoes and peas.
   fr: Un pain de viande laqué au ketchup, en tranches épaisses, avec purée et petits pois.
-  es: Pastel de carne glaseado con kétchup, en lonchas gruesas, con puré y guisantes.
+  es: Pastel de carne glaseado con kétchup, en rodajas gruesas, con puré y guisantes.
 cuisine: american
 category: meat
 vibes: [comforting, cozy]
@@ -18,7 +18,7 @@ ingredients:
   - {item: egg, amount: 2}
   - {item: onion, amount: 1, prep: grated}
   - {item: worcestershire, amount: 2 tbsp}
-  - {item: salt, amount: 2 tsp}
+  - {item: salt, amount: 3 tsp}
   - {item: ground-beef, amount: 900 g}
   - {item: ketchup, amount: 8 tbsp}
   - {item: brown-sugar, amount: 1 tbsp}
@@ -26,15 +26,15 @@ ingredients:
   - {item: peas, amount: 400 g}
   - {item: butter, amount: 60 g}
 steps:
-  - uses: [breadcrumbs, milk 1/3, egg, onion, worcestershire, salt 3/4, ground-beef]
-    en: Heat the oven to 180 °C (350 °F). Mix the breadcrumbs with a third of the milk, the eggs, onion, Worcestershire sauce and most of the salt. Work in the beef lightly.
-    fr: Préchauffez le four à 180 °C (350 °F). Mélangez la chapelure, le tiers du lait, les œufs, l'oignon, la sauce Worcestershire et les trois quarts du sel. Incorporez le bœuf sans trop le travailler.
-    es: Calienta el horno a 180 °C (350 °F). Mezcla el pan rallado con un tercio de la leche, los huevos, la cebolla, la salsa Worcestershire y casi toda la sal. Incorpora la carne sin amasar mucho.
+  - uses: [breadcrumbs, milk 1/3, egg, onion, worcestershire, salt 1/2, ground-beef]
+    en: Heat the oven to 180 °C (350 °F). Mix the breadcrumbs with a third of the milk, the eggs, onion, Worcestershire sauce and half the salt. Work in the beef lightly.
+    fr: Préchauffez le four à 180 °C (350 °F). Mélangez la chapelure, le tiers du lait, les œufs, l'oignon, la sauce Worcestershire et la moitié du sel. Incorporez le bœuf sans trop le travailler.
+    es: Calienta el horno a 180 °C (350 °F). Mezcla el pan rallado con un tercio de la leche, los huevos, la cebolla, la salsa Worcestershire y la mitad de la sal. Incorpora la carne sin amasar mucho.
   - uses: [ketchup, brown-sugar]
     timers: [{en: Meatloaf, fr: Pain de viande, es: Pastel de carne}]
     en: On a lined sheet pan, shape a loaf 6 cm (2½ inches) high. Spread with the ketchup mixed with the sugar. Bake for 60 minutes, until the center reaches 71 °C (160 °F).
-    fr: Sur une plaque chemisée, façonnez un pain de 6 cm (2½ po) de haut. Nappez-le du ketchup mêlé au sucre. Enfournez 60 minutes, jusqu'à 71 °C (160 °F) à cœur.
-    es: En una bandeja forrada, forma una barra de 6 cm (2½ pulgadas) de alto. Úntala con el kétchup mezclado con el azúcar. Hornea 60 minutos, hasta que el centro alcance 71 °C (160 °F).
+    fr: Sur une plaque tapissée de papier cuisson, façonnez un pain de 6 cm (2½ po) de haut. Nappez-le du ketchup mêlé au sucre. Enfournez 60 minutes, jusqu'à 71 °C (160 °F) à cœur.
+    es: En una bandeja con papel de horno, forma una barra de 6 cm (2½ pulgadas) de alto. Úntala con el kétchup mezclado con el azúcar. Hornea 60 minutos, hasta que el centro alcance 71 °C (160 °F).
   - uses: [potato]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: When the loaf is half done, cover the potatoes with cold water, bring to a boil and simmer for 18 minutes, until tender. Drain.
@@ -45,7 +45,7 @@ steps:
     en: Rest the meatloaf for 10 minutes, so that it slices cleanly. Meanwhile, boil the peas for 3 minutes, until tender, and drain.
     fr: Laissez reposer le pain de viande 10 minutes, pour qu'il se tienne. Pendant ce temps, cuisez les petits pois 3 minutes à l'eau bouillante et égouttez-les.
     es: Deja reposar el pastel 10 minutos, para que no se rompa al cortarlo. Mientras, hierve los guisantes 3 minutos y escúrrelos.
-  - uses: [butter, milk 2/3, salt 1/4]
+  - uses: [butter, milk 2/3, salt 1/2]
     en: Warm the remaining milk with the butter and remaining salt and mash into the potatoes. Serve with thick slices of meatloaf and the peas.
     fr: Chauffez le reste du lait avec le beurre et le reste du sel, puis écrasez-y les pommes de terre. Servez avec le pain de viande tranché et les petits pois.
-    es: Calienta la leche restante con la mantequilla y el resto de la sal y aplasta en ella las patatas. Sirve con el pastel en lonchas gruesas y los guisantes.
+    es: Calienta la leche restante con la mantequilla y el resto de la sal y añádela a las patatas mientras las aplastas. Sirve con el pastel en rodajas gruesas y los guisantes.

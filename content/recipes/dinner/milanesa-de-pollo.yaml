@@ -10,7 +10,7 @@ alsoFor: [lunch]
 vibes: [comforting, indulgent]
 effort: easy
 servings: 4
-minutes: {active: 30, total: 30}
+minutes: {active: 35, total: 35}
 needs: []
 ingredients:
   - {item: chicken-breast, amount: 500 g}
@@ -37,8 +37,8 @@ steps:
   - uses: [vegetable-oil]
     timers: [{en: Cutlets, fr: Escalopes, es: Milanesas}]
     en: Heat a shallow layer of oil in a large skillet until a crumb sizzles. Fry each batch for 5 minutes, turning halfway, until golden and 74 °C (165 °F) inside. Drain on paper towels.
-    fr: Chauffez un fond d'huile dans une grande poêle, jusqu'à ce qu'une miette y grésille. Faites dorer chaque fournée 5 minutes, en retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Égouttez sur du papier absorbant.
-    es: Calienta un fondo de aceite en una sartén grande hasta que una miga chisporrotee. Fríe cada tanda 5 minutos, dándoles la vuelta a media cocción, hasta que se doren y alcancen 74 °C (165 °F). Escurre sobre papel.
+    fr: Chauffez un fond d'huile dans une grande poêle, jusqu'à ce qu'une miette y grésille. En plusieurs fois, faites dorer les escalopes 5 minutes, en les retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Égouttez sur du papier absorbant.
+    es: Calienta un fondo de aceite en una sartén grande hasta que una miga chisporrotee. Fríe los filetes por tandas 5 minutos, dándoles la vuelta a media cocción, hasta que se doren y alcancen 74 °C (165 °F). Escurre sobre papel.
   - uses: [tomato, salad-leaves, olive-oil, red-wine-vinegar, salt 1/4, lemon]
     en: Toss the tomatoes and leaves with the olive oil, vinegar and remaining salt. Serve with the milanesas and lemon.
     fr: Assaisonnez les tomates et la salade avec l'huile d'olive, le vinaigre et le reste du sel. Servez avec les escalopes et le citron.

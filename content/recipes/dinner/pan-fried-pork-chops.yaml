@@ -9,13 +9,13 @@ category: meat
 vibes: [cozy, comforting]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 25, total: 30}
 needs: []
 ingredients:
   - {item: new-potato, amount: 700 g, prep: quartered}
   - {item: water, amount: to cover}
   - {item: salt, amount: 1 tsp}
-  - {item: pork-chop, amount: 4}
+  - {item: pork-chop, amount: 4, whole: true}
   - {item: black-pepper, amount: to taste}
   - {item: olive-oil, amount: 2 tbsp}
   - {item: apple, amount: 2, prep: cored-sliced}
@@ -29,9 +29,9 @@ steps:
     es: Cubre apenas las patatas con agua caliente, añade la mitad de la sal, tapa y lleva a ebullición. Cuece 12 minutos, hasta que estén tiernas. Mientras, haz las chuletas.
   - uses: [pork-chop, salt 1/2, black-pepper, olive-oil 1/2]
     timers: [{en: Chops, fr: Côtes, es: Chuletas}]
-    en: Season finger-thick chops with the remaining salt and pepper. Fry in half the oil in a large skillet over medium-high heat for 8 minutes, turning halfway, until golden and at 63 °C (145 °F). Rest on a plate.
-    fr: Assaisonnez les côtes, épaisses d'un doigt, de poivre et du reste du sel. Dorez-les 8 minutes à feu assez vif dans une grande poêle avec la moitié de l'huile, en les retournant à mi-cuisson, jusqu'à 63 °C (145 °F). Laissez reposer.
-    es: Sazona las chuletas, de un dedo de grosor, con pimienta y el resto de la sal. Dóralas 8 minutos a fuego medio-alto en una sartén grande con la mitad del aceite, dándoles la vuelta a media cocción, hasta 63 °C (145 °F). Déjalas reposar.
+    en: Season finger-thick chops with pepper and the remaining salt. Fry in half the oil in a large skillet over medium-high heat for 8 minutes, turning halfway, until golden and at 63 °C (145 °F). Rest on a plate.
+    fr: Poivrez les côtes, épaisses d'un doigt, et ajoutez le reste du sel. Faites-les dorer 8 minutes à feu assez vif dans une grande poêle avec la moitié de l'huile, en les retournant à mi-cuisson, jusqu'à 63 °C (145 °F) à cœur. Laissez reposer.
+    es: Sazona las chuletas, de un dedo de grosor, con pimienta y el resto de la sal. Dóralas 8 minutos a fuego medio-alto en una sartén grande con la mitad del aceite, dándoles la vuelta a media cocción, hasta alcanzar 63 °C (145 °F). Déjalas reposar.
   - uses: [apple, chicken-stock, dijon-mustard]
     timers: [{en: Apples, fr: Pommes, es: Manzana}]
     en: Fry the apples in the same pan for 4 minutes, until golden. Add the stock and mustard and boil until syrupy, scraping up the browned bits.

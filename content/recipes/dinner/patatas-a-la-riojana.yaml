@@ -1,4 +1,4 @@
-title: {en: Rioja potato and chorizo stew, fr: Pommes de terre au chorizo de la Rioja, es: Patatas a la riojana}
+title: {en: Rioja potato and chorizo stew, fr: Ragoût de pommes de terre au chorizo, es: Patatas a la riojana}
 short: {en: Potato chorizo stew, fr: Ragoût au chorizo, es: Patatas a la riojana}
 description:
   en: Potatoes simmered with chorizo and paprika until they thicken their own broth.

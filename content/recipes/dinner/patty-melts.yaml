@@ -10,7 +10,7 @@ alsoFor: [lunch]
 vibes: [indulgent, comforting]
 effort: easy
 servings: 2
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 needs: []
 ingredients:
   - {item: butter, amount: 30 g}
@@ -30,9 +30,9 @@ steps:
     timers: [{en: Patties, fr: Steaks, es: Hamburguesas}]
     en: Press the beef into thin patties the shape of the bread and season with the salt. Sear for 6 minutes, turning halfway, until crusty and at 71 °C (160 °F).
     fr: Aplatissez le bœuf en steaks fins de la forme du pain et salez-les. Saisissez-les 6 minutes en les retournant à mi-cuisson, jusqu'à 71 °C (160 °F) à cœur.
-    es: Forma hamburguesas finas del tamaño del pan y sálalas. Dóralas 6 minutos, dándoles la vuelta a media cocción, hasta 71 °C (160 °F).
+    es: Forma hamburguesas finas del tamaño del pan y sálalas. Dóralas 6 minutos, dándoles la vuelta a media cocción, hasta alcanzar 71 °C (160 °F).
   - uses: [bread-slice, emmental, butter 2/3, dill-pickle]
     timers: [{en: Sandwiches, fr: Croques, es: Sándwiches}]
     en: Sandwich the patties, onion and cheese in the bread. Wipe the pan, melt the remaining butter over medium heat and toast for 5 minutes, turning halfway, until golden. Serve with the pickles.
-    fr: Garnissez le pain de viande, d'oignon et de fromage. Essuyez la poêle et dorez les croques 5 minutes à feu moyen dans le reste du beurre, en les retournant à mi-cuisson. Servez avec les cornichons.
+    fr: Montez les croques avec les steaks, l'oignon et le fromage. Dans la poêle essuyée, faites-les dorer 5 minutes à feu moyen avec le reste du beurre, en les retournant à mi-cuisson. Servez avec les cornichons.
     es: Monta los sándwiches con la carne, la cebolla y el queso. Limpia la sartén y dóralos 5 minutos a fuego medio con el resto de la mantequilla, dándoles la vuelta a media cocción. Sirve con los pepinillos.

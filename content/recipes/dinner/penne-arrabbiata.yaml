@@ -27,9 +27,9 @@ steps:
     es: Pon a hervir una olla de agua con sal. Dora ligeramente el ajo con la guindilla en el aceite 2 minutos a fuego medio, en una sartén grande.
   - uses: [canned-tomatoes, salt, penne]
     timers: [{en: Penne, fr: Penne, es: Pasta}]
-    en: Add the tomatoes and salt to the skillet and let them simmer and thicken. When the water boils, cook the penne for 11 minutes, until al dente. Save a ladle of the water and drain.
-    fr: Ajoutez les tomates, salez et laissez la sauce réduire doucement. Quand l'eau bout, cuisez-y les penne 11 minutes, jusqu'à ce qu'elles soient al dente. Gardez une louche d'eau de cuisson et égouttez.
-    es: Añade el tomate y sal a la sartén y deja que espese a fuego suave. Cuando hierva el agua, cuece la pasta 11 minutos, hasta que esté al dente. Reserva un cucharón del agua y escurre.
+    en: Add the tomatoes and salt to the skillet and let them simmer gently, half covered, to thicken. When the water boils, cook the penne for 11 minutes, until al dente. Save a ladle of the water and drain.
+    fr: Ajoutez les tomates, salez et laissez la sauce réduire doucement, à demi couvert. Quand l'eau bout, cuisez-y les penne 11 minutes, jusqu'à ce qu'elles soient al dente. Gardez une louche d'eau de cuisson et égouttez.
+    es: Añade el tomate y sal a la sartén y deja que espese a fuego suave, medio tapado. Cuando hierva el agua, cuece la pasta 11 minutos, hasta que esté al dente. Reserva un cucharón del agua y escurre.
   - uses: [parsley]
     en: Toss the penne in the sauce with the parsley, adding enough of the saved water to make it glossy.
     fr: Mélangez les penne à la sauce avec le persil, en ajoutant assez d'eau de cuisson pour bien les enrober.

@@ -36,9 +36,9 @@ steps:
     es: Seca y sala el pollo. Fríelo en el mismo aceite 9 minutos a fuego medio-alto, dándole la vuelta a media cocción, hasta que esté bien dorado.
   - uses: [white-wine, bay-leaf]
     timers: [{en: Chicken in wine, fr: Poulet au vin, es: Pollo con vino}]
-    en: Off the heat, add the wine, bay leaf and garlic; it will spit. Simmer for 7 minutes, until reduced to a glossy sauce and the chicken reaches 74 °C (165 °F).
-    fr: Hors du feu, ajoutez le vin, le laurier et l'ail, en prenant garde aux projections. Laissez réduire 7 minutes, jusqu'à ce que la sauce brille et que le poulet atteigne 74 °C (165 °F).
-    es: Fuera del fuego, añade el vino, el laurel y los ajos, con cuidado porque salpica. Cuece 7 minutos, hasta que la salsa se reduzca y el pollo alcance 74 °C (165 °F).
+    en: Off the heat, add the wine, bay leaf and garlic; it will spit. Return to the heat and simmer for 7 minutes, until reduced to a glossy sauce and the chicken reaches 74 °C (165 °F).
+    fr: Hors du feu, ajoutez le vin, le laurier et l'ail, en prenant garde aux projections. Remettez sur le feu et laissez réduire 7 minutes, jusqu'à ce que la sauce brille et que le poulet atteigne 74 °C (165 °F).
+    es: Fuera del fuego, añade el vino, el laurel y los ajos, con cuidado porque salpica. Vuelve a ponerlo al fuego y cuece 7 minutos, hasta que la salsa se reduzca y el pollo alcance 74 °C (165 °F).
   - uses: [romaine, olive-oil 1/3, sherry-vinegar, salt, parsley, country-bread]
     en: Dress the lettuce with the remaining oil, the vinegar and salt. Scatter the chicken with parsley and serve with the salad and bread.
     fr: Assaisonnez la salade avec le reste de l'huile, le vinaigre et du sel. Parsemez le poulet de persil et servez avec la salade et le pain.

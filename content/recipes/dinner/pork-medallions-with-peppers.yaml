@@ -9,7 +9,7 @@ category: meat
 vibes: [comforting]
 effort: easy
 servings: 2
-minutes: {active: 15, total: 15}
+minutes: {active: 20, total: 20}
 needs: []
 ingredients:
   - {item: pork-tenderloin, amount: 350 g}
@@ -28,8 +28,8 @@ steps:
   - uses: [olive-oil]
     timers: [{en: Pork, fr: Porc, es: Solomillo}]
     en: Fry in the oil over medium-high heat for 5 minutes, turning halfway, until browned and at 63 °C (145 °F). Rest on a plate.
-    fr: Dorez-les dans l'huile 5 minutes à feu assez vif, en les retournant à mi-cuisson, jusqu'à 63 °C (145 °F) à cœur. Laissez reposer sur une assiette.
-    es: Dóralos en el aceite 5 minutos a fuego medio-alto, dándoles la vuelta a media cocción, hasta 63 °C (145 °F). Déjalos reposar en un plato.
+    fr: Faites-les dorer dans l'huile 5 minutes à feu assez vif, en les retournant à mi-cuisson, jusqu'à 63 °C (145 °F) à cœur. Laissez reposer sur une assiette.
+    es: Dóralos en el aceite 5 minutos a fuego medio-alto, dándoles la vuelta a media cocción, hasta alcanzar 63 °C (145 °F). Déjalos reposar en un plato.
   - uses: [garlic-clove, roasted-peppers, sherry-vinegar, country-bread]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
     en: Lower the heat and stir the garlic in the pan until pale gold. Add the peppers and vinegar and cook for 3 minutes, until glossy. Serve with the pork, its juices and bread.

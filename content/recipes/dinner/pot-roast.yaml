@@ -2,7 +2,7 @@ title: {en: Pot roast, fr: Bœuf braisé aux carottes et pommes de terre, es: Te
 short: {en: Pot roast, fr: Bœuf braisé, es: Ternera en cazuela}
 description:
   en: A whole piece of chuck braised until fork-tender, with carrots, potatoes and gravy.
-  fr: Un paleron entier braisé jusqu'à être fondant, avec carottes, pommes de terre et son jus.
+  fr: Un paleron entier longuement braisé, servi dans son jus avec carottes et pommes de terre.
   es: Una pieza de aguja guisada hasta deshacerse, con zanahorias, patatas y su salsa.
 cuisine: american
 category: stew
@@ -39,7 +39,7 @@ steps:
   - timers: [{en: "Beef, add vegetables", fr: "Bœuf, ajouter les légumes", es: "Carne, añadir las verduras"}]
     en: Return the beef, cover and braise in the oven for 2 hours, until it begins to yield to a fork.
     fr: Remettez le bœuf, couvrez et enfournez 2 heures, jusqu'à ce qu'il commence à céder sous la fourchette.
-    es: Devuelve la carne, tapa y hornea 2 horas, hasta que empiece a ceder al pincharla.
+    es: Vuelve a poner la carne en la cazuela, tapa y hornea 2 horas, hasta que empiece a ceder al pincharla.
   - uses: [carrot, new-potato]
     timers: [{en: Beef and vegetables, fr: Bœuf et légumes, es: Carne y verduras}]
     en: Tuck in the carrots and potatoes, adding water if the liquid is low. Cover and cook for 75 minutes, until they are tender and the beef pulls apart.

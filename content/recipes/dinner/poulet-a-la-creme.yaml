@@ -30,9 +30,9 @@ steps:
     es: Pon a hervir una olla de agua con sal. Salpimienta el pollo y dóralo en la mantequilla 5 minutos a fuego medio-alto en una sartén amplia, dándole la vuelta a media cocción. Resérvalo.
   - uses: [rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Boil the rice for 13 minutes, until tender, then drain. Make the sauce while it cooks.
-    fr: Cuisez le riz 13 minutes dans l'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le. Préparez la sauce pendant ce temps.
-    es: Hierve el arroz 13 minutos, hasta que esté tierno, y escúrrelo. Mientras, prepara la salsa.
+    en: Once the water boils, cook the rice for 13 minutes, until tender, then drain. Make the sauce while it cooks.
+    fr: Quand l'eau bout, cuisez-y le riz 13 minutes, jusqu'à ce qu'il soit tendre, puis égouttez-le. Préparez la sauce pendant ce temps.
+    es: Cuando hierva el agua, cuece el arroz 13 minutos, hasta que esté tierno, y escúrrelo. Mientras, prepara la salsa.
   - uses: [mushroom, shallot, white-wine]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}, {en: Wine, fr: Vin, es: Vino}]
     en: Cook the mushrooms and shallots in the chicken pan for 5 minutes, until golden. Add the wine, scrape the pan and boil for 2 minutes, until reduced by half.

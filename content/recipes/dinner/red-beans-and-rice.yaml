@@ -1,5 +1,5 @@
-title: {en: Quick red beans and rice, fr: Haricots rouges et riz à la louisianaise, es: Alubias rojas con arroz de Luisiana}
-short: {en: Red beans and rice, fr: Riz haricots rouges, es: Alubias con arroz}
+title: {en: Quick red beans and rice, fr: Haricots rouges et riz à la louisianaise, es: Alubias rojas con arroz al estilo de Luisiana}
+short: {en: Red beans and rice, fr: Haricots rouges, es: Alubias con arroz}
 description:
   en: Louisiana's Monday supper, made fast with canned beans and smoked sausage.
   fr: Le plat du lundi en Louisiane, en version rapide, à la saucisse fumée.
@@ -9,7 +9,7 @@ category: pulses
 vibes: [cozy, comforting]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 30}
+minutes: {active: 20, total: 35}
 needs: []
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}

@@ -25,16 +25,16 @@ ingredients:
 steps:
   - uses: [water, rice-vermicelli]
     timers: [{en: Noodles, fr: Vermicelles, es: Fideos}]
-    en: Put the water on to boil and start the sauce. Cover the vermicelli with the boiling water and soak for 4 minutes, until tender, then drain.
-    fr: Mettez l'eau à bouillir et commencez la sauce. Couvrez les vermicelles d'eau bouillante, laissez-les tremper 4 minutes, jusqu'à ce qu'ils soient tendres, puis égouttez.
-    es: Pon el agua a hervir y empieza la salsa. Cubre los fideos con el agua hirviendo, déjalos 4 minutos, hasta que estén tiernos, y escúrrelos.
+    en: Put the water on to boil and start the sauce meanwhile. Once the water boils, pour it over the vermicelli and soak for 4 minutes, until tender, then drain.
+    fr: Mettez l'eau à bouillir et commencez la sauce en attendant. Dès que l'eau bout, versez-la sur les vermicelles, laissez-les tremper 4 minutes, jusqu'à ce qu'ils soient tendres, puis égouttez.
+    es: Pon el agua a hervir y, mientras, empieza la salsa. Cuando hierva el agua, viértela sobre los fideos, déjalos 4 minutos, hasta que estén tiernos, y escúrrelos.
   - uses: [vegetable-oil, red-curry-paste, coconut-milk, brown-sugar]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Fry the curry paste in the oil in a wide pan over medium heat until fragrant. Add the coconut milk and sugar and simmer for 4 minutes, until smooth.
     fr: Faites revenir la pâte de curry dans l'huile à feu moyen, dans une sauteuse, jusqu'à ce qu'elle embaume. Ajoutez le lait de coco et le sucre et laissez frémir 4 minutes, jusqu'à obtenir une sauce lisse.
-    es: Sofríe la pasta de curry en el aceite a fuego medio, en una cazuela ancha, hasta que suelte su aroma. Añade la leche de coco y el azúcar y cuece 4 minutos, hasta que quede lisa.
+    es: Sofríe la pasta de curry en el aceite a fuego medio, en una cazuela ancha, hasta que suelte su aroma. Añade la leche de coco y el azúcar y cuece 4 minutos, hasta obtener una salsa homogénea.
   - uses: [shrimp, snow-peas, fish-sauce, lime]
     timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
     en: Add the shrimp and snow peas and simmer for 4 minutes, until the shrimp are pink and opaque. Season with the fish sauce and lime juice and ladle over the noodles.
-    fr: Ajoutez les crevettes et les pois gourmands et laissez frémir 4 minutes, jusqu'à ce qu'elles soient roses et opaques. Assaisonnez de nuoc-mâm et de jus de citron vert et versez sur les vermicelles.
-    es: Añade las gambas y los tirabeques y cuece 4 minutos, hasta que estén rosadas y opacas. Sazona con la salsa de pescado y el zumo de lima y sirve sobre los fideos.
+    fr: Ajoutez les crevettes et les pois gourmands et laissez frémir 4 minutes, jusqu'à ce que les crevettes soient roses et opaques. Assaisonnez de nuoc-mâm et de jus de citron vert et versez sur les vermicelles.
+    es: Añade las gambas y los tirabeques y cuece 4 minutos, hasta que las gambas estén rosadas y opacas. Sazona con la salsa de pescado y el zumo de lima y sirve sobre los fideos.

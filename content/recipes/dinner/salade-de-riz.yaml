@@ -36,7 +36,7 @@ steps:
     fr: Dans un saladier, fouettez l'échalote, le vinaigre et l'huile avec du sel et du poivre.
     es: En una ensaladera, bate la chalota, el vinagre y el aceite con sal y pimienta.
   - en: Drain the rice and corn, rinse under cold water until cool and shake very dry.
-    fr: Égouttez le riz et le maïs, refroidissez-les sous l'eau froide et égouttez de nouveau soigneusement.
+    fr: Égouttez le riz et le maïs, rafraîchissez-les sous l'eau froide et égouttez de nouveau soigneusement.
     es: Cuela el arroz y el maíz, enfríalos bajo el grifo y escúrrelos muy bien.
   - uses: [tomato, cucumber, chickpeas, black-olives, basil]
     en: Toss in the dressing with the tomatoes, cucumber, chickpeas, olives and basil. Serve at once, or refrigerate and eat by the next day.

@@ -1,8 +1,8 @@
-title: {en: Sausage and pepper subs, fr: Sandwichs saucisse et poivrons, es: Bocadillos de salchicha con pimientos}
-short: {en: Sausage and peppers, fr: Saucisse et poivrons, es: Bocata de salchicha}
+title: {en: Sausage and pepper subs, fr: Sandwichs à la saucisse et aux poivrons, es: Bocadillos de salchicha con pimientos}
+short: {en: Sausage and peppers, fr: Saucisse et poivrons, es: Salchicha y pimiento}
 description:
   en: Browned sausages with sweet peppers, onion and fennel seed in a crusty roll.
-  fr: Des saucisses dorées, des poivrons et de l'oignon fondants au fenouil, dans un petit pain.
+  fr: Saucisses dorées, poivrons et oignon aux graines de fenouil, dans un petit pain.
   es: Salchichas doradas con pimientos, cebolla y un toque de hinojo, en pan crujiente.
 cuisine: american
 category: sandwich
@@ -32,8 +32,8 @@ steps:
   - uses: [red-bell-pepper, green-bell-pepper, onion, fennel-seeds, salt]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
     en: Add the peppers, onion, fennel seeds and salt and fry for 6 minutes, until softening and browned at the edges.
-    fr: Faites-y revenir les poivrons et l'oignon 6 minutes avec le fenouil et le sel, jusqu'à ce qu'ils commencent à dorer.
-    es: Saltea los pimientos y la cebolla con el hinojo y la sal 6 minutos, hasta que empiecen a dorarse.
+    fr: Faites-y revenir les poivrons et l'oignon 6 minutes avec les graines de fenouil et le sel, jusqu'à ce qu'ils commencent à dorer.
+    es: Saltea los pimientos y la cebolla con las semillas de hinojo y la sal 6 minutos, hasta que empiecen a dorarse.
   - uses: [passata]
     timers: [{en: Sausages in sauce, fr: Saucisses en sauce, es: Salchichas en salsa}]
     en: Stir in the passata and nestle in the sausages. Cover and simmer for 10 minutes, until the peppers are soft and the sausages reach 71 °C (160 °F).

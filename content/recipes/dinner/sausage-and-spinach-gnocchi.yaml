@@ -1,5 +1,5 @@
 title: {en: Creamy sausage and spinach gnocchi, fr: Gnocchis crémeux à la saucisse et aux épinards, es: Ñoquis cremosos con salchicha y espinacas}
-short: {en: Sausage gnocchi, fr: Gnocchis saucisse, es: Ñoquis con salchicha}
+short: {en: Sausage gnocchi, fr: Gnocchis crémeux, es: Ñoquis con salchicha}
 description:
   en: The gnocchi simmer right in the sauce, so there is only one pan to wash.
   fr: 'Les gnocchis cuisent dans la sauce : une seule poêle à laver.'
@@ -24,8 +24,8 @@ steps:
   - uses: [olive-oil, sausage]
     timers: [{en: Sausage, fr: Saucisse, es: Salchicha}]
     en: Heat the oil in a large deep skillet over medium-high heat. Squeeze the sausage out of its casings into the pan and fry for 6 minutes, breaking it up, until browned and at 71 °C (160 °F).
-    fr: Chauffez l'huile à feu assez vif dans une grande sauteuse. Ôtez la peau des saucisses et faites dorer la chair 6 minutes en l'émiettant, jusqu'à 71 °C (160 °F).
-    es: Calienta el aceite a fuego medio-alto en una sartén honda grande. Quita la piel a las salchichas y dora la carne 6 minutos, desmenuzándola, hasta 71 °C (160 °F).
+    fr: Chauffez l'huile à feu assez vif dans une grande sauteuse. Ôtez la peau des saucisses et faites dorer la chair 6 minutes en l'émiettant, jusqu'à ce qu'elle atteigne 71 °C (160 °F).
+    es: Calienta el aceite a fuego medio-alto en una sartén honda grande. Quita la piel a las salchichas y dora la carne 6 minutos, desmenuzándola, hasta alcanzar 71 °C (160 °F).
   - uses: [gnocchi, chicken-stock, heavy-cream]
     timers: [{en: Gnocchi, fr: Gnocchis, es: Ñoquis}]
     en: Add the gnocchi, stock and cream and bring to a simmer. Cover and cook over medium heat for 5 minutes, stirring halfway, until tender.
@@ -34,4 +34,4 @@ steps:
   - uses: [spinach, parmesan, black-pepper]
     en: Stir in the spinach until it wilts, then the Parmesan and pepper.
     fr: Faites tomber les épinards dans la sauce, puis ajoutez le parmesan et poivrez.
-    es: Incorpora las espinacas y, cuando mermen, el parmesano y la pimienta.
+    es: Incorpora las espinacas y, cuando pierdan volumen, el parmesano y la pimienta.

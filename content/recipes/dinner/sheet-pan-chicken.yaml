@@ -1,5 +1,5 @@
-title: {en: Sheet-pan chicken with potatoes and broccoli, fr: "Poulet, pommes de terre et brocoli à la plaque", es: Pollo al horno con patatas y brócoli}
-short: {en: Sheet-pan chicken, fr: Poulet à la plaque, es: Pollo en bandeja}
+title: {en: Sheet-pan chicken with potatoes and broccoli, fr: "Poulet, pommes de terre et brocoli rôtis au four", es: Pollo al horno con patatas y brócoli}
+short: {en: Sheet-pan chicken, fr: Poulet au four, es: Pollo al horno}
 description:
   en: Crisp paprika chicken thighs and their vegetables, all roasted on one pan.
   fr: Des hauts de cuisse croustillants au paprika et leurs légumes, rôtis sur une seule plaque.
@@ -24,7 +24,7 @@ ingredients:
 steps:
   - uses: [new-potato, bone-in-chicken-thigh, olive-oil 2/3, paprika, garlic-powder, dried-oregano, salt]
     en: Heat the oven to 220 °C (425 °F). Pat the chicken dry and toss it and the potatoes with two thirds of the oil, the paprika, garlic powder, oregano and salt.
-    fr: Préchauffez le four à 220 °C (425 °F). Épongez le poulet et enrobez-le, avec les pommes de terre, des deux tiers de l'huile, du paprika, de l'ail, de l'origan et du sel.
+    fr: Préchauffez le four à 220 °C (425 °F). Épongez le poulet et enrobez-le, avec les pommes de terre, des deux tiers de l'huile, du paprika, de l'ail en poudre, de l'origan et du sel.
     es: Calienta el horno a 220 °C (425 °F). Seca el pollo y mézclalo con las patatas, dos tercios del aceite, el pimentón, el ajo en polvo, el orégano y la sal.
   - timers: [{en: "Chicken, add broccoli", fr: "Poulet, ajouter le brocoli", es: "Pollo, añadir el brócoli"}]
     en: Spread in a single layer on a large sheet pan, or more than one, with the chicken skin side up. Roast for 25 minutes, until starting to brown.
@@ -37,5 +37,5 @@ steps:
     es: Mezcla el brócoli con el aceite restante y repártelo por los huecos. Asa 15 minutos, hasta que las patatas estén tiernas y el pollo alcance 74 °C (165 °F).
   - uses: [lemon]
     en: Turn the vegetables in the pan juices and squeeze the lemon over everything.
-    fr: Roulez les légumes dans le jus de cuisson et arrosez le tout de citron.
+    fr: Retournez les légumes dans le jus de cuisson et arrosez le tout de citron.
     es: Remueve las verduras en los jugos de la bandeja y exprime el limón por encima.

@@ -10,7 +10,7 @@ alsoFor: [lunch]
 vibes: [comforting, indulgent]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 25}
+minutes: {active: 20, total: 30}
 needs: []
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
@@ -29,9 +29,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, ground-beef, onion, green-bell-pepper]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
-    en: Heat the oil in a large skillet over medium-high heat. Fry the beef, onion and bell pepper for 8 minutes, breaking up the meat, until browned. Spoon off excess fat.
-    fr: Dans une grande poêle, faites dorer le bœuf, l'oignon et le poivron dans l'huile 8 minutes à feu assez vif, en égrenant la viande. Retirez l'excès de gras.
-    es: En una sartén grande, sofríe en el aceite la carne, la cebolla y el pimiento 8 minutos a fuego medio-alto, deshaciendo la carne, hasta que se dore. Retira el exceso de grasa.
+    en: Heat the oil in a large skillet over medium-high heat. Fry the beef, onion and bell pepper for 8 minutes, breaking up the meat, until browned and at 71 °C (160 °F). Spoon off excess fat.
+    fr: Dans une grande poêle, faites dorer le bœuf, l'oignon et le poivron dans l'huile 8 minutes à feu assez vif, en égrenant la viande, jusqu'à ce qu'elle atteigne 71 °C (160 °F). Retirez l'excès de gras.
+    es: En una sartén grande, sofríe en el aceite la carne, la cebolla y el pimiento 8 minutos a fuego medio-alto, deshaciendo la carne, hasta que se dore y alcance 71 °C (160 °F). Retira el exceso de grasa.
   - uses: [ketchup, passata, worcestershire, yellow-mustard, brown-sugar, salt]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the ketchup, passata, Worcestershire sauce, mustard, sugar and salt. Simmer gently for 8 minutes, until the mixture mounds on a spoon.
@@ -40,9 +40,9 @@ steps:
   - uses: [burger-bun]
     timers: [{en: Buns, fr: Pains, es: Panes}]
     en: Meanwhile, split the buns and toast them cut side down in a dry pan for 2 minutes, until golden.
-    fr: Pendant ce temps, ouvrez les pains et faites-les dorer 2 minutes côté mie dans une poêle à sec.
+    fr: Pendant ce temps, ouvrez les pains et faites-les dorer 2 minutes à sec dans une poêle, côté mie.
     es: Mientras, abre los panes y tuéstalos 2 minutos por la miga en una sartén sin aceite, hasta que se doren.
   - uses: [carrot, dill-pickle]
     en: Pile the beef into the buns, top with the pickles and serve with the carrot sticks.
-    fr: Garnissez les pains de viande et de cornichons et servez avec les bâtonnets de carotte.
+    fr: Garnissez les pains avec la viande et les cornichons, et servez avec les bâtonnets de carotte.
     es: Rellena los panes con la carne y los pepinillos y sirve con los bastones de zanahoria.

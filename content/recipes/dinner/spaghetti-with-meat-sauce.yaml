@@ -1,5 +1,5 @@
 title: {en: Spaghetti with meat sauce, fr: Spaghettis à la sauce bolognaise rapide, es: Espaguetis con carne y tomate}
-short: {en: Meat sauce spaghetti, fr: Spaghettis bolo, es: Espaguetis con carne}
+short: {en: Meat sauce spaghetti, fr: Bolognaise rapide, es: Espaguetis con carne}
 description:
   en: A quick beef and tomato sauce that simmers while the pasta cooks.
   fr: Une sauce au bœuf et à la tomate qui mijote pendant que les pâtes cuisent.
@@ -27,18 +27,18 @@ ingredients:
 steps:
   - uses: [olive-oil, ground-beef, onion]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
-    en: Put a large pot of water on to boil. Heat the oil in a deep skillet over medium-high heat and fry the beef and onion for 7 minutes, breaking up the meat, until browned.
-    fr: Mettez une grande casserole d'eau à bouillir. Dans une sauteuse, faites dorer le bœuf et l'oignon dans l'huile 7 minutes à feu assez vif, en égrenant la viande.
-    es: Pon a hervir una olla grande de agua. Sofríe la carne y la cebolla en el aceite 7 minutos a fuego medio-alto en una sartén honda, deshaciendo la carne, hasta que se dore.
+    en: Put a large pot of water on to boil. Heat the oil in a deep skillet over medium-high heat and fry the beef and onion for 7 minutes, breaking up the meat, until browned and at 71 °C (160 °F).
+    fr: Mettez une grande casserole d'eau à bouillir. Dans une sauteuse, faites dorer le bœuf et l'oignon dans l'huile 7 minutes à feu assez vif, en égrenant la viande, jusqu'à ce qu'elle atteigne 71 °C (160 °F).
+    es: Pon a hervir una olla grande de agua. Sofríe la carne y la cebolla en el aceite 7 minutos a fuego medio-alto en una sartén honda, deshaciendo la carne, hasta que se dore y alcance 71 °C (160 °F).
   - uses: [garlic-clove, tomato-paste, dried-oregano, passata, salt]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
-    en: Stir in the garlic, tomato paste and oregano until fragrant. Add the passata and some salt and simmer, half covered, for 15 minutes, until thick.
-    fr: Faites-y revenir l'ail, le concentré et l'origan. Ajoutez le coulis, salez et laissez mijoter 15 minutes à demi couvert, jusqu'à ce que la sauce épaississe.
-    es: Rehoga el ajo, el concentrado y el orégano. Añade el tomate triturado y sal y cuece 15 minutos medio tapado, hasta que espese.
+    en: Stir in the garlic, tomato paste and oregano until fragrant. Add the passata and some salt and simmer, half covered, for 13 minutes, until thick.
+    fr: Faites-y revenir l'ail, le concentré et l'origan. Ajoutez le coulis, salez et laissez mijoter 13 minutes à demi couvert, jusqu'à ce que la sauce épaississe.
+    es: Rehoga el ajo, el concentrado y el orégano. Añade el tomate triturado y sal y cuece 13 minutos medio tapado, hasta que espese.
   - uses: [spaghetti, salt]
     timers: [{en: Spaghetti, fr: Spaghettis, es: Espaguetis}]
     en: Meanwhile, salt the boiling water and cook the spaghetti for 9 minutes, until al dente. Save a ladleful of the water and drain.
-    fr: Pendant ce temps, salez l'eau bouillante et cuisez-y les spaghettis 9 minutes, al dente. Gardez une louche d'eau de cuisson et égouttez.
+    fr: Pendant ce temps, salez l'eau bouillante et cuisez-y les spaghettis 9 minutes, jusqu'à ce qu'ils soient al dente. Gardez une louche d'eau de cuisson et égouttez.
     es: Mientras, sala el agua hirviendo y cuece los espaguetis 9 minutos, hasta que estén al dente. Reserva un cucharón del agua y escúrrelos.
   - uses: [black-pepper, parmesan]
     en: Toss the spaghetti in the sauce with enough pasta water to coat every strand. Season with pepper and serve with the Parmesan.

@@ -3,7 +3,7 @@ short: {en: Lamb pitas, fr: Pitas à l'agneau, es: Pitas de cordero}
 description:
   en: Crisp lamb with cumin and cinnamon, cooled by minty cucumber yogurt.
   fr: De l'agneau rissolé au cumin et à la cannelle, avec un yaourt au concombre et à la menthe.
-  es: Cordero crujiente con comino y canela, con yogur de pepino y menta.
+  es: Cordero crujiente al comino y la canela, con salsa de yogur, pepino y menta.
 cuisine: middle-eastern
 category: sandwich
 alsoFor: [lunch]
@@ -28,13 +28,13 @@ steps:
   - uses: [olive-oil, ground-lamb, ground-cumin, cinnamon, chili-flakes, salt 3/4]
     timers: [{en: Lamb, fr: Agneau, es: Cordero}]
     en: Heat the oil in a large skillet over medium-high heat. Fry the lamb with the cumin, cinnamon, chili flakes and most of the salt for 8 minutes, breaking it up, until crisp and at 71 °C (160 °F). Drain off the fat.
-    fr: Chauffez l'huile à feu assez vif dans une grande poêle. Faites rissoler l'agneau 8 minutes en l'égrenant, avec le cumin, la cannelle, le piment et presque tout le sel, jusqu'à 71 °C (160 °F). Dégraissez.
-    es: Calienta el aceite a fuego medio-alto en una sartén grande. Dora el cordero 8 minutos, desmenuzándolo, con el comino, la canela, la guindilla y casi toda la sal, hasta 71 °C (160 °F). Escurre la grasa.
+    fr: Chauffez l'huile à feu assez vif dans une grande poêle. Faites rissoler l'agneau 8 minutes en l'égrenant, avec le cumin, la cannelle, le piment et presque tout le sel, jusqu'à ce que la viande atteigne 71 °C (160 °F). Dégraissez.
+    es: Calienta el aceite a fuego medio-alto en una sartén grande. Dora el cordero 8 minutos, desmenuzándolo, con el comino, la canela, la guindilla y casi toda la sal, hasta alcanzar 71 °C (160 °F). Escurre la grasa.
   - uses: [greek-yogurt, cucumber, mint, salt 1/4]
     en: Meanwhile, mix the yogurt, cucumber, mint and remaining salt.
     fr: Pendant ce temps, mélangez le yaourt, le concombre, la menthe et le reste du sel.
     es: Mientras, mezcla el yogur, el pepino, la menta y el resto de la sal.
   - uses: [pita, tomato]
     en: Warm the pitas in a dry pan until soft. Split and fill with the lamb, tomatoes and yogurt.
-    fr: Réchauffez les pitas dans une poêle sèche. Ouvrez-les et garnissez-les d'agneau, de tomates et de yaourt.
+    fr: Réchauffez les pitas à sec dans une poêle. Ouvrez-les et garnissez-les d'agneau, de tomates et de yaourt.
     es: Calienta las pitas en una sartén sin aceite. Ábrelas y rellénalas con el cordero, el tomate y el yogur.

@@ -34,9 +34,9 @@ steps:
     timers: [{en: Patties, fr: Steaks, es: Filetes}]
     en: Shape the beef into finger-thick ovals and season with pepper and the remaining salt. Sear in the oil over medium-high heat for 8 minutes, turning halfway, until crusty and at 71 °C (160 °F). Move to plates.
     fr: Façonnez des steaks épais d'un doigt, poivrez et ajoutez le reste du sel. Saisissez-les dans l'huile 8 minutes à feu assez vif, en les retournant à mi-cuisson, jusqu'à 71 °C (160 °F) à cœur. Réservez.
-    es: Forma filetes ovalados de un dedo de grosor y sazónalos con pimienta y el resto de la sal. Dóralos en el aceite 8 minutos a fuego medio-alto, dándoles la vuelta a media cocción, hasta 71 °C (160 °F). Reserva.
+    es: Forma filetes ovalados de un dedo de grosor y sazónalos con pimienta y el resto de la sal. Dóralos en el aceite 8 minutos a fuego medio-alto, dándoles la vuelta a media cocción, hasta alcanzar 71 °C (160 °F). Reserva.
   - uses: [butter, shallot, beef-stock, dijon-mustard, baguette]
     timers: [{en: Shallots, fr: Échalotes, es: Chalotas}]
     en: Lower the heat and soften the shallots in the butter in the same pan for 2 minutes. Add the stock and mustard and boil until glossy. Spoon over the beef and beans, and serve with baguette.
-    fr: Baissez le feu et faites fondre les échalotes 2 minutes au beurre dans la même poêle. Déglacez au bouillon, ajoutez la moutarde et laissez réduire. Nappez steaks et haricots, et servez avec de la baguette.
+    fr: Baissez le feu et faites fondre les échalotes 2 minutes au beurre dans la même poêle. Déglacez au bouillon, ajoutez la moutarde et laissez réduire. Nappez steaks et haricots, et servez avec la baguette.
     es: Baja el fuego y pocha las chalotas con la mantequilla 2 minutos en la misma sartén. Añade el caldo y la mostaza y deja reducir. Salsea la carne y las judías y sirve con pan.

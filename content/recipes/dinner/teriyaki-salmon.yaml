@@ -25,10 +25,10 @@ steps:
   - uses: [vegetable-oil, salmon-fillet]
     timers: [{en: Salmon, fr: Saumon, es: Salmón}]
     en: Heat the oil in a large nonstick skillet over medium-high heat. Starting skin side down, fry the salmon for 7 minutes, turning halfway, until golden and nearly opaque.
-    fr: Chauffez l'huile à feu assez vif dans une grande poêle antiadhésive. Dorez le saumon 7 minutes, côté peau d'abord, en le retournant à mi-cuisson, jusqu'à ce qu'il soit presque opaque.
+    fr: Chauffez l'huile à feu assez vif dans une grande poêle antiadhésive. Faites dorer le saumon 7 minutes, côté peau d'abord, en le retournant à mi-cuisson, jusqu'à ce qu'il soit presque opaque.
     es: Calienta el aceite a fuego medio-alto en una sartén antiadherente grande. Dora el salmón 7 minutos, primero por la piel y dándole la vuelta a media cocción, hasta que esté casi opaco.
   - uses: [soy-sauce, honey, rice-vinegar, ginger]
-    timers: [{en: Glaze, fr: Laque, es: Glaseado}]
+    timers: [{en: Glaze, fr: Laquage, es: Glaseado}]
     en: Lower the heat and add the soy sauce, honey, vinegar and ginger. Spoon over the fish for 1 minute, until it is glazed and flakes easily. Lift it out.
     fr: Baissez le feu et ajoutez la sauce soja, le miel, le vinaigre et le gingembre. Arrosez le poisson 1 minute, jusqu'à ce qu'il soit laqué et s'effeuille. Réservez-le.
     es: Baja el fuego y añade la salsa de soja, la miel, el vinagre y el jengibre. Riega el pescado 1 minuto, hasta que brille y se abra en lascas. Sácalo.

@@ -27,8 +27,8 @@ steps:
   - uses: [vegetable-oil, sirloin]
     timers: [{en: Steak, fr: Bœuf, es: Carne}, {en: 'Steak, resting', fr: Repos du bœuf, es: Reposo de la carne}]
     en: Heat the oil in a skillet over high heat. Sear the steak for 6 minutes, turning halfway, until well browned and springy. Rest it for 5 minutes while you make the salad.
-    fr: Chauffez l'huile à feu vif dans une poêle. Saisissez la viande 6 minutes en la retournant à mi-cuisson, jusqu'à ce qu'elle soit bien dorée et souple. Laissez-la reposer 5 minutes en préparant la salade.
-    es: Calienta el aceite a fuego fuerte en una sartén. Marca la carne 6 minutos, dándole la vuelta a media cocción, hasta que esté bien dorada y elástica. Déjala reposar 5 minutos mientras haces la ensalada.
+    fr: Chauffez l'huile à feu vif dans une poêle. Saisissez la viande 6 minutes en la retournant à mi-cuisson, jusqu'à ce qu'elle soit bien dorée et souple sous le doigt. Laissez-la reposer 5 minutes en préparant la salade.
+    es: Calienta el aceite a fuego fuerte en una sartén. Marca la carne 6 minutos, dándole la vuelta a media cocción, hasta que esté bien dorada y ceda un poco al presionarla. Déjala reposar 5 minutos mientras haces la ensalada.
   - uses: [lime-juice, fish-sauce, brown-sugar, chili-flakes]
     en: Stir the lime juice, fish sauce, sugar and chili flakes in a large bowl until the sugar dissolves.
     fr: Dans un saladier, mélangez le jus de citron vert, le nuoc-mâm, le sucre et le piment jusqu'à ce que le sucre soit dissous.

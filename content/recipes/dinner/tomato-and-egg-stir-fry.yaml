@@ -20,7 +20,7 @@ ingredients:
   - {item: salt, amount: 1 tsp}
   - {item: tomato, amount: 600 g, prep: in-wedges}
   - {item: sugar, amount: 2 tsp}
-  - {item: spring-onion, amount: 3, prep: sliced}
+  - {item: spring-onion, amount: 3, prep: in-thin-rounds}
 steps:
   - uses: [rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
@@ -29,7 +29,7 @@ steps:
     es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que la absorba, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
   - uses: [vegetable-oil 2/3, egg, salt 1/2]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
-    en: Heat most of the oil in a wok over medium-high heat. Add the eggs and half the salt and fold for 2 minutes, into large soft curds. Tip onto a plate.
+    en: Heat most of the oil in a wok over medium-high heat. Add the eggs and half the salt and fold for 2 minutes, into large soft curds. Move to a plate.
     fr: Chauffez presque toute l'huile à feu assez vif dans un wok. Versez les œufs et la moitié du sel et remuez 2 minutes, pour former de gros morceaux moelleux. Réservez.
     es: Calienta casi todo el aceite a fuego medio-alto en un wok. Añade los huevos y la mitad de la sal y remueve 2 minutos, hasta que cuajen en trozos grandes y tiernos. Reserva.
   - uses: [vegetable-oil 1/3, tomato, sugar, salt 1/2]

@@ -10,11 +10,11 @@ alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy
 servings: 2
-minutes: {active: 15, total: 15}
+minutes: {active: 20, total: 20}
 needs: []
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
-  - {item: country-bread, amount: 140 g, prep: in-thick-slices}
+  - {item: country-bread, amount: 140 g}
   - {item: cherry-tomato, amount: 250 g, prep: halved}
   - {item: garlic-clove, amount: 2, prep: sliced}
   - {item: sage-leaf, amount: 4}
@@ -24,9 +24,9 @@ ingredients:
 steps:
   - uses: [olive-oil 1/2, country-bread]
     timers: [{en: Toast, fr: Pain, es: Pan}]
-    en: Heat half the oil in a large skillet over medium-high heat. Fry the bread for 3 minutes, turning halfway, until golden. Move to plates.
-    fr: Chauffez la moitié de l'huile à feu assez vif dans une grande poêle. Dorez le pain 3 minutes en le retournant à mi-cuisson. Posez-le dans les assiettes.
-    es: Calienta la mitad del aceite a fuego medio-alto en una sartén grande. Dora el pan 3 minutos, dándole la vuelta a media cocción. Ponlo en los platos.
+    en: Heat half the oil in a large skillet over medium-high heat. Slice the bread thickly and fry it for 3 minutes, turning halfway, until golden. Move to plates.
+    fr: Chauffez la moitié de l'huile à feu assez vif dans une grande poêle. Coupez le pain en tranches épaisses et faites-le dorer 3 minutes en le retournant à mi-cuisson. Posez-le dans les assiettes.
+    es: Calienta la mitad del aceite a fuego medio-alto en una sartén grande. Corta el pan en rebanadas gruesas y dóralo 3 minutos, dándole la vuelta a media cocción. Ponlo en los platos.
   - uses: [olive-oil 1/2, cherry-tomato, garlic-clove, sage-leaf]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Add the remaining oil, tomatoes, garlic and sage. Cook for 4 minutes, until the tomatoes collapse.

@@ -1,9 +1,9 @@
 title: {en: Tuna and white bean salad, fr: Salade de haricots blancs au thon, es: Ensalada de alubias con atún}
 short: {en: Tuna and beans, fr: Haricots au thon, es: Alubias con atún}
 description:
-  en: A filling Tuscan salad from the pantry, with no stove.
-  fr: Une salade toscane nourrissante, tirée du placard et sans cuisson.
-  es: Una ensalada toscana de despensa que llena sin encender el fuego.
+  en: A filling Tuscan salad from the pantry, with no cooking.
+  fr: Une salade toscane nourrissante, sans cuisson, avec les réserves du placard.
+  es: Una ensalada toscana de despensa, completa y sin encender el fuego.
 cuisine: italian
 category: salad
 alsoFor: [lunch]
@@ -25,7 +25,7 @@ ingredients:
 steps:
   - uses: [red-onion, red-wine-vinegar, salt]
     en: Toss the onion with the vinegar and salt in a large bowl, and let it soften while you prepare the rest.
-    fr: Mélangez l'oignon, le vinaigre et le sel dans un saladier et laissez-le s'adoucir pendant que vous préparez le reste.
+    fr: Mélangez l'oignon, le vinaigre et le sel dans un saladier et laissez mariner pendant que vous préparez le reste.
     es: Mezcla la cebolla con el vinagre y la sal en una ensaladera y deja que se suavice mientras preparas lo demás.
   - uses: [white-beans, cherry-tomato, olive-oil]
     en: Add the beans, tomatoes and oil and stir until coated.

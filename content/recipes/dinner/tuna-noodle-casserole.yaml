@@ -30,7 +30,7 @@ steps:
     timers: [{en: Noodles, fr: Nouilles, es: Pasta}]
     en: Heat the oven to 200 °C (400 °F). Boil the noodles in salted water for 4 minutes, until still firm, and drain.
     fr: Préchauffez le four à 200 °C (400 °F). Cuisez les nouilles 4 minutes à l'eau bouillante salée, en les gardant fermes, et égouttez.
-    es: Calienta el horno a 200 °C (400 °F). Hierve la pasta 4 minutos en agua con sal, dejándola entera, y escúrrela.
+    es: Calienta el horno a 200 °C (400 °F). Hierve la pasta 4 minutos en agua con sal, de modo que quede algo dura, y escúrrela.
   - uses: [butter, onion, mushroom]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
     en: Meanwhile, cook the onion and mushrooms in the butter in a large pan over medium-high heat for 7 minutes, until dry and golden.

@@ -1,8 +1,8 @@
-title: {en: Turkey and black bean skillet, fr: Poêlée de dinde aux haricots noirs, es: Sartén de pavo con frijoles negros}
-short: {en: Turkey skillet, fr: Poêlée de dinde, es: Sartén de pavo}
+title: {en: Turkey and black bean skillet, fr: Poêlée de dinde aux haricots noirs, es: Salteado de pavo con frijoles negros}
+short: {en: Turkey skillet, fr: Poêlée de dinde, es: Pavo con frijoles}
 description:
   en: Smoky ground turkey, beans and corn, to scoop up with tortilla chips.
-  fr: Dinde hachée au paprika fumé, haricots et maïs, avec des chips de maïs.
+  fr: Dinde hachée au paprika fumé, haricots et maïs, à déguster avec des chips.
   es: Pavo picado con pimentón, frijoles y maíz, para comer con totopos.
 cuisine: american
 category: poultry

@@ -18,29 +18,29 @@ ingredients:
   - {item: milk, amount: 3 tbsp}
   - {item: egg, amount: 1}
   - {item: parmesan, amount: 30 g, prep: finely-grated}
-  - {item: salt, amount: 1 tsp}
+  - {item: salt, amount: 1 1/2 tsp}
   - {item: olive-oil, amount: 2 tbsp}
   - {item: garlic-clove, amount: 3, prep: finely-chopped}
   - {item: passata, amount: 720 ml}
   - {item: orzo, amount: 300 g}
   - {item: basil, amount: 10 g, prep: torn}
 steps:
-  - uses: [ground-turkey, breadcrumbs, milk, egg, parmesan, salt 1/2]
-    en: Mix the turkey with the breadcrumbs, milk, egg, Parmesan and half the salt. With wet hands, shape into walnut-sized balls.
-    fr: Mélangez la dinde, la chapelure, le lait, l'œuf, le parmesan et la moitié du sel. Les mains mouillées, façonnez des boulettes de la taille d'une noix.
-    es: Mezcla el pavo con el pan rallado, la leche, el huevo, el parmesano y la mitad de la sal. Con las manos húmedas, forma bolas del tamaño de una nuez.
+  - uses: [ground-turkey, breadcrumbs, milk, egg, parmesan, salt 1/3]
+    en: Mix the turkey with the breadcrumbs, milk, egg, Parmesan and a third of the salt. With wet hands, shape into walnut-sized balls.
+    fr: Mélangez la dinde, la chapelure, le lait, l'œuf, le parmesan et le tiers du sel. Les mains mouillées, façonnez des boulettes de la taille d'une noix.
+    es: Mezcla el pavo con el pan rallado, la leche, el huevo, el parmesano y un tercio de la sal. Con las manos húmedas, forma bolas del tamaño de una nuez.
   - uses: [olive-oil]
     timers: [{en: Browning meatballs, fr: Boulettes à dorer, es: Dorar las albóndigas}]
     en: Put a pot of water on to boil. Brown the meatballs in the oil in a wide nonstick pan over medium-high heat for 7 minutes, turning gently.
     fr: Mettez une casserole d'eau à bouillir. Dans une sauteuse antiadhésive, faites dorer les boulettes dans l'huile 7 minutes à feu assez vif, en les retournant délicatement.
     es: Pon a hervir una olla de agua. Dora las albóndigas en el aceite 7 minutos a fuego medio-alto en una sartén antiadherente amplia, girándolas con cuidado.
-  - uses: [garlic-clove, passata, salt 1/2]
+  - uses: [garlic-clove, passata, salt 1/3]
     timers: [{en: Meatballs in sauce, fr: Boulettes en sauce, es: Albóndigas en salsa}]
-    en: Add the garlic and, once fragrant, the passata and remaining salt. Simmer, half covered, for 15 minutes, until the meatballs reach 74 °C (165 °F).
-    fr: Faites-y revenir l'ail un instant, puis ajoutez le coulis et le reste du sel. Laissez mijoter 15 minutes à demi couvert, jusqu'à 74 °C (165 °F) à cœur.
-    es: Rehoga el ajo un momento y añade el tomate y la sal restante. Cuece 15 minutos medio tapado, hasta que las albóndigas alcancen 74 °C (165 °F).
-  - uses: [orzo, basil]
+    en: Add the garlic and, once fragrant, the passata and another third of the salt. Simmer, half covered, for 15 minutes, until the meatballs reach 74 °C (165 °F).
+    fr: Faites-y revenir l'ail un instant, puis ajoutez le coulis et un autre tiers du sel. Laissez mijoter 15 minutes à demi couvert, jusqu'à ce que les boulettes atteignent 74 °C (165 °F) à cœur.
+    es: Rehoga el ajo un momento y añade el tomate y otro tercio de la sal. Cuece 15 minutos medio tapado, hasta que las albóndigas alcancen 74 °C (165 °F).
+  - uses: [orzo, salt 1/3, basil]
     timers: [{en: Orzo, fr: Orzo, es: Orzo}]
-    en: Meanwhile, boil the orzo for 9 minutes, until tender, and drain. Serve topped with the meatballs, sauce and basil.
-    fr: Pendant ce temps, cuisez l'orzo 9 minutes, jusqu'à ce qu'il soit tendre, et égouttez-le. Servez-le avec les boulettes, la sauce et le basilic.
-    es: Mientras, cuece el orzo 9 minutos, hasta que esté tierno, y escúrrelo. Sírvelo con las albóndigas, la salsa y la albahaca.
+    en: Meanwhile, boil the orzo with the remaining salt for 9 minutes, until tender, and drain. Serve topped with the meatballs, sauce and basil.
+    fr: Pendant ce temps, cuisez l'orzo 9 minutes dans l'eau bouillante avec le reste du sel, jusqu'à ce qu'il soit tendre, et égouttez-le. Servez-le avec les boulettes, la sauce et le basilic.
+    es: Mientras, cuece el orzo 9 minutos en el agua con la sal restante, hasta que esté tierno, y escúrrelo. Sírvelo con las albóndigas, la salsa y la albahaca.

@@ -45,5 +45,5 @@ steps:
     es: Mézclalas con el huevo, el atún, las aceitunas y la mayonesa, aplastando un poco la patata. Ajusta de sal, tapa y refrigera 1 hora.
   - uses: [roasted-peppers, baguette]
     en: Top with the pepper strips and serve with the bread.
-    fr: Décorez des lanières de poivron et servez avec le pain.
+    fr: Décorez de lanières de poivron et servez avec le pain.
     es: Decora con las tiras de pimiento y sirve con el pan.
