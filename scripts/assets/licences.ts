@@ -13,7 +13,6 @@ interface Notice {
 /** Bundled works that are not a package's own code. */
 const ARTWORK: Notice[] = [
   {name: 'Material Design Icons', licence: 'Apache-2.0', copyright: 'Copyright Pictogrammers'},
-  {name: 'Noto Emoji', licence: 'Apache-2.0', copyright: 'Copyright Google Inc.'},
 ];
 
 /** For each licence, a package that ships its plain text, and the words that its terms open with. */

@@ -1,34 +1,37 @@
-import {existsSync} from 'node:fs';
-import sharp from 'sharp';
+import {rmSync} from 'node:fs';
 
-import {MEAL_PICTURES} from '../../src/styles/artwork';
+import type {Problem} from '../catalog/problems';
 import {generatedPath, lazyRequireModule, writeGenerated} from '../generatedFiles';
-import {pictureSvg} from './noto';
+import {drawPicture} from '../pictures/drawPicture';
+import {encode, WEBP} from '../pictures/encode';
+import {hashOf} from '../pictures/kit/random';
+import {builtPictureNames, pictureName, PICTURES_FOLDER} from '../pictures/pictureFiles';
+import {
+  failOn,
+  MEAL_PICTURES_FILE,
+  readLooseDishes,
+  readRecipeDish,
+  recipeFiles,
+} from '../pictures/readPictures';
 
-const SIZE = 320;
-
-/** Rasterized, since iOS draws the arcs of a minified SVG wrongly. Only those in use are bundled. */
+/** A file is named by the hash of its drawing, so only a picture that has changed is encoded. */
 export const writePictures = async (): Promise<void> => {
-  const names = Object.values(MEAL_PICTURES);
-  const fileOf = (name: string): string => `pictures/${name}-${SIZE}.webp`;
+  const problems: Problem[] = [];
+  const dishes = [
+    ...readLooseDishes(MEAL_PICTURES_FILE, problems),
+    ...recipeFiles().flatMap((file) => readRecipeDish(file, problems)),
+  ];
+  failOn(problems);
 
-  await Promise.all(
-    names
-      .filter((name) => !existsSync(generatedPath(fileOf(name))))
-      .map(async (name) => {
-        const image = sharp(pictureSvg(name, SIZE)).webp({
-          quality: 70,
-          alphaQuality: 60,
-          effort: 6,
-        });
-        writeGenerated(fileOf(name), await image.toBuffer());
-      }),
+  const stale = new Set(builtPictureNames());
+  const paths = await Promise.all(
+    dishes.map(async ({id, picture}): Promise<[string, string]> => {
+      const svg = drawPicture(id, picture);
+      const name = pictureName(id, hashOf(svg + JSON.stringify(WEBP)));
+      if (!stale.delete(name)) writeGenerated(`${PICTURES_FOLDER}/${name}`, await encode(svg));
+      return [id, `./${PICTURES_FOLDER}/${name}`];
+    }),
   );
-  writeGenerated(
-    'pictures.ts',
-    lazyRequireModule(
-      {name: 'pictures', type: 'number'},
-      names.map((name) => [name, `./${fileOf(name)}`]),
-    ),
-  );
+  writeGenerated('pictures.ts', lazyRequireModule({name: 'pictures', type: 'number'}, paths));
+  for (const name of stale) rmSync(generatedPath(`${PICTURES_FOLDER}/${name}`));
 };

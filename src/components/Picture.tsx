@@ -1,28 +1,24 @@
 import {Image} from 'expo-image';
-import {memo, type ReactElement, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import type {ImageStyle} from 'react-native';
 
 import {pictures} from '../../generated/pictures';
+import type {MealType} from '../domain/recipes/tags';
 import type {RecipeSummary} from '../domain/recipes/types';
-import {MEAL_PICTURES} from '../styles/artwork';
 
-export const Illustration = memo(function Illustration({
-  name,
-  size,
-}: {
-  name: string;
-  size: number;
-}): ReactElement {
-  return (
-    <Image
-      source={pictures.get(name)?.()}
-      accessibilityLabel=""
-      accessible={false}
-      recyclingKey={name}
-      style={{width: size, height: size}}
-    />
-  );
-});
+const Drawing = ({name, size}: {name: string; size: number}): ReactElement => (
+  <Image
+    source={pictures.get(name)?.()}
+    accessibilityLabel=""
+    accessible={false}
+    recyclingKey={name}
+    style={{width: size, height: size}}
+  />
+);
+
+export const MealPicture = ({mealType, size}: {mealType: MealType; size: number}): ReactElement => (
+  <Drawing name={`meal-${mealType}`} size={size} />
+);
 
 interface Props {
   recipe: RecipeSummary;
@@ -34,10 +30,14 @@ interface Props {
 /** The recipe's photograph, or else its own illustration, or else its meal type's. */
 export const RecipePicture = ({recipe, size, photoStyle}: Props): ReactElement => {
   const [failedUri, setFailedUri] = useState<string | null>(null);
-  const {imageUri, mealTypes} = recipe;
+  const {id, imageUri, mealTypes} = recipe;
 
   if (imageUri === null || imageUri === failedUri) {
-    return <Illustration name={MEAL_PICTURES[mealTypes[0] ?? 'dinner']} size={size} />;
+    return pictures.has(id) ? (
+      <Drawing name={id} size={size} />
+    ) : (
+      <MealPicture mealType={mealTypes[0] ?? 'dinner'} size={size} />
+    );
   }
   return (
     <Image

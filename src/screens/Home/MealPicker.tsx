@@ -3,13 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {Illustration} from '../../components/Picture';
+import {MealPicture} from '../../components/Picture';
 import {Touchable} from '../../components/Touchable';
 import {Heading} from '../../components/Typography';
 import {MEAL_TYPES, type MealType} from '../../domain/recipes/tags';
 import {mealTypePicked} from '../../redux/features/picks/slice';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
-import {MEAL_PICTURES} from '../../styles/artwork';
 import {CARD_RADIUS, layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 import {DietPicker} from './DietPicker';
@@ -36,7 +35,7 @@ const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
           : {backgroundColor: colors.surface, borderColor: colors.surfaceVariant},
       ]}
     >
-      <Illustration name={MEAL_PICTURES[mealType]} size={44} />
+      <MealPicture mealType={mealType} size={44} />
       <Text variant="labelLarge" style={[styles.name, checked && layout.bold]}>
         {name}
       </Text>

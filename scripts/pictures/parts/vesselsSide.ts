@@ -1,0 +1,218 @@
+import {
+  type Art,
+  box,
+  darker,
+  flat,
+  glow,
+  hollow,
+  lighter,
+  line,
+  oval,
+  type Setting,
+  shaded,
+  tube,
+  vessel,
+  wall,
+} from '../kit';
+
+const GLASS = '#cfe4ec';
+const EDGE = '#8fb0bf';
+
+const ground = (y: number, rx: number): Art => glow(4, y, rx, rx * 0.17, '#2a1608', 0.4);
+
+/** A glass whose sides run from the lip at `top` down to `bottom`, with `under` as its foot. */
+const glass = (
+  colour: string,
+  sides: string,
+  lip: number,
+  top: number,
+  bottom: number,
+  under: Art,
+  shine: string,
+): Setting => {
+  const outline = `M${-lip} ${top}${sides}A${lip} ${lip * 0.17} 0 0 0 ${-lip} ${top}Z`;
+  const rim = oval(lip, lip * 0.17, 0, top);
+  return {
+    back: [under, flat(outline, colour, 0.35)],
+    front: [
+      line(outline, '#ffffff', 4, 0.45),
+      line(outline, EDGE, 1.1, 0.9),
+      line(rim, EDGE, 2.2, 0.7),
+      line(rim, '#ffffff', 1.2),
+      line(shine, '#ffffff', 4.5, 0.45),
+    ],
+    area: {x: 0, y: (top + bottom) / 2, rx: lip + 8, ry: (bottom - top) / 2, square: true},
+    mouth: {x: 0, y: top, rx: lip - 1, ry: lip * 0.17},
+    // Open above, for a straw or a stalk to lean out.
+    clip: `M${-lip} ${top}${sides}l${(top + 100) * 0.9} ${-100 - top}H${-lip - (top + 100) * 0.9}Z`,
+  };
+};
+
+const foot = (path: string, colour: string): Art => [
+  wall(path, colour, 0.85),
+  line(path, EDGE, 1, 0.8),
+];
+const stem = (from: number, colour: string): Art => [
+  ground(89, 50),
+  foot(oval(34, 6.5, 0, 86), colour),
+  foot(
+    `M-9 ${from - 2}Q-3 ${from + 4} -3 ${from + 14}V76Q-3 84 -10 86H10Q3 84 3 76V${from + 14}Q3 ${from + 4} 9 ${from - 2}Z`,
+    colour,
+  ),
+];
+
+export const tallGlass = vessel(GLASS, (colour) =>
+  glass(
+    colour,
+    'L-37 76Q0 88 37 76L46 -64',
+    46,
+    -64,
+    83,
+    [ground(89, 58), foot('M-37 74L-36 86Q0 98 36 86L37 74Z', colour)],
+    'M-35 -44L-28 66',
+  ),
+);
+
+export const shortGlass = vessel(GLASS, (colour) =>
+  glass(
+    colour,
+    'L-53 60Q0 78 53 60L61 -44',
+    61,
+    -44,
+    70,
+    [ground(81, 78), foot('M-53 58L-52 75Q0 94 52 75L53 58Z', colour)],
+    'M-48 -22L-42 52',
+  ),
+);
+
+export const wineGlass = vessel(GLASS, (colour) =>
+  glass(
+    colour,
+    'C-62 -20 -46 30 0 32C46 30 62 -20 44 -70',
+    44,
+    -70,
+    32,
+    stem(31, colour),
+    'M-37 -50Q-45 -14 -28 10',
+  ),
+);
+
+export const coupe = vessel(GLASS, (colour) =>
+  glass(
+    colour,
+    'C-70 -4 -30 16 0 17C30 16 70 -4 70 -50',
+    70,
+    -50,
+    17,
+    stem(16, colour),
+    'M-57 -30Q-50 -8 -30 2',
+  ),
+);
+
+export const martiniGlass = vessel(GLASS, (colour) =>
+  glass(colour, 'L-5 22H5L72 -58', 72, -58, 22, stem(21, colour), 'M-48 -40L-14 2'),
+);
+
+export const flute = vessel(GLASS, (colour) =>
+  glass(
+    colour,
+    'C-35 -20 -28 40 0 44C28 40 35 -20 27 -82',
+    27,
+    -82,
+    44,
+    stem(43, colour),
+    'M-19 -64Q-23 -14 -14 18',
+  ),
+);
+
+export const jar = vessel(GLASS, (colour) => {
+  const setting = glass(
+    colour,
+    'V-40Q-57 -36 -57 -22V68Q-57 88 0 88Q57 88 57 68V-22Q57 -36 49 -40V-56',
+    49,
+    -56,
+    88,
+    ground(87, 76),
+    'M-45 -20V64',
+  );
+  return {
+    ...setting,
+    front: [
+      setting.front ?? '',
+      line('M-50 -49Q0 -33 50 -49M-50 -42Q0 -26 50 -42', '#ffffff', 2, 0.6),
+    ],
+  };
+});
+
+export const glassMug = vessel(GLASS, (colour) =>
+  glass(
+    colour,
+    'V62Q-50 84 0 84Q50 84 50 62V-52',
+    50,
+    -52,
+    84,
+    [
+      ground(84, 70),
+      line('M53 -26C94 -30 94 48 53 48', EDGE, 11),
+      line('M53 -26C94 -30 94 48 53 48', lighter(colour), 8.5),
+    ],
+    'M-39 -30V58',
+  ),
+);
+
+/** An opaque vessel seen a little from above, whose food lies in its opening and may rise from it. */
+const china = (
+  colour: string,
+  sides: string,
+  rx: number,
+  ry: number,
+  y: number,
+  behind: Art,
+): Setting => ({
+  back: [
+    behind,
+    wall(`M${-rx} ${y}${sides}Z`, colour),
+    flat(oval(rx, ry, 0, y), lighter(colour, 0.45)),
+    shaded(oval(rx - 3.5, ry - 3, 0, y), '#f3ead8'),
+    hollow(oval(rx - 3.5, ry - 3, 0, y)),
+    line(`M${-rx * 0.8} ${y + ry * 0.6 + 12}q2 14 11 26`, '#ffffff', 4, 0.35),
+  ],
+  area: {x: 0, y: y + 3, rx: rx - 7, ry: ry - 6},
+  outline: oval(rx - 7, ry - 6),
+  clip: `M${3.5 - rx} -100V${y}A${rx - 3.5} ${ry - 3} 0 0 0 ${rx - 3.5} ${y}V-100Z`,
+});
+
+const dish = (colour: string, rx: number, ry: number, y: number): Art => [
+  glow(2, y + 12, rx + 3, ry + 2, '#2a1608', 0.45),
+  wall(oval(rx, ry, 0, y + 4), darker(colour, 0.14)),
+  flat(oval(rx, ry, 0, y), colour),
+  hollow(oval(rx * 0.8, ry * 0.76, 0, y), 1.5),
+  line(oval(rx, ry, 0, y), darker(colour, 0.15), 0.7),
+];
+
+export const mug = vessel('#d1503a', (colour) =>
+  china(colour, 'V52C-58 92 58 92 58 52V-38', 58, 28, -38, [
+    ground(79, 80),
+    tube('M56 -14C98 -22 98 52 56 48', colour, 12),
+  ]),
+);
+
+export const cup = vessel('#fbf9f4', (colour) =>
+  china(colour, 'C-66 30 -40 62 0 62C40 62 66 30 66 -26', 66, 34, -26, [
+    dish(colour, 92, 32, 48),
+    glow(4, 58, 52, 14, '#2a1608', 0.4),
+    tube('M62 -8C98 -18 94 34 48 34', colour, 9),
+  ]),
+);
+
+export const sideBowl = vessel('#1f8583', (colour) =>
+  china(colour, 'C-90 46 -52 80 0 80C52 80 90 46 90 -12', 90, 48, -12, [
+    ground(84, 72),
+    wall(box(70, 16, 7, 0, 77), darker(colour, 0.2)),
+  ]),
+);
+
+export const sidePlate = vessel('#fbf9f4', (colour) => ({
+  back: dish(colour, 95, 42, 38),
+  area: {x: 0, y: 38, rx: 74, ry: 30},
+}));
