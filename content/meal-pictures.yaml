@@ -50,5 +50,5 @@ meal-dessert:
   layers:
     - {part: cake-slice, at: [0, 6], size: 1.15}
     - {part: whip, at: [36, -46], size: 0.8}
-    - {part: straw, at: [-10, -22], size: 1.15, turn: -24, colour: teal}
+    - {part: strawberry, at: [36, -68], size: 1.4, turn: 15}
     - {part: raspberry, n: 3, place: row, at: [-36, 58], spread: 17, turn: 12, size: 1.3}

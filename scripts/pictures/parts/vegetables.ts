@@ -20,7 +20,6 @@ import {
   slab,
   solid,
   specks,
-  times,
   tube,
 } from '../kit';
 
