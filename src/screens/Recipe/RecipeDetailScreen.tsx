@@ -16,6 +16,7 @@ import {Ingredients} from './Ingredients';
 import {Method} from './Method';
 import {NoteField} from './NoteField';
 import {Overview} from './Overview';
+import {ShareIngredients} from './ShareIngredients';
 import {StartCooking} from './StartCooking';
 
 const RecipePage = ({
@@ -45,7 +46,12 @@ const RecipePage = ({
       <Screen
         stacked
         title={t('recipe.title')}
-        action={<FavoriteHeart recipeId={recipe.id} />}
+        action={
+          <>
+            <ShareIngredients recipe={recipe} servings={servings} />
+            <FavoriteHeart recipeId={recipe.id} />
+          </>
+        }
         footer={<StartCooking recipe={recipe} servings={servings} occasion={route} />}
       >
         <ScrollView

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {IconAction} from '../../components/IconAction';
+import {shareText} from '../../device/shareText';
+import {scaledLines} from '../../domain/cooking/scaledLines';
+import type {Recipe} from '../../domain/recipes/types';
+import {messageChanged} from '../../redux/features/app/slice';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {usePalette} from '../../styles/themes';
+
+interface Props {
+  recipe: Recipe;
+  servings: number;
+}
+
+export const ShareIngredients = ({recipe, servings}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const colors = usePalette();
+  const dispatch = useAppDispatch();
+  const units = useAppSelector((state) => state.settings.units);
+
+  const share = async (): Promise<void> => {
+    // A hint may be the "× 2" of a line that could not be scaled, so it goes along.
+    const lines = scaledLines(recipe, {servings, units}).map(({text, hint}) =>
+      hint ? `- ${text} (${hint})` : `- ${text}`,
+    );
+    const outcome = await shareText(
+      [recipe.title, t('recipe.servings', {count: servings}), '', ...lines].join('\n'),
+    );
+    if (outcome !== 'offered') dispatch(messageChanged({text: t(`meals.share.${outcome}`)}));
+  };
+
+  return (
+    <IconAction
+      icon="share-variant"
+      label={t('meals.share.button')}
+      color={colors.onBar}
+      onPress={() => void share()}
+    />
+  );
+};
