@@ -21,6 +21,16 @@ const watchDatabase = () => {
   };
 };
 
+/** A mouse click here stands for a deliberate tap, however soon it comes. Double taps use touch. */
+const spaceOutClicks = () => {
+  let clicks = 0;
+  const delay = (event) => {
+    if (event.pointerType === 'mouse')
+      Object.defineProperty(event, 'timeStamp', {value: -1000 * ++clicks});
+  };
+  addEventListener('click', delay, true);
+};
+
 export const test = base.extend({
   /** The one origin besides its own that the app may call. */
   recipeSource: [null, {option: true}],
@@ -44,6 +54,7 @@ export const test = base.extend({
 
   app: async ({context, page, locale}, run) => {
     await context.addInitScript(watchDatabase);
+    await context.addInitScript(spaceOutClicks);
     await run(new App(page, locale?.slice(0, 2)));
   },
 });

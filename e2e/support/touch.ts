@@ -27,3 +27,27 @@ export const swipe = async (locator, distance) => {
   }));
   await touch(locator.page(), points);
 };
+
+/** Two taps on the middle of an element, whatever is there by the second, `gapMs` apart by their own times. */
+export const doubleTap = async (locator, gapMs = 150) => {
+  await locator.click({trial: true});
+  const {x, y, width, height} = await locator.boundingBox();
+  const page = locator.page();
+  const session = await page.context().newCDPSession(page);
+  const began = Date.now();
+  for (const at of [began, began + gapMs]) {
+    const touchPoints = [{x: x + width / 2, y: y + height / 2}];
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints,
+      timestamp: at / 1000,
+    });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: (at + 40) / 1000,
+    });
+    await page.waitForTimeout(gapMs);
+  }
+  await session.detach();
+};
