@@ -9,9 +9,9 @@ coffee: {kind: plant, contains: [], en: strong coffee, fr: café fort (m), es: c
 coffee-liqueur: {kind: plant, contains: [alcohol], from: [coffee], en: coffee liqueur, fr: liqueur de café (f), es: licor de café (m), liquid: true, aka: [Kahlúa]}
 cola: {kind: plant, contains: [], en: cola, fr: cola (m), es: refresco de cola (m), liquid: true, aka: [Coca-Cola, Pepsi Cola]}
 cranberry-juice: {kind: plant, contains: [], en: cranberry juice, fr: jus de canneberge (m), es: zumo de arándano rojo (m), liquid: true, aka: [cranberry juice cocktail]}
-cream-liqueur: {kind: animal, contains: [dairy, alcohol], from: [heavy-cream], en: cream liqueur, fr: crème de whisky (f), es: crema de whisky (f), liquid: true, aka: [Irish cream, Baileys, Baileys Irish cream]}
+cream-liqueur: {kind: animal, contains: [dairy, alcohol], from: [heavy-cream, milk, whiskey], en: cream liqueur, fr: crème de whisky (f), es: crema de whisky (f), liquid: true, aka: [Irish cream, Baileys, Baileys Irish cream]}
 dried-hibiscus: {kind: plant, contains: [], en: dried hibiscus flowers, fr: fleurs d'hibiscus séchées (fp), es: flor de jamaica seca (f), cup: 40, scooped: true}
-fruit-brandy: {kind: plant, contains: [alcohol], en: fruit brandy, fr: eau-de-vie de fruits (f), es: aguardiente de frutas (m), liquid: true, aka: [apricot brandy, cherry brandy, peach brandy, apple brandy, applejack, kirsch, pisco]}
+fruit-brandy: {kind: plant, contains: [alcohol], from: [brandy], en: fruit brandy, fr: eau-de-vie de fruits (f), es: aguardiente de frutas (m), liquid: true, aka: [apricot brandy, cherry brandy, peach brandy, apple brandy, applejack, kirsch, pisco]}
 fruit-liqueur: {kind: plant, contains: [alcohol], en: fruit liqueur, fr: liqueur de fruits (f), es: licor de frutas (m), liquid: true, aka: [maraschino liqueur, crème de cassis, peach schnapps, banana liqueur, melon liqueur, cherry liqueur, raspberry liqueur]}
 gin: {kind: plant, contains: [alcohol], en: gin, fr: gin (m), es: ginebra (f), liquid: true, aka: [dry gin, sloe gin]}
 ginger-ale: {kind: plant, contains: [], from: [ginger], en: ginger ale, fr: soda au gingembre (m), es: refresco de jengibre (m), liquid: true, aka: [ginger beer]}
@@ -25,15 +25,15 @@ lemon-soda: {kind: plant, contains: [], from: [lemon, lime], en: lemon-lime soda
 matcha: {kind: plant, contains: [], from: [brewed-tea], en: matcha, fr: thé matcha (m), es: té matcha (m), cup: 95, scooped: true, aka: [matcha powder]}
 orange-liqueur: {kind: plant, contains: [alcohol], from: [orange], en: orange liqueur, fr: liqueur d'orange (f), es: licor de naranja (m), liquid: true, aka: [triple sec, Cointreau, Grand Marnier, curaçao, blue curaçao]}
 pineapple-juice: {kind: plant, contains: [], from: [pineapple], en: pineapple juice, fr: jus d'ananas (m), es: zumo de piña (m), liquid: true}
-port: {kind: plant, contains: [alcohol], en: port, fr: porto (m), es: oporto (m), liquid: true, aka: [ruby port]}
+port: {kind: plant, contains: [alcohol], from: [red-wine], en: port, fr: porto (m), es: oporto (m), liquid: true, aka: [ruby port]}
 rum: {kind: plant, contains: [alcohol], en: rum, fr: rhum (m), es: ron (m), liquid: true, aka: [light rum, white rum, dark rum, spiced rum, 151 proof rum, cachaça]}
 sherry: {kind: plant, contains: [alcohol], en: sherry, fr: xérès (m), es: jerez (m), liquid: true, aka: [dry sherry]}
 simple-syrup: {kind: plant, contains: [], en: simple syrup, fr: sirop de sucre (m), es: almíbar (m), liquid: true, aka: [sugar syrup]}
 sparkling-water: {kind: plant, contains: [], en: sparkling water, fr: eau gazeuse (f), es: agua con gas (f), liquid: true, aka: [soda water, club soda, carbonated water, seltzer]}
-sparkling-wine: {kind: plant, contains: [alcohol], en: sparkling wine, fr: vin pétillant (m), es: vino espumoso (m), liquid: true, aka: [champagne, prosecco, cava]}
+sparkling-wine: {kind: plant, contains: [alcohol], from: [white-wine], en: sparkling wine, fr: vin pétillant (m), es: vino espumoso (m), liquid: true, aka: [champagne, prosecco, cava]}
 tequila: {kind: plant, contains: [alcohol], en: tequila, fr: tequila (f), es: tequila (m), liquid: true}
 tomato-juice: {kind: plant, contains: [], from: [tomato], en: tomato juice, fr: jus de tomate (m), es: zumo de tomate (m), liquid: true}
 tonic-water: {kind: plant, contains: [], en: tonic water, fr: eau tonique (f), es: tónica (f), liquid: true, aka: [tonic]}
-vermouth: {kind: plant, contains: [alcohol], en: vermouth, fr: vermouth (m), es: vermut (m), liquid: true, aka: [dry vermouth, sweet vermouth]}
+vermouth: {kind: plant, contains: [alcohol], from: [white-wine], en: vermouth, fr: vermouth (m), es: vermut (m), liquid: true, aka: [dry vermouth, sweet vermouth]}
 vodka: {kind: plant, contains: [alcohol], en: vodka, fr: vodka (f), es: vodka (m), liquid: true}
 whiskey: {kind: plant, contains: [alcohol], en: whiskey, fr: whisky (m), es: whisky (m), liquid: true, aka: [whisky, Scotch, blended Scotch, bourbon, rye whiskey, Irish whiskey, blended whiskey]}

@@ -7,7 +7,7 @@ blueberry: {kind: plant, contains: [], en: blueberry/blueberries, fr: myrtille/m
 cherry: {kind: plant, contains: [], en: cherry/cherries, fr: cerise/cerises (f), es: cereza/cerezas (f), cup: 150, whole: true}
 date: {kind: plant, contains: [], en: pitted date/pitted dates, fr: datte dénoyautée/dattes dénoyautées (f), es: dátil sin hueso/dátiles sin hueso (m), cup: 150, scooped: true, whole: true, aka: [date, stoned date, Medjool date]}
 dried-apricot: {kind: plant, contains: [], from: [apricot], en: dried apricot/dried apricots, fr: abricot sec/abricots secs (m), es: orejón de albaricoque/orejones de albaricoque (m), cup: 130, scooped: true, whole: true}
-dried-fruit: {kind: plant, contains: [], from: [raisins], en: mixed dried fruit, fr: fruits séchés (mp), es: fruta deshidratada (f), cup: 150, scooped: true, aka: [dried fruit, dried cranberries]}
+dried-fruit: {kind: plant, contains: [], from: [raisins, apricot], en: mixed dried fruit, fr: fruits séchés (mp), es: fruta deshidratada (f), cup: 150, scooped: true, aka: [dried fruit, dried cranberries]}
 dried-persimmon: {kind: plant, contains: [], en: dried persimmon/dried persimmons, fr: kaki séché/kakis séchés (m), es: caqui seco/caquis secos (m)}
 fig: {kind: plant, contains: [], en: fig/figs, fr: figue/figues (f), es: higo/higos (m)}
 frozen-banana-slices: {kind: plant, contains: [], from: [banana], en: frozen ripe banana slices, fr: rondelles de banane mûre congelées (fp), es: plátano maduro congelado en rodajas (m), cup: 150, scooped: true}

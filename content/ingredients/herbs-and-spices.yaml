@@ -10,7 +10,7 @@ cardamom-pod: {kind: plant, contains: [], en: cardamom pod/cardamom pods, fr: go
 cayenne: {kind: plant, contains: [chili], from: [red-chili], en: cayenne pepper, fr: piment de Cayenne (m), es: cayena molida (f), cup: 85, scooped: true, aka: [cayenne]}
 celery-salt: {kind: plant, contains: [], from: [celery-stalk], en: celery salt, fr: sel de céleri (m), es: sal de apio (f), cup: 220, scooped: true}
 chili-flakes: {kind: plant, contains: [chili], from: [red-chili], en: chili flakes, fr: piment en flocons (m), es: copos de guindilla (mp), cup: 90, scooped: true, aka: [red pepper flakes, red chili flakes, pul biber, crushed red pepper]}
-chili-powder: {kind: plant, contains: [chili], from: [garlic-clove, ground-cumin, paprika, red-chili], en: chili powder, fr: piment en poudre (m), es: chile en polvo (m), cup: 128, scooped: true, aka: [red chili powder]}
+chili-powder: {kind: plant, contains: [chili], from: [garlic-clove, ground-cumin, paprika, red-chili, dried-oregano], en: chili powder, fr: piment en poudre (m), es: chile en polvo (m), cup: 128, scooped: true, aka: [red chili powder]}
 chives: {kind: plant, contains: [], en: chives, fr: ciboulette (f), es: cebollino (m), cup: 48, scooped: true}
 cilantro: {kind: plant, contains: [], en: cilantro, fr: coriandre fraîche (f), es: cilantro (m), cup: 40, scooped: true, aka: [coriander, coriander leaves, cilantro leaves, fresh coriander]}
 cinnamon: {kind: plant, contains: [], en: ground cinnamon, fr: cannelle moulue (f), es: canela molida (f), cup: 125, scooped: true, aka: [cinnamon]}
@@ -29,7 +29,7 @@ espelette-pepper: {kind: plant, contains: [chili], from: [red-chili], en: Espele
 fennel-seeds: {kind: plant, contains: [], from: [fennel-bulb], en: fennel seeds, fr: graines de fenouil (fp), es: semillas de hinojo (fp), cup: 93, scooped: true}
 five-spice: {kind: plant, contains: [], from: [cinnamon, clove, fennel-seeds, sichuan-pepper, star-anise], en: five-spice powder, fr: cinq-épices (m), es: cinco especias en polvo (fp), cup: 100, scooped: true, aka: [Chinese five-spice powder, five-spice]}
 flaky-salt: {kind: plant, contains: [], en: flaky salt, fr: fleur de sel (f), es: sal en escamas (f), cup: 150, scooped: true, aka: [flaky sea salt, fleur de sel]}
-garam-masala: {kind: plant, contains: [], from: [black-pepper, cardamom-pod, cinnamon, clove, coriander-seeds, ground-cumin, nutmeg], en: garam masala, fr: garam masala (m), es: garam masala (m), cup: 100, scooped: true}
+garam-masala: {kind: plant, contains: [chili], from: [black-pepper, cardamom-pod, cinnamon, clove, coriander-seeds, ground-cumin, nutmeg], en: garam masala, fr: garam masala (m), es: garam masala (m), cup: 100, scooped: true}
 garlic-powder: {kind: plant, contains: [], from: [garlic-clove], en: garlic powder, fr: ail en poudre (m), es: ajo en polvo (m), cup: 150, scooped: true}
 ground-cardamom: {kind: plant, contains: [], from: [cardamom-pod], en: ground cardamom, fr: cardamome moulue (f), es: cardamomo molido (m), cup: 95, scooped: true}
 ground-coriander: {kind: plant, contains: [], from: [coriander-seeds], en: ground coriander, fr: coriandre moulue (f), es: cilantro molido (m), cup: 85, scooped: true, aka: [coriander powder]}
@@ -58,4 +58,4 @@ thai-basil: {kind: plant, contains: [], from: [basil], en: Thai basil, fr: basil
 thyme-sprig: {kind: plant, contains: [], en: thyme sprig/thyme sprigs, fr: brin de thym/brins de thym (m), es: ramita de tomillo/ramitas de tomillo (f), whole: true, aka: [thyme]}
 turmeric: {kind: plant, contains: [], en: ground turmeric, fr: curcuma moulu (m), es: cúrcuma molida (f), cup: 145, scooped: true, aka: [turmeric, turmeric powder]}
 white-pepper: {kind: plant, contains: [], from: [black-pepper], en: white pepper, fr: poivre blanc (m), es: pimienta blanca (f), cup: 115, scooped: true}
-zaatar: {kind: plant, contains: [gluten, sesame], from: [sesame-seeds, sumac, thyme-sprig], en: za'atar, fr: zaatar (m), es: zaatar (m), cup: 115, scooped: true, aka: [zaatar]}
+zaatar: {kind: plant, contains: [gluten, sesame], from: [sesame-seeds, sumac, thyme-sprig, dried-oregano], en: za'atar, fr: zaatar (m), es: zaatar (m), cup: 115, scooped: true, aka: [zaatar]}

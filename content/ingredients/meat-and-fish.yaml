@@ -14,8 +14,8 @@ chorizo: {kind: meat, contains: [pork, dairy, chili], from: [garlic-clove, papri
 clams: {kind: fish, contains: [shellfish], en: clams, fr: palourdes (fp), es: almejas (fp)}
 cod-fillet: {kind: fish, contains: [fish], en: cod fillet/cod fillets, fr: filet de cabillaud/filets de cabillaud (m), es: lomo de bacalao fresco/lomos de bacalao fresco (m), aka: [cod]}
 cooked-chicken: {kind: meat, contains: [poultry], from: [whole-chicken], en: cooked chicken, fr: poulet cuit (m), es: pollo cocido (m), cup: 140}
-dashi: {kind: fish, contains: [fish], from: [bonito-flakes, kombu], en: dashi, fr: dashi (m), es: caldo dashi (m), liquid: true}
-dashi-powder: {kind: fish, contains: [fish, gluten, soy], from: [bonito-flakes, dashi, kombu], en: dashi powder, fr: dashi en poudre (m), es: dashi en polvo (m), cup: 145, scooped: true}
+dashi: {kind: fish, contains: [fish, soy], from: [bonito-flakes, kombu], en: dashi, fr: dashi (m), es: caldo dashi (m), liquid: true}
+dashi-powder: {kind: fish, contains: [fish, gluten, soy, dairy], from: [bonito-flakes, dashi, kombu], en: dashi powder, fr: dashi en poudre (m), es: dashi en polvo (m), cup: 145, scooped: true}
 fish-sauce: {kind: fish, contains: [fish, shellfish], from: [anchovy], en: fish sauce, fr: sauce nuoc-mâm (f), es: salsa de pescado (f), liquid: true}
 fish-stock: {kind: fish, contains: [fish, shellfish, gluten], from: [carrot, celery-stalk, onion], en: fish stock, fr: fumet de poisson (m), es: caldo de pescado (m), liquid: true, aka: [seafood stock]}
 gelatin: {kind: meat, contains: [pork, beef], en: powdered gelatin, fr: gélatine en poudre (f), es: gelatina en polvo (f), cup: 150, scooped: true, aka: [gelatin, gelatine]}
@@ -57,4 +57,4 @@ veal-shoulder: {kind: meat, contains: [beef], en: boneless veal shoulder, fr: é
 white-fish: {kind: fish, contains: [fish], from: [cod-fillet, hake-fillet], en: white fish fillet/white fish fillets, fr: filet de poisson blanc/filets de poisson blanc (m), es: filete de pescado blanco/filetes de pescado blanco (m), aka: [white fish, fish fillet, haddock, smoked haddock, monkfish]}
 whole-chicken: {kind: meat, contains: [poultry], en: whole chicken, fr: poulet entier (m), es: pollo entero (m)}
 whole-sea-bass: {kind: fish, contains: [fish], en: whole sea bass, fr: bar entier (m), es: lubina entera (f), aka: [sea bass]}
-worcestershire: {kind: fish, contains: [fish, gluten, soy], from: [anchovy, garlic-clove, onion, tamarind-paste], en: Worcestershire sauce, fr: sauce Worcestershire (f), es: salsa Worcestershire (f), liquid: true}
+worcestershire: {kind: fish, contains: [fish, gluten, soy, chili], from: [anchovy, garlic-clove, onion, tamarind-paste], en: Worcestershire sauce, fr: sauce Worcestershire (f), es: salsa Worcestershire (f), liquid: true}
