@@ -62,7 +62,9 @@ export const notifications = {
 
   /** On the notification, or on the button with this title. */
   tap(title, buttonTitle?) {
-    const request = [...notifications.tray.values()].find(({content}) => content.title.startsWith(title));
+    const request = [...notifications.tray.values()].find(({content}) =>
+      content.title.startsWith(title),
+    );
     if (!request) throw new Error(`No notification is called "${title}"`);
     notifications.tray.delete(request.identifier);
     const buttons = notifications.categories.get(request.content.categoryIdentifier) ?? [];

@@ -115,8 +115,11 @@ export const settleTimers = (): AppThunk<void> => (dispatch, getState) => {
   const {list, systemAlerts} = getState().timers;
   if (!selectAlertsInApp(getState()) || nextMoment(list) > now) return;
 
+  const returnedAt = getState().app.inFrontSince ?? now;
   const isLongOver = (timer: Timer): boolean =>
-    systemAlerts === 'on' && isDue(timer, now) && -secondsLeft(timer, now) > RINGS_ON_RETURN_SEC;
+    systemAlerts === 'on' &&
+    isDue(timer, now) &&
+    -secondsLeft(timer, returnedAt) > RINGS_ON_RETURN_SEC;
   dispatch(sayNudges(now));
   dispatch(timersChanged(list.map((timer) => (isLongOver(timer) ? answer : settle)(timer, now))));
 };
