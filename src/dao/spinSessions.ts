@@ -1,5 +1,5 @@
 import type {SpinSession} from '../domain/spin/spinSession';
-import {withDatabase} from './database';
+import {readAll, withDatabase} from './database';
 
 const KEPT_SESSIONS = 500;
 
@@ -19,3 +19,12 @@ export const upsertSpinSession = (session: SpinSession): Promise<void> =>
          (SELECT id FROM spinSessions ORDER BY createdAt DESC LIMIT -1 OFFSET ${KEPT_SESSIONS})`,
     );
   });
+
+/** Each once, the latest first. */
+export const readWinnerIds = async (): Promise<string[]> => {
+  const rows = await readAll<{resultId: string}>(
+    `SELECT resultId FROM spinSessions WHERE resultId IS NOT NULL
+     GROUP BY resultId ORDER BY MAX(createdAt) DESC`,
+  );
+  return rows.map(({resultId}) => resultId);
+};

@@ -16,8 +16,10 @@ const placeholdersOf = (entries) =>
 
 /** Words that these languages share with English. */
 const SHARED_WORDS = {
-  fr: 'h min s minute Minutes Notes Version US Dessert Curry Pizza Sandwich Smoothie'.split(' '),
-  es: 'h min s Pasta Pizza'.split(' '),
+  fr: 'h min s minute Minutes Notes Version US Gluten Dessert Curry Pizza Sandwich Smoothie'.split(
+    ' ',
+  ),
+  es: 'h min s Gluten Alcohol Pasta Pizza'.split(' '),
 };
 
 test.each(Object.entries({en, fr, es}))('no %s text is empty or padded', (_, texts) => {
@@ -44,7 +46,7 @@ test.each([
   ['vibeMeaning', ['none', ...VIBES]],
   ['effort', EFFORTS],
   ['effortTime', EFFORTS],
-  ['diet', ['title', 'current', 'anything', ...DIETS]],
+  ['diet', ['title', 'anything', ...DIETS]],
   ['category', CATEGORIES],
   ['cuisine', CUISINES],
 ])('%s words each of its tags, and no other', (group, tags) => {

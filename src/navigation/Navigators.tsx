@@ -22,6 +22,7 @@ const meals = lazyView('Meals');
 const vibe = lazyView('Vibe');
 const settings = lazyView('Settings');
 const wheel = lazyView('Wheel');
+const search = lazyView('Search');
 const recipe = lazyView('Recipe');
 const cook = lazyView('Cook');
 const licences = lazyView('Licences');
@@ -57,6 +58,7 @@ export const Navigators = (): ReactElement => {
       <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guardScreen}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Wheel" getComponent={wheel} options={EDGE_BACK_ONLY} />
+        <Stack.Screen name="Search" getComponent={search} />
         <Stack.Screen name="Recipe" getComponent={recipe} getId={recipeIdOf} />
         <Stack.Screen name="Cook" getComponent={cook} options={EDGE_BACK_ONLY} />
         <Stack.Screen name="Licences" getComponent={licences} />

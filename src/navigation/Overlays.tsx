@@ -7,7 +7,7 @@ import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {AlarmCards} from '../screens/Timers/AlarmCards';
 import {lazyView} from './lazy';
 
-const SHEETS = {timers: lazyView('TimersSheet'), household: lazyView('TimersSheet')};
+const SHEETS = {timers: lazyView('TimersSheet'), household: lazyView('HouseholdSheet')};
 const messageBar = lazyView('MessageBar');
 
 /** What lies over every screen. */

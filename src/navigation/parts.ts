@@ -2,9 +2,11 @@ import {MessageBar} from '../components/MessageBar';
 import type {OnlineThunks} from '../redux/features/online/services';
 import {refreshRecipes, resummarizeCache} from '../redux/features/online/thunks';
 import {CookScreen} from '../screens/Cook/CookScreen';
+import {HouseholdSheet} from '../screens/Household/HouseholdSheet';
 import {LicencesScreen} from '../screens/Licences/LicencesScreen';
 import {MealsScreen} from '../screens/Meals/MealsScreen';
 import {RecipeDetailScreen} from '../screens/Recipe/RecipeDetailScreen';
+import {SearchScreen} from '../screens/Search/SearchScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {TimersSheet} from '../screens/Timers/TimersSheet';
 import {VibeScreen} from '../screens/Vibe/VibeScreen';
@@ -14,10 +16,12 @@ import {WheelScreen} from '../screens/Wheel/WheelScreen';
 
 export const VIEWS = {
   Cook: () => CookScreen,
+  HouseholdSheet: () => HouseholdSheet,
   Licences: () => LicencesScreen,
   Meals: () => MealsScreen,
   MessageBar: () => MessageBar,
   Recipe: () => RecipeDetailScreen,
+  Search: () => SearchScreen,
   Settings: () => SettingsScreen,
   TimersSheet: () => TimersSheet,
   Vibe: () => VibeScreen,

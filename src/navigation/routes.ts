@@ -12,7 +12,9 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Wheel: undefined;
+  /** Without params, it is dealt from Home's picks. */
+  Wheel: {of: 'favorites'} | {of: 'search'; query: string} | undefined;
+  Search: undefined;
   Recipe: {id: string; /** Those of a logged meal. */ servings?: number} & Occasion;
   /** The id is a cook's. */
   Cook: {id: string};
@@ -39,6 +41,7 @@ export const linking: LinkingOptions<StackRoutes> = {
     screens: {
       Tabs: {screens: {Home: '', Meals: 'meals', Vibe: 'vibe', Settings: 'settings'}},
       Wheel: 'wheel',
+      Search: 'search',
       Recipe: {path: 'recipe/:id', parse: {servings: (text) => parseInt(text, 10) || undefined}},
       Cook: 'cook/:id',
       Licences: 'licences',

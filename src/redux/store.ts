@@ -13,6 +13,7 @@ import {appServices} from './features/app/services';
 import {appSlice} from './features/app/slice';
 import {cooksSlice} from './features/cooks/slice';
 import {historySlice} from './features/history/slice';
+import {restoreOnUndo} from './features/household/thunks';
 import {onlineSlice} from './features/online/slice';
 import {picksSlice} from './features/picks/slice';
 import {settingsSlice} from './features/settings/slice';
@@ -44,7 +45,7 @@ export const createAppStore = (moreServices: Service[] = []): AppStore => {
   const listeners = createListenerMiddleware<RootState, AppDispatch>({
     onError: (error) => void logLocally([`A service failed: ${String(error)}`]),
   });
-  for (const service of [...appServices, ...timerServices, ...moreServices])
+  for (const service of [...appServices, ...timerServices, restoreOnUndo, ...moreServices])
     service(listeners.startListening);
 
   return configureStore({

@@ -1,7 +1,7 @@
 import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
 
 import {MAX_SLICES} from '../domain/spin/slices';
-import {darkTheme, lightTheme, WHEEL_COLORS} from './themes';
+import {DARK_WHEEL_COLORS, darkTheme, lightTheme, WHEEL_COLORS} from './themes';
 
 // Paper's real themes, without the components that need a phone.
 jest.mock('react-native', () => ({Platform: {select: (choices) => choices.default}}));
@@ -97,9 +97,10 @@ describe.each([
   });
 });
 
-describe('the wheel', () => {
-  const {slices, ink} = WHEEL_COLORS;
-
+describe.each([
+  ['light', WHEEL_COLORS],
+  ['dark', DARK_WHEEL_COLORS],
+])('the %s wheel', (_, {slices, ink}) => {
   test('has a different colour for each slice', () => {
     expect(new Set(slices).size).toBe(MAX_SLICES);
   });

@@ -32,13 +32,28 @@ const IN_BOTH_THEMES = {
   scrim: '#000000',
 };
 
-/** Eight colours, so that no two neighbours match. They stay the same in the dark, like a real object. */
+/** Eight colours, so that no two neighbours match. */
 export const WHEEL_COLORS = {
   slices: ['#FFD95A', '#A3DB73', '#FFA585', '#8FD5E3', '#FFC06B', '#CFE86B', '#F9A8C4', '#86DDB5'],
   ink: '#1B2113',
+  /** Under the slices, and between them. */
+  ground: '#FFFBE6',
   rim: '#24560E',
+  /** Round the slice under the fork. */
+  chosen: '#24560E',
   peg: '#FFFBE6',
   hub: IN_BOTH_THEMES.accent,
+};
+
+/** The same hues, deep enough not to glare. */
+export const DARK_WHEEL_COLORS: typeof WHEEL_COLORS = {
+  ...WHEEL_COLORS,
+  slices: ['#7A5C0C', '#38661F', '#94432B', '#1B5F70', '#8A4F14', '#566614', '#86345A', '#186649'],
+  ink: '#FFFBE6',
+  ground: '#11150E',
+  rim: '#2F5A1A',
+  chosen: IN_BOTH_THEMES.accent,
+  peg: '#E3E8DB',
 };
 
 const elevations = (levels: [string, string, string]): Palette['elevation'] => ({
@@ -149,3 +164,6 @@ export const darkTheme: ForkspinTheme = {
 };
 
 export const usePalette = (): Palette => useTheme<ForkspinTheme>().colors;
+
+export const useWheelColors = (): typeof WHEEL_COLORS =>
+  useTheme().dark ? DARK_WHEEL_COLORS : WHEEL_COLORS;

@@ -1,12 +1,13 @@
-import {dealFrom, expectSoundWheel} from '../../../test/dealFixtures';
+import {dealFrom, expectSoundWheel, rulesFor} from '../../../test/dealFixtures';
 import {idsOf} from '../../../test/domainFixtures';
 import {catalogSummaries} from '../../dao/catalogIndex';
 import {DIETS, EFFORTS, MEAL_TYPES, VIBES} from '../recipes/tags';
-import {eligibleRecipes} from './picks';
+import {eligibleRecipes, ofMealType} from './picks';
 
 const catalog = catalogSummaries('en');
 
-const dealFor = (picks, diet) => dealFrom(eligibleRecipes(catalog, picks.mealType, diet), {picks});
+const dealFor = (picks, diet) =>
+  dealFrom(eligibleRecipes(ofMealType(catalog, picks.mealType), rulesFor({diet})), {picks});
 
 describe.each([null, ...DIETS])('with the diet %s', (diet) => {
   test.each(MEAL_TYPES)('all 18 picks for %s give the right wheel and notice', (mealType) => {
@@ -22,9 +23,10 @@ describe.each([null, ...DIETS])('with the diet %s', (diet) => {
       const ids = idsOf(deal.candidates);
 
       expectSoundWheel(deal);
-      expect(ids).toHaveLength(Math.min(8, tiers[dropped].length));
+      const isNear = (recipe) => effort !== 'easy' || recipe.effort !== 'project';
+      expect(ids).toHaveLength(Math.max(3, Math.min(8, tiers[dropped].filter(isNear).length)));
       expect(idsOf(tiers[dropped])).toEqual(expect.arrayContaining(ids));
-      expect(ids).toEqual(expect.arrayContaining(idsOf(tiers[dropped - 1] ?? [])));
+      expect(ids).toEqual(expect.arrayContaining(idsOf((tiers[dropped - 1] ?? []).filter(isNear))));
       expect(deal.relaxed).toEqual(
         [
           {filter: 'effort', reason: 'few', matches: exact.length},

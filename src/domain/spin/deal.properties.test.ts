@@ -39,7 +39,11 @@ const expectRulesHold = (deal, {recipes, picks, rejected}) => {
   expectSoundWheel(deal);
   expect(dropped).toEqual(['effort', 'vibe'].filter((f) => picks[f]).slice(0, dropped.length));
   expect(idsOf(pool)).toEqual(expect.arrayContaining(idsOf(deal.candidates)));
-  expect(deal.candidates).toHaveLength(Math.min(8, pool.length));
+  const near = pool.filter(({effort}) => picks.effort !== 'easy' || effort !== 'project');
+  expect(deal.candidates).toHaveLength(Math.max(3, Math.min(8, near.length)));
+  expect(deal.candidates.filter((one) => near.includes(one))).toHaveLength(
+    Math.min(8, near.length),
+  );
 };
 
 const PRESS = {
@@ -50,11 +54,17 @@ const PRESS = {
     if (next) rejected.add(id);
     return next;
   },
-  newWheel: (deal, {recipes, shown}) => {
+  newWheel: (deal, {recipes, shown, picks}) => {
     const next = dealAnew(deal);
     const unseen = (next?.candidates ?? recipes).filter(({id}) => !shown.has(id));
     if (next) expect(unseen).not.toEqual([]);
-    else expect(unseen.filter(({justCooked}) => !justCooked)).toEqual([]);
+    else
+      expect(
+        unseen.filter(
+          ({justCooked, effort}) =>
+            !justCooked && !(picks.effort === 'easy' && effort === 'project'),
+        ),
+      ).toEqual([]);
     return next;
   },
   loosen: (deal, {picks}) => {

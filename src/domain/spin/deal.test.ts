@@ -3,7 +3,8 @@ import {idsOf, someRecipes} from '../../../test/domainFixtures';
 import {dealAnew, dealLooser, dealWithout, hasFewMatches} from './deal';
 
 /** For a cozy, easy dinner: exact matches, cozy ones that take longer, and easy ones of another vibe. */
-const shelf = ({exact = 0, cozy = 0, other = 0}) => [
+const shelf = ({exact = 0, cozy = 0, other = 0, project = 0}) => [
+  ...someRecipes(project, 'project', {effort: 'project'}),
   ...someRecipes(exact, 'exact'),
   ...someRecipes(cozy, 'cozy', {effort: 'medium'}),
   ...someRecipes(other, 'other', {vibes: ['fresh']}),
@@ -64,11 +65,46 @@ describe('the first wheel', () => {
       {exact: 1, cozy: 1, other: 1},
       [],
     ],
+    [
+      'gives Easy no Project while 3 others are left',
+      {exact: 1, cozy: 2, project: 20},
+      {},
+      {exact: 1, cozy: 2},
+      [effort('few', 1)],
+    ],
+    [
+      'gives Easy a Project only to make up 3',
+      {exact: 1, cozy: 1, project: 20},
+      {},
+      {exact: 1, cozy: 1, project: 1},
+      [effort('few', 1)],
+    ],
+    [
+      'takes the nearest effort first',
+      {exact: 20, cozy: 7, project: 1},
+      {effort: 'project'},
+      {project: 1, cozy: 7},
+      [effort('few', 1)],
+    ],
   ])('%s', (_, stock, picks, wheel, relaxed) => {
     const deal = dealFrom(shelf(stock), {picks});
     expect(seated(deal)).toEqual(wheel);
     expect(deal.relaxed).toEqual(relaxed);
   });
+});
+
+test.each([
+  [0, 0],
+  [1, 1],
+  [2, 6],
+])('%i recipes make %i slices, and no other wheel', (exact, sliceCount) => {
+  const deal = dealFrom(shelf({exact}));
+  expect(deal.slices).toHaveLength(sliceCount);
+  expect([dealWithout(deal, 'exact1'), dealAnew(deal), dealLooser(deal)]).toEqual([
+    null,
+    null,
+    null,
+  ]);
 });
 
 describe('a recipe cooked in the last 3 days', () => {
@@ -112,6 +148,13 @@ describe('Not this one', () => {
   test('relaxes a filter, with its notice, rather than leave 2 recipes', () => {
     const deal = dealWithout(dealFrom(shelf({exact: 3, cozy: 20})), 'exact1');
     expect(seated(deal)).toEqual({exact: 2, cozy: 6});
+    expect(deal.relaxed).toEqual([effort('few', 2)]);
+  });
+
+  test("relaxes a filter rather than bring back yesterday's meal", () => {
+    const first = dealFrom(shelf({exact: 4, cozy: 20}), {justCooked: ['exact1']});
+    const deal = dealWithout(first, 'exact2');
+    expect(idsOf(deal.candidates)).not.toContain('exact1');
     expect(deal.relaxed).toEqual([effort('few', 2)]);
   });
 

@@ -53,11 +53,11 @@ test('100,000 first draws favor favorites ×1.5, the top vibe ×1.2 and both ×1
 test.each([6, 7, 8])('each of %i slices wins equally often', (count) => {
   const slices = someRecipes(count, 'dish');
   const random = seededRandom('slices');
-  expectOdds(() => drawSlice(slices, null, random), {...Array(count).fill(1)});
+  expectOdds(() => drawSlice(slices, [], random), {...Array(count).fill(1)});
 });
 
 test('Spin again shares the odds equally among the other slices', () => {
   const slices = someRecipes(6, 'dish');
   const random = seededRandom('again');
-  expectOdds(() => drawSlice(slices, 'dish1', random), {1: 1, 2: 1, 3: 1, 4: 1, 5: 1});
+  expectOdds(() => drawSlice(slices, ['dish1'], random), {1: 1, 2: 1, 3: 1, 4: 1, 5: 1});
 });

@@ -1,5 +1,6 @@
+import {rulesFor} from '../../../test/dealFixtures';
 import {aRecipe, idsOf} from '../../../test/domainFixtures';
-import {eligibleRecipes, matchCounts, matching} from './picks';
+import {eligibleRecipes, matchCounts, matching, ofMealType} from './picks';
 
 const RECIPES = [
   aRecipe('stew', {vibes: ['cozy', 'comforting'], effort: 'project'}),
@@ -18,7 +19,20 @@ test.each([
   ['lunch', null, ['salad']],
   ['drink', null, []],
 ])('%s with the diet %s may be %j', (mealType, diet, ids) => {
-  expect(idsOf(eligibleRecipes(RECIPES, mealType, diet))).toEqual(ids);
+  expect(idsOf(eligibleRecipes(ofMealType(RECIPES, mealType), rulesFor({diet})))).toEqual(ids);
+});
+
+test('of two recipes with one title, only the catalog has a slice', () => {
+  const twins = [
+    aRecipe('online-1', {title: 'Creme Brulee!', source: 'online'}),
+    aRecipe('creme-brulee', {title: 'Crème brûlée'}),
+  ];
+  expect(idsOf(eligibleRecipes(twins, []))).toEqual(['creme-brulee']);
+  expect(eligibleRecipes(twins, rulesFor({hiddenRecipeIds: ['creme-brulee']}, twins))).toEqual([]);
+});
+
+test('a withdrawn online recipe is on no wheel', () => {
+  expect(eligibleRecipes([aRecipe('gone', {mealTypes: []})], [])).toEqual([]);
 });
 
 test.each([

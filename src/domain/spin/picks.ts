@@ -1,4 +1,6 @@
-import {type Diet, type Effort, EFFORTS, type MealType, type Vibe, VIBES} from '../recipes/tags';
+import {fitsAll, type Rule} from '../household/rules';
+import {withoutTwins} from '../household/titles';
+import {type Effort, EFFORTS, type MealType, type Vibe, VIBES} from '../recipes/tags';
 import type {RecipeSummary} from '../recipes/types';
 
 export interface Filters {
@@ -13,15 +15,12 @@ export interface Picks extends Filters {
 /** Fewer matches than this relax a filter. */
 export const MIN_CANDIDATES = 3;
 
-/** The meal type and the diet are never relaxed. */
-export const eligibleRecipes = (
-  recipes: RecipeSummary[],
-  mealType: MealType,
-  diet: Diet | null,
-): RecipeSummary[] =>
-  recipes.filter(
-    (recipe) => recipe.mealTypes.includes(mealType) && (!diet || recipe.diets.includes(diet)),
-  );
+export const ofMealType = (recipes: RecipeSummary[], mealType: MealType): RecipeSummary[] =>
+  recipes.filter((recipe) => recipe.mealTypes.includes(mealType));
+
+/** Those that may be on a wheel, however far its filters are relaxed. */
+export const eligibleRecipes = (recipes: RecipeSummary[], rules: Rule[]): RecipeSummary[] =>
+  withoutTwins(recipes.filter((recipe) => recipe.mealTypes.length > 0 && fitsAll(recipe, rules)));
 
 export const matching = (recipes: RecipeSummary[], {vibe, effort}: Filters): RecipeSummary[] =>
   recipes.filter(

@@ -14,16 +14,20 @@ export interface Preferences {
   weightOf: (recipe: RecipeSummary) => number;
 }
 
+export const recentlyCooked = (meals: MealLog[], now: number): Set<string> => {
+  const since = dayjs(now).subtract(REST_HOURS, 'hour').valueOf();
+  return new Set(meals.filter((meal) => meal.cookedAt > since).map((meal) => meal.recipeId));
+};
+
 export const preferencesFrom = (
   meals: MealLog[],
   favorites: Favorite[],
   now: number,
 ): Preferences => {
-  const since = dayjs(now).subtract(REST_HOURS, 'hour').valueOf();
   const favoriteIds = new Set(favorites.map((favorite) => favorite.recipeId));
   const vibe = topVibe(meals);
   return {
-    recentIds: new Set(meals.filter((meal) => meal.cookedAt > since).map((meal) => meal.recipeId)),
+    recentIds: recentlyCooked(meals, now),
     weightOf: (recipe) =>
       (favoriteIds.has(recipe.id) ? FAVORITE_WEIGHT : 1) *
       (vibe && recipe.vibes.includes(vibe) ? TOP_VIBE_WEIGHT : 1),

@@ -4,6 +4,7 @@ import {seededRandom} from './random';
 import {arrangeSlices, drawSlice} from './slices';
 
 test.each([
+  [2, 6],
   [3, 6],
   [4, 8],
   [5, 6],
@@ -33,6 +34,10 @@ test('any of 5 candidates may be the one that shows twice', () => {
 test('Spin again reaches every slice but those of the last winner', () => {
   const three = someRecipes(3, 'dish');
   const random = seededRandom('again');
-  const drawn = Array.from({length: 200}, () => drawSlice([...three, ...three], 'dish2', random));
+  const drawn = Array.from({length: 200}, () => drawSlice([...three, ...three], ['dish2'], random));
   expect([...new Set(drawn)].sort()).toEqual([0, 2, 3, 5]);
+});
+
+test('with both of two recipes to skip, the first is', () => {
+  expect(drawSlice(someRecipes(2, 'dish'), ['dish1', 'dish2'], () => 0)).toBe(1);
 });

@@ -1,11 +1,17 @@
+import {rulesFor} from '../../../test/dealFixtures';
 import {idsOf} from '../../../test/domainFixtures';
 import {catalogSummaries} from '../../dao/catalogIndex';
 import {DIETS} from '../recipes/tags';
 import {suggestRecipes} from './suggestions';
 import {timeBandAt} from './timeBand';
 
-const suggestedAt = (localTime, {diet = null, language = 'en'} = {}) =>
-  suggestRecipes(catalogSummaries(language), timeBandAt(new Date(localTime).getTime()), diet);
+const suggestedAt = (localTime, {diet = null, language = 'en', justCooked = []} = {}) =>
+  suggestRecipes(
+    catalogSummaries(language),
+    timeBandAt(new Date(localTime).getTime()),
+    rulesFor({diet}),
+    new Set(justCooked),
+  );
 
 describe.each([
   ['breakfast', '2027-01-06T05:00', '2027-01-06T10:59'],
@@ -26,6 +32,12 @@ describe.each([
   test('they are the same from the first minute to the last, in any language', () => {
     expect(idsOf(suggestedAt(end, {language: 'fr'}))).toEqual(idsOf(suggestedAt(start)));
   });
+});
+
+test('what was just cooked gives way, and the other two stay', () => {
+  const [cooked, ...others] = idsOf(suggestedAt('2027-01-06T19:00'));
+  const after = idsOf(suggestedAt('2027-01-06T19:00', {justCooked: [cooked]}));
+  expect(after).toEqual([...others, expect.not.stringMatching(`^${cooked}$`)]);
 });
 
 test('a week of evenings brings a variety of dinners', () => {

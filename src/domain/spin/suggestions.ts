@@ -1,19 +1,19 @@
-import type {Diet} from '../recipes/tags';
+import {fitsAll, type Rule} from '../household/rules';
 import type {RecipeSummary} from '../recipes/types';
-import {eligibleRecipes} from './picks';
+import {ofMealType} from './picks';
 import {drawOrder, seededRandom} from './random';
 import type {TimeBand} from './timeBand';
 
 const SUGGESTION_COUNT = 3;
 
-/** The same three for the whole band, and only what can be on the table within it. */
+/** Drawn before they are filtered, so that a new rule replaces only the dishes that break it. */
 export const suggestRecipes = (
   catalog: RecipeSummary[],
   band: TimeBand,
-  diet: Diet | null,
-): RecipeSummary[] => {
-  const soonReady = eligibleRecipes(catalog, band.mealType, diet).filter(
-    (recipe) => recipe.effort !== 'project',
-  );
-  return drawOrder(soonReady, seededRandom(band.key)).slice(0, SUGGESTION_COUNT);
-};
+  rules: Rule[],
+  recentIds: ReadonlySet<string>,
+): RecipeSummary[] =>
+  drawOrder(ofMealType(catalog, band.mealType), seededRandom(band.key))
+    .filter((recipe) => recipe.effort !== 'project' && !recentIds.has(recipe.id))
+    .filter((recipe) => fitsAll(recipe, rules))
+    .slice(0, SUGGESTION_COUNT);

@@ -6,6 +6,8 @@ export interface TimeBand {
   /** Tells tonight's dinner from yesterday's. */
   key: string;
   mealType: MealType;
+  /** When its day began, in epoch milliseconds. */
+  dayStart: number;
 }
 
 const DAY_STARTS_AT = 5;
@@ -21,5 +23,9 @@ export const timeBandAt = (now: number): TimeBand => {
   const mealType = mealTypeAt(time.hour());
   // The small hours belong to the evening before, so midnight changes nothing.
   const day = time.hour() < DAY_STARTS_AT ? time.subtract(1, 'day') : time;
-  return {key: `${day.format('YYYY-MM-DD')} ${mealType}`, mealType};
+  return {
+    key: `${day.format('YYYY-MM-DD')} ${mealType}`,
+    mealType,
+    dayStart: day.startOf('day').valueOf(),
+  };
 };

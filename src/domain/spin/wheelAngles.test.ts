@@ -6,6 +6,8 @@ import {
   MIN_FLICK_SPEED,
   planSpin,
   restingRotation,
+  rotationFor,
+  sliceAt,
   sliceUnderFork,
   turnBetween,
   turningSpeed,
@@ -121,4 +123,13 @@ test.each([
   ['on the hub turns nothing', {x: 0, y: 0}, {x: 900, y: 900}, 0],
 ])('a flick %s', (_, finger, velocity, speed) => {
   expect(turningSpeed(finger, velocity, 50)).toBeCloseTo(speed);
+});
+
+test('a tap on the right brings that slice under the fork, by a quarter turn or so back', () => {
+  forAll(fc.tuple(anyRotation, anySliceCount), ([from, sliceCount]) => {
+    const slice = sliceAt(RIGHT, from, sliceCount);
+    const to = rotationFor(slice, from, sliceCount);
+    expect(widthsFromFork(slice, to, sliceCount)).toBeCloseTo(0);
+    expect(Math.abs(to - from + 90)).toBeLessThanOrEqual(180 / sliceCount + 0.001);
+  });
 });

@@ -10,7 +10,7 @@ const LONGEST_SPIN_S = 3.5;
 const USUAL_EASING_POWER = 3;
 const FORK_MAX_TILT = 26;
 
-/** Degrees a second. Anything slower is a drag, which chooses nothing. */
+/** Degrees a second. Anything slower is a drag. */
 export const MIN_FLICK_SPEED = 300;
 export const BUTTON_SPIN_SPEED = 1300;
 
@@ -56,6 +56,21 @@ export const restingRotation = (rotation: number, sliceCount: number): number =>
   return rotation + ((clear - offset) * TURN) / sliceCount;
 };
 
+/** The rotation that brings a slice's middle under the fork by the shorter way. */
+export const rotationFor = (slice: number, from: number, sliceCount: number): number => {
+  'worklet';
+  return from + modulo((-slice * TURN) / sliceCount - from + TURN / 2, TURN) - TURN / 2;
+};
+
+/** The slice at a point, which is measured from the hub. */
+export const sliceAt = (point: Point, rotation: number, sliceCount: number): number => {
+  'worklet';
+  return sliceUnderFork(rotation - (Math.atan2(point.x, -point.y) * 180) / Math.PI, sliceCount);
+};
+
+/** Whether text at this angle would be read upside down. */
+export const isInverted = (angle: number): boolean => Math.abs(modulo(angle, TURN) - 180) < 90;
+
 /** A border's peg pushes the fork aside as it nears, and lets it swing back once past. */
 export const forkTilt = (rotation: number, sliceCount: number, direction: number): number => {
   'worklet';
@@ -80,20 +95,29 @@ export const turningSpeed = (finger: Point, velocity: Point, minRadius: number):
   return ((along / Math.max(radius, minRadius)) * 180) / Math.PI;
 };
 
-interface Throw {
-  from: number;
-  speed: number;
+export interface Target {
   slice: number;
-  sliceCount: number;
   /** From 0 to 1: where on the slice to stop. */
   aim: number;
+}
+
+/** Where a spin ends, give or take whole turns. */
+export const targetRotation = ({slice, aim}: Target, sliceCount: number): number => {
+  'worklet';
+  return (((aim * 2 - 1) * MAX_REST_OFFSET - slice) * TURN) / sliceCount;
+};
+
+interface Throw extends Target {
+  from: number;
+  speed: number;
+  sliceCount: number;
 }
 
 export const planSpin = ({from, speed, slice, sliceCount, aim}: Throw): SpinPlan => {
   'worklet';
   const direction = Math.sign(speed);
   const pace = Math.abs(speed);
-  const target = (((aim * 2 - 1) * MAX_REST_OFFSET - slice) * TURN) / sliceCount;
+  const target = targetRotation({slice, aim}, sliceCount);
   const leastTravel = (pace * USUAL_SPIN_S) / USUAL_EASING_POWER - TURN / 4;
   const travel = leastTravel + modulo(direction * (target - from) - leastTravel, TURN);
   const seconds = clamp((USUAL_EASING_POWER * travel) / pace, SHORTEST_SPIN_S, LONGEST_SPIN_S);

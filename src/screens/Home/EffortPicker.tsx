@@ -1,19 +1,23 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Segments} from '../../components/Segments';
-import {Heading} from '../../components/Typography';
 import {EFFORTS} from '../../domain/recipes/tags';
 import {effortToggled} from '../../redux/features/picks/slice';
-import {selectMatchCounts} from '../../redux/features/recipes/summaries';
+import {selectMatchCounts} from '../../redux/features/picks/selectors';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {PillHeading} from './PillHeading';
+import {TimeLimitDialog} from './TimeLimitDialog';
 
 export const EffortPicker = (): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const effort = useAppSelector((state) => state.picks.effort);
   const counts = useAppSelector(selectMatchCounts);
+  const limit = useAppSelector((state) => state.picks.timeLimit);
+  const [choosing, setChoosing] = useState(false);
+  const time = t('length.minutes', {value: limit});
 
   const segments = EFFORTS.map((value) => {
     const name = t(`effort.${value}`);
@@ -28,8 +32,15 @@ export const EffortPicker = (): ReactElement => {
   });
 
   return (
-    <View style={styles.section}>
-      <Heading>{t('home.effort')}</Heading>
+    <View>
+      <PillHeading
+        heading={t('home.effort')}
+        icon="clock-outline"
+        name={t('home.timeLimit')}
+        choice={limit && {label: time, spokenLabel: t('home.timeLimitSet', {time})}}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && <TimeLimitDialog onClose={() => setChoosing(false)} />}
       <Segments
         label={t('home.effort')}
         segments={segments}
@@ -39,7 +50,3 @@ export const EffortPicker = (): ReactElement => {
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  section: {gap: 6},
-});

@@ -4,13 +4,16 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
+import {IconAction} from '../../components/IconAction';
 import {Screen} from '../../components/Screen';
 import {readClock} from '../../redux/features/app/services';
 import {homeShown} from '../../redux/features/picks/slice';
 import {useAppDispatch} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
+import {usePalette} from '../../styles/themes';
 import {EffortPicker} from './EffortPicker';
 import {MealPicker} from './MealPicker';
+import {NextWheelPictures} from './NextWheelPictures';
 import {ResumeCards} from './ResumeCards';
 import {Suggestions} from './Suggestions';
 import {VibePicker} from './VibePicker';
@@ -18,6 +21,7 @@ import {VibePicker} from './VibePicker';
 export const HomeScreen = (): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {onBar} = usePalette();
   const navigation = useNavigation();
 
   useFocusEffect(
@@ -30,6 +34,14 @@ export const HomeScreen = (): ReactElement => {
   return (
     <Screen
       title="Forkspin"
+      action={
+        <IconAction
+          icon="magnify"
+          label={t('search.title')}
+          color={onBar}
+          onPress={() => navigation.navigate('Search')}
+        />
+      }
       footer={
         <ActionButton
           large
@@ -48,10 +60,11 @@ export const HomeScreen = (): ReactElement => {
         <EffortPicker />
         <Suggestions />
       </ScrollView>
+      <NextWheelPictures />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  content: {gap: 12, paddingTop: 8, paddingBottom: 4},
+  content: {gap: 0, paddingTop: 2, paddingBottom: 8},
 });

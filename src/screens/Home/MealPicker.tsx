@@ -5,13 +5,12 @@ import {Text} from 'react-native-paper';
 
 import {MealPicture} from '../../components/Picture';
 import {Touchable} from '../../components/Touchable';
-import {Heading} from '../../components/Typography';
 import {MEAL_TYPES, type MealType} from '../../domain/recipes/tags';
 import {mealTypePicked} from '../../redux/features/picks/slice';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {CARD_RADIUS, layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
-import {DietPicker} from './DietPicker';
+import {HouseholdHeading} from './HouseholdHeading';
 import {ThreeColumns} from './ThreeColumns';
 
 const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
@@ -55,10 +54,8 @@ const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
 export const MealPicker = (): ReactElement => {
   const {t} = useTranslation();
   return (
-    <View style={layout.stack}>
-      <DietPicker>
-        <Heading>{t('home.meal')}</Heading>
-      </DietPicker>
+    <View>
+      <HouseholdHeading />
       <ThreeColumns role="radiogroup" aria-label={t('home.meal')}>
         {MEAL_TYPES.map((mealType) => (
           <MealTile key={mealType} mealType={mealType} />
@@ -69,8 +66,8 @@ export const MealPicker = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  tile: {flexGrow: 1, borderWidth: 2, borderRadius: CARD_RADIUS, paddingTop: 8, paddingBottom: 4},
-  name: {fontSize: 13, letterSpacing: 0, textAlign: 'center'},
+  tile: {flexGrow: 1, borderWidth: 2, borderRadius: CARD_RADIUS, paddingTop: 2, paddingBottom: 1},
+  name: {fontSize: 13, lineHeight: 17, letterSpacing: 0, textAlign: 'center'},
   now: {
     position: 'absolute',
     top: 3,

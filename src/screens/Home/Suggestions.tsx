@@ -7,14 +7,19 @@ import {Text} from 'react-native-paper';
 import {RecipePicture} from '../../components/Picture';
 import {Touchable} from '../../components/Touchable';
 import {Heading} from '../../components/Typography';
-import {selectSuggestions} from '../../redux/features/recipes/summaries';
+import type {RecipeSummary} from '../../domain/recipes/types';
+import {selectSuggestions} from '../../redux/features/picks/selectors';
 import {useAppSelector} from '../../redux/hooks';
 import {CARD_RADIUS} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
 const LONGEST_WORD_WIDTH = 84;
 
-export const Suggestions = (): ReactElement => {
+/** It starts with the name on the card, which is what someone who taps by voice will say. */
+const spokenName = ({title, shortTitle}: RecipeSummary): string =>
+  title.startsWith(shortTitle) ? title : `${shortTitle}, ${title}`;
+
+export const Suggestions = (): ReactElement | null => {
   const {t} = useTranslation();
   const colors = usePalette();
   const navigation = useNavigation();
@@ -22,6 +27,7 @@ export const Suggestions = (): ReactElement => {
   const {fontScale} = useWindowDimensions();
   const minWidth = fontScale > 1 ? LONGEST_WORD_WIDTH * fontScale : 'auto';
   const suggestions = useAppSelector(selectSuggestions);
+  if (suggestions.length === 0) return null;
 
   return (
     <View style={styles.section}>
@@ -31,14 +37,14 @@ export const Suggestions = (): ReactElement => {
           <Touchable
             key={recipe.id}
             testID="suggestion"
-            aria-label={recipe.title}
+            aria-label={spokenName(recipe)}
             onPress={() => navigation.navigate('Recipe', {id: recipe.id})}
             style={[
               styles.card,
               {minWidth, backgroundColor: colors.surface, borderColor: colors.outlineVariant},
             ]}
           >
-            <RecipePicture recipe={recipe} size={36} />
+            <RecipePicture recipe={recipe} size={56} />
             <Text variant="labelMedium" style={styles.title}>
               {recipe.shortTitle}
             </Text>
@@ -50,15 +56,16 @@ export const Suggestions = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  section: {gap: 6},
-  cards: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  section: {gap: 4, marginTop: 8},
+  cards: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   card: {
     flex: 1,
-    gap: 2,
+    justifyContent: 'flex-start',
     borderWidth: 1,
     borderRadius: CARD_RADIUS,
-    paddingVertical: 6,
+    paddingTop: 2,
+    paddingBottom: 4,
     paddingHorizontal: 4,
   },
-  title: {maxWidth: '100%', letterSpacing: 0, textAlign: 'center'},
+  title: {maxWidth: '100%', lineHeight: 14, letterSpacing: 0, textAlign: 'center'},
 });

@@ -11,6 +11,6 @@ export const ThreeColumns = ({children, ...props}: ViewProps): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -4},
-  cell: {flexGrow: 1, minWidth: '33.3%', maxWidth: '100%', padding: 4},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -3},
+  cell: {flexGrow: 1, minWidth: '33.3%', maxWidth: '100%', padding: 3},
 });

@@ -8,7 +8,7 @@ import {Touchable} from '../../components/Touchable';
 import {SupportingText, Heading} from '../../components/Typography';
 import {type Vibe, VIBES} from '../../domain/recipes/tags';
 import {vibeToggled} from '../../redux/features/picks/slice';
-import {selectMatchCounts} from '../../redux/features/recipes/summaries';
+import {selectMatchCounts} from '../../redux/features/picks/selectors';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {VIBE_ICONS} from '../../styles/artwork';
 import {layout} from '../../styles/layout';
@@ -49,9 +49,11 @@ const VibeMeaning = (): ReactElement => {
   const {t} = useTranslation();
   const vibe = useAppSelector((state) => state.picks.vibe);
   return (
-    <SupportingText aria-live="polite" variant="bodySmall" style={styles.meaning}>
-      {t(`vibeMeaning.${vibe ?? 'none'}`)}
-    </SupportingText>
+    <View aria-live="polite">
+      <SupportingText variant="bodySmall" style={styles.meaning}>
+        {t(`vibeMeaning.${vibe ?? 'none'}`)}
+      </SupportingText>
+    </View>
   );
 };
 
@@ -71,8 +73,8 @@ export const VibePicker = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  section: {gap: 6},
-  chip: {flexGrow: 1, borderRadius: 14, paddingTop: 5, paddingBottom: 3},
+  section: {gap: 4, marginTop: 8},
+  chip: {flexGrow: 1, borderRadius: 14, paddingTop: 4, paddingBottom: 2},
   top: {flexDirection: 'row', alignItems: 'center', gap: 4},
   name: {...layout.bold, fontSize: 13, letterSpacing: 0, textAlign: 'center'},
   meaning: {fontSize: 13, letterSpacing: 0},

@@ -2,14 +2,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {RecipePicture} from '../../components/Picture';
 import {Tag, VibeTag} from '../../components/Tag';
 import {SupportingText, Heading} from '../../components/Typography';
 import {DIETS, type MealType} from '../../domain/recipes/tags';
 import type {Recipe} from '../../domain/recipes/types';
 import {categoryName, cuisineName, lengthOfTime} from '../../i18n/phrases';
 import {layout} from '../../styles/layout';
-import {usePalette} from '../../styles/themes';
+import {Hero} from './Hero';
+import {HouseholdWarning} from './HouseholdWarning';
+import {Requirements} from './Requirements';
 
 interface Props {
   recipe: Recipe;
@@ -18,7 +19,6 @@ interface Props {
 
 export const Overview = ({recipe, mealType}: Props): ReactElement => {
   const {t} = useTranslation();
-  const colors = usePalette();
   const {category, cuisine, totalMinutes, activeMinutes, vibes} = recipe;
   const strictestDiet = DIETS.filter((diet) => recipe.diets.includes(diet)).pop();
   const [total, active] = [totalMinutes, activeMinutes].map((minutes) =>
@@ -32,12 +32,11 @@ export const Overview = ({recipe, mealType}: Props): ReactElement => {
 
   return (
     <>
-      <View style={[styles.hero, {backgroundColor: colors.vibes[vibes[0] ?? 'fresh'].fill}]}>
-        <RecipePicture recipe={recipe} size={128} photoStyle={styles.photo} />
-      </View>
+      <Hero recipe={recipe} />
       <View style={[layout.column, styles.text]}>
         <SupportingText variant="labelLarge">{kinds.filter(Boolean).join(' · ')}</SupportingText>
         <Heading variant="headlineSmall">{recipe.title}</Heading>
+        <HouseholdWarning recipe={recipe} />
         {recipe.description && (
           <SupportingText variant="bodyLarge" style={styles.description}>
             {recipe.description}
@@ -55,14 +54,13 @@ export const Overview = ({recipe, mealType}: Props): ReactElement => {
             <Tag icon="translate" label={t('recipe.originalLanguage')} />
           )}
         </View>
+        <Requirements recipe={recipe} />
       </View>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  hero: {minHeight: 168, alignItems: 'center', justifyContent: 'center'},
-  photo: {width: '100%', height: 260},
   text: {gap: 4, paddingBottom: 0},
   description: {letterSpacing: 0},
   tags: {gap: 6, marginTop: 6},

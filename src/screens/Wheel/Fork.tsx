@@ -3,7 +3,7 @@ import Svg, {Circle, Path} from 'react-native-svg';
 
 import {WHEEL_COLORS} from '../../styles/themes';
 
-export const FORK_SIZE = {width: 30, height: 66};
+export const FORK_SIZE = {width: 22, height: 48};
 
 const OUTLINE =
   'M15 2c3.4 0 5.5 2.6 5.2 6.5L18.2 25c-.3 3 1 4.5 3.3 6.3C25 34 27 37 27 42v18.5' +

@@ -1,32 +1,55 @@
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {Text} from 'react-native-paper';
 
-import {Card} from '../../components/Card';
-import {RecipePicture} from '../../components/Picture';
-import {Tag, VibeTag} from '../../components/Tag';
-import {SupportingText, Heading} from '../../components/Typography';
+import {Heading, SupportingText} from '../../components/Typography';
+import {useTap} from '../../components/useTap';
 import type {RecipeSummary} from '../../domain/recipes/types';
-import type {Picks} from '../../domain/spin/picks';
-import {lengthOfTime} from '../../i18n/phrases';
+import type {Filters} from '../../domain/spin/picks';
+import {otherName} from '../../domain/spin/sliceNames';
 import {useRecipe} from '../../redux/features/recipes/useRecipe';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
+import {ResultFacts} from './ResultFacts';
+import {Spotlight} from './Spotlight';
+
+const LONGEST_WORD_WIDTH = 140;
 
 interface Props {
   recipe: RecipeSummary;
-  picks: Picks;
+  picks: Filters;
+  slice: number;
+  /** A short card has no description, and a poster has its picture on top. */
+  size: 'short' | 'full' | 'poster';
+  /** The wheel chose it, and no finger. */
+  isRevealed: boolean;
+  onPress: () => void;
 }
 
-/** A tick marks each pick that the winner matches. */
-export const ResultCard = ({recipe, picks}: Props): ReactElement => {
+export const ResultCard = ({
+  recipe,
+  picks,
+  slice,
+  size,
+  isRevealed,
+  onPress,
+}: Props): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
-  const description = useRecipe(recipe.id)?.description;
-  const matched = {
-    icon: 'check',
-    tone: {fill: colors.primaryContainer, ink: colors.onPrimaryContainer},
-  } as const;
+  const {width, fontScale} = useWindowDimensions();
+  // A browser works out by itself how wide the longest word is.
+  const minWidth = fontScale > 1 ? LONGEST_WORD_WIDTH * fontScale : 'auto';
+  const body = useRecipe(recipe.id);
+  const sliceName = otherName(recipe);
+  const pictureSize = size === 'poster' ? 220 : Math.min(120, Math.round(width * 0.27));
 
   useEffect(() => {
     // Android and browsers announce the live region around this card.
@@ -35,42 +58,60 @@ export const ResultCard = ({recipe, picks}: Props): ReactElement => {
   }, [recipe.title, t]);
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.top}>
-        <RecipePicture recipe={recipe} size={64} />
-        <View style={layout.fill}>
-          <Heading testID="wheel-result" style={styles.title}>
-            {recipe.title}
-          </Heading>
-          {description && <SupportingText style={styles.description}>{description}</SupportingText>}
-        </View>
+    // A short cut for a finger: View recipe is the control.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={useTap(onPress)}
+      style={({pressed}) => [
+        styles.card,
+        size !== 'poster' && styles.row,
+        {
+          backgroundColor: pressed ? colors.surfaceVariant : colors.surface,
+          borderColor: colors.outlineVariant,
+        },
+      ]}
+    >
+      <Spotlight
+        recipe={recipe}
+        slice={slice}
+        size={pictureSize}
+        isRevealed={isRevealed}
+        style={styles.picture}
+      />
+      <View style={[styles.text, size === 'poster' ? styles.roomy : [styles.beside, {minWidth}]]}>
+        {sliceName && (
+          <Text variant="labelMedium" style={[layout.bold, styles.tight, {color: colors.primary}]}>
+            {sliceName}
+          </Text>
+        )}
+        <Heading testID="wheel-result" style={styles.title}>
+          {recipe.title}
+        </Heading>
+        {size !== 'short' && body?.description && (
+          <SupportingText style={styles.description}>{body.description}</SupportingText>
+        )}
+        <ResultFacts recipe={recipe} ahead={body?.ahead} picks={picks} />
       </View>
-      <View style={[layout.wrap, styles.tags]}>
-        {recipe.totalMinutes !== null && (
-          <Tag icon="clock-outline" label={lengthOfTime(t, recipe.totalMinutes * 60)} />
-        )}
-        <Tag
-          label={t(`effort.${recipe.effort}`)}
-          icon="chef-hat"
-          {...(picks.effort === recipe.effort && matched)}
-        />
-        {picks.vibe && recipe.vibes.includes(picks.vibe) ? (
-          <VibeTag vibe={picks.vibe} icon="check" />
-        ) : (
-          recipe.vibes.slice(0, 1).map((vibe) => <VibeTag key={vibe} vibe={vibe} />)
-        )}
-        {recipe.source === 'online' && (
-          <Tag icon="translate" label={t('recipe.originalLanguage')} />
-        )}
-      </View>
-    </Card>
+    </Pressable>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {padding: 12, gap: 10},
-  top: {flexDirection: 'row', alignItems: 'center', gap: 12},
-  title: {fontSize: 19, lineHeight: 24, letterSpacing: 0},
-  description: {letterSpacing: 0},
-  tags: {gap: 6},
+  card: {
+    overflow: 'hidden',
+    marginBottom: 2,
+    borderWidth: 1,
+    borderRadius: 20,
+    boxShadow: '0 2px 12px rgba(15, 30, 5, 0.18)',
+  },
+  // The words move under the picture when large text needs the width.
+  row: {flexDirection: 'row', flexWrap: 'wrap'},
+  picture: {flexGrow: 1, padding: 4},
+  text: {justifyContent: 'center', paddingHorizontal: 12, paddingVertical: 8},
+  beside: {flexGrow: 1000, flexShrink: 1, flexBasis: 0},
+  roomy: {paddingHorizontal: 16, paddingVertical: 14},
+  tight: {letterSpacing: 0},
+  title: {marginBottom: 4, fontSize: 18, lineHeight: 22, letterSpacing: 0},
+  description: {marginBottom: 6, fontSize: 13, lineHeight: 17, letterSpacing: 0},
 });

@@ -1,51 +1,60 @@
-import {type ReactElement, useMemo} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import {scheduleOnUI} from 'react-native-worklets';
 
 import type {RecipeSummary} from '../../domain/recipes/types';
-import {forkTilt, turnBetween, turningSpeed} from '../../domain/spin/wheelAngles';
+import {sliceName} from '../../domain/spin/sliceNames';
+import {forkTilt, sliceAt, turnBetween, turningSpeed} from '../../domain/spin/wheelAngles';
 import {Fork, FORK_SIZE} from './Fork';
 import {SliceLabel} from './SliceLabel';
 import type {WheelMotion} from './useWheelMotion';
 import {WheelFace} from './WheelFace';
 
 /** How far the fork stands above the wheel. */
-const FORK_RISE = 42;
+export const FORK_RISE = 32;
+/** How far a finger may slip and still be tapping. */
+const TAP_SLOP = 8;
 
 interface Props {
   slices: RecipeSummary[];
   size: number;
   winner: number | null;
+  /** The rotation that it rests at, or is heading for. */
+  rest: number;
   motion: WheelMotion;
 }
 
-export const Wheel = ({slices, size, winner, motion}: Props): ReactElement => {
+export const Wheel = ({slices, size, winner, rest, motion}: Props): ReactElement => {
   const {t} = useTranslation();
-  const {rotation, direction, opacity, turnBy, release} = motion;
+  const {rotation, direction, opacity, turnBy, turnTo, release} = motion;
   const sliceCount = slices.length;
   const finger = useSharedValue({x: 0, y: 0});
 
-  const drag = useMemo(() => {
-    const fromHub = ({x, y}: {x: number; y: number}): {x: number; y: number} => {
-      'worklet';
-      return {x: x - size / 2, y: y - size / 2};
-    };
-    return Gesture.Pan()
-      .withTestId('wheel-drag')
-      .minDistance(4)
-      .maxPointers(1)
-      .onBegin((event) => finger.set(fromHub(event)))
-      .onUpdate((event) => {
-        turnBy(turnBetween(finger.get(), fromHub(event)));
-        finger.set(fromHub(event));
-      })
-      .onEnd((event, completed) => {
-        const velocity = {x: event.velocityX, y: event.velocityY};
-        release(completed ? turningSpeed(fromHub(event), velocity, size / 6) : 0);
-      });
-  }, [finger, release, size, turnBy]);
+  const fromHub = ({x, y}: {x: number; y: number}): {x: number; y: number} => {
+    'worklet';
+    return {x: x - size / 2, y: y - size / 2};
+  };
+  const drag = Gesture.Pan()
+    .withTestId('wheel-drag')
+    .minDistance(TAP_SLOP)
+    .maxPointers(1)
+    .onBegin((event) => finger.set(fromHub(event)))
+    .onUpdate((event) => {
+      turnBy(turnBetween(finger.get(), fromHub(event)));
+      finger.set(fromHub(event));
+    })
+    .onEnd((event, completed) => {
+      const velocity = {x: event.velocityX, y: event.velocityY};
+      release(completed ? turningSpeed(fromHub(event), velocity, size / 6) : 0);
+    });
+  const tap = Gesture.Tap()
+    .withTestId('wheel-tap')
+    .onEnd((event, completed) => {
+      if (completed) turnTo(sliceAt(fromHub(event), rotation.get(), sliceCount));
+    });
 
   const turning = useAnimatedStyle(() => ({
     opacity: opacity.get(),
@@ -58,7 +67,7 @@ export const Wheel = ({slices, size, winner, motion}: Props): ReactElement => {
   const disc = {width: size, height: size, borderRadius: size / 2};
   return (
     <View style={styles.frame}>
-      <GestureDetector gesture={drag}>
+      <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View collapsable={false} style={[disc, styles.shadow]}>
           {/* The view turns and its SVG stays still, which would otherwise be redrawn each frame. */}
           <Animated.View
@@ -72,7 +81,10 @@ export const Wheel = ({slices, size, winner, motion}: Props): ReactElement => {
                 <SliceLabel
                   key={index}
                   recipe={recipe}
+                  name={sliceName(recipe, slices)}
                   index={index}
+                  rest={rest}
+                  onChoose={() => scheduleOnUI(turnTo, index)}
                   sliceCount={sliceCount}
                   size={size}
                   repeated={slices.indexOf(recipe) < index}

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import Svg, {Circle, Path} from 'react-native-svg';
 
-import {WHEEL_COLORS} from '../../styles/themes';
+import {useWheelColors} from '../../styles/themes';
 
 /** The slices' share of the wheel's radius. The rest is the rim. */
-export const FACE_RADIUS = 0.94;
+export const FACE_RADIUS = 0.95;
 
 // Drawn on a grid from −100 to 100, with the hub at the origin.
 const FACE = FACE_RADIUS * 100;
@@ -16,7 +16,7 @@ const pointAt = (position: number, sliceCount: number, radius: number): string =
   return `${(radius * Math.sin(angle)).toFixed(2)} ${(-radius * Math.cos(angle)).toFixed(2)}`;
 };
 
-const wedge = (index: number, sliceCount: number): string =>
+export const wedge = (index: number, sliceCount: number): string =>
   `M0 0L${pointAt(index - 0.5, sliceCount, FACE)}A${FACE} ${FACE} 0 0 1 ${pointAt(index + 0.5, sliceCount, FACE)}Z`;
 
 interface Props {
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export const WheelFace = ({size, sliceCount, winner}: Props): ReactElement => {
-  const {slices, rim, peg} = WHEEL_COLORS;
+  const {slices, ground, rim, chosen, peg, hub} = useWheelColors();
   const colors = slices.slice(0, sliceCount);
   // A round cap on a line of no length is a dot.
   const pegs = colors
@@ -35,14 +35,14 @@ export const WheelFace = ({size, sliceCount, winner}: Props): ReactElement => {
 
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-100 -100 200 200">
-      <Circle r={PEG_ORBIT} fill={peg} stroke={rim} strokeWidth={100 - FACE} />
+      <Circle r={PEG_ORBIT} fill={ground} stroke={rim} strokeWidth={100 - FACE} />
       {colors.map((color, index) => (
         <Path
           key={color}
           d={wedge(index, sliceCount)}
           fill={color}
-          fillOpacity={winner === null || winner === index ? 1 : 0.35}
-          stroke={peg}
+          fillOpacity={winner === null || winner === index ? 1 : 0.45}
+          stroke={ground}
           strokeWidth={0.8}
         />
       ))}
@@ -50,14 +50,14 @@ export const WheelFace = ({size, sliceCount, winner}: Props): ReactElement => {
         <Path
           d={wedge(winner, sliceCount)}
           fill="none"
-          stroke={rim}
+          stroke={chosen}
           strokeWidth={2.4}
           strokeLinejoin="round"
         />
       )}
-      <Path d={pegs} stroke={peg} strokeWidth={3.4} strokeLinecap="round" />
-      <Circle r={11} fill={rim} stroke={peg} strokeWidth={2.5} />
-      <Circle r={3.5} fill={WHEEL_COLORS.hub} />
+      <Path d={pegs} stroke={peg} strokeWidth={3} strokeLinecap="round" />
+      <Circle r={11} fill={rim} stroke={ground} strokeWidth={2.5} />
+      <Circle r={3.5} fill={hub} />
     </Svg>
   );
 };

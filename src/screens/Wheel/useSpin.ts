@@ -1,60 +1,112 @@
-import {randomUUID} from 'expo-crypto';
 import {useCallback, useEffect, useRef, useState} from 'react';
 
 import {landingTick} from '../../device/haptics';
+import type {MealType} from '../../domain/recipes/tags';
 import type {Deal} from '../../domain/spin/deal';
 import {drawSlice} from '../../domain/spin/slices';
 import type {SpinSession} from '../../domain/spin/spinSession';
-import {recordSpin} from '../../redux/features/picks/thunks';
+import {type Target, targetRotation} from '../../domain/spin/wheelAngles';
+import {newSession, recordSpin} from '../../redux/features/picks/thunks';
 import {useAppDispatch} from '../../redux/hooks';
 import {useWheelMotion, type WheelMotion} from './useWheelMotion';
 
-/** A wheel that has been turned by hand has no winner. */
-type Outcome = {state: 'spinning'} | {state: 'turned'} | {state: 'landed'; slice: number};
+interface Round {
+  deal: Deal;
+  /** Where the deal's first spin ends. */
+  opening: Target;
+  /** The slice that the last spin ended on, and the one now under the fork. Null during a spin. */
+  stop: {won: number; shown: number} | null;
+  rest: number;
+}
 
-const SPINNING: Outcome = {state: 'spinning'};
+interface Spin extends Omit<Round, 'opening'> {
+  motion: WheelMotion;
+  spinAgain: () => void;
+  play: (deal: Deal) => void;
+  /** Records the slice under the fork as the result, although a finger put it there. */
+  accept: () => void;
+}
 
-/** Spins each new deal on arrival, draws the winners, and keeps the record of it. */
-export const useSpin = (deal: Deal): {outcome: Outcome; motion: WheelMotion} => {
+const drawTarget = ({slices}: Deal, skippedIds: string[]): Target => ({
+  slice: drawSlice(slices, skippedIds, Math.random),
+  aim: Math.random(),
+});
+
+const openRound = (deal: Deal, skippedIds: string[]): Round => {
+  const opening = drawTarget(deal, skippedIds);
+  return {deal, opening, stop: null, rest: targetRotation(opening, deal.slices.length)};
+};
+
+const idsAt = ({slices}: Deal, ...places: (number | undefined)[]): string[] =>
+  places.flatMap((place) => (place === undefined ? [] : (slices[place]?.id ?? [])));
+
+/** Spins each deal on arrival, draws the winners, and keeps the record of it. */
+export const useSpin = (first: Deal, mealType: MealType): Spin => {
   const dispatch = useAppDispatch();
-  const [latest, setLatest] = useState<{deal: Deal; outcome: Outcome}>({deal, outcome: SPINNING});
+  const [round, setRound] = useState(() => openRound(first, []));
+  const {deal, opening, stop, rest} = round;
+  const sliceCount = deal.slices.length;
   const session = useRef<SpinSession | null>(null);
 
-  const onStart = useCallback(() => {
-    setLatest((before) => (before.outcome === SPINNING ? before : {deal, outcome: SPINNING}));
-    session.current = {
-      ...deal.table.picks,
-      id: randomUUID(),
-      candidateIds: deal.candidates.map(({id}) => id),
-      resultId: null,
-      createdAt: Date.now(),
-    };
-    void dispatch(recordSpin(session.current));
-  }, [deal, dispatch]);
-
-  const onLand = useCallback(
-    (slice: number) => {
-      setLatest({deal, outcome: {state: 'landed', slice}});
-      landingTick();
-      const resultId = deal.slices[slice]?.id ?? null;
+  // The motion is made from these, so each must keep its identity for the whole deal.
+  const record = useCallback(
+    (slice?: number) => {
+      const [resultId = null] = idsAt(deal, slice);
       if (session.current) void dispatch(recordSpin({...session.current, resultId}));
     },
     [deal, dispatch],
   );
 
-  const onTurn = useCallback(() => setLatest({deal, outcome: {state: 'turned'}}), [deal]);
+  const onStart = useCallback(
+    (target: Target) => {
+      const next = targetRotation(target, sliceCount);
+      setRound((now) => (now.stop ? {...now, stop: null, rest: next} : now));
+      session.current = newSession(deal, mealType);
+      record();
+    },
+    [deal, mealType, record, sliceCount],
+  );
 
-  const motion = useWheelMotion({sliceCount: deal.slices.length, onStart, onLand, onTurn});
-  const outcome = latest.deal === deal ? latest.outcome : SPINNING;
+  const onLand = useCallback(
+    (slice: number) => {
+      setRound((now) => (now.deal === deal ? {...now, stop: {won: slice, shown: slice}} : now));
+      landingTick();
+      record(slice);
+    },
+    [deal, record],
+  );
+
+  const onTurn = useCallback(
+    (shown: number) => setRound((now) => (now.stop ? {...now, stop: {...now.stop, shown}} : now)),
+    [],
+  );
+
+  const onSettle = useCallback(
+    (to: number) => setRound((now) => (now.stop ? {...now, rest: to} : now)),
+    [],
+  );
+
+  const motion = useWheelMotion({sliceCount, onStart, onLand, onTurn, onSettle});
 
   useEffect(() => {
-    motion.spinTo(drawSlice(deal.slices, null, Math.random));
-  }, [deal, motion]);
+    motion.start(opening);
+  }, [motion, opening]);
 
+  const won = stop?.won;
   useEffect(() => {
-    if (outcome.state !== 'landed') return;
-    motion.load(drawSlice(deal.slices, deal.slices[outcome.slice]?.id ?? null, Math.random));
-  }, [deal, motion, outcome]);
+    if (won !== undefined) motion.load(drawTarget(deal, idsAt(deal, won)));
+  }, [deal, motion, won]);
 
-  return {outcome, motion};
+  const seenIds = idsAt(deal, stop?.shown, won);
+  return {
+    deal,
+    stop,
+    rest,
+    motion,
+    spinAgain: () => motion.spin(drawTarget(deal, seenIds)),
+    play: (next) => setRound(openRound(next, seenIds)),
+    accept: () => {
+      if (stop && stop.shown !== won) record(stop.shown);
+    },
+  };
 };

@@ -15,24 +15,22 @@ import {
   MIN_FLICK_SPEED,
   planSpin,
   restingRotation,
+  rotationFor,
   sliceUnderFork,
+  type Target,
 } from '../../domain/spin/wheelAngles';
 
 const FADE = {duration: 160, reduceMotion: ReduceMotion.Never};
-
-interface Target {
-  slice: number;
-  aim: number;
-}
-
-const aimAt = (slice: number): Target => ({slice, aim: Math.random()});
+const TURN_TO_SLICE = {duration: 360};
 
 interface Options {
   sliceCount: number;
-  onStart: () => void;
+  onStart: (target: Target) => void;
   onLand: (slice: number) => void;
-  /** A finger has turned another slice under the fork. */
-  onTurn: () => void;
+  /** A finger has brought another slice under the fork. */
+  onTurn: (slice: number) => void;
+  /** A finger has left the wheel, which will rest at this rotation. */
+  onSettle: (rotation: number) => void;
 }
 
 export interface WheelMotion {
@@ -40,17 +38,21 @@ export interface WheelMotion {
   /** 1 for clockwise, −1 for anticlockwise. */
   direction: SharedValue<number>;
   opacity: SharedValue<number>;
-  spinTo: (slice: number) => void;
-  /** Sets the next winner. The wheel answers nothing until it has one. */
-  load: (slice: number) => void;
-  spin: () => void;
-  /** Worklets, for the gesture. */
+  /** Spins whatever the wheel was doing. */
+  start: (target: Target) => void;
+  /** Spins if the wheel is at rest. */
+  spin: (target: Target) => void;
+  /** Sets where a flick will land. The wheel answers nothing until it knows. */
+  load: (target: Target) => void;
+  /** Worklets, for the gestures. */
   turnBy: (degrees: number) => void;
+  turnTo: (slice: number) => void;
   release: (speed: number) => void;
 }
 
 /** The winner is known beforehand, so a flick becomes a spin on the UI thread with no pause. */
-export const useWheelMotion = ({sliceCount, onStart, onLand, onTurn}: Options): WheelMotion => {
+export const useWheelMotion = (options: Options): WheelMotion => {
+  const {sliceCount, onStart, onLand, onTurn, onSettle} = options;
   const reduceMotion = useReducedMotion();
   const rotation = useSharedValue(0);
   const direction = useSharedValue(1);
@@ -60,17 +62,20 @@ export const useWheelMotion = ({sliceCount, onStart, onLand, onTurn}: Options): 
   useAnimatedReaction(
     () => sliceUnderFork(rotation.get(), sliceCount),
     (slice, before) => {
-      if (before !== null && slice !== before) scheduleOnRN(sliceTick);
+      if (before === null || slice === before) return;
+      scheduleOnRN(sliceTick);
+      if (loaded.get()) scheduleOnRN(onTurn, slice);
     },
-    [sliceCount],
+    [sliceCount, onTurn],
   );
 
+  // A new one would start the wheel again.
   return useMemo(() => {
     const throwAt = (next: Target, speed: number): void => {
       'worklet';
       loaded.set(null);
       direction.set(Math.sign(speed));
-      scheduleOnRN(onStart);
+      scheduleOnRN(onStart, next);
 
       const {to, durationMs, easingPower} = planSpin({
         ...next,
@@ -96,26 +101,38 @@ export const useWheelMotion = ({sliceCount, onStart, onLand, onTurn}: Options): 
       else rotation.set(withTiming(to, {duration: durationMs, easing}, land));
     };
 
-    const launch = (speed: number): void => {
+    const throwIfResting = (next: Target): void => {
       'worklet';
-      const next = loaded.get();
-      if (next) throwAt(next, speed);
+      if (loaded.get()) throwAt(next, BUTTON_SPIN_SPEED);
+    };
+
+    const settleAt = (to: number): void => {
+      'worklet';
+      scheduleOnRN(onSettle, to);
+      rotation.set(withTiming(to, TURN_TO_SLICE));
     };
 
     const turnBy = (degrees: number): void => {
       'worklet';
       if (!loaded.get() || degrees === 0) return;
-      const from = rotation.get();
       direction.set(Math.sign(degrees));
-      rotation.set(from + degrees);
-      if (sliceUnderFork(from, sliceCount) !== sliceUnderFork(from + degrees, sliceCount))
-        scheduleOnRN(onTurn);
+      rotation.set(rotation.get() + degrees);
+    };
+
+    const turnTo = (slice: number): void => {
+      'worklet';
+      if (!loaded.get()) return;
+      const to = rotationFor(slice, rotation.get(), sliceCount);
+      direction.set(Math.sign(to - rotation.get()));
+      settleAt(to);
     };
 
     const release = (speed: number): void => {
       'worklet';
-      if (Math.abs(speed) >= MIN_FLICK_SPEED) launch(speed);
-      else if (loaded.get()) rotation.set(withTiming(restingRotation(rotation.get(), sliceCount)));
+      const next = loaded.get();
+      if (!next) return;
+      if (Math.abs(speed) >= MIN_FLICK_SPEED) throwAt(next, speed);
+      else settleAt(restingRotation(rotation.get(), sliceCount));
     };
 
     return {
@@ -123,10 +140,11 @@ export const useWheelMotion = ({sliceCount, onStart, onLand, onTurn}: Options): 
       direction,
       opacity,
       turnBy,
+      turnTo,
       release,
-      spinTo: (slice) => throwAt(aimAt(slice), BUTTON_SPIN_SPEED),
-      load: (slice) => loaded.set(aimAt(slice)),
-      spin: () => scheduleOnUI(launch, BUTTON_SPIN_SPEED),
+      start: (target) => throwAt(target, BUTTON_SPIN_SPEED),
+      spin: (target) => scheduleOnUI(throwIfResting, target),
+      load: (target) => loaded.set(target),
     };
-  }, [direction, loaded, onLand, onStart, onTurn, opacity, reduceMotion, rotation, sliceCount]);
+  }, [direction, loaded, onLand, onSettle, onStart, opacity, reduceMotion, rotation, sliceCount]);
 };

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+import type {TimeLimit} from '../../../domain/household/rules';
 import type {Effort, MealType, Vibe} from '../../../domain/recipes/tags';
 import type {Picks} from '../../../domain/spin/picks';
 import {type TimeBand, timeBandAt} from '../../../domain/spin/timeBand';
@@ -8,13 +9,16 @@ import {mealLogged} from '../history/slice';
 
 interface PicksState extends Picks {
   band: TimeBand;
+  timeLimit: TimeLimit | null;
+  /** With `homeVisits` it settles the next wheel, whose pictures can then load beforehand. */
+  seed: number;
   /** Goes up each time that Home comes into view, which is when recipes are fetched. */
   homeVisits: number;
 }
 
-const picksFor = (band: TimeBand): PicksState => ({
+const picksFor = (band: TimeBand): Omit<PicksState, 'seed' | 'homeVisits'> => ({
   band,
-  homeVisits: 0,
+  timeLimit: null,
   mealType: band.mealType,
   vibe: null,
   effort: null,
@@ -22,15 +26,24 @@ const picksFor = (band: TimeBand): PicksState => ({
 
 export const picksSlice = createSlice({
   name: 'picks',
-  initialState: () => picksFor(timeBandAt(Date.now())),
+  initialState: (): PicksState => ({
+    ...picksFor(timeBandAt(Date.now())),
+    seed: Math.random(),
+    homeVisits: 0,
+  }),
   reducers: {
     clockRead: (state, {payload: band}: PayloadAction<TimeBand>) =>
-      band.key === state.band.key ? state : {...state, band, mealType: band.mealType},
+      band.key === state.band.key
+        ? state
+        : {...state, band, mealType: band.mealType, timeLimit: null},
     homeShown: (state) => {
       state.homeVisits++;
     },
     mealTypePicked: (state, {payload}: PayloadAction<MealType>) => {
       state.mealType = payload;
+    },
+    timeLimitPicked: (state, {payload}: PayloadAction<TimeLimit | null>) => {
+      state.timeLimit = payload;
     },
     vibeToggled: (state, {payload}: PayloadAction<Vibe>) => {
       state.vibe = state.vibe === payload ? null : payload;
@@ -43,9 +56,10 @@ export const picksSlice = createSlice({
     builder
       .addCase(mealLogged, (state) => {
         state.mealType = state.band.mealType;
+        state.timeLimit = null;
       })
-      .addCase(dataCleared, (state) => ({...picksFor(state.band), homeVisits: state.homeVisits})),
+      .addCase(dataCleared, (state) => ({...state, ...picksFor(state.band)})),
 });
 
-export const {clockRead, homeShown, mealTypePicked, vibeToggled, effortToggled} =
+export const {clockRead, homeShown, mealTypePicked, timeLimitPicked, vibeToggled, effortToggled} =
   picksSlice.actions;

@@ -1,13 +1,12 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {catalogSummaries} from '../../../dao/catalogIndex';
-import {eligibleRecipes, matchCounts} from '../../../domain/spin/picks';
-import {suggestRecipes} from '../../../domain/spin/suggestions';
+import type {RecipeSummary} from '../../../domain/recipes/types';
 import type {RootState} from '../../store';
 
 const select = createSelector.withTypes<RootState>();
 
-const selectCatalog = select([(state) => state.settings.language], catalogSummaries);
+export const selectCatalog = select([(state) => state.settings.language], catalogSummaries);
 
 const selectAllRecipes = select(
   [selectCatalog, (state) => state.online.summaries],
@@ -19,18 +18,13 @@ export const selectRecipesById = select(
   (recipes) => new Map(recipes.map((recipe) => [recipe.id, recipe])),
 );
 
-export const selectEligibleRecipes = select(
-  [selectAllRecipes, (state) => state.picks.mealType, (state) => state.settings.diet],
-  eligibleRecipes,
+/** All but the online recipes that have been withdrawn. */
+export const selectListedRecipes = select([selectAllRecipes], (recipes) =>
+  recipes.filter(({mealTypes}) => mealTypes.length > 0),
 );
 
-export const selectMatchCounts = select(
-  [selectEligibleRecipes, (state) => state.picks],
-  matchCounts,
-);
-
-/** From the catalog alone, so that a fetch cannot change them. */
-export const selectSuggestions = select(
-  [selectCatalog, (state) => state.picks.band, (state) => state.settings.diet],
-  suggestRecipes,
-);
+/** Those that are on this device, in the order of the ids. */
+export const recipesWithIds = (
+  byId: Map<string, RecipeSummary>,
+  ids: Iterable<string>,
+): RecipeSummary[] => [...ids].flatMap((id) => byId.get(id) ?? []);

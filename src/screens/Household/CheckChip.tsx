@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {Icon} from '../../components/Icon';
+import {Touchable} from '../../components/Touchable';
+import type {IconName} from '../../styles/iconNames';
+import {layout} from '../../styles/layout';
+import {usePalette} from '../../styles/themes';
+
+interface Props {
+  label: string;
+  icon: IconName;
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+}
+
+/** Something to rule out. Paper's chip is under 44 points and cuts its label. */
+export const CheckChip = ({label, icon, checked, onChange}: Props): ReactElement => {
+  const colors = usePalette();
+  const ink = checked ? colors.onErrorContainer : colors.onSurface;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={[
+        styles.chip,
+        checked
+          ? {backgroundColor: colors.errorContainer, borderColor: colors.error}
+          : {backgroundColor: colors.surface, borderColor: colors.outlineVariant},
+      ]}
+    >
+      <Icon name={checked ? 'cancel' : icon} color={checked ? ink : colors.primary} size={18} />
+      <Text variant="labelLarge" style={[layout.shrink, {color: ink}]}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    gap: 6,
+    maxWidth: '100%',
+    borderWidth: 1,
+    borderRadius: 14,
+    paddingLeft: 10,
+    paddingRight: 12,
+  },
+});

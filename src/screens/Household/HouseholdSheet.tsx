@@ -1,0 +1,119 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Segments} from '../../components/Segments';
+import {Sheet} from '../../components/Sheet';
+import {Stepper} from '../../components/Stepper';
+import {Heading, SupportingText} from '../../components/Typography';
+import {MAX_SERVINGS} from '../../domain/recipes/servings';
+import {DIETS, EQUIPMENT, FOOD_GROUPS} from '../../domain/recipes/tags';
+import {selectSuitedCount} from '../../redux/features/household/selectors';
+import {setListed} from '../../redux/features/household/thunks';
+import {changeSetting, updateSetting} from '../../redux/features/settings/thunks';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {layout} from '../../styles/layout';
+import {CheckChip} from './CheckChip';
+import {HiddenDishes} from './HiddenDishes';
+import {EQUIPMENT_ICONS, GROUP_ICONS} from './icons';
+import {LeftOutIngredients} from './LeftOutIngredients';
+
+const People = (): ReactElement => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const people = useAppSelector((state) => state.settings.people);
+  // A step down from one person unsets the number.
+  const step = (direction: number): void =>
+    void dispatch(
+      updateSetting('people', (now) => {
+        const next = Math.min((now ?? 0) + direction, MAX_SERVINGS);
+        return next > 0 ? next : null;
+      }),
+    );
+
+  return (
+    <View style={layout.spread}>
+      <Heading>{t('household.howMany')}</Heading>
+      <Stepper
+        value={people ? t('household.people', {count: people}) : t('household.anyNumber')}
+        down={{label: t('household.fewerPeople'), possible: people !== null}}
+        up={{label: t('household.morePeople'), possible: people !== MAX_SERVINGS}}
+        onStep={step}
+      />
+    </View>
+  );
+};
+
+const SuitedCount = (): ReactElement => {
+  const {t} = useTranslation();
+  const counts = useAppSelector(selectSuitedCount);
+  return (
+    <View aria-live="polite">
+      <SupportingText>{t('household.fitting', counts)}</SupportingText>
+    </View>
+  );
+};
+
+export const HouseholdSheet = (): ReactElement => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {diet, leftOutGroups, missingEquipment} = useAppSelector((state) => state.settings);
+
+  return (
+    <Sheet title={t('household.title')} closeLabel={t('household.done')}>
+      <SuitedCount />
+      <People />
+      <View style={layout.stack}>
+        <Heading>{t('diet.title')}</Heading>
+        <Segments
+          label={t('diet.title')}
+          segments={[null, ...DIETS].map((value) => ({
+            value,
+            label: t(`diet.${value ?? 'anything'}`),
+          }))}
+          selected={diet}
+          onSelect={(value) => void dispatch(changeSetting('diet', value))}
+        />
+      </View>
+      <View role="group" aria-label={t('household.leaveOut')} style={styles.section}>
+        <Heading>{t('household.leaveOut')}</Heading>
+        <View style={styles.chips}>
+          {FOOD_GROUPS.map((group) => (
+            <CheckChip
+              key={group}
+              label={t(`household.group.${group}`)}
+              icon={GROUP_ICONS[group]}
+              checked={leftOutGroups.includes(group)}
+              onChange={(checked) => void dispatch(setListed('leftOutGroups', group, checked))}
+            />
+          ))}
+        </View>
+        <LeftOutIngredients />
+        <SupportingText>{t('household.checkLabels')}</SupportingText>
+      </View>
+      <View role="group" aria-label={t('household.missing')} style={styles.section}>
+        <Heading>{t('household.missing')}</Heading>
+        <View style={styles.chips}>
+          {EQUIPMENT.map((item) => (
+            <CheckChip
+              key={item}
+              label={t(`equipment.${item}`)}
+              icon={EQUIPMENT_ICONS[item]}
+              checked={missingEquipment.includes(item)}
+              onChange={(checked) => void dispatch(setListed('missingEquipment', item, checked))}
+            />
+          ))}
+        </View>
+      </View>
+      <View style={styles.section}>
+        <Heading>{t('household.hidden')}</Heading>
+        <HiddenDishes />
+      </View>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: {gap: 8, marginTop: 8},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+});

@@ -1,0 +1,69 @@
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {ActionButton} from '../../components/ActionButton';
+import {Screen} from '../../components/Screen';
+import type {RecipeSummary} from '../../domain/recipes/types';
+import type {Deal} from '../../domain/spin/deal';
+import {newSession, recordSpin} from '../../redux/features/picks/thunks';
+import {useAppDispatch} from '../../redux/hooks';
+import {layout} from '../../styles/layout';
+import {DealActions} from './DealActions';
+import {DealNotices} from './DealNotices';
+import {ResultCard} from './ResultCard';
+import type {Visit} from './visit';
+
+interface Props {
+  deal: Deal;
+  recipe: RecipeSummary;
+  visit: Visit;
+}
+
+/** One recipe needs no wheel. */
+export const OnlyDish = ({deal, recipe, visit}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {mealType} = visit;
+
+  useEffect(() => {
+    void dispatch(recordSpin({...newSession(deal, mealType), resultId: recipe.id}));
+  }, [deal, dispatch, mealType, recipe.id]);
+
+  const view = (): void => visit.viewRecipe(recipe.id);
+  return (
+    <Screen
+      stacked
+      title={visit.title}
+      footer={
+        <ActionButton
+          large
+          look="accent"
+          label={t('wheel.viewRecipe')}
+          onPress={view}
+          style={layout.grow}
+        />
+      }
+    >
+      <ScrollView contentContainerStyle={[layout.column, styles.content]}>
+        <DealNotices deal={deal} visit={visit} />
+        <View style={styles.stage}>
+          <ResultCard
+            recipe={recipe}
+            picks={deal.table.picks}
+            slice={0}
+            size="poster"
+            isRevealed
+            onPress={view}
+          />
+        </View>
+        <DealActions deal={deal} visit={visit} />
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, gap: 8, paddingTop: 0, paddingBottom: 0},
+  stage: {flexGrow: 1, justifyContent: 'center'},
+});
