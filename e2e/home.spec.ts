@@ -1,4 +1,4 @@
-import {entryTitled, standIns, titlesMatching} from './support/catalog';
+import {catalog, entryTitled, standIns, titlesMatching} from './support/catalog';
 import {localTime} from './support/clock';
 import {expect, test} from './support/test';
 
@@ -7,7 +7,8 @@ const checkedMeal = (app) =>
 
 const suggestions = async (app) => {
   await expect(app.part('suggestion')).toHaveCount(3);
-  return app.part('suggestion').evaluateAll((cards) => cards.map((card) => card.ariaLabel));
+  const names = await app.part('suggestion').allInnerTexts();
+  return names.map((name) => catalog.find((entry) => entry.shortTitle.en === name).title.en);
 };
 
 const comeBackAt = async (app, time) => {
@@ -96,18 +97,33 @@ test('three suggestions suit the hour and stay until the time band changes', asy
   await expect(checkedMeal(app)).toHaveAccessibleName('Breakfast, Now');
   const morning = await suggestions(app);
   expect(mealsOf(morning)).toEqual(['breakfast', 'breakfast', 'breakfast']);
-  await app.button(morning[1]).click();
+  await app.part('suggestion').nth(1).click();
   await expect(app.heading(morning[1])).toBeVisible();
 });
 
 test('a diet is remembered, applies to suggestions, and is never relaxed', async ({app}) => {
   await app.chooseDiet('vegan');
   await app.reload();
-  await expect(app.button('Diet: Vegan')).toContainText('Vegan');
+  await expect(app.button('Household: Vegan')).toContainText('Vegan');
   const vegan = titlesMatching({meal: 'dinner', diet: 'vegan'});
   expect(vegan).toEqual(expect.arrayContaining(await suggestions(app)));
 
   await app.spin({meal: 'dinner', vibe: 'indulgent', effort: 'project'});
   await expect(app.text(/was relaxed/)).toBeVisible();
   expect(vegan).toEqual(expect.arrayContaining((await app.sliceTitles()).filter(entryTitled)));
+});
+
+test.describe('in French', () => {
+  test.use({locale: 'fr-FR'});
+
+  test("a real phone shows the suggestions' names, and a small one the effort", async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({width: 390, height: 763});
+    for (const card of await app.part('suggestion').all())
+      await expect(card).toBeInViewport({ratio: 0.99});
+    await page.setViewportSize({width: 375, height: 647});
+    await expect(app.role('radiogroup', app.t('home.effort'))).toBeInViewport({ratio: 0.99});
+  });
 });

@@ -1,4 +1,5 @@
 import {titlesMatching} from './support/catalog';
+import {limitTime} from './support/household';
 import {expect, test} from './support/test';
 import {underFork} from './support/wheel';
 
@@ -29,6 +30,7 @@ test('Not this one replaces the winner and keeps the others', async ({app}) => {
 
 test('Not this one is offered until only three recipes are left', async ({app}) => {
   await app.chooseDiet('vegan');
+  await limitTime(app, 30);
   const rejected = [];
   let winner = await app.spin({meal: 'dessert'});
   while (await app.button('Not this one').isVisible()) {
@@ -64,4 +66,37 @@ test('Loosen filters drops the next filter, and then leads Home', async ({app}) 
 
   await app.button('Loosen filters').click();
   await expect(app.button('Spin')).toBeVisible();
+  await expect(app.text(/^No filter is left to loosen/)).toBeVisible();
+});
+
+test.describe('in French, with a notice', () => {
+  test.use({locale: 'fr-FR'});
+
+  for (const [width, height] of [
+    [390, 763],
+    [375, 647],
+    [320, 568],
+  ]) {
+    test(`at ${width}×${height} all is in view, and a late notice moves nothing`, async ({
+      app,
+      page,
+      context,
+    }) => {
+      await page.setViewportSize({width, height});
+      await app.spin(RARE);
+      const actions = ['notThisOne', 'loosen', 'spinAgain', 'viewRecipe'];
+      const parts = [
+        app.part('wheel-result'),
+        ...actions.map((key) => app.button(app.t(`wheel.${key}`))),
+      ];
+      for (const part of parts) await expect(part).toBeInViewport({ratio: 0.99});
+
+      const places = () =>
+        Promise.all([app.part('wheel'), ...parts].map((one) => one.boundingBox()));
+      const before = await places();
+      await context.setOffline(true);
+      await expect(app.text(app.t('wheel.savedRecipes'))).toBeInViewport();
+      expect(await places()).toEqual(before);
+    });
+  }
 });

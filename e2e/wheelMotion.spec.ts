@@ -1,5 +1,5 @@
 import {expect, test} from './support/test';
-import {dragWheel, underFork, watchTurns} from './support/wheel';
+import {dragWheel, steepestName, underFork, watchTurns} from './support/wheel';
 
 const sum = (numbers) => numbers.reduce((total, one) => total + one, 0);
 
@@ -43,19 +43,31 @@ for (const [way, sign] of Object.entries({clockwise: 1, anticlockwise: -1})) {
     }
   });
 
-  test(`a slow drag ${way} turns the wheel and chooses nothing`, async ({app}) => {
-    await app.winner();
+  test(`a slow drag ${way} shows the slice that it brings under the fork`, async ({app}) => {
+    const first = await app.winner();
     const turns = await watchTurns(app);
     await dragWheel(app, {from: 90, by: sign * 100, speed: 120});
-    await expect(app.text('Flick the wheel, or press Spin again.')).toBeVisible();
-    await expect(app.button('View recipe')).toBeDisabled();
     await expect.poll(async () => (await underFork(app)).offset).toBeLessThan(0.4);
     expect(Math.abs(sum(await turns()) - sign * 100)).toBeLessThan(25);
+    expect(await expectForkOnWinner(app)).not.toBe(first);
 
     await app.button('Spin again').click();
     await expectForkOnWinner(app);
   });
 }
+
+test('a tap brings a slice under the fork, and no name rests upside down', async ({app}) => {
+  const first = await app.winner();
+  const titles = await app.sliceTitles();
+  const opposite = (titles.indexOf(first) + 4) % 8;
+  await app.part('wheel-slice').nth(opposite).tap({force: true});
+  await expect(app.part('wheel-result')).toHaveText(titles[opposite]);
+  await expect.poll(async () => (await underFork(app)).offset).toBeLessThan(0.001);
+  expect(await steepestName(app)).toBeLessThan(91);
+
+  await app.respin('wheel.spinAgain');
+  expect(await steepestName(app)).toBeLessThan(91);
+});
 
 test('taps, a flick and turning the phone during a spin give no wrong result', async ({
   app,

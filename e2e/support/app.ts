@@ -72,10 +72,13 @@ export class App {
     if (effort) await this.choose(this.t(`effort.${effort}`));
   }
 
+  householdButton = () => this.role('button', new RegExp(`^${this.t('household.title')}`));
+
   async chooseDiet(diet) {
-    await this.role('button', new RegExp(`^${this.t('diet.current', {diet: ''})}`)).click();
-    await this.radio(this.t(`diet.${diet}`)).click();
-    await expect(this.button(this.t('diet.current', {diet: this.t(`diet.${diet}`)}))).toBeVisible();
+    await this.householdButton().click();
+    await this.choose(this.t(`diet.${diet}`));
+    await this.press('household.done');
+    await expect(this.dialog()).toBeHidden();
   }
 
   /** Waits for the wheel to stop, and gives the title that it chose. */

@@ -53,3 +53,16 @@ export const dragWheel = async (app, {from, by, speed}) => {
   });
   await touch(app.page, points, (1000 * Math.abs(by)) / speed / STEPS);
 };
+
+/** The most degrees by which a slice's name is off the level. */
+export const steepestName = (app) =>
+  app.part('wheel').evaluate((wheel) => {
+    const onScreen = (element) =>
+      element
+        ? onScreen(element.parentElement).multiply(
+            new DOMMatrix(getComputedStyle(element).transform),
+          )
+        : new DOMMatrix();
+    const turns = [...wheel.querySelectorAll('[dir]')].map(onScreen);
+    return Math.max(...turns.map(({a, b}) => Math.abs((Math.atan2(b, a) * 180) / Math.PI)));
+  });

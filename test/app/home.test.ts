@@ -56,6 +56,15 @@ describe('the network', () => {
     expect(screen.getByText('Showing saved recipes')).toBeVisible();
   });
 
+  test("that failed for one meal type is not held against another's wheel", async () => {
+    backend.replies.dinner = new Error('Refused');
+    await user.launch();
+    await user.press('Dessert', 'radio');
+    await user.press('Spin');
+
+    expect(screen.queryByText('Showing saved recipes')).toBeNull();
+  });
+
   test('is asked for recipes once it is back', async () => {
     system.connected = false;
     await user.launch();

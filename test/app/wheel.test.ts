@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
@@ -97,16 +97,29 @@ test.each([
   expect(winner()).not.toBe(first);
 });
 
-test('a slow drag turns it, and chooses nothing', async () => {
+test('a slow drag shows the slice that it brings under the fork, with no spin', async () => {
   await spin();
   const from = rotation();
   await drag(100);
   await user.wait(LONGEST_SPIN);
 
   expect(rotation() - from).toBeCloseTo(90, 0);
-  expect(winner()).toBeUndefined();
-  expect(user.button('View recipe')).toBeDisabled();
+  expect(winner()).toBe(underFork());
   expect(results()).toHaveLength(1);
+});
+
+test('a screen reader can choose a slice, which counts as the result once it is opened', async () => {
+  await spin();
+  const [won] = results();
+  const other = screen
+    .getAllByTestId('wheel-slice')
+    .find(({props}) => props['aria-label'] !== winner());
+  await user.happen(() => fireEvent(other, 'accessibilityAction'));
+  await user.wait(SECOND);
+  expect([winner(), underFork()]).toEqual(Array(2).fill(other.props['aria-label']));
+
+  await user.press('View recipe');
+  expect(results()).toEqual([expect.not.stringMatching(`^${won}$`)]);
 });
 
 test('under Reduce Motion it fades to a result of the same kind', async () => {
@@ -161,8 +174,9 @@ test('coming back from the recipe shows the wheel as it was', async () => {
   expect(results()).toHaveLength(1);
 });
 
-test('the drag calls only worklets, as anything else would crash the UI thread', async () => {
+test('the drag and the tap call only worklets, as anything else would crash the UI thread', async () => {
   await startSpin();
   const {onBegin, onUpdate, onEnd} = getByGestureTestId('wheel-drag').handlers;
-  expect([onBegin, onUpdate, onEnd].flatMap(plainFunctionsCalledBy)).toEqual([]);
+  const onTap = getByGestureTestId('wheel-tap').handlers.onEnd;
+  expect([onBegin, onUpdate, onEnd, onTap].flatMap(plainFunctionsCalledBy)).toEqual([]);
 });

@@ -6,6 +6,7 @@ import {FlatList, Keyboard, StyleSheet, useWindowDimensions, View} from 'react-n
 import {ActionButton} from '../../components/ActionButton';
 import {EmptyState} from '../../components/EmptyState';
 import {SupportingText} from '../../components/Typography';
+import type {RecipeSummary} from '../../domain/recipes/types';
 import {eligibleRecipes} from '../../domain/spin/picks';
 import {selectRules} from '../../redux/features/household/selectors';
 import {selectFoundRecipes} from '../../redux/features/search/selectors';
@@ -20,7 +21,7 @@ export const Results = ({query}: {query: string}): ReactElement => {
   const navigation = useNavigation();
   const found = useAppSelector((state) => selectFoundRecipes(state, query));
   const count = eligibleRecipes(found, useAppSelector(selectRules)).length;
-  const list = useRef<FlatList>(null);
+  const list = useRef<FlatList<RecipeSummary>>(null);
   const [scrolledQuery, setScrolledQuery] = useState<string | null>(null);
   // A keystroke draws one screenful, and scrolling brings the other rows.
   const firstRows = Math.ceil((useWindowDimensions().height - ABOVE_LIST) / ROW_HEIGHT) + 1;

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Fact} from '../../components/Fact';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import type {Deal} from '../../domain/spin/deal';
 import {MIN_CANDIDATES} from '../../domain/spin/picks';
 import {useAppSelector} from '../../redux/hooks';
@@ -25,9 +26,14 @@ export const DealNotices = ({deal, visit}: {deal: Deal; visit: Visit}): ReactEle
   const fromSaved = useAppSelector(
     ({online}) => online.offline || (visit.isFromHome && online.failedFor[visit.mealType] === true),
   );
+  const notice = (count < MIN_CANDIDATES ? [t('wheel.few', {count}), ...reasons] : reasons).join(
+    ' ',
+  );
+  useAnnouncement(notice, {atOnce: true});
+  useAnnouncement(fromSaved ? t('wheel.savedRecipes') : undefined, {atOnce: true});
 
   return (
-    <View aria-live="polite">
+    <View>
       {/* Its line is always there, since a fetch can fail at any moment. */}
       <View style={styles.line}>
         {fromSaved && (
@@ -39,7 +45,7 @@ export const DealNotices = ({deal, visit}: {deal: Deal; visit: Visit}): ReactEle
       {hasNotice(deal) && (
         <View role="status" style={[styles.notice, {backgroundColor: colors.tertiaryContainer}]}>
           <Text variant="bodySmall" style={[styles.text, {color: colors.onTertiaryContainer}]}>
-            {(count < MIN_CANDIDATES ? [t('wheel.few', {count}), ...reasons] : reasons).join(' ')}
+            {notice}
           </Text>
         </View>
       )}

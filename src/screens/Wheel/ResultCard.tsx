@@ -1,16 +1,10 @@
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AccessibilityInfo,
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Heading, SupportingText} from '../../components/Typography';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {useTap} from '../../components/useTap';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import type {Filters} from '../../domain/spin/picks';
@@ -51,11 +45,7 @@ export const ResultCard = ({
   const sliceName = otherName(recipe);
   const pictureSize = size === 'poster' ? 220 : Math.min(120, Math.round(width * 0.27));
 
-  useEffect(() => {
-    // Android and browsers announce the live region around this card.
-    if (Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibility(t('wheel.winner', {title: recipe.title}));
-  }, [recipe.title, t]);
+  useAnnouncement(t('wheel.winner', {title: recipe.title}), {atOnce: true});
 
   return (
     // A short cut for a finger: View recipe is the control.

@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 
 import {ActionButton} from '../../components/ActionButton';
@@ -21,6 +21,8 @@ import {FORK_RISE, Wheel} from './Wheel';
 /** The share of the wheel that the card never covers. Past that, the screen scrolls. */
 const ALWAYS_SEEN = 0.42;
 const GAP = 12;
+/** A phone is told by the card itself, and would otherwise hear it twice. */
+const LIVE = Platform.OS === 'web' ? 'polite' : undefined;
 
 export const Spinner = ({first, visit}: {first: Deal; visit: Visit}): ReactElement => {
   const {t} = useTranslation();
@@ -82,7 +84,7 @@ export const Spinner = ({first, visit}: {first: Deal; visit: Visit}): ReactEleme
         </View>
         <View style={sideways && styles.beside}>
           {sideways && notices}
-          <View aria-live="polite">
+          <View aria-live={LIVE}>
             {stop && shown ? (
               <ResultCard
                 recipe={shown}
