@@ -6,6 +6,7 @@ import type {MealType} from '../../src/domain/recipes/tags';
 import type {IngredientShare, Recipe} from '../../src/domain/recipes/types';
 import {findDurations} from '../../src/domain/steps/durations';
 import {findTemperatures, type Temperature} from '../../src/domain/steps/temperatures';
+import {picturePath} from '../pictures/pictureFiles';
 import type {InspectOptions} from './options';
 
 type Facts =
@@ -25,6 +26,8 @@ export interface RecipeDescription extends Pick<Recipe, Facts> {
   mealType: MealType;
   minutes: {active: number | null; total: number | null};
   smallestServings: number;
+  /** Relative to the project. */
+  picture: string;
   ingredients: (Measure & {name: string; line: string; hint: string | null})[];
   steps: {
     text: string;
@@ -42,11 +45,12 @@ export const describeRecipe = (recipe: Recipe, options: InspectOptions): RecipeD
   const listed: Recipe = recipe.source === 'online' ? {...recipe, language: 'en'} : recipe;
   const linesOf = (uses?: IngredientShare[]): ScaledLine[] => scaledLines(listed, portioning, uses);
   const lines = linesOf();
+  const mealType = mealTypes[0] ?? options.meal;
   return {
     id,
     sourceId,
     title,
-    mealType: mealTypes[0] ?? options.meal,
+    mealType,
     mealTypes,
     cuisine,
     vibes,
@@ -57,6 +61,7 @@ export const describeRecipe = (recipe: Recipe, options: InspectOptions): RecipeD
     diets: recipe.diets,
     contains: recipe.contains,
     needs: recipe.needs,
+    picture: picturePath(id, mealType),
     ingredients: recipe.ingredients.map(
       ({name, rawMeasure, qty, qtyMax, unit, scalable, order}) => {
         const {text: line = '', hint = null} = lines[order] ?? {};

@@ -49,6 +49,7 @@ test('prints what was read beside what is shown, and what was skipped', () => {
         smallestServings: 1,
         contains: ['gluten'],
         needs: null,
+        picture: expect.stringMatching(/^generated\/pictures\/meal-snack-\w+\.webp$/),
         cuisine: 'british',
         vibes: ['indulgent'],
         effort: 'easy',

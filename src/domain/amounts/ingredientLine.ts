@@ -3,6 +3,7 @@ import type {Language} from '../language';
 import type {CatalogIngredient} from '../recipes/catalogTypes';
 import {readCatalogAmount} from './catalogAmount';
 import type {Measure} from './types';
+import {roundingDensity} from './usAmount';
 
 export {isCatalogAmount, UNSCALED_AMOUNTS} from './catalogAmount';
 
@@ -59,6 +60,11 @@ interface CatalogLineInput {
   language: Language;
 }
 
+const densityOf = ({gramsPerCup, scooped}: LexiconEntry, {qty, unit}: Measure): number | null =>
+  gramsPerCup && scooped && qty && unit === 'g'
+    ? roundingDensity(qty, gramsPerCup)
+    : (gramsPerCup ?? null);
+
 export const catalogLine = (input: CatalogLineInput): CatalogLine => {
   const {recipeId, order, ingredient, entry, language, isDrink} = input;
   const measure = readCatalogAmount(ingredient.amount);
@@ -76,7 +82,7 @@ export const catalogLine = (input: CatalogLineInput): CatalogLine => {
     noun,
     prep: prep ? {one: join + prep.one, other: join + prep.other} : null,
     elides: entry.elides,
-    gramsPerCup: entry.gramsPerCup ?? null,
+    gramsPerCup: densityOf(entry, measure),
     consistency: entry.liquid ? 'liquid' : 'solid',
     scooped: entry.scooped ?? false,
     isWhole: ingredient.whole ?? entry.whole ?? false,

@@ -30,6 +30,9 @@ interface Setting {
 /** No single steak or vegetable in a line of several weighs this much. */
 const HEAVY_GRAMS = 400;
 
+/** Anything longer is prose, in which no number can be placed. */
+const LONGEST_LINE = 500;
+
 const ABOUT = '(?:(?:about|approx\\S*|around|roughly|~) ?)?';
 const patterns = lazily(() => ({
   number: new RegExp(
@@ -90,8 +93,10 @@ const roleOfMeasured = ({qty, unit}: Amount, {before, after}: Setting, line: Onl
 };
 
 /** The numbers in the words that follow a line's own amount, and what each one is. */
-export const otherNumbers = (text: string, line: OnlineLine): OtherNumber[] =>
-  [...text.matchAll(patterns().number)].map((match) => {
+export const otherNumbers = (text: string, line: OnlineLine): OtherNumber[] => {
+  if (!/[\d¼-¾⅐-⅞]/.test(text)) return [];
+  if (text.length > LONGEST_LINE) return [{start: 0, end: 0, amount: null, role: 'unknown'}];
+  return [...text.matchAll(patterns().number)].map((match) => {
     const {0: written, 1: quantity = '', 2: unit, index: start} = match;
     const end = start + written.length;
     const [after = ''] = text.slice(end, end + 60).split(/[,;()]/);
@@ -106,3 +111,4 @@ export const otherNumbers = (text: string, line: OnlineLine): OtherNumber[] =>
     if (/\d-[a-z]+\.?$/i.test(written) && line.unit === null) return {...found, role: 'size'};
     return {...found, role: roleOfMeasured(amount, setting, line)};
   });
+};

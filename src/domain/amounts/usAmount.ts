@@ -46,6 +46,7 @@ const STYLES = {
     ...inTablespoons(7.5),
     inTwoUnits('cup', 1 / 4, 'tbsp', WHOLES),
     inTwoUnits('cup', 1 / 4, 'tsp', WHOLES),
+    inTwoUnits('cup', 1 / 4, 'tbsp', HALVES),
     ...WITH_TEASPOONS,
   ],
   spoons: [...inTablespoons(Infinity), ...WITH_TEASPOONS],
@@ -108,6 +109,21 @@ const usTerms = (size: number, written: Unit, inSpoons: boolean): Term[] => {
     proposals.find((terms) => fits(terms, size)) ??
     nearestBy(proposals, (terms) => errorOf(terms, size))
   );
+};
+
+/** How full a cup is packed varies by more than this. */
+const DENSITY_TOLERANCE = 0.07;
+
+/**
+ * The density at which these grams are a round measure, if one is near. A cookbook calls 30 g of
+ * butter 2 tbsp, and scales from there.
+ */
+export const roundingDensity = (grams: number, gramsPerCup: number): number => {
+  const ml = (grams / gramsPerCup) * UNITS.cup.size;
+  const round = [inUnit('cup', FRIENDLY, 1 / 4), ...inTablespoons(7.5)]
+    .map((style) => style(ml))
+    .find((terms) => errorOf(terms, ml) <= DENSITY_TOLERANCE);
+  return round ? (gramsPerCup * ml) / sizeOf(round) : gramsPerCup;
 };
 
 const SPOON_RANGES = [inUnit('tbsp', HALVES, 1 / 2, 16), inUnit('tsp', FRIENDLY, 1 / 4, 12)];

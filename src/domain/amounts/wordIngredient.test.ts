@@ -27,7 +27,7 @@ const entry = (
 const LEXICON: Record<string, LexiconEntry> = {
   flour: entry('flour', 'farine', 'harina', {gramsPerCup: 125, scooped: true}),
   oil: entry('oil', 'huile', 'aceite', {liquid: true, elides: true}),
-  butter: entry('butter', 'beurre', 'mantequilla', {gramsPerCup: 230, scooped: true}),
+  butter: entry('butter', 'beurre', 'mantequilla', {gramsPerCup: 227, scooped: true}),
   peas: entry('peas', 'petits pois', 'guisantes', {gramsPerCup: 145}),
   bay: entry('bay leaf/bay leaves', 'feuille de laurier', 'hoja de laurel', {whole: true}),
   salt: entry('salt', 'sel', 'sal'),
@@ -85,6 +85,7 @@ const CATALOG_CASES: Record<Language, Case[]> = {
     ['250 g', 'flour', 1, 'us', '2 cups flour [≈ 9 oz]'],
     ['5 g', 'flour', 1, 'us', '2 tsp flour [≈ 5 g]'],
     ['30 g', 'butter', 1, 'us', '2 tbsp butter [≈ 1 oz]'],
+    ['30 g', 'butter', 2, 'us', '¼ cup butter [≈ 2 oz]'],
     ['300 g', 'peas', 1, 'us', '10½ oz peas [≈ 2 cups]'],
     ['10 g', 'peas', 1, 'us', '3½ tsp peas [≈ 10 g]'],
     ['2 g', 'beef', 1, 'us', '2 g beef'],

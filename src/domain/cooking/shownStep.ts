@@ -37,7 +37,7 @@ const namesPan = ({text}: Step): boolean => text.includes('{pan}');
 const longestInPan = ({steps}: Recipe): Step | undefined =>
   steps
     .slice(steps.findIndex(namesPan))
-    .filter(({text, englishText = text}) => /\b(?:bake|roast|cook|simmer)\b/i.test(englishText))
+    .filter(({text, englishText = text}) => /\b(?:bake|roast|cover|simmer)\b/i.test(englishText))
     .sort((left, right) => (right.durationSec ?? 0) - (left.durationSec ?? 0))[0];
 
 const panNotes = (recipe: Recipe, step: Step, {servings, units}: Portioning): StepNote[] => {

@@ -1,5 +1,7 @@
 import {Parser} from 'htmlparser2';
 
+import {MAX_RECORD_CHARACTERS} from './limits';
+
 const BLOCKS = 'p div br hr li ol ul dl dt dd h[1-6] tr table section article blockquote'.split(
   ' ',
 );
@@ -40,9 +42,16 @@ export const wellFormed = (text: string): string =>
     found.length === 2 ? found : '\ufffd',
   );
 
-/** The text that a browser would show, with "1³⁄₄" and full-width digits in plain digits. */
+/**
+ * The text that a browser would show, with "1³⁄₄" and full-width digits in plain digits. Text too
+ * long for a record is not parsed, since deeply nested tags take quadratic time.
+ */
 export const plainText = (written: string): string =>
-  wellFormed(/[<&]/.test(written) ? withoutMarkup(written) : written)
+  wellFormed(
+    written.length <= MAX_RECORD_CHARACTERS && /[<&]/.test(written)
+      ? withoutMarkup(written)
+      : written,
+  )
     .replace(/[\u00ad\u200b\u2060\ufeff]/g, '')
     .replace(/(\d?)([¹²³⁰⁴-⁹]{1,2}[/⁄][₀-₉\d]{1,2})/g, (_, whole: string, fraction: string) =>
       `${whole} ${fraction.normalize('NFKC')}`.trim(),
