@@ -33,6 +33,7 @@ export const SETTING_SCHEMAS: {[Key in keyof Settings]: Schema<Settings[Key]>} =
   units: v.picklist(UNIT_SYSTEMS),
   speechRate: v.pipe(v.number(), v.minValue(SPEECH_RATE.min), v.maxValue(SPEECH_RATE.max)),
   autoRead: v.boolean(),
+  bigView: v.boolean(),
   theme: v.picklist(THEMES),
   people: v.nullable(Servings),
   diet: v.nullable(v.picklist(DIETS)),

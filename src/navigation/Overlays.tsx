@@ -4,7 +4,6 @@ import {createElement, type ReactElement, useEffect} from 'react';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {cookWanted, sheetChanged} from '../redux/features/app/slice';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
-import {AlarmCards} from '../screens/Timers/AlarmCards';
 import {lazyView} from './lazy';
 
 const SHEETS = {timers: lazyView('TimersSheet'), household: lazyView('HouseholdSheet')};
@@ -31,9 +30,6 @@ export const Overlays = (): ReactElement => {
           {createElement(SHEETS[sheet]())}
         </ErrorBoundary>
       )}
-      <ErrorBoundary>
-        <AlarmCards />
-      </ErrorBoundary>
       {message && createElement(messageBar(), {message})}
     </>
   );

@@ -10,6 +10,7 @@ import {ErrorBoundary} from '../components/ErrorBoundary';
 import {applyAppearance} from '../device/appearance';
 import {useAppSelector} from '../redux/hooks';
 import {StartFailureScreen} from '../screens/StartFailure/StartFailureScreen';
+import {AlarmFrame} from '../screens/Timers/AlarmFrame';
 import {layout} from '../styles/layout';
 import {darkTheme, lightTheme} from '../styles/themes';
 import {fetchParts, GestureRoot} from './lazy';
@@ -48,7 +49,9 @@ export const Root = (): ReactElement => {
             ) : (
               // Rendered while the database opens, and shown once it has.
               <View style={opened ? layout.fill : styles.hidden}>
-                <Navigators />
+                <AlarmFrame>
+                  <Navigators />
+                </AlarmFrame>
               </View>
             )}
           </ErrorBoundary>

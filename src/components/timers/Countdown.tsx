@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type StyleProp, type TextStyle} from 'react-native';
+import {type StyleProp, StyleSheet, Text as Span, type TextStyle} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {clockFace} from '../../domain/timers/clockFace';
@@ -26,10 +26,18 @@ export const Countdown = ({timer, brief, style}: Props): ReactElement => {
     if (left <= 0) return t('timers.endedAgo', {time});
     return left <= timer.checkSec ? t('timers.checkNow', {time}) : time;
   };
+  const [before, after] = describe().split(time);
 
   return (
     <Text role="timer" variant="titleMedium" style={[layout.digits, layout.shrink, style]}>
-      {describe()}
+      {before ? <Span style={styles.words}>{before}</Span> : null}
+      {time}
+      {after ? <Span style={styles.words}>{after}</Span> : null}
     </Text>
   );
 };
+
+const styles = StyleSheet.create({
+  // However large the digits are.
+  words: {fontSize: 16, fontWeight: '500'},
+});

@@ -28,6 +28,7 @@ test('a device that names no locale starts in English and metric, with nothing s
     units: 'metric',
     speechRate: 1,
     autoRead: false,
+    bigView: false,
     theme: 'system',
     diet: null,
   });

@@ -26,6 +26,7 @@ export interface Settings extends Household {
   units: UnitSystem;
   speechRate: number;
   autoRead: boolean;
+  bigView: boolean;
   theme: (typeof THEMES)[number];
 }
 
@@ -44,6 +45,7 @@ export const defaultSettings = (locales: DeviceLocale[]): Settings => ({
   units: US_UNIT_REGIONS.includes(locales[0]?.regionCode ?? '') ? 'us' : 'metric',
   speechRate: 1,
   autoRead: false,
+  bigView: false,
   theme: 'system',
   people: null,
   diet: null,
