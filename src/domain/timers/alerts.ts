@@ -21,7 +21,7 @@ export const alertTime = (moment: number): number => Math.ceil(moment / 1000) * 
 export const timerIdOf = (alertId: string): string => alertId.split('/')[0] ?? '';
 
 const firstAlerts = (timer: Timer): Alert[] =>
-  timer.state === 'running' && timer.endsAt !== null
+  timer.endsAt !== null
     ? [
         {id: timer.id, timer, nudge: null, at: alertTime(timer.endsAt)},
         ...timer.nudges.map((nudge) => ({
