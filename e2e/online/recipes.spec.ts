@@ -58,7 +58,7 @@ test('an image is loaded from the backend, and from nowhere else', async ({
         url === '/near.svg' ? '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>' : '',
       );
 
-  const PICTURES = {near: /near\.svg$/, far: /\/assets\//, lost: /\/assets\//};
+  const PICTURES = {near: /^data:image\/svg/, far: /\/assets\//, lost: /\/assets\//};
   for (const [id, source] of Object.entries(PICTURES)) {
     await app.openRecipe(`online-${id}`);
     const picture = app.role('main').locator('img');

@@ -5,6 +5,7 @@ import type {ImageStyle} from 'react-native';
 import {pictures} from '../../generated/pictures';
 import type {MealType} from '../domain/recipes/tags';
 import type {RecipeSummary} from '../domain/recipes/types';
+import {usePhoto} from '../redux/features/online/usePhoto';
 
 const Drawing = ({name, size}: {name: string; size: number}): ReactElement => (
   <Image
@@ -31,8 +32,9 @@ interface Props {
 export const RecipePicture = ({recipe, size, photoStyle}: Props): ReactElement => {
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const {id, imageUri, mealTypes} = recipe;
+  const photo = usePhoto(imageUri);
 
-  if (imageUri === null || imageUri === failedUri) {
+  if (photo === undefined || imageUri === failedUri) {
     return pictures.has(id) ? (
       <Drawing name={id} size={size} />
     ) : (
@@ -41,7 +43,8 @@ export const RecipePicture = ({recipe, size, photoStyle}: Props): ReactElement =
   }
   return (
     <Image
-      source={{uri: imageUri}}
+      source={{uri: photo}}
+      cachePolicy="none"
       accessibilityLabel=""
       accessible={false}
       recyclingKey={imageUri}
