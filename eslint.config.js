@@ -54,6 +54,31 @@ const NOT_IN_HERMES = [
   {object: 'Object', property: 'groupBy'},
 ].map((builtIn) => ({...builtIn, message: 'Hermes cannot be relied on to have it.'}));
 
+// React Native passes on only some aria props. The rest work in a browser, where they are tested.
+const ARIA_ON_PHONES =
+  'busy|checked|disabled|expanded|hidden|label|selected|value(max|min|now|text)';
+const WEB_ONLY_ARIA = [
+  {
+    // A heading's level is for browsers alone, and a phone loses nothing without it.
+    selector: `JSXAttribute[name.name=/^aria-(?!(${ARIA_ON_PHONES}|level|live|modal)$)/]`,
+    message: 'This does nothing on a phone.',
+  },
+  {
+    selector: 'JSXOpeningElement[name.name="ScrollView"] > JSXAttribute[name.name=/^aria-/]',
+    message: 'On a phone this component ignores aria props. Put it on a View around it.',
+  },
+  {
+    selector:
+      'JSXOpeningElement:not(:has(JSXAttribute[name.name="accessibilityViewIsModal"])) > JSXAttribute[name.name="aria-modal"]',
+    message: 'This does nothing on a phone. Use Dialog or Sheet.',
+  },
+  {
+    selector:
+      'Program:not(:has(CallExpression[callee.name="useAnnouncement"])) JSXAttribute[name.name="aria-live"]',
+    message: 'VoiceOver ignores this, as does TalkBack on a Text. Call useAnnouncement too.',
+  },
+];
+
 module.exports = defineConfig(
   globalIgnores([
     '.expo',
@@ -92,6 +117,11 @@ module.exports = defineConfig(
       'import/no-restricted-paths': ['error', {basePath: __dirname, zones}],
       'no-restricted-properties': ['error', ...NOT_IN_HERMES],
     },
+  },
+  {
+    files: ['src/**/*.tsx'],
+    ignores: [...TESTS, '**/*.web.tsx'],
+    rules: {'no-restricted-syntax': ['error', ...WEB_ONLY_ARIA]},
   },
   {
     files: ['src/domain/**/*.{ts,tsx}'],

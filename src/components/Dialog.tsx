@@ -6,6 +6,7 @@ import {Dialog as PaperDialog, Portal} from 'react-native-paper';
 import {useDismissKey} from '../device/useDismissKey';
 import {layout} from '../styles/layout';
 import {ActionButton} from './ActionButton';
+import {useCover} from './CoveredBy';
 import {Heading, SupportingText} from './Typography';
 import {useTakeFocus} from './useTakeFocus';
 import {useTap} from './useTap';
@@ -23,6 +24,7 @@ const Body = ({title, children}: Omit<Props, 'onDismiss'>): ReactElement => (
     tabIndex={-1}
     role="dialog"
     aria-modal
+    accessibilityViewIsModal
     aria-label={title}
     style={styles.body}
   >
@@ -36,6 +38,7 @@ const Body = ({title, children}: Omit<Props, 'onDismiss'>): ReactElement => (
 /** Drawn in the app and not as a native modal, so that a ringing timer stays in reach. */
 export const Dialog = ({onDismiss, ...props}: Props): ReactElement => {
   useDismissKey(onDismiss);
+  useCover('dialog');
   return (
     <Portal>
       <PaperDialog visible onDismiss={useTap(onDismiss)} style={styles.frame}>

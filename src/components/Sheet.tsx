@@ -1,5 +1,8 @@
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import type {ReactElement, ReactNode} from 'react';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {type ReactElement, type ReactNode, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -10,8 +13,10 @@ import {useAppDispatch} from '../redux/hooks';
 import {GUTTER, layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 import {ActionButton} from './ActionButton';
+import {useCover} from './CoveredBy';
 import {IconAction} from './IconAction';
 import {Heading} from './Typography';
+import {useRevealField} from './useRevealField';
 import {useTakeFocus} from './useTakeFocus';
 import {useTap} from './useTap';
 
@@ -37,6 +42,11 @@ export const Sheet = ({title, closeLabel, children}: Props): ReactElement => {
     dispatch(sheetChanged(null));
   };
   useDismissKey(close);
+  useCover('sheet');
+
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const content = useRef<View>(null);
+  const revealField = useRevealField(scroller, content);
 
   return (
     <View
@@ -44,6 +54,8 @@ export const Sheet = ({title, closeLabel, children}: Props): ReactElement => {
       tabIndex={-1}
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
+      onAccessibilityEscape={close}
       aria-label={title}
       style={StyleSheet.absoluteFill}
     >
@@ -87,8 +99,15 @@ export const Sheet = ({title, closeLabel, children}: Props): ReactElement => {
             <IconAction icon="close" label={t('common.close')} onPress={close} />
           )}
         </View>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[layout.column, styles.content, {paddingBottom: insets.bottom + GUTTER}]}>
+        <BottomSheetScrollView
+          ref={scroller}
+          onLayout={revealField}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View
+            ref={content}
+            style={[layout.column, styles.content, {paddingBottom: insets.bottom + GUTTER}]}
+          >
             {children}
           </View>
         </BottomSheetScrollView>

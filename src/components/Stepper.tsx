@@ -5,6 +5,7 @@ import {Text} from 'react-native-paper';
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 import {IconAction} from './IconAction';
+import {useAnnouncement} from './useAnnouncement';
 
 interface Direction {
   label: string;
@@ -36,15 +37,18 @@ const StepButton = ({direction, label, possible, onStep}: ButtonProps): ReactEle
   );
 };
 
-export const Stepper = ({value, down, up, onStep}: Props): ReactElement => (
-  <View style={styles.stepper}>
-    <StepButton direction={-1} onStep={onStep} {...down} />
-    <Text aria-live="polite" variant="titleMedium" style={[layout.digits, styles.value]}>
-      {value}
-    </Text>
-    <StepButton direction={1} onStep={onStep} {...up} />
-  </View>
-);
+export const Stepper = ({value, down, up, onStep}: Props): ReactElement => {
+  useAnnouncement(value);
+  return (
+    <View style={styles.stepper}>
+      <StepButton direction={-1} onStep={onStep} {...down} />
+      <Text aria-live="polite" variant="titleMedium" style={[layout.digits, styles.value]}>
+        {value}
+      </Text>
+      <StepButton direction={1} onStep={onStep} {...up} />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   stepper: {flexDirection: 'row', alignItems: 'center', gap: 8, maxWidth: '100%'},

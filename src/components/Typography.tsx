@@ -3,6 +3,7 @@ import {Text, type TextProps} from 'react-native-paper';
 
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
+import {useAnnouncement} from './useAnnouncement';
 
 type Props = TextProps<never>;
 
@@ -24,11 +25,14 @@ export const SupportingText = ({style, ...props}: Props): ReactElement => (
   />
 );
 
-export const ErrorText = (props: Props): ReactElement => (
-  <Text
-    role="alert"
-    variant="bodyMedium"
-    style={[layout.shrink, {color: usePalette().error}]}
-    {...props}
-  />
-);
+export const ErrorText = (props: Props & {children: string}): ReactElement => {
+  useAnnouncement(props.children, {atOnce: true});
+  return (
+    <Text
+      role="alert"
+      variant="bodyMedium"
+      style={[layout.shrink, {color: usePalette().error}]}
+      {...props}
+    />
+  );
+};

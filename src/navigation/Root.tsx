@@ -6,6 +6,7 @@ import {StyleSheet, useColorScheme, View} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {CoveredBy} from '../components/CoveredBy';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {applyAppearance} from '../device/appearance';
 import {useAppSelector} from '../redux/hooks';
@@ -45,12 +46,16 @@ export const Root = (): ReactElement => {
             fallback={(reset) => <CrashNotice label={t('common.retry')} onPress={reset} />}
           >
             {failure ? (
-              <StartFailureScreen failure={failure} />
+              <CoveredBy layer="dialog">
+                <StartFailureScreen failure={failure} />
+              </CoveredBy>
             ) : (
               // Rendered while the database opens, and shown once it has.
               <View style={opened ? layout.fill : styles.hidden}>
                 <AlarmFrame>
-                  <Navigators />
+                  <CoveredBy layer="dialog">
+                    <Navigators />
+                  </CoveredBy>
                 </AlarmFrame>
               </View>
             )}

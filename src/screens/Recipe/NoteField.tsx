@@ -13,11 +13,12 @@ import {layout} from '../../styles/layout';
 
 interface Props {
   recipeId: string;
-  onWriting: (writing: boolean) => void;
+  /** The height that the keyboard leaves. A taller field would hide its last lines. */
+  room: number;
 }
 
 /** The latest text is written at once, so there is no moment at which leaving loses text. */
-export const NoteField = ({recipeId, onWriting}: Props): ReactElement => {
+export const NoteField = ({recipeId, room}: Props): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const saved = useAppSelector((state) => selectNote(state, recipeId)?.text ?? '');
@@ -38,9 +39,8 @@ export const NoteField = ({recipeId, onWriting}: Props): ReactElement => {
         value={text}
         maxLength={MAX_NOTE_LENGTH}
         onChangeText={change}
-        onFocus={() => onWriting(true)}
-        onBlur={() => onWriting(false)}
-        style={styles.input}
+        style={{minHeight: Math.min(room, 104)}}
+        contentStyle={{maxHeight: Math.min(room, 160)}}
       />
       <View style={layout.spread}>
         {unsaved === undefined ? (
@@ -64,5 +64,4 @@ export const NoteField = ({recipeId, onWriting}: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   note: {gap: 4},
-  input: {minHeight: 104, maxHeight: 160},
 });

@@ -1,9 +1,11 @@
 import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, useWindowDimensions, View} from 'react-native';
 
 import {RecipeGate} from '../../components/RecipeGate';
 import {Screen} from '../../components/Screen';
+import {FIELD_MARGIN, useRevealField} from '../../components/useRevealField';
+import {useKeyboardOpen} from '../../device/useKeyboardOpen';
 import {mealTypeFor} from '../../domain/cooking/cook';
 import {openingServings} from '../../domain/recipes/servings';
 import type {Recipe} from '../../domain/recipes/types';
@@ -18,6 +20,9 @@ import {NoteField} from './NoteField';
 import {Overview} from './Overview';
 import {ShareIngredients} from './ShareIngredients';
 import {StartCooking} from './StartCooking';
+
+/** A phone on its side, where the keyboard leaves room for the note or the footer but not both. */
+const SHORT_WINDOW = 500;
 
 const RecipePage = ({
   recipe,
@@ -35,11 +40,11 @@ const RecipePage = ({
   });
 
   const scroller = useRef<ScrollView>(null);
-  const [writing, setWriting] = useState(false);
-  // The note is last on the page, so this keeps it in view as the keyboard rises or the note grows.
-  const revealNote = (): void => {
-    if (writing) scroller.current?.scrollToEnd();
-  };
+  const content = useRef<View>(null);
+  const revealNote = useRevealField(scroller, content);
+  const [roomHeight, setRoomHeight] = useState(Infinity);
+  const {height} = useWindowDimensions();
+  const cramped = useKeyboardOpen() && height < SHORT_WINDOW;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
@@ -52,19 +57,27 @@ const RecipePage = ({
             <FavoriteHeart recipeId={recipe.id} />
           </>
         }
-        footer={<StartCooking recipe={recipe} servings={servings} occasion={route} />}
+        footer={!cramped && <StartCooking recipe={recipe} servings={servings} occasion={route} />}
       >
         <ScrollView
           ref={scroller}
           keyboardShouldPersistTaps="handled"
-          onLayout={revealNote}
+          onLayout={({nativeEvent}) => {
+            if (height < SHORT_WINDOW) setRoomHeight(nativeEvent.layout.height);
+            revealNote();
+          }}
           onContentSizeChange={revealNote}
         >
-          <Overview recipe={recipe} mealType={mealTypeFor(recipe, route)} />
-          <View style={layout.column}>
-            <Ingredients recipe={recipe} servings={servings} setServings={setServings} />
-            <Method recipe={recipe} />
-            <NoteField recipeId={recipe.id} onWriting={setWriting} />
+          <View ref={content}>
+            <Overview recipe={recipe} mealType={mealTypeFor(recipe, route)} />
+            <View style={layout.column}>
+              <Ingredients recipe={recipe} servings={servings} setServings={setServings} />
+              <Method recipe={recipe} />
+              <NoteField
+                recipeId={recipe.id}
+                room={cramped ? roomHeight - FIELD_MARGIN : Infinity}
+              />
+            </View>
           </View>
         </ScrollView>
       </Screen>

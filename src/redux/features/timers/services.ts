@@ -73,15 +73,18 @@ const announcer = follow(selectRinging, (ringing, {getState}) => {
   if (ringing.length === 0) return undefined;
   const sayNames = (): void => {
     const {language, speechRate} = getState().settings;
-    void announce({
-      language,
-      rate: speechRate,
-      textIn: (lng) =>
-        t('timers.announcement', {
-          lng,
-          label: ringing.map((timer) => selectTimerName(getState(), timer, lng)).join(', '),
-        }),
-    });
+    void announce(
+      {
+        language,
+        rate: speechRate,
+        textIn: (lng) =>
+          t('timers.announcement', {
+            lng,
+            label: ringing.map((timer) => selectTimerName(getState(), timer, lng)).join(', '),
+          }),
+      },
+      {repeats: true},
+    );
   };
   sayNames();
   const interval = setInterval(sayNames, ANNOUNCE_EVERY_MS);
