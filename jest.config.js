@@ -11,6 +11,9 @@ const untranspiled = [
   'standard-navigation',
 ];
 
+/** The tests of what Android does differently. iOS runs these and all the others. */
+const ON_BOTH_PHONES = 'notifications,ringing,speech,timerModel,backup*,share*,screenReader*';
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -50,6 +53,6 @@ module.exports = {
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
     },
     phone('ios'),
-    phone('android'),
+    {...phone('android'), testMatch: [`**/{${ON_BOTH_PHONES}}.test.ts`]},
   ],
 };
