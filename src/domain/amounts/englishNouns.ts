@@ -5,7 +5,8 @@ import {pluralOf, singularOf} from './plurals';
 /** Where a name ends and its author's remarks begin. */
 export const NOTE_START = /[,;]| ?[([]| [-–+] | plus /i;
 
-const QUALIFIER = /[,;]| ?[([]| (?:[-–+]|of|in|into|on|at|to|from|with|without|for|plus|per|cut) /i;
+const QUALIFIER =
+  /[,;]| ?[([]| (?:[-–+]|of|in|into|on|at|to|from|with|without|for|plus|per|cut) | or \d/i;
 
 /** Every word, in lower case and in the singular. */
 export const nounsIn = (text: string): string[] =>

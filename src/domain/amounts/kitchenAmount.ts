@@ -48,7 +48,7 @@ const usWeight = (amount: Amount, size: number, line: IngredientLine): Views => 
   const cups = mapped(amount, 'cup', (qty) => (qty * size) / gramsPerCup);
   return scooped || isLight
     ? [[cups, 'us'], weight]
-    : [weight, [mapped(cups, 'ml', (qty) => roughMl(qty * cup.size)), 'us']];
+    : [weight, [mapped(cups, 'cup', (qty) => roughMl(qty * cup.size) / cup.size), 'us']];
 };
 
 const metricVolume = (amount: Amount, size: number, line: IngredientLine): Views => {

@@ -20,6 +20,7 @@ const patterns = lazily(() => {
       `^(?:(?:\\([^()]{0,40}[\\d${GLYPHS}][^()]{0,40}\\)|(?:(?:plus|and|[+/x×]) ?)?${amount}) ){0,3}(?:(?<portion>${portion}) (?:\\([^()]{1,40}\\) )?(?:of )?)?(?=[^\\s(])`,
       'i',
     ),
+    loneUnit: new RegExp(`^${measureUnitPattern()} (?!cake|noodle|bone)`, 'i'),
     spacedThousands: /^(?<lead>\D{0,12})(?<high>\d{1,2}) (?<low>\d{3})(?<gap> ?)(?=g|ml)/i,
     rate: new RegExp(
       `^[^\\d${GLYPHS}]*?(?:(?<!as )\\bper (?!the|your|taste|pack|pkg|box|instruc|direc|recipe|label|prefer|cent|need|requir)|\\bpp\\b|(?:/ ?|\\b(?:each|every|a) )(?:person|guest|diner)|(?:/ ?|\\b(?:each|every) )(?:serving|portion|glass))`,
@@ -41,8 +42,16 @@ export const splitLine = (line: string): Parts | null => {
   return {measure: line.slice(0, -name.length).replace(/ (?:of )?$/i, ''), name};
 };
 
-const withMeasureWords = ({measure, name}: Parts, isKnownName: boolean): Parts => {
-  const amount = isKnownName ? null : splitMeasure(measure);
+/** "2" and "cups flour" */
+const withUnit = ({measure, name}: Parts): Parts => {
+  const [unit] = /\d$|[¼-¾⅐-⅞]$/.test(measure) ? (patterns().loneUnit.exec(name) ?? []) : [];
+  return unit
+    ? {measure: `${measure} ${unit.trim()}`, name: name.slice(unit.length).replace(/^of /i, '')}
+    : {measure, name};
+};
+
+const withMeasureWords = ({measure, name}: Parts): Parts => {
+  const amount = splitMeasure(measure);
   const match = amount && patterns().measureWords.exec(name);
   if (!match) return {measure, name};
   // In "200 g pot barley" and "2 slices head cheese" the word belongs to the name.
@@ -58,7 +67,7 @@ const withMeasureWords = ({measure, name}: Parts, isKnownName: boolean): Parts =
 
 /** Moves what belongs to the measure out of the name. "2 500 g" is not clear: packs, or 2.5 kg? */
 export const recut = (written: Parts, isKnownName: boolean): Parts & {isClear: boolean} => {
-  const {measure, name} = withMeasureWords(written, isKnownName);
+  const {measure, name} = isKnownName ? written : withMeasureWords(withUnit(written));
   const {spacedThousands} = patterns();
   const {high, low, gap} = spacedThousands.exec(measure)?.groups ?? {};
   const words = `${measure} ${name}`;

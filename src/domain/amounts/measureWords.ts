@@ -67,8 +67,9 @@ export const WHOLE_PORTIONS = wordSet('leaf pod sprig');
 
 /** The last word of a name that the lexicon does not know, where it shows how it is measured. */
 export const LIQUIDS = wordSet(`
-  ale beer brandy broth buttermilk cider cola cream juice lager lemonade liqueur milk oil port rum
-  sherry soda stock stout vinegar vodka water whiskey whisky wine`);
+  ale beer bourbon brandy broth buttermilk champagne cider coke cola cream gin guinness juice lager
+  lemonade liqueur milk oil port prosecco rum sake sherry tequila
+  soda stock stout vinegar vodka water whiskey whisky wine`);
 export const SOLIDS = wordSet(`
   crumb flake flour herb leaf masala meal paste pepper powder rub salt seasoning seed spice starch
   sugar yeast zest`);

@@ -1,3 +1,4 @@
+import type {Inflected} from '../ingredients/types';
 import {applyEdits, type Edit} from '../steps/edits';
 import {inflectLike} from './englishNouns';
 import {FRIENDLY, formatFraction, HALVES, roundTo} from './fractions';
@@ -57,9 +58,19 @@ export const wordSize = (
 };
 
 /** "1 tin" becomes "2 tins", and "1 small onion" "2 small onions". */
-const nounEdit = (text: string, end: number, count: number, form: 'one' | 'other'): Edit[] => {
+const nounEdit = (
+  text: string,
+  end: number,
+  count: number,
+  form: keyof Inflected,
+  {noun}: OnlineLine,
+): Edit[] => {
   const [phrase = ''] = text.slice(end).split(/[,;()/+]| (?:or|and|plus|for|to) /);
   const counted = [...phrase.matchAll(/[a-z]+/gi)].find(([word]) => isCountedNoun(word));
+  // In "1 large or 2 small onions" the line's own name agrees with the last number.
+  const own = [noun.other, noun.one].find((name) => phrase.endsWith(` ${name}`));
+  const last = end + phrase.length;
+  if (own && !counted) return [{start: last - own.length, end: last, text: noun[form]}];
   if (!counted && /\d/.test(phrase)) return [];
   const [words, start] = counted ? [counted[0], end + counted.index] : [phrase, end];
   return [{start, end: start + words.length, text: inflectLike(words, count)[form]}];
@@ -82,9 +93,9 @@ const editsFor = (
   if (unit === null) {
     // "2 400 g tins" would read as one number.
     const times = /^ \d/.test(text.slice(end)) ? ' x' : '';
-    if (options.factor === 1) return [edit(written + times)];
     const {text: count, form} = wordAmount(amount, options);
-    return [edit(count + times), ...nounEdit(text, end, qtyMax ?? qty, form)];
+    const shown = options.factor === 1 ? written : count;
+    return [edit(shown + times), ...nounEdit(text, end, qtyMax ?? qty, form, line)];
   }
   // "1 cup oats (90 g)" is there for the cook with a scale, so its grams stay grams.
   const restates = line.unit !== null && /(?:[(/]|about|approx\S*) ?$/i.test(text.slice(0, start));

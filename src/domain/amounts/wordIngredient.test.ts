@@ -216,6 +216,10 @@ describe('an online line', () => {
     ['2 cups', 'water at 110°F', 2, 'us', '4 cups water at 110°F'],
     ['1 tsp', 'Old Bay Seasoning', 2, 'us', '2 tsp Old Bay Seasoning'],
     ['3', 'hard-boiled eggs', 1 / 2, 'us', '2 hard-boiled eggs'],
+    ['2', 'cups of flour', 1 / 2, 'us', '1 cup flour'],
+    ['1', 'pound cake', 2, 'us', '2 pound cakes'],
+    ['1 large or 2 small', 'onions', 1, 'us', '1 large or 2 small onions'],
+    ['1', 'large onion or 2 small', 2, 'us', '2 large onions or 4 small'],
     ['3', 'pak choi', 2, 'us', '6 pak choi'],
     ['4 tbsp', 'oil', 1, 'us', '4 tbsp oil'],
   ])('%s %s × %d in %s is "%s"', (measure, name, factor, units, expected) => {

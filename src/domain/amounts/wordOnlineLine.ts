@@ -64,7 +64,9 @@ const wordScaled = (
   const {lead, amount, figures, fill} = parts;
   const {unit} = amount;
   const worded = kitchenAmount({...amount, unit: unit && meantUnit(unit, line)}, line, options);
-  const isAsWritten = factor === 1 && (unit === null || UNITS[unit].system === units);
+  // No author writes 0.16666667.
+  const isAsWritten =
+    factor === 1 && !/\.\d{4}/.test(figures) && (unit === null || UNITS[unit].system === units);
   let shown = isAsWritten ? wordAsWritten(figures) : worded.text;
   // A bar writes fluid ounces as plain "oz".
   if (line.inDrink && unit === 'oz') shown = shown.replace(/fl oz/g, 'oz');

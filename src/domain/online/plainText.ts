@@ -11,7 +11,7 @@ const BLOCK = new RegExp(`^(?:${BLOCKS.join('|')})$`);
 
 // A parser would swallow what follows "<" in "cook for <a minute", and read "&not" in "salt&notes".
 const STRAY_MARKUP = new RegExp(
-  `<(?!!--|/?(?:${[...BLOCKS, ...OTHER_TAGS].join('|')})(?:\\s[^<>=]{1,100}=[^<>]{0,2000})?\\s?/?>)|&(?!#?\\w{1,32};)`,
+  `<(?!!--|/?(?:${[...BLOCKS, ...OTHER_TAGS].join('|')})(?:\\s[^<>=]{1,100}=[^<>]{0,2000})?\\s?/?>)|&(?!#?\\w{1,32};|(?:deg[cf]?|nbsp|frac\\d\\d)\\b)`,
   'gi',
 );
 const RAISED_NUMERATOR = /(?<=\d)(?=<sup>\d{1,2}<\/sup> ?(?:[/⁄]|&frasl;|&#8260;))/gi;

@@ -32,7 +32,7 @@ export const withoutLabel = (text: string, language: Language): string =>
 const numberInLine = perLanguage(LAYOUT_WORDS, ({labels}) => {
   const label = `(?:[${labels.charAt(0).toUpperCase()}${labels.charAt(0)}](?:${labels.slice(1)}|${labels.slice(1).toUpperCase()}) ?)`;
   return new RegExp(
-    `(?<=^|\\s|\\D[.!?)])(?:${label}(\\d{1,2})[.:)]?|\\(?(\\d{1,2})[.)])(?= ?[\\p{Lu}¡¿])`,
+    `(?<=^|\\s|\\D[.!?)])(?:${label}(\\d{1,2})[.:)]?|\\(?(\\d{1,2})(?:[.)]| ?[-–] ))(?= ?[\\p{Lu}¡¿])`,
     'gu',
   );
 });
