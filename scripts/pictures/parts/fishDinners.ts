@@ -1,0 +1,200 @@
+import {
+  blob,
+  browned,
+  cast,
+  circle,
+  clipped,
+  darker,
+  flat,
+  glow,
+  hollow,
+  hunk,
+  leafShape,
+  lighter,
+  line,
+  mottle,
+  move,
+  oval,
+  piece,
+  polar,
+  shaded,
+  slab,
+  solid,
+  specks,
+  times,
+  tube,
+} from '../kit';
+
+/** Head to the left. `accent` is the flesh, bared where the skin has been lifted. */
+export const bakedWholeFish = piece(
+  'sea-bream whole-sea-bass',
+  '#9fadb5',
+  70,
+  ({colour, accent, random}) => {
+    const body = 'M-76 3C-58 -40 16 -40 56 -7V7C16 38 -56 38 -76 3Z';
+    const flesh = 'M-32 -18Q6 -26 38 -6V6Q6 24 -32 18Q-24 0 -32 -18Z';
+    const fin = darker(colour, 0.3);
+    return [
+      solid('M50 -5Q66 -12 82 -27Q73 0 82 27Q66 12 50 5Z', fin),
+      line('M57 -3L76 -18M57 0H73M57 3L76 18', lighter(colour), 0.9, 0.7),
+      solid(
+        'M-34 -24L-24 -39L-18 -34L-10 -40L-4 -33L5 -37L10 -30L20 -31L38 -14ZM8 22L24 32L36 14Z',
+        fin,
+      ),
+      solid(body, colour, 2.4),
+      clipped(body, [
+        glow(-10, 24, 80, 26, '#fffaf0', 1),
+        glow(-10, -30, 80, 18, darker(colour, 0.6), 0.8),
+        mottle(random, 16, 56, 22, '#cf8a2e', 11, 0.55),
+        line(
+          times(40, (i) => `M${(i >> 2) * 8 - 34 + (i % 2) * 4} ${(i % 4) * 10 - 20}q4 4 0 8`).join(
+            '',
+          ),
+          fin,
+          0.6,
+          0.45,
+        ),
+      ]),
+      accent
+        ? [
+            solid(flesh, accent, 0.5),
+            clipped(
+              flesh,
+              line(
+                times(8, (i) => `M${i * 8 - 18} -24q-2 16 -8 24q6 8 8 24`).join(''),
+                darker(accent, 0.3),
+                1,
+                0.7,
+              ),
+            ),
+          ]
+        : times(3, (i) =>
+            move(
+              [flat(leafShape(38, 8), darker(fin, 0.4)), flat(leafShape(34, 5.5), '#fff6e0')],
+              i * 20 - 16,
+              -1,
+              102,
+              1 - i * 0.12,
+            ),
+          ),
+      line('M-46 -22Q-32 0 -46 23M-75 4l9 2', darker(fin, 0.4), 1.5, 0.8),
+      solid(circle(5, -58, -5), '#fbf3dc', 0.4),
+      flat(circle(2.6, -58, -5), '#2b2729'),
+    ];
+  },
+);
+
+export const saltShell = piece('coarse-salt', '#f7f2e8', 14, ({colour, random}) => {
+  const path = hunk(random, 15, 11);
+  return [
+    slab(path, colour, '#d9ccb4', 3),
+    clipped(path, [
+      mottle(random, 2, 12, 9, '#e0b872', 9, 0.6),
+      specks(random, 14, 14, 10, '#c9bca4', 0.7),
+    ]),
+  ];
+});
+
+/** Baking paper, slit open and twisted at both ends. */
+export const papillote = piece('', '#efd9ae', 80, ({colour, random}) => {
+  const opening = blob(random, 62, 44, 0.07, 16);
+  return [
+    [0, 180].map((turn) =>
+      move(
+        [
+          solid('M64 -8L90 -26L86 -12L95 -4L88 6L92 22L64 8Z', colour),
+          line('M70 -4L86 -14M70 0H88M70 4L86 14', darker(colour, 0.35), 1, 0.7),
+        ],
+        0,
+        0,
+        turn,
+      ),
+    ),
+    browned(
+      random,
+      'M-78 -6L-60 -42L-34 -52L-14 -62L16 -57L38 -56L62 -38L78 -6V6L60 42L36 52L12 62L-16 57L-40 55L-62 38L-78 6Z',
+      colour,
+      70,
+      54,
+    ),
+    line(
+      times(
+        22,
+        (i) => `M${polar(i * 16.4, 60, 42).join()}L${polar(i * 16.4 + 5, 72, 56).join()}`,
+      ).join(''),
+      darker(colour, 0.35),
+      1,
+      0.6,
+    ),
+    flat(opening, lighter(colour, 0.3)),
+    hollow(opening, 5),
+    line(opening, lighter(colour, 0.7), 2.2),
+  ];
+});
+
+/** A thick piece of white fish, parting into flakes. `accent` is a crust of spice. */
+export const flakyLoin = piece(
+  'cod-fillet hake-fillet white-fish',
+  '#fffaf0',
+  26,
+  ({colour, accent, random}) => {
+    const path =
+      'M-27 -13Q-24 -20 -10 -19L20 -17Q29 -15 28 -2L26 12Q24 19 10 18L-20 18Q-29 16 -28 2Z';
+    return [
+      slab(path, accent ?? colour, darker(colour, 0.14), 5),
+      clipped(path, [
+        !!accent && [
+          mottle(random, 16, 27, 18, '#24100a', 8, 0.85),
+          specks(random, 50, 27, 18, '#d9642b', 0.6),
+        ],
+        times(5, (i) => {
+          const seam = `M${i * 10 - 24} -20q13 18 2 40`;
+          return accent
+            ? line(seam, colour, i === 3 ? 2 : 0.5, 0.6)
+            : [cast(1, line(seam, darker(colour, 0.2), 1.8, 0.6)), line(seam, '#ffffff', 1.2)];
+        }),
+      ]),
+    ];
+  },
+);
+
+export const gapingClam = piece('clams', '#b9a58c', 14, ({colour, random}) => {
+  const shell = 'M0 0C-20 -4 -14 -19 0 -19S20 -4 0 0Z';
+  return [
+    solid(shell, colour),
+    line('M-9 -11Q0 -18 9 -11M-7 -7Q0 -12 7 -7', darker(colour, 0.4), 0.8, 0.8),
+    move(
+      [
+        solid(shell, colour),
+        move(shaded(shell, '#fbf4e8'), 0, -1.6, 0, 0.82),
+        move(solid(blob(random, 6, 4), '#eeb46c', 0.6), 0, -10),
+      ],
+      0,
+      -1,
+      180,
+    ),
+  ];
+});
+
+export const paellaSquid = piece('squid', '#fcf1e0', 9, ({colour}) =>
+  tube(oval(8, 6.5), colour, 4),
+);
+
+/** A thin slice that has fallen into folds: ham or smoked salmon. `accent` is its fat. */
+export const ruffledSlice = piece(
+  'serrano-ham ham-slice smoked-salmon',
+  '#b93f43',
+  20,
+  ({colour, accent = '#fadfd0', random}) => {
+    const path = blob(random, 22, 12, 0.2, 12);
+    return [
+      solid(path, colour),
+      clipped(path, [
+        line('M-25 -8q12 7 24 -1t26 2', accent, 3.2, 0.9),
+        line('M-24 1q12 6 24 -1t24 2M-20 7q10 4 20 -1t20 1', accent, 0.8, 0.7),
+      ]),
+      solid('M-6 -12Q4 -4 -2 12Q8 14 11 9Q13 -4 5 -13Z', lighter(colour, 0.14), 0.9),
+      line('M-4 -10Q2 -12 6 -10', accent, 2.4, 0.9),
+    ];
+  },
+);
