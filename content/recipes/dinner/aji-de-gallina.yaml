@@ -6,6 +6,16 @@ description:
   es: Pollo deshilachado a la limeña, en una crema de ají amarillo, pan y pecanas.
 cuisine: peruvian
 category: poultry
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: disc, of: potato, n: 9, place: ring, spread: 56, size: 1.9, colour: '#f6e3a4'}
+    - {part: sauce, spread: 54, colour: '#f5bb30'}
+    - {part: shreds, n: 34, place: heap, spread: 40, size: 1.3, colour: '#f7c94a'}
+    - {part: boiled-egg, n: 2, place: row, at: [4, 0], spread: 30, size: 1.3, turn: -40}
+    - {part: olive, n: 4, place: ring, spread: 30, size: 1.3, turn: 20}
+    - {part: nuts, n: 4, place: heap, colour: brown}
 alsoFor: [lunch]
 vibes: [adventurous, comforting, indulgent]
 effort: medium

@@ -6,6 +6,16 @@ description:
   es: Tiernas, con ajo y perejil, en una salsa de cebolla y vino que pide pan.
 cuisine: spanish
 category: meat
+picture:
+  vessel: pot
+  colour: clay
+  layers:
+    - {part: sauce, colour: '#d99a3c'}
+    - {part: dice, of: carrot, n: 18, colour: orange}
+    - {part: peas, n: 30, size: 1.2}
+    - {part: meatball, n: 7, place: ring, spread: 52, size: 1.45}
+    - {part: meatball, n: 2, place: row, spread: 17, size: 1.35, turn: 30}
+    - {part: herbs, n: 26, size: 1.2}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: medium

@@ -6,6 +6,15 @@ description:
   es: Aloo matar, el curry de diario del norte de la India, con tomate, jengibre y arroz.
 cuisine: indian
 category: curry
+picture:
+  vessel: bowl
+  colour: steel
+  layers:
+    - {part: sauce, colour: '#d9601f'}
+    - {part: rice, at: [-46, -30], spread: [40, 48]}
+    - {part: potato, n: 12, at: [16, 14], spread: 50, size: 1.35, colour: '#f3b63c'}
+    - {part: peas, n: 60, at: [14, 14], spread: 58, size: 1.35}
+    - {part: seeds, n: 20, colour: gravy}
 vibes: [cozy, adventurous]
 effort: easy
 servings: 4

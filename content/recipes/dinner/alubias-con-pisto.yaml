@@ -6,6 +6,15 @@ description:
   es: Alubias blancas con un pisto rápido de calabacín, pimiento y tomate, y pan para mojar.
 cuisine: spanish
 category: pulses
+picture:
+  vessel: bowl
+  colour: navy
+  layers:
+    - {part: sauce, colour: '#d9502a'}
+    - {part: beans, n: 70, size: 1.5, colour: cream}
+    - {part: cucumber, n: 11, size: 1.05, colour: '#dcdc8c'}
+    - {part: dice, of: green-bell-pepper, n: 14, size: 1.3, colour: green}
+    - {part: bread, at: [46, 50], size: 1.1, turn: -40, over: true}
 alsoFor: [lunch]
 vibes: [comforting, light]
 effort: easy

@@ -6,6 +6,14 @@ description:
   es: Arroz blanco al ajillo, tomate frito, huevo y plátano dorado.
 cuisine: spanish
 category: rice
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: pan-fried-banana, at: [2, 48], size: 1.3, turn: -4}
+    - {part: rice, at: [-32, -18], spread: 40}
+    - {part: sauce, at: [-34, -22], spread: 24}
+    - {part: fried-egg, at: [38, -14], size: 1.45}
 alsoFor: [lunch]
 vibes: [comforting]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: Pollo y arroz amarillo hechos en la misma cazuela, con sofrito y guisantes.
 cuisine: cuban
 category: rice
+picture:
+  vessel: pot
+  colour: blue
+  layers:
+    - {part: rice, size: 1.2, colour: '#f0b030'}
+    - {part: pepper-strip, n: 10}
+    - {part: peas, n: 30, size: 1.2}
+    - {part: crisp-thigh, n: 3, place: ring, spread: 40, size: 1.3}
+    - {part: citrus-wedge, at: [0, 4], size: 1.1, colour: lime}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: medium

@@ -6,6 +6,18 @@ description:
   es: Pescado entero asado con limón sobre una cama de verduras que recoge su jugo.
 cuisine: spanish
 category: fish
+picture:
+  vessel: baking-dish
+  colour: blue
+  layers:
+    - {part: sauce, colour: '#f3dc98'}
+    - {part: disc, of: potato, n: 26, size: 1.6, colour: '#f6dc8c', accent: golden}
+    - {part: onion-sliver, n: 14, size: 1.3, colour: '#e3eab8'}
+    - {part: baked-whole-fish, size: 1.12, turn: -22}
+    - {part: citrus-slice, n: 3, place: row, at: [0, 0], spread: 21, size: 0.7, turn: -22}
+    - {part: citrus-slice, at: [50, 40], size: 1.2}
+    - {part: citrus-slice, at: [-52, -40], size: 1.2}
+    - {part: herbs, n: 26}
 vibes: [light, fresh]
 effort: medium
 servings: 4

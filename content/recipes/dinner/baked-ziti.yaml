@@ -6,6 +6,18 @@ description:
   es: Pasta gratinada con salsa de tomate, cucharadas de ricota y mucha mozzarella.
 cuisine: american
 category: casserole
+picture:
+  vessel: baking-dish
+  colour: navy
+  layers:
+    - {part: sauce}
+    - {part: penne, n: 50, size: 1.45, colour: '#ec9440'}
+    - {part: melted-cheese, at: [-34, -22], spread: [30, 24]}
+    - {part: melted-cheese, at: [36, 22], spread: [30, 26]}
+    - {part: melted-cheese, at: [34, -36], spread: [22, 16]}
+    - {part: melted-cheese, at: [-36, 36], spread: [24, 17]}
+    - {part: mozzarella-pool, n: 5, size: 0.8}
+    - {part: leaf, n: 5, size: 1.3}
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 6

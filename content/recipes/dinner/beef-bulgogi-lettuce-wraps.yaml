@@ -6,6 +6,22 @@ description:
   es: Ternera caramelizada para envolver en lechuga fresca, con pepino y rabanitos.
 cuisine: korean
 category: meat
+picture:
+  vessel: plate
+  colour: slate
+  layers:
+    - {part: lettuce-scoop, n: 3, place: ring, spread: 44, size: 1.15}
+    - {part: rice, at: [0, -44], spread: [25, 20]}
+    - {part: rice, at: [38, 22], spread: 22}
+    - {part: rice, at: [-38, 22], spread: 22}
+    - {part: meat-strip, n: 7, place: heap, at: [0, -44], spread: 13, colour: gravy}
+    - {part: meat-strip, n: 7, place: heap, at: [38, 22], spread: 13, colour: gravy}
+    - {part: meat-strip, n: 7, place: heap, at: [-38, 22], spread: 13, colour: gravy}
+    - {part: spring-onion, n: 16, spread: 50}
+    - {part: seeds, n: 36, spread: 54}
+    - {part: disc, of: radish, n: 3, place: row, at: [-60, -36], spread: 12, turn: -55, accent: berry}
+    - {part: cucumber, n: 3, place: row, at: [60, -36], spread: 12, size: 0.9, turn: 55}
+    - {part: ramekin, at: [0, 64], size: 0.75, colour: '#b5261a'}
 vibes: [fresh, light]
 effort: medium
 servings: 4

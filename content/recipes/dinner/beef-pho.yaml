@@ -6,6 +6,19 @@ description:
   es: Caldo claro de huesos, jengibre tostado y anís, vertido hirviendo sobre fideos y carne.
 cuisine: vietnamese
 category: soup
+picture:
+  vessel: bowl
+  colour: blue
+  layers:
+    - {part: broth, colour: '#c98c3c'}
+    - {part: noodles, spread: 64, size: 1.4, colour: '#fdf6e4'}
+    - {part: meat-slice, n: 5, place: fan, at: [-20, 24], spread: 32, size: 1.4, turn: 35, colour: '#b98468'}
+    - {part: julienne, of: bean-sprouts, n: 16, place: heap, at: [26, -42], spread: 18, colour: white}
+    - {part: sprig, at: [44, 8], size: 1.6}
+    - {part: spring-onion, n: 20, spread: 56}
+    - {part: chili, n: 5, spread: 44, size: 1.3}
+    - {part: citrus-wedge, at: [-36, -44], size: 1.3, turn: -35, colour: lime}
+    - {part: pho-star-anise, at: [38, 44], size: 1.3}
 alsoFor: [lunch]
 vibes: [cozy, adventurous, light]
 effort: project

@@ -6,6 +6,16 @@ description:
   es: Ternera dorada y champiñones en salsa de nata agria, sobre fideos al huevo.
 cuisine: american
 category: meat
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: noodles, spread: 78, size: 2.4, colour: '#f7d67c'}
+    - {part: sauce, spread: 52, colour: '#dcb484'}
+    - {part: meat-strip, n: 14, spread: 40, size: 1.15}
+    - {part: mushroom, n: 8, spread: 42, size: 1.1}
+    - {part: dollop, size: 1.1}
+    - {part: flakes, n: 14, spread: 44}
 vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 4

@@ -6,6 +6,22 @@ description:
   es: Carne especiada en tortillas de maíz calientes, con lechuga, tomate y cheddar.
 cuisine: american
 category: tortillas
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: taco-far-side, at: [-22, -12], size: 1.15}
+    - {part: frill, of: lettuce-leaf, at: [-24, -34], size: 0.8, turn: -8}
+    - {part: mince, n: 40, at: [-24, -22], spread: [42, 16], size: 1.6}
+    - {part: dice, of: tomato, n: 9, at: [-24, -40], spread: [36, 8], size: 1.3}
+    - {part: grated-cheese, n: 18, at: [-24, -36], spread: [38, 10], size: 1.5, colour: '#f9a825'}
+    - {part: taco-near-side, at: [-22, -12], size: 1.15}
+    - {part: taco-far-side, at: [22, 28], size: 1.2}
+    - {part: frill, of: lettuce-leaf, at: [20, 4], size: 0.85}
+    - {part: mince, n: 44, at: [22, 16], spread: [44, 16], size: 1.6}
+    - {part: dice, of: tomato, n: 9, at: [20, -2], spread: [38, 8], size: 1.3}
+    - {part: grated-cheese, n: 18, at: [20, 2], spread: [40, 10], size: 1.5, colour: '#f9a825'}
+    - {part: taco-near-side, at: [22, 30], size: 1.2}
 alsoFor: [lunch]
 vibes: [comforting]
 effort: easy

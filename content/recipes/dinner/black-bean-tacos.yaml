@@ -6,6 +6,19 @@ description:
   es: Frijoles machacados con comino, col crujiente con lima y aguacate.
 cuisine: mexican
 category: tortillas
+picture:
+  vessel: board
+  layers:
+    - {part: warm-round, at: [-40, -18], size: 1.2}
+    - {part: beans, n: 34, at: [-40, -18], spread: 28, size: 1.4, colour: '#33262c'}
+    - {part: julienne, of: red-cabbage, n: 12, at: [-46, -26], spread: 18, colour: '#9a3c8c'}
+    - {part: avocado, n: 2, place: row, at: [-30, -8], spread: 7, size: 1.2, turn: 50}
+    - {part: warm-round, at: [40, 22], size: 1.2}
+    - {part: beans, n: 34, at: [40, 22], spread: 28, size: 1.4, colour: '#33262c'}
+    - {part: julienne, of: red-cabbage, n: 12, at: [34, 14], spread: 18, colour: '#9a3c8c'}
+    - {part: avocado, n: 2, place: row, at: [50, 32], spread: 7, size: 1.2, turn: 50}
+    - {part: citrus-wedge, at: [52, -50], size: 1.4, turn: 20, colour: lime}
+    - {part: citrus-wedge, at: [-52, 54], size: 1.3, turn: -10, colour: lime}
 alsoFor: [lunch]
 vibes: [fresh, comforting]
 effort: easy

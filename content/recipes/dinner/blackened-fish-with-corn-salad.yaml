@@ -6,6 +6,14 @@ description:
   es: Pescado blanco con costra de especias y una ensalada fresca de maíz y tomate.
 cuisine: american
 category: fish
+picture:
+  vessel: plate
+  colour: sky
+  layers:
+    - {part: corn, n: 190, spread: 72, size: 1.6}
+    - {part: cherry-tomato, n: 11, place: ring, spread: 62, size: 1.1}
+    - {part: spring-onion, n: 26, spread: 66}
+    - {part: flaky-loin, n: 2, place: row, spread: 24, size: 1.3, turn: 60, accent: '#7a2c14'}
 vibes: [fresh, light, adventurous]
 effort: easy
 servings: 2

@@ -6,6 +6,16 @@ description:
   es: Ternera tierna con zanahorias y champiñones en salsa blanca aterciopelada, con arroz.
 cuisine: french
 category: stew
+picture:
+  vessel: pot
+  colour: navy
+  layers:
+    - {part: sauce, colour: '#f6e9c8', accent: '#ecd8a8'}
+    - {part: chunk, of: veal-shoulder, n: 11, size: 1.8, colour: '#ecd0a8'}
+    - {part: carrot, n: 10, size: 1.35}
+    - {part: mushroom, n: 8, size: 1.15, colour: '#f0dcbc'}
+    - {part: leaf, at: [6, -4], size: 1.6, colour: '#6f8a3c'}
+    - {part: needles, at: [-10, 16], size: 1.3, turn: 30}
 vibes: [comforting, cozy]
 effort: project
 servings: 6

@@ -6,6 +6,17 @@ description:
   es: Ternera guisada toda una tarde en vino tinto, con beicon, champiñones y chalotas.
 cuisine: french
 category: stew
+picture:
+  vessel: pot
+  colour: orange
+  layers:
+    - {part: sauce, colour: '#5c1f1c'}
+    - {part: meat, n: 12, size: 1.55, colour: '#74321e'}
+    - {part: carrot, n: 9, size: 1.25}
+    - {part: ball, of: shallot, n: 7, size: 0.72, colour: '#e9bc7c'}
+    - {part: mushroom, n: 6, size: 1.1}
+    - {part: lardon, of: lardons, n: 10, size: 1.2}
+    - {part: needles, size: 1.5, turn: -30}
 vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 6

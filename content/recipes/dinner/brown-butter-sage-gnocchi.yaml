@@ -6,6 +6,15 @@ description:
   es: Ñoquis tiernos dorados en mantequilla, con salvia crujiente y avellanas.
 cuisine: italian
 category: pasta
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: broth, spread: 68, colour: '#c98a30'}
+    - {part: gnocchi, n: 26, spread: 56, size: 1.45, colour: '#f3cd7c'}
+    - {part: leaf, n: 8, spread: 48, size: 1.7, colour: '#6f8f58'}
+    - {part: nuts, n: 14, spread: 54, size: 1.1, colour: '#b9763c'}
+    - {part: grated-cheese, n: 14, spread: 40}
 vibes: [indulgent, comforting]
 effort: easy
 servings: 4

@@ -6,6 +6,17 @@ description:
   es: Pimientos asados y colmados de bulgur con limón, menta y eneldo.
 cuisine: turkish
 category: vegetables
+picture:
+  vessel: platter
+  colour: sky
+  layers:
+    - {part: bulgur-pepper, n: 3, place: row, spread: 54, size: 1.02, turn: -6}
+    - {part: chickpeas, n: 4, at: [-54, 6], spread: 17}
+    - {part: chickpeas, n: 4, at: [0, 0], spread: 17}
+    - {part: chickpeas, n: 4, at: [54, -6], spread: 17}
+    - {part: herbs, n: 40, spread: [68, 18], size: 1.2}
+    - {part: leaf, n: 3, place: row, spread: 54, turn: -6}
+    - {part: citrus-wedge, at: [10, 54], size: 1.2}
 alsoFor: [lunch]
 vibes: [light, fresh]
 effort: medium

@@ -6,6 +6,18 @@ description:
   es: Cerdo tostado al caramelo en un caldo agridulce, con fideos fríos y muchas hierbas.
 cuisine: vietnamese
 category: noodles
+picture:
+  vessel: board
+  colour: '#5c4030'
+  layers:
+    - {part: lettuce-scoop, at: [46, -38]}
+    - {part: noodles, at: [46, 34], spread: 40, size: 0.75, colour: '#fffaf0'}
+    - {part: sprig, at: [50, -40], size: 1.7}
+    - {part: flat-leaf, n: 4, at: [30, -50], spread: 18, size: 1.5}
+    - {part: ramekin, at: [-34, -2], size: 2.45, colour: '#dc9a3c'}
+    - {part: carrot, n: 6, place: ring, at: [-34, -2], spread: 36}
+    - {part: seared-medallion, of: ground-pork, n: 4, place: ring, at: [-34, -2], spread: 21, size: 0.85, colour: '#9c5228'}
+    - {part: chili, n: 5, at: [-34, -2], spread: 30}
 alsoFor: [lunch]
 vibes: [fresh, adventurous]
 effort: project

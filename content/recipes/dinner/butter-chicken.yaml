@@ -6,6 +6,15 @@ description:
   es: Pollo marinado en yogur y tostado, en una salsa aterciopelada de tomate y nata.
 cuisine: indian
 category: curry
+picture:
+  vessel: bowl
+  colour: '#3c3a44'
+  layers:
+    - {part: sauce, colour: '#e8661f'}
+    - {part: rice, at: [-50, -34], spread: [38, 46]}
+    - {part: chicken, n: 11, at: [14, 12], spread: 48, size: 1.45, colour: '#e9772c'}
+    - {part: swirl, at: [14, 12], spread: 42, size: 0.9}
+    - {part: flat-leaf, n: 4, place: heap, at: [14, 10], size: 1.4}
 vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4

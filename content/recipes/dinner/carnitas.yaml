@@ -6,6 +6,18 @@ description:
   es: Cerdo confitado en manteca y naranja hasta deshacerse, y dorado al final para los tacos.
 cuisine: mexican
 category: tortillas
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: warm-round, n: 2, place: row, at: [-16, -32], spread: 22, size: 1.05, turn: -20}
+    - {part: shreds, n: 46, place: heap, at: [0, 12], spread: [52, 40], size: 1.5, colour: '#b9702f'}
+    - {part: shreds, n: 12, at: [0, 12], spread: [44, 32], size: 1.2, colour: '#7f3c18'}
+    - {part: dice, of: onion, n: 20, at: [0, 10], spread: [40, 30], size: 0.8, colour: white}
+    - {part: flat-leaf, n: 7, at: [0, 10], spread: [42, 30], size: 1.3}
+    - {part: chili, n: 4, at: [0, 10], spread: 36, size: 1.3, colour: green}
+    - {part: citrus-wedge, at: [52, 50], size: 1.3, turn: -40, colour: lime}
+    - {part: citrus-wedge, at: [-52, 48], size: 1.3, turn: 40, colour: orange}
 alsoFor: [lunch]
 vibes: [indulgent, comforting]
 effort: project

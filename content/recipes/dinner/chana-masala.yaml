@@ -6,6 +6,15 @@ description:
   es: Garbanzos en una salsa espesa de cebolla dorada, tomate y especias cálidas.
 cuisine: indian
 category: curry
+picture:
+  vessel: bowl
+  colour: steel
+  layers:
+    - {part: sauce, colour: '#b5501c'}
+    - {part: chickpeas, n: 95, size: 1.5, colour: '#e39c40'}
+    - {part: julienne, of: ginger, n: 7, place: heap, size: 0.9, colour: butter}
+    - {part: uncut-chili, at: [-10, -22], size: 1.4, turn: -20, colour: green}
+    - {part: tortilla-quarter, n: 2, place: row, at: [48, 48], spread: 12, size: 1.25, turn: -45, colour: '#f3dcaa', over: true}
 alsoFor: [lunch]
 vibes: [cozy, comforting]
 effort: medium

@@ -6,6 +6,14 @@ description:
   es: Polenta rápida y suave con champiñones a la mantequilla y espinacas.
 cuisine: italian
 category: grains
+picture:
+  vessel: bowl
+  colour: navy
+  layers:
+    - {part: mash, colour: '#f9cf4a'}
+    - {part: spinach, n: 9, spread: 36, size: 1.2}
+    - {part: mushroom, n: 13, place: heap, spread: 32, size: 1.35, colour: '#b9824c'}
+    - {part: grated-cheese, n: 16, spread: 60, size: 1.2, colour: '#f9b040'}
 vibes: [cozy, indulgent]
 effort: easy
 servings: 2

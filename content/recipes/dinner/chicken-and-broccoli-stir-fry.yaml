@@ -6,6 +6,15 @@ description:
   es: Pollo tierno y brócoli crujiente en una salsa brillante de ajo, con arroz.
 cuisine: chinese
 category: stir-fry
+picture:
+  vessel: bowl
+  colour: red
+  layers:
+    - {part: rice}
+    - {part: sauce, spread: 56, colour: '#9c5a24'}
+    - {part: broccoli, n: 10, spread: 50, size: 1.35}
+    - {part: chicken, n: 11, spread: 46, size: 1.3, colour: '#d68c3c'}
+    - {part: resting-chopsticks, at: [10, 62], turn: -22, colour: black, over: true}
 vibes: [light, comforting]
 effort: easy
 servings: 4

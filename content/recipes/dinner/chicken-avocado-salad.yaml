@@ -6,6 +6,15 @@ description:
   es: Pollo templado al comino sobre lechuga crujiente, maíz y aguacate.
 cuisine: american
 category: salad
+picture:
+  vessel: bowl
+  colour: clay
+  layers:
+    - {part: leaves}
+    - {part: corn, n: 36, size: 1.3}
+    - {part: cherry-tomato, n: 8, place: ring, spread: 64, size: 1.15}
+    - {part: avocado, n: 5, place: fan, at: [8, 38], spread: 26, size: 1.3, turn: -10}
+    - {part: carved-cutlet, at: [-2, -18], turn: -14, accent: '#c9772e'}
 alsoFor: [lunch]
 vibes: [fresh]
 effort: easy

@@ -6,6 +6,17 @@ description:
   es: Arroz con azafrán, cebolla frita y pollo especiado, cocidos por capas en olla sellada.
 cuisine: indian
 category: rice
+picture:
+  vessel: pot
+  colour: '#b9742c'
+  layers:
+    - {part: rice, size: 1.25}
+    - {part: rice, at: [-24, -26], spread: [40, 30], size: 1.25, colour: saffron}
+    - {part: rice, at: [26, 32], spread: [42, 30], size: 1.25, colour: '#f29a2a'}
+    - {part: chicken, n: 7, size: 1.55, colour: '#c9621f'}
+    - {part: onion-sliver, n: 22, colour: '#8a4518'}
+    - {part: leaf, n: 6, size: 1.2}
+    - {part: cinnamon-stick, at: [4, 0], turn: 40}
 vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 6

@@ -6,6 +6,16 @@ description:
   es: Pollo dorado, pimientos tostados y lima, para enrollar en la mesa.
 cuisine: mexican
 category: tortillas
+picture:
+  vessel: skillet
+  layers:
+    - {part: sauce, colour: '#7a3c1c'}
+    - {part: onion-sliver, n: 22, size: 1.5, colour: '#e9c484'}
+    - {part: pepper-strip, n: 18, size: 1.4}
+    - {part: meat-strip, n: 13, size: 1.3, colour: '#dc9444'}
+    - {part: citrus-wedge, at: [-44, -48], size: 1.3, turn: -40, colour: lime}
+    - {part: avocado, n: 3, place: row, at: [50, -38], spread: 10, size: 1.1, turn: -40}
+    - {part: tortilla-quarter, n: 2, place: row, at: [-48, 50], spread: 12, size: 1.3, turn: 45, colour: '#f6e3b8', over: true}
 vibes: [comforting, fresh]
 effort: easy
 servings: 4

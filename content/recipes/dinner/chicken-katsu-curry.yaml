@@ -6,6 +6,14 @@ description:
   es: Filete crujiente empanado en panko, con arroz y una salsa de curry suave y dulce.
 cuisine: japanese
 category: curry
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: sauce, at: [22, 18], spread: 54, colour: '#a5601c'}
+    - {part: rice, at: [-26, -26], spread: 48}
+    - {part: chunk, of: carrot, n: 6, at: [32, 42], spread: [28, 18], size: 0.9, colour: orange}
+    - {part: carved-cutlet, at: [-4, -6], size: 1.3, turn: -35}
 vibes: [indulgent, comforting]
 effort: medium
 servings: 4

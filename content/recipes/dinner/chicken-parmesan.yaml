@@ -6,6 +6,15 @@ description:
   es: Filetes empanados con tomate y mozzarella fundida, acompañados de espaguetis.
 cuisine: american
 category: poultry
+picture:
+  vessel: plate
+  colour: sage
+  layers:
+    - {part: noodles, at: [26, -28], spread: 48, colour: '#ec9c4c'}
+    - {part: cutlet, at: [-12, 20], size: 1.5, turn: 25}
+    - {part: sauce, at: [-12, 20], spread: [46, 28], turn: 25}
+    - {part: melted-cheese, at: [-12, 20], spread: [35, 20], turn: 25, colour: '#fdf0c8'}
+    - {part: grated-cheese, n: 18, spread: 54}
 vibes: [indulgent, comforting]
 effort: medium
 servings: 4

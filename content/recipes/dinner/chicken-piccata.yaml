@@ -6,6 +6,16 @@ description:
   es: Filetes finos y dorados en salsa de limón, mantequilla y alcaparras, con rúcula.
 cuisine: italian
 category: poultry
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: spinach, n: 16, place: ring, spread: 58, size: 1.2, colour: green}
+    - {part: broth, spread: 56, colour: '#f3cf5c'}
+    - {part: cutlet, n: 2, place: row, spread: 23, size: 1.15, turn: 65, colour: '#e9b45c'}
+    - {part: citrus-slice, n: 3, place: row, spread: 30, turn: -20}
+    - {part: peas, of: capers, n: 24, spread: 48, colour: '#66762c'}
+    - {part: herbs, n: 16, spread: 46}
 vibes: [fresh, indulgent]
 effort: easy
 servings: 4

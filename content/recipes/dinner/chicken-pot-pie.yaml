@@ -6,6 +6,15 @@ description:
   es: Pollo, zanahoria y guisantes en salsa cremosa, bajo una tapa de hojaldre dorado.
 cuisine: american
 category: pie
+picture:
+  vessel: pot
+  colour: teal
+  layers:
+    - {part: sauce, colour: '#f6e3b0'}
+    - {part: chicken, n: 6, at: [36, 40], spread: 28, colour: '#f0d09c'}
+    - {part: carrot, n: 5, at: [36, 40], spread: 26}
+    - {part: peas, n: 16, at: [36, 40], spread: 32, size: 1.25}
+    - {part: pot-pie-lid, over: true}
 vibes: [cozy, comforting, indulgent]
 effort: medium
 servings: 4

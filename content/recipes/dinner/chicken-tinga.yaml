@@ -6,6 +6,16 @@ description:
   es: Pollo deshebrado en salsa de tomate y chipotle, con tortillas y aguacate.
 cuisine: mexican
 category: tortillas
+picture:
+  vessel: bowl
+  colour: yellow
+  layers:
+    - {part: sauce, colour: '#a82c18'}
+    - {part: shreds, n: 50, size: 1.5, colour: '#d4582a'}
+    - {part: onion-sliver, n: 10, colour: '#eea060'}
+    - {part: avocado, n: 4, place: fan, at: [30, -30], spread: 18, size: 1.3, turn: 40}
+    - {part: tortilla-quarter, n: 2, place: row, at: [-46, 48], spread: 13, size: 1.3, turn: 45, over: true}
+    - {part: citrus-wedge, at: [44, 42], size: 1.3, turn: -40, colour: lime}
 alsoFor: [lunch]
 vibes: [cozy, comforting]
 effort: easy

@@ -6,6 +6,16 @@ description:
   es: Cuscús al limón con garbanzos, pepino, almendras y menta.
 cuisine: moroccan
 category: salad
+picture:
+  vessel: bowl
+  colour: teal
+  layers:
+    - {part: grains, size: 1.15, colour: '#efd08a'}
+    - {part: chickpeas, n: 32, size: 1.4, colour: '#dca04c'}
+    - {part: cucumber, n: 9, size: 0.9}
+    - {part: dice, of: dried-apricot, n: 14, size: 1.5, colour: orange}
+    - {part: nuts, n: 12, colour: cream}
+    - {part: leaf, n: 7, size: 1.2}
 alsoFor: [lunch]
 vibes: [fresh, light]
 effort: easy

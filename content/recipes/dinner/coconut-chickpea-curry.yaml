@@ -6,6 +6,14 @@ description:
   es: Un curry suave y cremoso de despensa, listo a la vez que el arroz.
 cuisine: indian
 category: curry
+picture:
+  vessel: bowl
+  colour: purple
+  layers:
+    - {part: sauce, colour: '#f0b648'}
+    - {part: rice, at: [-44, -30], spread: [42, 50]}
+    - {part: spinach, n: 10, at: [20, 16], spread: 48, size: 1.1}
+    - {part: chickpeas, n: 44, at: [20, 16], spread: 50, size: 1.45, colour: '#e9b45c'}
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

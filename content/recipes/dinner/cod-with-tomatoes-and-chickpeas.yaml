@@ -6,6 +6,13 @@ description:
   es: Bacalao en lascas, hecho sobre garbanzos con tomate y pimentón.
 cuisine: portuguese
 category: fish
+picture:
+  vessel: skillet
+  layers:
+    - {part: sauce}
+    - {part: chickpeas, n: 66, size: 1.4}
+    - {part: flaky-loin, n: 3, place: ring, spread: 40, size: 1.1}
+    - {part: herbs, n: 26, size: 1.2}
 vibes: [light, cozy]
 effort: easy
 servings: 4

@@ -6,6 +6,15 @@ description:
   es: 'La cena de los niños franceses: pasta pequeña con jamón, guisantes y queso fundido.'
 cuisine: french
 category: pasta
+picture:
+  vessel: bowl
+  colour: red
+  layers:
+    - {part: sauce, colour: '#f3d684'}
+    - {part: macaroni, n: 110, size: 1.15, colour: '#f9dc84'}
+    - {part: dice, of: ham-slice, n: 22, size: 1.7, colour: '#f09c9c'}
+    - {part: peas, n: 26, size: 1.2}
+    - {part: grated-cheese, n: 14, spread: 30}
 alsoFor: [lunch]
 vibes: [comforting]
 effort: easy

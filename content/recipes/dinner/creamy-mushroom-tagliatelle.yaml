@@ -6,6 +6,16 @@ description:
   es: Champiñones bien dorados, vino blanco y tomillo en una salsa de nata envolvente.
 cuisine: italian
 category: pasta
+picture:
+  vessel: plate
+  colour: slate
+  layers:
+    - {part: sauce, spread: 72, colour: '#ecd6a8'}
+    - {part: noodles, spread: 74, size: 2.4, colour: '#f6dfa0'}
+    - {part: mushroom, n: 13, spread: 50, size: 1.3, colour: '#bd8850'}
+    - {part: needles, n: 2, spread: 22, size: 1.1}
+    - {part: flakes, n: 16, spread: 54}
+    - {part: grated-cheese, n: 12, spread: 30}
 vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 4

@@ -6,6 +6,14 @@ description:
   es: Ñoquis directos a la sartén, con tomatitos y queso fundido.
 cuisine: italian
 category: pasta
+picture:
+  vessel: skillet
+  layers:
+    - {part: sauce, colour: '#c9542a'}
+    - {part: gnocchi, n: 28, size: 1.4, colour: '#ecb452'}
+    - {part: cherry-tomato, n: 12, size: 1.3}
+    - {part: mozzarella-pool, n: 5, size: 0.85}
+    - {part: leaf, n: 6, size: 1.4}
 vibes: [indulgent, fresh]
 effort: easy
 servings: 2

@@ -6,6 +6,16 @@ description:
   es: Carne picada guisada con tomate, aceitunas y pasas, sobre arroz blanco.
 cuisine: cuban
 category: meat
+picture:
+  vessel: plate
+  colour: yellow
+  layers:
+    - {part: rice, spread: 72}
+    - {part: sauce, at: [8, 8], spread: 50, colour: '#a5421f'}
+    - {part: mince, n: 70, at: [8, 8], spread: 46, size: 1.4, colour: '#94451f'}
+    - {part: dice, of: green-bell-pepper, n: 7, at: [8, 8], spread: 40, colour: green}
+    - {part: raisin, n: 12, at: [8, 8], spread: 42, size: 1.3}
+    - {part: olive, n: 10, at: [8, 8], spread: 40, size: 1.3, colour: '#9aa83c'}
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

@@ -6,6 +6,15 @@ description:
   es: Fideos al estilo de Singapur, con curry y verduras crujientes.
 cuisine: chinese
 category: noodles
+picture:
+  vessel: bowl
+  colour: black
+  layers:
+    - {part: noodles, spread: 84, size: 0.75, colour: '#f6be2c'}
+    - {part: wilted-ribbon, of: cabbage, n: 8, colour: '#cfe096'}
+    - {part: pepper-strip, n: 12, size: 1.15}
+    - {part: peas, n: 22, size: 1.5, colour: '#7cbd42'}
+    - {part: resting-chopsticks, at: [10, 60], turn: -22, over: true}
 alsoFor: [lunch]
 vibes: [adventurous, light]
 effort: easy

@@ -6,6 +6,17 @@ description:
   es: Fideos y cerdo crujiente sobre una salsa de sésamo, aceite picante y pimienta de Sichuan.
 cuisine: chinese
 category: noodles
+picture:
+  vessel: bowl
+  colour: navy
+  layers:
+    - {part: broth, colour: '#b92c14', accent: orange}
+    - {part: noodles, spread: 64, size: 1.2}
+    - {part: halved-bok-choy, n: 2, place: row, at: [-40, -24], spread: 13, size: 1.2, turn: 35}
+    - {part: mince, n: 40, place: heap, at: [12, 6], spread: 26, size: 1.4}
+    - {part: nuts, n: 14, at: [28, 28], spread: 22}
+    - {part: spring-onion, n: 14, at: [12, 0], spread: 26, size: 1.1}
+    - {part: resting-chopsticks, at: [6, -62], turn: 18, colour: tan, over: true}
 alsoFor: [lunch]
 vibes: [adventurous, indulgent]
 effort: easy

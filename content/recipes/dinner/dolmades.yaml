@@ -6,6 +6,16 @@ description:
   es: Rollitos tiernos de arroz, eneldo y menta, servidos frescos y con mucho limón.
 cuisine: greek
 category: vegetables
+picture:
+  vessel: plate
+  layers:
+    - {part: cucumber, n: 5, place: row, at: [-40, 54], spread: 18, turn: 35}
+    - {part: tomato-wedge, n: 3, place: row, at: [42, 52], spread: 16, size: 1.2, turn: -35}
+    - {part: vine-leaf-roll, n: 5, place: row, at: [0, -34], spread: 50, size: 1.12}
+    - {part: vine-leaf-roll, n: 5, place: row, at: [0, 18], spread: 50, size: 1.12}
+    - {part: citrus-slice, at: [0, -8], size: 1.1}
+    - {part: needles, at: [0, 62]}
+    - {part: nuts, n: 8, spread: 54, size: 0.7, colour: cream}
 alsoFor: [lunch]
 vibes: [fresh, adventurous]
 effort: project

@@ -6,6 +6,14 @@ description:
   es: Pollo y huevos en una salsa oscura y ardiente de berbere y cebolla muy pochada.
 cuisine: ethiopian
 category: stew
+picture:
+  vessel: pot
+  colour: '#3c3234'
+  layers:
+    - {part: sauce, colour: '#841e10', accent: '#4d1208'}
+    - {part: drumstick, n: 3, place: ring, spread: 44, size: 1.35, colour: '#a53c18'}
+    - {part: stewed-egg, n: 3, place: ring, spread: 22, size: 1.05, turn: 60}
+    - {part: tortilla-quarter, at: [52, 52], size: 1.2, turn: -45, colour: '#f3dcaa', over: true}
 vibes: [adventurous, cozy]
 effort: project
 servings: 4

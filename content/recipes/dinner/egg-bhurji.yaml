@@ -6,6 +6,15 @@ description:
   es: El revuelto de Bombay, con cebolla, tomate y guindilla verde.
 cuisine: indian
 category: eggs
+picture:
+  vessel: plate
+  colour: steel
+  layers:
+    - {part: bread, n: 2, place: row, at: [34, -40], spread: 12, size: 1.15, turn: -50}
+    - {part: scrambled-egg, n: 56, place: heap, at: [-10, 14], spread: [50, 44], size: 1.15, colour: '#f6c230'}
+    - {part: dice, of: tomato, n: 18, at: [-10, 14], spread: 46}
+    - {part: chili, n: 8, at: [-10, 14], spread: 44, colour: green}
+    - {part: flat-leaf, n: 6, at: [-10, 14], spread: 40, size: 1.2}
 alsoFor: [breakfast,lunch]
 vibes: [adventurous, comforting]
 effort: easy

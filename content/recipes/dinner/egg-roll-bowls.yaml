@@ -6,6 +6,14 @@ description:
   es: Todo el relleno de un rollito de primavera, salteado con fideos gruesos.
 cuisine: american
 category: stir-fry
+picture:
+  vessel: bowl
+  colour: teal
+  layers:
+    - {part: noodles, spread: 82, size: 2, colour: '#e3b876'}
+    - {part: wilted-ribbon, of: cabbage, n: 18, size: 1.15, colour: '#cfdc8c'}
+    - {part: mince, n: 36, spread: 56, size: 1.4, colour: '#a5683c'}
+    - {part: julienne, of: carrot, n: 20, size: 1.2}
 vibes: [light, cozy]
 effort: easy
 servings: 2

@@ -6,6 +6,16 @@ description:
   es: Capas de berenjena asada, salsa de tomate y mozzarella fundida.
 cuisine: italian
 category: casserole
+picture:
+  vessel: baking-dish
+  colour: cream
+  layers:
+    - {part: sauce}
+    - {part: eggplant, n: 12, place: grid, spread: [56, 42], size: 1.45}
+    - {part: sauce, spread: [34, 20]}
+    - {part: mozzarella-pool, n: 7, size: 1.15}
+    - {part: grated-cheese, n: 24}
+    - {part: leaf, n: 5, size: 1.4}
 vibes: [indulgent, comforting, cozy]
 effort: project
 servings: 4

@@ -6,6 +6,14 @@ description:
   es: Endibias estofadas, envueltas en jamón y gratinadas con bechamel.
 cuisine: french
 category: casserole
+picture:
+  vessel: baking-dish
+  colour: red
+  layers:
+    - {part: sauce, colour: '#f9ecc4', accent: '#ecc878'}
+    - {part: endive-in-ham, n: 3, place: row, spread: 42, size: 1.15, turn: 90}
+    - {part: melted-cheese, at: [-4, 0], spread: [22, 62]}
+    - {part: grated-cheese, n: 22, spread: [40, 54]}
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

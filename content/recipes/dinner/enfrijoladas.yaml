@@ -6,6 +6,15 @@ description:
   es: Tortillas bañadas en salsa de frijol negro, con aguacate y cebolla morada.
 cuisine: mexican
 category: tortillas
+picture:
+  vessel: plate
+  colour: yellow
+  layers:
+    - {part: sauce, spread: 68, colour: '#4a302c'}
+    - {part: tortilla-quarter, n: 3, place: row, at: [0, -6], spread: 36, size: 1.6, accent: '#553832'}
+    - {part: avocado, n: 4, place: fan, at: [0, 42], spread: 20, size: 1.2}
+    - {part: onion-ring, n: 5, at: [0, -6], spread: [42, 18]}
+    - {part: flat-leaf, n: 6, spread: 46, size: 1.3}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

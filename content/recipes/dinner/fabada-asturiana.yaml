@@ -6,6 +6,15 @@ description:
   es: Fabes mantecosas hechas sin prisa, con su compango de chorizo, morcilla y panceta.
 cuisine: spanish
 category: stew
+picture:
+  vessel: pot
+  colour: clay
+  layers:
+    - {part: broth, colour: '#e08c34'}
+    - {part: beans, n: 56, size: 2, colour: '#faecd0'}
+    - {part: sausage-slice, n: 4, place: ring, spread: 44, size: 1.8}
+    - {part: sausage-slice, of: morcilla, n: 3, place: row, spread: 22, size: 1.7, turn: 30, colour: '#3a2228'}
+    - {part: lardon, n: 2, place: row, spread: 52, size: 2.8, turn: 135, colour: '#d98a6c'}
 alsoFor: [lunch]
 vibes: [cozy, comforting, indulgent]
 effort: project

@@ -6,6 +6,17 @@ description:
   es: El festín de frijoles negros y cerdo ahumado, con arroz, col al ajillo y naranja.
 cuisine: brazilian
 category: stew
+picture:
+  vessel: plate
+  colour: sage
+  layers:
+    - {part: rice, at: [-36, -34], spread: 36}
+    - {part: julienne, of: kale, n: 40, at: [36, -40], spread: [20, 16], colour: spinach}
+    - {part: sauce, at: [0, 26], spread: [60, 46], colour: '#3f2a28'}
+    - {part: beans, n: 44, at: [0, 26], spread: [52, 38], size: 1.3, colour: '#33262c'}
+    - {part: meat, n: 4, at: [0, 26], spread: [36, 24], size: 1.2, colour: '#a5582c'}
+    - {part: sausage-slice, n: 6, at: [0, 26], spread: [42, 28], size: 1.25}
+    - {part: citrus-slice, n: 2, place: row, at: [62, 2], spread: 12, size: 1.2, turn: 80, colour: orange}
 alsoFor: [lunch]
 vibes: [cozy, comforting, indulgent]
 effort: project

@@ -6,6 +6,16 @@ description:
   es: Medallones de solomillo en crema de mostaza, con tallarines y judías verdes.
 cuisine: french
 category: meat
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: noodles, at: [-32, -34], spread: 40, size: 2.2}
+    - {part: green-bean, n: 12, at: [40, -32], spread: 16, size: 1.4, turn: 50}
+    - {part: sauce, at: [0, 28], spread: [62, 42], colour: '#efd27c'}
+    - {part: seared-medallion, n: 3, place: row, at: [0, 26], spread: 36, size: 1.15}
+    - {part: drizzle, at: [0, 26], spread: [50, 16], size: 1.5, colour: '#f6e09c'}
+    - {part: flakes, n: 14, at: [0, 30], spread: [50, 30]}
 vibes: [comforting, indulgent]
 effort: easy
 servings: 4

@@ -6,6 +6,15 @@ description:
   es: La crep bretona de trigo sarraceno, doblada sobre jamón, queso y un huevo.
 cuisine: french
 category: pancakes
+picture:
+  vessel: plate
+  colour: sky
+  layers:
+    - {part: leaves, at: [52, 46], spread: 34, size: 0.8}
+    - {part: folded-galette, at: [-4, -4], size: 1.02, turn: 12}
+    - {part: ruffled-slice, n: 4, place: ring, at: [-4, -4], spread: 22, size: 0.8, colour: pink}
+    - {part: fried-egg, at: [-4, -4], size: 1.1}
+    - {part: flakes, n: 8, spread: 24}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: medium

@@ -6,6 +6,14 @@ description:
   es: El guiso de las tabernas de Sevilla, con su majado de pan frito, ajo y comino.
 cuisine: spanish
 category: pulses
+picture:
+  vessel: pot
+  colour: clay
+  layers:
+    - {part: sauce, colour: '#a5521f'}
+    - {part: spinach, n: 26, size: 1.25, colour: '#2f6428'}
+    - {part: chickpeas, n: 60, size: 1.45}
+    - {part: bread, at: [46, 50], turn: -40, over: true}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: Gambas y guisantes en mantequilla de ajo y limón, sobre un lecho de cuscús.
 cuisine: american
 category: fish
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: grains, spread: 74, size: 1.15, colour: '#f0d794'}
+    - {part: peas, n: 28, spread: 62, size: 1.25}
+    - {part: shrimp, n: 8, spread: 44, size: 1.5}
+    - {part: herbs, n: 20, spread: 54}
+    - {part: citrus-wedge, at: [54, 52], size: 1.4, turn: -45}
 vibes: [fresh, indulgent]
 effort: easy
 servings: 4

@@ -6,6 +6,16 @@ description:
   es: Filetes delicados al estilo cantonés, con hierbas y un golpe de aceite humeante.
 cuisine: chinese
 category: fish
+picture:
+  vessel: platter
+  colour: sky
+  layers:
+    - {part: broth, spread: [78, 56], colour: '#8f5020'}
+    - {part: halved-bok-choy, n: 2, place: row, at: [0, 0], spread: 42, size: 1.3, turn: 90}
+    - {part: fish-fillet, at: [0, 0], size: 1.75, colour: '#fffaf0', accent: cream}
+    - {part: julienne, of: ginger, n: 14, spread: [26, 12], colour: '#f3cf6c'}
+    - {part: julienne, of: spring-onion, n: 18, spread: [30, 14], colour: '#5cab3c'}
+    - {part: flat-leaf, n: 4, spread: [24, 10], size: 1.4}
 vibes: [light, fresh]
 effort: easy
 servings: 4

@@ -6,6 +6,14 @@ description:
   es: Tofu crujiente con un glaseado dulce y picante, y pepino fresco.
 cuisine: korean
 category: rice
+picture:
+  vessel: bowl
+  colour: black
+  layers:
+    - {part: rice}
+    - {part: cucumber, n: 6, place: fan, at: [-36, -36], spread: 30, size: 1.35, turn: -45}
+    - {part: sauce, at: [16, 16], spread: 44, colour: '#a82410'}
+    - {part: cheese-cube, n: 15, place: heap, at: [16, 16], spread: 38, size: 1.7, colour: '#d9441c'}
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

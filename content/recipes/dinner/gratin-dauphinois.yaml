@@ -6,6 +6,14 @@ description:
   es: Patatas horneadas despacio en nata con ajo, con jamón cocido y ensalada verde.
 cuisine: french
 category: casserole
+picture:
+  vessel: baking-dish
+  colour: navy
+  layers:
+    - {part: sauce, colour: '#f9ecc4', accent: golden}
+    - {part: dauphinois-tiles}
+    - {part: drizzle, spread: [60, 44], size: 0.8, colour: '#fbf0cf'}
+    - {part: spinach, n: 5, place: heap, at: [64, 58], spread: 12, size: 1.2, colour: '#74b53e', over: true}
 vibes: [comforting, indulgent, cozy]
 effort: project
 servings: 4

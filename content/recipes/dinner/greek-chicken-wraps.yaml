@@ -6,6 +6,20 @@ description:
   es: Pollo al orégano enrollado con yogur, feta y hortalizas crujientes.
 cuisine: greek
 category: sandwich
+picture:
+  vessel: side-plate
+  colour: blue
+  layers:
+    - {part: standing-wrap, at: [-34, -8], size: 1.1, turn: -10}
+    - {part: spinach, of: lettuce-leaf, n: 6, at: [-41, -54], spread: [22, 12], colour: '#74b53e'}
+    - {part: chicken, n: 5, at: [-41, -50], spread: [18, 10]}
+    - {part: dice, of: tomato, n: 5, at: [-41, -50], spread: [22, 14], size: 1.3}
+    - {part: cheese-cube, n: 4, at: [-41, -50], spread: [18, 12], size: 0.6}
+    - {part: standing-wrap, at: [32, 8], size: 1.1, turn: 12}
+    - {part: spinach, of: lettuce-leaf, n: 6, at: [41, -37], spread: [22, 12], colour: '#74b53e'}
+    - {part: chicken, n: 5, at: [41, -33], spread: [18, 10]}
+    - {part: dice, of: tomato, n: 5, at: [41, -33], spread: [22, 14], size: 1.3}
+    - {part: cheese-cube, n: 4, at: [41, -33], spread: [18, 12], size: 0.6}
 alsoFor: [lunch]
 vibes: [fresh, light]
 effort: easy

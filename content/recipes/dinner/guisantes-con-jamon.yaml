@@ -6,6 +6,15 @@ description:
   es: Guisantes rehogados con jamón serrano y huevos cuajados encima.
 cuisine: spanish
 category: vegetables
+picture:
+  vessel: pot
+  colour: clay
+  layers:
+    - {part: sauce, colour: '#5c8f2c'}
+    - {part: peas, n: 190, size: 1.6}
+    - {part: lardon, n: 16, size: 1.5, colour: '#b5383c'}
+    - {part: fried-egg, n: 2, place: row, spread: 32, size: 1.2, turn: -30}
+    - {part: flakes, n: 8, spread: 40}
 alsoFor: [lunch]
 vibes: [cozy, light]
 effort: easy

@@ -6,6 +6,16 @@ description:
   es: Habichuelas guisadas con calabaza, aceitunas y cilantro, sobre arroz blanco.
 cuisine: caribbean
 category: pulses
+picture:
+  vessel: bowl
+  colour: teal
+  layers:
+    - {part: sauce, colour: '#cf5a24'}
+    - {part: rice, at: [-46, -28], spread: [40, 50]}
+    - {part: beans, n: 44, at: [20, 14], spread: 52, size: 1.5, colour: '#a53c2c'}
+    - {part: chunk, of: butternut-squash, n: 8, at: [20, 14], spread: 44, size: 1.35, colour: '#f9a02a'}
+    - {part: olive, n: 6, at: [20, 14], spread: 44, size: 1.2, colour: '#9aa83c'}
+    - {part: flat-leaf, n: 5, at: [20, 14], spread: 36, size: 1.3}
 alsoFor: [lunch]
 vibes: [cozy, comforting]
 effort: easy

@@ -6,6 +6,16 @@ description:
   es: Carne jugosa bajo un puré con mantequilla y una costra dorada de gruyer.
 cuisine: french
 category: casserole
+picture:
+  vessel: baking-dish
+  colour: blue
+  layers:
+    - {part: sauce, colour: '#6b3419'}
+    - {part: mince, n: 44, at: [46, 36], spread: [34, 30], size: 1.4}
+    - {part: dice, of: carrot, n: 8, at: [46, 38], spread: 26, colour: orange}
+    - {part: forked-crust}
+    - {part: grated-cheese, n: 16, at: [-20, -14], spread: 44}
+    - {part: herbs, n: 12}
 alsoFor: [lunch]
 vibes: [comforting, cozy, indulgent]
 effort: medium

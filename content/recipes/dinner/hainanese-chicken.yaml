@@ -6,6 +6,16 @@ description:
   es: Pollo jugoso con arroz cocido en su caldo, pepino y una salsa cruda de guindilla.
 cuisine: malaysian
 category: poultry
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: rice, at: [-30, -34], spread: 38, colour: '#f6e6b4'}
+    - {part: cucumber, n: 5, place: row, at: [-42, 44], spread: 22, size: 1.15, turn: 45}
+    - {part: broth, at: [16, 24], spread: [52, 32], turn: -25, colour: '#a5642c'}
+    - {part: poached-slice, n: 7, place: row, at: [16, 22], spread: 40, size: 1.25, turn: -25}
+    - {part: flat-leaf, n: 4, place: heap, at: [18, 20], size: 1.4}
+    - {part: ramekin, at: [42, -42], colour: '#e0401c'}
 alsoFor: [lunch]
 vibes: [light, comforting, adventurous]
 effort: medium

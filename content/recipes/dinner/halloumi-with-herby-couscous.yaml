@@ -6,6 +6,16 @@ description:
   es: Queso dorado con miel sobre un cuscús cargado de menta, perejil y pepino.
 cuisine: middle-eastern
 category: grains
+picture:
+  vessel: plate
+  colour: clay
+  layers:
+    - {part: grains, spread: 74, size: 1.15, colour: '#e3d488', accent: '#9cbd54'}
+    - {part: herbs, n: 50, size: 1.3}
+    - {part: dice, of: cucumber, n: 14, size: 1.3, colour: '#a9d478'}
+    - {part: halloumi-plank, n: 4, place: row, spread: 40, size: 1.2, turn: 20}
+    - {part: raisin, n: 26, spread: 62, size: 1.1, colour: '#c91f40'}
+    - {part: leaf, n: 4, place: ring, spread: 58, size: 1.2}
 alsoFor: [lunch]
 vibes: [fresh]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: Pollo glaseado, dulce y picante, con tomates cherry.
 cuisine: tunisian
 category: poultry
+picture:
+  vessel: bowl
+  colour: navy
+  layers:
+    - {part: grains, size: 1.15, colour: '#f0d794'}
+    - {part: sauce, spread: 54, colour: '#b9301a'}
+    - {part: chicken, n: 11, spread: 42, size: 1.5, colour: '#c94a1c'}
+    - {part: cherry-tomato, n: 9, spread: 54, size: 1.25}
+    - {part: drizzle, spread: 40, size: 0.7, colour: '#f3b040'}
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

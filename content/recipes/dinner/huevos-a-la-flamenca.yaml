@@ -6,6 +6,16 @@ description:
   es: Huevos cuajados sobre tomate, pimiento y guisantes, con chorizo, jamón y pan.
 cuisine: spanish
 category: eggs
+picture:
+  vessel: pot
+  colour: clay
+  layers:
+    - {part: sauce}
+    - {part: pepper-strip, n: 10}
+    - {part: peas, n: 40, size: 1.25}
+    - {part: sausage-slice, n: 7, place: ring, spread: 62, size: 1.25, colour: '#a52c18'}
+    - {part: fried-egg, n: 3, place: ring, spread: 34, size: 1.1}
+    - {part: ruffled-slice, size: 0.9}
 alsoFor: [lunch]
 vibes: [cozy, comforting]
 effort: easy

@@ -6,6 +6,17 @@ description:
   es: Pollo jamaicano muy picante y especiado, refrescado con mango y lima.
 cuisine: caribbean
 category: poultry
+picture:
+  vessel: plate
+  colour: yellow
+  layers:
+    - {part: rice, at: [-34, -36], spread: 38}
+    - {part: dice, of: mango, n: 26, place: heap, at: [40, -36], spread: 22, size: 1.6, colour: '#f9a81c'}
+    - {part: dice, of: red-onion, n: 9, at: [40, -36], spread: 22, colour: '#9a3c8c'}
+    - {part: herbs, n: 8, at: [40, -36], spread: 22}
+    - {part: crisp-thigh, n: 2, place: row, at: [0, 28], spread: 31, size: 1.35, turn: -8, colour: '#8a441c', accent: '#1f0f0a'}
+    - {part: citrus-wedge, at: [0, 66], size: 1.1, colour: lime}
+    - {part: spring-onion, n: 6, at: [0, 26], spread: [40, 16]}
 vibes: [adventurous, fresh]
 effort: medium
 servings: 4

@@ -6,6 +6,12 @@ description:
   es: Salchicha dorada y col tierna, con un toque de mostaza.
 cuisine: polish
 category: meat
+picture:
+  vessel: skillet
+  layers:
+    - {part: sauce, colour: '#b9964c'}
+    - {part: wilted-ribbon, of: cabbage, n: 56, size: 1.4, colour: '#dcd488'}
+    - {part: sausage-slice, n: 14, size: 1.55, colour: '#c4623c'}
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

@@ -6,6 +6,15 @@ description:
   es: Un guiso rojo y burbujeante de panceta y tofu, mejor cuanto más ácido sea el kimchi.
 cuisine: korean
 category: stew
+picture:
+  vessel: pot
+  colour: '#35302e'
+  layers:
+    - {part: broth, colour: '#d4381a', accent: orange}
+    - {part: wilted-ribbon, of: kimchi, n: 22, size: 1.4, colour: '#ec6c2c'}
+    - {part: lardon, n: 8, size: 2, colour: '#c9805c'}
+    - {part: cheese-cube, n: 5, place: row, at: [0, 4], spread: 38, size: 2.1, turn: -20}
+    - {part: spring-onion, n: 20, spread: 52, size: 1.3}
 alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: medium

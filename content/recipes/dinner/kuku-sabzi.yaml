@@ -6,6 +6,15 @@ description:
   es: Una tortilla persa con mucha más hierba que huevo, con nueces y yogur fresco.
 cuisine: persian
 category: eggs
+picture:
+  vessel: plate
+  colour: blush
+  layers:
+    - {part: kuku-wedge, n: 6, place: ring, spread: 44, size: 1.2}
+    - {part: nuts, n: 14, spread: 58, size: 1.2}
+    - {part: ramekin, size: 0.9, colour: '#f6f6e8', accent: teal}
+    - {part: herbs, n: 6, spread: 10}
+    - {part: disc, of: radish, n: 6, place: ring, spread: 80, size: 0.8, accent: berry}
 alsoFor: [lunch]
 vibes: [fresh, adventurous, light]
 effort: medium

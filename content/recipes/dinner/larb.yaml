@@ -6,6 +6,17 @@ description:
   es: Ensalada templada y picante de pollo picado, lima, menta y arroz tostado.
 cuisine: thai
 category: salad
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: lettuce-scoop, n: 3, place: fan, at: [-6, -34], spread: 38, size: 0.95, turn: -10}
+    - {part: cucumber, n: 4, place: row, at: [-42, 46], spread: 18, size: 1.1, turn: 40}
+    - {part: mince, n: 90, place: heap, at: [8, 8], spread: 42, size: 1.4, colour: '#d4a870'}
+    - {part: onion-ring, n: 6, at: [8, 8], spread: 36, size: 0.75}
+    - {part: leaf, n: 7, at: [8, 8], spread: 36, size: 1.2}
+    - {part: flakes, n: 26, at: [8, 8], spread: 38, size: 1.4, colour: red}
+    - {part: citrus-wedge, at: [52, 50], size: 1.3, turn: -45, colour: lime}
 alsoFor: [lunch]
 vibes: [fresh, adventurous, light]
 effort: easy

@@ -6,6 +6,13 @@ description:
   es: Capas finas de ragú a fuego lento, bechamel y parmesano, con las esquinas tostadas.
 cuisine: italian
 category: pasta
+picture:
+  vessel: side-plate
+  colour: blue
+  layers:
+    - {part: sauce, at: [0, 44], spread: [72, 26], colour: '#bd3d1c'}
+    - {part: lasagna-square, at: [0, 8], size: 1.1}
+    - {part: grated-cheese, n: 14, at: [0, -28], spread: [40, 14]}
 alsoFor: [lunch]
 vibes: [comforting, indulgent, cozy]
 effort: project

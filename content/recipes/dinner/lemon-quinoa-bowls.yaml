@@ -6,6 +6,15 @@ description:
   es: Quinoa templada, garbanzos al comino y hortalizas crudas con salsa de tahini.
 cuisine: middle-eastern
 category: grains
+picture:
+  vessel: bowl
+  colour: sage
+  layers:
+    - {part: grains, colour: '#e9d4a0', accent: '#c9a060'}
+    - {part: chickpeas, n: 26, place: heap, at: [-36, -28], spread: 26, size: 1.45, colour: '#d48f38'}
+    - {part: cucumber, n: 7, place: heap, at: [40, -22], spread: 22, size: 1.2}
+    - {part: cherry-tomato, n: 8, place: heap, at: [4, 46], spread: [28, 18], size: 1.3}
+    - {part: drizzle, spread: 52, size: 1.5, colour: '#f6e6c0'}
 alsoFor: [lunch]
 vibes: [fresh, light]
 effort: easy

@@ -6,6 +6,18 @@ description:
   es: Una salsa sin fuego, con limón y menta, que está lista antes que la pasta.
 cuisine: italian
 category: pasta
+picture:
+  vessel: bowl
+  colour: blue
+  layers:
+    - {part: sauce, colour: '#f9efcf'}
+    - {part: penne, n: 46, size: 1.45, colour: '#f9e4a0'}
+    - {part: peas, n: 40, size: 1.3}
+    - {part: dollop, n: 3, spread: 34, size: 0.9}
+    - {part: leaf, n: 5, size: 1.2}
+    - {part: julienne, of: lemon, n: 10, size: 0.6, colour: yellow}
+    - {part: citrus-slice, at: [48, 46], size: 1.2}
+    - {part: flakes, n: 12}
 alsoFor: [lunch]
 vibes: [fresh, comforting]
 effort: easy

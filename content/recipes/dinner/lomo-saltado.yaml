@@ -6,6 +6,16 @@ description:
   es: Carne, cebolla y tomate a fuego vivo, con patatas fritas que se empapan del jugo.
 cuisine: peruvian
 category: stir-fry
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: sauce, spread: 66, colour: '#6b3419'}
+    - {part: fries, n: 22, spread: 52, size: 1.3}
+    - {part: meat-strip, n: 12, spread: 46, size: 1.3, colour: '#74361c'}
+    - {part: tomato-wedge, n: 6, spread: 50, size: 1.2}
+    - {part: onion-sliver, n: 11, spread: 50, size: 1.4, colour: '#a5508c'}
+    - {part: flat-leaf, n: 5, spread: 40, size: 1.3}
 alsoFor: [lunch]
 vibes: [indulgent, comforting]
 effort: medium

@@ -6,6 +6,14 @@ description:
   es: Los de toda la vida, con tomate, chorizo y queso por encima.
 cuisine: spanish
 category: pasta
+picture:
+  vessel: bowl
+  colour: yellow
+  layers:
+    - {part: sauce}
+    - {part: macaroni, n: 60, size: 1.7, colour: '#ee8c38'}
+    - {part: sausage-slice, n: 9, size: 1.35, colour: '#a82818'}
+    - {part: grated-cheese, n: 30, spread: 40, size: 1.3}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

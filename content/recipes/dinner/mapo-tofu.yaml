@@ -6,6 +6,15 @@ description:
   es: Tofu sedoso en una salsa de Sichuan que pica y adormece, con setas en vez de carne.
 cuisine: chinese
 category: stir-fry
+picture:
+  vessel: bowl
+  colour: blue
+  layers:
+    - {part: broth, colour: '#b52812', accent: '#f0701c'}
+    - {part: cheese-cube, n: 26, size: 1.6, colour: '#f9dcb0'}
+    - {part: dice, of: shiitake, n: 30, size: 0.9, colour: '#5c301c'}
+    - {part: flakes, n: 26, size: 1.4, colour: '#8f1a0c'}
+    - {part: spring-onion, n: 22, spread: 52, size: 1.15}
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

@@ -6,6 +6,13 @@ description:
   es: Pastel de carne glaseado con kétchup, en rodajas gruesas, con puré y guisantes.
 cuisine: american
 category: meat
+picture:
+  vessel: side-plate
+  colour: sky
+  layers:
+    - {part: mash, at: [-50, -2], spread: [36, 28]}
+    - {part: glazed-meatloaf, at: [8, 8], size: 1.12}
+    - {part: peas, n: 36, place: heap, at: [42, 50], spread: [28, 11], size: 1.3}
 vibes: [comforting, cozy]
 effort: project
 servings: 6

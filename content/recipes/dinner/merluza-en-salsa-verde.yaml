@@ -6,6 +6,16 @@ description:
   es: El clásico vasco, con almejas, guisantes y una salsa ligada a golpe de muñeca.
 cuisine: spanish
 category: fish
+picture:
+  vessel: pot
+  colour: clay
+  layers:
+    - {part: sauce, colour: '#a9c268'}
+    - {part: herbs, n: 70, size: 1.2}
+    - {part: peas, n: 26, size: 1.25}
+    - {part: flaky-loin, n: 2, place: row, spread: 25, size: 1.15, turn: 70}
+    - {part: gaping-clam, n: 7, place: ring, spread: 62, size: 0.9, turn: 90}
+    - {part: herbs, n: 14, spread: 36}
 alsoFor: [lunch]
 vibes: [light, comforting]
 effort: easy

@@ -6,6 +6,18 @@ description:
   es: Fideos gruesos y verduras en un caldo suave de shiitake y miso.
 cuisine: japanese
 category: noodles
+picture:
+  vessel: bowl
+  colour: '#9c2a20'
+  layers:
+    - {part: broth, colour: '#d4a458'}
+    - {part: noodles, spread: 62, size: 2.1, colour: '#fdf3dc'}
+    - {part: spinach, n: 5, place: heap, at: [-44, -22], spread: 16, size: 1.2}
+    - {part: mushroom, n: 4, place: heap, at: [38, -30], spread: 16, size: 1.3, colour: '#96603c'}
+    - {part: cheese-cube, n: 6, place: heap, at: [26, 42], spread: 20, size: 1.2}
+    - {part: carrot, n: 4, place: row, at: [-32, 42], spread: 16, size: 1.3, turn: 35}
+    - {part: spring-onion, n: 14, place: heap, spread: 16, size: 1.2}
+    - {part: dice, of: nori-sheet, n: 6, at: [0, -52], spread: 12, size: 1.4, colour: '#24382c'}
 alsoFor: [lunch]
 vibes: [cozy, light, comforting]
 effort: easy

@@ -6,6 +6,17 @@ description:
   es: Pescado y gambas con lima, guisados con pimientos en leche de coco.
 cuisine: brazilian
 category: stew
+picture:
+  vessel: pot
+  colour: '#3a302c'
+  layers:
+    - {part: sauce, colour: '#f09a38'}
+    - {part: pepper-strip, n: 10, size: 1.3}
+    - {part: tomato-slice, n: 4, place: ring, spread: 56, size: 1.1}
+    - {part: onion-ring, n: 4, colour: cream}
+    - {part: flaky-loin, n: 3, place: ring, spread: 26, size: 0.72}
+    - {part: shrimp, n: 5, place: ring, spread: 54, size: 1.2}
+    - {part: flat-leaf, n: 7, size: 1.3}
 alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: medium

@@ -6,6 +6,15 @@ description:
   es: Arroz y frijoles negros cocidos juntos con comino, con aguacate y tomate.
 cuisine: cuban
 category: rice
+picture:
+  vessel: plate
+  colour: yellow
+  layers:
+    - {part: rice, at: [-10, 6], spread: 62, size: 1.2, colour: '#a58c80', accent: '#e3d4c4'}
+    - {part: beans, n: 50, at: [-10, 6], spread: 52, size: 1.3, colour: '#33262c'}
+    - {part: dice, of: green-bell-pepper, n: 8, at: [-10, 6], spread: 46, colour: green}
+    - {part: avocado, n: 4, place: fan, at: [50, -30], spread: 16, size: 1.25, turn: 55}
+    - {part: tomato-wedge, n: 3, place: row, at: [54, 34], spread: 15, size: 1.2, turn: -60}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

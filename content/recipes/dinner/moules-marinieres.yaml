@@ -6,6 +6,15 @@ description:
   es: Una olla humeante de mejillones con vino y chalota, y pan para el caldo.
 cuisine: french
 category: fish
+picture:
+  vessel: pot
+  colour: sky
+  layers:
+    - {part: broth, colour: '#e9d498'}
+    - {part: mussel, n: 26, size: 1.5}
+    - {part: dice, of: shallot, n: 12, size: 0.6, colour: blush}
+    - {part: herbs, n: 30, size: 1.3}
+    - {part: bread, at: [50, 52], size: 0.95, turn: -40, over: true}
 alsoFor: [lunch]
 vibes: [light, cozy]
 effort: medium

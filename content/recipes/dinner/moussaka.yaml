@@ -6,6 +6,12 @@ description:
   es: Berenjena melosa y cordero con canela bajo una gruesa capa de bechamel dorada.
 cuisine: greek
 category: casserole
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: moussaka-square, at: [0, 4], size: 1.1}
+    - {part: eggplant, n: 2, place: row, at: [56, 54], spread: 12, size: 0.95, turn: -25}
 alsoFor: [lunch]
 vibes: [comforting, indulgent, cozy]
 effort: project

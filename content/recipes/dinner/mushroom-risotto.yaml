@@ -6,6 +6,16 @@ description:
   es: Arroz meloso con boletus, ligado con mantequilla y coronado de champiñones dorados.
 cuisine: italian
 category: rice
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: sauce, spread: 70, colour: '#dcc08c'}
+    - {part: rice, spread: 66, size: 1.2, colour: '#e9d2a0'}
+    - {part: mushroom, n: 10, place: heap, spread: 34, size: 1.35, colour: '#b07844'}
+    - {part: grated-cheese, n: 14, spread: 46}
+    - {part: herbs, n: 22, spread: 54, size: 1.2}
+    - {part: flakes, n: 10, spread: 50}
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4

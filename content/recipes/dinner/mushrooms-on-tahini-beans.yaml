@@ -6,6 +6,15 @@ description:
   es: Champiñones especiados sobre un puré templado de alubias al limón.
 cuisine: middle-eastern
 category: pulses
+picture:
+  vessel: bowl
+  colour: clay
+  layers:
+    - {part: mash, colour: '#f3e6c8'}
+    - {part: beans, n: 14, place: ring, spread: 64, size: 1.5, colour: '#fdf4e0'}
+    - {part: broth, spread: 42, colour: '#d4a438'}
+    - {part: mushroom, n: 14, place: heap, spread: 34, size: 1.35, colour: '#96582c'}
+    - {part: flat-leaf, n: 8, spread: 44, size: 1.3}
 alsoFor: [lunch]
 vibes: [adventurous, comforting]
 effort: easy

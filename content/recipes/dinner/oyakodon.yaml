@@ -6,6 +6,17 @@ description:
   es: Pollo y huevo apenas cuajado en un caldo dulce de soja que empapa el arroz.
 cuisine: japanese
 category: rice
+picture:
+  vessel: side-bowl
+  colour: navy
+  layers:
+    - {part: rice}
+    - {part: sauce, at: [0, -10], spread: [70, 34], colour: '#f6cf58'}
+    - {part: scrambled-egg, n: 20, at: [0, -12], spread: [58, 26], size: 1.3}
+    - {part: onion-sliver, n: 8, at: [0, -12], spread: [54, 24]}
+    - {part: chicken, n: 9, at: [0, -12], spread: [52, 22], size: 1.15, colour: '#dca460'}
+    - {part: spring-onion, n: 14, at: [0, -14], spread: [28, 14], size: 1.2}
+    - {part: resting-chopsticks, at: [6, -56], turn: -8, over: true}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: El salteado más picante de las calles de Bangkok, con arroz y huevo con puntilla.
 cuisine: thai
 category: stir-fry
+picture:
+  vessel: plate
+  colour: sky
+  layers:
+    - {part: rice, at: [-24, -20], spread: 50}
+    - {part: mince, n: 80, place: heap, at: [20, 26], spread: [44, 36], size: 1.4}
+    - {part: leaf, n: 9, at: [20, 28], spread: [40, 32], size: 1.25, colour: spinach}
+    - {part: chili, n: 9, at: [20, 28], spread: [40, 32], size: 1.1}
+    - {part: fried-egg, at: [-26, -26], size: 1.4}
 alsoFor: [lunch]
 vibes: [adventurous]
 effort: easy

@@ -6,6 +6,14 @@ description:
   es: Dados de queso dorados en un curry de espinacas con mantequilla y nata.
 cuisine: indian
 category: curry
+picture:
+  vessel: bowl
+  colour: '#b9742c'
+  layers:
+    - {part: sauce, colour: '#43862c'}
+    - {part: swirl, spread: 58, size: 0.8}
+    - {part: cheese-cube, n: 13, spread: 56, size: 1.7, colour: '#f9e2a8'}
+    - {part: julienne, of: ginger, n: 5, place: heap, size: 0.8, colour: butter}
 vibes: [indulgent, cozy]
 effort: medium
 servings: 4

@@ -6,6 +6,15 @@ description:
   es: Un plato de cuchara espeso, con pasta, garbanzos, tomate y romero.
 cuisine: italian
 category: pasta
+picture:
+  vessel: bowl
+  colour: sage
+  layers:
+    - {part: sauce, colour: '#d9722c'}
+    - {part: macaroni, n: 46, size: 1.15, colour: '#f6c46c'}
+    - {part: chickpeas, n: 40, size: 1.4, colour: '#e0a04c'}
+    - {part: needles, size: 2.1, turn: -30}
+    - {part: flakes, n: 16}
 alsoFor: [lunch]
 vibes: [cozy, comforting]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: Patatas chascadas y guisadas con chorizo y pimentón, con el caldo bien trabado.
 cuisine: spanish
 category: stew
+picture:
+  vessel: pot
+  colour: '#8f4a2c'
+  layers:
+    - {part: broth, colour: '#d4501c', accent: orange}
+    - {part: potato, n: 13, size: 1.6, colour: '#f6c260'}
+    - {part: sausage-slice, n: 9, size: 1.35, colour: '#a82818'}
+    - {part: dice, of: green-bell-pepper, n: 9, size: 1.3, colour: green}
+    - {part: leaf, at: [8, -6], size: 1.8, colour: '#6f8a3c'}
 alsoFor: [lunch]
 vibes: [cozy, comforting]
 effort: medium

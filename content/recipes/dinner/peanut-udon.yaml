@@ -6,6 +6,14 @@ description:
   es: Udon y brócoli en una salsa cremosa de cacahuete y lima.
 cuisine: international
 category: noodles
+picture:
+  vessel: bowl
+  colour: navy
+  layers:
+    - {part: noodles, spread: 82, size: 2.1, colour: '#e6b068'}
+    - {part: broccoli, n: 8, size: 1.4}
+    - {part: nuts, n: 26, spread: 46, size: 1.2, colour: '#ecc890'}
+    - {part: resting-chopsticks, at: [10, 62], turn: -22, over: true}
 alsoFor: [lunch]
 vibes: [comforting, indulgent]
 effort: easy

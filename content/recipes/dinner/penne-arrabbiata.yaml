@@ -6,6 +6,15 @@ description:
   es: Pasta con una salsa de tomate rápida, con mucho ajo y guindilla.
 cuisine: italian
 category: pasta
+picture:
+  vessel: plate
+  layers:
+    - {part: sauce, spread: 68}
+    - {part: penne, n: 50, spread: 58, size: 1.45, colour: '#e8682c'}
+    - {part: dice, of: canned-tomatoes, n: 12, spread: 54, size: 1.2, colour: '#c9251a'}
+    - {part: flakes, n: 26, spread: 56, size: 1.5, colour: '#8f140c'}
+    - {part: herbs, n: 24, spread: 56, size: 1.2}
+    - {part: flat-leaf, n: 2, place: heap, size: 1.6}
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

@@ -6,6 +6,17 @@ description:
   es: Pescado blanco al horno en una salsa ligera de tomate, aceitunas, alcaparras y jalapeño.
 cuisine: mexican
 category: fish
+picture:
+  vessel: platter
+  colour: blue
+  layers:
+    - {part: sauce, colour: '#dc4a26'}
+    - {part: fish-fillet, n: 2, place: row, spread: 22, size: 1.45, turn: 80, colour: '#fffaf0', accent: '#ecb080'}
+    - {part: dice, of: tomato, n: 20, spread: [62, 40], size: 1.3}
+    - {part: onion-sliver, n: 8, spread: [60, 40]}
+    - {part: olive, n: 10, spread: [62, 42], size: 1.2, colour: '#8fa034'}
+    - {part: peas, of: capers, n: 14, spread: [56, 36], colour: '#5c6c2c'}
+    - {part: chili, n: 5, spread: [50, 30], size: 1.3, colour: green}
 alsoFor: [lunch]
 vibes: [light]
 effort: medium

@@ -6,6 +6,17 @@ description:
   es: Pesto recién hecho, con patatas y judías cocidas junto a la pasta, como en Génova.
 cuisine: italian
 category: pasta
+picture:
+  vessel: bowl
+  colour: cream
+  layers:
+    - {part: sauce, colour: '#5c9430'}
+    - {part: penne, n: 42, size: 1.45, colour: '#a9c454'}
+    - {part: green-bean, n: 12, size: 1.35, colour: '#35802c'}
+    - {part: potato, n: 6, colour: '#dcd878'}
+    - {part: herbs, n: 40}
+    - {part: nuts, n: 12, size: 0.8, colour: cream}
+    - {part: sprig, size: 1.5}
 alsoFor: [lunch]
 vibes: [fresh, comforting]
 effort: easy

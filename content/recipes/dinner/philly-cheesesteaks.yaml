@@ -6,6 +6,16 @@ description:
   es: Ternera en tiras finas, cebolla y pimiento con queso fundido, en pan tierno.
 cuisine: american
 category: sandwich
+picture:
+  vessel: none
+  layers:
+    - {part: hoagie-far-side, at: [0, 0], size: 1.08, turn: -10}
+    - {part: meat-strip, n: 34, at: [0, -6], spread: [64, 18], size: 1.15, turn: -14, colour: '#7f4022'}
+    - {part: draped-cheese, at: [-30, -10], size: 0.7, turn: -10}
+    - {part: draped-cheese, at: [32, -22], size: 0.7, turn: -10}
+    - {part: pepper-strip, n: 7, at: [0, -16], spread: [56, 16], colour: green}
+    - {part: onion-sliver, n: 8, at: [0, -14], spread: [56, 16]}
+    - {part: hoagie-near-side, at: [2, 8], size: 1.08, turn: -10}
 alsoFor: [lunch]
 vibes: [indulgent]
 effort: easy

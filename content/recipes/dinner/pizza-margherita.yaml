@@ -6,6 +6,13 @@ description:
   es: Masa de fermentación lenta, tomate crudo y mozzarella fundida, en el horno de casa.
 cuisine: italian
 category: pizza
+picture:
+  vessel: none
+  layers:
+    - {part: sauce, spread: 82}
+    - {part: mozzarella-pool, n: 9, spread: 54, size: 1.15}
+    - {part: blistered-rim}
+    - {part: leaf, n: 7, spread: 52, size: 1.5}
 vibes: [comforting, indulgent]
 effort: project
 servings: 4

@@ -6,6 +6,15 @@ description:
   es: Pollo dorado con mucho ajo y vino blanco, con ensalada y pan para mojar.
 cuisine: spanish
 category: poultry
+picture:
+  vessel: pot
+  colour: clay
+  layers:
+    - {part: broth, colour: '#d9a038'}
+    - {part: chicken, n: 12, size: 1.75, colour: '#dc9438'}
+    - {part: golden-garlic, n: 15, size: 1.25, colour: '#fbeab8'}
+    - {part: leaf, at: [0, 0], size: 1.7, colour: '#6f8a3c'}
+    - {part: herbs, n: 30, size: 1.2}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

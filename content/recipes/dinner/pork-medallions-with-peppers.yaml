@@ -6,6 +6,14 @@ description:
   es: Solomillo al pimentón con pimientos asados y pan para mojar.
 cuisine: spanish
 category: meat
+picture:
+  vessel: platter
+  colour: navy
+  layers:
+    - {part: broth, spread: [74, 52], colour: '#d9702c'}
+    - {part: pepper-strip, n: 30, spread: [62, 40], size: 1.5}
+    - {part: seared-medallion, n: 4, place: row, spread: 48, size: 1.15, turn: -14, colour: '#d48c4c'}
+    - {part: golden-garlic, n: 5, spread: [60, 42], size: 0.8}
 vibes: [comforting]
 effort: easy
 servings: 2

@@ -6,6 +6,16 @@ description:
   es: Una pieza de aguja guisada hasta deshacerse, con zanahorias, patatas y su salsa.
 cuisine: american
 category: stew
+picture:
+  vessel: platter
+  colour: blue
+  layers:
+    - {part: sauce, colour: gravy}
+    - {part: boiled-new-potato, n: 6, at: [-46, 8], spread: [18, 34], size: 1.1}
+    - {part: chunk, of: carrot, n: 8, at: [46, 4], spread: [20, 36], size: 1.35, colour: orange}
+    - {part: braised-chuck, at: [-2, -4], size: 1.05, turn: -14}
+    - {part: shreds, n: 6, at: [6, 38], spread: [22, 6], size: 1.3, colour: '#96542c'}
+    - {part: needles, at: [-10, -8], size: 1.5, turn: -30}
 vibes: [cozy, comforting]
 effort: project
 servings: 6

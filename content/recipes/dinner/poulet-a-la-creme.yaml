@@ -6,6 +6,15 @@ description:
   es: Pollo dorado y champiñones con vino blanco y nata, acompañados de arroz.
 cuisine: french
 category: poultry
+picture:
+  vessel: skillet
+  layers:
+    - {part: sauce, colour: '#f3e0b4', accent: '#e3c488'}
+    - {part: crisp-thigh, n: 3, place: ring, spread: 38, size: 1.25, colour: '#e9b058'}
+    - {part: mushroom, n: 6, place: ring, spread: 62, size: 1.1, turn: 40}
+    - {part: mushroom, n: 2, spread: 10}
+    - {part: drizzle, spread: 50, size: 1.2, colour: '#f9ecc8'}
+    - {part: flakes, n: 14}
 vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 4

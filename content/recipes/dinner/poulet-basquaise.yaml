@@ -6,6 +6,17 @@ description:
   es: Pollo guisado sobre pimientos, tomate y jamón, con un punto de Espelette.
 cuisine: french
 category: poultry
+picture:
+  vessel: pot
+  colour: navy
+  layers:
+    - {part: sauce, colour: '#cf4420'}
+    - {part: pepper-strip, n: 18, size: 1.4}
+    - {part: pepper-strip, n: 14, size: 1.4, colour: green}
+    - {part: crisp-thigh, n: 3, place: ring, spread: 38, size: 1.15}
+    - {part: ruffled-slice, size: 0.7}
+    - {part: needles, at: [4, 48], size: 1.1, turn: 70}
+    - {part: flakes, n: 16, colour: red}
 alsoFor: [lunch]
 vibes: [cozy, comforting]
 effort: medium

@@ -6,6 +6,15 @@ description:
   es: La cena de los lunes en Luisiana, en versión rápida, con salchicha ahumada.
 cuisine: american
 category: pulses
+picture:
+  vessel: bowl
+  colour: sky
+  layers:
+    - {part: sauce, colour: '#8f3422'}
+    - {part: beans, n: 70, size: 1.5, colour: '#9c2c24'}
+    - {part: dice, of: green-bell-pepper, n: 12, colour: green}
+    - {part: sausage-slice, n: 8, place: ring, spread: 56, size: 1.45, colour: '#c9744c'}
+    - {part: rice, spread: 32}
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

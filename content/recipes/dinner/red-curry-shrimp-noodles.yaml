@@ -6,6 +6,15 @@ description:
   es: Gambas y tirabeques en salsa picante de coco, sobre fideos de arroz.
 cuisine: thai
 category: curry
+picture:
+  vessel: bowl
+  colour: black
+  layers:
+    - {part: broth, colour: '#e8702c', accent: red}
+    - {part: noodles, spread: 54, size: 0.75, colour: '#fdeccc'}
+    - {part: wilted-ribbon, of: snow-peas, n: 8, size: 1.2, colour: '#5cab3c'}
+    - {part: shrimp, n: 5, place: ring, spread: 42, size: 1.45}
+    - {part: citrus-wedge, at: [0, 0], size: 1.2, colour: lime}
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

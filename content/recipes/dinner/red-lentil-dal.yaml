@@ -6,6 +6,17 @@ description:
   es: Lentejas melosas con un refrito de comino y ajo, sobre arroz basmati.
 cuisine: indian
 category: pulses
+picture:
+  vessel: bowl
+  colour: steel
+  layers:
+    - {part: sauce, colour: '#f0b02c'}
+    - {part: grains, spread: 74, size: 1.2, colour: '#f3b838'}
+    - {part: rice, at: [-48, -32], spread: [38, 46]}
+    - {part: swirl, at: [16, 14], spread: 36, colour: '#c9481c'}
+    - {part: dice, of: tomato, n: 8, at: [16, 14], spread: 40}
+    - {part: seeds, n: 30, at: [16, 14], spread: 34, size: 1.2, colour: chocolate}
+    - {part: flat-leaf, n: 5, place: heap, at: [16, 12], size: 1.4}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: El pollo de los domingos, con la piel crujiente y las patatas hechas en su jugo.
 cuisine: french
 category: poultry
+picture:
+  vessel: baking-dish
+  colour: blue
+  layers:
+    - {part: sauce, colour: '#b9742c'}
+    - {part: potato, n: 30, size: 1.25}
+    - {part: roast-bird, at: [0, -4], size: 1.12}
+    - {part: citrus-wedge, at: [-58, 44], size: 1.2, turn: 30}
+    - {part: needles, at: [58, 38], size: 1.3, turn: -60}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: project

@@ -6,6 +6,16 @@ description:
   es: Gajos tostados con especias sobre salsa de sésamo y limón, cubiertos de hierbas.
 cuisine: lebanese
 category: vegetables
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: mash, spread: 70, colour: '#f3e6c8'}
+    - {part: chickpeas, n: 20, place: ring, spread: 62, size: 1.2, colour: '#d48f38'}
+    - {part: charred-cauliflower, n: 3, place: ring, spread: 34, size: 1.1}
+    - {part: onion-sliver, n: 7, spread: 40, colour: '#b5407c'}
+    - {part: flat-leaf, n: 7, spread: 44, size: 1.3}
+    - {part: raisin, n: 26, spread: 58, size: 1.1, colour: '#c91f40'}
 alsoFor: [lunch]
 vibes: [fresh, adventurous]
 effort: medium

@@ -6,6 +6,17 @@ description:
   es: Arroz con tomate, maíz, garbanzos y aceitunas, con vinagreta de chalota.
 cuisine: french
 category: salad
+picture:
+  vessel: bowl
+  colour: blue
+  layers:
+    - {part: rice, size: 1.15}
+    - {part: corn, n: 36, size: 1.35}
+    - {part: chickpeas, n: 14, size: 1.25}
+    - {part: dice, of: cucumber, n: 14, size: 1.5, colour: '#8fc45c'}
+    - {part: tomato-wedge, n: 8}
+    - {part: olive, n: 9, size: 1.15}
+    - {part: sprig, size: 1.3}
 alsoFor: [lunch]
 vibes: [fresh, light]
 effort: easy

@@ -6,6 +6,16 @@ description:
   es: Salmón hecho en su vapor con hinojo, calabacín y limón, para abrir en la mesa.
 cuisine: french
 category: fish
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: papillote, size: 1.04, turn: -25}
+    - {part: cucumber, n: 12, place: ring, spread: [46, 34]}
+    - {part: onion-sliver, n: 10, spread: [40, 30], colour: '#e3eab8'}
+    - {part: salmon, size: 1.15, turn: -25}
+    - {part: citrus-slice, n: 2, place: row, spread: 14, size: 0.95, turn: -25}
+    - {part: needles, n: 2, spread: [26, 12], size: 1.1}
 vibes: [light, fresh]
 effort: easy
 servings: 4

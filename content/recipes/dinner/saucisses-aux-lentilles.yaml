@@ -6,6 +6,16 @@ description:
   es: Salchichas doradas y guisadas con lentejas verdes, zanahoria y tomillo.
 cuisine: french
 category: pulses
+picture:
+  vessel: plate
+  colour: cream
+  layers:
+    - {part: grains, spread: 72, size: 1.7, colour: '#75683a', accent: '#524a28'}
+    - {part: carrot, n: 10, spread: 60, size: 1.1}
+    - {part: lardon, n: 8, spread: 58}
+    - {part: sausage, n: 2, place: row, spread: 20, size: 1.75, turn: 65}
+    - {part: needles, at: [-34, 42], size: 1.2, turn: 20}
+    - {part: dollop, at: [58, 52], size: 0.9, colour: '#e3b830'}
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

@@ -6,6 +6,16 @@ description:
   es: Salchichas doradas con pimientos, cebolla y un toque de hinojo, en pan crujiente.
 cuisine: american
 category: sandwich
+picture:
+  vessel: none
+  layers:
+    - {part: hoagie-far-side, size: 1.08, turn: 10}
+    - {part: sauce, at: [0, -6], spread: [74, 22], turn: 10}
+    - {part: sausage, at: [0, -2], size: 2.4, turn: 10}
+    - {part: pepper-strip, n: 8, at: [0, -24], spread: [58, 12], size: 1.25}
+    - {part: pepper-strip, n: 6, at: [0, -22], spread: [56, 12], size: 1.25, colour: green}
+    - {part: onion-sliver, n: 6, at: [0, -22], spread: [52, 12], size: 1.2}
+    - {part: hoagie-near-side, at: [-2, 10], size: 1.08, turn: 10}
 alsoFor: [lunch]
 vibes: [comforting, indulgent]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: Los ñoquis se cuecen en la propia salsa y solo se mancha una sartén.
 cuisine: italian
 category: pasta
+picture:
+  vessel: skillet
+  layers:
+    - {part: sauce, colour: '#f0dcac'}
+    - {part: spinach, n: 14, size: 1.2}
+    - {part: gnocchi, n: 24, size: 1.35, colour: '#f9e4ac'}
+    - {part: meatball, n: 13, size: 0.72, colour: '#a55c34'}
+    - {part: grated-cheese, n: 14}
+    - {part: flakes, n: 10}
 vibes: [indulgent, cozy]
 effort: easy
 servings: 4

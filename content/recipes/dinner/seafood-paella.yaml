@@ -6,6 +6,15 @@ description:
   es: Una capa fina de arroz con azafrán, calamar, gambas, mejillones y su socarrat.
 cuisine: spanish
 category: rice
+picture:
+  vessel: pot
+  colour: slate
+  layers:
+    - {part: rice, size: 1.15, colour: saffron}
+    - {part: paella-squid, n: 8, spread: 56}
+    - {part: mussel, n: 6, place: ring, spread: 60, size: 1.25, turn: 50}
+    - {part: shrimp, n: 5, place: ring, spread: 36, size: 1.3}
+    - {part: citrus-slice, size: 1.05}
 alsoFor: [lunch]
 vibes: [adventurous, comforting]
 effort: medium

@@ -6,6 +6,13 @@ description:
   es: Contramuslos crujientes al pimentón con sus verduras, todo en una sola bandeja.
 cuisine: american
 category: poultry
+picture:
+  vessel: tray
+  layers:
+    - {part: boiled-new-potato, n: 16, colour: '#e9b858'}
+    - {part: broccoli, n: 12, size: 1.25}
+    - {part: crisp-thigh, n: 4, place: grid, spread: [36, 30], size: 1.1, colour: '#d4742c'}
+    - {part: citrus-wedge, at: [0, 0], size: 1.2}
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

@@ -6,6 +6,14 @@ description:
   es: Un guiso aterciopelado y rojizo de harina de garbanzo tostada y berbere picante.
 cuisine: ethiopian
 category: stew
+picture:
+  vessel: pot
+  colour: '#3a302c'
+  layers:
+    - {part: sauce, colour: '#cf5e24', accent: '#a53814'}
+    - {part: swirl, spread: 54, size: 0.7, colour: '#a82c10'}
+    - {part: uncut-chili, n: 2, place: row, spread: 14, size: 1.6, turn: 50, colour: green}
+    - {part: tortilla-quarter, n: 2, place: row, at: [50, 50], spread: 12, size: 1.25, turn: -45, colour: '#f3dcaa', over: true}
 alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: medium

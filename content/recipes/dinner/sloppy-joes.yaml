@@ -6,6 +6,18 @@ description:
   es: Carne en salsa agridulce dentro de panes tostados, con zanahoria y pepinillos.
 cuisine: american
 category: sandwich
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: bun-bottom, at: [-4, 36], size: 1.05}
+    - {part: sauce, at: [-4, 18], spread: [64, 22], colour: '#a5341a'}
+    - {part: mince, n: 90, at: [-4, 10], spread: [62, 22], size: 1.5, colour: '#a5421f'}
+    - {part: mince, n: 9, at: [-30, 58], spread: [30, 6], size: 1.3, colour: '#a5421f'}
+    - {part: dice, of: green-bell-pepper, n: 7, at: [-4, 16], spread: [54, 14], colour: green}
+    - {part: cucumber, n: 3, place: row, at: [-4, -10], spread: 34, size: 1.2, colour: '#bfc468', accent: '#5c7030'}
+    - {part: bun-top, at: [-2, -38], size: 1.05, turn: 6}
+    - {part: fries, of: carrot, n: 4, at: [56, 56], spread: 8, size: 1.2, turn: -28, colour: orange}
 alsoFor: [lunch]
 vibes: [comforting, indulgent]
 effort: easy

@@ -6,6 +6,19 @@ description:
   es: Carne fina y crujiente en dos pisos, con queso fundido, pepinillos y salsa casera.
 cuisine: american
 category: sandwich
+picture:
+  vessel: side-plate
+  colour: red
+  layers:
+    - {part: bun-bottom, at: [0, 46], size: 1.08}
+    - {part: frill, of: lettuce-leaf, at: [0, 36], size: 1.1}
+    - {part: craggy-patty, at: [0, 22], size: 1.1}
+    - {part: draped-cheese, at: [0, 14], size: 1.05}
+    - {part: craggy-patty, at: [0, -2], size: 1.1}
+    - {part: draped-cheese, at: [0, -10], size: 1.05}
+    - {part: onion-ring, n: 3, place: row, at: [0, -22], spread: 36, size: 1.3, colour: white}
+    - {part: frill, of: mayonnaise, at: [0, -26], size: 0.9, colour: '#f3ac80'}
+    - {part: bun-top, at: [0, -46], size: 1.08}
 alsoFor: [lunch]
 vibes: [indulgent, comforting]
 effort: easy

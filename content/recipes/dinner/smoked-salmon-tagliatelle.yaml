@@ -6,6 +6,16 @@ description:
   es: Salsa de nata y limón con guisantes, lista mientras se cuece la pasta.
 cuisine: french
 category: pasta
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: sauce, spread: 72, colour: '#f9ecc8'}
+    - {part: noodles, spread: 74, size: 2.4, colour: '#f9e4a8'}
+    - {part: peas, n: 26, spread: 58, size: 1.25}
+    - {part: ruffled-slice, n: 6, spread: 44, size: 0.95, colour: '#f5824c'}
+    - {part: needles, n: 4, spread: 40, size: 0.9}
+    - {part: flakes, n: 10, spread: 50}
 vibes: [indulgent, comforting]
 effort: easy
 servings: 2

@@ -6,6 +6,15 @@ description:
   es: Filetes dorados con mantequilla tostada, limón y perejil, y patatas nuevas.
 cuisine: french
 category: fish
+picture:
+  vessel: platter
+  colour: navy
+  layers:
+    - {part: broth, spread: [76, 54], colour: '#d9a040'}
+    - {part: fish-fillet, n: 2, place: row, at: [-8, 6], spread: 20, size: 1.5, turn: 78, colour: '#f3d28c', accent: '#b9671c'}
+    - {part: boiled-new-potato, n: 4, place: row, at: [54, -8], spread: 26, turn: 70}
+    - {part: citrus-slice, n: 2, place: row, at: [-14, 4], spread: 14, turn: -10}
+    - {part: herbs, n: 34, spread: [60, 40], size: 1.2}
 alsoFor: [lunch]
 vibes: [indulgent]
 effort: easy
