@@ -30,7 +30,7 @@ test('a parent with 20 minutes is offered no peanuts, and is warned of them', as
 test('someone who cooks for one, and leaves out tomato in every form', async ({app}) => {
   await app.householdButton().click();
   await app.button('More people').click();
-  await app.field('Another ingredient').fill('tomatos');
+  await app.field('Find an ingredient').fill('tomatos');
   await app.role('checkbox', 'Tomatoes').click();
   await expect(app.text(/^Also .*tomato/)).toBeVisible();
   await app.button('Done').click();

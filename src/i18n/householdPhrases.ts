@@ -37,13 +37,13 @@ export const choiceName = ({t, ingredientName}: Wording, choice: Choice): string
 };
 
 export interface Objection {
-  /** False where the recipe only fails to say. */
-  isCertain: boolean;
+  /** False where the recipe only takes too long, or fails to say. */
+  isGrave: boolean;
   /** Such as "Not vegan · Contains peanuts". */
   text: string;
 }
 
-/** Why the household's rules keep a recipe off the wheel, if they do. */
+/** Why the rules keep a recipe off the wheel, if they do. */
 export const objectionTo = (
   {t, ingredientName}: Wording,
   recipe: RecipeSummary,
@@ -57,14 +57,17 @@ export const objectionTo = (
   });
   const items = broken.flatMap((rule) => (rule.kind === 'equipment' ? rule.item : []));
   const diet = broken.find((rule) => rule.kind === 'diet')?.diet;
+  const value = broken.find((rule) => rule.kind === 'time')?.minutes;
 
   const reasons = [
     foods.length > 0 && t('household.breaks.food', {foods: [...new Set(foods)].join(', ')}),
     diet && t('household.breaks.diet', {diet: t(`diet.${diet}`).toLowerCase()}),
     items.length > 0 && t('household.breaks.equipment', {items: equipmentNames(t, items)}),
     broken.some(({kind}) => kind === 'hidden') && t('household.breaks.hidden'),
-    unknown.some(({kind}) => kind !== 'equipment') && t('household.unknown.ingredients'),
+    value && t('household.breaks.time', {time: t('length.minutes', {value})}),
+    unknown.some(({kind}) => kind === 'time') && t('household.unknown.time'),
+    unknown.some(({kind}) => kind !== 'equipment' && kind !== 'time') && t('household.unknown.ingredients'),
     unknown.some(({kind}) => kind === 'equipment') && t('household.unknown.equipment'),
   ].filter(Boolean);
-  return reasons.length > 0 ? {isCertain: broken.length > 0, text: reasons.join(' · ')} : null;
+  return reasons.length > 0 ? {isGrave: broken.some(({kind}) => kind !== 'time'), text: reasons.join(' · ')} : null;
 };

@@ -45,10 +45,10 @@ export const WHEEL_COLORS = {
   hub: IN_BOTH_THEMES.accent,
 };
 
-/** The same hues, deep enough not to glare. */
+/** Deep enough not to glare, and with no yellow, which would turn to mud. */
 export const DARK_WHEEL_COLORS: typeof WHEEL_COLORS = {
   ...WHEEL_COLORS,
-  slices: ['#7A5C0C', '#38661F', '#94432B', '#1B5F70', '#8A4F14', '#566614', '#86345A', '#186649'],
+  slices: ['#A8480E', '#2F7020', '#5F449E', '#0F6880', '#A5352B', '#2F55A6', '#982C64', '#0E6E54'],
   ink: '#FFFBE6',
   ground: '#11150E',
   rim: '#2F5A1A',

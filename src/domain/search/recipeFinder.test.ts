@@ -2,7 +2,7 @@ import {aRecipe, idsOf} from '../../../test/domainFixtures';
 import {catalogSummaries} from '../../dao/catalogIndex';
 import {lexicon} from '../../dao/lexicon';
 import {mapLanguages} from '../language';
-import {ingredientFinder, recipeFinder} from './recipeFinder';
+import {recipeFinder} from './recipeFinder';
 
 const RECIPES = [
   aRecipe('stirFry', {title: 'Chicken stir-fry', ingredientIds: ['broccoli', 'peanuts']}),
@@ -49,12 +49,3 @@ test.each(['en', 'fr', 'es'])(
     );
   },
 );
-
-test.each([
-  ['en', 'tomatoes', 'tomato'],
-  ['en', 'aubergine', 'eggplant'],
-  ['fr', 'celeri rave', 'celeriac'],
-  ['es', 'berenjenas', 'eggplant'],
-])('in %s, the ingredient "%s" is %s', (language, query, id) => {
-  expect(ingredientFinder(lexicon, language)(query)[0].id).toBe(id);
-});

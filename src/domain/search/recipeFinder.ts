@@ -1,4 +1,4 @@
-import type {Lexicon, LexiconEntry} from '../ingredients/types';
+import type {Lexicon} from '../ingredients/types';
 import type {Language} from '../language';
 import type {RecipeSummary} from '../recipes/types';
 import {CUISINE_WORDS} from './cuisineWords';
@@ -27,10 +27,3 @@ export const recipeFinder = (
     details: ingredientIds.map((id) => lexicon[id]?.name[language].one ?? ''),
   }));
 };
-
-export const ingredientFinder = (lexicon: Lexicon, language: Language): Finder<LexiconEntry> =>
-  createFinder(Object.values(lexicon), ({name, aliases = []}) => ({
-    name: [name[language].one],
-    origin: [],
-    details: language === 'en' ? aliases : [],
-  }));

@@ -22,7 +22,7 @@ const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
   const name = t(`mealType.${mealType}`);
 
   return (
-    <Touchable
+<>    <Touchable
       role="radio"
       aria-checked={checked}
       aria-label={isNow ? `${name}, ${t('home.now')}` : name}
@@ -38,8 +38,10 @@ const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
       <Text variant="labelLarge" style={[styles.name, checked && layout.bold]}>
         {name}
       </Text>
+</Touchable>
+{/* Outside the tile, which clips what crosses its border. */}
       {isNow && (
-        <Text
+        <Text aria-hidden
           variant="labelSmall"
           maxFontSizeMultiplier={1.3}
           style={[styles.now, {backgroundColor: colors.accent, color: colors.onAccent}]}
@@ -47,7 +49,7 @@ const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
           {t('home.now')}
         </Text>
       )}
-    </Touchable>
+</>
   );
 };
 
@@ -70,12 +72,12 @@ const styles = StyleSheet.create({
   name: {fontSize: 13, lineHeight: 17, letterSpacing: 0, textAlign: 'center'},
   now: {
     position: 'absolute',
-    top: 3,
-    right: 3,
+    top: -3,
+    right: 0,
+    pointerEvents: 'none',
     overflow: 'hidden',
     borderRadius: 9,
-    paddingHorizontal: 7,
-    paddingVertical: 1,
+    paddingHorizontal: 6,
     letterSpacing: 0,
     fontWeight: '700',
   },

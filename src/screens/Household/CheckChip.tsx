@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Icon} from '../../components/Icon';
@@ -39,7 +39,12 @@ export const CheckChip = ({label, icon, checked, onChange}: Props): ReactElement
   );
 };
 
+export const CheckChips = ({children}: {children: ReactNode}): ReactElement => (
+<View style={styles.chips}>{children}</View>
+);
+
 const styles = StyleSheet.create({
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   chip: {
     flexDirection: 'row',
     gap: 6,

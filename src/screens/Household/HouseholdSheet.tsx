@@ -7,16 +7,16 @@ import {Sheet} from '../../components/Sheet';
 import {Stepper} from '../../components/Stepper';
 import {Heading, SupportingText} from '../../components/Typography';
 import {MAX_SERVINGS} from '../../domain/recipes/servings';
-import {DIETS, EQUIPMENT, FOOD_GROUPS} from '../../domain/recipes/tags';
+import {DIETS, EQUIPMENT} from '../../domain/recipes/tags';
 import {selectSuitedCount} from '../../redux/features/household/selectors';
 import {setListed} from '../../redux/features/household/thunks';
 import {changeSetting, updateSetting} from '../../redux/features/settings/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
-import {CheckChip} from './CheckChip';
+import {CheckChip, CheckChips} from './CheckChip';
 import {HiddenDishes} from './HiddenDishes';
-import {EQUIPMENT_ICONS, GROUP_ICONS} from './icons';
-import {LeftOutIngredients} from './LeftOutIngredients';
+import {EQUIPMENT_ICONS} from './icons';
+import {LeftOutFoods} from './LeftOutFoods';
 
 const People = (): ReactElement => {
   const {t} = useTranslation();
@@ -57,7 +57,7 @@ const SuitedCount = (): ReactElement => {
 export const HouseholdSheet = (): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {diet, leftOutGroups, missingEquipment} = useAppSelector((state) => state.settings);
+  const {diet, missingEquipment} = useAppSelector((state) => state.settings);
 
   return (
     <Sheet title={t('household.title')} closeLabel={t('household.done')}>
@@ -77,23 +77,12 @@ export const HouseholdSheet = (): ReactElement => {
       </View>
       <View role="group" aria-label={t('household.leaveOut')} style={styles.section}>
         <Heading>{t('household.leaveOut')}</Heading>
-        <View style={styles.chips}>
-          {FOOD_GROUPS.map((group) => (
-            <CheckChip
-              key={group}
-              label={t(`household.group.${group}`)}
-              icon={GROUP_ICONS[group]}
-              checked={leftOutGroups.includes(group)}
-              onChange={(checked) => void dispatch(setListed('leftOutGroups', group, checked))}
-            />
-          ))}
-        </View>
-        <LeftOutIngredients />
+<LeftOutFoods />
         <SupportingText>{t('household.checkLabels')}</SupportingText>
       </View>
       <View role="group" aria-label={t('household.missing')} style={styles.section}>
         <Heading>{t('household.missing')}</Heading>
-        <View style={styles.chips}>
+        <CheckChips>
           {EQUIPMENT.map((item) => (
             <CheckChip
               key={item}
@@ -103,7 +92,7 @@ export const HouseholdSheet = (): ReactElement => {
               onChange={(checked) => void dispatch(setListed('missingEquipment', item, checked))}
             />
           ))}
-        </View>
+        </CheckChips>
       </View>
       <View style={styles.section}>
         <Heading>{t('household.hidden')}</Heading>
@@ -115,5 +104,4 @@ export const HouseholdSheet = (): ReactElement => {
 
 const styles = StyleSheet.create({
   section: {gap: 8, marginTop: 8},
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
 });

@@ -18,15 +18,15 @@ export const HouseholdWarning = ({recipe}: {recipe: RecipeSummary}): ReactElemen
   const objection = objectionTo(wording, recipe, useAppSelector(selectHouseholdRules));
   if (!objection) return null;
 
-  const {isCertain, text} = objection;
-  const color = isCertain ? colors.onErrorContainer : colors.onTertiaryContainer;
-  const backgroundColor = isCertain ? colors.errorContainer : colors.tertiaryContainer;
+  const {isGrave, text} = objection;
+  const color = isGrave ? colors.onErrorContainer : colors.onTertiaryContainer;
+  const backgroundColor = isGrave ? colors.errorContainer : colors.tertiaryContainer;
   return (
     <View role="alert" style={[styles.warning, {backgroundColor}]}>
       <Icon name="alert" color={color} />
       <View style={layout.fill}>
         <Text variant="titleSmall" style={[layout.bold, {color}]}>
-          {wording.t(isCertain ? 'recipe.unsuited' : 'recipe.unchecked')}
+          {wording.t(isGrave ? 'recipe.unsuited' : 'recipe.unchecked')}
         </Text>
         <Text variant="bodyMedium" style={{color}}>
           {text}

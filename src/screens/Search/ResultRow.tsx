@@ -12,7 +12,7 @@ import type {RecipeSummary} from '../../domain/recipes/types';
 import {otherName} from '../../domain/spin/sliceNames';
 import {objectionTo} from '../../i18n/householdPhrases';
 import {cuisineName, lengthOfTime} from '../../i18n/phrases';
-import {selectHouseholdRules} from '../../redux/features/household/selectors';
+import {selectRules} from '../../redux/features/household/selectors';
 import {useAppSelector} from '../../redux/hooks';
 import {CARD_RADIUS, layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
@@ -27,7 +27,7 @@ export const ResultRow = ({recipe}: {recipe: RecipeSummary}): ReactElement => {
   const {t} = wording;
   const colors = usePalette();
   const navigation = useNavigation();
-  const objection = objectionTo(wording, recipe, useAppSelector(selectHouseholdRules));
+  const objection = objectionTo(wording, recipe, useAppSelector(selectRules));
   const {id, title, cuisine, totalMinutes, effort} = recipe;
   const details = [
     otherName(recipe),
@@ -54,7 +54,7 @@ export const ResultRow = ({recipe}: {recipe: RecipeSummary}): ReactElement => {
         {objection && (
           <Fact
             icon="alert"
-            color={objection.isCertain ? colors.error : colors.tertiary}
+            color={objection.isGrave ? colors.error : colors.tertiary}
             text={objection.text}
           />
         )}

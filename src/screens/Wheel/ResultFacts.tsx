@@ -17,12 +17,12 @@ const ReadyTime = ({minutes}: {minutes: number}): ReactElement => {
   const [shownAt] = useState(Date.now);
   const cameBackAt = useAppSelector((state) => state.app.inFrontSince);
   const now = dayjs(Math.max(shownAt, cameBackAt ?? 0));
-  const ready = now.add(minutes, 'minute').locale(i18n.language);
+  const ready = now.add(minutes, 'minute');
   // Just after midnight is still tonight.
   const needsDay = minutes > 180 && !ready.isSame(now, 'day');
   const when = t(needsDay ? 'wheel.readyLater' : 'wheel.readyAt', {
-    day: ready.format('dddd'),
-    time: ready.format('LT').replace(' ', '\u00a0'),
+    day: ready.toDate().toLocaleDateString(i18n.language, {weekday: 'long'}),
+    time: ready.toDate().toLocaleTimeString(i18n.language, {hour: 'numeric', minute: '2-digit'}).replace(' ', '\u00a0'),
   });
   return <Fact icon="clock-outline" text={`${lengthOfTime(t, minutes * 60)} · ${when}`} />;
 };

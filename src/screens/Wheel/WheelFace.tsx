@@ -41,7 +41,7 @@ export const WheelFace = ({size, sliceCount, winner}: Props): ReactElement => {
           key={color}
           d={wedge(index, sliceCount)}
           fill={color}
-          fillOpacity={winner === null || winner === index ? 1 : 0.45}
+          fillOpacity={winner === null || winner === index ? 1 : 0.5}
           stroke={ground}
           strokeWidth={0.8}
         />

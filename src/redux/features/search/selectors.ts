@@ -3,10 +3,11 @@ import {getFixedT} from 'i18next';
 
 import {lexicon} from '../../../dao/lexicon';
 import {fitsAll} from '../../../domain/household/rules';
-import {ingredientFinder, recipeFinder} from '../../../domain/search/recipeFinder';
+import {foodFinder} from '../../../domain/search/foodFinder';
+import {recipeFinder} from '../../../domain/search/recipeFinder';
 import {cuisineName} from '../../../i18n/phrases';
 import type {RootState} from '../../store';
-import {selectHouseholdRules} from '../household/selectors';
+import {selectRules} from '../household/selectors';
 import {selectListedRecipes} from '../recipes/summaries';
 
 const select = createSelector.withTypes<RootState>();
@@ -23,9 +24,9 @@ export const selectRecipeFinder = select(
   LATEST_ONLY,
 );
 
-/** What suits the household comes first. */
+/** What may go on a wheel comes first. */
 export const selectFoundRecipes = select(
-  [selectRecipeFinder, selectHouseholdRules, (_, query: string) => query],
+  [selectRecipeFinder, selectRules, (_, query: string) => query],
   (find, rules, query) => {
     const found = find(query);
     const suited = found.filter((recipe) => fitsAll(recipe, rules));
@@ -34,6 +35,6 @@ export const selectFoundRecipes = select(
   LATEST_ONLY,
 );
 
-export const selectIngredientFinder = select([(state) => state.settings.language], (language) =>
-  ingredientFinder(lexicon, language),
+export const selectFoodFinder = select([(state) => state.settings.language], (language) =>
+  foodFinder(lexicon, language, (group) => getFixedT(language)(`household.group.${group}`)),
 );

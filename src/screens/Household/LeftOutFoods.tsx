@@ -1,0 +1,94 @@
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Field} from '../../components/Field';
+import {SupportingText} from '../../components/Typography';
+import {useHouseholdWording} from '../../components/useHouseholdWording';
+import {FOOD_GROUPS, type FoodGroup} from '../../domain/recipes/tags';
+import {capitalized} from '../../i18n/householdPhrases';
+import {ingredientForms} from '../../redux/features/household/ingredients';
+import {setListed} from '../../redux/features/household/thunks';
+import {selectFoodFinder} from '../../redux/features/search/selectors';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {SheetInput} from '../Timers/SheetInput';
+import {CheckChip, CheckChips} from './CheckChip';
+import {GROUP_ICONS} from './icons';
+
+const MOST_FORMS_NAMED = 6;
+
+/** The groups and the chosen ingredients, which give way to matches while a name is typed. */
+export const LeftOutFoods = (): ReactElement => {
+  const {t, ingredientName} = useHouseholdWording();
+  const dispatch = useAppDispatch();
+  const {leftOutGroups, leftOutIngredients} = useAppSelector((state) => state.settings);
+  const [query, setQuery] = useState('');
+  const found = useAppSelector((state) => (query.trim() ? selectFoodFinder(state) : null))?.(query);
+
+  const groupChip = (group: FoodGroup): ReactElement => (
+    <CheckChip
+      key={group}
+      label={t(`household.group.${group}`)}
+      icon={GROUP_ICONS[group]}
+      checked={leftOutGroups.includes(group)}
+      onChange={(checked) => {
+        setQuery('');
+        void dispatch(setListed('leftOutGroups', group, checked));
+      }}
+    />
+  );
+  const ingredientChip = (id: string): ReactElement => (
+    <CheckChip
+      key={id}
+      label={capitalized(ingredientName(id))}
+      icon="plus"
+      checked={leftOutIngredients.includes(id)}
+      onChange={(checked) => {
+        setQuery('');
+        void dispatch(setListed('leftOutIngredients', id, checked));
+      }}
+    />
+  );
+  const chosenRow = (id: string): ReactElement => {
+    const [, ...forms] = ingredientForms(id);
+    const names = forms.slice(0, MOST_FORMS_NAMED).map(ingredientName).join(', ');
+    return (
+      <View key={id} style={styles.chosen}>
+        {ingredientChip(id)}
+        {forms.length > 0 && (
+          <SupportingText variant="bodySmall" style={styles.forms}>
+            {t('household.alsoForms', {forms: forms.length > MOST_FORMS_NAMED ? `${names}…` : names})}
+          </SupportingText>
+        )}
+      </View>
+    );
+  };
+
+  return (
+    <>
+      <Field
+        label={t('household.findIngredient')}
+        value={query}
+        onChangeText={setQuery}
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={60}
+        render={({ref, ...props}) => <SheetInput ref={(input) => ref?.(input ?? null)} {...props} />}
+      />
+      {!found && leftOutIngredients.map(chosenRow)}
+      <CheckChips>
+        {(found?.groups ?? FOOD_GROUPS).map(groupChip)}
+        {found?.ingredientIds.map(ingredientChip)}
+      </CheckChips>
+      {found?.groups.length === 0 && found.ingredientIds.length === 0 && (
+        <View role="status" aria-live="polite">
+          <SupportingText>{t('household.noIngredient')}</SupportingText>
+        </View>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  chosen: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
+  forms: {flexGrow: 1, flexBasis: 160, letterSpacing: 0},
+});
