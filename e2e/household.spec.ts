@@ -30,7 +30,7 @@ test('a parent with 20 minutes is offered no peanuts, and is warned of them', as
 test('someone who cooks for one, and leaves out tomato in every form', async ({app}) => {
   await app.householdButton().click();
   await app.button('More people').click();
-  await app.field('Find an ingredient').fill('tomatos');
+  await app.role('searchbox', 'Find an ingredient').fill('tomatos');
   await app.role('checkbox', 'Tomatoes').click();
   await expect(app.text(/^Also .*tomato/)).toBeVisible();
   await app.button('Done').click();
@@ -79,7 +79,7 @@ test('favorites of none, one and two that fit', async ({app}) => {
 
 test('search forgives a slip, spins its results, and recalls the winner', async ({app}) => {
   await ruleOut(app, ['Peanuts']);
-  await search(app, 'pad thai');
+  await search(app, 'shrimp pad thai');
   await expect(app.part('search-result').first()).toContainText('Contains peanuts');
   await app.role('searchbox').fill('chiken noodles');
   await app.button('Spin these').click();

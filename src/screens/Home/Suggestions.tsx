@@ -10,7 +10,7 @@ import {Heading} from '../../components/Typography';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import {selectSuggestions} from '../../redux/features/picks/selectors';
 import {useAppSelector} from '../../redux/hooks';
-import {CARD_RADIUS} from '../../styles/layout';
+import {CARD_RADIUS, layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
 const LONGEST_WORD_WIDTH = 84;
@@ -34,21 +34,21 @@ export const Suggestions = (): ReactElement | null => {
       <Heading>{t('home.suggestions')}</Heading>
       <View style={styles.cards}>
         {suggestions.map((recipe) => (
-          <Touchable
-            key={recipe.id}
+<View key={recipe.id} style={[layout.fill, {minWidth}]}>
+<Touchable
             testID="suggestion"
             aria-label={spokenName(recipe)}
             onPress={() => navigation.navigate('Recipe', {id: recipe.id})}
             style={[
               styles.card,
-              {minWidth, backgroundColor: colors.surface, borderColor: colors.outlineVariant},
+              {backgroundColor: colors.surface, borderColor: colors.outlineVariant},
             ]}
           >
             <RecipePicture recipe={recipe} size={56} />
             <Text variant="labelMedium" style={styles.title}>
               {recipe.shortTitle}
             </Text>
-          </Touchable>
+          </Touchable></View>
         ))}
       </View>
     </View>
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   section: {gap: 4, marginTop: 8},
   cards: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   card: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'flex-start',
     borderWidth: 1,
     borderRadius: CARD_RADIUS,

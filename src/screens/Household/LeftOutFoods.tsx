@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Field} from '../../components/Field';
+import {SearchField} from '../../components/SearchField';
 import {SupportingText} from '../../components/Typography';
 import {useHouseholdWording} from '../../components/useHouseholdWording';
 import {FOOD_GROUPS, type FoodGroup} from '../../domain/recipes/tags';
@@ -65,15 +65,7 @@ export const LeftOutFoods = (): ReactElement => {
 
   return (
     <>
-      <Field
-        label={t('household.findIngredient')}
-        value={query}
-        onChangeText={setQuery}
-        autoCapitalize="none"
-        autoCorrect={false}
-        maxLength={60}
-        render={({ref, ...props}) => <SheetInput ref={(input) => ref?.(input ?? null)} {...props} />}
-      />
+<SearchField label={t('household.findIngredient')} query={query} onChange={setQuery} Input={SheetInput} />
       {!found && leftOutIngredients.map(chosenRow)}
       <CheckChips>
         {(found?.groups ?? FOOD_GROUPS).map(groupChip)}

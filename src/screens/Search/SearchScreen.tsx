@@ -1,11 +1,9 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, StyleSheet, TextInput, View} from 'react-native';
-import {useTheme} from 'react-native-paper';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 
-import {IconAction} from '../../components/IconAction';
-import {Icon} from '../../components/Icon';
 import {Screen} from '../../components/Screen';
+import {SearchField} from '../../components/SearchField';
 import {selectRecipeFinder} from '../../redux/features/search/selectors';
 import {useAppStore} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -17,7 +15,6 @@ const INDEX_AFTER_MS = 250;
 
 export const SearchScreen = (): ReactElement => {
   const {t} = useTranslation();
-  const {colors, dark} = useTheme();
   const store = useAppStore();
   const [query, setQuery] = useState('');
 
@@ -30,29 +27,7 @@ export const SearchScreen = (): ReactElement => {
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <Screen stacked title={t('search.bar')}>
         <View style={[layout.column, styles.top]}>
-          {/* Paper's search bar has two buttons under 44 points, one of which does nothing. */}
-          <View style={[styles.bar, {backgroundColor: colors.surfaceVariant}]}>
-            <Icon name="magnify" color={colors.onSurfaceVariant} />
-            <TextInput
-              autoFocus
-              role="searchbox"
-              aria-label={t('search.title')}
-              placeholder={t('search.placeholder')}
-              placeholderTextColor={colors.onSurfaceVariant}
-              selectionColor={colors.primary}
-              value={query}
-              onChangeText={setQuery}
-              autoCapitalize="none"
-              autoCorrect={false}
-              enterKeyHint="search"
-              keyboardAppearance={dark ? 'dark' : 'light'}
-              maxLength={120}
-              style={[styles.input, {color: colors.onSurface}]}
-            />
-            {query !== '' && (
-              <IconAction icon="close" label={t('search.clear')} onPress={() => setQuery('')} />
-            )}
-          </View>
+<SearchField autoFocus label={t('search.title')} placeholder={t('search.placeholder')} query={query} onChange={setQuery} />
         </View>
         {query.trim() ? <Results query={query} /> : <Starters onSearch={setQuery} />}
       </Screen>
@@ -62,20 +37,4 @@ export const SearchScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
   top: {paddingTop: 12, paddingBottom: 8},
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    borderRadius: 26,
-    paddingLeft: 16,
-    paddingRight: 4,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 52,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
 });

@@ -89,7 +89,8 @@ export const useWheelMotion = (options: Options): WheelMotion => {
       };
       const easing = (time: number): number => {
         'worklet';
-        return 1 - (1 - time) ** easingPower;
+        // A browser's first frame can be dated just before the release.
+        return 1 - (1 - Math.max(0, time)) ** easingPower;
       };
       const reappear = (finished?: boolean): void => {
         'worklet';
