@@ -17,7 +17,14 @@ interface Props {
 }
 
 /** Paper's search bar has two buttons under 44 points, one of which does nothing. */
-export const SearchField = ({label, placeholder, query, onChange, autoFocus, Input = TextInput}: Props): ReactElement => {
+export const SearchField = ({
+  label,
+  placeholder,
+  query,
+  onChange,
+  autoFocus,
+  Input = TextInput,
+}: Props): ReactElement => {
   const {t} = useTranslation();
   const {colors, dark} = useTheme();
   const [focused, setFocused] = useState(false);
@@ -44,13 +51,30 @@ export const SearchField = ({label, placeholder, query, onChange, autoFocus, Inp
         maxLength={120}
         style={[styles.input, {color: colors.onSurface}]}
       />
-      {query !== '' && <IconAction icon="close" label={t('search.clear')} onPress={() => onChange('')} />}
+      {query !== '' && (
+        <IconAction icon="close" label={t('search.clear')} onPress={() => onChange('')} />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', alignItems: 'center', gap: 10, borderWidth: 2, borderRadius: 26, paddingLeft: 14, paddingRight: 2},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    borderWidth: 2,
+    borderRadius: 26,
+    paddingLeft: 14,
+    paddingRight: 2,
+  },
   // The bar's border shows the focus.
-  input: {flex: 1, minWidth: 0, minHeight: 48, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid'},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

@@ -66,8 +66,11 @@ export const objectionTo = (
     broken.some(({kind}) => kind === 'hidden') && t('household.breaks.hidden'),
     value && t('household.breaks.time', {time: t('length.minutes', {value})}),
     unknown.some(({kind}) => kind === 'time') && t('household.unknown.time'),
-    unknown.some(({kind}) => kind !== 'equipment' && kind !== 'time') && t('household.unknown.ingredients'),
+    unknown.some(({kind}) => kind !== 'equipment' && kind !== 'time') &&
+      t('household.unknown.ingredients'),
     unknown.some(({kind}) => kind === 'equipment') && t('household.unknown.equipment'),
   ].filter(Boolean);
-  return reasons.length > 0 ? {isGrave: broken.some(({kind}) => kind !== 'time'), text: reasons.join(' · ')} : null;
+  return reasons.length > 0
+    ? {isGrave: broken.some(({kind}) => kind !== 'time'), text: reasons.join(' · ')}
+    : null;
 };

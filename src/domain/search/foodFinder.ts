@@ -16,7 +16,11 @@ export const foodFinder = (
   language: Language,
   groupName: (group: FoodGroup) => string,
 ): ((query: string) => Foods) => {
-  const findGroups = createFinder([...FOOD_GROUPS], (group) => ({name: [groupName(group)], origin: [], details: []}));
+  const findGroups = createFinder([...FOOD_GROUPS], (group) => ({
+    name: [groupName(group)],
+    origin: [],
+    details: [],
+  }));
   const findIngredients = createFinder(Object.values(lexicon), ({name, aliases = []}) => ({
     name: [name[language].one],
     origin: [],
@@ -28,7 +32,9 @@ export const foodFinder = (
     const groups = [...new Set([...findGroups(query), ...(entries[0]?.contains ?? [])])];
     // Of "Eggs" the group and "eggs" the ingredient, the group leaves out more.
     const taken = groups.map((group) => groupName(group).toLowerCase());
-    const others = entries.filter(({name}) => !taken.includes(name[language].one) && !taken.includes(name[language].other));
+    const others = entries.filter(
+      ({name}) => !taken.includes(name[language].one) && !taken.includes(name[language].other),
+    );
     return {groups, ingredientIds: others.slice(0, MOST_INGREDIENTS).map(({id}) => id)};
   };
 };

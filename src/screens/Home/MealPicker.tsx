@@ -22,26 +22,29 @@ const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
   const name = t(`mealType.${mealType}`);
 
   return (
-<>    <Touchable
-      role="radio"
-      aria-checked={checked}
-      aria-label={isNow ? `${name}, ${t('home.now')}` : name}
-      onPress={() => dispatch(mealTypePicked(mealType))}
-      style={[
-        styles.tile,
-        checked
-          ? {backgroundColor: colors.primaryContainer, borderColor: colors.primary}
-          : {backgroundColor: colors.surface, borderColor: colors.surfaceVariant},
-      ]}
-    >
-      <MealPicture mealType={mealType} size={44} />
-      <Text variant="labelLarge" style={[styles.name, checked && layout.bold]}>
-        {name}
-      </Text>
-</Touchable>
-{/* Outside the tile, which clips what crosses its border. */}
+    <>
+      {' '}
+      <Touchable
+        role="radio"
+        aria-checked={checked}
+        aria-label={isNow ? `${name}, ${t('home.now')}` : name}
+        onPress={() => dispatch(mealTypePicked(mealType))}
+        style={[
+          styles.tile,
+          checked
+            ? {backgroundColor: colors.primaryContainer, borderColor: colors.primary}
+            : {backgroundColor: colors.surface, borderColor: colors.surfaceVariant},
+        ]}
+      >
+        <MealPicture mealType={mealType} size={44} />
+        <Text variant="labelLarge" style={[styles.name, checked && layout.bold]}>
+          {name}
+        </Text>
+      </Touchable>
+      {/* Outside the tile, which clips what crosses its border. */}
       {isNow && (
-        <Text aria-hidden
+        <Text
+          aria-hidden
           variant="labelSmall"
           maxFontSizeMultiplier={1.3}
           style={[styles.now, {backgroundColor: colors.accent, color: colors.onAccent}]}
@@ -49,7 +52,7 @@ const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
           {t('home.now')}
         </Text>
       )}
-</>
+    </>
   );
 };
 

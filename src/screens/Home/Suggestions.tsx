@@ -34,21 +34,22 @@ export const Suggestions = (): ReactElement | null => {
       <Heading>{t('home.suggestions')}</Heading>
       <View style={styles.cards}>
         {suggestions.map((recipe) => (
-<View key={recipe.id} style={[layout.fill, {minWidth}]}>
-<Touchable
-            testID="suggestion"
-            aria-label={spokenName(recipe)}
-            onPress={() => navigation.navigate('Recipe', {id: recipe.id})}
-            style={[
-              styles.card,
-              {backgroundColor: colors.surface, borderColor: colors.outlineVariant},
-            ]}
-          >
-            <RecipePicture recipe={recipe} size={56} />
-            <Text variant="labelMedium" style={styles.title}>
-              {recipe.shortTitle}
-            </Text>
-          </Touchable></View>
+          <View key={recipe.id} style={[layout.fill, {minWidth}]}>
+            <Touchable
+              testID="suggestion"
+              aria-label={spokenName(recipe)}
+              onPress={() => navigation.navigate('Recipe', {id: recipe.id})}
+              style={[
+                styles.card,
+                {backgroundColor: colors.surface, borderColor: colors.outlineVariant},
+              ]}
+            >
+              <RecipePicture recipe={recipe} size={56} />
+              <Text variant="labelMedium" style={styles.title}>
+                {recipe.shortTitle}
+              </Text>
+            </Touchable>
+          </View>
         ))}
       </View>
     </View>

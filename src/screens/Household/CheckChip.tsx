@@ -40,7 +40,7 @@ export const CheckChip = ({label, icon, checked, onChange}: Props): ReactElement
 };
 
 export const CheckChips = ({children}: {children: ReactNode}): ReactElement => (
-<View style={styles.chips}>{children}</View>
+  <View style={styles.chips}>{children}</View>
 );
 
 const styles = StyleSheet.create({

@@ -77,7 +77,7 @@ export const HouseholdSheet = (): ReactElement => {
       </View>
       <View role="group" aria-label={t('household.leaveOut')} style={styles.section}>
         <Heading>{t('household.leaveOut')}</Heading>
-<LeftOutFoods />
+        <LeftOutFoods />
         <SupportingText>{t('household.checkLabels')}</SupportingText>
       </View>
       <View role="group" aria-label={t('household.missing')} style={styles.section}>

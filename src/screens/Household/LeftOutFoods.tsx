@@ -56,7 +56,9 @@ export const LeftOutFoods = (): ReactElement => {
         {ingredientChip(id)}
         {forms.length > 0 && (
           <SupportingText variant="bodySmall" style={styles.forms}>
-            {t('household.alsoForms', {forms: forms.length > MOST_FORMS_NAMED ? `${names}…` : names})}
+            {t('household.alsoForms', {
+              forms: forms.length > MOST_FORMS_NAMED ? `${names}…` : names,
+            })}
           </SupportingText>
         )}
       </View>
@@ -65,7 +67,12 @@ export const LeftOutFoods = (): ReactElement => {
 
   return (
     <>
-<SearchField label={t('household.findIngredient')} query={query} onChange={setQuery} Input={SheetInput} />
+      <SearchField
+        label={t('household.findIngredient')}
+        query={query}
+        onChange={setQuery}
+        Input={SheetInput}
+      />
       {!found && leftOutIngredients.map(chosenRow)}
       <CheckChips>
         {(found?.groups ?? FOOD_GROUPS).map(groupChip)}

@@ -27,7 +27,13 @@ export const SearchScreen = (): ReactElement => {
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <Screen stacked title={t('search.bar')}>
         <View style={[layout.column, styles.top]}>
-<SearchField autoFocus label={t('search.title')} placeholder={t('search.placeholder')} query={query} onChange={setQuery} />
+          <SearchField
+            autoFocus
+            label={t('search.title')}
+            placeholder={t('search.placeholder')}
+            query={query}
+            onChange={setQuery}
+          />
         </View>
         {query.trim() ? <Results query={query} /> : <Starters onSearch={setQuery} />}
       </Screen>

@@ -22,7 +22,10 @@ const ReadyTime = ({minutes}: {minutes: number}): ReactElement => {
   const needsDay = minutes > 180 && !ready.isSame(now, 'day');
   const when = t(needsDay ? 'wheel.readyLater' : 'wheel.readyAt', {
     day: ready.toDate().toLocaleDateString(i18n.language, {weekday: 'long'}),
-    time: ready.toDate().toLocaleTimeString(i18n.language, {hour: 'numeric', minute: '2-digit'}).replace(' ', '\u00a0'),
+    time: ready
+      .toDate()
+      .toLocaleTimeString(i18n.language, {hour: 'numeric', minute: '2-digit'})
+      .replace(' ', '\u00a0'),
   });
   return <Fact icon="clock-outline" text={`${lengthOfTime(t, minutes * 60)} · ${when}`} />;
 };
