@@ -22,7 +22,7 @@ export const foodFinder = (
     details: [],
   }));
   const findIngredients = createFinder(Object.values(lexicon), ({name, aliases = []}) => ({
-    name: [name[language].one],
+    name: [name[language].one, name[language].other],
     origin: [],
     details: language === 'en' ? aliases : [],
   }));

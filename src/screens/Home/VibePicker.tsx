@@ -4,8 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Icon} from '../../components/Icon';
+import {LiveText} from '../../components/LiveText';
 import {Touchable} from '../../components/Touchable';
-import {SupportingText, Heading} from '../../components/Typography';
+import {Heading} from '../../components/Typography';
 import {type Vibe, VIBES} from '../../domain/recipes/tags';
 import {vibeToggled} from '../../redux/features/picks/slice';
 import {selectMatchCounts} from '../../redux/features/picks/selectors';
@@ -49,11 +50,9 @@ const VibeMeaning = (): ReactElement => {
   const {t} = useTranslation();
   const vibe = useAppSelector((state) => state.picks.vibe);
   return (
-    <View aria-live="polite">
-      <SupportingText variant="bodySmall" style={styles.meaning}>
-        {t(`vibeMeaning.${vibe ?? 'none'}`)}
-      </SupportingText>
-    </View>
+    <LiveText variant="bodySmall" style={styles.meaning}>
+      {t(`vibeMeaning.${vibe ?? 'none'}`)}
+    </LiveText>
   );
 };
 

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {LiveText} from '../../components/LiveText';
 import {Segments} from '../../components/Segments';
 import {Sheet} from '../../components/Sheet';
 import {Stepper} from '../../components/Stepper';
@@ -47,11 +48,7 @@ const People = (): ReactElement => {
 const SuitedCount = (): ReactElement => {
   const {t} = useTranslation();
   const counts = useAppSelector(selectSuitedCount);
-  return (
-    <View aria-live="polite">
-      <SupportingText>{t('household.fitting', counts)}</SupportingText>
-    </View>
-  );
+  return <LiveText>{t('household.fitting', counts)}</LiveText>;
 };
 
 export const HouseholdSheet = (): ReactElement => {

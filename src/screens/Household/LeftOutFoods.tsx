@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {LiveText} from '../../components/LiveText';
 import {SearchField} from '../../components/SearchField';
 import {SupportingText} from '../../components/Typography';
 import {useHouseholdWording} from '../../components/useHouseholdWording';
@@ -79,9 +80,7 @@ export const LeftOutFoods = (): ReactElement => {
         {found?.ingredientIds.map(ingredientChip)}
       </CheckChips>
       {found?.groups.length === 0 && found.ingredientIds.length === 0 && (
-        <View role="status" aria-live="polite">
-          <SupportingText>{t('household.noIngredient')}</SupportingText>
-        </View>
+        <LiveText atOnce>{t('household.noIngredient')}</LiveText>
       )}
     </>
   );

@@ -5,7 +5,8 @@ import {FlatList, Keyboard, StyleSheet, useWindowDimensions, View} from 'react-n
 
 import {ActionButton} from '../../components/ActionButton';
 import {EmptyState} from '../../components/EmptyState';
-import {SupportingText} from '../../components/Typography';
+import {LiveText} from '../../components/LiveText';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import {eligibleRecipes} from '../../domain/spin/picks';
 import {selectRules} from '../../redux/features/household/selectors';
@@ -30,6 +31,8 @@ export const Results = ({query}: {query: string}): ReactElement => {
     list.current?.scrollToOffset({offset: 0, animated: false});
   }, [query]);
 
+  useAnnouncement(found.length === 0 ? t('search.nothing') : undefined, {atOnce: true});
+
   const spin = (): void => {
     Keyboard.dismiss();
     navigation.navigate('Wheel', {of: 'search', query});
@@ -38,7 +41,7 @@ export const Results = ({query}: {query: string}): ReactElement => {
 
   if (found.length === 0) {
     return (
-      <View aria-live="polite" style={layout.fill}>
+      <View role="status" style={layout.fill}>
         <EmptyState icon="magnify" title={t('search.nothing')} explanation={t('search.tryFewer')} />
       </View>
     );
@@ -46,10 +49,10 @@ export const Results = ({query}: {query: string}): ReactElement => {
   return (
     <>
       <View style={[layout.column, layout.spread, styles.summary]}>
-        <View aria-live="polite" style={styles.count}>
-          <SupportingText>
+        <View style={styles.count}>
+          <LiveText atOnce>
             {count < found.length ? t('search.forWheel', {found: foundText, count}) : foundText}
-          </SupportingText>
+          </LiveText>
         </View>
         <ActionButton
           look="accent"

@@ -1,6 +1,6 @@
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Screen} from '../../components/Screen';
@@ -24,6 +24,7 @@ interface Props {
 export const OnlyDish = ({deal, recipe, visit}: Props): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {width, height} = useWindowDimensions();
   const {mealType} = visit;
 
   useEffect(() => {
@@ -52,7 +53,7 @@ export const OnlyDish = ({deal, recipe, visit}: Props): ReactElement => {
             recipe={recipe}
             picks={deal.table.picks}
             slice={0}
-            size="poster"
+            size={width > height ? 'full' : 'poster'}
             isRevealed
             onPress={view}
           />
@@ -65,5 +66,5 @@ export const OnlyDish = ({deal, recipe, visit}: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, gap: 8, paddingTop: 0, paddingBottom: 0},
-  stage: {flexGrow: 1, justifyContent: 'center'},
+  stage: {flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 520, justifyContent: 'center'},
 });

@@ -1,10 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Heading, SupportingText} from '../../components/Typography';
-import {useAnnouncement} from '../../components/useAnnouncement';
 import {useTap} from '../../components/useTap';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import type {Filters} from '../../domain/spin/picks';
@@ -36,16 +34,16 @@ export const ResultCard = ({
   isRevealed,
   onPress,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
   const colors = usePalette();
-  const {width, fontScale} = useWindowDimensions();
+  const {width, height, fontScale} = useWindowDimensions();
   // A browser works out by itself how wide the longest word is.
   const minWidth = fontScale > 1 ? LONGEST_WORD_WIDTH * fontScale : 'auto';
   const body = useRecipe(recipe.id);
   const sliceName = otherName(recipe);
-  const pictureSize = size === 'poster' ? 220 : Math.min(120, Math.round(width * 0.27));
-
-  useAnnouncement(t('wheel.winner', {title: recipe.title}), {atOnce: true});
+  const pictureSize =
+    size === 'poster'
+      ? Math.min(220, Math.round(height * 0.28))
+      : Math.min(120, Math.round(width * 0.27));
 
   return (
     // A short cut for a finger: View recipe is the control.

@@ -16,8 +16,6 @@ const WIDEST_NAME = 0.66;
 const FONT_SIZE = 0.083;
 /** The width of an average bold letter, in font sizes. */
 const LETTER_WIDTH = 0.6;
-/** A drawing has a clear margin, which may reach over the slice's borders. */
-const PICTURE_BLEED = 1.06;
 
 const CHOOSE = [{name: 'activate'}];
 
@@ -86,7 +84,7 @@ export const SliceLabel = (props: Props): ReactElement => {
       >
         <RecipePicture
           recipe={recipe}
-          size={Math.round(room * PICTURE_BLEED)}
+          size={Math.round(room)}
           photoStyle={{width: room - 4, height: room - 4, borderRadius: room / 2}}
         />
       </View>

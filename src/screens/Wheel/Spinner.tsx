@@ -6,6 +6,7 @@ import {ScrollView} from 'react-native-gesture-handler';
 import {ActionButton} from '../../components/ActionButton';
 import {Screen} from '../../components/Screen';
 import {SupportingText} from '../../components/Typography';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import type {Deal} from '../../domain/spin/deal';
 import {layout} from '../../styles/layout';
@@ -21,7 +22,7 @@ import {FORK_RISE, Wheel} from './Wheel';
 /** The share of the wheel that the card never covers. Past that, the screen scrolls. */
 const ALWAYS_SEEN = 0.42;
 const GAP = 12;
-/** A phone is told by the card itself, and would otherwise hear it twice. */
+/** A phone is given an announcement, and would otherwise hear the card twice. */
 const LIVE = Platform.OS === 'web' ? 'polite' : undefined;
 
 export const Spinner = ({first, visit}: {first: Deal; visit: Visit}): ReactElement => {
@@ -30,6 +31,7 @@ export const Spinner = ({first, visit}: {first: Deal; visit: Visit}): ReactEleme
   const {size, sideways, fitsDescription} = useWheelRoom(hasNotice(deal));
   const [rejected, setRejected] = useState<RecipeSummary>();
   const shown = stop ? deal.slices[stop.shown] : undefined;
+  useAnnouncement(shown && t('wheel.winner', {title: shown.title}));
 
   const viewRecipe = (): void => {
     accept();
