@@ -73,9 +73,8 @@ const WEB_ONLY_ARIA = [
     message: 'This does nothing on a phone. Use Dialog or Sheet.',
   },
   {
-    selector:
-      'Program:not(:has(CallExpression[callee.name="useAnnouncement"])) JSXAttribute[name.name="aria-live"]',
-    message: 'VoiceOver ignores this, as does TalkBack on a Text. Call useAnnouncement too.',
+    selector: 'JSXAttribute[name.name="aria-live"]',
+    message: 'VoiceOver ignores this, as does TalkBack on a Text. Use LiveRegion.',
   },
 ];
 
@@ -120,7 +119,7 @@ module.exports = defineConfig(
   },
   {
     files: ['src/**/*.tsx'],
-    ignores: [...TESTS, '**/*.web.tsx'],
+    ignores: [...TESTS, '**/*.web.tsx', 'src/components/LiveRegion.tsx'],
     rules: {'no-restricted-syntax': ['error', ...WEB_ONLY_ARIA]},
   },
   {

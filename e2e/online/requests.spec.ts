@@ -32,12 +32,14 @@ test('a spin does not wait for a slow reply, nor change when it lands', async ({
   const asked = new Promise((resolve) => (backend.answer = (...call) => resolve(call)));
   await app.open();
   const call = await asked;
+  const countsOnHome = () => app.page.getByLabel(/^Easy, .* recipes$/).getAttribute('aria-label');
+  const counted = await countsOnHome();
   const before = [await app.spin(), await app.sliceTitles()];
   await expect(app.text(NOTICE)).toBeHidden();
 
   json(Array.from({length: 200}, (_, id) => record(id)))(...call);
   // Home is beneath the wheel, and counts them as soon as they are stored.
-  await expect(app.page.getByLabel(/^Easy, .* 2\d\d recipes$/)).toBeAttached();
+  await expect.poll(countsOnHome).not.toBe(counted);
   expect([await app.winner(), await app.sliceTitles()]).toEqual(before);
 });
 

@@ -6,24 +6,15 @@ import type {IconName} from '../styles/iconNames';
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 import {Icon} from './Icon';
-import {useAnnouncement} from './useAnnouncement';
 
 interface Props {
   text: string;
   icon?: IconName;
   action?: ReactNode;
-  /** News, which a screen reader says as it appears, and not a standing part of the page. */
-  announced?: boolean;
 }
 
-export const Notice = ({
-  text,
-  icon = 'information-outline',
-  action,
-  announced,
-}: Props): ReactElement => {
+export const Notice = ({text, icon = 'information-outline', action}: Props): ReactElement => {
   const colors = usePalette();
-  useAnnouncement(announced ? text : undefined, {atOnce: true});
   return (
     <View role="status" style={[styles.notice, {backgroundColor: colors.tertiaryContainer}]}>
       <Icon name={icon} color={colors.onTertiaryContainer} size={20} />
