@@ -73,8 +73,9 @@ const WEB_ONLY_ARIA = [
     message: 'This does nothing on a phone. Use Dialog or Sheet.',
   },
   {
-    selector: 'JSXAttribute[name.name="aria-live"]',
-    message: 'VoiceOver ignores this, as does TalkBack on a Text. Use LiveRegion.',
+    selector:
+      'Program:not(:has(CallExpression[callee.name="useAnnouncement"])) JSXAttribute[name.name="aria-live"]',
+    message: 'VoiceOver ignores this, as does TalkBack on a Text. Call useAnnouncement too.',
   },
 ];
 
@@ -119,7 +120,7 @@ module.exports = defineConfig(
   },
   {
     files: ['src/**/*.tsx'],
-    ignores: [...TESTS, '**/*.web.tsx', 'src/components/LiveRegion.tsx'],
+    ignores: [...TESTS, '**/*.web.tsx'],
     rules: {'no-restricted-syntax': ['error', ...WEB_ONLY_ARIA]},
   },
   {

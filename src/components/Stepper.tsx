@@ -5,7 +5,7 @@ import {Text} from 'react-native-paper';
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 import {IconAction} from './IconAction';
-import {LiveRegion} from './LiveRegion';
+import {useAnnouncement} from './useAnnouncement';
 
 interface Direction {
   label: string;
@@ -37,20 +37,20 @@ const StepButton = ({direction, label, possible, onStep}: ButtonProps): ReactEle
   );
 };
 
-export const Stepper = ({value, down, up, onStep}: Props): ReactElement => (
-  <View style={styles.stepper}>
-    <StepButton direction={-1} onStep={onStep} {...down} />
-    <LiveRegion says={value} style={styles.region}>
-      <Text variant="titleMedium" style={[layout.digits, styles.value]}>
+export const Stepper = ({value, down, up, onStep}: Props): ReactElement => {
+  useAnnouncement(value);
+  return (
+    <View style={styles.stepper}>
+      <StepButton direction={-1} onStep={onStep} {...down} />
+      <Text aria-live="polite" variant="titleMedium" style={[layout.digits, styles.value]}>
         {value}
       </Text>
-    </LiveRegion>
-    <StepButton direction={1} onStep={onStep} {...up} />
-  </View>
-);
+      <StepButton direction={1} onStep={onStep} {...up} />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   stepper: {flexDirection: 'row', alignItems: 'center', gap: 8, maxWidth: '100%'},
-  region: {minWidth: 96, flexShrink: 1},
-  value: {textAlign: 'center'},
+  value: {minWidth: 96, flexShrink: 1, textAlign: 'center'},
 });

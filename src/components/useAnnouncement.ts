@@ -3,7 +3,7 @@ import {AccessibilityInfo, Platform} from 'react-native';
 
 /**
  * Tells VoiceOver and TalkBack each time that `text` changes, or with `atOnce` also when it first
- * shows. A browser's screen reader needs a `LiveRegion`.
+ * shows. A browser's screen reader needs `aria-live` on the Text as well.
  */
 export const useAnnouncement = (text: string | undefined, {atOnce = false} = {}): void => {
   const announced = useRef(atOnce ? undefined : text);
