@@ -7,7 +7,7 @@ description:
 cuisine: spanish
 category: meat
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: clay
   layers:
     - {part: sauce, colour: '#d99a3c'}

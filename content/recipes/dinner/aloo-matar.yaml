@@ -7,14 +7,14 @@ description:
 cuisine: indian
 category: curry
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: steel
   layers:
-    - {part: sauce, colour: '#d9601f'}
-    - {part: rice, at: [-46, -30], spread: [40, 48]}
-    - {part: potato, n: 12, at: [16, 14], spread: 50, size: 1.35, colour: '#f3b63c'}
-    - {part: peas, n: 60, at: [14, 14], spread: 58, size: 1.35}
-    - {part: seeds, n: 20, colour: gravy}
+    - {part: sauce, colour: '#cf561c'}
+    - {part: rice, at: [-50, -34], spread: [40, 48]}
+    - {part: peas, n: 30, at: [14, 14], spread: 62, size: 1.4}
+    - {part: potato, n: 10, at: [16, 14], spread: 52, size: 1.4, colour: '#f9c850'}
+    - {part: peas, n: 18, at: [16, 14], spread: 54, size: 1.4}
 vibes: [cozy, adventurous]
 effort: easy
 servings: 4

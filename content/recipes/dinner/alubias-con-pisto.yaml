@@ -7,14 +7,14 @@ description:
 cuisine: spanish
 category: pulses
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: navy
   layers:
     - {part: sauce, colour: '#d9502a'}
-    - {part: beans, n: 70, size: 1.5, colour: cream}
-    - {part: cucumber, n: 11, size: 1.05, colour: '#dcdc8c'}
-    - {part: dice, of: green-bell-pepper, n: 14, size: 1.3, colour: green}
-    - {part: bread, at: [46, 50], size: 1.1, turn: -40, over: true}
+    - {part: beans, n: 50, size: 1.7, colour: cream}
+    - {part: stewed-zucchini, n: 10, size: 1.15}
+    - {part: dice, of: green-bell-pepper, n: 9, size: 1.4, colour: green}
+    - {part: bread, at: [42, 46], size: 1.1, turn: -40, over: true}
 alsoFor: [lunch]
 vibes: [comforting, light]
 effort: easy

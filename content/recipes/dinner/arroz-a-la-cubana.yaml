@@ -7,13 +7,15 @@ description:
 cuisine: spanish
 category: rice
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: teal
   layers:
-    - {part: pan-fried-banana, at: [2, 48], size: 1.3, turn: -4}
-    - {part: rice, at: [-32, -18], spread: 40}
-    - {part: sauce, at: [-34, -22], spread: 24}
-    - {part: fried-egg, at: [38, -14], size: 1.45}
+    - {part: pan-fried-banana, at: [36, -2], size: 1.1, turn: -85}
+    - {part: pan-fried-banana, at: [56, 0], size: 1.1, turn: -85}
+    - {part: rice, at: [-22, -28], spread: 44}
+    - {part: sauce, at: [-24, -32], spread: [25, 21]}
+    - {part: sauce, at: [-6, -22], spread: [14, 16]}
+    - {part: fried-egg, at: [-14, 36], size: 1.55}
 alsoFor: [lunch]
 vibes: [comforting]
 effort: easy

@@ -7,7 +7,7 @@ description:
 cuisine: cuban
 category: rice
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: blue
   layers:
     - {part: rice, size: 1.2, colour: '#f0b030'}

@@ -7,7 +7,7 @@ description:
 cuisine: vietnamese
 category: soup
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: blue
   layers:
     - {part: broth, colour: '#c98c3c'}

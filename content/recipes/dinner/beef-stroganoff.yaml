@@ -7,15 +7,15 @@ description:
 cuisine: american
 category: meat
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: navy
   layers:
-    - {part: noodles, spread: 78, size: 2.4, colour: '#f7d67c'}
-    - {part: sauce, spread: 52, colour: '#dcb484'}
-    - {part: meat-strip, n: 14, spread: 40, size: 1.15}
-    - {part: mushroom, n: 8, spread: 42, size: 1.1}
-    - {part: dollop, size: 1.1}
-    - {part: flakes, n: 14, spread: 44}
+    - {part: ribbon-nest, spread: 78, colour: '#f7d67c'}
+    - {part: sauce, spread: 54, colour: '#ecd0a4'}
+    - {part: meat-strip, n: 11, spread: 42, size: 1.2, turn: 30}
+    - {part: mushroom, n: 5, place: ring, spread: 38, size: 1.1, colour: '#c9965c'}
+    - {part: dollop}
+    - {part: flakes, n: 10, spread: 44}
 vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 4

@@ -10,12 +10,11 @@ picture:
   vessel: pot
   colour: navy
   layers:
-    - {part: sauce, colour: '#f6e9c8', accent: '#ecd8a8'}
-    - {part: chunk, of: veal-shoulder, n: 11, size: 1.8, colour: '#ecd0a8'}
-    - {part: carrot, n: 10, size: 1.35}
-    - {part: mushroom, n: 8, size: 1.15, colour: '#f0dcbc'}
-    - {part: leaf, at: [6, -4], size: 1.6, colour: '#6f8a3c'}
-    - {part: needles, at: [-10, 16], size: 1.3, turn: 30}
+    - {part: sauce, colour: '#f9efd4', accent: '#ecd8a8'}
+    - {part: chunk, of: veal-shoulder, n: 11, spread: 56, size: 1.8, colour: '#dfb98c'}
+    - {part: carrot, n: 8, size: 1.25}
+    - {part: mushroom, n: 5, size: 1.05, colour: '#f0dcbc'}
+    - {part: needles, at: [-4, 6], size: 1.2, turn: 30}
 vibes: [comforting, cozy]
 effort: project
 servings: 6

@@ -7,14 +7,14 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: teal
   layers:
-    - {part: broth, spread: 68, colour: '#c98a30'}
-    - {part: gnocchi, n: 26, spread: 56, size: 1.45, colour: '#f3cd7c'}
-    - {part: leaf, n: 8, spread: 48, size: 1.7, colour: '#6f8f58'}
-    - {part: nuts, n: 14, spread: 54, size: 1.1, colour: '#b9763c'}
-    - {part: grated-cheese, n: 14, spread: 40}
+    - {part: broth, spread: 74, colour: '#b9782a'}
+    - {part: gnocchi, n: 24, spread: 58, size: 1.6, colour: '#f6d68a'}
+    - {part: leaf, n: 6, spread: 50, size: 1.55, colour: '#62864c'}
+    - {part: nuts, n: 12, spread: 56, size: 1.1, colour: '#b9763c'}
+    - {part: grated-cheese, n: 10, spread: 40}
 vibes: [indulgent, comforting]
 effort: easy
 servings: 4

@@ -7,16 +7,21 @@ description:
 cuisine: turkish
 category: vegetables
 picture:
-  vessel: platter
+  vessel: stoneware-plate
   colour: sky
   layers:
-    - {part: bulgur-pepper, n: 3, place: row, spread: 54, size: 1.02, turn: -6}
-    - {part: chickpeas, n: 4, at: [-54, 6], spread: 17}
-    - {part: chickpeas, n: 4, at: [0, 0], spread: 17}
-    - {part: chickpeas, n: 4, at: [54, -6], spread: 17}
-    - {part: herbs, n: 40, spread: [68, 18], size: 1.2}
-    - {part: leaf, n: 3, place: row, spread: 54, turn: -6}
-    - {part: citrus-wedge, at: [10, 54], size: 1.2}
+    - {part: bulgur-pepper, at: [-36, -18], size: 1.15, turn: -22}
+    - {part: bulgur-pepper, at: [38, -16], size: 1.15, turn: 24}
+    - {part: bulgur-pepper, at: [0, 36], size: 1.15, turn: 80}
+    - {part: chickpeas, n: 4, at: [-36, -18], spread: 18}
+    - {part: chickpeas, n: 4, at: [38, -16], spread: 18}
+    - {part: chickpeas, n: 4, at: [0, 36], spread: 18}
+    - {part: herbs, n: 9, at: [-36, -18], spread: 20, size: 1.3}
+    - {part: herbs, n: 9, at: [38, -16], spread: 20, size: 1.3}
+    - {part: herbs, n: 9, at: [0, 36], spread: 20, size: 1.3}
+    - {part: leaf, at: [-36, -18]}
+    - {part: leaf, at: [38, -16]}
+    - {part: leaf, at: [0, 36]}
 alsoFor: [lunch]
 vibes: [light, fresh]
 effort: medium

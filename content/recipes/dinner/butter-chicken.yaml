@@ -7,14 +7,14 @@ description:
 cuisine: indian
 category: curry
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: '#3c3a44'
   layers:
-    - {part: sauce, colour: '#e8661f'}
+    - {part: sauce, colour: '#e35a1c'}
     - {part: rice, at: [-50, -34], spread: [38, 46]}
-    - {part: chicken, n: 11, at: [14, 12], spread: 48, size: 1.45, colour: '#e9772c'}
-    - {part: swirl, at: [14, 12], spread: 42, size: 0.9}
-    - {part: flat-leaf, n: 4, place: heap, at: [14, 10], size: 1.4}
+    - {part: swirl, at: [14, 12], spread: 58, size: 1}
+    - {part: chicken, n: 9, at: [14, 12], spread: 48, size: 1.45, colour: '#f3a04c'}
+    - {part: flat-leaf, n: 3, place: heap, at: [14, 10], size: 1.4}
 vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4

@@ -7,15 +7,15 @@ description:
 cuisine: mexican
 category: vegetables
 picture:
-  vessel: skillet
+  vessel: iron-frying-pan
   layers:
     - {part: sauce, colour: '#d97a3a'}
-    - {part: cucumber, n: 20, size: 1.25, colour: '#e3e49c'}
-    - {part: corn, n: 70, size: 1.4}
-    - {part: beans, n: 30, size: 1.3, colour: '#33262c'}
-    - {part: dice, of: tomato, n: 16, size: 1.3}
-    - {part: flat-leaf, n: 5, size: 1.3}
-    - {part: tortilla-quarter, at: [-52, 50], size: 1.25, turn: 45, over: true}
+    - {part: stewed-zucchini, n: 18, size: 1.35}
+    - {part: corn, n: 44, size: 1.5}
+    - {part: beans, n: 20, size: 1.4, colour: '#33262c'}
+    - {part: dice, of: tomato, n: 10, size: 1.4}
+    - {part: flat-leaf, n: 3, size: 1.3}
+    - {part: tortilla-quarter, at: [-48, 46], size: 1.25, turn: 45, over: true}
 alsoFor: [lunch]
 vibes: [light, fresh]
 effort: easy

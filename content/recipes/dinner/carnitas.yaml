@@ -7,17 +7,20 @@ description:
 cuisine: mexican
 category: tortillas
 picture:
-  vessel: plate
+  vessel: square-dinner-plate
   colour: blue
   layers:
-    - {part: warm-round, n: 2, place: row, at: [-16, -32], spread: 22, size: 1.05, turn: -20}
-    - {part: shreds, n: 46, place: heap, at: [0, 12], spread: [52, 40], size: 1.5, colour: '#b9702f'}
-    - {part: shreds, n: 12, at: [0, 12], spread: [44, 32], size: 1.2, colour: '#7f3c18'}
-    - {part: dice, of: onion, n: 20, at: [0, 10], spread: [40, 30], size: 0.8, colour: white}
-    - {part: flat-leaf, n: 7, at: [0, 10], spread: [42, 30], size: 1.3}
-    - {part: chili, n: 4, at: [0, 10], spread: 36, size: 1.3, colour: green}
-    - {part: citrus-wedge, at: [52, 50], size: 1.3, turn: -40, colour: lime}
-    - {part: citrus-wedge, at: [-52, 48], size: 1.3, turn: 40, colour: orange}
+    - {part: warm-round, at: [-32, -26], size: 1.2}
+    - {part: pulled-clump, n: 12, place: heap, at: [-32, -26], spread: 23, size: 1.15}
+    - {part: dice, of: onion, n: 9, at: [-32, -26], spread: 22, size: 0.8, colour: white}
+    - {part: flat-leaf, n: 3, at: [-32, -26], spread: 20, size: 1.3}
+    - {part: warm-round, at: [32, 28], size: 1.2}
+    - {part: pulled-clump, n: 12, place: heap, at: [32, 28], spread: 23, size: 1.15}
+    - {part: dice, of: onion, n: 9, at: [32, 28], spread: 22, size: 0.8, colour: white}
+    - {part: flat-leaf, n: 3, at: [32, 28], spread: 20, size: 1.3}
+    - {part: chili, n: 2, at: [32, 28], spread: 18, size: 1.2, colour: green}
+    - {part: citrus-wedge, at: [50, -48], size: 1.4, turn: 35, colour: lime}
+    - {part: citrus-wedge, at: [-50, 52], size: 1.4, turn: 35, colour: orange}
 alsoFor: [lunch]
 vibes: [indulgent, comforting]
 effort: project

@@ -7,7 +7,7 @@ description:
 cuisine: indian
 category: curry
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: steel
   layers:
     - {part: sauce, colour: '#b5501c'}

@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: grains
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: navy
   layers:
     - {part: mash, colour: '#f9cf4a'}

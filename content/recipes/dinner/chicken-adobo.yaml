@@ -7,15 +7,15 @@ description:
 cuisine: filipino
 category: poultry
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: sage
   layers:
     - {part: sauce, colour: '#5c2c14'}
     - {part: rice, at: [-44, -40], spread: [46, 42]}
-    - {part: crisp-thigh, n: 3, place: ring, at: [14, 16], spread: 32, size: 1.25, colour: '#9c5222'}
-    - {part: golden-garlic, n: 6, at: [14, 16], spread: 52}
+    - {part: crisp-thigh, n: 3, place: ring, at: [14, 16], spread: 34, size: 1.25, colour: '#b5662a'}
+    - {part: golden-garlic, n: 5, at: [14, 16], spread: 54}
     - {part: leaf, n: 2, at: [14, 16], spread: 30, size: 1.7, colour: '#7a8a3c'}
-    - {part: spring-onion, n: 14, at: [10, 12], spread: 44}
+    - {part: spring-onion, n: 12, at: [10, 12], spread: 44}
     - {part: flakes, n: 10, at: [14, 16], spread: 50, size: 2}
 vibes: [adventurous, cozy]
 effort: medium

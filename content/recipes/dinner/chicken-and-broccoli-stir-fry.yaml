@@ -7,14 +7,14 @@ description:
 cuisine: chinese
 category: stir-fry
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: red
   layers:
     - {part: rice}
-    - {part: sauce, spread: 56, colour: '#9c5a24'}
-    - {part: broccoli, n: 10, spread: 50, size: 1.35}
-    - {part: chicken, n: 11, spread: 46, size: 1.3, colour: '#d68c3c'}
-    - {part: resting-chopsticks, at: [10, 62], turn: -22, colour: black, over: true}
+    - {part: sauce, spread: 60, colour: '#9c5a24'}
+    - {part: chicken, n: 12, spread: 50, size: 1.35, colour: '#dc9848'}
+    - {part: broccoli, n: 7, spread: 50, size: 1.35}
+    - {part: resting-chopsticks, at: [6, 58], size: 0.95, turn: -22, colour: black, over: true}
 vibes: [light, comforting]
 effort: easy
 servings: 4

@@ -7,7 +7,7 @@ description:
 cuisine: american
 category: salad
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: clay
   layers:
     - {part: leaves}

@@ -7,7 +7,7 @@ description:
 cuisine: indian
 category: rice
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: '#b9742c'
   layers:
     - {part: rice, size: 1.25}

@@ -7,14 +7,16 @@ description:
 cuisine: american
 category: poultry
 picture:
-  vessel: plate
-  colour: sage
+  vessel: stoneware-plate
+  colour: navy
   layers:
-    - {part: noodles, at: [26, -28], spread: 48, colour: '#ec9c4c'}
-    - {part: cutlet, at: [-12, 20], size: 1.5, turn: 25}
-    - {part: sauce, at: [-12, 20], spread: [46, 28], turn: 25}
-    - {part: melted-cheese, at: [-12, 20], spread: [35, 20], turn: 25, colour: '#fdf0c8'}
-    - {part: grated-cheese, n: 18, spread: 54}
+    - {part: noodles, at: [24, -28], spread: 50, size: 1.2, colour: '#ee9440'}
+    - {part: sauce, at: [30, -36], spread: [20, 16]}
+    - {part: pounded-cutlet, at: [-8, 20], size: 1.5, turn: 22, accent: '#f9d98c'}
+    - {part: sauce, at: [-28, 12], spread: [28, 24]}
+    - {part: sauce, at: [10, 28], spread: [32, 22], turn: 22}
+    - {part: mozzarella-pool, n: 3, place: row, at: [-8, 20], spread: 27, size: 1.25, turn: 22}
+    - {part: grated-cheese, n: 14, spread: 54}
 vibes: [indulgent, comforting]
 effort: medium
 servings: 4

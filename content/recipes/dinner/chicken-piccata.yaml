@@ -7,15 +7,14 @@ description:
 cuisine: italian
 category: poultry
 picture:
-  vessel: plate
-  colour: blue
+  vessel: stoneware-plate
   layers:
-    - {part: spinach, n: 16, place: ring, spread: 58, size: 1.2, colour: green}
-    - {part: broth, spread: 56, colour: '#f3cf5c'}
-    - {part: cutlet, n: 2, place: row, spread: 23, size: 1.15, turn: 65, colour: '#e9b45c'}
-    - {part: citrus-slice, n: 3, place: row, spread: 30, turn: -20}
-    - {part: peas, of: capers, n: 24, spread: 48, colour: '#66762c'}
-    - {part: herbs, n: 16, spread: 46}
+    - {part: spinach, n: 14, place: ring, spread: 62, size: 1.2, colour: green}
+    - {part: broth, spread: 64, colour: '#f6d65c'}
+    - {part: pounded-cutlet, n: 2, place: row, spread: 27, size: 1.15, turn: 65, colour: '#e9b45c'}
+    - {part: citrus-slice, n: 2, place: row, spread: 30, size: 1.1, turn: 50}
+    - {part: peas, of: capers, n: 22, spread: 54, size: 1.1, colour: '#5c6c28'}
+    - {part: herbs, n: 12, spread: 46}
 vibes: [fresh, indulgent]
 effort: easy
 servings: 4

@@ -7,7 +7,7 @@ description:
 cuisine: american
 category: pie
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: teal
   layers:
     - {part: sauce, colour: '#f6e3b0'}

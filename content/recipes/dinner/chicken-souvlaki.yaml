@@ -7,17 +7,17 @@ description:
 cuisine: greek
 category: poultry
 picture:
-  vessel: plate
+  vessel: square-dinner-plate
   colour: blue
   layers:
-    - {part: warm-round, at: [-18, -14], size: 1.35, colour: '#f3dcaa'}
-    - {part: skewer, n: 3, place: row, at: [-12, -10], spread: 28, size: 1.15, turn: 55, colour: '#e0a450'}
-    - {part: herbs, n: 22, at: [-12, -10], spread: 38}
-    - {part: tomato-wedge, n: 3, place: heap, at: [-4, 60], spread: [16, 6], size: 1.1}
+    - {part: warm-round, at: [-22, -18], size: 1.35, colour: '#f3dcaa'}
+    - {part: skewer, n: 3, place: row, at: [-12, -12], spread: 33, size: 1.15, turn: 55, colour: '#e0a450'}
+    - {part: herbs, n: 18, at: [-12, -10], spread: 38}
+    - {part: tomato-wedge, n: 3, place: row, at: [-6, 62], spread: 18, size: 1.2}
     - {part: onion-ring, n: 2, at: [-8, 60], spread: [12, 4]}
-    - {part: ramekin, at: [52, 36], size: 1.15, colour: '#f3f6e0', accent: sky}
-    - {part: herbs, n: 7, at: [52, 36], spread: 12}
-    - {part: citrus-wedge, at: [62, -14], size: 1.1, turn: 80}
+    - {part: ramekin, at: [52, 48], size: 1.2, colour: '#f3f6e0', accent: sky}
+    - {part: herbs, n: 7, at: [52, 48], spread: 12}
+    - {part: citrus-wedge, at: [62, -6], size: 1.1, turn: 80}
 alsoFor: [lunch]
 vibes: [fresh, light]
 effort: medium

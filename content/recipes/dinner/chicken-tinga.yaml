@@ -7,14 +7,14 @@ description:
 cuisine: mexican
 category: tortillas
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: yellow
   layers:
-    - {part: sauce, colour: '#a82c18'}
-    - {part: shreds, n: 50, size: 1.5, colour: '#d4582a'}
-    - {part: onion-sliver, n: 10, colour: '#eea060'}
-    - {part: avocado, n: 4, place: fan, at: [30, -30], spread: 18, size: 1.3, turn: 40}
-    - {part: tortilla-quarter, n: 2, place: row, at: [-46, 48], spread: 13, size: 1.3, turn: 45, over: true}
+    - {part: sauce, colour: '#9c2816'}
+    - {part: pulled-clump, n: 28, size: 1.35, colour: '#dc6230'}
+    - {part: onion-sliver, n: 8, colour: '#f3b070'}
+    - {part: avocado, n: 3, place: fan, at: [32, -32], spread: 16, size: 1.3, turn: 40}
+    - {part: tortilla-quarter, n: 2, place: row, at: [-42, 44], spread: 12, size: 1.25, turn: 45, over: true}
     - {part: citrus-wedge, at: [44, 42], size: 1.3, turn: -40, colour: lime}
 alsoFor: [lunch]
 vibes: [cozy, comforting]

@@ -7,7 +7,7 @@ description:
 cuisine: moroccan
 category: salad
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: teal
   layers:
     - {part: grains, size: 1.15, colour: '#efd08a'}

@@ -7,7 +7,7 @@ description:
 cuisine: indian
 category: curry
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: purple
   layers:
     - {part: sauce, colour: '#f0b648'}

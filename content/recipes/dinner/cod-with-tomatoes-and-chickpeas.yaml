@@ -7,7 +7,7 @@ description:
 cuisine: portuguese
 category: fish
 picture:
-  vessel: skillet
+  vessel: iron-frying-pan
   layers:
     - {part: sauce}
     - {part: chickpeas, n: 66, size: 1.4}

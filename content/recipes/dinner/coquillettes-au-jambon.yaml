@@ -7,7 +7,7 @@ description:
 cuisine: french
 category: pasta
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: red
   layers:
     - {part: sauce, colour: '#f3d684'}

@@ -7,15 +7,15 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: slate
   layers:
-    - {part: sauce, spread: 72, colour: '#ecd6a8'}
-    - {part: noodles, spread: 74, size: 2.4, colour: '#f6dfa0'}
-    - {part: mushroom, n: 13, spread: 50, size: 1.3, colour: '#bd8850'}
-    - {part: needles, n: 2, spread: 22, size: 1.1}
-    - {part: flakes, n: 16, spread: 54}
-    - {part: grated-cheese, n: 12, spread: 30}
+    - {part: sauce, spread: 74, colour: '#ecd6a8'}
+    - {part: ribbon-nest, spread: 76, colour: '#f6dfa0'}
+    - {part: mushroom, n: 10, spread: 52, size: 1.3, colour: '#bd8850'}
+    - {part: needles, size: 1.2, turn: -30}
+    - {part: flakes, n: 12, spread: 54}
+    - {part: grated-cheese, n: 10, spread: 30}
 vibes: [comforting, indulgent, cozy]
 effort: easy
 servings: 4

@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: skillet
+  vessel: iron-frying-pan
   layers:
     - {part: sauce, colour: '#c9542a'}
     - {part: gnocchi, n: 28, size: 1.4, colour: '#ecb452'}

@@ -7,7 +7,7 @@ description:
 cuisine: cuban
 category: meat
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: yellow
   layers:
     - {part: rice, spread: 72}

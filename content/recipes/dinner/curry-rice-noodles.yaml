@@ -7,14 +7,15 @@ description:
 cuisine: chinese
 category: noodles
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: black
   layers:
-    - {part: noodles, spread: 84, size: 0.75, colour: '#f6be2c'}
-    - {part: wilted-ribbon, of: cabbage, n: 8, colour: '#cfe096'}
-    - {part: pepper-strip, n: 12, size: 1.15}
-    - {part: peas, n: 22, size: 1.5, colour: '#7cbd42'}
-    - {part: resting-chopsticks, at: [10, 60], turn: -22, over: true}
+    - {part: sauce, colour: '#e9ac24'}
+    - {part: noodles, spread: 88, size: 1, colour: '#f6be2c'}
+    - {part: wilted-ribbon, of: cabbage, n: 7, colour: '#cfe096'}
+    - {part: pepper-strip, n: 9, size: 1.2}
+    - {part: peas, n: 16, size: 1.6, colour: '#7cbd42'}
+    - {part: resting-chopsticks, at: [6, 58], size: 0.95, turn: -22, over: true}
 alsoFor: [lunch]
 vibes: [adventurous, light]
 effort: easy

@@ -7,7 +7,7 @@ description:
 cuisine: chinese
 category: noodles
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: navy
   layers:
     - {part: broth, colour: '#b92c14', accent: orange}

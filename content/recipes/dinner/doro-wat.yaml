@@ -10,10 +10,12 @@ picture:
   vessel: pot
   colour: '#3c3234'
   layers:
-    - {part: sauce, colour: '#841e10', accent: '#4d1208'}
-    - {part: drumstick, n: 3, place: ring, spread: 44, size: 1.35, colour: '#a53c18'}
-    - {part: stewed-egg, n: 3, place: ring, spread: 22, size: 1.05, turn: 60}
-    - {part: tortilla-quarter, at: [52, 52], size: 1.2, turn: -45, colour: '#f3dcaa', over: true}
+    - {part: sauce, colour: '#7a1c10', accent: '#4d1208'}
+    - {part: drumstick, at: [-22, -38], size: 1.45, turn: -15, colour: '#c4521f'}
+    - {part: drumstick, at: [-26, 4], size: 1.45, turn: 10, colour: '#c4521f'}
+    - {part: stewed-egg, at: [52, -14], size: 1.15, turn: 60}
+    - {part: boiled-egg, n: 2, place: row, at: [-14, 50], spread: 17, size: 1.15, turn: 10, accent: yellow}
+    - {part: tortilla-quarter, at: [48, 46], size: 1.15, turn: -45, colour: '#f3dcaa', over: true}
 vibes: [adventurous, cozy]
 effort: project
 servings: 4

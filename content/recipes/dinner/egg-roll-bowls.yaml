@@ -7,7 +7,7 @@ description:
 cuisine: american
 category: stir-fry
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: teal
   layers:
     - {part: noodles, spread: 82, size: 2, colour: '#e3b876'}

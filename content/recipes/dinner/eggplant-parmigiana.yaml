@@ -8,14 +8,18 @@ cuisine: italian
 category: casserole
 picture:
   vessel: baking-dish
-  colour: cream
+  colour: blue
   layers:
     - {part: sauce}
-    - {part: eggplant, n: 12, place: grid, spread: [56, 42], size: 1.45}
-    - {part: sauce, spread: [34, 20]}
-    - {part: mozzarella-pool, n: 7, size: 1.15}
-    - {part: grated-cheese, n: 24}
-    - {part: leaf, n: 5, size: 1.4}
+    - {part: eggplant, n: 6, place: grid, spread: [48, 30], size: 1.85}
+    - {part: sauce, at: [-26, 0], spread: [24, 16]}
+    - {part: sauce, at: [28, 2], spread: [24, 16]}
+    - {part: melted-cheese, at: [-40, -22], spread: [18, 14], colour: '#fdf0c8'}
+    - {part: melted-cheese, at: [8, 24], spread: [22, 15], colour: '#fdf0c8'}
+    - {part: melted-cheese, at: [44, -20], spread: [19, 15], colour: '#fdf0c8'}
+    - {part: mozzarella-pool, n: 3, spread: [44, 30], size: 0.9}
+    - {part: grated-cheese, n: 20}
+    - {part: leaf, n: 4, size: 1.4}
 vibes: [indulgent, comforting, cozy]
 effort: project
 servings: 4

@@ -11,12 +11,11 @@ picture:
   colour: clay
   layers:
     - {part: sauce, colour: '#7fa334'}
-    - {part: roll, of: corn-tortilla, n: 4, place: row, spread: 46, size: 1.5, turn: 8, colour: '#f0cd7c'}
-    - {part: sauce, spread: [68, 28], turn: 8, colour: '#86ad38'}
-    - {part: drizzle, spread: [62, 28], size: 1.2}
-    - {part: dice, of: queso-fresco, n: 22, spread: [56, 26], size: 0.8, colour: white}
-    - {part: onion-ring, n: 3, spread: [40, 14], colour: white}
-    - {part: flat-leaf, n: 5, spread: [50, 22], size: 1.3}
+    - {part: roll, of: corn-tortilla, n: 4, place: row, spread: 51, size: 1.45, turn: 8, colour: '#f3d488'}
+    - {part: sauce, spread: [68, 22], turn: 8, colour: '#86ad38'}
+    - {part: drizzle, spread: [60, 18], size: 1}
+    - {part: dice, of: queso-fresco, n: 14, spread: [56, 22], size: 0.8, colour: white}
+    - {part: flat-leaf, n: 3, spread: [46, 14], size: 1.3}
 alsoFor: [lunch]
 vibes: [comforting, indulgent]
 effort: medium

@@ -7,14 +7,16 @@ description:
 cuisine: mexican
 category: tortillas
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: yellow
   layers:
-    - {part: sauce, spread: 68, colour: '#4a302c'}
-    - {part: tortilla-quarter, n: 3, place: row, at: [0, -6], spread: 36, size: 1.6, accent: '#553832'}
-    - {part: avocado, n: 4, place: fan, at: [0, 42], spread: 20, size: 1.2}
-    - {part: onion-ring, n: 5, at: [0, -6], spread: [42, 18]}
-    - {part: flat-leaf, n: 6, spread: 46, size: 1.3}
+    - {part: sauce, spread: 72, colour: '#3d2826'}
+    - {part: tortilla-quarter, at: [22, -26], size: 1.65, turn: 40, accent: '#6b463c'}
+    - {part: tortilla-quarter, at: [2, -2], size: 1.65, turn: 40, accent: '#75503f'}
+    - {part: tortilla-quarter, at: [-20, 22], size: 1.65, turn: 40, accent: '#6b463c'}
+    - {part: avocado, n: 3, place: fan, at: [40, 38], spread: 13, size: 1.2, turn: -45}
+    - {part: onion-ring, n: 4, at: [-18, 0], spread: 34, size: 0.9}
+    - {part: flat-leaf, n: 5, spread: 46, size: 1.3}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

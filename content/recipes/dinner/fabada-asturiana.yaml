@@ -7,7 +7,7 @@ description:
 cuisine: spanish
 category: stew
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: clay
   layers:
     - {part: broth, colour: '#e08c34'}

@@ -7,14 +7,14 @@ description:
 cuisine: french
 category: meat
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: navy
   layers:
-    - {part: noodles, at: [-32, -34], spread: 40, size: 2.2}
-    - {part: green-bean, n: 12, at: [40, -32], spread: 16, size: 1.4, turn: 50}
-    - {part: sauce, at: [0, 28], spread: [62, 42], colour: '#efd27c'}
-    - {part: seared-medallion, n: 3, place: row, at: [0, 26], spread: 36, size: 1.15}
-    - {part: drizzle, at: [0, 26], spread: [50, 16], size: 1.5, colour: '#f6e09c'}
+    - {part: ribbon-nest, at: [-32, -34], spread: 42}
+    - {part: green-bean, n: 10, at: [40, -32], spread: 16, size: 1.4, turn: 50}
+    - {part: sauce, at: [0, 28], spread: [64, 44], colour: '#efcb60'}
+    - {part: seared-medallion, n: 3, place: row, at: [0, 26], spread: 38, size: 1.15}
+    - {part: sauce, at: [2, 40], spread: [40, 11], colour: '#f3d678'}
     - {part: flakes, n: 14, at: [0, 30], spread: [50, 30]}
 vibes: [comforting, indulgent]
 effort: easy

@@ -11,17 +11,17 @@ picture:
   colour: blue
   layers:
     - {part: taco-far-side, at: [-22, -12], size: 1.15}
-    - {part: julienne, of: red-cabbage, n: 30, at: [-24, -32], spread: [34, 14], size: 1.2, colour: '#9a3c8c'}
-    - {part: flaky-loin, n: 3, place: row, at: [-24, -28], spread: 27, size: 0.6, turn: -6, accent: '#eab064'}
-    - {part: flat-leaf, n: 4, at: [-24, -44], spread: [32, 6], size: 1.3}
-    - {part: taco-near-side, at: [-22, -10], size: 1.15}
+    - {part: julienne, of: red-cabbage, n: 30, at: [-24, -36], spread: [34, 16], size: 1.2, colour: '#9a3c8c'}
+    - {part: flaky-loin, n: 3, place: row, at: [-24, -26], spread: 27, size: 0.55, turn: -6, colour: '#fbe6c0'}
+    - {part: flat-leaf, n: 3, at: [-24, -46], spread: [30, 6], size: 1.2}
+    - {part: taco-near-side, at: [-22, -8], size: 1.15}
     - {part: taco-far-side, at: [22, 28], size: 1.2}
-    - {part: julienne, of: red-cabbage, n: 30, at: [20, 6], spread: [36, 14], size: 1.2, colour: '#9a3c8c'}
-    - {part: avocado, at: [34, -8], size: 1.2, turn: 15}
-    - {part: flaky-loin, n: 3, place: row, at: [22, 12], spread: 29, size: 0.65, accent: '#f6dcb0'}
-    - {part: drizzle, at: [22, 8], spread: [40, 9], colour: '#f6c09c'}
-    - {part: flat-leaf, n: 4, at: [20, -4], spread: [34, 6], size: 1.3}
-    - {part: taco-near-side, at: [22, 32], size: 1.2}
+    - {part: julienne, of: red-cabbage, n: 30, at: [20, 2], spread: [36, 16], size: 1.2, colour: '#9a3c8c'}
+    - {part: avocado, at: [34, -10], size: 1.2, turn: 15}
+    - {part: flaky-loin, n: 3, place: row, at: [22, 14], spread: 29, size: 0.6, colour: '#fbe6c0'}
+    - {part: dusting, of: paprika, at: [22, 10], spread: [40, 10], colour: '#d9601c'}
+    - {part: flat-leaf, n: 3, at: [16, -6], spread: [30, 6], size: 1.2}
+    - {part: taco-near-side, at: [22, 34], size: 1.2}
     - {part: citrus-wedge, at: [-56, 52], size: 1.3, colour: lime}
 alsoFor: [lunch]
 vibes: [fresh, light]

@@ -7,7 +7,7 @@ description:
 cuisine: french
 category: pancakes
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: sky
   layers:
     - {part: leaves, at: [52, 46], spread: 34, size: 0.8}

@@ -7,7 +7,7 @@ description:
 cuisine: spanish
 category: pulses
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: clay
   layers:
     - {part: sauce, colour: '#a5521f'}

@@ -7,7 +7,7 @@ description:
 cuisine: korean
 category: rice
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: black
   layers:
     - {part: rice}

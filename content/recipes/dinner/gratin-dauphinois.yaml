@@ -12,8 +12,8 @@ picture:
   layers:
     - {part: sauce, colour: '#f9ecc4', accent: golden}
     - {part: dauphinois-tiles}
-    - {part: drizzle, spread: [60, 44], size: 0.8, colour: '#fbf0cf'}
-    - {part: spinach, n: 5, place: heap, at: [64, 58], spread: 12, size: 1.2, colour: '#74b53e', over: true}
+    - {part: ruffled-slice, n: 2, place: row, at: [34, 66], spread: 12, size: 1.15, colour: pink, over: true}
+    - {part: spinach, n: 5, place: heap, at: [66, 56], spread: 12, size: 1.2, colour: '#74b53e', over: true}
 vibes: [comforting, indulgent, cozy]
 effort: project
 servings: 4

@@ -7,7 +7,7 @@ description:
 cuisine: spanish
 category: vegetables
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: clay
   layers:
     - {part: sauce, colour: '#5c8f2c'}

@@ -7,7 +7,7 @@ description:
 cuisine: caribbean
 category: pulses
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: teal
   layers:
     - {part: sauce, colour: '#cf5a24'}

@@ -7,15 +7,15 @@ description:
 cuisine: middle-eastern
 category: grains
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: clay
   layers:
-    - {part: grains, spread: 74, size: 1.15, colour: '#e3d488', accent: '#9cbd54'}
-    - {part: herbs, n: 50, size: 1.3}
-    - {part: dice, of: cucumber, n: 14, size: 1.3, colour: '#a9d478'}
-    - {part: halloumi-plank, n: 4, place: row, spread: 40, size: 1.2, turn: 20}
-    - {part: raisin, n: 26, spread: 62, size: 1.1, colour: '#c91f40'}
-    - {part: leaf, n: 4, place: ring, spread: 58, size: 1.2}
+    - {part: grains, spread: 76, size: 1.3, colour: '#cfd078', accent: '#8fb54c'}
+    - {part: herbs, n: 30, size: 1.4}
+    - {part: dice, of: cucumber, n: 12, size: 1.4, colour: '#8fc45c'}
+    - {part: raisin, n: 22, spread: 66, size: 1.2, colour: '#c91f40'}
+    - {part: halloumi-plank, n: 3, place: row, spread: 34, size: 1.25, turn: 20}
+    - {part: leaf, n: 2, place: row, spread: 52, size: 1.3, turn: 110}
 alsoFor: [lunch]
 vibes: [fresh]
 effort: easy

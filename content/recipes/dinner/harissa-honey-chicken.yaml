@@ -7,14 +7,14 @@ description:
 cuisine: tunisian
 category: poultry
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: navy
   layers:
-    - {part: grains, size: 1.15, colour: '#f0d794'}
-    - {part: sauce, spread: 54, colour: '#b9301a'}
-    - {part: chicken, n: 11, spread: 42, size: 1.5, colour: '#c94a1c'}
-    - {part: cherry-tomato, n: 9, spread: 54, size: 1.25}
-    - {part: drizzle, spread: 40, size: 0.7, colour: '#f3b040'}
+    - {part: grains, size: 1.3, colour: '#f0d794'}
+    - {part: sauce, spread: 58, colour: '#a52a16'}
+    - {part: chicken, n: 10, spread: 44, size: 1.55, colour: '#e0762c'}
+    - {part: cherry-tomato, n: 8, spread: 58, size: 1.3}
+    - {part: citrus-wedge, at: [50, 48], size: 1.2, turn: -45}
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

@@ -7,7 +7,7 @@ description:
 cuisine: spanish
 category: eggs
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: clay
   layers:
     - {part: sauce}

@@ -7,15 +7,14 @@ description:
 cuisine: spanish
 category: eggs
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: blue
   layers:
-    - {part: disc, of: potato, n: 30, spread: 58, size: 1.6, colour: '#f3cc68', accent: golden}
-    - {part: fried-egg, n: 2, place: row, spread: 28, size: 1.35, turn: -30}
-    - {part: puree, at: [-18, 26], spread: [8, 16], colour: '#fba916'}
-    - {part: puree, at: [28, 0], spread: [7, 16], colour: '#fba916'}
-    - {part: ruffled-slice, n: 2, place: row, spread: 46, size: 1.2, turn: 60}
-    - {part: ruffled-slice, at: [50, 30], turn: -50}
+    - {part: disc, of: potato, n: 30, spread: 62, size: 1.6, colour: '#f3cc68', accent: golden}
+    - {part: broken-egg, at: [-26, 12], size: 1.3, turn: 60}
+    - {part: broken-egg, at: [24, -22], size: 1.25}
+    - {part: ruffled-slice, at: [-26, -40], size: 1.1, turn: -25}
+    - {part: ruffled-slice, at: [30, 36], size: 1.25, turn: -35}
 alsoFor: [lunch]
 vibes: [indulgent, comforting]
 effort: easy

@@ -7,16 +7,16 @@ description:
 cuisine: caribbean
 category: poultry
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: yellow
   layers:
-    - {part: rice, at: [-34, -36], spread: 38}
-    - {part: dice, of: mango, n: 26, place: heap, at: [40, -36], spread: 22, size: 1.6, colour: '#f9a81c'}
-    - {part: dice, of: red-onion, n: 9, at: [40, -36], spread: 22, colour: '#9a3c8c'}
-    - {part: herbs, n: 8, at: [40, -36], spread: 22}
-    - {part: crisp-thigh, n: 2, place: row, at: [0, 28], spread: 31, size: 1.35, turn: -8, colour: '#8a441c', accent: '#1f0f0a'}
-    - {part: citrus-wedge, at: [0, 66], size: 1.1, colour: lime}
-    - {part: spring-onion, n: 6, at: [0, 26], spread: [40, 16]}
+    - {part: rice, at: [-38, -32], spread: 38}
+    - {part: dice, of: mango, n: 18, place: heap, at: [32, -44], spread: 20, size: 1.7, colour: '#f99a1c'}
+    - {part: dice, of: red-onion, n: 7, at: [32, -44], spread: 20, colour: '#9a3c8c'}
+    - {part: herbs, n: 8, at: [32, -44], spread: 20}
+    - {part: crisp-thigh, at: [42, 10], size: 1.2, turn: 60, colour: '#8a441c', accent: '#1f0f0a'}
+    - {part: carved-cutlet, at: [-10, 34], size: 1.05, turn: 14, colour: '#f0d4ac', accent: '#5c2a12'}
+    - {part: citrus-wedge, at: [46, 54], size: 1.1, turn: -40, colour: lime}
 vibes: [adventurous, fresh]
 effort: medium
 servings: 4

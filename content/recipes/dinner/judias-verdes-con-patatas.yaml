@@ -7,7 +7,7 @@ description:
 cuisine: spanish
 category: vegetables
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: navy
   layers:
     - {part: broth, spread: 68, colour: '#e07c2c'}

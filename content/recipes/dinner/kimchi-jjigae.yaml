@@ -7,14 +7,14 @@ description:
 cuisine: korean
 category: stew
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: '#35302e'
   layers:
-    - {part: broth, colour: '#d4381a', accent: orange}
-    - {part: wilted-ribbon, of: kimchi, n: 22, size: 1.4, colour: '#ec6c2c'}
-    - {part: lardon, n: 8, size: 2, colour: '#c9805c'}
-    - {part: cheese-cube, n: 5, place: row, at: [0, 4], spread: 38, size: 2.1, turn: -20}
-    - {part: spring-onion, n: 20, spread: 52, size: 1.3}
+    - {part: broth, colour: '#c9301a', accent: orange}
+    - {part: wilted-ribbon, of: kimchi, n: 20, size: 1.5, colour: '#f3843c'}
+    - {part: lardon, n: 7, size: 2, colour: '#c9805c'}
+    - {part: cheese-cube, n: 4, place: row, at: [0, 4], spread: 44, size: 2, turn: -20, colour: '#fdf0dc'}
+    - {part: spring-onion, n: 16, spread: 56, size: 1.3}
 alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: medium

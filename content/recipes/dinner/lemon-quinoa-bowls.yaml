@@ -7,14 +7,15 @@ description:
 cuisine: middle-eastern
 category: grains
 picture:
-  vessel: bowl
-  colour: sage
+  vessel: stoneware-bowl
+  colour: purple
   layers:
-    - {part: grains, colour: '#e9d4a0', accent: '#c9a060'}
-    - {part: chickpeas, n: 26, place: heap, at: [-36, -28], spread: 26, size: 1.45, colour: '#d48f38'}
-    - {part: cucumber, n: 7, place: heap, at: [40, -22], spread: 22, size: 1.2}
-    - {part: cherry-tomato, n: 8, place: heap, at: [4, 46], spread: [28, 18], size: 1.3}
-    - {part: drizzle, spread: 52, size: 1.5, colour: '#f6e6c0'}
+    - {part: grains, size: 1.1, colour: '#efdcac', accent: '#c9a060'}
+    - {part: chickpeas, n: 26, place: heap, at: [-38, -28], spread: 28, size: 1.55, colour: '#d48f38'}
+    - {part: cucumber, n: 7, place: heap, at: [40, -24], spread: 24, size: 1.3}
+    - {part: cherry-tomato, n: 8, place: heap, at: [4, 48], spread: [32, 16], size: 1.4}
+    - {part: dollop, size: 1.3, colour: '#f6e6c0'}
+    - {part: citrus-wedge, at: [-54, 30], size: 1.2, turn: 55}
 alsoFor: [lunch]
 vibes: [fresh, light]
 effort: easy

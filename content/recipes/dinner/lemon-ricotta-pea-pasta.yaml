@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: blue
   layers:
     - {part: sauce, colour: '#f9efcf'}

@@ -7,16 +7,17 @@ description:
 cuisine: vietnamese
 category: noodles
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: teal
   layers:
-    - {part: noodles, spread: 82, size: 0.75, colour: '#fffaf0'}
-    - {part: julienne, of: carrot, n: 28, at: [-42, -26], spread: 18, size: 1.3, turn: 60}
-    - {part: cucumber, n: 5, place: fan, at: [32, -44], spread: 20, size: 1.15, turn: 30}
-    - {part: cheese-cube, n: 11, place: heap, at: [8, 26], spread: [34, 28], size: 1.65, colour: '#e9a634'}
+    - {part: sauce, colour: '#f3ead4', accent: cream}
+    - {part: noodles, spread: 86, size: 0.95, colour: '#fdf4dc'}
+    - {part: julienne, of: carrot, n: 20, at: [-42, -26], spread: 18, size: 1.3, turn: 60}
+    - {part: cucumber, n: 4, place: fan, at: [32, -44], spread: 20, size: 1.2, turn: 30}
+    - {part: cheese-cube, n: 10, place: heap, at: [10, 26], spread: [36, 30], size: 1.75, colour: '#e9a634'}
     - {part: sprig, at: [-46, 30], size: 1.5}
-    - {part: chili, n: 6, at: [8, 26], spread: 30}
-    - {part: nuts, n: 12, spread: 24}
+    - {part: chili, n: 5, at: [8, 26], spread: 30}
+    - {part: nuts, n: 8, spread: 24}
 alsoFor: [lunch]
 vibes: [fresh, adventurous]
 effort: easy

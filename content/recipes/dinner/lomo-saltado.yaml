@@ -7,15 +7,15 @@ description:
 cuisine: peruvian
 category: stir-fry
 picture:
-  vessel: plate
-  colour: navy
+  vessel: stoneware-plate
   layers:
-    - {part: sauce, spread: 66, colour: '#6b3419'}
-    - {part: fries, n: 22, spread: 52, size: 1.3}
-    - {part: meat-strip, n: 12, spread: 46, size: 1.3, colour: '#74361c'}
-    - {part: tomato-wedge, n: 6, spread: 50, size: 1.2}
-    - {part: onion-sliver, n: 11, spread: 50, size: 1.4, colour: '#a5508c'}
-    - {part: flat-leaf, n: 5, spread: 40, size: 1.3}
+    - {part: sauce, spread: 66, colour: '#8a4a22'}
+    - {part: fries, n: 26, spread: 56, size: 1.35}
+    - {part: meat-strip, n: 10, spread: 44, size: 1.35, colour: '#74361c'}
+    - {part: tomato-wedge, n: 5, spread: 50, size: 1.2}
+    - {part: onion-sliver, n: 8, spread: 50, size: 1.4, colour: '#a5508c'}
+    - {part: fries, n: 5, spread: 40, size: 1.2}
+    - {part: flat-leaf, n: 4, spread: 40, size: 1.3}
 alsoFor: [lunch]
 vibes: [indulgent, comforting]
 effort: medium

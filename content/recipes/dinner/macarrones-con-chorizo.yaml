@@ -7,13 +7,13 @@ description:
 cuisine: spanish
 category: pasta
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: yellow
   layers:
-    - {part: sauce}
-    - {part: macaroni, n: 60, size: 1.7, colour: '#ee8c38'}
-    - {part: sausage-slice, n: 9, size: 1.35, colour: '#a82818'}
-    - {part: grated-cheese, n: 30, spread: 40, size: 1.3}
+    - {part: sauce, colour: '#dc5424'}
+    - {part: macaroni, n: 42, size: 2, colour: '#ee8c38'}
+    - {part: sausage-slice, n: 8, size: 1.45, colour: '#a82818'}
+    - {part: grated-cheese, n: 14, spread: 30, size: 1.4}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

@@ -7,14 +7,14 @@ description:
 cuisine: chinese
 category: stir-fry
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: blue
   layers:
     - {part: broth, colour: '#b52812', accent: '#f0701c'}
-    - {part: cheese-cube, n: 26, size: 1.6, colour: '#f9dcb0'}
-    - {part: dice, of: shiitake, n: 30, size: 0.9, colour: '#5c301c'}
-    - {part: flakes, n: 26, size: 1.4, colour: '#8f1a0c'}
-    - {part: spring-onion, n: 22, spread: 52, size: 1.15}
+    - {part: cheese-cube, n: 24, size: 1.7, colour: '#fbdcac'}
+    - {part: flakes, n: 20, size: 1.6, colour: '#a81c0c'}
+    - {part: dice, of: shiitake, n: 18, size: 1, colour: '#5c301c'}
+    - {part: spring-onion, n: 16, spread: 52, size: 1.2}
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

@@ -7,7 +7,7 @@ description:
 cuisine: spanish
 category: fish
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: clay
   layers:
     - {part: sauce, colour: '#a9c268'}

@@ -7,7 +7,7 @@ description:
 cuisine: japanese
 category: noodles
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: '#9c2a20'
   layers:
     - {part: broth, colour: '#d4a458'}

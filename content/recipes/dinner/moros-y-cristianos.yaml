@@ -7,12 +7,12 @@ description:
 cuisine: cuban
 category: rice
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: yellow
   layers:
-    - {part: rice, at: [-10, 6], spread: 62, size: 1.2, colour: '#a58c80', accent: '#e3d4c4'}
-    - {part: beans, n: 50, at: [-10, 6], spread: 52, size: 1.3, colour: '#33262c'}
-    - {part: dice, of: green-bell-pepper, n: 8, at: [-10, 6], spread: 46, colour: green}
+    - {part: rice, at: [-10, 6], spread: 64, size: 1.3, colour: '#b0968a', accent: '#e9dccc'}
+    - {part: beans, n: 30, at: [-10, 6], spread: 54, size: 1.3, colour: '#33262c'}
+    - {part: dice, of: green-bell-pepper, n: 6, at: [-10, 6], spread: 46, colour: green}
     - {part: avocado, n: 4, place: fan, at: [50, -30], spread: 16, size: 1.25, turn: 55}
     - {part: tomato-wedge, n: 3, place: row, at: [54, 34], spread: 15, size: 1.2, turn: -60}
 alsoFor: [lunch]

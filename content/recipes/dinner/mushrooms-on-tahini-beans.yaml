@@ -7,14 +7,14 @@ description:
 cuisine: middle-eastern
 category: pulses
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: clay
   layers:
-    - {part: mash, colour: '#f3e6c8'}
-    - {part: beans, n: 14, place: ring, spread: 64, size: 1.5, colour: '#fdf4e0'}
-    - {part: broth, spread: 42, colour: '#d4a438'}
-    - {part: mushroom, n: 14, place: heap, spread: 34, size: 1.35, colour: '#96582c'}
-    - {part: flat-leaf, n: 8, spread: 44, size: 1.3}
+    - {part: mash, colour: '#efdfb8'}
+    - {part: beans, n: 26, spread: 66, size: 1.6, colour: '#fdf6e6'}
+    - {part: broth, spread: 40, colour: '#d4a438'}
+    - {part: mushroom, n: 9, place: heap, spread: 36, size: 1.45, colour: '#b07844'}
+    - {part: flat-leaf, n: 6, spread: 46, size: 1.3}
 alsoFor: [lunch]
 vibes: [adventurous, comforting]
 effort: easy

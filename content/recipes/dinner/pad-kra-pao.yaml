@@ -7,7 +7,7 @@ description:
 cuisine: thai
 category: stir-fry
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: sky
   layers:
     - {part: rice, at: [-24, -20], spread: 50}

@@ -7,7 +7,7 @@ description:
 cuisine: indian
 category: curry
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: '#b9742c'
   layers:
     - {part: sauce, colour: '#43862c'}

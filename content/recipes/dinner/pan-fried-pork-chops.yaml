@@ -7,7 +7,7 @@ description:
 cuisine: american
 category: meat
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: teal
   layers:
     - {part: sauce, at: [-4, 16], spread: [60, 46], colour: '#d9a850'}

@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: sage
   layers:
     - {part: sauce, colour: '#d9722c'}

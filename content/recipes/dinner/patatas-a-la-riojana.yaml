@@ -7,7 +7,7 @@ description:
 cuisine: spanish
 category: stew
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: '#8f4a2c'
   layers:
     - {part: broth, colour: '#d4501c', accent: orange}

@@ -7,7 +7,7 @@ description:
 cuisine: international
 category: noodles
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: navy
   layers:
     - {part: noodles, spread: 82, size: 2.1, colour: '#e6b068'}

@@ -7,13 +7,13 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   layers:
-    - {part: sauce, spread: 68}
-    - {part: penne, n: 50, spread: 58, size: 1.45, colour: '#e8682c'}
-    - {part: dice, of: canned-tomatoes, n: 12, spread: 54, size: 1.2, colour: '#c9251a'}
-    - {part: flakes, n: 26, spread: 56, size: 1.5, colour: '#8f140c'}
-    - {part: herbs, n: 24, spread: 56, size: 1.2}
+    - {part: sauce, spread: 72, colour: '#cf301a'}
+    - {part: penne, n: 38, spread: 58, size: 1.65, colour: '#f08a3c'}
+    - {part: dice, of: canned-tomatoes, n: 10, spread: 54, size: 1.2, colour: '#c9251a'}
+    - {part: flakes, n: 22, spread: 56, size: 1.6, colour: '#8f140c'}
+    - {part: herbs, n: 20, spread: 56, size: 1.3}
     - {part: flat-leaf, n: 2, place: heap, size: 1.6}
 vibes: [cozy, comforting]
 effort: easy

@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: cream
   layers:
     - {part: sauce, colour: '#5c9430'}

@@ -7,14 +7,14 @@ description:
 cuisine: spanish
 category: poultry
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: clay
   layers:
-    - {part: broth, colour: '#d9a038'}
-    - {part: chicken, n: 12, size: 1.75, colour: '#dc9438'}
-    - {part: golden-garlic, n: 15, size: 1.25, colour: '#fbeab8'}
+    - {part: broth, colour: '#eec458'}
+    - {part: chicken, n: 10, spread: 54, size: 1.8, colour: '#cf8230'}
+    - {part: golden-garlic, n: 12, size: 1.25, colour: '#fdf3d4'}
     - {part: leaf, at: [0, 0], size: 1.7, colour: '#6f8a3c'}
-    - {part: herbs, n: 30, size: 1.2}
+    - {part: herbs, n: 26, size: 1.3}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

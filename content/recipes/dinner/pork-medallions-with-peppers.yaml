@@ -7,13 +7,13 @@ description:
 cuisine: spanish
 category: meat
 picture:
-  vessel: platter
-  colour: navy
+  vessel: square-dinner-plate
+  colour: cream
   layers:
-    - {part: broth, spread: [74, 52], colour: '#d9702c'}
-    - {part: pepper-strip, n: 30, spread: [62, 40], size: 1.5}
-    - {part: seared-medallion, n: 4, place: row, spread: 48, size: 1.15, turn: -14, colour: '#d48c4c'}
-    - {part: golden-garlic, n: 5, spread: [60, 42], size: 0.8}
+    - {part: broth, spread: 72, colour: '#e08a3c'}
+    - {part: pepper-strip, n: 30, spread: 58, size: 1.6}
+    - {part: seared-medallion, n: 4, place: ring, spread: 36, size: 1.2, colour: '#dca060'}
+    - {part: golden-garlic, n: 6, spread: 58, size: 0.9}
 vibes: [comforting]
 effort: easy
 servings: 2

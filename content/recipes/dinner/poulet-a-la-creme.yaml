@@ -7,13 +7,13 @@ description:
 cuisine: french
 category: poultry
 picture:
-  vessel: skillet
+  vessel: iron-frying-pan
   layers:
-    - {part: sauce, colour: '#f3e0b4', accent: '#e3c488'}
+    - {part: sauce, colour: '#f6e6bf', accent: '#e3c488'}
     - {part: crisp-thigh, n: 3, place: ring, spread: 38, size: 1.25, colour: '#e9b058'}
-    - {part: mushroom, n: 6, place: ring, spread: 62, size: 1.1, turn: 40}
-    - {part: mushroom, n: 2, spread: 10}
-    - {part: drizzle, spread: 50, size: 1.2, colour: '#f9ecc8'}
+    - {part: mushroom, n: 6, place: ring, spread: 62, size: 1.15, turn: 40}
+    - {part: sauce, spread: 22, colour: '#f6e6bf', accent: '#e3c488'}
+    - {part: mushroom, n: 3, spread: 14, size: 1.1}
     - {part: flakes, n: 14}
 vibes: [comforting, indulgent, cozy]
 effort: easy

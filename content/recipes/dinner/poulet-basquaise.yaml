@@ -7,7 +7,7 @@ description:
 cuisine: french
 category: poultry
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: navy
   layers:
     - {part: sauce, colour: '#cf4420'}

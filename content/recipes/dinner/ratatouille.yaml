@@ -11,12 +11,11 @@ picture:
   colour: yellow
   layers:
     - {part: sauce, colour: '#cf4a22'}
-    - {part: eggplant, n: 10, size: 1.2}
-    - {part: cucumber, n: 12, size: 1.1, colour: '#e3dc8c'}
-    - {part: chunk, of: red-bell-pepper, n: 11, colour: red}
+    - {part: chunk, of: red-bell-pepper, n: 10, size: 1.2, colour: '#e8401c'}
+    - {part: stewed-eggplant, n: 12, size: 1.25}
+    - {part: stewed-zucchini, n: 11, size: 1.2}
     - {part: tomato-wedge, n: 4}
     - {part: sprig, size: 1.5}
-    - {part: needles, at: [30, 30], turn: 30}
 alsoFor: [lunch]
 vibes: [light, comforting]
 effort: medium

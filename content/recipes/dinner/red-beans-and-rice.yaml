@@ -7,7 +7,7 @@ description:
 cuisine: american
 category: pulses
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: sky
   layers:
     - {part: sauce, colour: '#8f3422'}

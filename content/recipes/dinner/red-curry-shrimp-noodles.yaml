@@ -7,7 +7,7 @@ description:
 cuisine: thai
 category: curry
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: black
   layers:
     - {part: broth, colour: '#e8702c', accent: red}

@@ -7,7 +7,7 @@ description:
 cuisine: indian
 category: pulses
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: steel
   layers:
     - {part: sauce, colour: '#f0b02c'}

@@ -7,13 +7,14 @@ description:
 cuisine: spanish
 category: eggs
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: blue
   layers:
     - {part: bread, at: [42, -48], size: 1.1, turn: 40}
-    - {part: scrambled-egg, n: 40, place: heap, at: [-4, 6], spread: 50, size: 1.5}
-    - {part: asparagus, n: 5, at: [-4, 6], spread: 38, size: 0.9}
-    - {part: shrimp, n: 6, at: [-4, 6], spread: 42, size: 1.25}
+    - {part: puree, at: [-4, 6], spread: 52, colour: '#f3c840'}
+    - {part: scrambled-egg, n: 36, place: heap, at: [-4, 6], spread: 54, size: 1.6}
+    - {part: asparagus, n: 5, at: [-4, 6], spread: 40, size: 0.9}
+    - {part: shrimp, n: 4, place: ring, at: [-4, 6], spread: 38, size: 1.25}
 alsoFor: [lunch]
 vibes: [light, comforting]
 effort: easy

@@ -10,9 +10,9 @@ picture:
   vessel: baking-dish
   colour: blue
   layers:
-    - {part: sauce, colour: '#b9742c'}
-    - {part: potato, n: 30, size: 1.25}
-    - {part: roast-bird, at: [0, -4], size: 1.12}
+    - {part: sauce, colour: '#7f4420'}
+    - {part: potato, n: 30, size: 1.25, colour: '#f6d070'}
+    - {part: roast-bird, at: [0, -4], size: 1.05}
     - {part: citrus-wedge, at: [-58, 44], size: 1.2, turn: 30}
     - {part: needles, at: [58, 38], size: 1.3, turn: -60}
 alsoFor: [lunch]

@@ -7,15 +7,17 @@ description:
 cuisine: lebanese
 category: vegetables
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: teal
   layers:
-    - {part: mash, spread: 70, colour: '#f3e6c8'}
-    - {part: chickpeas, n: 20, place: ring, spread: 62, size: 1.2, colour: '#d48f38'}
-    - {part: charred-cauliflower, n: 3, place: ring, spread: 34, size: 1.1}
-    - {part: onion-sliver, n: 7, spread: 40, colour: '#b5407c'}
-    - {part: flat-leaf, n: 7, spread: 44, size: 1.3}
-    - {part: raisin, n: 26, spread: 58, size: 1.1, colour: '#c91f40'}
+    - {part: mash, spread: 76, colour: '#fbf5e6'}
+    - {part: chickpeas, n: 18, spread: 66, size: 1.3, colour: '#d48f38'}
+    - {part: charred-cauliflower, at: [-32, -24], size: 1.1, turn: -50, colour: '#e9bc68'}
+    - {part: charred-cauliflower, at: [38, -8], size: 1.1, turn: 40, colour: '#e9bc68'}
+    - {part: charred-cauliflower, at: [-8, 40], size: 1.05, turn: -160, colour: '#e9bc68'}
+    - {part: onion-sliver, n: 4, spread: 20, colour: '#b5407c'}
+    - {part: flat-leaf, n: 5, spread: 50, size: 1.3}
+    - {part: raisin, n: 20, spread: 64, size: 1.1, colour: '#c91f40'}
 alsoFor: [lunch]
 vibes: [fresh, adventurous]
 effort: medium

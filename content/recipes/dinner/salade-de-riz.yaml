@@ -7,7 +7,7 @@ description:
 cuisine: french
 category: salad
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: blue
   layers:
     - {part: rice, size: 1.15}

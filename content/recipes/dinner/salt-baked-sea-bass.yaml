@@ -7,16 +7,16 @@ description:
 cuisine: spanish
 category: fish
 picture:
-  vessel: tray
-  colour: slate
+  vessel: square-dinner-plate
+  colour: navy
   layers:
-    - {part: crumbs, of: coarse-salt, spread: [78, 50], turn: -20, colour: '#f3ead8'}
-    - {part: baked-whole-fish, size: 1.1, turn: -20, accent: '#fffaf0'}
-    - {part: salt-shell, n: 5, place: row, at: [10, 34], spread: 52, size: 1.15, turn: -20}
-    - {part: salt-shell, n: 4, place: row, at: [-6, -36], spread: 42, size: 1.1, turn: -20}
-    - {part: citrus-slice, n: 2, place: row, at: [56, 52], spread: 12, turn: -30, colour: orange}
-    - {part: citrus-wedge, at: [-62, -50], size: 1.2, turn: -30}
-    - {part: flat-leaf, n: 3, at: [34, 60], spread: 8, size: 1.4}
+    - {part: crumbs, of: coarse-salt, spread: [80, 50], size: 0.7, turn: -25, colour: '#f3ead8'}
+    - {part: baked-whole-fish, size: 1.08, turn: -25, accent: '#fffaf0'}
+    - {part: salt-shell, n: 4, place: row, at: [10, 36], spread: 40, size: 1.05, turn: -25}
+    - {part: salt-shell, n: 3, place: row, at: [-12, -38], spread: 30, turn: -25}
+    - {part: citrus-slice, n: 2, place: row, at: [54, 56], spread: 12, turn: -30, colour: orange}
+    - {part: citrus-wedge, at: [-58, -56], size: 1.2, turn: -30}
+    - {part: flat-leaf, n: 3, at: [30, 64], spread: 8, size: 1.4}
 vibes: [light, fresh, adventurous]
 effort: project
 servings: 4

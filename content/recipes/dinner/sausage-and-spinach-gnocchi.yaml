@@ -7,14 +7,14 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: skillet
+  vessel: iron-frying-pan
   layers:
     - {part: sauce, colour: '#f0dcac'}
-    - {part: spinach, n: 14, size: 1.2}
-    - {part: gnocchi, n: 24, size: 1.35, colour: '#f9e4ac'}
-    - {part: meatball, n: 13, size: 0.72, colour: '#a55c34'}
-    - {part: grated-cheese, n: 14}
-    - {part: flakes, n: 10}
+    - {part: spinach, n: 14, size: 1.25}
+    - {part: gnocchi, n: 20, size: 1.5, colour: '#f6d88c'}
+    - {part: mince, n: 16, size: 1.7, colour: '#a55c34'}
+    - {part: grated-cheese, n: 10}
+    - {part: flakes, n: 8}
 vibes: [indulgent, cozy]
 effort: easy
 servings: 4

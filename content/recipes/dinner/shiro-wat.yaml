@@ -7,7 +7,7 @@ description:
 cuisine: ethiopian
 category: stew
 picture:
-  vessel: pot
+  vessel: earthen-casserole
   colour: '#3a302c'
   layers:
     - {part: sauce, colour: '#cf5e24', accent: '#a53814'}

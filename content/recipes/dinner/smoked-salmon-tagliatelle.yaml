@@ -7,15 +7,14 @@ description:
 cuisine: french
 category: pasta
 picture:
-  vessel: plate
+  vessel: stoneware-plate
   colour: teal
   layers:
-    - {part: sauce, spread: 72, colour: '#f9ecc8'}
-    - {part: noodles, spread: 74, size: 2.4, colour: '#f9e4a8'}
-    - {part: peas, n: 26, spread: 58, size: 1.25}
-    - {part: ruffled-slice, n: 6, spread: 44, size: 0.95, colour: '#f5824c'}
-    - {part: needles, n: 4, spread: 40, size: 0.9}
-    - {part: flakes, n: 10, spread: 50}
+    - {part: sauce, spread: 74, colour: '#f9ecc8'}
+    - {part: ribbon-nest, spread: 76, colour: '#f9e4a8'}
+    - {part: peas, n: 20, spread: 58, size: 1.3}
+    - {part: ruffled-slice, n: 6, spread: 48, size: 1, colour: '#f5824c'}
+    - {part: needles, n: 3, spread: 40, size: 0.9}
 vibes: [indulgent, comforting]
 effort: easy
 servings: 2

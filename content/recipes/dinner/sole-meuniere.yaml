@@ -10,11 +10,11 @@ picture:
   vessel: platter
   colour: navy
   layers:
-    - {part: broth, spread: [76, 54], colour: '#d9a040'}
-    - {part: fish-fillet, n: 2, place: row, at: [-8, 6], spread: 20, size: 1.5, turn: 78, colour: '#f3d28c', accent: '#b9671c'}
-    - {part: boiled-new-potato, n: 4, place: row, at: [54, -8], spread: 26, turn: 70}
-    - {part: citrus-slice, n: 2, place: row, at: [-14, 4], spread: 14, turn: -10}
-    - {part: herbs, n: 34, spread: [60, 40], size: 1.2}
+    - {part: broth, spread: [72, 52], colour: '#a8681f'}
+    - {part: fish-fillet, n: 2, place: row, at: [-10, 4], spread: 23, size: 1.45, turn: 78, colour: '#f9e2a8', accent: '#c9771f'}
+    - {part: boiled-new-potato, n: 3, place: row, at: [58, -4], spread: 24, size: 1.1, turn: 80, colour: '#f9e49c'}
+    - {part: citrus-slice, n: 2, place: row, at: [-16, 2], spread: 14, turn: -10}
+    - {part: herbs, n: 26, spread: [60, 40], size: 1.2}
 alsoFor: [lunch]
 vibes: [indulgent]
 effort: easy

@@ -27,10 +27,11 @@ import {
   times,
   toasted,
   tube,
+  upright,
 } from '../kit';
 
 /** Half a pepper from above. `accent` is the grain heaped in it. */
-export const bulgurPepper = piece(
+export const bulgurPepper = upright(
   'red-bell-pepper',
   '#d5301c',
   36,
