@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, Text as Span, View} from 'react-native';
+import {StyleSheet, Text as Span, type TextStyle, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import type {WordedIngredient} from '../domain/amounts/wordIngredient';
@@ -8,16 +8,19 @@ import {usePalette} from '../styles/themes';
 import {SupportingText} from './Typography';
 
 interface Props extends Omit<WordedIngredient, 'text'> {
-  large?: boolean;
+  /** Of the text, where it is read from further off. */
+  size?: number;
   struck?: boolean;
   testID?: string;
 }
+
+const sized = (fontSize: number): TextStyle => ({fontSize, lineHeight: fontSize + 8});
 
 export const IngredientRow = ({
   amount,
   rest,
   hint,
-  large,
+  size,
   struck,
   testID = 'ingredient-line',
 }: Props): ReactElement => {
@@ -28,14 +31,16 @@ export const IngredientRow = ({
       <Text
         testID={testID}
         variant="bodyLarge"
-        style={[layout.shrink, large && styles.large, dimmed]}
+        style={[layout.shrink, size !== undefined && sized(size), dimmed]}
       >
         {amount !== '' && (
           <Span style={[layout.bold, !struck && {color: colors.primary}]}>{amount} </Span>
         )}
         {rest}
       </Text>
-      {hint && <SupportingText>{hint}</SupportingText>}
+      {hint && (
+        <SupportingText style={size !== undefined && sized(size * 0.7)}>{hint}</SupportingText>
+      )}
     </View>
   );
 };
@@ -50,6 +55,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
     paddingVertical: 6,
   },
-  large: {fontSize: 20, lineHeight: 28},
   struck: {textDecorationLine: 'line-through'},
 });

@@ -6,13 +6,16 @@ import {Portal, Snackbar} from 'react-native-paper';
 import {type Message, messageChanged} from '../redux/features/app/slice';
 import {useAppDispatch} from '../redux/hooks';
 import {MIN_TOUCH} from '../styles/layout';
+import {useMessageLift} from './messageLift';
 import {useTap} from './useTap';
 
 const SHOWN_FOR_MS = 6000;
+const ABOVE_BUTTONS = 80;
 
 export const MessageBar = ({message}: {message: Message}): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const bottom = ABOVE_BUTTONS + useMessageLift();
   const {text, undo} = message;
   const [shown, setShown] = useState({message, turn: 0});
   if (shown.message !== message) setShown({message, turn: shown.turn + 1});
@@ -36,7 +39,7 @@ export const MessageBar = ({message}: {message: Message}): ReactElement => {
         duration={Infinity}
         onDismiss={() => undefined}
         action={undo && {label: t('common.undo'), onPress: onUndo, contentStyle: styles.action}}
-        wrapperStyle={[styles.aboveButtons, !undo && styles.untouchable]}
+        wrapperStyle={[{bottom}, !undo && styles.untouchable]}
         style={!undo && styles.untouchable}
       >
         {text}
@@ -46,7 +49,6 @@ export const MessageBar = ({message}: {message: Message}): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  aboveButtons: {bottom: 80},
   untouchable: {pointerEvents: 'none'},
   action: {minHeight: MIN_TOUCH},
 });

@@ -14,10 +14,13 @@ interface Props {
   title: string;
   /** A screen over the tabs has a Back button, and keeps clear of the home bar itself. */
   stacked?: boolean;
-  /** The content has the countdowns, so the app bar needs no badge. */
-  showsTimers?: boolean;
+  /** In the app bar, on the title's line and under it. */
+  besideTitle?: ReactNode;
+  belowTitle?: ReactNode;
   /** In the app bar, before the timers. */
   action?: ReactNode;
+  /** In place of the timers' badge. */
+  lastAction?: ReactNode;
   /** Stays in reach while the content scrolls. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -26,8 +29,10 @@ interface Props {
 export const Screen = ({
   title,
   stacked,
-  showsTimers,
+  besideTitle,
+  belowTitle,
   action,
+  lastAction,
   footer,
   children,
 }: Props): ReactElement => {
@@ -54,14 +59,20 @@ export const Screen = ({
               onPress={() => navigation.goBack()}
             />
           )}
-          <Text role="heading" variant="titleLarge" style={[styles.title, {color: colors.onBar}]}>
+          <Text
+            role="heading"
+            variant="titleLarge"
+            style={[styles.title, !stacked && styles.inset, {color: colors.onBar}]}
+          >
             {title}
           </Text>
+          {besideTitle}
           <View style={styles.actions}>
             {action}
-            <TimerBadge plain={showsTimers} />
+            {lastAction ?? <TimerBadge />}
           </View>
         </View>
+        {belowTitle}
       </View>
       <View role="main" style={[layout.fill, sides]}>
         <View style={layout.fill}>{children}</View>
@@ -84,7 +95,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingVertical: 6,
   },
-  title: {maxWidth: '100%', paddingHorizontal: 8, fontSize: 20, fontWeight: '500'},
+  title: {maxWidth: '100%', fontSize: 20, fontWeight: '500'},
+  inset: {paddingHorizontal: 8},
   actions: {flexDirection: 'row', alignItems: 'center', gap: 4, marginLeft: 'auto'},
   rule: {borderTopWidth: StyleSheet.hairlineWidth},
   footer: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingVertical: 10},

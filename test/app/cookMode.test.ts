@@ -4,6 +4,7 @@ import PagerView from 'react-native-pager-view';
 import {disk} from '../phone/disk';
 import {notifications} from '../phone/notifications';
 import {HOUR, SECOND, sleep} from '../phone/process';
+import {speech} from '../phone/speech';
 import {system} from '../phone/system';
 import * as user from './user';
 
@@ -40,11 +41,48 @@ test('a chip tapped twice is one timer, and counts down after leaving its step',
   await doubleTap(screen.getByTestId('timer-chip'));
   await user.press('Next');
   await user.wait(3 * SECOND);
-  await user.press('Back');
+  await user.tap(screen.getByTestId('running-timer'));
 
   expect(screen.getByTestId('timer-chip')).toHaveTextContent(/9:57/);
-  expect(screen.getAllByTestId('running-timer')).toHaveLength(1);
+  expect(screen.getAllByRole('timer')).toHaveLength(1);
   expect(notifications.pendingEnds()).toHaveLength(1);
+
+  await user.tapChip();
+  await user.press('Pause, Soup');
+  expect(screen.getByTestId('timer-chip')).toHaveTextContent(/9:57 paused/);
+});
+
+test('the first step has the note and the equipment, and the note stays a tap away', async () => {
+  const note = `Skip the sugar. ${'Stir well. '.repeat(20)}Serve cold.`;
+  await user.launch('recipe/tomato-soup');
+  await user.type('Notes', note);
+  await user.press('Start cooking');
+  expect(screen.getByText(/^Skip the sugar\..*…$/)).toBeVisible();
+  expect(screen.getByText('Equipment: Blender')).toBeVisible();
+
+  await user.press('Next');
+  await user.press('Your note');
+  expect(screen.getByText(note)).toBeOnTheScreen();
+});
+
+test.each([
+  [/no voice to read with/, {voices: []}],
+  [/could not be read aloud/, {}],
+])('speech that never starts says %s', async (notice, engine) => {
+  Object.assign(speech, {starting: true, ...engine});
+  await user.cook('tomato-soup');
+  await user.press('Auto-read', 'switch');
+  for (let waits = 0; waits < 5; waits++) await user.wait(4 * SECOND);
+  expect(screen.getByText(notice)).toBeVisible();
+});
+
+test('the big view can be left on a full disk', async () => {
+  await user.cook('tomato-soup');
+  await user.press('Big view');
+  expect(screen.queryByRole('checkbox')).toBeNull();
+  disk.full = true;
+  await user.press('Leave big view');
+  expect(user.button('Big view')).toBeVisible();
 });
 
 describe('the cook in progress', () => {
@@ -118,6 +156,38 @@ describe('Finish', () => {
     expect(notifications.pendingEnds()).toHaveLength(1);
     await user.openTab('My Meals');
     expect(screen.getAllByTestId('meal-entry')).toHaveLength(1);
+  });
+
+  test('takes a note, and after a poor rating offers to hide the dish', async () => {
+    await user.cook('tomato-soup', 5);
+    await user.press('Finish');
+    await user.press('Add a note');
+    await user.type('Notes', 'Too sweet');
+    await user.press('2 stars');
+    await user.press('Keep it off the wheel');
+
+    expect(user.button('Spin')).toBeVisible();
+    expect(disk.column('SELECT text FROM notes')).toEqual(['Too sweet']);
+    expect(disk.column('SELECT rating FROM mealLogs')).toEqual([2]);
+    expect(disk.column("SELECT value FROM settings WHERE key = 'hiddenRecipeIds'")).toEqual([
+      '["tomato-soup"]',
+    ]);
+  });
+
+  test('is not offered again where a timer leads back to the dish', async () => {
+    await user.cook('tomato-soup', 3);
+    await user.tapChip();
+    await user.press('Step 5', 'tab');
+    await user.press('Finish');
+    await user.press('4 stars');
+    await user.openTimers();
+    await user.press(/^Soup/);
+    expect(screen.getByText('Step 3 of 5')).toBeVisible();
+
+    await user.press('Step 5', 'tab');
+    expect(screen.queryByRole('button', {name: 'Finish'})).toBeNull();
+    await user.press('Go to Home');
+    expect(user.button('Spin')).toBeVisible();
   });
 
   test('then the back button skips the rating and leads Home', async () => {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {pause, resume, type Timer} from '../../domain/timers/timer';
 import {selectTimerName} from '../../redux/features/timers/selectors';
@@ -19,7 +19,7 @@ export const TimerControls = ({timer}: {timer: Timer}): ReactElement => {
   const paused = timer.state === 'paused';
 
   return (
-    <View style={[layout.wrap, layout.shrink]}>
+    <View style={[layout.wrap, layout.shrink, styles.controls]}>
       <AddMinuteButton timer={timer} />
       <IconAction
         icon={paused ? 'play' : 'pause'}
@@ -36,3 +36,7 @@ export const TimerControls = ({timer}: {timer: Timer}): ReactElement => {
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  controls: {gap: 4},
+});

@@ -1,28 +1,34 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import {useKeepAwake} from 'expo-keep-awake';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {ActionButton} from '../../components/ActionButton';
-import {IconAction} from '../../components/IconAction';
 import {Screen} from '../../components/Screen';
+import {TimerBadge} from '../../components/timers/TimerBadge';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import type {Cook} from '../../domain/cooking/cook';
+import {shownStep} from '../../domain/cooking/shownStep';
 import type {Recipe} from '../../domain/recipes/types';
-import {goHome} from '../../navigation/routes';
-import {cookChanged, pageTurned, tickToggled} from '../../redux/features/cooks/slice';
-import {finishCook} from '../../redux/features/cooks/thunks';
-import {useAppDispatch} from '../../redux/hooks';
+import {cookChanged, pageTurned} from '../../redux/features/cooks/slice';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
-import {usePalette} from '../../styles/themes';
+import {AddDishButton} from './AddDishButton';
+import {BigPage} from './BigPage';
+import {BigViewButton} from './BigViewButton';
+import {DishBar} from './DishBar';
+import {EndButton} from './EndButton';
 import {Pager} from './Pager';
 import {RatingDialog} from './RatingDialog';
-import {StepMarkers} from './StepMarkers';
+import {SpeechControls} from './SpeechControls';
+import {StepButtons} from './StepButtons';
 import {StepPage} from './StepPage';
-import {TimerStrip} from './TimerStrip';
+import {StepTools} from './StepTools';
+import {TimerDock} from './TimerDock';
+import {useCookLayout} from './useCookLayout';
+import {useCramped} from './useCramped';
+import {useEnding} from './useEnding';
 import {useStepSpeech} from './useStepSpeech';
-
-const WIDE_FROM = 640;
 
 const StayAwake = (): null => {
   useKeepAwake(undefined, {suppressDeactivateWarnings: true});
@@ -32,105 +38,92 @@ const StayAwake = (): null => {
 interface Props {
   recipe: Recipe;
   cook: Cook;
+  onShowDish: (cookId: string) => void;
 }
 
-export const CookMode = ({recipe, cook}: Props): ReactElement => {
+/** One frame for all the dishes: a switch changes only what it holds. */
+export const CookMode = ({recipe, cook, onShowDish}: Props): ReactElement => {
   const {t} = useTranslation();
-  const colors = usePalette();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const focused = useIsFocused();
-  const wide = useWindowDimensions().width >= WIDE_FROM;
+  const {wide, low} = useCookLayout();
+  const big = useAppSelector((state) => state.settings.bigView);
+  const {cramped, onLayout} = useCramped(!wide && !big);
+  const units = useAppSelector((state) => state.settings.units);
 
+  const {id, servings} = cook;
   const count = recipe.steps.length;
-  const {id, ticked} = cook;
   // An update of the app may have left the recipe with fewer steps.
   const step = Math.min(cook.step, count - 1);
+  const isLast = step === count - 1;
   const goTo = (wanted: number): void => void dispatch(cookChanged({id, step: wanted}));
   const turn = (by: number): void => void dispatch(pageTurned({id, by, stepCount: count}));
-  const toggleTick = (order: number): void => void dispatch(tickToggled({id, order}));
-  const [finished, setFinished] = useState(false);
-  const active = focused && !finished;
-  const speech = useStepSpeech({recipe, step, cook, active});
 
-  const finish = async (): Promise<void> => {
-    if (await dispatch(finishCook(id))) setFinished(true);
-  };
-  const markers = <StepMarkers count={count} current={step} onSelect={goTo} />;
+  const ending = useEnding(cook, onShowDish);
+  const active = focused && !ending.isRating;
+  const speech = useStepSpeech({recipe, step, cook, active});
+  const current = recipe.steps[step];
+  useAnnouncement(
+    current && !cook.autoRead ? shownStep(recipe, current, {servings, units}).text : undefined,
+  );
+
+  // In the big view, both edges of the screen are for turning the page.
+  const timersBeside = low && !big;
+  const tools = <StepTools recipe={recipe} current={step} onSelect={goTo} />;
+  const dishes = (
+    <DishBar cookId={id} recipe={recipe} big={big} onShowDish={onShowDish}>
+      {/* Up here, no knuckle that turns a page can reach it. */}
+      {big ? isLast && <EndButton key={id} ending={ending} /> : <AddDishButton />}
+    </DishBar>
+  );
 
   return (
     <Screen
       stacked
-      showsTimers
       title={t('cook.counter', {step: step + 1, count})}
-      action={
-        <IconAction
-          icon={speech.speaking ? 'stop' : 'volume-high'}
-          label={t(speech.speaking ? 'cook.stopReading' : 'cook.readAloud')}
-          color={colors.onBar}
-          onPress={speech.toggle}
-        />
-      }
+      besideTitle={low && dishes}
+      belowTitle={!low && !cramped && dishes}
+      action={<SpeechControls speech={speech} />}
+      lastAction={big ? <BigViewButton leaves /> : <TimerBadge plain />}
       footer={
-        <>
-          <ActionButton
-            large
-            look="tonal"
-            icon="arrow-left"
-            label={t('cook.back')}
-            disabled={step === 0}
-            onPress={() => turn(-1)}
-            style={wide ? styles.wideButton : layout.grow}
-          />
-          {wide && <View style={styles.footerMarkers}>{markers}</View>}
-          {step < count - 1 ? (
-            <ActionButton
-              key="next"
-              large
-              icon="arrow-right"
-              label={t('cook.next')}
-              onPress={() => turn(1)}
-              style={wide ? styles.wideButton : styles.onward}
-            />
-          ) : (
-            <ActionButton
-              key="finish"
-              large
-              disabled={cook.stage === 'finished'}
-              look="accent"
-              icon="check"
-              label={t('cook.finish')}
-              onPress={() => void finish()}
-              style={wide ? styles.wideButton : styles.onward}
-            />
-          )}
-        </>
+        !big && (
+          <StepButtons isFirst={step === 0} ending={isLast ? ending : null} onTurn={turn}>
+            {wide && tools}
+          </StepButtons>
+        )
       }
     >
       {focused && <StayAwake />}
-      {!wide && markers}
-      <Pager count={count} current={step} enabled={active} onTurn={goTo}>
-        {(order) => (
-          <StepPage
-            recipe={recipe}
-            cook={cook}
-            order={order}
-            isCurrent={order === step}
-            wide={wide}
-            speech={speech}
-            ticked={ticked}
-            onTick={toggleTick}
-          />
-        )}
-      </Pager>
-      <TimerStrip />
-      {finished && focused && <RatingDialog mealId={cook.id} onDone={() => goHome(navigation)} />}
+      {!wide && !big && !cramped && tools}
+      <View style={[layout.fill, timersBeside && styles.sideBySide]} onLayout={onLayout}>
+        <Pager dishId={id} count={count} current={step} enabled={active} onTurn={goTo}>
+          {(order) => {
+            const page = {recipe, cook, order, isCurrent: order === step, fault: speech.fault};
+            return big ? (
+              <BigPage {...page} onTurn={turn} />
+            ) : (
+              <StepPage
+                {...page}
+                header={
+                  cramped &&
+                  page.isCurrent && (
+                    <>
+                      {dishes}
+                      {tools}
+                    </>
+                  )
+                }
+              />
+            );
+          }}
+        </Pager>
+        <TimerDock recipe={recipe} cookId={id} step={step} big={big} beside={timersBeside} />
+      </View>
+      {ending.isRating && focused && <RatingDialog cook={cook} onDone={ending.moveOn} />}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  onward: {flexGrow: 2},
-  wideButton: {minWidth: 150},
-  footerMarkers: {flex: 1, justifyContent: 'center'},
+  sideBySide: {flexDirection: 'row'},
 });

@@ -19,5 +19,6 @@ export const CookScreen = ({
     if (!recipe) navigation.replace('Recipe', {id: recipeId});
   }, [navigation, recipe, recipeId]);
 
-  return cook && recipe ? <CookMode key={cook.id} recipe={recipe} cook={cook} /> : null;
+  const showDish = (id: string): void => navigation.setParams({id});
+  return cook && recipe ? <CookMode recipe={recipe} cook={cook} onShowDish={showDish} /> : null;
 };

@@ -5,7 +5,7 @@ import PagerView from 'react-native-pager-view';
 import {layout} from '../../styles/layout';
 import type {PagerProps} from './pagerProps';
 
-export const Pager = ({count, current, enabled, onTurn, children}: PagerProps): ReactElement => {
+const DishPager = ({count, current, enabled, onTurn, children}: PagerProps): ReactElement => {
   const pager = useRef<PagerView>(null);
   const [initialPage] = useState(current);
   const shown = useRef(current);
@@ -36,3 +36,8 @@ export const Pager = ({count, current, enabled, onTurn, children}: PagerProps): 
     </PagerView>
   );
 };
+
+/** A native pager would report a page of its own choosing as its pages were swapped. */
+export const Pager = (props: PagerProps): ReactElement => (
+  <DishPager key={props.dishId} {...props} />
+);

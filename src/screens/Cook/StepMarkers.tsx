@@ -52,7 +52,6 @@ export const StepMarkers = ({count, current, onSelect}: Props): ReactElement => 
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
       onContentSizeChange={setContentWidth}
       style={styles.strip}
-      contentContainerStyle={styles.markers}
     >
       {Array.from({length: count}, (_, order) => (
         <Marker
@@ -67,7 +66,6 @@ export const StepMarkers = ({count, current, onSelect}: Props): ReactElement => 
 };
 
 const styles = StyleSheet.create({
-  strip: {flexGrow: 0, flexShrink: 0},
-  markers: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: 8, paddingTop: 4},
+  strip: {flex: 1},
   marker: {padding: 2},
 });

@@ -1,94 +1,66 @@
-import {type ReactElement, useEffect, useRef} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Card} from '../../components/Card';
 import {IngredientRow} from '../../components/IngredientRow';
 import {Notice} from '../../components/Notice';
-import {AlertsBanner} from '../../components/timers/AlertsBanner';
-import {Toggle} from '../../components/Toggle';
-import {SupportingText, Heading} from '../../components/Typography';
-import {holdsAmount} from '../../domain/amounts/holdsAmount';
-import type {Cook} from '../../domain/cooking/cook';
+import {StepNotes} from '../../components/StepNotes';
+import {Heading, SupportingText} from '../../components/Typography';
 import {scaledLines} from '../../domain/cooking/scaledLines';
-import type {Recipe} from '../../domain/recipes/types';
-import {showTemperatures} from '../../domain/steps/showTemperatures';
-import {useAppSelector} from '../../redux/hooks';
+import {shownStep} from '../../domain/cooking/shownStep';
+import {tickToggled} from '../../redux/features/cooks/slice';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
+import {BeforeStarting} from './BeforeStarting';
 import {Checklist} from './Checklist';
+import type {PageProps} from './pageProps';
+import {PageScroller} from './PageScroller';
 import {StepText} from './StepText';
-import {TimerChips} from './TimerChips';
-import type {StepSpeech} from './useStepSpeech';
+import {useCookLayout} from './useCookLayout';
 
-interface Props {
-  recipe: Recipe;
-  cook: Cook;
-  order: number;
-  isCurrent: boolean;
-  wide: boolean;
-  speech: StepSpeech;
-  ticked: number[];
-  onTick: (order: number) => void;
+interface Props extends PageProps {
+  /** Scrolls with the page. */
+  header: ReactNode;
 }
 
-export const StepPage = ({
-  recipe,
-  cook,
-  order,
-  isCurrent,
-  wide,
-  speech,
-  ticked,
-  onTick,
-}: Props): ReactElement | null => {
+export const StepPage = ({header, ...page}: Props): ReactElement | null => {
+  const {recipe, cook, order, isCurrent, fault} = page;
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {roomy} = useCookLayout();
   const units = useAppSelector((state) => state.settings.units);
-  const scroller = useRef<ScrollView>(null);
-  const scrolled = useRef(false);
-
-  useEffect(() => {
-    if (scrolled.current) scroller.current?.scrollTo({y: 0, animated: false});
-  }, [order, isCurrent]);
 
   const step = recipe.steps[order];
   if (!step) return null;
-  const {servings} = cook;
+  const {id, servings, ticked, stage} = cook;
+  const portioning = {servings, units};
+  const {text, notes} = shownStep(recipe, step, portioning);
+  const lines = scaledLines(recipe, portioning, step.uses);
   const next = recipe.steps[order + 1];
-  const lines = scaledLines(recipe, {servings, units}, step.uses);
-  const textIsUnscaled =
-    recipe.source === 'online' &&
-    servings !== recipe.baseServings &&
-    holdsAmount(step.text, recipe.language);
 
   return (
-    <ScrollView
-      ref={scroller}
-      scrollEventThrottle={100}
-      onScroll={({nativeEvent}) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
-      contentContainerStyle={[layout.column, styles.page, wide && styles.widePage]}
+    <PageScroller
+      page={page}
+      contentContainerStyle={[layout.column, styles.page, roomy && styles.roomy]}
     >
-      <View style={[styles.section, wide && styles.mainColumn]}>
-        <View style={styles.header}>
-          <SupportingText variant="titleSmall" style={styles.title}>
-            {recipe.title}
-          </SupportingText>
-          <Toggle label={t('cook.autoRead')} on={speech.autoRead} onChange={speech.setAutoRead} />
-        </View>
-        <StepText recipe={recipe} step={step} units={units} isCurrent={isCurrent} />
-        <TimerChips recipe={recipe} step={step} cook={cook} isCurrent={isCurrent} />
-        {textIsUnscaled && <Notice text={t('cook.writtenFor', {count: recipe.baseServings})} />}
-        {speech.fellBack && <Notice icon="translate" text={t('cook.noVoice')} />}
-        <AlertsBanner />
+      {header && <View style={styles.header}>{header}</View>}
+      <View style={styles.main}>
+        {fault && <Notice icon="volume-off" text={t(`cook.${fault}`)} />}
+        {order === 0 && <BeforeStarting recipe={recipe} />}
+        <StepText recipe={recipe} text={text} size={roomy ? 30 : 24} isCurrent={isCurrent} />
+        <StepNotes notes={notes} />
+        {stage === 'finished' && <Notice icon="check" text={t('cook.finished')} />}
       </View>
 
-      <View style={[styles.section, wide && styles.sideColumn]}>
+      <View style={styles.side}>
         {lines.length > 0 && (
           <Card style={styles.card}>
             <Heading variant="titleSmall">{t('cook.thisStep')}</Heading>
             {lines.map(({order: key, amount, rest, hint}) => (
               <IngredientRow
                 key={key}
-                large
+                size={20}
                 testID="step-ingredient"
                 amount={amount}
                 rest={rest}
@@ -99,7 +71,7 @@ export const StepPage = ({
         )}
         {next && (
           <SupportingText testID="next-step" variant="bodyLarge" numberOfLines={1}>
-            {t('cook.upNext', {text: showTemperatures(next.text, recipe.language, units)})}
+            {t('cook.upNext', {text: shownStep(recipe, next, portioning).text})}
           </SupportingText>
         )}
         <Checklist
@@ -107,26 +79,19 @@ export const StepPage = ({
           servings={servings}
           units={units}
           ticked={ticked}
-          onTick={onTick}
+          onTick={(line) => dispatch(tickToggled({id, order: line}))}
         />
       </View>
-    </ScrollView>
+    </PageScroller>
   );
 };
 
+// The two columns stand side by side wherever both fit.
 const styles = StyleSheet.create({
-  page: {paddingTop: 0},
-  widePage: {flexDirection: 'row', alignItems: 'flex-start', gap: 24},
-  section: {gap: 12},
-  mainColumn: {flex: 3},
-  sideColumn: {flex: 2, paddingTop: 12},
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 12,
-    marginBottom: -8,
-  },
-  title: {flexGrow: 1, flexBasis: 100},
+  page: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 24, paddingTop: 8},
+  roomy: {paddingTop: 24},
+  header: {width: '100%'},
+  main: {flexGrow: 3, flexShrink: 1, flexBasis: 330, gap: 10},
+  side: {flexGrow: 2, flexShrink: 1, flexBasis: 230, gap: 16},
   card: {gap: 0, paddingVertical: 12},
 });

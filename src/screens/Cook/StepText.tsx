@@ -1,22 +1,24 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, Text as Span} from 'react-native';
+import {Text as Span} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import type {UnitSystem} from '../../domain/amounts/types';
-import {shownStep} from '../../domain/cooking/shownStep';
-import type {Recipe, Step} from '../../domain/recipes/types';
+import type {Recipe} from '../../domain/recipes/types';
 import {stepSpans} from '../../domain/steps/stepSpans';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
+/** Beyond this, the system's text size would leave less than a word on a line. */
+const LARGEST = 56;
+
 interface Props {
   recipe: Recipe;
-  step: Step;
-  units: UnitSystem;
+  /** From `shownStep`. */
+  text: string;
+  size: number;
   isCurrent: boolean;
 }
 
-export const StepText = ({recipe, step, units, isCurrent}: Props): ReactElement => {
+export const StepText = ({recipe, text: shown, size, isCurrent}: Props): ReactElement => {
   const colors = usePalette();
   const marked = {backgroundColor: colors.marker};
   const highlights = {ingredient: {color: colors.primary}, time: marked, temperature: marked};
@@ -24,24 +26,20 @@ export const StepText = ({recipe, step, units, isCurrent}: Props): ReactElement 
   return (
     <Text
       testID={isCurrent ? 'step-text' : undefined}
-      aria-live="polite"
+      role="status"
+      maxFontSizeMultiplier={LARGEST / size}
       accessibilityLanguage={recipe.language}
-      style={styles.text}
+      style={{fontSize: size, lineHeight: size + 9}}
     >
-      {stepSpans(recipe, shownStep(recipe, step, {servings: recipe.baseServings, units}).text).map(
-        ({text, kind}, index) =>
-          kind === 'plain' ? (
-            text
-          ) : (
-            <Span key={index} style={[layout.bold, highlights[kind]]}>
-              {text}
-            </Span>
-          ),
+      {stepSpans(recipe, shown).map(({text, kind}, index) =>
+        kind === 'plain' ? (
+          text
+        ) : (
+          <Span key={index} style={[layout.bold, highlights[kind]]}>
+            {text}
+          </Span>
+        ),
       )}
     </Text>
   );
 };
-
-const styles = StyleSheet.create({
-  text: {fontSize: 24, lineHeight: 34},
-});

@@ -4,9 +4,9 @@ import {useEffect, useEffectEvent, useState, useSyncExternalStore} from 'react';
 import {isReading, read, stopReading, watchReading} from '../../device/speech';
 import type {Cook} from '../../domain/cooking/cook';
 import {scaledLines} from '../../domain/cooking/scaledLines';
+import {shownStep} from '../../domain/cooking/shownStep';
 import type {Language} from '../../domain/language';
 import type {Recipe} from '../../domain/recipes/types';
-import {showTemperatures} from '../../domain/steps/showTemperatures';
 import {spokenText} from '../../domain/steps/spokenText';
 import {cookChanged} from '../../redux/features/cooks/slice';
 import {selectCookRecipe} from '../../redux/features/recipes/useRecipe';
@@ -16,14 +16,17 @@ interface Options {
   recipe: Recipe;
   step: number;
   cook: Cook;
-  /** False once the cook has finished or another screen is in front. */
+  /** False while the rating is asked for or another screen is in front. */
   active: boolean;
 }
 
+/** No voice for the recipe's language, none at all, or one that failed. Each is a text's key. */
+export type SpeechFault = 'noVoice' | 'noVoiceAtAll' | 'speechFailed';
+
 export interface StepSpeech {
   speaking: boolean;
-  /** The device has no voice for the recipe's language. */
-  fellBack: boolean;
+  /** What went wrong in reading this page. */
+  fault: SpeechFault | null;
   autoRead: boolean;
   setAutoRead: (on: boolean) => void;
   toggle: () => void;
@@ -32,27 +35,29 @@ export interface StepSpeech {
 export const useStepSpeech = ({recipe, step, cook, active}: Options): StepSpeech => {
   const store = useAppStore();
   const {id, servings, autoRead} = cook;
-  const setAutoRead = (on: boolean): void => void store.dispatch(cookChanged({id, autoRead: on}));
   const speaking = useSyncExternalStore(watchReading, isReading);
-  const [fellBack, setFellBack] = useState(false);
+  const page = `${id}/${step}`;
+  const [report, setReport] = useState<{page: string; fault: SpeechFault | null}>();
+  const setFault = (fault: SpeechFault | null): void => setReport({page, fault});
 
   const start = (withAmounts: boolean): void => {
     const {units, speechRate} = store.getState().settings;
+    const portioning = {servings, units};
     const textIn = (language: Language): string => {
-      setFellBack(language !== recipe.language);
+      setFault(language === recipe.language ? null : 'noVoice');
       const spoken = selectCookRecipe(store.getState(), cook, language) ?? recipe;
-      const {text = '', uses = []} = spoken.steps[step] ?? {};
-      const lines = withAmounts
-        ? scaledLines(spoken, {servings, units}, uses).map((line) => line.text)
-        : [];
-      const amounts =
-        lines.length > 0
-          ? ` ${i18next.t('cook.youNeed', {lng: language, list: lines.join('; ')})}`
-          : '';
-      return spokenText(showTemperatures(text, language, units) + amounts, language);
+      const said = spoken.steps[step];
+      if (!said) return '';
+      const lines = withAmounts ? scaledLines(spoken, portioning, said.uses) : [];
+      const list = lines.map(({text}) => text).join('; ');
+      const amounts = list && ` ${i18next.t('cook.youNeed', {lng: language, list})}`;
+      return spokenText(shownStep(spoken, said, portioning).text + amounts, language);
     };
 
-    void read({language: recipe.language, rate: speechRate, textIn});
+    void read({language: recipe.language, rate: speechRate, textIn}).then((outcome) => {
+      if (outcome === 'noVoice') setFault('noVoiceAtAll');
+      if (outcome === 'failed') setFault('speechFailed');
+    });
   };
 
   const onArrival = useEffectEvent(() => {
@@ -61,13 +66,13 @@ export const useStepSpeech = ({recipe, step, cook, active}: Options): StepSpeech
   useEffect(() => {
     onArrival();
     return stopReading;
-  }, [active, autoRead, step]);
+  }, [active, autoRead, page]);
 
   return {
     speaking,
-    fellBack,
+    fault: report?.page === page ? report.fault : null,
     autoRead,
-    setAutoRead,
+    setAutoRead: (on) => void store.dispatch(cookChanged({id, autoRead: on})),
     toggle: () => (speaking ? stopReading() : start(false)),
   };
 };

@@ -47,7 +47,7 @@ export const Alarm = ({timer}: {timer: Timer}): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  alarm: {paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8, rowGap: 2},
+  alarm: {paddingHorizontal: 12, paddingTop: 6, paddingBottom: 8, rowGap: 2},
   link: {flexGrow: 100, flexBasis: 240},
   words: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10},
   answers: {flexGrow: 1, maxWidth: '100%'},

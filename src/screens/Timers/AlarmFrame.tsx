@@ -1,21 +1,23 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Portal} from 'react-native-paper';
+import {Portal, ThemeProvider, useTheme} from 'react-native-paper';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ErrorBoundary} from '../../components/ErrorBoundary';
 import {useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
-import {usePalette} from '../../styles/themes';
+import {lightTheme, usePalette} from '../../styles/themes';
 import {Alarm} from './Alarm';
 
 const Alarms = (): ReactElement => {
   const colors = usePalette();
+  // The alarm is yellow in the dark too, so its buttons keep their daylight colours.
+  const daylight = {...useTheme(), ...lightTheme};
   const {top, left, right} = useSafeAreaInsets();
   const ended = useAppSelector((state) => state.timers.list).filter(({state}) => state === 'done');
 
   return (
-    <>
+    <ThemeProvider theme={daylight}>
       <View style={{height: top, backgroundColor: colors.bar}} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -26,7 +28,7 @@ const Alarms = (): ReactElement => {
           <Alarm key={timer.id} timer={timer} />
         ))}
       </ScrollView>
-    </>
+    </ThemeProvider>
   );
 };
 

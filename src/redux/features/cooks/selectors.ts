@@ -2,6 +2,8 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import {type Cook, isUnderWay} from '../../../domain/cooking/cook';
 import {shortTitleOf} from '../../../domain/online/shortTitle';
+import type {Timer} from '../../../domain/timers/timer';
+import {bySoonest, isActive} from '../../../domain/timers/timerList';
 import type {RootState} from '../../store';
 import {selectRecipesById} from '../recipes/summaries';
 
@@ -28,3 +30,16 @@ export const selectDishName = (state: RootState, cook: Cook): string => {
   const batch = batches.findIndex(({id}) => id === cook.id);
   return batch > 0 ? `${name} ${batch + 1}` : name;
 };
+
+/** The dishes under way, and among them the open one even if it is finished. */
+export const selectTabIds = ({cooks}: RootState, openId: string): string[] =>
+  cooks.filter((cook) => isUnderWay(cook) || cook.id === openId).map(({id}) => id);
+
+/** The dish under way that follows this one, going round. */
+export const selectNextCookId = (state: RootState, id: string): string | undefined => {
+  const ids = selectTabIds(state, id);
+  return ids.length > 1 ? ids[(ids.indexOf(id) + 1) % ids.length] : undefined;
+};
+
+export const selectSoonestTimer = ({timers}: RootState, cookId: string): Timer | undefined =>
+  bySoonest(timers.list).find((timer) => isActive(timer) && timer.stepRef?.cookId === cookId);

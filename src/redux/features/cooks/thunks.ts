@@ -1,6 +1,7 @@
 import {randomUUID} from 'expo-crypto';
 import {t} from 'i18next';
 
+import {saveDocument} from '../../../dao/documents';
 import {insertMeal} from '../../../dao/history';
 import {
   beginCook,
@@ -15,6 +16,7 @@ import type {AppThunk} from '../../store';
 import {persist} from '../app/persist';
 import {messageChanged} from '../app/slice';
 import {mealLogged} from '../history/slice';
+import {settingsChanged} from '../settings/slice';
 import {
   selectCook,
   selectCookOfRecipe,
@@ -73,4 +75,12 @@ export const finishCook =
     if (!cook || cook.stage === 'finished') return false;
     const meal = mealFrom(cook, Date.now());
     return dispatch(persist(insertMeal(meal), mealLogged(meal)));
+  };
+
+/** Unlike other settings it does not wait for the disk, which when full would lock the view. */
+export const setBigView =
+  (bigView: boolean): AppThunk<void> =>
+  (dispatch) => {
+    dispatch(settingsChanged({bigView}));
+    void dispatch(persist(saveDocument('settings', 'bigView', bigView)));
   };
