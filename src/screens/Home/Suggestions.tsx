@@ -27,6 +27,7 @@ export const Suggestions = (): ReactElement | null => {
   const {fontScale} = useWindowDimensions();
   const minWidth = fontScale > 1 ? LONGEST_WORD_WIDTH * fontScale : 'auto';
   const suggestions = useAppSelector(selectSuggestions);
+  const mealType = useAppSelector((state) => state.picks.band.mealType);
   if (suggestions.length === 0) return null;
 
   return (
@@ -38,7 +39,7 @@ export const Suggestions = (): ReactElement | null => {
             <Touchable
               testID="suggestion"
               aria-label={spokenName(recipe)}
-              onPress={() => navigation.navigate('Recipe', {id: recipe.id})}
+              onPress={() => navigation.navigate('Recipe', {id: recipe.id, mealType})}
               style={[
                 styles.card,
                 {backgroundColor: colors.surface, borderColor: colors.outlineVariant},
