@@ -94,3 +94,14 @@ test('search forgives a slip, spins its results, and recalls the winner', async 
   await app.part('search-result').click();
   await expect(app.heading(title)).toBeVisible();
 });
+
+test('a keystroke draws a screenful of results, and scrolling brings the rest', async ({app}) => {
+  await search(app, 'chocolate');
+  const total = parseInt(await app.text(/^\d+ recipes$/).innerText(), 10);
+  const rows = app.part('search-result');
+  expect(await rows.count()).toBeLessThan(total);
+  await expect(async () => {
+    await rows.last().scrollIntoViewIfNeeded();
+    expect(await rows.count()).toBe(total);
+  }).toPass();
+});

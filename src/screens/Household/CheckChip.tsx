@@ -4,26 +4,41 @@ import {Text} from 'react-native-paper';
 
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
+import type {Household} from '../../domain/settings/settings';
+import {type ListName, setListed} from '../../redux/features/household/thunks';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import type {IconName} from '../../styles/iconNames';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
-interface Props {
+interface Props<Name extends ListName> {
+  list: Name;
+  item: Household[Name][number];
   label: string;
   icon: IconName;
-  checked: boolean;
-  onChange: (checked: boolean) => void;
+  onChange?: () => void;
 }
 
 /** Something to rule out. Paper's chip is under 44 points and cuts its label. */
-export const CheckChip = ({label, icon, checked, onChange}: Props): ReactElement => {
+export const CheckChip = <Name extends ListName>({
+  list,
+  item,
+  label,
+  icon,
+  onChange,
+}: Props<Name>): ReactElement => {
+  const dispatch = useAppDispatch();
+  const checked = useAppSelector(({settings}) => (settings[list] as string[]).includes(item));
   const colors = usePalette();
   const ink = checked ? colors.onErrorContainer : colors.onSurface;
   return (
     <Touchable
       role="checkbox"
       aria-checked={checked}
-      onPress={() => onChange(!checked)}
+      onPress={() => {
+        onChange?.();
+        void dispatch(setListed(list, item, !checked));
+      }}
       style={[
         styles.chip,
         checked

@@ -10,7 +10,6 @@ import {Heading, SupportingText} from '../../components/Typography';
 import {MAX_SERVINGS} from '../../domain/recipes/servings';
 import {DIETS, EQUIPMENT} from '../../domain/recipes/tags';
 import {selectSuitedCount} from '../../redux/features/household/selectors';
-import {setListed} from '../../redux/features/household/thunks';
 import {changeSetting, updateSetting} from '../../redux/features/settings/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -54,7 +53,7 @@ const SuitedCount = (): ReactElement => {
 export const HouseholdSheet = (): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {diet, missingEquipment} = useAppSelector((state) => state.settings);
+  const diet = useAppSelector((state) => state.settings.diet);
 
   return (
     <Sheet title={t('household.title')} closeLabel={t('household.done')}>
@@ -85,8 +84,8 @@ export const HouseholdSheet = (): ReactElement => {
               key={item}
               label={t(`equipment.${item}`)}
               icon={EQUIPMENT_ICONS[item]}
-              checked={missingEquipment.includes(item)}
-              onChange={(checked) => void dispatch(setListed('missingEquipment', item, checked))}
+              list="missingEquipment"
+              item={item}
             />
           ))}
         </CheckChips>

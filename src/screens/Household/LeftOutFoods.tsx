@@ -8,9 +8,8 @@ import {useHouseholdWording} from '../../components/useHouseholdWording';
 import {FOOD_GROUPS, type FoodGroup} from '../../domain/recipes/tags';
 import {capitalized} from '../../i18n/householdPhrases';
 import {ingredientForms} from '../../redux/features/household/ingredients';
-import {setListed} from '../../redux/features/household/thunks';
 import {selectFoodFinder} from '../../redux/features/search/selectors';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {useAppSelector} from '../../redux/hooks';
 import {SheetInput} from '../Timers/SheetInput';
 import {CheckChip, CheckChips} from './CheckChip';
 import {GROUP_ICONS} from './icons';
@@ -20,8 +19,7 @@ const MOST_FORMS_NAMED = 6;
 /** The groups and the chosen ingredients, which give way to matches while a name is typed. */
 export const LeftOutFoods = (): ReactElement => {
   const {t, ingredientName} = useHouseholdWording();
-  const dispatch = useAppDispatch();
-  const {leftOutGroups, leftOutIngredients} = useAppSelector((state) => state.settings);
+  const leftOutIngredients = useAppSelector((state) => state.settings.leftOutIngredients);
   const [query, setQuery] = useState('');
   const found = useAppSelector((state) => (query.trim() ? selectFoodFinder(state) : null))?.(query);
 
@@ -30,11 +28,9 @@ export const LeftOutFoods = (): ReactElement => {
       key={group}
       label={t(`household.group.${group}`)}
       icon={GROUP_ICONS[group]}
-      checked={leftOutGroups.includes(group)}
-      onChange={(checked) => {
-        setQuery('');
-        void dispatch(setListed('leftOutGroups', group, checked));
-      }}
+      list="leftOutGroups"
+      item={group}
+      onChange={() => setQuery('')}
     />
   );
   const ingredientChip = (id: string): ReactElement => (
@@ -42,11 +38,9 @@ export const LeftOutFoods = (): ReactElement => {
       key={id}
       label={capitalized(ingredientName(id))}
       icon="plus"
-      checked={leftOutIngredients.includes(id)}
-      onChange={(checked) => {
-        setQuery('');
-        void dispatch(setListed('leftOutIngredients', id, checked));
-      }}
+      list="leftOutIngredients"
+      item={id}
+      onChange={() => setQuery('')}
     />
   );
   const chosenRow = (id: string): ReactElement => {

@@ -1,13 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  Keyboard,
+  type NativeScrollEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {EmptyState} from '../../components/EmptyState';
 import {LiveText} from '../../components/LiveText';
 import {useAnnouncement} from '../../components/useAnnouncement';
-import type {RecipeSummary} from '../../domain/recipes/types';
 import {eligibleRecipes} from '../../domain/spin/picks';
 import {selectRules} from '../../redux/features/household/selectors';
 import {selectFoundRecipes} from '../../redux/features/search/selectors';
@@ -22,13 +28,19 @@ export const Results = ({query}: {query: string}): ReactElement => {
   const navigation = useNavigation();
   const found = useAppSelector((state) => selectFoundRecipes(state, query));
   const count = eligibleRecipes(found, useAppSelector(selectRules)).length;
-  const list = useRef<FlatList<RecipeSummary>>(null);
-  const [scrolledQuery, setScrolledQuery] = useState<string | null>(null);
-  // A keystroke draws one screenful, and scrolling brings the other rows.
-  const firstRows = Math.ceil((useWindowDimensions().height - ABOVE_LIST) / ROW_HEIGHT) + 1;
+  const list = useRef<ScrollView>(null);
+  // A keystroke draws one screenful, and scrolling adds the next.
+  const screenful = Math.ceil((useWindowDimensions().height - ABOVE_LIST) / ROW_HEIGHT) + 1;
+  const [scrolled, setScrolled] = useState({query, screenfuls: 1});
+  const screenfuls = scrolled.query === query ? scrolled.screenfuls : 1;
+
+  const drawAhead = ({contentOffset: {y}}: NativeScrollEvent): void => {
+    const wanted = y > 0 ? Math.ceil(y / (screenful * ROW_HEIGHT)) + 2 : 1;
+    if (wanted > screenfuls) setScrolled({query, screenfuls: wanted});
+  };
 
   useEffect(() => {
-    list.current?.scrollToOffset({offset: 0, animated: false});
+    list.current?.scrollTo({y: 0, animated: false});
   }, [query]);
 
   useAnnouncement(found.length === 0 ? t('search.nothing') : undefined, {atOnce: true});
@@ -61,19 +73,19 @@ export const Results = ({query}: {query: string}): ReactElement => {
           onPress={spin}
         />
       </View>
-      <FlatList
+      <ScrollView
         ref={list}
-        data={scrolledQuery === query ? found : found.slice(0, firstRows)}
-        // By place, so that a keystroke rewords the rows and mounts none.
-        keyExtractor={(_, index) => String(index)}
-        renderItem={({item}) => <ResultRow recipe={item} />}
-        initialNumToRender={firstRows}
-        windowSize={5}
-        onScroll={({nativeEvent}) => nativeEvent.contentOffset.y > 0 && setScrolledQuery(query)}
+        onScroll={({nativeEvent}) => drawAhead(nativeEvent)}
+        scrollEventThrottle={100}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
         contentContainerStyle={[layout.column, styles.rows]}
-      />
+      >
+        {/* Keyed by place, so that a keystroke rewords the rows and mounts none. */}
+        {found.slice(0, screenfuls * screenful).map((recipe, place) => (
+          <ResultRow key={place} recipe={recipe} />
+        ))}
+      </ScrollView>
     </>
   );
 };

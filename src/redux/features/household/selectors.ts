@@ -1,7 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {householdRules, timeRule} from '../../../domain/household/rules';
-import {eligibleRecipes} from '../../../domain/spin/picks';
+import {fitsAll, householdRules, timeRule} from '../../../domain/household/rules';
 import type {RootState} from '../../store';
 import {recipesWithIds, selectListedRecipes, selectRecipesById} from '../recipes/summaries';
 import {ingredientForms} from './ingredients';
@@ -38,7 +37,7 @@ export const selectRules = select(
 export const selectSuitedCount = select(
   [selectListedRecipes, selectHouseholdRules],
   (recipes, rules) => ({
-    count: eligibleRecipes(recipes, rules).length,
-    total: eligibleRecipes(recipes, []).length,
+    count: recipes.filter((recipe) => fitsAll(recipe, rules)).length,
+    total: recipes.length,
   }),
 );

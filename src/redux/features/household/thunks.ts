@@ -8,7 +8,7 @@ import {messageChanged} from '../app/slice';
 import {selectRecipesById} from '../recipes/summaries';
 import {updateSetting} from '../settings/thunks';
 
-type ListName = Exclude<keyof Household, 'people' | 'diet'>;
+export type ListName = Exclude<keyof Household, 'people' | 'diet'>;
 
 export const setListed = <Name extends ListName>(
   name: Name,
