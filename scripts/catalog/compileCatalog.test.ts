@@ -15,9 +15,9 @@ const SOUND_CONTENT = {
   [RELEASED]: 'onion-soup\n',
   [PREPARATIONS]: `chopped: {en: chopped, fr: 'haché{|e}{s}', es: 'picad{o|a}{s}'}`,
   [LEXICON]: `
-butter: {kind: animal, en: butter, fr: beurre (m), es: mantequilla (f)}
-onion: {kind: plant, en: onion/onions, fr: oignon/oignons (m), es: cebolla/cebollas (f)}
-salt: {kind: plant, en: salt, fr: sel (m), es: sal (f)}`,
+butter: {kind: animal, contains: [dairy], en: butter, fr: beurre (m), es: mantequilla (f)}
+onion: {kind: plant, contains: [], en: onion/onions, fr: oignon/oignons (m), es: cebolla/cebollas (f)}
+salt: {kind: plant, contains: [], en: salt, fr: sel (m), es: sal (f)}`,
   [RECIPE]: `
 title: {en: Onion soup, fr: Soupe à l'oignon, es: Sopa de cebolla}
 short: {en: Soup, fr: Gratinée, es: Sopa}
@@ -28,6 +28,7 @@ vibes: [cozy]
 effort: easy
 servings: 4
 minutes: {active: 5, total: 30}
+needs: [oven]
 ingredients:
   - {item: onion, amount: 3, prep: chopped}
   - {item: butter, amount: 40 g}
@@ -78,7 +79,13 @@ const expectRefusal = (changes, line) =>
 
 test('a sound recipe compiles, with its diets and shares worked out', () => {
   const [{entry, body}] = build().recipes;
-  expect(entry).toMatchObject({id: 'onion-soup', mealType: 'lunch', totalMinutes: 30});
+  expect(entry).toMatchObject({
+    id: 'onion-soup',
+    mealTypes: ['lunch'],
+    totalMinutes: 30,
+    contains: ['dairy'],
+    needs: ['oven'],
+  });
   expect(entry.diets).toEqual(['pescatarian', 'vegetarian']);
   expect(body.ingredients[0].prep.es).toEqual({one: 'picada', other: 'picadas'});
   expect(body.steps[2].uses).toEqual([
@@ -127,6 +134,14 @@ test.each([
   ['the same vibe twice', '[cozy]', '[cozy, cozy]', 'vibes'],
   ['no ingredient', /ingredients:[^]*(?=steps:)/, 'ingredients: []\n', 'ingredients: '],
   ['a misspelt field', 'cuisine:', 'cusine:', 'cusine'],
+  ['no word on equipment', 'needs: [oven]\n', '', 'needs'],
+  ['equipment that is not listed', 'Stir in', 'Blend in', 'needs: A step calls for "blender"'],
+  ['a solid by volume', '40 g', '40 ml', 'ingredients.1: "butter" is a solid'],
+  ['a share that is not round', '40 g', '75 g', 'ingredients.1: A share of "butter" is 56.25'],
+  ['a smallest batch above its servings', 'needs:', 'smallest: {servings: 6, because: tin}\nneeds:', 'smallest: Is more'],
+  ['a pan that no step names', 'needs:', 'pan: {kind: dish, cm: [28]}\nneeds:', 'pan: No step'],
+  ['a pan in one language', 'Bake at', 'Bake in a {pan} dish at', 'steps.1: {pan} needs'],
+  ['two timers of one name', '[{en: Onions', '[{en: Rest, fr: Oignons, es: Reposo}, {en: Onions', 'steps: Two timers are named "oignons" in fr'],
   ['broken YAML', '[cozy]', '[cozy', 'YAML'],
 ])('a recipe with %s is refused', (_, from, to, field) => {
   expectRefusal(edit(RECIPE, from, to), `${RECIPE}: ${field}`);
@@ -136,6 +151,10 @@ test.each([
 test.each([
   ['an ingredient with no Spanish name', edit(LEXICON, ', es: sal (f)', ''), `${LEXICON}: salt.es`],
   ['an ingredient with a blank name', edit(LEXICON, 'en: salt', "en: ''"), `${LEXICON}: salt.en`],
+  ['an ingredient with no food groups', edit(LEXICON, 'contains: [dairy], ', ''), `${LEXICON}: butter.contains`],
+  ['a form of an unknown ingredient', edit(LEXICON, '[dairy], ', '[dairy], from: [milk], '), 'ingredients: butter.from: Unknown'],
+  ['too few quick dinners', {}, 'recipes/dinner: in 20 minutes, any: Has 0, needs 30'],
+  ['too few quick dinners for a household', {}, 'recipes/dinner: in 30 minutes, no gluten: Has 0, needs 16'],
   ['a French name with no gender', edit(LEXICON, 'sel (m)', 'sel'), `${LEXICON}: salt.fr`],
   ['an ingredient in two files', {'ingredients/more.yaml': SOUND_CONTENT[LEXICON]}, 'ingredients/more.yaml: salt: Another'],
   ['a blank preparation', edit(PREPARATIONS, 'haché{|e}{s}', ''), `${PREPARATIONS}: chopped.fr`],

@@ -26,7 +26,8 @@ describe.each(LANGUAGES)("in %s, a user's text stays text", (language) => {
     const word = (key, value) => t(key, {title: value, label: value, step: 3, count: 2, length: 5});
     for (const key of [
       'wheel.winner',
-      'recipe.replace.explanation',
+      'message.timerCancelled',
+      'timers.nudge.turn',
       'cook.startTimer',
       'cook.timerName',
       'timers.badge',

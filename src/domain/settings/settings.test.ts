@@ -30,6 +30,11 @@ test('a device that names no locale starts in English and metric, with nothing s
     autoRead: false,
     bigView: false,
     theme: 'system',
+    people: null,
     diet: null,
+    leftOutGroups: [],
+    leftOutIngredients: [],
+    missingEquipment: [],
+    hiddenRecipeIds: [],
   });
 });
