@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {useTheme} from 'react-native-paper';
 import {enableScreens} from 'react-native-screens';
 
+import {CoveredBy} from '../components/CoveredBy';
 import {HomeScreen} from '../screens/Home/HomeScreen';
 import {lazyView} from './lazy';
 import {Overlays} from './Overlays';
@@ -55,14 +56,16 @@ export const Navigators = (): ReactElement => {
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={PAGE_TITLE}>
-      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guardScreen}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Wheel" getComponent={wheel} options={EDGE_BACK_ONLY} />
-        <Stack.Screen name="Search" getComponent={search} />
-        <Stack.Screen name="Recipe" getComponent={recipe} getId={recipeIdOf} />
-        <Stack.Screen name="Cook" getComponent={cook} options={EDGE_BACK_ONLY} />
-        <Stack.Screen name="Licences" getComponent={licences} />
-      </Stack.Navigator>
+      <CoveredBy layer="sheet">
+        <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guardScreen}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Wheel" getComponent={wheel} options={EDGE_BACK_ONLY} />
+          <Stack.Screen name="Search" getComponent={search} />
+          <Stack.Screen name="Recipe" getComponent={recipe} getId={recipeIdOf} />
+          <Stack.Screen name="Cook" getComponent={cook} options={EDGE_BACK_ONLY} />
+          <Stack.Screen name="Licences" getComponent={licences} />
+        </Stack.Navigator>
+      </CoveredBy>
       <Overlays />
     </NavigationContainer>
   );

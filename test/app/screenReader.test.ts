@@ -25,6 +25,12 @@ test('a dialog hides the screen behind it, and not a ringing timer', async () =>
   expect(reachable('Clear all my data')).toBe(true);
 });
 
+test('a sheet hides the screen behind it', async () => {
+  await user.launch('settings');
+  await user.openTimers();
+  expect(['Clear all my data', 'Start timer'].map(reachable)).toEqual([false, true]);
+});
+
 test('new servings and an error are announced', async () => {
   await user.launch('recipe/tomato-soup');
   expect(announced()).toEqual([]);
