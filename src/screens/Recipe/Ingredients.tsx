@@ -4,7 +4,6 @@ import {View} from 'react-native';
 
 import {Card} from '../../components/Card';
 import {IngredientRow} from '../../components/IngredientRow';
-import {Notice} from '../../components/Notice';
 import {Stepper} from '../../components/Stepper';
 import {SupportingText, Heading} from '../../components/Typography';
 import {UnitsToggle} from '../../components/UnitsToggle';
@@ -13,6 +12,7 @@ import {clampServings, MAX_SERVINGS, MIN_SERVINGS} from '../../domain/recipes/se
 import type {Recipe} from '../../domain/recipes/types';
 import {useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
+import {ServingsNotice} from './ServingsNotice';
 
 interface Props {
   recipe: Recipe;
@@ -40,12 +40,12 @@ export const Ingredients = ({recipe, servings, setServings}: Props): ReactElemen
         onStep={step}
       />
       {recipe.servingsEstimated && <SupportingText>{t('recipe.estimated', base)}</SupportingText>}
+      <ServingsNotice recipe={recipe} servings={servings} onServings={setServings} />
       <View>
         {scaledLines(recipe, {servings, units}).map(({order, amount, rest, hint}) => (
           <IngredientRow key={order} amount={amount} rest={rest} hint={hint} />
         ))}
       </View>
-      {recipe.pan && servings !== recipe.baseServings && <Notice text={t('recipe.pan', base)} />}
     </Card>
   );
 };

@@ -4,24 +4,37 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Card} from '../../components/Card';
+import {StepNotes} from '../../components/StepNotes';
 import {StepNumber} from '../../components/StepNumber';
 import {Heading} from '../../components/Typography';
+import {shownStep} from '../../domain/cooking/shownStep';
 import type {Recipe} from '../../domain/recipes/types';
-import {showTemperatures} from '../../domain/steps/showTemperatures';
 import {useAppSelector} from '../../redux/hooks';
 
-export const Method = ({recipe}: {recipe: Recipe}): ReactElement => {
+interface Props {
+  recipe: Recipe;
+  servings?: number;
+}
+
+export const Method = ({recipe, servings = recipe.baseServings}: Props): ReactElement => {
   const {t} = useTranslation();
   const units = useAppSelector((state) => state.settings.units);
+  const steps = recipe.steps.map((step) => shownStep(recipe, step, {servings, units}));
+  // Every step is in view here, so what holds for all their text is said once.
+  const forAll = steps.flatMap(({notes}) => notes).find(({kind}) => kind === 'writtenFor');
   return (
     <Card>
       <Heading>{t('recipe.method')}</Heading>
-      {recipe.steps.map(({order, text}) => (
+      {forAll && <StepNotes notes={[forAll]} />}
+      {steps.map(({text, notes}, order) => (
         <View key={order} style={styles.step}>
           <StepNumber order={order} />
-          <Text variant="bodyLarge" style={styles.text}>
-            {showTemperatures(text, recipe.language, units)}
-          </Text>
+          <View style={styles.body}>
+            <Text variant="bodyLarge" style={styles.text}>
+              {text}
+            </Text>
+            <StepNotes notes={notes.filter(({kind}) => kind !== 'writtenFor')} />
+          </View>
         </View>
       ))}
     </Card>
@@ -30,5 +43,6 @@ export const Method = ({recipe}: {recipe: Recipe}): ReactElement => {
 
 const styles = StyleSheet.create({
   step: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
-  text: {flex: 1, paddingTop: 4, letterSpacing: 0},
+  body: {flex: 1, gap: 8},
+  text: {paddingTop: 4, letterSpacing: 0},
 });
