@@ -47,7 +47,7 @@ const faultsOf = (line, {amount, text, hint}, factor, units, language) => {
     Object.assign(rules, {
       wrong:
         line.isWhole && !line.unit
-          ? shown !== Math.max(1, Math.round(size + 1e-9))
+          ? !Number.isInteger(shown) || Math.abs(shown - size) >= 1
           : Math.abs(shown - size) > allowedError(size, lead, units, isConverted) + 1e-6,
       solidInMilliliters: isSpooned && lead.unit === 'ml',
       cupsInMetric: units === 'metric' && ['cup', 'oz', 'lb', 'quart'].includes(lead.unit),

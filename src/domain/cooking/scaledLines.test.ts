@@ -26,3 +26,12 @@ test('a step shows only what it uses, and its share of a divided ingredient', ()
     '90 g unsalted butter, melted',
   ]);
 });
+
+test('the shares of what nobody divides add up to the list', () => {
+  const pie = catalogRecipe('spanakopita', 'en');
+  const sheetsIn = (uses) =>
+    scaledLines(pie, {servings: 3, units: 'us'}, uses)
+      .filter(({rest}) => rest.includes('phyllo'))
+      .map(({amount}) => amount);
+  expect([sheetsIn(), pie.steps.flatMap(({uses}) => sheetsIn(uses))]).toEqual([['5'], ['3', '2']]);
+});
