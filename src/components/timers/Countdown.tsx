@@ -8,6 +8,9 @@ import type {Timer} from '../../domain/timers/timer';
 import {layout} from '../../styles/layout';
 import {useSecondsLeft} from './useSecondsLeft';
 
+/** A time cannot wrap, and at its largest must still fit the narrowest phone. */
+export const MOST_DIGIT_GROWTH = 1.6;
+
 interface Props {
   timer: Timer;
   /** Digits alone, for where there is no room for words. */
@@ -29,7 +32,12 @@ export const Countdown = ({timer, brief, style}: Props): ReactElement => {
   const [before, after] = describe().split(time);
 
   return (
-    <Text role="timer" variant="titleMedium" style={[layout.digits, layout.shrink, style]}>
+    <Text
+      role="timer"
+      maxFontSizeMultiplier={MOST_DIGIT_GROWTH}
+      variant="titleMedium"
+      style={[layout.digits, layout.shrink, style]}
+    >
       {before ? <Span style={styles.words}>{before}</Span> : null}
       {time}
       {after ? <Span style={styles.words}>{after}</Span> : null}

@@ -87,7 +87,12 @@ export const CookMode = ({recipe, cook, onShowDish}: Props): ReactElement => {
       lastAction={big ? <BigViewButton leaves /> : <TimerBadge plain />}
       footer={
         !big && (
-          <StepButtons isFirst={step === 0} ending={isLast ? ending : null} onTurn={turn}>
+          <StepButtons
+            isFirst={step === 0}
+            cramped={cramped}
+            ending={isLast ? ending : null}
+            onTurn={turn}
+          >
             {wide && tools}
           </StepButtons>
         )

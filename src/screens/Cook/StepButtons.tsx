@@ -3,12 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
+import {IconAction} from '../../components/IconAction';
 import {layout} from '../../styles/layout';
 import {EndButton} from './EndButton';
 import type {Ending} from './useEnding';
 
 interface Props {
   isFirst: boolean;
+  /** Back is its arrow alone, so that one row holds both buttons. */
+  cramped: boolean;
   /** Given on the last step. */
   ending: Ending | null;
   onTurn: (by: number) => void;
@@ -16,21 +19,30 @@ interface Props {
   children: ReactNode;
 }
 
-export const StepButtons = ({isFirst, ending, onTurn, children}: Props): ReactElement => {
+export const StepButtons = ({isFirst, cramped, ending, onTurn, children}: Props): ReactElement => {
   const {t} = useTranslation();
   const onward = children ? styles.snug : styles.onward;
 
   return (
     <>
-      <ActionButton
-        large
-        look="tonal"
-        icon="arrow-left"
-        label={t('cook.back')}
-        disabled={isFirst}
-        onPress={() => onTurn(-1)}
-        style={children ? styles.snug : layout.grow}
-      />
+      {cramped ? (
+        <IconAction
+          icon="arrow-left"
+          label={t('cook.back')}
+          disabled={isFirst}
+          onPress={() => onTurn(-1)}
+        />
+      ) : (
+        <ActionButton
+          large
+          look="tonal"
+          icon="arrow-left"
+          label={t('cook.back')}
+          disabled={isFirst}
+          onPress={() => onTurn(-1)}
+          style={children ? styles.snug : layout.grow}
+        />
+      )}
       {children && <View style={styles.between}>{children}</View>}
       {ending ? (
         <EndButton large ending={ending} style={onward} />

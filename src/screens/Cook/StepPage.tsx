@@ -11,13 +11,15 @@ import {scaledLines} from '../../domain/cooking/scaledLines';
 import {shownStep} from '../../domain/cooking/shownStep';
 import {tickToggled} from '../../redux/features/cooks/slice';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
-import {layout} from '../../styles/layout';
+import {GUTTER, layout} from '../../styles/layout';
 import {BeforeStarting} from './BeforeStarting';
 import {Checklist} from './Checklist';
 import type {PageProps} from './pageProps';
 import {PageScroller} from './PageScroller';
 import {StepText} from './StepText';
 import {useCookLayout} from './useCookLayout';
+
+const TOP_GAP = 8;
 
 interface Props extends PageProps {
   /** Scrolls with the page. */
@@ -88,9 +90,15 @@ export const StepPage = ({header, ...page}: Props): ReactElement | null => {
 
 // The two columns stand side by side wherever both fit.
 const styles = StyleSheet.create({
-  page: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 24, paddingTop: 8},
+  page: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 24, paddingTop: TOP_GAP},
   roomy: {paddingTop: 24},
-  header: {width: '100%'},
+  header: {
+    flexGrow: 1,
+    flexBasis: '100%',
+    marginHorizontal: -GUTTER,
+    marginTop: -TOP_GAP,
+    marginBottom: -GUTTER,
+  },
   main: {flexGrow: 3, flexShrink: 1, flexBasis: 330, gap: 10},
   side: {flexGrow: 2, flexShrink: 1, flexBasis: 230, gap: 16},
   card: {gap: 0, paddingVertical: 12},

@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Icon} from '../../components/Icon';
-import {Countdown} from '../../components/timers/Countdown';
+import {Countdown, MOST_DIGIT_GROWTH} from '../../components/timers/Countdown';
 import {Touchable} from '../../components/Touchable';
 import {clockFace} from '../../domain/timers/clockFace';
 import type {Timer} from '../../domain/timers/timer';
@@ -30,7 +30,9 @@ export const TimerPill = ({time, name, icon, tone, big, ...props}: Props): React
   const digits = [layout.digits, layout.centeredText, {fontSize, lineHeight: fontSize + 4}, ink];
   // The time alone claims room, so that a long name wraps and pushes no timer out of view.
   const longest = typeof time === 'string' ? time : clockFace(Math.ceil(time.totalSec));
-  const flexBasis = longest.length * DIGIT_WIDTH * fontSize * fontScale + (icon ? 48 : 24);
+  const flexBasis =
+    longest.length * DIGIT_WIDTH * fontSize * Math.min(fontScale, MOST_DIGIT_GROWTH) +
+    (icon ? 48 : 24);
 
   return (
     <View style={[styles.place, {flexBasis}]}>
@@ -38,7 +40,9 @@ export const TimerPill = ({time, name, icon, tone, big, ...props}: Props): React
         {icon && <Icon name={icon} color={tone.ink} />}
         <View style={styles.words}>
           {typeof time === 'string' ? (
-            <Text style={digits}>{time}</Text>
+            <Text maxFontSizeMultiplier={MOST_DIGIT_GROWTH} style={digits}>
+              {time}
+            </Text>
           ) : (
             <Countdown timer={time} style={digits} />
           )}
