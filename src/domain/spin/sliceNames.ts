@@ -1,5 +1,6 @@
 import {shortTitleOf} from '../online/shortTitle';
 import type {RecipeSummary} from '../recipes/types';
+import {askedWords} from '../search/spellings';
 import {plainWords} from '../search/words';
 
 /** Where two long titles were cut to the same words, each is named by what sets it apart. */
@@ -20,6 +21,6 @@ export const sliceName = (recipe: RecipeSummary, slices: RecipeSummary[]): strin
 /** The slice's name, where the title would not be known for it: "Sikhye" is a rice punch. */
 export const otherName = ({title, shortTitle, source}: RecipeSummary): string | null => {
   const inTitle = new Set(plainWords(title));
-  const isKnown = source === 'online' || plainWords(shortTitle).every((word) => inTitle.has(word));
+  const isKnown = source === 'online' || askedWords(shortTitle).every((word) => inTitle.has(word));
   return isKnown ? null : shortTitle;
 };

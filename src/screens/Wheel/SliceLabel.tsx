@@ -14,8 +14,8 @@ const NAME_BOTTOM = 0.68;
 const NAME_WAIST = 0.72;
 const WIDEST_NAME = 0.66;
 const FONT_SIZE = 0.083;
-/** The width of an average bold letter, in font sizes. */
-const LETTER_WIDTH = 0.6;
+/** The width of a letter in a wide bold word, in font sizes. */
+const LETTER_WIDTH = 0.65;
 
 const CHOOSE = [{name: 'activate'}];
 
