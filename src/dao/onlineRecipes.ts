@@ -1,12 +1,21 @@
 import * as v from 'valibot';
 
 import type {OnlineRecord} from '../domain/online/record';
+import type {MealType} from '../domain/recipes/tags';
 import type {RecipeSummary} from '../domain/recipes/types';
 import {readAll, readJson, write} from './database';
 import {fromJson, RecordSchema, SummarySchema} from './schemas';
 import {keepSoundRows, setAside} from './setAside';
 
-const MAX_UNTOUCHED_RECIPES = 2000;
+/** The recipes that the user's data refers to. */
+const IDS_IN_USE = `
+  SELECT recipeId FROM favorites
+  UNION SELECT recipeId FROM notes
+  UNION SELECT recipeId FROM mealLogs
+  UNION SELECT hidden.atom FROM settings, json_each(settings.value) AS hidden
+    WHERE settings.key = 'hiddenRecipeIds'`;
+
+const LISTED_IDS = 'SELECT value FROM json_each(?)';
 
 export interface CachedRecipe {
   record: OnlineRecord;
@@ -36,12 +45,12 @@ const RowSchema = v.pipe(
 /** All that a recipe is made from. */
 export type StoredRecord = v.InferOutput<typeof RowSchema>;
 
-const readRecords = async (where: string, param: string): Promise<StoredRecord[]> =>
+const readRecords = async (where: string, ...params: string[]): Promise<StoredRecord[]> =>
   keepSoundRows(
     'onlineRecipes',
     'id',
     RowSchema,
-    await readAll(`SELECT * FROM onlineRecipes WHERE ${where}`, param),
+    await readAll(`SELECT * FROM onlineRecipes WHERE ${where}`, ...params),
   );
 
 export const readStoredRecord = async (id: string): Promise<StoredRecord | undefined> =>
@@ -53,7 +62,9 @@ export const readIdsFromOtherBuilds = async (build: string): Promise<string[]> =
   );
 
 export const readStoredRecords = (ids: string[]): Promise<StoredRecord[]> =>
-  readRecords('id IN (SELECT value FROM json_each(?))', JSON.stringify(ids));
+  readRecords(`id IN (${LISTED_IDS})`, JSON.stringify(ids));
+
+export const readRecordsInUse = (): Promise<StoredRecord[]> => readRecords(`id IN (${IDS_IN_USE})`);
 
 /** A damaged summary is marked as another build's, and so is derived again from its record. */
 export const readOnlineSummaries = async (): Promise<RecipeSummary[]> => {
@@ -72,27 +83,29 @@ export const readOnlineSummaries = async (): Promise<RecipeSummary[]> => {
   return summaries;
 };
 
+/** Follows an INSERT, and takes a JSON list of cached recipes. */
+export const INTO_CACHE = `
+  INTO onlineRecipes
+  SELECT value ->> '$.summary.id', value ->> 'fetchedAt', value ->> 'readBy',
+         value -> 'summary', value -> 'record'
+  FROM json_each(?)`;
+
 export const upsertCachedRecipes = (recipes: CachedRecipe[]): Promise<void> =>
+  write(`INSERT OR REPLACE ${INTO_CACHE}`, JSON.stringify(recipes));
+
+/** Takes recipes off the wheel of one meal type. */
+export const withdrawRecipes = (mealType: MealType, ids: string[]): Promise<void> =>
   write(
-    `INSERT OR REPLACE INTO onlineRecipes
-     SELECT value ->> '$.summary.id', value ->> 'fetchedAt', value ->> 'readBy',
-            value -> 'summary', value -> 'record'
-     FROM json_each(?)`,
-    JSON.stringify(recipes),
+    `UPDATE onlineRecipes SET summary = json_set(summary, '$.mealTypes', json((
+       SELECT json_group_array(value) FROM json_each(summary, '$.mealTypes') WHERE value != ?)))
+     WHERE id IN (${LISTED_IDS})`,
+    mealType,
+    JSON.stringify(ids),
   );
 
-/** Drops and gives the oldest recipes past the limit, never one that the user's data refers to. */
-export const evictUntouchedRecipes = (): Promise<{id: string}[]> =>
+/** Drops and gives those of the recipes that the user's data does not refer to. */
+export const evictUnusedRecipes = (ids: string[]): Promise<{id: string}[]> =>
   readAll(
-    `DELETE FROM onlineRecipes WHERE id IN (
-       SELECT id FROM onlineRecipes
-       WHERE id NOT IN (
-         SELECT recipeId FROM favorites
-         UNION SELECT recipeId FROM notes
-         UNION SELECT recipeId FROM mealLogs
-         UNION SELECT tree.atom FROM kitchen, json_tree(kitchen.value) AS tree WHERE tree.key = 'recipeId'
-       )
-       ORDER BY fetchedAt DESC LIMIT -1 OFFSET ?
-     ) RETURNING id`,
-    MAX_UNTOUCHED_RECIPES,
+    `DELETE FROM onlineRecipes WHERE id IN (${LISTED_IDS}) AND id NOT IN (${IDS_IN_USE}) RETURNING id`,
+    JSON.stringify(ids),
   );

@@ -78,3 +78,6 @@ CREATE TABLE errorLog (id INTEGER PRIMARY KEY, loggedAt INTEGER NOT NULL, messag
 INSERT INTO errorLog VALUES (1, 1798700000000, 'Skipped dinner record 1: title is missing');
 
 CREATE TABLE setAside (setAsideAt INTEGER NOT NULL, place TEXT NOT NULL, value TEXT);
+
+CREATE TABLE recipeFetches (mealType TEXT PRIMARY KEY, askedAt INTEGER NOT NULL) WITHOUT ROWID;
+INSERT INTO recipeFetches VALUES ('dinner', 1798700000000);

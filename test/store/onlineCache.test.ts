@@ -6,6 +6,7 @@ import {
   resummarizeCache,
 } from '../../src/redux/features/online/thunks';
 import {selectCookRecipe, selectRecipe} from '../../src/redux/features/recipes/useRecipe';
+import {changeSetting} from '../../src/redux/features/settings/thunks';
 import {backend, record} from '../phone/backend';
 import {disk} from '../phone/disk';
 import {HOUR, MINUTE, sleep} from '../phone/process';
@@ -64,10 +65,11 @@ test('a cook keeps the text that it began with', async () => {
   expect(selectCookRecipe(state, state.cooks[0]).ingredients).toEqual(began.ingredients);
 });
 
-test('a meal type is asked for again after 15 minutes, and no sooner', async () => {
+test('a meal type is asked for again after 15 minutes, and no sooner, even by a new launch', async () => {
   await fetchLater('dinner', []);
   backend.replies.dinner = [record('beans')];
   await sleep(14 * MINUTE);
+  store = await reopenStore();
   await store.dispatch(refreshRecipes('dinner'));
   expect(cachedIds()).toEqual([]);
 
@@ -76,23 +78,46 @@ test('a meal type is asked for again after 15 minutes, and no sooner', async () 
   expect(cachedIds()).toEqual(['online-beans']);
 });
 
-test('past 2,000 untouched recipes the oldest go, and never one that the user touched', async () => {
-  const touched = ['cooked', 'cooking', 'favorite', 'noted'];
+test('a recipe that a good reply no longer lists leaves only that wheel', async () => {
+  await fetchLater('lunch', [record('beans')]);
+  await fetchLater('dinner', [record('beans'), record('peas'), record('rice')]);
+  await fetchLater('dinner', [record('rice')]);
+  await fetchLater('dinner', [null, 'nothing readable']);
+
+  for (const {online} of [store.getState(), (await reopenStore()).getState()])
+    expect(Object.fromEntries(online.summaries.map((one) => [one.id, one.mealTypes]))).toEqual({
+      'online-beans': ['lunch'],
+      'online-peas': [],
+      'online-rice': ['dinner'],
+    });
+});
+
+test('a withdrawn recipe goes with the next reply, unless the user refers to it', async () => {
+  const kept = ['cooked', 'cooking', 'favorite', 'hidden', 'noted', 'open'];
   await fetchLater(
     'lunch',
-    [...touched, 'untouched'].map((id) => record(id)),
+    [...kept, 'unused'].map((id) => record(id)),
   );
   const cook = async (id) => store.dispatch(startCook(await open(`online-${id}`), 2, {}));
   await store.dispatch(finishCook(await cook('cooked')));
   await cook('cooking');
   await store.dispatch(addFavorite('online-favorite'));
+  await store.dispatch(changeSetting('hiddenRecipeIds', ['online-hidden']));
   await store.dispatch(saveNote('online-noted', 'Less salt'));
-  await fetchLater('dinner', records(2000));
+  await fetchLater('lunch', []);
+  store = await reopenStore();
+  await open('online-open');
+  await fetchLater('dinner', []);
 
-  expect(cachedIds().filter((id) => !id.includes('filler'))).toEqual(
-    touched.map((id) => `online-${id}`),
-  );
-  expect(summaries()).toHaveLength(2004);
+  expect(cachedIds()).toEqual(kept.map((id) => `online-${id}`));
+  expect(summaries().map(({mealTypes}) => mealTypes)).toEqual(kept.map(() => []));
+  expect((await open('online-favorite')).steps).toHaveLength(2);
+});
+
+test("the largest reply pushes out none of another meal type's recipes", async () => {
+  await fetchLater('lunch', [record('beans')]);
+  await fetchLater('dinner', records(2000));
+  expect([disk.count('onlineRecipes'), summaries().length]).toEqual([2001, 2001]);
 });
 
 test('a malformed record is skipped and logged, and the rest are kept', async () => {

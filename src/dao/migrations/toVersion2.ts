@@ -55,4 +55,5 @@ const SUMMARIES = `
 export const toVersion2 = (db: SQLiteDatabase): Promise<void> =>
   db.execAsync(`
     CREATE TABLE setAside (setAsideAt INTEGER NOT NULL, place TEXT NOT NULL, value TEXT);
+    CREATE TABLE recipeFetches (mealType TEXT PRIMARY KEY, askedAt INTEGER NOT NULL) WITHOUT ROWID;
     ${COOKS} ${TIMERS} ${SUMMARIES}`);

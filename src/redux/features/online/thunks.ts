@@ -1,70 +1,36 @@
 import {logLocally} from '../../../dao/errorLog';
 import * as cache from '../../../dao/onlineRecipes';
+import {readLastFetch, saveLastFetch} from '../../../dao/recipeFetches';
 import {recipeSource} from '../../../dao/recipeSource';
 import {THIS_BUILD, toCached} from '../../../dao/recordReader';
-import type {RawRecipe} from '../../../domain/online/record';
-import {readReply} from '../../../domain/online/reply';
-import {onlineRecipeId} from '../../../domain/online/summaryFromRecord';
 import type {MealType} from '../../../domain/recipes/tags';
-import {createSerialQueue} from '../../../domain/serialQueue';
 import type {AppThunk} from '../../store';
+import {enqueueCacheJob, untilWipe} from './cacheQueue';
 import {fetchBegan, fetchFailed, fetchSucceeded, recordRead, summariesRead} from './slice';
+import {storeReply} from './storeReply';
 
 const FRESH_FOR_MS = 15 * 60 * 1000;
-/** Records are read for this long at a time. The write that follows lets the screen catch up. */
-const SLICE_MS = 12;
 const RESUMMARIZED_AT_ONCE = 50;
 
-// Replies are stored one at a time, so that each adds its meal type to what the last one left.
-const enqueue = createSerialQueue();
-
-/** Gives a check that turns false once the user has begun to clear their data. */
-const untilWipe = (): AppThunk<() => boolean> => (_, getState) => {
-  const {wipeCount} = getState().app;
-  return () => getState().app.wipeCount === wipeCount;
-};
-
-const storeReply =
-  (reply: RawRecipe[], mealType: MealType, isWanted: () => boolean): AppThunk =>
-  async (dispatch, getState) => {
-    const summaries = new Map(getState().online.summaries.map((summary) => [summary.id, summary]));
-    const fetchedAt = Date.now();
-    const skipped: string[] = [];
-    const slice: cache.CachedRecipe[] = [];
-    let sliceBegan = performance.now();
-
-    for (const item of readReply(reply)) {
-      if ('record' in item) {
-        const earlier = summaries.get(onlineRecipeId(item.record))?.mealTypes ?? [];
-        slice.push(toCached(item.record, [...new Set([...earlier, mealType])], fetchedAt));
-      } else {
-        skipped.push(`Skipped ${mealType} record ${item.index}: ${item.reason}`);
-      }
-      if (item.index < reply.length - 1 && performance.now() - sliceBegan < SLICE_MS) continue;
-      if (!isWanted()) return;
-      await cache.upsertCachedRecipes(slice);
-      for (const {summary} of slice.splice(0)) summaries.set(summary.id, summary);
-      sliceBegan = performance.now();
-    }
-
-    if (isWanted() && skipped.length > 0) await logLocally(skipped);
-    for (const {id} of await cache.evictUntouchedRecipes()) summaries.delete(id);
-    if (isWanted()) dispatch(summariesRead([...summaries.values()]));
-  };
+const isFresh = (askedAt = 0): boolean => Math.abs(Date.now() - askedAt) < FRESH_FOR_MS;
 
 /** Runs in the background: nothing on screen waits for it. */
 export const refreshRecipes =
   (mealType: MealType): AppThunk =>
   async (dispatch, getState) => {
-    const {askedAt} = getState().online;
-    const now = Date.now();
-    if (Math.abs(now - (askedAt[mealType] ?? 0)) < FRESH_FOR_MS) return;
+    if (isFresh(getState().online.askedAt[mealType])) return;
 
+    const now = Date.now();
     const isWanted = dispatch(untilWipe());
     dispatch(fetchBegan({mealType, now}));
     try {
+      const earlier = await readLastFetch(mealType);
+      if (!isWanted()) return;
+      if (earlier && isFresh(earlier)) return void dispatch(fetchBegan({mealType, now: earlier}));
+
       const reply = await recipeSource.fetchRecipes(mealType);
-      await enqueue(() => dispatch(storeReply(reply, mealType, isWanted)));
+      await enqueueCacheJob(() => dispatch(storeReply(reply, mealType, isWanted)));
+      if (isWanted()) await saveLastFetch(mealType, now);
       dispatch(fetchSucceeded(mealType));
     } catch (error) {
       if (!isWanted()) return;
@@ -76,7 +42,7 @@ export const refreshRecipes =
 /** Brings the diets, vibes and images of recipes cached by another release up to this one's rules. */
 export const resummarizeCache = (): AppThunk => (dispatch) => {
   const isWanted = dispatch(untilWipe());
-  return enqueue(async () => {
+  return enqueueCacheJob(async () => {
     const ids = await cache.readIdsFromOtherBuilds(THIS_BUILD);
     if (ids.length === 0) return;
     while (ids.length > 0) {
