@@ -1,5 +1,5 @@
 import {aMeal, DAY, idsOf, NOW} from '../../../test/domainFixtures';
-import {mealsWithin, tasteProfile, topVibe} from './tasteProfile';
+import {mealsWithin, tasteProfile, topVibe, topWithTies} from './tasteProfile';
 
 const cuisineOf = (recipeId) => ({ramen: 'japanese', crepes: 'french'})[recipeId] ?? null;
 const tallies = (counts) => Object.entries(counts).map(([key, count]) => ({key, count}));
@@ -19,6 +19,13 @@ test('a profile counts the most frequent first, and leaves out missing cuisines 
     efforts: tallies({project: 2, easy: 1, medium: 1}),
     averageEffort: (1 + 3 + 3 + 2) / 4,
     averageRating: 3.5,
+  });
+});
+
+test('what ties with the last of the top is named, and what has fewer is not', () => {
+  expect(topWithTies(tallies({thai: 3, greek: 2, french: 2, indian: 1}), 2)).toEqual({
+    top: tallies({thai: 3, greek: 2}),
+    tied: tallies({french: 2}),
   });
 });
 

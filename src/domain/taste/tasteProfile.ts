@@ -5,6 +5,9 @@ import {type Effort, EFFORTS, type MealType, type Vibe} from '../recipes/tags';
 
 export const MIN_MEALS_FOR_PROFILE = 3;
 
+/** In days, the shortest first. Null is all time. */
+export const PERIODS = [30, 90, null];
+
 export interface Tally<Key> {
   key: Key;
   count: number;
@@ -48,6 +51,19 @@ export const mealsWithin = (meals: MealLog[], days: number | null, now: number):
   const since = dayjs(now).subtract(days, 'day').valueOf();
   return meals.filter((meal) => meal.cookedAt >= since);
 };
+
+/** The shortest that holds enough meals for a profile, if any does. */
+export const periodWithProfile = (meals: MealLog[], now: number): number | null | undefined =>
+  PERIODS.find((days) => mealsWithin(meals, days, now).length >= MIN_MEALS_FOR_PROFILE);
+
+/** The first few, and those beyond them that tie with the last. */
+export const topWithTies = <Key>(
+  tallies: Tally<Key>[],
+  size: number,
+): {top: Tally<Key>[]; tied: Tally<Key>[]} => ({
+  top: tallies.slice(0, size),
+  tied: tallies.slice(size).filter(({count}) => count === tallies[size - 1]?.count),
+});
 
 export const tasteProfile = (
   meals: MealLog[],

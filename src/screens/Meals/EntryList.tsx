@@ -1,54 +1,45 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {Activity, type ReactElement, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Favorite, MealLog} from '../../domain/history/types';
 import {layout} from '../../styles/layout';
-import {MealRow} from './MealRow';
-import {RecipeRow} from './RecipeRow';
-import {useIsLaidOut} from './useIsLaidOut';
+import {type MealActions, MealRow} from './MealRow';
+import {MIN_ROW_HEIGHT, RecipeRow} from './RecipeRow';
+import {RowList} from './RowList';
 
-// The list lays out every row that it is given, so years of meals come a page at a time.
+// A list lays out every row that it is given, so years of meals come a page at a time.
 const PAGE = 60;
-const FIRST_SCREEN = {initialDrawBatchSize: 8};
-// Keeping the position would hide a newly logged meal above the top.
-const FOLLOW_TOP = {disabled: true};
+/** Less than the app bar, the filter and the tabs take, so that the first rows overflow. */
+const BARS_HEIGHT = 120;
 
 export type Entry = MealLog | Favorite;
 
 const keyOf = (entry: Entry): string => ('id' in entry ? entry.id : entry.recipeId);
 
-interface Props {
+interface Props extends MealActions {
   entries: Entry[];
-  onDelete: (mealId: string) => void;
 }
 
-export const EntryList = ({entries, onDelete}: Props): ReactElement => {
+export const EntryList = ({entries, onRate, onDelete}: Props): ReactElement => {
+  const firstRows = Math.ceil((useWindowDimensions().height - BARS_HEIGHT) / MIN_ROW_HEIGHT);
   const [limit, setLimit] = useState(PAGE);
-  const listed = entries.slice(0, limit);
-  const list = useRef<FlashListRef<Entry>>(null);
-  const laidOut = useIsLaidOut(list);
 
   return (
     <View style={[layout.column, styles.list]}>
-      <Activity mode={laidOut ? 'visible' : 'hidden'}>
-        <FlashList
-          ref={list}
-          data={listed}
-          keyExtractor={keyOf}
-          onEndReached={() => limit < entries.length && setLimit(limit + PAGE)}
-          onEndReachedThreshold={2}
-          overrideProps={FIRST_SCREEN}
-          maintainVisibleContentPosition={FOLLOW_TOP}
-          renderItem={({item}) =>
-            'id' in item ? (
-              <MealRow meal={item} onDelete={onDelete} />
-            ) : (
-              <RecipeRow recipeId={item.recipeId} />
-            )
-          }
-        />
-      </Activity>
+      <RowList
+        data={entries.slice(0, limit)}
+        firstRows={firstRows}
+        keyExtractor={keyOf}
+        onEndReached={() => limit < entries.length && setLimit(limit + PAGE)}
+        onEndReachedThreshold={2}
+        renderItem={({item}) =>
+          'id' in item ? (
+            <MealRow meal={item} onRate={onRate} onDelete={onDelete} />
+          ) : (
+            <RecipeRow link={{id: item.recipeId}} />
+          )
+        }
+      />
     </View>
   );
 };

@@ -1,50 +1,63 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
+import {StyleSheet, Text as Span} from 'react-native';
 
 import {IconAction} from '../../components/IconAction';
-import {SupportingText} from '../../components/Typography';
 import {type MealLog, RATINGS} from '../../domain/history/types';
 import {localDate} from '../../i18n/dates';
 import {usePalette} from '../../styles/themes';
 import {RecipeRow} from './RecipeRow';
 import {SwipeToDelete} from './SwipeToDelete';
 
-interface Props {
-  meal: MealLog;
-  onDelete: (id: string) => void;
+export interface MealActions {
+  onRate: (meal: MealLog) => void;
+  onDelete: (meal: MealLog) => void;
 }
 
-export const MealRow = ({meal, onDelete}: Props): ReactElement => {
+export const MealRow = ({meal, onRate, onDelete}: MealActions & {meal: MealLog}): ReactElement => {
   const {t, i18n} = useTranslation();
   const colors = usePalette();
-  const {id, recipeId, mealType, cookedAt, servings, rating} = meal;
+  const {recipeId, mealType, cookedAt, servings, rating} = meal;
+  const served = t('recipe.servings', {count: servings}).replace(' ', '\u00a0');
 
   return (
-    <SwipeToDelete onSwipe={() => onDelete(id)}>
+    <SwipeToDelete onSwipe={() => onDelete(meal)}>
       <RecipeRow
-        recipeId={recipeId}
-        mealType={mealType}
-        action={
-          <IconAction
-            icon="delete-outline"
-            label={t('meals.delete.button')}
-            onPress={() => onDelete(id)}
-          />
+        link={{id: recipeId, mealType, servings}}
+        description={
+          <>
+            {`${localDate(cookedAt, i18n.language)} · ${served}`}
+            {rating !== null && '\n'}
+            {rating !== null && (
+              <Span
+                role="img"
+                aria-label={t('common.stars', {count: rating})}
+                style={[styles.stars, {color: colors.tertiary}]}
+              >
+                {RATINGS.map((star) => (star <= rating ? '★' : '☆')).join('')}
+              </Span>
+            )}
+          </>
         }
-      >
-        <SupportingText>{`${localDate(cookedAt, i18n.language)} · ${t('recipe.servings', {count: servings})}`}</SupportingText>
-        {rating !== null && (
-          <Text
-            role="img"
-            aria-label={t('common.stars', {count: rating})}
-            variant="bodyLarge"
-            style={{color: colors.tertiary}}
-          >
-            {RATINGS.map((star) => (star <= rating ? '★' : '☆')).join('')}
-          </Text>
-        )}
-      </RecipeRow>
+        actions={
+          <>
+            <IconAction
+              icon="star-outline"
+              label={t('meals.rate.button')}
+              onPress={() => onRate(meal)}
+            />
+            <IconAction
+              icon="delete-outline"
+              label={t('meals.delete.button')}
+              onPress={() => onDelete(meal)}
+            />
+          </>
+        }
+      />
     </SwipeToDelete>
   );
 };
+
+const styles = StyleSheet.create({
+  stars: {fontSize: 16},
+});

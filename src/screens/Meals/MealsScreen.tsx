@@ -4,24 +4,25 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
-import {ConfirmDialog} from '../../components/Dialog';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
+import {SpinFavoritesButton} from '../../components/SpinFavoritesButton';
+import type {MealLog} from '../../domain/history/types';
 import {goHome} from '../../navigation/routes';
-import {deleteMeal} from '../../redux/features/history/thunks';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 import {type Entry, EntryList} from './EntryList';
+import {DeleteMealDialog, RateMealDialog} from './MealDialogs';
 
 const FILTERS = ['all', 'favorites'] as const;
 
 export const MealsScreen = (): ReactElement => {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const [mealIdToDelete, setMealIdToDelete] = useState<string | null>(null);
+  const [mealToRate, setMealToRate] = useState<MealLog | null>(null);
+  const [mealToDelete, setMealToDelete] = useState<MealLog | null>(null);
   const entries = useAppSelector(({history}): Entry[] =>
     filter === 'all' ? history.meals : history.favorites,
   );
@@ -35,6 +36,7 @@ export const MealsScreen = (): ReactElement => {
           selected={filter}
           onSelect={setFilter}
         />
+        {filter === 'favorites' && entries.length > 0 && <SpinFavoritesButton />}
       </View>
       {entries.length === 0 ? (
         <EmptyState
@@ -44,19 +46,16 @@ export const MealsScreen = (): ReactElement => {
           <ActionButton label={t('common.goHome')} onPress={() => goHome(navigation)} />
         </EmptyState>
       ) : (
-        <EntryList key={filter} entries={entries} onDelete={setMealIdToDelete} />
-      )}
-      {mealIdToDelete !== null && (
-        <ConfirmDialog
-          title={t('meals.delete.title')}
-          explanation={t('meals.delete.explanation')}
-          confirmLabel={t('meals.delete.confirm')}
-          onConfirm={() => {
-            void dispatch(deleteMeal(mealIdToDelete));
-            setMealIdToDelete(null);
-          }}
-          onDismiss={() => setMealIdToDelete(null)}
+        <EntryList
+          key={filter}
+          entries={entries}
+          onRate={setMealToRate}
+          onDelete={setMealToDelete}
         />
+      )}
+      {mealToRate && <RateMealDialog meal={mealToRate} onDone={() => setMealToRate(null)} />}
+      {mealToDelete && (
+        <DeleteMealDialog meal={mealToDelete} onDone={() => setMealToDelete(null)} />
       )}
     </Screen>
   );

@@ -2,46 +2,43 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
+import {ListRow} from '../../components/ListRow';
 import {RecipePicture} from '../../components/Picture';
-import {Touchable} from '../../components/Touchable';
-import type {MealType} from '../../domain/recipes/tags';
+import type {StackRoutes} from '../../navigation/routes';
 import {selectRecipesById} from '../../redux/features/recipes/summaries';
 import {useAppSelector} from '../../redux/hooks';
-import {GUTTER, layout} from '../../styles/layout';
+import {GUTTER} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
+const PICTURE_SIZE = 76;
+export const MIN_ROW_HEIGHT = 96;
+
 interface Props {
-  recipeId: string;
-  mealType?: MealType;
-  /** Under the title. */
-  children?: ReactNode;
-  action?: ReactNode;
+  link: StackRoutes['Recipe'];
+  description?: ReactNode;
+  actions?: ReactNode;
 }
 
-export const RecipeRow = ({recipeId, mealType, children, action}: Props): ReactElement => {
+export const RecipeRow = ({link, description, actions}: Props): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
   const navigation = useNavigation();
-  const recipe = useAppSelector((state) => selectRecipesById(state).get(recipeId));
+  const recipe = useAppSelector((state) => selectRecipesById(state).get(link.id));
 
   return (
     <View
       testID="meal-entry"
       style={[styles.row, {backgroundColor: colors.background, borderColor: colors.outlineVariant}]}
     >
-      <Touchable
-        onPress={() => navigation.navigate('Recipe', {id: recipeId, ...(mealType && {mealType})})}
+      <ListRow
+        title={recipe?.title ?? t('recipe.notFound')}
+        description={description}
+        left={recipe && <RecipePicture recipe={recipe} size={PICTURE_SIZE} />}
+        onPress={() => navigation.navigate('Recipe', link)}
         style={styles.link}
-      >
-        {recipe && <RecipePicture recipe={recipe} size={44} />}
-        <View style={layout.fill}>
-          <Text variant="titleMedium">{recipe?.title ?? t('recipe.notFound')}</Text>
-          {children}
-        </View>
-      </Touchable>
-      {action}
+      />
+      <View style={styles.actions}>{actions}</View>
     </View>
   );
 };
@@ -49,9 +46,9 @@ export const RecipeRow = ({recipeId, mealType, children, action}: Props): ReactE
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    minHeight: MIN_ROW_HEIGHT,
     borderBottomWidth: StyleSheet.hairlineWidth,
-    paddingRight: 8,
   },
-  link: {flex: 1, flexDirection: 'row', gap: GUTTER, paddingLeft: GUTTER, paddingVertical: 12},
+  link: {flex: 1, paddingLeft: GUTTER},
+  actions: {justifyContent: 'center', paddingHorizontal: 4},
 });

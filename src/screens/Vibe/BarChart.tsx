@@ -17,10 +17,11 @@ export interface Bar {
 interface Props {
   title: string;
   bars: Bar[];
+  footnote?: string;
 }
 
 /** Each bar's label and value are text, so the chart reads as a list. */
-export const BarChart = ({title, bars}: Props): ReactElement | null => {
+export const BarChart = ({title, bars, footnote}: Props): ReactElement | null => {
   const colors = usePalette();
   if (bars.length === 0) return null;
 
@@ -44,6 +45,7 @@ export const BarChart = ({title, bars}: Props): ReactElement | null => {
           </View>
         ))}
       </View>
+      {footnote && <SupportingText>{footnote}</SupportingText>}
     </Card>
   );
 };

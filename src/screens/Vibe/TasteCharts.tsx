@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {RATINGS} from '../../domain/history/types';
 import {EFFORTS} from '../../domain/recipes/tags';
-import type {Tally, TasteProfile} from '../../domain/taste/tasteProfile';
+import {type Tally, type TasteProfile, topWithTies} from '../../domain/taste/tasteProfile';
 import {cuisineName} from '../../i18n/phrases';
 import {type Bar, BarChart} from './BarChart';
 
@@ -11,6 +11,7 @@ const TOP_CUISINES = 5;
 
 export const TasteCharts = ({profile}: {profile: TasteProfile}): ReactElement => {
   const {t} = useTranslation();
+  const {top, tied} = topWithTies(profile.cuisines, TOP_CUISINES);
 
   const barsOf = <Key,>(tallies: Tally<Key>[], nameOf: (key: Key) => string): Bar[] =>
     tallies.map(({key, count}) => ({
@@ -46,7 +47,14 @@ export const TasteCharts = ({profile}: {profile: TasteProfile}): ReactElement =>
       />
       <BarChart
         title={t('taste.cuisines')}
-        bars={barsOf(profile.cuisines.slice(0, TOP_CUISINES), (cuisine) => cuisineName(t, cuisine))}
+        bars={barsOf(top, (cuisine) => cuisineName(t, cuisine))}
+        footnote={
+          tied[0] &&
+          t('taste.tied', {
+            meals: t('taste.meals', {count: tied[0].count}),
+            cuisines: tied.map(({key}) => cuisineName(t, key)).join(', '),
+          })
+        }
       />
       <BarChart
         title={t('taste.rating')}

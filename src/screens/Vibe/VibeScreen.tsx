@@ -3,17 +3,16 @@ import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
 import {watchInFront} from '../../device/appState';
-import {MIN_MEALS_FOR_PROFILE} from '../../domain/taste/tasteProfile';
+import {MIN_MEALS_FOR_PROFILE, PERIODS} from '../../domain/taste/tasteProfile';
 import {selectTasteProfile} from '../../redux/features/history/selectors';
 import {useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 import {TasteCharts} from './TasteCharts';
+import {TooFewMeals} from './TooFewMeals';
 
-const PERIODS = [30, 90, null];
 const MINUTE_MS = 60_000;
 
 export const VibeScreen = (): ReactElement => {
@@ -44,7 +43,7 @@ export const VibeScreen = (): ReactElement => {
         />
       </View>
       {profile.mealCount < MIN_MEALS_FOR_PROFILE ? (
-        <EmptyState icon="chart-box-outline" title={t('taste.empty')} />
+        <TooFewMeals days={days} now={now} onChoosePeriod={setDays} />
       ) : (
         <ScrollView tabIndex={0} contentContainerStyle={[layout.column, styles.charts]}>
           <TasteCharts profile={profile} />
