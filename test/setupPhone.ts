@@ -5,6 +5,7 @@ import {randomUUID as mockUuid} from 'node:crypto';
 import {appState as mockAppState} from './phone/appState';
 import {backend, recipeSource as mockSource} from './phone/backend';
 import {disk, expoSqlite as mockSqlite, loadSqlite} from './phone/disk';
+import * as mockFiles from './phone/files';
 import {expoNotifications as mockNotifications, notifications} from './phone/notifications';
 import {endProcess, settle, START} from './phone/process';
 import * as mockSound from './phone/sound';
@@ -19,6 +20,8 @@ const mockDefault = (value) => ({__esModule: true, default: value});
 jest.mock('expo/src/environment/ExpoGo', () => ({isRunningInExpoGo: jest.fn()}));
 jest.mock('expo-sqlite', () => mockSqlite);
 jest.mock('expo-notifications', () => mockNotifications);
+jest.mock('expo-file-system', () => mockFiles.expoFileSystem);
+jest.mock('expo-sharing', () => mockFiles.expoSharing);
 jest.mock('expo-speech', () => mockSpeech);
 jest.mock('expo-audio', () => mockSound.expoAudio);
 jest.mock('expo-haptics', () => mockSound.expoHaptics);
@@ -32,6 +35,7 @@ jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeInterface
 );
 jest.mock('react-native/Libraries/AppState/AppState', () => mockDefault(mockAppState));
 jest.mock('react-native/Libraries/Linking/Linking', () => mockDefault(mockSystem.linking));
+jest.mock('react-native/Libraries/Share/Share', () => mockDefault(mockFiles.share));
 jest.mock('react-native/Libraries/Vibration/Vibration', () => mockDefault(mockSound.vibration));
 jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
   mockDefault(mockSystem.backHandler),
@@ -46,6 +50,7 @@ beforeEach(() => {
   jest.setSystemTime(START);
   for (const part of [backend, disk, notifications, speech, mockSound.sound, mockSystem.system])
     part.reset();
+  mockFiles.files.reset();
   mockAppState.currentState = 'active';
 });
 

@@ -42,6 +42,13 @@ const connect = async (): Promise<SQLiteDatabase> => {
 export const withDatabase = <T>(task: (db: SQLiteDatabase) => Promise<T>): Promise<T> =>
   enqueue(async () => task((connection ??= await connect())));
 
+export const inTransaction = <T>(task: (db: SQLiteDatabase) => Promise<T>): Promise<T> =>
+  withDatabase(async (db) => {
+    let result!: T;
+    await db.withTransactionAsync(async () => void (result = await task(db)));
+    return result;
+  });
+
 /** A failure is left for the first query to meet and report. */
 export const preopenDatabase = (): void =>
   void withDatabase(() => Promise.resolve()).catch(() => undefined);
@@ -80,13 +87,11 @@ export const readJson = async <Value>(sql: string): Promise<Value> => {
 export const eraseAllRows = (): Promise<void> => {
   // A later write must not be moved ahead of this.
   waiting.clear();
-  return withDatabase(async (db) => {
+  return inTransaction(async (db) => {
     const tables = await db.getAllAsync<{name: string}>(
       "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
     );
-    await db.withTransactionAsync(() =>
-      db.execAsync(tables.map(({name}) => `DELETE FROM "${name}"`).join(';')),
-    );
+    await db.execAsync(tables.map(({name}) => `DELETE FROM "${name}"`).join(';'));
   });
 };
 

@@ -1,17 +1,16 @@
 import {screen} from '@testing-library/react-native';
 import {Image} from 'expo-image';
-import {GestureDetector, State} from 'react-native-gesture-handler';
-import {fireGestureHandler} from 'react-native-gesture-handler/jest-utils';
 
+import {SwipeToDelete} from '../../src/screens/Meals/SwipeToDelete';
 import {restoreDatabase} from '../databases/restore';
 import {backend, record} from '../phone/backend';
 import {disk} from '../phone/disk';
+import {files} from '../phone/files';
 import {notifications} from '../phone/notifications';
-import {SECOND} from '../phone/process';
+import {HOUR, SECOND, sleep} from '../phone/process';
 import {sound} from '../phone/sound';
 import {speech} from '../phone/speech';
 import * as user from './user';
-import {plainFunctionsCalledBy} from './worklets';
 
 const IN_ENGLISH = "DELETE FROM settings WHERE key = 'language';";
 const WITHOUT_TIMERS = "DELETE FROM kitchen WHERE key = 'timers';";
@@ -30,36 +29,71 @@ test('removing a note and a favorite keeps the meals', async () => {
   expect(meals()).toEqual([expect.stringMatching(/^Bean pot/), expect.stringMatching(/^Tomato/)]);
 });
 
-describe('swiping a meal', () => {
-  const firstSwipe = () => screen.UNSAFE_getAllByType(GestureDetector)[0].props.gesture;
-  const swipe = (translationX) =>
-    user.happen(() =>
-      fireGestureHandler(firstSwipe(), [{state: State.ACTIVE}, {state: State.END, translationX}]),
-    );
+test('a meal is rated later, and its rating changed', async () => {
+  restoreDatabase(1, IN_ENGLISH);
+  await user.launch('meals');
+  for (const stars of ['5 stars', '3 stars']) {
+    await user.tap(screen.getAllByRole('button', {name: 'Rate meal'})[0]);
+    await user.press(stars, 'radio');
+  }
+  await user.relaunch('meals');
+  expect(meals()[0]).toMatch(/^Bean pot.*6\u00a0servings\n★★★☆☆/);
+});
 
-  beforeEach(() => restoreDatabase(1, IN_ENGLISH));
+test('a meal opens at its logged servings, and shares the ingredients for them', async () => {
+  restoreDatabase(1, IN_ENGLISH);
+  await user.launch('meals');
+  await user.press(/Bean pot/);
+  await user.press('US', 'radio');
+  await user.press('Share the ingredients');
+  expect(files.shared).toEqual([{text: 'Bean pot\n6 servings\n\n- 3 cups beans'}]);
+});
 
-  test('deletes it only when it goes far enough and is confirmed', async () => {
-    await user.launch('meals');
-    await swipe(-30);
-    expect(screen.queryByText('Delete this meal?')).toBeNull();
+test('My Vibe points to the period that holds enough meals', async () => {
+  restoreDatabase(
+    1,
+    `${IN_ENGLISH}${WITHOUT_TIMERS}
+     INSERT INTO mealLogs VALUES ('meal-3', 'shakshuka', 1798905000000, 2, 4, 'lunch', 'cozy', 'easy');`,
+  );
+  await sleep(40 * 24 * HOUR);
+  await user.launch('vibe');
+  expect(screen.getByText(/^You have 3 meals in all/)).toBeVisible();
+  await user.press('Show 90 days');
+  expect(screen.getByText('Top vibes')).toBeVisible();
+});
 
-    await swipe(-150);
-    await user.press('Cancel');
-    expect(meals()).toHaveLength(2);
+test.each(['__proto__', 'constructor'])('a link to the recipe %s finds none', async (id) => {
+  await user.launch(`recipe/${id}`);
+  expect(user.button('Go to Home')).toBeVisible();
+  expect(disk.count('errorLog')).toBe(0);
+});
 
-    await swipe(-150);
-    await user.press('Delete');
-    expect(meals()).toEqual([expect.stringMatching(/^Tomato soup/)]);
-    expect(disk.column('SELECT id FROM mealLogs')).toEqual(['meal-1']);
-    expect(disk.count('favorites')).toBe(2);
-  });
+test('a swipe deletes a meal only when it goes sideways, far enough, and is confirmed', async () => {
+  const at = (pageX, pageY = 300) => ({nativeEvent: {pageX, pageY}});
+  const swipe = (...end) =>
+    user.happen(() => {
+      const {props} = screen.UNSAFE_getAllByType(SwipeToDelete)[0].children[0];
+      props.onStartShouldSetResponderCapture(at(300));
+      if (!props.onMoveShouldSetResponderCapture(at(...end))) return;
+      props.onResponderGrant();
+      props.onResponderRelease(at(...end));
+    });
+  restoreDatabase(1, IN_ENGLISH);
+  await user.launch('meals');
+  await swipe(270);
+  await swipe(150, 400);
+  expect(screen.queryByText('Delete this meal?')).toBeNull();
 
-  test('calls only worklets', async () => {
-    await user.launch('meals');
-    const {onUpdate, onEnd} = firstSwipe().handlers;
-    expect([onUpdate, onEnd].flatMap(plainFunctionsCalledBy)).toEqual([]);
-  });
+  await swipe(150);
+  expect(screen.getByText(/^Bean pot · Jan 2, 2027/)).toBeOnTheScreen();
+  await user.press('Cancel');
+  expect(meals()).toHaveLength(2);
+
+  await swipe(150);
+  await user.press('Delete');
+  expect(meals()).toEqual([expect.stringMatching(/^Tomato soup/)]);
+  expect(disk.column('SELECT id FROM mealLogs')).toEqual(['meal-1']);
+  expect(disk.count('favorites')).toBe(2);
 });
 
 describe.each([
@@ -67,7 +101,9 @@ describe.each([
   ['translation syntax', '{{count}} $t(home.spin) $& {{- label}} %s'],
 ])('%s stay text', (_, text) => {
   test('in an online title and a note', async () => {
-    backend.replies.dinner = [record('odd', {title: text})];
+    // A record's tags are dropped and its entities read, so this is how it holds them as text.
+    const title = text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+    backend.replies.dinner = [record('odd', {title})];
     await user.launch();
     await user.relaunch('recipe/online-odd');
     await user.type('Notes', `${text}\n${text}`);

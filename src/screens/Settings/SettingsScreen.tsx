@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
 import {version} from '../../../package.json';
-import {ActionButton} from '../../components/ActionButton';
 import {Card} from '../../components/Card';
 import {ClearDataButton} from '../../components/ClearDataButton';
+import {Icon} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
 import {SupportingText, Heading} from '../../components/Typography';
@@ -18,6 +19,7 @@ import {changeSetting} from '../../redux/features/settings/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
+import {BackupSettings} from './BackupSettings';
 import {SpeechSettings} from './SpeechSettings';
 
 /** Each in its own language, for whoever cannot read the present one. */
@@ -57,16 +59,19 @@ export const SettingsScreen = (): ReactElement => {
             onSelect={(value) => void dispatch(changeSetting('theme', value))}
           />
         </Card>
+        <BackupSettings />
         <Card style={{borderColor: colors.error}}>
           <Heading style={{color: colors.error}}>{t('settings.yourData')}</Heading>
           <ClearDataButton onClear={() => void dispatch(clearAllData())} />
         </Card>
-        <SupportingText style={layout.centeredText}>{t('settings.privacy')}</SupportingText>
-        <ActionButton
-          look="text"
-          label={t('licences.title')}
-          onPress={() => navigation.navigate('Licences')}
-        />
+        <Card>
+          <SupportingText>{t('settings.privacy')}</SupportingText>
+          <ListRow
+            title={t('licences.title')}
+            left={<Icon name="scale-balance" color={colors.primary} />}
+            onPress={() => navigation.navigate('Licences')}
+          />
+        </Card>
         <SupportingText style={layout.centeredText}>
           {t('settings.version', {version})}
         </SupportingText>

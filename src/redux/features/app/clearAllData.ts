@@ -1,6 +1,7 @@
 import {t} from 'i18next';
 
 import {compactDatabase, eraseAllRows} from '../../../dao/database';
+import {removeBackupCopies} from '../../../device/backupFile';
 import {clearImageCache} from '../../../device/imageCache';
 import {deviceSettings} from '../../../device/locale';
 import {stopAnnouncing, stopReading} from '../../../device/speech';
@@ -18,6 +19,7 @@ export const clearAllData = (): AppThunk => async (dispatch) => {
     await eraseAllRows();
     dispatch(dataCleared({settings: deviceSettings()}));
     await Promise.all([compactDatabase(), clearImageCache()]);
+    removeBackupCopies();
     dispatch(messageChanged({text: t('message.dataCleared')}));
   } catch {
     dispatch(messageChanged({text: t('message.clearFailed')}));

@@ -53,12 +53,9 @@ export const historySlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(libraryLoaded, (_, {payload: {favorites, meals, notes}}) => ({
-        favorites,
-        meals,
-        notes,
-        unsavedNotes: [],
-      }))
+      .addCase(libraryLoaded, (state, {payload: {favorites, meals, notes}}) => {
+        Object.assign(state, {favorites, meals, notes});
+      })
       .addCase(dataCleared, () => initialState),
 });
 
