@@ -119,7 +119,10 @@ test("quotes, emoji, SQL and HTML stay text in a timer's label", async ({app}) =
   await app.openTimers();
   await app.addTimers([AWKWARD_TEXT]);
   await app.reload();
-  await app.button(`Timers: ${AWKWARD_TEXT}`).click();
+  await app
+    .timersButton()
+    .and(app.page.getByRole('button', {name: AWKWARD_TEXT}))
+    .click();
   await expect(app.text(AWKWARD_TEXT)).toBeVisible();
   await expect(app.button(`Pause, ${AWKWARD_TEXT}`)).toBeVisible();
 });

@@ -53,7 +53,7 @@ test('a timer rings on any screen until it is dismissed', async ({app, page, wai
   await app.rate();
   await app.goTo('settings');
   await wait(10 * MINUTE - 1);
-  await expect(app.button('Timers: Soup').getByRole('timer')).toHaveText('0:01');
+  await expect(app.button('Timers: Soup 0:01')).toBeVisible();
   await expect(app.part('alarm')).toBeHidden();
   expect(await isRinging()).toBe(false);
 
@@ -126,7 +126,7 @@ test('timers that end together each show, and the badge has the soonest', async 
   await app.addTimers(['Roast'], {hours: 1});
   await app.addTimers(['Rice', 'Beans'], {minutes: 5});
   await app.closeTimers();
-  await expect(app.button('Timers: 3, soonest Rice').getByRole('timer')).toHaveText('5:00');
+  await expect(app.button('Timers: 3, soonest Rice 5:00')).toBeVisible();
 
   await wait(5 * MINUTE);
   await expect(app.role('alert')).toHaveText(['Rice', 'Beans']);

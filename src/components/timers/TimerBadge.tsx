@@ -1,6 +1,6 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useId} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 
 import {bySoonest} from '../../domain/timers/timerList';
 import {sheetChanged} from '../../redux/features/app/slice';
@@ -20,6 +20,7 @@ export const TimerBadge = ({plain}: {plain?: boolean}): ReactElement => {
   const timers = useAppSelector((state) => state.timers.list);
   const [soonest] = bySoonest(timers);
   const label = useAppSelector((state) => soonest && selectTimerName(state, soonest));
+  const id = useId();
   const open = (): void => void dispatch(sheetChanged('timers'));
 
   if (plain || !soonest)
@@ -34,6 +35,9 @@ export const TimerBadge = ({plain}: {plain?: boolean}): ReactElement => {
   return (
     <Touchable
       aria-label={t('timers.badge', {count: timers.length, label})}
+      id={id}
+      // eslint-disable-next-line no-restricted-syntax -- For browsers, where a name must hold the time that shows.
+      aria-labelledby={Platform.select({web: `${id} ${id}-time`})}
       onPress={open}
       style={[styles.badge, {backgroundColor: colors.accent}]}
     >
@@ -42,7 +46,9 @@ export const TimerBadge = ({plain}: {plain?: boolean}): ReactElement => {
         color={colors.onAccent}
         size={18}
       />
-      <Countdown brief timer={soonest} style={{color: colors.onAccent}} />
+      <View id={`${id}-time`}>
+        <Countdown brief timer={soonest} style={{color: colors.onAccent}} />
+      </View>
     </Touchable>
   );
 };
