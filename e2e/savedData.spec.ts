@@ -30,10 +30,11 @@ const SAVES = {
   meal: {
     begin: async (app) => {
       await app.button('Start cooking').click();
-      const replace = app.button('Replace');
-      await expect(app.part('step-text').or(replace)).toBeVisible();
-      if (await replace.isVisible()) await replace.click();
-      await app.role('tab').last().click();
+      await expect(app.part('step-text')).toBeVisible();
+      await app
+        .role('tab', /^Step \d+$/)
+        .last()
+        .click();
       await app.button('Finish').click();
     },
     confirmation: "It's in My Meals",
