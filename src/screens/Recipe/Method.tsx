@@ -13,10 +13,10 @@ import {useAppSelector} from '../../redux/hooks';
 
 interface Props {
   recipe: Recipe;
-  servings?: number;
+  servings: number;
 }
 
-export const Method = ({recipe, servings = recipe.baseServings}: Props): ReactElement => {
+export const Method = ({recipe, servings}: Props): ReactElement => {
   const {t} = useTranslation();
   const units = useAppSelector((state) => state.settings.units);
   const steps = recipe.steps.map((step) => shownStep(recipe, step, {servings, units}));

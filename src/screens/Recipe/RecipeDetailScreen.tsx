@@ -72,7 +72,7 @@ const RecipePage = ({
             <Overview recipe={recipe} mealType={mealTypeFor(recipe, route)} />
             <View style={layout.column}>
               <Ingredients recipe={recipe} servings={servings} setServings={setServings} />
-              <Method recipe={recipe} />
+              <Method recipe={recipe} servings={servings} />
               <NoteField
                 recipeId={recipe.id}
                 room={cramped ? roomHeight - FIELD_MARGIN : Infinity}
