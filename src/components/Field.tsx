@@ -1,23 +1,30 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {TextInput, type TextInputProps, useTheme} from 'react-native-paper';
 
-export type FieldProps = TextInputProps & {label: string};
+import {SupportingText} from './Typography';
 
-export const Field = ({style, ...props}: FieldProps): ReactElement => {
+export type FieldProps = TextInputProps & {label: string; frameStyle?: StyleProp<ViewStyle>};
+
+/** Paper's field, with the label above it, where it can wrap. */
+export const Field = ({label, frameStyle, style, ...props}: FieldProps): ReactElement => {
   const {colors, dark} = useTheme();
   return (
-    <TextInput
-      mode="outlined"
-      aria-label={props.label}
-      keyboardAppearance={dark ? 'dark' : 'light'}
-      outlineStyle={styles.outline}
-      style={[{backgroundColor: colors.surface}, style]}
-      {...props}
-    />
+    <View style={[styles.frame, frameStyle]}>
+      <SupportingText aria-hidden>{label}</SupportingText>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        outlineStyle={styles.outline}
+        style={[{backgroundColor: colors.surface}, style]}
+        {...props}
+      />
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  frame: {gap: 4},
   outline: {borderRadius: 12},
 });

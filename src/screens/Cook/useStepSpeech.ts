@@ -48,7 +48,13 @@ export const useStepSpeech = ({recipe, step, cook, active}: Options): StepSpeech
       const spoken = selectCookRecipe(store.getState(), cook, language) ?? recipe;
       const said = spoken.steps[step];
       if (!said) return '';
-      const lines = withAmounts ? scaledLines(spoken, portioning, said.uses) : [];
+      const lines = withAmounts
+        ? scaledLines(
+            spoken,
+            portioning,
+            said.uses.filter(({isTotal}) => !isTotal),
+          )
+        : [];
       const list = lines.map(({text}) => text).join('; ');
       const amounts = list && ` ${i18next.t('cook.youNeed', {lng: language, list})}`;
       return spokenText(shownStep(spoken, said, portioning).text + amounts, language);

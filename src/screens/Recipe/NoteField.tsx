@@ -23,11 +23,15 @@ export const NoteField = ({recipeId, room}: Props): ReactElement => {
   const dispatch = useAppDispatch();
   const saved = useAppSelector((state) => selectNote(state, recipeId)?.text ?? '');
   const unsaved = useAppSelector((state) => selectUnsavedNote(state, recipeId)?.text);
-  const [text, setText] = useState(unsaved ?? saved);
+  // Held only until the store has it, since cook mode can add to the note as well.
+  const [draft, setDraft] = useState<string | null>(null);
+  const text = draft ?? unsaved ?? saved;
 
   const change = (typed: string): void => {
-    setText(typed);
-    void dispatch(saveNote(recipeId, typed));
+    setDraft(typed);
+    void dispatch(saveNote(recipeId, typed)).then(() =>
+      setDraft((latest) => (latest === typed ? null : latest)),
+    );
   };
 
   return (
@@ -40,7 +44,7 @@ export const NoteField = ({recipeId, room}: Props): ReactElement => {
         maxLength={MAX_NOTE_LENGTH}
         onChangeText={change}
         style={{minHeight: Math.min(room, 104)}}
-        contentStyle={{maxHeight: Math.min(room, 160)}}
+        contentStyle={{maxHeight: Math.min(room, 160), paddingTop: 12, paddingBottom: 12}}
       />
       <View style={layout.spread}>
         {unsaved === undefined ? (

@@ -22,7 +22,6 @@ export const CustomTimerForm = (): ReactElement => {
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState(BLANK);
   const [error, setError] = useState<'notANumber' | 'outOfRange' | null>(null);
-
   const [startedCount, setStartedCount] = useState(0);
 
   const submit = (): void => {
@@ -63,6 +62,7 @@ export const CustomTimerForm = (): ReactElement => {
             inputMode="decimal"
             placeholder="0"
             maxLength={8}
+            frameStyle={layout.grow}
             style={styles.number}
           />
         ))}
@@ -81,5 +81,5 @@ export const CustomTimerForm = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  number: {flexGrow: 1, flexBasis: 0, minWidth: 100},
+  number: {width: 72, minWidth: '100%'},
 });
