@@ -74,13 +74,15 @@ test('an 80-character title fits the wheel, the recipe and My Meals', async ({
   page,
   fetchDinners,
 }) => {
-  const title = 'Slow-braised Worcestershire beef cheeks with horseradish dumplings and red onion';
-  expect(title).toHaveLength(80);
+  const dish = 'Slow-braised Worcestershire beef cheeks with horseradish dumplings and onion';
   await page.setViewportSize(SMALL_PHONE);
-  // So many that one is sure to be on the wheel.
-  await fetchDinners(Array.from({length: 300}, (_, id) => record(id, {title})));
-  let winner = await app.spin({meal: 'dinner', vibe: 'comforting', effort: 'easy'});
-  while (winner !== title) winner = await app.respin('wheel.newWheel');
+  // So many that one is sure to be on the wheel, and numbered, as a shared title counts once.
+  await fetchDinners(
+    Array.from({length: 300}, (_, id) => record(id, {title: `${dish} ${100 + id}`})),
+  );
+  let title = await app.spin({meal: 'dinner', vibe: 'comforting', effort: 'easy'});
+  while (!title.startsWith(dish)) title = await app.respin('wheel.newWheel');
+  expect(title).toHaveLength(80);
   await expect(app.text('Original language')).toBeVisible();
   expect(await layoutFaults(page)).toEqual([]);
 
