@@ -6,6 +6,15 @@ description:
   es: Helado de vainilla ahogado en un café intenso y muy caliente.
 cuisine: italian
 category: frozen
+picture:
+  vessel: short-glass
+  layers:
+    - {part: liquid, level: [0, 0.5], colour: '#4a2410'}
+    - {part: liquid, level: [0.42, 0.55], colour: '#c9935a'}
+    - {part: scoop, at: [0, -12], size: 2.2}
+    - {part: scoop-sauce, at: [0, -12], size: 2.2, colour: '#6b3718'}
+    - {part: nuts, n: 9, at: [0, -42], spread: [22, 9], size: 1.1}
+    - {part: roasted-coffee-bean, n: 3, at: [-66, 80], spread: [14, 5], size: 1.3, over: true}
 vibes: [indulgent]
 effort: easy
 servings: 2

@@ -6,6 +6,14 @@ description:
   es: Tapas que se deshacen en la boca, con mucho dulce de leche y borde de coco.
 cuisine: argentinian
 category: cookie
+picture:
+  vessel: side-plate
+  colour: sky
+  layers:
+    - {part: coconut-alfajor, at: [-40, 28], size: 1.1}
+    - {part: coconut-alfajor, at: [40, 36], size: 1.1}
+    - {part: coconut-alfajor, at: [-38, -4], size: 1.1, turn: -3}
+    - {part: coconut-alfajor, at: [14, -18], size: 1.25, turn: 24}
 vibes: [indulgent, comforting]
 effort: project
 servings: 8

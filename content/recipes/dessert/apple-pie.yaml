@@ -6,6 +6,12 @@ description:
   es: Manzanas con canela entre dos capas de masa hojaldrada de mantequilla.
 cuisine: american
 category: pie
+picture:
+  vessel: tart-tin
+  colour: red
+  layers:
+    - {part: apple-pie-lid}
+    - {part: fruit-slice, n: 3, place: fan, at: [48, 52], spread: 16, turn: -30, size: 1.4, over: true}
 vibes: [cozy, comforting, indulgent]
 effort: project
 servings: 8

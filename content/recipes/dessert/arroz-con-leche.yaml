@@ -6,6 +6,16 @@ description:
   es: Cremoso y hecho sin prisa, con canela y piel de limón.
 cuisine: spanish
 category: rice
+picture:
+  vessel: bowl
+  colour: clay
+  layers:
+    - {part: puree, colour: '#fbf1d8'}
+    - {part: seeds, of: short-grain-rice, n: 150, spread: 68, size: 2.3, colour: '#fffdf4'}
+    - {part: dusting, of: cinnamon, spread: 30, colour: '#a15a24'}
+    - {part: dusting, of: cinnamon, spread: 46, colour: '#a15a24'}
+    - {part: cinnamon-stick, at: [8, -4], turn: -35, size: 1.7}
+    - {part: julienne, of: lemon, n: 2, at: [-22, -26], spread: 8, size: 1.5, colour: yellow}
 vibes: [comforting, cozy]
 effort: medium
 servings: 4

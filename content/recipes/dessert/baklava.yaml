@@ -6,6 +6,15 @@ description:
   es: Capas y capas de pasta filo y frutos secos, crujientes y bañadas en almíbar.
 cuisine: turkish
 category: pastry
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: baklava-diamond, at: [0, -50], size: 1.05}
+    - {part: baklava-diamond, at: [-42, -14], size: 1.05}
+    - {part: baklava-diamond, at: [42, -14], size: 1.05}
+    - {part: baklava-diamond, at: [0, 24], size: 1.2}
+    - {part: nuts, n: 12, at: [0, 50], spread: [60, 22], size: 0.7, colour: '#8fb23e'}
 vibes: [indulgent, adventurous]
 effort: project
 servings: 12

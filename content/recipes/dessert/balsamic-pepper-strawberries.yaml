@@ -6,6 +6,16 @@ description:
   es: El vinagre y la pimienta sorprenden, pero sacan todo el sabor de las fresas.
 cuisine: italian
 category: fruit
+picture:
+  vessel: bowl
+  colour: white
+  layers:
+    - {part: puree, colour: '#6f1420'}
+    - {part: strawberry, n: 12, size: 1.8}
+    - {part: cut-strawberry, n: 13, size: 1.6}
+    - {part: drizzle, spread: 52, colour: '#4a1620', size: 0.8}
+    - {part: flakes, n: 24}
+    - {part: leaf, n: 4, spread: 44, size: 1.3}
 vibes: [fresh, light, adventurous]
 effort: easy
 servings: 4

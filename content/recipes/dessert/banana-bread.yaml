@@ -6,6 +6,12 @@ description:
   es: Un bizcocho jugoso que se hace en un solo bol y aprovecha los plátanos más maduros.
 cuisine: american
 category: cake
+picture:
+  vessel: board
+  colour: '#e3c79a'
+  layers:
+    - {part: banana-loaf, at: [0, -2], size: 1.05}
+    - {part: banana, n: 3, place: row, at: [62, 34], spread: 16, turn: -60, size: 1.3}
 alsoFor: [breakfast, snack]
 vibes: [comforting, cozy]
 effort: project

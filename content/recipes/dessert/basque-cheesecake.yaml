@@ -6,6 +6,11 @@ description:
   es: Tostada por fuera, cremosa por dentro y sin base de galleta.
 cuisine: spanish
 category: cake
+picture:
+  vessel: side-plate
+  colour: navy
+  layers:
+    - {part: basque-cheesecake, at: [0, 0]}
 vibes: [indulgent, comforting]
 effort: project
 servings: 8

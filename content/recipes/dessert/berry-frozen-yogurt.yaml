@@ -6,6 +6,14 @@ description:
   es: Refrescante, de un rosa intenso y listo en un momento con el robot de cocina.
 cuisine: international
 category: frozen
+picture:
+  vessel: sundae-dish
+  layers:
+    - {part: liquid, level: [0, 0.9], colour: '#d9508a'}
+    - {part: soft-serve, at: [0, -22], size: 1.3, colour: '#e2629a'}
+    - {part: raspberry, n: 2, place: row, at: [-44, 0], spread: 10, size: 1.8, over: true}
+    - {part: blueberry, n: 3, place: row, at: [42, 2], spread: 13, turn: -20, size: 1.6, over: true}
+    - {part: sprig, at: [28, -48], size: 1.3, over: true}
 alsoFor: [snack]
 vibes: [fresh, light]
 effort: easy

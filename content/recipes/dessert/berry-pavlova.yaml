@@ -6,6 +6,16 @@ description:
   es: Merengue crujiente con corazón de nube, cubierto de nata y fruta fresca.
 cuisine: australian
 category: cake
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: pavlova-shell, at: [0, 4], size: 1.08}
+    - {part: sauce, at: [0, -4], spread: [46, 17], colour: berry}
+    - {part: strawberry, n: 7, at: [0, -14], spread: [42, 14], size: 1.4}
+    - {part: raspberry, n: 7, at: [0, -22], spread: [36, 18], size: 1.4}
+    - {part: blueberry, n: 11, at: [0, -16], spread: [46, 20], size: 1.2}
+    - {part: strawberry, at: [0, -44], size: 1.6}
 vibes: [fresh, indulgent]
 effort: project
 servings: 8

@@ -6,6 +6,12 @@ description:
   es: Las trufas blanditas de cacao que no faltan en ningún cumpleaños brasileño.
 cuisine: brazilian
 category: sweets
+picture:
+  vessel: plate
+  colour: sky
+  layers:
+    - {part: brigadeiro-ball, n: 6, place: ring, spread: 53, size: 1.02}
+    - {part: brigadeiro-ball, at: [0, 0], size: 1.05, accent: pink}
 vibes: [indulgent, comforting]
 effort: medium
 servings: 6

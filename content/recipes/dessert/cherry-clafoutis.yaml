@@ -6,6 +6,15 @@ description:
   es: Cerezas horneadas en una masa tierna, a medio camino entre el flan y la crepe.
 cuisine: french
 category: cake
+picture:
+  vessel: tart-tin
+  colour: white
+  layers:
+    - {part: puree, spread: 82, colour: '#d9963a'}
+    - {part: dough, spread: 76, colour: '#f6d482'}
+    - {part: syrup-ball, of: cherry, n: 22, spread: 64, size: 0.45, colour: '#7c1228'}
+    - {part: dusting, of: powdered-sugar, spread: 60, colour: white}
+    - {part: cherry, n: 2, place: row, at: [4, 4], spread: 10, size: 1.7}
 vibes: [comforting]
 effort: project
 servings: 6

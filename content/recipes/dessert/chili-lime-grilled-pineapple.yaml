@@ -6,6 +6,14 @@ description:
   es: Bastones jugosos y tostados, a la vez dulces, ácidos, salados y picantes.
 cuisine: mexican
 category: fruit
+picture:
+  vessel: platter
+  colour: slate
+  layers:
+    - {part: fruit-spear, of: pineapple, n: 5, place: row, spread: 54, turn: 12, size: 1.15, accent: '#74340c'}
+    - {part: flakes, n: 34, colour: red, size: 1.3}
+    - {part: citrus-wedge, at: [58, 42], colour: lime, size: 1.4}
+    - {part: sprig, at: [-50, -34], size: 1.3}
 alsoFor: [snack]
 vibes: [adventurous, light, fresh]
 effort: easy

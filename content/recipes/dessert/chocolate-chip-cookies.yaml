@@ -6,6 +6,12 @@ description:
   es: Crujientes por el borde, tiernas en el centro y llenas de chocolate fundido.
 cuisine: american
 category: cookie
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: choc-chip-cookie, n: 5, place: ring, spread: 46, size: 1.1}
+    - {part: choc-chip-cookie, size: 1.25}
 alsoFor: [snack]
 vibes: [comforting, indulgent, cozy]
 effort: medium

@@ -6,6 +6,16 @@ description:
   es: La clásica de bistró, intensa y aireada solo con claras montadas.
 cuisine: french
 category: cream
+picture:
+  vessel: sundae-dish
+  layers:
+    - {part: liquid, level: [0, 0.95], colour: '#5b2f1b'}
+    - {part: bubbles, level: [0, 0.8], colour: '#a9744c'}
+    - {part: mash, at: [0, -4], spread: [68, 20], colour: '#6b3a20'}
+    - {part: dollop, n: 3, place: row, at: [0, -16], spread: 34, size: 1.9, colour: '#74422a'}
+    - {part: dollop, at: [0, -40], size: 2, colour: '#7a482c'}
+    - {part: chocolate-tile, at: [34, -50], turn: 25, size: 1.3, over: true}
+    - {part: chocolate-tile, n: 2, place: row, at: [-62, 74], spread: 10, over: true}
 vibes: [indulgent, comforting]
 effort: project
 servings: 6

@@ -6,6 +6,13 @@ description:
   es: Un bizcocho tierno y caliente hecho al microondas, con el centro fundido.
 cuisine: american
 category: cake
+picture:
+  vessel: mug
+  colour: sky
+  layers:
+    - {part: puree, colour: chocolate}
+    - {part: mug-cake-dome, at: [0, -40], over: true}
+    - {part: chocolate-tile, at: [24, -66], turn: 20, size: 0.9, over: true}
 alsoFor: [snack]
 vibes: [comforting, indulgent, cozy]
 effort: easy

@@ -6,6 +6,13 @@ description:
   es: Recién fritos y crujientes, con un chocolate bien espeso para mojar.
 cuisine: spanish
 category: pastry
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: churro-stick, n: 4, place: row, at: [-16, 14], spread: 36, turn: 25, size: 1.2}
+    - {part: ramekin, at: [46, -40], colour: chocolate, size: 1.6}
+    - {part: churro-stick, at: [6, 4], turn: -48, size: 1.15}
 alsoFor: [breakfast, snack]
 vibes: [indulgent, cozy]
 effort: medium

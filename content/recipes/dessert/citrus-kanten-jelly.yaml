@@ -6,6 +6,13 @@ description:
   es: Gajos de naranja y pomelo en una gelatina vegetal fresca, al estilo japonés.
 cuisine: japanese
 category: fruit
+picture:
+  vessel: short-glass
+  layers:
+    - {part: liquid, level: [0, 0.8], colour: '#f9b844'}
+    - {part: fruit-slice, of: grapefruit, n: 4, at: [0, 22], spread: [34, 28], colour: '#f4705c', accent: '#f99a84', size: 1.4}
+    - {part: fruit-slice, of: orange, n: 4, at: [2, 20], spread: [36, 30], colour: '#f7901e', accent: '#fdd06a', size: 1.4}
+    - {part: sprig, at: [0, -28], size: 1.3}
 vibes: [light, fresh]
 effort: medium
 servings: 4

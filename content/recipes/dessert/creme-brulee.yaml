@@ -6,6 +6,10 @@ description:
   es: Crema fría de vainilla bajo una lámina de azúcar quemado que cruje como cristal.
 cuisine: french
 category: cream
+picture:
+  vessel: none
+  layers:
+    - {part: brulee-crust, size: 1.12}
 vibes: [indulgent, comforting]
 effort: project
 servings: 4

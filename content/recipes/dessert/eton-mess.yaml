@@ -6,6 +6,18 @@ description:
   es: Fresas machacadas, nata suave y trozos de merengue, apenas mezclados.
 cuisine: british
 category: cream
+picture:
+  vessel: sundae-dish
+  layers:
+    - {part: liquid, level: [0, 0.4], colour: '#d52a40'}
+    - {part: liquid, level: [0.3, 0.95], colour: '#fdf6ea'}
+    - {part: syrup-streaks, level: [0.1, 0.9], colour: '#e23850'}
+    - {part: dollop, n: 4, place: row, at: [0, -6], spread: 46, size: 1.7}
+    - {part: dollop, n: 2, place: row, at: [0, -32], spread: 20, size: 1.9}
+    - {part: drizzle, at: [0, -20], spread: [50, 24], colour: '#dc2c48', size: 1.3}
+    - {part: cut-strawberry, n: 8, at: [0, -4], spread: [52, 40], size: 1.3}
+    - {part: chunk, of: meringues, n: 7, at: [0, -26], spread: [44, 22], colour: '#f6e4c0'}
+    - {part: strawberry, at: [0, -64], size: 1.7}
 vibes: [indulgent, fresh]
 effort: easy
 servings: 4

@@ -6,6 +6,11 @@ description:
   es: El de toda la vida, liso y tembloroso, bañado en su caramelo.
 cuisine: spanish
 category: cream
+picture:
+  vessel: side-plate
+  colour: white
+  layers:
+    - {part: caramel-flan, at: [0, -4], size: 1.08}
 vibes: [comforting]
 effort: project
 servings: 6

@@ -6,6 +6,14 @@ description:
   es: Con plátanos que ya tengas congelados, un helado suave sin nata ni heladera.
 cuisine: international
 category: frozen
+picture:
+  vessel: side-bowl
+  colour: blue
+  layers:
+    - {part: soft-serve, at: [0, -26], size: 1.35}
+    - {part: banana, n: 3, place: row, at: [-50, 6], spread: 16, turn: 30, size: 1.5}
+    - {part: banana, n: 2, place: row, at: [52, 6], spread: 10, turn: -30, size: 1.5}
+    - {part: dice, of: dairy-free-dark-chocolate, n: 22, at: [0, -30], spread: [34, 34], size: 0.6, colour: chocolate}
 alsoFor: [snack]
 vibes: [light, comforting]
 effort: easy

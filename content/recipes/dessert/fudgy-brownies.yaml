@@ -6,6 +6,14 @@ description:
   es: Densos y oscuros, bajo una costra fina y cuarteada.
 cuisine: american
 category: cake
+picture:
+  vessel: side-plate
+  colour: blush
+  layers:
+    - {part: fudgy-brownie, at: [-30, 30], size: 0.85}
+    - {part: fudgy-brownie, at: [34, 42], size: 0.82}
+    - {part: fudgy-brownie, at: [0, 4], size: 0.88, turn: -4}
+    - {part: fudgy-brownie, at: [4, -28], size: 0.85, turn: 5}
 alsoFor: [snack]
 vibes: [indulgent, comforting]
 effort: medium

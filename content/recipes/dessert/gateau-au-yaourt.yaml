@@ -6,6 +6,12 @@ description:
   es: 'El primer bizcocho que se aprende: tierno, sencillo y con aroma de limón.'
 cuisine: french
 category: cake
+picture:
+  vessel: side-plate
+  colour: sky
+  layers:
+    - {part: cut-round-cake, at: [0, -6], size: 1.05}
+    - {part: julienne, of: lemon-zest, n: 9, at: [0, -22], spread: [36, 8], size: 0.5, colour: yellow}
 alsoFor: [snack]
 vibes: [comforting]
 effort: medium

@@ -6,6 +6,14 @@ description:
   es: Bolitas de leche fritas despacio, calientes y empapadas en almíbar de rosas.
 cuisine: indian
 category: sweets
+picture:
+  vessel: bowl
+  colour: steel
+  layers:
+    - {part: broth, colour: '#e9a93a'}
+    - {part: syrup-ball, of: milk-powder, n: 6, place: ring, spread: 46, size: 1.15, colour: '#96400f'}
+    - {part: syrup-ball, of: milk-powder, size: 1.2, colour: '#a34812'}
+    - {part: nuts, n: 20, spread: 56, size: 0.8, colour: '#93b844'}
 vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 6

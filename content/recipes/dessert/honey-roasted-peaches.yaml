@@ -6,6 +6,15 @@ description:
   es: Melocotones calientes y tiernos en su propio almíbar de miel y tomillo.
 cuisine: french
 category: fruit
+picture:
+  vessel: baking-dish
+  colour: sky
+  layers:
+    - {part: broth, colour: '#dc962c'}
+    - {part: roasted-peach-half, n: 6, place: grid, spread: [48, 30], size: 0.98}
+    - {part: dollop, at: [0, 0], size: 1.3}
+    - {part: needles, n: 3, spread: [52, 40], size: 1.2}
+    - {part: nuts, n: 14, size: 0.8, colour: '#93b844'}
 vibes: [light, cozy]
 effort: easy
 servings: 4

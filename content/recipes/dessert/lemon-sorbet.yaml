@@ -6,6 +6,15 @@ description:
   es: Blanco como la nieve, fino y con mucho limón, hecho sin heladera.
 cuisine: italian
 category: frozen
+picture:
+  vessel: sundae-dish
+  colour: sky
+  layers:
+    - {part: scoop, at: [0, 30], size: 1.9, colour: '#fdf6cc'}
+    - {part: scoop, n: 2, place: row, at: [0, -2], spread: 32, size: 1.65, colour: '#fdf6cc'}
+    - {part: scoop, at: [0, -42], size: 1.75, colour: '#fdf8d6'}
+    - {part: citrus-slice, at: [52, -38], size: 1.7, over: true}
+    - {part: julienne, of: lemon-zest, n: 9, at: [0, -44], spread: [22, 16], size: 0.45, colour: yellow, over: true}
 vibes: [fresh, light]
 effort: project
 servings: 6

@@ -6,6 +6,11 @@ description:
   es: Ácidos, calientes y ligerísimos, van del horno a la mesa sin esperar.
 cuisine: french
 category: eggs
+picture:
+  vessel: none
+  layers:
+    - {part: risen-souffle, at: [0, 0], size: 1.12}
+    - {part: citrus-slice, at: [62, 68], size: 1.5}
 vibes: [light, fresh, adventurous]
 effort: medium
 servings: 4

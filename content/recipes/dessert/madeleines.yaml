@@ -6,6 +6,12 @@ description:
   es: Pequeñas conchas de mantequilla, miel y limón, con su famoso copete.
 cuisine: french
 category: cake
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: madeleine-shell, n: 6, place: ring, spread: 50, size: 1.08}
+    - {part: citrus-slice, size: 1.1}
 alsoFor: [snack]
 vibes: [comforting, indulgent]
 effort: medium

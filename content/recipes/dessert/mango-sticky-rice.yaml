@@ -6,6 +6,14 @@ description:
   es: Mango fresco y maduro con arroz al vapor empapado en leche de coco dulce y salada.
 cuisine: thai
 category: rice
+picture:
+  vessel: plate
+  colour: spinach
+  layers:
+    - {part: rice, at: [-32, -4], spread: [44, 48], size: 1.2}
+    - {part: sauce, at: [-32, -6], spread: [24, 26], colour: '#fffdf6'}
+    - {part: fruit-slice, n: 6, place: row, at: [38, 2], spread: 44, turn: 92, size: 1.9, colour: '#f9b52a', accent: '#f59a1c'}
+    - {part: seeds, n: 22, at: [-32, -6], spread: 26, colour: '#d9a850', size: 1.2}
 vibes: [fresh, comforting, adventurous]
 effort: project
 servings: 4

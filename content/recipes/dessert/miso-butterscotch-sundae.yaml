@@ -6,6 +6,16 @@ description:
   es: Caramelo caliente y salado de miso sobre helado de vainilla, con sésamo crujiente.
 cuisine: international
 category: frozen
+picture:
+  vessel: sundae-dish
+  layers:
+    - {part: liquid, level: [0, 0.7], colour: caramel}
+    - {part: scoop, n: 2, place: row, at: [0, 0], spread: 32, size: 1.65}
+    - {part: scoop-sauce, n: 2, place: row, at: [0, 0], spread: 32, size: 1.65}
+    - {part: scoop, at: [0, -42], size: 1.8}
+    - {part: scoop-sauce, at: [0, -42], size: 1.8}
+    - {part: seeds, n: 26, at: [0, -60], spread: [22, 10], size: 1.2}
+    - {part: seeds, n: 22, at: [0, -14], spread: [52, 6], size: 1.2}
 vibes: [adventurous, indulgent]
 effort: easy
 servings: 4

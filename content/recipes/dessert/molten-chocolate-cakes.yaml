@@ -6,6 +6,11 @@ description:
   es: Una capa fina de bizcocho que esconde un río de chocolate caliente.
 cuisine: french
 category: cake
+picture:
+  vessel: side-plate
+  colour: white
+  layers:
+    - {part: lava-cake, at: [0, -2], size: 1.05}
 vibes: [indulgent, cozy]
 effort: easy
 servings: 4

@@ -6,6 +6,15 @@ description:
   es: Rodajas frescas de naranja perfumadas con azahar, canela y menta.
 cuisine: moroccan
 category: fruit
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: citrus-slice, n: 9, place: ring, spread: 50, colour: orange, size: 1.55}
+    - {part: citrus-slice, n: 3, place: ring, spread: 18, colour: orange, size: 1.5}
+    - {part: dusting, of: cinnamon, spread: 56, colour: '#96501e'}
+    - {part: nuts, n: 14, spread: 60, colour: '#f6e4bc'}
+    - {part: sprig, size: 1.2}
 vibes: [fresh, light]
 effort: easy
 servings: 4

@@ -6,6 +6,11 @@ description:
   es: Crema de yemas tostada en un hojaldre en espiral, para comer caliente con canela.
 cuisine: portuguese
 category: pastry
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: pastel-de-nata, n: 3, place: ring, spread: 44, size: 1.22}
 vibes: [indulgent, cozy, adventurous]
 effort: project
 servings: 6

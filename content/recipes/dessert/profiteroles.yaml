@@ -6,6 +6,15 @@ description:
   es: Bocaditos de pasta choux rellenos de helado y bañados en chocolate caliente.
 cuisine: french
 category: pastry
+picture:
+  vessel: side-plate
+  colour: blush
+  layers:
+    - {part: sauce, at: [0, 46], spread: [62, 20], colour: chocolate}
+    - {part: sauce-profiterole, n: 2, place: row, at: [0, 10], spread: 44, size: 1.15}
+    - {part: sauce-profiterole, at: [0, 34], size: 1.25}
+    - {part: sauce-profiterole, at: [0, -30], size: 1.25}
+    - {part: nuts, n: 7, at: [0, -48], spread: [18, 8], size: 0.8, colour: '#f6e4bc'}
 vibes: [indulgent]
 effort: project
 servings: 6

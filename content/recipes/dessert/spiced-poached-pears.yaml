@@ -6,6 +6,15 @@ description:
   es: Peras enteras, calientes y translúcidas, en almíbar de canela, anís y naranja.
 cuisine: french
 category: fruit
+picture:
+  vessel: side-plate
+  colour: navy
+  layers:
+    - {part: broth, at: [0, 42], spread: [70, 25], colour: '#c9802a'}
+    - {part: poached-pear, at: [-30, -10], size: 1.15, turn: -5}
+    - {part: poached-pear, at: [32, 2], size: 1.15, turn: 6}
+    - {part: cinnamon-stick, at: [-30, 58], turn: 12, size: 1.1}
+    - {part: anise-star, at: [22, 62], size: 1.2}
 vibes: [light, cozy]
 effort: medium
 servings: 4

@@ -6,6 +6,12 @@ description:
   es: Un bizcocho de dátiles oscuro y tierno, bañado en salsa de tofe caliente.
 cuisine: british
 category: cake
+picture:
+  vessel: side-plate
+  colour: sage
+  layers:
+    - {part: puree, at: [0, 44], spread: [76, 27], colour: '#bf7020'}
+    - {part: toffee-square, at: [0, 0], size: 1.08}
 vibes: [cozy, indulgent, comforting]
 effort: medium
 servings: 8

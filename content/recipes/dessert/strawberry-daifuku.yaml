@@ -6,6 +6,13 @@ description:
   es: Una fresa entera envuelta en pasta dulce de judía y mochi blando y elástico.
 cuisine: japanese
 category: sweets
+picture:
+  vessel: side-plate
+  colour: black
+  layers:
+    - {part: syrup-ball, of: glutinous-rice-flour, at: [4, -26], size: 2.1, colour: '#fbe9e8'}
+    - {part: daifuku-half, at: [-42, 22], size: 1.08, turn: -6}
+    - {part: daifuku-half, at: [42, 26], size: 1.08, turn: 6}
 vibes: [adventurous, fresh]
 effort: medium
 servings: 6

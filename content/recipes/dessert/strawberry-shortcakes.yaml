@@ -6,6 +6,13 @@ description:
   es: Panecillos de mantequilla abiertos y colmados de fresas jugosas y nata montada.
 cuisine: american
 category: cake
+picture:
+  vessel: side-plate
+  colour: sky
+  layers:
+    - {part: split-shortcake, at: [0, -2], size: 1.2}
+    - {part: whip, at: [4, -58], size: 0.7}
+    - {part: strawberry, at: [26, -62], size: 1.4, turn: 20}
 vibes: [fresh, indulgent]
 effort: medium
 servings: 6

@@ -6,6 +6,18 @@ description:
   es: Bolitas de arroz con corazón fundido de sésamo negro, en caldo dulce de jengibre.
 cuisine: chinese
 category: dumpling
+picture:
+  vessel: side-bowl
+  colour: red
+  layers:
+    - {part: broth, colour: '#cf9040'}
+    - {part: disc, of: ginger, n: 2, place: row, at: [0, 4], spread: 62, colour: '#f3d678'}
+    - {part: syrup-ball, of: glutinous-rice-flour, n: 3, place: row, at: [0, -28], spread: 40, size: 1.05}
+    - {part: syrup-ball, of: glutinous-rice-flour, at: [-26, 2], size: 1.15}
+    - {part: syrup-ball, of: glutinous-rice-flour, at: [24, 4], size: 1.2}
+    - {part: sauce, of: black-sesame-seeds, at: [27, 8], spread: [17, 10], turn: -20, colour: '#2a2224'}
+    - {part: seeds, n: 20, at: [-8, -18], spread: [44, 20], colour: black}
+    - {part: ginger-knob, at: [-54, 72], size: 1.1, over: true}
 vibes: [adventurous, cozy]
 effort: medium
 servings: 4

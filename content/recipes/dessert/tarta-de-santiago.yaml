@@ -6,6 +6,11 @@ description:
   es: La tarta gallega de almendra, jugosa y sin harina, bajo un manto de azúcar glas.
 cuisine: spanish
 category: cake
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: santiago-cake, size: 1.04}
 vibes: [comforting]
 effort: medium
 servings: 8

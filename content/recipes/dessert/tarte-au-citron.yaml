@@ -6,6 +6,13 @@ description:
   es: Crema de limón bien ácida sobre una base dulce y crujiente.
 cuisine: french
 category: pie
+picture:
+  vessel: tart-tin
+  layers:
+    - {part: crust}
+    - {part: puree, spread: 72, colour: '#fbd93e'}
+    - {part: citrus-slice, n: 3, place: fan, at: [22, 26], spread: 22, turn: -45, size: 1.4}
+    - {part: julienne, of: lemon-zest, n: 12, at: [-18, -20], spread: 34, size: 0.5, colour: '#fff3a8'}
 vibes: [fresh, indulgent]
 effort: project
 servings: 8

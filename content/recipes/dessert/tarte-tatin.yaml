@@ -6,6 +6,11 @@ description:
   es: Manzanas confitadas en caramelo, horneadas bajo la masa y volteadas en caliente.
 cuisine: french
 category: pie
+picture:
+  vessel: plate
+  colour: white
+  layers:
+    - {part: tatin-apples, size: 1.05}
 vibes: [cozy, indulgent, comforting]
 effort: project
 servings: 6

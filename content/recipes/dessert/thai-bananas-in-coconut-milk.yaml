@@ -6,6 +6,14 @@ description:
   es: El kluai buat chi, plátano tierno en leche de coco caliente, dulce y algo salada.
 cuisine: thai
 category: fruit
+picture:
+  vessel: side-bowl
+  colour: green
+  layers:
+    - {part: puree, colour: '#fffdf4'}
+    - {part: banana, n: 11, at: [0, -10], spread: [56, 24], size: 1.6, colour: '#f6dc84'}
+    - {part: seeds, n: 34, at: [0, -10], spread: [52, 22], colour: '#cf9a48', size: 1.2}
+    - {part: coconut-half, at: [-58, 66], size: 1.05, turn: -10, over: true}
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

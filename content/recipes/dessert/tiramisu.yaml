@@ -6,6 +6,12 @@ description:
   es: Bizcochos empapados en café entre capas de mascarpone y cacao amargo.
 cuisine: italian
 category: cream
+picture:
+  vessel: side-plate
+  colour: white
+  layers:
+    - {part: tiramisu-square, at: [0, -2], size: 1.18}
+    - {part: roasted-coffee-bean, n: 3, at: [-58, 56], spread: [10, 6]}
 vibes: [indulgent, comforting]
 effort: project
 servings: 8

@@ -6,6 +6,12 @@ description:
   es: Las de Semana Santa, jugosas por dentro y rebozadas en azúcar y canela.
 cuisine: spanish
 category: bread
+picture:
+  vessel: platter
+  colour: blue
+  layers:
+    - {part: sugared-torrija, n: 3, place: row, spread: 44, turn: 15, size: 1.3}
+    - {part: cinnamon-stick, at: [10, 52], turn: -8, size: 1.3}
 alsoFor: [breakfast, snack]
 vibes: [comforting, indulgent]
 effort: medium

@@ -6,6 +6,12 @@ description:
   es: Un bizcocho ligero bien empapado en leche dulce, frío y cubierto de nata.
 cuisine: mexican
 category: cake
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: puree, at: [0, 44], spread: [74, 26], colour: '#fdf6e2'}
+    - {part: tres-leches-square, at: [0, -2], size: 1.12}
 vibes: [comforting, indulgent]
 effort: project
 servings: 12

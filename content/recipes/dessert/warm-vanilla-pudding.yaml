@@ -6,6 +6,15 @@ description:
   es: Una crema sedosa hecha en un cazo, para comer sin esperar a que se enfríe.
 cuisine: american
 category: cream
+picture:
+  vessel: side-bowl
+  colour: sky
+  layers:
+    - {part: puree, colour: '#f9e08e'}
+    - {part: swirl, spread: [58, 27], colour: '#fdf0c0', size: 1.4}
+    - {part: dusting, of: nutmeg, at: [0, -10], spread: [30, 14], colour: '#a9702f'}
+    - {part: serving-pick, at: [44, -8], size: 1.6, colour: steel, turn: 14, over: true}
+    - {part: rising-steam, at: [-10, -72], over: true}
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

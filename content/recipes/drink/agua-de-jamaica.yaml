@@ -6,6 +6,13 @@ description:
   es: De color rubí, ácida y refrescante, con lima recién exprimida.
 cuisine: mexican
 category: cold-drink
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: liquid, level: [0, 0.88], colour: '#b3123a'}
+    - {part: ice, n: 5, at: [0, 0], spread: [22, 40]}
+    - {part: citrus-slice, at: rim, colour: lime, size: 1.5}
+    - {part: hibiscus-bloom, at: [-52, 58], size: 1.35, over: true}
 vibes: [light, fresh]
 effort: medium
 servings: 6

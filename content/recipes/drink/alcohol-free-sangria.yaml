@@ -6,6 +6,16 @@ description:
   es: Mosto macerado con cítricos y fruta de verano, con un poco de té que le da cuerpo.
 cuisine: spanish
 category: cold-drink
+picture:
+  vessel: wine-glass
+  layers:
+    - {part: liquid, level: [0, 0.85], colour: '#7f1636'}
+    - {part: ice, n: 3, at: [0, -30], spread: [26, 14]}
+    - {part: citrus-slice, n: 2, at: [0, -8], spread: [26, 16], colour: orange, size: 1.2}
+    - {part: fruit-slice, n: 3, at: [0, -22], spread: [28, 24]}
+    - {part: dice, of: peach, n: 7, at: [0, -10], spread: [32, 28], colour: saffron, size: 1.2}
+    - {part: citrus-slice, at: [46, -62], colour: orange, size: 1.6, over: true}
+    - {part: cinnamon-stick, at: [-22, -64], turn: 65, size: 1.2}
 vibes: [fresh, light]
 effort: medium
 servings: 6

@@ -6,6 +6,14 @@ description:
   es: La bebida turca de yogur, salada, ácida y servida helada con su espuma.
 cuisine: turkish
 category: cold-drink
+picture:
+  vessel: mug
+  colour: '#c9743c'
+  layers:
+    - {part: puree, colour: '#fdfbf4'}
+    - {part: milk-froth, at: [0, -44], spread: [55, 28], over: true}
+    - {part: milk-froth, at: [0, -56], spread: [38, 19], over: true}
+    - {part: herbs, n: 22, at: [0, -52], spread: [28, 14], over: true}
 vibes: [light, adventurous]
 effort: easy
 servings: 2

@@ -6,6 +6,14 @@ description:
   es: La bebida de fruta de las abuelas de Europa del Este, clara y dulce, tibia o fría.
 cuisine: ukrainian
 category: cold-drink
+picture:
+  vessel: jar
+  layers:
+    - {part: liquid, level: [0, 0.85], colour: '#d9364a'}
+    - {part: fruit-slice, n: 3, at: [0, 0], spread: [30, 18], size: 1.2}
+    - {part: cherry, n: 5, at: [0, 54], spread: [38, 20], size: 1.3}
+    - {part: raspberry, n: 6, at: [0, 36], spread: [40, 36], size: 1.3}
+    - {part: blueberry, n: 10, at: [0, 44], spread: [44, 34], size: 1.2}
 vibes: [comforting, light]
 effort: medium
 servings: 6

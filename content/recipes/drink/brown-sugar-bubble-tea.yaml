@@ -6,6 +6,13 @@ description:
   es: Perlas de tapioca hechas a mano, tibias y en almíbar, bajo un té con leche helado.
 cuisine: chinese
 category: cold-drink
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: liquid, level: [0, 0.9], colour: '#ecd2ac', accent: '#b9793c'}
+    - {part: syrup-streaks, level: [0.1, 0.85]}
+    - {part: straw, at: [4, -24], size: 1.1, colour: black}
+    - {part: syrup-ball, of: tapioca-starch, n: 30, at: [0, 60], spread: [33, 19], size: 0.3, colour: '#33180c'}
 vibes: [indulgent, adventurous]
 effort: medium
 servings: 2

@@ -6,6 +6,13 @@ description:
   es: Café de puchero a la mexicana, con piloncillo y aroma de canela.
 cuisine: mexican
 category: hot-drink
+picture:
+  vessel: clay-jarrito
+  layers:
+    - {part: puree, colour: '#3d1d0e'}
+    - {part: cinnamon-stick, at: [22, -58], turn: -55, size: 1.2}
+    - {part: rising-steam, at: [-16, -74]}
+    - {part: roasted-coffee-bean, n: 4, at: [-66, 82], spread: [16, 6], size: 1.2}
 vibes: [cozy]
 effort: easy
 servings: 4

@@ -6,6 +6,14 @@ description:
   es: Atole de chocolate, canela y piloncillo, tan espeso que es casi una comida.
 cuisine: mexican
 category: hot-drink
+picture:
+  vessel: mug
+  colour: blue
+  layers:
+    - {part: puree, colour: '#8f5c3c'}
+    - {part: milk-froth, at: [0, -36], spread: [38, 15], colour: '#b98a64'}
+    - {part: cinnamon-stick, at: [26, -58], turn: -55, size: 1.3, over: true}
+    - {part: chocolate-tile, n: 2, at: [-56, 68], spread: [14, 4], size: 1.3, over: true}
 alsoFor: [breakfast]
 vibes: [cozy, comforting, indulgent]
 effort: medium

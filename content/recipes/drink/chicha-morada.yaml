@@ -6,6 +6,14 @@ description:
   es: El refresco peruano de maíz morado, piña y canela.
 cuisine: peruvian
 category: cold-drink
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: liquid, level: [0, 0.88], colour: '#4f1a5c'}
+    - {part: ice, n: 5, at: [0, 0], spread: [22, 40]}
+    - {part: dice, of: apple, n: 7, at: [0, -36], spread: [30, 10], colour: cream, size: 1.2}
+    - {part: dice, of: pineapple, n: 5, at: [0, -26], spread: [28, 14], colour: yellow, size: 1.2}
+    - {part: purple-corn-cob, at: [-42, 40], turn: -66, size: 0.98, over: true}
 vibes: [light]
 effort: project
 servings: 6

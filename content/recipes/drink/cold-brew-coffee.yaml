@@ -6,6 +6,13 @@ description:
   es: Una noche de reposo sin calor da un café solo suave y apenas amargo.
 cuisine: american
 category: cold-drink
+picture:
+  vessel: short-glass
+  layers:
+    - {part: liquid, level: [0, 0.86], colour: '#4d230e', accent: '#200d06'}
+    - {part: ice, n: 6, at: [0, 4], spread: [36, 34], size: 1.15, colour: '#e9c9a4'}
+    - {part: straw, at: [14, -28], colour: steel}
+    - {part: roasted-coffee-bean, n: 6, at: [-56, 80], spread: [26, 8], size: 1.3, over: true}
 vibes: [light]
 effort: project
 servings: 4

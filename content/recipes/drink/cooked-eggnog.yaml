@@ -6,6 +6,14 @@ description:
   es: Unas natillas para beber, cocidas con mimo y servidas frías con nuez moscada.
 cuisine: american
 category: cold-drink
+picture:
+  vessel: short-glass
+  layers:
+    - {part: liquid, level: [0, 0.9], colour: '#f9e3a0'}
+    - {part: milk-froth, at: [0, -36], spread: [57, 11], colour: '#fdf2cc'}
+    - {part: dusting, of: nutmeg, at: [0, -36], spread: [38, 8], colour: '#96561e'}
+    - {part: cinnamon-stick, at: [36, -52], turn: -62, size: 1.3}
+    - {part: cinnamon-stick, n: 2, place: row, at: [-48, 78], spread: 5, turn: 100, over: true}
 vibes: [indulgent, comforting]
 effort: medium
 servings: 4

@@ -6,6 +6,13 @@ description:
   es: Oscuro, brillante y espeso, con un copete de nata.
 cuisine: french
 category: hot-drink
+picture:
+  vessel: cup
+  colour: white
+  layers:
+    - {part: puree, colour: '#47200f'}
+    - {part: whip, at: [0, -36], size: 1.25, over: true}
+    - {part: chocolate-tile, n: 2, at: [-56, 58], spread: [12, 4], over: true}
 vibes: [indulgent, cozy, comforting]
 effort: easy
 servings: 2

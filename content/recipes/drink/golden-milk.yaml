@@ -6,6 +6,15 @@ description:
   es: Leche caliente con cúrcuma, jengibre y miel para cerrar un día largo.
 cuisine: indian
 category: hot-drink
+picture:
+  vessel: mug
+  colour: teal
+  layers:
+    - {part: puree, colour: '#f7c22e'}
+    - {part: milk-froth, at: [0, -35], spread: [34, 13], colour: '#fbd862'}
+    - {part: dusting, of: cinnamon, at: [0, -35], spread: [22, 9], colour: '#a9561a'}
+    - {part: ginger-knob, at: [-50, 72], size: 1.3, over: true}
+    - {part: disc, of: turmeric, n: 3, at: [40, 80], spread: [18, 4], colour: orange, over: true}
 vibes: [cozy, comforting]
 effort: easy
 servings: 2

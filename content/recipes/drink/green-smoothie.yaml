@@ -6,6 +6,14 @@ description:
   es: Espinacas y pepino con la chispa de la piña, la lima y el jengibre.
 cuisine: international
 category: smoothie
+picture:
+  vessel: jar
+  layers:
+    - {part: straw, at: [-14, -30], colour: yellow}
+    - {part: liquid, level: [0, 0.9], colour: '#72b53a'}
+    - {part: bubbles, level: [0, 0.85], colour: '#2f6f24'}
+    - {part: cucumber, at: rim, size: 1.8}
+    - {part: spinach, n: 2, at: [-58, 62], spread: [12, 8], size: 1.7, over: true}
 alsoFor: [breakfast, snack]
 vibes: [fresh, light]
 effort: easy

@@ -6,6 +6,12 @@ description:
   es: Blanca, suave y apenas dulce, de almendras remojadas y dátiles.
 cuisine: spanish
 category: cold-drink
+picture:
+  vessel: jar
+  layers:
+    - {part: liquid, level: [0, 0.88], colour: '#fcf7ea', accent: '#f0e4cc'}
+    - {part: whole-almond, n: 9, at: [-34, 72], spread: [44, 9], size: 1.4, over: true}
+    - {part: whole-almond, n: 2, at: [56, 80], spread: [12, 5], size: 1.4, over: true}
 vibes: [light, comforting]
 effort: project
 servings: 4

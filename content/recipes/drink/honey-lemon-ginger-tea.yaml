@@ -6,6 +6,14 @@ description:
   es: Una taza humeante y algo picante que suaviza la garganta.
 cuisine: international
 category: hot-drink
+picture:
+  vessel: glass-mug
+  layers:
+    - {part: liquid, level: [0, 0.86], colour: '#f3c244'}
+    - {part: citrus-slice, n: 2, at: [0, 14], spread: [20, 28], size: 1.5}
+    - {part: disc, of: ginger, n: 3, at: [0, 54], spread: [28, 12], colour: '#f9e6a0'}
+    - {part: ginger-knob, at: [-52, 74], size: 1.35, over: true}
+    - {part: rising-steam, at: [0, -76], size: 0.85, over: true}
 vibes: [cozy, light, comforting]
 effort: easy
 servings: 2

@@ -6,6 +6,14 @@ description:
   es: Arroz y canela remojados y triturados, como un arroz con leche para beber.
 cuisine: mexican
 category: cold-drink
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: liquid, level: [0, 0.9], colour: '#f6ead4', accent: '#e6d0aa'}
+    - {part: ice, n: 5, at: [0, 0], spread: [22, 40]}
+    - {part: dusting, of: cinnamon, at: [0, -50], spread: [36, 9], colour: '#a15a24'}
+    - {part: cinnamon-stick, at: [18, -64], turn: -68, size: 1.3}
+    - {part: rice, at: [-56, 80], spread: [28, 11], size: 1.2, over: true}
 vibes: [comforting, indulgent]
 effort: project
 servings: 6

@@ -6,6 +6,15 @@ description:
   es: Un refresco indio ácido, salado y picante, de comino tostado y hierbas.
 cuisine: indian
 category: cold-drink
+picture:
+  vessel: short-glass
+  layers:
+    - {part: liquid, level: [0, 0.85], colour: '#86952f', accent: '#5e5a1e'}
+    - {part: ice, n: 4, at: [0, 6], spread: [32, 26]}
+    - {part: seeds, n: 36, at: [0, -22], spread: [46, 10], colour: '#5e3a18', size: 1.3}
+    - {part: sprig, at: [-20, -44], size: 1.6, over: true}
+    - {part: citrus-slice, at: rim, colour: lime, size: 1.5}
+    - {part: seeds, n: 26, at: [-58, 82], spread: [22, 6], colour: '#8a5a28', size: 1.5, over: true}
 vibes: [adventurous, fresh, light]
 effort: easy
 servings: 4

@@ -6,6 +6,13 @@ description:
   es: Un refresco de limón suave y turbio, típico del verano inglés.
 cuisine: british
 category: cold-drink
+picture:
+  vessel: short-glass
+  layers:
+    - {part: liquid, level: [0, 0.85], colour: '#f3e8b4'}
+    - {part: ice, n: 4, at: [0, 6], spread: [32, 26]}
+    - {part: citrus-wedge, at: rim, size: 1.6, turn: 30}
+    - {part: grains, at: [-48, 76], spread: [38, 15], size: 2.2, colour: '#e0c286', over: true}
 vibes: [light, fresh]
 effort: medium
 servings: 4

@@ -6,6 +6,14 @@ description:
   es: La ralladura frotada con el azúcar le da todo el aroma del limón.
 cuisine: american
 category: cold-drink
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: liquid, level: [0, 0.88], colour: '#fbe76a'}
+    - {part: ice, n: 5, at: [0, 0], spread: [22, 40]}
+    - {part: citrus-slice, n: 2, at: [0, 20], spread: [12, 36], size: 1.3}
+    - {part: straw, at: [-10, -24], size: 1.15, turn: -24}
+    - {part: citrus-slice, at: rim, size: 1.8}
 vibes: [fresh, light]
 effort: easy
 servings: 4

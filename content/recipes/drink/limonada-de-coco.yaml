@@ -6,6 +6,14 @@ description:
   es: Un granizado blanco, cremoso y ácido, como en Cartagena de Indias.
 cuisine: colombian
 category: cold-drink
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: liquid, level: [0, 0.97], colour: '#fbfbf0', accent: '#e9efd6'}
+    - {part: milk-froth, at: [0, -64], spread: [44, 14], over: true}
+    - {part: herbs, of: lime, n: 14, at: [0, -66], spread: [28, 8], over: true}
+    - {part: citrus-slice, at: rim, colour: lime, size: 1.6}
+    - {part: coconut-half, at: [-50, 62], size: 1.3, turn: -12, over: true}
 vibes: [fresh, indulgent]
 effort: easy
 servings: 2

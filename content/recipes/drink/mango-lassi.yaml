@@ -6,6 +6,12 @@ description:
   es: Mango maduro y yogur frío, batidos con un toque de cardamomo.
 cuisine: indian
 category: smoothie
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: liquid, level: [0, 0.93], colour: '#fbc048'}
+    - {part: nuts, n: 10, at: [0, -54], spread: [26, 5], size: 0.8, colour: '#86ad3a'}
+    - {part: mango-hedgehog, at: [-48, 60], turn: -25, size: 1.15, over: true}
 alsoFor: [snack]
 vibes: [comforting, fresh]
 effort: easy

@@ -6,6 +6,16 @@ description:
   es: Especias enteras tostadas y cocidas sin prisa, con té fuerte y leche.
 cuisine: indian
 category: hot-drink
+picture:
+  vessel: cup
+  colour: clay
+  layers:
+    - {part: puree, colour: '#c48c52'}
+    - {part: milk-froth, at: [0, -23], spread: [30, 12], colour: '#d9ac78'}
+    - {part: cinnamon-stick, at: [-44, 60], turn: 18, size: 1.2, over: true}
+    - {part: whole-almond, n: 4, at: [44, 62], spread: [20, 7], size: 0.9, colour: '#93ad52', over: true}
+    - {part: ginger-knob, at: [-70, 40], size: 0.7, over: true}
+    - {part: rising-steam, at: [0, -74], over: true}
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

@@ -6,6 +6,12 @@ description:
   es: Té verde batido hasta hacer espuma y suavizado con bebida de avena caliente.
 cuisine: japanese
 category: hot-drink
+picture:
+  vessel: cup
+  colour: white
+  layers:
+    - {part: puree, colour: '#82b244'}
+    - {part: latte-heart, at: [0, -24], size: 1.1}
 vibes: [cozy, light]
 effort: easy
 servings: 2

@@ -6,6 +6,13 @@ description:
   es: Té verde dulce, cargado de menta fresca y escanciado desde lo alto.
 cuisine: moroccan
 category: hot-drink
+picture:
+  vessel: none
+  layers:
+    - {part: moroccan-teapot, at: [-22, -14], size: 1.25}
+    - {part: sprig, at: [48, -6], size: 1.6}
+    - {part: gilded-tea-glass, at: [48, 38], size: 1.1}
+    - {part: sprig, at: [-30, 70], size: 1.6}
 vibes: [fresh, cozy, light]
 effort: easy
 servings: 4

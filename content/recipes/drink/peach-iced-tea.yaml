@@ -6,6 +6,14 @@ description:
   es: Té negro con melocotones maduros, limón y menta para una tarde de calor.
 cuisine: american
 category: cold-drink
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: liquid, level: [0, 0.88], colour: '#dc7c26', accent: '#a9400f'}
+    - {part: ice, n: 5, at: [0, 0], spread: [22, 40]}
+    - {part: fruit-slice, n: 3, at: [0, 20], spread: [14, 42], size: 1.4, colour: '#fbb85a', accent: '#e2482a'}
+    - {part: sprig, at: [-14, -64], size: 1.4, over: true}
+    - {part: blushing-peach, at: [-52, 62], size: 1.15, over: true}
 vibes: [fresh, light]
 effort: medium
 servings: 4

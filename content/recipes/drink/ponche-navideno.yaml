@@ -6,6 +6,16 @@ description:
   es: La olla de las posadas, con guayaba, tamarindo, jamaica y fruta para comer a cucharadas.
 cuisine: mexican
 category: hot-drink
+picture:
+  vessel: glass-mug
+  layers:
+    - {part: liquid, level: [0, 0.88], colour: '#b9381e'}
+    - {part: chunk, of: apple, n: 7, at: [0, 22], spread: [34, 44], colour: '#f6dc9c'}
+    - {part: disc, of: guava, n: 3, at: [0, 10], spread: [26, 36], size: 1.6, colour: '#f6a890', accent: '#dcd060'}
+    - {part: raisin, n: 4, at: [0, 44], spread: [32, 22], size: 2}
+    - {part: cinnamon-stick, at: [24, -54], turn: -60, size: 1.4}
+    - {part: tamarind-pod, at: [-50, 78], over: true}
+    - {part: rising-steam, at: [-18, -76], size: 0.85, over: true}
 vibes: [cozy, adventurous]
 effort: medium
 servings: 8

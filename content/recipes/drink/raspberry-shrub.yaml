@@ -6,6 +6,15 @@ description:
   es: Un sirope ácido de fruta cruda y vinagre, rebajado con agua con gas.
 cuisine: american
 category: cold-drink
+picture:
+  vessel: short-glass
+  layers:
+    - {part: liquid, level: [0, 0.85], colour: '#f47f96', accent: '#c9184a'}
+    - {part: ice, n: 4, at: [0, 4], spread: [32, 24]}
+    - {part: bubbles, level: [0, 0.8], size: 1.3}
+    - {part: raspberry, n: 5, at: [0, -10], spread: [38, 22], size: 1.6}
+    - {part: sprig, at: [28, -46], size: 1.4, over: true}
+    - {part: raspberry, n: 3, at: [-58, 78], spread: [16, 5], size: 1.6, over: true}
 vibes: [fresh, light]
 effort: project
 servings: 8

@@ -6,6 +6,14 @@ description:
   es: Caramelo casero de mantequilla, fundido en un café con leche espumoso.
 cuisine: international
 category: hot-drink
+picture:
+  vessel: glass-mug
+  layers:
+    - {part: liquid, level: [0, 0.2], colour: '#a9561a'}
+    - {part: liquid, level: [0.18, 0.95], colour: '#d3a26c', accent: '#b9783c'}
+    - {part: syrup-streaks, level: [0.1, 0.7], colour: '#a9561a'}
+    - {part: whip, at: [0, -54], size: 1.4, over: true}
+    - {part: drizzle, at: [0, -60], spread: [32, 16], colour: caramel, size: 1.2, over: true}
 vibes: [indulgent, cozy]
 effort: medium
 servings: 4

@@ -6,6 +6,13 @@ description:
   es: La malta endulza despacio el arroz en esta bebida coreana helada, con granos flotando.
 cuisine: korean
 category: cold-drink
+picture:
+  vessel: side-bowl
+  colour: sage
+  layers:
+    - {part: broth, colour: '#e9dcb4', accent: '#f6eed2'}
+    - {part: seeds, of: cooked-rice, n: 80, at: [0, -8], spread: [58, 27], size: 2, colour: '#ffffff'}
+    - {part: seeds, n: 6, at: [0, -10], spread: [20, 9], size: 2.8, colour: '#dfb05c'}
 vibes: [adventurous]
 effort: project
 servings: 6

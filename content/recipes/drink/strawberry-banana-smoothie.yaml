@@ -6,6 +6,15 @@ description:
   es: Rosa, espeso y sin más dulzor que el de la fruta.
 cuisine: american
 category: smoothie
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: straw, at: [-10, -22], size: 1.1, turn: -24, colour: teal}
+    - {part: liquid, level: [0, 0.93], colour: '#f58f9e'}
+    - {part: bubbles, level: [0, 0.9], colour: red, size: 0.5}
+    - {part: cut-strawberry, n: 3, at: [0, 6], spread: [16, 36], size: 1.3}
+    - {part: strawberry, at: rim, size: 2}
+    - {part: banana, n: 3, place: row, at: [-52, 72], spread: 18, turn: 15, size: 1.6, over: true}
 alsoFor: [breakfast, snack]
 vibes: [fresh, comforting]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: Un ponche coreano helado pero picante, con caqui seco y piñones.
 cuisine: korean
 category: cold-drink
+picture:
+  vessel: side-bowl
+  colour: white
+  layers:
+    - {part: broth, colour: '#7f3212', accent: '#a9541e'}
+    - {part: ice, n: 2, at: [-36, -12], spread: [14, 8]}
+    - {part: dried-persimmon, at: [18, -10], size: 1.4}
+    - {part: seeds, n: 7, at: [-22, 4], spread: [26, 12], size: 2.6}
+    - {part: cinnamon-stick, n: 2, place: row, at: [-46, 76], spread: 5, turn: 100, size: 1.2, over: true}
 vibes: [adventurous, light]
 effort: medium
 servings: 4

@@ -6,6 +6,14 @@ description:
   es: Agridulce e intensa, hecha a mano con vainas de tamarindo.
 cuisine: mexican
 category: cold-drink
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: liquid, level: [0, 0.88], colour: '#b4702c'}
+    - {part: ice, n: 5, at: [0, 0], spread: [22, 40]}
+    - {part: straw, at: [-6, -22], size: 1.1, turn: -20, colour: green}
+    - {part: tamarind-pod, at: [-52, 62], turn: -30, over: true}
+    - {part: tamarind-pod, at: [-40, 80], turn: 4, over: true}
 vibes: [adventurous, light]
 effort: medium
 servings: 6

@@ -6,6 +6,14 @@ description:
   es: Tan espeso que la pajita se queda de pie, como en una cafetería americana.
 cuisine: american
 category: cold-drink
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: straw, at: [16, -32], turn: 8}
+    - {part: liquid, level: [0, 1], colour: '#fbefcc'}
+    - {part: bubbles, level: [0, 0.9], colour: '#5e3a18', size: 0.25}
+    - {part: whip, n: 2, place: row, at: [0, -62], spread: 22, size: 0.85, over: true}
+    - {part: whip, at: [0, -66], size: 1.05, over: true}
 vibes: [indulgent, comforting]
 effort: easy
 servings: 2

@@ -6,6 +6,13 @@ description:
   es: El café amargo de Hanói bajo una nube dulce de yema batida.
 cuisine: vietnamese
 category: hot-drink
+picture:
+  vessel: short-glass
+  layers:
+    - {part: liquid, level: [0, 0.48], colour: '#35170a'}
+    - {part: liquid, level: [0.45, 0.97], colour: '#f9dc8c', accent: '#e9b458'}
+    - {part: milk-froth, at: [0, -44], spread: [58, 12], colour: '#fbe6a4', over: true}
+    - {part: dusting, of: cocoa, at: [0, -44], spread: [28, 8], colour: '#63341a', over: true}
 vibes: [adventurous, indulgent]
 effort: easy
 servings: 2

@@ -6,6 +6,13 @@ description:
   es: Sandía fría y lima, tan ligera que la jarra se acaba sola.
 cuisine: mexican
 category: cold-drink
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: liquid, level: [0, 0.88], colour: '#f55a68'}
+    - {part: ice, n: 5, at: [0, 0], spread: [22, 40]}
+    - {part: sprig, at: [-16, -62], size: 1.3, over: true}
+    - {part: watermelon-wedge, at: [46, -58], turn: 25, size: 1.15, over: true}
 vibes: [fresh, light]
 effort: easy
 servings: 4

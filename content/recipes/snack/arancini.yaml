@@ -6,6 +6,12 @@ description:
   es: Bolas de arroz sicilianas, doradas, con corazón de mozzarella fundida.
 cuisine: italian
 category: rice
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: arancino, n: 3, place: ring, spread: 44, turn: 0, size: 1.3}
+    - {part: arancino, at: [0, 22], size: 1.3, accent: '#f3c23e'}
 vibes: [indulgent, comforting]
 effort: project
 servings: 6

@@ -6,6 +6,13 @@ description:
   es: Un queso entero fundido, con tomillo y nueces, para mojar tostaditas.
 cuisine: french
 category: dip
+picture:
+  vessel: board
+  layers:
+    - {part: bread, n: 3, place: row, at: [60, 2], spread: 42, turn: 90, size: 0.85}
+    - {part: molten-camembert, at: [-26, 0], size: 1.12}
+    - {part: ridged-nut-half, n: 5, at: [-26, 0], spread: 30, colour: '#b4783c'}
+    - {part: needles, n: 2, at: [-26, 0], spread: 22, size: 1.3}
 vibes: [indulgent, cozy, comforting]
 effort: easy
 servings: 4

@@ -6,6 +6,18 @@ description:
   es: Tomates tatemados, avivados con cebolla cruda, cilantro y lima.
 cuisine: mexican
 category: dip
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: dipping-triangle, n: 9, at: [0, 48], spread: [54, 18], size: 1.15}
+    - {part: dipping-triangle, n: 2, place: row, at: [0, 18], spread: 64, size: 1.1}
+    - {part: ramekin, at: [0, -20], size: 2.7, accent: white}
+    - {part: sauce, at: [0, -20], spread: 49, colour: '#bf2c16'}
+    - {part: dice, n: 16, of: tomato, at: [0, -20], spread: 38}
+    - {part: dice, of: onion, n: 14, at: [0, -20], spread: 40, size: 0.6, colour: white}
+    - {part: flakes, of: tomato, n: 24, at: [0, -20], spread: 38, size: 1.7}
+    - {part: flat-leaf, n: 4, at: [0, -20], spread: 26, size: 1.2}
 vibes: [fresh, light]
 effort: medium
 servings: 4

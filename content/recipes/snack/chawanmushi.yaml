@@ -6,6 +6,15 @@ description:
   es: Un flan salado japonés, tembloroso, de huevo y dashi, cocido al vapor en taza.
 cuisine: japanese
 category: eggs
+picture:
+  vessel: side-bowl
+  colour: navy
+  layers:
+    - {part: puree, colour: '#f9e49e'}
+    - {part: shrimp, at: [-24, -12], size: 1.7}
+    - {part: mushroom, n: 2, at: [32, -8], spread: [14, 10], size: 1.6, colour: '#b98a5a'}
+    - {part: spring-onion, n: 8, at: [2, 4], spread: [20, 12], size: 1.2}
+    - {part: rising-steam, at: [0, -74], size: 0.9, over: true}
 vibes: [light, adventurous, cozy]
 effort: medium
 servings: 4

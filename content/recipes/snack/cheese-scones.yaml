@@ -6,6 +6,13 @@ description:
   es: Altos, esponjosos y con costra de cheddar, para abrir y untar en caliente.
 cuisine: british
 category: bread
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: cheese-scone, at: [0, -22], size: 1.15}
+    - {part: cheese-scone, at: [-42, 22], size: 1.12}
+    - {part: cheese-scone, at: [42, 28], size: 1.12}
 alsoFor: [breakfast]
 vibes: [cozy, comforting]
 effort: medium

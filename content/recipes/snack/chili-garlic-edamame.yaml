@@ -6,6 +6,15 @@ description:
   es: Vainas humeantes con un glaseado picante de soja, para chuparse los dedos.
 cuisine: japanese
 category: nibbles
+picture:
+  vessel: bowl
+  colour: black
+  layers:
+    - {part: edamame-pod, n: 26, spread: 56, size: 1.05}
+    - {part: drizzle, spread: 50, colour: '#8a4a1e', size: 0.6}
+    - {part: dice, of: garlic-clove, n: 18, spread: 56, size: 0.5, colour: cream}
+    - {part: flakes, n: 30, spread: 56, colour: red, size: 1.5}
+    - {part: seeds, n: 26, spread: 56}
 vibes: [light, cozy]
 effort: easy
 servings: 4

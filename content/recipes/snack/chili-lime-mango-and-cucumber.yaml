@@ -6,6 +6,15 @@ description:
   es: Bastones bien fríos, dulces, ácidos, salados y picantes a la vez.
 cuisine: mexican
 category: fruit
+picture:
+  vessel: platter
+  colour: navy
+  layers:
+    - {part: fruit-spear, of: mango, n: 3, place: row, at: [-34, 0], spread: 24, turn: 12, size: 1.1, colour: '#f9ac22'}
+    - {part: fruit-spear, of: cucumber, n: 2, place: row, at: [32, 4], spread: 12, turn: 12, size: 1.1, colour: '#b9dc84'}
+    - {part: flakes, of: cayenne, n: 60, spread: [58, 40], colour: red, size: 1.4}
+    - {part: cucumber, n: 2, at: [66, -18], spread: [6, 10], size: 1.3}
+    - {part: citrus-wedge, at: [56, 44], colour: lime, size: 1.6}
 vibes: [fresh, light, adventurous]
 effort: easy
 servings: 4

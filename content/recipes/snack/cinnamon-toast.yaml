@@ -6,6 +6,13 @@ description:
   es: Miga tierna y mantecosa bajo una costra crujiente de azúcar y canela.
 cuisine: american
 category: bread
+picture:
+  vessel: plate
+  colour: sky
+  layers:
+    - {part: cinnamon-toast-slice, at: [-22, -16], turn: -14, size: 1.1}
+    - {part: cinnamon-toast-slice, at: [24, 16], turn: 12, size: 1.1}
+    - {part: cinnamon-stick, at: [-38, 56], turn: 25}
 alsoFor: [breakfast]
 vibes: [comforting, cozy]
 effort: easy

@@ -6,6 +6,14 @@ description:
   es: Para comer a puñados recién hechos, con comino y pimentón ahumado.
 cuisine: middle-eastern
 category: nibbles
+picture:
+  vessel: side-bowl
+  colour: teal
+  layers:
+    - {part: sauce, colour: '#a95a1e'}
+    - {part: chickpeas, n: 110, at: [0, -16], spread: [72, 38], size: 1.55, colour: '#dc9038'}
+    - {part: flakes, of: smoked-paprika, n: 24, at: [0, -16], spread: [60, 30], colour: '#a9240f'}
+    - {part: chickpeas, n: 4, at: [-58, 80], spread: [22, 6], size: 1.5, colour: '#dc9038', over: true}
 vibes: [light, cozy]
 effort: medium
 servings: 4

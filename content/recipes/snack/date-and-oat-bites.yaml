@@ -6,6 +6,12 @@ description:
   es: Bocados blanditos y sin horno, de dátil, cacao y crema de cacahuete.
 cuisine: international
 category: sweets
+picture:
+  vessel: plate
+  colour: sage
+  layers:
+    - {part: coconut-bite, n: 6, place: ring, spread: 49, size: 1.05}
+    - {part: coconut-bite, size: 1.15}
 vibes: [comforting]
 effort: easy
 servings: 6

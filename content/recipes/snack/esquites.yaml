@@ -6,6 +6,18 @@ description:
   es: Vasitos de maíz tostado con mayonesa, queso, chile y lima, como en la calle.
 cuisine: mexican
 category: vegetables
+picture:
+  vessel: side-bowl
+  colour: navy
+  layers:
+    - {part: sauce, colour: '#d9a52a'}
+    - {part: corn, n: 110, at: [0, -10], spread: [76, 42], size: 1.9}
+    - {part: flakes, of: corn, n: 16, at: [0, -14], spread: [60, 30], size: 1.6, colour: '#63300f'}
+    - {part: dollop, at: [0, -26], size: 1.3}
+    - {part: dice, of: queso-fresco, n: 20, at: [0, -20], spread: [42, 22], size: 0.7, colour: white}
+    - {part: dusting, of: cayenne, at: [0, -26], spread: [22, 14], colour: red}
+    - {part: flat-leaf, n: 4, at: [0, -14], spread: [54, 24]}
+    - {part: citrus-wedge, at: [62, -42], colour: lime, size: 1.5, turn: 30, over: true}
 vibes: [indulgent, adventurous, comforting]
 effort: easy
 servings: 4

@@ -6,6 +6,16 @@ description:
   es: Llegan chisporroteando a la mesa, con pan para no dejar ni gota.
 cuisine: spanish
 category: fish
+picture:
+  vessel: pot
+  colour: clay
+  layers:
+    - {part: broth, colour: '#e9a82c'}
+    - {part: shrimp, n: 9, size: 1.45}
+    - {part: disc, of: garlic-clove, n: 14, size: 0.5, colour: '#fbedc0'}
+    - {part: flakes, n: 22, colour: red, size: 1.3}
+    - {part: herbs, n: 22}
+    - {part: bread, at: [52, 60], turn: -35, over: true}
 vibes: [indulgent, cozy]
 effort: easy
 servings: 4

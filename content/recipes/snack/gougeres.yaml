@@ -6,6 +6,13 @@ description:
   es: Los bocaditos de queso de Borgoña, crujientes, huecos y recién horneados.
 cuisine: french
 category: pastry
+picture:
+  vessel: side-plate
+  colour: navy
+  layers:
+    - {part: gougere-puff, n: 3, place: row, at: [0, 4], spread: 48, size: 1.2}
+    - {part: gougere-puff, n: 2, place: row, at: [0, 38], spread: 32, size: 1.3}
+    - {part: gougere-puff, n: 2, place: row, at: [0, -26], spread: 22, size: 1.2}
 vibes: [indulgent, cozy]
 effort: medium
 servings: 8

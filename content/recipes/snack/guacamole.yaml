@@ -6,6 +6,17 @@ description:
   es: Aguacate con tropezones, lima y jalapeño, para no soltar los totopos.
 cuisine: mexican
 category: dip
+picture:
+  vessel: plate
+  colour: clay
+  layers:
+    - {part: dipping-triangle, n: 11, place: ring, spread: 68, size: 1.1}
+    - {part: ramekin, size: 2.5, accent: slate, colour: lime}
+    - {part: sauce, spread: 46, colour: '#93bb42'}
+    - {part: chunk, of: avocado, n: 16, spread: 36, size: 0.8, colour: '#b4d25e'}
+    - {part: dice, of: tomato, n: 11, spread: 36, size: 0.9}
+    - {part: dice, of: onion, n: 8, spread: 36, size: 0.6, colour: white}
+    - {part: flat-leaf, n: 3, spread: 18, size: 1.2}
 vibes: [fresh]
 effort: easy
 servings: 4

@@ -6,6 +6,13 @@ description:
   es: Rebozado fino y una bechamel cremosísima, cargada de jamón.
 cuisine: spanish
 category: nibbles
+picture:
+  vessel: platter
+  colour: navy
+  layers:
+    - {part: ham-croqueta, n: 4, place: row, at: [0, -14], spread: 52, turn: 8, size: 1.1}
+    - {part: ham-croqueta, at: [-34, 34], turn: 10, size: 1.1, accent: '#fdf3d8'}
+    - {part: ham-croqueta, at: [38, 36], turn: 170, size: 1.1, accent: '#fdf3d8'}
 vibes: [indulgent, comforting]
 effort: project
 servings: 6

@@ -6,6 +6,13 @@ description:
   es: Tortitas callejeras del invierno coreano, rellenas de azúcar fundido y nueces.
 cuisine: korean
 category: pancakes
+picture:
+  vessel: plate
+  colour: slate
+  layers:
+    - {part: hotteok-cake, at: [-28, -26], size: 1.15}
+    - {part: hotteok-cake, at: [32, -14], size: 1.1}
+    - {part: hotteok-cake, at: [-2, 34], size: 1.3, accent: '#74340f'}
 alsoFor: [dessert]
 vibes: [cozy, indulgent, adventurous]
 effort: project

@@ -6,6 +6,12 @@ description:
   es: Hojas ligerísimas que se quiebran al morder, con ajo y un toque de limón.
 cuisine: american
 category: nibbles
+picture:
+  vessel: bowl
+  colour: saffron
+  layers:
+    - {part: kale-chip, n: 19, spread: 56, size: 1.1}
+    - {part: julienne, of: lemon-zest, n: 14, size: 0.35, colour: yellow}
 vibes: [light]
 effort: easy
 servings: 4

@@ -6,6 +6,17 @@ description:
   es: Capas de totopos, frijoles y queso fundido, para comer de la bandeja.
 cuisine: mexican
 category: tortillas
+picture:
+  vessel: tray
+  layers:
+    - {part: dipping-triangle, n: 26, size: 1.2}
+    - {part: melted-cheese, spread: [52, 40], colour: '#f7b02e'}
+    - {part: dipping-triangle, n: 5, spread: [50, 38]}
+    - {part: beans, n: 22, colour: black, spread: [60, 48]}
+    - {part: dice, of: tomato, n: 18, spread: [60, 48]}
+    - {part: chili, n: 9, colour: green, spread: [58, 46], size: 1.4}
+    - {part: dollop, size: 1.3}
+    - {part: flat-leaf, n: 6}
 vibes: [indulgent, comforting]
 effort: easy
 servings: 4

@@ -6,6 +6,13 @@ description:
   es: Buñuelos de cebolla con especias, la merienda india de los días de lluvia.
 cuisine: indian
 category: nibbles
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: onion-pakora, n: 5, place: ring, spread: 46, size: 1.15}
+    - {part: onion-pakora, size: 1.2}
+    - {part: citrus-wedge, at: [56, 56], size: 1.4, turn: -40}
 vibes: [cozy, indulgent, adventurous]
 effort: medium
 servings: 4

@@ -6,6 +6,14 @@ description:
   es: Piel crujiente, salsa picante con mantequilla y crema de queso azul para mojar.
 cuisine: american
 category: poultry
+picture:
+  vessel: platter
+  colour: white
+  layers:
+    - {part: crudite-stick, of: celery-stalk, n: 4, place: row, at: [50, 30], spread: 14, turn: 30, size: 1.1, colour: '#a4cf62'}
+    - {part: buffalo-wing, n: 8, at: [-22, 2], spread: [42, 38], size: 1.15}
+    - {part: ramekin, at: [52, -28], colour: '#f6f2e2', accent: navy, size: 1.2}
+    - {part: dice, of: blue-cheese, n: 6, at: [52, -28], spread: 13, size: 0.6, colour: '#a9bcc0'}
 vibes: [indulgent]
 effort: medium
 servings: 4

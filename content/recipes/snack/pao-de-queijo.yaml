@@ -6,6 +6,13 @@ description:
   es: Panecillos de almidón de yuca, de corteza fina y miga elástica.
 cuisine: brazilian
 category: bread
+picture:
+  vessel: side-bowl
+  colour: '#b9803e'
+  layers:
+    - {part: pao-de-queijo, n: 3, place: row, at: [0, -34], spread: 42, size: 1.25}
+    - {part: pao-de-queijo, n: 4, place: row, at: [0, 0], spread: 54, size: 1.15}
+    - {part: pao-de-queijo, at: [4, -22], size: 1.3}
 alsoFor: [breakfast]
 vibes: [comforting, cozy, indulgent]
 effort: medium

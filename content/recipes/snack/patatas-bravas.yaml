@@ -6,6 +6,14 @@ description:
   es: Tiernas por dentro, crujientes por fuera y con salsa de pimentón a la madrileña.
 cuisine: spanish
 category: vegetables
+picture:
+  vessel: bowl
+  colour: clay
+  layers:
+    - {part: potato, n: 26, spread: 66, size: 1.5, colour: '#f3c764'}
+    - {part: drizzle, spread: [54, 46], colour: '#d13a14', size: 3.2, turn: 35}
+    - {part: drizzle, spread: [40, 44], colour: '#c9300f', size: 2.4, turn: -40}
+    - {part: serving-pick, n: 2, spread: [40, 20]}
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4

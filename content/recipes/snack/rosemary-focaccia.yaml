@@ -6,6 +6,13 @@ description:
   es: Aireada, con hoyuelos llenos de aceite de oliva y sin necesidad de amasar.
 cuisine: italian
 category: bread
+picture:
+  vessel: board
+  colour: '#7a4a2c'
+  layers:
+    - {part: focaccia-slab}
+    - {part: needles, n: 8, spread: [62, 48]}
+    - {part: flakes, n: 24, colour: white, size: 1.5}
 vibes: [cozy, comforting]
 effort: project
 servings: 8

@@ -6,6 +6,17 @@ description:
   es: Masa escaldada y enroscada, que se abre en capas crujientes y elásticas.
 cuisine: chinese
 category: pancakes
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: scallion-wedge, at: [0, -42]}
+    - {part: scallion-wedge, at: [-38, -20], turn: -62}
+    - {part: scallion-wedge, at: [-38, 24], turn: -122}
+    - {part: scallion-wedge, at: [0, 44], turn: 180}
+    - {part: scallion-wedge, at: [38, -20], turn: 62}
+    - {part: ramekin, at: [46, 34], colour: '#47200f', size: 1.2}
+    - {part: spring-onion, n: 5, at: [46, 34], spread: 12}
 vibes: [adventurous, comforting]
 effort: project
 servings: 4

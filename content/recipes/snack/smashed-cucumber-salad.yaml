@@ -6,6 +6,16 @@ description:
   es: Pepino frío, roto a golpes para que se empape de ajo, vinagre y guindilla.
 cuisine: chinese
 category: salad
+picture:
+  vessel: bowl
+  colour: white
+  layers:
+    - {part: broth, colour: '#a9501a'}
+    - {part: smashed-cucumber, n: 22, size: 1.2}
+    - {part: dice, of: garlic-clove, n: 14, spread: 56, size: 0.5, colour: cream}
+    - {part: flakes, n: 34, colour: red, size: 1.5}
+    - {part: seeds, n: 24}
+    - {part: flat-leaf, n: 4}
 vibes: [fresh, light, adventurous]
 effort: easy
 servings: 4

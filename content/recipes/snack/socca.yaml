@@ -6,6 +6,10 @@ description:
   es: Una torta fina de garbanzo, tostada, con mucha pimienta y recién hecha.
 cuisine: french
 category: pancakes
+picture:
+  vessel: skillet
+  layers:
+    - {part: blistered-socca}
 vibes: [cozy]
 effort: medium
 servings: 4

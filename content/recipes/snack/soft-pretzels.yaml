@@ -6,6 +6,11 @@ description:
   es: Lazos de color caoba, tiernos y salados, escaldados antes de hornear.
 cuisine: german
 category: bread
+picture:
+  vessel: board
+  colour: '#e3c79a'
+  layers:
+    - {part: soft-pretzel, at: [0, -4], size: 1.25}
 vibes: [cozy, comforting]
 effort: project
 servings: 8

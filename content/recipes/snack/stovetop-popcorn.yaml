@@ -6,6 +6,13 @@ description:
   es: Un bol enorme y calentito, listo antes de que empiece la película.
 cuisine: american
 category: nibbles
+picture:
+  vessel: side-bowl
+  colour: red
+  layers:
+    - {part: sauce, colour: '#dcb866'}
+    - {part: popped-corn, n: 60, at: [0, -16], spread: [70, 48], size: 1.25}
+    - {part: popped-corn, n: 3, at: [-50, 82], spread: [34, 4], size: 1.1, over: true}
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

@@ -6,6 +6,13 @@ description:
   es: Un paté provenzal oscuro e intenso, de aceitunas, alcaparras y anchoas.
 cuisine: french
 category: dip
+picture:
+  vessel: plate
+  colour: white
+  layers:
+    - {part: topped-toast, n: 3, place: row, spread: 46, turn: 60, size: 1.15, colour: '#3d2c30', accent: '#5e5230'}
+    - {part: olive, n: 4, at: [58, -40], spread: 12, size: 1.5}
+    - {part: needles, at: [-48, 48], turn: 30, size: 1.2}
 vibes: [adventurous]
 effort: easy
 servings: 4

@@ -6,6 +6,12 @@ description:
   es: Palitos de queso envueltos en masa; en Venezuela no hay fiesta sin ellos.
 cuisine: venezuelan
 category: pastry
+picture:
+  vessel: platter
+  colour: red
+  layers:
+    - {part: tequeno-stick, n: 5, place: row, spread: 54, turn: 8, size: 1.1}
+    - {part: tequeno-stick, at: [-6, 6], turn: -20, size: 1.2, accent: '#fffaea'}
 vibes: [indulgent, comforting]
 effort: project
 servings: 6

@@ -6,6 +6,12 @@ description:
   es: Tomate jugoso y albahaca sobre pan tostado frotado con ajo.
 cuisine: italian
 category: bread
+picture:
+  vessel: board
+  colour: '#7a4a2c'
+  layers:
+    - {part: topped-toast, n: 3, place: row, spread: 52, turn: 8, size: 1.2}
+    - {part: leaf, n: 6, spread: [58, 28], size: 1.1}
 vibes: [fresh]
 effort: easy
 servings: 4

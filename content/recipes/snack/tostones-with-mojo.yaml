@@ -6,6 +6,14 @@ description:
   es: Plátano verde frito, aplastado y vuelto a freír, con un mojo de ajo y cítricos.
 cuisine: cuban
 category: nibbles
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: smashed-toston, n: 7, place: ring, spread: 54, size: 1.02}
+    - {part: ramekin, size: 1.25, colour: '#e9cf62'}
+    - {part: dice, of: garlic-clove, n: 12, spread: 16, size: 0.5, colour: white}
+    - {part: herbs, n: 8, spread: 15}
 vibes: [adventurous, indulgent]
 effort: medium
 servings: 4

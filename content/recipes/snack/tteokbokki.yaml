@@ -6,6 +6,13 @@ description:
   es: Pastelitos de arroz coreanos, elásticos, en una salsa roja dulce y picante.
 cuisine: korean
 category: rice
+picture:
+  vessel: skillet
+  layers:
+    - {part: sauce, colour: '#c9240f'}
+    - {part: tteok-cylinder, n: 20, size: 1.1}
+    - {part: spring-onion, n: 16, size: 1.4}
+    - {part: seeds, n: 30}
 alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: easy

@@ -6,6 +6,13 @@ description:
   es: Triángulos de arroz tierno con corazón de atún cremoso y nori crujiente.
 cuisine: japanese
 category: rice
+picture:
+  vessel: side-plate
+  colour: clay
+  layers:
+    - {part: nori-onigiri, at: [-36, -4], size: 1.2, turn: -5}
+    - {part: nori-onigiri, at: [34, 18], size: 1.25, turn: 4, accent: '#e2bc98'}
+    - {part: seeds, n: 12, at: [-36, -22], spread: [16, 12], colour: '#c9964a'}
 alsoFor: [lunch]
 vibes: [comforting]
 effort: medium

@@ -6,6 +6,18 @@ description:
   es: Yogur frío con pepino, ajo y eneldo, y verduras crudas para mojar.
 cuisine: greek
 category: dip
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: crudite-stick, of: carrot, n: 6, place: fan, at: [-44, -40], spread: 24, turn: -45, size: 1.1}
+    - {part: crudite-stick, of: red-bell-pepper, n: 5, place: fan, at: [46, -38], spread: 22, turn: 45, colour: red, size: 1.1}
+    - {part: cucumber, n: 4, at: [-44, 46], spread: 20, size: 1.3}
+    - {part: disc, of: radish, n: 5, at: [46, 46], spread: 18, accent: '#d9365a', size: 1.2}
+    - {part: ramekin, size: 2, colour: '#fbfaee', accent: sky}
+    - {part: dice, of: cucumber, n: 14, spread: 28, size: 0.6, colour: lime}
+    - {part: swirl, spread: 24, colour: '#d6bc3a', size: 0.6}
+    - {part: needles, size: 1.1, turn: -30}
 vibes: [fresh, light]
 effort: medium
 servings: 4

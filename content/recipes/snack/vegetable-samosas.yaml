@@ -6,6 +6,14 @@ description:
   es: Conos de masa crujiente, plegados a mano, con patata especiada y guisantes.
 cuisine: indian
 category: pastry
+picture:
+  vessel: plate
+  colour: steel
+  layers:
+    - {part: fried-samosa, at: [-34, -24], turn: -18, size: 1.12}
+    - {part: fried-samosa, at: [36, -22], turn: 20, size: 1.12}
+    - {part: fried-samosa, at: [0, 28], size: 1.2, accent: '#e9bc3a'}
+    - {part: flat-leaf, n: 2, place: row, at: [0, 36], spread: 62, size: 1.3}
 vibes: [cozy, adventurous, indulgent]
 effort: project
 servings: 6

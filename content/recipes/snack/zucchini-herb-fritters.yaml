@@ -6,6 +6,17 @@ description:
   es: Verdes de tanto eneldo, menta y perejil, con yogur al limón.
 cuisine: turkish
 category: vegetables
+picture:
+  vessel: plate
+  colour: white
+  layers:
+    - {part: zucchini-fritter, at: [-4, -44], size: 1.15}
+    - {part: zucchini-fritter, at: [-42, -12], size: 1.15}
+    - {part: zucchini-fritter, at: [-26, 38], size: 1.15}
+    - {part: zucchini-fritter, at: [8, 2], size: 1.15}
+    - {part: ramekin, at: [46, 38], colour: white, accent: blue, size: 1.15}
+    - {part: needles, at: [46, 38]}
+    - {part: citrus-wedge, at: [52, -26], size: 1.4, turn: 50}
 alsoFor: [lunch]
 vibes: [fresh]
 effort: medium
