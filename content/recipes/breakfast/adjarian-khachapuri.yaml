@@ -6,6 +6,12 @@ description:
   es: Una barca de pan georgiana con queso fundido, huevo y mantequilla para mezclar en la mesa.
 cuisine: georgian
 category: bread
+picture:
+  vessel: board
+  colour: slate
+  layers:
+    - {part: khachapuri-boat, size: 1.08, turn: -32}
+    - {part: butter-pat, at: [27, -18], size: 0.9}
 alsoFor: [lunch, dinner]
 vibes: [indulgent, adventurous, cozy]
 effort: project

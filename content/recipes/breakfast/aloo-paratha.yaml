@@ -6,6 +6,17 @@ description:
   es: Panes planos del Punyab, rellenos hasta el borde de patata especiada.
 cuisine: indian
 category: bread
+picture:
+  vessel: plate
+  colour: steel
+  layers:
+    - {part: dough, at: [-10, -12], spread: 62, colour: '#e2b262'}
+    - {part: dough, at: [-8, 6], spread: 64, colour: '#ecc272', accent: '#7d3a10'}
+    - {part: dice, of: potato, n: 14, at: [-8, 6], spread: 48, size: 0.7, colour: '#f3cf55'}
+    - {part: herbs, n: 36, at: [-8, 6], spread: 52}
+    - {part: butter-pat, at: [-10, 2], size: 1.5}
+    - {part: ramekin, at: [56, 52], size: 1.35, colour: white, accent: clay}
+    - {part: green-bean, of: green-chili, n: 2, place: row, at: [62, -34], spread: 6, size: 1.3, turn: -20}
 alsoFor: [lunch]
 vibes: [cozy, comforting, adventurous]
 effort: project

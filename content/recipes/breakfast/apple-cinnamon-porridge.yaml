@@ -6,6 +6,15 @@ description:
   es: Avena cremosa coronada con manzana caliente glaseada con sirope de arce.
 cuisine: british
 category: grains
+picture:
+  vessel: bowl
+  colour: blue
+  layers:
+    - {part: grains, size: 1.7, colour: '#ecd9ae'}
+    - {part: sauce, at: [4, -6], spread: [42, 36], colour: caramel}
+    - {part: fruit-slice, n: 6, place: fan, at: [0, -12], spread: 34, size: 1.75, turn: -15, colour: '#f3cb7a'}
+    - {part: ridged-nut-half, n: 5, at: [-4, 46], spread: [32, 10], size: 1.2}
+    - {part: dusting, of: cinnamon, at: [-42, 30], spread: 20}
 vibes: [cozy, comforting]
 effort: easy
 servings: 2

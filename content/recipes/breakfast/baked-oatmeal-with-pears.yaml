@@ -6,6 +6,14 @@ description:
   es: Tierna como un pudin, crujiente por arriba y con aroma de jengibre y cardamomo.
 cuisine: american
 category: grains
+picture:
+  vessel: baking-dish
+  colour: navy
+  layers:
+    - {part: grains, size: 2, colour: '#d7a35a'}
+    - {part: fruit-slice, n: 5, place: row, at: [0, -28], spread: 52, size: 1.65, colour: '#f8e6b0', accent: '#a9b040'}
+    - {part: fruit-slice, n: 5, place: row, at: [0, 30], spread: 52, size: 1.65, colour: '#f8e6b0', accent: '#a9b040'}
+    - {part: nuts, n: 18, size: 1.3, colour: brown}
 vibes: [cozy, comforting]
 effort: medium
 servings: 6

@@ -6,6 +6,16 @@ description:
   es: Crujientes y aireados gracias a la levadura, con nata montada y fresas.
 cuisine: belgian
 category: pancakes
+picture:
+  vessel: plate
+  colour: sky
+  layers:
+    - {part: belgian-waffle, at: [-18, -18], size: 1.08, turn: -14}
+    - {part: belgian-waffle, at: [12, 14], size: 1.12, turn: 12}
+    - {part: dusting, of: powdered-sugar, spread: 48, colour: white}
+    - {part: whip, at: [22, -4], size: 1.05}
+    - {part: strawberry, n: 3, place: row, at: [-14, 52], spread: 30, size: 1.5, turn: 20}
+    - {part: strawberry, at: [56, -28], size: 1.5, turn: 30}
 alsoFor: [dessert, snack]
 vibes: [indulgent, comforting]
 effort: project

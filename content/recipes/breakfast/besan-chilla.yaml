@@ -6,6 +6,16 @@ description:
   es: Las chillas del norte de la India, con un chutney verde, ácido y picante.
 cuisine: indian
 category: pancakes
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: folded-pancake, at: [-8, -30], size: 1.1, turn: -14}
+    - {part: folded-pancake, at: [-10, 22], size: 1.1, turn: -14}
+    - {part: dice, of: tomato, n: 14, at: [-10, -6], spread: [44, 40], size: 0.75, colour: tomato}
+    - {part: dice, of: red-onion, n: 14, at: [-10, -4], spread: [44, 40], size: 0.65, colour: '#a5508a'}
+    - {part: herbs, n: 30, at: [-10, -6], spread: 46}
+    - {part: ramekin, at: [46, 52], size: 1.4, colour: green}
 alsoFor: [lunch]
 vibes: [adventurous, fresh, light]
 effort: medium

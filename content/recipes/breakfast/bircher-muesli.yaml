@@ -6,6 +6,17 @@ description:
   es: El cuenco suizo con más manzana rallada que avena, listo tras un remojo corto.
 cuisine: swiss
 category: grains
+picture:
+  vessel: side-bowl
+  colour: sky
+  layers:
+    - {part: grains, size: 1.8, colour: '#f2e6cb'}
+    - {part: julienne, of: apple, n: 34, spread: [58, 26], colour: '#f7eec0'}
+    - {part: julienne, of: apple, n: 10, spread: [56, 24], size: 0.8, colour: '#d9564a'}
+    - {part: raisin, n: 10, size: 1.2}
+    - {part: nuts, n: 10, at: left, size: 1.5, colour: caramel}
+    - {part: blueberry, n: 11, place: heap, at: [30, -16], spread: [26, 16], size: 1.6}
+    - {part: fruit-slice, n: 3, place: fan, at: [-26, -32], spread: 12, size: 1.3}
 vibes: [light, fresh]
 effort: easy
 servings: 2

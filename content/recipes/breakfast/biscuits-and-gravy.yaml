@@ -6,6 +6,17 @@ description:
   es: Panecillos hojaldrados, abiertos en caliente y bañados en salsa cremosa con pimienta.
 cuisine: american
 category: bread
+picture:
+  vessel: side-plate
+  colour: navy
+  layers:
+    - {part: sauce, at: [0, 42], spread: [70, 24], colour: '#eadcc0'}
+    - {part: southern-biscuit, at: [-32, -6], size: 1.15, accent: '#f3e9d4'}
+    - {part: southern-biscuit, at: [32, 12], size: 1.2, accent: '#f3e9d4'}
+    - {part: mince, n: 6, at: [-30, -22], spread: [20, 8], size: 1.2}
+    - {part: mince, n: 7, at: [34, -4], spread: [22, 8], size: 1.2}
+    - {part: mince, n: 8, at: [-24, 50], spread: [34, 9], size: 1.2}
+    - {part: flakes, n: 20, at: [0, 0], spread: [50, 26]}
 vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4

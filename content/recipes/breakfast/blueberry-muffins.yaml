@@ -6,6 +6,14 @@ description:
   es: Tiernos, con yogur, repletos de fruta y con costra de azúcar.
 cuisine: american
 category: cake
+picture:
+  vessel: side-plate
+  colour: sky
+  layers:
+    - {part: muffin, at: [36, -14], size: 1.15, accent: '#413a7c'}
+    - {part: muffin, at: [-22, 8], size: 1.45, accent: '#413a7c'}
+    - {part: blueberry, n: 5, at: [-22, -16], spread: [34, 16], size: 1.2}
+    - {part: blueberry, n: 5, place: heap, at: [48, 50], spread: [16, 8], size: 1.6}
 alsoFor: [snack]
 vibes: [comforting, cozy]
 effort: medium

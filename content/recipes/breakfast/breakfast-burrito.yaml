@@ -6,6 +6,12 @@ description:
   es: Beicon crujiente, patatas salteadas y huevo con queso en una tortilla dorada.
 cuisine: american
 category: tortillas
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: breakfast-burrito-half, at: [-32, -2], size: 1.12, turn: 14}
+    - {part: breakfast-burrito-half, at: [34, 12], size: 1.12, turn: -12}
 alsoFor: [lunch, dinner]
 vibes: [indulgent, comforting]
 effort: easy

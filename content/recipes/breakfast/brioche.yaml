@@ -6,6 +6,11 @@ description:
   es: Un pan dorado y rico en mantequilla, de miga que se deshace en hebras.
 cuisine: french
 category: bread
+picture:
+  vessel: side-plate
+  colour: blue
+  layers:
+    - {part: brioche-loaf, at: [0, -4], size: 1.15}
 alsoFor: [snack]
 vibes: [comforting, indulgent]
 effort: project

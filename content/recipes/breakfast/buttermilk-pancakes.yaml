@@ -6,6 +6,13 @@ description:
   es: Una torre tierna y esponjosa, con los bordes dorados en mantequilla.
 cuisine: american
 category: pancakes
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: sauce, at: [0, 46], spread: [68, 20], colour: '#b86a18'}
+    - {part: pancake-stack, at: [0, 0], size: 1.15, accent: '#a5510f'}
+    - {part: butter-pat, at: [0, -40], size: 1.4}
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

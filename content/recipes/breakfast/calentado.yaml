@@ -6,6 +6,16 @@ description:
   es: Arroz con alubias rojas, recalentado en hogao de tomate y cebolla, con un huevo encima.
 cuisine: colombian
 category: rice
+picture:
+  vessel: plate
+  colour: yellow
+  layers:
+    - {part: rice, at: [-8, 0], spread: 66, colour: '#e3a468'}
+    - {part: beans, n: 44, at: [-8, 0], spread: 56, size: 1.3}
+    - {part: dice, of: tomato, n: 12, at: [-8, 0], spread: 54, colour: tomato}
+    - {part: spring-onion, n: 14, spread: 54}
+    - {part: avocado, n: 3, place: fan, at: [58, 22], spread: 12, size: 1.6, turn: 20}
+    - {part: fried-egg, at: [-12, -10], size: 1.45}
 alsoFor: [lunch, dinner]
 vibes: [comforting, cozy]
 effort: easy

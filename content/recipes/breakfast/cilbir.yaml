@@ -6,6 +6,17 @@ description:
   es: El çılbır, huevos escalfados sobre yogur con ajo y mantequilla picante.
 cuisine: turkish
 category: eggs
+picture:
+  vessel: bowl
+  colour: navy
+  layers:
+    - {part: mash, colour: '#fbf6ea'}
+    - {part: swirl, spread: 66, size: 1.8, colour: '#dc4a18'}
+    - {part: soft-poached-egg, at: [-26, -16], size: 1.2, turn: 20}
+    - {part: soft-poached-egg, at: [26, 10], size: 1.2, turn: -20}
+    - {part: flakes, n: 30, colour: red}
+    - {part: needles, n: 4, spread: 50, size: 0.9}
+    - {part: bread, at: [-36, 62], size: 1.05, turn: 25}
 alsoFor: [lunch, dinner]
 vibes: [adventurous, indulgent]
 effort: easy

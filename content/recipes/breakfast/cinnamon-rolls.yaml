@@ -6,6 +6,12 @@ description:
   es: Espirales mullidas de centro meloso, con glaseado de queso derritiéndose encima.
 cuisine: american
 category: pastry
+picture:
+  vessel: baking-dish
+  colour: teal
+  layers:
+    - {part: puree, colour: '#8a4a1c'}
+    - {part: iced-cinnamon-roll, n: 4, place: grid, spread: [38, 31], size: 1.22}
 alsoFor: [snack, dessert]
 vibes: [cozy, indulgent, comforting]
 effort: project

@@ -6,6 +6,15 @@ description:
   es: Un pudin frío con aroma de naranja, cubierto de gajos de pomelo y naranja.
 cuisine: international
 category: fruit
+picture:
+  vessel: short-glass
+  layers:
+    - {part: liquid, level: [0, 0.78], colour: '#e9dec6'}
+    - {part: seeds, n: 200, at: [0, 28], spread: [58, 34], size: 0.9, colour: black}
+    - {part: peeled-segment, n: 4, place: fan, at: [-4, -40], spread: 36, size: 1.7, turn: 0, colour: '#f2685a', over: true}
+    - {part: peeled-segment, n: 3, place: row, at: [0, -26], spread: 36, size: 1.6, over: true}
+    - {part: nuts, n: 8, at: [0, -32], spread: [44, 10], colour: lime, over: true}
+    - {part: sprig, at: [8, -62], size: 1.1, over: true}
 alsoFor: [snack]
 vibes: [fresh, light]
 effort: medium

@@ -6,6 +6,13 @@ description:
   es: El pan dulce más querido de México, con su costra de vainilla o de cacao.
 cuisine: mexican
 category: bread
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: concha-roll, at: [0, -38], size: 1.12}
+    - {part: concha-roll, at: [-38, 26], size: 1.12, turn: -25, colour: '#6b3c24'}
+    - {part: concha-roll, at: [38, 28], size: 1.12, turn: 25}
 alsoFor: [snack]
 vibes: [comforting, indulgent]
 effort: project

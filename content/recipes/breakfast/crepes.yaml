@@ -6,6 +6,16 @@ description:
   es: Finas, con puntilla y dobladas en caliente sobre mantequilla y azúcar.
 cuisine: french
 category: pancakes
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: quartered-crepe, at: [-30, -14], size: 1.05, turn: -38}
+    - {part: quartered-crepe, at: [4, -10], size: 1.1, turn: -4}
+    - {part: quartered-crepe, at: [30, 12], size: 1.05, turn: 36}
+    - {part: dusting, of: sugar, spread: 44, colour: white}
+    - {part: butter-pat, at: [24, 8]}
+    - {part: citrus-wedge, at: [-36, 52], size: 1.4, turn: 20}
 alsoFor: [dessert, snack]
 vibes: [comforting, indulgent]
 effort: medium

@@ -6,6 +6,11 @@ description:
   es: Masa de un día para otro, plegada con paciencia en decenas de capas crujientes.
 cuisine: french
 category: pastry
+picture:
+  vessel: plate
+  colour: sky
+  layers:
+    - {part: butter-croissant, at: [0, 2], size: 1.42, turn: -18}
 vibes: [indulgent, adventurous]
 effort: project
 servings: 12

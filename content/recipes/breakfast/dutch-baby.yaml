@@ -6,6 +6,12 @@ description:
   es: El Dutch baby, una gran tortita de bordes inflados y centro cremoso.
 cuisine: american
 category: pancakes
+picture:
+  vessel: skillet
+  layers:
+    - {part: dutch-baby-puff}
+    - {part: dusting, of: powdered-sugar, spread: 52, size: 1.5, colour: white}
+    - {part: citrus-slice, n: 2, place: row, at: [4, 4], spread: 14, size: 1.35, turn: 30}
 alsoFor: [dessert]
 vibes: [cozy, indulgent]
 effort: medium

@@ -6,6 +6,20 @@ description:
   es: Huevos escalfados y jamón sobre muffins ingleses tostados, cubiertos de salsa holandesa.
 cuisine: american
 category: eggs
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: bun-bottom, at: [-38, 22], size: 0.68}
+    - {part: bun-bottom, at: [-38, 16], size: 0.68}
+    - {part: frill, of: ham-slice, at: [-38, 4], size: 0.62, colour: '#e98d8a'}
+    - {part: soft-poached-egg, at: [-38, -16], size: 1.25, accent: '#fbd040'}
+    - {part: bun-bottom, at: [34, 44], size: 0.74}
+    - {part: bun-bottom, at: [34, 38], size: 0.74}
+    - {part: frill, of: ham-slice, at: [34, 25], size: 0.68, colour: '#e98d8a'}
+    - {part: soft-poached-egg, at: [34, 2], size: 1.4, accent: '#fbd040'}
+    - {part: herbs, n: 8, at: [-38, -26], spread: [18, 9]}
+    - {part: herbs, n: 9, at: [34, -8], spread: [20, 10]}
 alsoFor: [lunch]
 vibes: [indulgent]
 effort: medium

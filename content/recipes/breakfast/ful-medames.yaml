@@ -6,6 +6,17 @@ description:
   es: Las habas calientes del desayuno egipcio, con ajo crudo, comino y guindilla verde.
 cuisine: middle-eastern
 category: pulses
+picture:
+  vessel: bowl
+  colour: teal
+  layers:
+    - {part: sauce, colour: '#8a5530'}
+    - {part: beans, n: 60, size: 1.6, colour: '#96592c'}
+    - {part: swirl, of: tahini, spread: 48, colour: '#ecd9ae'}
+    - {part: dice, of: tomato, n: 16, place: heap, spread: 24, size: 1.2, colour: tomato}
+    - {part: chili, n: 6, spread: 46, colour: green}
+    - {part: herbs, n: 24}
+    - {part: folded-pancake, of: pita, at: [42, 56], size: 0.72, turn: -36, colour: '#f0d6a0'}
 alsoFor: [lunch, dinner]
 vibes: [adventurous, cozy]
 effort: easy

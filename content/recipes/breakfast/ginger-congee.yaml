@@ -6,6 +6,16 @@ description:
   es: Arroz cocido hasta quedar sedoso, con jengibre, setas a la soja y cebolleta fina.
 cuisine: chinese
 category: rice
+picture:
+  vessel: bowl
+  colour: navy
+  layers:
+    - {part: puree, colour: '#f4eddc'}
+    - {part: rice, spread: 66, size: 1.2, colour: '#f7f1e2'}
+    - {part: swirl, of: soy-sauce, spread: 58, size: 0.6, colour: '#8a4d1e'}
+    - {part: mushroom, n: 6, place: heap, at: [-14, -8], spread: 22, size: 1.5, colour: '#9a6236'}
+    - {part: julienne, of: ginger, n: 12, place: heap, at: [30, 20], spread: 12, colour: '#f0cf6c'}
+    - {part: spring-onion, n: 16, place: heap, at: [14, -32], spread: 20, size: 1.3}
 alsoFor: [lunch]
 vibes: [cozy, light, comforting]
 effort: medium

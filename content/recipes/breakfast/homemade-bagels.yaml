@@ -6,6 +6,13 @@ description:
   es: Hervidos y luego horneados, de corteza brillante y miga densa y elástica.
 cuisine: american
 category: bread
+picture:
+  vessel: board
+  colour: slate
+  layers:
+    - {part: sesame-bagel, at: [-38, -24], size: 1.08}
+    - {part: sesame-bagel, at: [42, -18], size: 1.08}
+    - {part: sesame-bagel, at: [0, 28], size: 1.2}
 vibes: [comforting, adventurous]
 effort: project
 servings: 8

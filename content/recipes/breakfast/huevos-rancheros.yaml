@@ -6,6 +6,20 @@ description:
   es: Huevos fritos sobre tortillas de maíz, bañados en salsa picante de tomate tatemado.
 cuisine: mexican
 category: eggs
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: dough, at: [-26, -22], spread: 46, colour: '#f0c864'}
+    - {part: dough, at: [24, 22], spread: 46, colour: '#f0c864'}
+    - {part: sauce, at: [-26, -22], spread: 36}
+    - {part: sauce, at: [24, 22], spread: 36}
+    - {part: fried-egg, at: [-26, -22], size: 1.15}
+    - {part: fried-egg, at: [24, 22], size: 1.15}
+    - {part: dice, of: tomato, n: 12, spread: 50, size: 0.8, colour: tomato}
+    - {part: avocado, n: 3, place: fan, at: [46, -42], spread: 11, size: 1.3, turn: -45}
+    - {part: chili, n: 4, place: heap, at: [-42, 44], size: 1.4, colour: green}
+    - {part: flat-leaf, n: 5, spread: 52}
 alsoFor: [lunch, dinner]
 vibes: [cozy, adventurous]
 effort: easy

@@ -6,6 +6,19 @@ description:
   es: Salmón asado, arroz blanco, sopa de miso y pepino encurtido, cada uno en su cuenco.
 cuisine: japanese
 category: fish
+picture:
+  vessel: tray
+  colour: '#5a2a22'
+  layers:
+    - {part: ramekin, at: [-42, 32], size: 1.55, colour: white, accent: navy}
+    - {part: rice, at: [-42, 32], spread: 28}
+    - {part: ramekin, at: [42, 32], size: 1.55, colour: '#c99a52', accent: red}
+    - {part: cheese-cube, n: 5, at: [42, 32], spread: 16, size: 0.7}
+    - {part: spring-onion, n: 7, at: [42, 32], spread: 20}
+    - {part: ramekin, at: [54, -36], size: 1.05, colour: white, accent: sky}
+    - {part: cucumber, n: 4, place: heap, at: [54, -36], spread: 9, size: 0.8}
+    - {part: nori-square, at: [-58, -38], turn: -8}
+    - {part: salmon, at: [-14, -34], size: 1.15, turn: -8}
 alsoFor: [lunch, dinner]
 vibes: [adventurous, light]
 effort: medium

@@ -6,6 +6,16 @@ description:
   es: Trozos crujientes de avena y frutos secos, un tarro para toda la semana.
 cuisine: american
 category: grains
+picture:
+  vessel: jar
+  layers:
+    - {part: liquid, level: [0, 0.9], colour: '#b97a34'}
+    - {part: crumbs, at: [0, 18], spread: [62, 70], size: 1.3, colour: '#d79f52'}
+    - {part: ridged-nut-half, n: 12, at: [0, 18], spread: [46, 56], size: 1.2, colour: '#9a5228'}
+    - {part: raisin, n: 16, at: [0, 18], spread: [48, 58], size: 1.4}
+    - {part: seeds, n: 22, at: [0, 18], spread: [48, 58], size: 2.2, colour: '#6f8f3a'}
+    - {part: crumbs, at: [60, 80], spread: [22, 10], colour: '#d79f52', over: true}
+    - {part: ridged-nut-half, n: 2, at: [-56, 80], spread: [16, 5], size: 1.3, colour: '#9a5228', over: true}
 alsoFor: [snack]
 vibes: [comforting]
 effort: project

@@ -6,6 +6,20 @@ description:
   es: Pan tostado con frijoles refritos y una buena capa de queso gratinado.
 cuisine: mexican
 category: sandwich
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: baguette-half, n: 2, place: row, spread: 30, size: 1.08, turn: 70}
+    - {part: sauce, of: black-beans, at: [-10, -28], spread: [64, 21], turn: -20, colour: '#5a342a'}
+    - {part: sauce, of: black-beans, at: [10, 28], spread: [64, 21], turn: -20, colour: '#5a342a'}
+    - {part: mozzarella-pool, n: 4, place: row, at: [-10, -28], spread: 44, size: 1.25, turn: -20, colour: '#f9dc8a'}
+    - {part: mozzarella-pool, n: 4, place: row, at: [10, 28], spread: 44, size: 1.25, turn: -20, colour: '#f9dc8a'}
+    - {part: dice, of: tomato, n: 7, at: [-10, -28], spread: [30, 14], size: 1.2, colour: tomato}
+    - {part: dice, of: tomato, n: 7, at: [10, 28], spread: [30, 14], size: 1.2, colour: tomato}
+    - {part: dice, of: onion, n: 9, spread: [36, 40], size: 0.8, colour: white}
+    - {part: flat-leaf, n: 3, place: row, at: [-10, -25], spread: 40, turn: -20}
+    - {part: flat-leaf, n: 3, place: row, at: [10, 31], spread: 40, turn: -20}
 alsoFor: [lunch, dinner]
 vibes: [comforting, indulgent]
 effort: easy

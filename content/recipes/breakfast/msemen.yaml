@@ -6,6 +6,14 @@ description:
   es: Los panes cuadrados de Marruecos, estirados finísimos y plegados en capas.
 cuisine: moroccan
 category: pancakes
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: msemen-square, at: [-16, -14], size: 1.15, turn: -16}
+    - {part: msemen-square, at: [6, 10], size: 1.15, turn: 10}
+    - {part: drizzle, of: honey, at: [6, 10], spread: 36, size: 1.3, colour: '#e39a12'}
+    - {part: ramekin, at: [58, 54], size: 1.1, colour: '#e39a12'}
 alsoFor: [snack]
 vibes: [adventurous, indulgent, cozy]
 effort: project

@@ -6,6 +6,16 @@ description:
   es: Cazuelitas de huevo, nata y gruyer, con tiras de pan tostado para mojar.
 cuisine: french
 category: eggs
+picture:
+  vessel: side-bowl
+  colour: red
+  layers:
+    - {part: puree, colour: '#f6e3b0'}
+    - {part: melted-cheese, spread: [72, 34]}
+    - {part: fried-egg, at: [-6, -10], size: 1.25}
+    - {part: mushroom, n: 5, place: ring, spread: [58, 24], size: 1.15}
+    - {part: flakes, n: 8}
+    - {part: fries, of: bread-slice, n: 2, place: row, at: [48, -44], spread: 11, size: 2.1, turn: 28, colour: '#e5ac58', over: true}
 alsoFor: [lunch]
 vibes: [cozy, indulgent]
 effort: easy

@@ -6,6 +6,14 @@ description:
   es: Enrollada, pálida y jugosa, con mucho perejil, cebollino y estragón.
 cuisine: french
 category: eggs
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: leaves, at: [26, -38], spread: [42, 32], size: 0.8}
+    - {part: french-omelet, at: [-2, 16], size: 1.08, turn: 18}
+    - {part: herbs, n: 22, at: [-2, 14], spread: [42, 16]}
+    - {part: needles, at: [-4, 10], turn: 30}
 alsoFor: [lunch, dinner]
 vibes: [fresh, comforting]
 effort: easy

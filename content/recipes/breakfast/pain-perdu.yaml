@@ -6,6 +6,16 @@ description:
   es: Pan de ayer empapado en leche con vainilla y caramelizado en mantequilla.
 cuisine: french
 category: bread
+picture:
+  vessel: plate
+  colour: sage
+  layers:
+    - {part: tin-loaf-toast, at: [-22, -16], size: 1.1, turn: -22, colour: '#e39f3c'}
+    - {part: tin-loaf-toast, at: [16, 8], size: 1.15, turn: 14, colour: '#e39f3c'}
+    - {part: butter-pat, at: [14, -4], size: 1.2}
+    - {part: raspberry, n: 5, at: [-6, 46], spread: [40, 16], size: 1.5}
+    - {part: blueberry, n: 9, at: [6, 40], spread: [46, 18], size: 1.3}
+    - {part: strawberry, at: [-52, 34], size: 1.4}
 alsoFor: [dessert, snack]
 vibes: [indulgent, comforting, cozy]
 effort: easy

@@ -6,6 +6,16 @@ description:
   es: Copos de arroz esponjosos con semillas de mostaza, hojas de curry y lima.
 cuisine: indian
 category: rice
+picture:
+  vessel: side-bowl
+  colour: steel
+  layers:
+    - {part: rice, size: 1.4, colour: '#f6cf3c'}
+    - {part: peas, n: 18, size: 1.3}
+    - {part: nuts, n: 12, size: 1.3, colour: '#b5652e'}
+    - {part: seeds, n: 24, size: 0.7, colour: black}
+    - {part: leaf, n: 3, spread: [44, 20], size: 1.1, colour: spinach}
+    - {part: citrus-wedge, at: [48, -36], size: 1.5, turn: 25, colour: lime, over: true}
 alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: easy

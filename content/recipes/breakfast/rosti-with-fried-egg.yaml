@@ -6,6 +6,13 @@ description:
   es: El desayuno del granjero bernés, una torta de patata con costra crujiente.
 cuisine: swiss
 category: vegetables
+picture:
+  vessel: skillet
+  layers:
+    - {part: rosti-cake}
+    - {part: fried-egg, at: [8, -6], size: 1.5}
+    - {part: herbs, n: 20, spread: 48}
+    - {part: flakes, n: 8, spread: 26}
 alsoFor: [lunch, dinner]
 vibes: [comforting, indulgent, cozy]
 effort: medium

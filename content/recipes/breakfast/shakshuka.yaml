@@ -6,6 +6,14 @@ description:
   es: Huevos cuajados en un sofrito lento de pimiento y tomate con harissa.
 cuisine: tunisian
 category: eggs
+picture:
+  vessel: skillet
+  layers:
+    - {part: sauce}
+    - {part: pepper-strip, n: 16}
+    - {part: fried-egg, n: 4, place: ring, spread: 42, size: 1.1}
+    - {part: flat-leaf, n: 9}
+    - {part: herbs, n: 14}
 alsoFor: [lunch, dinner]
 vibes: [cozy, comforting]
 effort: medium

@@ -6,6 +6,15 @@ description:
   es: Espárragos, guisantes y mucha menta y albahaca, con rúcula al limón por encima.
 cuisine: italian
 category: eggs
+picture:
+  vessel: skillet
+  layers:
+    - {part: dough, colour: '#f7d662'}
+    - {part: asparagus, n: 7, place: ring, spread: 44, size: 1.05, turn: 70}
+    - {part: peas, n: 28, size: 1.2}
+    - {part: dollop, of: ricotta, n: 6, place: ring, spread: 56, size: 0.7}
+    - {part: spinach, n: 6, place: heap, spread: 14, colour: green}
+    - {part: pink-radish-slice, n: 4, spread: 20, size: 1.1}
 alsoFor: [lunch, dinner]
 vibes: [fresh, light]
 effort: medium

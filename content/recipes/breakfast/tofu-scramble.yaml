@@ -6,6 +6,15 @@ description:
   es: Dorado y jugoso, con comino, pimentón ahumado y mucha verdura.
 cuisine: american
 category: pulses
+picture:
+  vessel: skillet
+  layers:
+    - {part: mash, of: firm-tofu, colour: '#efc33e'}
+    - {part: chunk, of: firm-tofu, n: 34, size: 1.05, colour: '#f6d150'}
+    - {part: spinach, n: 8, size: 1.2}
+    - {part: dice, of: red-bell-pepper, n: 14, size: 1.2, colour: red}
+    - {part: cheese-cube, n: 7, colour: '#f7d765'}
+    - {part: spring-onion, n: 8}
 alsoFor: [lunch]
 vibes: [light, cozy]
 effort: easy

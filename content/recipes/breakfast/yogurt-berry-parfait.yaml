@@ -6,6 +6,18 @@ description:
   es: Capas de yogur frío, fruta jugosa y un crujiente rápido de avena.
 cuisine: american
 category: fruit
+picture:
+  vessel: tall-glass
+  layers:
+    - {part: liquid, level: [0, 0.18], colour: '#c92a48'}
+    - {part: liquid, level: [0.18, 0.4], colour: white, accent: cream}
+    - {part: liquid, level: [0.4, 0.56], colour: '#c92a48'}
+    - {part: liquid, level: [0.56, 0.9], colour: white, accent: cream}
+    - {part: strawberry, n: 4, place: row, at: [0, 10], spread: 36, size: 1.1}
+    - {part: raspberry, n: 5, place: row, at: [0, 70], spread: 32, size: 1.2}
+    - {part: crumbs, at: [0, -54], spread: [48, 14], over: true}
+    - {part: raspberry, n: 2, place: row, at: [0, -62], spread: 26, size: 1.6, over: true}
+    - {part: strawberry, at: [0, -70], size: 1.6, over: true}
 alsoFor: [snack]
 vibes: [light, fresh]
 effort: easy

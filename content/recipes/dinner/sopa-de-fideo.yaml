@@ -6,6 +6,16 @@ description:
   es: Fideos dorados en caldillo de tomate, con calabacín, frijoles y aguacate.
 cuisine: mexican
 category: soup
+picture:
+  vessel: side-bowl
+  colour: teal
+  layers:
+    - {part: broth, colour: '#d64a22'}
+    - {part: julienne, of: spaghetti, n: 50, size: 1.1, colour: '#f0b458'}
+    - {part: dice, of: zucchini, n: 8, size: 1.3, colour: '#9cc05a'}
+    - {part: beans, n: 10, colour: black}
+    - {part: avocado, n: 3, place: row, at: [0, -14], spread: 12, size: 1.2, turn: 70}
+    - {part: citrus-wedge, at: [62, -36], size: 1.4, turn: 30, colour: lime, over: true}
 alsoFor: [lunch]
 vibes: [cozy, comforting, light]
 effort: easy

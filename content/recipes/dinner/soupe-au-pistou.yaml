@@ -6,6 +6,20 @@ description:
   es: La sopa de verduras del verano provenzal, con un majado crudo de albahaca y ajo.
 cuisine: french
 category: soup
+picture:
+  vessel: side-bowl
+  colour: yellow
+  layers:
+    - {part: broth, colour: '#d9b856'}
+    - {part: macaroni, n: 8}
+    - {part: beans, n: 14, size: 1.2, colour: cream}
+    - {part: green-bean, n: 6, size: 0.6}
+    - {part: carrot, n: 7}
+    - {part: cucumber, n: 4, size: 0.8}
+    - {part: dice, of: tomato, n: 7, colour: tomato}
+    - {part: sauce, of: basil, at: [0, -10], spread: [28, 15], colour: '#4f9a2c'}
+    - {part: herbs, n: 18, at: [0, -10], spread: [24, 12]}
+    - {part: sprig, at: [10, -22]}
 alsoFor: [lunch]
 vibes: [light, fresh, cozy]
 effort: medium

@@ -6,6 +6,15 @@ description:
   es: La cena de la despensa vacía, brillante de aceite de oliva y ajo dorado.
 cuisine: italian
 category: pasta
+picture:
+  vessel: plate
+  colour: sky
+  layers:
+    - {part: noodles, spread: 76, size: 1.2, colour: '#f3d070'}
+    - {part: disc, of: garlic-clove, n: 11, spread: 50, size: 0.65, colour: '#fdf0c8'}
+    - {part: golden-garlic, n: 3, spread: 30, size: 1.2}
+    - {part: flakes, n: 26, spread: 56, size: 1.4, colour: red}
+    - {part: herbs, n: 26, spread: 56, size: 1.2}
 alsoFor: [lunch]
 vibes: [comforting]
 effort: easy

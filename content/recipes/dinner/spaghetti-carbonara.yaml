@@ -6,6 +6,14 @@ description:
   es: Panceta crujiente, mucha pimienta y una salsa sedosa solo de huevo y queso.
 cuisine: italian
 category: pasta
+picture:
+  vessel: plate
+  colour: white
+  layers:
+    - {part: noodles, spread: 76, size: 1.3, colour: '#f9d560'}
+    - {part: lardon, n: 14, spread: 50, size: 1.6}
+    - {part: grated-cheese, n: 16, spread: 32, size: 1.2}
+    - {part: flakes, n: 26, spread: 56}
 alsoFor: [lunch]
 vibes: [indulgent, comforting]
 effort: easy

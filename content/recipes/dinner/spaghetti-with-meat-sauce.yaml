@@ -6,6 +6,14 @@ description:
   es: Una salsa rápida de carne y tomate que se hace mientras cuece la pasta.
 cuisine: american
 category: pasta
+picture:
+  vessel: plate
+  colour: white
+  layers:
+    - {part: noodles, spread: 76}
+    - {part: sauce, spread: 46, colour: '#b8341a'}
+    - {part: mince, n: 34, spread: 38, size: 1.2, colour: '#8a3c1c'}
+    - {part: grated-cheese, n: 22, spread: 20}
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

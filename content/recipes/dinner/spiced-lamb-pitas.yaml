@@ -6,6 +6,17 @@ description:
   es: Cordero crujiente al comino y la canela, con salsa de yogur, pepino y menta.
 cuisine: middle-eastern
 category: sandwich
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: pita-pocket-back, at: [0, -2]}
+    - {part: tomato-slice, n: 3, place: row, at: [0, -32], spread: 42, size: 1.2}
+    - {part: mince, n: 56, at: [0, -14], spread: [52, 18], size: 1.6}
+    - {part: dollop, at: [0, -26], size: 1.4}
+    - {part: dice, of: cucumber, n: 8, at: [0, -22], spread: [34, 10], colour: lime}
+    - {part: sprig, at: [10, -44]}
+    - {part: pita-pocket-front, at: [0, 4]}
 alsoFor: [lunch]
 vibes: [adventurous, fresh]
 effort: easy

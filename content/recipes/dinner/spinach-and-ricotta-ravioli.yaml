@@ -6,6 +6,15 @@ description:
   es: Pasta al huevo hecha a mano, con un relleno suave y mantequilla de salvia.
 cuisine: italian
 category: pasta
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: broth, spread: 66, colour: '#eec458'}
+    - {part: square-raviolo, n: 6, place: ring, spread: 48, size: 1.05, turn: 20}
+    - {part: square-raviolo, size: 1.15, turn: 10}
+    - {part: leaf, n: 5, spread: 46, size: 1.4, colour: '#5f8548'}
+    - {part: grated-cheese, n: 16, spread: 46}
 vibes: [comforting, indulgent]
 effort: project
 servings: 4

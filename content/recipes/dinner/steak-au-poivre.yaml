@@ -6,6 +6,16 @@ description:
   es: Lomo con costra de pimienta y una salsa de nata y brandy, como en un bistró.
 cuisine: french
 category: meat
+picture:
+  vessel: plate
+  colour: white
+  layers:
+    - {part: leaves, at: [28, -42], spread: [40, 30], size: 0.75}
+    - {part: sauce, at: [-4, 16], spread: [66, 52], colour: '#cfa066'}
+    - {part: steak, at: [-4, 12], size: 1.4, turn: -15}
+    - {part: flakes, n: 70, at: [-4, 10], spread: [44, 26], size: 1.7}
+    - {part: sauce, at: [14, 24], spread: [26, 17], colour: '#d9b078'}
+    - {part: peas, of: peppercorns, n: 20, at: [0, 26], spread: [54, 32], size: 0.7, colour: black}
 vibes: [indulgent]
 effort: easy
 servings: 4

@@ -6,6 +6,15 @@ description:
   es: 'La cena francesa de diario: carne picada a la plancha, salsa de chalota y judías verdes.'
 cuisine: french
 category: meat
+picture:
+  vessel: plate
+  colour: white
+  layers:
+    - {part: green-bean, n: 14, at: [32, -26], spread: [22, 26], size: 1.7, turn: 50}
+    - {part: sauce, at: [-20, 16], spread: [52, 48], colour: '#c98c48'}
+    - {part: cutlet, of: ground-beef, at: [-20, 14], size: 1.15, turn: -10, colour: '#7e4020'}
+    - {part: onion-sliver, n: 7, place: heap, at: [-20, 12], spread: 16, colour: '#e5b07a'}
+    - {part: bread, at: [46, 52], size: 0.8, turn: -35}
 alsoFor: [lunch]
 vibes: [comforting]
 effort: easy

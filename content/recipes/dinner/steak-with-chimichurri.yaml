@@ -6,6 +6,15 @@ description:
   es: Lomo a la plancha y patatas crujientes, con abundante salsa cruda de perejil.
 cuisine: argentinian
 category: meat
+picture:
+  vessel: board
+  layers:
+    - {part: potato, n: 9, at: [10, -42], spread: [54, 12], size: 1.15}
+    - {part: meat-slice, n: 7, place: row, at: [0, 20], spread: 56, size: 1.8, turn: 5}
+    - {part: sauce, of: parsley, at: [0, 20], spread: [56, 11], turn: 5, colour: '#4a8a28'}
+    - {part: herbs, n: 40, at: [0, 20], spread: [56, 14]}
+    - {part: flakes, n: 14, at: [0, 20], spread: [52, 10], colour: red}
+    - {part: ramekin, at: [64, -40], colour: '#4a8a28'}
 vibes: [indulgent, fresh]
 effort: medium
 servings: 4

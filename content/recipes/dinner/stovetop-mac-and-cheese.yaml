@@ -6,6 +6,13 @@ description:
   es: Macarrones en salsa de cheddar con migas crujientes, sin encender el horno.
 cuisine: american
 category: pasta
+picture:
+  vessel: side-bowl
+  colour: teal
+  layers:
+    - {part: sauce, colour: '#f6b832'}
+    - {part: macaroni, n: 44, at: [0, -16], spread: [66, 34], size: 1.6, colour: '#fbc63e', over: true}
+    - {part: seeds, of: panko, n: 40, at: [0, -22], spread: [36, 16], size: 1.2, colour: caramel, over: true}
 alsoFor: [lunch]
 vibes: [comforting, indulgent, cozy]
 effort: easy

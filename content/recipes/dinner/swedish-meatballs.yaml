@@ -6,6 +6,16 @@ description:
   es: Albondiguitas especiadas en salsa de nata, con puré y arándanos rojos.
 cuisine: swedish
 category: meat
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: mash, at: [-28, -30], spread: [42, 36]}
+    - {part: sauce, at: [10, 22], spread: [58, 46], colour: '#e0bc84'}
+    - {part: meatball, n: 6, place: ring, at: [10, 22], spread: [38, 29], size: 1.15}
+    - {part: meatball, at: [10, 22], size: 1.15}
+    - {part: sauce, of: lingonberry-jam, at: [44, -38], spread: 20, colour: berry}
+    - {part: peas, of: lingonberry-jam, n: 14, at: [44, -38], spread: 15, size: 1.1, colour: '#c41e3a'}
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4

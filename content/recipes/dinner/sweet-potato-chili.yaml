@@ -6,6 +6,15 @@ description:
   es: Un chili sin carne, espeso y ahumado, en una sola olla.
 cuisine: american
 category: stew
+picture:
+  vessel: pot
+  colour: navy
+  layers:
+    - {part: sauce, colour: '#a8321a'}
+    - {part: beans, n: 40, size: 1.4}
+    - {part: cheese-cube, of: sweet-potato, n: 18, size: 1.35, colour: '#f58a28'}
+    - {part: flat-leaf, n: 6, size: 1.3}
+    - {part: citrus-wedge, at: [40, 40], size: 1.4, turn: -40, colour: lime}
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

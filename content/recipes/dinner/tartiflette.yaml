@@ -6,6 +6,15 @@ description:
   es: Patatas, beicon y cebolla bajo un reblochon fundido, como en los Alpes.
 cuisine: french
 category: casserole
+picture:
+  vessel: baking-dish
+  colour: red
+  layers:
+    - {part: sauce, colour: '#f3dc9c'}
+    - {part: disc, of: potato, n: 22, size: 1.6, colour: '#f9df94'}
+    - {part: lardon, of: lardons, n: 16, size: 1.3}
+    - {part: folded-pancake, of: reblochon, at: [-28, -2], size: 0.8, turn: -80, colour: '#f0a850', accent: white}
+    - {part: folded-pancake, of: reblochon, at: [32, 2], size: 0.8, turn: 100, colour: '#f0a850', accent: white}
 vibes: [indulgent, cozy, comforting]
 effort: medium
 servings: 4

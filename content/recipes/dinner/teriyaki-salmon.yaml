@@ -6,6 +6,14 @@ description:
   es: Salmón glaseado sobre fideos gruesos y tirabeques.
 cuisine: japanese
 category: fish
+picture:
+  vessel: bowl
+  colour: black
+  layers:
+    - {part: noodles, size: 1.9, colour: '#e9c58a'}
+    - {part: green-bean, n: 9, size: 1.3}
+    - {part: salmon, size: 1.4, turn: -20, colour: '#d9652c'}
+    - {part: drizzle, of: soy-sauce, spread: [38, 20], size: 1.4, turn: -20, colour: '#6b2a0e'}
 vibes: [comforting, light]
 effort: easy
 servings: 2

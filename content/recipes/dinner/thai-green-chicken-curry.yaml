@@ -6,6 +6,16 @@ description:
   es: Pollo y berenjena en un caldo de coco bien picante, con lima makrut y albahaca.
 cuisine: thai
 category: curry
+picture:
+  vessel: bowl
+  colour: slate
+  layers:
+    - {part: sauce, colour: '#b9c96a'}
+    - {part: rice, at: [-46, -6], spread: [30, 52]}
+    - {part: eggplant, n: 4, place: ring, at: [24, 0], spread: [32, 46], size: 1.05}
+    - {part: chicken, n: 7, at: [24, 0], spread: [34, 52], size: 1.15, colour: '#ecd9a8'}
+    - {part: chili, n: 5, at: [22, 0], spread: [40, 56], size: 1.2}
+    - {part: sprig, at: [14, -4], size: 1.3}
 alsoFor: [lunch]
 vibes: [cozy, adventurous]
 effort: easy

@@ -6,6 +6,16 @@ description:
   es: Ternera a la plancha con pepino, menta y un aliño picante de lima.
 cuisine: thai
 category: salad
+picture:
+  vessel: plate
+  colour: slate
+  layers:
+    - {part: leaves, spread: 74}
+    - {part: cucumber, n: 8, place: ring, spread: 54}
+    - {part: cherry-tomato, n: 7, place: ring, spread: 52, size: 1.2, turn: 20}
+    - {part: meat-slice, n: 6, place: fan, spread: 34, size: 1.6, turn: -15}
+    - {part: leaf, n: 6, spread: 44}
+    - {part: flakes, n: 18, colour: red}
 alsoFor: [lunch]
 vibes: [fresh, adventurous, light]
 effort: easy

@@ -6,6 +6,16 @@ description:
   es: Tofu dorado y mucha verdura crujiente con un glaseado ligero de soja y jengibre.
 cuisine: chinese
 category: stir-fry
+picture:
+  vessel: bowl
+  colour: red
+  layers:
+    - {part: rice}
+    - {part: sauce, at: [8, 6], spread: 60, colour: '#8a4a1e'}
+    - {part: broccoli, n: 8, at: [8, 6], spread: 48, size: 1.45}
+    - {part: pepper-strip, n: 7, at: [8, 6], spread: 46, size: 1.2}
+    - {part: cheese-cube, n: 10, at: [8, 6], spread: 44, size: 1.55, colour: '#e5a84c'}
+    - {part: seeds, n: 30, at: [8, 6], spread: 50}
 alsoFor: [lunch]
 vibes: [light]
 effort: easy

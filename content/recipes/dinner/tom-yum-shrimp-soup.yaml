@@ -6,6 +6,18 @@ description:
   es: Un caldo claro, ácido y muy picante, perfumado con hierba limón y lima makrut.
 cuisine: thai
 category: soup
+picture:
+  vessel: bowl
+  colour: white
+  layers:
+    - {part: broth, colour: '#e2742a', accent: '#d9301a'}
+    - {part: fries, of: lemongrass-stalk, n: 3, spread: 44, size: 1.4, colour: '#d5d98a'}
+    - {part: mushroom, n: 6, size: 1.1}
+    - {part: cherry-tomato, n: 5, size: 1.1}
+    - {part: shrimp, n: 5, place: ring, spread: 36, size: 1.45}
+    - {part: leaf, n: 3, size: 1.4, colour: spinach}
+    - {part: chili, n: 8}
+    - {part: flat-leaf, n: 3, place: heap, size: 1.3}
 alsoFor: [lunch]
 vibes: [light, adventurous, cozy]
 effort: easy

@@ -6,6 +6,13 @@ description:
   es: Tomates grandes rellenos de carne con ajo y perejil, asados y servidos con arroz.
 cuisine: french
 category: meat
+picture:
+  vessel: side-plate
+  colour: sky
+  layers:
+    - {part: rice, at: [0, 38], spread: [72, 26]}
+    - {part: lid-stuffed-tomato, at: [-38, 0], size: 1.2}
+    - {part: lid-stuffed-tomato, at: [32, 16], size: 1.35}
 vibes: [comforting, cozy]
 effort: medium
 servings: 4

@@ -6,6 +6,15 @@ description:
   es: Huevo tierno y tomate jugoso sobre arroz, como en las casas de toda China.
 cuisine: chinese
 category: eggs
+picture:
+  vessel: bowl
+  colour: blue
+  layers:
+    - {part: rice}
+    - {part: sauce, at: [6, 4], spread: 62, colour: '#e5552a'}
+    - {part: tomato-wedge, n: 11, at: [6, 4], spread: 48, size: 1.4}
+    - {part: scrambled-egg, n: 13, at: [6, 4], spread: 46, size: 1.6}
+    - {part: spring-onion, n: 16, spread: 48, size: 1.2}
 alsoFor: [lunch]
 vibes: [comforting, light]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: Alubias blancas con ajo y tomatitos sobre pan dorado en aceite de oliva.
 cuisine: italian
 category: pulses
+picture:
+  vessel: plate
+  colour: sage
+  layers:
+    - {part: bread, at: [0, 4], size: 2.35, turn: -15}
+    - {part: sauce, at: [0, 0], spread: [54, 32], turn: -15, colour: '#e5884a'}
+    - {part: beans, n: 40, at: [0, 0], spread: [48, 28], size: 1.45, colour: '#f8ebd0'}
+    - {part: cherry-tomato, n: 6, spread: [46, 26], size: 1.25}
+    - {part: leaf, n: 4, spread: [36, 20], size: 1.4, colour: '#5f8548'}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: Filetes de trucha dorados con almendras, mantequilla tostada y espinacas.
 cuisine: french
 category: fish
+picture:
+  vessel: platter
+  colour: navy
+  layers:
+    - {part: spinach, n: 9, at: [-10, -32], spread: [48, 10], size: 1.4}
+    - {part: broth, at: [0, 14], spread: [70, 36], colour: '#d9a040'}
+    - {part: fish-fillet, of: trout-fillet, at: [0, 12], size: 1.9, turn: -6, colour: '#e59a50'}
+    - {part: nuts, n: 16, at: [0, 12], spread: [50, 16], size: 1.6, colour: '#fbecc4'}
+    - {part: citrus-wedge, at: [58, 42], size: 1.3, turn: -35}
 vibes: [indulgent, fresh]
 effort: easy
 servings: 2

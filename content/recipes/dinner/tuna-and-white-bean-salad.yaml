@@ -6,6 +6,15 @@ description:
   es: Una ensalada toscana de despensa, completa y sin encender el fuego.
 cuisine: italian
 category: salad
+picture:
+  vessel: side-bowl
+  colour: blue
+  layers:
+    - {part: leaves, size: 0.8, colour: green}
+    - {part: beans, n: 40, spread: [68, 30], size: 1.6, colour: '#f8efd8'}
+    - {part: canned-tuna-flake, n: 5, at: [0, -18], spread: [30, 10], size: 1.15}
+    - {part: cherry-tomato, n: 4, place: ring, spread: [58, 24], size: 1.1}
+    - {part: onion-sliver, n: 4, size: 1.2, colour: '#a5407a'}
 alsoFor: [lunch]
 vibes: [fresh, light]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: Pasta, atún y guisantes en salsa de champiñones, bajo una costra de cheddar.
 cuisine: american
 category: casserole
+picture:
+  vessel: baking-dish
+  colour: blue
+  layers:
+    - {part: melted-cheese}
+    - {part: wilted-ribbon, of: egg-noodles, n: 26, size: 1.1, colour: '#f6d47c'}
+    - {part: canned-tuna-flake, n: 10, size: 1.1}
+    - {part: mushroom, n: 4}
+    - {part: peas, n: 22, size: 1.3}
 vibes: [comforting, cozy]
 effort: medium
 servings: 4

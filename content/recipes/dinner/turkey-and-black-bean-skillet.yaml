@@ -6,6 +6,16 @@ description:
   es: Pavo picado con pimentón, frijoles y maíz, para comer con totopos.
 cuisine: american
 category: poultry
+picture:
+  vessel: skillet
+  layers:
+    - {part: sauce, colour: '#a8431e'}
+    - {part: mince, of: ground-turkey, n: 40, size: 1.4, colour: '#c08a58'}
+    - {part: beans, n: 36, size: 1.2, colour: black}
+    - {part: corn, n: 40, size: 1.2}
+    - {part: avocado, n: 3, place: fan, spread: 11, size: 1.4}
+    - {part: scooping-chip, n: 4, place: fan, at: [40, 44], spread: 26, size: 1.4, turn: -45}
+    - {part: citrus-wedge, at: [-40, -40], size: 1.2, turn: -45, colour: lime}
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

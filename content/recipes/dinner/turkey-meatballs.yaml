@@ -6,6 +6,16 @@ description:
   es: Albóndigas de pavo tiernas en salsa de tomate y albahaca, sobre orzo.
 cuisine: american
 category: poultry
+picture:
+  vessel: bowl
+  colour: sage
+  layers:
+    - {part: rice, size: 1.7, colour: '#f3d994'}
+    - {part: sauce, spread: 52}
+    - {part: meatball, of: ground-turkey, n: 6, place: ring, spread: 34, size: 1.2, colour: '#c98446'}
+    - {part: meatball, of: ground-turkey, size: 1.2, colour: '#c98446'}
+    - {part: grated-cheese, n: 12, spread: 40}
+    - {part: leaf, n: 5, spread: 46, size: 1.3}
 vibes: [comforting, cozy]
 effort: medium
 servings: 4

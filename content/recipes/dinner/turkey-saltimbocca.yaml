@@ -6,6 +6,19 @@ description:
   es: Filetes con salvia y jamón crujiente, con alubias y espinacas en la misma sartén.
 cuisine: italian
 category: poultry
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: sauce, at: [30, 32], spread: [42, 36], colour: '#e9d8ae'}
+    - {part: spinach, n: 6, at: [32, 34], spread: [26, 22]}
+    - {part: beans, n: 26, at: [32, 34], spread: [30, 24], size: 1.3, colour: '#f8efd8'}
+    - {part: cutlet, of: turkey-cutlet, at: [-30, 6], size: 1.25, turn: -55}
+    - {part: ruffled-slice, at: [-30, 6], size: 1.4, turn: -55}
+    - {part: leaf, at: [-30, 6], size: 2, turn: -30, colour: '#6f9258'}
+    - {part: cutlet, of: turkey-cutlet, at: [16, -38], size: 1.2, turn: -10}
+    - {part: ruffled-slice, at: [16, -38], size: 1.35, turn: -10}
+    - {part: leaf, at: [16, -38], size: 2, turn: 15, colour: '#6f9258'}
 vibes: [cozy, light]
 effort: easy
 servings: 2

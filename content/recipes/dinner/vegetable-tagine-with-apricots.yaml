@@ -6,6 +6,19 @@ description:
   es: Calabaza, zanahoria y garbanzos en un caldo dulce y especiado, con cuscús.
 cuisine: moroccan
 category: stew
+picture:
+  vessel: bowl
+  colour: clay
+  layers:
+    - {part: grains, colour: '#f0d488'}
+    - {part: sauce, spread: 56, colour: '#cf6a22'}
+    - {part: chunk, of: butternut-squash, n: 8, spread: 42, size: 1.4, colour: '#f59a24'}
+    - {part: carrot, n: 6, spread: 44}
+    - {part: chickpeas, n: 22, spread: 46, size: 1.1}
+    - {part: disc, of: dried-apricot, n: 6, spread: 40, size: 1.1, colour: '#fbb23c'}
+    - {part: olive, n: 6, spread: 44, size: 1.1, colour: olive}
+    - {part: nuts, n: 9, spread: 40, colour: cream}
+    - {part: flat-leaf, n: 5, spread: 40}
 vibes: [cozy, adventurous]
 effort: medium
 servings: 4

@@ -6,6 +6,15 @@ description:
   es: Boniato y col en una salsa espesa y picante de cacahuete, tomate y jengibre.
 cuisine: west-african
 category: stew
+picture:
+  vessel: side-bowl
+  colour: navy
+  layers:
+    - {part: sauce, colour: '#b95a22'}
+    - {part: rice, at: [-46, -16], spread: [34, 26]}
+    - {part: chunk, of: sweet-potato, n: 8, at: [20, -6], spread: [46, 24], size: 1.3, colour: '#f9982e'}
+    - {part: spinach, n: 5, at: [20, -6], spread: [44, 24]}
+    - {part: nuts, n: 14, at: [14, -10], spread: [40, 20], size: 1.3, colour: '#f3d9a4'}
 alsoFor: [lunch]
 vibes: [adventurous, cozy, comforting]
 effort: medium

@@ -6,6 +6,15 @@ description:
   es: Alubias caldosas con hojas verdes, romero, ajo y un chorrito de limón.
 cuisine: italian
 category: stew
+picture:
+  vessel: skillet
+  layers:
+    - {part: broth, colour: '#dcb468'}
+    - {part: beans, n: 64, size: 1.45, colour: '#f8efd8'}
+    - {part: spinach, n: 13, size: 1.3, colour: '#2c5c30'}
+    - {part: cherry-tomato, n: 7, size: 1.1}
+    - {part: flakes, n: 14, colour: red}
+    - {part: bread, at: [46, 52], turn: -40}
 alsoFor: [lunch]
 vibes: [cozy, light, comforting]
 effort: easy

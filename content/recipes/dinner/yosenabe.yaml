@@ -6,6 +6,19 @@ description:
   es: Pollo, pescado, tofu y verduras en una misma olla de caldo claro y humeante.
 cuisine: japanese
 category: soup
+picture:
+  vessel: pot
+  colour: '#5a4034'
+  layers:
+    - {part: broth, colour: '#e2c078'}
+    - {part: lettuce-scoop, of: napa-cabbage, n: 2, place: fan, at: [-30, -38], spread: 14, size: 0.8, turn: -35, colour: '#c9df94'}
+    - {part: cheese-cube, n: 4, place: grid, at: [38, -34], spread: 13, size: 1.55}
+    - {part: chicken, n: 4, place: heap, at: [-48, 14], spread: 13, colour: '#ecd4a4'}
+    - {part: flaky-loin, at: [-14, 48], size: 0.85}
+    - {part: shrimp, n: 3, place: row, at: [40, 30], spread: 20, size: 1.35, turn: -55}
+    - {part: scored-shiitake, n: 3, place: ring, spread: 16, size: 1.1}
+    - {part: carrot, n: 3, place: row, at: [0, -50], spread: 14, size: 1.1, turn: 80}
+    - {part: onion-ring, n: 3, at: [56, -2], spread: 10, size: 0.7, colour: lime}
 vibes: [cozy, light]
 effort: medium
 servings: 4

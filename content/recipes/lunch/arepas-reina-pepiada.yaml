@@ -6,6 +6,13 @@ description:
   es: Arepas recién hechas, bien rellenas de pollo cremoso con aguacate.
 cuisine: venezuelan
 category: sandwich
+picture:
+  vessel: side-plate
+  colour: clay
+  layers:
+    - {part: stuffed-arepa, at: [30, -20], size: 1.05}
+    - {part: stuffed-arepa, at: [-16, 20], size: 1.3}
+    - {part: herbs, n: 10, at: [-16, 42], spread: [44, 8]}
 alsoFor: [dinner, breakfast]
 vibes: [comforting, indulgent]
 effort: medium

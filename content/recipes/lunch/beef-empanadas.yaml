@@ -6,6 +6,15 @@ description:
   es: Jugosas y al horno, con comino, aceitunas, huevo duro y su repulgue.
 cuisine: argentinian
 category: pastry
+picture:
+  vessel: board
+  colour: slate
+  layers:
+    - {part: dumpling, at: [-36, -34], size: 1.6, turn: -15, colour: '#e5a343'}
+    - {part: dumpling, at: [38, -22], size: 1.6, turn: 20, colour: '#e5a343'}
+    - {part: dumpling, at: [-20, 32], size: 1.85, turn: -5, colour: '#e5a343'}
+    - {part: mince, n: 9, place: heap, at: [48, 40], spread: 14, size: 1.3}
+    - {part: olive, n: 3, at: [54, 42], spread: 16, size: 1.2, colour: olive}
 alsoFor: [dinner]
 vibes: [comforting, cozy]
 effort: project

@@ -6,6 +6,15 @@ description:
   es: Tortillas crujientes con frijoles al chipotle y mucho queso fundido.
 cuisine: mexican
 category: tortillas
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: quesadilla-wedge, at: [-34, -30], size: 1.05, turn: -20}
+    - {part: quesadilla-wedge, at: [36, -26], size: 1.05, turn: 18}
+    - {part: quesadilla-wedge, at: [-4, 18], size: 1.15, turn: -4}
+    - {part: ramekin, at: [52, 48], size: 1.05, colour: white, accent: clay}
+    - {part: flat-leaf, n: 3, at: [-48, 44], spread: 12, size: 1.4}
 alsoFor: [dinner]
 vibes: [comforting, indulgent]
 effort: easy

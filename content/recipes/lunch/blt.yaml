@@ -6,6 +6,12 @@ description:
   es: Beicon crujiente, lechuga y tomate maduro en pan dorado en la sartén.
 cuisine: american
 category: sandwich
+picture:
+  vessel: side-plate
+  colour: sky
+  layers:
+    - {part: blt-half, at: [18, -28], size: 1.15, turn: 6}
+    - {part: blt-half, at: [-10, 24], size: 1.3}
 vibes: [indulgent, comforting]
 effort: easy
 servings: 2

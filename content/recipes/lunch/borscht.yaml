@@ -6,6 +6,17 @@ description:
   es: Sopa agridulce de remolacha y repollo, color rubí, con eneldo y nata agria.
 cuisine: ukrainian
 category: soup
+picture:
+  vessel: side-bowl
+  colour: white
+  layers:
+    - {part: broth, colour: '#a5163c', accent: '#e0503c'}
+    - {part: julienne, of: beet, n: 24, size: 1.2, colour: '#7c1034'}
+    - {part: julienne, of: cabbage, n: 8, colour: '#d9607a'}
+    - {part: dice, of: potato, n: 6, size: 1.4, colour: '#e98a78'}
+    - {part: dollop, at: [0, -12], size: 1.5}
+    - {part: needles, at: [4, -14], turn: -20}
+    - {part: herbs, n: 12}
 alsoFor: [dinner]
 vibes: [cozy, light]
 effort: medium

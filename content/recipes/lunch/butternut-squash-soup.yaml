@@ -6,6 +6,15 @@ description:
   es: Calabaza y manzana caramelizadas al horno, con salvia y pipas tostadas.
 cuisine: american
 category: soup
+picture:
+  vessel: bowl
+  colour: navy
+  layers:
+    - {part: puree, colour: '#f5a01e'}
+    - {part: swirl, spread: 56, colour: '#fbc860'}
+    - {part: seeds, n: 22, at: [10, 16], spread: [34, 20], size: 3, colour: '#5f7f30'}
+    - {part: leaf, n: 3, place: fan, at: [-12, -18], spread: 14, size: 1.8, colour: '#7c9a68'}
+    - {part: bread, at: [52, 58], turn: -38}
 alsoFor: [dinner]
 vibes: [cozy, comforting]
 effort: medium

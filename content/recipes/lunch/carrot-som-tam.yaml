@@ -6,6 +6,17 @@ description:
   es: Una ensalada tailandesa de mortero, picante, ácida, salada y dulce a la vez.
 cuisine: thai
 category: salad
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: lettuce-scoop, of: cabbage, at: [-38, -32], size: 1.1, turn: 45, colour: '#c3dd8a'}
+    - {part: sauce, spread: 56, colour: '#e5862c'}
+    - {part: julienne, of: carrot, n: 90, place: heap, spread: 50, size: 1.5, colour: orange}
+    - {part: green-bean, n: 11, spread: 46, size: 1.1}
+    - {part: cherry-tomato, n: 7, spread: 48, size: 1.2}
+    - {part: nuts, n: 16, place: heap, spread: 26, size: 1.1}
+    - {part: chili, n: 5, spread: 42}
 vibes: [adventurous, fresh, light]
 effort: easy
 servings: 2

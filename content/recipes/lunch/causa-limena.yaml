@@ -6,6 +6,13 @@ description:
   es: Capas frías de patata con ají amarillo y lima, atún y aguacate.
 cuisine: peruvian
 category: salad
+picture:
+  vessel: side-plate
+  colour: navy
+  layers:
+    - {part: causa-tower, at: [0, 4], size: 1.1}
+    - {part: boiled-egg, n: 2, place: row, at: [0, -38], spread: 22, size: 1.15, turn: 10}
+    - {part: olive, n: 3, place: row, at: [0, -28], spread: 40, size: 1.3}
 vibes: [adventurous, fresh]
 effort: project
 servings: 4

@@ -6,6 +6,17 @@ description:
   es: Pollo caramelizado, encurtidos, guindilla y cilantro en pan crujiente.
 cuisine: vietnamese
 category: sandwich
+picture:
+  vessel: none
+  layers:
+    - {part: long-roll-base, at: [4, 30], size: 1.06, turn: -12}
+    - {part: cucumber, n: 6, place: row, at: [2, 14], spread: 66, size: 1.1, turn: -12}
+    - {part: chicken, n: 7, place: row, at: [0, 10], spread: 64, size: 1.2, turn: -12, colour: '#b9662a'}
+    - {part: julienne, of: carrot, n: 26, at: [0, -4], spread: [62, 10], size: 1.2, turn: -25, colour: orange}
+    - {part: julienne, of: radish, n: 10, at: [0, -4], spread: [56, 8], turn: -5, colour: white}
+    - {part: long-roll-lid, at: [-6, -32], size: 1.06, turn: -12}
+    - {part: flat-leaf, n: 6, place: row, at: [0, -10], spread: 70, size: 1.6, turn: -12}
+    - {part: chili, n: 4, place: row, at: [0, 0], spread: 48, size: 1.3, turn: -12}
 alsoFor: [dinner]
 vibes: [adventurous, fresh]
 effort: medium

@@ -6,6 +6,15 @@ description:
   es: Lechuga crujiente, pollo dorado y picatostes con salsa cremosa de anchoas.
 cuisine: american
 category: salad
+picture:
+  vessel: bowl
+  colour: slate
+  layers:
+    - {part: lettuce-scoop, n: 7, place: ring, spread: 46, size: 0.95, turn: 90}
+    - {part: lettuce-scoop, colour: '#9ccb58'}
+    - {part: crouton, n: 8, place: ring, spread: 54, size: 1.4}
+    - {part: meat-slice, n: 5, place: row, spread: 34, size: 1.6, turn: 25, colour: '#f6e3c2', accent: caramel}
+    - {part: grated-cheese, n: 12, size: 2}
 alsoFor: [dinner]
 vibes: [fresh, indulgent]
 effort: easy

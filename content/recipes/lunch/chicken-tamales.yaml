@@ -6,6 +6,13 @@ description:
   es: Masa esponjosa y pollo al chipotle, cocidos al vapor en hojas de maíz.
 cuisine: mexican
 category: dumpling
+picture:
+  vessel: plate
+  colour: teal
+  layers:
+    - {part: tied-tamale, at: [-4, -40], turn: -14}
+    - {part: tied-tamale, at: [4, -8], size: 1.05, turn: -8}
+    - {part: open-tamale, at: [2, 36], size: 1.05, turn: -10}
 alsoFor: [dinner]
 vibes: [adventurous, comforting, cozy]
 effort: project

@@ -6,6 +6,15 @@ description:
   es: Maíz dulce y patata en una sopa espesa con nata y beicon.
 cuisine: american
 category: soup
+picture:
+  vessel: side-bowl
+  colour: teal
+  layers:
+    - {part: puree, colour: '#f7e2a0'}
+    - {part: dice, of: potato, n: 12, size: 1.5, colour: '#f8e8b8'}
+    - {part: corn, n: 70, size: 1.35}
+    - {part: lardon, of: lardons, n: 9, place: heap, spread: [26, 12], size: 1.4}
+    - {part: herbs, n: 18}
 alsoFor: [dinner]
 vibes: [cozy, indulgent, comforting]
 effort: medium

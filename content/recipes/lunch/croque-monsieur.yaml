@@ -6,6 +6,12 @@ description:
   es: El sándwich de los cafés de París, gratinado con bechamel y gruyer.
 cuisine: french
 category: sandwich
+picture:
+  vessel: side-plate
+  colour: blue
+  layers:
+    - {part: leaves, at: [52, 14], spread: [36, 30], size: 0.75}
+    - {part: croque-stack, at: [-6, 10], size: 1.15}
 alsoFor: [dinner]
 vibes: [indulgent, comforting, cozy]
 effort: easy

@@ -6,6 +6,12 @@ description:
   es: Cerdo al mojo, jamón, queso y pepinillos en un pan prensado y crujiente.
 cuisine: cuban
 category: sandwich
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: cuban-half, at: [16, -24], size: 1.1, turn: 5}
+    - {part: cuban-half, at: [-10, 26], size: 1.22}
 alsoFor: [dinner]
 vibes: [indulgent]
 effort: medium

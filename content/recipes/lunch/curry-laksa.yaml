@@ -6,6 +6,18 @@ description:
   es: Fideos, pollo y gambas en un caldo picante de coco con pasta de especias casera.
 cuisine: malaysian
 category: noodles
+picture:
+  vessel: bowl
+  colour: black
+  layers:
+    - {part: broth, colour: '#ea8a34', accent: '#d9381a'}
+    - {part: noodles, spread: 48, size: 0.7, colour: '#f8ecd0'}
+    - {part: shreds, n: 6, place: heap, at: [-38, 22], spread: 16, size: 1.3}
+    - {part: shrimp, n: 3, place: fan, at: [26, -24], spread: 26, size: 1.5, turn: 45}
+    - {part: julienne, of: bean-sprouts, n: 14, place: heap, at: [-26, -34], spread: 14, colour: white}
+    - {part: chili, n: 6}
+    - {part: sprig}
+    - {part: citrus-wedge, at: [34, 48], size: 1.4, turn: -30, colour: lime}
 alsoFor: [dinner]
 vibes: [adventurous, cozy, indulgent]
 effort: medium

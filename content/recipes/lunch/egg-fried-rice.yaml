@@ -6,6 +6,17 @@ description:
   es: El arroz de ayer, salteado a fuego vivo con huevo, guisantes y cebolleta.
 cuisine: chinese
 category: rice
+picture:
+  vessel: side-bowl
+  colour: blue
+  layers:
+    - {part: rice, colour: '#ecd090'}
+    - {part: rice, at: [0, -22], spread: [66, 40], colour: '#ecd090', over: true}
+    - {part: scrambled-egg, n: 9, at: [0, -18], spread: [56, 30], size: 1.1, over: true}
+    - {part: peas, n: 18, at: [0, -18], spread: [60, 32], size: 1.2, over: true}
+    - {part: dice, of: carrot, n: 12, at: [0, -18], spread: [60, 32], size: 0.9, colour: orange, over: true}
+    - {part: spring-onion, n: 9, at: [0, -18], spread: [56, 30], over: true}
+    - {part: resting-chopsticks, at: [0, 80], turn: -4, over: true}
 alsoFor: [dinner]
 vibes: [comforting]
 effort: easy

@@ -6,6 +6,16 @@ description:
   es: De garbanzos remojados, crujiente por fuera y bien verde por dentro.
 cuisine: middle-eastern
 category: pulses
+picture:
+  vessel: none
+  layers:
+    - {part: pita-pocket-back, at: [0, 6], size: 1.15}
+    - {part: cucumber, n: 4, place: row, at: [0, -28], spread: 54, size: 1.3}
+    - {part: tomato-slice, n: 3, place: row, at: [0, -32], spread: 38, size: 1.3}
+    - {part: ball, of: dried-chickpeas, n: 3, place: row, at: [0, -24], spread: 42, size: 1.6, colour: '#96561f'}
+    - {part: split-falafel, n: 3, place: row, at: [0, -2], spread: 40, size: 1.25}
+    - {part: drizzle, of: tahini, at: [0, -22], spread: [50, 14], colour: '#f3e4c0'}
+    - {part: pita-pocket-front, at: [0, 14], size: 1.15}
 alsoFor: [dinner]
 vibes: [adventurous, indulgent]
 effort: project

@@ -6,6 +6,17 @@ description:
   es: Hortalizas crujientes y trozos de pita tostada, con la acidez del zumaque.
 cuisine: lebanese
 category: salad
+picture:
+  vessel: bowl
+  colour: navy
+  layers:
+    - {part: leaves}
+    - {part: cucumber, n: 8, size: 1.05}
+    - {part: tomato-wedge, n: 8, size: 1.2}
+    - {part: pink-radish-slice, n: 8, size: 1.2}
+    - {part: scooping-chip, of: pita, n: 9, size: 1.15, colour: '#e5b062'}
+    - {part: seeds, of: sumac, n: 70, size: 0.7, colour: wine}
+    - {part: sprig}
 vibes: [fresh, light]
 effort: easy
 servings: 4

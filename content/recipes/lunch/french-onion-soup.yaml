@@ -6,6 +6,17 @@ description:
   es: Cebolla dorada sin prisa en caldo de carne, bajo una capa de queso burbujeante.
 cuisine: french
 category: soup
+picture:
+  vessel: side-bowl
+  colour: white
+  layers:
+    - {part: broth, colour: '#8c4818'}
+    - {part: onion-sliver, n: 20, size: 1.2, colour: '#c98a3c'}
+    - {part: bread, at: [-22, -14], size: 1.15, turn: -10}
+    - {part: bread, at: [24, -8], size: 1.15, turn: 10}
+    - {part: mozzarella-pool, of: gruyere, n: 3, place: row, at: [0, -12], spread: 28, size: 1.3, colour: '#f6cf6e'}
+    - {part: melted-cheese, at: [0, -14], spread: [38, 17]}
+    - {part: needles, at: [6, -18], turn: -15}
 alsoFor: [dinner]
 vibes: [cozy, comforting, indulgent]
 effort: project

@@ -6,6 +6,16 @@ description:
   es: Bien frío, fino y sin encender el fuego, para los días de más calor.
 cuisine: spanish
 category: soup
+picture:
+  vessel: short-glass
+  layers:
+    - {part: liquid, level: [0, 0.88], colour: '#e8502c'}
+    - {part: puree, at: [0, -34], spread: [62, 13], colour: '#ec6236', over: true}
+    - {part: dice, of: cucumber, n: 9, at: [-10, -38], spread: [34, 8], size: 1.3, colour: '#b6d880', over: true}
+    - {part: dice, of: green-bell-pepper, n: 7, at: [6, -40], spread: [34, 8], size: 1.2, colour: green, over: true}
+    - {part: dice, of: tomato, n: 5, at: [0, -44], spread: [22, 6], size: 1.2, colour: red, over: true}
+    - {part: cucumber, at: rim, size: 1.8}
+    - {part: cherry-tomato, of: tomato, at: [-62, 62], size: 2.8, over: true}
 vibes: [fresh, light]
 effort: easy
 servings: 4

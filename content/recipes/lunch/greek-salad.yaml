@@ -6,6 +6,17 @@ description:
   es: Tomate jugoso, pepino crujiente y un buen trozo de feta con orégano.
 cuisine: greek
 category: salad
+picture:
+  vessel: bowl
+  colour: blue
+  layers:
+    - {part: sauce, colour: '#e5703c'}
+    - {part: tomato-wedge, n: 12, size: 1.7}
+    - {part: cucumber, n: 9, size: 1.3}
+    - {part: pepper-strip, n: 6, colour: green}
+    - {part: onion-ring, n: 6, size: 1.2}
+    - {part: olive, n: 10, size: 1.3}
+    - {part: feta-slab, size: 1.1, turn: -15}
 alsoFor: [dinner]
 vibes: [fresh]
 effort: easy

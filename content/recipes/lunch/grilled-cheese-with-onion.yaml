@@ -6,6 +6,12 @@ description:
   es: Cebolla dulce y cheddar fundido bajo una costra de mantequilla.
 cuisine: american
 category: sandwich
+picture:
+  vessel: side-plate
+  colour: navy
+  layers:
+    - {part: grilled-cheese-half, at: [18, -28], size: 1.15, turn: 6}
+    - {part: grilled-cheese-half, at: [-10, 20], size: 1.3}
 alsoFor: [dinner]
 vibes: [comforting, indulgent]
 effort: easy

@@ -6,6 +6,14 @@ description:
   es: Picante, ácido, tostado por debajo y coronado con un huevo frito.
 cuisine: korean
 category: rice
+picture:
+  vessel: skillet
+  layers:
+    - {part: rice, size: 1.2, colour: '#e2622c'}
+    - {part: wilted-ribbon, of: kimchi, n: 9, size: 0.9, colour: '#cf3518'}
+    - {part: spring-onion, n: 10}
+    - {part: fried-egg, size: 1.6}
+    - {part: julienne, of: nori-sheet, n: 8, place: heap, at: [30, -34], spread: 14, colour: '#22301f'}
 alsoFor: [dinner]
 vibes: [adventurous, cozy]
 effort: easy

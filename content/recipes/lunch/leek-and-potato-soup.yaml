@@ -6,6 +6,17 @@ description:
   es: Puerros pochados en mantequilla y patata, en una crema suave que reconforta.
 cuisine: french
 category: soup
+picture:
+  vessel: side-bowl
+  colour: navy
+  layers:
+    - {part: puree, colour: '#e6e6ae'}
+    - {part: swirl, spread: [54, 25]}
+    - {part: disc, of: leek, n: 5, at: [-16, -12], spread: [26, 12], colour: '#a9cf6e'}
+    - {part: onion-ring, n: 5, at: [-16, -12], spread: [26, 12], size: 0.7, colour: '#6fa53c'}
+    - {part: chunk, of: potato, n: 4, at: [32, -6], spread: [18, 12], colour: '#f8e09a'}
+    - {part: herbs, n: 20}
+    - {part: bread, at: [52, 66], turn: -15, over: true}
 alsoFor: [dinner]
 vibes: [comforting, cozy]
 effort: medium

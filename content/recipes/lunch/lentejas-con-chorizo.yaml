@@ -6,6 +6,14 @@ description:
   es: El plato de cuchara de toda la vida, con su patata y su pimentón.
 cuisine: spanish
 category: stew
+picture:
+  vessel: side-bowl
+  colour: clay
+  layers:
+    - {part: grains, size: 1.6, colour: '#96622f'}
+    - {part: potato, n: 4, size: 1.1}
+    - {part: carrot, n: 5}
+    - {part: sausage-slice, n: 7, size: 1.5}
 alsoFor: [dinner]
 vibes: [cozy, comforting]
 effort: medium

@@ -6,6 +6,16 @@ description:
   es: Piel crujiente e interior mantecoso, con cheddar, beicon y nata agria.
 cuisine: american
 category: vegetables
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: split-baked-potato, size: 1.28, turn: -18}
+    - {part: melted-cheese, spread: [48, 21], turn: -18, colour: '#fbb930'}
+    - {part: grated-cheese, n: 22, spread: [44, 20], size: 1.5, colour: '#f9a826'}
+    - {part: dollop, at: [0, -4], size: 1.6}
+    - {part: lardon, n: 11, spread: [46, 22], size: 1.2}
+    - {part: herbs, n: 22, spread: [44, 22]}
 alsoFor: [dinner]
 vibes: [indulgent, comforting, cozy]
 effort: medium

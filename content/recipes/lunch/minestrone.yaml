@@ -6,6 +6,17 @@ description:
   es: Una olla bien cargada de verduras, alubias y pasta menuda.
 cuisine: italian
 category: soup
+picture:
+  vessel: side-bowl
+  colour: sage
+  layers:
+    - {part: broth, colour: '#d2522a'}
+    - {part: macaroni, n: 14, size: 1.2}
+    - {part: beans, n: 16, size: 1.3, colour: cream}
+    - {part: cucumber, n: 5, size: 0.85}
+    - {part: dice, of: carrot, n: 10, size: 1.3, colour: orange}
+    - {part: dice, of: celery-stalk, n: 8, colour: lime}
+    - {part: sprig, at: [0, -16], size: 1.2}
 alsoFor: [dinner]
 vibes: [cozy, light, comforting]
 effort: medium

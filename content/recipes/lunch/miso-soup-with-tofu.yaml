@@ -6,6 +6,15 @@ description:
   es: Un caldo delicado de kombu y shiitake, con tofu sedoso y hojas verdes.
 cuisine: japanese
 category: soup
+picture:
+  vessel: side-bowl
+  colour: '#8f1f1c'
+  layers:
+    - {part: broth, colour: '#cfa25c'}
+    - {part: spinach, n: 8, colour: '#2c5230'}
+    - {part: cheese-cube, n: 11, size: 1.25}
+    - {part: mushroom, n: 3, size: 1.1}
+    - {part: spring-onion, n: 14, size: 1.2}
 alsoFor: [breakfast]
 vibes: [light, cozy]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: Lentejas y arroz al comino bajo una montaña de cebolla bien tostada.
 cuisine: lebanese
 category: pulses
+picture:
+  vessel: side-bowl
+  colour: teal
+  layers:
+    - {part: rice, colour: '#d2b07a'}
+    - {part: seeds, of: brown-lentils, n: 70, size: 2.1, colour: '#6d4424'}
+    - {part: onion-sliver, n: 26, place: heap, at: [0, -20], spread: [30, 12], size: 1.4, colour: '#8a4218', over: true}
+    - {part: herbs, n: 12}
+    - {part: citrus-wedge, at: [62, 68], size: 1.5, turn: -15, over: true}
 alsoFor: [dinner]
 vibes: [comforting, cozy]
 effort: medium

@@ -6,6 +6,17 @@ description:
   es: La gruesa torta de repollo y beicon de Osaka, con salsa y copos de bonito.
 cuisine: japanese
 category: pancakes
+picture:
+  vessel: plate
+  colour: sky
+  layers:
+    - {part: dough, spread: 76, colour: '#e2ac56'}
+    - {part: julienne, of: cabbage, n: 22, place: ring, spread: 68, turn: 30, colour: '#b9cf6c'}
+    - {part: sauce, spread: 62, colour: '#5f2a14'}
+    - {part: drizzle, of: mayonnaise, spread: 60, size: 1.3}
+    - {part: drizzle, of: mayonnaise, spread: 58, turn: 90}
+    - {part: scrambled-egg, of: bonito-flakes, n: 14, place: heap, spread: 20, size: 0.75, colour: '#dfae8c'}
+    - {part: spring-onion, n: 18, spread: 52}
 alsoFor: [dinner]
 vibes: [adventurous, indulgent]
 effort: medium

@@ -6,6 +6,18 @@ description:
   es: Pan tostado que se empapa de jugo de tomate, aceite de oliva y albahaca.
 cuisine: italian
 category: salad
+picture:
+  vessel: bowl
+  colour: sage
+  layers:
+    - {part: sauce, colour: '#e2683a'}
+    - {part: tomato-wedge, n: 13, size: 1.5}
+    - {part: cucumber, n: 5}
+    - {part: chunk, of: country-bread, n: 13, size: 1.5, colour: '#ecc27c'}
+    - {part: crouton, n: 6, size: 1.6}
+    - {part: onion-sliver, n: 10, size: 1.2, colour: '#a5508a'}
+    - {part: peas, n: 8, colour: '#6f7f30'}
+    - {part: leaf, n: 7, size: 1.4}
 vibes: [fresh]
 effort: easy
 servings: 4

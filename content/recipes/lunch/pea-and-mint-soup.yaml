@@ -6,6 +6,14 @@ description:
   es: De un verde intenso y apenas cocida, tan rica fría como caliente.
 cuisine: british
 category: soup
+picture:
+  vessel: bowl
+  colour: white
+  layers:
+    - {part: puree, colour: '#74b73c'}
+    - {part: swirl, spread: 58, colour: '#c9d650'}
+    - {part: peas, n: 26, place: heap, at: [0, 10], spread: 30, size: 1.6, colour: '#8fce4a'}
+    - {part: sprig, at: [0, -18], size: 1.7, colour: '#2f7d3a'}
 vibes: [light, fresh]
 effort: easy
 servings: 4

@@ -6,6 +6,12 @@ description:
   es: Una capa gruesa de cebolla confitada sobre masa de pan, con anchoas y aceitunas.
 cuisine: french
 category: pizza
+picture:
+  vessel: tray
+  layers:
+    - {part: pissaladiere-slab}
+    - {part: olive, n: 6, place: grid, spread: [48, 24], size: 1.3}
+    - {part: needles, n: 2, spread: 40, size: 0.8}
 alsoFor: [dinner, snack]
 vibes: [adventurous, cozy]
 effort: project

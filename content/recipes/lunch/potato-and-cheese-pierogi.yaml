@@ -6,6 +6,17 @@ description:
   es: Empanadillas polacas hervidas, con cebolla dorada en mantequilla y nata agria.
 cuisine: polish
 category: dumpling
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: dumpling, at: [-26, -42], size: 1.4, turn: -20, colour: '#f8e6b8'}
+    - {part: dumpling, at: [40, -24], size: 1.4, turn: 30, colour: '#f8e6b8'}
+    - {part: dumpling, at: [-32, 2], size: 1.45, turn: -10, colour: '#f8e6b8'}
+    - {part: dumpling, at: [-12, 46], size: 1.45, turn: 5, colour: '#f8e6b8'}
+    - {part: onion-sliver, n: 9, spread: 44, colour: caramel}
+    - {part: dollop, at: [46, 26], size: 1.7}
+    - {part: flakes, n: 8}
 alsoFor: [dinner]
 vibes: [comforting, cozy, indulgent]
 effort: project

@@ -6,6 +6,12 @@ description:
   es: Beicon ahumado y una crema suave de huevo y nata sobre masa quebrada casera.
 cuisine: french
 category: pie
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: leaves, at: [-44, 0], spread: [38, 30], size: 0.8}
+    - {part: quiche-wedge, at: [2, 10], size: 1.2, accent: '#c0553a'}
 alsoFor: [dinner]
 vibes: [indulgent, comforting]
 effort: project

@@ -6,6 +6,17 @@ description:
   es: Más verdura que grano, con rúcula, menta y mucho limón.
 cuisine: international
 category: salad
+picture:
+  vessel: side-bowl
+  colour: teal
+  layers:
+    - {part: grains, colour: '#e2c486'}
+    - {part: eggplant, n: 4}
+    - {part: cucumber, n: 4, colour: '#d5c56a'}
+    - {part: pepper-strip, n: 6, size: 1.2}
+    - {part: onion-sliver, n: 4, size: 1.2, colour: purple}
+    - {part: spinach, n: 4, colour: green}
+    - {part: nuts, n: 7, colour: cream}
 alsoFor: [dinner]
 vibes: [light]
 effort: medium

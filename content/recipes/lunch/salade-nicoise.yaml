@@ -6,6 +6,18 @@ description:
   es: La versión de bistró, con atún, huevo, judías verdes y patatas nuevas.
 cuisine: french
 category: salad
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: leaves, spread: 74}
+    - {part: green-bean, n: 9, at: [-38, -22], spread: 14, size: 1.4, turn: 60}
+    - {part: potato, n: 5, place: heap, at: [4, -48], spread: 16, colour: '#f3dc90'}
+    - {part: tomato-wedge, n: 4, place: heap, at: [46, -14], spread: 14, size: 1.4}
+    - {part: boiled-egg, n: 3, place: fan, at: [0, 52], spread: 34, size: 1.2}
+    - {part: canned-tuna-flake, n: 8, place: heap, spread: 16, colour: '#dcb094'}
+    - {part: anchovy-strip, n: 2, spread: 14}
+    - {part: olive, n: 6, place: ring, spread: 36, size: 1.1, turn: 0}
 alsoFor: [dinner]
 vibes: [fresh]
 effort: medium

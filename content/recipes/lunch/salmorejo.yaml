@@ -6,6 +6,15 @@ description:
   es: Frío, espeso y untuoso, con su jamón y su huevo duro.
 cuisine: spanish
 category: soup
+picture:
+  vessel: bowl
+  colour: '#7a4228'
+  layers:
+    - {part: puree, colour: '#f07c42'}
+    - {part: swirl, of: olive-oil, spread: 60, size: 0.6, colour: '#e3c23a'}
+    - {part: dice, of: egg, n: 16, place: heap, at: [-14, -4], spread: 20, size: 1.3, colour: white}
+    - {part: dice, of: egg, n: 8, at: [-14, -4], spread: 18, colour: yellow}
+    - {part: lardon, n: 13, place: heap, at: [20, 8], spread: 20, size: 1.3, colour: '#a52a30'}
 vibes: [fresh, comforting]
 effort: easy
 servings: 4

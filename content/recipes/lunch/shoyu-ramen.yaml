@@ -6,6 +6,16 @@ description:
   es: Caldo claro de pollo hecho en casa, con panceta glaseada y huevo marinado.
 cuisine: japanese
 category: noodles
+picture:
+  vessel: bowl
+  colour: red
+  layers:
+    - {part: broth, colour: '#a5601f'}
+    - {part: nori-square, n: 2, place: row, at: [36, -50], spread: 12, size: 1.2, turn: 30}
+    - {part: noodles, spread: 58}
+    - {part: meat-slice, n: 3, place: fan, at: [-34, 12], spread: 20, size: 1.6, turn: 70, colour: '#e9c09c', accent: brown}
+    - {part: boiled-egg, n: 2, place: row, at: [36, 24], spread: 18, size: 1.35, turn: 120}
+    - {part: spring-onion, n: 18, place: heap, at: [0, -22], size: 1.2}
 alsoFor: [dinner]
 vibes: [cozy, adventurous, comforting]
 effort: project

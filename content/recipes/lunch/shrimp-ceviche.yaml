@@ -6,6 +6,16 @@ description:
   es: Gambas recién cocidas y marinadas en lima, con tomate, pepino y chile.
 cuisine: mexican
 category: fish
+picture:
+  vessel: coupe
+  layers:
+    - {part: liquid, level: [0, 0.9], colour: '#f3a070'}
+    - {part: dice, of: tomato, n: 16, at: [0, -22], spread: [56, 22], size: 1.3, colour: tomato}
+    - {part: dice, of: avocado, n: 14, at: [0, -26], spread: [56, 20], size: 1.4, colour: lime}
+    - {part: dice, of: red-onion, n: 10, at: [0, -26], spread: [54, 18], colour: '#a5508a'}
+    - {part: scooping-chip, n: 2, place: row, at: [44, -62], spread: 12, size: 1.4, over: true}
+    - {part: shrimp, n: 4, place: row, at: [-6, -46], spread: 46, size: 1.4, over: true}
+    - {part: flat-leaf, n: 4, at: [0, -44], spread: [40, 10], size: 1.2, over: true}
 alsoFor: [dinner]
 vibes: [fresh, light]
 effort: medium

@@ -6,6 +6,17 @@ description:
   es: Tallarines al wok con tamarindo, salsa de pescado, guindilla y cacahuetes.
 cuisine: thai
 category: noodles
+picture:
+  vessel: plate
+  colour: white
+  layers:
+    - {part: noodles, spread: 70, size: 1.5, colour: '#e3a050'}
+    - {part: scrambled-egg, n: 6, spread: 46, size: 0.8}
+    - {part: julienne, of: bean-sprouts, n: 16, spread: 50, colour: white}
+    - {part: shrimp, n: 5, place: ring, spread: 34, size: 1.35}
+    - {part: julienne, of: spring-onion, n: 10, spread: 50, colour: green}
+    - {part: nuts, n: 16, place: heap, at: [-48, 44], spread: 13}
+    - {part: citrus-wedge, at: [52, 48], size: 1.5, turn: -45, colour: lime}
 alsoFor: [dinner]
 vibes: [adventurous]
 effort: easy

@@ -6,6 +6,13 @@ description:
   es: Un relleno cremoso con limón, eneldo y un punto crujiente.
 cuisine: american
 category: sandwich
+picture:
+  vessel: side-plate
+  colour: clay
+  layers:
+    - {part: chickpea-sandwich-half, at: [18, -28], size: 1.15, turn: 6}
+    - {part: chickpea-sandwich-half, at: [-10, 22], size: 1.3}
+    - {part: chickpeas, n: 4, at: [58, 58], spread: [12, 5], size: 1.3}
 vibes: [fresh, comforting]
 effort: easy
 servings: 4

@@ -6,6 +6,16 @@ description:
   es: Pan de ayer, ajo, pimentón y hebras de huevo, como en Castilla.
 cuisine: spanish
 category: soup
+picture:
+  vessel: side-bowl
+  colour: clay
+  layers:
+    - {part: broth, colour: '#c9501c'}
+    - {part: crouton, n: 7, size: 1.7, colour: '#e9a458'}
+    - {part: wilted-ribbon, of: egg, n: 7, size: 0.8, colour: '#fbeab0'}
+    - {part: lardon, n: 6}
+    - {part: golden-garlic, n: 6, spread: [46, 20], size: 1.4}
+    - {part: golden-garlic, n: 2, place: row, at: [-66, 72], spread: 12, size: 1.8, colour: white, over: true}
 alsoFor: [dinner]
 vibes: [cozy, comforting]
 effort: easy

@@ -6,6 +6,16 @@ description:
   es: Caldo de tomate tatemado y chile ancho sobre tiras de tortilla crujientes.
 cuisine: mexican
 category: soup
+picture:
+  vessel: bowl
+  colour: blue
+  layers:
+    - {part: broth, colour: '#b8351a'}
+    - {part: fries, of: corn-tortilla, n: 24, place: heap, spread: 28, size: 1.1, colour: '#f0c25c'}
+    - {part: dice, of: avocado, n: 9, place: ring, spread: 52, size: 1.6, colour: lime}
+    - {part: cheese-cube, of: queso-fresco, n: 12, spread: 48, size: 0.6}
+    - {part: dollop, size: 0.9}
+    - {part: citrus-wedge, at: [54, 54], size: 1.3, turn: -45, colour: lime}
 alsoFor: [dinner]
 vibes: [cozy, adventurous]
 effort: medium

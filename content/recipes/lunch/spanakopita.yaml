@@ -6,6 +6,12 @@ description:
   es: Espinacas, feta y eneldo entre capas crujientes de pasta filo con mantequilla.
 cuisine: greek
 category: pie
+picture:
+  vessel: side-plate
+  colour: blue
+  layers:
+    - {part: phyllo-square, at: [26, -24], size: 1.05}
+    - {part: phyllo-square, at: [-14, 14], size: 1.3}
 alsoFor: [dinner]
 vibes: [indulgent, cozy]
 effort: project

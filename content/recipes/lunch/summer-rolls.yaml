@@ -6,6 +6,14 @@ description:
   es: Hierbas, tofu y verduras crujientes en papel de arroz translúcido.
 cuisine: vietnamese
 category: vegetables
+picture:
+  vessel: plate
+  colour: navy
+  layers:
+    - {part: rice-paper-roll, n: 3, place: row, at: [-10, -10], spread: 39, size: 1.12, turn: 60}
+    - {part: ramekin, at: [48, 52], size: 1.3, colour: '#b9722e'}
+    - {part: chili, n: 3, at: [48, 52], spread: 10}
+    - {part: sprig, at: [-48, 54]}
 alsoFor: [dinner, snack]
 vibes: [fresh, light, adventurous]
 effort: medium

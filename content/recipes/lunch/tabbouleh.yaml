@@ -6,6 +6,16 @@ description:
   es: Una montaña de perejil y menta con limón, para comer en hojas de lechuga.
 cuisine: lebanese
 category: salad
+picture:
+  vessel: bowl
+  colour: white
+  layers:
+    - {part: lettuce-scoop, n: 3, place: fan, at: [0, -42], spread: 40, size: 0.95, colour: '#a5d060'}
+    - {part: grains, at: [0, 10], spread: [66, 62], colour: '#4f8d2c', accent: '#e6cf98'}
+    - {part: herbs, n: 130, at: [0, 10], spread: [58, 54], size: 1.4}
+    - {part: seeds, of: bulgur, n: 50, at: [0, 10], spread: [56, 52], colour: '#e9d6a0'}
+    - {part: dice, of: tomato, n: 26, at: [0, 10], spread: [54, 50], colour: tomato}
+    - {part: sprig, at: [0, 6]}
 vibes: [fresh, light]
 effort: easy
 servings: 4

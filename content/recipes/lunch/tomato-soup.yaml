@@ -6,6 +6,14 @@ description:
   es: Suave, dulce y humeante, con las latas que ya tienes en casa.
 cuisine: international
 category: soup
+picture:
+  vessel: side-bowl
+  colour: white
+  layers:
+    - {part: puree, colour: '#dc3f20'}
+    - {part: swirl, spread: [54, 25], colour: '#ee7044'}
+    - {part: sprig, at: [0, -14], size: 1.6}
+    - {part: flakes, n: 12}
 vibes: [cozy, comforting, light]
 effort: easy
 servings: 4

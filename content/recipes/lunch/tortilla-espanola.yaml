@@ -6,6 +6,11 @@ description:
   es: Jugosa y con cebolla, con la patata confitada sin prisa en aceite de oliva.
 cuisine: spanish
 category: eggs
+picture:
+  vessel: side-plate
+  colour: blue
+  layers:
+    - {part: spanish-omelet, at: [0, 0], size: 1.05}
 alsoFor: [dinner, snack]
 vibes: [comforting]
 effort: medium

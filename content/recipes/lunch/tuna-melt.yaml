@@ -6,6 +6,18 @@ description:
   es: Atún con mayonesa y tomate sobre pan tostado, bajo un manto de cheddar.
 cuisine: american
 category: sandwich
+picture:
+  vessel: side-plate
+  colour: teal
+  layers:
+    - {part: bun-bottom, of: bread-slice, at: [0, 38], size: 1.15}
+    - {part: filling, of: canned-tuna, at: [0, 18], size: 1.05, colour: '#e6c6a6'}
+    - {part: canned-tuna-flake, n: 14, at: [0, 16], spread: [56, 9], size: 1.15}
+    - {part: dice, of: celery-stalk, n: 7, at: [0, 22], spread: [56, 8], size: 0.8, colour: lime}
+    - {part: filling, of: tomato, at: [0, -6], colour: tomato}
+    - {part: draped-cheese, at: [0, -14], size: 1.1}
+    - {part: melted-cheese, at: [0, -22], spread: [60, 17], colour: '#fbc040'}
+    - {part: spring-onion, n: 6, at: [0, -22], spread: [40, 8]}
 alsoFor: [dinner]
 vibes: [comforting, indulgent]
 effort: easy

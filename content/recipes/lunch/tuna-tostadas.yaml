@@ -6,6 +6,21 @@ description:
   es: Tortillas tostadas al horno con atún a la lima, jalapeño y aguacate.
 cuisine: mexican
 category: tortillas
+picture:
+  vessel: plate
+  colour: blue
+  layers:
+    - {part: dough, at: [-28, -24], spread: 46, colour: '#e9b450'}
+    - {part: julienne, of: cabbage, n: 20, at: [-28, -24], spread: 26, colour: '#d5e8a0'}
+    - {part: canned-tuna-flake, n: 10, place: heap, at: [-28, -24], spread: 18, size: 0.8, colour: '#d5a888'}
+    - {part: dough, at: [22, 22], spread: 52, colour: '#e9b450'}
+    - {part: mash, of: avocado, at: [22, 22], spread: 40, colour: '#a5c94c'}
+    - {part: julienne, of: cabbage, n: 22, at: [22, 22], spread: 30, colour: '#d5e8a0'}
+    - {part: canned-tuna-flake, n: 12, place: heap, at: [22, 22], spread: 22, size: 0.9, colour: '#d5a888'}
+    - {part: dice, of: tomato, n: 7, at: [22, 22], colour: tomato}
+    - {part: dice, of: tomato, n: 6, at: [-28, -24], spread: 22, colour: tomato}
+    - {part: chili, n: 3, at: [22, 22], size: 1.2, colour: green}
+    - {part: flat-leaf, n: 2, at: [-28, -24], spread: 14}
 alsoFor: [dinner]
 vibes: [fresh, light]
 effort: easy

@@ -6,6 +6,15 @@ description:
   es: Tostas de queso fundido con miel sobre lechugas, manzana y nueces.
 cuisine: french
 category: salad
+picture:
+  vessel: plate
+  colour: white
+  layers:
+    - {part: leaves, spread: 76}
+    - {part: spinach, n: 6, colour: wine}
+    - {part: fruit-slice, n: 6, place: ring, spread: 56, size: 1.1, turn: 30}
+    - {part: grilled-goat-toast, n: 3, place: ring, spread: 32, size: 1.15}
+    - {part: ridged-nut-half, n: 6, place: ring, spread: 58, size: 1.1}
 alsoFor: [dinner]
 vibes: [indulgent, fresh]
 effort: easy
