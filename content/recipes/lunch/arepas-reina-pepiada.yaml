@@ -28,7 +28,7 @@ ingredients:
   - {item: avocado, amount: 2, prep: ripe}
   - {item: mayonnaise, amount: 5 tbsp}
   - {item: lime-juice, amount: 2 tbsp}
-  - {item: red-onion, amount: 1/4, prep: finely-chopped}
+  - {item: red-onion, amount: 1/2, prep: finely-chopped}
   - {item: cilantro, amount: 3 tbsp, prep: chopped}
   - {item: butter, amount: 30 g}
 steps:

@@ -27,7 +27,7 @@ ingredients:
   - {item: salt, amount: 1 tsp}
   - {item: canned-tuna, amount: 240 g}
   - {item: mayonnaise, amount: 5 tbsp}
-  - {item: red-onion, amount: 1/4, prep: finely-chopped}
+  - {item: red-onion, amount: 1/2, prep: finely-chopped}
   - {item: avocado, amount: 1, prep: sliced}
   - {item: black-olives, amount: 30 g}
 steps:
