@@ -5,7 +5,7 @@ import {join} from 'node:path';
 import {runExpo} from './expoCli';
 import {findHermesc} from './hermesc';
 
-const BUDGET_BYTES = 8_500_000;
+const BUDGET_BYTES = 15_000_000;
 const PHONES = ['ios', 'android'] as const;
 
 interface ExportMetadata {

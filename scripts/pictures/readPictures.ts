@@ -17,8 +17,7 @@ export interface Dish {
 const recipeSchema = v.object({
   title: v.object({en: v.string()}),
   ingredients: v.array(v.object({item: v.string()})),
-  // Without `optional`, a recipe that has no picture is an error.
-  picture: v.optional(pictureSchema),
+  picture: pictureSchema,
 });
 
 export const recipeFiles = (): string[] =>
@@ -29,7 +28,7 @@ export const recipeFiles = (): string[] =>
 export const readRecipeDish = (file: string, problems: Problem[]): Dish[] => {
   const report = reporterFor(file, problems);
   const recipe = readYaml(file, recipeSchema, report);
-  if (!recipe?.picture) return [];
+  if (!recipe) return [];
   const items = recipe.ingredients.map(({item}) => item);
   recipe.picture.layers.forEach((layer, index) => {
     const problem = ingredientProblem(layer, items);

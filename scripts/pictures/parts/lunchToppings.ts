@@ -79,7 +79,3 @@ export const cannedTunaFlake = piece('canned-tuna', '#e0b394', 12, ({colour}) =>
   line('M-5 -8q-4 7 -1 15M2 -7q-4 6 -1 13M8 -7q-3 6 0 13', darker(colour, 0.3), 1, 0.7),
 ]);
 
-export const ridgedNutHalf = piece('walnuts pecans', '#b9763a', 9, ({colour}) => [
-  solid(scalloped(10, 7.5, 8, 1.1), colour),
-  line('M-9 0H9M-6 -3.5q2 -2 4 0t4 0t4 0M-6 3.5q2 2 4 0t4 0t4 0', darker(colour, 0.55), 1, 0.8),
-]);
