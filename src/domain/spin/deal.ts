@@ -14,7 +14,7 @@ export interface Relaxation {
 }
 
 /** Everything that stays fixed from Spin until the user is back on Home. */
-export interface Table {
+export interface SpinSetup {
   picks: Filters;
   /** Those that pass everything that is never relaxed. */
   recipes: RecipeSummary[];
@@ -24,7 +24,7 @@ export interface Table {
 
 /** One wheel, with what the wheels before it have used up. */
 export interface Deal {
-  table: Table;
+  setup: SpinSetup;
   candidates: RecipeSummary[];
   slices: RecipeSummary[];
   relaxed: Relaxation[];
@@ -32,14 +32,14 @@ export interface Deal {
   shownIds: ReadonlySet<string>;
 }
 
-type History = Pick<Deal, 'table' | 'relaxed' | 'rejectedIds' | 'shownIds'>;
+type History = Pick<Deal, 'setup' | 'relaxed' | 'rejectedIds' | 'shownIds'>;
 
 const RELAX_ORDER = ['effort', 'vibe'] as const;
 
-const matchesAfter = ({table, rejectedIds}: History, dropped: Relaxation[]): RecipeSummary[] => {
-  const filters: Filters = {...table.picks};
+const matchesAfter = ({setup, rejectedIds}: History, dropped: Relaxation[]): RecipeSummary[] => {
+  const filters: Filters = {...setup.picks};
   for (const {filter} of dropped) filters[filter] = null;
-  return matching(table.recipes, filters).filter(({id}) => !rejectedIds.has(id));
+  return matching(setup.recipes, filters).filter(({id}) => !rejectedIds.has(id));
 };
 
 /** What stands in for each effort, the nearest first. */
@@ -49,15 +49,15 @@ const NEAREST_EFFORTS: Record<Effort, Effort[]> = {
   project: ['project', 'medium', 'easy'],
 };
 
-const isTooHard = ({picks}: Table, recipe: RecipeSummary): boolean =>
+const isTooHard = ({picks}: SpinSetup, recipe: RecipeSummary): boolean =>
   picks.effort === 'easy' && recipe.effort === 'project';
 
-const isRested = ({preferences}: Table, {id}: RecipeSummary): boolean =>
+const isRested = ({preferences}: SpinSetup, {id}: RecipeSummary): boolean =>
   !preferences.recentIds.has(id);
 
 /** The others get a slice only to make up the number. */
-const isWelcome = (table: Table, recipe: RecipeSummary): boolean =>
-  isRested(table, recipe) && !isTooHard(table, recipe);
+const isWelcome = (setup: SpinSetup, recipe: RecipeSummary): boolean =>
+  isRested(setup, recipe) && !isTooHard(setup, recipe);
 
 const ifEnough = (all: RecipeSummary[], keep: (one: RecipeSummary) => boolean): RecipeSummary[] => {
   const kept = all.filter(keep);
@@ -65,9 +65,9 @@ const ifEnough = (all: RecipeSummary[], keep: (one: RecipeSummary) => boolean): 
 };
 
 const poolOf = (history: History): RecipeSummary[] => {
-  const {table, relaxed} = history;
-  const rested = ifEnough(matchesAfter(history, relaxed), (one) => isRested(table, one));
-  return ifEnough(rested, (one) => !isTooHard(table, one));
+  const {setup, relaxed} = history;
+  const rested = ifEnough(matchesAfter(history, relaxed), (one) => isRested(setup, one));
+  return ifEnough(rested, (one) => !isTooHard(setup, one));
 };
 
 const dropNextFilter = (
@@ -75,8 +75,8 @@ const dropNextFilter = (
   reason: Relaxation['reason'],
   matches = matchesAfter(history, history.relaxed).length,
 ): History | null => {
-  const {table, relaxed} = history;
-  const filter = RELAX_ORDER.filter((name) => table.picks[name])[relaxed.length];
+  const {setup, relaxed} = history;
+  const filter = RELAX_ORDER.filter((name) => setup.picks[name])[relaxed.length];
   return filter ? {...history, relaxed: [...relaxed, {filter, reason, matches}]} : null;
 };
 
@@ -95,38 +95,38 @@ const closerMatches = (history: History, limit: number): RecipeSummary[] =>
 
 /** Seats those of `keep` that are in the pool, then recipes not yet shown, the nearest effort first. */
 const fillWheel = (history: History, keep: RecipeSummary[]): Deal => {
-  const {table, shownIds} = history;
-  const {effort} = table.picks;
+  const {setup, shownIds} = history;
+  const {effort} = setup.picks;
   const ranks: ((recipe: RecipeSummary) => number | boolean)[] = [
-    (recipe) => isTooHard(table, recipe),
+    (recipe) => isTooHard(setup, recipe),
     (recipe) => !keep.includes(recipe),
     (recipe) => shownIds.has(recipe.id),
     (recipe) => (effort ? NEAREST_EFFORTS[effort].indexOf(recipe.effort) : 0),
   ];
-  const drawn = drawOrder(poolOf(history), table.random, table.preferences.weightOf).sort((a, b) =>
+  const drawn = drawOrder(poolOf(history), setup.random, setup.preferences.weightOf).sort((a, b) =>
     ranks.reduce((order, rank) => order || Number(rank(a)) - Number(rank(b)), 0),
   );
-  const seats = drawn.some((recipe) => isTooHard(table, recipe)) ? MIN_CANDIDATES : MAX_SLICES;
+  const seats = drawn.some((recipe) => isTooHard(setup, recipe)) ? MIN_CANDIDATES : MAX_SLICES;
   const candidates = drawn.slice(0, seats);
   return {
     ...history,
     candidates,
-    slices: arrangeSlices(candidates, table.random),
+    slices: arrangeSlices(candidates, setup.random),
     shownIds: new Set([...shownIds, ...candidates.map(({id}) => id)]),
   };
 };
 
 const relaxUntilUnseen = (history: History): History | null => {
   const unseen = poolOf(history).filter(({id}) => !history.shownIds.has(id));
-  if (unseen.some((recipe) => isWelcome(history.table, recipe))) return history;
+  if (unseen.some((recipe) => isWelcome(history.setup, recipe))) return history;
   const looser = dropNextFilter(history, 'seen');
   if (looser) return relaxUntilUnseen(looser);
   return unseen.length > 0 ? history : null;
 };
 
-export const firstDeal = (table: Table): Deal => {
+export const firstDeal = (setup: SpinSetup): Deal => {
   const history = relaxUntilEnough(
-    {table, relaxed: [], rejectedIds: new Set(), shownIds: new Set()},
+    {setup, relaxed: [], rejectedIds: new Set(), shownIds: new Set()},
     () => true,
   );
   return fillWheel(history, closerMatches(history, MAX_SLICES));
@@ -136,7 +136,7 @@ export const firstDeal = (table: Table): Deal => {
 export const dealWithout = (deal: Deal, recipeId: string): Deal | null => {
   const history = relaxUntilEnough(
     {...deal, rejectedIds: new Set([...deal.rejectedIds, recipeId])},
-    (recipe) => isWelcome(deal.table, recipe),
+    (recipe) => isWelcome(deal.setup, recipe),
   );
   return poolOf(history).length >= MIN_CANDIDATES ? fillWheel(history, deal.candidates) : null;
 };
@@ -153,5 +153,5 @@ export const dealLooser = (deal: Deal): Deal | null => {
   return history && fillWheel(history, closerMatches(history, MAX_SLICES));
 };
 
-export const hasFewMatches = ({table}: Deal): boolean =>
-  matching(table.recipes, table.picks).length < MIN_CANDIDATES;
+export const hasFewMatches = ({setup}: Deal): boolean =>
+  matching(setup.recipes, setup.picks).length < MIN_CANDIDATES;

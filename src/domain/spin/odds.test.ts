@@ -28,7 +28,7 @@ test('100,000 first draws favor favorites ×1.5, the top vibe ×1.2 and both ×1
     ...someRecipes(6, 'favorite', {title: 'favorite', vibes: ['fresh']}),
     ...someRecipes(6, 'both', {title: 'both'}),
   ];
-  const table = {
+  const setup = {
     picks: {mealType: 'dinner', vibe: null, effort: null},
     recipes: [
       ...someRecipes(6, 'plain', {title: 'plain', vibes: ['fresh']}),
@@ -42,7 +42,7 @@ test('100,000 first draws favor favorites ×1.5, the top vibe ×1.2 and both ×1
     ),
     random: seededRandom('weights'),
   };
-  expectOdds(() => firstDeal(table).candidates[0].title, {
+  expectOdds(() => firstDeal(setup).candidates[0].title, {
     plain: 1,
     topVibe: 1.2,
     favorite: 1.5,

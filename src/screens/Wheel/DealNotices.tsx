@@ -17,7 +17,7 @@ export const hasNotice = ({relaxed, candidates}: Deal): boolean =>
 export const DealNotices = ({deal, visit}: {deal: Deal; visit: Visit}): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
-  const {vibe, effort} = deal.table.picks;
+  const {vibe, effort} = deal.setup.picks;
   const pickNames = {vibe: vibe && t(`vibe.${vibe}`), effort: effort && t(`effort.${effort}`)};
   const reasons = deal.relaxed.map(({filter, reason, matches}) =>
     t(`wheel.relaxed.${filter}.${reason}`, {count: matches, pick: pickNames[filter]}),

@@ -51,7 +51,7 @@ export const OnlyDish = ({deal, recipe, visit}: Props): ReactElement => {
         <View style={styles.stage}>
           <ResultCard
             recipe={recipe}
-            picks={deal.table.picks}
+            picks={deal.setup.picks}
             slice={0}
             size={width > height ? 'full' : 'poster'}
             isRevealed

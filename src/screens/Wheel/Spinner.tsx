@@ -90,7 +90,7 @@ export const Spinner = ({first, visit}: {first: Deal; visit: Visit}): ReactEleme
             {stop && shown ? (
               <ResultCard
                 recipe={shown}
-                picks={deal.table.picks}
+                picks={deal.setup.picks}
                 slice={stop.shown}
                 size={fitsDescription && !rejected ? 'full' : 'short'}
                 isRevealed={stop.shown === stop.won}

@@ -34,7 +34,7 @@ export const WheelScreen = ({navigation, route: {params}}: StackProps<'Wheel'>):
   const [{ownList, mealType, deal}, setDealt] = useState(dealNow);
 
   const listName = params?.of === 'search' ? t('search.bar') : t('wheel.favorites');
-  const {vibe} = deal.table.picks;
+  const {vibe} = deal.setup.picks;
   const visit: Visit = {
     title: ownList ? listName : t(`mealType.${mealType}`),
     mealType,

@@ -40,8 +40,8 @@ export const dealWheel =
     );
   };
 
-export const newSession = ({table, candidates}: Deal, mealType: MealType): SpinSession => ({
-  ...table.picks,
+export const newSession = ({setup, candidates}: Deal, mealType: MealType): SpinSession => ({
+  ...setup.picks,
   mealType,
   id: randomUUID(),
   candidateIds: candidates.map(({id}) => id),
