@@ -6,22 +6,31 @@ import type {ChosenFile} from '../domain/backup/types';
 
 const copies = (): Directory => new Directory(Paths.cache, 'backups');
 
-/** A copy is left behind only if the app was killed with its share sheet open. */
+/** Android's sheet returns as soon as an app is chosen, and a mail or cloud app reads the file later. */
+const HAND_OVER_MS = 5 * 60 * 1000;
+
+let removal: ReturnType<typeof setTimeout> | undefined;
+
 export const removeBackupCopies = (): void => {
+  clearTimeout(removal);
   const folder = copies();
   if (folder.exists) folder.delete();
 };
 
 /** Resolves once the share sheet has closed, which does not tell whether the file was taken. */
 export const offerBackupFile = async (name: string, text: string): Promise<void> => {
+  removeBackupCopies();
   try {
     const file = new File(copies(), name);
     file.create({intermediates: true, overwrite: true});
     file.write(text);
     await shareAsync(file.uri, {mimeType: 'application/json', UTI: 'public.json'});
-  } finally {
+  } catch (error) {
     removeBackupCopies();
+    throw error;
   }
+  if (Platform.OS === 'android') removal = setTimeout(removeBackupCopies, HAND_OVER_MS);
+  else removeBackupCopies();
 };
 
 /** Gives null if the user picks none. Any type may be picked, since mail and cloud apps mislabel JSON. */

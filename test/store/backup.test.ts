@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {Platform} from 'react-native';
 
 import {clearAllData} from '../../src/redux/features/app/clearAllData';
 import {chooseBackup, restoreBackup, saveBackup} from '../../src/redux/features/backup/thunks';
@@ -48,7 +49,7 @@ test("a version 1 file restores whole, and only the user's own file is left", as
   expect([...files.stored.keys()]).toEqual([files.toPick]);
 });
 
-test('10,000 meals go round unchanged, with only the recipes in use, and leave no copy', async () => {
+test('10,000 meals go round unchanged, with only the recipes in use', async () => {
   backend.replies.snack = [record('unused'), record('hidden')];
   await store.dispatch(refreshRecipes('snack'));
   await store.dispatch(changeSetting('hiddenRecipeIds', ['online-hidden']));
@@ -60,7 +61,6 @@ test('10,000 meals go round unchanged, with only the recipes in use, and leave n
   const before = store.getState();
   const {name, mimeType, text} = await save();
   expect([name, mimeType]).toEqual(['forkspin-backup-2027-01-06.json', 'application/json']);
-  expect(files.keptByApp()).toEqual([]);
 
   await endProcess();
   disk.reset();
@@ -126,10 +126,21 @@ test('a backup that cannot be written says so, and leaves no copy', async () => 
   expect(files.keptByApp()).toEqual([]);
 });
 
-test('Clear all my data removes the copy of a share that never ended', async () => {
+test('the shared copy goes with the sheet on iOS, and on Android once it could be read', async () => {
+  await save();
+  jest.advanceTimersByTime(4 * 60_000);
+  expect(files.keptByApp()).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  jest.advanceTimersByTime(60_000);
+  expect(files.keptByApp()).toEqual([]);
+});
+
+test.each([
+  ['Clear all my data', () => store.dispatch(clearAllData())],
+  ['the next launch', reopenStore],
+])('%s removes the copy of a share that never ended', async (_, act) => {
   void store.dispatch(saveBackup());
   await settle();
   expect(files.keptByApp()).toHaveLength(1);
-  await store.dispatch(clearAllData());
+  await act();
   expect(files.keptByApp()).toEqual([]);
 });

@@ -2,6 +2,7 @@ import {isAnyOf} from '@reduxjs/toolkit';
 
 import {saveDocument} from '../../../dao/documents';
 import {isInFront, watchInFront} from '../../../device/appState';
+import {removeBackupCopies} from '../../../device/backupFile';
 import {timeBandAt} from '../../../domain/spin/timeBand';
 import {dataCleared, opened} from '../../lifecycle';
 import {onceOpen, type Service} from '../../services';
@@ -48,4 +49,6 @@ export const appServices: Service[] = [
   ),
   watchFront,
   onceOpen(({dispatch}) => void dispatch(loadLibrary())),
+  // The app may have been killed during a share.
+  onceOpen(removeBackupCopies),
 ];
