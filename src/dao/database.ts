@@ -11,20 +11,18 @@ export class NewerDatabaseError extends Error {}
 const enqueue = createSerialQueue();
 let connection: SQLiteDatabase | undefined;
 
+const PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;';
+
+/** In as few calls as can be, since each waits for the first render to give it a turn. */
 const migrate = async (db: SQLiteDatabase): Promise<void> => {
   const row = await db.getFirstAsync<{user_version: number}>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Format version ${version}`);
 
-  await db.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
+  const transactions = MIGRATIONS.map(
+    (sql, index) => `BEGIN; ${sql} PRAGMA user_version = ${index + 1}; COMMIT;`,
   );
-  for (const [index, migration] of MIGRATIONS.entries()) {
-    if (index < version) continue;
-    await db.execAsync('BEGIN');
-    await migration(db);
-    await db.execAsync(`PRAGMA user_version = ${index + 1}; COMMIT`);
-  }
+  await db.execAsync(PRAGMAS + transactions.slice(version).join(''));
 };
 
 const connect = async (): Promise<SQLiteDatabase> => {

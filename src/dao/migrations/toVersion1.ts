@@ -1,7 +1,4 @@
-import type {SQLiteDatabase} from 'expo-sqlite';
-
-export const toVersion1 = (db: SQLiteDatabase): Promise<void> =>
-  db.execAsync(`
+export const TO_VERSION_1 = `
   CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
   CREATE TABLE favorites (recipeId TEXT PRIMARY KEY, createdAt INTEGER NOT NULL) WITHOUT ROWID;
   CREATE TABLE notes (
@@ -37,5 +34,4 @@ export const toVersion1 = (db: SQLiteDatabase): Promise<void> =>
     summary TEXT NOT NULL,
     record TEXT NOT NULL
   );
-  CREATE TABLE errorLog (id INTEGER PRIMARY KEY, loggedAt INTEGER NOT NULL, message TEXT NOT NULL);
-  `);
+  CREATE TABLE errorLog (id INTEGER PRIMARY KEY, loggedAt INTEGER NOT NULL, message TEXT NOT NULL);`;

@@ -1,5 +1,3 @@
-import type {SQLiteDatabase} from 'expo-sqlite';
-
 // Version 1 held one cook, and a copy of its cook in each timer. What is damaged passes through
 // as it is, for the reader to set aside.
 
@@ -52,8 +50,7 @@ const SUMMARIES = `
     '$.contains', json('[]'), '$.needs', NULL)
   WHERE json_valid(summary);`;
 
-export const toVersion2 = (db: SQLiteDatabase): Promise<void> =>
-  db.execAsync(`
-    CREATE TABLE setAside (setAsideAt INTEGER NOT NULL, place TEXT NOT NULL, value TEXT);
-    CREATE TABLE recipeFetches (mealType TEXT PRIMARY KEY, askedAt INTEGER NOT NULL) WITHOUT ROWID;
-    ${COOKS} ${TIMERS} ${SUMMARIES}`);
+export const TO_VERSION_2 = `
+  CREATE TABLE setAside (setAsideAt INTEGER NOT NULL, place TEXT NOT NULL, value TEXT);
+  CREATE TABLE recipeFetches (mealType TEXT PRIMARY KEY, askedAt INTEGER NOT NULL) WITHOUT ROWID;
+  ${COOKS} ${TIMERS} ${SUMMARIES}`;

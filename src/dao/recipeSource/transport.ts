@@ -1,7 +1,6 @@
 import axios, {type AxiosAdapter} from 'axios';
 
-import {MAX_REPLY_BYTES} from '../../domain/online/limits';
-import {REPLY_TOO_LARGE} from '../../domain/online/reply';
+import {MAX_REPLY_BYTES, REPLY_TOO_LARGE} from '../../domain/online/limits';
 
 const TIME_LIMIT_MS = 10_000;
 

@@ -1,9 +1,7 @@
-import {MAX_REPLY_BYTES, MAX_REPLY_RECORDS} from './limits';
+import {MAX_REPLY_BYTES, MAX_REPLY_RECORDS, REPLY_TOO_LARGE} from './limits';
 import {readRecord, type RawRecipe, type RecordResult} from './record';
 
 type ReplyItem = RecordResult & {index: number};
-
-export const REPLY_TOO_LARGE = `The reply is larger than ${MAX_REPLY_BYTES / 1024 / 1024} MB.`;
 
 const parseJson = (text: string): unknown => {
   try {
