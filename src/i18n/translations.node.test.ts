@@ -16,10 +16,10 @@ const placeholdersOf = (entries) =>
 
 /** Words that these languages share with English. */
 const SHARED_WORDS = {
-  fr: 'h min s minute Minutes Notes Version US Gluten Dessert Curry Pizza Sandwich Smoothie'.split(
+  fr: 'h min s minute Minutes Notes Version US Auto Gluten Dessert Curry Pizza Sandwich Smoothie'.split(
     ' ',
   ),
-  es: 'h min s Gluten Alcohol Pasta Pizza'.split(' '),
+  es: 'h min s Auto Gluten Alcohol Pasta Pizza'.split(' '),
 };
 
 test.each(Object.entries({en, fr, es}))('no %s text is empty or padded', (_, texts) => {
