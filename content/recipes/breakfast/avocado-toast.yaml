@@ -10,10 +10,10 @@ picture:
   vessel: plate
   colour: blush
   layers:
-    - {part: tin-loaf-toast, size: 1.55, turn: -12}
+    - {part: toast, size: 1.55, turn: -12}
     - {part: mash, of: avocado, spread: [48, 50], colour: '#a5c94c'}
     - {part: chunk, of: avocado, n: 16, spread: 38, size: 0.9, colour: '#b7d55c'}
-    - {part: pink-radish-slice, n: 6, spread: 32, size: 1.45}
+    - {part: radish, n: 6, spread: 32, size: 1.45}
     - {part: seeds, n: 16, spread: 42, size: 2, colour: spinach}
     - {part: flakes, n: 14, spread: 40, colour: red}
     - {part: flat-leaf, n: 3, spread: 30}

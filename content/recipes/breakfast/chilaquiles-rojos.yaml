@@ -11,8 +11,8 @@ picture:
   colour: teal
   layers:
     - {part: sauce, spread: 66, colour: '#b92e18'}
-    - {part: scooping-chip, of: corn-tortilla, n: 12, spread: 50, size: 1.5}
-    - {part: scooping-chip, of: corn-tortilla, n: 14, place: heap, spread: 42, size: 1.45, colour: '#db5a26'}
+    - {part: chip, of: corn-tortilla, n: 12, spread: 50, size: 1.29}
+    - {part: chip, of: corn-tortilla, n: 14, place: heap, spread: 42, size: 1.25, colour: '#db5a26'}
     - {part: drizzle, of: sour-cream, spread: 48, size: 1.4}
     - {part: cheese-cube, of: queso-fresco, n: 22, spread: 46, size: 0.5}
     - {part: onion-ring, n: 4, spread: 32, size: 1.1, colour: white}

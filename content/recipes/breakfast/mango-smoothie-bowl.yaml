@@ -11,7 +11,7 @@ picture:
   colour: teal
   layers:
     - {part: puree, colour: '#fdb827'}
-    - {part: kiwi-round, n: 4, place: row, at: [-34, -6], spread: 38, size: 1.35, turn: 100}
+    - {part: kiwi, n: 4, place: row, at: [-34, -6], spread: 38, size: 1.35, turn: 100}
     - {part: seeds, n: 70, at: [-2, 0], spread: [7, 62], colour: black}
     - {part: julienne, of: shredded-coconut, n: 30, at: [14, 2], spread: [6, 56], size: 0.45, colour: white}
     - {part: raspberry, n: 7, at: [44, 4], spread: [10, 38], size: 1.5}

@@ -10,8 +10,8 @@ picture:
   vessel: plate
   colour: sage
   layers:
-    - {part: tin-loaf-toast, at: [-22, -16], size: 1.1, turn: -22, colour: '#e39f3c'}
-    - {part: tin-loaf-toast, at: [16, 8], size: 1.15, turn: 14, colour: '#e39f3c'}
+    - {part: toast, at: [-22, -16], size: 1.1, turn: -22, colour: '#e39f3c'}
+    - {part: toast, at: [16, 8], size: 1.15, turn: 14, colour: '#e39f3c'}
     - {part: butter-pat, at: [14, -4], size: 1.2}
     - {part: raspberry, n: 5, at: [-6, 46], spread: [40, 16], size: 1.5}
     - {part: blueberry, n: 9, at: [6, 40], spread: [46, 18], size: 1.3}

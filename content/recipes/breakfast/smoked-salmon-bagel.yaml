@@ -13,7 +13,7 @@ picture:
     - {part: bun-bottom, at: [0, 38], size: 1.1}
     - {part: frill, of: cream-cheese, at: [0, 24], colour: white}
     - {part: cucumber, n: 5, place: row, at: [0, 18], spread: 46, size: 1.1}
-    - {part: smoked-salmon-fold, n: 5, at: [0, 8], spread: [48, 6], size: 1.3, turn: 0}
+    - {part: ruffled-slice, n: 5, at: [0, 8], spread: [48, 6], size: 1.43, turn: 0, colour: '#f67f52'}
     - {part: onion-ring, n: 3, place: row, at: [0, -2], spread: 38, size: 1.1}
     - {part: bagel-lid, at: [0, -28], size: 1.08}
     - {part: peas, n: 7, at: [0, 14], spread: [54, 8], colour: '#6f7f30'}

@@ -10,7 +10,7 @@ picture:
   vessel: plate
   colour: blue
   layers:
-    - {part: tin-loaf-toast, size: 1.55, turn: 10}
+    - {part: toast, size: 1.55, turn: 10}
     - {part: scrambled-egg, n: 18, place: heap, spread: 40, size: 1.75, colour: '#fbd646'}
     - {part: herbs, n: 18, spread: 40, size: 1.2}
     - {part: flakes, n: 8, spread: 36}

@@ -14,7 +14,7 @@ picture:
     - {part: peas, n: 28, size: 1.2}
     - {part: dollop, of: ricotta, n: 6, place: ring, spread: 56, size: 0.7}
     - {part: spinach, n: 6, place: heap, spread: 14, colour: green}
-    - {part: pink-radish-slice, n: 4, spread: 20, size: 1.1}
+    - {part: radish, n: 4, spread: 20, size: 1.1}
 alsoFor: [lunch, dinner]
 vibes: [fresh, light]
 effort: medium

@@ -13,7 +13,7 @@ picture:
     - {part: tamagoyaki-slice, n: 2, place: row, at: [-8, -22], spread: 33, size: 1.12}
     - {part: tamagoyaki-slice, n: 2, place: row, at: [-16, 20], spread: 33, size: 1.12}
     - {part: mash, of: radish, at: [64, 16], spread: 15, colour: '#f8dfe4'}
-    - {part: resting-chopsticks, at: [0, 66], turn: -4}
+    - {part: chopsticks, at: [0, 66], turn: -4}
 vibes: [adventurous, light]
 effort: easy
 servings: 2

@@ -14,7 +14,7 @@ picture:
     - {part: chunk, of: pineapple, n: 18, size: 1.4, colour: '#fbe063'}
     - {part: cheese-cube, of: mango, n: 14, size: 1.4, colour: '#fb9f1e'}
     - {part: banana, n: 6, size: 1.3}
-    - {part: kiwi-round, n: 6, size: 1.25}
+    - {part: kiwi, n: 6, size: 1.25}
     - {part: julienne, of: shredded-coconut, n: 20, size: 0.45, colour: white}
     - {part: sprig, size: 1.2}
 alsoFor: [dessert, snack]

@@ -14,7 +14,7 @@ picture:
     - {part: scoop, at: [0, -12], size: 2.2}
     - {part: scoop-sauce, at: [0, -12], size: 2.2, colour: '#6b3718'}
     - {part: nuts, n: 9, at: [0, -42], spread: [22, 9], size: 1.1}
-    - {part: roasted-coffee-bean, n: 3, at: [-66, 80], spread: [14, 5], size: 1.3, over: true}
+    - {part: coffee-bean, n: 3, at: [-66, 80], spread: [14, 5], size: 1.3, over: true}
 vibes: [indulgent]
 effort: easy
 servings: 2

@@ -12,7 +12,7 @@ picture:
   layers:
     - {part: grains, colour: '#f0ad36'}
     - {part: grains, at: [0, -22], spread: [62, 40], colour: '#f5b93e'}
-    - {part: curled-cashew, n: 7, at: [0, -20], spread: [50, 28], size: 1.2, colour: '#f9e6b8'}
+    - {part: cashew, n: 7, at: [0, -20], spread: [50, 28], size: 1.2, colour: '#f9e6b8'}
     - {part: raisin, n: 14, at: [0, -16], spread: [58, 30], size: 1.4}
     - {part: julienne, of: saffron, n: 6, at: [0, -30], spread: [18, 10], size: 0.4, colour: tomato}
 vibes: [cozy, comforting, indulgent]

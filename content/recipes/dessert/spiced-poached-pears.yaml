@@ -14,7 +14,7 @@ picture:
     - {part: poached-pear, at: [-30, -10], size: 1.15, turn: -5}
     - {part: poached-pear, at: [32, 2], size: 1.15, turn: 6}
     - {part: cinnamon-stick, at: [-30, 58], turn: 12, size: 1.1}
-    - {part: anise-star, at: [22, 62], size: 1.2}
+    - {part: star-anise, at: [22, 62], size: 1.2}
 vibes: [light, cozy]
 effort: medium
 servings: 4

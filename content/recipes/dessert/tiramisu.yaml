@@ -11,7 +11,7 @@ picture:
   colour: white
   layers:
     - {part: tiramisu-square, at: [0, -2], size: 1.18}
-    - {part: roasted-coffee-bean, n: 3, at: [-58, 56], spread: [10, 6]}
+    - {part: coffee-bean, n: 3, at: [-58, 56], spread: [10, 6]}
 vibes: [indulgent, comforting]
 effort: project
 servings: 8

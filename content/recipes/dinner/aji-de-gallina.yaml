@@ -7,12 +7,12 @@ description:
 cuisine: peruvian
 category: poultry
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: navy
   layers:
     - {part: disc, of: potato, n: 4, place: row, at: [-40, 38], spread: 30, size: 1.9, turn: 45, colour: '#f6e3a4'}
     - {part: sauce, at: [6, -6], spread: 62, colour: '#f5bb30'}
-    - {part: pulled-clump, n: 18, place: heap, at: [6, -6], spread: 44, size: 1.25, colour: '#f9d25c'}
+    - {part: shreds, n: 18, place: heap, at: [6, -6], spread: 44, size: 1.25, colour: '#f9d25c'}
     - {part: boiled-egg, n: 2, place: row, at: [44, 34], spread: 16, size: 1.25, turn: -45}
     - {part: olive, n: 3, at: [0, -14], spread: 26, size: 1.35}
 alsoFor: [lunch]

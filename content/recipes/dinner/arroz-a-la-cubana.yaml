@@ -7,7 +7,7 @@ description:
 cuisine: spanish
 category: rice
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: teal
   layers:
     - {part: pan-fried-banana, at: [36, -2], size: 1.1, turn: -85}

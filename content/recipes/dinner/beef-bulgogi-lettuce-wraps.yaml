@@ -7,7 +7,7 @@ description:
 cuisine: korean
 category: meat
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: slate
   layers:
     - {part: lettuce-scoop, n: 3, place: ring, spread: 44, size: 1.15}

@@ -18,7 +18,7 @@ picture:
     - {part: spring-onion, n: 20, spread: 56}
     - {part: chili, n: 5, spread: 44, size: 1.3}
     - {part: citrus-wedge, at: [-36, -44], size: 1.3, turn: -35, colour: lime}
-    - {part: pho-star-anise, at: [38, 44], size: 1.3}
+    - {part: star-anise, at: [38, 44], size: 1.04}
 alsoFor: [lunch]
 vibes: [cozy, adventurous, light]
 effort: project

@@ -7,7 +7,7 @@ description:
 cuisine: american
 category: meat
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: navy
   layers:
     - {part: ribbon-nest, spread: 78, colour: '#f7d67c'}

@@ -12,7 +12,7 @@ picture:
   layers:
     - {part: sauce, colour: '#54362e'}
     - {part: beans, n: 46, size: 1.4, colour: '#33262c'}
-    - {part: scooping-chip, n: 2, place: row, at: [46, -36], spread: 14, size: 1.4, turn: 20, over: true}
+    - {part: chip, n: 2, place: row, at: [46, -36], spread: 14, size: 1.2, turn: 20, over: true}
     - {part: dice, of: avocado, n: 10, place: heap, at: [-6, -12], spread: [20, 10], size: 2, colour: '#b9d466'}
     - {part: dice, of: green-bell-pepper, n: 8, colour: green}
     - {part: citrus-wedge, at: [-56, -26], size: 1.3, turn: -25, colour: lime, over: true}

@@ -7,7 +7,7 @@ description:
 cuisine: american
 category: fish
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: sky
   layers:
     - {part: corn, n: 190, spread: 72, size: 1.6}

@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: teal
   layers:
     - {part: broth, spread: 74, colour: '#b9782a'}

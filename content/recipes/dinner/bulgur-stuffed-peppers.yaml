@@ -7,7 +7,7 @@ description:
 cuisine: turkish
 category: vegetables
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: sky
   layers:
     - {part: bulgur-pepper, at: [-36, -18], size: 1.15, turn: -22}

@@ -7,7 +7,7 @@ description:
 cuisine: mexican
 category: vegetables
 picture:
-  vessel: iron-frying-pan
+  vessel: skillet
   layers:
     - {part: sauce, colour: '#d97a3a'}
     - {part: stewed-zucchini, n: 18, size: 1.35}

@@ -11,11 +11,11 @@ picture:
   colour: blue
   layers:
     - {part: warm-round, at: [-32, -26], size: 1.2}
-    - {part: pulled-clump, n: 12, place: heap, at: [-32, -26], spread: 23, size: 1.15}
+    - {part: shreds, n: 12, place: heap, at: [-32, -26], spread: 23, size: 1.15}
     - {part: dice, of: onion, n: 9, at: [-32, -26], spread: 22, size: 0.8, colour: white}
     - {part: flat-leaf, n: 3, at: [-32, -26], spread: 20, size: 1.3}
     - {part: warm-round, at: [32, 28], size: 1.2}
-    - {part: pulled-clump, n: 12, place: heap, at: [32, 28], spread: 23, size: 1.15}
+    - {part: shreds, n: 12, place: heap, at: [32, 28], spread: 23, size: 1.15}
     - {part: dice, of: onion, n: 9, at: [32, 28], spread: 22, size: 0.8, colour: white}
     - {part: flat-leaf, n: 3, at: [32, 28], spread: 20, size: 1.3}
     - {part: chili, n: 2, at: [32, 28], spread: 18, size: 1.2, colour: green}

@@ -14,7 +14,7 @@ picture:
     - {part: sauce, spread: 60, colour: '#9c5a24'}
     - {part: chicken, n: 12, spread: 50, size: 1.35, colour: '#dc9848'}
     - {part: broccoli, n: 7, spread: 50, size: 1.35}
-    - {part: resting-chopsticks, at: [6, 58], size: 0.95, turn: -22, colour: black, over: true}
+    - {part: chopsticks, at: [6, 58], size: 0.95, turn: -22, colour: black, over: true}
 vibes: [light, comforting]
 effort: easy
 servings: 4

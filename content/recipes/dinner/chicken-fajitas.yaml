@@ -7,7 +7,7 @@ description:
 cuisine: mexican
 category: tortillas
 picture:
-  vessel: iron-frying-pan
+  vessel: skillet
   layers:
     - {part: sauce, colour: '#7a3c1c'}
     - {part: onion-sliver, n: 22, size: 1.5, colour: '#e9c484'}

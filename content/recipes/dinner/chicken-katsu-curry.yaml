@@ -7,7 +7,7 @@ description:
 cuisine: japanese
 category: curry
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: navy
   layers:
     - {part: sauce, at: [22, 18], spread: 54, colour: '#a5601c'}

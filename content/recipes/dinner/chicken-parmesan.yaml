@@ -7,12 +7,12 @@ description:
 cuisine: american
 category: poultry
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: navy
   layers:
     - {part: noodles, at: [24, -28], spread: 50, size: 1.2, colour: '#ee9440'}
     - {part: sauce, at: [30, -36], spread: [20, 16]}
-    - {part: pounded-cutlet, at: [-8, 20], size: 1.5, turn: 22, accent: '#f9d98c'}
+    - {part: cutlet, at: [-8, 20], size: 1.5, turn: 22, accent: '#f9d98c'}
     - {part: sauce, at: [-28, 12], spread: [28, 24]}
     - {part: sauce, at: [10, 28], spread: [32, 22], turn: 22}
     - {part: mozzarella-pool, n: 3, place: row, at: [-8, 20], spread: 27, size: 1.25, turn: 22}

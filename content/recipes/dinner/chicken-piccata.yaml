@@ -7,11 +7,11 @@ description:
 cuisine: italian
 category: poultry
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   layers:
     - {part: spinach, n: 14, place: ring, spread: 62, size: 1.2, colour: green}
     - {part: broth, spread: 64, colour: '#f6d65c'}
-    - {part: pounded-cutlet, n: 2, place: row, spread: 27, size: 1.15, turn: 65, colour: '#e9b45c'}
+    - {part: cutlet, n: 2, place: row, spread: 27, size: 1.15, turn: 65, colour: '#e9b45c'}
     - {part: citrus-slice, n: 2, place: row, spread: 30, size: 1.1, turn: 50}
     - {part: peas, of: capers, n: 22, spread: 54, size: 1.1, colour: '#5c6c28'}
     - {part: herbs, n: 12, spread: 46}

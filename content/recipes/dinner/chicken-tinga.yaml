@@ -11,7 +11,7 @@ picture:
   colour: yellow
   layers:
     - {part: sauce, colour: '#9c2816'}
-    - {part: pulled-clump, n: 28, size: 1.35, colour: '#dc6230'}
+    - {part: shreds, n: 28, size: 1.35, colour: '#dc6230'}
     - {part: onion-sliver, n: 8, colour: '#f3b070'}
     - {part: avocado, n: 3, place: fan, at: [32, -32], spread: 16, size: 1.3, turn: 40}
     - {part: tortilla-quarter, n: 2, place: row, at: [-42, 44], spread: 12, size: 1.25, turn: 45, over: true}

@@ -14,7 +14,7 @@ picture:
     - {part: mince, n: 44, size: 1.4, colour: '#74301a'}
     - {part: beans, n: 30, size: 1.5, colour: '#9c2420'}
     - {part: dice, of: red-bell-pepper, n: 10, size: 1.1, colour: red}
-    - {part: scooping-chip, n: 3, place: fan, at: [44, -38], spread: 18, size: 1.35, turn: 20, over: true}
+    - {part: chip, n: 3, place: fan, at: [44, -38], spread: 18, size: 1.16, turn: 20, over: true}
     - {part: dollop, at: [-8, -14], size: 1.4}
 alsoFor: [lunch]
 vibes: [cozy, comforting]

@@ -7,7 +7,7 @@ description:
 cuisine: portuguese
 category: fish
 picture:
-  vessel: iron-frying-pan
+  vessel: skillet
   layers:
     - {part: sauce}
     - {part: chickpeas, n: 66, size: 1.4}

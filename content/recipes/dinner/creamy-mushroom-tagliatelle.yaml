@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: slate
   layers:
     - {part: sauce, spread: 74, colour: '#ecd6a8'}

@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: iron-frying-pan
+  vessel: skillet
   layers:
     - {part: sauce, colour: '#c9542a'}
     - {part: gnocchi, n: 28, size: 1.4, colour: '#ecb452'}

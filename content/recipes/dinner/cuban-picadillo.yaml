@@ -7,7 +7,7 @@ description:
 cuisine: cuban
 category: meat
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: yellow
   layers:
     - {part: rice, spread: 72}

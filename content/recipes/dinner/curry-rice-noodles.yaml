@@ -15,7 +15,7 @@ picture:
     - {part: wilted-ribbon, of: cabbage, n: 7, colour: '#cfe096'}
     - {part: pepper-strip, n: 9, size: 1.2}
     - {part: peas, n: 16, size: 1.6, colour: '#7cbd42'}
-    - {part: resting-chopsticks, at: [6, 58], size: 0.95, turn: -22, over: true}
+    - {part: chopsticks, at: [6, 58], size: 0.95, turn: -22, over: true}
 alsoFor: [lunch]
 vibes: [adventurous, light]
 effort: easy

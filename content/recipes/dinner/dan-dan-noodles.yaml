@@ -16,7 +16,7 @@ picture:
     - {part: mince, n: 40, place: heap, at: [12, 6], spread: 26, size: 1.4}
     - {part: nuts, n: 14, at: [28, 28], spread: 22}
     - {part: spring-onion, n: 14, at: [12, 0], spread: 26, size: 1.1}
-    - {part: resting-chopsticks, at: [6, -62], turn: 18, colour: tan, over: true}
+    - {part: chopsticks, at: [6, -62], turn: 18, colour: tan, over: true}
 alsoFor: [lunch]
 vibes: [adventurous, indulgent]
 effort: easy

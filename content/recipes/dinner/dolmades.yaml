@@ -7,7 +7,7 @@ description:
 cuisine: greek
 category: vegetables
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   layers:
     - {part: cucumber, n: 5, place: row, at: [-40, 54], spread: 18, turn: 35}
     - {part: tomato-wedge, n: 3, place: row, at: [42, 52], spread: 16, size: 1.2, turn: -35}

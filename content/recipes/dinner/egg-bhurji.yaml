@@ -7,7 +7,7 @@ description:
 cuisine: indian
 category: eggs
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: steel
   layers:
     - {part: bread, n: 2, place: row, at: [34, -40], spread: 12, size: 1.15, turn: -50}

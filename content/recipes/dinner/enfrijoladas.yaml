@@ -7,7 +7,7 @@ description:
 cuisine: mexican
 category: tortillas
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: yellow
   layers:
     - {part: sauce, spread: 72, colour: '#3d2826'}

@@ -7,7 +7,7 @@ description:
 cuisine: brazilian
 category: stew
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: sage
   layers:
     - {part: rice, at: [-36, -34], spread: 36}

@@ -7,7 +7,7 @@ description:
 cuisine: french
 category: meat
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: navy
   layers:
     - {part: ribbon-nest, at: [-32, -34], spread: 42}

@@ -7,7 +7,7 @@ description:
 cuisine: french
 category: pancakes
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: sky
   layers:
     - {part: leaves, at: [52, 46], spread: 34, size: 0.8}

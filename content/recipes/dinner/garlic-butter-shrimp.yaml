@@ -7,7 +7,7 @@ description:
 cuisine: american
 category: fish
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: navy
   layers:
     - {part: grains, spread: 74, size: 1.15, colour: '#f0d794'}

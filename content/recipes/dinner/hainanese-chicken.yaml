@@ -7,7 +7,7 @@ description:
 cuisine: malaysian
 category: poultry
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: teal
   layers:
     - {part: rice, at: [-30, -34], spread: 38, colour: '#f6e6b4'}

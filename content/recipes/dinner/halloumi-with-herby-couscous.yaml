@@ -7,7 +7,7 @@ description:
 cuisine: middle-eastern
 category: grains
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: clay
   layers:
     - {part: grains, spread: 76, size: 1.3, colour: '#cfd078', accent: '#8fb54c'}

@@ -7,7 +7,7 @@ description:
 cuisine: spanish
 category: eggs
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: blue
   layers:
     - {part: disc, of: potato, n: 30, spread: 62, size: 1.6, colour: '#f3cc68', accent: golden}

@@ -7,7 +7,7 @@ description:
 cuisine: caribbean
 category: poultry
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: yellow
   layers:
     - {part: rice, at: [-38, -32], spread: 38}

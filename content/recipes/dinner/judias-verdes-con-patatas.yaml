@@ -7,13 +7,13 @@ description:
 cuisine: spanish
 category: vegetables
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: navy
   layers:
     - {part: broth, spread: 68, colour: '#e07c2c'}
     - {part: beans, n: 24, spread: 60, size: 1.4, colour: cream}
     - {part: green-bean, n: 26, spread: 50, size: 1.5}
-    - {part: boiled-new-potato, n: 8, spread: 50, size: 1.15}
+    - {part: new-potato, n: 8, spread: 50, size: 1.15}
     - {part: golden-garlic, n: 6, spread: 44, size: 0.8}
     - {part: dusting, of: smoked-paprika, spread: 44, colour: '#c9401c'}
 alsoFor: [lunch]

@@ -7,7 +7,7 @@ description:
 cuisine: polish
 category: meat
 picture:
-  vessel: iron-frying-pan
+  vessel: skillet
   layers:
     - {part: sauce, colour: '#b9964c'}
     - {part: wilted-ribbon, of: cabbage, n: 56, size: 1.4, colour: '#dcd488'}

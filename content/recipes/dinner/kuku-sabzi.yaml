@@ -7,7 +7,7 @@ description:
 cuisine: persian
 category: eggs
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: blush
   layers:
     - {part: kuku-wedge, n: 6, place: ring, spread: 44, size: 1.2}

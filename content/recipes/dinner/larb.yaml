@@ -7,7 +7,7 @@ description:
 cuisine: thai
 category: salad
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: navy
   layers:
     - {part: lettuce-scoop, n: 3, place: fan, at: [-6, -34], spread: 38, size: 0.95, turn: -10}

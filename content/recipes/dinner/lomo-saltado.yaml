@@ -7,7 +7,7 @@ description:
 cuisine: peruvian
 category: stir-fry
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   layers:
     - {part: sauce, spread: 66, colour: '#8a4a22'}
     - {part: fries, n: 26, spread: 56, size: 1.35}

@@ -7,12 +7,12 @@ description:
 cuisine: argentinian
 category: poultry
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: sky
   layers:
     - {part: leaves, at: [34, -40], spread: [40, 34], size: 0.8}
     - {part: tomato-wedge, n: 4, at: [36, -42], spread: 20, size: 1.1}
-    - {part: pounded-cutlet, at: [-6, 22], size: 1.6, turn: 22, accent: '#f9d98c'}
+    - {part: cutlet, at: [-6, 22], size: 1.6, turn: 22, accent: '#f9d98c'}
     - {part: herbs, n: 14, at: [-8, 20], spread: [48, 28]}
     - {part: citrus-wedge, at: [-44, -42], size: 1.6, turn: -30}
 alsoFor: [lunch]

@@ -7,7 +7,7 @@ description:
 cuisine: cuban
 category: rice
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: yellow
   layers:
     - {part: rice, at: [-10, 6], spread: 64, size: 1.3, colour: '#b0968a', accent: '#e9dccc'}

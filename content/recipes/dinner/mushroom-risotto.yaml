@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: rice
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: navy
   layers:
     - {part: sauce, spread: 70, colour: '#dcc08c'}

@@ -16,7 +16,7 @@ picture:
     - {part: onion-sliver, n: 8, at: [0, -12], spread: [54, 24]}
     - {part: chicken, n: 9, at: [0, -12], spread: [52, 22], size: 1.15, colour: '#dca460'}
     - {part: spring-onion, n: 14, at: [0, -14], spread: [28, 14], size: 1.2}
-    - {part: resting-chopsticks, at: [6, -56], turn: -8, over: true}
+    - {part: chopsticks, at: [6, -56], turn: -8, over: true}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

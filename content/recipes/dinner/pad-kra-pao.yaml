@@ -7,7 +7,7 @@ description:
 cuisine: thai
 category: stir-fry
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: sky
   layers:
     - {part: rice, at: [-24, -20], spread: 50}

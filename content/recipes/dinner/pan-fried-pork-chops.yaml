@@ -7,11 +7,11 @@ description:
 cuisine: american
 category: meat
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: teal
   layers:
     - {part: sauce, at: [-4, 16], spread: [60, 46], colour: '#d9a850'}
-    - {part: boiled-new-potato, n: 5, place: heap, at: [-30, -44], spread: [22, 12], size: 1.15}
+    - {part: new-potato, n: 5, place: heap, at: [-30, -44], spread: [22, 12], size: 1.15}
     - {part: fruit-slice, n: 4, place: fan, at: [40, -36], spread: 17, size: 1.2, turn: 40, colour: '#f3cf7c'}
     - {part: bone-in-chop, at: [-8, 22], size: 1.35, turn: -8}
     - {part: flakes, n: 12, spread: 50}

@@ -10,8 +10,8 @@ picture:
   vessel: side-plate
   colour: red
   layers:
-    - {part: patty-melt-half, at: [-14, -26], size: 1.12, turn: -6}
-    - {part: patty-melt-half, at: [14, 18], size: 1.15, turn: 4}
+    - {part: patty-melt-half, at: [-14, -26], size: 1.25, turn: -6}
+    - {part: patty-melt-half, at: [14, 18], size: 1.29, turn: 4}
     - {part: cucumber, n: 3, place: row, at: [-60, 54], spread: 13, turn: 25, colour: '#bfc468', accent: '#5c7030'}
 alsoFor: [lunch]
 vibes: [indulgent, comforting]

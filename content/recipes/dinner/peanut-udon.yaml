@@ -13,7 +13,7 @@ picture:
     - {part: noodles, spread: 82, size: 2.1, colour: '#e6b068'}
     - {part: broccoli, n: 8, size: 1.4}
     - {part: nuts, n: 26, spread: 46, size: 1.2, colour: '#ecc890'}
-    - {part: resting-chopsticks, at: [10, 62], turn: -22, over: true}
+    - {part: chopsticks, at: [10, 62], turn: -22, over: true}
 alsoFor: [lunch]
 vibes: [comforting, indulgent]
 effort: easy

@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   layers:
     - {part: sauce, spread: 72, colour: '#cf301a'}
     - {part: penne, n: 38, spread: 58, size: 1.65, colour: '#f08a3c'}

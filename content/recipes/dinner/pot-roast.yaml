@@ -10,10 +10,10 @@ picture:
   vessel: platter
   layers:
     - {part: sauce, colour: '#8f4e26'}
-    - {part: boiled-new-potato, n: 6, at: [-52, 4], spread: [16, 34], size: 1.1}
+    - {part: new-potato, n: 6, at: [-52, 4], spread: [16, 34], size: 1.1}
     - {part: chunk, of: carrot, n: 7, at: [54, 4], spread: [16, 34], size: 1.35, colour: orange}
     - {part: braised-chuck, at: [-2, -6], size: 1.05, turn: -14, colour: '#6b321a'}
-    - {part: pulled-clump, n: 4, at: [6, 40], spread: [22, 6], size: 1.1, colour: '#7f4224'}
+    - {part: shreds, n: 4, at: [6, 40], spread: [22, 6], size: 1.1, colour: '#7f4224'}
     - {part: needles, at: [-10, -8], size: 1.5, turn: -30}
 vibes: [cozy, comforting]
 effort: project

@@ -7,7 +7,7 @@ description:
 cuisine: french
 category: poultry
 picture:
-  vessel: iron-frying-pan
+  vessel: skillet
   layers:
     - {part: sauce, colour: '#f6e6bf', accent: '#e3c488'}
     - {part: crisp-thigh, n: 3, place: ring, spread: 38, size: 1.25, colour: '#e9b058'}

@@ -7,7 +7,7 @@ description:
 cuisine: spanish
 category: eggs
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: blue
   layers:
     - {part: bread, at: [42, -48], size: 1.1, turn: 40}

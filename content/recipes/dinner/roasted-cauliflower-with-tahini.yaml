@@ -7,7 +7,7 @@ description:
 cuisine: lebanese
 category: vegetables
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: teal
   layers:
     - {part: mash, spread: 76, colour: '#fbf5e6'}

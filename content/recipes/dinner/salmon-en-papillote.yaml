@@ -7,7 +7,7 @@ description:
 cuisine: french
 category: fish
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: navy
   layers:
     - {part: papillote, size: 1.04, turn: -25}

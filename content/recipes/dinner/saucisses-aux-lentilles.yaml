@@ -7,7 +7,7 @@ description:
 cuisine: french
 category: pulses
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: cream
   layers:
     - {part: grains, spread: 72, size: 1.7, colour: '#75683a', accent: '#524a28'}

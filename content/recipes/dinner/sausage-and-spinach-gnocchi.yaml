@@ -7,7 +7,7 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: iron-frying-pan
+  vessel: skillet
   layers:
     - {part: sauce, colour: '#f0dcac'}
     - {part: spinach, n: 14, size: 1.25}

@@ -11,7 +11,7 @@ picture:
   colour: slate
   layers:
     - {part: rice, size: 1.15, colour: saffron}
-    - {part: paella-squid, n: 8, spread: 56}
+    - {part: squid-ring, n: 8, spread: 56}
     - {part: mussel, n: 6, place: ring, spread: 60, size: 1.25, turn: 50}
     - {part: shrimp, n: 5, place: ring, spread: 36, size: 1.3}
     - {part: citrus-slice, size: 1.05}

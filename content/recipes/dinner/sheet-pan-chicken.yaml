@@ -10,10 +10,10 @@ picture:
   vessel: tray
   layers:
     - {part: crisp-thigh, n: 4, place: grid, spread: [40, 34], size: 1.1, turn: -15, colour: '#d4742c'}
-    - {part: boiled-new-potato, n: 5, place: row, spread: 64, colour: '#e9b858'}
+    - {part: new-potato, n: 5, place: row, spread: 64, colour: '#e9b858'}
     - {part: broccoli, n: 4, place: row, spread: 54, size: 1.15, turn: 90}
     - {part: broccoli, n: 2, place: row, at: [0, 0], spread: 36}
-    - {part: boiled-new-potato, n: 2, place: row, at: [0, 58], spread: 68, size: 0.9, colour: '#e9b858'}
+    - {part: new-potato, n: 2, place: row, at: [0, 58], spread: 68, size: 0.9, colour: '#e9b858'}
     - {part: citrus-wedge, at: [64, -56], size: 1.1, turn: 40}
 vibes: [cozy, comforting]
 effort: medium

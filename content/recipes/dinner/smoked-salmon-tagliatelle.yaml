@@ -7,7 +7,7 @@ description:
 cuisine: french
 category: pasta
 picture:
-  vessel: stoneware-plate
+  vessel: plate
   colour: teal
   layers:
     - {part: sauce, spread: 74, colour: '#f9ecc8'}

@@ -12,7 +12,7 @@ picture:
   layers:
     - {part: broth, spread: [72, 52], colour: '#a8681f'}
     - {part: fish-fillet, n: 2, place: row, at: [-10, 4], spread: 23, size: 1.45, turn: 78, colour: '#f9e2a8', accent: '#c9771f'}
-    - {part: boiled-new-potato, n: 3, place: row, at: [58, -4], spread: 24, size: 1.1, turn: 80, colour: '#f9e49c'}
+    - {part: new-potato, n: 3, place: row, at: [58, -4], spread: 24, size: 1.1, turn: 80, colour: '#f9e49c'}
     - {part: citrus-slice, n: 2, place: row, at: [-16, 2], spread: 14, turn: -10}
     - {part: herbs, n: 26, spread: [60, 40], size: 1.2}
 alsoFor: [lunch]

@@ -14,7 +14,7 @@ picture:
     - {part: beans, n: 36, size: 1.2, colour: black}
     - {part: corn, n: 40, size: 1.2}
     - {part: avocado, n: 3, place: fan, spread: 11, size: 1.4}
-    - {part: scooping-chip, n: 4, place: fan, at: [40, 44], spread: 26, size: 1.4, turn: -45}
+    - {part: chip, n: 4, place: fan, at: [40, 44], spread: 26, size: 1.2, turn: -45}
     - {part: citrus-wedge, at: [-40, -40], size: 1.2, turn: -45, colour: lime}
 vibes: [cozy, comforting]
 effort: easy

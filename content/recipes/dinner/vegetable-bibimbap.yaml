@@ -16,7 +16,7 @@ picture:
     - {part: julienne, of: bean-sprouts, n: 22, place: heap, at: [46, 26], spread: 14, colour: '#f8eec0'}
     - {part: mushroom, n: 6, place: heap, at: [0, 52], spread: 15, colour: '#8a5630'}
     - {part: cucumber, n: 5, place: heap, at: [-46, 26], spread: 12}
-    - {part: pink-radish-slice, n: 6, place: heap, at: [-46, -26], spread: 13, size: 1.2}
+    - {part: radish, n: 6, place: heap, at: [-46, -26], spread: 13, size: 1.2}
     - {part: fried-egg, size: 1.3}
     - {part: dollop, of: gochujang, at: [24, 20], size: 0.9, colour: '#b02014'}
     - {part: seeds, n: 24}

@@ -12,7 +12,7 @@ picture:
     - {part: puree, colour: '#3d1d0e'}
     - {part: cinnamon-stick, at: [22, -58], turn: -55, size: 1.2}
     - {part: rising-steam, at: [-16, -74]}
-    - {part: roasted-coffee-bean, n: 4, at: [-66, 82], spread: [16, 6], size: 1.2}
+    - {part: coffee-bean, n: 4, at: [-66, 82], spread: [16, 6], size: 1.2}
 vibes: [cozy]
 effort: easy
 servings: 4

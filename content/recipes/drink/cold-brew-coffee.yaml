@@ -12,7 +12,7 @@ picture:
     - {part: liquid, level: [0, 0.86], colour: '#4d230e', accent: '#200d06'}
     - {part: ice, n: 6, at: [0, 4], spread: [36, 34], size: 1.15, colour: '#e9c9a4'}
     - {part: straw, at: [14, -28], colour: steel}
-    - {part: roasted-coffee-bean, n: 6, at: [-56, 80], spread: [26, 8], size: 1.3, over: true}
+    - {part: coffee-bean, n: 6, at: [-56, 80], spread: [26, 8], size: 1.3, over: true}
 vibes: [light]
 effort: project
 servings: 4

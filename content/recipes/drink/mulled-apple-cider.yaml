@@ -13,7 +13,7 @@ picture:
     - {part: fruit-slice, n: 3, at: [0, 24], spread: [22, 32], size: 1.6, accent: red}
     - {part: cinnamon-stick, at: [20, -50], turn: -62, size: 1.5}
     - {part: citrus-slice, at: [-26, -34], colour: orange, size: 1.3}
-    - {part: anise-star, at: [-54, 72], size: 1.5, over: true}
+    - {part: star-anise, at: [-54, 72], size: 1.5, over: true}
 vibes: [cozy, comforting]
 effort: medium
 servings: 6

@@ -12,7 +12,7 @@ picture:
   layers:
     - {part: puree, colour: '#f7e59c'}
     - {part: seeds, of: orzo, n: 50, size: 2.3, colour: '#fdf4d2'}
-    - {part: shreds, n: 9, spread: 44, size: 1.3}
+    - {part: shreds, n: 9, spread: 44, size: 1.04, colour: '#ecd0a0'}
     - {part: citrus-slice, n: 2, place: row, at: [30, -28], spread: 11, size: 1.4, turn: 40}
     - {part: needles, n: 4, spread: 46}
     - {part: flakes, n: 12}

@@ -13,7 +13,7 @@ picture:
     - {part: broth, colour: '#e9bb52'}
     - {part: noodles, spread: [62, 32], size: 1.5, colour: '#f8e09a'}
     - {part: carrot, n: 8, size: 1.15}
-    - {part: shreds, n: 7, size: 1.4, colour: '#f1dcb8'}
+    - {part: shreds, n: 7, size: 1.12, colour: '#f1dcb8'}
     - {part: dice, of: celery-stalk, n: 8, colour: lime}
     - {part: herbs, n: 14}
 alsoFor: [dinner]

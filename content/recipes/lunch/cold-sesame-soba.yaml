@@ -12,11 +12,11 @@ picture:
   layers:
     - {part: noodles, size: 0.9, colour: '#b39570'}
     - {part: cucumber, n: 4, place: fan, at: [-38, -26], spread: 16, size: 1.3, turn: -50}
-    - {part: pink-radish-slice, n: 5, place: fan, at: [38, -22], spread: 18, size: 1.4, turn: 50}
+    - {part: radish, n: 5, place: fan, at: [38, -22], spread: 18, size: 1.4, turn: 50}
     - {part: peas, n: 16, at: [0, 34], spread: [44, 22], size: 1.6, colour: '#86bd48'}
     - {part: spring-onion, n: 10, place: heap}
     - {part: seeds, n: 40}
-    - {part: resting-chopsticks, at: [10, 58], turn: -20, colour: tan}
+    - {part: chopsticks, at: [10, 58], turn: -20, colour: tan}
 alsoFor: [dinner]
 vibes: [fresh]
 effort: easy

@@ -12,7 +12,7 @@ picture:
   layers:
     - {part: broth, colour: '#ea8a34', accent: '#d9381a'}
     - {part: noodles, spread: 48, size: 0.7, colour: '#f8ecd0'}
-    - {part: shreds, n: 6, place: heap, at: [-38, 22], spread: 16, size: 1.3}
+    - {part: shreds, n: 6, place: heap, at: [-38, 22], spread: 16, size: 1.04, colour: '#ecd0a0'}
     - {part: shrimp, n: 3, place: fan, at: [26, -24], spread: 26, size: 1.5, turn: 45}
     - {part: julienne, of: bean-sprouts, n: 14, place: heap, at: [-26, -34], spread: 14, colour: white}
     - {part: chili, n: 6}

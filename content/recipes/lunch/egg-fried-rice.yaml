@@ -16,7 +16,7 @@ picture:
     - {part: peas, n: 18, at: [0, -18], spread: [60, 32], size: 1.2, over: true}
     - {part: dice, of: carrot, n: 12, at: [0, -18], spread: [60, 32], size: 0.9, colour: orange, over: true}
     - {part: spring-onion, n: 9, at: [0, -18], spread: [56, 30], over: true}
-    - {part: resting-chopsticks, at: [0, 80], turn: -4, over: true}
+    - {part: chopsticks, at: [0, 80], turn: -4, over: true}
 alsoFor: [dinner]
 vibes: [comforting]
 effort: easy

@@ -14,7 +14,7 @@ picture:
     - {part: dice, of: potato, n: 26, spread: [54, 36], size: 1.5, colour: '#fbf0c8'}
     - {part: dice, of: carrot, n: 14, spread: [56, 36], colour: '#f4a24c'}
     - {part: peas, n: 20, spread: [56, 38]}
-    - {part: shreds, n: 5, spread: [44, 28], colour: '#dcb496'}
+    - {part: shreds, n: 5, spread: [44, 28], colour: '#dcb496', size: 0.8}
     - {part: pepper-strip, n: 4, place: row, spread: 36, size: 1.6, turn: 10}
     - {part: olive, n: 6, place: ring, spread: [58, 38], size: 1.2, colour: olive}
     - {part: bread, at: [56, 52], size: 0.8, turn: -25}

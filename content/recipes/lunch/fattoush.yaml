@@ -13,8 +13,8 @@ picture:
     - {part: leaves}
     - {part: cucumber, n: 8, size: 1.05}
     - {part: tomato-wedge, n: 8, size: 1.2}
-    - {part: pink-radish-slice, n: 8, size: 1.2}
-    - {part: scooping-chip, of: pita, n: 9, size: 1.15, colour: '#e5b062'}
+    - {part: radish, n: 8, size: 1.2}
+    - {part: chip, of: pita, n: 9, size: 0.99, colour: '#e5b062'}
     - {part: seeds, of: sumac, n: 70, size: 0.7, colour: wine}
     - {part: sprig}
 vibes: [fresh, light]

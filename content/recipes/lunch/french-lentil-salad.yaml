@@ -13,7 +13,7 @@ picture:
     - {part: grains, size: 2, colour: '#66603a'}
     - {part: dice, of: carrot, n: 20, colour: orange}
     - {part: dice, of: celery-stalk, n: 16, colour: lime}
-    - {part: pink-radish-slice, n: 7, size: 1.2}
+    - {part: radish, n: 7, size: 1.2}
     - {part: flat-leaf, n: 8, size: 1.2}
 alsoFor: [dinner]
 vibes: [light, fresh]

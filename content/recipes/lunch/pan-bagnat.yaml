@@ -15,7 +15,7 @@ picture:
     - {part: frill, of: canned-tuna, at: [0, 16], colour: '#d5ab8a'}
     - {part: pepper-strip, n: 4, at: [0, 6], spread: [50, 3], size: 1.3, turn: 0, colour: green}
     - {part: boiled-egg, n: 3, place: row, at: [0, 10], spread: 40}
-    - {part: pink-radish-slice, n: 2, place: row, at: [0, 26], spread: 22}
+    - {part: radish, n: 2, place: row, at: [0, 26], spread: 22}
     - {part: olive, n: 2, place: row, at: [0, 22], spread: 58, size: 1.2}
     - {part: leaf, n: 4, at: [0, -6], spread: [56, 3], size: 1.4}
     - {part: bun-top, at: [0, -32], size: 1.15, colour: '#dba35a'}

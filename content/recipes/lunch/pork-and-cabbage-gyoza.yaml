@@ -13,7 +13,7 @@ picture:
     - {part: dumpling, n: 5, place: row, at: [-2, -14], spread: 56, size: 1.4, turn: 5}
     - {part: ramekin, at: [30, 48], size: 1.15, colour: '#4a2412'}
     - {part: spring-onion, n: 8, at: [-30, 38], spread: [22, 8], size: 1.2}
-    - {part: resting-chopsticks, at: [-4, -62], turn: -4}
+    - {part: chopsticks, at: [-4, -62], turn: -4}
 alsoFor: [dinner]
 vibes: [adventurous, comforting]
 effort: project

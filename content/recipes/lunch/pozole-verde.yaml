@@ -12,9 +12,9 @@ picture:
   layers:
     - {part: broth, colour: '#8fae3e'}
     - {part: corn, n: 44, size: 1.7, colour: '#f9efcf'}
-    - {part: shreds, n: 8, size: 1.3}
+    - {part: shreds, n: 8, size: 1.04, colour: '#ecd0a0'}
     - {part: julienne, of: lettuce-leaf, n: 14, place: heap, at: [-22, -30], spread: 14, colour: '#c3e08a'}
-    - {part: pink-radish-slice, n: 5, place: fan, at: [34, -14], spread: 22, size: 1.4, turn: 65}
+    - {part: radish, n: 5, place: fan, at: [34, -14], spread: 22, size: 1.4, turn: 65}
     - {part: avocado, n: 3, place: fan, at: [-22, 34], spread: 10, size: 1.3, turn: 110}
     - {part: citrus-wedge, at: [40, 46], size: 1.3, turn: -40, colour: lime}
 alsoFor: [dinner]

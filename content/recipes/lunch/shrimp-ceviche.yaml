@@ -13,7 +13,7 @@ picture:
     - {part: dice, of: tomato, n: 16, at: [0, -22], spread: [56, 22], size: 1.3, colour: tomato}
     - {part: dice, of: avocado, n: 14, at: [0, -26], spread: [56, 20], size: 1.4, colour: lime}
     - {part: dice, of: red-onion, n: 10, at: [0, -26], spread: [54, 18], colour: '#a5508a'}
-    - {part: scooping-chip, n: 2, place: row, at: [44, -62], spread: 12, size: 1.4, over: true}
+    - {part: chip, n: 2, place: row, at: [44, -62], spread: 12, size: 1.2, over: true}
     - {part: shrimp, n: 4, place: row, at: [-6, -46], spread: 46, size: 1.4, over: true}
     - {part: flat-leaf, n: 4, at: [0, -44], spread: [40, 10], size: 1.2, over: true}
 alsoFor: [dinner]

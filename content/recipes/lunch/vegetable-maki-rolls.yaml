@@ -12,7 +12,7 @@ picture:
     - {part: vegetable-maki, n: 6, place: grid, at: [0, -18], spread: [52, 26], size: 1.08}
     - {part: ramekin, at: [52, 52], size: 0.9, colour: '#3d1d10'}
     - {part: dollop, of: wasabi, at: [16, 54], size: 0.8, colour: lime}
-    - {part: resting-chopsticks, at: [-40, 54], size: 0.52, turn: 8}
+    - {part: chopsticks, at: [-40, 54], size: 0.52, turn: 8}
 alsoFor: [dinner]
 vibes: [fresh, light, adventurous]
 effort: project

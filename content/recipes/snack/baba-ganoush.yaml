@@ -14,7 +14,7 @@ picture:
     - {part: swirl, spread: 52, colour: '#c9a52a', size: 1.2}
     - {part: raisin, n: 24, spread: 48, colour: '#c4163a', size: 1.2}
     - {part: herbs, n: 22, spread: 56}
-    - {part: dipping-triangle, n: 3, place: fan, at: [46, 44], spread: 20, turn: -45, size: 1.25, colour: '#f0d6a0', over: true}
+    - {part: chip, n: 3, place: fan, at: [46, 44], spread: 20, turn: -45, size: 1.25, colour: '#f0d6a0', over: true}
     - {part: glossy-eggplant, at: [-48, 56], turn: 35, size: 1.15, over: true}
 vibes: [adventurous]
 effort: medium

@@ -10,8 +10,8 @@ picture:
   vessel: plate
   colour: teal
   layers:
-    - {part: dipping-triangle, n: 9, at: [0, 48], spread: [54, 18], size: 1.15}
-    - {part: dipping-triangle, n: 2, place: row, at: [0, 18], spread: 64, size: 1.1}
+    - {part: chip, n: 9, at: [0, 48], spread: [54, 18], size: 1.15}
+    - {part: chip, n: 2, place: row, at: [0, 18], spread: 64, size: 1.1}
     - {part: ramekin, at: [0, -20], size: 2.7, accent: white}
     - {part: sauce, at: [0, -20], spread: 49, colour: '#bf2c16'}
     - {part: dice, n: 16, of: tomato, at: [0, -20], spread: 38}

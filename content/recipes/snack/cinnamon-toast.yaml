@@ -10,8 +10,8 @@ picture:
   vessel: plate
   colour: sky
   layers:
-    - {part: cinnamon-toast-slice, at: [-22, -16], turn: -14, size: 1.1}
-    - {part: cinnamon-toast-slice, at: [24, 16], turn: 12, size: 1.1}
+    - {part: toast, at: [-22, -16], turn: -14, size: 1.1, accent: '#b06a2c'}
+    - {part: toast, at: [24, 16], turn: 12, size: 1.1, accent: '#b06a2c'}
     - {part: cinnamon-stick, at: [-38, 56], turn: 25}
 alsoFor: [breakfast]
 vibes: [comforting, cozy]

@@ -10,7 +10,7 @@ picture:
   vessel: plate
   colour: clay
   layers:
-    - {part: dipping-triangle, n: 11, place: ring, spread: 68, size: 1.1}
+    - {part: chip, n: 11, place: ring, spread: 68, size: 1.1}
     - {part: ramekin, size: 2.5, accent: slate, colour: lime}
     - {part: sauce, spread: 46, colour: '#93bb42'}
     - {part: chunk, of: avocado, n: 16, spread: 36, size: 0.8, colour: '#b4d25e'}

@@ -14,7 +14,7 @@ picture:
     - {part: swirl, spread: 50, colour: '#d6ab22', size: 1.6}
     - {part: dusting, of: paprika, spread: 46, colour: '#c4381a'}
     - {part: chickpeas, n: 10, place: heap, size: 1.4}
-    - {part: dipping-triangle, n: 3, place: fan, at: [44, 44], spread: 20, turn: -45, size: 1.3, colour: '#f0d6a0', over: true}
+    - {part: chip, n: 3, place: fan, at: [44, 44], spread: 20, turn: -45, size: 1.3, colour: '#f0d6a0', over: true}
 vibes: [comforting]
 effort: easy
 servings: 6

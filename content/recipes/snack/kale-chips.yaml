@@ -10,7 +10,7 @@ picture:
   vessel: bowl
   colour: saffron
   layers:
-    - {part: kale-chip, n: 19, spread: 56, size: 1.1}
+    - {part: kale, n: 19, spread: 56, size: 1.1}
     - {part: julienne, of: lemon-zest, n: 14, size: 0.35, colour: yellow}
 vibes: [light]
 effort: easy

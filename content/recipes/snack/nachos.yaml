@@ -9,9 +9,9 @@ category: tortillas
 picture:
   vessel: tray
   layers:
-    - {part: dipping-triangle, n: 26, size: 1.2}
+    - {part: chip, n: 26, size: 1.2}
     - {part: melted-cheese, spread: [52, 40], colour: '#f7b02e'}
-    - {part: dipping-triangle, n: 5, spread: [50, 38]}
+    - {part: chip, n: 5, spread: [50, 38]}
     - {part: beans, n: 22, colour: black, spread: [60, 48]}
     - {part: dice, of: tomato, n: 18, spread: [60, 48]}
     - {part: chili, n: 9, colour: green, spread: [58, 46], size: 1.4}

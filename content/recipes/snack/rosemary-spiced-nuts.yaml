@@ -12,7 +12,7 @@ picture:
   layers:
     - {part: whole-almond, n: 44, spread: 66, size: 1.4, colour: '#c47c3c'}
     - {part: ridged-nut-half, n: 14, size: 1.4}
-    - {part: curled-cashew, n: 11, size: 1.3, colour: '#e6b468'}
+    - {part: cashew, n: 11, size: 1.3, colour: '#e6b468'}
     - {part: whole-almond, n: 7, size: 1.4, colour: '#c47c3c'}
     - {part: needles, n: 3, spread: 40, size: 1.5}
 vibes: [cozy]

@@ -64,6 +64,18 @@ export const glow = (
 export const gloss = (radius: number, x = 0, y = 0): string =>
   cast(-radius * 0.48, glow(x, y, radius * 0.36, radius * 0.3, '#ffffff', 0.85));
 
+/** The glints on a sauce. */
+export const wet = (random: Random, count: number, rx: number, ry: number): string =>
+  line(
+    times(
+      count,
+      () => `M${pointWithin(random, rx * 0.85, ry * 0.85).join()}q1.5 -2 ${random(3, 6)} -2`,
+    ).join(''),
+    '#ffffff',
+    1,
+    0.4,
+  );
+
 export const clipped = (path: string, art: Art): string => {
   const id = `clip${hashOf(path)}`;
   return `<clipPath id="${id}"><path d="${path}"/></clipPath><g clip-path="url(#${id})">${markup(art)}</g>`;

@@ -67,6 +67,9 @@ export type Part = Piece | Cover | Vessel;
 /** As a part's `shows`: a plain shape, whose layer must name its ingredient with `of`. */
 export const ANY = '?';
 
+export const CHICKEN =
+  'chicken-breast chicken-thigh bone-in-chicken-thigh cooked-chicken whole-chicken';
+
 const ids = (shows: string): string[] => shows.match(/\S+/g) ?? [];
 
 /** One of something, drawn about the origin and turned at random. `radius` spaces the copies. */

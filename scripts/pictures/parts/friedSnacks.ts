@@ -1,27 +1,22 @@
 import {
-  arc,
   around,
   type Art,
   blob,
   box,
   browned,
   circle,
-  clipped,
-  darker,
   evenPoints,
   flat,
   gloss,
   glow,
   lighter,
   line,
-  mottle,
   move,
   oval,
   piece,
   polar,
   type Random,
   shaded,
-  slab,
   solid,
   specks,
   times,
@@ -131,66 +126,9 @@ export const zucchiniFritter = piece('zucchini', '#d9b04e', 28, ({colour, random
   specks(random, 6, 20, 20, '#fdf9ec', 2, 1),
 ]);
 
-/** `accent` tears it open on the syrup. */
-export const hotteokCake = piece('brown-sugar', '#f3d596', 38, ({colour, accent, random}) => {
-  const path = accent ? 'M-38 6C-40 -46 40 -46 38 6Q0 14 -38 6Z' : blob(random, 38, 36, 0.03, 14);
-  return [
-    slab(path, colour, darker(colour), 5),
-    clipped(path, [glow(0, 0, 38, 36, '#c9761e', 1), mottle(random, 10, 22, 22, '#96470f', 9)]),
-    accent
-      ? [
-          solid(oval(37, 11, 0, 9), '#fbeecb', 0.5),
-          solid('M-30 8Q0 -2 30 8Q26 15 14 16Q20 34 0 34T-12 16Q-26 15 -30 8Z', accent, 0.6),
-          move(specks(random, 14, 18, 6, '#e2b878', 2, 1), 0, 11),
-          gloss(10, 0, 28),
-        ]
-      : '',
-  ];
-});
-
-export const scallionWedge = upright('spring-onion', '#efcb80', 36, ({colour, random}) => {
-  const path = 'M0 34L-32 -24Q0 -42 32 -24Z';
-  return [
-    slab(path, colour, '#f6e2b0', 4),
-    clipped(path, [
-      mottle(random, 14, 28, 32, '#b4621a', 8, 0.75),
-      move(
-        line([22, 36, 48, 59].map((radius) => arc(radius, 230, 310)).join(''), '#b9772c', 1.1, 0.7),
-        0,
-        34,
-      ),
-      evenPoints(random, 20, {rx: 28, ry: 32}).map((point) =>
-        move(flat(box(5.5, 3, 1), '#4c962e'), ...point, random(0, 180)),
-      ),
-    ]),
-  ];
-});
-
-/** A corn chip, or in a paler colour a wedge of pita. */
-export const dippingTriangle = piece(
-  'tortilla-chips corn-tortilla pita',
-  '#f3c556',
-  22,
-  ({colour, random}) => [
-    slab('M0 -23Q9 -4 21 15Q0 21 -21 15Q-12 -4 0 -23Z', colour, darker(colour), 1.6),
-    move(
-      [
-        mottle(random, 3, 8, 8, toasted(colour), 6, 0.5),
-        specks(random, 12, 11, 11, toasted(colour, 0.9), 0.7, 0.6),
-      ],
-      0,
-      4,
-    ),
-  ],
-);
-
-export const buffaloWing = piece('chicken-wing', '#dd521a', 28, ({colour, random}) => [
-  browned(
-    random,
-    'M-27 0C-28 -20 -2 -18 8 -8Q14 -4 21 -7Q30 -9 28 0Q31 9 21 8Q14 4 8 8C-2 18 -27 20 -27 0Z',
-    colour,
-    26,
-    14,
-  ),
-  line('M-20 -4Q-15 -11 -5 -9', '#fff0d6', 1.8, 0.6),
+export const splitFalafel = piece('dried-chickpeas', '#8e5220', 17, ({colour, random}) => [
+  browned(random, blob(random, 17, 17, 0.06, 14), colour, 17),
+  shaded(blob(random, 13, 13, 0.08), '#8fae3e'),
+  specks(random, 30, 12, 12, '#3f7429', 1),
+  specks(random, 22, 12, 12, '#e3d88a', 1),
 ]);

@@ -1,12 +1,16 @@
 import {
+  arc,
   around,
+  type Art,
   blob,
   box,
   browned,
   cast,
   circle,
   clipped,
+  cover,
   darker,
+  evenPoints,
   flat,
   gloss,
   glow,
@@ -27,6 +31,7 @@ import {
   times,
   toasted,
   upright,
+  wall,
 } from '../kit';
 
 export const belgianWaffle = piece('yeast', '#e8ab4e', 50, ({colour}) => [
@@ -97,61 +102,99 @@ export const rostiCake = upright('potato', '#e6a940', 72, ({colour, random}) => 
   ),
 ]);
 
-export const frenchOmelet = upright('egg', '#fad75c', 70, ({colour, random}) => {
-  const path = 'M-76 2C-60 -40 60 -40 76 -2C62 36 -60 38 -76 2Z';
+/** From the side. `accent` is a syrup that runs down it. */
+export const pancakeStack = upright('', '#dc9638', 66, ({colour, accent, random}) => {
+  const pancake = (): Art => [
+    glow(2, 13, 66, 26, '#3a1604', 0.55),
+    wall('M-62 0V6C-62 38 62 38 62 6V0Z', '#f6d895'),
+    browned(random, oval(61, 23), colour, 56, 20),
+    line(oval(61, 23), '#f0c574', 2.2),
+  ];
+  const syrup =
+    'M-42 -32C-40 -50 44 -50 44 -30Q46 -20 38 -14V14q-4 8 -8 0V-4Q22 -14 12 -8V34q-5 9 -10 0V0Q-8 -14 -20 -9V10q-4 8 -8 0V-12Q-44 -20 -42 -32Z';
   return [
-    solid(path, colour, 3),
-    clipped(path, [
-      mottle(random, 14, 70, 26, lighter(colour, 0.5), 11),
-      glow(6, 30, 80, 20, '#d99a1c', 0.7),
-      specks(random, 70, 72, 28, '#4f8d2c', 1.1),
-    ]),
-    line('M-72 4Q-10 26 70 2M-60 -10q-5 10 0 20M60 -12q5 10 0 20', darker(colour, 0.25), 1.4, 0.6),
-    glow(-14, -14, 40, 7, '#ffffff', 0.6),
+    times(5, (i) => move(pancake(), random(-3, 3), 24 - i * 13.5)),
+    accent
+      ? [
+          solid(syrup, accent, 0.8),
+          line('M-33 -34q8 -8 24 -8M5 4V28M33 -8V10', '#ffffff', 1.6, 0.5),
+        ]
+      : '',
   ];
 });
 
-export const tamagoyakiSlice = upright('egg', '#fbd548', 28, ({colour}) => [
-  slab(box(56, 36, 13), colour, '#dc9c28', 9),
-  line(
-    'M-4 0H8q6 -6 -2 -6H-9C-19 -6 -19 6 -9 6H11C24 6 24 -12 11 -12H-12C-29 -12 -29 12 -12 12H16',
-    '#cf8a22',
-    1.5,
-    0.8,
-  ),
-]);
-
-/** `accent` is a sauce that coats it. */
-export const softPoachedEgg = upright('egg', '#fffdf6', 26, ({colour, accent, random}) => [
-  solid(blob(random, 28, 23, 0.07), colour, 2.5),
-  accent
-    ? solid(
-        'M-22 -4C-24 -30 24 -30 24 -4Q25 4 21 8V26q-4 8 -8 0V14Q8 8 2 14V36q-5 8 -10 0V12Q-22 8 -22 -4Z',
-        accent,
-        0.9,
-      )
-    : [
-        glow(0, -2, 16, 14, '#fbc95a', 0.7),
-        solid(
-          'M-2 -6Q10 -8 9 4Q10 14 17 20Q22 32 6 32Q-8 32 -3 20Q1 12 -4 4Q-7 -3 -2 -6Z',
-          '#f9a410',
-          0.6,
-        ),
-      ],
-  gloss(18, 0, -3),
-]);
-
-export const quesadillaWedge = upright('flour-tortilla', '#efc880', 42, ({colour, random}) => {
-  const path = 'M0 38L-40 -26Q0 -48 40 -26Z';
+export const msemenSquare = piece('semolina', '#f0c97c', 44, ({colour, random}) => {
+  const path = box(78, 78, 7);
   return [
-    move(solid(path, colour, 2), 0, 15),
-    move(solid(path, '#fde27e', 0.5), 0, 11),
-    [-1, 1].map((side) =>
-      times(4, (i) =>
-        solid(oval(4.6, 3.4, side * (5 + i * 10), 37 - i * 16 + random(-2, 2)), '#35252b', 0.4),
+    [6, 3].map((step) => move(solid(path, lighter(colour)), step * 0.6, step, random(-3, 3))),
+    solid(path, colour),
+    clipped(path, [
+      mottle(random, 34, 40, 40, '#b8611b', 7, 0.75),
+      mottle(random, 14, 36, 36, '#7a3510', 3, 0.8),
+    ]),
+    line('M-14 -38q4 38 -1 76M16 -38q-3 40 1 76', darker(colour, 0.35), 1.2, 0.6),
+  ];
+});
+
+export const blisteredSocca = upright('chickpea-flour', '#efbe4e', 76, ({colour, random}) => {
+  const round = 'M0 0L74 16A76 76 0 1 1 58 -49Z';
+  const wedge = 'M0 0L58 -49A76 76 0 0 1 74 16Z';
+  const bake = (path: string): Art => [
+    solid(path, colour),
+    clipped(path, [
+      line(circle(76), '#9c4c12', 9, 0.6),
+      mottle(random, 30, 70, 70, '#c4701a', 13),
+      mottle(random, 26, 70, 70, '#4d2008', 6, 0.85),
+      specks(random, 120, 72, 72, '#2b1a12', 0.8),
+    ]),
+  ];
+  return [bake(round), move(bake(wedge), 14, -3)];
+});
+
+/** A flatbread, a pizza base, a crêpe or an omelette. */
+export const dough = cover(
+  '',
+  '#edc37c',
+  ({path, colour, accent = toasted(colour, 0.7), random, rx, ry}) => [
+    solid(path, colour, 2),
+    clipped(path, [
+      line(path, darker(colour, 0.3), 7, 0.3),
+      mottle(random, rx / 2, rx, ry, accent, 6, 0.6),
+    ]),
+  ],
+);
+
+/** `accent` tears it open on the syrup. */
+export const hotteokCake = piece('brown-sugar', '#f3d596', 38, ({colour, accent, random}) => {
+  const path = accent ? 'M-38 6C-40 -46 40 -46 38 6Q0 14 -38 6Z' : blob(random, 38, 36, 0.03, 14);
+  return [
+    slab(path, colour, darker(colour), 5),
+    clipped(path, [glow(0, 0, 38, 36, '#c9761e', 1), mottle(random, 10, 22, 22, '#96470f', 9)]),
+    accent
+      ? [
+          solid(oval(37, 11, 0, 9), '#fbeecb', 0.5),
+          solid('M-30 8Q0 -2 30 8Q26 15 14 16Q20 34 0 34T-12 16Q-26 15 -30 8Z', accent, 0.6),
+          move(specks(random, 14, 18, 6, '#e2b878', 2, 1), 0, 11),
+          gloss(10, 0, 28),
+        ]
+      : '',
+  ];
+});
+
+export const scallionWedge = upright('spring-onion', '#efcb80', 36, ({colour, random}) => {
+  const path = 'M0 34L-32 -24Q0 -42 32 -24Z';
+  return [
+    slab(path, colour, '#f6e2b0', 4),
+    clipped(path, [
+      mottle(random, 14, 28, 32, '#b4621a', 8, 0.75),
+      move(
+        line([22, 36, 48, 59].map((radius) => arc(radius, 230, 310)).join(''), '#b9772c', 1.1, 0.7),
+        0,
+        34,
       ),
-    ),
-    browned(random, path, colour, 34),
-    clipped(path, mottle(random, 16, 32, 32, '#984a12', 4.5, 0.8)),
+      evenPoints(random, 20, {rx: 28, ry: 32}).map((point) =>
+        move(flat(box(5.5, 3, 1), '#4c962e'), ...point, random(0, 180)),
+      ),
+    ]),
   ];
 });

@@ -3,26 +3,21 @@ import {
   type Art,
   blob,
   box,
-  browned,
   cast,
   clipped,
   cover,
   darker,
   flat,
   glow,
-  leafShape,
   lighter,
   line,
   mottle,
   move,
   oval,
   piece,
-  polar,
   type Random,
-  shadow,
   slab,
   solid,
-  specks,
   times,
   tube,
   upright,
@@ -89,6 +84,7 @@ export const lasagnaSquare = upright('lasagna-sheets', '#f9dc8a', 70, ({colour, 
     ]).flat(),
   ),
 );
+
 export const moussakaSquare = upright('eggplant', '#f6d88e', 70, ({colour, random}) =>
   bakedSquare(random, colour, [
     ['#efcb6c', 9],
@@ -99,30 +95,6 @@ export const moussakaSquare = upright('eggplant', '#f6d88e', 70, ({colour, rando
     ['#fcefcb', 20],
   ]),
 );
-
-/** A pastry lid, with one slice gone to show what lies beneath. */
-export const potPieLid = upright('puff-pastry', '#eab258', 84, ({colour, random}) => {
-  const path = `${arc(80, 85, 370)}L4 2Z`;
-  return [
-    shadow(path, 4),
-    browned(random, path, colour, 76),
-    times(22, (i) =>
-      move(
-        browned(random, oval(8, 10), lighter(colour, 0.1), 7),
-        ...polar(90 + i * 13.1, 78),
-        120 + i * 13.1,
-      ),
-    ),
-    line(`M${polar(85, 70).join()}L4 2L${polar(10, 70).join()}`, '#fbe6b4', 3),
-    [135, 190, 245, 305].map((turn) =>
-      move(
-        [solid(leafShape(30, 10), lighter(colour, 0.4), 0.4), flat(leafShape(25, 6), '#8a4516')],
-        ...polar(turn, 36),
-        turn,
-      ),
-    ),
-  ];
-});
 
 /** Thin rounds of potato, laid like tiles and browned at their edges. */
 export const dauphinoisTiles = cover('potato', '#f8dd94', ({colour, random, rx, ry}) =>
@@ -164,44 +136,3 @@ export const endiveInHam = piece('belgian-endive', '#ee9c98', 50, ({colour}) => 
   solid(box(76, 35, 7, -3, 0), colour, 1.6),
   line('M-37 -13V13M31 -13V13', lighter(colour, 0.6), 2, 0.8),
 ]);
-
-/** A puffed and blistered rim, for a pizza whose sauce is drawn first. */
-export const blisteredRim = upright('', '#ecbd72', 90, ({colour, random}) => [
-  tube(blob(random, 82, 82, 0.015, 16), colour, 18),
-  times(34, (i) =>
-    glow(
-      ...polar(i * 10.6 + random(-5, 5), random(79, 86)),
-      random(3, 7),
-      random(3, 6),
-      i % 3 ? '#b9671c' : '#3d1c0c',
-      0.8,
-    ),
-  ),
-  line(
-    times(3, (i) => `M${polar(i * 60 + 15, 90).join()}L${polar(i * 60 + 195, 90).join()}`).join(''),
-    '#6b2410',
-    1.3,
-    0.55,
-  ),
-]);
-export const mozzarellaPool = piece('mozzarella ricotta', '#fffaea', 15, ({colour, random}) => {
-  const path = blob(random, 15, 13, 0.18);
-  return [
-    line(path, '#fbd9a0', 4, 0.5),
-    solid(path, colour, 0.5),
-    mottle(random, 3, 9, 8, '#d98f35', 4, 0.6),
-  ];
-});
-
-/** A wedge of herb omelette, pointing down. */
-export const kukuWedge = piece('egg', '#44762a', 34, ({colour, random}) => {
-  const path = 'M0 30L-27 -22Q0 -36 27 -22Z';
-  return [
-    slab(path, colour, '#86b545', 6),
-    clipped(path, [
-      mottle(random, 9, 24, 26, '#6b5a1c', 8, 0.7),
-      specks(random, 60, 26, 30, '#234a1a', 1.2),
-      specks(random, 30, 26, 30, '#a9c756', 0.9),
-    ]),
-  ];
-});

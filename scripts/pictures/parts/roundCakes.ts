@@ -188,3 +188,23 @@ export const mugCakeDome = upright('cocoa', '#59301c', 56, ({colour, random}) =>
   line('M-42 -8l10 -4l5 -12M24 -26l9 9l12 2M-20 16l10 -6M22 6l10 7', '#2a1208', 2),
   move([solid(blob(random, 23, 13, 0.2), '#2e1309', 0.5), gloss(16)], 0, -12),
 ]);
+
+/** From the side. `accent` is the filling and the icing. */
+export const cakeSlice = upright('', '#5b2e1a', 66, ({colour, accent = '#fbeed5', random}) => [
+  glow(6, 46, 76, 20, '#3a1604', 0.5),
+  wall('M50 -14Q66 -24 66 -40V22Q66 38 50 48Z', darker(accent, 0.1)),
+  shaded('M-66 -28L52 -14V48L-66 34Z', colour),
+  move(
+    [
+      specks(random, 70, 56, 25, darker(colour, 0.45), 1),
+      specks(random, 50, 56, 25, lighter(colour), 0.8),
+    ],
+    -7,
+    10,
+    7,
+  ),
+  [-9, 12].map((y) => flat(`M-66 ${y}l118 14v8l-118 -14Z`, accent)),
+  wall('M47 -14h6V48l-6 -.7Z', accent),
+  solid('M-67 -29L30 -58Q60 -54 66 -40Q66 -22 52 -9L-67 -23Z', accent, 1),
+  line('M-64 -28L50 -15', lighter(accent, 0.6), 1.5, 0.7),
+]);

@@ -4,13 +4,14 @@ import {
   blob,
   box,
   browned,
+  cast,
   circle,
   clipped,
   darker,
   evenPoints,
   flat,
   gloss,
-  glow,
+  hunk,
   lighter,
   line,
   move,
@@ -27,6 +28,7 @@ import {
   toasted,
   tube,
   upright,
+  wall,
 } from '../kit';
 
 const shower = (random: Random, count: number, radius: number, length: number): string =>
@@ -97,66 +99,6 @@ export const sauceProfiterole = upright('vanilla-ice-cream', '#dfa350', 30, ({co
   line('M-14 -19Q-8 -24 0 -24', '#ffffff', 1.6, 0.5),
 ]);
 
-/** A swirl of anything frozen or whipped, from the side. */
-export const softServe = upright('', '#f9ebb8', 50, ({colour}) => [
-  [
-    [26, 1],
-    [6, 0.8],
-    [-12, 0.56],
-  ].map(([y = 0, scale = 1]) =>
-    move(
-      [
-        solid('M-52 4C-56 -16 -20 -18 0 -20Q44 -30 52 -6C56 22 -46 30 -52 4Z', colour, 1),
-        line('M-44 6Q4 16 44 -10', darker(colour, 0.2), 2, 0.5),
-        line('M-42 0Q0 8 38 -15', lighter(colour, 0.6), 2, 0.6),
-      ],
-      0,
-      y,
-      0,
-      scale,
-    ),
-  ),
-  solid('M-17 -18Q-16 -30 -2 -34Q6 -38 4 -46Q24 -34 18 -22Q0 -12 -17 -18Z', colour, 1),
-]);
-
-/** Sauce running down a scoop of the same size. */
-export const scoopSauce = upright('', '#bf6f1c', 22, ({colour}) => [
-  solid(
-    'M-17 -9Q0 -29 17 -9Q19 -2 14 -2V7q-2.5 4 -5 0V0Q6 -4 3 0V13q-3 4 -6 0V1Q-6 -4 -9 0V4q-2.5 4 -5 0V-3Q-19 -3 -17 -9Z',
-    colour,
-    0.4,
-  ),
-  line('M-11 -10Q-6 -15 0 -15', '#ffffff', 1.2, 0.6),
-]);
-
-export const poachedPear = upright('pear', '#e9b04a', 46, ({colour}) => [
-  glow(3, 42, 42, 13, '#5a2408', 0.6),
-  tube('M0 -42Q0 -54 8 -61', '#63391c', 3.5),
-  solid('M0 -46C16 -46 14 -22 24 -8C48 22 30 46 0 46S-48 22 -24 -8C-14 -22 -16 -46 0 -46Z', colour),
-  glow(4, 30, 28, 16, '#c4600f', 0.5),
-  line('M-7 -34Q-9 -16 -17 -4Q-26 8 -24 20', '#fffbe8', 3.5, 0.6),
-]);
-
-export const roastedPeachHalf = piece('peach', '#f9ad3a', 28, ({colour, random}) => [
-  slab(circle(28), '#cf4428', '#9c2a1c', 3),
-  browned(random, blob(random, 25.5, 25.5, 0.02, 12), colour, 24),
-  glow(0, 0, 17, 18, '#d2391c', 0.8),
-  shaded(oval(9, 11), '#b0480f'),
-  gloss(9),
-]);
-
-/** `accent` chars it. */
-export const fruitSpear = piece(ANY, '#f9cd35', 44, ({colour, accent}) => {
-  const path = 'M-46 -8Q0 -13 46 -8L42 9Q0 12 -43 9Z';
-  return [
-    slab(path, colour, accent ? darker(colour) : darker(colour, 0.35), 4),
-    line('M-40 -2Q0 -5 40 -2', lighter(colour, 0.5), 2, 0.7),
-    accent
-      ? clipped(path, line(times(6, (i) => `M${i * 15 - 43} 12l10 -24`).join(''), accent, 4, 0.75))
-      : '',
-  ];
-});
-
 export const sugaredTorrija = piece('baguette', '#d98d32', 38, ({colour, random}) => {
   const path = blob(random, 39, 25, 0.04, 14);
   return [
@@ -164,5 +106,51 @@ export const sugaredTorrija = piece('baguette', '#d98d32', 38, ({colour, random}
     move(browned(random, path, colour, 36, 22), 0, 0, 0, 0.92),
     specks(random, 50, 33, 20, '#7a3812', 0.7),
     specks(random, 70, 34, 21, '#fff6e2', 0.7),
+  ];
+});
+
+export const chocolateTile = piece('dark-chocolate', '#4d2717', 12, ({colour}) => [
+  slab(box(22, 22, 1.5), colour, darker(colour, 0.4), 3),
+  slab(box(14, 14, 1), lighter(colour, 0.1), darker(colour, 0.4), 1),
+]);
+
+export const chocChipCookie = piece('dark-chocolate', '#e3ae62', 32, ({colour, random}) => [
+  browned(random, blob(random, 32, 32, 0.04, 16), colour, 30),
+  line('M-18 -8q8 -10 18 -8M4 16q10 -2 14 -12M-16 10l8 6', darker(colour), 1, 0.6),
+  evenPoints(random, 10, {rx: 25, ry: 25}).map((point) =>
+    move(solid(hunk(random, 4.4, 3.4), '#44200f', 0.4), ...point, random(0, 90)),
+  ),
+]);
+
+export const coconutAlfajor = upright('dulce-de-leche', '#f8e4b4', 40, ({colour, random}) => {
+  const biscuit = [
+    solid('M-39 0V7A39 17 0 0 0 39 7V0Z', darker(colour, 0.08)),
+    shaded(oval(39, 17), colour),
+  ];
+  return [
+    move(biscuit, 0, 12),
+    wall('M-37 -4Q-41 4 -37 12A37 16 0 0 0 37 12Q41 4 37 -4Z', '#ad5f1e'),
+    line(
+      times(
+        46,
+        () =>
+          `M${polar(random(5, 175), 37, 16).join()}m0 ${random(2, 11)}l${random(-2, 2)} ${random(-1, 1)}`,
+      ).join(''),
+      '#ffffff',
+      1.1,
+    ),
+    move(biscuit, 0, -7),
+  ];
+});
+
+export const madeleineShell = piece('butter', '#f0c163', 28, ({colour}) => {
+  const path =
+    'M-11 28C-18 14 -24 -6 -21 -18Q-18 -28 -11 -27Q-6 -33 0 -30Q6 -33 11 -27Q18 -28 21 -18C24 -6 18 14 11 28Q0 34 -11 28Z';
+  const ribs = 'M-7 25L-16 -19M-3.5 26L-8 -24M0 26V-26M3.5 26L8 -24M7 25L16 -19';
+  return [
+    solid(path, colour, 2),
+    clipped(path, line(path, toasted(colour, 0.7), 6, 0.6)),
+    line(ribs, toasted(colour, 0.6), 1.8, 0.8),
+    cast(-1.8, line(ribs, '#fdeab4', 1.4, 0.8)),
   ];
 });

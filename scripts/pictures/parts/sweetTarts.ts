@@ -3,11 +3,8 @@ import {
   type Art,
   blob,
   browned,
-  cast,
   circle,
-  clipped,
   darker,
-  evenPoints,
   flat,
   gloss,
   hollow,
@@ -18,17 +15,14 @@ import {
   move,
   oval,
   piece,
-  polar,
   scalloped,
   shaded,
   slab,
   solid,
   specks,
-  times,
   toasted,
   tube,
   upright,
-  wall,
 } from '../kit';
 
 /** A top crust with its vents. */
@@ -92,44 +86,3 @@ export const bruleeCrust = upright('heavy-cream', '#e59f2e', 70, ({colour, rando
   tube('M36 24L78 76', '#c3c9ce', 7),
   move(solid(oval(17, 12), '#d3d8dc'), 30, 17, 50),
 ]);
-
-export const madeleineShell = piece('butter', '#f0c163', 28, ({colour}) => {
-  const path =
-    'M-11 28C-18 14 -24 -6 -21 -18Q-18 -28 -11 -27Q-6 -33 0 -30Q6 -33 11 -27Q18 -28 21 -18C24 -6 18 14 11 28Q0 34 -11 28Z';
-  const ribs = 'M-7 25L-16 -19M-3.5 26L-8 -24M0 26V-26M3.5 26L8 -24M7 25L16 -19';
-  return [
-    solid(path, colour, 2),
-    clipped(path, line(path, toasted(colour, 0.7), 6, 0.6)),
-    line(ribs, toasted(colour, 0.6), 1.8, 0.8),
-    cast(-1.8, line(ribs, '#fdeab4', 1.4, 0.8)),
-  ];
-});
-
-export const chocChipCookie = piece('dark-chocolate', '#e3ae62', 32, ({colour, random}) => [
-  browned(random, blob(random, 32, 32, 0.04, 16), colour, 30),
-  line('M-18 -8q8 -10 18 -8M4 16q10 -2 14 -12M-16 10l8 6', darker(colour), 1, 0.6),
-  evenPoints(random, 10, {rx: 25, ry: 25}).map((point) =>
-    move(solid(hunk(random, 4.4, 3.4), '#44200f', 0.4), ...point, random(0, 90)),
-  ),
-]);
-
-export const coconutAlfajor = upright('dulce-de-leche', '#f8e4b4', 40, ({colour, random}) => {
-  const biscuit = [
-    solid('M-39 0V7A39 17 0 0 0 39 7V0Z', darker(colour, 0.08)),
-    shaded(oval(39, 17), colour),
-  ];
-  return [
-    move(biscuit, 0, 12),
-    wall('M-37 -4Q-41 4 -37 12A37 16 0 0 0 37 12Q41 4 37 -4Z', '#ad5f1e'),
-    line(
-      times(
-        46,
-        () =>
-          `M${polar(random(5, 175), 37, 16).join()}m0 ${random(2, 11)}l${random(-2, 2)} ${random(-1, 1)}`,
-      ).join(''),
-      '#ffffff',
-      1.1,
-    ),
-    move(biscuit, 0, -7),
-  ];
-});

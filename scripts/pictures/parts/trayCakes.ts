@@ -1,8 +1,6 @@
 import {
   type Art,
-  box,
   browned,
-  circle,
   clipped,
   darker,
   flat,
@@ -10,7 +8,6 @@ import {
   hunk,
   lighter,
   line,
-  mottle,
   move,
   type Random,
   shaded,
@@ -18,8 +15,6 @@ import {
   slab,
   solid,
   specks,
-  times,
-  toasted,
   upright,
 } from '../kit';
 
@@ -147,21 +142,4 @@ export const baklavaDiamond = upright('phyllo-sheet', '#e5a440', 36, ({colour, r
     specks(random, 26, 12, 7, '#5f8f26', 2, 1),
     specks(random, 14, 12, 7, '#b4d158', 1.5, 1),
   ];
-});
-
-export const focacciaSlab = upright('rosemary-sprig', '#eab557', 70, ({colour, random}) => {
-  const square = (): Art => [
-    slab(box(46, 54, 5), colour, '#f3d99c', 6),
-    mottle(random, 8, 17, 21, toasted(colour), 8),
-    times(6, (i) =>
-      move(
-        [glow(0, 0, 7, 7, '#9c5a14', 0.7), flat(circle(2.6, 0.8, 0.8), '#f6d24e')],
-        (i % 2) * 21 - 10 + random(-3, 3),
-        Math.floor(i / 2) * 17 - 17 + random(-2, 2),
-      ),
-    ),
-  ];
-  return times(6, (i) =>
-    move(square(), (i % 3) * 52 - 54, Math.floor(i / 3) * 61 - 33, random(-4, 4)),
-  );
 });

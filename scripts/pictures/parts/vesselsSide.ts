@@ -16,9 +16,10 @@ import {
 } from '../kit';
 
 const GLASS = '#cfe4ec';
-const EDGE = '#8fb0bf';
 
 const ground = (y: number, rx: number): Art => glow(4, y, rx, rx * 0.17, '#2a1608', 0.4);
+
+const EDGE = '#8fb0bf';
 
 /** A glass whose sides run from the lip at `top` down to `bottom`, with `under` as its foot. */
 const glass = (
@@ -52,6 +53,7 @@ const foot = (path: string, colour: string): Art => [
   wall(path, colour, 0.85),
   line(path, EDGE, 1, 0.8),
 ];
+
 const stem = (from: number, colour: string): Art => [
   ground(89, 50),
   foot(oval(34, 6.5, 0, 86), colour),
@@ -59,6 +61,36 @@ const stem = (from: number, colour: string): Art => [
     `M-9 ${from - 2}Q-3 ${from + 4} -3 ${from + 14}V76Q-3 84 -10 86H10Q3 84 3 76V${from + 14}Q3 ${from + 4} 9 ${from - 2}Z`,
     colour,
   ),
+];
+
+/** An opaque vessel seen a little from above, whose food lies in its opening and may rise from it. */
+const china = (
+  colour: string,
+  sides: string,
+  rx: number,
+  ry: number,
+  y: number,
+  behind: Art,
+): Setting => ({
+  back: [
+    behind,
+    wall(`M${-rx} ${y}${sides}Z`, colour),
+    flat(oval(rx, ry, 0, y), lighter(colour, 0.45)),
+    shaded(oval(rx - 3.5, ry - 3, 0, y), '#f3ead8'),
+    hollow(oval(rx - 3.5, ry - 3, 0, y)),
+    line(`M${-rx * 0.8} ${y + ry * 0.6 + 12}q2 14 11 26`, '#ffffff', 4, 0.35),
+  ],
+  area: {x: 0, y: y + 3, rx: rx - 7, ry: ry - 6},
+  outline: oval(rx - 7, ry - 6),
+  clip: `M${3.5 - rx} -100V${y}A${rx - 3.5} ${ry - 3} 0 0 0 ${rx - 3.5} ${y}V-100Z`,
+});
+
+const dish = (colour: string, rx: number, ry: number, y: number): Art => [
+  glow(2, y + 12, rx + 3, ry + 2, '#2a1608', 0.45),
+  wall(oval(rx, ry, 0, y + 4), darker(colour, 0.14)),
+  flat(oval(rx, ry, 0, y), colour),
+  hollow(oval(rx * 0.8, ry * 0.76, 0, y), 1.5),
+  line(oval(rx, ry, 0, y), darker(colour, 0.15), 0.7),
 ];
 
 export const tallGlass = vessel(GLASS, (colour) =>
@@ -109,22 +141,6 @@ export const coupe = vessel(GLASS, (colour) =>
   ),
 );
 
-export const martiniGlass = vessel(GLASS, (colour) =>
-  glass(colour, 'L-5 22H5L72 -58', 72, -58, 22, stem(21, colour), 'M-48 -40L-14 2'),
-);
-
-export const flute = vessel(GLASS, (colour) =>
-  glass(
-    colour,
-    'C-35 -20 -28 40 0 44C28 40 35 -20 27 -82',
-    27,
-    -82,
-    44,
-    stem(43, colour),
-    'M-19 -64Q-23 -14 -14 18',
-  ),
-);
-
 export const jar = vessel(GLASS, (colour) => {
   const setting = glass(
     colour,
@@ -160,36 +176,6 @@ export const glassMug = vessel(GLASS, (colour) =>
   ),
 );
 
-/** An opaque vessel seen a little from above, whose food lies in its opening and may rise from it. */
-const china = (
-  colour: string,
-  sides: string,
-  rx: number,
-  ry: number,
-  y: number,
-  behind: Art,
-): Setting => ({
-  back: [
-    behind,
-    wall(`M${-rx} ${y}${sides}Z`, colour),
-    flat(oval(rx, ry, 0, y), lighter(colour, 0.45)),
-    shaded(oval(rx - 3.5, ry - 3, 0, y), '#f3ead8'),
-    hollow(oval(rx - 3.5, ry - 3, 0, y)),
-    line(`M${-rx * 0.8} ${y + ry * 0.6 + 12}q2 14 11 26`, '#ffffff', 4, 0.35),
-  ],
-  area: {x: 0, y: y + 3, rx: rx - 7, ry: ry - 6},
-  outline: oval(rx - 7, ry - 6),
-  clip: `M${3.5 - rx} -100V${y}A${rx - 3.5} ${ry - 3} 0 0 0 ${rx - 3.5} ${y}V-100Z`,
-});
-
-const dish = (colour: string, rx: number, ry: number, y: number): Art => [
-  glow(2, y + 12, rx + 3, ry + 2, '#2a1608', 0.45),
-  wall(oval(rx, ry, 0, y + 4), darker(colour, 0.14)),
-  flat(oval(rx, ry, 0, y), colour),
-  hollow(oval(rx * 0.8, ry * 0.76, 0, y), 1.5),
-  line(oval(rx, ry, 0, y), darker(colour, 0.15), 0.7),
-];
-
 export const mug = vessel('#d1503a', (colour) =>
   china(colour, 'V52C-58 92 58 92 58 52V-38', 58, 28, -38, [
     ground(79, 80),
@@ -216,3 +202,26 @@ export const sidePlate = vessel('#fbf9f4', (colour) => ({
   back: dish(colour, 95, 42, 38),
   area: {x: 0, y: 38, rx: 74, ry: 30},
 }));
+
+/** A low, footed dish, which leaves room above it for a tall heap. */
+export const sundaeDish = vessel('#cfe4ec', (colour) => {
+  const bowl = 'M-72 -2C-70 44 -34 60 0 60S70 44 72 -2';
+  const front = `${bowl}Q0 26 -72 -2Z`;
+  const foot = 'M-12 58Q-4 74 -34 84Q0 98 34 84Q4 74 12 58Z';
+  return {
+    back: [
+      glow(4, 88, 54, 9, '#2a1608', 0.4),
+      wall(foot, colour),
+      line(foot, darker(colour), 1),
+      flat(`${bowl}Q0 -26 -72 -2Z`, colour, 0.7),
+    ],
+    front: [
+      flat(front, colour, 0.16),
+      line(front, darker(colour), 1.4),
+      line('M-72 -2Q0 26 72 -2', '#ffffff', 2.4, 0.85),
+      line('M-58 16Q-52 38 -32 46', '#ffffff', 4, 0.5),
+    ],
+    area: {x: 0, y: 29, rx: 76, ry: 31},
+    clip: `${bowl}V-100H-72Z`,
+  };
+});

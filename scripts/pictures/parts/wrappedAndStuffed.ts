@@ -1,5 +1,4 @@
 import {
-  around,
   type Art,
   blob,
   box,
@@ -7,12 +6,14 @@ import {
   circle,
   clipped,
   darker,
+  evenPoints,
   flat,
   gloss,
   glow,
   leafShape,
   lighter,
   line,
+  mottle,
   move,
   oval,
   piece,
@@ -23,6 +24,7 @@ import {
   solid,
   specks,
   times,
+  toasted,
   tube,
   upright,
   wall,
@@ -89,17 +91,6 @@ export const vegetableMaki = upright('nori-sheet', '#22301f', 24, ({colour, rand
   solid(oval(8, 5, -1, 6), '#bcd65c', 0.4),
 ]);
 
-export const squareRaviolo = piece('ricotta', '#f5d57e', 24, ({colour}) => [
-  solid(box(42, 42, 2), colour),
-  around(4, () => [
-    flat(times(7, (i) => circle(2.8, i * 6 - 18, -21)).join(''), colour),
-    line(times(7, (i) => `M${i * 6 - 15} -22v5`).join(''), darker(colour), 0.9, 0.7),
-  ]),
-  solid(circle(13), lighter(colour, 0.12), 1.6),
-  glow(1, 1, 11, 11, '#7ea347', 0.45),
-  gloss(12),
-]);
-
 export const splitBakedPotato = upright('potato', '#bb8042', 60, ({colour, random}) => [
   browned(random, blob(random, 64, 42, 0.04, 12), colour, 62, 40),
   solid(blob(random, 50, 29, 0.14, 20), '#fbeab4', 0.6),
@@ -154,9 +145,83 @@ export const causaTower = upright('potato', '#f8c934', 60, ({colour, random}) =>
   ];
 });
 
-export const splitFalafel = piece('dried-chickpeas', '#8e5220', 17, ({colour, random}) => [
-  browned(random, blob(random, 17, 17, 0.06, 14), colour, 17),
-  shaded(blob(random, 13, 13, 0.08), '#8fae3e'),
-  specks(random, 30, 12, 12, '#3f7429', 1),
-  specks(random, 22, 12, 12, '#e3d88a', 1),
+/** A pleated half moon: a gyoza, or an empanada in a darker colour. */
+export const dumpling = piece('', '#f5e2b5', 25, ({colour, random}) => {
+  const path = 'M-28 9C-26 -24 26 -24 28 9Q0 19 -28 9Z';
+  return [
+    solid(path, colour, 1.8),
+    clipped(path, move(mottle(random, 7, 18, 4, toasted(colour, 0.7), 10), 0, 9)),
+    tube('M-27 8C-25 -22 25 -22 27 8', colour, 4.5),
+    line(
+      times(7, (i) => `M${polar(200 + i * 23, 26, 16).join()}q3 3 ${5 - i * 1.3} 9`).join(''),
+      darker(colour, 0.3),
+      1.1,
+      0.7,
+    ),
+  ];
+});
+
+/** Half a pepper from above. `accent` is the grain heaped in it. */
+export const bulgurPepper = upright(
+  'red-bell-pepper',
+  '#d5301c',
+  36,
+  ({colour, accent = '#dfa95a', random}) => {
+    const path =
+      'M0 -32C16 -44 34 -34 32 -10C31 14 26 38 12 38Q4 38 0 34Q-4 38 -12 38C-26 38 -31 14 -32 -10C-34 -34 -16 -44 0 -32Z';
+    return [
+      tube('M0 -32q-1 -10 6 -15', '#4f8a2c', 7),
+      solid(path, colour, 2.4),
+      line('M-27 -22q3 -11 13 -11', '#ffffff', 1.8, 0.55),
+      solid(blob(random, 23, 29, 0.06, 18), accent),
+      [darker(accent, 0.3), lighter(accent, 0.5), lighter(accent, 0.2)].map((tone) =>
+        specks(random, 55, 22, 28, tone, 1.4, 1),
+      ),
+    ];
+  },
+);
+
+export const vineLeafRoll = piece('grape-leaves', '#5c7030', 24, ({colour, random}) => {
+  const path = box(50, 21, 10);
+  return [
+    solid(path, colour, 2),
+    clipped(path, [
+      mottle(random, 5, 22, 8, darker(colour, 0.5), 8),
+      line(
+        'M-6 -11Q2 0 -2 11M-3 -6L-16 2M-1 0L-12 9M-3 -6L12 -1M-1 1L14 8',
+        lighter(colour, 0.4),
+        0.9,
+        0.8,
+      ),
+      line('M-17 -11q-4 11 0 22M18 -11q4 11 0 22', darker(colour, 0.5), 1, 0.6),
+    ]),
+    line('M-16 -6H8', '#ffffff', 1.6, 0.4),
+  ];
+});
+
+export const noriOnigiri = upright('nori-sheet', '#fdfbf3', 42, ({colour, accent, random}) => [
+  slab(
+    'M-14 -34Q0 -50 14 -34Q34 -8 42 16Q46 38 22 38H-22Q-46 38 -42 16Q-34 -8 -14 -34Z',
+    colour,
+    '#ddd4c0',
+    4,
+  ),
+  line(
+    evenPoints(random, 60, {rx: 31, ry: 31})
+      .map(([x, y]) => `M${x} ${y + 5}l${polar(random(0, 360), 3).join()}`)
+      .join(''),
+    '#e2d9c4',
+    1.5,
+  ),
+  solid(box(36, 34, 2, 0, 23), '#20301f', 0.5),
+  accent
+    ? move(
+        [
+          solid(blob(random, 12, 9, 0.2, 12), accent, 0.4),
+          specks(random, 12, 9, 6, darker(accent), 1.2),
+        ],
+        0,
+        -14,
+      )
+    : '',
 ]);

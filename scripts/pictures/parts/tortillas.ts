@@ -3,20 +3,26 @@ import {
   type Art,
   blob,
   box,
+  browned,
   type Brush,
   clipped,
   darker,
+  flat,
   glow,
   grillMarks,
+  hunk,
   lighter,
   line,
   mottle,
   move,
   oval,
   piece,
+  polar,
   shaded,
+  slab,
   solid,
   specks,
+  times,
   toasted,
   upright,
 } from '../kit';
@@ -33,6 +39,7 @@ export const tacoFarSide = upright(TORTILLAS, '#e2b45a', 50, (brush) => [
   glow(4, 30, 62, 14, '#3a1604', 0.5),
   griddled(brush, 'M-50 28C-70 -56 48 -66 52 26Z', 50, 40),
 ]);
+
 export const tacoNearSide = upright(TORTILLAS, '#f3cd74', 50, (brush) => {
   const path = 'M-50 28C-44 -20 48 -24 55 25Q54 31 46 32Q0 37 -44 33Q-50 32 -50 28Z';
   return [
@@ -62,10 +69,6 @@ export const tortillaQuarter = piece(`${TORTILLAS} pita`, '#f1d08a', 26, (brush)
   ];
 });
 
-export const scoopingChip = piece('tortilla-chips', '#f3c552', 18, (brush) =>
-  griddled(brush, 'M-18 12Q-8 -2 0 -20Q10 -2 19 12Q0 15 -18 12Z', 16),
-);
-
 /** Half a wrap, standing with its cut end up. The filling goes on the cut, 38 above its centre. */
 export const standingWrap = upright('flour-tortilla', '#f3dcaa', 50, (brush) => {
   const path = 'M-33 -38L-30 40Q-28 58 0 58T30 40L33 -38Z';
@@ -80,6 +83,72 @@ export const standingWrap = upright('flour-tortilla', '#f3dcaa', 50, (brush) => 
     shaded(oval(30, 21, 0, -38), '#fdf9ee'),
   ];
 });
+
+/** Cut across, with the open end facing us. */
+export const breakfastBurritoHalf = upright('flour-tortilla', '#f1d59c', 48, ({colour, random}) => {
+  const body = 'M-33 20L-30 -40Q-28 -60 0 -60T30 -40L33 20Z';
+  const fillings = ['#fbd246', '#a63b24', '#fbd246', '#8fbf45', '#e5ab52'];
+  return [
+    browned(random, body, colour, 30, 56),
+    clipped(body, mottle(random, 22, 32, 60, '#a85a1a', 4, 0.7)),
+    line('M-30 -42Q4 -34 32 -6', darker(colour, 0.35), 1.3, 0.7),
+    solid(oval(34, 29, 0, 22), lighter(colour)),
+    flat(oval(29, 24, 0, 22), '#e9a728'),
+    move(
+      times(22, (i) =>
+        move(
+          solid(hunk(random, 6, 5), fillings[i % 5] ?? colour, 0.6),
+          ...polar(i * 137.5, 5.2 * Math.sqrt(i), 4.2 * Math.sqrt(i)),
+          i * 40,
+        ),
+      ),
+      0,
+      22,
+    ),
+  ];
+});
+
+export const quesadillaWedge = upright('flour-tortilla', '#efc880', 42, ({colour, random}) => {
+  const path = 'M0 38L-40 -26Q0 -48 40 -26Z';
+  return [
+    move(solid(path, colour, 2), 0, 15),
+    move(solid(path, '#fde27e', 0.5), 0, 11),
+    [-1, 1].map((side) =>
+      times(4, (i) =>
+        solid(oval(4.6, 3.4, side * (5 + i * 10), 37 - i * 16 + random(-2, 2)), '#35252b', 0.4),
+      ),
+    ),
+    browned(random, path, colour, 34),
+    clipped(path, mottle(random, 16, 32, 32, '#984a12', 4.5, 0.8)),
+  ];
+});
+
+/** A corn chip, or in a paler colour a wedge of pita. */
+export const chip = piece(
+  'tortilla-chips corn-tortilla pita',
+  '#f3c556',
+  22,
+  ({colour, random}) => [
+    slab('M0 -23Q9 -4 21 15Q0 21 -21 15Q-12 -4 0 -23Z', colour, darker(colour), 1.6),
+    move(
+      [
+        mottle(random, 3, 8, 8, toasted(colour), 6, 0.5),
+        specks(random, 12, 11, 11, toasted(colour, 0.9), 0.7, 0.6),
+      ],
+      0,
+      4,
+    ),
+  ],
+);
+
+/** Rolled and lying down: a wrap, a spring roll, a crêpe. `accent` shows at its open end. */
+export const roll = piece('', '#e9b662', 30, ({colour, accent, random}) => [
+  browned(random, box(66, 22, 9), colour, 32, 11),
+  line('M-20 -10Q-4 -2 8 10', darker(colour, 0.35), 0.9, 0.7),
+  accent
+    ? [solid(oval(6, 11, 29, 0), lighter(colour), 0.5), shaded(oval(4.2, 8.6, 29, 0), accent)]
+    : '',
+]);
 
 /** A buckwheat crêpe, folded to a square around a window of cheese. */
 export const foldedGalette = piece(

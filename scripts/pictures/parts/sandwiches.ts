@@ -8,16 +8,11 @@ import {
   clipped,
   darker,
   flat,
-  glow,
   grillMarks,
-  hunk,
-  leafShape,
-  lighter,
   line,
   mottle,
   move,
   oval,
-  piece,
   polar,
   shaded,
   slab,
@@ -96,26 +91,47 @@ export const cubanHalf = upright('sandwich-roll', '#dd9b44', 56, ({colour, rando
   ];
 });
 
-/** Cut across, with the open end facing us. */
-export const breakfastBurritoHalf = upright('flour-tortilla', '#f1d59c', 48, ({colour, random}) => {
-  const body = 'M-33 20L-30 -40Q-28 -60 0 -60T30 -40L33 20Z';
-  const fillings = ['#fbd246', '#a63b24', '#fbd246', '#8fbf45', '#e5ab52'];
-  return [
-    browned(random, body, colour, 30, 56),
-    clipped(body, mottle(random, 22, 32, 60, '#a85a1a', 4, 0.7)),
-    line('M-30 -42Q4 -34 32 -6', darker(colour, 0.35), 1.3, 0.7),
-    solid(oval(34, 29, 0, 22), lighter(colour)),
-    flat(oval(29, 24, 0, 22), '#e9a728'),
+export const pattyMeltHalf = upright('ground-beef', '#dda04b', 50, (brush) => [
+  cutHalf(brush, [
     move(
-      times(22, (i) =>
-        move(
-          solid(hunk(random, 6, 5), fillings[i % 5] ?? colour, 0.6),
-          ...polar(i * 137.5, 5.2 * Math.sqrt(i), 4.2 * Math.sqrt(i)),
-          i * 40,
-        ),
-      ),
+      [
+        browned(brush.random, box(110, 18, 8), '#733a20', 52, 8),
+        specks(brush.random, 50, 52, 7, '#b0785a', 1),
+      ],
       0,
-      22,
+      17,
+    ),
+    tube(ripple(8, 4), '#b9712c', 3),
+    solid(
+      'M-54 -2H54q2 12 -8 9t-12 0v14q-4 7 -8 0v-10Q16 3 2 7v8q-4 6 -8 0v-6Q-18 3 -30 8v18q-4 7 -8 0v-16Q-56 10 -54 -2Z',
+      '#fbd767',
+      0.8,
+    ),
+  ]),
+  grillMarks('M-54 -10L-6 -42Q0 -46 6 -42L54 -10Z', 15),
+]);
+
+export const croqueStack = upright('gruyere', '#f9dc8a', 66, ({colour, random}) => {
+  const slice = 'M-64 -8L-8 -44L64 -18L10 22Z';
+  const bread = (y: number): Art =>
+    move([solid('M-64 -8v12L10 34L64 -6v-12Z', '#d4923e'), shaded(slice, '#eec680')], 0, y);
+  const cheese =
+    'M-62 -12L-8 -47L63 -21Q66 -12 54 -8V6q-4 7 -8 0V-2L26 12V26q-4 7 -8 0V18Q8 24 -10 16V26q-4 7 -8 0V12L-40 4V14q-4 6 -8 0V0Q-66 -4 -62 -12Z';
+  return [
+    bread(20),
+    tube('M-63 10q8 9 18 7t18 7t19 7t20 6t18 -12t17 -13t16 -13', '#e98d8a', 7),
+    bread(-2),
+    solid(cheese, colour, 0.8),
+    clipped(
+      cheese,
+      move(
+        [
+          mottle(random, 18, 50, 26, '#e08f24', 14, 0.75),
+          mottle(random, 24, 48, 24, '#96430f', 4.5, 0.85),
+        ],
+        0,
+        -14,
+      ),
     ),
   ];
 });
@@ -146,47 +162,3 @@ export const stuffedArepa = upright(
     ),
   ],
 );
-
-/** The open back of a halved pita. Fillings go between this and `pitaPocketFront`. */
-export const pitaPocketBack = upright('pita', '#e5c283', 70, ({colour}) => [
-  solid(oval(70, 36, 0, -14), colour, 2),
-  flat(oval(64, 30, 0, -13), darker(colour, 0.4)),
-]);
-
-export const pitaPocketFront = upright('pita', '#f2d9a2', 70, ({colour, random}) => {
-  const path = 'M-70 -14Q0 26 70 -14C76 92 -76 92 -70 -14Z';
-  return [
-    solid(path, colour, 2),
-    clipped(path, move(mottle(random, 26, 64, 34, '#bd7226', 7, 0.65), 0, 30)),
-    tube('M-69 -13Q0 26 69 -13', lighter(colour), 4),
-  ];
-});
-
-export const longRollBase = upright('baguette sandwich-roll', '#e0a04a', 84, ({colour, random}) =>
-  browned(random, box(172, 36, 18), colour, 82, 17),
-);
-
-export const longRollLid = upright('baguette sandwich-roll', '#d98f38', 84, ({colour, random}) => [
-  browned(random, 'M-86 8C-88 -34 88 -34 86 8Q84 16 0 16T-86 8Z', colour, 82, 20),
-  [-44, 0, 44].map((x) => move(shaded(leafShape(42, 11), '#f8e0a8'), x, -6, -22)),
-]);
-
-export const smokedSalmonFold = piece('smoked-salmon', '#f67f52', 22, ({colour, random}) => {
-  const path = blob(random, 25, 13, 0.2, 12);
-  return [
-    solid(path, colour),
-    clipped(
-      path,
-      line(times(7, (i) => `M${i * 8 - 28} 16q2 -18 12 -32`).join(''), '#ffd0b0', 1.2, 0.8),
-    ),
-    line('M-20 3Q-4 -7 20 2', darker(colour), 2, 0.5),
-  ];
-});
-
-/** The upper half of a bagel, from the side. */
-export const bagelLid = upright('bagel', '#d98f38', 62, ({colour, random}) => [
-  browned(random, 'M-64 8C-70 -46 70 -46 64 8C56 34 -56 34 -64 8Z', colour, 60, 28),
-  line('M-60 13C-48 32 48 32 60 13', '#f3d08e', 3.5, 0.8),
-  glow(0, -12, 30, 14, '#f6d592', 0.9),
-  flat(oval(16, 7, 0, -12), '#6d3512'),
-]);

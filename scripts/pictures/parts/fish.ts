@@ -14,16 +14,72 @@ import {
   line,
   mottle,
   move,
-  oval,
   piece,
   polar,
-  shaded,
   slab,
   solid,
   specks,
   times,
-  tube,
 } from '../kit';
+
+export const salmon = piece('salmon-fillet smoked-salmon', '#f2844b', 38, ({colour, random}) => {
+  const path = 'M-42 -12Q-42 -19 -32 -20Q10 -23 38 -15Q45 0 39 15Q0 22 -36 19Q-44 16 -42 -12Z';
+  return [
+    slab(path, colour, darker(colour, 0.2), 4),
+    clipped(path, [
+      line(times(9, (i) => `M${i * 10 - 46} -22q12 16 2 44`).join(''), '#ffdcc0', 1.2, 0.75),
+      mottle(random, 12, 40, 20, '#a84414', 9, 0.5),
+      glow(-10, -9, 24, 5, '#ffffff', 0.4),
+    ]),
+  ];
+});
+
+export const fishFillet = piece(
+  'cod-fillet hake-fillet sole-fillet white-fish sea-bream',
+  '#f8ecd3',
+  36,
+  ({colour, accent = '#d9922f', random}) => {
+    const path = 'M-40 0C-42 -26 10 -24 42 -5Q45 0 42 5C10 24 -38 26 -40 0Z';
+    return [
+      slab(path, colour, darker(colour, 0.15), 3),
+      clipped(path, [
+        mottle(random, 14, 36, 16, accent, 10, 0.55),
+        line(
+          times(7, (i) => `M${i * 10 - 24} -20q-3 12 -9 20q6 8 9 20`).join(''),
+          darker(colour, 0.35),
+          0.9,
+          0.5,
+        ),
+      ]),
+    ];
+  },
+);
+
+/** A thick piece of white fish, parting into flakes. `accent` is a crust of spice. */
+export const flakyLoin = piece(
+  'cod-fillet hake-fillet white-fish',
+  '#fffaf0',
+  26,
+  ({colour, accent, random}) => {
+    const path =
+      'M-27 -13Q-24 -20 -10 -19L20 -17Q29 -15 28 -2L26 12Q24 19 10 18L-20 18Q-29 16 -28 2Z';
+    return [
+      slab(path, accent ?? colour, darker(colour, 0.14), 5),
+      clipped(path, [
+        !!accent && [
+          mottle(random, 16, 27, 18, '#24100a', 8, 0.85),
+          specks(random, 50, 27, 18, '#d9642b', 0.6),
+        ],
+        times(5, (i) => {
+          const seam = `M${i * 10 - 24} -20q13 18 2 40`;
+          return accent
+            ? line(seam, colour, i === 3 ? 2 : 0.5, 0.6)
+            : [cast(1, line(seam, darker(colour, 0.2), 1.8, 0.6)), line(seam, '#ffffff', 1.2)];
+        }),
+      ]),
+    ];
+  },
+);
 
 /** Head to the left. `accent` is the flesh, bared where the skin has been lifted. */
 export const bakedWholeFish = piece(
@@ -132,69 +188,12 @@ export const papillote = piece('', '#efd9ae', 80, ({colour, random}) => {
   ];
 });
 
-/** A thick piece of white fish, parting into flakes. `accent` is a crust of spice. */
-export const flakyLoin = piece(
-  'cod-fillet hake-fillet white-fish',
-  '#fffaf0',
-  26,
-  ({colour, accent, random}) => {
-    const path =
-      'M-27 -13Q-24 -20 -10 -19L20 -17Q29 -15 28 -2L26 12Q24 19 10 18L-20 18Q-29 16 -28 2Z';
-    return [
-      slab(path, accent ?? colour, darker(colour, 0.14), 5),
-      clipped(path, [
-        !!accent && [
-          mottle(random, 16, 27, 18, '#24100a', 8, 0.85),
-          specks(random, 50, 27, 18, '#d9642b', 0.6),
-        ],
-        times(5, (i) => {
-          const seam = `M${i * 10 - 24} -20q13 18 2 40`;
-          return accent
-            ? line(seam, colour, i === 3 ? 2 : 0.5, 0.6)
-            : [cast(1, line(seam, darker(colour, 0.2), 1.8, 0.6)), line(seam, '#ffffff', 1.2)];
-        }),
-      ]),
-    ];
-  },
-);
+export const anchovyStrip = piece('anchovy', '#96624a', 20, ({colour}) => [
+  solid(leafShape(46, 8), colour, 0.8),
+  line('M-18 0H18', '#d8c6b6', 1, 0.7),
+]);
 
-export const gapingClam = piece('clams', '#b9a58c', 14, ({colour, random}) => {
-  const shell = 'M0 0C-20 -4 -14 -19 0 -19S20 -4 0 0Z';
-  return [
-    solid(shell, colour),
-    line('M-9 -11Q0 -18 9 -11M-7 -7Q0 -12 7 -7', darker(colour, 0.4), 0.8, 0.8),
-    move(
-      [
-        solid(shell, colour),
-        move(shaded(shell, '#fbf4e8'), 0, -1.6, 0, 0.82),
-        move(solid(blob(random, 6, 4), '#eeb46c', 0.6), 0, -10),
-      ],
-      0,
-      -1,
-      180,
-    ),
-  ];
-});
-
-export const paellaSquid = piece('squid', '#fcf1e0', 9, ({colour}) =>
-  tube(oval(8, 6.5), colour, 4),
-);
-
-/** A thin slice that has fallen into folds: ham or smoked salmon. `accent` is its fat. */
-export const ruffledSlice = piece(
-  'serrano-ham ham-slice smoked-salmon',
-  '#b93f43',
-  20,
-  ({colour, accent = '#fadfd0', random}) => {
-    const path = blob(random, 22, 12, 0.2, 12);
-    return [
-      solid(path, colour),
-      clipped(path, [
-        line('M-25 -8q12 7 24 -1t26 2', accent, 3.2, 0.9),
-        line('M-24 1q12 6 24 -1t24 2M-20 7q10 4 20 -1t20 1', accent, 0.8, 0.7),
-      ]),
-      solid('M-6 -12Q4 -4 -2 12Q8 14 11 9Q13 -4 5 -13Z', lighter(colour, 0.14), 0.9),
-      line('M-4 -10Q2 -12 6 -10', accent, 2.4, 0.9),
-    ];
-  },
-);
+export const cannedTunaFlake = piece('canned-tuna', '#e0b394', 12, ({colour}) => [
+  solid('M-13 -5L-4 -9L3 -7L12 -8L10 -2L14 2L9 7L0 6L-9 9L-10 3Z', colour),
+  line('M-5 -8q-4 7 -1 15M2 -7q-4 6 -1 13M8 -7q-3 6 0 13', darker(colour, 0.3), 1, 0.7),
+]);
