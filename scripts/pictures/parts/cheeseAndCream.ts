@@ -147,3 +147,35 @@ export const whip = upright(
     ].map((path) => solid(path, colour, 0.8)),
   ],
 );
+
+export const cheeseShaving = piece(CHEESES, '#fdf2cc', 10, ({colour, random}) => [
+  solid(`M-11 -3L${random(4, 9)} -7L12 2L3 3L-7 7Z`, colour, 0.9),
+  line('M-8 -1L7 -4', '#ffffff', 1, 0.7),
+]);
+
+/** Fried until its faces are golden. */
+export const searedCube = piece(
+  'paneer firm-tofu',
+  '#fbeec8',
+  10,
+  ({colour, accent = '#dd8f28', random}) => [
+    slab(box(16, 15, 2.5), colour, darker(colour, 0.14), 4),
+    glow(0, 0, 9.5, 9, accent, 1),
+    mottle(random, 3, 4, 4, darker(accent, 0.45), 3, 0.7),
+  ],
+);
+
+/** Grilled over the lip of a crock, and running down it. */
+export const cheeseLid = upright('gruyere', '#f9d877', 70, ({colour, random}) => {
+  const path =
+    'M-58 -6C-60 -34 40 -40 58 -12Q68 4 54 18V36q-5 9 -10 0V28Q34 22 26 30V54q-6 10 -12 0V36Q2 28 -12 32V42q-5 8 -10 0Q-22 26 -36 22T-58 -6Z';
+  return [
+    solid(path, colour, 1.6),
+    clipped(path, [
+      mottle(random, 16, 50, 22, '#e08a26', 14, 0.8),
+      mottle(random, 22, 50, 22, '#8f3f10', 5, 0.8),
+      wet(random, 7, 50, 22),
+    ]),
+    line('M18 34V50M48 24V34', '#ffffff', 1.6, 0.5),
+  ];
+});

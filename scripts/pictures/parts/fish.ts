@@ -62,20 +62,22 @@ export const flakyLoin = piece(
   26,
   ({colour, accent, random}) => {
     const path =
-      'M-27 -13Q-24 -20 -10 -19L20 -17Q29 -15 28 -2L26 12Q24 19 10 18L-20 18Q-29 16 -28 2Z';
+      'M-28 -15Q-27 -20 -18 -19L20 -14Q27 -13 28 -6L24 -2L30 2L27 11Q25 15 18 15L-22 19Q-28 19 -27 12Q-24 0 -28 -15Z';
+    const seams = times(
+      4,
+      (i) => `M${i * 11 - 22} -20q${random(5, 9)} 8 9 19q-2 10 ${random(-9, -5)} 21`,
+    ).join('');
     return [
-      slab(path, accent ?? colour, darker(colour, 0.14), 5),
+      slab(path, accent ?? colour, darker(colour, 0.12), 4),
       clipped(path, [
-        !!accent && [
-          mottle(random, 16, 27, 18, '#24100a', 8, 0.85),
-          specks(random, 50, 27, 18, '#d9642b', 0.6),
-        ],
-        times(5, (i) => {
-          const seam = `M${i * 10 - 24} -20q13 18 2 40`;
-          return accent
-            ? line(seam, colour, i === 3 ? 2 : 0.5, 0.6)
-            : [cast(1, line(seam, darker(colour, 0.2), 1.8, 0.6)), line(seam, '#ffffff', 1.2)];
-        }),
+        accent
+          ? [
+              mottle(random, 14, 27, 18, darker(accent, 0.9), 7, 0.8),
+              specks(random, 40, 27, 18, lighter(accent, 0.4)),
+            ]
+          : [glow(-4, -3, 26, 15, '#efb654', 0.8), mottle(random, 6, 18, 10, '#c9761f', 4, 0.5)],
+        cast(0.8, line(seams, darker(colour, 0.35), 1.2, 0.45)),
+        line(seams, colour, 0.9, 0.85),
       ]),
     ];
   },

@@ -8,10 +8,14 @@ import {
   cover,
   type CoverBrush,
   darker,
+  evenPoints,
+  flat,
   gloss,
   glow,
   lighter,
   line,
+  move,
+  oval,
   piece,
   pointWithin,
   polar,
@@ -19,6 +23,7 @@ import {
   shadow,
   solid,
   times,
+  toasted,
 } from '../kit';
 
 /** Short strokes in a few batches, which is far quicker than a shape for each grain. */
@@ -92,4 +97,37 @@ export const poppedCorn = piece('popcorn-kernels', '#fdf3d2', 11, ({colour, rand
 export const edamamePod = piece('edamame-pods', '#72b03a', 26, ({colour}) => [
   solid('M-28 2Q-22 -9 -10 -6Q0 -12 9 -6Q20 -9 29 -3Q22 10 10 7Q0 11 -9 7Q-20 11 -28 2Z', colour),
   [-16, 0, 16].map((x) => glow(x, -1, 7, 5.5, lighter(colour, 0.5), 0.9)),
+]);
+
+export const lentils = cover(
+  'green-lentils brown-lentils',
+  '#8a7a3c',
+  ({path, colour, random, rx, ry, size}) => [
+    solid(path, darker(colour, 0.3), 1.6),
+    [darker(colour, 0.12), toasted(colour, 0.25), colour, lighter(colour, 0.18)].map((tone) => {
+      const points = evenPoints(random, (rx * ry) / 75 / size ** 2, {rx: rx - 3, ry: ry - 3});
+      const discs = (radius: number): string =>
+        points.map((point) => circle(radius * size, ...point)).join('');
+      return [
+        cast(1, flat(discs(4.5), darker(colour, 0.6), 0.6)),
+        flat(discs(4.2), tone),
+        cast(-1.3, flat(discs(1.8), lighter(tone, 0.4), 0.6)),
+      ];
+    }),
+  ],
+);
+
+/** Oats baked into a cluster. */
+export const oatCluster = piece('oats', '#dda552', 11, ({colour, random}) => [
+  solid(blob(random, 11, 9, 0.25, 14), toasted(colour, 0.3)),
+  evenPoints(random, 8, {rx: 8, ry: 6}).map((point, i) =>
+    move(
+      [
+        flat(oval(3, 2), lighter(colour, 0.1 + (i % 3) * 0.2)),
+        line('M-2 0h4', toasted(colour, 0.4), 0.5),
+      ],
+      ...point,
+      random(0, 180),
+    ),
+  ),
 ]);

@@ -1,11 +1,14 @@
 import {
+  around,
+  type Art,
   blob,
   box,
-  browned,
+  circle,
   cover,
   darker,
   evenPoints,
   flat,
+  glow,
   heaped,
   hollow,
   leafShape,
@@ -106,19 +109,25 @@ export const broccoli = piece('broccoli cauliflower', '#3f8c2f', 13, ({colour, r
   ),
 ]);
 
-export const charredCauliflower = piece('cauliflower', '#f3dca4', 34, ({colour, random}) => [
-  solid('M-7 32L-6 14L-26 -4L0 -16L26 -4L6 14L7 32Z', lighter(colour), 2),
-  line('M0 28V-4M0 14L-16 -2M0 14L16 -2', toasted(colour, 0.5), 1.6, 0.7),
-  [170, 10, 205, 335, 245, 295, 270].map((turn) =>
-    move(
-      [
-        browned(random, scalloped(11, 10, 7, 1.6), colour, 10),
-        mottle(random, 2, 7, 7, '#6b2e0e', 5, 0.7),
-      ],
-      ...polar(turn, 25, turn === 270 ? 12 : 22),
+/** A thick slice through the head, with its stalk down. */
+export const charredCauliflower = piece('cauliflower', '#f9e6b4', 34, ({colour, random}) => {
+  const floret = (): Art => [
+    around(6, () => solid(circle(random(3.6, 4.8), 5.4, 0), colour, 0.5)),
+    solid(circle(4.4), colour, 0.5),
+    glow(0, -2, 9, 8, '#dd9230', 0.6),
+    mottle(random, 3, 6, 6, '#8a3c10', 3, 0.75),
+  ];
+  return [
+    solid('M-30 8C-40 -36 40 -36 30 8Q0 18 -30 8Z', toasted(colour, 0.6), 2),
+    tube('M0 20Q-6 8 -22 4M0 20Q6 8 22 4M0 16Q-3 0 -14 -10M0 16Q3 0 14 -10M0 16V-14', colour, 5.5),
+    solid('M-7 28Q-5 16 -9 9Q0 5 9 9Q5 16 7 28Q0 31 -7 28Z', colour, 0.6),
+    glow(0, 17, 5, 11, '#dd9230', 0.7),
+    [160, 20, 190, 350, 218, 322, 244, 296, 270].map((turn) =>
+      move(floret(), ...polar(turn, 27, 22), turn + 90),
     ),
-  ),
-]);
+    [215, 325, 270].map((turn) => move(floret(), ...polar(turn, 14, 11), turn + 90, 0.72)),
+  ];
+});
 
 export const asparagus = piece('asparagus', '#62a336', 32, ({colour}) => [
   tube('M-36 0Q0 -2 28 0', colour, 5.5),

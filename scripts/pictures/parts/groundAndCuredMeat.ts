@@ -22,8 +22,13 @@ import {
 const GROUND = 'ground-beef ground-pork ground-lamb ground-chicken sausage';
 
 export const mince = piece(GROUND, '#824021', 6, ({colour, random}) =>
-  times(3, () =>
-    move(solid(blob(random, 3.4, 2.8, 0.3, 7), colour, 0.8), random(-4, 4), random(-4, 4)),
+  [darker(colour, 0.2), colour, lighter(colour, 0.16), colour].map((tone) =>
+    move(
+      solid(blob(random, 3.6, 2.5, 0.34, 11), tone, 0.7),
+      random(-4, 4),
+      random(-4, 4),
+      random(0, 180),
+    ),
   ),
 );
 

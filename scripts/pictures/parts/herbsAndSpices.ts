@@ -92,3 +92,11 @@ export const hibiscusBloom = piece('dried-hibiscus', '#b3163f', 26, ({colour}) =
   glow(0, 0, 11, 11, '#3d0618', 0.9),
   tube('M0 0L9 -11', '#f3b62f', 2.6),
 ]);
+
+export const dill = piece('dill', '#4f9a3a', 16, ({colour}) =>
+  line(
+    `M-17 0Q0 -2 17 0${times(4, (i) => [-1, 1].map((side) => `M${i * 7 - 12} -1q3 ${side * 6} ${11 - i} ${side * (11 - i * 2)}m-7 ${side * -4}l8 ${side * -0.5}m-8 0l1 ${side * 5}`).join('')).join('')}`,
+    colour,
+    0.85,
+  ),
+);

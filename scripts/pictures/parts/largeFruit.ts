@@ -73,13 +73,23 @@ export const driedPersimmon = piece('dried-persimmon', '#e0701e', 20, ({colour, 
   around(4, () => move(solid(leafShape(10, 9), '#5f5a26', 0.5), 5, 0)),
 ]);
 
-export const tamarindPod = piece('tamarind-pods tamarind-paste', '#a9713f', 36, ({colour}) => [
-  line('M32 2l10 4', '#5e3a1c', 2),
+/** With a leaf, and its shell cracked open at one end. */
+export const tamarindPod = piece('tamarind-pods tamarind-paste', '#d3a468', 36, ({colour}) => [
+  move(
+    [
+      line('M-22 0H24', '#4f8a2c', 1.2),
+      times(7, (i) => tube(`M${i * 7 - 17} -8l-4 8l4 8`, '#62a83a', 3.6)),
+    ],
+    -4,
+    -17,
+    -18,
+  ),
+  [14, 24, 33].map((x) => [solid(circle(6, x, x / 8 - 2), '#8a3418', 0.8), gloss(6, x, x / 8 - 2)]),
   solid(
-    'M-36 6Q-38 -6 -24 -6Q-18 -14 -7 -10Q2 -16 11 -10Q22 -13 26 -6Q38 -4 34 6Q30 12 20 8Q12 11 4 6Q-4 11 -13 8Q-30 18 -36 6Z',
+    'M-36 6Q-38 -6 -24 -6Q-18 -14 -7 -10Q2 -15 13 -11L8 -5L14 -1L8 3L12 8Q8 9 4 6Q-4 11 -13 8Q-30 18 -36 6Z',
     colour,
   ),
-  line('M-20 -4q3 5 2 9M-4 -8q2 6 1 11M14 -8q0 7 -1 12', darker(colour, 0.4), 1.2, 0.6),
+  line('M-20 -4q3 5 2 9M-4 -8q2 6 1 11', darker(colour, 0.4), 1.2, 0.6),
 ]);
 
 export const poachedPear = upright('pear', '#e9b04a', 46, ({colour}) => [

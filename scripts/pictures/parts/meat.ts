@@ -9,6 +9,7 @@ import {
   hunk,
   lighter,
   line,
+  mottle,
   oval,
   piece,
   polar,
@@ -29,9 +30,18 @@ export const meat = piece(RED_MEAT, '#8a4524', 12, ({colour, random}) => [
   line('M-6 -4q5 -2 11 0M-7 1q6 -2 13 0M-4 5q4 -1 8 0', darker(colour, 0.5), 0.7, 0.5),
 ]);
 
-export const meatStrip = piece(`${RED_MEAT} ${CHICKEN}`, '#8f4a26', 15, ({colour, random}) =>
-  browned(random, blob(random, 18, 5.5, 0.18, 10), colour, 18, 5.5),
-);
+/** Sliced thin and seared, so that its edges curl. */
+export const meatStrip = piece(`${RED_MEAT} ${CHICKEN}`, '#8f4a26', 15, ({colour, random}) => {
+  const bend = random(-5, 5);
+  const path = `M-17 -4L-13 -7Q-5 ${bend - 9} 2 -6T16 -7L18 -1L15 5Q7 ${bend + 3} 0 6T-16 5Z`;
+  return [
+    slab(path, colour, darker(colour, 0.4), 1.6),
+    clipped(path, [
+      mottle(random, 4, 15, 5, darker(colour, 0.6), 5, 0.7),
+      line('M-10 -6l-2 11M-3 -7l-2 12M4 -6l-2 11M11 -6l-2 10', lighter(colour, 0.3), 0.9, 0.6),
+    ]),
+  ];
+});
 
 /** `accent` is the inside: pink for beef, cream for chicken or pork. */
 export const meatSlice = piece(

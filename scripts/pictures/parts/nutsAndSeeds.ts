@@ -1,4 +1,4 @@
-import {blob, darker, flat, line, oval, piece, scalloped, slab, solid, tube} from '../kit';
+import {blob, darker, flat, glow, line, oval, piece, scalloped, slab, solid, tube} from '../kit';
 
 export const seeds = piece(
   'sesame-seeds black-sesame-seeds chia-seeds cumin-seeds mustard-seeds pine-nuts pumpkin-seeds',
@@ -35,3 +35,12 @@ export const coffeeBean = piece('coffee ground-coffee', '#56301c', 8, ({colour})
   solid(oval(8, 5.8), colour),
   line('M-7 0Q-3 -2 0 0T7 0', '#d0a070', 1),
 ]);
+
+export const almondFlake = piece('sliced-almonds', '#fbe9bc', 7, ({colour, random}) => {
+  const path = 'M8 0C2 -6 -7 -5.5 -7 0S2 6 8 0Z';
+  return [
+    solid(path, colour, 0.7),
+    glow(random(-2, 2), 0, 5, 3.4, '#dd9a3c', 0.7),
+    line(path, '#a55c22', 0.8),
+  ];
+});

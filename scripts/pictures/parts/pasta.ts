@@ -21,6 +21,7 @@ import {
   solid,
   times,
   tube,
+  upright,
 } from '../kit';
 
 export const noodles = cover(
@@ -39,9 +40,14 @@ export const noodles = cover(
         width,
       );
     };
-    const points = heaped([...evenPoints(random, 25, {rx: rx - reach, ry: ry - reach}), [0, 0]]);
+    // Wound about the outside, so that no bare patch shows between the twirls.
+    const nest = times(reach / width, (i) =>
+      oval(rx * 0.88 - i * width, ry * 0.88 - i * width, random(-1.5, 1.5), random(-1.5, 1.5)),
+    );
+    const points = heaped([...evenPoints(random, 19, {rx: rx - reach, ry: ry - reach}), [0, 0]]);
     return [
-      solid(blob(random, rx * 0.86, ry * 0.86, 0.04), darker(colour, 0.25), 2),
+      solid(oval(rx * 0.86, ry * 0.86), darker(colour, 0.12), 2),
+      nest.map((path) => tube(path, colour, width)),
       points.map((point) => move(twirl(), ...point, random(0, 360), 1.1, 0.9)),
     ];
   },
@@ -100,4 +106,19 @@ export const tteokCylinder = piece('korean-rice-cakes', '#f28a52', 20, ({colour}
   solid(box(40, 14, 6), colour),
   glow(6, 3, 17, 6, '#d12c10', 0.8),
   line('M-14 -3H8', '#fff0dc', 2, 0.7),
+]);
+
+/** Wound into a mound, from the side. */
+export const spaghettiMound = upright('spaghetti', '#f5d274', 66, ({colour, random}) => [
+  solid('M-68 24C-60 -58 60 -58 68 24C50 54 -50 54 -68 24Z', darker(colour, 0.25), 2),
+  times(34, (i) => {
+    const height = i / 33;
+    const rx = 72 * Math.sqrt(1 - height * 0.93) + random(-3, 3);
+    return move(
+      tube(oval(rx, rx * 0.38), i % 3 ? colour : lighter(colour, 0.2), 4.2),
+      random(-3, 3),
+      24 - height * 58,
+      random(-9, 9),
+    );
+  }),
 ]);

@@ -6,16 +6,19 @@ import {
   circle,
   clipped,
   darker,
+  flat,
   gloss,
   hunk,
   lighter,
   line,
+  move,
   piece,
   shaded,
   slab,
   solid,
   times,
   tube,
+  upright,
 } from '../kit';
 
 export const dice = piece(ANY, '#e2452b', 5, ({colour, random}) =>
@@ -66,3 +69,21 @@ export const fruitSpear = piece(ANY, '#f9cd35', 44, ({colour, accent}) => {
       : '',
   ];
 });
+
+/** From the side, set clear. `accent` is the fruit in it. */
+export const jellyCube = upright(ANY, '#fbb43a', 28, ({colour, accent = darker(colour)}) => [
+  solid('M0 -28L27 -17V15L0 29L-27 15V-17Z', colour, 1.6),
+  flat('M0 -5L27 -17V15L0 29Z', darker(colour, 0.16)),
+  move(
+    [
+      flat('M-18 5C-14 -16 14 -16 18 5Q0 9 -18 5Z', accent, 0.9),
+      line('M-4 4l-7 -8M0 4V-8M4 4l7 -8', lighter(accent, 0.5), 1, 0.8),
+    ],
+    -2,
+    9,
+    18,
+  ),
+  flat('M0 -28L27 -17L0 -5L-27 -17Z', lighter(colour, 0.4), 0.9),
+  line('M-25 -16L0 -5L25 -16M0 -5V26', '#ffffff', 1.4, 0.65),
+  line('M-22 -9V4', '#ffffff', 2.4, 0.55),
+]);

@@ -1,6 +1,7 @@
 import {
   ANY,
   arc,
+  blob,
   cast,
   circle,
   clipped,
@@ -114,3 +115,15 @@ export const dusting = cover(ANY, '#a8401c', ({colour, random, rx, ry, size}) =>
   glow(0, 0, rx, ry, colour, 0.4),
   specks(random, rx * 2, rx, ry, colour, 0.55 * size),
 ]);
+
+/** Ladled over something, so that it runs in lobes. */
+export const ladled = cover('', '#d93b20', ({colour, random, rx, ry}) => {
+  const path = blob(random, rx, ry, 0.17, 17);
+  return [
+    solid(path, colour, 0.8),
+    clipped(path, [
+      mottle(random, rx / 6, rx, ry, darker(colour, 0.3), 9, 0.4),
+      wet(random, rx / 8, rx, ry),
+    ]),
+  ];
+});

@@ -1,4 +1,17 @@
-import {circle, gloss, hollow, line, piece, shaded, solid, times, tube, upright} from '../kit';
+import {
+  circle,
+  darker,
+  gloss,
+  hollow,
+  line,
+  oval,
+  piece,
+  shaded,
+  solid,
+  times,
+  tube,
+  upright,
+} from '../kit';
 
 /** A small bowl of dip beside the dish. `accent` is the bowl. */
 export const ramekin = piece('', '#c9301f', 23, ({colour, accent = '#fbf9f4'}) => [
@@ -23,3 +36,11 @@ export const chopsticks = piece('', '#8a2c1c', 80, ({colour}) => [
 export const servingPick = upright('', '#e9cf9c', 26, ({colour}) =>
   tube('M0 0L14 -48', colour, 2.4),
 );
+
+/** Its bowl is at the origin. `accent` is what it holds. */
+export const spoon = upright('', '#c3cad0', 40, ({colour, accent}) => [
+  solid('M-3 -14L-6 -66Q0 -76 6 -66L3 -14Z', colour, 2),
+  solid(oval(13, 18), colour, 2),
+  shaded(oval(10, 14.5), accent ?? darker(colour, 0.15)),
+  gloss(11),
+]);

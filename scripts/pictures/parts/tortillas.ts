@@ -179,3 +179,20 @@ export const foldedGalette = piece(
     }),
   ],
 );
+
+/** Dipped in a sauce and folded in half. `accent` is the sauce. */
+export const dippedTortilla = upright(TORTILLAS, '#f3d284', 46, (brush) => {
+  const {accent = '#6e4434', random} = brush;
+  const path = 'M-48 18C-48 -42 48 -42 48 18Q0 25 -48 18Z';
+  const coat = 'M-34 21Q-40 8 -30 0T-22 -15Q-12 -27 4 -25T28 -10Q27 0 33 6T34 21Q0 25 -34 21Z';
+  return [
+    move(griddled(brush, path, 44, 26), 0, -4),
+    griddled(brush, path, 44, 26),
+    solid(coat, accent, 0.8),
+    clipped(coat, [
+      mottle(random, 6, 28, 20, lighter(accent, 0.2), 9),
+      specks(random, 22, 30, 22, darker(accent, 0.7), 1),
+    ]),
+    line('M-17 -12Q-10 -21 2 -20', '#ffffff', 1.8, 0.45),
+  ];
+});

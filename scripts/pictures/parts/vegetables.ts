@@ -3,6 +3,7 @@ import {
   box,
   browned,
   circle,
+  clipped,
   darker,
   flat,
   gloss,
@@ -77,10 +78,14 @@ export const olive = piece('black-olives green-olives', '#3d2633', 6, ({colour})
   gloss(5.5),
 ]);
 
-export const avocado = piece('avocado', '#c9dc70', 20, ({colour}) => [
-  slab('M-23 4C-14 -14 14 -14 23 4C10 -1 -10 8 -23 4Z', colour, darker(colour), 1.5),
-  line('M-22 3C-13 -13 13 -13 22 3', '#5f9f33', 2.4, 0.9),
-]);
+export const avocado = piece('avocado', '#d9e582', 20, ({colour}) => {
+  const path = 'M-23 4C-14 -14 14 -14 23 4C10 -1 -10 8 -23 4Z';
+  return [
+    slab(path, colour, darker(colour, 0.3), 1.5),
+    clipped(path, line('M-23 4C-14 -14 14 -14 23 4', '#8fc043', 8, 0.7)),
+    line('M-23 4C-14 -14 14 -14 23 4', '#37752a', 1.5),
+  ];
+});
 
 export const eggplant = piece('eggplant', '#e3bb72', 15, ({colour, random}) => [
   slab(circle(15), '#47213f'),

@@ -1,15 +1,19 @@
 import {
   type Art,
   box,
+  clipped,
   darker,
   flat,
   glow,
   hollow,
   lighter,
   line,
+  move,
   oval,
+  polar,
   type Setting,
   shaded,
+  times,
   tube,
   vessel,
   wall,
@@ -78,7 +82,10 @@ const china = (
     flat(oval(rx, ry, 0, y), lighter(colour, 0.45)),
     shaded(oval(rx - 3.5, ry - 3, 0, y), '#f3ead8'),
     hollow(oval(rx - 3.5, ry - 3, 0, y)),
-    line(`M${-rx * 0.8} ${y + ry * 0.6 + 12}q2 14 11 26`, '#ffffff', 4, 0.35),
+    clipped(
+      `M${-rx} ${y}${sides}Z`,
+      line(`M${-rx * 0.8} ${y + ry * 0.6 + 12}q2 14 11 26`, '#ffffff', 4, 0.35),
+    ),
   ],
   area: {x: 0, y: y + 3, rx: rx - 7, ry: ry - 6},
   outline: oval(rx - 7, ry - 6),
@@ -224,4 +231,52 @@ export const sundaeDish = vessel('#cfe4ec', (colour) => {
     area: {x: 0, y: 29, rx: 76, ry: 31},
     clip: `${bowl}V-100H-72Z`,
   };
+});
+
+export const crock = vessel('#9c4a24', (colour) => {
+  const setting = china(colour, 'C-92 30 -70 78 0 78C70 78 92 30 76 -16', 76, 40, -16, [
+    ground(76, 84),
+    [-1, 1].map((side) =>
+      tube(`M${side * 74} 2C${side * 100} -4 ${side * 100} 28 ${side * 74} 30`, colour, 9),
+    ),
+  ]);
+  return {
+    ...setting,
+    back: [setting.back, line('M-74 34Q0 80 74 34', lighter(colour, 0.6), 3, 0.8)],
+  };
+});
+
+export const flutedRamekin = vessel('#fbf9f4', (colour) => {
+  const setting = china(colour, 'L-76 42C-70 94 70 94 76 42L82 -12', 82, 46, -12, ground(76, 92));
+  const flutes = times(13, (i) => {
+    const [x, y] = polar(24 + i * 11, 79, 44);
+    return `M${x} ${y - 2}l${x * -0.06} 34`;
+  });
+  return {...setting, back: [setting.back, line(flutes.join(''), darker(colour, 0.3), 2.4, 0.5)]};
+});
+
+/** Open, with its lid standing behind it. */
+export const tagine = vessel('#c4622f', (colour) => {
+  const cone = 'M-70 10Q-22 -30 -10 -74H10Q22 -30 70 10Z';
+  return china(colour, 'C-88 68 -50 88 0 88C50 88 88 68 93 32', 93, 42, 32, [
+    ground(86, 80),
+    move(
+      [
+        wall(cone, colour),
+        clipped(cone, [
+          line('M-50 -30Q0 -12 50 -30', '#1f7583', 15),
+          line(
+            `M-36 -22${times(6, (i) => `l6 ${i < 3 ? -5 : -7}l6 ${i < 3 ? 7 : 5}`).join('')}`,
+            '#fbeecb',
+            1.8,
+          ),
+          line('M-30 -52Q0 -42 30 -52', '#fbeecb', 2.4),
+        ]),
+        wall(box(30, 13, 6, 0, -77), darker(colour, 0.12)),
+      ],
+      10,
+      -8,
+      8,
+    ),
+  ]);
 });
