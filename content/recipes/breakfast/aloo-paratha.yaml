@@ -8,15 +8,14 @@ cuisine: indian
 category: bread
 picture:
   vessel: plate
-  colour: steel
+  colour: navy
   layers:
-    - {part: dough, at: [-10, -12], spread: 62, colour: '#e2b262'}
-    - {part: dough, at: [-8, 6], spread: 64, colour: '#ecc272', accent: '#7d3a10'}
-    - {part: dice, of: potato, n: 14, at: [-8, 6], spread: 48, size: 0.7, colour: '#f3cf55'}
-    - {part: herbs, n: 36, at: [-8, 6], spread: 52}
-    - {part: butter-pat, at: [-10, 2], size: 1.5}
-    - {part: ramekin, at: [56, 52], size: 1.35, colour: white, accent: clay}
-    - {part: green-bean, of: green-chili, n: 2, place: row, at: [62, -34], spread: 6, size: 1.3, turn: -20}
+    - {part: dough, at: [-14, -14], spread: 60, colour: '#ecc272', accent: '#7d3a10'}
+    - {part: tortilla-quarter, of: whole-wheat-flour, n: 3, place: fan, at: [-10, 14], spread: 26, size: 1.75, turn: -10, colour: '#f0c468'}
+    - {part: herbs, n: 22, at: [-10, -4], spread: [48, 36]}
+    - {part: butter-pat, at: [-8, 0], size: 1.5}
+    - {part: ramekin, at: [52, 48], size: 1.3, colour: white, accent: clay}
+    - {part: uncut-chili, at: [62, -22], size: 1.3, turn: 70, colour: green}
 alsoFor: [lunch]
 vibes: [cozy, comforting, adventurous]
 effort: project

@@ -10,10 +10,11 @@ picture:
   vessel: baking-dish
   colour: navy
   layers:
-    - {part: grains, size: 2, colour: '#d7a35a'}
-    - {part: fruit-slice, n: 5, place: row, at: [0, -28], spread: 52, size: 1.65, colour: '#f8e6b0', accent: '#a9b040'}
-    - {part: fruit-slice, n: 5, place: row, at: [0, 30], spread: 52, size: 1.65, colour: '#f8e6b0', accent: '#a9b040'}
-    - {part: nuts, n: 18, size: 1.3, colour: brown}
+    - {part: dough, colour: '#dda04e'}
+    - {part: oat-cluster, n: 46, size: 1.25}
+    - {part: fruit-slice, n: 5, place: row, at: [0, -28], spread: 50, size: 1.5, turn: 6, colour: '#fbe6a4', accent: '#8a9a2c'}
+    - {part: fruit-slice, n: 5, place: row, at: [0, 30], spread: 50, size: 1.5, turn: 6, colour: '#fbe6a4', accent: '#8a9a2c'}
+    - {part: chickpeas, of: hazelnuts, n: 7, size: 1.1, colour: '#9c5424'}
 vibes: [cozy, comforting]
 effort: medium
 servings: 6

@@ -10,13 +10,13 @@ picture:
   vessel: side-plate
   colour: navy
   layers:
-    - {part: sauce, at: [0, 42], spread: [70, 24], colour: '#eadcc0'}
-    - {part: southern-biscuit, at: [-32, -6], size: 1.15, accent: '#f3e9d4'}
-    - {part: southern-biscuit, at: [32, 12], size: 1.2, accent: '#f3e9d4'}
-    - {part: mince, n: 6, at: [-30, -22], spread: [20, 8], size: 1.2}
-    - {part: mince, n: 7, at: [34, -4], spread: [22, 8], size: 1.2}
-    - {part: mince, n: 8, at: [-24, 50], spread: [34, 9], size: 1.2}
-    - {part: flakes, n: 20, at: [0, 0], spread: [50, 26]}
+    - {part: ladled, at: [6, 46], spread: [66, 24], colour: '#f3e6cc'}
+    - {part: southern-biscuit, at: [-36, -10], size: 1.2}
+    - {part: southern-biscuit, at: [30, 10], size: 1.25, accent: '#f6ecd8'}
+    - {part: mince, n: 4, at: [32, -10], spread: [22, 8], size: 1.1, colour: '#b07848'}
+    - {part: mince, n: 6, at: [-22, 54], spread: [30, 8], size: 1.1, colour: '#b07848'}
+    - {part: flakes, n: 8, at: [32, -8], spread: [26, 10]}
+    - {part: leaf, n: 2, at: [-62, 40], spread: 8, size: 1.4, colour: '#7c9a68'}
 vibes: [indulgent, comforting, cozy]
 effort: medium
 servings: 4

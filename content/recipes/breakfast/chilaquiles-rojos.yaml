@@ -10,13 +10,13 @@ picture:
   vessel: plate
   colour: teal
   layers:
-    - {part: sauce, spread: 66, colour: '#b92e18'}
-    - {part: chip, of: corn-tortilla, n: 12, spread: 50, size: 1.29}
-    - {part: chip, of: corn-tortilla, n: 14, place: heap, spread: 42, size: 1.25, colour: '#db5a26'}
-    - {part: drizzle, of: sour-cream, spread: 48, size: 1.4}
-    - {part: cheese-cube, of: queso-fresco, n: 22, spread: 46, size: 0.5}
-    - {part: onion-ring, n: 4, spread: 32, size: 1.1, colour: white}
-    - {part: flat-leaf, n: 6, spread: 42, size: 1.2}
+    - {part: ladled, spread: 66, colour: '#b92e18'}
+    - {part: chip, n: 11, spread: 52, size: 1.3}
+    - {part: chip, n: 9, place: heap, spread: 36, size: 1.25, colour: '#e8702c'}
+    - {part: cheese-cube, of: queso-fresco, n: 16, spread: 48, size: 0.55}
+    - {part: onion-ring, n: 3, spread: 40, size: 1.2, colour: white}
+    - {part: dollop, of: sour-cream, size: 1.3}
+    - {part: flat-leaf, n: 6, spread: 46, size: 1.5}
 alsoFor: [lunch, dinner]
 vibes: [adventurous, indulgent, cozy]
 effort: medium

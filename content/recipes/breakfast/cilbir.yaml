@@ -7,16 +7,16 @@ description:
 cuisine: turkish
 category: eggs
 picture:
-  vessel: bowl
-  colour: navy
+  vessel: plate
+  colour: teal
   layers:
-    - {part: mash, colour: '#fbf6ea'}
-    - {part: swirl, spread: 66, size: 1.8, colour: '#dc4a18'}
-    - {part: soft-poached-egg, at: [-26, -16], size: 1.2, turn: 20}
-    - {part: soft-poached-egg, at: [26, 10], size: 1.2, turn: -20}
-    - {part: flakes, n: 30, colour: red}
-    - {part: needles, n: 4, spread: 50, size: 0.9}
-    - {part: bread, at: [-36, 62], size: 1.05, turn: 25}
+    - {part: mash, spread: 72, colour: '#fbf3e0'}
+    - {part: ladled, of: butter, at: [2, -4], spread: [54, 48], colour: '#e8601c'}
+    - {part: soft-poached-egg, at: [-24, -18], size: 1.15, turn: 20}
+    - {part: soft-poached-egg, at: [28, 4], size: 1.15, turn: -20}
+    - {part: flakes, n: 22, spread: 50, colour: red}
+    - {part: dill, n: 4, spread: 52, size: 1.1}
+    - {part: bread, at: [-34, 58], size: 1.15, turn: 25}
 alsoFor: [lunch, dinner]
 vibes: [adventurous, indulgent]
 effort: easy

@@ -10,13 +10,13 @@ picture:
   vessel: bowl
   colour: teal
   layers:
-    - {part: sauce, colour: '#8a5530'}
-    - {part: beans, n: 60, size: 1.6, colour: '#96592c'}
-    - {part: swirl, of: tahini, spread: 48, colour: '#ecd9ae'}
-    - {part: dice, of: tomato, n: 16, place: heap, spread: 24, size: 1.2, colour: tomato}
-    - {part: chili, n: 6, spread: 46, colour: green}
-    - {part: herbs, n: 24}
-    - {part: folded-pancake, of: pita, at: [42, 56], size: 0.72, turn: -36, colour: '#f0d6a0'}
+    - {part: sauce, colour: '#8a5028'}
+    - {part: beans, n: 44, size: 1.9, colour: '#b9783c'}
+    - {part: ladled, of: tahini, at: [-6, -8], spread: 32, colour: '#f6e6c0'}
+    - {part: dice, of: tomato, n: 14, place: heap, at: [-6, -8], spread: 18, size: 1.4, colour: tomato}
+    - {part: chili, n: 6, spread: 52, size: 1.4, colour: green}
+    - {part: flat-leaf, n: 6, spread: 50, size: 1.5}
+    - {part: tortilla-quarter, n: 2, place: row, at: [50, 50], spread: 12, size: 1.2, turn: -45, colour: '#f3dcaa', over: true}
 alsoFor: [lunch, dinner]
 vibes: [adventurous, cozy]
 effort: easy

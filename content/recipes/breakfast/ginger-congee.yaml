@@ -7,15 +7,16 @@ description:
 cuisine: chinese
 category: rice
 picture:
-  vessel: bowl
-  colour: navy
+  vessel: side-bowl
+  colour: blue
   layers:
-    - {part: puree, colour: '#f4eddc'}
-    - {part: rice, spread: 66, size: 1.2, colour: '#f7f1e2'}
-    - {part: swirl, of: soy-sauce, spread: 58, size: 0.6, colour: '#8a4d1e'}
-    - {part: mushroom, n: 6, place: heap, at: [-14, -8], spread: 22, size: 1.5, colour: '#9a6236'}
-    - {part: julienne, of: ginger, n: 12, place: heap, at: [30, 20], spread: 12, colour: '#f0cf6c'}
-    - {part: spring-onion, n: 16, place: heap, at: [14, -32], spread: 20, size: 1.3}
+    - {part: puree, colour: '#f9f2e0'}
+    - {part: seeds, of: jasmine-rice, n: 50, size: 2, colour: '#ffffff'}
+    - {part: swirl, of: soy-sauce, spread: [62, 30], size: 0.6, colour: '#b9772c'}
+    - {part: mushroom, n: 3, at: [-34, -10], spread: [22, 12], size: 1.5, turn: -15, colour: '#a5683a'}
+    - {part: julienne, of: ginger, n: 10, place: heap, at: [14, 8], spread: [12, 6], size: 1.2, colour: '#f0c850'}
+    - {part: spring-onion, n: 12, place: heap, at: [10, -26], spread: [20, 9], size: 1.5}
+    - {part: spoon, at: [52, -12], turn: 28, colour: white, accent: '#f3e8cc', over: true}
 alsoFor: [lunch]
 vibes: [cozy, light, comforting]
 effort: medium

@@ -9,13 +9,14 @@ category: grains
 picture:
   vessel: jar
   layers:
-    - {part: liquid, level: [0, 0.9], colour: '#b97a34'}
-    - {part: crumbs, at: [0, 18], spread: [62, 70], size: 1.3, colour: '#d79f52'}
-    - {part: ridged-nut-half, n: 12, at: [0, 18], spread: [46, 56], size: 1.2, colour: '#9a5228'}
-    - {part: raisin, n: 16, at: [0, 18], spread: [48, 58], size: 1.4}
-    - {part: seeds, n: 22, at: [0, 18], spread: [48, 58], size: 2.2, colour: '#6f8f3a'}
-    - {part: crumbs, at: [60, 80], spread: [22, 10], colour: '#d79f52', over: true}
-    - {part: ridged-nut-half, n: 2, at: [-56, 80], spread: [16, 5], size: 1.3, colour: '#9a5228', over: true}
+    - {part: liquid, level: [0, 0.9], colour: '#a5642a'}
+    - {part: oat-cluster, n: 50, at: [0, 22], spread: [56, 64], size: 1.3}
+    - {part: ridged-nut-half, n: 5, at: [0, 18], spread: [40, 50], size: 1.1, colour: '#9a5228'}
+    - {part: raisin, n: 12, at: [0, 18], spread: [48, 56], size: 1.4}
+    - {part: seeds, n: 16, at: [0, 18], spread: [48, 56], size: 2.4, colour: '#6f9a3a'}
+    - {part: oat-cluster, n: 8, at: [0, -56], spread: [34, 9], size: 1.25, over: true}
+    - {part: oat-cluster, n: 3, at: [62, 80], spread: [16, 5], size: 1.2, over: true}
+    - {part: ridged-nut-half, n: 2, at: [-58, 80], spread: [16, 5], size: 1.3, colour: '#9a5228', over: true}
 alsoFor: [snack]
 vibes: [comforting]
 effort: project

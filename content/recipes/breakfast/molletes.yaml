@@ -11,15 +11,15 @@ picture:
   colour: teal
   layers:
     - {part: baguette-half, n: 2, place: row, spread: 30, size: 1.08, turn: 70}
-    - {part: sauce, of: black-beans, at: [-10, -28], spread: [64, 21], turn: -20, colour: '#5a342a'}
-    - {part: sauce, of: black-beans, at: [10, 28], spread: [64, 21], turn: -20, colour: '#5a342a'}
-    - {part: mozzarella-pool, n: 4, place: row, at: [-10, -28], spread: 44, size: 1.25, turn: -20, colour: '#f9dc8a'}
-    - {part: mozzarella-pool, n: 4, place: row, at: [10, 28], spread: 44, size: 1.25, turn: -20, colour: '#f9dc8a'}
-    - {part: dice, of: tomato, n: 7, at: [-10, -28], spread: [30, 14], size: 1.2, colour: tomato}
-    - {part: dice, of: tomato, n: 7, at: [10, 28], spread: [30, 14], size: 1.2, colour: tomato}
-    - {part: dice, of: onion, n: 9, spread: [36, 40], size: 0.8, colour: white}
-    - {part: flat-leaf, n: 3, place: row, at: [-10, -25], spread: 40, turn: -20}
-    - {part: flat-leaf, n: 3, place: row, at: [10, 31], spread: 40, turn: -20}
+    - {part: ladled, of: black-beans, at: [-10, -28], spread: [66, 22], turn: -20, colour: '#6e4434'}
+    - {part: ladled, of: black-beans, at: [10, 28], spread: [66, 22], turn: -20, colour: '#6e4434'}
+    - {part: mozzarella-pool, n: 6, place: row, at: [-10, -28], spread: 48, size: 1.3, turn: -20, colour: '#fbdc84'}
+    - {part: mozzarella-pool, n: 6, place: row, at: [10, 28], spread: 48, size: 1.3, turn: -20, colour: '#fbdc84'}
+    - {part: dice, of: tomato, n: 10, at: [-10, -28], spread: [26, 12], size: 1.3, colour: tomato}
+    - {part: dice, of: tomato, n: 10, at: [10, 28], spread: [26, 12], size: 1.3, colour: tomato}
+    - {part: chili, n: 2, place: row, at: [-10, -28], spread: 38, turn: -20, size: 1.4, colour: green}
+    - {part: chili, n: 2, place: row, at: [10, 28], spread: 38, turn: -20, size: 1.4, colour: green}
+    - {part: flat-leaf, n: 2, place: row, spread: 30, turn: 70, size: 1.5}
 alsoFor: [lunch, dinner]
 vibes: [comforting, indulgent]
 effort: easy

@@ -7,15 +7,14 @@ description:
 cuisine: french
 category: eggs
 picture:
-  vessel: side-bowl
+  vessel: fluted-ramekin
   colour: red
   layers:
-    - {part: puree, colour: '#f6e3b0'}
-    - {part: melted-cheese, spread: [72, 34]}
-    - {part: fried-egg, at: [-6, -10], size: 1.25}
-    - {part: mushroom, n: 5, place: ring, spread: [58, 24], size: 1.15}
+    - {part: melted-cheese, colour: '#fbe8b0'}
+    - {part: mushroom, n: 3, at: [-48, -6], spread: [12, 16], size: 1.25, colour: '#c48a4c'}
+    - {part: fried-egg, at: [0, -8], size: 1.45}
     - {part: flakes, n: 8}
-    - {part: fries, of: bread-slice, n: 2, place: row, at: [48, -44], spread: 11, size: 2.1, turn: 28, colour: '#e5ac58', over: true}
+    - {part: fries, of: bread-slice, n: 2, place: row, at: [50, -42], spread: 10, size: 2, turn: 24, colour: '#e5ac58', over: true}
 alsoFor: [lunch]
 vibes: [cozy, indulgent]
 effort: easy

@@ -8,16 +8,18 @@ cuisine: spanish
 category: bread
 picture:
   vessel: board
+  colour: slate
   layers:
-    - {part: bread, at: [-14, -26], size: 1.8, turn: -10}
-    - {part: sauce, at: [-14, -27], spread: [50, 21], turn: -10, colour: '#e2472a'}
-    - {part: seeds, of: tomato, n: 16, at: [-14, -27], spread: [40, 14], colour: butter}
-    - {part: bread, at: [12, 36], size: 1.8, turn: -10}
-    - {part: sauce, at: [12, 35], spread: [50, 21], turn: -10, colour: '#e2472a'}
-    - {part: seeds, of: tomato, n: 16, at: [12, 35], spread: [40, 14], colour: butter}
-    - {part: drizzle, of: olive-oil, at: [12, 35], spread: [38, 12], size: 0.7, colour: '#e5c53a'}
-    - {part: tomato-slice, at: [62, -40], size: 1.5}
-    - {part: golden-garlic, n: 2, at: [-66, 40], spread: 10, size: 1.4, colour: cream}
+    - {part: bread, at: [-16, -28], size: 1.85, turn: -10}
+    - {part: ladled, at: [-16, -29], spread: [48, 20], turn: -10, colour: '#e85a30'}
+    - {part: dice, of: tomato, n: 22, at: [-16, -29], spread: [42, 15], size: 0.9, colour: '#e2402a'}
+    - {part: seeds, of: tomato, n: 14, at: [-16, -29], spread: [40, 14], colour: butter}
+    - {part: bread, at: [14, 36], size: 1.85, turn: -10}
+    - {part: ladled, at: [14, 35], spread: [48, 20], turn: -10, colour: '#e85a30'}
+    - {part: dice, of: tomato, n: 22, at: [14, 35], spread: [42, 15], size: 0.9, colour: '#e2402a'}
+    - {part: seeds, of: tomato, n: 14, at: [14, 35], spread: [40, 14], colour: butter}
+    - {part: tomato-slice, at: [66, -42], size: 1.6}
+    - {part: golden-garlic, n: 2, at: [-70, 42], spread: 10, size: 1.4, colour: cream}
 alsoFor: [snack]
 vibes: [fresh, light]
 effort: easy

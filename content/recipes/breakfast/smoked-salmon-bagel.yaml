@@ -17,7 +17,7 @@ picture:
     - {part: onion-ring, n: 3, place: row, at: [0, -2], spread: 38, size: 1.1}
     - {part: bagel-lid, at: [0, -28], size: 1.08}
     - {part: peas, n: 7, at: [0, 14], spread: [54, 8], colour: '#6f7f30'}
-    - {part: needles, at: [52, 56], turn: -20}
+    - {part: dill, at: [52, 56], turn: -20}
 alsoFor: [lunch]
 vibes: [indulgent, fresh]
 effort: easy

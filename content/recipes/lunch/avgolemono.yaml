@@ -7,15 +7,16 @@ description:
 cuisine: greek
 category: soup
 picture:
-  vessel: bowl
+  vessel: side-bowl
   colour: blue
   layers:
-    - {part: puree, colour: '#f7e59c'}
-    - {part: seeds, of: orzo, n: 50, size: 2.3, colour: '#fdf4d2'}
-    - {part: shreds, n: 9, spread: 44, size: 1.04, colour: '#ecd0a0'}
-    - {part: citrus-slice, n: 2, place: row, at: [30, -28], spread: 11, size: 1.4, turn: 40}
-    - {part: needles, n: 4, spread: 46}
-    - {part: flakes, n: 12}
+    - {part: puree, colour: '#f9e48c'}
+    - {part: seeds, of: orzo, n: 34, size: 2.4, colour: '#fffae4'}
+    - {part: shreds, n: 5, at: [-16, -8], spread: [40, 18], size: 1.1, colour: '#f3dcb4'}
+    - {part: citrus-slice, at: [44, -20], size: 1.5}
+    - {part: dill, n: 3, at: [-14, -10], spread: [42, 16], size: 1.1}
+    - {part: flakes, n: 8}
+    - {part: citrus-wedge, at: [-60, 68], size: 1.6, turn: 15, over: true}
 alsoFor: [dinner]
 vibes: [cozy, comforting]
 effort: easy

@@ -15,7 +15,7 @@ picture:
     - {part: julienne, of: cabbage, n: 8, colour: '#d9607a'}
     - {part: dice, of: potato, n: 6, size: 1.4, colour: '#e98a78'}
     - {part: dollop, at: [0, -12], size: 1.5}
-    - {part: needles, at: [4, -14], turn: -20}
+    - {part: dill, at: [4, -14], turn: -20}
     - {part: herbs, n: 12}
 alsoFor: [dinner]
 vibes: [cozy, light]

@@ -7,14 +7,14 @@ description:
 cuisine: american
 category: soup
 picture:
-  vessel: bowl
-  colour: navy
+  vessel: crock
+  colour: teal
   layers:
-    - {part: puree, colour: '#f5a01e'}
-    - {part: swirl, spread: 56, colour: '#fbc860'}
-    - {part: seeds, n: 22, at: [10, 16], spread: [34, 20], size: 3, colour: '#5f7f30'}
-    - {part: leaf, n: 3, place: fan, at: [-12, -18], spread: 14, size: 1.8, colour: '#7c9a68'}
-    - {part: bread, at: [52, 58], turn: -38}
+    - {part: puree, colour: '#f59a1e'}
+    - {part: swirl, of: olive-oil, spread: [58, 27], colour: '#fdd680'}
+    - {part: seeds, n: 14, at: [14, -4], spread: [30, 12], size: 3, colour: '#5f7f30'}
+    - {part: leaf, n: 3, place: fan, at: [-16, -22], spread: 14, size: 1.6, colour: '#6f9258'}
+    - {part: bread, at: [48, 68], size: 1.1, turn: -12, over: true}
 alsoFor: [dinner]
 vibes: [cozy, comforting]
 effort: medium

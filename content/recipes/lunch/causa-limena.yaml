@@ -10,9 +10,10 @@ picture:
   vessel: side-plate
   colour: navy
   layers:
-    - {part: causa-tower, at: [0, 4], size: 1.1}
-    - {part: boiled-egg, n: 2, place: row, at: [0, -38], spread: 22, size: 1.15, turn: 10}
-    - {part: olive, n: 3, place: row, at: [0, -28], spread: 40, size: 1.3}
+    - {part: causa-tower, at: [0, 6], size: 1.15}
+    - {part: avocado, n: 3, place: row, at: [-22, -34], spread: 9, size: 1.15, turn: -100}
+    - {part: boiled-egg, at: [18, -36], size: 1.3, turn: -15}
+    - {part: olive, n: 3, at: [62, 54], spread: [12, 6], size: 1.3}
 vibes: [adventurous, fresh]
 effort: project
 servings: 4

@@ -7,17 +7,17 @@ description:
 cuisine: malaysian
 category: noodles
 picture:
-  vessel: bowl
+  vessel: side-bowl
   colour: black
   layers:
-    - {part: broth, colour: '#ea8a34', accent: '#d9381a'}
-    - {part: noodles, spread: 48, size: 0.7, colour: '#f8ecd0'}
-    - {part: shreds, n: 6, place: heap, at: [-38, 22], spread: 16, size: 1.04, colour: '#ecd0a0'}
-    - {part: shrimp, n: 3, place: fan, at: [26, -24], spread: 26, size: 1.5, turn: 45}
-    - {part: julienne, of: bean-sprouts, n: 14, place: heap, at: [-26, -34], spread: 14, colour: white}
-    - {part: chili, n: 6}
-    - {part: sprig}
-    - {part: citrus-wedge, at: [34, 48], size: 1.4, turn: -30, colour: lime}
+    - {part: broth, colour: '#ee8a2c', accent: '#d9381a'}
+    - {part: noodles, at: [-8, -14], spread: [54, 28], size: 0.8, colour: '#fbeed0'}
+    - {part: shreds, n: 4, at: [-44, -4], spread: [14, 10], colour: '#ecc890'}
+    - {part: julienne, of: bean-sprouts, n: 10, at: [-22, -34], spread: [14, 6], size: 1.2, colour: white}
+    - {part: shrimp, n: 3, place: row, at: [28, -6], spread: 28, size: 1.5, turn: -20}
+    - {part: chili, n: 5, size: 1.2}
+    - {part: sprig, at: [2, -34], size: 1.2}
+    - {part: citrus-wedge, at: [-60, 68], size: 1.5, turn: 15, colour: lime, over: true}
 alsoFor: [dinner]
 vibes: [adventurous, cozy, indulgent]
 effort: medium

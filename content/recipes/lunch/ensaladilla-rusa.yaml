@@ -7,17 +7,18 @@ description:
 cuisine: spanish
 category: salad
 picture:
-  vessel: platter
-  colour: clay
+  vessel: side-plate
+  colour: blue
   layers:
-    - {part: mash, spread: [70, 50], colour: '#faefcb'}
-    - {part: dice, of: potato, n: 26, spread: [54, 36], size: 1.5, colour: '#fbf0c8'}
-    - {part: dice, of: carrot, n: 14, spread: [56, 36], colour: '#f4a24c'}
-    - {part: peas, n: 20, spread: [56, 38]}
-    - {part: shreds, n: 5, spread: [44, 28], colour: '#dcb496', size: 0.8}
-    - {part: pepper-strip, n: 4, place: row, spread: 36, size: 1.6, turn: 10}
-    - {part: olive, n: 6, place: ring, spread: [58, 38], size: 1.2, colour: olive}
-    - {part: bread, at: [56, 52], size: 0.8, turn: -25}
+    - {part: mash, at: [0, 20], spread: [68, 40], colour: '#faefcb'}
+    - {part: dice, of: potato, n: 44, at: [0, 8], spread: [56, 38], size: 2, colour: '#fdf0c4'}
+    - {part: dice, of: carrot, n: 16, at: [0, 12], spread: [56, 36], size: 1.1, colour: '#f49a3c'}
+    - {part: peas, n: 20, at: [0, 14], spread: [58, 36], size: 1.1}
+    - {part: canned-tuna-flake, n: 4, at: [0, -20], spread: [22, 8], size: 1.1}
+    - {part: dice, of: roasted-peppers, n: 7, at: [0, -8], spread: [38, 20], size: 1.1, colour: red}
+    - {part: boiled-egg, at: [-54, 48], size: 1.25, turn: 15}
+    - {part: olive, n: 3, at: [54, 52], spread: [14, 7], size: 1.4, colour: olive}
+    - {part: bread, at: [50, -18], size: 0.9, turn: -55}
 alsoFor: [snack, dinner]
 vibes: [comforting]
 effort: project

@@ -7,14 +7,14 @@ description:
 cuisine: french
 category: salad
 picture:
-  vessel: bowl
-  colour: white
+  vessel: plate
+  colour: blue
   layers:
-    - {part: grains, size: 2, colour: '#66603a'}
-    - {part: dice, of: carrot, n: 20, colour: orange}
-    - {part: dice, of: celery-stalk, n: 16, colour: lime}
-    - {part: radish, n: 7, size: 1.2}
-    - {part: flat-leaf, n: 8, size: 1.2}
+    - {part: lentils, spread: 72, size: 1.1, colour: '#a09450'}
+    - {part: dice, of: carrot, n: 14, spread: 60, size: 1.2, colour: orange}
+    - {part: dice, of: celery-stalk, n: 10, spread: 60, size: 1.2, colour: '#c4e070'}
+    - {part: radish, n: 5, place: fan, at: [26, 30], spread: 26, size: 1.5, turn: -40}
+    - {part: flat-leaf, n: 5, at: [-12, -12], spread: 36, size: 1.8}
 alsoFor: [dinner]
 vibes: [light, fresh]
 effort: medium

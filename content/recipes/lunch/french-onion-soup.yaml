@@ -7,16 +7,13 @@ description:
 cuisine: french
 category: soup
 picture:
-  vessel: side-bowl
-  colour: white
+  vessel: crock
+  colour: '#a5502a'
   layers:
-    - {part: broth, colour: '#8c4818'}
-    - {part: onion-sliver, n: 20, size: 1.2, colour: '#c98a3c'}
-    - {part: bread, at: [-22, -14], size: 1.15, turn: -10}
-    - {part: bread, at: [24, -8], size: 1.15, turn: 10}
-    - {part: mozzarella-pool, of: gruyere, n: 3, place: row, at: [0, -12], spread: 28, size: 1.3, colour: '#f6cf6e'}
-    - {part: melted-cheese, at: [0, -14], spread: [38, 17]}
-    - {part: needles, at: [6, -18], turn: -15}
+    - {part: broth, colour: '#7f3c14'}
+    - {part: onion-sliver, n: 22, size: 1.2, colour: '#d0903c'}
+    - {part: cheese-lid, at: [4, -10], size: 1.05, over: true}
+    - {part: needles, at: [0, -18], turn: -15, size: 1.3, over: true}
 alsoFor: [dinner]
 vibes: [cozy, comforting, indulgent]
 effort: project

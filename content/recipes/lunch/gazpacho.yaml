@@ -7,15 +7,17 @@ description:
 cuisine: spanish
 category: soup
 picture:
-  vessel: short-glass
+  vessel: side-bowl
+  colour: blue
   layers:
-    - {part: liquid, level: [0, 0.88], colour: '#e8502c'}
-    - {part: puree, at: [0, -34], spread: [62, 13], colour: '#ec6236', over: true}
-    - {part: dice, of: cucumber, n: 9, at: [-10, -38], spread: [34, 8], size: 1.3, colour: '#b6d880', over: true}
-    - {part: dice, of: green-bell-pepper, n: 7, at: [6, -40], spread: [34, 8], size: 1.2, colour: green, over: true}
-    - {part: dice, of: tomato, n: 5, at: [0, -44], spread: [22, 6], size: 1.2, colour: red, over: true}
-    - {part: cucumber, at: rim, size: 1.8}
-    - {part: cherry-tomato, of: tomato, at: [-62, 62], size: 2.8, over: true}
+    - {part: puree, colour: '#ea5a2c'}
+    - {part: swirl, of: olive-oil, spread: [66, 32], size: 0.7, colour: '#ecc83a'}
+    - {part: cucumber, n: 3, place: row, at: [-30, -16], spread: 14, size: 1.3, turn: -15}
+    - {part: dice, of: green-bell-pepper, n: 8, at: [14, -4], spread: [22, 11], size: 1.3, colour: green}
+    - {part: dice, of: cucumber, n: 8, at: [16, -10], spread: [22, 11], size: 1.3, colour: '#d9edb0'}
+    - {part: ice, n: 2, at: [46, -20], spread: [10, 6], size: 0.8}
+    - {part: tomato-slice, at: [-60, 64], size: 1.7, over: true}
+    - {part: tomato-wedge, at: [-28, 80], size: 1.4, over: true}
 vibes: [fresh, light]
 effort: easy
 servings: 4

@@ -7,13 +7,14 @@ description:
 cuisine: spanish
 category: stew
 picture:
-  vessel: side-bowl
-  colour: clay
+  vessel: crock
+  colour: cream
   layers:
-    - {part: grains, size: 1.6, colour: '#96622f'}
-    - {part: potato, n: 4, size: 1.1}
-    - {part: carrot, n: 5}
-    - {part: sausage-slice, n: 7, size: 1.5}
+    - {part: lentils, colour: '#a56630', size: 0.9}
+    - {part: potato, n: 3, size: 1.1}
+    - {part: carrot, n: 4}
+    - {part: sausage-slice, n: 5, spread: [48, 18], size: 1.55}
+    - {part: leaf, at: [-36, -30], size: 1.6, turn: 20, colour: '#7a8a3c'}
 alsoFor: [dinner]
 vibes: [cozy, comforting]
 effort: medium

@@ -7,15 +7,16 @@ description:
 cuisine: american
 category: vegetables
 picture:
-  vessel: plate
+  vessel: side-plate
   colour: blue
   layers:
-    - {part: split-baked-potato, size: 1.28, turn: -18}
-    - {part: melted-cheese, spread: [48, 21], turn: -18, colour: '#fbb930'}
-    - {part: grated-cheese, n: 22, spread: [44, 20], size: 1.5, colour: '#f9a826'}
-    - {part: dollop, at: [0, -4], size: 1.6}
-    - {part: lardon, n: 11, spread: [46, 22], size: 1.2}
-    - {part: herbs, n: 22, spread: [44, 22]}
+    - {part: split-baked-potato, at: [0, 14], size: 1.25}
+    - {part: scrambled-egg, of: potato, n: 14, at: [0, 2], spread: [46, 20], size: 1.4, colour: '#fdeeb8'}
+    - {part: ladled, of: cheddar, at: [0, 2], spread: [46, 20], colour: '#fbb030'}
+    - {part: grated-cheese, n: 14, at: [0, 2], spread: [46, 20], size: 1.6, colour: '#fbc040'}
+    - {part: whip, of: sour-cream, at: [0, -22], size: 1.05}
+    - {part: lardon, n: 9, at: [0, 8], spread: [50, 16], size: 1.3}
+    - {part: spring-onion, n: 12, at: [0, -2], spread: [44, 24], size: 1.1}
 alsoFor: [dinner]
 vibes: [indulgent, comforting, cozy]
 effort: medium

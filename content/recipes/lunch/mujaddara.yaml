@@ -7,14 +7,15 @@ description:
 cuisine: lebanese
 category: pulses
 picture:
-  vessel: side-bowl
+  vessel: plate
   colour: teal
   layers:
-    - {part: rice, colour: '#d2b07a'}
-    - {part: seeds, of: brown-lentils, n: 70, size: 2.1, colour: '#6d4424'}
-    - {part: onion-sliver, n: 26, place: heap, at: [0, -20], spread: [30, 12], size: 1.4, colour: '#8a4218', over: true}
-    - {part: herbs, n: 12}
-    - {part: citrus-wedge, at: [62, 68], size: 1.5, turn: -15, over: true}
+    - {part: rice, spread: 70, size: 1.3, colour: '#e2c084'}
+    - {part: chickpeas, of: brown-lentils, n: 64, spread: 64, size: 0.8, colour: '#8a5a2c'}
+    - {part: onion-ring, n: 7, place: heap, spread: 22, size: 1.2, colour: '#9c4a18'}
+    - {part: onion-sliver, n: 12, place: heap, spread: 24, size: 1.3, colour: '#c4742a'}
+    - {part: flat-leaf, n: 6, spread: 52, size: 1.5}
+    - {part: citrus-wedge, at: [52, 52], size: 1.6, turn: -45}
 alsoFor: [dinner]
 vibes: [comforting, cozy]
 effort: medium

@@ -8,16 +8,15 @@ cuisine: italian
 category: salad
 picture:
   vessel: bowl
-  colour: sage
+  colour: blue
   layers:
-    - {part: sauce, colour: '#e2683a'}
-    - {part: tomato-wedge, n: 13, size: 1.5}
-    - {part: cucumber, n: 5}
-    - {part: chunk, of: country-bread, n: 13, size: 1.5, colour: '#ecc27c'}
-    - {part: crouton, n: 6, size: 1.6}
-    - {part: onion-sliver, n: 10, size: 1.2, colour: '#a5508a'}
+    - {part: leaves, of: basil, spread: 60, colour: '#4f9d35'}
+    - {part: tomato-wedge, n: 12, size: 1.7}
+    - {part: cucumber, n: 5, size: 1.2}
+    - {part: crouton, n: 10, spread: 56, size: 1.9, colour: '#f0c878'}
+    - {part: onion-ring, n: 4, spread: 46, size: 1.1}
     - {part: peas, n: 8, colour: '#6f7f30'}
-    - {part: leaf, n: 7, size: 1.4}
+    - {part: leaf, n: 5, spread: 50, size: 1.5}
 vibes: [fresh]
 effort: easy
 servings: 4

@@ -7,16 +7,17 @@ description:
 cuisine: international
 category: salad
 picture:
-  vessel: side-bowl
+  vessel: plate
   colour: teal
   layers:
-    - {part: grains, colour: '#e2c486'}
-    - {part: eggplant, n: 4}
-    - {part: cucumber, n: 4, colour: '#d5c56a'}
-    - {part: pepper-strip, n: 6, size: 1.2}
-    - {part: onion-sliver, n: 4, size: 1.2, colour: purple}
-    - {part: spinach, n: 4, colour: green}
-    - {part: nuts, n: 7, colour: cream}
+    - {part: grains, spread: 72, size: 1.2, colour: '#ecd298'}
+    - {part: spinach, n: 7, spread: 58, size: 1.2, colour: green}
+    - {part: stewed-eggplant, n: 6, spread: 50, size: 1.2}
+    - {part: stewed-zucchini, n: 6, spread: 52, size: 1.25}
+    - {part: chunk, of: red-bell-pepper, n: 7, spread: 52, size: 1.05, colour: '#dc3a22'}
+    - {part: onion-sliver, n: 5, spread: 46, size: 1.2, colour: '#9a3c7c'}
+    - {part: almond-flake, n: 8, spread: 50}
+    - {part: sprig, size: 1.1}
 alsoFor: [dinner]
 vibes: [light]
 effort: medium

@@ -7,14 +7,14 @@ description:
 cuisine: spanish
 category: soup
 picture:
-  vessel: bowl
+  vessel: earthen-casserole
   colour: '#7a4228'
   layers:
-    - {part: puree, colour: '#f07c42'}
-    - {part: swirl, of: olive-oil, spread: 60, size: 0.6, colour: '#e3c23a'}
-    - {part: dice, of: egg, n: 16, place: heap, at: [-14, -4], spread: 20, size: 1.3, colour: white}
-    - {part: dice, of: egg, n: 8, at: [-14, -4], spread: 18, colour: yellow}
-    - {part: lardon, n: 13, place: heap, at: [20, 8], spread: 20, size: 1.3, colour: '#a52a30'}
+    - {part: puree, colour: '#f58448'}
+    - {part: swirl, of: olive-oil, spread: 66, size: 0.7, colour: '#ecc83a'}
+    - {part: lardon, n: 14, at: [18, 12], spread: 26, size: 1.4, colour: '#a52a30'}
+    - {part: dice, of: egg, n: 9, at: [-14, 26], spread: 20, size: 1.1, colour: white}
+    - {part: boiled-egg, at: [-18, -20], size: 1.7, turn: -30}
 vibes: [fresh, comforting]
 effort: easy
 servings: 4

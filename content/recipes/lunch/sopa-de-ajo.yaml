@@ -7,15 +7,16 @@ description:
 cuisine: spanish
 category: soup
 picture:
-  vessel: side-bowl
+  vessel: crock
   colour: clay
   layers:
-    - {part: broth, colour: '#c9501c'}
-    - {part: crouton, n: 7, size: 1.7, colour: '#e9a458'}
-    - {part: wilted-ribbon, of: egg, n: 7, size: 0.8, colour: '#fbeab0'}
-    - {part: lardon, n: 6}
-    - {part: golden-garlic, n: 6, spread: [46, 20], size: 1.4}
-    - {part: golden-garlic, n: 2, place: row, at: [-66, 72], spread: 12, size: 1.8, colour: white, over: true}
+    - {part: broth, colour: '#d0541c'}
+    - {part: wilted-ribbon, of: egg, n: 9, size: 0.9, colour: '#fbe28c'}
+    - {part: bread, n: 2, place: row, at: [-2, -18], spread: 24, size: 0.85, turn: -80, colour: '#f0c074'}
+    - {part: lardon, n: 7, size: 1.1}
+    - {part: golden-garlic, n: 4, spread: [50, 20], size: 1.2}
+    - {part: rising-steam, at: [0, -72], over: true}
+    - {part: golden-garlic, n: 2, place: row, at: [-62, 74], spread: 12, size: 1.9, colour: white, over: true}
 alsoFor: [dinner]
 vibes: [cozy, comforting]
 effort: easy

@@ -7,17 +7,17 @@ description:
 cuisine: american
 category: sandwich
 picture:
-  vessel: side-plate
+  vessel: plate
   colour: teal
   layers:
-    - {part: bun-bottom, of: bread-slice, at: [0, 38], size: 1.15}
-    - {part: filling, of: canned-tuna, at: [0, 18], size: 1.05, colour: '#e6c6a6'}
-    - {part: canned-tuna-flake, n: 14, at: [0, 16], spread: [56, 9], size: 1.15}
-    - {part: dice, of: celery-stalk, n: 7, at: [0, 22], spread: [56, 8], size: 0.8, colour: lime}
-    - {part: filling, of: tomato, at: [0, -6], colour: tomato}
-    - {part: draped-cheese, at: [0, -14], size: 1.1}
-    - {part: melted-cheese, at: [0, -22], spread: [60, 17], colour: '#fbc040'}
-    - {part: spring-onion, n: 6, at: [0, -22], spread: [40, 8]}
+    - {part: toast, size: 1.55, turn: -10}
+    - {part: canned-tuna-flake, n: 26, at: [0, 4], spread: [44, 46], size: 1.25, colour: '#ecc8a8'}
+    - {part: dice, of: celery-stalk, n: 14, at: [0, 4], spread: 50, colour: lime}
+    - {part: tomato-slice, n: 2, place: row, at: [0, -2], spread: 22, size: 1.7, turn: 50}
+    - {part: ladled, of: cheddar, at: [2, 2], spread: [48, 32], turn: -40, colour: '#fbbc34'}
+    - {part: mozzarella-pool, of: cheddar, n: 3, place: row, at: [2, 2], spread: 22, turn: -40, colour: '#f9ae2c'}
+    - {part: spring-onion, n: 7, spread: 30, size: 1.3}
+    - {part: cucumber, n: 3, place: row, at: [62, 44], spread: 12, turn: -55, colour: '#b9c468'}
 alsoFor: [dinner]
 vibes: [comforting, indulgent]
 effort: easy

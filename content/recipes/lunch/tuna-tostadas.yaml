@@ -10,17 +10,18 @@ picture:
   vessel: plate
   colour: blue
   layers:
-    - {part: dough, at: [-28, -24], spread: 46, colour: '#e9b450'}
-    - {part: julienne, of: cabbage, n: 20, at: [-28, -24], spread: 26, colour: '#d5e8a0'}
-    - {part: canned-tuna-flake, n: 10, place: heap, at: [-28, -24], spread: 18, size: 0.8, colour: '#d5a888'}
-    - {part: dough, at: [22, 22], spread: 52, colour: '#e9b450'}
-    - {part: mash, of: avocado, at: [22, 22], spread: 40, colour: '#a5c94c'}
-    - {part: julienne, of: cabbage, n: 22, at: [22, 22], spread: 30, colour: '#d5e8a0'}
-    - {part: canned-tuna-flake, n: 12, place: heap, at: [22, 22], spread: 22, size: 0.9, colour: '#d5a888'}
-    - {part: dice, of: tomato, n: 7, at: [22, 22], colour: tomato}
-    - {part: dice, of: tomato, n: 6, at: [-28, -24], spread: 22, colour: tomato}
-    - {part: chili, n: 3, at: [22, 22], size: 1.2, colour: green}
-    - {part: flat-leaf, n: 2, at: [-28, -24], spread: 14}
+    - {part: warm-round, at: [-28, -26], size: 1.2, colour: '#efb84c'}
+    - {part: julienne, of: cabbage, n: 26, at: [-28, -26], spread: 28, size: 1.2, colour: '#cfe69a'}
+    - {part: canned-tuna-flake, n: 7, place: heap, at: [-28, -26], spread: 18, size: 1.1}
+    - {part: dice, of: tomato, n: 7, at: [-28, -26], spread: 26, size: 1.3}
+    - {part: avocado, n: 2, place: row, at: [-40, -42], spread: 6, turn: -125}
+    - {part: warm-round, at: [24, 24], size: 1.3, colour: '#efb84c'}
+    - {part: julienne, of: cabbage, n: 30, at: [24, 24], spread: 31, size: 1.2, colour: '#cfe69a'}
+    - {part: canned-tuna-flake, n: 8, place: heap, at: [24, 24], spread: 20, size: 1.2}
+    - {part: dice, of: tomato, n: 8, at: [24, 24], spread: 30, size: 1.3}
+    - {part: avocado, n: 2, place: row, at: [36, 40], spread: 6, size: 1.15, turn: 55}
+    - {part: chili, n: 3, at: [18, 14], spread: 18, size: 1.4, colour: green}
+    - {part: citrus-wedge, at: [48, -46], size: 1.3, turn: -135, colour: lime}
 alsoFor: [dinner]
 vibes: [fresh, light]
 effort: easy
