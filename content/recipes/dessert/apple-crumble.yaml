@@ -10,11 +10,10 @@ picture:
   vessel: baking-dish
   colour: navy
   layers:
-    - {part: sauce, colour: '#b9702a'}
-    - {part: fruit-slice, n: 20, colour: '#f3cf74', accent: '#b9452a', size: 1.3}
-    - {part: crumbs, at: [-4, -2], spread: [60, 48], size: 1.2, colour: '#e9b866'}
-    - {part: potato, of: butter, n: 40, at: [-4, -2], spread: [56, 42], size: 0.55, colour: '#eebd68'}
-    - {part: scoop, at: [26, 8], size: 1.45}
+    - {part: sauce, colour: '#c47a2a'}
+    - {part: fruit-slice, n: 18, size: 1.4, colour: '#f6d67c', accent: '#c4402a'}
+    - {part: mince, of: flour, n: 60, at: [-2, -2], spread: [62, 48], size: 1.7, colour: '#efbf68'}
+    - {part: scoop, at: [26, 6], size: 1.45}
     - {part: fruit-slice, n: 3, place: fan, at: [-48, 52], spread: 14, size: 1.3, over: true}
 vibes: [cozy, comforting]
 effort: medium

@@ -7,15 +7,13 @@ description:
 cuisine: french
 category: cream
 picture:
-  vessel: sundae-dish
+  vessel: fluted-ramekin
   layers:
-    - {part: liquid, level: [0, 0.95], colour: '#5b2f1b'}
-    - {part: bubbles, level: [0, 0.8], colour: '#a9744c'}
-    - {part: mash, at: [0, -4], spread: [68, 20], colour: '#6b3a20'}
-    - {part: dollop, n: 3, place: row, at: [0, -16], spread: 34, size: 1.9, colour: '#74422a'}
-    - {part: dollop, at: [0, -40], size: 2, colour: '#7a482c'}
-    - {part: chocolate-tile, at: [34, -50], turn: 25, size: 1.3, over: true}
-    - {part: chocolate-tile, n: 2, place: row, at: [-62, 74], spread: 10, over: true}
+    - {part: mash, at: [0, -14], spread: [77, 43], colour: '#7f4828', over: true}
+    - {part: grated-cheese, of: dark-chocolate, n: 16, at: [-8, -12], spread: [46, 22], size: 1.5, colour: '#3a1c10', over: true}
+    - {part: spoon, at: [38, -14], turn: 26, accent: '#8a5230', over: true}
+    - {part: chocolate-tile, at: [-24, -34], turn: -20, size: 1.5, over: true}
+    - {part: chocolate-tile, n: 2, place: row, at: [-58, 72], spread: 14, size: 1.2, over: true}
 vibes: [indulgent, comforting]
 effort: project
 servings: 6

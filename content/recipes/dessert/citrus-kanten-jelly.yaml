@@ -7,12 +7,13 @@ description:
 cuisine: japanese
 category: fruit
 picture:
-  vessel: short-glass
+  vessel: side-plate
+  colour: sky
   layers:
-    - {part: liquid, level: [0, 0.8], colour: '#f9b844'}
-    - {part: fruit-slice, of: grapefruit, n: 4, at: [0, 22], spread: [34, 28], colour: '#f4705c', accent: '#f99a84', size: 1.4}
-    - {part: fruit-slice, of: orange, n: 4, at: [2, 20], spread: [36, 30], colour: '#f7901e', accent: '#fdd06a', size: 1.4}
-    - {part: sprig, at: [0, -28], size: 1.3}
+    - {part: jelly-cube, of: grapefruit, at: [0, -22], size: 1.35, colour: '#fba078', accent: '#ec5040'}
+    - {part: jelly-cube, of: orange, at: [-38, 24], size: 1.35, colour: '#fcc44a', accent: '#f5841a'}
+    - {part: jelly-cube, of: orange, at: [38, 26], size: 1.35, colour: '#fcc44a', accent: '#f06a48'}
+    - {part: sprig, at: [0, -50], size: 1.2}
 vibes: [light, fresh]
 effort: medium
 servings: 4

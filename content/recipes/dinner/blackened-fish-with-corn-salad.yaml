@@ -10,10 +10,11 @@ picture:
   vessel: plate
   colour: sky
   layers:
-    - {part: corn, n: 190, spread: 72, size: 1.6}
-    - {part: cherry-tomato, n: 11, place: ring, spread: 62, size: 1.1}
-    - {part: spring-onion, n: 26, spread: 66}
-    - {part: flaky-loin, n: 2, place: row, spread: 24, size: 1.3, turn: 60, accent: '#7a2c14'}
+    - {part: corn, n: 80, at: [-26, -26], spread: 44, size: 1.7}
+    - {part: cherry-tomato, n: 6, at: [-28, -28], spread: 36, size: 1.2}
+    - {part: spring-onion, n: 12, at: [-26, -26], spread: 40, size: 1.2}
+    - {part: flaky-loin, at: [16, 20], size: 1.85, turn: -40, accent: '#a5441a'}
+    - {part: citrus-wedge, at: [-44, 50], size: 1.4, turn: 30, colour: lime}
 vibes: [fresh, light, adventurous]
 effort: easy
 servings: 2

@@ -7,16 +7,16 @@ description:
 cuisine: filipino
 category: poultry
 picture:
-  vessel: stoneware-bowl
+  vessel: plate
   colour: sage
   layers:
-    - {part: sauce, colour: '#5c2c14'}
-    - {part: rice, at: [-44, -40], spread: [46, 42]}
-    - {part: crisp-thigh, n: 3, place: ring, at: [14, 16], spread: 34, size: 1.25, colour: '#b5662a'}
-    - {part: golden-garlic, n: 5, at: [14, 16], spread: 54}
-    - {part: leaf, n: 2, at: [14, 16], spread: 30, size: 1.7, colour: '#7a8a3c'}
-    - {part: spring-onion, n: 12, at: [10, 12], spread: 44}
-    - {part: flakes, n: 10, at: [14, 16], spread: 50, size: 2}
+    - {part: rice, at: [-30, -34], spread: [44, 38], size: 1.2}
+    - {part: ladled, at: [10, 20], spread: [60, 48], colour: '#6b3214'}
+    - {part: drumstick, at: [22, -2], size: 1.6, turn: -35, colour: '#c4722c'}
+    - {part: drumstick, at: [4, 40], size: 1.6, turn: -20, colour: '#b9662a'}
+    - {part: golden-garlic, n: 3, at: [-34, 26], spread: 16, size: 1.1}
+    - {part: leaf, at: [-14, 10], size: 1.8, turn: -60, colour: '#7a9a3c'}
+    - {part: spring-onion, n: 10, at: [6, 18], spread: 38, size: 1.3}
 vibes: [adventurous, cozy]
 effort: medium
 servings: 4

@@ -14,7 +14,7 @@ picture:
     - {part: vine-leaf-roll, n: 5, place: row, at: [0, -34], spread: 50, size: 1.12}
     - {part: vine-leaf-roll, n: 5, place: row, at: [0, 18], spread: 50, size: 1.12}
     - {part: citrus-slice, at: [0, -8], size: 1.1}
-    - {part: needles, at: [0, 62]}
+    - {part: dill, at: [0, 62]}
     - {part: nuts, n: 8, spread: 54, size: 0.7, colour: cream}
 alsoFor: [lunch]
 vibes: [fresh, adventurous]

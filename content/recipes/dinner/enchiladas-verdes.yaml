@@ -11,11 +11,11 @@ picture:
   colour: clay
   layers:
     - {part: sauce, colour: '#7fa334'}
-    - {part: roll, of: corn-tortilla, n: 4, place: row, spread: 51, size: 1.45, turn: 8, colour: '#f3d488'}
-    - {part: sauce, spread: [68, 22], turn: 8, colour: '#86ad38'}
-    - {part: drizzle, spread: [60, 18], size: 1}
-    - {part: dice, of: queso-fresco, n: 14, spread: [56, 22], size: 0.8, colour: white}
-    - {part: flat-leaf, n: 3, spread: [46, 14], size: 1.3}
+    - {part: roll, of: corn-tortilla, n: 4, place: row, spread: 51, size: 1.45, turn: 8, colour: '#f3d488', accent: '#c9925a'}
+    - {part: ladled, at: [0, -6], spread: [68, 26], turn: 8, colour: '#8fb63a'}
+    - {part: dice, of: queso-fresco, n: 16, at: [0, -6], spread: [56, 20], size: 0.9, colour: white}
+    - {part: onion-ring, n: 3, place: row, at: [0, -6], spread: 36, colour: white}
+    - {part: flat-leaf, n: 3, at: [0, -6], spread: [46, 14], size: 1.6}
 alsoFor: [lunch]
 vibes: [comforting, indulgent]
 effort: medium

@@ -8,12 +8,14 @@ cuisine: french
 category: casserole
 picture:
   vessel: baking-dish
-  colour: red
+  colour: navy
   layers:
-    - {part: sauce, colour: '#f9ecc4', accent: '#ecc878'}
+    - {part: melted-cheese, colour: '#fbe8b0'}
     - {part: endive-in-ham, n: 3, place: row, spread: 42, size: 1.15, turn: 90}
-    - {part: melted-cheese, at: [-4, 0], spread: [22, 62]}
-    - {part: grated-cheese, n: 22, spread: [40, 54]}
+    - {part: mozzarella-pool, of: emmental, n: 3, place: row, at: [-4, -42], spread: 18, colour: '#f9d674'}
+    - {part: mozzarella-pool, of: emmental, n: 3, place: row, at: [-2, 0], spread: 18, colour: '#f9d674'}
+    - {part: mozzarella-pool, of: emmental, n: 3, place: row, at: [-4, 42], spread: 18, colour: '#f9d674'}
+    - {part: grated-cheese, n: 16, spread: [34, 54], size: 1.3}
 vibes: [cozy, comforting]
 effort: medium
 servings: 4

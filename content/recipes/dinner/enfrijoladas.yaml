@@ -8,15 +8,15 @@ cuisine: mexican
 category: tortillas
 picture:
   vessel: plate
-  colour: yellow
+  colour: teal
   layers:
-    - {part: sauce, spread: 72, colour: '#3d2826'}
-    - {part: tortilla-quarter, at: [22, -26], size: 1.65, turn: 40, accent: '#6b463c'}
-    - {part: tortilla-quarter, at: [2, -2], size: 1.65, turn: 40, accent: '#75503f'}
-    - {part: tortilla-quarter, at: [-20, 22], size: 1.65, turn: 40, accent: '#6b463c'}
-    - {part: avocado, n: 3, place: fan, at: [40, 38], spread: 13, size: 1.2, turn: -45}
-    - {part: onion-ring, n: 4, at: [-18, 0], spread: 34, size: 0.9}
-    - {part: flat-leaf, n: 5, spread: 46, size: 1.3}
+    - {part: dipped-tortilla, at: [-10, -36], size: 1.25, turn: -14}
+    - {part: dipped-tortilla, at: [-4, -2], size: 1.4, turn: -14}
+    - {part: dipped-tortilla, at: [2, 34], size: 1.35, turn: -14}
+    - {part: beans, n: 9, at: [-8, 6], spread: [30, 44], size: 1.2, colour: '#33262c'}
+    - {part: onion-ring, n: 4, at: [-8, -2], spread: [22, 42], size: 1.1, colour: '#c9509a'}
+    - {part: avocado, n: 3, place: row, at: [50, 44], spread: 11, size: 1.25, turn: 50}
+    - {part: flat-leaf, n: 5, at: [-6, 0], spread: [30, 48], size: 1.5}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

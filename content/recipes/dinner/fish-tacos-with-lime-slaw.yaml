@@ -10,19 +10,22 @@ picture:
   vessel: side-plate
   colour: blue
   layers:
-    - {part: taco-far-side, at: [-22, -12], size: 1.15}
-    - {part: julienne, of: red-cabbage, n: 30, at: [-24, -36], spread: [34, 16], size: 1.2, colour: '#9a3c8c'}
-    - {part: flaky-loin, n: 3, place: row, at: [-24, -26], spread: 27, size: 0.55, turn: -6, colour: '#fbe6c0'}
-    - {part: flat-leaf, n: 3, at: [-24, -46], spread: [30, 6], size: 1.2}
-    - {part: taco-near-side, at: [-22, -8], size: 1.15}
-    - {part: taco-far-side, at: [22, 28], size: 1.2}
-    - {part: julienne, of: red-cabbage, n: 30, at: [20, 2], spread: [36, 16], size: 1.2, colour: '#9a3c8c'}
-    - {part: avocado, at: [34, -10], size: 1.2, turn: 15}
-    - {part: flaky-loin, n: 3, place: row, at: [22, 14], spread: 29, size: 0.6, colour: '#fbe6c0'}
-    - {part: dusting, of: paprika, at: [22, 10], spread: [40, 10], colour: '#d9601c'}
-    - {part: flat-leaf, n: 3, at: [16, -6], spread: [30, 6], size: 1.2}
-    - {part: taco-near-side, at: [22, 34], size: 1.2}
-    - {part: citrus-wedge, at: [-56, 52], size: 1.3, colour: lime}
+    - {part: taco-far-side, at: [-22, -10], size: 1.15}
+    - {part: chunk, of: red-cabbage, n: 9, at: [-24, -34], spread: [38, 14], size: 1.4, colour: '#7a2a70'}
+    - {part: julienne, of: red-cabbage, n: 30, at: [-24, -38], spread: [36, 15], size: 1.2, colour: '#b04ca0'}
+    - {part: flaky-loin, at: [-22, -21], size: 1.1, turn: -4}
+    - {part: dusting, of: paprika, at: [-22, -26], spread: [28, 10], colour: '#d9601c'}
+    - {part: flat-leaf, n: 2, at: [-24, -46], spread: [26, 4], size: 1.4}
+    - {part: taco-near-side, at: [-22, -2], size: 1.15}
+    - {part: taco-far-side, at: [22, 32], size: 1.2}
+    - {part: chunk, of: red-cabbage, n: 9, at: [20, 8], spread: [40, 14], size: 1.4, colour: '#7a2a70'}
+    - {part: julienne, of: red-cabbage, n: 30, at: [20, 4], spread: [38, 15], size: 1.2, colour: '#b04ca0'}
+    - {part: avocado, at: [42, 2], size: 1.2, turn: 25}
+    - {part: flaky-loin, at: [22, 20], size: 1.2, turn: 3}
+    - {part: dusting, of: paprika, at: [22, 14], spread: [30, 11], colour: '#d9601c'}
+    - {part: flat-leaf, n: 2, at: [4, -2], spread: [18, 4], size: 1.4}
+    - {part: taco-near-side, at: [22, 40], size: 1.2}
+    - {part: citrus-wedge, at: [-58, 54], size: 1.4, colour: lime}
 alsoFor: [lunch]
 vibes: [fresh, light]
 effort: easy

@@ -8,12 +8,12 @@ cuisine: korean
 category: rice
 picture:
   vessel: stoneware-bowl
-  colour: black
+  colour: teal
   layers:
     - {part: rice}
     - {part: cucumber, n: 6, place: fan, at: [-36, -36], spread: 30, size: 1.35, turn: -45}
-    - {part: sauce, at: [16, 16], spread: 44, colour: '#a82410'}
-    - {part: cheese-cube, n: 15, place: heap, at: [16, 16], spread: 38, size: 1.7, colour: '#d9441c'}
+    - {part: ladled, at: [16, 16], spread: 46, colour: '#a82410'}
+    - {part: seared-cube, n: 10, at: [14, 14], spread: 36, size: 1.4, colour: '#f08a3c', accent: '#c42c12'}
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4

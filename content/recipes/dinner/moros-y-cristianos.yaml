@@ -10,11 +10,11 @@ picture:
   vessel: plate
   colour: yellow
   layers:
-    - {part: rice, at: [-10, 6], spread: 64, size: 1.3, colour: '#b0968a', accent: '#e9dccc'}
-    - {part: beans, n: 30, at: [-10, 6], spread: 54, size: 1.3, colour: '#33262c'}
-    - {part: dice, of: green-bell-pepper, n: 6, at: [-10, 6], spread: 46, colour: green}
-    - {part: avocado, n: 4, place: fan, at: [50, -30], spread: 16, size: 1.25, turn: 55}
-    - {part: tomato-wedge, n: 3, place: row, at: [54, 34], spread: 15, size: 1.2, turn: -60}
+    - {part: rice, at: [-10, 6], spread: 62, size: 1.3, colour: '#d3ac8a', accent: '#f6e6d0'}
+    - {part: beans, n: 28, at: [-10, 6], spread: 52, size: 1.25, colour: '#3a242a'}
+    - {part: dice, of: green-bell-pepper, n: 8, at: [-10, 6], spread: 46, size: 1.1, colour: green}
+    - {part: avocado, n: 4, place: row, at: [44, -36], spread: 15, size: 1.3, turn: -45}
+    - {part: tomato-wedge, n: 3, place: row, at: [54, 32], spread: 15, size: 1.3, turn: -60}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

@@ -7,15 +7,17 @@ description:
 cuisine: italian
 category: rice
 picture:
-  vessel: plate
+  vessel: side-plate
   colour: navy
   layers:
-    - {part: sauce, spread: 70, colour: '#dcc08c'}
-    - {part: rice, spread: 66, size: 1.2, colour: '#e9d2a0'}
-    - {part: mushroom, n: 10, place: heap, spread: 34, size: 1.35, colour: '#b07844'}
-    - {part: grated-cheese, n: 14, spread: 46}
-    - {part: herbs, n: 22, spread: 54, size: 1.2}
-    - {part: flakes, n: 10, spread: 50}
+    - {part: ladled, at: [0, 38], spread: [76, 28], colour: '#ecd08c'}
+    - {part: rice, at: [0, 24], spread: [72, 36], size: 1.4, colour: '#f3d998'}
+    - {part: rice, at: [0, 6], spread: [54, 36], size: 1.4, colour: '#f6dfa4'}
+    - {part: mushroom, n: 4, at: [0, 32], spread: [54, 12], size: 1.25, colour: '#c48a4c'}
+    - {part: herbs, n: 20, at: [0, 18], spread: [60, 30], size: 1.3}
+    - {part: cheese-shaving, n: 3, at: [0, 6], spread: [40, 10], size: 1.2}
+    - {part: mushroom, n: 3, at: [0, -16], spread: [30, 6], size: 1.6, turn: 0, colour: '#c48a4c'}
+    - {part: flat-leaf, at: [4, -42], size: 2}
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4

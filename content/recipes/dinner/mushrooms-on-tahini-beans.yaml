@@ -7,14 +7,18 @@ description:
 cuisine: middle-eastern
 category: pulses
 picture:
-  vessel: stoneware-bowl
-  colour: clay
+  vessel: side-bowl
+  colour: teal
   layers:
-    - {part: mash, colour: '#efdfb8'}
-    - {part: beans, n: 26, spread: 66, size: 1.6, colour: '#fdf6e6'}
-    - {part: broth, spread: 40, colour: '#d4a438'}
-    - {part: mushroom, n: 9, place: heap, spread: 36, size: 1.45, colour: '#b07844'}
-    - {part: flat-leaf, n: 6, spread: 46, size: 1.3}
+    - {part: mash, colour: '#f6e4b8'}
+    - {part: swirl, of: olive-oil, spread: [74, 36], colour: '#e3b030'}
+    - {part: beans, n: 12, at: [0, 8], spread: [62, 18], size: 1.6, colour: '#fffaea'}
+    - {part: button-mushroom, at: [-2, -44], size: 1.55, turn: 8, over: true}
+    - {part: button-mushroom, at: [-42, -22], size: 1.5, turn: -25, over: true}
+    - {part: button-mushroom, at: [40, -24], size: 1.5, turn: 28, over: true}
+    - {part: button-mushroom, at: [0, -10], size: 1.6, turn: -8, over: true}
+    - {part: flat-leaf, n: 2, place: row, at: [0, -28], spread: 22, size: 1.5, over: true}
+    - {part: herbs, n: 14, size: 1.3}
 alsoFor: [lunch]
 vibes: [adventurous, comforting]
 effort: easy

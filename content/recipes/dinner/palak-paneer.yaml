@@ -7,13 +7,14 @@ description:
 cuisine: indian
 category: curry
 picture:
-  vessel: stoneware-bowl
-  colour: '#b9742c'
+  vessel: earthen-casserole
+  colour: '#c4823a'
   layers:
-    - {part: sauce, colour: '#43862c'}
-    - {part: swirl, spread: 58, size: 0.8}
-    - {part: cheese-cube, n: 13, spread: 56, size: 1.7, colour: '#f9e2a8'}
-    - {part: julienne, of: ginger, n: 5, place: heap, size: 0.8, colour: butter}
+    - {part: sauce, colour: '#43862c', accent: '#245a1e'}
+    - {part: spinach, n: 12, size: 0.9, colour: '#3a7a28'}
+    - {part: swirl, of: heavy-cream, spread: 66, size: 1.1}
+    - {part: seared-cube, n: 9, spread: 52, size: 1.45}
+    - {part: julienne, of: ginger, n: 5, place: heap, size: 0.9, colour: butter}
 vibes: [indulgent, cozy]
 effort: medium
 servings: 4

@@ -10,13 +10,13 @@ picture:
   vessel: platter
   colour: blue
   layers:
-    - {part: sauce, spread: [84, 62], colour: '#dc4a26'}
-    - {part: fish-fillet, n: 2, place: row, spread: 25, size: 1.35, turn: 80, colour: '#fffaf0', accent: '#ecb080'}
-    - {part: sauce, at: [-6, -2], spread: [16, 44], turn: -10, colour: '#dc4a26'}
-    - {part: dice, of: tomato, n: 10, spread: [40, 40], size: 1.3}
-    - {part: olive, n: 9, spread: [66, 46], size: 1.2, colour: '#8fa034'}
-    - {part: peas, of: capers, n: 10, spread: [56, 36], colour: '#5c6c2c'}
-    - {part: chili, n: 4, spread: [40, 30], size: 1.3, colour: green}
+    - {part: sauce, spread: [82, 60], colour: '#dc4a26'}
+    - {part: tomato-wedge, n: 7, place: ring, spread: [66, 46], size: 1.2}
+    - {part: flaky-loin, size: 2, turn: -10}
+    - {part: dice, of: tomato, n: 7, spread: [34, 14], size: 1.3}
+    - {part: olive, n: 8, spread: [62, 44], size: 1.3, colour: '#8fa034'}
+    - {part: chili, n: 3, spread: [34, 18], size: 1.5, colour: green}
+    - {part: flat-leaf, n: 2, spread: 20, size: 1.6}
 alsoFor: [lunch]
 vibes: [light]
 effort: medium

@@ -9,13 +9,13 @@ category: sandwich
 picture:
   vessel: none
   layers:
-    - {part: hoagie-far-side, at: [0, 0], size: 1.08, turn: -10}
-    - {part: meat-strip, n: 34, at: [0, -6], spread: [64, 18], size: 1.15, turn: -14, colour: '#7f4022'}
-    - {part: draped-cheese, at: [-30, -10], size: 0.7, turn: -10}
-    - {part: draped-cheese, at: [32, -22], size: 0.7, turn: -10}
-    - {part: pepper-strip, n: 7, at: [0, -16], spread: [56, 16], colour: green}
-    - {part: onion-sliver, n: 8, at: [0, -14], spread: [56, 16]}
-    - {part: hoagie-near-side, at: [2, 8], size: 1.08, turn: -10}
+    - {part: hoagie-far-side, size: 1.08, turn: -10}
+    - {part: meat-strip, n: 30, at: [0, -12], spread: [62, 22], size: 1.25, turn: -14, colour: '#8f4a26'}
+    - {part: ladled, of: cheddar, at: [-28, -12], spread: [28, 13], turn: -10, colour: '#fbbc30'}
+    - {part: ladled, of: cheddar, at: [30, -22], spread: [28, 13], turn: -10, colour: '#fbbc30'}
+    - {part: pepper-strip, n: 5, at: [0, -18], spread: [54, 16], colour: green}
+    - {part: onion-sliver, n: 4, at: [0, -14], spread: [50, 14]}
+    - {part: hoagie-near-side, at: [2, 10], size: 1.08, turn: -10}
 alsoFor: [lunch]
 vibes: [indulgent]
 effort: easy

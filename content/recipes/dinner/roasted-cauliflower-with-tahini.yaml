@@ -8,16 +8,13 @@ cuisine: lebanese
 category: vegetables
 picture:
   vessel: plate
-  colour: teal
+  colour: navy
   layers:
-    - {part: mash, spread: 76, colour: '#fbf5e6'}
-    - {part: chickpeas, n: 18, spread: 66, size: 1.3, colour: '#d48f38'}
-    - {part: charred-cauliflower, at: [-32, -24], size: 1.1, turn: -50, colour: '#e9bc68'}
-    - {part: charred-cauliflower, at: [38, -8], size: 1.1, turn: 40, colour: '#e9bc68'}
-    - {part: charred-cauliflower, at: [-8, 40], size: 1.05, turn: -160, colour: '#e9bc68'}
-    - {part: onion-sliver, n: 4, spread: 20, colour: '#b5407c'}
-    - {part: flat-leaf, n: 5, spread: 50, size: 1.3}
-    - {part: raisin, n: 20, spread: 64, size: 1.1, colour: '#c91f40'}
+    - {part: ladled, of: tahini, at: [0, 34], spread: [58, 36], colour: '#e2c48c'}
+    - {part: chickpeas, n: 14, at: [0, 50], spread: [48, 14], size: 1.35, colour: '#c97a28'}
+    - {part: leaf, n: 2, place: row, at: [0, 32], spread: 36, size: 2.2, turn: 0}
+    - {part: charred-cauliflower, at: [0, -4], size: 2.05, turn: -12}
+    - {part: raisin, n: 14, at: [0, 44], spread: [56, 20], size: 1.3, colour: '#c91f40'}
 alsoFor: [lunch]
 vibes: [fresh, adventurous]
 effort: medium

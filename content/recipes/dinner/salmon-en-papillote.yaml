@@ -15,7 +15,7 @@ picture:
     - {part: onion-sliver, n: 10, spread: [40, 30], colour: '#e3eab8'}
     - {part: salmon, size: 1.15, turn: -25}
     - {part: citrus-slice, n: 2, place: row, spread: 14, size: 0.95, turn: -25}
-    - {part: needles, n: 2, spread: [26, 12], size: 1.1}
+    - {part: dill, n: 2, spread: [26, 12], size: 1.1}
 vibes: [light, fresh]
 effort: easy
 servings: 4

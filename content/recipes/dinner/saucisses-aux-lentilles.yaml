@@ -8,13 +8,12 @@ cuisine: french
 category: pulses
 picture:
   vessel: plate
-  colour: cream
+  colour: sky
   layers:
-    - {part: grains, spread: 72, size: 1.7, colour: '#75683a', accent: '#524a28'}
-    - {part: carrot, n: 10, spread: 60, size: 1.1}
-    - {part: lardon, n: 8, spread: 58}
-    - {part: sausage, n: 2, place: row, spread: 20, size: 1.75, turn: 65}
-    - {part: needles, at: [-34, 42], size: 1.2, turn: 20}
+    - {part: lentils, spread: 72, colour: '#a08c4c'}
+    - {part: carrot, n: 9, spread: 60, size: 1.1}
+    - {part: sausage, n: 2, place: row, spread: 20, size: 1.75, turn: 65, colour: '#b95c2a'}
+    - {part: needles, at: [-34, 44], size: 1.3, turn: 20}
     - {part: dollop, at: [58, 52], size: 0.9, colour: '#e3b830'}
 vibes: [cozy, comforting]
 effort: medium

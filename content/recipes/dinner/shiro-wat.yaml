@@ -7,13 +7,16 @@ description:
 cuisine: ethiopian
 category: stew
 picture:
-  vessel: earthen-casserole
-  colour: '#3a302c'
+  vessel: crock
+  colour: '#5c4a42'
   layers:
-    - {part: sauce, colour: '#cf5e24', accent: '#a53814'}
-    - {part: swirl, spread: 54, size: 0.7, colour: '#a82c10'}
-    - {part: uncut-chili, n: 2, place: row, spread: 14, size: 1.6, turn: 50, colour: green}
-    - {part: tortilla-quarter, n: 2, place: row, at: [50, 50], spread: 12, size: 1.25, turn: -45, colour: '#f3dcaa', over: true}
+    - {part: sauce, colour: '#dd6e26', accent: '#b53c14'}
+    - {part: swirl, spread: [56, 26], size: 0.9, colour: '#a82c10'}
+    - {part: dice, of: tomato, n: 7, at: [-26, -10], spread: [22, 12], size: 1.2}
+    - {part: chili, n: 4, at: [-20, -14], spread: [30, 14], size: 1.4, colour: green}
+    - {part: uncut-chili, at: [26, -14], size: 1.6, turn: -15, colour: green}
+    - {part: rising-steam, at: [0, -72], over: true}
+    - {part: tortilla-quarter, n: 2, place: row, at: [-44, 58], spread: 14, size: 1.2, turn: 10, colour: '#f3dcaa', over: true}
 alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: medium

@@ -14,7 +14,7 @@ picture:
     - {part: ribbon-nest, spread: 76, colour: '#f9e4a8'}
     - {part: peas, n: 20, spread: 58, size: 1.3}
     - {part: ruffled-slice, n: 6, spread: 48, size: 1, colour: '#f5824c'}
-    - {part: needles, n: 3, spread: 40, size: 0.9}
+    - {part: dill, n: 3, spread: 40, size: 0.9}
 vibes: [indulgent, comforting]
 effort: easy
 servings: 2

@@ -7,14 +7,14 @@ description:
 cuisine: italian
 category: pasta
 picture:
-  vessel: plate
-  colour: sky
+  vessel: side-plate
+  colour: navy
   layers:
-    - {part: noodles, spread: 76, size: 1.2, colour: '#f3d070'}
-    - {part: disc, of: garlic-clove, n: 11, spread: 50, size: 0.65, colour: '#fdf0c8'}
-    - {part: golden-garlic, n: 3, spread: 30, size: 1.2}
-    - {part: flakes, n: 26, spread: 56, size: 1.4, colour: red}
-    - {part: herbs, n: 26, spread: 56, size: 1.2}
+    - {part: spaghetti-mound, at: [0, 10], size: 1.05}
+    - {part: golden-garlic, n: 7, at: [0, 4], spread: [50, 30], size: 1.15}
+    - {part: flakes, n: 20, at: [0, 6], spread: [54, 34], size: 1.7, colour: red}
+    - {part: herbs, n: 22, at: [0, 8], spread: [56, 34], size: 1.4}
+    - {part: flat-leaf, at: [0, -36], size: 2.2}
 alsoFor: [lunch]
 vibes: [comforting]
 effort: easy

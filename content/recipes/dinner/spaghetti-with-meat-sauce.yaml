@@ -7,13 +7,13 @@ description:
 cuisine: american
 category: pasta
 picture:
-  vessel: plate
-  colour: white
+  vessel: side-plate
+  colour: teal
   layers:
-    - {part: noodles, spread: 76}
-    - {part: sauce, spread: 46, colour: '#b8341a'}
-    - {part: mince, n: 34, spread: 38, size: 1.2, colour: '#8a3c1c'}
-    - {part: grated-cheese, n: 22, spread: 20}
+    - {part: spaghetti-mound, at: [0, 12], size: 1.05}
+    - {part: ladled, at: [0, -14], spread: [46, 27], colour: '#c4381a'}
+    - {part: mince, n: 24, at: [0, -18], spread: [36, 20], size: 1.3, colour: '#a5441e'}
+    - {part: grated-cheese, n: 14, at: [0, -30], spread: [18, 8], size: 1.2}
 vibes: [comforting, cozy]
 effort: easy
 servings: 4

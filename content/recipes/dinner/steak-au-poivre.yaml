@@ -8,14 +8,14 @@ cuisine: french
 category: meat
 picture:
   vessel: plate
-  colour: white
+  colour: navy
   layers:
-    - {part: leaves, at: [28, -42], spread: [40, 30], size: 0.75}
-    - {part: sauce, at: [-4, 16], spread: [66, 52], colour: '#cfa066'}
-    - {part: steak, at: [-4, 12], size: 1.4, turn: -15}
-    - {part: flakes, n: 70, at: [-4, 10], spread: [44, 26], size: 1.7}
-    - {part: sauce, at: [14, 24], spread: [26, 17], colour: '#d9b078'}
-    - {part: peas, of: peppercorns, n: 20, at: [0, 26], spread: [54, 32], size: 0.7, colour: black}
+    - {part: leaves, at: [28, -44], spread: [40, 30], size: 0.75}
+    - {part: ladled, at: [-4, 20], spread: [66, 48], colour: '#e5bc80'}
+    - {part: steak, at: [-16, 6], size: 1.25, turn: -20}
+    - {part: flakes, n: 50, at: [-16, 4], spread: [38, 22], size: 1.8}
+    - {part: meat-slice, n: 3, place: row, at: [36, 26], spread: 15, size: 1.25, turn: 20}
+    - {part: peas, of: peppercorns, n: 12, at: [-14, 50], spread: [36, 10], size: 0.8, colour: black}
 vibes: [indulgent]
 effort: easy
 servings: 4

@@ -8,13 +8,13 @@ cuisine: french
 category: meat
 picture:
   vessel: plate
-  colour: white
+  colour: sky
   layers:
-    - {part: green-bean, n: 14, at: [32, -26], spread: [22, 26], size: 1.7, turn: 50}
-    - {part: sauce, at: [-20, 16], spread: [52, 48], colour: '#c98c48'}
-    - {part: cutlet, of: ground-beef, at: [-20, 14], size: 1.15, turn: -10, colour: '#7e4020'}
-    - {part: onion-sliver, n: 7, place: heap, at: [-20, 12], spread: 16, colour: '#e5b07a'}
-    - {part: bread, at: [46, 52], size: 0.8, turn: -35}
+    - {part: green-bean, n: 14, at: [32, -30], spread: [20, 22], size: 1.7, turn: 40}
+    - {part: ladled, at: [-18, 18], spread: [54, 48], colour: '#b9743a'}
+    - {part: seared-medallion, of: ground-beef, at: [-20, 12], size: 2, colour: '#96522c'}
+    - {part: onion-ring, n: 4, place: heap, at: [-22, 8], spread: 12, size: 0.8, colour: '#d9a070'}
+    - {part: bread, at: [48, 50], size: 0.85, turn: -40}
 alsoFor: [lunch]
 vibes: [comforting]
 effort: easy

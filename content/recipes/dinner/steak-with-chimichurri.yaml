@@ -8,13 +8,15 @@ cuisine: argentinian
 category: meat
 picture:
   vessel: board
+  colour: slate
   layers:
-    - {part: potato, n: 9, at: [10, -42], spread: [54, 12], size: 1.15}
-    - {part: meat-slice, n: 7, place: row, at: [0, 20], spread: 56, size: 1.8, turn: 5}
-    - {part: sauce, of: parsley, at: [0, 20], spread: [56, 11], turn: 5, colour: '#4a8a28'}
-    - {part: herbs, n: 40, at: [0, 20], spread: [56, 14]}
-    - {part: flakes, n: 14, at: [0, 20], spread: [52, 10], colour: red}
-    - {part: ramekin, at: [64, -40], colour: '#4a8a28'}
+    - {part: potato, n: 8, at: [-12, -44], spread: [48, 12], size: 1.2}
+    - {part: meat-slice, n: 7, place: row, at: [0, 22], spread: 56, size: 1.8, turn: 5}
+    - {part: ladled, of: parsley, at: [0, 22], spread: [54, 10], turn: 5, colour: '#86a82c'}
+    - {part: herbs, n: 46, at: [0, 22], spread: [56, 13], size: 1.2, colour: '#2f7024'}
+    - {part: flakes, n: 10, at: [0, 22], spread: [52, 10], size: 1.3, colour: red}
+    - {part: ramekin, at: [62, -44], size: 1.1, colour: '#86a82c'}
+    - {part: herbs, n: 12, at: [60, -46], spread: 12, colour: '#2f7024'}
 vibes: [indulgent, fresh]
 effort: medium
 servings: 4

@@ -7,14 +7,16 @@ description:
 cuisine: french
 category: casserole
 picture:
-  vessel: baking-dish
+  vessel: earthen-casserole
   colour: red
   layers:
     - {part: sauce, colour: '#f3dc9c'}
-    - {part: disc, of: potato, n: 22, size: 1.6, colour: '#f9df94'}
-    - {part: lardon, of: lardons, n: 16, size: 1.3}
-    - {part: folded-pancake, of: reblochon, at: [-28, -2], size: 0.8, turn: -80, colour: '#f0a850', accent: white}
-    - {part: folded-pancake, of: reblochon, at: [32, 2], size: 0.8, turn: 100, colour: '#f0a850', accent: white}
+    - {part: disc, of: potato, n: 24, size: 1.8, colour: '#f9d880', accent: '#d08a30'}
+    - {part: ladled, of: reblochon, spread: 54, colour: '#fdf0c4'}
+    - {part: melted-cheese, of: reblochon, at: [-22, -14], spread: [24, 20]}
+    - {part: melted-cheese, of: reblochon, at: [24, -12], spread: [22, 20]}
+    - {part: melted-cheese, of: reblochon, at: [0, 26], spread: [26, 20]}
+    - {part: lardon, of: lardons, n: 16, spread: 64, size: 1.4}
 vibes: [indulgent, cozy, comforting]
 effort: medium
 servings: 4

@@ -7,15 +7,16 @@ description:
 cuisine: thai
 category: curry
 picture:
-  vessel: bowl
-  colour: slate
+  vessel: side-bowl
+  colour: navy
   layers:
-    - {part: sauce, colour: '#b9c96a'}
-    - {part: rice, at: [-46, -6], spread: [30, 52]}
-    - {part: eggplant, n: 4, place: ring, at: [24, 0], spread: [32, 46], size: 1.05}
-    - {part: chicken, n: 7, at: [24, 0], spread: [34, 52], size: 1.15, colour: '#ecd9a8'}
-    - {part: chili, n: 5, at: [22, 0], spread: [40, 56], size: 1.2}
-    - {part: sprig, at: [14, -4], size: 1.3}
+    - {part: broth, colour: '#bcd068', accent: '#6f9a2c'}
+    - {part: stewed-eggplant, n: 5, spread: [60, 24], size: 1.1}
+    - {part: chicken, n: 6, spread: [54, 22], size: 1.25, colour: '#f6e2b4'}
+    - {part: chili, n: 5, spread: [56, 24], size: 1.4}
+    - {part: sprig, at: [0, -24], size: 1.5}
+    - {part: ramekin, at: [-62, 62], size: 1.3, colour: white, accent: sky, over: true}
+    - {part: rice, at: [-62, 61], spread: 23, over: true}
 alsoFor: [lunch]
 vibes: [cozy, adventurous]
 effort: easy

@@ -8,13 +8,14 @@ cuisine: italian
 category: pulses
 picture:
   vessel: plate
-  colour: sage
+  colour: navy
   layers:
-    - {part: bread, at: [0, 4], size: 2.35, turn: -15}
-    - {part: sauce, at: [0, 0], spread: [54, 32], turn: -15, colour: '#e5884a'}
-    - {part: beans, n: 40, at: [0, 0], spread: [48, 28], size: 1.45, colour: '#f8ebd0'}
-    - {part: cherry-tomato, n: 6, spread: [46, 26], size: 1.25}
-    - {part: leaf, n: 4, spread: [36, 20], size: 1.4, colour: '#5f8548'}
+    - {part: bread, at: [0, 4], size: 2.2, turn: -15}
+    - {part: ladled, spread: [58, 34], turn: -15, colour: '#e5702e'}
+    - {part: beans, n: 34, spread: [52, 30], size: 1.7, colour: '#fbe6c0'}
+    - {part: cherry-tomato, n: 6, spread: [48, 28], size: 1.35}
+    - {part: leaf, n: 3, spread: [34, 18], size: 1.3, colour: '#5f8548'}
+    - {part: beans, n: 5, at: [14, 56], spread: [24, 7], size: 1.7, colour: '#fbe6c0'}
 alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: easy

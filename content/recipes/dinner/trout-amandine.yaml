@@ -8,13 +8,13 @@ cuisine: french
 category: fish
 picture:
   vessel: platter
-  colour: navy
+  colour: sky
   layers:
-    - {part: spinach, n: 9, at: [-10, -32], spread: [48, 10], size: 1.4}
-    - {part: broth, at: [0, 14], spread: [70, 36], colour: '#d9a040'}
-    - {part: fish-fillet, of: trout-fillet, at: [0, 12], size: 1.9, turn: -6, colour: '#e59a50'}
-    - {part: nuts, n: 16, at: [0, 12], spread: [50, 16], size: 1.6, colour: '#fbecc4'}
-    - {part: citrus-wedge, at: [58, 42], size: 1.3, turn: -35}
+    - {part: spinach, n: 9, at: [-10, -34], spread: [48, 10], size: 1.4}
+    - {part: ladled, of: butter, at: [0, 16], spread: [70, 34], colour: '#d9a040'}
+    - {part: fish-fillet, of: trout-fillet, at: [0, 10], size: 1.85, turn: -6, colour: '#f0a868', accent: '#b95c1c'}
+    - {part: almond-flake, n: 18, at: [-6, 10], spread: [50, 20], size: 1.25}
+    - {part: citrus-wedge, at: [58, 44], size: 1.4, turn: -35}
 vibes: [indulgent, fresh]
 effort: easy
 servings: 2

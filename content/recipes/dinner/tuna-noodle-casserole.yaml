@@ -10,11 +10,13 @@ picture:
   vessel: baking-dish
   colour: blue
   layers:
-    - {part: melted-cheese}
-    - {part: wilted-ribbon, of: egg-noodles, n: 26, size: 1.1, colour: '#f6d47c'}
-    - {part: canned-tuna-flake, n: 10, size: 1.1}
-    - {part: mushroom, n: 4}
-    - {part: peas, n: 22, size: 1.3}
+    - {part: sauce, colour: '#f3dca0'}
+    - {part: ribbon-nest, spread: [84, 72]}
+    - {part: canned-tuna-flake, n: 7, at: [26, 0], spread: [42, 50], size: 1.3, colour: '#dca080'}
+    - {part: mushroom, n: 3, at: [30, 0], spread: [36, 46], size: 1.2, colour: '#c48a4c'}
+    - {part: peas, n: 18, at: [24, 0], spread: [48, 56], size: 1.4}
+    - {part: melted-cheese, at: [-56, 0], spread: [42, 84], colour: '#f6c458'}
+    - {part: mince, of: panko, n: 40, at: [-48, 0], spread: [28, 60], size: 0.9, colour: '#e9ae54'}
 vibes: [comforting, cozy]
 effort: medium
 servings: 4

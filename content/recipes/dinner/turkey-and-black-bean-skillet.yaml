@@ -9,13 +9,13 @@ category: poultry
 picture:
   vessel: skillet
   layers:
-    - {part: sauce, colour: '#a8431e'}
-    - {part: mince, of: ground-turkey, n: 40, size: 1.4, colour: '#c08a58'}
-    - {part: beans, n: 36, size: 1.2, colour: black}
-    - {part: corn, n: 40, size: 1.2}
-    - {part: avocado, n: 3, place: fan, spread: 11, size: 1.4}
-    - {part: chip, n: 4, place: fan, at: [40, 44], spread: 26, size: 1.2, turn: -45}
-    - {part: citrus-wedge, at: [-40, -40], size: 1.2, turn: -45, colour: lime}
+    - {part: sauce, colour: '#c4501e'}
+    - {part: mince, of: ground-turkey, n: 44, size: 1.6, colour: '#d0945a'}
+    - {part: beans, n: 22, size: 1.3, colour: black}
+    - {part: corn, n: 30, size: 1.4}
+    - {part: avocado, n: 3, place: row, at: [-10, -10], spread: 12, size: 1.4, turn: -110}
+    - {part: chip, n: 3, place: fan, at: [42, 42], spread: 24, size: 1.2, turn: -45, over: true}
+    - {part: citrus-wedge, at: [-42, 38], size: 1.3, turn: 35, colour: lime}
 vibes: [cozy, comforting]
 effort: easy
 servings: 4

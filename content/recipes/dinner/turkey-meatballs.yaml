@@ -7,15 +7,16 @@ description:
 cuisine: american
 category: poultry
 picture:
-  vessel: bowl
-  colour: sage
+  vessel: side-bowl
+  colour: teal
   layers:
-    - {part: rice, size: 1.7, colour: '#f3d994'}
-    - {part: sauce, spread: 52}
-    - {part: meatball, of: ground-turkey, n: 6, place: ring, spread: 34, size: 1.2, colour: '#c98446'}
-    - {part: meatball, of: ground-turkey, size: 1.2, colour: '#c98446'}
-    - {part: grated-cheese, n: 12, spread: 40}
-    - {part: leaf, n: 5, spread: 46, size: 1.3}
+    - {part: rice, size: 1.7, colour: '#f6dc94'}
+    - {part: ladled, at: [0, -12], spread: [60, 28]}
+    - {part: meatball, of: ground-turkey, n: 2, place: row, at: [0, -34], spread: 20, size: 1.5, colour: '#c47a3c'}
+    - {part: meatball, of: ground-turkey, n: 3, place: row, at: [0, -8], spread: 38, size: 1.55, colour: '#c47a3c'}
+    - {part: ladled, at: [0, -26], spread: [30, 11]}
+    - {part: grated-cheese, n: 12, at: [0, -22], spread: [36, 14], size: 1.2}
+    - {part: sprig, at: [2, -46], size: 1.2}
 vibes: [comforting, cozy]
 effort: medium
 servings: 4

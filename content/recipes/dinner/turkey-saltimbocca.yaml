@@ -10,15 +10,14 @@ picture:
   vessel: plate
   colour: teal
   layers:
-    - {part: sauce, at: [30, 32], spread: [42, 36], colour: '#e9d8ae'}
-    - {part: spinach, n: 6, at: [32, 34], spread: [26, 22]}
-    - {part: beans, n: 26, at: [32, 34], spread: [30, 24], size: 1.3, colour: '#f8efd8'}
-    - {part: cutlet, of: turkey-cutlet, at: [-30, 6], size: 1.25, turn: -55}
-    - {part: ruffled-slice, at: [-30, 6], size: 1.4, turn: -55}
-    - {part: leaf, at: [-30, 6], size: 2, turn: -30, colour: '#6f9258'}
-    - {part: cutlet, of: turkey-cutlet, at: [16, -38], size: 1.2, turn: -10}
-    - {part: ruffled-slice, at: [16, -38], size: 1.35, turn: -10}
-    - {part: leaf, at: [16, -38], size: 2, turn: 15, colour: '#6f9258'}
+    - {part: spinach, n: 7, at: [30, 38], spread: [28, 20], size: 1.2}
+    - {part: beans, n: 20, at: [32, 38], spread: [28, 20], size: 1.5, colour: '#f8efd8'}
+    - {part: cutlet, of: turkey-cutlet, at: [-34, 10], size: 1.05, turn: -60, colour: '#efc078'}
+    - {part: ruffled-slice, at: [-34, 10], size: 1.55, turn: -40, colour: '#d05a50'}
+    - {part: leaf, at: [-34, 10], size: 1.6, turn: -70, colour: '#5f8a48'}
+    - {part: cutlet, of: turkey-cutlet, at: [18, -34], size: 1.05, turn: 10, colour: '#efc078'}
+    - {part: ruffled-slice, at: [18, -34], size: 1.55, turn: 25, colour: '#d05a50'}
+    - {part: leaf, at: [18, -34], size: 1.6, turn: -5, colour: '#5f8a48'}
 vibes: [cozy, light]
 effort: easy
 servings: 2

@@ -7,19 +7,19 @@ description:
 cuisine: korean
 category: rice
 picture:
-  vessel: bowl
+  vessel: stoneware-bowl
   colour: black
   layers:
     - {part: rice}
-    - {part: julienne, of: carrot, n: 22, place: heap, at: [0, -52], spread: 15, size: 1.2, colour: orange}
-    - {part: spinach, n: 8, place: heap, at: [46, -26], spread: 12}
-    - {part: julienne, of: bean-sprouts, n: 22, place: heap, at: [46, 26], spread: 14, colour: '#f8eec0'}
-    - {part: mushroom, n: 6, place: heap, at: [0, 52], spread: 15, colour: '#8a5630'}
-    - {part: cucumber, n: 5, place: heap, at: [-46, 26], spread: 12}
-    - {part: radish, n: 6, place: heap, at: [-46, -26], spread: 13, size: 1.2}
-    - {part: fried-egg, size: 1.3}
+    - {part: julienne, of: carrot, n: 30, at: [0, -52], spread: [22, 16], size: 1.5, turn: 90, colour: orange}
+    - {part: spinach, n: 10, place: heap, at: [46, -26], spread: 17, size: 1.25}
+    - {part: julienne, of: bean-sprouts, n: 28, at: [46, 28], spread: 19, size: 1.4, turn: 30, colour: '#f6e49c'}
+    - {part: mushroom, n: 7, place: heap, at: [0, 54], spread: 18, size: 1.25, colour: '#9a6236'}
+    - {part: cucumber, n: 6, place: heap, at: [-46, 28], spread: 16, size: 1.2}
+    - {part: radish, n: 6, place: heap, at: [-46, -26], spread: 17, size: 1.45}
+    - {part: fried-egg, size: 1.35}
     - {part: dollop, of: gochujang, at: [24, 20], size: 0.9, colour: '#b02014'}
-    - {part: seeds, n: 24}
+    - {part: seeds, n: 16}
 alsoFor: [lunch]
 vibes: [adventurous, fresh]
 effort: medium

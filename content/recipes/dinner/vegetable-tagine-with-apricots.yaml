@@ -7,18 +7,16 @@ description:
 cuisine: moroccan
 category: stew
 picture:
-  vessel: bowl
-  colour: clay
+  vessel: tagine
   layers:
-    - {part: grains, colour: '#f0d488'}
-    - {part: sauce, spread: 56, colour: '#cf6a22'}
-    - {part: chunk, of: butternut-squash, n: 8, spread: 42, size: 1.4, colour: '#f59a24'}
-    - {part: carrot, n: 6, spread: 44}
-    - {part: chickpeas, n: 22, spread: 46, size: 1.1}
-    - {part: disc, of: dried-apricot, n: 6, spread: 40, size: 1.1, colour: '#fbb23c'}
-    - {part: olive, n: 6, spread: 44, size: 1.1, colour: olive}
-    - {part: nuts, n: 9, spread: 40, colour: cream}
-    - {part: flat-leaf, n: 5, spread: 40}
+    - {part: grains, size: 1.2, colour: '#f3d88c'}
+    - {part: ladled, at: [0, 30], spread: [62, 26], colour: '#c45a1c'}
+    - {part: chunk, of: butternut-squash, n: 6, at: [0, 22], spread: [44, 18], size: 1.5, colour: '#f59a24'}
+    - {part: chickpeas, n: 16, at: [0, 32], spread: [54, 20], size: 1.2}
+    - {part: carrot, n: 4, at: [0, 28], spread: [48, 18], size: 1.1, colour: '#ec6a1c'}
+    - {part: disc, of: dried-apricot, n: 3, at: [0, 20], spread: [34, 14], size: 1.1, colour: '#fcc040'}
+    - {part: olive, n: 5, at: [0, 30], spread: [50, 18], size: 1.2, colour: olive}
+    - {part: flat-leaf, n: 4, at: [0, 20], spread: [40, 16], size: 1.5}
 vibes: [cozy, adventurous]
 effort: medium
 servings: 4

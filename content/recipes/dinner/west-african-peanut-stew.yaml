@@ -7,14 +7,14 @@ description:
 cuisine: west-african
 category: stew
 picture:
-  vessel: side-bowl
-  colour: navy
+  vessel: pot
+  colour: yellow
   layers:
-    - {part: sauce, colour: '#b95a22'}
-    - {part: rice, at: [-46, -16], spread: [34, 26]}
-    - {part: chunk, of: sweet-potato, n: 8, at: [20, -6], spread: [46, 24], size: 1.3, colour: '#f9982e'}
-    - {part: spinach, n: 5, at: [20, -6], spread: [44, 24]}
-    - {part: nuts, n: 14, at: [14, -10], spread: [40, 20], size: 1.3, colour: '#f3d9a4'}
+    - {part: sauce, colour: '#c46a28'}
+    - {part: kale, n: 7, size: 0.7}
+    - {part: chunk, of: sweet-potato, n: 10, spread: 58, size: 1.5, colour: '#f9902a'}
+    - {part: nuts, n: 16, place: heap, spread: 24, size: 1.4, colour: '#f3d9a4'}
+    - {part: chili, n: 5, spread: 50, size: 1.3}
 alsoFor: [lunch]
 vibes: [adventurous, cozy, comforting]
 effort: medium

@@ -7,14 +7,15 @@ description:
 cuisine: italian
 category: stew
 picture:
-  vessel: skillet
+  vessel: pot
+  colour: blue
   layers:
-    - {part: broth, colour: '#dcb468'}
-    - {part: beans, n: 64, size: 1.45, colour: '#f8efd8'}
-    - {part: spinach, n: 13, size: 1.3, colour: '#2c5c30'}
-    - {part: cherry-tomato, n: 7, size: 1.1}
-    - {part: flakes, n: 14, colour: red}
-    - {part: bread, at: [46, 52], turn: -40}
+    - {part: broth, colour: '#dca04c'}
+    - {part: kale, n: 8, size: 0.9, colour: '#357030'}
+    - {part: beans, n: 46, size: 1.6, colour: '#fbf0d8'}
+    - {part: cherry-tomato, n: 7, size: 1.2}
+    - {part: needles, at: [-8, -6], size: 1.5, turn: -30}
+    - {part: bread, at: [46, 54], size: 1.1, turn: -40, over: true}
 alsoFor: [lunch]
 vibes: [cozy, light, comforting]
 effort: easy

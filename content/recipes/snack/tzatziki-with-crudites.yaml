@@ -17,7 +17,7 @@ picture:
     - {part: ramekin, size: 2, colour: '#fbfaee', accent: sky}
     - {part: dice, of: cucumber, n: 14, spread: 28, size: 0.6, colour: lime}
     - {part: swirl, spread: 24, colour: '#d6bc3a', size: 0.6}
-    - {part: needles, size: 1.1, turn: -30}
+    - {part: dill, size: 1.1, turn: -30}
 vibes: [fresh, light]
 effort: medium
 servings: 4

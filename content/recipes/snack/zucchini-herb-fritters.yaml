@@ -15,7 +15,7 @@ picture:
     - {part: zucchini-fritter, at: [-26, 38], size: 1.15}
     - {part: zucchini-fritter, at: [8, 2], size: 1.15}
     - {part: ramekin, at: [46, 38], colour: white, accent: blue, size: 1.15}
-    - {part: needles, at: [46, 38]}
+    - {part: dill, at: [46, 38]}
     - {part: citrus-wedge, at: [52, -26], size: 1.4, turn: 50}
 alsoFor: [lunch]
 vibes: [fresh]
