@@ -42,7 +42,7 @@ steps:
     timers: [{en: Seeds, fr: Graines, es: Pipas}]
     en: Shake the pumpkin seeds in a small dry pan over medium heat for 2–3 minutes, until they swell and start to pop. Tip onto a saucer.
     fr: Faites griller les graines de courge à sec 2 à 3 minutes à feu moyen, jusqu'à ce qu'elles gonflent et crépitent. Versez-les dans une soucoupe.
-    es: Tuesta las pipas de calabaza en una sartén sin aceite a fuego medio de 2 a 3 minutos, hasta que se hinchen y salten. Pásalas a un platito.
+    es: Tuesta las pipas de calabaza en una sartén sin aceite a fuego medio de 2 a 3 minutos, hasta que se hinchen y empiecen a saltar. Pásalas a un platito.
   - uses: [avocado, lime 1/2, salt]
     en: Scoop the avocado flesh into a bowl and crush it with the rest of the lime and the salt, leaving plenty of chunks.
     fr: Prélevez la chair des avocats et écrasez-la à la fourchette avec le reste du citron vert et le sel, en gardant des morceaux.
@@ -53,5 +53,5 @@ steps:
     es: Tuesta las rebanadas de pan hasta que estén bien doradas y firmes, y cúbrelas de aguacate hasta los bordes.
   - uses: [cilantro, chili-flakes]
     en: Top with the drained radishes, the seeds, the cilantro and the chili flakes.
-    fr: Garnissez des radis égouttés, des graines, de la coriandre et du piment.
+    fr: Garnissez avec les radis égouttés, les graines, la coriandre et le piment.
     es: Reparte por encima los rabanitos escurridos, las pipas, el cilantro y los copos de guindilla.

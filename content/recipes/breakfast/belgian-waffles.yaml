@@ -40,23 +40,23 @@ steps:
   - uses: [flour, yeast, sugar, salt, milk, egg, butter]
     en: Mix the flour, yeast, sugar and salt in a large bowl. Whisk in the milk and egg yolks until smooth, then the butter. Keep the whites in a clean bowl.
     fr: Mélangez la farine, la levure, le sucre et le sel dans un grand saladier. Incorporez au fouet le lait et les jaunes d'œufs, puis le beurre. Réservez les blancs dans un bol bien propre.
-    es: Mezcla la harina, la levadura, el azúcar y la sal en un bol grande. Añade batiendo la leche y las yemas de los huevos, y después la mantequilla. Guarda las claras en un bol limpio.
-  - timers: [{en: Batter, fr: Pâte, es: Masa}]
+    es: Mezcla la harina, la levadura, el azúcar y la sal en un bol grande. Añade batiendo la leche y las yemas hasta que no queden grumos, y después la mantequilla. Guarda las claras en un bol limpio.
+  - timers: [{en: Batter, fr: Pousse de la pâte, es: Levado de la masa}]
     en: Cover and leave in a warm place for 35 minutes, until bubbly and nearly doubled.
     fr: Couvrez et laissez lever 35 minutes au chaud, jusqu'à ce que la pâte fasse des bulles et ait presque doublé.
-    es: Tapa y deja en un sitio cálido 35 minutos, hasta que burbujee y casi doble su volumen.
+    es: Tapa y deja en un sitio cálido 35 minutos, hasta que la masa burbujee y casi doble su volumen.
   - uses: [heavy-cream, vanilla]
-    en: Meanwhile, whip the cream with the vanilla to soft peaks and chill it. Heat the waffle iron.
-    fr: Pendant ce temps, montez la crème et la vanille en chantilly souple et réservez au frais. Préchauffez le gaufrier.
-    es: Mientras, monta la nata con la vainilla sin que quede muy firme y guárdala en la nevera. Calienta la gofrera.
+    en: Meanwhile, whip the cream with the vanilla to soft peaks and chill it. When the batter is almost ready, heat the waffle iron.
+    fr: Pendant ce temps, montez la crème et la vanille en chantilly souple et réservez au frais. Quand la pâte est presque prête, préchauffez le gaufrier.
+    es: Mientras, monta la nata con la vainilla sin que quede muy firme y guárdala en la nevera. Cuando la masa esté casi lista, calienta la gofrera.
   - en: With a clean whisk, beat the whites to firm peaks. Fold them into the batter, stopping as soon as the streaks are gone.
     fr: Avec un fouet propre, montez les blancs en neige ferme. Incorporez-les délicatement à la pâte, sans insister.
     es: Con las varillas limpias, monta las claras a punto de nieve. Incorpóralas a la masa con movimientos envolventes, lo justo para que no se vean vetas.
   - uses: [vegetable-oil]
     timers: [{en: Waffle, fr: Gaufre, es: Gofre}]
     en: Brush the iron with oil, ladle in enough batter to cover the grid and cook for 4–5 minutes, until the steam slows and the waffle is deep golden. Serve each as it is ready, or set it on a rack, unstacked, so that it stays crisp.
-    fr: Badigeonnez le gaufrier d'huile, couvrez la plaque de pâte et cuisez 4 à 5 minutes, jusqu'à ce que la vapeur faiblisse et que la gaufre soit bien dorée. Servez au fur et à mesure, ou posez les gaufres sur une grille, sans les empiler.
-    es: Pinta la gofrera con aceite, cubre la placa de masa y cocina de 4 a 5 minutos, hasta que apenas salga vapor y el gofre esté bien dorado. Sírvelos según salgan o déjalos en una rejilla, sin apilar.
+    fr: Badigeonnez le gaufrier d'huile, versez-y assez de pâte pour couvrir les alvéoles et cuisez 4 à 5 minutes, jusqu'à ce que la vapeur faiblisse et que la gaufre soit bien dorée. Servez au fur et à mesure, ou posez les gaufres sur une grille, sans les empiler.
+    es: Pinta la gofrera con aceite, cubre la placa de masa y cocina de 4 a 5 minutos, hasta que apenas salga vapor y el gofre esté bien dorado. Sirve los gofres según salgan o déjalos en una rejilla, sin apilar, para que sigan crujientes.
   - uses: [strawberry, powdered-sugar]
     en: Dust generously with powdered sugar and top with the whipped cream and strawberries.
     fr: Poudrez généreusement de sucre glace et garnissez de chantilly et de fraises.

@@ -39,7 +39,7 @@ ingredients:
   - {item: vegetable-oil, amount: 4 tsp}
 steps:
   - uses: [chickpea-flour, cumin-seeds, turmeric, salt 3/4, water 5/6]
-    timers: [{en: Batter, fr: Pâte, es: Masa}]
+    timers: [{en: Batter, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Mix the chickpea flour, cumin, turmeric and most of the salt. Gradually whisk in most of the water, keeping a little for the chutney. Rest for 20 minutes, until smooth and like pouring cream.
     fr: Mélangez la farine de pois chiche, le cumin, le curcuma et les trois quarts du sel. Réservez un peu d'eau pour le chutney et délayez avec le reste. Laissez reposer 20 minutes, jusqu'à ce que la pâte soit lisse et nappante.
     es: Mezcla la harina de garbanzo, el comino, la cúrcuma y la mayor parte de la sal. Añade el agua poco a poco, batiendo, y guarda un poco para el chutney. Deja reposar 20 minutos, hasta que la masa quede lisa como una crema ligera.
@@ -52,11 +52,11 @@ steps:
     fr: Ajoutez à la pâte l'oignon, la tomate et le reste des piments et du gingembre.
     es: Incorpora a la masa la cebolla, el tomate y el resto de las guindillas y del jengibre.
   - uses: [vegetable-oil]
-    timers: [{en: "Chilla, flip", fr: Galette à retourner, es: Girar la tortita}]
+    timers: [{en: "Chilla, flip", fr: Galette à retourner, es: Primera cara}]
     en: Film a nonstick pan with a little of the oil over medium heat. Add a ladle of batter and spread it to about 16 cm (6 inches) with the back of the ladle. Cook for 2 minutes, until the top is dry.
     fr: Graissez une poêle antiadhésive avec un peu d'huile, à feu moyen. Versez une louche de pâte et étalez-la sur environ 16 cm (6 po) avec le dos de la louche. Cuisez 2 minutes, jusqu'à ce que le dessus soit sec.
     es: Unta una sartén antiadherente con un poco de aceite, a fuego medio. Vierte un cucharón de masa y extiéndelo en círculo hasta que mida unos 16 cm (6 pulgadas). Cocina 2 minutos, hasta que la superficie se seque.
-  - timers: [{en: Chilla, fr: Galette, es: Tortita}]
+  - timers: [{en: Chilla, fr: Galette, es: Segunda cara}]
     en: Flip, press lightly and cook for 1–2 minutes, until spotted brown and cooked through. Repeat with the rest, oiling the pan each time, and serve folded, with the chutney.
-    fr: Retournez, appuyez un peu et cuisez 1 à 2 minutes, jusqu'à ce que la galette soit tachetée et cuite à cœur. Continuez en huilant à chaque fois, et servez-les pliées avec le chutney.
-    es: Dale la vuelta, presiona un poco y cocina de 1 a 2 minutos, hasta que tenga manchas tostadas y esté hecha por dentro. Repite, engrasando cada vez, y sírvelas dobladas con el chutney.
+    fr: Retournez, appuyez un peu et cuisez 1 à 2 minutes, jusqu'à ce que la galette soit tachetée et cuite à cœur. Continuez en huilant la poêle à chaque fois, et servez les galettes pliées avec le chutney.
+    es: Dale la vuelta, presiona un poco y cocina de 1 a 2 minutos, hasta que tenga manchas tostadas y esté hecha por dentro. Repite con el resto de la masa, engrasando la sartén cada vez, y sirve las tortitas dobladas con el chutney.

@@ -34,13 +34,13 @@ ingredients:
   - {item: blueberry, amount: 75 g}
 steps:
   - uses: [oats, raisins, apple-juice]
-    timers: [{en: Oats, fr: Avoine, es: Avena}]
+    timers: [{en: Oats, fr: Avoine, es: Remojo de la avena}]
     en: Stir the oats and raisins into the apple juice and soak for 20 minutes, until the flakes are soft and most of the juice has gone.
     fr: Faites tremper les flocons d'avoine et les raisins secs 20 minutes dans le jus de pomme, jusqu'à ce qu'ils soient tendres et aient presque tout absorbé.
-    es: Remoja los copos de avena y las pasas en el zumo de manzana 20 minutos, hasta que se ablanden y lo absorban casi todo.
+    es: Remoja los copos de avena y las pasas en el zumo de manzana 20 minutos, hasta que se ablanden y absorban casi todo el zumo.
   - uses: [apple, lemon-juice]
     en: Near the end of the soak, coarsely grate the unpeeled apples down to the core. Toss at once with the lemon juice to keep them pale.
-    fr: Vers la fin du trempage, râpez grossièrement les pommes non pelées jusqu'au trognon. Arrosez aussitôt de jus de citron pour qu'elles ne noircissent pas.
+    fr: Vers la fin du trempage, râpez grossièrement les pommes non pelées jusqu'au trognon. Arrosez-les aussitôt de jus de citron pour qu'elles ne noircissent pas.
     es: Hacia el final del remojo, ralla las manzanas sin pelar por el lado grueso del rallador, hasta llegar al corazón. Mézclalas enseguida con el zumo de limón para que no se oscurezcan.
   - uses: [yogurt, honey]
     en: Fold the apple, yogurt and honey into the oats. The muesli should be soft enough to settle in the bowl.

@@ -1,4 +1,4 @@
-title: {en: Buttermilk biscuits with sausage gravy, fr: Petits pains américains en sauce à la saucisse, es: Panecillos sureños con salsa de salchicha}
+title: {en: Buttermilk biscuits with sausage gravy, fr: Petits pains américains et sauce à la saucisse, es: Panecillos sureños con salsa de salchicha}
 short: {en: Biscuits and gravy, fr: Biscuits and gravy, es: Panecillos en salsa}
 description:
   en: Flaky Southern biscuits, split hot and smothered in peppery cream gravy.
@@ -36,16 +36,16 @@ ingredients:
 steps:
   - uses: [flour 7/8, baking-powder, salt, butter]
     en: Heat the oven to 220 °C (425 °F). Set a little of the flour aside for the gravy and mix the rest with the baking powder and salt. Rub in the butter, leaving flat, pea-sized flakes.
-    fr: Préchauffez le four à 220 °C (425 °F). Réservez une partie de la farine pour la sauce et mélangez le reste avec la levure et le sel. Sablez avec le beurre en laissant des éclats de la taille d'un petit pois.
+    fr: Préchauffez le four à 220 °C (425 °F). Réservez une petite partie de la farine pour la sauce et mélangez le reste avec la levure et le sel. Sablez avec le beurre en laissant des éclats de la taille d'un petit pois.
     es: Precalienta el horno a 220 °C (425 °F). Aparta una parte de la harina para la salsa y mezcla el resto con la levadura y la sal. Incorpora la mantequilla con los dedos, dejando trocitos del tamaño de un guisante.
   - uses: [buttermilk]
     en: Stir in the buttermilk to make a shaggy dough. On parchment paper, pat it flat and fold it like a letter, then do so again. Pat to 2.5 cm (1 inch) thick and cut into palm-sized squares.
     fr: Ajoutez le lait fermenté pour former une pâte grossière. Sur du papier cuisson, aplatissez-la et pliez-la en portefeuille, puis recommencez. Abaissez à 2,5 cm (1 po) d'épaisseur et coupez en carrés grands comme la paume.
-    es: Añade el suero y une la masa sin trabajarla. Sobre papel de horno, aplánala y pliégala en tríptico, y repite. Déjala de 2,5 cm (1 pulgada) de grosor y córtala en cuadrados del tamaño de la palma.
+    es: Añade el suero de mantequilla y une la masa sin trabajarla. Sobre papel de horno, aplánala y pliégala en tríptico, y repite. Déjala de 2,5 cm (1 pulgada) de grosor y córtala en cuadrados del tamaño de la palma de la mano.
   - timers: [{en: Biscuits, fr: Petits pains, es: Panecillos}]
     en: Slide the paper onto a baking sheet, ease the squares slightly apart and bake for 14–17 minutes, until tall and golden.
     fr: Glissez le papier sur une plaque, écartez un peu les carrés et enfournez 14 à 17 minutes, jusqu'à ce qu'ils soient hauts et dorés.
-    es: Pasa el papel a una bandeja, separa un poco los cuadrados y hornea de 14 a 17 minutos, hasta que estén altos y dorados.
+    es: Pasa el papel a una bandeja, separa un poco los cuadrados y hornea de 14 a 17 minutos, hasta que hayan subido y estén dorados.
   - uses: [sausage, sage-leaf]
     timers: [{en: Sausage, fr: Saucisse, es: Salchicha}]
     en: Meanwhile, crumble the sausages into a large skillet over medium-high heat. Cook with the sage for 7–8 minutes, until browned, with no pink left, and at 71 °C (160 °F). Do not drain the fat.

@@ -47,13 +47,13 @@ steps:
     es: En otro bol, bate los huevos con el azúcar hasta que espumen y agrega la mantequilla, el yogur, la leche y la ralladura de limón.
   - uses: [brown-sugar]
     en: Fold the wet mixture into the dry just until the flour disappears; the batter will be thick. Fill the liners to the rim and sprinkle with the brown sugar.
-    fr: Versez sur le mélange sec et remuez juste assez pour faire disparaître la farine, la pâte restant épaisse. Remplissez les caissettes à ras bord et saupoudrez de cassonade.
-    es: Mezcla los ingredientes líquidos con los secos solo hasta que no se vea harina; la masa queda espesa. Llena las cápsulas hasta el borde y espolvorea el azúcar moreno.
+    fr: Versez sur le mélange sec et remuez juste assez pour faire disparaître la farine ; la pâte doit être épaisse. Remplissez les caissettes à ras bord et saupoudrez de cassonade.
+    es: Mezcla los ingredientes líquidos con los secos solo hasta que no se vea harina; la masa queda espesa. Llena las cápsulas hasta el borde y espolvorea con el azúcar moreno.
   - timers: [{en: Muffins, fr: Muffins, es: Muffins}]
     en: Bake for 20–24 minutes, until domed and golden and a skewer comes out with no wet batter on it.
     fr: Enfournez 20 à 24 minutes, jusqu'à ce que les muffins soient bombés et dorés et qu'une pique en ressorte sans pâte.
-    es: Hornea de 20 a 24 minutos, hasta que tengan copete dorado y un palillo salga sin masa.
+    es: Hornea de 20 a 24 minutos, hasta que tengan copete dorado y al pincharlos el palillo salga sin masa cruda.
   - timers: [{en: "Muffins, cooling", fr: Repos des muffins, es: Enfriar los muffins}]
     en: Leave in the pan for 10 minutes, until firm enough to lift out. They are best still warm.
-    fr: Attendez 10 minutes qu'ils se raffermissent avant de démouler. Ils sont meilleurs tièdes.
+    fr: Attendez 10 minutes qu'ils se raffermissent avant de les démouler. Ils sont meilleurs tièdes.
     es: Déjalos 10 minutos en el molde, hasta que puedas sacarlos sin que se rompan. Templados es como mejor están.

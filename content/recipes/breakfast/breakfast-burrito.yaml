@@ -34,12 +34,12 @@ steps:
     timers: [{en: Bacon, fr: Lardons, es: Beicon}]
     en: Fry the bacon in a {pan} nonstick pan over medium heat for 5 minutes, until crisp. Lift it out and leave the fat behind.
     fr: Faites rissoler les lardons 5 minutes à feu moyen dans une poêle antiadhésive de {pan}, jusqu'à ce qu'ils croustillent. Retirez-les en laissant la graisse.
-    es: Fríe el beicon a fuego medio en una sartén antiadherente de {pan} 5 minutos, hasta que esté crujiente. Sácalo y deja la grasa.
+    es: En una sartén antiadherente de {pan}, fríe el beicon a fuego medio 5 minutos, hasta que esté crujiente. Sácalo y deja la grasa.
   - uses: [potato, smoked-paprika]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Add the potatoes, cover and cook for 10–12 minutes, shaking often, until browned and tender to a knife. Toss with the paprika and return the bacon.
     fr: Ajoutez les pommes de terre, couvrez et cuisez 10 à 12 minutes en secouant souvent, jusqu'à ce qu'elles soient dorées et tendres. Saupoudrez de paprika et remettez les lardons.
-    es: Echa las patatas, tapa y cocina de 10 a 12 minutos, agitando a menudo, hasta que estén doradas y tiernas. Añade el pimentón y vuelve a echar el beicon.
+    es: Echa las patatas, tapa y cocina de 10 a 12 minutos, moviendo la sartén a menudo, hasta que estén doradas y tiernas. Añade el pimentón y vuelve a echar el beicon.
   - uses: [egg, salt, cheddar]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Lower the heat, pour in the eggs with the salt and fold for 2 minutes, until set with no liquid left. Stir in the cheddar, tip onto a plate and wipe the pan.
@@ -51,5 +51,5 @@ steps:
     es: Calienta en la sartén las tortillas, cuanto más grandes mejor, hasta que estén flexibles. Pon el relleno, el aguacate y la salsa picante algo por debajo del centro, dobla los lados y enrolla apretando.
   - timers: [{en: Burritos, fr: Burritos, es: Burritos}]
     en: Toast the burritos over medium heat for 2 minutes, seam down first and then turned, until sealed and golden.
-    fr: Faites dorer les burritos 2 minutes à feu moyen, côté soudure d'abord puis de l'autre, jusqu'à ce qu'ils soient bien fermés.
+    fr: Faites dorer les burritos 2 minutes à feu moyen, d'abord côté pli, puis sur l'autre face, jusqu'à ce qu'ils soient bien fermés.
     es: Dora los burritos a fuego medio 2 minutos, primero por el cierre y luego por el otro lado, hasta que queden sellados.

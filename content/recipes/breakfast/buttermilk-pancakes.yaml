@@ -36,20 +36,20 @@ steps:
   - uses: [buttermilk, egg, butter 3/4]
     en: Beat the buttermilk, eggs and most of the butter in a pitcher. Pour into the bowl and fold just until no dry flour shows; lumps are fine.
     fr: Battez le lait fermenté avec les œufs et la plus grande partie du beurre. Versez dans le saladier et mélangez juste assez pour absorber la farine, même s'il reste des grumeaux.
-    es: Bate el suero con los huevos y casi toda la mantequilla. Viértelo en el bol y mezcla lo justo para que no se vea harina seca, aunque queden grumos.
-  - timers: [{en: Batter, fr: Pâte, es: Masa}]
+    es: Bate el suero de mantequilla con los huevos y casi toda la mantequilla. Viértelo en el bol y mezcla lo justo para que no se vea harina seca, aunque queden grumos.
+  - timers: [{en: Batter, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Rest the batter for 5 minutes, until it thickens and bubbles. Meanwhile, warm a 28 cm (11-inch) skillet over medium heat.
-    fr: Laissez reposer la pâte 5 minutes, le temps qu'elle épaississe et fasse des bulles. Chauffez une poêle de 28 cm (11 po) à feu moyen.
+    fr: Laissez reposer la pâte 5 minutes, le temps qu'elle épaississe et fasse des bulles. Pendant ce temps, chauffez une poêle de 28 cm (11 po) à feu moyen.
     es: Deja reposar la masa 5 minutos, hasta que espese y haga burbujas. Mientras, calienta una sartén de 28 cm (11 pulgadas) a fuego medio.
   - uses: [butter 1/4]
-    timers: [{en: First side, fr: Première face, es: Primera cara}]
+    timers: [{en: First side, fr: "Pancakes, première face", es: Primera cara}]
     en: Brush the pan with a little of the remaining butter and add small ladles of batter, well apart. Cook for 2–3 minutes, until bubbles burst on top and the edges look dry.
     fr: Graissez la poêle avec une partie du beurre restant et déposez-y de petites louches de pâte bien espacées. Laissez cuire 2 à 3 minutes, jusqu'à ce que les bulles éclatent et que les bords sèchent.
-    es: Unta la sartén con parte de la mantequilla restante y echa cacitos de masa bien separados. Cocina de 2 a 3 minutos, hasta que las burbujas revienten y los bordes se vean secos.
-  - timers: [{en: Second side, fr: Seconde face, es: Segunda cara}]
+    es: Unta la sartén con parte de la mantequilla restante y echa la masa con un cucharón pequeño, en porciones bien separadas. Cocina de 2 a 3 minutos, hasta que las burbujas revienten y los bordes se vean secos.
+  - timers: [{en: Second side, fr: "Pancakes, seconde face", es: Segunda cara}]
     en: Flip and cook for 1–2 minutes, until golden and springy in the middle. Keep them under a cloth while you cook the rest, buttering the pan each time.
-    fr: Retournez et laissez dorer 1 à 2 minutes, jusqu'à ce que le centre soit souple sous le doigt. Gardez-les sous un torchon et continuez en beurrant la poêle à chaque fournée.
-    es: Dales la vuelta y cocina de 1 a 2 minutos, hasta que estén doradas y el centro esté esponjoso al tacto. Tápalas con un paño y haz el resto, engrasando la sartén en cada tanda.
+    fr: Retournez et laissez dorer 1 à 2 minutes, jusqu'à ce que le centre soit souple sous le doigt. Gardez les pancakes sous un torchon et continuez en beurrant la poêle à chaque fournée.
+    es: Da la vuelta a las tortitas y cocínalas de 1 a 2 minutos, hasta que estén doradas y el centro esté esponjoso al tacto. Tápalas con un paño y haz el resto, engrasando la sartén en cada tanda.
   - uses: [maple-syrup]
     en: Stack the pancakes on warm plates and pour over the maple syrup.
     fr: Empilez les pancakes sur des assiettes chaudes et arrosez-les de sirop d'érable.

@@ -3,7 +3,7 @@ short: {en: Calentado, fr: Calentado, es: Calentado}
 description:
   en: Rice and red beans warmed in a soft tomato and onion hogao, with an egg on top.
   fr: Riz et haricots rouges réchauffés dans un hogao de tomate et d'oignon, coiffés d'un œuf.
-  es: Arroz con alubias rojas, recalentado en hogao de tomate y cebolla, con un huevo encima.
+  es: Arroz con frijoles, recalentado en hogao de tomate y cebolla, con un huevo encima.
 cuisine: colombian
 category: rice
 picture:
@@ -45,23 +45,23 @@ steps:
     timers: [{en: Hogao, fr: Hogao, es: Hogao}]
     en: Add the tomatoes, cumin and salt and cook for 6–7 minutes, until they collapse into a thick sauce. This is the hogao.
     fr: Ajoutez les tomates, le cumin et le sel, et laissez compoter 6 à 7 minutes, jusqu'à obtenir une sauce épaisse, le hogao.
-    es: Añade los tomates, el comino y la sal, y cocina de 6 a 7 minutos, hasta que se deshagan en un hogao espeso.
+    es: Añade los tomates, el comino y la sal, y cocina de 6 a 7 minutos, hasta que se deshagan en una salsa espesa, el hogao.
   - uses: [kidney-beans, water]
-    timers: [{en: Beans, fr: Haricots, es: Alubias}]
+    timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Tip in the beans and water. Simmer for 3 minutes, crushing some of the beans, until the liquid turns creamy.
     fr: Versez les haricots et l'eau. Laissez frémir 3 minutes en écrasant quelques haricots, jusqu'à ce que le jus devienne crémeux.
-    es: Echa las alubias y el agua. Cuece 3 minutos, aplastando algunas, hasta que el caldo se vuelva cremoso.
+    es: Echa los frijoles (alubias rojas) y el agua. Cuece 3 minutos, aplastando algunos, hasta que el caldo se vuelva cremoso.
   - uses: [cooked-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Add the rice, which should have been chilled promptly and be no more than a day old. Break up the lumps and stir for 4–5 minutes, until steaming hot all through.
     fr: Ajoutez le riz, mis au frais sans tarder après sa cuisson et datant au plus de la veille. Égrenez-le et remuez 4 à 5 minutes, jusqu'à ce qu'il soit brûlant à cœur.
-    es: Agrega el arroz, que debe haberse refrigerado pronto y ser como mucho de la víspera. Deshaz los grumos y remueve de 4 a 5 minutos, hasta que todo esté muy caliente y humee.
+    es: Agrega el arroz, que debe haberse refrigerado poco después de cocerlo y ser como mucho de la víspera. Separa los granos y remueve de 4 a 5 minutos, hasta que todo esté muy caliente y humee.
   - uses: [vegetable-oil 1/3, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
-    en: In another pan, fry the eggs in the remaining oil over medium heat for 3 minutes, until the whites set. For anyone vulnerable, use pasteurized eggs or cook the yolks firm.
-    fr: Dans une poêle, cuisez les œufs 3 minutes à feu moyen dans le reste de l'huile, jusqu'à ce que le blanc soit pris. Pour les personnes fragiles, prenez des œufs pasteurisés ou cuisez bien le jaune.
-    es: En otra sartén, fríe los huevos en el resto del aceite a fuego medio 3 minutos, hasta que cuaje la clara. Para personas vulnerables, usa huevos pasteurizados o cuaja bien la yema.
+    en: Meanwhile, in another pan, fry the eggs in the remaining oil over medium heat for 3 minutes, until the whites set. For anyone vulnerable, use pasteurized eggs or cook the yolks firm.
+    fr: Pendant ce temps, dans une poêle, cuisez les œufs 3 minutes à feu moyen dans le reste de l'huile, jusqu'à ce que le blanc soit pris. Pour les personnes fragiles, prenez des œufs pasteurisés ou cuisez bien le jaune.
+    es: Mientras, en otra sartén, fríe los huevos en el resto del aceite a fuego medio 3 minutos, hasta que cuaje la clara. Para personas vulnerables, usa huevos pasteurizados o cuaja bien la yema.
   - uses: [avocado]
     en: Mound the rice on plates, crown each with an egg and lay the avocado alongside.
-    fr: Dressez le riz en dôme, posez un œuf sur chaque assiette et accompagnez d'avocat.
+    fr: Dressez le riz en dôme dans les assiettes, coiffez chaque portion d'un œuf et accompagnez d'avocat.
     es: Sirve el calentado con un huevo encima y el aguacate al lado.

@@ -42,7 +42,7 @@ steps:
     timers: [{en: Chilies, fr: Piments, es: Chiles}]
     en: Tear open the guajillo chilies and discard the stems and seeds. Toast in a dry saucepan over medium heat for 1 minute, turning, until fragrant. Do not let them blacken, or the sauce will be bitter.
     fr: Ouvrez les piments guajillo et retirez queues et graines. Grillez-les à sec 1 minute à feu moyen dans une casserole, jusqu'à ce qu'ils embaument. Noircis, ils rendraient la sauce amère.
-    es: Abre los chiles guajillos y quítales rabo y semillas. Tuéstalos en un cazo sin aceite a fuego medio 1 minuto, girándolos, hasta que suelten su aroma. Si se queman, la salsa amarga.
+    es: Abre los chiles guajillos y quítales el rabito y las semillas. Tuéstalos en un cazo sin aceite a fuego medio 1 minuto, girándolos, hasta que suelten su aroma. Si se queman, la salsa amargará.
   - uses: [tomato, onion 3/4, garlic-clove, water]
     timers: [{en: Tomatoes and chilies, fr: Tomates et piments, es: Tomates y chiles}]
     en: Add the tomatoes, most of the onion, the garlic and the water. Cover and simmer for 15 minutes, until the chilies are completely soft.
@@ -51,17 +51,17 @@ steps:
   - uses: [vegetable-oil, corn-tortilla]
     timers: [{en: Tortilla chips, fr: Tortillas, es: Totopos}]
     en: Meanwhile, cut the tortillas into triangles and heat a finger's depth of oil in a deep sauté pan to 180 °C (350 °F). Fry in batches for 2–3 minutes, until golden and barely bubbling. Drain on paper towels.
-    fr: Pendant ce temps, coupez les tortillas en triangles et chauffez un doigt d'huile à 180 °C (350 °F) dans une sauteuse profonde. Faites-les frire 2 à 3 minutes par fournée, jusqu'à ce qu'elles soient dorées et ne grésillent presque plus. Égouttez sur du papier.
+    fr: Pendant ce temps, coupez les tortillas en triangles et chauffez un doigt d'huile à 180 °C (350 °F) dans une sauteuse profonde. Faites frire les triangles 2 à 3 minutes, en plusieurs fois, jusqu'à ce qu'ils soient dorés et ne grésillent presque plus. Égouttez sur du papier absorbant.
     es: Mientras, corta las tortillas en triángulos y calienta un dedo de aceite a 180 °C (350 °F) en una sartén honda. Fríelas por tandas de 2 a 3 minutos, hasta que se doren y apenas burbujeen. Escúrrelas sobre papel.
   - uses: [chipotle, salt]
     en: Let the chili mixture cool slightly, then blend it very smooth with the chipotle and salt, lid vented. Press it through a sieve.
     fr: Laissez tiédir le contenu de la casserole, puis mixez-le finement avec le chipotle et le sel, en laissant la vapeur s'échapper. Passez au tamis.
-    es: Deja templar el contenido del cazo y tritúralo muy fino con el chipotle y la sal, dejando salir el vapor. Pásalo por un colador.
+    es: Deja templar el contenido del cazo y tritúralo muy fino con el chipotle y la sal, con la tapa de la batidora entreabierta para que salga el vapor. Pásalo por un colador.
   - timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Once the oil has cooled a little, pour all but a film of it into a heatproof bowl. Add the sauce to the pan, minding the spatter, and simmer over medium heat for 6–8 minutes, until brick red and slightly thickened.
-    fr: Quand l'huile a un peu refroidi, videz-la dans un bol résistant à la chaleur en n'en gardant qu'un film. Versez la sauce avec précaution et faites-la réduire 6 à 8 minutes à feu moyen, jusqu'à ce qu'elle soit rouge brique.
-    es: Cuando el aceite se haya templado, pásalo a un bol resistente al calor y deja solo una película. Vierte la salsa con cuidado y cuécela a fuego medio de 6 a 8 minutos, hasta que espese un poco y tome color ladrillo.
+    fr: Quand l'huile a un peu refroidi, videz-la dans un bol résistant à la chaleur, sans essuyer la sauteuse. Versez la sauce dans la sauteuse, en prenant garde aux projections, et faites-la réduire 6 à 8 minutes à feu moyen, jusqu'à ce qu'elle soit rouge brique et un peu épaissie.
+    es: Cuando el aceite se haya templado, pásalo a un bol resistente al calor y deja solo una película en la sartén. Vierte en ella la salsa, con cuidado porque salpica, y cuécela a fuego medio de 6 a 8 minutos, hasta que espese un poco y tome color ladrillo.
   - uses: [sour-cream, queso-fresco, onion 1/4, cilantro]
     en: Off the heat, fold in the chips until just coated. Serve while they still have some crunch, topped with the sour cream, queso fresco (or feta), remaining onion and cilantro.
     fr: Hors du feu, enrobez rapidement les tortillas de sauce. Servez tant qu'elles croquent encore, avec la crème, le queso fresco (ou de la feta), le reste d'oignon et la coriandre.
-    es: Fuera del fuego, mezcla los totopos lo justo para bañarlos. Sirve mientras aún estén crujientes, con la nata agria, el queso fresco (o feta), el resto de la cebolla y el cilantro.
+    es: Fuera del fuego, incorpora los totopos y mezcla lo justo para bañarlos. Sirve mientras aún estén crujientes, con la nata agria, el queso fresco (o feta), el resto de la cebolla y el cilantro.

@@ -36,7 +36,7 @@ ingredients:
   - {item: vanilla, amount: 1 tsp}
 steps:
   - uses: [flour, sugar, yeast, salt, milk, egg, butter 1/2]
-    timers: [{en: Knead dough, fr: Pétrissage, es: Amasado}]
+    timers: [{en: Knead dough, fr: Pétrissage de la pâte, es: Amasado}]
     en: Mix the flour, sugar, yeast, salt, milk and eggs to a rough dough. Work in half the butter and knead for 10 minutes, until soft, stretchy and only slightly tacky.
     fr: Mélangez la farine, le sucre, la levure, le sel, le lait et les œufs. Incorporez la moitié du beurre et pétrissez 10 minutes, jusqu'à ce que la pâte soit souple, élastique et à peine collante.
     es: Mezcla la harina, el azúcar, la levadura, la sal, la leche y los huevos. Incorpora la mitad de la mantequilla y amasa 10 minutos, hasta que la masa esté suave, elástica y apenas pegajosa.
@@ -47,14 +47,14 @@ steps:
   - uses: [vegetable-oil, butter 1/2, brown-sugar, cinnamon]
     en: Rub the counter with oil and roll the dough into a rectangle 30 cm (12 inches) wide and 5 mm (¼ inch) thick. Mash the remaining butter with the brown sugar and cinnamon and spread it over.
     fr: Passez un peu d'huile sur le plan de travail et abaissez la pâte en un rectangle de 30 cm (12 po) de large et 5 mm (¼ po) d'épaisseur. Travaillez le reste du beurre avec la cassonade et la cannelle, et tartinez-en la pâte.
-    es: Unta la encimera de aceite y estira la masa en un rectángulo de 30 cm (12 pulgadas) de ancho y 5 mm (¼ de pulgada) de grosor. Mezcla el resto de la mantequilla con el azúcar moreno y la canela, y extiéndelo por encima.
+    es: Unta la encimera de aceite y estira la masa en un rectángulo de 30 cm (12 pulgadas) de ancho y 5 mm (¼ de pulgada) de grosor. Mezcla el resto de la mantequilla con el azúcar moreno y la canela, y extiende esta pasta por encima.
   - en: Roll up snugly from a long side. Cut one roll per serving by looping a thread around the log and pulling, and arrange in a lined {pan} pan.
-    fr: Roulez serré en partant d'un grand côté. Tranchez une brioche par portion à l'aide d'un fil croisé autour du boudin, et rangez-les dans un moule chemisé de {pan}.
+    fr: Roulez serré en partant d'un grand côté. Coupez le boudin en autant de tranches que de portions, à l'aide d'un fil croisé autour, et rangez-les dans un moule de {pan} chemisé de papier cuisson.
     es: Enrolla la masa desde un lado largo, apretando. Corta un rollo por ración rodeando el cilindro con un hilo y tirando, y colócalos en un molde forrado de {pan}.
-  - timers: [{en: Second rise, fr: Apprêt, es: Último levado}]
+  - timers: [{en: Second rise, fr: Seconde pousse, es: Último levado}]
     en: Cover and let rise for 45 minutes, until puffy and touching. Toward the end, heat the oven to 180 °C (350 °F).
-    fr: Couvrez et laissez pousser 45 minutes, jusqu'à ce qu'elles soient gonflées et se touchent. Vers la fin, préchauffez le four à 180 °C (350 °F).
-    es: Tapa y deja levar 45 minutos, hasta que se hinchen y se toquen. Hacia el final, precalienta el horno a 180 °C (350 °F).
+    fr: Couvrez et laissez pousser 45 minutes, jusqu'à ce que les brioches soient gonflées et se touchent. Vers la fin, préchauffez le four à 180 °C (350 °F).
+    es: Tapa y deja levar 45 minutos, hasta que los rollos se hinchen y se toquen. Hacia el final, precalienta el horno a 180 °C (350 °F).
   - timers: [{en: Rolls, fr: Brioches, es: Rollos}]
     en: Bake for 24–28 minutes, until light golden and the middle rolls spring back when pressed.
     fr: Enfournez 24 à 28 minutes, jusqu'à ce qu'elles soient blondes et que celles du centre résistent sous le doigt.
@@ -63,4 +63,4 @@ steps:
     timers: [{en: "Rolls, cooling", fr: Brioches à tiédir, es: Templar los rollos}]
     en: Cool for 10 minutes, until warm rather than hot. Beat the cream cheese, powdered sugar and vanilla smooth and spread over the rolls.
     fr: Laissez-les tiédir 10 minutes. Battez le fromage frais, le sucre glace et la vanille en une crème lisse et étalez-la sur les brioches.
-    es: Deja que se templen 10 minutos. Bate el queso crema, el azúcar glas y la vainilla hasta que quede liso y extiéndelo sobre los rollos.
+    es: Deja que se templen 10 minutos. Bate el queso crema, el azúcar glas y la vainilla hasta obtener un glaseado liso y extiéndelo sobre los rollos.

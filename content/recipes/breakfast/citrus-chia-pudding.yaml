@@ -36,7 +36,7 @@ steps:
     en: Whisk the oat milk, maple syrup, orange zest and cardamom in a bowl, then sprinkle in the chia seeds, still whisking.
     fr: Fouettez la boisson à l'avoine, le sirop d'érable, le zeste d'orange et la cardamome, puis versez les graines de chia en pluie sans cesser de remuer.
     es: Bate en un bol la bebida de avena, el sirope de arce, la ralladura de naranja y el cardamomo, y añade las semillas de chía en lluvia sin dejar de remover.
-  - timers: [{en: "Chia, whisk again", fr: Chia à fouetter, es: Batir la chía}]
+  - timers: [{en: "Chia, whisk again", fr: Chia à fouetter, es: Remojo de la chía}]
     en: Leave for 10 minutes, until the seeds begin to swell, and whisk again to break up any clumps at the bottom.
     fr: Attendez 10 minutes que les graines commencent à gonfler, puis fouettez de nouveau pour défaire les amas au fond du bol.
     es: Espera 10 minutos, hasta que las semillas empiecen a hincharse, y bate de nuevo para deshacer los grumos del fondo.

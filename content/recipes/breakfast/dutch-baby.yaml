@@ -1,4 +1,4 @@
-title: {en: Dutch baby with lemon, fr: Crêpe soufflée au four et au citron, es: Tortita inflada al horno con limón}
+title: {en: Dutch baby with lemon, fr: Crêpe soufflée au citron, es: Tortita inflada al horno con limón}
 short: {en: Dutch baby, fr: Crêpe soufflée, es: Tortita al horno}
 description:
   en: One huge oven pancake with billowing sides and a custardy middle.
@@ -33,15 +33,15 @@ ingredients:
 steps:
   - en: Put a {pan} cast-iron skillet on the middle rack, with room above it, and heat the oven to 220 °C (425 °F).
     fr: Placez une poêle en fonte de {pan} à mi-hauteur du four, avec de la place au-dessus, et préchauffez à 220 °C (425 °F).
-    es: Mete una sartén de hierro de {pan} a media altura, con espacio por encima, y precalienta el horno a 220 °C (425 °F).
+    es: Mete una sartén de hierro de {pan} en el horno, a media altura y con espacio por encima, y precaliéntalo a 220 °C (425 °F).
   - uses: [egg, milk, flour, sugar, lemon-zest, salt]
-    timers: [{en: Batter, fr: Pâte, es: Masa}]
+    timers: [{en: Batter, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Whisk the eggs, milk, flour, sugar, lemon zest and salt to a thin, smooth batter. Rest it for 20 minutes, until the foam settles and the oven is fully hot.
     fr: Fouettez les œufs, le lait, la farine, le sucre, le zeste de citron et le sel jusqu'à obtenir une pâte lisse et fluide. Laissez-la reposer 20 minutes, le temps que la mousse retombe et que le four soit bien chaud.
     es: Bate con varillas los huevos, la leche, la harina, el azúcar, la ralladura de limón y la sal hasta tener una masa líquida y sin grumos. Déjala 20 minutos, hasta que baje la espuma y el horno esté bien caliente.
   - uses: [butter]
     en: With oven mitts, take out the skillet and swirl the butter in it until melted and foaming up the sides. Pour the batter into the center all at once.
-    fr: Sortez la poêle avec des maniques et faites-y fondre le beurre en l'inclinant, jusqu'à ce qu'il mousse et nappe les parois. Versez toute la pâte au centre, d'un coup.
+    fr: Sortez la poêle avec des maniques et ajoutez le beurre. Inclinez-la en tous sens jusqu'à ce qu'il fonde, mousse et nappe les parois. Versez toute la pâte au centre, d'un coup.
     es: Saca la sartén con manoplas y derrite en ella la mantequilla, moviéndola, hasta que espume y cubra las paredes. Vierte toda la masa de golpe en el centro.
   - timers: [{en: Dutch baby, fr: Crêpe, es: Tortita}]
     en: Bake for 15–18 minutes without opening the door, until the sides have climbed above the rim and are deep brown.
@@ -49,5 +49,5 @@ steps:
     es: Hornea de 15 a 18 minutos sin abrir la puerta, hasta que los bordes sobresalgan de la sartén y estén bien tostados.
   - uses: [lemon-juice, powdered-sugar]
     en: Sprinkle with the lemon juice, sift over the powdered sugar and serve straight away, as it sinks quickly.
-    fr: Arrosez de jus de citron, tamisez le sucre glace et servez sans attendre, car elle retombe vite.
+    fr: Arrosez de jus de citron, saupoudrez de sucre glace et servez sans attendre, car la crêpe retombe vite.
     es: Rocía con el zumo de limón, tamiza encima el azúcar glas y sirve al instante, porque baja enseguida.

@@ -42,9 +42,9 @@ ingredients:
 steps:
   - uses: [egg-yolk, water]
     timers: [{en: Yolks, fr: Sabayon, es: Yemas}]
-    en: Whisk the yolks and water in a bowl over a pan at a bare simmer for 3–4 minutes, until pale and thick enough to hold a trail. Neither sauce nor eggs cook through, so use pasteurized eggs for anyone vulnerable.
-    fr: Fouettez les jaunes et l'eau 3 à 4 minutes au-dessus d'un bain-marie à peine frémissant, jusqu'à ce que le fouet laisse une trace. Sauce et œufs restant peu cuits, prenez des œufs pasteurisés pour les personnes fragiles.
-    es: Bate las yemas con el agua al baño maría, muy suave, de 3 a 4 minutos, hasta que espesen y las varillas dejen rastro. Ni la salsa ni los huevos se cuecen del todo, así que usa huevos pasteurizados para personas vulnerables.
+    en: Put a wide pan of water on to heat for poaching. Whisk the yolks and water in a bowl over a pan at a bare simmer for 3–4 minutes, until pale and thick enough to hold a trail. Neither sauce nor eggs cook through, so use pasteurized eggs for anyone vulnerable.
+    fr: Mettez une sauteuse d'eau à chauffer pour pocher. Fouettez les jaunes et l'eau 3 à 4 minutes au-dessus d'un bain-marie à peine frémissant, jusqu'à ce que le mélange pâlisse et que le fouet y laisse une trace. Sauce et œufs restant peu cuits, prenez des œufs pasteurisés pour les personnes fragiles.
+    es: Pon a calentar una cazuela ancha con agua para escalfar. Bate las yemas con el agua al baño maría, a fuego muy suave, de 3 a 4 minutos, hasta que blanqueen, espesen y las varillas dejen rastro. Ni la salsa ni los huevos se cuecen del todo, así que usa huevos pasteurizados para personas vulnerables.
   - uses: [butter]
     en: Off the heat, whisk in the warm butter, by drops at first and then in a thin stream, until the sauce is thick and glossy. If it looks oily, stop pouring and whisk until it comes together.
     fr: Hors du feu, incorporez le beurre tiède au fouet, goutte à goutte puis en filet, jusqu'à obtenir une sauce épaisse et brillante. Si elle devient huileuse, cessez de verser et fouettez pour la lier.
@@ -57,13 +57,13 @@ steps:
     timers: [{en: Ham, fr: Jambon, es: Jamón}]
     en: Toast the muffins. Sear the ham in a dry pan over medium-high heat for 2 minutes, turning once, until lightly browned, and fold a piece onto each muffin half.
     fr: Faites griller les muffins. Saisissez le jambon à sec 2 minutes à feu assez vif en le retournant, pour le dorer légèrement, et pliez-en un morceau sur chaque moitié de muffin.
-    es: Tuesta los muffins. Marca el jamón en una sartén sin grasa a fuego medio-alto 2 minutos, dándole la vuelta, hasta que se dore un poco, y dobla un trozo sobre cada mitad.
+    es: Tuesta los muffins. Marca el jamón en una sartén sin grasa a fuego medio-alto 2 minutos, dándole la vuelta, hasta que se dore un poco, y dobla un trozo sobre cada mitad de muffin.
   - uses: [white-wine-vinegar, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
-    en: Add the vinegar to a wide pan of barely simmering water. Slide in the eggs from a cup, a few at a time, and poach for 3 minutes, until the whites are set and the yolks soft. Drain on a clean cloth.
-    fr: Versez le vinaigre dans une sauteuse d'eau à peine frémissante. Glissez-y les œufs à l'aide d'une tasse, en plusieurs fois, et pochez-les 3 minutes, jusqu'à ce que le blanc soit pris et le jaune encore coulant. Égouttez sur un linge.
-    es: Echa el vinagre en una cazuela ancha con agua que apenas hierva. Desliza los huevos desde una taza, por tandas, y escálfalos 3 minutos, hasta que cuaje la clara y la yema siga blanda. Escúrrelos sobre un paño.
+    en: Add the vinegar to the barely simmering poaching water. Slide in the eggs from a cup, a few at a time, and poach for 3 minutes, until the whites are set and the yolks soft. Drain on a clean cloth.
+    fr: Versez le vinaigre dans l'eau de pochage à peine frémissante. Glissez-y les œufs à l'aide d'une tasse, en plusieurs fois, et pochez-les 3 minutes, jusqu'à ce que le blanc soit pris et le jaune encore coulant. Égouttez sur un linge.
+    es: Echa el vinagre en el agua de escalfar, que apenas debe hervir. Añade los huevos con ayuda de una taza, por tandas, y escálfalos 3 minutos, hasta que cuaje la clara y la yema siga blanda. Escúrrelos sobre un paño.
   - uses: [chives]
     en: Set the eggs on the ham, give the hollandaise a last whisk and spoon it over. Sprinkle with the chives and serve immediately.
-    fr: Posez les œufs sur le jambon, donnez un dernier coup de fouet à la hollandaise et nappez. Parsemez de ciboulette et servez immédiatement.
+    fr: Posez les œufs sur le jambon, donnez un dernier coup de fouet à la hollandaise et nappez-en les œufs. Parsemez de ciboulette et servez immédiatement.
     es: Pon los huevos sobre el jamón, bate la holandesa una última vez y cúbrelos con ella. Esparce el cebollino y sirve de inmediato.

@@ -40,7 +40,7 @@ steps:
   - uses: [canned-fava-beans, water, ground-cumin]
     timers: [{en: Beans, fr: Fèves, es: Habas}]
     en: Rinse the fava beans and put them in a saucepan with the water and cumin. Simmer over medium heat for 10–12 minutes, until very soft and about half the liquid is gone.
-    fr: Rincez les fèves et mettez-les dans une casserole avec l'eau et le cumin. Laissez frémir 10 à 12 minutes à feu moyen, jusqu'à ce qu'elles soient fondantes et le liquide réduit de moitié.
+    fr: Rincez les fèves et mettez-les dans une casserole avec l'eau et le cumin. Laissez frémir 10 à 12 minutes à feu moyen, jusqu'à ce qu'elles soient fondantes et que le liquide ait réduit de moitié.
     es: Enjuaga las habas y ponlas en un cazo con el agua y el comino. Cuécelas a fuego medio de 10 a 12 minutos, hasta que estén muy blandas y el líquido se reduzca a la mitad.
   - uses: [garlic-clove, green-chili, salt, lemon-juice]
     en: Meanwhile, pound the garlic, chili and salt to a paste in a mortar, and loosen it with the lemon juice.
@@ -49,12 +49,12 @@ steps:
   - uses: [tahini]
     en: Off the heat, crush about half the beans against the side of the pan. Stir in the tahini and the garlic paste; the ful should be thick but scoopable.
     fr: Hors du feu, écrasez environ la moitié des fèves contre la paroi. Incorporez le tahini et la pâte d'ail, pour obtenir un foul épais mais onctueux.
-    es: Fuera del fuego, aplasta más o menos la mitad de las habas contra la pared del cazo. Añade el tahini y el majado; debe quedar espeso pero cremoso.
+    es: Fuera del fuego, aplasta más o menos la mitad de las habas contra la pared del cazo. Añade el tahini y el majado; el ful debe quedar espeso pero cremoso.
   - uses: [tomato, parsley, olive-oil]
     en: Spread in a warm dish, heap the tomatoes and parsley in the middle and pour the olive oil all around.
     fr: Étalez dans un plat chaud, disposez les tomates et le persil au centre et versez l'huile d'olive tout autour.
-    es: Extiende en una fuente templada, amontona en el centro los tomates y el perejil, y vierte el aceite de oliva alrededor.
+    es: Extiéndelo en una fuente templada, amontona en el centro los tomates y el perejil, y vierte el aceite de oliva alrededor.
   - uses: [pita]
     en: Warm the pitas in a toaster until they puff, and tear off pieces to scoop up the beans.
     fr: Faites gonfler les pains pita au grille-pain, puis détachez-en des morceaux pour prendre les fèves.
-    es: Calienta los panes de pita en la tostadora hasta que se inflen y úsalos a modo de cuchara.
+    es: Calienta los panes de pita en la tostadora hasta que se inflen y pártelos en trozos para usarlos a modo de cuchara.

@@ -26,6 +26,7 @@ effort: easy
 servings: 2
 minutes: {active: 32, total: 35}
 needs: [blender]
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: tomato, amount: 3, prep: halved}
   - {item: onion, amount: 1/2, prep: in-wedges}
@@ -46,16 +47,16 @@ steps:
   - uses: [salt]
     en: Pull the stems off the chilies, and remove the seeds for less heat. Pulse all the vegetables with the salt in a blender, lid vented, to a chunky salsa.
     fr: Équeutez les piments, et épépinez-les pour une sauce plus douce. Mixez grossièrement tous les légumes avec le sel, en laissant la vapeur s'échapper du couvercle.
-    es: Quita el rabo a los chiles, y las semillas si quieres menos picante. Tritura brevemente las verduras con la sal, dejando salir el vapor por la tapa, hasta tener una salsa con tropezones.
+    es: Quita el rabito a los jalapeños, y también las semillas si quieres que piquen menos. Tritura brevemente las verduras con la sal en la batidora, con la tapa entreabierta para que salga el vapor, hasta tener una salsa con tropezones.
   - uses: [vegetable-oil 1/3]
     timers: [{en: Salsa, fr: Sauce, es: Salsa}]
     en: Heat a third of the oil in a saucepan over medium heat. Add the salsa, which will spit, and simmer for 6 minutes, until darker and thick enough to coat a spoon.
     fr: Chauffez un tiers de l'huile dans une casserole à feu moyen. Versez la sauce, en prenant garde aux projections, et laissez mijoter 6 minutes, jusqu'à ce qu'elle fonce et nappe la cuillère.
     es: Calienta un tercio del aceite en un cazo a fuego medio. Vierte la salsa, con cuidado porque salpica, y cuécela 6 minutos, hasta que se oscurezca y cubra la cuchara.
   - uses: [vegetable-oil 2/3, corn-tortilla]
-    en: Heat the remaining oil in a 28 cm (11-inch) nonstick pan over medium heat. Fry each tortilla briefly, turning once, until blistered but still supple. Drain and lay on plates.
-    fr: Chauffez le reste de l'huile à feu moyen dans une poêle antiadhésive de 28 cm (11 po). Passez-y chaque tortilla quelques instants en la retournant, pour qu'elle cloque tout en restant souple. Égouttez et posez sur les assiettes.
-    es: Calienta el resto del aceite a fuego medio en una sartén antiadherente de 28 cm (11 pulgadas). Fríe cada tortilla un momento, dándole la vuelta, hasta que haga burbujas sin endurecerse. Escúrrelas y ponlas en los platos.
+    en: Heat the remaining oil in a {pan} nonstick pan over medium heat. Fry each tortilla briefly, turning once, until blistered but still supple. Drain and lay on plates.
+    fr: Chauffez le reste de l'huile à feu moyen dans une poêle antiadhésive de {pan}. Passez-y chaque tortilla quelques instants en la retournant, pour qu'elle cloque tout en restant souple. Égouttez et posez sur les assiettes.
+    es: Calienta el resto del aceite a fuego medio en una sartén antiadherente de {pan}. Fríe cada tortilla un momento, dándole la vuelta, hasta que haga burbujas sin endurecerse. Escúrrelas y ponlas en los platos.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Fry the eggs in the same pan for 3 minutes, until the whites are set and the yolks still runny. Use pasteurized eggs for anyone vulnerable.

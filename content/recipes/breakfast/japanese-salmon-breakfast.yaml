@@ -42,13 +42,13 @@ steps:
   - uses: [salmon-fillet, salt 3/4]
     timers: [{en: Salt salmon, fr: Saumon au sel, es: Salmón en sal}]
     en: Sprinkle the salmon all over with most of the salt. Refrigerate for 30 minutes, until beads of moisture appear, and get on with the rice meanwhile.
-    fr: Saupoudrez le saumon de la plus grande partie du sel, sur toutes ses faces. Réservez-le 30 minutes au frais, jusqu'à ce qu'il perle, et occupez-vous du riz pendant ce temps.
+    fr: Saupoudrez le saumon de la plus grande partie du sel, sur toutes ses faces. Réservez-le 30 minutes au frais, jusqu'à ce que des gouttelettes perlent à sa surface, et occupez-vous du riz pendant ce temps.
     es: Espolvorea el salmón por todos los lados con la mayor parte de la sal. Déjalo en la nevera 30 minutos, hasta que sude, y ve haciendo el arroz.
   - uses: [short-grain-rice, water 1/3]
     timers: [{en: Soak rice, fr: Trempage du riz, es: Remojo del arroz}]
     en: Wash the rice until the rinse runs almost clear and drain it. Soak it in a small saucepan with a third of the water for 15 minutes, until the grains turn opaque.
     fr: Lavez le riz jusqu'à ce que l'eau soit presque claire, puis égouttez-le. Faites-le tremper 15 minutes dans une petite casserole avec un tiers de l'eau, jusqu'à ce que les grains blanchissent.
-    es: Lava el arroz hasta que apenas suelte almidón y escúrrelo. Déjalo en remojo en un cazo con un tercio del agua 15 minutos, hasta que los granos se vuelvan opacos.
+    es: Lava el arroz hasta que el agua salga casi transparente y escúrrelo. Déjalo en remojo en un cazo con un tercio del agua 15 minutos, hasta que los granos se vuelvan opacos.
   - uses: [cucumber, salt 1/4, rice-vinegar]
     en: Rub the cucumber with the remaining salt until limp. Squeeze it dry and toss with the vinegar.
     fr: Malaxez le concombre avec le reste du sel pour le faire dégorger. Pressez-le entre vos mains et arrosez-le de vinaigre.
@@ -60,11 +60,11 @@ steps:
   - timers: [{en: Salmon, fr: Saumon, es: Salmón}]
     en: Pat the salmon dry and lay it skin up on a foil-lined sheet. Broil for 7–9 minutes, until the skin blisters and the flesh flakes, at 63 °C (145 °F).
     fr: Épongez le saumon et posez-le peau dessus sur une plaque couverte d'aluminium. Faites-le griller 7 à 9 minutes, jusqu'à ce que la peau cloque et que la chair s'effeuille, à 63 °C (145 °F).
-    es: Seca el salmón y ponlo con la piel hacia arriba en una bandeja con papel de aluminio. Ásalo de 7 a 9 minutos, hasta que la piel se tueste y la carne se separe en lascas, a 63 °C (145 °F).
+    es: Seca el salmón y ponlo con la piel hacia arriba en una bandeja con papel de aluminio. Ásalo bajo el grill de 7 a 9 minutos, hasta que la piel se tueste y la carne se separe en lascas y alcance 63 °C (145 °F).
   - uses: [water 2/3, dashi-powder, silken-tofu, miso, spring-onion]
-    en: Bring the remaining water to a simmer with the dashi and tofu. Off the heat, dissolve the miso in a ladleful of the broth, stir it back in and add the scallion.
-    fr: Portez le reste de l'eau à frémissement avec le dashi et le tofu. Hors du feu, délayez le miso dans une louche de bouillon, reversez-le et ajoutez l'oignon nouveau.
-    es: Calienta el resto del agua con el dashi y el tofu hasta que empiece a hervir. Fuera del fuego, disuelve el miso en un cucharón de caldo, devuélvelo al cazo y añade la cebolleta fina.
+    en: While it broils, bring the remaining water to a simmer with the dashi and tofu. Off the heat, dissolve the miso in a ladleful of the broth, stir it back in and add the scallion.
+    fr: Pendant ce temps, portez le reste de l'eau à frémissement avec le dashi et le tofu. Hors du feu, délayez le miso dans une louche de bouillon, reversez le tout dans la casserole et ajoutez l'oignon nouveau.
+    es: Mientras, calienta el resto del agua con el dashi y el tofu hasta que empiece a hervir. Fuera del fuego, disuelve el miso en un cucharón de caldo, devuélvelo al cazo y añade la cebolleta fina.
   - uses: [nori-sheet]
     en: Serve the rice, soup, salmon and cucumber in separate dishes, with the nori for wrapping mouthfuls of rice.
     fr: Servez séparément le riz, la soupe, le saumon et le concombre, avec le nori pour envelopper des bouchées de riz.

@@ -2,7 +2,7 @@ title: {en: Mango smoothie bowl, fr: Smoothie bowl à la mangue, es: Bol helado 
 short: {en: Mango bowl, fr: Bowl à la mangue, es: Bol de mango}
 description:
   en: Frozen mango blended thick enough for a spoon, with fruit and seeds on top.
-  fr: De la mangue glacée mixée bien épaisse, à manger à la cuillère avec fruits et graines.
+  fr: Un smoothie de mangue glacée, si épais qu'il se mange à la cuillère, avec fruits et graines.
   es: Mango congelado batido tan espeso que se come con cuchara, con fruta y semillas.
 cuisine: international
 category: smoothie
@@ -32,18 +32,18 @@ ingredients:
   - {item: shredded-coconut, amount: 1 tbsp}
 steps:
   - uses: [frozen-mango]
-    timers: [{en: Mango, fr: Mangue, es: Mango}]
+    timers: [{en: Mango, fr: Mangue, es: Atemperar el mango}]
     en: Leave the mango out for 5 minutes, until the frost on it melts, and put the bowls in the freezer meanwhile.
     fr: Sortez la mangue 5 minutes à l'avance, le temps que le givre fonde, et placez les bols au congélateur.
-    es: Saca el mango del congelador y espera 5 minutos, hasta que pierda la escarcha. Mientras, mete los cuencos a enfriar.
+    es: Deja el mango a temperatura ambiente 5 minutos, hasta que pierda la escarcha. Mientras, mete los cuencos en el congelador.
   - uses: [orange-juice, banana, ginger]
     en: Put the orange juice, peeled banana and ginger in a blender, with the mango on top. Pulse to break up the pieces.
     fr: Mettez dans un blender le jus d'orange, la banane pelée et le gingembre, puis la mangue. Mixez par à-coups pour casser les morceaux.
     es: Pon en la batidora de vaso el zumo de naranja, el plátano pelado y el jengibre, y encima el mango. Tritura con toques cortos para romper los trozos.
-  - timers: [{en: Smoothie, fr: Smoothie, es: Batido}]
+  - timers: [{en: Smoothie, fr: Smoothie, es: Triturar el mango}]
     en: Blend for 1–2 minutes, switching off to scrape the sides as needed, until as smooth and thick as soft sorbet.
     fr: Mixez 1 à 2 minutes, en arrêtant l'appareil pour racler les parois, jusqu'à obtenir la texture d'un sorbet souple.
-    es: Tritura de 1 a 2 minutos, apagando la máquina para rebañar las paredes, hasta lograr la textura de un sorbete blando.
+    es: Tritura de 1 a 2 minutos, apagando la batidora para rebañar las paredes cuando haga falta, hasta lograr la textura de un sorbete blando.
   - uses: [kiwi, raspberry, chia-seeds, shredded-coconut]
     en: Spoon into the cold bowls, arrange the kiwi, raspberries, chia seeds and coconut on top, and eat right away.
     fr: Répartissez dans les bols froids, disposez le kiwi, les framboises, les graines de chia et la noix de coco, et dégustez sans attendre.

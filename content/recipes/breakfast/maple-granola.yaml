@@ -48,13 +48,13 @@ steps:
   - timers: [{en: "Granola, stir", fr: Granola à remuer, es: Remover la granola}]
     en: Bake for 15 minutes, until the edges begin to color. Stir the edges into the middle, then press the granola flat with a spatula so that it forms clusters.
     fr: Enfournez 15 minutes, jusqu'à ce que les bords blondissent. Ramenez-les au centre, puis tassez bien à la spatule pour former des pépites.
-    es: Hornea 15 minutos, hasta que los bordes tomen color. Llévalos hacia el centro y aplasta bien con una espátula para que se formen trozos grandes.
+    es: Hornea 15 minutos, hasta que los bordes tomen color. Remueve de fuera hacia dentro y aplasta bien la granola con una espátula para que se formen trozos grandes.
   - timers: [{en: Granola, fr: Granola, es: Granola}]
     en: Bake for 15–18 minutes more without stirring, until evenly golden. It will still feel soft.
     fr: Poursuivez la cuisson 15 à 18 minutes sans remuer, jusqu'à ce que tout soit doré. Le granola est encore mou à ce stade.
     es: Hornea de 15 a 18 minutos más sin remover, hasta que esté dorada por igual. Aún se notará blanda.
   - uses: [raisins, oat-milk]
-    timers: [{en: "Granola, cooling", fr: Refroidissement, es: Enfriar la granola}]
+    timers: [{en: "Granola, cooling", fr: Granola à refroidir, es: Enfriar la granola}]
     en: Cool on the sheet for 30 minutes, until crisp. Break it up, mix in the raisins and serve with oat milk. Keep the rest in an airtight jar.
-    fr: Laissez refroidir 30 minutes sur la plaque, jusqu'à ce qu'il croustille. Cassez-le, ajoutez les raisins secs et servez avec de la boisson à l'avoine. Gardez le reste en bocal hermétique.
-    es: Deja enfriar en la bandeja 30 minutos, hasta que cruja. Trocéala, añade las pasas y sirve con bebida de avena. Guarda el resto en un tarro hermético.
+    fr: Laissez refroidir 30 minutes sur la plaque, jusqu'à ce que le granola croustille. Cassez-le, ajoutez les raisins secs et servez avec de la boisson à l'avoine. Gardez le reste en bocal hermétique.
+    es: Deja enfriar en la bandeja 30 minutos, hasta que la granola esté crujiente. Trocéala, añade las pasas y sirve con bebida de avena. Guarda el resto en un tarro hermético.

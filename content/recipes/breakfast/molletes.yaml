@@ -51,15 +51,15 @@ steps:
   - uses: [black-beans, water, salt 1/2]
     timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Add the beans, water and remaining salt. Mash as they bubble for 4–5 minutes, until you have a soft, spreadable paste.
-    fr: Ajoutez les haricots, l'eau et le reste du sel. Écrasez-les sur le feu 4 à 5 minutes, jusqu'à obtenir une purée souple à tartiner.
+    fr: Ajoutez les haricots, l'eau et le reste du sel. Laissez mijoter 4 à 5 minutes en écrasant les haricots, jusqu'à obtenir une purée souple à tartiner.
     es: Añade los frijoles, el agua y el resto de la sal. Machácalos al fuego de 4 a 5 minutos, hasta tener una pasta suave que se pueda untar.
   - uses: [baguette, butter 1/2]
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Cut the baguette into hand-length pieces, split them and pull out a little crumb. Spread with the remaining butter and broil on a baking sheet for 1–2 minutes, until golden.
-    fr: Coupez la baguette en tronçons, ouvrez-les et retirez un peu de mie. Tartinez du reste de beurre et passez 1 à 2 minutes sous le gril, sur une plaque, pour les dorer.
-    es: Corta la barra de pan en trozos, ábrelos y quita un poco de miga. Úntalos con la mantequilla restante y tuéstalos en una bandeja de 1 a 2 minutos, hasta que se doren.
+    fr: Coupez la baguette en tronçons, ouvrez-les et retirez un peu de mie. Tartinez-les du reste de beurre et passez-les 1 à 2 minutes sous le gril, sur une plaque, pour les dorer.
+    es: Corta la barra de pan en trozos del largo de una mano, ábrelos y quítales un poco de miga. Úntalos con la mantequilla restante y tuéstalos bajo el grill, en una bandeja, de 1 a 2 minutos, hasta que se doren.
   - uses: [mozzarella]
     timers: [{en: Cheese, fr: Fromage, es: Queso}]
     en: Spread thickly with the beans, cover with the mozzarella, which stands in for Oaxaca cheese, and broil for 3 minutes, until bubbling and spotted brown. Spoon on the pico de gallo at the table.
     fr: Garnissez généreusement de haricots, couvrez de mozzarella, qui remplace le fromage Oaxaca, et faites gratiner 3 minutes, jusqu'à ce que le fromage bouillonne et dore. Ajoutez le pico de gallo à table.
-    es: Unta una capa gruesa de frijoles, cubre con la mozzarella, que sustituye al queso Oaxaca, y gratina 3 minutos, hasta que burbujee y se dore. Añade el pico de gallo en la mesa.
+    es: Unta el pan con una capa gruesa de frijoles, cúbrelo con la mozzarella, que sustituye al queso Oaxaca, y gratina 3 minutos, hasta que burbujee y se dore. Añade el pico de gallo en la mesa.

@@ -34,7 +34,7 @@ ingredients:
 steps:
   - uses: [butter 1/4]
     en: Heat the oven to 180 °C (350 °F) and put some water on to boil. Use a little of the butter to grease one ramekin per person, and stand them in a baking dish.
-    fr: Préchauffez le four à 180 °C (350 °F) et mettez une bouilloire à chauffer. Graissez un ramequin par personne avec un peu de beurre et rangez-les dans un plat à four.
+    fr: Préchauffez le four à 180 °C (350 °F) et mettez de l'eau à bouillir. Graissez un ramequin par personne avec un peu de beurre et rangez-les dans un plat à four.
     es: Precalienta el horno a 180 °C (350 °F) y pon agua a hervir. Engrasa una cazuelita por persona con un poco de mantequilla y colócalas en una fuente de horno.
   - uses: [butter 3/4, mushroom, shallot, salt]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
@@ -50,6 +50,6 @@ steps:
     fr: Versez de l'eau bouillante dans le plat à mi-hauteur des ramequins. Enfournez 12 à 15 minutes, jusqu'à ce que le blanc soit opaque et que le jaune tremble encore.
     es: Echa agua hirviendo en la fuente hasta media altura de las cazuelitas. Hornea de 12 a 15 minutos, hasta que la clara esté opaca y la yema aún tiemble.
   - uses: [bread-slice]
-    en: Toast the bread and cut it into fingers. Serve the eggs as soon as they leave the oven, since they keep cooking in their pots.
-    fr: Faites griller les tranches de pain et taillez-les en mouillettes. Servez dès la sortie du four, car les œufs continuent de cuire.
-    es: Tuesta las rebanadas de pan y córtalas en tiras. Sirve los huevos nada más sacarlos, porque siguen cuajando en la cazuelita.
+    en: While they bake, toast the bread and cut it into fingers. Serve the eggs as soon as they leave the oven, since they keep cooking in their pots.
+    fr: Pendant la cuisson, faites griller les tranches de pain et taillez-les en mouillettes. Servez dès la sortie du four, car les œufs continuent de cuire.
+    es: Mientras, tuesta las rebanadas de pan y córtalas en tiras. Sirve los huevos nada más sacarlos, porque siguen cuajando en la cazuelita.

@@ -40,9 +40,9 @@ steps:
     es: Haz una tortilla por persona. Para cada una, calienta su parte de mantequilla a fuego medio en una sartén antiadherente de 20 cm (8 pulgadas), hasta que espume sin dorarse.
   - en: Pour in one portion of egg. Stir briskly with a spatula, shaking the pan, until it looks like very loose scrambled egg.
     fr: Versez une portion d'œufs. Remuez vivement à la spatule en secouant la poêle, jusqu'à obtenir une brouillade très coulante.
-    es: Vierte una ración de huevo. Remueve deprisa con una espátula, agitando la sartén, hasta que parezca un revuelto muy suelto.
+    es: Vierte una ración de huevo. Remueve deprisa con una espátula, agitando la sartén, hasta que parezca un revuelto muy poco cuajado.
   - en: Spread it into an even layer and leave it for a moment, until the underside holds together and the top is still moist.
-    fr: Étalez en couche régulière et laissez prendre un instant, le temps que le dessous se tienne et que le dessus reste humide.
+    fr: Étalez en couche régulière et laissez prendre un instant, le temps que le dessous se tienne ; le dessus doit rester baveux.
     es: Extiéndelo en una capa uniforme y déjalo un momento, hasta que la base cuaje y la superficie siga húmeda.
   - uses: [salad-leaves]
     en: Tilt the pan, roll the omelet away from the handle and tip it onto a plate, seam down. Serve at once with salad leaves and make the next.

@@ -20,8 +20,9 @@ alsoFor: [dessert, snack]
 vibes: [indulgent, comforting, cozy]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 25}
+minutes: {active: 30, total: 30}
 needs: []
+ahead: {en: day-old bread, fr: du pain de la veille, es: pan del día anterior}
 ingredients:
   - {item: egg, amount: 3}
   - {item: milk, amount: 360 ml}
@@ -35,22 +36,22 @@ steps:
   - uses: [egg, milk, sugar 1/2, vanilla, salt]
     en: Whisk the eggs, milk, half the sugar, the vanilla and the salt in a wide, shallow dish.
     fr: Dans un grand plat creux, fouettez les œufs, le lait, la moitié du sucre, la vanille et le sel.
-    es: Bate en una fuente honda los huevos, la leche, la mitad del azúcar, la vainilla y la sal.
+    es: Bate en una fuente ancha y baja los huevos, la leche, la mitad del azúcar, la vainilla y la sal.
   - uses: [bread-slice]
     timers: [{en: Soak bread, fr: Trempage du pain, es: Remojo del pan}]
     en: Soak the bread, a panful at a time, for 2 minutes, turning it halfway, until heavy but not falling apart. Thick slices work best.
-    fr: En procédant par petites quantités, faites tremper les tranches de pain, épaisses de préférence, 2 minutes en les retournant, jusqu'à ce qu'elles soient bien imbibées sans se défaire.
+    fr: Faites tremper 2 minutes quelques tranches de pain à la fois, épaisses de préférence, en les retournant une fois, jusqu'à ce qu'elles soient bien imbibées sans se défaire.
     es: Remoja las rebanadas de pan por tandas 2 minutos, dándoles la vuelta, hasta que se empapen sin llegar a romperse. Mejor si son gruesas.
   - uses: [butter]
-    timers: [{en: "Toast, flip", fr: Pain à retourner, es: Girar las tostadas}]
+    timers: [{en: "Toast, flip", fr: Pain à retourner, es: Primera cara}]
     en: Melt some of the butter in a 28 cm (11-inch) skillet over medium heat. Let the slices drip, lay them in and cook for 3 minutes, until golden underneath.
     fr: Faites fondre une partie du beurre à feu moyen dans une poêle de 28 cm (11 po). Égouttez les tranches et faites-les cuire 3 minutes, jusqu'à ce que le dessous soit doré.
     es: Derrite parte de la mantequilla a fuego medio en una sartén de 28 cm (11 pulgadas). Escurre las rebanadas y cocínalas 3 minutos, hasta que se doren por debajo.
   - uses: [sugar 1/2]
-    timers: [{en: Sugared side, fr: Côté sucre, es: Lado del azúcar}]
+    timers: [{en: Sugared side, fr: Pain à caraméliser, es: Caramelizar las tostadas}]
     en: Sprinkle the tops with some of the remaining sugar, flip and cook for 2–3 minutes, until caramelized and set in the middle. Wipe the pan and repeat with the other slices.
     fr: Saupoudrez d'une partie du sucre restant, retournez et laissez caraméliser 2 à 3 minutes, jusqu'à ce que le cœur soit pris. Essuyez la poêle et recommencez avec les autres tranches.
-    es: Espolvorea con parte del azúcar restante, dales la vuelta y deja que se caramelicen de 2 a 3 minutos, hasta que cuaje el centro. Limpia la sartén y repite con las demás.
+    es: Espolvoréalas con parte del azúcar restante, dales la vuelta y deja que se caramelicen de 2 a 3 minutos, hasta que cuaje el centro. Limpia la sartén y repite con las demás.
   - uses: [mixed-berries]
     en: Serve hot, caramel side up, with the berries.
     fr: Servez chaud, côté caramel dessus, avec les fruits rouges.

@@ -1,4 +1,4 @@
-title: {en: Catalan tomato bread, fr: Pain à la tomate catalan, es: Pan con tomate}
+title: {en: Catalan tomato bread, fr: Pain catalan à la tomate, es: Pan con tomate}
 short: {en: Pan con tomate, fr: Pain à la tomate, es: Pan con tomate}
 description:
   en: Crunchy toast, a hint of garlic and the ripest tomatoes you can find.
@@ -44,9 +44,9 @@ steps:
   - uses: [country-bread]
     timers: [{en: Toast, fr: Pain, es: Pan}]
     en: Slice the bread thickly and toast it in a dry grill pan over medium-high heat for 4 minutes, turning once, until crisp and browned at the edges.
-    fr: Coupez le pain en tranches épaisses et faites-le griller à sec sur un gril à feu assez vif, 4 minutes en le retournant, jusqu'à ce qu'il soit croustillant et bruni sur les bords.
+    fr: Coupez le pain en tranches épaisses et faites-le griller à sec 4 minutes dans une poêle-gril, à feu assez vif, en le retournant, jusqu'à ce qu'il soit croustillant et bruni sur les bords.
     es: Corta el pan en rebanadas gruesas y tuéstalo en una plancha a fuego medio-alto 4 minutos, dándole la vuelta, hasta que esté crujiente y con los bordes dorados.
   - uses: [garlic-clove, olive-oil]
     en: Rub the hot toast lightly with the garlic, spoon on the tomato and drizzle with the olive oil. Eat before the bread softens.
-    fr: Frottez légèrement le pain chaud avec l'ail, couvrez de tomate et arrosez d'huile d'olive. Dégustez avant qu'il ne ramollisse.
+    fr: Frottez légèrement le pain chaud avec l'ail, couvrez de tomate et arrosez d'huile d'olive. Dégustez avant que le pain ne ramollisse.
     es: Frota ligeramente el pan caliente con el ajo, cúbrelo de tomate y riégalo con el aceite de oliva. Cómelo antes de que se ablande.

@@ -42,7 +42,7 @@ steps:
     timers: [{en: Flattened rice, fr: Flocons de riz, es: Copos de arroz}]
     en: Rinse the flattened rice briefly in a sieve, without soaking it. Sprinkle with the salt and sugar and drain for 5 minutes, until a flake crushes easily between your fingers.
     fr: Rincez rapidement les flocons de riz dans une passoire, sans les faire tremper. Saupoudrez de sel et de sucre et laissez égoutter 5 minutes, jusqu'à ce qu'ils s'écrasent entre les doigts.
-    es: Enjuaga un momento los copos de arroz en un colador, sin remojarlos. Espolvorea la sal y el azúcar y deja escurrir 5 minutos, hasta que se aplasten fácilmente entre los dedos.
+    es: Enjuaga un momento los copos de arroz en un colador, sin remojarlos. Espolvoréalos con la sal y el azúcar y déjalos escurrir 5 minutos, hasta que se aplasten fácilmente entre los dedos.
   - uses: [vegetable-oil, mustard-seeds, curry-leaf]
     en: Heat the oil in a wide pan over medium heat. Fry the mustard seeds until they pop, then drop in the curry leaves and stand back as they splutter.
     fr: Chauffez l'huile à feu moyen dans une sauteuse. Faites-y frire les graines de moutarde jusqu'à ce qu'elles éclatent, puis ajoutez les feuilles de curry en prenant garde aux projections.
@@ -55,7 +55,7 @@ steps:
   - uses: [turmeric, water]
     timers: [{en: Poha, fr: Poha, es: Poha}]
     en: Stir in the turmeric, then gently fold in the rice. Sprinkle with the water, cover and steam over low heat for 3 minutes, until hot and fluffy.
-    fr: Ajoutez le curcuma, puis incorporez délicatement le riz. Arrosez avec l'eau, couvrez et laissez 3 minutes à feu doux, jusqu'à ce qu'il soit chaud et gonflé.
+    fr: Ajoutez le curcuma, puis incorporez délicatement le riz. Arrosez avec l'eau, couvrez et laissez cuire 3 minutes à feu doux, jusqu'à ce que le riz soit chaud et gonflé.
     es: Agrega la cúrcuma e incorpora el arroz con suavidad. Rocía con el agua, tapa y deja 3 minutos a fuego bajo, hasta que esté caliente y esponjoso.
   - uses: [peanuts, cilantro, lime]
     en: Fork through the peanuts, cilantro and lime juice and serve at once.

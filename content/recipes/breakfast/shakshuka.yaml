@@ -39,7 +39,7 @@ steps:
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
     en: Warm the oil in a {pan} sauté pan over medium heat. Cook the onion and peppers with the salt for 12–15 minutes, until slumped and starting to brown.
     fr: Chauffez l'huile à feu moyen dans une sauteuse de {pan}. Faites-y fondre l'oignon et les poivrons avec le sel 12 à 15 minutes, jusqu'à ce qu'ils commencent à dorer.
-    es: Calienta el aceite a fuego medio en una sartén honda de {pan}. Pocha la cebolla y los pimientos con la sal de 12 a 15 minutos, hasta que empiecen a dorarse.
+    es: Calienta el aceite a fuego medio en una sartén honda de {pan}. Pocha la cebolla y los pimientos con la sal de 12 a 15 minutos, hasta que estén blandos y empiecen a dorarse.
   - uses: [garlic-clove, harissa, ground-cumin, paprika]
     timers: [{en: Spices, fr: Épices, es: Especias}]
     en: Stir in the garlic, harissa, cumin and paprika and fry for 1 minute, until the oil turns red.

@@ -41,7 +41,7 @@ steps:
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Melt the remaining butter in a {pan} nonstick pan over low heat. Add the eggs and stir with a spatula for 4–5 minutes, scraping the base and sides, until they form small, shiny curds.
     fr: Faites fondre le reste du beurre à feu doux dans une poêle antiadhésive de {pan}. Versez les œufs et remuez à la spatule 4 à 5 minutes, en raclant fond et bords, jusqu'à obtenir une brouillade fine et brillante.
-    es: Derrite el resto de la mantequilla a fuego bajo en una sartén antiadherente de {pan}. Echa los huevos y remueve con una espátula de 4 a 5 minutos, rebañando fondo y bordes, hasta que cuajen en un revuelto fino y brillante.
+    es: Derrite el resto de la mantequilla a fuego bajo en una sartén antiadherente de {pan}. Echa los huevos y remueve con una espátula de 4 a 5 minutos, rebañando el fondo y las paredes, hasta que cuajen en un revuelto fino y brillante.
   - uses: [heavy-cream]
     en: Take the pan off the heat while the eggs still look slightly wet and stir in the cream, which stops the cooking.
     fr: Retirez la poêle du feu quand les œufs sont encore un peu coulants et incorporez la crème pour arrêter la cuisson.

@@ -50,12 +50,12 @@ steps:
   - uses: [ricotta]
     timers: [{en: Frittata edge, fr: Bord de la frittata, es: Borde de la frittata}]
     en: Pour in the eggs, spread the vegetables evenly and dot with the ricotta. Cook undisturbed for 2 minutes, until the edge sets.
-    fr: Versez les œufs, répartissez les légumes et déposez la ricotta par petites cuillerées. Laissez 2 minutes sans remuer, jusqu'à ce que le bord prenne.
+    fr: Versez les œufs, répartissez les légumes et déposez la ricotta par petites cuillerées. Laissez cuire 2 minutes sans remuer, jusqu'à ce que le bord prenne.
     es: Vierte los huevos, reparte bien las verduras y añade la ricota en montoncitos. Deja 2 minutos sin tocar, hasta que cuaje el borde.
   - timers: [{en: Frittata, fr: Frittata, es: Frittata}, {en: "Frittata, resting", fr: Repos de la frittata, es: Reposo de la frittata}]
     en: Bake for 15–18 minutes, until puffed and firm in the center. Minding the hot handle, rest it for 10 minutes, until it shrinks from the sides, then slide it onto a plate.
-    fr: Enfournez 15 à 18 minutes, jusqu'à ce que la frittata soit gonflée et ferme au centre. Attention au manche brûlant. Attendez 10 minutes qu'elle se décolle, puis glissez-la sur un plat.
-    es: Hornea de 15 a 18 minutos, hasta que suba y el centro esté firme. Con cuidado de no tocar el mango, que quema, déjala reposar 10 minutos, hasta que se despegue, y pásala a un plato.
+    fr: Enfournez 15 à 18 minutes, jusqu'à ce que la frittata soit gonflée et ferme au centre. Laissez-la reposer 10 minutes, le temps qu'elle se décolle des bords, puis faites-la glisser sur un plat en prenant garde au manche brûlant.
+    es: Hornea de 15 a 18 minutos, hasta que suba y el centro esté firme. Saca la sartén con cuidado, porque el mango quema, deja reposar la frittata 10 minutos, hasta que se despegue de las paredes, y pásala a un plato.
   - uses: [arugula, radish, lemon-juice]
     en: Toss the arugula and radishes with the lemon juice, pile on the frittata and serve just warm.
     fr: Assaisonnez la roquette et les radis avec le jus de citron, dressez-les sur la frittata et servez tiède.

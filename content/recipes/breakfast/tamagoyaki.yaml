@@ -31,7 +31,7 @@ steps:
   - uses: [egg, water, mirin, soy-sauce, sugar]
     en: Stir the eggs with the water, mirin, soy sauce and sugar, without raising a foam. Strain into a pitcher for even, yellow layers.
     fr: Mélangez les œufs, l'eau, le mirin, la sauce soja et le sucre sans faire mousser. Filtrez dans un pichet pour obtenir des couches bien lisses.
-    es: Mezcla los huevos con el agua, el mirin, la salsa de soja y el azúcar sin hacer espuma. Cuela en una jarra para que las capas salgan lisas.
+    es: Mezcla los huevos con el agua, el mirin, la salsa de soja y el azúcar sin hacer espuma. Cuela la mezcla sobre una jarra para que las capas salgan lisas.
   - uses: [vegetable-oil]
     en: Soak a folded paper towel in the oil and wipe it over a rectangular omelet pan or a 20 cm (8-inch) nonstick pan. Set over medium-low heat until a drop of egg sizzles gently.
     fr: Imbibez d'huile un papier absorbant plié et passez-le dans une poêle rectangulaire ou une poêle antiadhésive de 20 cm (8 po). Chauffez à feu assez doux, jusqu'à ce qu'une goutte d'œuf y grésille.
@@ -39,13 +39,13 @@ steps:
   - en: Pour in just enough egg to coat the base. Cook briefly, until set underneath and tacky on top, then roll it toward you with a spatula, tucking in the sides if the pan is round.
     fr: Versez juste assez d'œuf pour couvrir le fond. Dès que le dessous est pris et le dessus encore collant, roulez vers vous à la spatule, en rabattant les côtés si la poêle est ronde.
     es: Vierte el huevo justo para cubrir el fondo. Cuando cuaje por debajo y la superficie siga pegajosa, enróllalo hacia ti con una espátula, doblando los lados si la sartén es redonda.
-  - en: Push the roll to the far side, wipe with oil again and add another thin layer, lifting the roll so that it runs beneath. When it is nearly set, roll it up around the first. Repeat until the egg is used up.
-    fr: Repoussez le rouleau contre le bord opposé, huilez de nouveau et versez une autre fine couche, en le soulevant pour qu'elle coule dessous. Dès qu'elle est presque prise, enroulez-la autour. Continuez jusqu'à épuisement de l'œuf.
-    es: Empuja el rollo al borde opuesto, engrasa de nuevo y vierte otra capa fina, levantándolo para que pase por debajo. Cuando esté casi cuajada, enróllala sobre la anterior. Repite hasta acabar el huevo.
+  - en: Push the roll to the far side, wipe with oil again and add another thin layer, lifting the roll so that it runs beneath. When it is nearly set, roll it up around the first. Repeat until the egg is used up, in several rolls for a crowd.
+    fr: Repoussez le rouleau contre le bord opposé, huilez de nouveau et versez une autre fine couche, en soulevant le rouleau pour que l'œuf coule dessous. Dès que cette couche est presque prise, enroulez-la autour de la précédente. Continuez jusqu'à épuisement de l'œuf, en plusieurs rouleaux au besoin.
+    es: Empuja el rollo al borde opuesto, engrasa de nuevo y vierte otra capa fina, levantando el rollo para que el huevo pase por debajo. Cuando la capa esté casi cuajada, enróllala sobre la anterior. Repite hasta acabar el huevo, en varios rollos si hay mucha cantidad.
   - timers: [{en: "Roll, firming", fr: Cuisson du rouleau, es: Cuajar el rollo}, {en: "Roll, resting", fr: Repos du rouleau, es: Reposo del rollo}]
     en: Turn the roll in the pan for 1 minute, until firm right through. Wrap it snugly in a sushi mat or foil, press into a block and rest for 5 minutes, until it keeps its shape.
-    fr: Retournez le rouleau dans la poêle pendant 1 minute, jusqu'à ce qu'il soit ferme à cœur. Serrez-le en pavé dans une natte à sushis ou du papier d'aluminium et laissez-le prendre forme 5 minutes.
-    es: Gira el rollo en la sartén 1 minuto, hasta que esté firme por dentro. Envuélvelo en una esterilla o en papel de aluminio, dale forma de bloque y déjalo 5 minutos, hasta que la mantenga.
+    fr: Faites cuire le rouleau 1 minute sur toutes ses faces, jusqu'à ce qu'il soit ferme à cœur. Serrez-le en pavé dans une natte à sushis ou du papier d'aluminium et laissez-le prendre forme 5 minutes.
+    es: Gira el rollo en la sartén 1 minuto, hasta que esté firme por dentro. Envuélvelo bien apretado en una esterilla de sushi o en papel de aluminio, dale forma de bloque y déjalo 5 minutos, hasta que conserve la forma.
   - uses: [radish]
     en: Cut into thick slices and serve with a small mound of radish, lightly squeezed.
     fr: Coupez en tranches épaisses et servez avec un petit dôme de radis légèrement pressés.

@@ -21,6 +21,7 @@ effort: easy
 servings: 2
 minutes: {active: 18, total: 18}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: firm-tofu, amount: 350 g, prep: patted-dry}
   - {item: olive-oil, amount: 2 tsp}
@@ -40,14 +41,14 @@ steps:
     es: Desmenuza el tofu con los dedos en trozos desiguales, no mayores que una avellana.
   - uses: [olive-oil, red-bell-pepper, spring-onion]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
-    en: Heat the oil in a 28 cm (11-inch) nonstick pan over medium heat. Cook the bell pepper and scallions for 4 minutes, until softened.
-    fr: Chauffez l'huile à feu moyen dans une poêle antiadhésive de 28 cm (11 po). Faites-y revenir le poivron et les oignons nouveaux 4 minutes, jusqu'à ce qu'ils soient tendres.
-    es: Calienta el aceite a fuego medio en una sartén antiadherente de 28 cm (11 pulgadas). Rehoga el pimiento y las cebolletas finas 4 minutos, hasta que se ablanden.
+    en: Heat the oil in a {pan} nonstick pan over medium heat. Cook the bell pepper and scallions for 4 minutes, until softened.
+    fr: Chauffez l'huile à feu moyen dans une poêle antiadhésive de {pan}. Faites-y revenir le poivron et les oignons nouveaux 4 minutes, jusqu'à ce qu'ils soient tendres.
+    es: Calienta el aceite a fuego medio en una sartén antiadherente de {pan}. Rehoga el pimiento y las cebolletas finas 4 minutos, hasta que se ablanden.
   - uses: [turmeric, ground-cumin, smoked-paprika]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Stir in the turmeric, cumin and paprika, then the tofu. Cook for 4–5 minutes, turning often, until evenly yellow and no water is left in the pan.
-    fr: Ajoutez le curcuma, le cumin et le paprika, puis le tofu. Faites sauter 4 à 5 minutes, jusqu'à ce qu'il soit uniformément jaune et ne rende plus d'eau.
-    es: Añade la cúrcuma, el comino y el pimentón, y enseguida el tofu. Saltea de 4 a 5 minutos, hasta que esté todo amarillo y no quede agua en la sartén.
+    fr: Ajoutez le curcuma, le cumin et le paprika, puis le tofu. Faites sauter 4 à 5 minutes, jusqu'à ce que le tofu soit uniformément jaune et ne rende plus d'eau.
+    es: Añade la cúrcuma, el comino y el pimentón, y enseguida el tofu. Saltea de 4 a 5 minutos, hasta que el tofu tenga un color amarillo uniforme y no quede agua en la sartén.
   - uses: [oat-milk, soy-sauce, spinach]
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
     en: Add the oat milk, soy sauce and spinach. Fold for 1–2 minutes, until the leaves wilt and the scramble is moist but not wet.
@@ -56,4 +57,4 @@ steps:
   - uses: [salt]
     en: Taste, add salt, since tofu takes more than eggs do, and serve steaming hot.
     fr: Goûtez et salez, car le tofu demande plus de sel que les œufs, puis servez bien chaud.
-    es: Prueba y ajusta de sal, que el tofu pide más que el huevo, y sirve bien caliente.
+    es: Prueba y ajusta de sal, porque el tofu necesita más que el huevo, y sirve bien caliente.

@@ -3,7 +3,7 @@ short: {en: Tropical fruit salad, fr: Fruits exotiques, es: Macedonia tropical}
 description:
   en: Pineapple, mango and kiwi tossed in pounded mint and lime sugar.
   fr: Ananas, mangue et kiwi, enrobés d'un sucre pilé à la menthe et au citron vert.
-  es: Piña, mango y kiwi con un azúcar majado con menta y lima.
+  es: Piña, mango y kiwi con un majado de azúcar, menta y lima.
 cuisine: caribbean
 category: fruit
 picture:
@@ -36,17 +36,17 @@ steps:
   - uses: [mint, sugar, lime]
     en: Pound the mint, sugar and lime zest in a mortar to a damp green sand, then stir in the lime juice.
     fr: Pilez au mortier la menthe, le sucre et le zeste de citron vert jusqu'à obtenir un sucre vert et humide, puis délayez avec le jus.
-    es: Maja en el mortero la menta, el azúcar y la ralladura de lima hasta obtener un azúcar verde y húmedo, y dilúyelo con el zumo.
+    es: Maja en el mortero la menta, el azúcar y la ralladura de lima hasta obtener un azúcar verde y húmedo, y dilúyelo con el zumo de la lima.
   - uses: [pineapple, mango, kiwi]
-    timers: [{en: Fruit, fr: Fruits, es: Fruta}]
+    timers: [{en: Fruit, fr: Fruits, es: Enfriar la fruta}]
     en: Toss the pineapple, mango and kiwis with this dressing in a large bowl. Chill for 10 minutes, until juice pools at the bottom.
-    fr: Versez sur l'ananas, la mangue et les kiwis dans un saladier et mélangez. Réservez 10 minutes au frais, le temps que les fruits rendent leur jus.
+    fr: Dans un saladier, mélangez l'ananas, la mangue et les kiwis avec ce sirop. Réservez 10 minutes au frais, le temps que les fruits rendent leur jus.
     es: Mezcla la piña, el mango y los kiwis con este aliño en un bol grande. Enfría 10 minutos, hasta que la fruta suelte su jugo.
   - uses: [shredded-coconut]
-    timers: [{en: Coconut, fr: Coco, es: Coco}]
+    timers: [{en: Coconut, fr: Noix de coco, es: Coco}]
     en: Meanwhile, stir the coconut in a dry pan over medium-low heat for 2 minutes, until pale gold. Tip it out at once, as it burns quickly.
     fr: Pendant ce temps, faites blondir la noix de coco à sec 2 minutes à feu assez doux, en remuant. Retirez-la aussitôt de la poêle, car elle brûle vite.
-    es: Mientras, remueve el coco en una sartén a fuego medio-bajo 2 minutos, hasta que se dore ligeramente. Sácalo enseguida, porque se quema rápido.
+    es: Mientras, tuesta el coco en una sartén sin grasa a fuego medio-bajo 2 minutos, removiendo, hasta que se dore ligeramente. Sácalo enseguida, porque se quema rápido.
   - uses: [banana]
     en: Fold in the bananas last so that they stay firm. Serve with the juices and a sprinkling of toasted coconut.
     fr: Ajoutez les bananes en dernier pour qu'elles restent fermes. Servez avec le jus et parsemez de noix de coco grillée.

@@ -36,17 +36,17 @@ steps:
   - uses: [oats, sliced-almonds]
     timers: [{en: Oats, fr: Avoine, es: Avena}]
     en: Stir the oats and almonds in a dry skillet over medium heat for 3–4 minutes, until they smell like cookies and the nuts are golden.
-    fr: Remuez les flocons d'avoine et les amandes dans une poêle sèche, 3 à 4 minutes à feu moyen, jusqu'à ce qu'ils blondissent et sentent le biscuit.
-    es: Remueve los copos de avena y las almendras en una sartén sin grasa a fuego medio de 3 a 4 minutos, hasta que se doren y huelan a galleta.
+    fr: Faites griller à sec les flocons d'avoine et les amandes dans une poêle, 3 à 4 minutes à feu moyen, en remuant, jusqu'à ce qu'ils blondissent et sentent le biscuit.
+    es: Tuesta los copos de avena y las almendras en una sartén sin grasa a fuego medio de 3 a 4 minutos, removiendo, hasta que se doren y huelan a galleta.
   - uses: [honey 1/2]
-    timers: [{en: Honey, fr: Miel, es: Miel}, {en: Oat crunch, fr: Croustillant, es: Crujiente}]
+    timers: [{en: Honey, fr: Miel, es: Miel}, {en: Oat crunch, fr: Croustillant, es: Enfriar el crujiente}]
     en: Add half the honey and stir for 1 minute, until it bubbles and turns amber. Spread on parchment paper and leave for 5 minutes, until cool and crisp.
     fr: Ajoutez la moitié du miel et remuez 1 minute, jusqu'à ce qu'il mousse et prenne une teinte ambrée. Étalez sur du papier cuisson et laissez refroidir 5 minutes, le temps que le mélange durcisse.
     es: Añade la mitad de la miel y remueve 1 minuto, hasta que burbujee y tome color ámbar. Extiende sobre papel de horno y deja enfriar 5 minutos, hasta que quede crujiente.
   - uses: [raspberry, strawberry, honey 1/2]
     en: Crush the raspberries with the remaining honey to make a rough sauce, then fold in the strawberries.
     fr: Écrasez grossièrement les framboises avec le reste du miel, puis ajoutez les fraises.
-    es: Aplasta las frambuesas con el resto de la miel para hacer una salsa rústica y añade las fresas.
+    es: Aplasta las frambuesas con el resto de la miel para hacer una salsa con trocitos y añade las fresas.
   - uses: [yogurt, lemon-zest]
     en: Beat the yogurt smooth with the lemon zest. Layer it with the fruit in tall glasses and crumble the oats on top just before eating.
     fr: Lissez le yaourt avec le zeste de citron. Alternez yaourt et fruits dans de grands verres et émiettez le croustillant dessus au moment de servir.

@@ -29,8 +29,8 @@ steps:
   - uses: [vanilla-ice-cream]
     timers: [{en: Ice cream, fr: Glace, es: Helado}]
     en: Scoop the ice cream into small cups or heatproof glasses and freeze for 10 minutes, until the scoops are hard.
-    fr: Déposez des boules de glace dans des tasses ou des verres résistant à la chaleur, et placez-les 10 minutes au congélateur pour bien les raffermir.
-    es: Reparte el helado en bolas en tazas o vasos resistentes al calor y congélalos 10 minutos, hasta que esté bien duro.
+    fr: Déposez des boules de glace dans des tasses ou des verres résistant à la chaleur, et placez le tout 10 minutes au congélateur pour bien raffermir la glace.
+    es: Reparte bolas de helado en tazas o vasos resistentes al calor y mételos en el congelador 10 minutos, hasta que el helado esté bien duro.
   - uses: [hazelnuts]
     timers: [{en: Hazelnuts, fr: Noisettes, es: Avellanas}]
     en: Meanwhile, shake the hazelnuts in a dry pan over medium heat for 4 minutes, until fragrant. Rub off the loose skins in a cloth and chop roughly.
@@ -38,7 +38,7 @@ steps:
     es: Mientras, tuesta las avellanas en una sartén sin grasa a fuego medio 4 minutos, hasta que suelten su aroma. Frótalas con un paño para quitar la piel y trocéalas.
   - uses: [coffee]
     en: Brew the coffee at the last moment, in an espresso machine or moka pot, and pour it over the ice cream at the table.
-    fr: Préparez le café au dernier moment, à la machine ou à la cafetière italienne, et versez-le sur la glace, à table.
+    fr: Préparez le café au dernier moment, à la machine à expresso ou à la cafetière italienne, et versez-le sur la glace, à table.
     es: Haz el café en el último momento, en cafetera exprés o italiana, y viértelo sobre el helado ya en la mesa.
   - uses: [dark-chocolate]
     en: Scatter with the hazelnuts and chocolate, and eat with a spoon as it melts.

@@ -40,7 +40,7 @@ steps:
   - uses: [brown-sugar 3/4]
     en: Stir in most of the sugar and squeeze some of the mixture into clumps. Keep it in the fridge while you prepare the fruit.
     fr: Ajoutez la plus grande partie de la cassonade et pressez un peu de pâte dans la main pour former de grosses miettes. Gardez au frais pendant que vous préparez les fruits.
-    es: Añade la mayor parte del azúcar y aprieta parte de la mezcla para formar grumos. Guárdala en la nevera mientras preparas la fruta.
+    es: Añade la mayor parte del azúcar y aprieta parte de la mezcla para formar algunos trozos más grandes. Guárdala en la nevera mientras preparas la fruta.
   - uses: [apple, brown-sugar 1/4, lemon-juice, cinnamon, water]
     en: In a deep {pan} baking dish, toss the apples with the remaining sugar, the lemon juice, cinnamon and water. Level them off.
     fr: Dans un plat creux de {pan}, mélangez les pommes avec le reste de cassonade, le jus de citron, la cannelle et l'eau. Égalisez.

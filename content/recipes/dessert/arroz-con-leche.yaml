@@ -44,14 +44,14 @@ steps:
     es: Saca la piel del limón en tiras, sin la parte blanca. Añádela con la leche y la rama de canela, y remueve hasta que rompa a hervir.
   - timers: [{en: Rice in milk, fr: Riz au lait, es: Arroz con leche}]
     en: Cook uncovered over low heat for 35–40 minutes, scraping the bottom often, until the grains are completely soft and the milk is like cream. Add a splash of hot water if it thickens too soon.
-    fr: Laissez mijoter 35 à 40 minutes à découvert et à feu doux, en raclant souvent le fond, jusqu'à ce que les grains soient fondants et le lait crémeux. Ajoutez un peu d'eau chaude s'il épaissit trop vite.
-    es: Cuece destapado a fuego bajo de 35 a 40 minutos, removiendo a menudo hasta el fondo, hasta que el grano esté muy tierno y la leche cremosa. Añade un chorrito de agua caliente si espesa antes de tiempo.
+    fr: Laissez mijoter 35 à 40 minutes à découvert et à feu doux, en raclant souvent le fond, jusqu'à ce que les grains soient fondants et le lait crémeux. Ajoutez un peu d'eau chaude si le riz épaissit trop vite.
+    es: Cuece destapado a fuego bajo de 35 a 40 minutos, rascando el fondo a menudo, hasta que el grano esté muy tierno y la leche cremosa. Añade un chorrito de agua caliente si espesa antes de tiempo.
   - uses: [sugar, butter]
     timers: [{en: Rice with sugar, fr: Riz sucré, es: Arroz con azúcar}]
     en: Add the sugar and butter and stir for 5 minutes, until glossy but still loose, since it thickens as it cools. Remove the peel and cinnamon stick.
-    fr: Ajoutez le sucre et le beurre et remuez 5 minutes. Le riz doit briller et rester coulant, car il épaissit en refroidissant. Retirez le zeste et la cannelle.
-    es: Añade el azúcar y la mantequilla y remueve 5 minutos, hasta que brille pero siga suelto, porque espesa al enfriarse. Retira la piel de limón y la canela.
+    fr: Ajoutez le sucre et le beurre et remuez 5 minutes. Le riz doit briller et rester coulant, car il épaissit en refroidissant. Retirez le zeste et le bâton de cannelle.
+    es: Añade el azúcar y la mantequilla y remueve 5 minutos, hasta que el arroz esté brillante pero aún algo caldoso, porque espesa al enfriarse. Retira la piel de limón y la rama de canela.
   - uses: [cinnamon]
     en: Ladle into bowls and dust with cinnamon. Eat it warm, or refrigerate promptly to serve cold the next day.
-    fr: Versez dans des bols et poudrez de cannelle. Dégustez tiède, ou mettez vite au réfrigérateur pour le servir froid le lendemain.
-    es: Reparte en cuencos y espolvorea canela. Tómalo templado, o guárdalo pronto en la nevera para servirlo frío al día siguiente.
+    fr: Versez dans des bols et poudrez de cannelle moulue. Dégustez le riz tiède, ou mettez-le sans tarder au réfrigérateur pour le servir froid le lendemain.
+    es: Reparte en cuencos y espolvorea con canela molida. Tómalo templado, o guárdalo cuanto antes en la nevera para servirlo frío al día siguiente.

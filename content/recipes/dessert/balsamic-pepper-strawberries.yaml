@@ -33,14 +33,14 @@ steps:
     fr: Rincez les fraises avant de les équeuter, pour qu'elles ne se gorgent pas d'eau. Épongez-les et coupez-les en moitiés ou en quartiers selon leur taille.
     es: Lava las fresas antes de quitarles el rabito, para que no absorban agua. Sécalas y córtalas en mitades o en cuartos, según su tamaño.
   - uses: [sugar, balsamic-vinegar]
-    timers: [{en: Strawberries, fr: Fraises, es: Fresas}]
+    timers: [{en: Strawberries, fr: Fraises, es: Macerar las fresas}]
     en: Toss gently with the sugar and vinegar. Leave at room temperature for 15 minutes, until the sugar has gone and a dark syrup gathers in the bowl.
     fr: Mélangez-les délicatement avec le sucre et le vinaigre. Laissez macérer 15 minutes à température ambiante, jusqu'à ce qu'un sirop sombre se forme au fond.
-    es: Mézclalas con cuidado con el azúcar y el vinagre. Déjalas 15 minutos a temperatura ambiente, hasta que se forme un almíbar oscuro en el fondo.
+    es: Mézclalas con cuidado con el azúcar y el vinagre. Déjalas 15 minutos a temperatura ambiente, hasta que el azúcar se disuelva y se forme un almíbar oscuro en el fondo.
   - uses: [peppercorns]
     en: Crush the peppercorns fairly finely in a mortar or under a heavy pan, and stir them through the fruit.
     fr: Concassez le poivre assez finement, au mortier ou sous une casserole, et mêlez-le aux fruits.
-    es: Machaca la pimienta bastante fina en el mortero o con la base de un cazo, y mézclala con la fruta.
+    es: Machaca la pimienta en el mortero o con la base de un cazo hasta dejarla bastante fina, y mézclala con la fruta.
   - uses: [basil]
     en: Spoon into bowls with all the syrup and tear the basil over the top.
     fr: Servez dans des coupelles avec tout le sirop et parsemez de basilic déchiré à la main.

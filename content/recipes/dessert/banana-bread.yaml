@@ -35,11 +35,11 @@ steps:
   - uses: [banana]
     en: Heat the oven to 175 °C (350 °F) and line a {pan} loaf pan with parchment. Peel the bananas and mash them in a large bowl.
     fr: Préchauffez le four à 175 °C (350 °F) et chemisez de papier cuisson un moule à cake de {pan}. Épluchez les bananes et écrasez-les dans un saladier.
-    es: Calienta el horno a 175 °C (350 °F) y forra con papel un molde alargado de {pan}. Pela los plátanos y aplástalos en un bol grande.
+    es: Precalienta el horno a 175 °C (350 °F) y forra con papel de horno un molde alargado de {pan}. Pela los plátanos y aplástalos en un bol grande.
   - uses: [butter, brown-sugar, egg, yogurt, vanilla]
     en: Whisk in the butter, sugar, eggs, yogurt and vanilla until smooth.
-    fr: Incorporez au fouet le beurre, le sucre, les œufs, le yaourt et la vanille.
-    es: Incorpora con las varillas la mantequilla, el azúcar, los huevos, el yogur y la vainilla.
+    fr: Incorporez au fouet le beurre, la cassonade, les œufs, le yaourt et la vanille, jusqu'à obtenir un mélange lisse.
+    es: Incorpora con las varillas la mantequilla, el azúcar, los huevos, el yogur y la vainilla, hasta obtener una mezcla homogénea.
   - uses: [flour, baking-soda, cinnamon, salt]
     en: Sift in the flour, baking soda, cinnamon and salt and fold just until no dry flour shows. Scrape into the pan.
     fr: Tamisez au-dessus la farine, le bicarbonate, la cannelle et le sel, et mélangez juste assez pour les incorporer. Versez dans le moule.
@@ -47,4 +47,4 @@ steps:
   - timers: [{en: Banana bread, fr: Cake, es: Pan de plátano}, {en: Cooling loaf, fr: Cake à tiédir, es: Enfriar el pan}]
     en: Bake for 60 minutes, until a skewer comes out clean, covering with foil if it darkens early. Cool for 30 minutes before turning out and slicing.
     fr: Enfournez 60 minutes, jusqu'à ce qu'une lame ressorte sèche ; couvrez d'aluminium si le cake brunit trop vite. Laissez tiédir 30 minutes avant de démouler et de trancher.
-    es: Hornea 60 minutos, hasta que una brocheta salga limpia; cúbrelo con papel de aluminio si se dora demasiado. Deja enfriar 30 minutos antes de desmoldar y cortar.
+    es: Hornea 60 minutos, hasta que al pinchar el pan con una brocheta esta salga limpia; cúbrelo con papel de aluminio si se dora demasiado. Deja enfriar 30 minutos antes de desmoldar y cortar.

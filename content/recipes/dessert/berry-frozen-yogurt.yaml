@@ -34,12 +34,12 @@ steps:
     es: Mezcla primero el yogur, la miel y el zumo de limón, porque la miel se endurece al tocar la fruta congelada.
   - uses: [mixed-berries]
     en: Take the berries straight from the freezer, choosing a pack labeled ready to eat, and pulse them to fine crumbs in a food processor.
-    fr: Sortez les fruits rouges du congélateur, en vérifiant sur le sachet qu'ils se mangent crus, et réduisez-les en miettes au robot, par à-coups.
+    fr: Vérifiez sur le sachet que les fruits rouges peuvent se consommer sans cuisson. Dès leur sortie du congélateur, réduisez-les en miettes au robot, par à-coups.
     es: Saca los frutos rojos del congelador, comprueba en el envase que se pueden comer crudos y tritúralos a intervalos cortos en el robot de cocina hasta hacerlos migas.
   - timers: [{en: Frozen yogurt, fr: Yaourt glacé, es: Yogur helado}]
     en: Add the yogurt mixture and process for 1–2 minutes, scraping down the bowl, until smooth and thick. Stop before it starts to melt.
-    fr: Ajoutez le yaourt et mixez 1 à 2 minutes en raclant le bol, jusqu'à obtenir une glace lisse et épaisse. Arrêtez avant qu'elle ne fonde.
-    es: Añade el yogur y tritura de 1 a 2 minutos, rebañando el vaso, hasta que quede liso y espeso. Para antes de que empiece a derretirse.
+    fr: Ajoutez le yaourt au miel et mixez 1 à 2 minutes en raclant le bol, jusqu'à obtenir une glace lisse et épaisse. Arrêtez avant qu'elle ne fonde.
+    es: Añade la mezcla de yogur y tritura de 1 a 2 minutos, rebañando el vaso, hasta que quede liso y espeso. Detén el robot antes de que el helado empiece a derretirse.
   - uses: [mint]
     en: Swirl into cold glasses, top with mint and serve at once.
     fr: Dressez dans des verres bien froids, décorez de menthe et servez sans attendre.

@@ -3,7 +3,7 @@ short: {en: Brigadeiros, fr: Brigadeiros, es: Brigadeiros}
 description:
   en: The soft chocolate fudge balls of every Brazilian birthday party.
   fr: Les truffes fondantes au cacao de tous les anniversaires brésiliens.
-  es: Las trufas blanditas de cacao que no faltan en ningún cumpleaños brasileño.
+  es: Las tiernas trufas de cacao que no faltan en ningún cumpleaños brasileño.
 cuisine: brazilian
 category: sweets
 picture:

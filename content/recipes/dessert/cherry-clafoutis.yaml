@@ -35,7 +35,7 @@ ingredients:
 steps:
   - uses: [butter 1/3, sugar 1/5, cherry]
     en: Heat the oven to 180 °C (350 °F). Brush a {pan} baking dish with a little of the butter and coat it with a little of the sugar. Pat the cherries dry and spread them in it.
-    fr: Préchauffez le four à 180 °C (350 °F). Badigeonnez un plat de {pan} d'une partie du beurre et saupoudrez-le d'une partie du sucre. Épongez les cerises et rangez-les au fond.
+    fr: Préchauffez le four à 180 °C (350 °F). Badigeonnez un plat de {pan} avec un peu de beurre et saupoudrez-le d'un peu de sucre. Épongez les cerises et rangez-les au fond.
     es: Precalienta el horno a 180 °C (350 °F). Pinta una fuente de {pan} con parte de la mantequilla y espolvoréala con parte del azúcar. Seca las cerezas y repártelas dentro.
   - uses: [egg, sugar 4/5, salt, flour]
     en: Whisk the eggs with the salt and remaining sugar, then beat in the flour until there are no lumps.
@@ -47,10 +47,10 @@ steps:
     es: Añade poco a poco la leche, la vainilla y el resto de la mantequilla, hasta tener una masa fluida. Viértela despacio sobre la fruta.
   - timers: [{en: Clafoutis, fr: Clafoutis, es: Clafoutis}]
     en: Bake for 35–40 minutes, until puffed and golden and a knife in the center comes out clean.
-    fr: Enfournez 35 à 40 minutes, jusqu'à ce qu'il soit gonflé et doré et qu'une lame plantée au centre ressorte propre.
-    es: Hornea de 35 a 40 minutos, hasta que esté hinchado y dorado y un cuchillo salga limpio del centro.
+    fr: Enfournez 35 à 40 minutes, jusqu'à ce que le clafoutis soit gonflé et doré et qu'une lame plantée au centre ressorte propre.
+    es: Hornea de 35 a 40 minutos, hasta que el clafoutis esté hinchado y dorado y, al pinchar el centro, el cuchillo salga limpio.
   - uses: [powdered-sugar]
     timers: [{en: Clafoutis cooling, fr: Repos du clafoutis, es: Reposo del clafoutis}]
     en: Cool for 15 minutes, until it sinks and is just warm. Dust with powdered sugar and serve from the dish.
     fr: Laissez tiédir 15 minutes, le temps qu'il retombe. Saupoudrez de sucre glace et servez dans le plat.
-    es: Deja templar 15 minutos, hasta que baje. Espolvorea azúcar glas y sírvelo en la misma fuente.
+    es: Deja templar 15 minutos, hasta que baje. Espolvoréalo con azúcar glas y sírvelo en la misma fuente.

@@ -32,7 +32,7 @@ steps:
   - uses: [lime, brown-sugar 1/2, chili-flakes, salt]
     en: Rub the lime zest with half the sugar, the chili flakes and the salt until it looks like damp sand. Keep the juice for later.
     fr: Frottez le zeste du citron vert avec la moitié de la cassonade, le piment et le sel, jusqu'à obtenir un sable humide. Réservez le jus.
-    es: Frota la ralladura de lima con la mitad del azúcar, la guindilla y la sal hasta que parezca arena mojada. Reserva el zumo.
+    es: Frota la ralladura de lima con la mitad del azúcar, los copos de guindilla y la sal hasta que la mezcla parezca arena mojada. Reserva el zumo.
   - uses: [pineapple, vegetable-oil, brown-sugar 1/2]
     en: Set a ridged grill pan over medium-high heat. Cut the pineapple into thumb-thick spears, pat dry and toss with the oil and the remaining sugar.
     fr: Chauffez une poêle-gril à feu assez vif. Taillez l'ananas en bâtons épais comme le pouce, épongez-les et enrobez-les de l'huile et du reste de cassonade.
@@ -48,4 +48,4 @@ steps:
   - uses: [mint]
     en: Move to a platter, pour over the lime juice and sprinkle with the chili sugar and a little mint.
     fr: Dressez sur un plat, arrosez du jus de citron vert et parsemez de sucre pimenté et d'un peu de menthe.
-    es: Pásalos a una fuente, riégalos con el zumo de lima y espolvorea el azúcar picante y un poco de menta.
+    es: Pásalos a una fuente, riégalos con el zumo de lima y espolvoréalos con el azúcar picante y un poco de menta.

@@ -34,20 +34,20 @@ steps:
     timers: [{en: Egg and sugar, fr: Œuf et sucre, es: Huevo y azúcar}]
     en: Whisk the barely warm butter with the brown sugar and white sugar. Add the egg and vanilla and whisk hard for 1 minute, until smooth and a shade paler.
     fr: Fouettez le beurre à peine tiède avec la cassonade et le sucre. Ajoutez l'œuf et la vanille, et battez vivement 1 minute, jusqu'à ce que le mélange soit lisse et plus clair.
-    es: Mezcla la mantequilla apenas tibia con el azúcar moreno y el blanco. Añade el huevo y la vainilla, y bate con fuerza 1 minuto, hasta que quede liso y algo más claro.
+    es: Mezcla la mantequilla apenas tibia con el azúcar moreno y el blanco. Añade el huevo y la vainilla, y bate con fuerza 1 minuto, hasta que la mezcla quede lisa y algo más clara.
   - uses: [flour, baking-soda, salt, dark-chocolate]
     en: Mix the flour, baking soda and salt, and stir them in with a spatula. When only a few white streaks remain, fold in the chocolate.
     fr: Mélangez la farine, le bicarbonate et le sel, et incorporez-les à la spatule. Quand la farine a presque disparu, ajoutez le chocolat.
     es: Mezcla la harina, el bicarbonato y la sal, e incorpóralos con una espátula. Cuando apenas se vea harina, añade el chocolate.
-  - timers: [{en: Dough, fr: Pâte, es: Masa}]
+  - timers: [{en: Dough, fr: Pâte au frais, es: Enfriar la masa}]
     en: Scoop into mounds the size of a golf ball and refrigerate for 25 minutes, until firm. Meanwhile, heat the oven to 180 °C (350 °F) and line baking sheets with parchment.
-    fr: Formez des boules de la taille d'une balle de golf et laissez-les raffermir 25 minutes au réfrigérateur. Préchauffez le four à 180 °C (350 °F) et couvrez des plaques de papier cuisson.
-    es: Forma bolas del tamaño de una pelota de golf y enfríalas 25 minutos en la nevera, hasta que estén firmes. Precalienta el horno a 180 °C (350 °F) y forra unas bandejas con papel.
+    fr: Formez des boules de la taille d'une balle de golf et laissez-les raffermir 25 minutes au réfrigérateur. Pendant ce temps, préchauffez le four à 180 °C (350 °F) et couvrez des plaques de papier cuisson.
+    es: Forma bolas del tamaño de una pelota de golf y enfríalas 25 minutos en la nevera, hasta que estén firmes. Mientras, precalienta el horno a 180 °C (350 °F) y forra unas bandejas con papel.
   - timers: [{en: Cookies, fr: Cookies, es: Galletas}]
     en: Space them well apart and bake a sheet at a time for 11–13 minutes, until the edges are golden and the centers still look puffy and underdone.
-    fr: Espacez-les bien et enfournez, plaque par plaque, 11 à 13 minutes, jusqu'à ce que les bords dorent. Le centre doit rester gonflé et paraître à peine cuit.
-    es: Sepáralas bien y hornea las bandejas por separado, de 11 a 13 minutos, hasta que los bordes se doren y el centro siga hinchado y parezca poco hecho.
+    fr: Espacez bien les boules sur les plaques et enfournez, plaque par plaque, 11 à 13 minutes, jusqu'à ce que les bords dorent. Le centre doit rester gonflé et paraître à peine cuit.
+    es: Coloca las bolas bien separadas y hornea las bandejas de una en una, de 11 a 13 minutos, hasta que los bordes se doren y el centro siga hinchado y parezca poco hecho.
   - timers: [{en: Cookies cooling, fr: Repos des cookies, es: Reposo de las galletas}]
     en: Leave on the sheet for 5 minutes, until firm enough to lift, and eat while the chocolate is soft.
-    fr: Laissez-les 5 minutes sur la plaque, le temps qu'ils se tiennent, et dégustez tant que le chocolat est fondant.
-    es: Déjalas 5 minutos en la bandeja, hasta que puedas levantarlas, y cómelas con el chocolate aún blando.
+    fr: Laissez les cookies 5 minutes sur la plaque, le temps qu'ils se tiennent, et dégustez tant que le chocolat est fondant.
+    es: Deja las galletas 5 minutos en la bandeja, hasta que puedas levantarlas, y cómelas con el chocolate aún blando.

@@ -29,23 +29,23 @@ ingredients:
   - {item: sugar, amount: 30 g}
 steps:
   - uses: [dark-chocolate, butter]
-    timers: [{en: Chocolate, fr: Chocolat, es: Chocolate}]
+    timers: [{en: Chocolate, fr: Chocolat, es: Templar el chocolate}]
     en: Melt the chocolate and butter in a large bowl over barely simmering water. Take off the heat and leave for 5 minutes, until just warm and still fluid.
     fr: Faites fondre le chocolat et le beurre dans un saladier, au bain-marie frémissant. Laissez reposer 5 minutes hors du feu, pour que le mélange soit tiède mais encore fluide.
-    es: Funde el chocolate y la mantequilla en un bol grande al baño maría suave. Retíralo y espera 5 minutos, hasta que esté templado pero aún fluido.
+    es: Funde el chocolate y la mantequilla en un bol grande al baño maría, a fuego suave. Retira el bol y espera 5 minutos, hasta que el chocolate esté templado pero aún fluido.
   - uses: [egg-yolk]
     en: Stir in the yolks one by one. The eggs are never cooked, so use pasteurized ones for anyone vulnerable.
-    fr: Incorporez les jaunes un à un. Les œufs restent crus, alors choisissez-les pasteurisés pour les personnes fragiles.
+    fr: Incorporez les jaunes un à un. Comme les œufs restent crus, choisissez-les pasteurisés pour les personnes fragiles.
     es: Incorpora las yemas de una en una. Los huevos quedan crudos, así que úsalos pasteurizados para personas vulnerables.
   - uses: [egg-white, salt, sugar]
     timers: [{en: Whites, fr: Blancs, es: Claras}]
     en: Beat the whites and salt to a foam, then sprinkle in the sugar. Whisk briskly for 3–5 minutes, until the peaks are glossy and bend at the tip.
-    fr: Faites mousser les blancs avec le sel, puis versez le sucre en pluie. Fouettez vivement 3 à 5 minutes, jusqu'à ce qu'ils brillent et forment un bec d'oiseau.
+    fr: Faites mousser les blancs avec le sel, puis versez le sucre en pluie. Fouettez vivement 3 à 5 minutes, jusqu'à ce que les blancs brillent et forment un bec d'oiseau.
     es: Bate las claras con la sal hasta que espumen y añade el azúcar en lluvia. Sigue batiendo con energía de 3 a 5 minutos, hasta que hagan picos brillantes y flexibles.
   - en: Briskly whisk a large scoop of the whites into the chocolate to loosen it. Fold in the rest in stages, lifting from the bottom, just until no white shows.
-    fr: Détendez le chocolat en y fouettant vivement une louche de blancs. Incorporez le reste en plusieurs fois, en soulevant la masse, jusqu'à ce qu'il n'y ait plus de trace blanche.
-    es: Aligera el chocolate batiéndolo con un cucharón de las claras. Incorpora el resto por tandas, con movimientos envolventes, justo hasta que no se vea blanco.
+    fr: Détendez le chocolat en y incorporant vivement au fouet une louche de blancs. Incorporez le reste en plusieurs fois, en soulevant la masse, jusqu'à ce qu'il n'y ait plus de trace blanche.
+    es: Aligera el chocolate batiéndolo con un cucharón de las claras. Incorpora el resto por tandas, con movimientos envolventes, solo hasta que no queden vetas blancas.
   - timers: [{en: Mousse, fr: Mousse, es: Mousse}]
     en: Spoon into cups, cover and refrigerate for 4 hours, until set. Eat by the next day.
     fr: Répartissez dans des coupes, couvrez et laissez prendre 4 heures au réfrigérateur. Dégustez au plus tard le lendemain.
-    es: Reparte en copas, tapa y deja 4 horas en la nevera, hasta que cuaje. Consúmela, como muy tarde, al día siguiente.
+    es: Reparte en copas, tapa y deja 4 horas en la nevera, hasta que la mousse cuaje. Consúmela, como muy tarde, al día siguiente.

@@ -42,11 +42,11 @@ steps:
   - uses: [dark-chocolate]
     en: Divide among large microwave-safe mugs, filling them no more than halfway. Push the chocolate into the middle of each.
     fr: Répartissez dans de grands mugs allant au micro-ondes, sans dépasser la mi-hauteur. Enfoncez le chocolat au centre.
-    es: Reparte la masa en tazas grandes aptas para microondas, sin pasar de media altura. Hunde el chocolate en el centro.
+    es: Reparte la masa en tazas grandes aptas para microondas, sin pasar de media altura. Hunde el chocolate en el centro de cada una.
   - timers: [{en: Cake, fr: Gâteau, es: Bizcocho}]
     en: Microwave each mug on its own at full power for 60–80 seconds, until risen and just set on top. Stop while it still has a slight shine, or it will turn rubbery.
     fr: Faites cuire chaque mug séparément 60 à 80 secondes à pleine puissance, jusqu'à ce que le gâteau soit gonflé et tout juste pris. Il doit encore briller un peu, sinon il sera caoutchouteux.
-    es: Cuece cada taza por separado de 60 a 80 segundos a máxima potencia, hasta que suba y la superficie esté recién cuajada. Sácalo cuando aún brille un poco, o quedará gomoso.
+    es: Mete las tazas de una en una en el microondas, de 60 a 80 segundos a máxima potencia, hasta que el bizcocho suba y la superficie esté apenas cuajada. Sácalo cuando aún brille un poco, o quedará gomoso.
   - timers: [{en: Cake resting, fr: Repos du gâteau, es: Reposo del bizcocho}]
     en: Let stand for 2 minutes, until the middle is cool enough to eat, and serve in the mug.
     fr: Patientez 2 minutes, le temps que le cœur ne soit plus brûlant, et dégustez dans le mug.

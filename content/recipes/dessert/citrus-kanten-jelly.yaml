@@ -32,7 +32,7 @@ steps:
   - uses: [orange, grapefruit]
     en: Cut the peel and pith from the oranges and grapefruit, then slice the segments out of their membranes. Drain them and divide among small, wide heatproof glasses.
     fr: Pelez à vif les oranges et le pamplemousse, puis levez les suprêmes. Égouttez-les et répartissez-les dans des verrines larges résistant à la chaleur.
-    es: Pela en vivo las naranjas y el pomelo, y saca los gajos sin membrana. Escúrrelos y repártelos en vasitos anchos resistentes al calor.
+    es: Pela a lo vivo las naranjas y el pomelo, y saca los gajos sin membrana. Escúrrelos y repártelos en vasitos anchos resistentes al calor.
   - uses: [water, agar]
     timers: [{en: Agar, fr: Agar-agar, es: Agar-agar}]
     en: Whisk the agar into the cold water in a small pan. Bring to a boil over medium heat and simmer for 2 minutes, stirring, until no specks cling to the spoon.
@@ -41,11 +41,11 @@ steps:
   - uses: [sugar, orange-juice]
     en: Dissolve the sugar in it, then take off the heat and whisk in the orange juice. Boiling the juice would weaken the set, and cold juice would make lumps.
     fr: Faites-y fondre le sucre, puis ajoutez le jus d'orange hors du feu, en fouettant. Bouilli, le jus affaiblirait la prise ; trop froid, il ferait des grumeaux.
-    es: Disuelve el azúcar y, fuera del fuego, añade el zumo de naranja batiendo. Si el zumo hierve, cuaja peor; si está frío, hace grumos.
+    es: Disuelve el azúcar en el cazo y, fuera del fuego, añade el zumo de naranja batiendo. Si el zumo hierve, la gelatina cuajará peor; si está frío, se formarán grumos.
   - timers: [{en: Jelly, fr: Gelée, es: Gelatina}]
     en: Pour over the fruit straight away. Stand the glasses in a dish of cold water and refrigerate for 50 minutes, until cool and set.
     fr: Versez aussitôt sur les fruits. Posez les verrines dans un plat d'eau froide et réfrigérez 50 minutes, jusqu'à ce que la gelée soit fraîche et prise.
-    es: Viértelo enseguida sobre la fruta. Pon los vasitos en una fuente con agua fría y déjalos 50 minutos en la nevera, hasta que estén fríos y cuajados.
+    es: Vierte la mezcla enseguida sobre la fruta. Pon los vasitos en una fuente con agua fría y déjalos 50 minutos en la nevera, hasta que la gelatina esté fría y cuajada.
   - uses: [mint]
     en: Serve in the glasses, topped with small mint leaves.
     fr: Servez dans les verrines, avec de petites feuilles de menthe.

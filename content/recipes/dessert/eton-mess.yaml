@@ -36,13 +36,13 @@ steps:
     fr: Écrasez les fraises les plus mûres à la fourchette avec le sucre glace et le jus de citron, pour obtenir un coulis grossier.
     es: Aplasta con un tenedor las fresas más maduras con el azúcar glas y el zumo de limón, hasta tener una salsa con trocitos.
   - uses: [strawberry 2/3]
-    timers: [{en: Strawberries, fr: Fraises, es: Fresas}]
+    timers: [{en: Strawberries, fr: Fraises, es: Macerar las fresas}]
     en: Quarter the other strawberries, stir them into the sauce and leave for 10 minutes, until glossy and juicy.
     fr: Coupez les autres fraises en quartiers, mêlez-les au coulis et laissez macérer 10 minutes, jusqu'à ce qu'elles rendent leur jus.
     es: Corta las demás fresas en cuartos, mézclalas con la salsa y déjalas macerar 10 minutos, hasta que suelten su jugo.
   - uses: [heavy-cream, vanilla]
     en: Meanwhile, whip the cream with the vanilla until it holds soft, drooping peaks. It will stiffen more as you fold.
-    fr: Pendant ce temps, fouettez la crème avec la vanille en la gardant souple, car elle se raffermira au mélange.
+    fr: Pendant ce temps, montez la crème avec la vanille en chantilly souple, car elle se raffermira au mélange.
     es: Mientras, monta la nata con la vainilla hasta que haga picos blandos; se pondrá más firme al mezclarla.
   - uses: [meringues 3/4]
     en: Break most of the meringues into the cream in large pieces. Add most of the fruit and fold a few times, leaving red streaks.

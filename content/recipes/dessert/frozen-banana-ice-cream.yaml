@@ -30,7 +30,7 @@ ingredients:
   - {item: dairy-free-dark-chocolate, amount: 2 tbsp, prep: grated}
 steps:
   - uses: [frozen-banana-slices]
-    timers: [{en: Banana, fr: Banane, es: Plátano}]
+    timers: [{en: Banana, fr: Banane, es: Atemperar el plátano}]
     en: Tip the frozen banana into a food processor and leave for 5 minutes, until the slices come apart. Put the serving bowls in the freezer.
     fr: Versez les rondelles de banane dans le bol d'un robot et attendez 5 minutes qu'elles se décollent. Placez les coupes au congélateur.
     es: Pon el plátano congelado en un robot de cocina y espera 5 minutos, hasta que las rodajas se separen. Mete los cuencos en el congelador.
@@ -41,7 +41,7 @@ steps:
     timers: [{en: Ice cream, fr: Glace, es: Helado}]
     en: Add the oat milk, vanilla and salt. Process for 2–3 minutes, scraping as needed, until the crumbs suddenly turn pale, smooth and airy.
     fr: Ajoutez la boisson à l'avoine, la vanille et le sel. Mixez 2 à 3 minutes en raclant au besoin, jusqu'à ce que la masse devienne d'un coup claire, lisse et aérée.
-    es: Añade la bebida de avena, la vainilla y la sal. Tritura de 2 a 3 minutos, rebañando si hace falta, hasta que de pronto se vuelva una crema clara y aireada.
+    es: Añade la bebida de avena, la vainilla y la sal. Tritura de 2 a 3 minutos, rebañando si hace falta, hasta que las migas se conviertan de pronto en una crema clara y aireada.
   - uses: [dairy-free-dark-chocolate]
     en: Spoon into the cold bowls, sprinkle with the chocolate and eat straight away.
     fr: Répartissez dans les coupes glacées, parsemez de chocolat et dégustez aussitôt.

@@ -36,7 +36,7 @@ steps:
   - uses: [butter, dark-chocolate]
     en: Heat the oven to 180 °C (350 °F) and line a {pan} pan with parchment. Melt the butter and chocolate over very low heat, stirring, and set aside.
     fr: Préchauffez le four à 180 °C (350 °F) et chemisez un moule de {pan}. Faites fondre le beurre et le chocolat à feu très doux en remuant, puis réservez.
-    es: Precalienta el horno a 180 °C (350 °F) y forra con papel un molde de {pan}. Funde la mantequilla y el chocolate a fuego muy bajo, removiendo, y aparta.
+    es: Precalienta el horno a 180 °C (350 °F) y forra con papel un molde de {pan}. Funde la mantequilla y el chocolate a fuego muy bajo, removiendo, y reserva.
   - uses: [egg, sugar, vanilla]
     timers: [{en: Eggs and sugar, fr: Œufs et sucre, es: Huevos y azúcar}]
     en: Whisk the eggs, sugar and vanilla hard for 3 minutes, until pale and thick. This is what gives the shiny crust.
@@ -52,5 +52,5 @@ steps:
     es: Extiende en el molde y hornea de 26 a 30 minutos, hasta que el centro no tiemble y un palillo salga con migas húmedas.
   - timers: [{en: Brownies cooling, fr: Repos des brownies, es: Reposo de los brownies}]
     en: Cool in the pan on a rack for 30 minutes, until firm enough to lift out. Cut into squares, soft while warm and neater once cold.
-    fr: Laissez tiédir 30 minutes dans le moule, sur une grille, jusqu'à ce que le gâteau se tienne. Coupez en carrés, fondants s'ils sont tièdes, plus nets une fois froids.
-    es: Deja templar 30 minutos en el molde, sobre una rejilla, hasta que puedas sacarlo. Corta en cuadrados; en frío salen más limpios.
+    fr: Laissez tiédir 30 minutes dans le moule, sur une grille, jusqu'à ce que le gâteau se tienne. Coupez-le en carrés. Tièdes, ils sont fondants ; froids, ils se découpent plus nettement.
+    es: Deja templar el brownie 30 minutos en el molde, sobre una rejilla, hasta que puedas sacarlo. Córtalo en cuadrados; templados están más tiernos y en frío el corte queda más limpio.

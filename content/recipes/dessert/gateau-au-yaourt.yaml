@@ -34,10 +34,10 @@ steps:
   - uses: [butter]
     en: Heat the oven to 180 °C (350 °F). Butter a {pan} round cake pan and line the bottom with parchment.
     fr: Préchauffez le four à 180 °C (350 °F). Beurrez un moule rond de {pan} et tapissez le fond de papier cuisson.
-    es: Calienta el horno a 180 °C (350 °F). Unta con mantequilla un molde redondo de {pan} y forra la base con papel.
+    es: Precalienta el horno a 180 °C (350 °F). Unta con mantequilla un molde redondo de {pan} y forra la base con papel de horno.
   - uses: [egg, sugar, yogurt, vegetable-oil, lemon-zest]
     en: Whisk the eggs and sugar until frothy, then whisk in the yogurt, oil and lemon zest.
-    fr: Fouettez les œufs et le sucre jusqu'à ce qu'ils moussent, puis ajoutez le yaourt, l'huile et le zeste.
+    fr: Fouettez les œufs et le sucre jusqu'à ce que le mélange mousse, puis ajoutez le yaourt, l'huile et le zeste.
     es: Bate los huevos con el azúcar hasta que espumen y añade el yogur, el aceite y la ralladura.
   - uses: [flour, baking-powder, salt]
     en: Stir in the flour, baking powder and salt just until smooth, and pour into the pan.
@@ -46,4 +46,4 @@ steps:
   - timers: [{en: Cake, fr: Gâteau, es: Bizcocho}, {en: Cooling cake, fr: Gâteau à tiédir, es: Enfriar el bizcocho}]
     en: Bake for 33 minutes, until golden and a skewer comes out clean. Cool for 15 minutes, then turn out onto a rack.
     fr: Enfournez 33 minutes, jusqu'à ce que le gâteau soit doré et qu'une lame ressorte sèche. Laissez tiédir 15 minutes et démoulez sur une grille.
-    es: Hornea 33 minutos, hasta que esté dorado y una brocheta salga limpia. Deja templar 15 minutos y desmolda sobre una rejilla.
+    es: Hornea 33 minutos, hasta que el bizcocho esté dorado y, al pincharlo, la brocheta salga limpia. Deja templar 15 minutos y desmolda sobre una rejilla.

@@ -37,26 +37,26 @@ steps:
   - uses: [sugar, water, cardamom-pod, lemon-juice, rose-water]
     timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
     en: In a wide pan, simmer the sugar, water and cardamom over medium heat for 5 minutes, until slightly sticky but still thin. Off the heat, add the lemon juice and rose water, and cover.
-    fr: Dans une sauteuse, faites frémir le sucre, l'eau et la cardamome 5 minutes à feu moyen, pour un sirop un peu collant mais fluide. Hors du feu, ajoutez le jus de citron et l'eau de rose, et couvrez.
-    es: En una cazuela ancha, cuece el azúcar, el agua y el cardamomo a fuego medio 5 minutos, hasta que esté algo pegajoso pero fluido. Fuera del fuego, añade el zumo de limón y el agua de rosas, y tapa.
+    fr: Dans une sauteuse, faites frémir le sucre, l'eau et la cardamome 5 minutes à feu moyen, pour obtenir un sirop un peu collant mais fluide. Hors du feu, ajoutez le jus de citron et l'eau de rose, et couvrez.
+    es: En una cazuela ancha, cuece el azúcar, el agua y el cardamomo a fuego medio 5 minutos, hasta que el almíbar esté algo pegajoso pero fluido. Fuera del fuego, añade el zumo de limón y el agua de rosas, y tapa.
   - uses: [milk-powder, flour, baking-powder, ghee, milk]
-    timers: [{en: Dough, fr: Pâte, es: Masa}]
+    timers: [{en: Dough, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Mix the milk powder, flour and baking powder and rub in the ghee. Add just enough milk to make a soft, tacky dough, without kneading. Cover for 5 minutes, until less sticky.
-    fr: Mélangez le lait en poudre, la farine et la levure, puis sablez avec le ghee. Ajoutez juste assez de lait pour obtenir une pâte molle, sans pétrir. Couvrez 5 minutes, le temps qu'elle colle moins.
-    es: Mezcla la leche en polvo, la harina y la levadura, e incorpora el ghee con los dedos. Añade la leche justa para formar una masa blanda, sin amasar. Tápala 5 minutos, hasta que se pegue menos.
+    fr: Mélangez le lait en poudre, la farine et la levure, puis sablez avec le ghee. Ajoutez juste assez de lait pour obtenir une pâte molle, sans pétrir. Couvrez et laissez-la reposer 5 minutes, le temps qu'elle colle moins.
+    es: Mezcla la leche en polvo, la harina y la levadura, e incorpora el ghee con los dedos. Añade la leche justa para formar una masa blanda, sin amasar. Tápala y déjala reposar 5 minutos, hasta que se pegue menos.
   - en: With greased palms, lightly roll balls the size of a large marble. They must be free of cracks, so dampen the dough if you see any.
-    fr: Les paumes graissées, roulez sans serrer des boulettes de la taille d'une grosse bille. Elles ne doivent avoir aucune fissure ; sinon, humectez la pâte.
+    fr: Les paumes graissées, roulez sans serrer des boulettes de la taille d'une grosse bille. Elles ne doivent avoir aucune fissure ; si vous en voyez, humectez la pâte.
     es: Con las manos engrasadas, forma sin apretar bolitas del tamaño de una canica grande. No deben tener grietas; si las ves, humedece la masa.
   - uses: [vegetable-oil]
     en: Heat 5 cm (2 inches) of oil in a deep pan, no more than a third full, over medium-low heat to 145 °C (295 °F). A scrap of dough should sink, then rise slowly without coloring.
-    fr: Chauffez 5 cm (2 po) d'huile dans une casserole haute, remplie au tiers au plus, à feu assez doux, à 145 °C (295 °F). Un petit morceau de pâte doit couler, puis remonter lentement sans colorer.
-    es: Calienta 5 cm (2 pulgadas) de aceite en un cazo hondo, lleno como mucho hasta un tercio, a fuego medio-bajo, a 145 °C (295 °F). Un trocito de masa debe hundirse y subir despacio sin dorarse.
+    fr: Versez 5 cm (2 po) d'huile dans une casserole haute, sans la remplir à plus du tiers, et chauffez à feu assez doux jusqu'à 145 °C (295 °F). Un petit morceau de pâte doit couler, puis remonter lentement sans colorer.
+    es: Vierte 5 cm (2 pulgadas) de aceite en un cazo hondo, sin llenarlo más de un tercio, y caliéntalo a fuego medio-bajo hasta los 145 °C (295 °F). Un trocito de masa debe hundirse y subir despacio sin dorarse.
   - timers: [{en: Dumplings, fr: Boulettes, es: Bolitas}]
     en: Fry in batches for 6–8 minutes, keeping the balls gently rolling, until evenly chestnut brown. Drain briefly and slip into the syrup, which should be hot but not boiling.
     fr: Faites frire les boulettes en plusieurs fois, 6 à 8 minutes, en les faisant rouler doucement, jusqu'à ce qu'elles soient uniformément brunes. Égouttez-les et plongez-les dans le sirop chaud, mais non bouillant.
-    es: Fríe por tandas de 6 a 8 minutos, haciéndolas rodar con suavidad, hasta que tengan un color castaño uniforme. Escúrrelas y pásalas al almíbar caliente, sin que hierva.
+    es: Fríe las bolitas por tandas de 6 a 8 minutos, haciéndolas rodar con suavidad, hasta que tengan un color castaño uniforme. Escúrrelas y pásalas al almíbar, que debe estar caliente pero no hirviendo.
   - uses: [pistachios]
     timers: [{en: Dumplings soaking, fr: Boulettes dans le sirop, es: Bolitas en almíbar}]
     en: Soak for 2 hours, turning once, until swollen and soft to the center. Rewarm over low heat and serve with some syrup and the pistachios.
-    fr: Laissez tremper 2 heures en les retournant, jusqu'à ce qu'elles soient gonflées et tendres à cœur. Réchauffez à feu doux et servez avec du sirop et les pistaches.
+    fr: Laissez tremper les boulettes 2 heures en les retournant une fois, jusqu'à ce qu'elles soient gonflées et tendres à cœur. Réchauffez à feu doux et servez avec du sirop et les pistaches.
     es: Déjalas 2 horas en remojo, dándoles la vuelta, hasta que se hinchen y estén tiernas por dentro. Caliéntalas a fuego bajo y sirve con algo de almíbar y los pistachos.

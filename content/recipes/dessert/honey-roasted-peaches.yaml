@@ -32,7 +32,7 @@ steps:
   - uses: [peach, thyme-sprig]
     en: Heat the oven to 220 °C (425 °F). Halve and pit the peaches and fit them snugly in a baking dish, cut side up. Tuck the thyme between them.
     fr: Préchauffez le four à 220 °C (425 °F). Ouvrez et dénoyautez les pêches, puis serrez-les dans un plat, face coupée vers le haut. Glissez le thym entre les fruits.
-    es: Precalienta el horno a 220 °C (425 °F). Abre y deshuesa los melocotones y colócalos juntos en una fuente, con el corte hacia arriba. Mete el tomillo entre ellos.
+    es: Precalienta el horno a 220 °C (425 °F). Parte los melocotones por la mitad, deshuésalos y colócalos bien juntos en una fuente, con el corte hacia arriba. Mete el tomillo entre ellos.
   - uses: [honey, orange-juice, cinnamon]
     en: Stir the honey, orange juice and cinnamon together and spoon over the fruit, filling the hollows.
     fr: Délayez le miel et la cannelle dans le jus d'orange et nappez-en les fruits, en remplissant les creux.
@@ -40,7 +40,7 @@ steps:
   - timers: [{en: Peaches, fr: Pêches, es: Melocotones}]
     en: Roast for 18–20 minutes, basting once, until a knife slides in easily and the edges begin to brown.
     fr: Enfournez 18 à 20 minutes en arrosant à mi-cuisson, jusqu'à ce qu'une lame s'enfonce sans effort et que les bords dorent.
-    es: Asa de 18 a 20 minutos, regándolos a media cocción, hasta que el cuchillo entre sin esfuerzo y los bordes se doren.
+    es: Asa los melocotones de 18 a 20 minutos, regándolos con su jugo a media cocción, hasta que el cuchillo entre sin esfuerzo y los bordes empiecen a dorarse.
   - uses: [pistachios, yogurt]
     en: Serve hot with the syrup from the dish, the pistachios and a spoonful of yogurt.
     fr: Servez chaud avec le sirop du plat, les pistaches et un peu de yaourt.

@@ -32,21 +32,21 @@ steps:
     timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
     en: Rub the sugar and lemon zest together in a saucepan until fragrant. Add the water and salt, bring to a boil over medium heat and simmer for 2 minutes, until clear.
     fr: Dans une casserole, frottez le sucre avec le zeste pour le parfumer. Ajoutez l'eau et le sel, portez à ébullition à feu moyen et laissez frémir 2 minutes, jusqu'à ce que le sirop soit limpide.
-    es: Frota el azúcar con la ralladura en un cazo hasta que suelte su aroma. Añade el agua y la sal, lleva a ebullición a fuego medio y cuece 2 minutos, hasta que quede transparente.
+    es: Frota el azúcar con la ralladura en un cazo hasta que suelte su aroma. Añade el agua y la sal, lleva a ebullición a fuego medio y cuece 2 minutos, hasta que el almíbar quede transparente.
   - uses: [lemon-juice]
-    timers: [{en: Syrup cooling, fr: Refroidissement du sirop, es: Enfriado del almíbar}]
+    timers: [{en: Syrup cooling, fr: Refroidissement du sirop, es: Enfriar el almíbar}]
     en: Stand the pan in cold water for 30 minutes, until the syrup is cool. Add the freshly squeezed lemon juice and strain into a shallow metal dish.
     fr: Posez la casserole 30 minutes dans de l'eau froide, jusqu'à ce que le sirop ait refroidi. Ajoutez le jus de citron fraîchement pressé et filtrez dans un plat en métal.
     es: Pon el cazo en agua fría 30 minutos, hasta que el almíbar se enfríe. Añade el zumo de limón recién exprimido y cuela sobre una fuente metálica baja.
-  - timers: [{en: 'Sorbet, stir', fr: 'Sorbet, remuer', es: 'Sorbete, remover'}, {en: Sorbet freezing, fr: Prise du sorbet, es: Sorbete en el congelador}]
+  - timers: [{en: 'Sorbet, stir', fr: Sorbet à remuer, es: 'Sorbete, remover'}, {en: Sorbet freezing, fr: Prise du sorbet, es: Sorbete en el congelador}]
     en: Freeze for 2 hours, until icy at the edges, and stir well with a fork. Freeze for 3 hours more, until there is no liquid left.
     fr: Placez 2 heures au congélateur, jusqu'à ce que les bords prennent, et remuez bien à la fourchette. Remettez 3 heures au congélateur, jusqu'à ce qu'il n'y ait plus de liquide.
     es: Congela 2 horas, hasta que se hielen los bordes, y remueve bien con un tenedor. Congela 3 horas más, hasta que no quede líquido.
-  - timers: [{en: Sorbet blending, fr: Mixage du sorbet, es: Triturado del sorbete}]
+  - timers: [{en: Sorbet blending, fr: Mixage du sorbet, es: Triturar el sorbete}]
     en: Break into chunks and whirl in a food processor for 1 minute, until white and smooth. Work fast, so that it does not melt.
     fr: Cassez en morceaux et mixez 1 minute au robot, jusqu'à ce que le sorbet soit blanc et lisse. Faites vite, pour qu'il ne fonde pas.
-    es: Rómpelo en trozos y tritura 1 minuto en el robot de cocina, hasta que esté blanco y fino. Date prisa para que no se derrita.
-  - timers: [{en: Sorbet firming, fr: Sorbet en bac, es: Sorbete en el recipiente}]
+    es: Parte el sorbete en trozos y tritúralo 1 minuto en el robot de cocina, hasta que esté blanco y fino. Date prisa para que no se derrita.
+  - timers: [{en: Sorbet firming, fr: Sorbet en bac, es: Endurecer el sorbete}]
     en: Pack into a cold tub, cover and freeze for 2 hours, until firm enough to scoop. Serve in chilled glasses.
-    fr: Tassez dans un bac froid, couvrez et congelez 2 heures, jusqu'à ce qu'il soit assez ferme pour former des boules. Servez dans des coupes glacées.
+    fr: Tassez dans un bac froid, couvrez et congelez 2 heures, jusqu'à ce que le sorbet soit assez ferme pour former des boules. Servez dans des coupes glacées.
     es: Pásalo a un recipiente frío, tapa y congela 2 horas, hasta que puedas hacer bolas. Sirve en copas heladas.

@@ -40,13 +40,13 @@ steps:
   - uses: [egg, sugar, lemon-zest, flour, baking-powder, salt]
     timers: [{en: Eggs and sugar, fr: Œufs et sucre, es: Huevos y azúcar}]
     en: Whisk the eggs, sugar and lemon zest for 2 minutes, until foamy. Sift in the flour, baking powder and salt, mix, then stir in the melted butter.
-    fr: Fouettez les œufs, le sucre et le zeste 2 minutes, jusqu'à ce qu'ils moussent. Incorporez la farine, la levure et le sel tamisés, puis le beurre fondu.
+    fr: Fouettez les œufs, le sucre et le zeste 2 minutes, jusqu'à ce que le mélange mousse. Incorporez la farine, la levure et le sel tamisés, puis le beurre fondu.
     es: Bate los huevos, el azúcar y la ralladura 2 minutos, hasta que espumen. Incorpora la harina, la levadura y la sal tamizadas, y después la mantequilla derretida.
-  - timers: [{en: Batter, fr: Pâte, es: Masa}]
+  - timers: [{en: Batter, fr: Pâte au frais, es: Enfriar la masa}]
     en: Spoon into the molds, stopping short of the rim. Refrigerate for 40 minutes, until cold and firm, which makes the hump. Meanwhile, heat the oven to 200 °C (400 °F).
-    fr: Garnissez les alvéoles sans aller jusqu'au bord. Réfrigérez 40 minutes, car c'est une pâte froide et ferme qui donne la bosse. Préchauffez le four à 200 °C (400 °F).
-    es: Llena los huecos sin llegar al borde. Enfría 40 minutos en la nevera, hasta que la masa esté firme; así sale el copete. Precalienta el horno a 200 °C (400 °F).
+    fr: Garnissez les alvéoles sans aller jusqu'au bord. Réfrigérez 40 minutes, car c'est une pâte froide et ferme qui donne la bosse. Pendant ce temps, préchauffez le four à 200 °C (400 °F).
+    es: Llena los huecos sin llegar al borde. Enfría 40 minutos en la nevera, hasta que la masa esté firme; así sale el copete. Mientras, precalienta el horno a 200 °C (400 °F).
   - timers: [{en: Madeleines, fr: Madeleines, es: Madeleines}]
     en: Bake straight from the fridge for 10–12 minutes, until the edges are golden and the humps spring back. Tip out at once and eat barely warm.
-    fr: Enfournez dès la sortie du réfrigérateur pour 10 à 12 minutes, jusqu'à ce que les bords soient dorés et la bosse souple sous le doigt. Démoulez aussitôt et dégustez à peine tièdes.
-    es: Hornéalas recién sacadas de la nevera de 10 a 12 minutos, hasta que los bordes se doren y el copete recupere la forma al tocarlo. Desmolda enseguida y tómalas apenas templadas.
+    fr: Enfournez dès la sortie du réfrigérateur pour 10 à 12 minutes, jusqu'à ce que les bords soient dorés et la bosse souple sous le doigt. Démoulez aussitôt les madeleines et dégustez-les à peine tièdes.
+    es: Hornea las madeleines, recién sacadas de la nevera, de 10 a 12 minutos, hasta que los bordes se doren y el copete recupere la forma al tocarlo. Desmolda enseguida y tómalas apenas templadas.

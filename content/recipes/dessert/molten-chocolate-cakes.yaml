@@ -34,11 +34,11 @@ steps:
   - uses: [dark-chocolate, butter 7/8]
     en: Melt the chocolate with the rest of the butter in a bowl set over barely simmering water. Stir until smooth and take off the heat.
     fr: Faites fondre le chocolat avec le reste du beurre au bain-marie frémissant. Lissez et retirez du feu.
-    es: Funde el chocolate con el resto de la mantequilla al baño maría suave. Remueve hasta que quede liso y retíralo del fuego.
+    es: Funde el chocolate con el resto de la mantequilla al baño maría, a fuego suave. Remueve hasta que quede liso y retíralo del fuego.
   - uses: [egg, egg-yolk, sugar, salt]
     timers: [{en: Eggs and sugar, fr: Œufs et sucre, es: Huevos y azúcar}]
     en: Whisk the eggs, yolks, sugar and salt hard for 3 minutes, until pale and thick. The centers stay runny, so use pasteurized eggs for anyone vulnerable.
-    fr: Fouettez vivement les œufs, les jaunes, le sucre et le sel 3 minutes, jusqu'à ce qu'ils blanchissent et épaississent. Le cœur restant coulant, prenez des œufs pasteurisés pour les personnes fragiles.
+    fr: Fouettez vivement les œufs, les jaunes, le sucre et le sel 3 minutes, jusqu'à ce que le mélange blanchisse et épaississe. Le cœur restant coulant, prenez des œufs pasteurisés pour les personnes fragiles.
     es: Bate los huevos, las yemas, el azúcar y la sal enérgicamente con varillas 3 minutos, hasta que blanqueen y espesen. El centro queda líquido, así que usa huevos pasteurizados para personas vulnerables.
   - uses: [flour]
     en: Fold in the melted chocolate, then the flour. Divide among the ramekins and set them on a baking sheet.

@@ -34,13 +34,13 @@ ingredients:
 steps:
   - uses: [water, sugar, saffron, ground-cardamom, salt]
     en: Bring the water to a boil with the sugar, saffron, cardamom and salt, stirring until clear. Cover and keep hot over the lowest heat.
-    fr: Portez l'eau à ébullition avec le sucre, le safran, la cardamome et le sel, en remuant. Couvrez et gardez ce sirop au chaud à feu très doux.
-    es: Lleva a ebullición el agua con el azúcar, el azafrán, el cardamomo y la sal, removiendo. Tapa el almíbar y mantenlo caliente al mínimo.
+    fr: Portez l'eau à ébullition avec le sucre, le safran, la cardamome et le sel, en remuant jusqu'à dissolution. Couvrez et gardez ce sirop au chaud à feu très doux.
+    es: Lleva a ebullición el agua con el azúcar, el azafrán, el cardamomo y la sal, removiendo hasta que el azúcar se disuelva. Tapa el almíbar y mantenlo caliente con el fuego al mínimo.
   - uses: [ghee, cashews, raisins]
     timers: [{en: Cashews, fr: Noix de cajou, es: Anacardos}]
     en: Melt the ghee in a deep, heavy pan over medium heat. Fry the cashews for 2 minutes, until golden, add the raisins just until they puff, and lift both out.
     fr: Faites fondre le ghee à feu moyen dans une cocotte. Dorez-y les noix de cajou 2 minutes, ajoutez les raisins le temps qu'ils gonflent, puis retirez le tout à l'écumoire.
-    es: Derrite el ghee a fuego medio en una cazuela honda. Dora los anacardos 2 minutos, añade las pasas hasta que se hinchen y saca ambos con una espumadera.
+    es: Derrite el ghee a fuego medio en una cazuela honda. Fríe los anacardos 2 minutos, hasta que se doren, añade las pasas y, en cuanto se hinchen, sácalo todo con una espumadera.
   - uses: [semolina]
     timers: [{en: Semolina, fr: Semoule, es: Sémola}]
     en: Add the semolina to the pan and stir over medium-low heat for 7–9 minutes, until it is the color of sand and smells nutty.
@@ -49,7 +49,7 @@ steps:
   - timers: [{en: Halwa, fr: Halwa, es: Halwa}]
     en: Turn the heat to low and pour in the syrup gradually, standing back, as it spits. Stir for 2–3 minutes, until the halwa comes away from the sides.
     fr: Baissez le feu et versez le sirop peu à peu, en prenant garde aux projections. Remuez 2 à 3 minutes, jusqu'à ce que le halwa se détache des parois.
-    es: Baja el fuego y vierte el almíbar poco a poco, con cuidado porque salpica. Remueve de 2 a 3 minutos, hasta que se despegue de las paredes.
+    es: Baja el fuego y vierte el almíbar poco a poco, con cuidado porque salpica. Remueve de 2 a 3 minutos, hasta que el halwa se despegue de las paredes.
   - timers: [{en: Halwa resting, fr: Repos du halwa, es: Reposo del halwa}]
     en: Cover and rest off the heat for 5 minutes, until the grains are soft. Fluff with a spoon, fold in the cashews and raisins and serve hot.
     fr: Couvrez et laissez gonfler 5 minutes hors du feu, pour que le grain soit tendre. Aérez à la cuillère, ajoutez les noix de cajou et les raisins, et servez chaud.

@@ -3,7 +3,7 @@ short: {en: Poached pears, fr: Poires pochées, es: Peras especiadas}
 description:
   en: Whole pears, warm and translucent, in a syrup of cinnamon, anise and orange.
   fr: Des poires entières, chaudes et nacrées, dans un sirop à la cannelle et à l'orange.
-  es: Peras enteras, calientes y translúcidas, en almíbar de canela, anís y naranja.
+  es: Peras enteras, calientes y translúcidas, en almíbar de canela, anís estrellado y naranja.
 cuisine: french
 category: fruit
 picture:
@@ -34,7 +34,7 @@ ingredients:
 steps:
   - uses: [orange, water, sugar, cinnamon-stick, star-anise, clove]
     en: Pare the orange peel in strips and squeeze the juice into a {pan} saucepan. Add the peel, water, sugar, cinnamon, star anise and cloves and bring to a simmer over medium heat.
-    fr: Prélevez le zeste de l'orange en rubans et pressez-la dans une casserole de {pan}. Ajoutez le zeste, l'eau, le sucre, la cannelle, la badiane et les clous de girofle, et faites frémir à feu moyen.
+    fr: Prélevez le zeste de l'orange en rubans et pressez le fruit au-dessus d'une casserole de {pan}. Ajoutez le zeste, l'eau, le sucre, la cannelle, la badiane et les clous de girofle, et faites frémir à feu moyen.
     es: Saca la piel de la naranja en tiras y exprime el zumo en un cazo de {pan}. Añade la piel, el agua, el azúcar, la canela, el anís estrellado y los clavos, y lleva a ebullición a fuego medio.
   - uses: [pear, lemon-juice]
     en: Peel firm pears, keeping the stems. Scoop out the cores from below, trim the bases flat and roll them in the lemon juice.
@@ -42,12 +42,12 @@ steps:
     es: Pela unas peras firmes sin quitarles el rabito. Descorazónalas por debajo, iguala la base y pásalas por el zumo de limón.
   - timers: [{en: Pears, fr: Poires, es: Peras}]
     en: Lay them in the syrup with any lemon juice and cover with a round of parchment. Poach over low heat for 20–25 minutes, turning once, until a knife meets no resistance.
-    fr: Couchez-les dans le sirop avec le jus de citron et couvrez d'un disque de papier cuisson. Pochez 20 à 25 minutes à feu doux en les retournant, jusqu'à ce qu'une lame entre sans résistance.
-    es: Colócalas tumbadas en el almíbar con el zumo de limón y cúbrelas con un disco de papel de horno. Cuece a fuego bajo de 20 a 25 minutos, girándolas, hasta que el cuchillo entre sin resistencia.
+    fr: Couchez-les dans le sirop avec le jus de citron et couvrez d'un disque de papier cuisson. Pochez 20 à 25 minutes à feu doux en les retournant une fois, jusqu'à ce qu'une lame entre sans résistance.
+    es: Colócalas tumbadas en el almíbar con el zumo de limón y cúbrelas con un disco de papel de horno. Cuece a fuego bajo de 20 a 25 minutos, dándoles la vuelta a media cocción, hasta que el cuchillo entre sin resistencia.
   - timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
     en: Lift the pears into a dish and cover them. Boil the liquid over high heat for 18–22 minutes, until it lightly coats a spoon.
     fr: Réservez les poires à couvert. Faites réduire le sirop 18 à 22 minutes à feu vif, jusqu'à ce qu'il nappe légèrement la cuillère.
-    es: Saca las peras y tápalas. Reduce el líquido a fuego fuerte de 18 a 22 minutos, hasta que nape ligeramente la cuchara.
+    es: Pasa las peras a una fuente y tápalas. Reduce el líquido a fuego fuerte de 18 a 22 minutos, hasta que nape ligeramente la cuchara.
   - en: Stand the pears in shallow bowls and strain the hot syrup over them.
     fr: Dressez les poires debout dans des assiettes creuses et nappez-les du sirop chaud, filtré.
     es: Pon las peras de pie en platos hondos y báñalas con el almíbar caliente, colado.

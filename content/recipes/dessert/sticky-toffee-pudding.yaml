@@ -1,4 +1,4 @@
-title: {en: Sticky toffee pudding, fr: Moelleux aux dattes sauce caramel, es: Pudin de dátiles con tofe}
+title: {en: Sticky toffee pudding, fr: Moelleux aux dattes et au caramel, es: Pudin de dátiles con tofe}
 short: {en: Toffee pudding, fr: Moelleux aux dattes, es: Pudin de dátiles}
 description:
   en: Dark, tender date sponge, drenched in hot toffee sauce.
@@ -33,7 +33,7 @@ ingredients:
   - {item: heavy-cream, amount: 240 ml}
 steps:
   - uses: [date, baking-soda, water]
-    timers: [{en: Dates, fr: Dattes, es: Dátiles}]
+    timers: [{en: Dates, fr: Dattes, es: Remojo de los dátiles}]
     en: Cover the dates and baking soda with the boiling water and leave for 10 minutes, until soft, then mash. Heat the oven to 180 °C (350 °F) and line a {pan} pan.
     fr: Versez l'eau bouillante sur les dattes et le bicarbonate et laissez ramollir 10 minutes, puis écrasez. Préchauffez le four à 180 °C (350 °F) et chemisez un moule de {pan}.
     es: Cubre los dátiles y el bicarbonato con el agua hirviendo, déjalos 10 minutos, hasta que se ablanden, y aplástalos. Precalienta el horno a 180 °C (350 °F) y forra un molde de {pan}.
@@ -41,15 +41,15 @@ steps:
     timers: [{en: Butter and sugar, fr: Beurre et sucre, es: Mantequilla y azúcar}]
     en: Beat half the butter with half the sugar for 3 minutes, until fluffy. Beat in the eggs one by one, then the vanilla.
     fr: Battez la moitié du beurre et la moitié de la cassonade 3 minutes, jusqu'à obtenir une crème légère. Ajoutez les œufs un à un, puis la vanille.
-    es: Bate la mitad de la mantequilla con la mitad del azúcar 3 minutos, hasta que esponje. Añade los huevos de uno en uno, y después la vainilla.
+    es: Bate la mitad de la mantequilla con la mitad del azúcar 3 minutos, hasta que la mezcla esté esponjosa. Añade los huevos de uno en uno, y después la vainilla.
   - uses: [flour, baking-powder, salt 1/2]
     en: Fold in the flour, baking powder and half the salt, then the mashed dates with all their liquid. The batter will be loose.
-    fr: Incorporez la farine, la levure et la moitié du sel, puis les dattes avec tout leur jus. La pâte est assez liquide.
+    fr: Incorporez la farine, la levure et la moitié du sel, puis les dattes avec tout leur jus. La pâte doit être assez liquide.
     es: Incorpora la harina, la levadura y la mitad de la sal, y luego los dátiles con todo su líquido. La masa queda bastante fluida.
   - timers: [{en: Sponge, fr: Gâteau, es: Bizcocho}]
     en: Pour into the pan and bake for 30–35 minutes, until springy and a skewer comes out clean.
-    fr: Versez dans le moule et enfournez 30 à 35 minutes, jusqu'à ce que le gâteau soit souple et qu'une pique ressorte propre.
-    es: Vierte en el molde y hornea de 30 a 35 minutos, hasta que recupere la forma al tocarlo y un palillo salga limpio.
+    fr: Versez dans le moule et enfournez 30 à 35 minutes, jusqu'à ce que le gâteau soit souple sous le doigt et qu'une pique ressorte propre.
+    es: Vierte en el molde y hornea de 30 a 35 minutos, hasta que el bizcocho recupere la forma al tocarlo y un palillo salga limpio.
   - uses: [butter 1/2, brown-sugar 1/2, salt 1/2, heavy-cream]
     timers: [{en: Sauce, fr: Caramel, es: Tofe}]
     en: Meanwhile, melt the remaining butter, sugar and salt with the cream over medium heat. Simmer for 3–4 minutes, stirring, until it coats the spoon.
@@ -57,5 +57,5 @@ steps:
     es: Mientras, funde a fuego medio el resto de la mantequilla, del azúcar y de la sal con la nata. Cuece de 3 a 4 minutos, removiendo, hasta que la salsa nape la cuchara.
   - timers: [{en: Sponge soaking, fr: Repos du gâteau, es: Reposo del bizcocho}]
     en: Prick the hot sponge all over, pour on a good ladleful of sauce and wait 10 minutes, until absorbed. Serve in squares with the rest of the sauce, hot.
-    fr: Piquez le gâteau chaud, arrosez-le d'une bonne louche de sauce et laissez-le l'absorber 10 minutes. Servez en carrés, nappés du reste de sauce bien chaude.
-    es: Pincha el bizcocho caliente, riégalo con un buen cucharón de salsa y espera 10 minutos a que la absorba. Sirve en cuadrados con el resto de la salsa caliente.
+    fr: Piquez le gâteau chaud, arrosez-le d'une bonne louche de sauce et attendez 10 minutes qu'elle soit absorbée. Servez en carrés, nappés du reste de sauce bien chaude.
+    es: Pincha el bizcocho caliente por toda la superficie, riégalo con un buen cucharón de salsa y espera 10 minutos a que la absorba. Sirve en cuadrados con el resto de la salsa caliente.

@@ -41,13 +41,13 @@ steps:
     es: Mezcla la harina, la levadura, la sal y el resto del azúcar. Incorpora la mantequilla con los dedos hasta que queden trocitos del tamaño de un guisante.
   - uses: [buttermilk]
     en: Stir in the buttermilk with a fork, keeping back a little to glaze. Pat the shaggy dough out on parchment, fold it over and pat to 2.5 cm (1 inch) thick. Cut a square per person and brush the tops.
-    fr: Ajoutez le lait fermenté à la fourchette, en gardant de quoi dorer. Aplatissez la pâte sur du papier cuisson, repliez-la et ramenez-la à 2,5 cm (1 po) d'épaisseur. Coupez un carré par personne et dorez le dessus.
-    es: Añade el suero con un tenedor, reservando un poco para pintar. Aplasta la masa sobre papel de horno, dóblala y déjala de 2,5 cm (1 pulgada) de grosor. Corta un cuadrado por persona y píntalos.
+    fr: Réservez un peu de lait fermenté pour la dorure et incorporez le reste à la fourchette. Aplatissez la pâte sur du papier cuisson, repliez-la et ramenez-la à 2,5 cm (1 po) d'épaisseur. Coupez un carré par personne et dorez le dessus.
+    es: Incorpora el suero de mantequilla con un tenedor, reservando un poco. Aplasta la masa sobre papel de horno, dóblala y déjala de 2,5 cm (1 pulgada) de grosor. Corta un cuadrado por persona y pinta la superficie con el suero reservado.
   - timers: [{en: Shortcakes, fr: Shortcakes, es: Panecillos}, {en: Shortcakes cooling, fr: Repos des shortcakes, es: Reposo de los panecillos}]
     en: Space them out on a baking sheet and bake for 14–16 minutes, until tall and golden. Cool on a rack for 15 minutes, until barely warm.
-    fr: Espacez-les sur une plaque et enfournez 14 à 16 minutes, jusqu'à ce qu'ils soient levés et dorés. Laissez tiédir 15 minutes sur une grille.
-    es: Sepáralos en una bandeja y hornea de 14 a 16 minutos, hasta que suban y se doren. Déjalos 15 minutos en una rejilla, hasta que estén apenas tibios.
+    fr: Espacez les carrés sur une plaque et enfournez 14 à 16 minutes, jusqu'à ce qu'ils soient levés et dorés. Laissez tiédir 15 minutes sur une grille.
+    es: Coloca los cuadrados separados en una bandeja y hornea de 14 a 16 minutos, hasta que suban y se doren. Déjalos 15 minutos en una rejilla, hasta que estén apenas tibios.
   - uses: [heavy-cream, vanilla]
     en: Whip the cream and vanilla to soft peaks. Split the shortcakes, pile on the berries with their juice and the cream, and put the lids back.
-    fr: Montez la crème avec la vanille en chantilly souple. Ouvrez les shortcakes, garnissez-les de fraises, de leur jus et de crème, puis reposez le chapeau.
+    fr: Montez la crème avec la vanille en chantilly souple. Ouvrez les shortcakes, garnissez-les de fraises, de leur jus et de crème, puis replacez les chapeaux.
     es: Monta la nata con la vainilla sin que quede muy firme. Abre los panecillos, rellénalos con las fresas, su jugo y la nata, y vuelve a taparlos.

@@ -37,27 +37,27 @@ steps:
     timers: [{en: Sesame, fr: Sésame, es: Sésamo}]
     en: Toast the sesame seeds in a dry pan over medium-low heat for 4 minutes, until they crackle. Cool a little, pound finely in a mortar with the sugar and stir in the coconut oil.
     fr: Torréfiez le sésame 4 minutes à sec, à feu assez doux, jusqu'à ce qu'il crépite. Laissez tiédir, pilez finement au mortier avec le sucre et ajoutez l'huile de coco.
-    es: Tuesta el sésamo sin grasa a fuego medio-bajo 4 minutos, hasta que crepite. Deja que se temple, májalo fino en el mortero con el azúcar y añade el aceite de coco.
-  - timers: [{en: Filling, fr: Farce, es: Relleno}]
+    es: Tuesta el sésamo en una sartén sin grasa a fuego medio-bajo 4 minutos, hasta que crepite. Deja que se temple, májalo fino en el mortero con el azúcar y añade el aceite de coco.
+  - timers: [{en: Filling, fr: Farce au congélateur, es: Congelar el relleno}]
     en: Spread on a plate and freeze for 15 minutes, until firm. Roll into marble-sized balls and return them to the freezer.
     fr: Étalez sur une assiette et faites raffermir 15 minutes au congélateur. Façonnez des billes et remettez-les au congélateur.
-    es: Extiéndelo en un plato y congélalo 15 minutos, hasta que esté firme. Forma bolitas del tamaño de una canica y devuélvelas al congelador.
+    es: Extiende este relleno en un plato y congélalo 15 minutos, hasta que esté firme. Forma bolitas del tamaño de una canica y devuélvelas al congelador.
   - uses: [water 6/7, ginger, brown-sugar]
     timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
     en: Meanwhile, simmer most of the water with the ginger and brown sugar, covered, over low heat for 15 minutes, until it tastes fiery. Keep it hot.
     fr: Pendant ce temps, faites frémir presque toute l'eau avec le gingembre et la cassonade 15 minutes, à couvert et à feu doux, jusqu'à ce que le sirop soit bien relevé. Gardez au chaud.
-    es: Mientras, cuece casi toda el agua con el jengibre y el azúcar moreno 15 minutos, tapado y a fuego bajo, hasta que pique. Mantenlo caliente.
+    es: Mientras, cuece casi toda el agua con el jengibre y el azúcar moreno 15 minutos, con tapa y a fuego bajo, hasta que el almíbar esté bien picante. Mantenlo caliente.
   - uses: [water 1/7, glutinous-rice-flour]
     en: Boil the remaining water and stir half of it into the rice flour. Let the rest cool a little, then knead in enough to make a smooth dough as soft as an earlobe.
-    fr: Faites bouillir le reste de l'eau et mêlez-en la moitié à la farine de riz. Laissez tiédir le reste, puis ajoutez-en assez, en pétrissant, pour obtenir une pâte souple comme un lobe d'oreille.
+    fr: Faites bouillir le reste de l'eau et mêlez-en la moitié à la farine de riz. Laissez tiédir l'autre moitié, puis incorporez-en juste assez, en pétrissant, pour obtenir une pâte lisse et très souple.
     es: Hierve el resto del agua y mezcla la mitad con la harina de arroz. Deja templar la otra mitad y añade, amasando, la necesaria para lograr una masa lisa y blanda como el lóbulo de la oreja.
-  - en: Cut a piece of dough for each ball of filling and keep them under a damp cloth. Press each into a cup, tuck in the filling, close and roll until no cracks show.
-    fr: Coupez autant de morceaux de pâte que de billes et gardez-les sous un linge humide. Creusez chacun, glissez-y la farce, refermez et roulez sans laisser de fissure.
-    es: Corta un trozo de masa por cada bolita y tápalos con un paño húmedo. Ahueca cada uno, mete el relleno, cierra y bolea hasta que no se vean grietas.
+  - en: Cut a piece of dough for each ball of filling and keep them under a damp cloth. Press each into a cup, tuck in the filling, close and roll until no cracks show. Meanwhile, put water on to boil.
+    fr: Coupez autant de morceaux de pâte que de billes et gardez-les sous un linge humide. Creusez chacun, glissez-y la farce, refermez et roulez sans laisser de fissure. Mettez de l'eau à bouillir entre-temps.
+    es: Corta tantos trozos de masa como bolitas de relleno y tápalos con un paño húmedo. Ahueca cada uno, mete el relleno, cierra y bolea hasta que no se vean grietas. Entretanto, pon agua a hervir.
   - timers: [{en: Dumplings, fr: Tangyuan, es: Tangyuan}]
     en: Slip them into a large pot of boiling water and stir gently. Simmer over medium heat for 5–6 minutes, until they have floated up and swollen.
     fr: Plongez les tangyuan dans une grande casserole d'eau bouillante et remuez doucement. Laissez frémir 5 à 6 minutes à feu moyen, jusqu'à ce qu'ils flottent et aient gonflé.
     es: Echa los tangyuan en una olla de agua hirviendo y remueve con suavidad. Cuece a fuego medio de 5 a 6 minutos, hasta que floten y se hinchen.
   - en: Lift into bowls and strain the syrup over. Take small bites, as they are very hot inside and too sticky for young children or anyone who has trouble swallowing.
-    fr: Répartissez dans des bols et couvrez de sirop filtré. Mangez par petites bouchées, car ils sont brûlants, et trop collants pour les jeunes enfants ou les personnes qui ont du mal à avaler.
-    es: Pásalos a cuencos y cúbrelos con el almíbar colado. Come a bocados pequeños, porque queman y son demasiado pegajosos para niños pequeños o quien trague con dificultad.
+    fr: Répartissez dans des bols et couvrez de sirop filtré. Mangez les tangyuan par petites bouchées, car leur cœur est brûlant. Ils sont trop collants pour les jeunes enfants ou les personnes qui ont du mal à avaler.
+    es: Pásalos a cuencos y cúbrelos con el almíbar colado. Come a bocados pequeños, porque queman y son demasiado pegajosos para niños pequeños o para quien trague con dificultad.

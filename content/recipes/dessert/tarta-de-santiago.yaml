@@ -31,7 +31,7 @@ steps:
   - uses: [butter]
     en: Heat the oven to 180 °C (350 °F). Butter a {pan} springform pan and line the base with parchment.
     fr: Préchauffez le four à 180 °C (350 °F). Beurrez un moule à charnière de {pan} et tapissez le fond de papier cuisson.
-    es: Precalienta el horno a 180 °C (350 °F). Unta con mantequilla un molde desmontable de {pan} y forra la base con papel.
+    es: Precalienta el horno a 180 °C (350 °F). Unta con mantequilla un molde desmontable de {pan} y forra la base con papel de horno.
   - uses: [sugar, lemon-zest, egg]
     timers: [{en: Eggs and sugar, fr: Œufs et sucre, es: Huevos y azúcar}]
     en: Rub the sugar and lemon zest together. Add the eggs and whisk by hand for 1 minute, until just blended; this cake should be dense rather than airy.
@@ -43,10 +43,10 @@ steps:
     es: Incorpora la almendra, la canela y la sal, deshaciendo los grumos, y vierte en el molde.
   - timers: [{en: Cake, fr: Gâteau, es: Tarta}]
     en: Bake for 30–35 minutes, until golden and firm in the center and a skewer comes out clean. Cover with foil if it browns early.
-    fr: Enfournez 30 à 35 minutes, jusqu'à ce que le centre soit ferme et doré et qu'une pique ressorte propre. Couvrez de papier d'aluminium s'il colore trop vite.
-    es: Hornea de 30 a 35 minutos, hasta que esté dorada y firme y un palillo salga limpio. Tápala con papel de aluminio si se tuesta antes de tiempo.
+    fr: Enfournez 30 à 35 minutes, jusqu'à ce que le gâteau soit doré, ferme au centre, et qu'une pique ressorte propre. Couvrez de papier d'aluminium s'il colore trop vite.
+    es: Hornea de 30 a 35 minutos, hasta que la tarta esté dorada y firme en el centro y un palillo salga limpio. Tápala con papel de aluminio si se tuesta antes de tiempo.
   - uses: [powdered-sugar]
     timers: [{en: Cake cooling, fr: Repos du gâteau, es: Reposo de la tarta}]
     en: Release the sides and cool on a rack for 25 minutes, until barely warm. Lay a paper cross of Saint James on top, dust thickly with powdered sugar and lift the cross away.
-    fr: Ôtez le cercle et laissez reposer 25 minutes sur une grille, jusqu'à ce qu'il soit à peine tiède. Posez une croix de Saint-Jacques en papier, saupoudrez généreusement de sucre glace et retirez-la.
-    es: Quita el aro y deja enfriar 25 minutos sobre una rejilla, hasta que esté apenas tibia. Pon encima una cruz de Santiago de papel, cubre de azúcar glas y retírala.
+    fr: Ôtez le cercle du moule et laissez reposer le gâteau 25 minutes sur une grille, jusqu'à ce qu'il soit à peine tiède. Posez dessus une croix de Saint-Jacques en papier, saupoudrez généreusement de sucre glace, puis retirez la croix.
+    es: Quita el aro y deja enfriar 25 minutos sobre una rejilla, hasta que esté apenas tibia. Pon encima una cruz de Santiago de papel, espolvorea con abundante azúcar glas y retira la cruz.

@@ -37,14 +37,14 @@ steps:
     fr: Choisissez des bananes fermes, à peine mûres, qui tiendront à la cuisson. Pelez-les, fendez-les dans la longueur et coupez-les en tronçons.
     es: Elige plátanos firmes, poco maduros, para que no se deshagan. Pélalos, ábrelos a lo largo y córtalos en trozos del largo del pulgar.
   - uses: [coconut-milk 3/4, water, brown-sugar, salt]
-    en: In the same pan, bring most of the coconut milk to a gentle simmer with the water, sugar and salt, stirring to dissolve them. A hard boil would split it.
-    fr: Dans la même casserole, portez à frémissement la plus grande partie du lait de coco avec l'eau, la cassonade et le sel, en remuant. Ne le laissez pas bouillir fort, il se séparerait.
-    es: En el mismo cazo, lleva a un hervor suave la mayor parte de la leche de coco con el agua, el azúcar y la sal, removiendo. Si hierve fuerte, se corta.
+    en: In the same pan, bring most of the coconut milk to a gentle simmer over medium heat with the water, sugar and salt, stirring to dissolve them. A hard boil would split it.
+    fr: Dans la même casserole, portez à frémissement à feu moyen la plus grande partie du lait de coco avec l'eau, la cassonade et le sel, en remuant. Évitez les gros bouillons, qui feraient trancher le lait de coco.
+    es: En el mismo cazo, lleva a un hervor suave, a fuego medio, la mayor parte de la leche de coco con el agua, el azúcar y la sal, removiendo para que se disuelvan. Si hierve fuerte, se corta.
   - timers: [{en: Bananas, fr: Bananes, es: Plátanos}]
     en: Add the bananas and cook over low heat for 3–4 minutes, until tender but whole.
     fr: Ajoutez les bananes et laissez-les pocher 3 à 4 minutes à feu doux, pour qu'elles soient tendres mais entières.
     es: Añade los plátanos y cuécelos a fuego bajo de 3 a 4 minutos, hasta que estén tiernos pero enteros.
   - uses: [coconut-milk 1/4]
     en: Stir in the remaining coconut milk off the heat. Ladle hot into bowls and sprinkle with the sesame.
-    fr: Hors du feu, versez le reste du lait de coco. Servez chaud dans des bols, parsemé de sésame.
+    fr: Hors du feu, versez le reste du lait de coco. Servez chaud dans des bols et parsemez de sésame.
     es: Fuera del fuego, agrega el resto de la leche de coco. Sirve caliente en cuencos, con el sésamo por encima.

@@ -31,9 +31,9 @@ ingredients:
   - {item: cinnamon, amount: 1 tsp}
 steps:
   - uses: [milk, sugar 1/2, cinnamon-stick, lemon-zest]
-    timers: [{en: Milk, fr: Lait, es: Leche}]
+    timers: [{en: Milk, fr: Lait, es: Infusionar la leche}]
     en: Warm the milk with half the sugar, the cinnamon stick and the lemon zest over medium heat until it steams. Pour into a wide dish and leave for 8 minutes, until fragrant and just warm.
-    fr: Chauffez le lait à feu moyen avec la moitié du sucre, le bâton de cannelle et le zeste, jusqu'à ce qu'il fume. Versez dans un grand plat et laissez infuser 8 minutes, le temps qu'il tiédisse.
+    fr: Chauffez le lait à feu moyen avec la moitié du sucre, le bâton de cannelle et le zeste, jusqu'à ce qu'il fume. Versez dans un grand plat et laissez infuser 8 minutes, le temps que le lait tiédisse.
     es: Calienta la leche a fuego medio con la mitad del azúcar, la rama de canela y la ralladura hasta que humee. Pásala a una fuente amplia y déjala infusionar 8 minutos, hasta que se temple.
   - uses: [baguette]
     timers: [{en: Bread soaking, fr: Trempage du pain, es: Pan en remojo}]
@@ -47,8 +47,8 @@ steps:
   - uses: [egg]
     timers: [{en: Torrijas, fr: Torrijas, es: Torrijas}]
     en: Let each slice drip, coat it in the egg and slide it into the oil. Fry in batches for 3–4 minutes, turning once, until deep gold. Drain on paper towels.
-    fr: Égouttez chaque tranche, passez-la dans l'œuf et glissez-la dans l'huile. Faites frire les tranches en plusieurs fois, 3 à 4 minutes, en les retournant, jusqu'à ce qu'elles soient bien dorées. Déposez sur du papier absorbant.
-    es: Escurre cada rebanada, pásala por el huevo y échala al aceite con cuidado. Fríe por tandas de 3 a 4 minutos, dándoles la vuelta, hasta que se doren bien. Déjalas escurrir sobre papel de cocina.
+    fr: Égouttez chaque tranche, passez-la dans l'œuf et glissez-la dans l'huile. Faites frire les tranches en plusieurs fois, 3 à 4 minutes, en les retournant, jusqu'à ce qu'elles soient bien dorées. Déposez-les sur du papier absorbant.
+    es: Escurre cada rebanada, pásala por el huevo y échala al aceite con cuidado. Fríe las torrijas por tandas de 3 a 4 minutos, dándoles la vuelta, hasta que se doren bien. Déjalas escurrir sobre papel de cocina.
   - uses: [sugar 1/2, cinnamon]
     en: Mix the remaining sugar with the ground cinnamon and turn the torrijas in it while hot. Eat warm or cold.
     fr: Mélangez le reste du sucre et la cannelle moulue, et roulez-y les torrijas encore chaudes. Dégustez-les tièdes ou froides.

@@ -44,12 +44,12 @@ steps:
   - uses: [bread-slice, milk, ground-beef, ground-pork, egg, garlic-clove, parsley, salt 2/3]
     en: Mash the bread with the milk to a paste. Add the beef, pork, egg, garlic, parsley and most of the salt, and mix lightly with your hands.
     fr: Écrasez le pain dans le lait. Ajoutez le bœuf, le porc, l'œuf, l'ail, le persil et la plus grande partie du sel, puis mélangez à la main sans trop travailler.
-    es: Empapa el pan en la leche y aplástalo. Añade la carne de ternera y la de cerdo, el huevo, el ajo, el perejil y la mayor parte de la sal, y mezcla con las manos sin amasar.
+    es: Empapa las rebanadas de pan en la leche y aplástalas hasta formar una pasta. Añade la carne de ternera y la de cerdo, el huevo, el ajo, el perejil y la mayor parte de la sal, y mezcla con las manos sin amasar.
   - uses: [flour, olive-oil]
     timers: [{en: Browning meatballs, fr: Boulettes à dorer, es: Dorar albóndigas}]
     en: Shape walnut-sized balls and roll them in the flour. Fry in the oil in a wide pot over medium-high heat, in batches, for 5 minutes, until golden all over. Lift out.
-    fr: Formez des boulettes de la taille d'une noix et roulez-les dans la farine. Faites-les dorer de tous côtés dans l'huile, 5 minutes par fournée, à feu assez vif dans une sauteuse. Réservez.
-    es: Forma bolas del tamaño de una nuez y pásalas por la harina. Fríelas en el aceite en una cazuela ancha a fuego medio-alto, 5 minutos por tanda, hasta que se doren. Resérvalas.
+    fr: Formez des boulettes de la taille d'une noix et roulez-les dans la farine. Faites-les dorer 5 minutes de tous côtés dans une sauteuse, avec l'huile, à feu assez vif et en plusieurs fois. Réservez.
+    es: Forma bolas del tamaño de una nuez y pásalas por la harina. En una cazuela ancha, fríelas en el aceite a fuego medio-alto, 5 minutos por tanda, hasta que se doren. Resérvalas.
   - uses: [onion, carrot, salt 1/3]
     timers: [{en: Onions, fr: Oignons, es: Sofrito}]
     en: In the same oil, cook the onions and carrots with the remaining salt over medium heat for 10 minutes, until soft and well colored.
@@ -58,10 +58,10 @@ steps:
   - uses: [white-wine, chicken-stock]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Add the wine and boil it down by half. Add the stock and simmer for 5 minutes, until the carrots crush easily, then blend smooth.
-    fr: Versez le vin et faites-le réduire de moitié. Ajoutez le bouillon, laissez frémir 5 minutes, jusqu'à ce que les carottes s'écrasent, puis mixez.
-    es: Vierte el vino y redúcelo a la mitad. Añade el caldo, cuece 5 minutos, hasta que la zanahoria se aplaste fácilmente, y tritura.
+    fr: Versez le vin et faites-le réduire de moitié. Ajoutez le bouillon, laissez frémir 5 minutes, jusqu'à ce que les carottes s'écrasent facilement, puis mixez finement.
+    es: Vierte el vino y redúcelo a la mitad. Añade el caldo, cuece 5 minutos, hasta que la zanahoria se aplaste fácilmente, y tritura hasta obtener una salsa fina.
   - uses: [peas, baguette]
     timers: [{en: Meatballs in sauce, fr: Boulettes en sauce, es: Albóndigas en salsa}]
     en: Return the meatballs with the peas. Simmer, half covered, over low heat for 12 minutes, shaking the pot now and then, until they reach 71 °C (160 °F) inside. Serve with the baguette for the sauce.
-    fr: Remettez les boulettes avec les petits pois. Laissez mijoter 12 minutes à feu doux, à demi couvert, en secouant parfois, jusqu'à 71 °C (160 °F) à cœur. Servez avec la baguette pour saucer.
-    es: Vuelve a poner las albóndigas en la cazuela con los guisantes. Cuece medio tapado 12 minutos a fuego bajo, meneándola de vez en cuando, hasta que alcancen 71 °C (160 °F) por dentro. Sirve con el pan para mojar.
+    fr: Remettez les boulettes avec les petits pois. Laissez mijoter 12 minutes à feu doux, à demi couvert, en secouant la sauteuse de temps en temps, jusqu'à 71 °C (160 °F) à cœur. Servez avec la baguette pour saucer.
+    es: Devuelve las albóndigas a la salsa y añade los guisantes. Cuécelas a medio tapar 12 minutos a fuego bajo, moviendo la cazuela de vez en cuando, hasta que alcancen 71 °C (160 °F) por dentro. Sirve con la barra de pan para mojar.

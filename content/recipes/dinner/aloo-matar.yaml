@@ -37,7 +37,7 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Bring the rice to a boil with a little more than half the water. Cover and cook on low for 15 minutes, until absorbed, then leave covered off the heat. Make the curry meanwhile.
     fr: Portez le riz à ébullition avec un peu plus de la moitié de l'eau. Couvrez et cuisez 15 minutes à feu doux, jusqu'à absorption, puis gardez à couvert hors du feu. Préparez le curry pendant ce temps.
-    es: Lleva a ebullición el arroz con algo más de la mitad del agua. Tapa y cuece 15 minutos a fuego suave, hasta que la absorba, y déjalo tapado fuera del fuego. Mientras, haz el curry.
+    es: Lleva a ebullición el arroz con algo más de la mitad del agua. Tapa y cuece 15 minutos a fuego suave, hasta que el arroz la absorba, y déjalo tapado fuera del fuego. Mientras, haz el curry.
   - uses: [vegetable-oil, cumin-seeds, ginger, turmeric, garam-masala]
     en: Heat the oil in a wide pan over medium heat. Sizzle the cumin until it darkens, then stir in the ginger, turmeric and garam masala.
     fr: Chauffez l'huile à feu moyen dans une sauteuse. Faites-y grésiller le cumin jusqu'à ce qu'il fonce, puis ajoutez le gingembre, le curcuma et le garam masala.
@@ -45,10 +45,10 @@ steps:
   - uses: [new-potato, water 2/5, salt]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Add the potatoes, the remaining water and the salt. Cover and boil for 10 minutes, until tender, topping up if the pan runs dry.
-    fr: Ajoutez les pommes de terre, le reste de l'eau et le sel. Couvrez et faites bouillir 10 minutes, jusqu'à ce qu'elles soient tendres, en rajoutant de l'eau au besoin.
-    es: Añade las patatas, el resto del agua y la sal. Tapa y hierve 10 minutos, hasta que estén tiernas, reponiendo agua si hace falta.
+    fr: Ajoutez les pommes de terre, le reste de l'eau et le sel. Couvrez et faites bouillir 10 minutes, jusqu'à ce que les pommes de terre soient tendres, en rajoutant de l'eau au besoin.
+    es: Añade las patatas, el resto del agua y la sal. Tapa y hierve 10 minutos, hasta que las patatas estén tiernas, reponiendo agua si hace falta.
   - uses: [passata, peas]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Add the passata and peas and simmer uncovered for 6 minutes, until thick. Serve with the rice.
     fr: Ajoutez le coulis de tomate et les petits pois et laissez épaissir 6 minutes à découvert. Servez avec le riz.
-    es: Añade el tomate y los guisantes y cuece 6 minutos sin tapar, hasta que espese. Sirve con el arroz.
+    es: Añade el tomate y los guisantes y cuece 6 minutos sin tapar, hasta que la salsa espese. Sirve con el arroz.

@@ -35,24 +35,24 @@ ingredients:
 steps:
   - uses: [olive-oil 1/6, garlic-clove, short-grain-rice, water, salt]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Fry the garlic in a little of the oil in a saucepan until golden. Stir in the rice, add the water and some salt and bring to a boil. Cover and cook over low heat for 16 minutes, until tender and dry.
-    fr: Dans une casserole, faites dorer l'ail dans un peu d'huile. Ajoutez le riz, puis l'eau, salez et portez à ébullition. Couvrez et cuisez 16 minutes à feu doux, jusqu'à absorption.
-    es: Dora el ajo en un cazo con un poco de aceite. Rehoga el arroz, añade el agua y sal y lleva a ebullición. Tapa y cuece 16 minutos a fuego bajo, hasta que esté tierno y seco.
+    en: Fry the garlic in a little of the oil in a saucepan over medium heat until golden. Stir in the rice, add the water and some salt and bring to a boil. Cover and cook over low heat for 16 minutes, until tender and dry.
+    fr: Dans une casserole, faites dorer l'ail à feu moyen dans un peu d'huile. Ajoutez le riz, puis l'eau, salez et portez à ébullition. Couvrez et cuisez 16 minutes à feu doux, jusqu'à ce que le riz soit tendre et l'eau absorbée.
+    es: Dora el ajo a fuego medio en un cazo con un poco de aceite. Rehoga el arroz, añade el agua y sal y lleva a ebullición. Tapa y cuece 16 minutos a fuego bajo, hasta que el arroz esté tierno y seco.
   - uses: [olive-oil 1/3, passata, sugar, salt]
     timers: [{en: Tomato sauce, fr: Sauce tomate, es: Tomate}]
-    en: Meanwhile, simmer the passata with a third of the oil, the sugar and some salt, half covered, for 12 minutes, until thick.
-    fr: Pendant ce temps, faites épaissir le coulis 12 minutes à demi couvert, avec le tiers de l'huile, le sucre et du sel.
-    es: Mientras, fríe el tomate con un tercio del aceite, el azúcar y sal 12 minutos, medio tapado, hasta que espese.
+    en: Meanwhile, simmer the passata with a third of the oil, the sugar and some salt, half covered, over medium-low heat for 12 minutes, until thick.
+    fr: Pendant ce temps, faites épaissir le coulis 12 minutes à feu assez doux, à demi couvert, avec le tiers de l'huile, le sucre et du sel.
+    es: Mientras, fríe el tomate 12 minutos, a medio tapar, con un tercio del aceite, el azúcar y sal, a fuego medio-bajo, hasta que espese.
   - uses: [olive-oil 1/2, banana]
     timers: [{en: Bananas, fr: Bananes, es: Plátanos}]
-    en: Peel the bananas and halve them lengthwise. Fry in the remaining oil in a nonstick skillet for 3 minutes, turning halfway, until golden. Lift out.
-    fr: Épluchez les bananes et fendez-les dans la longueur. Faites-les dorer 3 minutes dans le reste de l'huile, dans une poêle antiadhésive, en les retournant à mi-cuisson. Réservez.
-    es: Pela los plátanos y ábrelos a lo largo. Dóralos 3 minutos en una sartén antiadherente con el aceite restante, dándoles la vuelta a media cocción. Sácalos.
+    en: Peel the bananas and halve them lengthwise. Fry in the remaining oil in a nonstick skillet over medium heat for 3 minutes, turning halfway, until golden. Lift out.
+    fr: Épluchez les bananes et fendez-les dans la longueur. Faites-les dorer 3 minutes à feu moyen dans le reste de l'huile, dans une poêle antiadhésive, en les retournant à mi-cuisson. Réservez.
+    es: Pela los plátanos y ábrelos a lo largo. Dóralos 3 minutos a fuego medio en una sartén antiadherente con el aceite restante, dándoles la vuelta a media cocción. Sácalos.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Fry the eggs in the same oil for 3 minutes, until the whites are set. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.
     fr: 'Cuisez les œufs au plat 3 minutes dans la même huile, jusqu''à ce que le blanc soit pris. Le jaune reste coulant : prenez des œufs pasteurisés pour les personnes fragiles.'
     es: 'Fríe los huevos 3 minutos en el mismo aceite, hasta que cuaje la clara. La yema queda líquida: usa huevos pasteurizados para personas vulnerables.'
   - en: Pack each portion of rice into a cup and turn it out. Spoon the sauce over and add the egg and banana.
-    fr: Moulez chaque portion de riz dans une tasse et démoulez-la. Nappez de sauce et ajoutez l'œuf et la banane.
-    es: Moldea cada ración de arroz con una taza. Cubre con el tomate y acompaña con el huevo y el plátano.
+    fr: Tassez chaque portion de riz dans une tasse et démoulez-la. Nappez de sauce et ajoutez l'œuf et la banane.
+    es: Aprieta cada ración de arroz en una taza y vuélcala en el plato. Cubre con el tomate y acompaña con el huevo y el plátano.

@@ -3,7 +3,7 @@ short: {en: Arroz con pollo, fr: Riz au poulet, es: Arroz con pollo}
 description:
   en: Chicken and golden rice cooked in one pan with sofrito, peppers and peas.
   fr: Du poulet et du riz doré cuits ensemble avec tomate, poivron et petits pois.
-  es: Pollo y arroz amarillo hechos en la misma cazuela, con sofrito y guisantes.
+  es: Pollo y arroz amarillo hechos en la misma sartén, con sofrito y guisantes.
 cuisine: cuban
 category: rice
 picture:
@@ -39,14 +39,14 @@ ingredients:
 steps:
   - uses: [bone-in-chicken-thigh, salt 2/3, olive-oil]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
-    en: Season the chicken with two thirds of the salt. Brown it in the oil in a deep {pan} skillet over medium-high heat for 10 minutes, turning halfway. Lift it out.
+    en: Season the chicken with two thirds of the salt. Brown it in the oil in a deep {pan} skillet over medium-high heat for 10 minutes, turning halfway, until golden. Lift it out.
     fr: Assaisonnez le poulet avec les deux tiers du sel. Dans une sauteuse de {pan}, faites-le dorer dans l'huile 10 minutes à feu assez vif, en le retournant à mi-cuisson. Réservez.
-    es: Sazona el pollo con dos tercios de la sal. Dóralo en el aceite 10 minutos a fuego medio-alto en una cazuela de {pan}, dándole la vuelta a media cocción. Sácalo.
+    es: Sazona el pollo con dos tercios de la sal. En una sartén honda de {pan}, dóralo en el aceite 10 minutos a fuego medio-alto, dándole la vuelta a media cocción. Sácalo.
   - uses: [onion, red-bell-pepper, garlic-clove, ground-cumin, turmeric, passata]
     timers: [{en: Sofrito, fr: Oignon et poivron, es: Sofrito}]
-    en: Soften the onion and bell pepper in the pan for 6 minutes. Add the garlic, spices and passata and stir until thick.
-    fr: Faites-y fondre l'oignon et le poivron 6 minutes. Ajoutez l'ail, les épices et le coulis et remuez jusqu'à épaississement.
-    es: Sofríe la cebolla y el pimiento 6 minutos, hasta que se ablanden. Añade el ajo, las especias y el tomate y remueve hasta que espese.
+    en: Soften the onion and bell pepper in the pan over medium heat for 6 minutes. Add the garlic, spices and passata and stir until thick.
+    fr: Dans la même sauteuse, faites fondre l'oignon et le poivron 6 minutes à feu moyen. Ajoutez l'ail, les épices et le coulis et remuez jusqu'à épaississement.
+    es: En la misma sartén, sofríe la cebolla y el pimiento 6 minutos a fuego medio, hasta que se ablanden. Añade el ajo, las especias y el tomate y remueve hasta que el sofrito espese.
   - uses: [rice, chicken-stock, salt 1/3]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Stir in the rice, stock and remaining salt and bring to a boil. Set the chicken on top, cover and cook over low heat for 22 minutes, until the rice is tender and the chicken reaches 74 °C (165 °F).
@@ -55,5 +55,5 @@ steps:
   - uses: [peas, lime]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Scatter the peas over, cover and leave on the lowest heat for 5 minutes, until they are hot through. Fluff the rice and serve with the lime.
-    fr: Parsemez de petits pois, couvrez et laissez 5 minutes à feu très doux, jusqu'à ce qu'ils soient bien chauds. Égrenez le riz et servez avec le citron vert.
-    es: Esparce los guisantes, tapa y deja 5 minutos al mínimo, hasta que estén bien calientes. Suelta el arroz con un tenedor y sirve con la lima.
+    fr: Parsemez de petits pois, couvrez et laissez 5 minutes à feu très doux, le temps de bien les réchauffer. Égrenez le riz et servez avec le citron vert.
+    es: Esparce los guisantes, tapa y deja 5 minutos con el fuego al mínimo, hasta que estén bien calientes. Suelta el arroz con un tenedor y sirve con la lima.

@@ -39,20 +39,20 @@ ingredients:
 steps:
   - uses: [olive-oil, onion, garlic-clove, dried-oregano, passata, salt]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}, {en: Sauce, fr: Sauce, es: Salsa}]
-    en: Heat the oven to 200 °C (400 °F) and put a pot of salted water on to boil. Soften the onion in the oil for 5 minutes. Add the garlic, oregano, passata and some salt and simmer for 12 minutes, until slightly thickened.
-    fr: Préchauffez le four à 200 °C (400 °F) et mettez de l'eau salée à bouillir. Faites fondre l'oignon 5 minutes dans l'huile. Ajoutez l'ail, l'origan et le coulis, salez et laissez épaissir 12 minutes.
-    es: Calienta el horno a 200 °C (400 °F) y pon a hervir una olla de agua con sal. Pocha la cebolla 5 minutos en el aceite. Añade el ajo, el orégano, el tomate y sal y cuece 12 minutos, hasta que espese un poco.
+    en: Heat the oven to 200 °C (400 °F) and put a pot of salted water on to boil. Soften the onion in the oil over medium heat for 5 minutes. Add the garlic, oregano, passata and some salt and simmer for 12 minutes, until slightly thickened.
+    fr: Préchauffez le four à 200 °C (400 °F) et mettez de l'eau salée à bouillir. Faites fondre l'oignon 5 minutes à feu moyen dans l'huile. Ajoutez l'ail, l'origan et le coulis, salez et laissez épaissir 12 minutes.
+    es: Precalienta el horno a 200 °C (400 °F) y pon a hervir una olla de agua con sal. Pocha la cebolla 5 minutos a fuego medio en el aceite. Añade el ajo, el orégano, el tomate y sal y cuece 12 minutos, hasta que la salsa espese un poco.
   - uses: [penne, salt]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Meanwhile, boil the pasta, penne or ziti, in the salted water for 8 minutes, until still quite firm. Drain and stir into the sauce.
-    fr: 'Pendant ce temps, cuisez les pâtes 8 minutes dans l''eau salée : elles doivent rester bien fermes. Égouttez et mêlez-les à la sauce.'
-    es: Mientras, cuece la pasta 8 minutos en el agua con sal, de modo que quede algo dura. Escúrrela y mézclala con la salsa.
+    fr: 'Pendant ce temps, cuisez les pâtes 8 minutes dans l''eau salée : elles doivent rester bien fermes. Égouttez-les et mêlez-les à la sauce.'
+    es: Mientras, cuece las plumas 8 minutos en el agua con sal, de modo que queden algo duras. Escúrrelas y mézclalas con la salsa.
   - uses: [ricotta, mozzarella]
     en: Spread half the pasta in a {pan} baking dish. Dot with the ricotta and half the mozzarella, then add the rest of the pasta and mozzarella.
-    fr: Étalez la moitié des pâtes dans un plat de {pan}. Répartissez la ricotta et la moitié de la mozzarella, puis couvrez du reste des pâtes et de la mozzarella.
+    fr: Étalez la moitié des pâtes dans un plat de {pan}. Répartissez la ricotta et la moitié de la mozzarella, puis couvrez avec le reste des pâtes et le reste de la mozzarella.
     es: Extiende la mitad de la pasta en una fuente de {pan}. Reparte la ricota y la mitad de la mozzarella y cubre con el resto de la pasta y de la mozzarella.
   - uses: [basil]
     timers: [{en: Baked ziti, fr: Gratin, es: Gratinado}, {en: Resting ziti, fr: Repos du gratin, es: Reposo de la pasta}]
     en: Bake for 22 minutes, until bubbling and browned in spots. Rest for 5 minutes and scatter with the basil.
     fr: Enfournez 22 minutes, jusqu'à ce que le gratin bouillonne et dore. Laissez reposer 5 minutes et parsemez de basilic.
-    es: Hornea 22 minutos, hasta que burbujee y se dore. Deja reposar 5 minutos y esparce la albahaca.
+    es: Hornea 22 minutos, hasta que el queso burbujee y se dore por zonas. Deja reposar 5 minutos y esparce la albahaca.

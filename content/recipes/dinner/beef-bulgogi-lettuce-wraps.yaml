@@ -46,10 +46,10 @@ ingredients:
   - {item: lettuce-leaf, amount: 20}
 steps:
   - uses: [pear, garlic-clove, soy-sauce, brown-sugar, sesame-oil, sirloin]
-    timers: [{en: Marinade, fr: Marinade, es: Marinado}]
+    timers: [{en: Marinade, fr: Marinade, es: Marinar la ternera}]
     en: Mix the pear, garlic, soy sauce, sugar and sesame oil, and work them into the steak with your hands. Leave for 15 minutes, until it has drunk most of the marinade.
-    fr: Mélangez la poire, l'ail, la sauce soja, la cassonade et l'huile de sésame, puis massez-en le faux-filet. Laissez mariner 15 minutes, le temps qu'il absorbe presque tout.
-    es: Mezcla la pera, el ajo, la salsa de soja, el azúcar y el aceite de sésamo y masajea con ello el lomo. Déjalo 15 minutos, hasta que absorba casi todo.
+    fr: Mélangez la poire, l'ail, la sauce soja, la cassonade et l'huile de sésame, puis enrobez-en le faux-filet en le massant. Laissez reposer 15 minutes, le temps qu'il absorbe presque toute la marinade.
+    es: Mezcla la pera, el ajo, la salsa de soja, el azúcar y el aceite de sésamo y frota bien la ternera con esta mezcla. Déjala 15 minutos, hasta que absorba casi toda la marinada.
   - uses: [jasmine-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Meanwhile, boil the rice in plenty of water for 10–12 minutes, until tender, then drain and cover it.
@@ -58,7 +58,7 @@ steps:
   - uses: [gochujang, miso, rice-vinegar 1/3]
     en: For the dipping paste, stir the gochujang and miso smooth with a little of the vinegar.
     fr: Pour le condiment, délayez le gochujang et le miso avec une partie du vinaigre.
-    es: Para la salsa, deslíe el gochujang y el miso con un poco del vinagre.
+    es: Para la salsa, deslíe el gochujang y el miso con parte del vinagre.
   - uses: [cucumber, radish, rice-vinegar 2/3]
     en: Toss the cucumber and radishes in the remaining vinegar and keep them cold.
     fr: Arrosez le concombre et les radis du reste de vinaigre et gardez-les au frais.
@@ -66,8 +66,8 @@ steps:
   - uses: [vegetable-oil]
     timers: [{en: Beef, fr: Bœuf, es: Ternera}]
     en: Heat a film of the vegetable oil in a 30 cm (12-inch) frying pan until smoking. Sear the beef in uncrowded batches for 2–3 minutes, turning once, until the edges caramelize. Wipe the pan between batches.
-    fr: Faites chauffer un filet d'huile neutre à feu vif dans une poêle de 30 cm (12 po). Saisissez le bœuf par petites fournées 2 à 3 minutes, en le retournant une fois, jusqu'à ce qu'il caramélise. Essuyez la poêle entre les fournées.
-    es: Calienta un hilo de aceite de girasol en una sartén de 30 cm (12 pulgadas) hasta que humee. Marca la carne en tandas pequeñas de 2 a 3 minutos, hasta que se caramelice por ambos lados. Limpia la sartén entre tandas.
+    fr: Dans une poêle de 30 cm (12 po), chauffez un filet d'huile neutre jusqu'à ce qu'elle fume. Saisissez le bœuf par petites fournées 2 à 3 minutes, en le retournant une fois, jusqu'à ce qu'il caramélise. Essuyez la poêle entre les fournées.
+    es: Calienta un hilo de aceite de girasol en una sartén de 30 cm (12 pulgadas) hasta que humee. Marca la carne en tandas pequeñas de 2 a 3 minutos, dándole la vuelta una vez, hasta que los bordes se caramelicen. Limpia la sartén entre tandas.
   - uses: [spring-onion, sesame-seeds, lettuce-leaf]
     en: Shower the beef with scallions and sesame seeds. At the table, fill each lettuce leaf with rice, meat, vegetables and a dab of paste, and fold it shut.
     fr: Parsemez la viande d'oignons nouveaux et de sésame. À table, garnissez chaque feuille de laitue de riz, de bœuf, de légumes et d'une pointe de condiment, puis repliez.

@@ -3,7 +3,7 @@ short: {en: Beef pho, fr: Phô au bœuf, es: Pho de ternera}
 description:
   en: A clear bone broth of charred ginger and star anise, poured boiling over noodles and beef.
   fr: Un bouillon limpide au gingembre brûlé et à la badiane, versé sur les nouilles et le bœuf.
-  es: Caldo claro de huesos, jengibre tostado y anís, vertido hirviendo sobre fideos y carne.
+  es: Caldo claro de huesos, jengibre tostado y anís, vertido hirviendo sobre tallarines y carne.
 cuisine: vietnamese
 category: soup
 picture:
@@ -49,7 +49,7 @@ steps:
   - uses: [beef-bones, stewing-beef]
     timers: [{en: Blanching bones, fr: Os à blanchir, es: Escaldar huesos}]
     en: Cover the bones and the whole piece of chuck with cold water in a stockpot and boil hard for 5 minutes, until the scum rises. Drain, rinse every piece and wash the pot; this keeps the broth clear.
-    fr: Dans une marmite, couvrez d'eau froide les os et le paleron entier et faites bouillir 5 minutes, jusqu'à ce que l'écume monte. Égouttez, rincez chaque morceau et lavez la marmite ; le bouillon restera limpide.
+    fr: Dans une marmite, couvrez d'eau froide les os et le paleron entier et faites bouillir 5 minutes à gros bouillons, jusqu'à ce que l'écume monte. Égouttez, rincez chaque morceau et lavez la marmite ; le bouillon restera limpide.
     es: Cubre de agua fría los huesos y la aguja entera en una olla alta y hierve 5 minutos, hasta que suba la espuma. Escurre, enjuaga cada pieza y lava la olla; así el caldo saldrá claro.
   - uses: [onion, ginger]
     timers: [{en: Onions and ginger, fr: Oignons et gingembre, es: Cebolla y jengibre}]
@@ -57,28 +57,28 @@ steps:
     fr: Passez les oignons et le gingembre sous le gril 12 à 15 minutes en les retournant, jusqu'à ce qu'ils noircissent par endroits. Ôtez les peaux brûlées.
     es: Tuesta las cebollas y el jengibre bajo el grill de 12 a 15 minutos, dándoles la vuelta, hasta que se ennegrezcan por zonas. Quita la piel quemada suelta.
   - uses: [water, salt]
-    timers: [{en: Chuck, fr: Paleron, es: Aguja}]
+    timers: [{en: Chuck, fr: Paleron, es: Cocer la aguja}]
     en: Return the bones and chuck to the pot with the water, salt, onions and ginger. Keep at a lazy simmer, uncovered, for 2 hours, skimming, until the meat is tender. Lift it out, cool it in cold water and refrigerate.
-    fr: Remettez os et paleron dans la marmite avec l'eau indiquée, le sel, les oignons et le gingembre. Laissez à peine frémir 2 heures à découvert en écumant, jusqu'à ce que la viande soit tendre. Rafraîchissez-la à l'eau et réfrigérez-la.
+    fr: Remettez os et paleron dans la marmite avec l'eau indiquée, le sel, les oignons et le gingembre. Laissez à peine frémir 2 heures à découvert en écumant, jusqu'à ce que la viande soit tendre. Retirez-la, refroidissez-la dans l'eau froide et réfrigérez-la.
     es: Devuelve los huesos y la aguja a la olla con el agua indicada, la sal, las cebollas y el jengibre. Cuece a fuego muy suave, sin tapar, 2 horas, espumando, hasta que la carne esté tierna. Sácala, enfríala en agua y guárdala en la nevera.
   - uses: [star-anise, cinnamon-stick, clove]
     timers: [{en: Spices, fr: Épices, es: Especias}, {en: Broth, fr: Bouillon, es: Caldo}]
     en: Toast the star anise, cinnamon and cloves in a dry pan over medium heat for 2 minutes, until fragrant. Add them to the bones and simmer for 2 hours more, until the broth tastes deep and beefy. Top up with hot water to keep the bones covered.
-    fr: Torréfiez la badiane, la cannelle et les clous de girofle à sec 2 minutes à feu moyen, jusqu'à ce qu'ils embaument. Ajoutez-les aux os et poursuivez 2 heures, jusqu'à ce que le bouillon soit corsé. Ajoutez de l'eau chaude pour que les os restent couverts.
-    es: Tuesta el anís, la canela y los clavos en una sartén seca 2 minutos a fuego medio, hasta que suelten su aroma. Añádelos a los huesos y cuece 2 horas más, hasta que el caldo tenga mucho sabor. Añade agua caliente para que los huesos sigan cubiertos.
+    fr: Torréfiez la badiane, la cannelle et les clous de girofle à sec 2 minutes à feu moyen, jusqu'à ce qu'ils embaument. Ajoutez-les aux os et laissez frémir encore 2 heures, jusqu'à ce que le bouillon soit corsé. Ajoutez de l'eau chaude pour que les os restent couverts.
+    es: Tuesta el anís estrellado, la canela y los clavos en una sartén sin grasa 2 minutos a fuego medio, hasta que suelten su aroma. Échalos a la olla y cuece 2 horas más, hasta que el caldo tenga mucho sabor. Añade agua caliente para que los huesos sigan cubiertos.
   - uses: [fish-sauce, sugar]
     en: Strain through a fine sieve into a clean pot and skim off most of the fat. Add the fish sauce and sugar. It should taste a touch too salty, as the noodles will soften it.
     fr: Filtrez au tamis fin dans une casserole propre et dégraissez. Ajoutez la sauce nuoc-mâm et le sucre. Le bouillon doit sembler un peu trop salé, car les nouilles l'adoucissent.
-    es: Cuela por un colador fino a otra olla y retira casi toda la grasa. Añade la salsa de pescado y el azúcar. Debe quedar un punto salado, porque los fideos lo suavizan.
+    es: Pasa el caldo a otra olla por un colador fino y retira casi toda la grasa. Añade la salsa de pescado y el azúcar. El caldo debe quedar algo salado, porque los tallarines lo suavizan.
   - uses: [rice-noodles, bean-sprouts]
     timers: [{en: Noodles, fr: Nouilles, es: Tallarines}]
     en: Boil the noodles in a separate pot for 4–6 minutes, until just tender, dropping in the bean sprouts at the end to scald them. Drain and share among large, warmed bowls.
-    fr: À part, faites bouillir les nouilles 4 à 6 minutes, jusqu'à ce qu'elles soient juste tendres, et ébouillantez-y les pousses à la fin. Égouttez et répartissez dans de grands bols chauds.
+    fr: À part, cuisez les nouilles 4 à 6 minutes à l'eau bouillante, jusqu'à ce qu'elles soient juste tendres, en ajoutant les pousses de haricot mungo à la fin pour les ébouillanter. Égouttez et répartissez dans de grands bols chauds.
     es: Hierve aparte los tallarines de 4 a 6 minutos, hasta que estén tiernos, y escalda con ellos los brotes al final. Escurre y reparte en cuencos grandes y calientes.
   - uses: [sirloin, spring-onion]
     en: Slice the chuck thinly and the raw sirloin paper-thin. Drape both over the noodles, add the scallions and ladle on broth at a full boil. For anyone vulnerable, cook the sirloin through in the pot first.
-    fr: Tranchez finement le paleron, et le faux-filet cru comme un carpaccio. Étalez-les sur les nouilles avec les oignons nouveaux et couvrez de bouillon en pleine ébullition. Pour les personnes fragiles, cuisez d'abord le faux-filet dans le bouillon.
-    es: Corta fina la aguja, y el lomo crudo, como un carpacho. Extiéndelos sobre los tallarines con la cebolleta fina y cubre con el caldo en pleno hervor. Para personas vulnerables, cuece antes el lomo en la olla.
+    fr: Coupez le paleron en tranches fines et le faux-filet cru en lamelles aussi fines qu'un carpaccio. Étalez-les sur les nouilles avec les oignons nouveaux et couvrez de bouillon en pleine ébullition. Pour les personnes fragiles, cuisez d'abord le faux-filet dans le bouillon.
+    es: Corta la aguja en lonchas finas y el lomo crudo en láminas finísimas. Extiende la carne sobre los tallarines con la cebolleta fina y cubre con el caldo en pleno hervor. Para personas vulnerables, cuece antes el lomo por completo en la olla.
   - uses: [thai-basil, red-chili, lime]
     en: Put the basil, chilies and limes on the table for everyone to tear, scatter and squeeze.
     fr: Posez sur la table le basilic, les piments et les citrons verts, pour que chacun assaisonne son bol.

@@ -38,8 +38,8 @@ steps:
   - uses: [sirloin, salt, black-pepper, vegetable-oil]
     timers: [{en: Beef, fr: Bœuf, es: Ternera}]
     en: Put a pot of salted water on to boil. Season the beef and sear it in the oil in your widest skillet over high heat for 3 minutes, until browned outside, in batches if crowded. Move it to a plate.
-    fr: Mettez une casserole d'eau salée à bouillir. Assaisonnez le bœuf et saisissez-le dans l'huile 3 minutes à feu vif dans une très grande poêle, jusqu'à ce qu'il soit doré, en plusieurs fois au besoin. Réservez.
-    es: Pon a hervir una olla de agua con sal. Salpimienta la ternera y dórala en el aceite 3 minutos a fuego fuerte en una sartén muy amplia, por tandas si hace falta. Pásala a un plato.
+    fr: Mettez une casserole d'eau salée à bouillir. Assaisonnez le bœuf. Dans une très grande poêle, saisissez-le dans l'huile 3 minutes à feu vif, en plusieurs fois au besoin, jusqu'à ce qu'il soit doré. Réservez.
+    es: Pon a hervir una olla de agua con sal. Salpimienta la ternera y dórala con el aceite en una sartén muy amplia, 3 minutos a fuego fuerte, por tandas si hace falta. Pásala a un plato.
   - uses: [butter, mushroom, onion]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
     en: Melt the butter in the skillet over medium-high heat and cook the mushrooms and onion for 7 minutes, until dry and golden.

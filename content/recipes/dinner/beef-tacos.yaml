@@ -47,9 +47,9 @@ steps:
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
     en: Heat the oil in a large skillet over high heat. Add the beef and salt and cook for 6 minutes, breaking it up, until browned and at 71 °C (160 °F). Cut the lettuce and tomatoes meanwhile.
     fr: Chauffez l'huile à feu vif dans une grande poêle. Faites-y dorer le bœuf avec le sel 6 minutes en l'égrenant, jusqu'à ce que la viande atteigne 71 °C (160 °F). Pendant ce temps, coupez la salade et les tomates.
-    es: Calienta el aceite a fuego fuerte en una sartén grande. Dora la carne con la sal 6 minutos, desmenuzándola, hasta que alcance 71 °C (160 °F). Mientras, corta la lechuga y los tomates.
+    es: Calienta el aceite a fuego fuerte en una sartén grande. Sofríe la carne con la sal 6 minutos, desmenuzándola, hasta que se dore y alcance 71 °C (160 °F). Mientras, corta la lechuga y los tomates.
   - uses: [ground-cumin, smoked-paprika, garlic-powder, tomato-paste, water]
-    timers: [{en: Filling, fr: Garniture, es: Relleno}]
+    timers: [{en: Filling, fr: Bœuf en sauce, es: Relleno}]
     en: Spoon off excess fat. Stir in the cumin, paprika, garlic powder, tomato paste and water. Simmer over medium heat for 4 minutes, until the sauce clings.
     fr: Retirez l'excès de gras. Ajoutez le cumin, le paprika, l'ail en poudre, le concentré de tomate et l'eau. Laissez mijoter 4 minutes à feu moyen, jusqu'à ce que la sauce enrobe la viande.
     es: Retira el exceso de grasa. Añade el comino, el pimentón, el ajo en polvo, el concentrado de tomate y el agua. Cuece 4 minutos a fuego medio, hasta que la salsa espese.

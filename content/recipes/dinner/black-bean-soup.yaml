@@ -39,13 +39,13 @@ steps:
   - uses: [olive-oil, onion, green-bell-pepper]
     timers: [{en: Vegetables, fr: Légumes, es: Sofrito}]
     en: Heat the oil in a pot over medium-high heat. Cook the onion and bell pepper for 5 minutes, until soft.
-    fr: Chauffez l'huile à feu assez vif dans une cocotte. Faites fondre l'oignon et le poivron 5 minutes.
+    fr: Chauffez l'huile à feu assez vif dans une cocotte. Faites-y fondre l'oignon et le poivron 5 minutes.
     es: Calienta el aceite a fuego medio-alto en una olla. Sofríe la cebolla y el pimiento 5 minutos, hasta que estén tiernos.
   - uses: [ground-cumin, smoked-paprika, garlic-powder, black-beans, water, salt]
     timers: [{en: Soup, fr: Soupe, es: Sopa}]
     en: Stir in the cumin, paprika and garlic powder, then the beans, water and salt. Cover, bring to a boil and simmer for 8 minutes, until the beans are very soft.
     fr: Ajoutez le cumin, le paprika et l'ail en poudre, puis les haricots, l'eau et le sel. Couvrez, portez à ébullition et laissez mijoter 8 minutes, jusqu'à ce que les haricots soient fondants.
-    es: Añade el comino, el pimentón y el ajo en polvo, y luego los frijoles, el agua y la sal. Tapa, lleva a ebullición y cuece 8 minutos, hasta que estén muy tiernos.
+    es: Añade el comino, el pimentón y el ajo en polvo, y luego los frijoles, el agua y la sal. Tapa, lleva a ebullición y cuece 8 minutos, hasta que los frijoles estén muy tiernos.
   - uses: [lime, avocado, tortilla-chips]
     en: Mash some of the beans in the pot to thicken the soup. Add the lime juice, top with the avocado and serve with tortilla chips.
     fr: Écrasez une partie des haricots pour lier la soupe. Ajoutez le jus de citron vert, garnissez d'avocat et servez avec des chips de maïs.

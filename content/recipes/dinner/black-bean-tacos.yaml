@@ -40,11 +40,11 @@ steps:
   - uses: [red-cabbage, lime, salt 1/2]
     en: Scrunch the cabbage with the lime juice and half the salt until it softens.
     fr: Malaxez le chou avec le jus de citron vert et la moitié du sel pour l'attendrir.
-    es: Masajea la col con el zumo de lima y la mitad de la sal hasta que se ablande.
+    es: Estruja la col lombarda con el zumo de lima y la mitad de la sal hasta que se ablande.
   - uses: [olive-oil, garlic-clove, ground-cumin, black-beans, water, salt 1/2]
     timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Fry the garlic and cumin in the oil over medium heat until fragrant. Add the beans, water and remaining salt and simmer for 5 minutes, crushing them roughly, until thick.
-    fr: Faites revenir l'ail et le cumin dans l'huile à feu moyen. Dès qu'ils embaument, ajoutez les haricots, l'eau et le reste du sel. Laissez épaissir 5 minutes en écrasant grossièrement.
+    fr: Faites revenir l'ail et le cumin dans l'huile à feu moyen. Dès qu'ils embaument, ajoutez les haricots, l'eau et le reste du sel. Laissez épaissir 5 minutes en écrasant grossièrement les haricots.
     es: Sofríe el ajo y el comino en el aceite a fuego medio hasta que suelten su aroma. Añade los frijoles, el agua y el resto de la sal y cuece 5 minutos, machacándolos un poco, hasta que espesen.
   - uses: [corn-tortilla, avocado]
     en: While the beans simmer, warm the tortillas a few at a time in a hot dry pan until pliable. Fill with the beans, cabbage and avocado.

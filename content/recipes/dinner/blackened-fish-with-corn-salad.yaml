@@ -20,6 +20,7 @@ effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: corn, amount: 280 g, prep: drained}
   - {item: cherry-tomato, amount: 200 g, prep: halved}
@@ -40,9 +41,9 @@ steps:
   - uses: [paprika, dried-thyme, garlic-powder, cayenne, salt 1/2, white-fish]
     en: Mix the paprika, thyme, garlic powder, cayenne and remaining salt, and press onto both sides of the fish.
     fr: Mélangez le paprika, le thym, l'ail en poudre, le piment de Cayenne et le reste du sel, puis enrobez-en le poisson.
-    es: Mezcla el pimentón, el tomillo, el ajo en polvo, la cayena y el resto de la sal, y reboza en la mezcla el pescado por ambos lados.
+    es: Mezcla el pimentón, el tomillo, el ajo en polvo, la cayena y el resto de la sal, y cubre el pescado por ambos lados con esta mezcla, presionando.
   - uses: [olive-oil 1/2]
     timers: [{en: Fish, fr: Poisson, es: Pescado}]
-    en: Heat the rest of the oil in a nonstick skillet over medium-high heat. Fry the fish for 6 minutes, turning halfway, until dark outside and flaking within. Serve on the salad.
-    fr: Chauffez le reste de l'huile à feu assez vif dans une poêle antiadhésive. Cuisez le poisson 6 minutes en le retournant à mi-cuisson, jusqu'à ce qu'il soit bien brun et s'effeuille. Servez sur la salade.
-    es: Calienta el resto del aceite a fuego medio-alto en una sartén antiadherente. Haz el pescado 6 minutos, dándole la vuelta a media cocción, hasta que esté oscuro y se abra en lascas. Sirve sobre la ensalada.
+    en: Heat the rest of the oil in a {pan} nonstick skillet over medium-high heat. Fry the fish for 6 minutes, turning halfway, until dark outside and flaking within. Serve on the salad.
+    fr: Chauffez le reste de l'huile à feu assez vif dans une poêle antiadhésive de {pan}. Cuisez le poisson 6 minutes en le retournant à mi-cuisson, jusqu'à ce qu'il soit bien brun en surface et que sa chair s'effeuille. Servez sur la salade.
+    es: Calienta el resto del aceite a fuego medio-alto en una sartén antiadherente de {pan}. Fríe el pescado 6 minutos, dándole la vuelta a media cocción, hasta que esté oscuro por fuera y se separe en lascas. Sirve sobre la ensalada.

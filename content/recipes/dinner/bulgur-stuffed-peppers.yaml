@@ -48,26 +48,26 @@ steps:
   - uses: [red-bell-pepper, olive-oil 1/3, salt 1/3]
     en: Heat the oven to 220 °C (425 °F). Pull the seeds from the peppers, leaving the stems so that they hold their shape. Rub with a little of the oil and salt and lay cut side down on a baking sheet.
     fr: Préchauffez le four à 220 °C (425 °F). Épépinez les poivrons en gardant la queue, pour qu'ils se tiennent. Frottez-les d'un peu d'huile et de sel et posez-les sur une plaque, côté coupé dessous.
-    es: Calienta el horno a 220 °C (425 °F). Quita las semillas a los pimientos y deja el rabo para que no pierdan la forma. Úntalos con un poco del aceite y de la sal y ponlos boca abajo en una bandeja.
+    es: Precalienta el horno a 220 °C (425 °F). Quita las semillas a los pimientos y déjales el rabito para que no pierdan la forma. Úntalos con parte del aceite y de la sal y ponlos con el corte hacia abajo en una bandeja.
   - timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
     en: Roast for 25 minutes, until tender and blistered but not collapsed. Make the filling while they cook.
-    fr: Enfournez 25 minutes, jusqu'à ce qu'ils soient tendres et cloqués sans s'affaisser. Préparez la farce pendant la cuisson.
-    es: Ásalos 25 minutos, hasta que estén tiernos y con ampollas, pero enteros. Prepara mientras el relleno.
+    fr: Enfournez 25 minutes, jusqu'à ce que les poivrons soient tendres et cloqués, sans s'affaisser. Préparez la farce pendant la cuisson.
+    es: Ásalos 25 minutos, hasta que estén tiernos y con la piel tostada, pero sin perder la forma. Mientras, prepara el relleno.
   - uses: [olive-oil 2/3, onion, tomato-paste, allspice]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Soften the onion in the remaining oil in a saucepan over medium heat for 6 minutes, until translucent. Stir in the tomato paste and allspice.
     fr: Dans une casserole, faites suer l'oignon 6 minutes à feu moyen dans le reste de l'huile, jusqu'à ce qu'il soit translucide. Ajoutez le concentré et le piment de la Jamaïque.
-    es: Pocha la cebolla en un cazo con el aceite restante 6 minutos a fuego medio, hasta que esté transparente. Añade el concentrado y la pimienta de Jamaica.
+    es: Pocha la cebolla en un cazo con el aceite restante 6 minutos a fuego medio, hasta que esté transparente. Añade el concentrado de tomate y la pimienta de Jamaica.
   - uses: [bulgur, chickpeas, water, salt 2/3]
     timers: [{en: Bulgur, fr: Boulgour, es: Bulgur}]
     en: Add the bulgur, chickpeas, water and remaining salt. Bring to a boil, cover and cook over low heat for 12 minutes, until the water is absorbed.
     fr: Ajoutez le boulgour, les pois chiches, l'eau et le reste du sel. Portez à ébullition, couvrez et cuisez 12 minutes à feu doux, jusqu'à absorption.
-    es: Incorpora el bulgur, los garbanzos, el agua y el resto de la sal. Cuando hierva, tapa y cuece 12 minutos a fuego bajo, hasta que absorba el agua.
+    es: Incorpora el bulgur, los garbanzos, el agua y el resto de la sal. Cuando hierva, tapa y cuece 12 minutos a fuego bajo, hasta que el bulgur absorba el agua.
   - uses: [parsley, mint, dill, tomato, lemon]
     en: Tip into a wide bowl and fork through until it stops steaming. Fold in the parsley, mint, dill, tomatoes and the lemon zest and juice.
     fr: Versez dans un saladier et égrenez jusqu'à ce que la vapeur se dissipe. Incorporez le persil, la menthe, l'aneth, les tomates, le zeste et le jus du citron.
     es: Pásalo a un bol ancho y suéltalo con un tenedor hasta que deje de humear. Mezcla con el perejil, la menta, el eneldo, los tomates y la ralladura y el zumo del limón.
   - uses: [pine-nuts]
     en: Turn the peppers over and heap with the bulgur. Spoon on their roasting juices, scatter with the pine nuts and serve warm.
-    fr: Retournez les poivrons et garnissez-les généreusement. Arrosez de leur jus de cuisson, parsemez de pignons et servez tiède.
-    es: Da la vuelta a los pimientos y rellénalos con colmo. Riega con el jugo del asado, reparte los piñones y sirve templado.
+    fr: Retournez les poivrons et garnissez-les généreusement de boulgour. Arrosez de leur jus de cuisson, parsemez de pignons et servez tiède.
+    es: Da la vuelta a los pimientos y cólmalos de bulgur. Riega con el jugo del asado, reparte los piñones y sírvelos templados.

@@ -39,10 +39,10 @@ ingredients:
   - {item: cilantro, amount: to serve}
 steps:
   - uses: [chicken-thigh, greek-yogurt, garam-masala 1/2, garlic-clove 1/2, ginger 1/2, salt 1/2]
-    timers: [{en: Marinade, fr: Marinade, es: Marinada}]
+    timers: [{en: Marinade, fr: Marinade, es: Marinar el pollo}]
     en: Coat the chicken in the yogurt and half each of the garam masala, garlic, ginger and salt. Marinate for 25 minutes while you make the sauce.
-    fr: Enrobez le poulet du yaourt et de la moitié du garam masala, de l'ail, du gingembre et du sel. Laissez mariner 25 minutes pendant que vous préparez la sauce.
-    es: Embadurna el pollo con el yogur y la mitad del garam masala, del ajo, del jengibre y de la sal. Déjalo marinar 25 minutos mientras haces la salsa.
+    fr: Mélangez le poulet avec le yaourt et la moitié du garam masala, de l'ail, du gingembre et du sel. Laissez mariner 25 minutes pendant que vous préparez la sauce.
+    es: Unta bien el pollo con el yogur y la mitad del garam masala, del ajo, del jengibre y de la sal. Déjalo marinar 25 minutos mientras haces la salsa.
   - uses: [butter 1/2, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Melt half the butter in a deep pan over medium heat and cook the onion for 7 minutes, until soft and golden.
@@ -51,17 +51,17 @@ steps:
   - uses: [garam-masala 1/2, garlic-clove 1/2, ginger 1/2, paprika, cayenne, passata, sugar, salt 1/2]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Fry the remaining garam masala, garlic and ginger with the paprika and cayenne until fragrant. Add the passata, sugar and remaining salt. Simmer, half covered, over low heat for 15 minutes, until thick, then blend smooth.
-    fr: Faites-y revenir le reste du garam masala, de l'ail et du gingembre avec le paprika et le piment. Ajoutez le coulis, le sucre et le reste du sel. Laissez épaissir 15 minutes à feu doux, à demi couvert, puis mixez.
-    es: Rehoga el resto del garam masala, del ajo y del jengibre con el pimentón y la cayena. Añade el tomate, el azúcar y la sal restante. Cuece medio tapado 15 minutos a fuego bajo, hasta que espese, y tritura.
+    fr: Faites-y revenir le reste du garam masala, de l'ail et du gingembre avec le paprika et le piment, jusqu'à ce que le mélange embaume. Ajoutez le coulis, le sucre et le reste du sel. Laissez épaissir 15 minutes à feu doux, à demi couvert, puis mixez.
+    es: Rehoga el resto del garam masala, del ajo y del jengibre con el pimentón y la cayena hasta que suelten su aroma. Añade el tomate, el azúcar y la sal restante. Cuece a medio tapar 15 minutos a fuego bajo, hasta que la salsa espese, y tritúrala bien.
   - timers: [{en: Broiled chicken, fr: Poulet au gril, es: Pollo al grill}]
     en: Heat the broiler to high. Spread the chicken on a foil-lined sheet and broil close to the heat for 10 minutes, turning once, until charred at the edges.
-    fr: Allumez le gril du four au maximum. Étalez le poulet sur une plaque couverte d'aluminium et grillez-le 10 minutes tout en haut, en le retournant une fois, jusqu'à ce que les bords noircissent un peu.
-    es: Enciende el grill del horno al máximo. Extiende el pollo en una bandeja con papel de aluminio y ásalo arriba del todo 10 minutos, girándolo una vez, hasta que se tuesten los bordes.
+    fr: Allumez le gril du four au maximum. Étalez le poulet sur une plaque couverte d'aluminium et grillez-le 10 minutes tout en haut du four, en le retournant une fois, jusqu'à ce que les bords noircissent un peu.
+    es: Enciende el grill del horno al máximo. Extiende el pollo en una bandeja con papel de aluminio y ásalo en la parte más alta del horno 10 minutos, dándole la vuelta una vez, hasta que se tuesten los bordes.
   - uses: [basmati-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Meanwhile, boil the rice in plenty of salted water for 10 minutes, until tender. Drain and cover.
-    fr: Pendant ce temps, cuisez le riz 10 minutes dans beaucoup d'eau salée, jusqu'à ce qu'il soit tendre. Égouttez et couvrez.
-    es: Mientras, hierve el arroz 10 minutos en abundante agua con sal, hasta que esté tierno. Escúrrelo y tápalo.
+    en: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender. Drain and cover.
+    fr: Pendant ce temps, cuisez le riz 10 minutes dans beaucoup d'eau bouillante, jusqu'à ce qu'il soit tendre. Égouttez et couvrez.
+    es: Mientras, hierve el arroz 10 minutos en abundante agua, hasta que esté tierno. Escúrrelo y tápalo.
   - uses: [heavy-cream]
     timers: [{en: Chicken in sauce, fr: Poulet en sauce, es: Pollo en salsa}]
     en: Add the cream and the chicken with its juices to the sauce. Simmer gently for 6 minutes, until the thickest piece reaches 74 °C (165 °F).
@@ -70,4 +70,4 @@ steps:
   - uses: [butter 1/2, cilantro]
     en: Off the heat, swirl in the rest of the butter until glossy. Scatter with cilantro and serve with the rice.
     fr: Hors du feu, incorporez le reste du beurre pour faire briller la sauce. Parsemez de coriandre et servez avec le riz.
-    es: Fuera del fuego, liga con el resto de la mantequilla hasta que brille. Esparce cilantro y sirve con el arroz.
+    es: Fuera del fuego, liga la salsa con el resto de la mantequilla hasta que brille. Esparce cilantro y sirve con el arroz.

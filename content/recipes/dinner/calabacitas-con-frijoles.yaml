@@ -52,6 +52,6 @@ steps:
     fr: Incorporez les haricots et réchauffez-les 3 minutes à découvert.
     es: Incorpora los frijoles y cuece 3 minutos sin tapa, hasta que estén calientes.
   - uses: [corn-tortilla, cilantro, lime]
-    en: Warm the tortillas in a dry skillet. Scatter the vegetables with cilantro and serve with the tortillas and lime.
-    fr: Chauffez les tortillas à sec dans une poêle. Parsemez les légumes de coriandre et servez avec les tortillas et le citron vert.
-    es: Calienta las tortillas en una sartén sin aceite. Esparce el cilantro sobre las verduras y sirve con las tortillas y la lima.
+    en: Meanwhile, warm the tortillas in a dry skillet. Scatter the vegetables with cilantro and serve with the tortillas and lime.
+    fr: Pendant ce temps, chauffez les tortillas à sec dans une poêle. Parsemez les légumes de coriandre et servez avec les tortillas et le citron vert.
+    es: Mientras, calienta las tortillas en una sartén sin aceite. Esparce el cilantro sobre las verduras y sirve con las tortillas y la lima.

@@ -46,7 +46,7 @@ steps:
   - uses: [pork-shoulder, salt 5/6, dried-oregano, ground-cumin]
     en: Heat the oven to 150 °C (300 °F). Rub the pork, fat and all, with the oregano, cumin and most of the salt, and pack it into a Dutch oven just big enough to hold it.
     fr: Préchauffez le four à 150 °C (300 °F). Frottez le porc, sans le dégraisser, avec l'origan, le cumin et presque tout le sel, et serrez-le dans une cocotte juste à sa taille.
-    es: Calienta el horno a 150 °C (300 °F). Frota el cerdo, con toda su grasa, con el orégano, el comino y casi toda la sal, y apriétalo en una cazuela donde quepa justo.
+    es: Precalienta el horno a 150 °C (300 °F). Sin quitarle la grasa, frota el cerdo con el orégano, el comino y casi toda la sal, y acomódalo en una cazuela de hierro en la que quepa justo.
   - uses: [orange, onion 1/2, garlic-clove, bay-leaf, lard]
     en: Squeeze the orange over the meat and wedge the peel in the gaps, along with half the onions in thick pieces, the garlic and the bay leaves. Pour the lard over everything.
     fr: Pressez l'orange sur la viande et glissez les écorces entre les morceaux, avec la moitié des oignons en quartiers, l'ail et le laurier. Arrosez de saindoux.
@@ -57,16 +57,16 @@ steps:
     es: Tapa y confita en el horno 3 horas, hasta que un tenedor gire en la carne sin esfuerzo.
   - uses: [onion 1/2, cilantro, jalapeno, lime 1/3, salt 1/6]
     en: Dice the remaining onion finely and rinse it. Mix with the cilantro, jalapeños, a good squeeze of lime and the rest of the salt.
-    fr: Ciselez le reste d'oignon et rincez-le. Mélangez-le avec la coriandre, les piments, un bon trait de citron vert et le reste du sel.
-    es: Pica fina la cebolla restante y enjuágala. Mézclala con el cilantro, los jalapeños, algo de lima exprimida y el resto de la sal.
+    fr: Ciselez le reste d'oignon et rincez-le. Mélangez-le avec la coriandre, les piments, un bon trait de jus de citron vert et le reste du sel.
+    es: Pica fina la cebolla restante y enjuágala. Mézclala con el cilantro, los jalapeños, un buen chorro de zumo de lima y el resto de la sal.
   - en: Lift the pork onto a rimmed baking sheet and pull it into rough pieces. Strain the liquid, let the fat rise, and moisten the meat with some of the juices and a few spoonfuls of fat.
     fr: Déposez le porc sur une plaque à rebords et effilochez-le grossièrement. Filtrez le liquide, laissez remonter le gras, puis arrosez la viande d'un peu de jus et de quelques cuillerées de graisse.
     es: Pasa el cerdo a una bandeja y deshébralo en trozos. Cuela el líquido, deja que suba la grasa y riega la carne con parte del jugo y un poco de esa grasa.
   - timers: [{en: Crisping pork, fr: Porc à griller, es: Dorar las carnitas}]
     en: Broil on high for 8–10 minutes, tossing halfway, until the tips are dark and crunchy.
-    fr: Passez sous le gril bien chaud 8 à 10 minutes, en remuant à mi-cuisson, jusqu'à ce que les pointes croustillent.
-    es: Dórala bajo el grill, al máximo, de 8 a 10 minutos, removiendo a media cocción, hasta que las puntas estén tostadas y crujientes.
+    fr: Passez sous le gril bien chaud 8 à 10 minutes, en remuant à mi-cuisson, jusqu'à ce que les bords de la viande soient bruns et croustillants.
+    es: Dora la carne bajo el grill, al máximo, de 8 a 10 minutos, removiendo a media cocción, hasta que las puntas estén tostadas y crujientes.
   - uses: [corn-tortilla, lime 2/3]
     en: Soften the tortillas in a hot dry pan and fill with pork and the onion relish. Cut the remaining limes into wedges for the table.
-    fr: Assouplissez les tortillas dans une poêle sèche bien chaude et garnissez-les de porc et de condiment à l'oignon. Servez avec les citrons verts restants, en quartiers.
-    es: Calienta las tortillas en una sartén seca bien caliente y rellénalas con las carnitas y la cebolla. Sirve con las limas restantes en gajos.
+    fr: Assouplissez les tortillas à sec dans une poêle bien chaude et garnissez-les de porc et de condiment à l'oignon. Servez avec les citrons verts restants, en quartiers.
+    es: Calienta las tortillas en una sartén sin aceite bien caliente y rellénalas con las carnitas y la cebolla. Sirve con las limas restantes en gajos.

@@ -41,8 +41,8 @@ steps:
   - uses: [vegetable-oil, cumin-seeds, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: Sizzle the cumin in the oil in a wide pot over medium-high heat. Add the onions and fry for 8 minutes, stirring often, until properly brown; they give the gravy its depth.
-    fr: Faites grésiller le cumin dans l'huile, dans une sauteuse à feu assez vif. Ajoutez les oignons et remuez souvent pendant 8 minutes, jusqu'à ce qu'ils soient bien bruns ; tout le goût vient de là.
-    es: Fríe el comino en el aceite, en una cazuela ancha a fuego medio-alto. Añade las cebollas y remueve a menudo durante 8 minutos, hasta que estén bien tostadas; de ahí sale el sabor.
+    fr: Dans une sauteuse, faites grésiller le cumin dans l'huile à feu assez vif. Ajoutez les oignons et remuez souvent pendant 8 minutes, jusqu'à ce qu'ils soient bien bruns ; tout le goût vient de là.
+    es: Fríe el comino en el aceite, en una cazuela ancha a fuego medio-alto. Añade las cebollas y sofríelas 8 minutos, removiendo a menudo, hasta que estén bien doradas; son las que dan sabor a la salsa.
   - uses: [garlic-clove, ginger, green-chili, ground-coriander, turmeric]
     timers: [{en: Spices, fr: Épices, es: Especias}]
     en: Add the garlic, ginger, chili, coriander and turmeric and keep them moving for 1 minute, until the raw smell has gone.
@@ -51,14 +51,14 @@ steps:
   - uses: [canned-tomatoes, salt]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomate}]
     en: Cook the tomatoes and salt in the pot for 5 minutes, crushing them, until you have a paste with oil showing at its edge.
-    fr: Faites réduire les tomates avec le sel 5 minutes en les écrasant, jusqu'à obtenir une pâte et voir l'huile perler sur les bords.
-    es: Sofríe el tomate con la sal 5 minutos, aplastándolo, hasta tener una pasta con el aceite asomando por los bordes.
+    fr: Faites réduire les tomates avec le sel 5 minutes en les écrasant, jusqu'à ce qu'elles forment une pâte et que l'huile perle sur les bords.
+    es: Sofríe el tomate con la sal 5 minutos, aplastándolo, hasta que se forme una pasta y el aceite asome por los bordes.
   - uses: [chickpeas, water]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
     en: Add the chickpeas and water and simmer over medium-low heat for 10 minutes, until the gravy is thick. Mash a ladleful against the side of the pot.
-    fr: Versez les pois chiches et l'eau et laissez mijoter 10 minutes à feu assez doux, jusqu'à ce que la sauce épaississe. Écrasez-en une louche contre la paroi.
-    es: Incorpora los garbanzos y el agua y cuece 10 minutos a fuego medio-bajo, hasta que la salsa espese. Aplasta unos cuantos contra la pared de la cazuela.
+    fr: Versez les pois chiches et l'eau et laissez mijoter 10 minutes à feu assez doux, jusqu'à ce que la sauce épaississe. Écrasez une louche de pois chiches contre la paroi.
+    es: Incorpora los garbanzos y el agua y cuece 10 minutos a fuego medio-bajo, hasta que la salsa espese. Aplasta un cucharón de garbanzos contra la pared de la cazuela.
   - uses: [garam-masala, lemon-juice, pita]
     en: Stir in the garam masala and lemon juice. Warm the pitas in a dry pan and use them for scooping.
-    fr: Incorporez le garam masala et le jus de citron. Tiédissez les pains pita dans une poêle sèche et servez-les pour saucer.
+    fr: Incorporez le garam masala et le jus de citron. Faites tiédir les pains pita à sec dans une poêle et servez-les pour saucer.
     es: Añade el garam masala y el zumo de limón. Calienta los panes de pita en una sartén y sírvelos para mojar.

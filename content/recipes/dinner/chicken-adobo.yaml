@@ -40,24 +40,24 @@ steps:
     timers: [{en: Chicken skin, fr: Poulet à dorer, es: Dorar el pollo}]
     en: Heat the oil in a wide pot over medium-high heat. Fry the chicken skin side down for 8 minutes, until golden and the skin lets go of the pot. Lift out and spoon off most of the fat.
     fr: Chauffez l'huile à feu assez vif dans une large cocotte. Saisissez le poulet côté peau 8 minutes, jusqu'à ce qu'il dore et se décolle seul. Réservez-le et retirez presque toute la graisse.
-    es: Calienta el aceite a fuego medio-alto en una cazuela ancha. Dora el pollo por la piel 8 minutos, hasta que se despegue solo. Sácalo y retira casi toda la grasa.
+    es: Calienta el aceite a fuego medio-alto en una cazuela ancha. Fríe el pollo por el lado de la piel 8 minutos, hasta que esta se dore y se despegue sola. Sácalo y retira casi toda la grasa.
   - uses: [garlic-clove, peppercorns, bay-leaf]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
     en: Over medium heat, stir the garlic, peppercorns and bay leaves for 1 minute, until the garlic starts to color.
     fr: À feu moyen, faites revenir l'ail, le poivre et le laurier 1 minute, jusqu'à ce que l'ail blondisse.
     es: A fuego medio, rehoga el ajo, la pimienta y el laurel 1 minuto, hasta que el ajo empiece a dorarse.
   - uses: [rice-vinegar, soy-sauce, brown-sugar, water 1/3]
-    timers: [{en: Chicken, fr: Poulet, es: Pollo}]
+    timers: [{en: Chicken, fr: Poulet, es: Guisar el pollo}]
     en: Add the vinegar, soy sauce, sugar and the smaller share of the water. Return the chicken, cover and simmer over low heat for 30 minutes, turning once, until tender and at least 74 °C (165 °F).
-    fr: Ajoutez le vinaigre, la sauce soja, la cassonade et une partie de l'eau. Remettez le poulet, couvrez et laissez mijoter 30 minutes à feu doux en le retournant une fois, jusqu'à ce qu'il soit tendre et à 74 °C (165 °F) au moins.
-    es: Añade el vinagre, la salsa de soja, el azúcar y parte del agua. Vuelve a poner el pollo, tapa y guisa 30 minutos a fuego bajo, girándolo una vez, hasta que esté tierno y alcance al menos 74 °C (165 °F).
+    fr: Ajoutez le vinaigre, la sauce soja, la cassonade et la plus petite part de l'eau. Remettez le poulet, couvrez et laissez mijoter 30 minutes à feu doux en le retournant une fois, jusqu'à ce qu'il soit tendre et à 74 °C (165 °F) au moins.
+    es: Añade el vinagre, la salsa de soja, el azúcar y una parte pequeña del agua. Devuelve el pollo a la cazuela, tapa y guisa 30 minutos a fuego bajo, dándole la vuelta una vez, hasta que esté tierno y alcance al menos 74 °C (165 °F).
   - uses: [jasmine-rice, water 2/3]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Meanwhile, bring the rice and remaining water to a boil. Cover, cook over low heat for 12 minutes, until absorbed, and leave it to steam off the heat.
     fr: Pendant ce temps, portez à ébullition le riz et le reste de l'eau. Cuisez 12 minutes à couvert et à feu doux, jusqu'à absorption, puis laissez reposer hors du feu.
-    es: Mientras, pon a hervir el arroz con el resto del agua. Tapa, cuece 12 minutos a fuego bajo, hasta que la absorba, y déjalo reposar.
+    es: Mientras, pon a hervir el arroz con el resto del agua. Tapa, cuece 12 minutos a fuego bajo, hasta que la absorba, y déjalo reposar fuera del fuego.
   - uses: [spring-onion]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Uncover the chicken and boil over medium-high heat for 8–10 minutes, basting, until the sauce is syrupy. Discard the bay and serve over the rice with the scallions.
-    fr: Ôtez le couvercle de la cocotte et faites réduire 8 à 10 minutes à feu assez vif en arrosant le poulet, jusqu'à ce que la sauce soit sirupeuse. Ôtez le laurier et servez sur le riz avec les oignons nouveaux.
-    es: Destapa el pollo y reduce de 8 a 10 minutos a fuego medio-alto, regándolo, hasta que la salsa parezca un almíbar. Quita el laurel y sirve sobre el arroz con las cebolletas finas.
+    fr: Ôtez le couvercle de la cocotte et faites réduire 8 à 10 minutes à feu assez vif en arrosant le poulet, jusqu'à ce que la sauce soit sirupeuse. Retirez le laurier et servez sur le riz avec les oignons nouveaux.
+    es: Destapa la cazuela y reduce la salsa de 8 a 10 minutos a fuego medio-alto, regando el pollo con ella, hasta que parezca un almíbar. Quita el laurel y sirve sobre el arroz con las cebolletas finas.

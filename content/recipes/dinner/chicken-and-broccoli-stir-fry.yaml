@@ -36,11 +36,11 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until the water is absorbed, then leave covered off the heat. Prepare the rest while it cooks.
     fr: Portez le riz et l'eau à ébullition dans une casserole. Couvrez et laissez cuire 15 minutes à feu doux, jusqu'à absorption, puis gardez à couvert hors du feu. Préparez la suite pendant la cuisson.
-    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que la absorba, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
+    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
   - uses: [soy-sauce, honey, cornstarch, chicken-stock 1/3]
     en: Stir the soy sauce, honey, cornstarch and a little of the stock together in a cup.
-    fr: Délayez la fécule dans une tasse avec la sauce soja, le miel et une partie du bouillon.
-    es: Disuelve la maicena en una taza con la salsa de soja, la miel y parte del caldo.
+    fr: Dans une tasse, délayez la fécule avec la sauce soja, le miel et un peu de bouillon.
+    es: En una taza, disuelve la maicena con la salsa de soja, la miel y parte del caldo.
   - uses: [vegetable-oil, chicken-breast, garlic-clove]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Heat the oil in a wok over high heat. Stir-fry the chicken for 4 minutes, until golden. Add the garlic and stir until fragrant.
@@ -49,5 +49,5 @@ steps:
   - uses: [broccoli, chicken-stock 2/3]
     timers: [{en: Broccoli, fr: Brocoli, es: Brócoli}]
     en: Add the broccoli and the remaining stock. Cover for 3 minutes, until the broccoli is bright green and the chicken is at 74 °C (165 °F). Stir the sauce, pour it in and toss until it boils and thickens. Serve on the rice.
-    fr: 'Ajoutez le brocoli et le reste du bouillon. Couvrez 3 minutes : le brocoli doit être vert vif et le poulet à 74 °C (165 °F). Remuez la sauce, versez-la et laissez-la épaissir à ébullition. Servez sur le riz.'
-    es: Añade el brócoli y el resto del caldo. Tapa 3 minutos, hasta que el brócoli esté de un verde vivo y el pollo a 74 °C (165 °F). Remueve la salsa, viértela y saltea hasta que hierva y espese. Sirve sobre el arroz.
+    fr: 'Ajoutez le brocoli et le reste du bouillon. Couvrez et cuisez 3 minutes : le brocoli doit être vert vif et le poulet à 74 °C (165 °F). Remuez la sauce, versez-la dans le wok et mélangez jusqu''à ce qu''elle bouille et épaississe. Servez sur le riz.'
+    es: Añade el brócoli y el resto del caldo. Tapa y cuece 3 minutos, hasta que el brócoli esté de un verde vivo y el pollo alcance 74 °C (165 °F). Remueve la salsa, viértela y saltea hasta que hierva y espese. Sirve sobre el arroz.

@@ -36,7 +36,7 @@ steps:
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Slice the chicken into thin cutlets and rub with the cumin and half the salt. Fry in a little of the oil over medium-high heat for 7 minutes, turning halfway, until golden and at 74 °C (165 °F). Let it rest.
     fr: Tranchez le poulet en fines escalopes et frottez-les de cumin et de la moitié du sel. Faites-les dorer 7 minutes à feu assez vif dans un peu d'huile, en les retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Laissez reposer.
-    es: Abre el pollo en filetes finos y frótalos con el comino y la mitad de la sal. Dóralos 7 minutos a fuego medio-alto con parte del aceite, dándoles la vuelta a media cocción, hasta alcanzar 74 °C (165 °F). Déjalos reposar.
+    es: Abre el pollo en filetes finos y frótalos con el comino y la mitad de la sal. Dóralos 7 minutos a fuego medio-alto con parte del aceite, dándoles la vuelta a media cocción, hasta que alcancen 74 °C (165 °F). Déjalos reposar.
   - uses: [lime-juice, olive-oil 2/3, salt 1/2]
     en: While it cooks, cut the vegetables and whisk the lime juice with the remaining oil and salt in a large bowl.
     fr: Pendant la cuisson, coupez les légumes et fouettez le jus de citron vert avec le reste de l'huile et du sel dans un saladier.

@@ -3,7 +3,7 @@ short: {en: Biryani, fr: Biryani, es: Biryani}
 description:
   en: Saffron rice, fried onions and spiced chicken, layered and steamed in a sealed pot.
   fr: Riz au safran, oignons frits et poulet épicé, cuits en couches à l'étouffée.
-  es: Arroz con azafrán, cebolla frita y pollo especiado, cocidos por capas en olla sellada.
+  es: Arroz con azafrán, cebolla frita y pollo especiado, cocidos por capas en cazuela sellada.
 cuisine: indian
 category: rice
 picture:
@@ -46,37 +46,37 @@ ingredients:
   - {item: butter, amount: 50 g, prep: melted}
 steps:
   - uses: [chicken-thigh, yogurt, garlic-clove, ginger, garam-masala, turmeric, cayenne, lemon-juice, salt 1/3]
-    timers: [{en: Marinade, fr: Marinade, es: Marinado}]
+    timers: [{en: Marinade, fr: Marinade, es: Marinar el pollo}]
     en: Coat the chicken in the yogurt, garlic, ginger, garam masala, turmeric, cayenne, lemon juice and the smaller share of the salt. Refrigerate for at least 1 hour, so that the spices sink in.
-    fr: Enrobez le poulet de yaourt, d'ail, de gingembre, de garam masala, de curcuma, de piment, de jus de citron et d'une petite partie du sel. Laissez-le s'imprégner au moins 1 heure au frais.
-    es: Embadurna el pollo con el yogur, el ajo, el jengibre, el garam masala, la cúrcuma, la cayena, el zumo de limón y una parte pequeña de la sal. Déjalo al menos 1 hora en la nevera para que tome sabor.
+    fr: Enrobez le poulet de yaourt, d'ail, de gingembre, de garam masala, de curcuma, de piment, de jus de citron et d'une petite partie du sel. Laissez-le mariner au moins 1 heure au frais.
+    es: Unta bien el pollo con el yogur, el ajo, el jengibre, el garam masala, la cúrcuma, la cayena, el zumo de limón y una parte pequeña de la sal. Déjalo al menos 1 hora en la nevera para que tome sabor.
   - uses: [basmati-rice, saffron, milk]
     timers: [{en: Soaking rice, fr: Trempage du riz, es: Remojo del arroz}]
     en: Meanwhile, wash the rice until the water runs clear and soak it for 30 minutes, until the grains turn opaque. Crumble the saffron into the hot milk.
     fr: Pendant ce temps, lavez le riz jusqu'à ce que l'eau soit claire et faites-le tremper 30 minutes, pour que les grains blanchissent. Émiettez le safran dans le lait chaud.
-    es: Mientras, lava el arroz hasta que el agua salga clara y déjalo a remojo 30 minutos, hasta que el grano esté opaco. Desmenuza el azafrán en la leche caliente.
+    es: Mientras, lava el arroz hasta que el agua salga clara y déjalo en remojo 30 minutos, hasta que el grano esté opaco. Desmenuza el azafrán en la leche caliente.
   - uses: [vegetable-oil, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: Fry the onions in a shallow layer of oil in a large heavy pot over medium-high heat for 18–22 minutes, stirring often, until evenly brown. Spread on paper towel to crisp. Pour off all but a generous film of oil.
-    fr: Dans une grande cocotte, faites frire les oignons dans une bonne couche d'huile 18 à 22 minutes à feu assez vif, en remuant souvent, jusqu'à ce qu'ils soient bien bruns. Étalez-les sur du papier absorbant. Ne gardez qu'un fond d'huile.
-    es: Fríe las cebollas en un dedo de aceite, en una cazuela grande y gruesa, de 18 a 22 minutos a fuego medio-alto, removiendo a menudo, hasta que estén tostadas. Extiéndelas sobre papel de cocina. Deja solo un fondo de aceite.
+    fr: Dans une grande cocotte, faites frire les oignons dans une bonne couche d'huile 18 à 22 minutes à feu assez vif, en remuant souvent, jusqu'à ce qu'ils soient bien bruns. Étalez-les sur du papier absorbant. Ne gardez qu'un fond d'huile dans la cocotte.
+    es: Fríe las cebollas en un dedo de aceite, en una cazuela grande y gruesa, de 18 a 22 minutos a fuego medio-alto, removiendo a menudo, hasta que estén bien doradas. Extiéndelas sobre papel de cocina para que queden crujientes. Deja en la cazuela solo un fondo de aceite.
   - timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Add the chicken, its marinade and half the fried onions. Cook over medium heat for 10 minutes, until it sits in a thick gravy, and take it off the heat.
     fr: Ajoutez le poulet, sa marinade et la moitié des oignons frits. Faites cuire 10 minutes à feu moyen, jusqu'à obtenir une sauce épaisse, puis retirez du feu.
-    es: Añade el pollo con su adobo y la mitad de la cebolla frita. Cocina 10 minutos a fuego medio, hasta que quede una salsa espesa, y aparta del fuego.
+    es: Añade el pollo con su marinada y la mitad de la cebolla frita. Cocina 10 minutos a fuego medio, hasta que quede una salsa espesa, y aparta del fuego.
   - uses: [cardamom-pod, cinnamon-stick, clove, salt 2/3]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Boil a big pot of water with the cardamom, cinnamon, cloves and remaining salt. Cook the drained rice in it for 4–5 minutes, until soft outside with a hard core, and drain at once.
-    fr: Faites bouillir une grande casserole d'eau avec la cardamome, la cannelle, les clous de girofle et le reste du sel. Plongez-y le riz 4 à 5 minutes ; il doit rester dur à cœur. Égouttez aussitôt.
+    fr: Faites bouillir une grande casserole d'eau avec la cardamome, la cannelle, les clous de girofle et le reste du sel. Plongez-y le riz égoutté 4 à 5 minutes ; il doit être tendre en surface mais encore dur à cœur. Égouttez aussitôt.
     es: Pon a hervir abundante agua con el cardamomo, la canela, los clavos y la sal restante. Cuece el arroz escurrido de 4 a 5 minutos, hasta que esté blando por fuera y duro por dentro, y cuélalo enseguida.
   - uses: [mint, cilantro, butter]
     en: Pile the rice loosely on the chicken in layers, with the mint, cilantro and remaining onions between them. Streak with the saffron milk and butter. Seal the pot with foil and then its lid.
-    fr: Déposez le riz sur le poulet sans tasser, en couches, avec la menthe, la coriandre et le reste des oignons. Arrosez de lait safrané et de beurre. Fermez avec du papier d'aluminium, puis le couvercle.
-    es: Reparte el arroz sobre el pollo en capas, sin apretar, intercalando la menta, el cilantro y el resto de la cebolla. Riega con la leche de azafrán y la mantequilla. Sella con papel de aluminio y la tapa.
+    fr: Déposez le riz en couches sur le poulet, sans tasser, en intercalant la menthe, la coriandre et le reste des oignons. Arrosez de lait safrané et de beurre. Fermez la cocotte avec du papier d'aluminium, puis posez le couvercle.
+    es: Reparte el arroz sobre el pollo en capas, sin apretar, intercalando la menta, el cilantro y el resto de la cebolla. Riega con la leche de azafrán y la mantequilla. Sella la cazuela con papel de aluminio y ponle la tapa.
   - timers: [{en: 'Biryani, turn heat down', fr: 'Biryani, baisser le feu', es: 'Biryani, bajar el fuego'}, {en: Steaming biryani, fr: Biryani à l'étouffée, es: Biryani al vapor}, {en: Resting biryani, fr: Repos du biryani, es: Reposo del biryani}]
     en: Set over medium heat for 4 minutes, until you hear it sizzle, then on the lowest heat for 20 minutes. Rest unopened for 10 minutes. The rice should be fluffy and the chicken at least 74 °C (165 °F).
-    fr: Chauffez 4 minutes à feu moyen, jusqu'à entendre grésiller, puis 20 minutes à feu minimum. Laissez reposer 10 minutes sans ouvrir. Le riz doit être léger et le poulet à 74 °C (165 °F) au moins.
-    es: Calienta 4 minutos a fuego medio, hasta oírlo chisporrotear, y luego 20 minutos al mínimo. Deja reposar 10 minutos sin abrir. El arroz debe estar suelto y el pollo, al menos a 74 °C (165 °F).
+    fr: Chauffez 4 minutes à feu moyen, jusqu'à entendre grésiller, puis 20 minutes à feu très doux. Laissez reposer 10 minutes sans ouvrir. Le riz doit être léger et le poulet à 74 °C (165 °F) au moins.
+    es: Pon la cazuela 4 minutos a fuego medio, hasta que oigas un chisporroteo, y luego 20 minutos con el fuego al mínimo. Deja reposar 10 minutos sin destapar. El arroz debe estar suelto y el pollo, al menos a 74 °C (165 °F).
   - en: Open at the table and dig down from the edge, so that every plate gets white rice, golden rice and chicken.
     fr: Ouvrez à table et servez en plongeant la cuillère jusqu'au fond, pour que chacun ait du riz blanc, du riz doré et du poulet.
     es: Destapa en la mesa y sirve hundiendo la cuchara hasta el fondo, para que a todos les toque arroz blanco, arroz dorado y pollo.

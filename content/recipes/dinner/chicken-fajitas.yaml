@@ -21,6 +21,7 @@ effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: chicken-breast, amount: 600 g, prep: in-strips}
   - {item: ground-cumin, amount: 2 tsp}
@@ -40,15 +41,15 @@ steps:
     es: Mezcla el pollo con el comino, el pimentón, el ajo en polvo y la sal.
   - uses: [vegetable-oil 1/2, red-bell-pepper, onion]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
-    en: Heat half the oil in a large skillet over high heat. Fry the peppers and onion for 6 minutes, until charred at the edges. Move to a plate.
-    fr: Chauffez la moitié de l'huile à feu vif dans une grande poêle. Faites sauter les poivrons et l'oignon 6 minutes, jusqu'à ce que les bords grillent. Réservez.
-    es: Calienta la mitad del aceite a fuego fuerte en una sartén grande. Saltea los pimientos y la cebolla 6 minutos, hasta que se tuesten los bordes. Reserva.
+    en: Heat half the oil in a {pan} skillet over high heat. Fry the peppers and onion for 6 minutes, until charred at the edges. Move to a plate.
+    fr: Chauffez la moitié de l'huile à feu vif dans une poêle de {pan}. Faites sauter les poivrons et l'oignon 6 minutes, jusqu'à ce que les bords grillent. Réservez.
+    es: Calienta la mitad del aceite a fuego fuerte en una sartén de {pan}. Saltea los pimientos y la cebolla 6 minutos, hasta que se tuesten los bordes. Reserva.
   - uses: [vegetable-oil 1/2, lime]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Sear the chicken in the rest of the oil for 6 minutes, turning halfway, until browned and at 74 °C (165 °F). Toss in the vegetables and lime juice.
-    fr: Saisissez le poulet dans le reste de l'huile 6 minutes en le retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Ajoutez les légumes et le jus de citron vert.
+    fr: Saisissez le poulet dans le reste de l'huile 6 minutes en le retournant à mi-cuisson, jusqu'à ce qu'il soit doré et à 74 °C (165 °F) à cœur. Ajoutez les légumes et le jus de citron vert.
     es: Dora el pollo en el resto del aceite 6 minutos, dándole la vuelta a media cocción, hasta que alcance 74 °C (165 °F). Mezcla con las verduras y el zumo de lima.
   - uses: [flour-tortilla, avocado]
-    en: Warm the tortillas in a dry pan until soft. Fill with the chicken, vegetables and avocado, and roll up.
-    fr: Réchauffez les tortillas à sec dans une poêle. Garnissez-les de poulet, de légumes et d'avocat, puis roulez-les.
-    es: Calienta las tortillas en una sartén sin aceite. Rellénalas con el pollo, las verduras y el aguacate, y enróllalas.
+    en: While the chicken cooks, warm the tortillas in another dry pan until soft. Fill with the chicken, vegetables and avocado, and roll up.
+    fr: Pendant que le poulet cuit, réchauffez les tortillas à sec dans une poêle pour les assouplir. Garnissez-les de poulet, de légumes et d'avocat, puis roulez-les.
+    es: Mientras se hace el pollo, calienta las tortillas en una sartén sin aceite hasta que se ablanden. Rellénalas con el pollo, las verduras y el aguacate, y enróllalas.

@@ -45,13 +45,13 @@ steps:
   - uses: [curry-powder, flour 1/3, chicken-stock, apple, soy-sauce]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the curry powder and a little of the flour until fragrant, then the stock, gradually. Add the apple and soy sauce and simmer over low heat for 15 minutes, until thick. Blend smooth and keep warm.
-    fr: Faites-y revenir le curry et une partie de la farine, puis délayez avec le bouillon. Ajoutez la pomme et la sauce soja et laissez épaissir 15 minutes à feu doux. Mixez et gardez au chaud.
-    es: Rehoga el curry y un poco de la harina, y añade el caldo poco a poco. Incorpora la manzana y la salsa de soja y cuece 15 minutos a fuego bajo, hasta que espese. Tritura y mantén caliente.
+    fr: Faites-y revenir le curry et un peu de farine, puis délayez progressivement avec le bouillon. Ajoutez la pomme et la sauce soja et laissez épaissir 15 minutes à feu doux. Mixez et gardez au chaud.
+    es: Rehoga el curry y una parte pequeña de la harina hasta que suelten su aroma, y añade el caldo poco a poco. Incorpora la manzana y la salsa de soja y cuece 15 minutos a fuego bajo, hasta que la salsa espese. Tritúrala bien y mantenla caliente.
   - uses: [short-grain-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: While it simmers, bring the rice and water to a boil. Cover and cook over the lowest heat for 15 minutes, until absorbed, then set aside with the lid on.
-    fr: Pendant ce temps, portez le riz et l'eau à ébullition. Couvrez, cuisez 15 minutes à feu très doux, jusqu'à absorption, et réservez sans découvrir.
-    es: Mientras, lleva a ebullición el arroz con el agua. Tapa, cuece 15 minutos al mínimo, hasta que la absorba, y apártalo sin destapar.
+    fr: Pendant ce temps, portez le riz et l'eau à ébullition. Couvrez, cuisez 15 minutes à feu très doux, jusqu'à absorption, et réservez à couvert.
+    es: Mientras, lleva a ebullición el arroz con el agua. Tapa, cuece 15 minutos con el fuego al mínimo, hasta que se absorba el agua, y apártalo sin destapar.
   - uses: [chicken-breast, salt, flour 2/3, egg, panko]
     en: Slice the chicken through its thickness into cutlets no thicker than a finger, and season with the salt. Coat in the remaining flour, then the egg, then the panko, pressing it on firmly.
     fr: Tranchez le poulet en escalopes d'un doigt d'épaisseur au plus et assaisonnez-les avec le sel. Passez-les dans le reste de la farine, dans l'œuf, puis dans le panko en appuyant bien.
@@ -59,8 +59,8 @@ steps:
   - uses: [vegetable-oil]
     timers: [{en: 'Cutlets, first side', fr: 'Escalopes, première face', es: 'Filetes, primera cara'}, {en: 'Cutlets, second side', fr: 'Escalopes, seconde face', es: 'Filetes, segunda cara'}]
     en: Heat a finger's depth of oil in a deep pan to 175 °C (350 °F). In batches, fry for 3 minutes, turn and fry for 3 minutes more, until deep gold and 74 °C (165 °F) inside. Drain on a rack.
-    fr: Chauffez un doigt d'huile à 175 °C (350 °F) dans une sauteuse. Par fournées, faites frire 3 minutes, retournez et comptez encore 3 minutes, jusqu'à ce que la panure soit dorée et le cœur à 74 °C (165 °F). Égouttez sur une grille.
-    es: Calienta un dedo de aceite a 175 °C (350 °F) en una sartén honda. Fríe por tandas 3 minutos, da la vuelta y deja otros 3 minutos, hasta que estén dorados y a 74 °C (165 °F) por dentro. Escurre en una rejilla.
+    fr: Chauffez un doigt d'huile à 175 °C (350 °F) dans une sauteuse. En plusieurs fois, faites frire les escalopes 3 minutes, retournez-les et comptez encore 3 minutes, jusqu'à ce que la panure soit dorée et le cœur à 74 °C (165 °F). Égouttez sur une grille.
+    es: Calienta un dedo de aceite a 175 °C (350 °F) en una sartén honda. Fríe los filetes por tandas 3 minutos, dales la vuelta y déjalos otros 3 minutos, hasta que estén dorados y a 74 °C (165 °F) por dentro. Escúrrelos en una rejilla.
   - en: Cut the cutlets into strips and lean them on the rice. Pour the curry beside them, so that the crust stays crisp.
     fr: Tranchez les escalopes et posez-les contre le riz. Versez la sauce à côté, pour que la panure reste croustillante.
     es: Corta los filetes en tiras y apóyalos en el arroz. Sirve la salsa al lado, para que el empanado siga crujiente.

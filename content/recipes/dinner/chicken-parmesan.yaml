@@ -38,18 +38,18 @@ ingredients:
 steps:
   - uses: [olive-oil, garlic-clove, passata, salt]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
-    en: Heat the oven to 220 °C (425 °F). Sizzle the garlic in the olive oil until fragrant, add the passata and some salt and simmer gently for 15 minutes, until thick.
-    fr: Préchauffez le four à 220 °C (425 °F). Faites revenir l'ail dans l'huile d'olive, ajoutez le coulis, salez et laissez épaissir 15 minutes à feu doux.
-    es: Calienta el horno a 220 °C (425 °F). Sofríe el ajo en el aceite de oliva, añade el tomate y sal y cuece 15 minutos a fuego suave, hasta que espese.
+    en: Heat the oven to 220 °C (425 °F). Sizzle the garlic in the olive oil over medium heat until fragrant, add the passata and some salt and simmer gently for 15 minutes, until thick.
+    fr: Préchauffez le four à 220 °C (425 °F). Faites revenir l'ail à feu moyen dans l'huile d'olive, ajoutez le coulis, salez et laissez épaissir 15 minutes à feu doux.
+    es: Precalienta el horno a 220 °C (425 °F). Sofríe el ajo a fuego medio en el aceite de oliva hasta que suelte su aroma, añade el tomate y sal y cuece 15 minutos a fuego suave, hasta que la salsa espese.
   - uses: [chicken-breast, salt, flour, egg, breadcrumbs, parmesan]
     en: Meanwhile, slice the chicken into cutlets 1 cm (½ inch) thick and salt them. Coat in the flour, then the egg, then the breadcrumbs mixed with the Parmesan.
-    fr: Pendant ce temps, tranchez le poulet en escalopes de 1 cm (½ po) et salez-les. Passez-les dans la farine, l'œuf, puis la chapelure mêlée au parmesan.
-    es: Mientras, corta el pollo en filetes de 1 cm (½ pulgada) y sálalos. Pásalos por la harina, el huevo y el pan rallado mezclado con el parmesano.
+    fr: Pendant ce temps, tranchez le poulet en escalopes de 1 cm (½ po) d'épaisseur et salez-les. Passez-les dans la farine, l'œuf, puis la chapelure mêlée au parmesan.
+    es: Mientras, corta el pollo en filetes de 1 cm (½ pulgada) de grosor y sálalos. Pásalos por la harina, el huevo y el pan rallado mezclado con el parmesano.
   - uses: [vegetable-oil]
     timers: [{en: Frying cutlets, fr: Escalopes à dorer, es: Freír los filetes}]
-    en: Put a pot of salted water on to boil. Heat a shallow layer of oil in a large skillet and fry each batch of cutlets for 5 minutes, turning halfway, until golden.
-    fr: Mettez une casserole d'eau salée à bouillir. Chauffez un fond d'huile dans une grande poêle et faites-y dorer les escalopes 5 minutes, en les retournant à mi-cuisson. Procédez en plusieurs fois.
-    es: Pon a hervir una olla de agua con sal. Calienta un fondo de aceite en una sartén grande y fríe los filetes por tandas 5 minutos, dándoles la vuelta a media cocción, hasta que se doren.
+    en: Put a pot of salted water on to boil. Heat a shallow layer of oil in a large skillet over medium-high heat and fry each batch of cutlets for 5 minutes, turning halfway, until golden.
+    fr: Mettez une casserole d'eau salée à bouillir. Chauffez un fond d'huile à feu assez vif dans une grande poêle et faites-y dorer les escalopes 5 minutes, en les retournant à mi-cuisson. Procédez en plusieurs fois.
+    es: Pon a hervir una olla de agua con sal. Calienta un fondo de aceite de girasol en una sartén grande a fuego medio-alto y fríe los filetes por tandas 5 minutos, dándoles la vuelta a media cocción, hasta que se doren.
   - uses: [mozzarella]
     timers: [{en: Chicken in oven, fr: Poulet au four, es: Pollo al horno}]
     en: Lay the cutlets on a sheet pan and top each with a little sauce and the mozzarella. Bake for 10 minutes, until the cheese bubbles and the chicken reaches 74 °C (165 °F).
@@ -58,5 +58,5 @@ steps:
   - uses: [spaghetti]
     timers: [{en: Spaghetti, fr: Spaghettis, es: Espaguetis}]
     en: Meanwhile, boil the spaghetti for 9 minutes, until al dente. Drain, toss with the remaining sauce and serve with the chicken.
-    fr: Pendant ce temps, cuisez les spaghettis 9 minutes, jusqu'à ce qu'ils soient al dente. Égouttez, mêlez-les au reste de la sauce et servez avec le poulet.
+    fr: Pendant ce temps, cuisez les spaghettis 9 minutes, jusqu'à ce qu'ils soient al dente. Égouttez-les, mêlez-les au reste de la sauce et servez avec le poulet.
     es: Mientras, cuece los espaguetis 9 minutos, hasta que estén al dente. Escúrrelos, mézclalos con la salsa restante y sirve con el pollo.

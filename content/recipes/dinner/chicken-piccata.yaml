@@ -2,7 +2,7 @@ title: {en: Chicken piccata, fr: Piccata de poulet au citron, es: Pollo al limó
 short: {en: Chicken piccata, fr: Piccata de poulet, es: Piccata de pollo}
 description:
   en: Thin golden cutlets in a sharp, buttery sauce of lemon and capers, on arugula.
-  fr: De fines escalopes dorées dans un beurre vif au citron et aux câpres, sur de la roquette.
+  fr: De fines escalopes dorées dans un beurre au citron et aux câpres, sur de la roquette.
   es: Filetes finos y dorados en salsa de limón, mantequilla y alcaparras, con rúcula.
 cuisine: italian
 category: poultry
@@ -42,18 +42,18 @@ steps:
   - uses: [olive-oil]
     timers: [{en: 'Cutlets, first side', fr: 'Escalopes, première face', es: 'Filetes, primera cara'}, {en: 'Cutlets, second side', fr: 'Escalopes, seconde face', es: 'Filetes, segunda cara'}]
     en: Heat the oil in a 30 cm (12-inch) frying pan over medium-high heat. Working in batches, brown the cutlets for 3 minutes, then turn and give them 2 minutes, to reach 74 °C (165 °F). Set aside.
-    fr: Chauffez l'huile à feu assez vif dans une poêle de 30 cm (12 po). Par fournées, dorez les escalopes 3 minutes, puis 2 minutes sur l'autre face, jusqu'à 74 °C (165 °F) à cœur. Réservez.
+    fr: Chauffez l'huile à feu assez vif dans une poêle de 30 cm (12 po). En plusieurs fois, faites dorer les escalopes 3 minutes, puis 2 minutes sur l'autre face, jusqu'à 74 °C (165 °F) à cœur. Réservez.
     es: Calienta el aceite a fuego medio-alto en una sartén de 30 cm (12 pulgadas). Dora los filetes por tandas 3 minutos, y 2 minutos por el otro lado, hasta que alcancen 74 °C (165 °F). Resérvalos.
   - uses: [white-wine, chicken-stock, capers]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Drain off the oil, pour in the wine and loosen the browned bits. Add the stock and capers and boil for 4 minutes, until reduced by half.
-    fr: Dégraissez la poêle et déglacez au vin. Ajoutez le bouillon et les câpres et faites bouillir 4 minutes, pour réduire de moitié.
-    es: Retira el aceite, vierte el vino y despega lo tostado. Añade el caldo y las alcaparras y hierve 4 minutos, hasta que se reduzca a la mitad.
+    fr: Dégraissez la poêle et déglacez au vin. Ajoutez le bouillon et les câpres et faites bouillir 4 minutes, jusqu'à ce que le liquide ait réduit de moitié.
+    es: Retira el aceite, vierte el vino y rasca el fondo para desglasar. Añade el caldo y las alcaparras y hierve 4 minutos, hasta que el líquido se reduzca a la mitad.
   - uses: [lemon-juice, butter]
     en: On the lowest heat, add the lemon juice and swirl in the cold butter piece by piece, until the sauce turns opaque. Turn the cutlets in it to warm them.
-    fr: À feu minimum, ajoutez le jus de citron et montez la sauce avec le beurre froid, morceau par morceau. Retournez-y les escalopes pour les réchauffer.
-    es: Con el fuego al mínimo, añade el zumo de limón y liga la salsa con la mantequilla fría, dado a dado. Calienta en ella los filetes.
+    fr: À feu très doux, ajoutez le jus de citron et montez la sauce avec le beurre froid, morceau par morceau, jusqu'à ce qu'elle devienne opaque. Retournez-y les escalopes pour les réchauffer.
+    es: Con el fuego al mínimo, añade el zumo de limón y liga la salsa con la mantequilla fría, dado a dado, hasta que se vuelva opaca. Calienta en ella los filetes.
   - uses: [parsley, arugula, country-bread]
     en: Add the parsley and lay the cutlets on the arugula, letting the sauce dress the leaves. Serve with bread.
-    fr: Ajoutez le persil et servez sur la roquette ; la sauce tient lieu de vinaigrette. Accompagnez de pain.
-    es: Echa el perejil y sirve sobre la rúcula, que se aliña con la propia salsa. Acompaña con pan.
+    fr: Ajoutez le persil et disposez les escalopes sur la roquette ; la sauce tient lieu de vinaigrette. Accompagnez de pain.
+    es: Echa el perejil y sirve los filetes sobre la rúcula, que se aliña con la propia salsa. Acompaña con pan.

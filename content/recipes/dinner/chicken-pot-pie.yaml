@@ -42,17 +42,17 @@ steps:
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Heat the oven to 200 °C (400 °F). Cook the chicken, onion, carrots and celery in the butter over medium-high heat for 9 minutes, until the chicken is opaque and the onion soft.
     fr: Préchauffez le four à 200 °C (400 °F). Faites revenir le poulet, l'oignon, les carottes et le céleri au beurre 9 minutes à feu assez vif, jusqu'à ce que le poulet soit opaque et l'oignon tendre.
-    es: Calienta el horno a 200 °C (400 °F). Rehoga el pollo, la cebolla, la zanahoria y el apio en la mantequilla 9 minutos a fuego medio-alto, hasta que el pollo esté opaco y la cebolla blanda.
+    es: Precalienta el horno a 200 °C (400 °F). Rehoga el pollo, la cebolla, la zanahoria y el apio en la mantequilla 9 minutos a fuego medio-alto, hasta que el pollo esté opaco y la cebolla blanda.
   - uses: [flour, chicken-stock, milk, dried-thyme, peas, salt, black-pepper]
     timers: [{en: Gravy, fr: Sauce, es: Salsa}]
     en: Stir in the flour, then gradually the stock and milk. Add the thyme and simmer for 5 minutes, until thick. Off the heat, add the peas and season.
     fr: Ajoutez la farine, puis peu à peu le bouillon et le lait. Parfumez de thym et laissez épaissir 5 minutes. Hors du feu, incorporez les petits pois et assaisonnez.
-    es: Añade la harina y, poco a poco, el caldo y la leche. Agrega el tomillo y cuece 5 minutos, hasta que espese. Fuera del fuego, incorpora los guisantes y salpimienta.
+    es: Añade la harina y, poco a poco, el caldo y la leche. Agrega el tomillo y cuece 5 minutos, hasta que la salsa espese. Fuera del fuego, incorpora los guisantes y salpimienta.
   - uses: [puff-pastry, egg]
     timers: [{en: Cooling filling, fr: Garniture à tiédir, es: Templar el relleno}]
     en: Spread in a deep {pan} pie dish and cool for 10 minutes. Cover with the pastry, press it to the rim, brush with egg and cut a few slits.
     fr: Versez dans un plat creux de {pan} et laissez tiédir 10 minutes. Couvrez de pâte, soudez-la au bord, dorez à l'œuf et pratiquez quelques entailles.
-    es: Pasa el relleno a una fuente honda de {pan} y deja que se temple 10 minutos. Cubre con el hojaldre, séllalo al borde, píntalo con huevo y hazle unos cortes.
+    es: Pasa el relleno a una fuente honda de {pan} y deja que se temple 10 minutos. Cubre con el hojaldre, presiónalo contra el borde para sellarlo, píntalo con huevo y hazle unos cortes.
   - timers: [{en: Pie, fr: Tourte, es: Pastel}]
     en: Bake on a sheet pan for 28 minutes, until the pastry is deep golden and the filling bubbles and reaches 74 °C (165 °F).
     fr: Enfournez 28 minutes sur une plaque, jusqu'à ce que la pâte soit bien dorée et que la garniture bouillonne et atteigne 74 °C (165 °F).

@@ -40,23 +40,23 @@ ingredients:
   - {item: pita, amount: 4, whole: true}
 steps:
   - uses: [chicken-breast, lemon, dried-oregano, olive-oil 2/3, garlic-clove 2/3, salt 2/3]
-    timers: [{en: Marinade, fr: Marinade, es: Marinada}]
+    timers: [{en: Marinade, fr: Marinade, es: Marinar el pollo}]
     en: Toss the chicken with the lemon zest and juice, the oregano and most of the oil, garlic and salt. Marinate in the fridge for 30 minutes. If your skewers are wooden, soak them now.
     fr: Mélangez le poulet avec le zeste et le jus du citron, l'origan et la plus grande partie de l'huile, de l'ail et du sel. Laissez mariner 30 minutes au frais. Si vos piques sont en bois, mettez-les à tremper.
-    es: Mezcla el pollo con la ralladura y el zumo del limón, el orégano y la mayor parte del aceite, del ajo y de la sal. Marina 30 minutos en la nevera. Si las brochetas son de madera, ponlas en remojo.
+    es: Mezcla el pollo con la ralladura y el zumo del limón, el orégano y la mayor parte del aceite, del ajo y de la sal. Deja marinar 30 minutos en la nevera. Si las brochetas son de madera, ponlas en remojo.
   - uses: [cucumber, greek-yogurt, dill, garlic-clove 1/3, salt 1/3]
     en: Wring the cucumber dry in a cloth. Stir it into the yogurt with the dill and the remaining garlic and salt, and chill.
     fr: Essorez le concombre dans un torchon. Mélangez-le au yaourt avec l'aneth et le reste de l'ail et du sel, puis réservez au frais.
-    es: Estruja el pepino en un paño. Mézclalo con el yogur, el eneldo y el resto del ajo y de la sal, y guárdalo en frío.
+    es: Para el tzatziki, estruja el pepino en un paño hasta que suelte toda el agua. Mézclalo con el yogur, el eneldo y el resto del ajo y de la sal, y guárdalo en la nevera.
   - uses: [tomato, red-onion, red-wine-vinegar, olive-oil 1/3]
     en: Dress the tomatoes and onion with the vinegar and the rest of the oil.
     fr: Assaisonnez les tomates et l'oignon avec le vinaigre et le reste de l'huile.
     es: Aliña los tomates y la cebolla con el vinagre y el aceite restante.
   - timers: [{en: Skewers, fr: Brochettes, es: Brochetas}]
     en: Heat a grill pan over medium-high heat. Thread the chicken loosely onto skewers and grill for 10–12 minutes, turning often, until charred in stripes and 74 °C (165 °F) inside.
-    fr: Chauffez un gril à feu assez vif. Enfilez le poulet sur les piques sans le serrer et grillez-le 10 à 12 minutes en le tournant souvent, jusqu'à ce qu'il soit bien marqué et à 74 °C (165 °F) à cœur.
-    es: Calienta una plancha a fuego medio-alto. Ensarta el pollo sin apretarlo y ásalo de 10 a 12 minutos, girándolo a menudo, hasta que esté bien marcado y a 74 °C (165 °F) por dentro.
+    fr: Chauffez une poêle-gril à feu assez vif. Enfilez le poulet sur les piques sans le serrer et grillez-le 10 à 12 minutes en le tournant souvent, jusqu'à ce qu'il soit bien marqué et à 74 °C (165 °F) à cœur.
+    es: Calienta una plancha a fuego medio-alto. Ensarta el pollo en las brochetas, sin apretarlo, y ásalo de 10 a 12 minutos, girándolo a menudo, hasta que esté bien marcado y a 74 °C (165 °F) por dentro.
   - uses: [pita]
     en: Warm the pitas in the same pan until soft. Serve with the skewers, the tomato salad and the tzatziki.
-    fr: Assouplissez les pains pita sur le gril encore chaud. Servez avec les brochettes, la salade de tomates et le tzatziki.
+    fr: Assouplissez les pains pita dans la poêle encore chaude. Servez avec les brochettes, la salade de tomates et le tzatziki.
     es: Calienta el pan de pita en la misma plancha hasta que se ablande. Sirve con las brochetas, la ensalada y el tzatziki.

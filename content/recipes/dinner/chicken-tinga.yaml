@@ -42,7 +42,7 @@ steps:
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: Cook the onions in the oil in a wide pan over medium heat for 8 minutes, until soft and lightly golden.
     fr: Dans une sauteuse, faites fondre les oignons dans l'huile 8 minutes à feu moyen, jusqu'à ce qu'ils blondissent.
-    es: En una sartén amplia, pocha la cebolla en el aceite 8 minutos a fuego medio, hasta que empiece a dorarse.
+    es: En una sartén amplia, pocha la cebolla en el aceite 8 minutos a fuego medio, hasta que esté blanda y empiece a dorarse.
   - uses: [garlic-clove, chipotle, dried-oregano, passata, chicken-stock]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the garlic, chipotle and oregano, then the passata and stock. Simmer for 6 minutes, until the sauce darkens.
@@ -55,5 +55,5 @@ steps:
     es: Incorpora el pollo y cuece 6 minutos, hasta que absorba casi toda la salsa y alcance 74 °C (165 °F). Ajusta de sal.
   - uses: [corn-tortilla, avocado, romaine, lime]
     en: Meanwhile, warm the tortillas in a dry skillet until pliable. Fill with the tinga, lettuce and avocado and serve with the lime.
-    fr: Pendant ce temps, assouplissez les tortillas dans une poêle chaude, à sec. Garnissez-les de tinga, de salade et d'avocat et servez avec le citron vert.
+    fr: Pendant ce temps, assouplissez les tortillas à sec dans une poêle chaude. Garnissez-les de tinga, de salade et d'avocat et servez avec le citron vert.
     es: Mientras, calienta las tortillas en una sartén sin aceite hasta que estén flexibles. Rellénalas con la tinga, la lechuga y el aguacate y sirve con la lima.

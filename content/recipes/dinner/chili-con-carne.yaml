@@ -46,11 +46,11 @@ steps:
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
     en: Heat the oil in a heavy pot over high heat. Press in the beef and let it form a crust before breaking it up; cook for 7 minutes, until well browned.
     fr: Chauffez l'huile à feu vif dans une cocotte. Étalez-y le bœuf, laissez une croûte se former avant de l'émietter et faites-le bien dorer pendant 7 minutes.
-    es: Calienta el aceite a fuego fuerte en una cazuela. Extiende la carne, deja que haga costra antes de desmenuzarla y cocínala 7 minutos, hasta que esté bien dorada.
+    es: Calienta el aceite a fuego fuerte en una cazuela. Extiende la carne, deja que forme una costra antes de desmenuzarla y cocínala 7 minutos, hasta que esté bien dorada.
   - uses: [onion, red-bell-pepper]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Lower the heat to medium, add the onion and bell pepper and cook for 6 minutes, until softened.
-    fr: Baissez à feu moyen, ajoutez l'oignon et le poivron et laissez-les s'attendrir 6 minutes.
+    fr: Passez à feu moyen, ajoutez l'oignon et le poivron et laissez-les s'attendrir 6 minutes.
     es: Baja a fuego medio, añade la cebolla y el pimiento y sofríe 6 minutos, hasta que se ablanden.
   - uses: [garlic-clove, ground-cumin, paprika, dried-oregano, chipotle]
     timers: [{en: Spices, fr: Épices, es: Especias}]
@@ -60,13 +60,13 @@ steps:
   - uses: [canned-tomatoes, beef-stock, cocoa, salt]
     timers: [{en: Chili, fr: Chili, es: Chili}]
     en: Add the tomatoes, stock, cocoa and salt, scraping the bottom. Simmer, half covered, over low heat for 30 minutes, until dark and the beef is tender, well past 71 °C (160 °F). Add water if it sticks.
-    fr: Ajoutez les tomates, le bouillon, le cacao et le sel en grattant le fond. Laissez mijoter 30 minutes à feu doux, à demi couvert, jusqu'à ce que la sauce fonce et que la viande soit tendre, bien au-delà de 71 °C (160 °F). Ajoutez de l'eau si le fond attache.
-    es: Incorpora el tomate, el caldo, el cacao y la sal, raspando el fondo. Cuece medio tapado 30 minutos a fuego bajo, hasta que oscurezca y la carne esté tierna, muy por encima de 71 °C (160 °F). Añade agua si se agarra.
+    fr: Ajoutez les tomates, le bouillon, le cacao et le sel en grattant le fond. Laissez mijoter 30 minutes à feu doux, à demi couvert, jusqu'à ce que la sauce fonce et que la viande soit tendre, bien au-delà de 71 °C (160 °F). Ajoutez de l'eau si la sauce attache.
+    es: Incorpora el tomate, el caldo, el cacao y la sal, raspando el fondo. Cuece a medio tapar 30 minutos a fuego bajo, hasta que el guiso se oscurezca y la carne esté tierna, muy por encima de 71 °C (160 °F). Añade agua si se pega.
   - uses: [kidney-beans]
     timers: [{en: Beans, fr: Haricots, es: Alubias}]
     en: Add the beans and cook uncovered for 12 minutes, stirring now and then, until the chili mounds on a spoon.
     fr: Ajoutez les haricots et poursuivez 12 minutes à découvert en remuant de temps en temps, jusqu'à ce que le chili se tienne dans la cuillère.
-    es: Añade las alubias y cuece destapado 12 minutos, removiendo de vez en cuando, hasta que esté bien espeso.
+    es: Añade las alubias y cuece destapado 12 minutos, removiendo de vez en cuando, hasta que el chili esté bien espeso.
   - uses: [cider-vinegar, sour-cream, tortilla-chips]
     en: Stir in the vinegar and ladle into bowls. Top with sour cream and serve with tortilla chips for scooping.
     fr: Ajoutez le vinaigre et servez dans des bols, avec de la crème fraîche et des chips de maïs à y tremper.

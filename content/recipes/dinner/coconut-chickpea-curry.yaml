@@ -1,5 +1,5 @@
 title: {en: Coconut chickpea and spinach curry, fr: Curry de pois chiches et d'épinards au lait de coco, es: Curry de garbanzos con coco y espinacas}
-short: {en: Chickpea curry, fr: Pois chiches au coco, es: Curry de garbanzos}
+short: {en: Chickpea curry, fr: Pois chiches coco, es: Curry de garbanzos}
 description:
   en: A mild, creamy curry from cans, ready when the rice is.
   fr: Un curry doux et crémeux avec les réserves du placard, prêt en même temps que le riz.
@@ -37,7 +37,7 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until the water is absorbed, then leave covered off the heat. Prepare the rest while it cooks.
     fr: Portez le riz et l'eau à ébullition dans une casserole. Couvrez et laissez cuire 15 minutes à feu doux, jusqu'à absorption, puis gardez à couvert hors du feu. Préparez la suite pendant la cuisson.
-    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que la absorba, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
+    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
   - uses: [vegetable-oil, onion, ginger, curry-powder]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Soften the onion in the oil in a wide pan over medium heat for 5 minutes. Stir in the ginger and curry powder until fragrant.
@@ -51,4 +51,4 @@ steps:
   - uses: [spinach, lime-juice]
     en: Stir in the spinach until wilted, add the lime juice and serve over the rice.
     fr: Faites tomber les épinards dans la sauce, ajoutez le jus de citron vert et servez sur le riz.
-    es: Incorpora las espinacas hasta que pierdan volumen, añade el zumo de lima y sirve sobre el arroz.
+    es: Incorpora las espinacas y remueve hasta que pierdan volumen, añade el zumo de lima y sirve sobre el arroz.

@@ -39,9 +39,9 @@ steps:
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
     en: At once add the tomatoes, chickpeas, water and half the salt. Cook over high heat for 5 minutes, until bubbling and slightly thickened.
     fr: Ajoutez aussitôt les tomates, les pois chiches, l'eau et la moitié du sel. Cuisez 5 minutes à feu vif, jusqu'à ce que la sauce épaississe un peu.
-    es: Echa enseguida el tomate, los garbanzos, el agua y la mitad de la sal. Cuece 5 minutos a fuego fuerte, hasta que espese un poco.
+    es: Echa enseguida el tomate, los garbanzos, el agua y la mitad de la sal. Cuece 5 minutos a fuego fuerte, hasta que la salsa burbujee y espese un poco.
   - uses: [cod-fillet, salt 1/2, parsley]
     timers: [{en: Cod, fr: Cabillaud, es: Bacalao}]
     en: Season the cod with the remaining salt and nestle it in. Cover and simmer gently for 7 minutes, until opaque and flaking. Scatter with the parsley.
     fr: Assaisonnez le cabillaud avec le reste du sel et posez-le dans la sauce. Couvrez et laissez frémir 7 minutes, jusqu'à ce qu'il soit opaque et s'effeuille. Parsemez de persil.
-    es: Sazona el bacalao con el resto de la sal y ponlo en la salsa. Tapa y cuece 7 minutos a fuego suave, hasta que esté opaco y se abra en lascas. Espolvorea con el perejil.
+    es: Sazona el bacalao con el resto de la sal y ponlo en la salsa. Tapa y cuece 7 minutos a fuego suave, hasta que esté opaco y se separe en lascas. Espolvorea con el perejil.

@@ -41,13 +41,13 @@ steps:
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Add the peas and boil for 3 minutes more, until both are tender. Save a ladleful of the water and drain.
     fr: Ajoutez les petits pois et poursuivez 3 minutes, jusqu'à ce que tout soit tendre. Gardez une louche d'eau de cuisson et égouttez.
-    es: Añade los guisantes y cuece 3 minutos más, hasta que todo esté tierno. Reserva un cucharón del agua y escurre.
+    es: Añade los guisantes y cuece 3 minutos más, hasta que todo esté tierno. Reserva un cucharón del agua de cocción y escurre.
   - uses: [butter, ham-slice]
     timers: [{en: Ham, fr: Jambon, es: Jamón}]
     en: Melt the butter in the empty pot over medium heat and warm the ham for 1 minute, until it sizzles.
     fr: Faites fondre le beurre à feu moyen dans la casserole vide et faites-y revenir le jambon 1 minute, sans le colorer.
-    es: Derrite la mantequilla a fuego medio en la olla vacía y saltea el jamón 1 minuto, sin que se dore.
+    es: Derrite la mantequilla a fuego medio en la olla vacía y saltea el jamón 1 minuto, hasta que chisporrotee.
   - uses: [sour-cream, emmental, nutmeg, black-pepper]
     en: Off the heat, add the pasta and peas, sour cream, cheese, nutmeg and pepper. Stir in pasta water a little at a time until creamy.
     fr: Hors du feu, ajoutez les pâtes et les petits pois, la crème, le fromage, la muscade et du poivre. Détendez peu à peu avec l'eau de cuisson, jusqu'à obtenir une sauce crémeuse.
-    es: Fuera del fuego, añade la pasta con los guisantes, la nata agria, el queso, la nuez moscada y pimienta. Liga poco a poco con el agua de cocción hasta que quede cremoso.
+    es: Fuera del fuego, añade la pasta con los guisantes, la nata agria, el queso, la nuez moscada y pimienta. Agrega poco a poco el agua de cocción, removiendo, hasta que la salsa quede cremosa.

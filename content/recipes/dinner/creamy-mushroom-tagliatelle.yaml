@@ -1,9 +1,9 @@
-title: {en: Creamy mushroom tagliatelle, fr: Tagliatelles à la crème de champignons, es: Tallarines con champiñones a la crema}
-short: {en: Mushroom pasta, fr: Pâtes forestières, es: Pasta con setas}
+title: {en: Creamy mushroom tagliatelle, fr: Tagliatelles à la crème et aux champignons, es: Tallarines con champiñones a la crema}
+short: {en: Mushroom pasta, fr: Pâtes forestières, es: Pasta a la crema}
 description:
   en: Deeply browned mushrooms, white wine and thyme in a cream sauce that clings.
   fr: Des champignons bien dorés, du vin blanc et du thym dans une crème nappante.
-  es: Champiñones bien dorados, vino blanco y tomillo en una salsa de nata envolvente.
+  es: Champiñones bien dorados, vino blanco y tomillo en una cremosa salsa de nata.
 cuisine: italian
 category: pasta
 picture:
@@ -45,18 +45,18 @@ steps:
     timers: [{en: Shallots, fr: Échalotes, es: Chalotas}]
     en: Turn the heat to medium. Add the butter, shallots, garlic, thyme and a little of the salt and cook for 3 minutes, until the shallots are translucent.
     fr: Passez à feu moyen. Ajoutez le beurre, les échalotes, l'ail, le thym et une partie du sel, et faites suer 3 minutes, jusqu'à ce que les échalotes soient translucides.
-    es: Baja a fuego medio. Añade la mantequilla, las chalotas, el ajo, el tomillo y un poco de la sal, y rehoga 3 minutos, hasta que la chalota esté transparente.
+    es: Baja a fuego medio. Añade la mantequilla, las chalotas, el ajo, el tomillo y parte de la sal, y rehoga 3 minutos, hasta que las chalotas estén transparentes.
   - uses: [white-wine, heavy-cream]
     timers: [{en: Wine, fr: Vin, es: Vino}, {en: Cream, fr: Crème, es: Nata}]
     en: Pour in the wine and bubble for 2 minutes, scraping the pan, until nearly dry. Add the cream and simmer gently for 3 minutes, until it coats a spoon.
     fr: Déglacez au vin et laissez réduire 2 minutes, presque à sec. Versez la crème et laissez frémir 3 minutes, jusqu'à ce qu'elle nappe la cuillère.
-    es: Vierte el vino y redúcelo 2 minutos, rascando el fondo, hasta que casi desaparezca. Añade la nata y cuece a fuego suavemente 3 minutos, hasta que cubra la cuchara.
+    es: Vierte el vino y redúcelo 2 minutos, rascando el fondo, hasta que casi desaparezca. Añade la nata y cuece a fuego suave 3 minutos, hasta que cubra la cuchara.
   - uses: [salt 3/4, tagliatelle]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
-    en: Boil the tagliatelle with the remaining salt for 5–6 minutes, until al dente, then lift them straight into the sauce with tongs.
-    fr: Faites cuire les tagliatelles 5 à 6 minutes dans l'eau bouillante avec le reste du sel. Dès qu'elles sont al dente, déposez-les dans la sauce à l'aide d'une pince.
-    es: Cuece los tallarines con el resto de la sal de 5 a 6 minutos, hasta que estén al dente, y pásalos con unas pinzas a la salsa.
+    en: Meanwhile, boil the tagliatelle with the remaining salt for 5–6 minutes, until al dente, then lift them straight into the sauce with tongs.
+    fr: Pendant ce temps, faites cuire les tagliatelles 5 à 6 minutes dans l'eau bouillante avec le reste du sel. Dès qu'elles sont al dente, déposez-les dans la sauce à l'aide d'une pince.
+    es: Mientras, cuece los tallarines con el resto de la sal de 5 a 6 minutos, hasta que estén al dente, y pásalos con unas pinzas a la salsa.
   - uses: [vegetarian-hard-cheese, black-pepper]
     en: Toss with the cheese, plenty of pepper and as much pasta water as it takes for the ribbons to slide freely.
-    fr: Mélangez avec le fromage, beaucoup de poivre et ce qu'il faut d'eau de cuisson pour que les rubans glissent bien.
-    es: Mezcla con el queso, abundante pimienta y el agua de cocción necesaria para que las cintas queden sueltas.
+    fr: Mélangez avec le fromage, beaucoup de poivre et ce qu'il faut d'eau de cuisson pour que la sauce enrobe les pâtes sans qu'elles collent.
+    es: Mezcla con el queso, abundante pimienta y el agua de cocción necesaria para que los tallarines queden sueltos.

@@ -3,7 +3,7 @@ short: {en: Crispy gnocchi, fr: Gnocchis poêlés, es: Ñoquis dorados}
 description:
   en: Gnocchi fried straight from the package, with burst tomatoes and melting cheese.
   fr: Des gnocchis dorés à la poêle, des tomates éclatées et du fromage fondant.
-  es: Ñoquis directos a la sartén, con tomatitos y queso fundido.
+  es: Ñoquis directos a la sartén, con tomates cherry y queso fundido.
 cuisine: italian
 category: pasta
 picture:
@@ -19,6 +19,7 @@ effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: gnocchi, amount: 400 g}
@@ -31,9 +32,9 @@ ingredients:
 steps:
   - uses: [olive-oil, gnocchi]
     timers: [{en: Gnocchi, fr: Gnocchis, es: Ñoquis}]
-    en: Heat the oil in a large nonstick skillet over medium-high heat. Fry the gnocchi for 6 minutes, tossing halfway, until golden.
-    fr: Chauffez l'huile à feu assez vif dans une grande poêle antiadhésive. Faites dorer les gnocchis 6 minutes en remuant à mi-cuisson.
-    es: Calienta el aceite a fuego medio-alto en una sartén antiadherente grande. Dora los ñoquis 6 minutos, removiendo a media cocción.
+    en: Heat the oil in a {pan} nonstick skillet over medium-high heat. Fry the gnocchi for 6 minutes, tossing halfway, until golden.
+    fr: Chauffez l'huile à feu assez vif dans une poêle antiadhésive de {pan}. Faites-y dorer les gnocchis 6 minutes en remuant à mi-cuisson.
+    es: Calienta el aceite a fuego medio-alto en una sartén antiadherente de {pan}. Dora los ñoquis 6 minutos, removiendo a media cocción.
   - uses: [cherry-tomato, garlic-clove, water, salt]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Add the tomatoes, garlic, water and salt. Cook for 4 minutes, pressing the tomatoes, until saucy.
@@ -42,5 +43,5 @@ steps:
   - uses: [mozzarella, basil]
     timers: [{en: Mozzarella, fr: Mozzarella, es: Mozzarella}]
     en: Dot with the mozzarella and cover for 1 minute, until it softens. Scatter with the basil.
-    fr: Répartissez la mozzarella et couvrez 1 minute, le temps qu'elle ramollisse. Parsemez de basilic.
-    es: Reparte la mozzarella y tapa 1 minuto, hasta que se ablande. Termina con la albahaca.
+    fr: Répartissez la mozzarella et laissez 1 minute à couvert, le temps qu'elle ramollisse. Parsemez de basilic.
+    es: Reparte la mozzarella y deja la sartén tapada 1 minuto, hasta que se ablande. Termina con la albahaca.

@@ -45,7 +45,7 @@ steps:
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
     en: Add the beef, garlic, cumin and oregano. Fry for 5 minutes, breaking up the meat, until no pink remains and it reaches 71 °C (160 °F).
     fr: Ajoutez le bœuf, l'ail, le cumin et l'origan. Faites revenir 5 minutes en égrenant la viande, jusqu'à ce qu'elle ne soit plus rosée et atteigne 71 °C (160 °F).
-    es: Añade la carne, el ajo, el comino y el orégano. Rehoga 5 minutos, deshaciendo la carne, hasta que pierda el color rosado y alcance 71 °C (160 °F).
+    es: Añade la carne, el ajo, el comino y el orégano. Rehoga 5 minutos, desmenuzando la carne, hasta que pierda el color rosado y alcance 71 °C (160 °F).
   - uses: [rice, salt]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Salt the boiling water and cook the rice for 13 minutes, until tender, then drain.
@@ -53,6 +53,6 @@ steps:
     es: Sala el agua hirviendo, cuece el arroz 13 minutos, hasta que esté tierno, y escúrrelo.
   - uses: [passata, green-olives, raisins, salt, red-wine-vinegar]
     timers: [{en: Picadillo, fr: Picadillo, es: Picadillo}]
-    en: Meanwhile, add the passata, olives and raisins to the beef. Cover and simmer for 12 minutes, until thick but juicy. Season with salt and the vinegar and serve over the rice.
-    fr: Pendant ce temps, ajoutez à la viande le coulis, les olives et les raisins. Couvrez et laissez épaissir 12 minutes à feu doux. Salez, ajoutez le vinaigre et servez sur le riz.
-    es: Mientras, añade a la carne el tomate, las aceitunas y las pasas. Tapa y cuece 12 minutos, hasta que quede espeso pero jugoso. Sazona con sal y el vinagre y sirve sobre el arroz.
+    en: Meanwhile, add the passata, olives and raisins to the beef. Cover and simmer over low heat for 12 minutes, until thick but juicy. Season with salt and the vinegar and serve over the rice.
+    fr: Pendant ce temps, ajoutez à la viande le coulis, les olives et les raisins. Couvrez et laissez mijoter 12 minutes, jusqu'à ce que le mélange soit épais mais encore juteux. Salez, ajoutez le vinaigre et servez sur le riz.
+    es: Mientras, añade a la carne el tomate, las aceitunas y las pasas. Tapa y cuece 12 minutos a fuego bajo, hasta que el picadillo quede espeso pero jugoso. Sazona con sal y el vinagre y sirve sobre el arroz.

@@ -2,7 +2,7 @@ title: {en: Curried rice noodles with vegetables, fr: Vermicelles de riz sautés
 short: {en: Curry noodles, fr: Vermicelles au curry, es: Fideos al curry}
 description:
   en: Singapore-style noodles, golden with curry powder and full of crunch.
-  fr: Des vermicelles façon Singapour, dorés au curry, aux légumes croquants.
+  fr: Des vermicelles façon Singapour, dorés au curry, avec des légumes croquants.
   es: Fideos al estilo de Singapur, con curry y verduras crujientes.
 cuisine: chinese
 category: noodles
@@ -34,17 +34,17 @@ ingredients:
   - {item: sugar, amount: 1 tsp}
 steps:
   - uses: [water, rice-vermicelli]
-    timers: [{en: Noodles, fr: Vermicelles, es: Fideos}]
+    timers: [{en: Noodles, fr: Vermicelles, es: Remojo de los fideos}]
     en: Boil the water while you cut the vegetables. Pour it over the vermicelli and soak for 3 minutes, until barely tender. Rinse and drain.
     fr: Faites bouillir l'eau pendant que vous coupez les légumes. Versez-la sur les vermicelles et laissez tremper 3 minutes, jusqu'à ce qu'ils soient à peine tendres. Rincez et égouttez.
     es: Hierve el agua mientras cortas las verduras. Viértela sobre los fideos y déjalos 3 minutos, hasta que estén casi tiernos. Enjuágalos y escúrrelos.
   - uses: [vegetable-oil, red-bell-pepper, cabbage, edamame]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Heat the oil in a wok over high heat. Stir-fry the bell pepper, cabbage and edamame for 5 minutes, until hot through and lightly charred.
-    fr: Chauffez l'huile à feu vif dans un wok. Faites sauter le poivron, le chou et les edamames 5 minutes, jusqu'à ce qu'ils soient bien chauds et légèrement grillés.
-    es: Calienta el aceite a fuego fuerte en un wok. Saltea el pimiento, la col y el edamame 5 minutos, hasta que estén bien calientes y algo tostados.
+    fr: Chauffez l'huile à feu vif dans un wok. Faites-y sauter le poivron, le chou et les edamames 5 minutes, jusqu'à ce qu'ils soient bien chauds et légèrement grillés.
+    es: Calienta el aceite a fuego fuerte en un wok. Saltea el pimiento, el repollo y el edamame 5 minutos, hasta que estén bien calientes y algo tostados.
   - uses: [curry-powder, soy-sauce, sugar]
     timers: [{en: Noodles in the wok, fr: Vermicelles au wok, es: Fideos en el wok}]
     en: Stir in the curry powder, then the noodles, soy sauce and sugar. Toss for 2 minutes, until evenly golden.
     fr: Ajoutez le curry, puis les vermicelles, la sauce soja et le sucre. Faites sauter 2 minutes, jusqu'à ce que la couleur soit uniforme.
-    es: Añade el curry y después los fideos, la salsa de soja y el azúcar. Saltea 2 minutos, hasta que el color sea uniforme.
+    es: Añade el curry y después los fideos, la salsa de soja y el azúcar. Saltea 2 minutos, hasta que los fideos tengan un color dorado uniforme.

@@ -44,21 +44,21 @@ steps:
     timers: [{en: Pepper, fr: Poivre, es: Pimienta}]
     en: Put a big pot of water on to boil. Shake the Sichuan pepper in a dry wok over medium heat for 1 minute, until aromatic, then grind it.
     fr: Mettez une grande casserole d'eau à bouillir. Torréfiez le poivre du Sichuan à sec dans un wok 1 minute à feu moyen, jusqu'à ce qu'il embaume, puis broyez-le.
-    es: Pon a hervir una olla grande de agua. Tuesta la pimienta de Sichuan en un wok seco 1 minuto a fuego medio, hasta que suelte aroma, y muélela.
+    es: Pon a hervir una olla grande de agua. Tuesta la pimienta de Sichuan en un wok sin aceite 1 minuto a fuego medio, hasta que suelte su aroma, y muélela.
   - uses: [tahini, soy-sauce 3/4, chili-crisp, rice-vinegar, sugar, garlic-clove]
     en: Whisk the ground pepper with the tahini, most of the soy sauce, the chili crisp, vinegar, sugar and garlic. Share this among the serving bowls.
     fr: Fouettez ce poivre avec le tahini, presque toute la sauce soja, l'huile pimentée, le vinaigre, le sucre et l'ail. Répartissez au fond des bols.
-    es: Bate la pimienta con el tahini, casi toda la salsa de soja, el aceite de chile, el vinagre, el azúcar y el ajo. Repártelo en el fondo de los cuencos.
+    es: Bate la pimienta con el tahini, casi toda la salsa de soja, el aceite de chile, el vinagre, el azúcar y el ajo. Reparte esta salsa en el fondo de los cuencos.
   - uses: [vegetable-oil, ground-pork, hoisin, five-spice, soy-sauce 1/4]
     timers: [{en: Pork, fr: Porc, es: Carne}, {en: Pork glaze, fr: Porc à laquer, es: Glasear la carne}]
     en: Fry the pork in the oil over high heat for 6 minutes, chopping it small, until crisp and past 71 °C (160 °F). Add the hoisin, five-spice and remaining soy sauce and stir for 1 minute, until dark and dry.
     fr: Faites rissoler le porc dans l'huile 6 minutes à feu vif en l'émiettant, jusqu'à ce qu'il croustille et dépasse 71 °C (160 °F). Ajoutez la sauce hoisin, le cinq-épices et le reste de sauce soja et remuez 1 minute, jusqu'à évaporation.
-    es: Fríe la carne en el aceite 6 minutos a fuego fuerte, deshaciéndola, hasta que esté crujiente y supere los 71 °C (160 °F). Añade la salsa hoisin, las cinco especias y la soja restante y remueve 1 minuto, hasta que se seque.
+    es: Fríe la carne en el aceite de girasol 6 minutos a fuego fuerte, desmenuzándola, hasta que esté crujiente y supere los 71 °C (160 °F). Añade la salsa hoisin, las cinco especias y el resto de la salsa de soja y remueve 1 minuto, hasta que la carne quede oscura y seca.
   - uses: [egg-noodles, bok-choy]
     timers: [{en: Noodles, fr: Nouilles, es: Fideos}, {en: Bok choy, fr: Pak-choï, es: Pak choi}]
     en: Boil the noodles for 3 minutes, until almost tender, then add the bok choy for 1 minute, until it brightens. Thin the sauce in each bowl with a small ladle of the water before draining.
-    fr: Faites bouillir les nouilles 3 minutes, jusqu'à ce qu'elles soient presque tendres, puis ajoutez le pak-choï 1 minute, le temps qu'il verdisse. Avant d'égoutter, délayez la sauce de chaque bol d'une petite louche d'eau.
-    es: Hierve los fideos 3 minutos, hasta que estén casi tiernos, y añade el pak choi 1 minuto, hasta que avive el color. Antes de escurrir, aligera la salsa de cada cuenco con un poco del agua de cocción.
+    fr: Cuisez les nouilles 3 minutes à l'eau bouillante, jusqu'à ce qu'elles soient presque tendres, puis ajoutez le pak-choï et comptez 1 minute, le temps qu'il devienne vert vif. Avant d'égoutter, délayez la sauce de chaque bol avec une petite louche d'eau de cuisson.
+    es: Hierve los fideos 3 minutos, hasta que estén casi tiernos, añade el pak choi y cuécelo 1 minuto, hasta que tome un verde vivo. Antes de escurrir, aligera la salsa de cada cuenco con un poco del agua de cocción.
   - uses: [peanuts, spring-onion]
     en: Heap the noodles and greens on the sauce and top with the pork, peanuts and scallions. Stir well from the bottom before eating.
     fr: Déposez les nouilles et le pak-choï sur la sauce, puis le porc, les cacahuètes et les oignons nouveaux. Mélangez bien depuis le fond avant de manger.

@@ -41,10 +41,10 @@ ingredients:
   - {item: cucumber, amount: 1, prep: in-rounds}
 steps:
   - uses: [grape-leaves]
-    timers: [{en: Leaves, fr: Feuilles, es: Hojas}]
+    timers: [{en: Leaves, fr: Feuilles de vigne, es: Escaldar las hojas}]
     en: Unroll and rinse the grape leaves, then blanch them in boiling water for 2 minutes, until supple. Snip off the stems. Use the torn ones to line a heavy {pan} pot.
-    fr: Déroulez et rincez les feuilles de vigne, puis blanchissez-les 2 minutes pour les assouplir. Coupez les queues. Avec les feuilles abîmées, tapissez une cocotte de {pan}.
-    es: Desenrolla y enjuaga las hojas de parra y escáldalas 2 minutos, hasta que estén flexibles. Corta los rabitos. Forra con las rotas una cazuela de {pan}.
+    fr: Déroulez et rincez les feuilles de vigne, puis blanchissez-les 2 minutes à l'eau bouillante pour les assouplir. Coupez les queues. Avec les feuilles abîmées, tapissez une cocotte de {pan}.
+    es: Desenrolla y enjuaga las hojas de parra y escáldalas en agua hirviendo 2 minutos, hasta que estén flexibles. Corta los rabitos. Forra con las rotas una cazuela de {pan}.
   - uses: [olive-oil 1/2, onion, pine-nuts]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: In a frying pan, cook the onions and pine nuts in half the oil over medium heat for 8 minutes, until the onions are soft and the nuts blond.
@@ -54,14 +54,14 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Add the rice, salt and the smaller share of the water and simmer for 5 minutes, until the liquid has gone. The grains will still be hard.
     fr: Ajoutez le riz, le sel et une petite partie de l'eau et laissez frémir 5 minutes, jusqu'à absorption. Les grains restent durs.
-    es: Añade el arroz, la sal y una parte pequeña del agua y cuece 5 minutos, hasta que la absorba. El grano seguirá duro.
+    es: Añade el arroz, la sal y una parte pequeña del agua y cuece 5 minutos, hasta que no quede líquido. El grano seguirá duro.
   - uses: [spring-onion, dill 3/4, mint 2/3, lemon-zest]
     en: Let it cool a little, then mix in the scallions, most of the dill and mint, and the lemon zest.
     fr: Laissez tiédir, puis incorporez les oignons nouveaux, presque tout l'aneth et la menthe, et le zeste de citron.
-    es: Deja templar y mezcla con las cebolletas finas, casi todo el eneldo y la menta, y la ralladura de limón.
+    es: Deja templar y mezcla con las cebolletas finas, la mayor parte del eneldo y de la menta, y la ralladura de limón.
   - en: Lay a leaf veins up and put a small spoonful of rice near the stem. Fold in the sides and roll like a cigar, snug but with room for the rice to swell. Pack the rolls in the pot, seams down, in tight layers.
     fr: Posez une feuille nervures dessus et déposez une petite cuillerée de riz à sa base. Rabattez les côtés et roulez en cigare, sans trop serrer, car le riz gonfle. Rangez les rouleaux côte à côte dans la cocotte, pli dessous.
-    es: Extiende cada hoja con los nervios hacia arriba y pon un poco de arroz en la base. Dobla los lados y enrolla como un puro, sin apretar mucho, que el arroz crece. Colócalos muy juntos en la cazuela, con el cierre abajo.
+    es: Extiende cada hoja con los nervios hacia arriba y pon un poco de arroz en la base. Dobla los lados y enrolla como un puro, sin apretar mucho, porque el arroz se hincha. Coloca los rollitos en la cazuela, muy juntos y en capas, con el cierre hacia abajo.
   - uses: [olive-oil 1/2, lemon-juice 1/2, water 2/3]
     timers: [{en: Rolls, fr: Rouleaux, es: Rollitos}]
     en: Pour over the remaining oil and water and half the lemon juice. Weigh down with a heatproof plate, cover and simmer on low for 35–40 minutes, until leaf and rice are both tender.
@@ -74,4 +74,4 @@ steps:
   - uses: [tomato, cucumber, lemon-juice 1/2, dill 1/4, mint 1/3]
     en: Arrange on a platter with the tomatoes and cucumber, and finish everything with the rest of the lemon juice, dill and mint.
     fr: Dressez sur un plat avec les tomates et le concombre, et terminez par le reste du jus de citron, de l'aneth et de la menthe.
-    es: Disponlos en una fuente con los tomates y el pepino y alíñalo todo con el resto del zumo de limón, el eneldo y la menta.
+    es: Dispón los rollitos en una fuente con los tomates y el pepino y alíñalo todo con el resto del zumo de limón, del eneldo y de la menta.

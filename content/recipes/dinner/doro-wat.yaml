@@ -2,8 +2,8 @@ title: {en: Doro wat, fr: Poulet éthiopien doro wat, es: Pollo etíope doro wat
 short: {en: Doro wat, fr: Doro wat, es: Doro wat}
 description:
   en: Chicken and eggs in a dark, blazing sauce of berbere and very slowly melted onions.
-  fr: Poulet et œufs dans une sauce sombre et ardente d'oignons longuement fondus au berbéré.
-  es: Pollo y huevos en una salsa oscura y ardiente de berbere y cebolla muy pochada.
+  fr: Poulet et œufs dans une sauce sombre et très relevée d'oignons longuement fondus au berbéré.
+  es: Pollo y huevos en una salsa oscura y muy picante de berbere y cebolla muy pochada.
 cuisine: ethiopian
 category: stew
 picture:
@@ -49,24 +49,24 @@ steps:
     timers: [{en: Garlic and ginger, fr: Ail et gingembre, es: Ajo y jengibre}]
     en: Add most of the butter, the garlic and the ginger and fry for 10 minutes, until the onions are brown and jammy.
     fr: Ajoutez presque tout le beurre, l'ail et le gingembre et faites revenir 10 minutes, jusqu'à obtenir une compotée brune.
-    es: Añade casi toda la mantequilla, el ajo y el jengibre y sofríe 10 minutos, hasta que parezca una mermelada oscura.
+    es: Añade casi toda la mantequilla, el ajo y el jengibre y sofríe 10 minutos, hasta que la cebolla esté oscura y melosa.
   - uses: [berbere, water 1/3]
     timers: [{en: Berbere, fr: Berbéré, es: Berbere}]
     en: Stir in the berbere and cook on low for 15 minutes, adding splashes of the water whenever it sticks, until the paste is maroon and no longer tastes dusty.
-    fr: Incorporez le berbéré et laissez cuire 15 minutes à feu doux, avec un trait d'eau dès que cela attache, jusqu'à ce que la pâte soit bordeaux et ait perdu son âcreté.
-    es: Incorpora el berbere y cocina 15 minutos a fuego suave, añadiendo un chorrito de agua cuando se agarre, hasta que la pasta esté granate y no sepa a especia cruda.
+    fr: Incorporez le berbéré et laissez cuire 15 minutes à feu doux, avec un trait d'eau dès que le mélange attache, jusqu'à ce que la pâte soit bordeaux et ait perdu son âcreté.
+    es: Incorpora el berbere y cocina 15 minutos a fuego suave, añadiendo un chorrito de agua cada vez que se pegue, hasta que la pasta esté granate y no sepa a especia cruda.
   - uses: [water 2/3]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Turn the chicken in the paste, add the rest of the water and cover. Simmer gently for 40 minutes, turning occasionally, until it pulls from the bone and is past 74 °C (165 °F).
     fr: Roulez le poulet dans la pâte, versez le reste de l'eau et couvrez. Laissez mijoter 40 minutes en le retournant parfois, jusqu'à ce qu'il se détache de l'os et dépasse 74 °C (165 °F).
-    es: Embadurna el pollo con la pasta, añade el resto del agua y tapa. Guisa 40 minutos a fuego suave, dándole alguna vuelta, hasta que se separe del hueso y supere los 74 °C (165 °F).
+    es: Echa el pollo y remueve para cubrirlo con la pasta, añade el resto del agua y tapa. Guisa 40 minutos a fuego suave, dándole alguna vuelta, hasta que la carne se separe del hueso y supere los 74 °C (165 °F).
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: While it simmers, boil the eggs for 10 minutes, until hard. Cool them in cold water, peel, and score the whites lightly from end to end.
-    fr: Pendant ce temps, faites durcir les œufs 10 minutes à l'eau bouillante. Rafraîchissez-les, écalez-les et incisez légèrement le blanc dans la longueur.
-    es: Mientras, hierve los huevos 10 minutos, hasta que estén duros. Enfríalos, pélalos y hazles unos cortes superficiales a lo largo.
+    fr: Pendant ce temps, cuisez les œufs 10 minutes à l'eau bouillante, pour qu'ils soient durs. Rafraîchissez-les, écalez-les et incisez légèrement le blanc dans la longueur.
+    es: Mientras, hierve los huevos 10 minutos, hasta que estén duros. Enfríalos en agua, pélalos y hazles unos cortes superficiales a lo largo.
   - uses: [butter 1/4, ground-cardamom, pita]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Add the eggs, cardamom and remaining butter and cook uncovered for 10 minutes, until the sauce is thick and red fat gleams on top. Scoop it up with injera if you can buy it, or with pita.
-    fr: Ajoutez les œufs, la cardamome et le reste du beurre et laissez épaissir 10 minutes à découvert, jusqu'à ce qu'un gras rouge affleure. Mangez avec de l'injera si vous en trouvez, sinon avec du pain pita.
+    fr: Ajoutez les œufs, la cardamome et le reste du beurre et laissez épaissir 10 minutes à découvert, jusqu'à ce qu'un gras rouge perle en surface. Mangez avec de l'injera si vous en trouvez, sinon avec du pain pita.
     es: Añade los huevos, el cardamomo y la mantequilla restante y cuece destapado 10 minutos, hasta que la salsa espese y aflore una grasa roja. Cómelo con injera, si la encuentras, o con pan de pita.

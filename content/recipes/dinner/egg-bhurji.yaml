@@ -37,15 +37,15 @@ steps:
   - uses: [butter, onion, green-chili]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Melt the butter in a {pan} skillet over medium-high heat. Fry the onion and chili for 3 minutes, until soft.
-    fr: Faites fondre le beurre à feu assez vif dans une poêle de {pan}. Faites revenir l'oignon et le piment 3 minutes, jusqu'à ce qu'ils soient tendres.
+    fr: Faites fondre le beurre à feu assez vif dans une poêle de {pan}. Faites-y revenir l'oignon et le piment 3 minutes, jusqu'à ce qu'ils soient tendres.
     es: Derrite la mantequilla a fuego medio-alto en una sartén de {pan}. Sofríe la cebolla y la guindilla 3 minutos, hasta que estén tiernas.
   - uses: [tomato, turmeric, garam-masala, salt]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Add the tomatoes, turmeric, garam masala and salt. Cook for 3 minutes, until pulpy.
     fr: Ajoutez les tomates, le curcuma, le garam masala et le sel. Laissez compoter 3 minutes.
-    es: Añade los tomates, la cúrcuma, el garam masala y la sal. Sofríe 3 minutos, hasta que se deshagan.
+    es: Añade los tomates, la cúrcuma, el garam masala y la sal. Sofríe 3 minutos, hasta que los tomates se deshagan.
   - uses: [egg, cilantro, bread-slice]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Lower the heat, add the eggs and stir for 2 minutes, until set in small curds. Add the cilantro and serve with the toast.
-    fr: Baissez le feu, versez les œufs et remuez 2 minutes, jusqu'à ce qu'ils soient pris. Ajoutez la coriandre et servez avec le pain grillé.
-    es: Baja el fuego, añade los huevos y remueve 2 minutos, hasta que cuajen. Echa el cilantro y sirve con las tostadas.
+    fr: Baissez le feu, versez les œufs et remuez 2 minutes, jusqu'à ce qu'ils soient brouillés et bien pris. Ajoutez la coriandre et servez avec le pain grillé.
+    es: Baja el fuego, añade los huevos y remueve 2 minutos, hasta que cuajen. Echa el cilantro y sirve con el pan tostado.

@@ -1,5 +1,5 @@
-title: {en: Ginger pork and cabbage bowls, fr: Poêlée de porc et de chou au gingembre, es: Salteado de cerdo y col con jengibre}
-short: {en: Pork and cabbage, fr: Porc sauté au chou, es: Cerdo con col}
+title: {en: Ginger pork and cabbage bowls, fr: Poêlée de porc et de chou au gingembre, es: Salteado de cerdo y repollo con jengibre}
+short: {en: Pork and cabbage, fr: Porc sauté au chou, es: Cerdo con repollo}
 description:
   en: All the filling of an egg roll, stir-fried with thick noodles.
   fr: Toute la farce d'un pâté impérial, sautée au wok avec des nouilles.
@@ -34,13 +34,13 @@ steps:
   - uses: [vegetable-oil, ground-pork]
     timers: [{en: Pork, fr: Porc, es: Cerdo}]
     en: Heat the oil in a wok over high heat. Cook the pork for 6 minutes, breaking it up, until browned and at 71 °C (160 °F). Cut the vegetables meanwhile.
-    fr: Chauffez l'huile à feu vif dans un wok. Faites dorer le porc 6 minutes en l'égrenant, jusqu'à ce que la viande atteigne 71 °C (160 °F). Pendant ce temps, préparez les légumes.
-    es: Calienta el aceite a fuego fuerte en un wok. Dora el cerdo 6 minutos, desmenuzándolo, hasta alcanzar 71 °C (160 °F). Mientras, prepara las verduras.
+    fr: Chauffez l'huile à feu vif dans un wok. Faites-y dorer le porc 6 minutes en l'égrenant, jusqu'à ce que la viande atteigne 71 °C (160 °F). Pendant ce temps, préparez les légumes.
+    es: Calienta el aceite a fuego fuerte en un wok. Dora el cerdo 6 minutos, desmenuzándolo, hasta que alcance 71 °C (160 °F). Mientras, prepara las verduras.
   - uses: [ginger, garlic-clove, cabbage, carrot, udon]
-    timers: [{en: Cabbage, fr: Chou, es: Col}]
+    timers: [{en: Cabbage, fr: Chou, es: Repollo}]
     en: Stir in the ginger and garlic, then the cabbage, carrot and udon. Toss for 5 minutes, until the noodles separate and the cabbage is wilted but still a little crisp.
-    fr: 'Ajoutez le gingembre et l''ail, puis le chou, la carotte et les udon. Faites sauter 5 minutes : les nouilles doivent se détacher et le chou rester un peu croquant.'
-    es: Añade el jengibre y el ajo, y luego la col, la zanahoria y los fideos. Saltea 5 minutos, hasta que los fideos se suelten y la col se ablande pero siga algo crujiente.
+    fr: 'Ajoutez le gingembre et l''ail, puis le chou, la carotte et les udon. Faites sauter 5 minutes : les nouilles doivent se détacher les unes des autres et le chou rester un peu croquant.'
+    es: Añade el jengibre y el ajo, y luego el repollo, la zanahoria y los fideos. Saltea 5 minutos, hasta que los fideos se suelten y el repollo se ablande pero siga algo crujiente.
   - uses: [soy-sauce, rice-vinegar, sesame-oil]
     en: Toss with the soy sauce, vinegar and sesame oil, and pile into bowls.
     fr: Assaisonnez de sauce soja, de vinaigre et d'huile de sésame, mélangez et servez dans des bols.

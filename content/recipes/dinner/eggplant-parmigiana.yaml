@@ -41,17 +41,17 @@ ingredients:
 steps:
   - uses: [eggplant, olive-oil 2/3, salt 1/2]
     en: Heat the oven to 220 °C (425 °F). Cut the eggplants lengthwise into slices as thick as a pencil and spread on lined baking sheets. Brush both sides with most of the oil and sprinkle with half the salt.
-    fr: Préchauffez le four à 220 °C (425 °F). Coupez les aubergines dans la longueur, en tranches de l'épaisseur d'un crayon. Étalez-les sur des plaques chemisées, badigeonnez les deux faces de la plus grande partie de l'huile et ajoutez la moitié du sel.
-    es: Calienta el horno a 220 °C (425 °F). Corta las berenjenas a lo largo, del grosor de un lápiz, y extiéndelas en bandejas con papel. Píntalas por ambas caras con casi todo el aceite y échales la mitad de la sal.
+    fr: Préchauffez le four à 220 °C (425 °F). Coupez les aubergines dans la longueur, en tranches de l'épaisseur d'un crayon. Étalez-les sur des plaques chemisées, badigeonnez les deux faces de la plus grande partie de l'huile et saupoudrez de la moitié du sel.
+    es: Precalienta el horno a 220 °C (425 °F). Corta las berenjenas a lo largo en láminas del grosor de un lápiz y extiéndelas en bandejas forradas. Píntalas por ambas caras con casi todo el aceite y échales la mitad de la sal.
   - timers: [{en: Eggplant, fr: Aubergines, es: Berenjenas}]
     en: Roast for 20 minutes, swapping the sheets halfway, until golden and floppy. Start the sauce meanwhile.
-    fr: Enfournez 20 minutes en intervertissant les plaques à mi-cuisson, jusqu'à ce qu'elles soient dorées et souples. Préparez la sauce pendant ce temps.
+    fr: Enfournez 20 minutes en intervertissant les plaques à mi-cuisson, jusqu'à ce que les aubergines soient dorées et souples. Préparez la sauce pendant ce temps.
     es: Ásalas 20 minutos, intercambiando las bandejas a media cocción, hasta que estén doradas y flexibles. Mientras, empieza la salsa.
   - uses: [olive-oil 1/3, garlic-clove, passata, salt 1/2]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Sizzle the garlic in the remaining oil over medium heat until pale gold. Add the passata and the rest of the salt and simmer for 15 minutes, until a spoon leaves a trail.
     fr: Faites blondir l'ail dans le reste de l'huile à feu moyen. Ajoutez le coulis et le reste du sel, puis laissez réduire 15 minutes, jusqu'à ce que la cuillère laisse une trace.
-    es: Dora ligeramente el ajo en el aceite restante a fuego medio. Añade el tomate y el resto de la sal, y cuece 15 minutos, hasta que la cuchara deje surco.
+    es: Dora ligeramente el ajo en el aceite restante a fuego medio. Añade el tomate y el resto de la sal, y cuece 15 minutos, hasta que la cuchara deje un surco.
   - uses: [basil, mozzarella, vegetarian-hard-cheese 2/3]
     en: Smear a {pan} baking dish with sauce. Layer the eggplant, sauce, basil, torn mozzarella and most of the grated cheese, repeating and ending with sauce.
     fr: Nappez de sauce un plat de {pan}. Alternez aubergines, sauce, basilic, mozzarella en morceaux et la plus grande partie du fromage râpé, en terminant par de la sauce.
@@ -60,7 +60,7 @@ steps:
     timers: [{en: Parmigiana, fr: Parmigiana, es: Parmesana}]
     en: Scatter with the remaining cheese and the breadcrumbs. Bake for 20 minutes, until browned and bubbling in the center.
     fr: Parsemez du reste du fromage et de la chapelure. Enfournez 20 minutes, jusqu'à ce que le dessus soit gratiné et que le centre bouillonne.
-    es: Reparte el queso restante y el pan rallado. Hornea 20 minutos, hasta que esté gratinada y burbujee en el centro.
+    es: Reparte el queso restante y el pan rallado. Hornea 20 minutos, hasta que la superficie se dore y la salsa burbujee en el centro.
   - uses: [country-bread]
     timers: [{en: Resting parmigiana, fr: Repos du gratin, es: Reposo de la parmesana}]
     en: Let it stand for 10 minutes, until the layers are firm enough to cut. Serve with bread.

@@ -2,8 +2,8 @@ title: {en: Enchiladas verdes, fr: Enchiladas à la sauce verte, es: Enchiladas 
 short: {en: Enchiladas verdes, fr: Enchiladas, es: Enchiladas verdes}
 description:
   en: Chicken rolled in corn tortillas, bathed in tart tomatillo sauce and cream.
-  fr: Des tortillas roulées au poulet, nappées de sauce acidulée aux tomatilles et de crème.
-  es: Tortillas rellenas de pollo, bañadas en salsa de tomatillo, con nata y queso.
+  fr: Des tortillas garnies de poulet, roulées et nappées de sauce acidulée aux tomatilles et de crème.
+  es: Tortillas rellenas de pollo, bañadas en salsa de tomatillo, con nata agria y queso fresco.
 cuisine: mexican
 category: tortillas
 picture:
@@ -40,27 +40,27 @@ steps:
   - uses: [chicken-breast, chicken-stock]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Put the chicken and stock in a snug pan and bring to a simmer. Cover and poach over low heat for 15–18 minutes, turning once, until it reaches 74 °C (165 °F). Shred it and keep the stock.
-    fr: Mettez le poulet et le bouillon dans une petite casserole et portez à frémissement. Pochez 15 à 18 minutes à couvert et à feu doux, en le retournant une fois, jusqu'à 74 °C (165 °F) à cœur. Effilochez-le et gardez le bouillon.
-    es: Pon el pollo con el caldo en un cazo y, cuando hierva, tapa y cuece a fuego bajo de 15 a 18 minutos, girándolo una vez, hasta que alcance 74 °C (165 °F). Deshébralo y guarda el caldo.
+    fr: Mettez le poulet et le bouillon dans une petite casserole et portez à frémissement. Pochez le poulet 15 à 18 minutes à couvert et à feu doux, en le retournant une fois, jusqu'à 74 °C (165 °F) à cœur. Effilochez-le et gardez le bouillon.
+    es: Pon el pollo con el caldo en un cazo y, cuando hierva, tapa y cuece a fuego bajo de 15 a 18 minutos, dándole la vuelta una vez, hasta que alcance 74 °C (165 °F). Deshébralo y guarda el caldo.
   - uses: [tomatillo, jalapeno]
     timers: [{en: Tomatillos, fr: Tomatilles, es: Tomatillos}]
     en: Meanwhile, husk and rinse the tomatillos and stem the jalapeños. Simmer both in water for 8 minutes, until olive green but not burst, and drain. Canned tomatillos need only draining.
-    fr: Pendant ce temps, ôtez l'enveloppe des tomatilles, rincez-les et équeutez les jalapeños. Pochez le tout 8 minutes à l'eau, jusqu'à ce qu'elles virent au vert olive, et égouttez. En conserve, les tomatilles sont déjà cuites.
-    es: Mientras, pela y lava los tomatillos y quita el rabo a los jalapeños. Cuécelos en agua 8 minutos, hasta que estén verde oliva, sin que revienten, y escúrrelos. Si son de lata, basta con escurrirlos.
+    fr: Pendant ce temps, ôtez l'enveloppe des tomatilles, rincez-les et équeutez les jalapeños. Pochez le tout 8 minutes à l'eau, jusqu'à ce que les tomatilles virent au vert olive sans éclater, et égouttez. Si elles sont en conserve, il suffit de les égoutter.
+    es: Mientras, pela y lava los tomatillos y quita el rabito a los jalapeños. Cuécelos en agua 8 minutos, hasta que tomen un color verde oliva, sin que revienten, y escúrrelos. Si los tomatillos son de lata, basta con escurrirlos.
   - uses: [garlic-clove, onion 1/2, cilantro, salt]
-    en: Blend them with the garlic, half the onion, the cilantro, the salt and about half the poaching stock, until smooth.
-    fr: Mixez-les finement avec l'ail, la moitié de l'oignon, la coriandre, le sel et environ la moitié du bouillon de cuisson.
-    es: Tritúralos con el ajo, la mitad de la cebolla, el cilantro, la sal y más o menos la mitad del caldo, hasta que quede fino.
+    en: Blend them with the garlic, half the onion, the cilantro, the salt and about half the poaching stock, lid vented, until smooth.
+    fr: Mixez finement les tomatilles et les jalapeños avec l'ail, la moitié de l'oignon, la coriandre, le sel et environ la moitié du bouillon de cuisson, en laissant la vapeur s'échapper.
+    es: Tritúralos con el ajo, la mitad de la cebolla, el cilantro, la sal y más o menos la mitad del caldo, dejando salir el vapor, hasta obtener una salsa fina.
   - uses: [vegetable-oil 1/4]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Heat a little of the oil in a deep pan over medium heat and pour in the sauce, which will spit. Simmer for 10 minutes, until it coats a spoon. Moisten the chicken with a ladleful.
-    fr: Chauffez une partie de l'huile à feu moyen dans une sauteuse et versez-y la sauce, en prenant garde aux projections. Laissez réduire 10 minutes, jusqu'à ce qu'elle nappe. Mouillez le poulet d'une louche de sauce.
-    es: Calienta un poco del aceite en una cazuela a fuego medio y vierte la salsa con cuidado, porque salpica. Cuece 10 minutos, hasta que cubra la cuchara. Moja el pollo con un cucharón de salsa.
+    fr: Chauffez une partie de l'huile à feu moyen dans une sauteuse et versez-y la sauce, en prenant garde aux projections. Laissez réduire 10 minutes, jusqu'à ce qu'elle nappe la cuillère. Mouillez le poulet d'une louche de sauce.
+    es: Calienta parte del aceite en una cazuela a fuego medio y vierte la salsa con cuidado, porque salpica. Cuece 10 minutos, hasta que cubra la cuchara. Moja el pollo con un cucharón de salsa.
   - uses: [vegetable-oil 3/4, corn-tortilla]
     en: Heat the remaining oil in a small frying pan over medium-high heat. Pass each tortilla through it, turning once, just until pliable. Fill with chicken, roll up and lay on warm plates.
     fr: Chauffez le reste de l'huile à feu assez vif dans une petite poêle. Passez-y chaque tortilla sur ses deux faces, juste pour l'assouplir. Garnissez de poulet, roulez et posez sur des assiettes chaudes.
-    es: Calienta el aceite restante en una sartén pequeña a fuego medio-alto. Pasa cada tortilla vuelta y vuelta, solo para ablandarla. Rellénalas de pollo, enróllalas y ponlas en platos calientes.
+    es: Calienta el aceite restante en una sartén pequeña a fuego medio-alto. Pasa por él cada tortilla, vuelta y vuelta, solo para ablandarla. Rellénalas de pollo, enróllalas y ponlas en platos calientes.
   - uses: [sour-cream, queso-fresco, onion 1/2]
     en: Flood with the very hot sauce, top with Mexican crema or sour cream, the queso fresco (or mild feta) and the remaining onion, and eat before the tortillas go soft.
-    fr: Nappez largement de sauce brûlante, garnissez de crème, de queso fresco (ou de feta douce) et du reste de l'oignon, et servez sans attendre.
-    es: Báñalas con la salsa muy caliente, termina con la nata, el queso y el resto de la cebolla, y sirve al momento.
+    fr: Nappez largement de sauce brûlante, garnissez de crème, de queso fresco (ou de feta douce) et du reste de l'oignon, et servez avant que les tortillas ne ramollissent.
+    es: Báñalas con la salsa muy caliente, termina con crema mexicana o nata agria, el queso fresco (o un feta suave) y el resto de la cebolla, y sirve antes de que las tortillas se reblandezcan.

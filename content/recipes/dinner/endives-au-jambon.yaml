@@ -22,6 +22,7 @@ servings: 4
 minutes: {active: 25, total: 65}
 needs: [oven]
 pan: {kind: dish, cm: [20, 30]}
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: belgian-endive, amount: 8, prep: trimmed, whole: true}
   - {item: butter, amount: 60 g}
@@ -37,14 +38,14 @@ ingredients:
 steps:
   - uses: [belgian-endive, butter 1/3, sugar, water, salt]
     timers: [{en: Endives, fr: Endives, es: Endibias}]
-    en: Put the endives in a wide pan with a third of the butter, the sugar, water and some salt. Cover and simmer for 25 minutes, turning halfway, until tender, topping up if dry. Drain and press out their liquid.
-    fr: Mettez les endives dans une sauteuse avec le tiers du beurre, le sucre, l'eau et du sel. Cuisez 25 minutes à couvert, en les retournant à mi-cuisson, jusqu'à ce qu'elles soient tendres ; rajoutez de l'eau au besoin. Égouttez-les en les pressant.
-    es: Pon las endibias en una cazuela con un tercio de la mantequilla, el azúcar, el agua y sal. Cuécelas tapadas 25 minutos, dándoles la vuelta a media cocción, hasta que estén tiernas; repón agua si hace falta. Escúrrelas bien, presionándolas.
+    en: Put the endives in a wide pan with a third of the butter, the sugar, water and some salt. Cover and simmer over low heat for 25 minutes, turning halfway, until tender, topping up if dry. Drain and press out their liquid.
+    fr: Mettez les endives dans une sauteuse avec le tiers du beurre, le sucre, l'eau et du sel. Cuisez 25 minutes à couvert et à feu doux, en les retournant à mi-cuisson, jusqu'à ce qu'elles soient tendres ; rajoutez de l'eau au besoin. Égouttez-les en les pressant.
+    es: Pon las endibias en una cazuela con un tercio de la mantequilla, el azúcar, el agua y sal. Cuécelas tapadas 25 minutos a fuego bajo, dándoles la vuelta a media cocción, hasta que estén tiernas; repón agua si hace falta. Escúrrelas bien, presionándolas.
   - uses: [butter 2/3, flour, milk, nutmeg, emmental 1/2, salt]
     timers: [{en: Sauce, fr: Béchamel, es: Bechamel}]
-    en: Meanwhile, heat the oven to 200 °C (400 °F). Melt the remaining butter, stir in the flour and gradually whisk in the milk. Simmer for 5 minutes, whisking, until thick. Add the nutmeg, half the cheese and a little salt.
-    fr: Pendant ce temps, préchauffez le four à 200 °C (400 °F). Faites fondre le reste du beurre, ajoutez la farine, puis le lait peu à peu. Faites épaissir 5 minutes en fouettant. Ajoutez la muscade, la moitié du fromage et un peu de sel.
-    es: Mientras, calienta el horno a 200 °C (400 °F). Derrite la mantequilla restante, rehoga la harina y añade la leche poco a poco. Cuece 5 minutos, batiendo, hasta que espese. Agrega la nuez moscada, la mitad del queso y algo de sal.
+    en: Meanwhile, heat the oven to 200 °C (400 °F). Melt the remaining butter over medium heat, stir in the flour and gradually whisk in the milk. Simmer for 5 minutes, whisking, until thick. Add the nutmeg, half the cheese and a little salt.
+    fr: Pendant ce temps, préchauffez le four à 200 °C (400 °F). Faites fondre le reste du beurre à feu moyen, ajoutez la farine, puis le lait peu à peu. Faites épaissir 5 minutes en fouettant. Ajoutez la muscade, la moitié du fromage et un peu de sel.
+    es: Mientras, precalienta el horno a 200 °C (400 °F). Derrite la mantequilla restante a fuego medio, rehoga la harina y añade la leche poco a poco. Cuece 5 minutos, batiendo, hasta que la bechamel espese. Agrega la nuez moscada, la mitad del queso y algo de sal.
   - uses: [ham-slice, emmental 1/2]
     en: Roll each endive in a slice of ham and lay them in a {pan} baking dish. Cover with the sauce and the remaining cheese.
     fr: Roulez chaque endive dans une tranche de jambon et rangez-les dans un plat de {pan}. Nappez de béchamel et parsemez du reste du fromage.
@@ -53,4 +54,4 @@ steps:
     timers: [{en: Gratin, fr: Gratin, es: Gratinado}]
     en: Bake for 22 minutes, until browned and bubbling. Serve with the baguette.
     fr: Enfournez 22 minutes, jusqu'à ce que le gratin dore et bouillonne. Servez avec la baguette.
-    es: Hornea 22 minutos, hasta que se dore y burbujee. Sirve con el pan.
+    es: Hornea 22 minutos, hasta que el queso se dore y burbujee. Sirve con el pan.

@@ -45,13 +45,13 @@ steps:
   - uses: [black-beans, vegetable-stock, chipotle, salt]
     timers: [{en: Bean sauce, fr: Sauce aux haricots, es: Salsa de frijol}]
     en: Blend them with the beans, stock and chipotle until smooth. Return to the skillet and simmer for 5 minutes, stirring often, until it coats a spoon. Season with salt.
-    fr: Mixez-les finement avec les haricots, le bouillon et le chipotle. Reversez dans la sauteuse et laissez frémir 5 minutes en remuant souvent, jusqu'à ce que la sauce soit nappante. Salez.
-    es: Tritúralos con los frijoles, el caldo y el chipotle. Vierte la salsa en la sartén y cuécela 5 minutos, removiendo a menudo, hasta que nape la cuchara. Ajusta de sal.
+    fr: Mixez finement l'oignon et l'ail avec les haricots, le bouillon et le chipotle. Reversez dans la sauteuse et laissez frémir 5 minutes en remuant souvent, jusqu'à ce que la sauce soit nappante. Salez.
+    es: Tritúralos con los frijoles, el caldo y el chipotle hasta obtener una salsa fina. Viértela en la sartén y cuécela 5 minutos, removiendo a menudo, hasta que nape la cuchara. Ajusta de sal.
   - uses: [vegetable-oil 2/3, corn-tortilla]
     en: Brush the tortillas with the remaining oil and heat them in a hot skillet, turning, until soft and pliable. Stack them under a towel.
     fr: Badigeonnez les tortillas du reste de l'huile et assouplissez-les des deux côtés dans une poêle chaude. Empilez-les sous un torchon.
-    es: Pinta las tortillas con el aceite restante y pásalas por una sartén caliente por ambos lados, hasta que estén flexibles. Apílalas bajo un paño.
+    es: Pinta las tortillas con el aceite restante y caliéntalas por ambos lados en otra sartén, hasta que estén flexibles. Apílalas bajo un paño.
   - uses: [avocado, red-onion, cilantro]
     en: Dip each tortilla in the sauce and fold it onto a plate. Spoon more sauce over and top with the avocado, red onion and cilantro.
     fr: Trempez chaque tortilla dans la sauce et pliez-la sur l'assiette. Nappez du reste de sauce et garnissez d'avocat, d'oignon rouge et de coriandre.
-    es: Baña cada tortilla en la salsa y dóblala en el plato. Cubre con más salsa y termina con el aguacate, la cebolla morada y cilantro.
+    es: Baña cada tortilla en la salsa y dóblala en el plato. Cubre con más salsa y termina con el aguacate, la cebolla morada y el cilantro.

@@ -37,27 +37,27 @@ steps:
     timers: [{en: Soaking beans, fr: Trempage des haricots, es: Remojo de las fabes}]
     en: Soak the beans in plenty of cold water for 12 hours, until swollen and smooth. Soak the pancetta, in one piece, in a separate bowl in the fridge to draw out some salt.
     fr: Faites tremper les haricots 12 heures dans beaucoup d'eau froide, jusqu'à ce qu'ils soient gonflés et lisses. Dessalez à part la pancetta, en un seul morceau, dans de l'eau au réfrigérateur.
-    es: Deja las alubias (fabes) a remojo 12 horas en abundante agua fría, hasta que estén hinchadas y lisas. Desala aparte la panceta, en un trozo, en agua dentro de la nevera.
+    es: Deja las alubias (fabes) en remojo 12 horas en abundante agua fría, hasta que estén hinchadas y lisas. Para desalar la panceta, déjala entera en otro bol con agua, en la nevera.
   - uses: [water 3/4, onion, garlic-clove]
     timers: [{en: 'Beans, hard boil', fr: Haricots à gros bouillons, es: 'Fabes, hervor fuerte'}]
     en: Drain both and put them in a wide pot with most of the water, the onion and garlic. Boil hard for 10 minutes, skimming until no more foam rises.
-    fr: Égouttez le tout et mettez-le dans une large cocotte avec la plus grande partie de l'eau indiquée, l'oignon et l'ail. Faites bouillir 10 minutes à gros bouillons, en écumant jusqu'à ce que la surface soit nette.
-    es: Escúrrelo todo y ponlo en una cazuela ancha con la mayor parte del agua indicada, la cebolla y los ajos. Hierve fuerte 10 minutos, espumando hasta que la superficie quede limpia.
+    fr: Égouttez les haricots et la pancetta et mettez-les dans une large cocotte avec la plus grande partie de l'eau indiquée, l'oignon et l'ail. Faites bouillir 10 minutes à gros bouillons, en écumant jusqu'à ce que la surface soit nette.
+    es: Escúrrelo todo y ponlo en una cazuela ancha con la mayor parte del agua indicada, la cebolla y los ajos. Hierve a borbotones 10 minutos, espumando hasta que la superficie quede limpia.
   - uses: [chorizo, water 1/4]
     timers: [{en: Beans, fr: Haricots, es: Fabes}]
     en: Add the whole chorizo and keep at a bare simmer on low, lid ajar, for 90 minutes, until the beans start to soften. Add splashes of the remaining cold water to keep them covered. Shake the pot, as a spoon would break them.
-    fr: Ajoutez le chorizo entier et laissez frémir 90 minutes à feu doux, couvercle entrouvert, jusqu'à ce que les haricots s'attendrissent. Ajoutez peu à peu le reste d'eau froide pour qu'ils restent couverts. Secouez la cocotte, car une cuillère les briserait.
-    es: Añade el chorizo entero y cuece 90 minutos a fuego suave, a medio tapar, hasta que las fabes empiecen a ablandarse. Asústalas con el agua fría restante para que sigan cubiertas. Menea la cazuela, sin meter la cuchara.
+    fr: Ajoutez le chorizo entier et laissez frémir 90 minutes à feu doux, couvercle entrouvert, jusqu'à ce que les haricots s'attendrissent. Ajoutez peu à peu le reste d'eau froide pour qu'ils restent couverts. Secouez la cocotte au lieu de remuer, pour ne pas les briser.
+    es: Añade el chorizo entero y cuece 90 minutos a fuego suave, a medio tapar, hasta que las fabes empiecen a ablandarse. Ve añadiendo chorritos del agua fría restante para que sigan cubiertas. Mueve la cazuela en vez de remover, porque la cuchara las rompería.
   - uses: [morcilla, saffron]
     timers: [{en: Beans and morcilla, fr: Haricots et boudin, es: Fabes y morcilla}]
     en: Prick the morcilla and lay it on top. Crush the saffron into a ladle of broth and pour it in. Simmer for 45–60 minutes more, until a bean melts on the tongue, skin and all.
-    fr: Piquez le boudin et posez-le dessus. Écrasez le safran dans une louche de bouillon et versez. Poursuivez 45 à 60 minutes, jusqu'à ce que les haricots fondent en bouche, peau comprise.
+    fr: Piquez le boudin et posez-le dessus. Écrasez le safran dans une louche de bouillon et versez dans la cocotte. Laissez frémir encore 45 à 60 minutes, jusqu'à ce que les haricots fondent en bouche, peau comprise.
     es: Pincha la morcilla y ponla encima. Deshaz el azafrán en un cucharón de caldo y añádelo. Cuece de 45 a 60 minutos más, hasta que las fabes se fundan en la boca y no se note la piel.
   - uses: [salt]
     timers: [{en: Resting fabada, fr: Repos de la fabada, es: Reposo de la fabada}]
     en: Mash the onion and garlic with a few beans and shake this back in. Taste before adding the salt, since the meats vary. Rest off the heat for 30 minutes, until the broth turns creamy.
     fr: Écrasez l'oignon et l'ail avec quelques haricots et remettez-les dans la cocotte. Goûtez avant d'ajouter le sel, car les viandes en apportent. Laissez reposer 30 minutes hors du feu, jusqu'à ce que le bouillon soit lié.
-    es: Tritura la cebolla y los ajos con unas pocas fabes y devuélvelo a la cazuela. Prueba antes de echar la sal, que el compango ya aporta. Deja reposar 30 minutos fuera del fuego, hasta que el caldo engorde.
+    es: Aplasta la cebolla y los ajos con unas pocas fabes y devuelve este puré a la cazuela. Prueba antes de echar la sal, porque las carnes ya son saladas. Deja reposar 30 minutos fuera del fuego, hasta que el caldo quede cremoso.
   - en: Lift out the meats and cut them into chunks. Rewarm the beans gently and serve in deep plates, with a piece of each meat.
     fr: Sortez les viandes et coupez-les en morceaux. Réchauffez doucement les haricots et servez en assiettes creuses, avec un peu de chaque viande.
-    es: Saca el compango y trocéalo. Calienta las fabes con suavidad y sírvelas en plato hondo, con un trozo de cada carne.
+    es: Saca el compango (el chorizo, la morcilla y la panceta) y trocéalo. Calienta las fabes con suavidad y sírvelas en plato hondo, con un trozo de cada carne.

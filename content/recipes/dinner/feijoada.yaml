@@ -44,7 +44,7 @@ steps:
     timers: [{en: Soaking beans, fr: Trempage des haricots, es: Remojo de los frijoles}]
     en: Soak the beans under plenty of cold water for 8 hours, until plump, then drain and rinse them.
     fr: Faites tremper les haricots 8 heures dans beaucoup d'eau froide, jusqu'à ce qu'ils aient gonflé, puis égouttez-les et rincez-les.
-    es: Pon los frijoles a remojo 8 horas en abundante agua fría, hasta que se hinchen. Escúrrelos y enjuágalos.
+    es: Pon los frijoles en remojo 8 horas en abundante agua fría, hasta que se hinchen. Escúrrelos y enjuágalos.
   - uses: [water, bay-leaf]
     timers: [{en: 'Beans, hard boil', fr: Haricots à gros bouillons, es: 'Frijoles, hervor fuerte'}]
     en: Put them in a very large pot with the water and bay leaves. Boil hard for 10 minutes, skimming until the foam clears, then turn the heat to low.
@@ -53,12 +53,12 @@ steps:
   - uses: [bacon, pork-ribs, pork-shoulder, salt 1/2]
     timers: [{en: Bacon, fr: Poitrine fumée, es: Beicon}, {en: Pork, fr: Porc, es: Cerdo}]
     en: Crisp the bacon in a large frying pan over medium-high heat for 5 minutes and add it to the beans. Cut the ribs apart, season them and the shoulder with half the salt, and brown in the fat in batches of 8 minutes.
-    fr: Dorez la poitrine fumée 5 minutes à feu assez vif dans une grande poêle et ajoutez-la aux haricots. Séparez les travers, assaisonnez-les ainsi que l'épaule de la moitié du sel, et colorez-les dans le gras en plusieurs fois, 8 minutes par fournée.
-    es: Dora el beicon 5 minutos a fuego medio-alto en una sartén grande y échalo a la olla. Separa las costillas, sazónalas junto a la paleta con la mitad de la sal y dóralas en esa grasa por tandas, 8 minutos cada una.
+    fr: Dorez la poitrine fumée 5 minutes à feu assez vif dans une grande poêle et ajoutez-la aux haricots. Séparez les travers, assaisonnez-les, ainsi que l'épaule, avec la moitié du sel et faites colorer ces viandes dans le gras, 8 minutes par fournée.
+    es: Dora el beicon 5 minutos a fuego medio-alto en una sartén grande y échalo a la olla. Separa las costillas, sazónalas, igual que la paleta, con la mitad de la sal y dora toda la carne en esa grasa por tandas, 8 minutos cada una.
   - timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Add the pork to the pot, keeping the fat in the pan. Simmer with the lid ajar for 2 hours, until the beans are creamy and the ribs loosen. Top up with hot water if the beans show.
-    fr: Plongez le porc dans le faitout et gardez le gras dans la poêle. Laissez mijoter 2 heures, couvercle entrouvert, jusqu'à ce que les haricots soient fondants et que les os se détachent. Ajoutez de l'eau chaude si les haricots affleurent.
-    es: Pasa el cerdo a la olla y guarda la grasa en la sartén. Cuece 2 horas a medio tapar, hasta que los frijoles estén cremosos y el hueso se suelte. Añade agua caliente si los frijoles quedan al descubierto.
+    fr: Plongez le porc dans le faitout et gardez le gras dans la poêle. Laissez mijoter 2 heures, couvercle entrouvert, jusqu'à ce que les haricots soient fondants et que les os se détachent. Ajoutez de l'eau chaude si les haricots ne sont plus couverts.
+    es: Pasa el cerdo a la olla y guarda la grasa en la sartén. Cuece 2 horas a medio tapar, hasta que los frijoles estén cremosos y la carne de las costillas se separe del hueso. Añade agua caliente si los frijoles quedan al descubierto.
   - uses: [smoked-sausage, onion, garlic-clove 3/4]
     timers: [{en: Onions, fr: Oignons, es: Sofrito}]
     en: Fry the sausage, onions and most of the garlic in the saved fat over medium heat for 10 minutes, until golden. Mash a few ladles of beans into them and scrape it all into the pot.
@@ -76,5 +76,5 @@ steps:
   - uses: [vegetable-oil, garlic-clove 1/4, kale, salt 1/6, orange]
     timers: [{en: Greens, fr: Chou, es: Col}]
     en: Toss the kale in the oil with the last of the garlic and salt over high heat for 3 minutes, until glossy and just wilted. Serve the beans and meats with the rice, greens and oranges.
-    fr: Faites sauter le chou dans l'huile avec le reste d'ail et de sel 3 minutes à feu vif, jusqu'à ce qu'il soit à peine tombé. Servez haricots et viandes avec le riz, le chou et les oranges.
-    es: Saltea la col en el aceite con el resto del ajo y la sal 3 minutos a fuego fuerte, hasta que brille y se ablande un poco. Sirve los frijoles y las carnes con el arroz, la col y las naranjas.
+    fr: Faites sauter le chou dans l'huile avec le reste d'ail et de sel 3 minutes à feu vif, jusqu'à ce qu'il soit brillant et tout juste attendri. Servez haricots et viandes avec le riz, le chou et les oranges.
+    es: Saltea la col en el aceite con el resto del ajo y de la sal 3 minutos a fuego fuerte, hasta que brille y se ablande un poco. Sirve los frijoles y las carnes con el arroz, la col y las naranjas.

@@ -36,20 +36,20 @@ steps:
   - uses: [pork-tenderloin, salt, black-pepper, butter]
     timers: [{en: Searing pork, fr: Porc à saisir, es: Dorar el solomillo}]
     en: Put a large pot of salted water on to boil. Cut the pork into 2 cm (¾-inch) slices and season. Brown in the butter over medium-high heat for 5 minutes, turning halfway, then lift out.
-    fr: Mettez une grande casserole d'eau salée à bouillir. Coupez le porc en médaillons de 2 cm (¾ po) et assaisonnez. Faites-les dorer au beurre 5 minutes à feu assez vif, en les retournant à mi-cuisson. Réservez.
-    es: Pon a hervir una olla de agua con sal. Corta el solomillo en medallones de 2 cm (¾ de pulgada) y salpimienta. Dóralos en la mantequilla 5 minutos a fuego medio-alto, dándoles la vuelta a media cocción, y sácalos.
+    fr: Mettez une grande casserole d'eau salée à bouillir. Coupez le porc en médaillons de 2 cm (¾ po) et assaisonnez-les. Faites-les dorer au beurre 5 minutes à feu assez vif, en les retournant à mi-cuisson. Réservez.
+    es: Pon a hervir una olla de agua con sal. Corta el solomillo en medallones de 2 cm (¾ de pulgada) y salpimiéntalos. Dóralos en la mantequilla 5 minutos a fuego medio-alto, dándoles la vuelta a media cocción, y sácalos.
   - uses: [green-beans, tagliatelle]
     timers: [{en: Pasta and beans, fr: Pâtes et haricots, es: Pasta y judías}]
     en: Once the water boils, cook the green beans and tagliatelle together for 8 minutes, until tender, then drain.
     fr: Quand l'eau bout, cuisez-y ensemble les haricots et les tagliatelles 8 minutes, jusqu'à ce qu'ils soient tendres, puis égouttez.
-    es: Cuando hierva el agua, cuece juntas las judías y la pasta 8 minutos, hasta que estén tiernas, y escúrrelas.
+    es: Cuando hierva el agua, cuece a la vez las judías verdes y los tallarines 8 minutos, hasta que estén tiernos, y escúrrelos.
   - uses: [shallot, chicken-stock, heavy-cream]
     timers: [{en: Shallots, fr: Échalotes, es: Chalotas}, {en: Sauce, fr: Sauce, es: Salsa}]
-    en: Meanwhile, soften the shallots in the pork pan for 2 minutes. Add the stock and cream, scrape the pan and boil for 3 minutes, until slightly thickened.
-    fr: Pendant ce temps, faites fondre les échalotes 2 minutes dans la poêle du porc. Déglacez avec le bouillon et la crème et laissez épaissir 3 minutes.
-    es: Mientras, pocha las chalotas 2 minutos en la sartén de la carne. Añade el caldo y la nata, raspa el fondo y hierve 3 minutos, hasta que espese un poco.
+    en: Meanwhile, soften the shallots in the pork pan over medium heat for 2 minutes. Add the stock and cream, scrape the pan and boil for 3 minutes, until slightly thickened.
+    fr: Pendant ce temps, faites fondre les échalotes 2 minutes à feu moyen dans la poêle où le porc a doré. Déglacez avec le bouillon et la crème et laissez épaissir 3 minutes.
+    es: Mientras, pocha las chalotas 2 minutos a fuego medio en la sartén de la carne. Añade el caldo y la nata, raspa el fondo y hierve 3 minutos, hasta que la salsa espese un poco.
   - uses: [dijon-mustard]
     timers: [{en: Pork in sauce, fr: Porc en sauce, es: Solomillo en salsa}, {en: Resting pork, fr: Repos du porc, es: Reposo de la carne}]
     en: Stir in the mustard, return the pork and simmer gently for 3 minutes, until it reaches 63 °C (145 °F). Rest off the heat for 3 minutes and serve with the pasta and beans.
     fr: Incorporez la moutarde, remettez le porc et laissez frémir 3 minutes, jusqu'à 63 °C (145 °F) à cœur. Laissez reposer 3 minutes hors du feu et servez avec les pâtes et les haricots.
-    es: Incorpora la mostaza y la carne y cuece a fuego suave 3 minutos, hasta que alcance 63 °C (145 °F). Deja reposar 3 minutos fuera del fuego y sirve con la pasta y las judías.
+    es: Incorpora la mostaza, devuelve la carne a la sartén y cuécela a fuego suave 3 minutos, hasta que alcance 63 °C (145 °F). Deja reposar 3 minutos fuera del fuego y sirve con los tallarines y las judías.

@@ -52,17 +52,17 @@ steps:
     es: Estruja la col con casi todo el zumo de lima y la mitad de la sal, hasta que se ablande y se vuelva fucsia. Añade el cilantro.
   - uses: [greek-yogurt, chipotle, lime-juice 1/4]
     en: Stir the yogurt, chipotle and remaining lime juice into a sauce loose enough to drizzle.
-    fr: Mélangez le yaourt, le chipotle et le reste du jus pour obtenir une sauce coulante.
+    fr: Mélangez le yaourt, le chipotle et le reste du jus de citron vert pour obtenir une sauce coulante.
     es: Mezcla el yogur, el chipotle y el zumo restante hasta tener una salsa fluida.
   - uses: [white-fish, paprika, ground-cumin, salt 1/2, vegetable-oil]
     timers: [{en: Fish, fr: Poisson, es: Pescado}]
     en: Dry the fish and rub it with the paprika, cumin and remaining salt. Sear in the oil in a large nonstick pan over medium-high heat for 4–5 minutes, turning once, until browned and flaky.
     fr: Épongez le poisson et frottez-le de paprika, de cumin et du reste de sel. Saisissez-le dans l'huile, dans une grande poêle antiadhésive, 4 à 5 minutes à feu assez vif, en le retournant une fois, jusqu'à ce qu'il soit doré des deux côtés et s'effeuille.
-    es: Seca el pescado y frótalo con el pimentón, el comino y el resto de la sal. Márcalo con el aceite en una sartén antiadherente grande de 4 a 5 minutos a fuego medio-alto, girándolo una vez, hasta que esté dorado y se abra en lascas.
+    es: Seca el pescado y frótalo con el pimentón, el comino y el resto de la sal. Márcalo con el aceite en una sartén antiadherente grande de 4 a 5 minutos a fuego medio-alto, dándole la vuelta una vez, hasta que esté dorado y se separe en lascas.
   - uses: [corn-tortilla]
-    en: Toast the tortillas in a hot dry pan, turning once, until freckled and supple, stacking them in a cloth as you go.
-    fr: Passez les tortillas dans une poêle sèche bien chaude, en les retournant une fois, jusqu'à ce qu'elles soient tachetées et souples. Empilez-les dans un torchon.
-    es: Calienta las tortillas en un comal o sartén seca, vuelta y vuelta, hasta que estén moteadas y flexibles. Ve guardándolas en un paño.
+    en: Meanwhile, toast the tortillas, a few at a time, in another hot dry pan, turning once, until freckled and supple, stacking them in a cloth as you go.
+    fr: Pendant ce temps, passez les tortillas, plusieurs à la fois, à sec dans une poêle bien chaude, en les retournant une fois, jusqu'à ce qu'elles soient tachetées et souples. Empilez-les dans un torchon.
+    es: Mientras, calienta las tortillas, varias a la vez, en un comal o una sartén sin aceite, vuelta y vuelta, hasta que estén moteadas y flexibles. Ve guardándolas en un paño.
   - uses: [avocado]
     en: Fill each with slaw, fish and avocado, and drizzle with the sauce.
     fr: Garnissez-les de chou, de poisson et d'avocat et terminez par un filet de sauce.

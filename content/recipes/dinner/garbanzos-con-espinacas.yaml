@@ -37,17 +37,17 @@ steps:
   - uses: [olive-oil 4/5, country-bread, garlic-clove]
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Heat most of the oil in a wide pot over medium heat. Fry the bread and garlic for 4 minutes, turning, until golden all over, and scoop them into a mortar.
-    fr: Chauffez presque toute l'huile dans une cocotte à feu moyen. Faites-y frire le pain et l'ail 4 minutes, jusqu'à ce qu'ils soient dorés partout, puis mettez-les dans un mortier.
-    es: Calienta casi todo el aceite en una cazuela ancha a fuego medio. Fríe el pan y los ajos 4 minutos, hasta que estén dorados por igual, y sácalos al mortero.
+    fr: Chauffez presque toute l'huile dans une cocotte à feu moyen. Faites-y frire le pain de campagne et l'ail 4 minutes en les retournant, jusqu'à ce qu'ils soient dorés partout, puis mettez-les dans un mortier.
+    es: Calienta casi todo el aceite en una cazuela ancha a fuego medio. Fríe el pan de hogaza y los ajos 4 minutos, dándoles vueltas, hasta que estén dorados por igual, y pásalos al mortero.
   - uses: [ground-cumin, sherry-vinegar, salt, water 1/5]
     en: Pound them with the cumin, vinegar and salt, working in a splash of the water to make a thick paste.
-    fr: Pilez-les avec le cumin, le vinaigre et le sel, en ajoutant une partie de l'eau pour obtenir une pâte épaisse.
-    es: Májalos con el comino, el vinagre y la sal, añadiendo un poco del agua hasta tener una pasta espesa.
+    fr: Pilez-les avec le cumin, le vinaigre et le sel, en ajoutant un peu d'eau pour obtenir une pâte épaisse.
+    es: Májalos con el comino, el vinagre y la sal, añadiendo un chorrito del agua hasta tener una pasta espesa.
   - uses: [olive-oil 1/5, smoked-paprika, passata]
-    timers: [{en: Tomato, fr: Tomate, es: Tomate}]
+    timers: [{en: Tomato, fr: Coulis de tomate, es: Tomate}]
     en: Off the heat, stir the paprika into the pot with the remaining oil, then quickly add the passata so that it cannot scorch. Cook over medium heat for 3 minutes, until jammy.
     fr: Hors du feu, mettez le reste d'huile et le paprika dans la cocotte, puis aussitôt le coulis pour que l'épice ne brûle pas. Faites épaissir 3 minutes à feu moyen.
-    es: Fuera del fuego, echa a la cazuela el aceite restante y el pimentón, y enseguida el tomate para que no se queme. Sofríe 3 minutos a fuego medio, hasta que espese.
+    es: Fuera del fuego, echa a la cazuela el aceite restante y el pimentón, y, para que este no se queme, añade enseguida el tomate. Sofríelo 3 minutos a fuego medio, hasta que espese.
   - uses: [spinach]
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
     en: Add the spinach by the handful and turn it for 3 minutes, until it has all wilted.
@@ -56,5 +56,5 @@ steps:
   - uses: [chickpeas, water 4/5, baguette]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
     en: Stir in the chickpeas, the bread paste and the rest of the water. Simmer gently for 10 minutes, until moist and creamy rather than soupy. Serve with the baguette.
-    fr: Incorporez les pois chiches, la pâte de pain et le reste de l'eau. Laissez mijoter 10 minutes, jusqu'à ce que l'ensemble soit moelleux et sans bouillon. Servez avec de la baguette.
-    es: Incorpora los garbanzos, el majado y el resto del agua. Cuece a fuego suave 10 minutos, hasta que queden melosos, no caldosos. Sirve con pan.
+    fr: Incorporez les pois chiches, la pâte de pain et le reste de l'eau. Laissez mijoter 10 minutes, jusqu'à ce que l'ensemble soit onctueux, sans être liquide. Servez avec de la baguette.
+    es: Incorpora los garbanzos, el majado y el resto del agua. Cuece a fuego suave 10 minutos, hasta que queden melosos, no caldosos. Sirve con la barra de pan.

@@ -3,7 +3,7 @@ short: {en: Steamed fish, fr: Poisson vapeur, es: Pescado al vapor}
 description:
   en: Delicate Cantonese fillets under a tangle of ginger and herbs, finished with sizzling oil.
   fr: Des filets délicats à la cantonaise, sous des herbes saisies d'un filet d'huile brûlante.
-  es: Filetes delicados al estilo cantonés, con hierbas y un golpe de aceite humeante.
+  es: Filetes delicados al estilo cantonés, con hierbas y un chorro de aceite muy caliente.
 cuisine: chinese
 category: fish
 picture:
@@ -42,21 +42,21 @@ steps:
   - uses: [white-fish, salt, ginger 1/2]
     en: Set a rack in a lidded wok and bring a shallow pool of water to a boil beneath it. Lay the fish on a heatproof plate that fits inside, and sprinkle with the salt and half the ginger.
     fr: Placez une grille dans un wok à couvercle et faites-y bouillir un fond d'eau. Disposez le poisson sur une assiette résistant à la chaleur, avec le sel et la moitié du gingembre.
-    es: Coloca una rejilla en un wok con tapa y pon a hervir un fondo de agua. Dispón el pescado en un plato resistente al calor, con la sal y la mitad del jengibre.
+    es: Coloca una rejilla en un wok con tapa y pon a hervir un fondo de agua. Dispón el pescado en un plato resistente al calor que quepa en el wok y esparce por encima la sal y la mitad del jengibre.
   - timers: [{en: Fish, fr: Poisson, es: Pescado}]
-    en: Set the plate on the rack and steam, covered, over high heat for 7–9 minutes, until a chopstick slips through the thickest part. Lift out the plate with a cloth and tip away its liquid.
-    fr: Posez l'assiette sur la grille, couvrez et laissez cuire à la vapeur 7 à 9 minutes à feu vif, jusqu'à ce qu'une baguette traverse la chair sans résistance. Sortez l'assiette avec un torchon et jetez le jus.
-    es: Pon el plato en la rejilla, tapa y cuece al vapor de 7 a 9 minutos a fuego fuerte, hasta que un palillo chino atraviese la parte gruesa sin resistencia. Saca el plato con un paño y tira el líquido.
+    en: Set the plate on the rack and steam, covered, over high heat for 7–9 minutes, until a chopstick slips through the thickest part. Lift out the plate with a cloth, tip away its liquid and cover it to keep warm.
+    fr: Posez l'assiette sur la grille, couvrez et laissez cuire à la vapeur 7 à 9 minutes à feu vif, jusqu'à ce qu'une baguette traverse la chair sans résistance. Sortez l'assiette avec un torchon, jetez le jus et couvrez pour garder au chaud.
+    es: Pon el plato en la rejilla, tapa y cuece al vapor de 7 a 9 minutos a fuego fuerte, hasta que un palillo chino atraviese la parte más gruesa sin resistencia. Saca el plato con un paño, tira el líquido y tápalo para que no se enfríe.
   - uses: [bok-choy]
     timers: [{en: Bok choy, fr: Pak-choï, es: Pak choi}]
     en: Put the bok choy on the rack and steam for 3 minutes, until the stems are crisp-tender.
-    fr: Posez le pak-choï sur la grille et couvrez 3 minutes ; les côtes doivent rester un peu croquantes.
-    es: Pon el pak choi en la rejilla y tápalo 3 minutos, hasta que las pencas estén tiernas pero firmes.
+    fr: Posez le pak-choï sur la grille et cuisez-le 3 minutes à la vapeur ; les côtes doivent rester un peu croquantes.
+    es: Pon el pak choi en la rejilla y cuécelo al vapor 3 minutos, hasta que las pencas estén tiernas pero firmes.
   - uses: [soy-sauce, sugar, water, spring-onion, cilantro, ginger 1/2]
     en: Stir the soy sauce, sugar and hot water together and pour around the fish. Mound the scallions, cilantro and remaining ginger on top.
     fr: Mélangez la sauce soja, le sucre et l'eau chaude et versez autour du poisson. Couvrez-le d'oignons nouveaux, de coriandre et du reste de gingembre.
-    es: Mezcla la salsa de soja, el azúcar y el agua caliente y viértelo alrededor del pescado. Amontona encima la cebolleta fina, el cilantro y el resto del jengibre.
+    es: Mezcla la salsa de soja, el azúcar y el agua caliente y vierte este aliño alrededor del pescado. Amontona encima la cebolleta fina, el cilantro y el resto del jengibre.
   - uses: [vegetable-oil]
     en: Heat the oil in a small pan until it shimmers and pour it over the herbs, which should hiss loudly. Serve straight away with the rice and greens.
-    fr: Chauffez l'huile dans une petite casserole jusqu'à ce qu'elle ondule et versez-la sur les herbes, qui doivent crépiter. Servez sans attendre avec le riz et le pak-choï.
+    fr: Chauffez l'huile dans une petite casserole jusqu'à ce qu'elle soit brûlante et versez-la sur les herbes, qui doivent crépiter. Servez sans attendre avec le riz et le pak-choï.
     es: Calienta el aceite en un cacito hasta que casi humee y échalo sobre las hierbas, que deben chisporrotear. Sirve al momento con el arroz y el pak choi.

@@ -1,4 +1,4 @@
-title: {en: Sticky gochujang tofu with rice, fr: Tofu laqué au gochujang et riz, es: Tofu glaseado con gochujang y arroz}
+title: {en: Sticky gochujang tofu with rice, fr: Riz et tofu laqué au gochujang, es: Tofu glaseado al gochujang con arroz}
 short: {en: Gochujang tofu, fr: Tofu au gochujang, es: Tofu con gochujang}
 description:
   en: Crisp tofu in a sweet chili glaze, with cool cucumber.
@@ -19,6 +19,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 25}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 540 ml}
@@ -35,13 +36,13 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until the water is absorbed, then leave covered off the heat. Prepare the rest while it cooks.
     fr: Portez le riz et l'eau à ébullition dans une casserole. Couvrez et laissez cuire 15 minutes à feu doux, jusqu'à absorption, puis gardez à couvert hors du feu. Préparez la suite pendant la cuisson.
-    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que la absorba, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
+    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
   - uses: [firm-tofu, cornstarch, vegetable-oil]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
-    en: Pat the tofu dry and toss with the cornstarch. Fry in the oil in a large nonstick skillet over medium-high heat for 10 minutes, turning now and then, until crisp.
-    fr: Épongez le tofu et enrobez-le de fécule. Faites-le dorer dans l'huile 10 minutes à feu assez vif, dans une grande poêle antiadhésive, en le retournant de temps en temps, jusqu'à ce qu'il croustille.
-    es: Seca el tofu y rebózalo en la maicena. Dóralo en el aceite 10 minutos a fuego medio-alto, en una sartén antiadherente grande y moviéndolo de vez en cuando, hasta que esté crujiente.
+    en: Pat the tofu dry and toss with the cornstarch. Fry in the oil in a {pan} nonstick skillet over medium-high heat for 10 minutes, turning now and then, until crisp.
+    fr: Épongez le tofu et enrobez-le de fécule. Faites-le dorer dans l'huile 10 minutes à feu assez vif, dans une poêle antiadhésive de {pan}, en le retournant de temps en temps, jusqu'à ce qu'il croustille.
+    es: Seca el tofu y rebózalo en la maicena. En una sartén antiadherente de {pan}, dóralo en el aceite 10 minutos a fuego medio-alto, dándole la vuelta de vez en cuando, hasta que esté crujiente.
   - uses: [gochujang, soy-sauce, maple-syrup, rice-vinegar, cucumber]
     en: Mix the gochujang, soy sauce, syrup and vinegar. Pour over the tofu on low heat and toss until sticky. Serve on the rice with the cucumber.
     fr: Mélangez le gochujang, la sauce soja, le sirop et le vinaigre. Versez sur le tofu à feu doux et remuez jusqu'à ce qu'il soit laqué. Servez sur le riz avec le concombre.
-    es: Mezcla el gochujang, la salsa de soja, el sirope y el vinagre. Viértelo sobre el tofu a fuego suave y remueve hasta que quede glaseado. Sirve sobre el arroz, con el pepino.
+    es: Mezcla el gochujang, la salsa de soja, el sirope y el vinagre. Baja el fuego, vierte la mezcla sobre el tofu y remueve hasta que quede glaseado. Sirve sobre el arroz, con el pepino.

@@ -17,7 +17,7 @@ picture:
 vibes: [comforting, indulgent, cozy]
 effort: project
 servings: 4
-minutes: {active: 25, total: 95}
+minutes: {active: 25, total: 100}
 needs: [oven]
 smallest: {servings: 2, because: tin}
 pan: {kind: dish, cm: [20, 30]}
@@ -38,16 +38,16 @@ steps:
   - uses: [butter]
     en: Heat the oven to 160 °C (325 °F) and butter a {pan} baking dish.
     fr: Préchauffez le four à 160 °C (325 °F) et beurrez un plat à gratin de {pan}.
-    es: Calienta el horno a 160 °C (325 °F) y unta con mantequilla una fuente de {pan}.
+    es: Precalienta el horno a 160 °C (325 °F) y unta con mantequilla una fuente de {pan}.
   - uses: [potato, milk, heavy-cream, garlic-clove, salt, nutmeg]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Put the potatoes, unrinsed, in a pot with the milk, cream, garlic, salt and nutmeg. Simmer gently for 8 minutes, stirring often so that they do not stick, until the cream thickens.
     fr: Mettez les pommes de terre, sans les rincer, dans une casserole avec le lait, la crème, l'ail, le sel et la muscade. Laissez frémir 8 minutes en remuant souvent, jusqu'à ce que la crème épaississe.
-    es: Pon las patatas, sin enjuagar, en una cazuela con la leche, la nata, el ajo, la sal y la nuez moscada. Cuece a fuego suave 8 minutos, removiendo a menudo, hasta que la nata espese.
+    es: Pon las patatas, sin enjuagar, en una cazuela con la leche, la nata, el ajo, la sal y la nuez moscada. Cuece a fuego suave 8 minutos, removiendo a menudo para que no se peguen, hasta que la nata espese.
   - timers: [{en: Gratin, fr: Gratin, es: Gratén}, {en: Resting gratin, fr: Repos du gratin, es: Reposo del gratén}]
     en: Spread in the dish and bake for 55 minutes, until golden and a knife meets no resistance. Rest for 10 minutes.
     fr: Étalez dans le plat et enfournez 55 minutes, jusqu'à ce que le dessus soit doré et qu'une lame s'enfonce sans résistance. Laissez reposer 10 minutes.
-    es: Extiende en la fuente y hornea 55 minutos, hasta que se dore y un cuchillo entre sin resistencia. Deja reposar 10 minutos.
+    es: Extiéndelo todo en la fuente y hornea 55 minutos, hasta que el gratén se dore y un cuchillo entre sin resistencia. Deja reposar 10 minutos.
   - uses: [dijon-mustard, red-wine-vinegar, olive-oil, salad-leaves, ham-slice]
     en: Whisk the mustard, vinegar and oil and toss with the leaves. Serve with the gratin and the ham.
     fr: Fouettez la moutarde, le vinaigre et l'huile, puis assaisonnez la salade. Servez avec le gratin et le jambon.

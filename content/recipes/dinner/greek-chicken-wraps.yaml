@@ -41,13 +41,13 @@ steps:
   - uses: [olive-oil, chicken-breast, dried-oregano, salt, lemon-juice]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Heat the oil in a skillet over medium-high heat. Fry the chicken with the oregano and salt for 7 minutes, turning halfway, until golden and at 74 °C (165 °F). Add the lemon juice.
-    fr: Chauffez l'huile à feu assez vif dans une poêle. Faites dorer le poulet avec l'origan et le sel 7 minutes en le retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Ajoutez le jus de citron.
-    es: Calienta el aceite a fuego medio-alto en una sartén. Dora el pollo con el orégano y la sal 7 minutos, dándole la vuelta a media cocción, hasta alcanzar 74 °C (165 °F). Añade el zumo de limón.
+    fr: Chauffez l'huile à feu assez vif dans une poêle. Faites-y dorer le poulet avec l'origan et le sel 7 minutes en le retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Ajoutez le jus de citron.
+    es: Calienta el aceite a fuego medio-alto en una sartén. Dora el pollo con el orégano y la sal 7 minutos, dándole la vuelta a media cocción, hasta que alcance 74 °C (165 °F). Añade el zumo de limón.
   - uses: [feta, greek-yogurt]
     en: Meanwhile, mash the feta into the yogurt with a fork.
     fr: Pendant ce temps, écrasez la feta dans le yaourt à la fourchette.
-    es: Mientras, aplasta el feta con el yogur usando un tenedor.
+    es: Mientras, aplasta el feta con un tenedor y mézclalo con el yogur.
   - uses: [flour-tortilla, lettuce-leaf, tomato]
     en: Warm the tortillas in a dry pan and spread with the yogurt. Add the lettuce, tomato and chicken and roll up tightly.
-    fr: Réchauffez les tortillas à sec dans une poêle et tartinez-les de yaourt. Ajoutez la salade, la tomate et le poulet, puis roulez en serrant.
-    es: Calienta las tortillas en una sartén sin aceite y úntalas con el yogur. Añade la lechuga, el tomate y el pollo y enróllalas bien apretadas.
+    fr: Réchauffez les tortillas à sec dans une poêle et tartinez-les de yaourt à la feta. Ajoutez la salade, la tomate et le poulet, puis roulez en serrant.
+    es: Calienta las tortillas en una sartén sin aceite y úntalas con la crema de yogur y feta. Añade la lechuga, el tomate y el pollo y enróllalas bien apretadas.

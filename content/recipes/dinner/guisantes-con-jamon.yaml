@@ -35,13 +35,13 @@ steps:
   - uses: [olive-oil, onion, serrano-ham]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Heat the oil in a {pan} skillet over medium heat. Soften the onion for 4 minutes, then stir in the ham.
-    fr: Chauffez l'huile à feu moyen dans une poêle de {pan}. Faites fondre l'oignon 4 minutes, puis ajoutez le jambon.
-    es: Calienta el aceite a fuego medio en una sartén de {pan}. Pocha la cebolla 4 minutos y añade el jamón.
+    fr: Chauffez l'huile à feu moyen dans une poêle de {pan}. Faites-y fondre l'oignon 4 minutes, puis ajoutez le jambon.
+    es: Calienta el aceite a fuego medio en una sartén de {pan}. Pocha la cebolla 4 minutos, hasta que se ablande, y añade el jamón.
   - uses: [peas, chicken-stock]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Add the peas and stock, cover and cook over high heat for 5 minutes, until bubbling and bright green.
     fr: Ajoutez les petits pois et le bouillon, couvrez et cuisez 5 minutes à feu vif, jusqu'à ce que le liquide bouillonne et que les petits pois soient vert vif.
-    es: Añade los guisantes y el caldo, tapa y cuece 5 minutos a fuego fuerte, hasta que hiervan y estén de un verde vivo.
+    es: Añade los guisantes y el caldo, tapa y cuece 5 minutos a fuego fuerte, hasta que el caldo hierva y los guisantes estén de un verde vivo.
   - uses: [egg, black-pepper, country-bread]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Make hollows and crack in the eggs. Cover and cook over medium-low heat for 4 minutes, until the whites set. Season with pepper and serve with bread. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.

@@ -41,12 +41,12 @@ steps:
     timers: [{en: Sofrito, fr: Oignon, es: Sofrito}]
     en: Put a pot of water on to boil for the rice. In another, soften the onion in the oil over medium heat for 4 minutes. Stir in the garlic, cumin and oregano until fragrant.
     fr: Mettez une casserole d'eau à bouillir pour le riz. Dans une cocotte, faites fondre l'oignon dans l'huile 4 minutes à feu moyen. Faites-y revenir un instant l'ail, le cumin et l'origan.
-    es: Pon a hervir una olla de agua para el arroz. En una cazuela, pocha la cebolla en el aceite 4 minutos a fuego medio. Rehoga un momento el ajo, el comino y el orégano.
+    es: Pon a hervir una olla de agua para el arroz. En una cazuela, pocha la cebolla en el aceite 4 minutos a fuego medio. Añade el ajo, el comino y el orégano y rehógalos hasta que suelten su aroma.
   - uses: [passata, kidney-beans, butternut-squash, green-olives, water, salt]
     timers: [{en: Beans, fr: Haricots, es: Habichuelas}]
     en: Add the passata, beans, squash, olives, water and some salt. Simmer, half covered, for 15 minutes, topping up if dry, until the squash is soft.
     fr: Ajoutez le coulis, les haricots, la courge, les olives et l'eau, et salez. Laissez mijoter 15 minutes à demi couvert, en rajoutant de l'eau au besoin, jusqu'à ce que la courge soit fondante.
-    es: Añade el tomate, las habichuelas, la calabaza, las aceitunas, el agua y sal. Cuece 15 minutos medio tapado, reponiendo agua si hace falta, hasta que la calabaza esté blanda.
+    es: Añade el tomate, las habichuelas (alubias rojas), la calabaza, las aceitunas, el agua y sal. Cuece 15 minutos a medio tapar, reponiendo agua si hace falta, hasta que la calabaza esté blanda.
   - uses: [rice, salt]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Meanwhile, salt the boiling water and cook the rice for 13 minutes, until tender. Drain.

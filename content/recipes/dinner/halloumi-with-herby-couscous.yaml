@@ -39,15 +39,15 @@ steps:
   - uses: [couscous, salt, water]
     timers: [{en: Couscous, fr: Semoule, es: Cuscús}]
     en: Stir the couscous, salt and boiling water in a wide bowl. Cover for 5 minutes, until swollen, then rake it with a fork and let the steam escape.
-    fr: Mélangez la semoule, le sel et l'eau bouillante dans un grand plat. Couvrez 5 minutes, le temps qu'elle gonfle, puis égrenez à la fourchette et laissez tiédir.
-    es: Mezcla el cuscús, la sal y el agua hirviendo en una fuente. Tápalo 5 minutos, hasta que se hinche, suéltalo con un tenedor y deja que se temple.
+    fr: Mélangez la semoule, le sel et l'eau bouillante dans un grand plat. Couvrez et laissez gonfler 5 minutes, puis égrenez la semoule à la fourchette et laissez tiédir.
+    es: Mezcla el cuscús, la sal y el agua hirviendo en un bol ancho. Tapa y deja reposar 5 minutos, hasta que el cuscús se hinche, suéltalo con un tenedor y deja que se temple.
   - uses: [lemon, olive-oil 3/4, spring-onion]
     en: Whisk the lemon zest and juice with most of the oil, add the scallions and pour over the warm grains.
     fr: Fouettez le zeste et le jus des citrons avec presque toute l'huile, ajoutez les oignons nouveaux et versez sur la semoule tiède.
-    es: Bate la ralladura y el zumo de los limones con casi todo el aceite, añade la cebolleta fina y viértelo sobre el cuscús templado.
+    es: Bate la ralladura y el zumo de los limones con casi todo el aceite, añade la cebolleta fina y vierte este aliño sobre el cuscús templado.
   - uses: [cucumber, parsley, mint]
     en: When the couscous has cooled a little more, toss through the cucumber, parsley and mint.
-    fr: Quand elle a encore un peu refroidi, ajoutez le concombre, le persil et la menthe.
+    fr: Quand la semoule a encore un peu refroidi, ajoutez le concombre, le persil et la menthe.
     es: Cuando se haya enfriado un poco más, mézclalo con el pepino, el perejil y la menta.
   - uses: [halloumi, olive-oil 1/4]
     timers: [{en: Halloumi, fr: Halloumi, es: Halloumi}]
@@ -56,5 +56,5 @@ steps:
     es: Seca el halloumi y fríelo con el aceite restante en una sartén antiadherente a fuego medio-alto, 4 minutos, dándole la vuelta a media cocción, hasta que esté dorado y blando por dentro.
   - uses: [honey, pomegranate-seeds]
     en: Trickle the honey over the cheese, lay it on the couscous and scatter with the pomegranate seeds. Eat while the cheese is hot.
-    fr: Arrosez le fromage de miel, posez-le sur la semoule et parsemez de grenade. Dégustez tant qu'il est chaud.
-    es: Riega el queso con la miel, colócalo sobre el cuscús y esparce la granada. Cómelo mientras siga caliente.
+    fr: Arrosez le fromage de miel, posez-le sur la semoule et parsemez de graines de grenade. Dégustez tant que le halloumi est chaud.
+    es: Riega el queso con la miel, colócalo sobre el cuscús y esparce los granos de granada. Sirve mientras el queso siga caliente.

@@ -2,7 +2,7 @@ title: {en: Flamenco eggs, fr: Œufs à la flamenca, es: Huevos a la flamenca}
 short: {en: Flamenco eggs, fr: Œufs à la flamenca, es: Huevos a la flamenca}
 description:
   en: Eggs set in tomato, peppers and peas with chorizo and ham, and bread for dipping.
-  fr: Des œufs cuits sur tomate, poivrons et petits pois, avec chorizo, jambon et pain.
+  fr: Des œufs cuits sur un lit de tomates, de poivrons et de petits pois, avec chorizo, jambon et pain.
   es: Huevos cuajados sobre tomate, pimiento y guisantes, con chorizo, jamón y pan.
 cuisine: spanish
 category: eggs
@@ -44,7 +44,7 @@ steps:
     timers: [{en: Sauce, fr: Sauce, es: Sofrito}]
     en: Add the tomatoes, peppers, peas and a little salt. Simmer for 10 minutes, until a spoon leaves a trail.
     fr: Ajoutez les tomates, les poivrons et les petits pois, et salez légèrement. Laissez réduire 10 minutes, jusqu'à ce que la cuillère laisse une trace.
-    es: Añade el tomate, los pimientos, los guisantes y un poco de sal. Cuece 10 minutos, hasta que la cuchara deje surco.
+    es: Añade el tomate, los pimientos, los guisantes y un poco de sal. Cuece 10 minutos, hasta que la cuchara deje un surco.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Make a hollow for each egg and crack it in. Cover and cook gently for 6 minutes, until the whites are set. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.

@@ -35,9 +35,9 @@ ingredients:
 steps:
   - uses: [new-potato, water, salt]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
-    en: Cover the potatoes generously with salted water, put on a lid and bring to a boil. Cook for 5 minutes, until the edges soften. Trim the green beans while you wait.
-    fr: Couvrez largement les pommes de terre d'eau salée et portez à ébullition à couvert. Cuisez 5 minutes, pour qu'elles commencent à s'attendrir. Équeutez les haricots verts en attendant.
-    es: Cubre bien las patatas con agua y sal, tapa y lleva a ebullición. Cuécelas 5 minutos, hasta que empiecen a ablandarse. Aprovecha para limpiar las judías.
+    en: Cover the potatoes generously with hot salted water, put on a lid and bring to a boil. Cook for 5 minutes, until the edges soften. Trim the green beans while you wait.
+    fr: Couvrez largement les pommes de terre d'eau chaude salée et portez à ébullition à couvert. Cuisez 5 minutes, pour qu'elles commencent à s'attendrir. Équeutez les haricots verts en attendant.
+    es: Cubre bien las patatas con agua caliente y sal, tapa y lleva a ebullición. Cuécelas 5 minutos, hasta que empiecen a ablandarse. Aprovecha para limpiar las judías.
   - uses: [green-beans, white-beans]
     timers: [{en: Green beans, fr: Haricots verts, es: Judías verdes}]
     en: Add the green beans and boil for 8 minutes, until they and the potatoes are tender. Add the white beans, bring back to a boil and drain.
@@ -47,8 +47,8 @@ steps:
     timers: [{en: Garlic, fr: Ail, es: Ajos}]
     en: Meanwhile, fry the garlic in the oil over medium-low heat for 3 minutes, until pale gold. Take off the heat, let the sizzling stop and stir in the paprika.
     fr: Pendant ce temps, faites blondir l'ail dans l'huile 3 minutes à feu assez doux. Hors du feu, attendez que l'huile ne grésille plus et ajoutez le paprika.
-    es: Mientras, dora los ajos en el aceite 3 minutos a fuego medio-bajo. Aparta del fuego, espera a que deje de chisporrotear y añade el pimentón.
+    es: Mientras, dora ligeramente los ajos en el aceite 3 minutos a fuego medio-bajo. Aparta del fuego, espera a que el aceite deje de chisporrotear y añade el pimentón.
   - uses: [sherry-vinegar, salt]
     en: Pour the garlic oil over the vegetables, sprinkle with the vinegar and salt and toss gently.
     fr: Versez l'huile à l'ail sur les légumes, ajoutez le vinaigre, salez et mélangez délicatement.
-    es: Riega las verduras con la ajada, añade el vinagre y sal y mezcla con cuidado.
+    es: Riega las verduras con este refrito (la ajada), añade el vinagre y sal y mezcla con cuidado.

@@ -1,9 +1,9 @@
-title: {en: Smoked sausage and cabbage skillet, fr: Poêlée de chou à la saucisse fumée, es: Col salteada con salchicha ahumada}
-short: {en: Sausage and cabbage, fr: Chou à la saucisse, es: Col con salchicha}
+title: {en: Smoked sausage and cabbage skillet, fr: Poêlée de chou à la saucisse fumée, es: Repollo salteado con salchicha ahumada}
+short: {en: Sausage and cabbage, fr: Chou à la saucisse, es: Salchicha y repollo}
 description:
   en: Browned sausage and sweet, soft cabbage, sharpened with mustard.
   fr: De la saucisse dorée et du chou fondant, relevés de moutarde.
-  es: Salchicha dorada y col tierna, con un toque de mostaza.
+  es: Salchicha dorada y repollo tierno, con un toque de mostaza.
 cuisine: polish
 category: meat
 picture:
@@ -31,13 +31,13 @@ steps:
   - uses: [vegetable-oil, smoked-sausage]
     timers: [{en: Sausage, fr: Saucisse, es: Salchicha}]
     en: Heat the oil in a large pot over medium-high heat. Brown the sausage for 5 minutes, turning halfway. Cut the vegetables meanwhile.
-    fr: Chauffez l'huile à feu assez vif dans une cocotte. Faites dorer la saucisse 5 minutes en la retournant à mi-cuisson. Pendant ce temps, coupez les légumes.
+    fr: Chauffez l'huile à feu assez vif dans une cocotte. Faites-y dorer la saucisse 5 minutes en la retournant à mi-cuisson. Pendant ce temps, coupez les légumes.
     es: Calienta el aceite a fuego medio-alto en una cazuela grande. Dora la salchicha 5 minutos, dándole la vuelta a media cocción. Mientras, corta las verduras.
   - uses: [onion, cabbage, salt, water]
-    timers: [{en: Cabbage, fr: Chou, es: Col}]
+    timers: [{en: Cabbage, fr: Chou, es: Repollo}]
     en: Add the onion, cabbage, salt and water. Cover and cook over medium heat for 12 minutes, stirring halfway, until tender and the sausage is at 71 °C (160 °F).
     fr: Ajoutez l'oignon, le chou, le sel et l'eau. Couvrez et cuisez 12 minutes à feu moyen en remuant à mi-cuisson, jusqu'à ce que le chou soit tendre et la saucisse à 71 °C (160 °F).
-    es: Añade la cebolla, la col, la sal y el agua. Tapa y cuece 12 minutos a fuego medio, removiendo a media cocción, hasta que la col esté tierna y la salchicha a 71 °C (160 °F).
+    es: Añade la cebolla, el repollo, la sal y el agua. Tapa y cuece 12 minutos a fuego medio, removiendo a media cocción, hasta que el repollo esté tierno y la salchicha alcance 71 °C (160 °F).
   - uses: [dijon-mustard, cider-vinegar, country-bread]
     en: Uncover and boil off any liquid. Stir in the mustard and vinegar and serve with bread.
     fr: Découvrez et laissez le liquide s'évaporer. Incorporez la moutarde et le vinaigre et servez avec du pain.

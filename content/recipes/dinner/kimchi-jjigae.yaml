@@ -44,20 +44,20 @@ steps:
   - uses: [kimchi, onion, garlic-clove]
     timers: [{en: Kimchi, fr: Kimchi, es: Kimchi}]
     en: Squeeze the kimchi, saving its juice, and add it with the onion and garlic. Stir for 4 minutes, until darker and a little translucent.
-    fr: Pressez le kimchi en gardant son jus et ajoutez-le avec l'oignon et l'ail. Remuez 4 minutes, jusqu'à ce qu'il fonce et devienne un peu translucide.
-    es: Estruja el kimchi, guardando el jugo, y añádelo con la cebolla y el ajo. Remueve 4 minutos, hasta que se oscurezca y quede algo transparente.
+    fr: Pressez le kimchi en gardant son jus et ajoutez-le avec l'oignon et l'ail. Remuez 4 minutes, jusqu'à ce que le kimchi fonce et devienne un peu translucide.
+    es: Estruja el kimchi, guardando el jugo, y añádelo con la cebolla y el ajo. Remueve 4 minutos, hasta que el kimchi se oscurezca y quede algo transparente.
   - uses: [gochujang, soy-sauce, sugar, water 12/19]
     timers: [{en: Stew, fr: Ragoût, es: Guiso}]
     en: Add the saved juice, gochujang, soy sauce, sugar and the larger share of the water. Cover and bubble over medium heat for 15 minutes, until the pork is cooked through and tender.
     fr: Ajoutez le jus réservé, le gochujang, la sauce soja, le sucre et la plus grande partie de l'eau. Couvrez et laissez bouillonner 15 minutes à feu moyen, jusqu'à ce que le porc soit bien cuit et tendre.
-    es: Agrega el jugo, el gochujang, la salsa de soja, el azúcar y la mayor parte del agua. Tapa y hierve 15 minutos a fuego medio, hasta que la carne esté bien hecha y tierna.
+    es: Agrega el jugo reservado, el gochujang, la salsa de soja, el azúcar y la mayor parte del agua. Tapa y hierve 15 minutos a fuego medio, hasta que la panceta esté bien hecha y tierna.
   - uses: [short-grain-rice, water 7/19]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: As soon as the stew is covered, bring the rice and the remaining water to a boil in a saucepan. Cook, covered, on low for 14 minutes, until absorbed, and let it stand.
-    fr: Dès que la cocotte est couverte, faites bouillir le riz avec le reste de l'eau. Laissez-le cuire 14 minutes à couvert et à feu doux, jusqu'à absorption, puis laissez-le reposer.
-    es: Nada más tapar el guiso, pon a hervir el arroz con el resto del agua. Cuécelo tapado 14 minutos a fuego suave, hasta que la absorba, y déjalo reposar.
+    fr: Dès que la cocotte est couverte, portez le riz et le reste de l'eau à ébullition dans une casserole. Laissez-le cuire 14 minutes à couvert et à feu doux, jusqu'à absorption, puis laissez-le reposer.
+    es: Nada más tapar el guiso, pon a hervir el arroz con el resto del agua. Cuécelo tapado 14 minutos a fuego suave, hasta que absorba el agua, y déjalo reposar.
   - uses: [firm-tofu, spring-onion]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Lay the tofu on the stew and baste it with broth for 4 minutes, until hot through. Scatter with scallions and bring the pot to the table, with the rice alongside.
     fr: Posez le tofu sur le ragoût et arrosez-le de bouillon 4 minutes, pour le chauffer à cœur. Parsemez d'oignons nouveaux et apportez la cocotte à table avec le riz.
-    es: Coloca el tofu sobre el guiso y báñalo con el caldo 4 minutos, hasta que esté bien caliente. Esparce la cebolleta fina y lleva la cazuela a la mesa, con el arroz aparte.
+    es: Coloca el tofu sobre el guiso y cuécelo 4 minutos, regándolo con el caldo, hasta que esté bien caliente. Esparce la cebolleta fina y lleva la cazuela a la mesa, con el arroz aparte.

@@ -2,7 +2,7 @@ title: {en: Chicken larb, fr: Larb de poulet aux herbes, es: Larb de pollo con h
 short: {en: Larb, fr: Larb, es: Larb}
 description:
   en: A warm, fiery salad of ground chicken, lime and mint, with toasted rice for crunch.
-  fr: Une salade tiède et ardente de poulet haché, citron vert, menthe et riz grillé.
+  fr: Une salade tiède et très relevée de poulet haché, avec citron vert, menthe et riz grillé.
   es: Ensalada templada y picante de pollo picado, lima, menta y arroz tostado.
 cuisine: thai
 category: salad
@@ -39,29 +39,29 @@ ingredients:
   - {item: cucumber, amount: 1, prep: in-rounds}
 steps:
   - uses: [rice]
-    timers: [{en: Rice, fr: Riz, es: Arroz}]
+    timers: [{en: Rice, fr: Riz long, es: Cocer el arroz}]
     en: Boil the rinsed rice in plenty of water for 12 minutes, until tender, then drain and cover it. Carry on while it cooks.
-    fr: Faites cuire le riz rincé 12 minutes dans un grand volume d'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le. Poursuivez la recette pendant la cuisson.
-    es: Cuece el arroz enjuagado 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo. Sigue con la receta mientras se hace.
+    fr: Faites cuire le riz long, rincé, 12 minutes dans un grand volume d'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le. Poursuivez la recette pendant la cuisson.
+    es: Enjuaga el arroz largo y cuécelo 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo. Sigue con la receta mientras se hace.
   - uses: [jasmine-rice]
-    timers: [{en: Toasted rice, fr: Riz grillé, es: Arroz tostado}]
+    timers: [{en: Toasted rice, fr: Riz thaï à griller, es: Arroz tostado}]
     en: Shake the raw jasmine rice in a dry frying pan over medium heat for 6–8 minutes, until tan and smelling of popcorn. Pound it in a mortar to the texture of sand.
     fr: Faites griller le riz thaï cru à sec dans une poêle 6 à 8 minutes à feu moyen, jusqu'à ce qu'il soit brun clair et sente le pop-corn. Pilez-le au mortier en une poudre sableuse.
-    es: Tuesta el arroz jazmín crudo en una sartén seca de 6 a 8 minutos a fuego medio, hasta que esté color canela y huela a palomitas. Májalo hasta que parezca arena.
+    es: Tuesta el arroz jazmín crudo en una sartén sin aceite de 6 a 8 minutos a fuego medio, hasta que tome color canela y huela a palomitas. Májalo en el mortero hasta que parezca arena.
   - uses: [water, ground-chicken]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Bring the water to a simmer in the pan and add the chicken. Break it up over medium-high heat for 6–7 minutes, until crumbly and at 74 °C (165 °F). It should stay pale and juicy.
     fr: Faites frémir l'eau dans la poêle et ajoutez le poulet. Égrenez-le 6 à 7 minutes à feu assez vif, jusqu'à ce qu'il atteigne 74 °C (165 °F). Il doit rester pâle et juteux.
-    es: Calienta el agua en la sartén y añade el pollo. Deshazlo de 6 a 7 minutos a fuego medio-alto, hasta que esté suelto y a 74 °C (165 °F). Debe quedar pálido y jugoso.
+    es: Lleva el agua a un hervor suave en la sartén y añade el pollo. Cuécelo de 6 a 7 minutos a fuego medio-alto, desmenuzándolo, hasta que esté suelto y alcance 74 °C (165 °F). Debe quedar pálido y jugoso.
   - uses: [fish-sauce, lime-juice, chili-flakes, sugar, shallot]
     en: Off the heat, stir in the fish sauce, lime juice, chili flakes, sugar and shallots, which will mellow in the warmth.
     fr: Hors du feu, ajoutez la sauce nuoc-mâm, le jus de citron vert, le piment, le sucre et les échalotes, que la chaleur adoucira.
-    es: Fuera del fuego, mezcla con la salsa de pescado, el zumo de lima, la guindilla, el azúcar y las chalotas, que se suavizan con el calor.
+    es: Fuera del fuego, mezcla con la salsa de pescado, el zumo de lima, los copos de guindilla, el azúcar y las chalotas, que se suavizan con el calor.
   - uses: [mint, cilantro]
     en: Once the meat has stopped steaming, fold in the mint, cilantro and rice powder.
     fr: Quand la viande ne fume plus, incorporez la menthe, la coriandre et la poudre de riz.
-    es: Cuando la carne deje de humear, incorpora la menta, el cilantro y el polvo de arroz.
+    es: Cuando la carne deje de humear, incorpora la menta, el cilantro y el arroz tostado y majado.
   - uses: [romaine, cucumber]
     en: Separate the lettuce into leaves to use as scoops, and put the boiled rice and cucumber alongside to cool the burn.
-    fr: Effeuillez la laitue, qui servira de cuillère, et présentez le riz cuit et le concombre à côté pour apaiser le feu du piment.
-    es: Separa las hojas de lechuga para usarlas de cuchara y sirve el arroz cocido y el pepino al lado para calmar el picor.
+    fr: Détachez les feuilles de laitue, qui serviront de cuillères, et présentez le riz cuit et le concombre à côté pour apaiser le feu du piment.
+    es: Separa las hojas de lechuga para usarlas a modo de cuchara y sirve el arroz cocido y el pepino al lado para calmar el picor.

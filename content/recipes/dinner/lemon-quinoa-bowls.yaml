@@ -38,7 +38,7 @@ steps:
     timers: [{en: Quinoa, fr: Quinoa, es: Quinoa}]
     en: Bring the quinoa to a boil with most of the water and half the salt. Cover and cook on low for 15 minutes, until the water is absorbed. Leave covered.
     fr: Portez le quinoa à ébullition avec presque toute l'eau et la moitié du sel. Couvrez et cuisez 15 minutes à feu doux, jusqu'à absorption. Gardez à couvert.
-    es: Lleva a ebullición la quinoa con casi toda el agua y la mitad de la sal. Tapa y cuece 15 minutos a fuego suave, hasta que la absorba. Déjala tapada.
+    es: Lleva a ebullición la quinoa con casi toda el agua y la mitad de la sal. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua. Deja la quinoa tapada.
   - uses: [olive-oil, chickpeas, ground-cumin]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
     en: Meanwhile, dry the chickpeas and fry them in the oil over medium-high heat for 6 minutes, until golden. Toss with the cumin.
@@ -46,5 +46,5 @@ steps:
     es: Mientras, seca los garbanzos y dóralos en el aceite 6 minutos a fuego medio-alto. Añade el comino.
   - uses: [tahini, lemon-juice, water 1/9, salt 1/2, cucumber, cherry-tomato]
     en: Whisk the tahini and lemon juice with the remaining water and salt until smooth. Top the quinoa with the chickpeas, cucumber and tomatoes, and pour the sauce over.
-    fr: Fouettez le tahini et le jus de citron avec le reste de l'eau et du sel. Garnissez le quinoa de pois chiches, de concombre et de tomates, puis nappez de sauce.
-    es: Bate el tahini y el zumo de limón con el resto del agua y de la sal. Reparte sobre la quinoa los garbanzos, el pepino y los tomates, y riega con la salsa.
+    fr: Fouettez le tahini et le jus de citron avec le reste de l'eau et du sel, jusqu'à obtenir une sauce lisse. Garnissez le quinoa de pois chiches, de concombre et de tomates, puis nappez de sauce.
+    es: Bate el tahini y el zumo de limón con el resto del agua y de la sal hasta obtener una salsa lisa. Reparte sobre la quinoa los garbanzos, el pepino y los tomates, y riega con la salsa.

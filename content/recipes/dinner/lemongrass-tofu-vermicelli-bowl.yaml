@@ -24,6 +24,7 @@ effort: easy
 servings: 4
 minutes: {active: 35, total: 35}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: rice-vermicelli, amount: 250 g}
   - {item: sugar, amount: 3 tbsp}
@@ -44,27 +45,27 @@ ingredients:
 steps:
   - uses: [rice-vermicelli]
     timers: [{en: Vermicelli, fr: Vermicelles, es: Fideos}]
-    en: Boil the vermicelli for 3 minutes, until white and tender. Rinse under cold water and leave to drain well.
-    fr: Faites bouillir les vermicelles 3 minutes, jusqu'à ce qu'ils soient blancs et tendres. Rincez-les à l'eau froide et laissez-les bien égoutter.
-    es: Hierve los fideos 3 minutos, hasta que estén blancos y tiernos. Pásalos por agua fría y deja que escurran bien.
+    en: Boil the vermicelli for 3 minutes, until white and tender. Rinse under cold water and leave to drain well. Cut the vegetables while the water comes to a boil.
+    fr: Cuisez les vermicelles 3 minutes à l'eau bouillante, jusqu'à ce qu'ils soient blancs et tendres. Rincez-les à l'eau froide et laissez-les bien égoutter. Taillez les légumes en attendant que l'eau bouille.
+    es: Hierve los fideos 3 minutos, hasta que estén blancos y tiernos. Pásalos por agua fría y deja que escurran bien. Corta las verduras mientras esperas a que hierva el agua.
   - uses: [sugar, water, soy-sauce 4/5, lime-juice]
     en: For the dressing, dissolve the sugar in the water, then add the lime juice and most of the soy sauce.
     fr: Pour la sauce, faites dissoudre le sucre dans l'eau, puis ajoutez le jus de citron vert et presque toute la sauce soja.
     es: Para el aliño, disuelve el azúcar en el agua y añade el zumo de lima y casi toda la salsa de soja.
   - uses: [lemongrass-stalk, red-chili, garlic-clove]
     en: Peel the lemongrass down to its pale, tender core and slice it. Mince it with the chilies and garlic until as fine as breadcrumbs.
-    fr: Ne gardez que le cœur pâle et tendre de la citronnelle et émincez-le. Hachez-le avec les piments et l'ail, aussi fin qu'une chapelure.
-    es: Pela la hierba limón hasta llegar al corazón tierno y córtalo en rodajas. Pícalo con las guindillas y los ajos, tan fino como pan rallado.
+    fr: Ne gardez que le cœur pâle et tendre de la citronnelle et émincez-le. Hachez-le avec les piments et l'ail, aussi finement que de la chapelure.
+    es: Pela la hierba limón hasta llegar al corazón tierno y córtalo en rodajas. Pícalo con las guindillas y los ajos, hasta que todo quede tan fino como pan rallado.
   - uses: [vegetable-oil, firm-tofu]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
-    en: Dry the tofu and fry it in the oil in a large nonstick pan over medium-high heat for 8 minutes, turning, until it has a golden skin.
-    fr: Épongez le tofu et faites-le rissoler dans l'huile, dans une grande poêle antiadhésive, 8 minutes à feu assez vif, jusqu'à ce qu'il soit bien doré.
-    es: Seca el tofu y fríelo en el aceite, en una sartén antiadherente grande, 8 minutos a fuego medio-alto, hasta que esté dorado por todos lados.
+    en: Dry the tofu and fry it in the oil in a {pan} nonstick pan over medium-high heat for 8 minutes, turning, until it has a golden skin.
+    fr: Épongez le tofu et faites-le rissoler dans l'huile, dans une poêle antiadhésive de {pan}, 8 minutes à feu assez vif, jusqu'à ce qu'il soit bien doré.
+    es: Seca el tofu y fríelo en el aceite, en una sartén antiadherente de {pan}, 8 minutos a fuego medio-alto, hasta que esté dorado por todos lados.
   - uses: [turmeric, soy-sauce 1/5]
     timers: [{en: Lemongrass, fr: Citronnelle, es: Hierba limón}]
     en: Lower the heat to medium, add the lemongrass mixture and turmeric and stir for 3 minutes, until toasty. Sprinkle in the remaining soy sauce so that it all sticks.
-    fr: Passez à feu moyen, ajoutez le hachis de citronnelle et le curcuma et remuez 3 minutes, jusqu'à ce qu'il grille. Arrosez du reste de sauce soja pour le faire adhérer.
-    es: Baja a fuego medio, añade el picadillo y la cúrcuma y remueve 3 minutos, hasta que se tueste. Rocía con la salsa de soja restante para que se pegue al tofu.
+    fr: Passez à feu moyen, ajoutez le hachis de citronnelle et le curcuma et remuez 3 minutes, jusqu'à ce que le mélange soit doré. Arrosez du reste de sauce soja pour le faire adhérer au tofu.
+    es: Baja a fuego medio, añade la mezcla de hierba limón y la cúrcuma y remueve 3 minutos, hasta que se tueste. Rocía con la salsa de soja restante para que todo se adhiera al tofu.
   - uses: [carrot, cucumber, mint, thai-basil, peanuts]
     en: Fill bowls with the noodles, carrots, cucumber, mint and basil. Top with the hot tofu and peanuts and douse with dressing.
     fr: Garnissez les bols de vermicelles, de carottes, de concombre, de menthe et de basilic. Ajoutez le tofu chaud et les cacahuètes et arrosez de sauce.

@@ -45,7 +45,7 @@ steps:
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Add the passata, sugar and a little salt. Simmer, half covered, for 12 minutes, until thick.
     fr: Versez le coulis, ajoutez le sucre et salez légèrement. Laissez épaissir 12 minutes à demi couvert.
-    es: Agrega el tomate, el azúcar y un poco de sal. Cuece 12 minutos medio tapado, hasta que espese.
+    es: Agrega el tomate, el azúcar y un poco de sal. Cuece 12 minutos a medio tapar, hasta que la salsa espese.
   - uses: [macaroni, salt]
     timers: [{en: Macaroni, fr: Macaronis, es: Macarrones}]
     en: Meanwhile, salt the boiling water and cook the macaroni for 9 minutes, until just tender. Drain.
@@ -55,4 +55,4 @@ steps:
     timers: [{en: Cheese, fr: Fromage, es: Queso}]
     en: Stir the macaroni into the sauce, scatter with the cheese and cover off the heat for 2 minutes, until it melts.
     fr: Mêlez les macaronis à la sauce, parsemez de fromage et laissez-le fondre 2 minutes à couvert, hors du feu.
-    es: Mezcla los macarrones con la salsa, esparce el queso y tapa 2 minutos fuera del fuego, hasta que se funda.
+    es: Mezcla los macarrones con la salsa, esparce el queso y deja la sartén tapada 2 minutos fuera del fuego, hasta que el queso se funda.

@@ -2,8 +2,8 @@ title: {en: Mapo tofu with shiitake, fr: Mapo tofu aux shiitakés, es: Mapo tofu
 short: {en: Mapo tofu, fr: Mapo tofu, es: Mapo tofu}
 description:
   en: Trembling tofu in a hot, tongue-numbing Sichuan sauce, with mushrooms for the meat.
-  fr: Du tofu soyeux dans une sauce du Sichuan qui brûle et engourdit, en version végétale.
-  es: Tofu sedoso en una salsa de Sichuan que pica y adormece, con setas en vez de carne.
+  fr: Du tofu soyeux dans une sauce du Sichuan qui pique et engourdit la langue, en version végétale.
+  es: Tofu sedoso en una salsa de Sichuan que pica y adormece la lengua, con setas en vez de carne.
 cuisine: chinese
 category: stir-fry
 picture:
@@ -45,24 +45,24 @@ steps:
     timers: [{en: Pepper, fr: Poivre, es: Pimienta}]
     en: Toast the Sichuan pepper in a dry wok over medium heat for 1 minute, until it smells citrusy, and pound it to a powder.
     fr: Grillez le poivre du Sichuan à sec dans un wok, 1 minute à feu moyen, jusqu'à ce qu'il sente les agrumes, puis pilez-le finement.
-    es: Tuesta la pimienta de Sichuan en un wok seco 1 minuto a fuego medio, hasta que huela a cítrico, y muélela en el mortero.
+    es: Tuesta la pimienta de Sichuan en un wok sin aceite 1 minuto a fuego medio, hasta que huela a cítrico, y muélela en el mortero.
   - uses: [vegetable-oil, shiitake]
     timers: [{en: Mushrooms, fr: Shiitakés, es: Setas}]
     en: Add the oil to the wok and fry the shiitake over high heat for 5 minutes, until shrunken and chewy.
-    fr: Versez l'huile dans le wok et faites rissoler les shiitakés 5 minutes à feu vif, jusqu'à ce qu'ils soient réduits et dorés.
+    fr: Versez l'huile dans le wok et faites rissoler les shiitakés 5 minutes à feu vif, jusqu'à ce qu'ils aient réduit et soient dorés.
     es: Echa el aceite al wok y fríe las setas 5 minutos a fuego fuerte, hasta que mengüen y se doren.
   - uses: [doubanjiang, garlic-clove, ginger, chili-flakes]
     timers: [{en: Chili paste, fr: Pâte pimentée, es: Sofrito}]
     en: Lower the heat to medium and stir in the doubanjiang, garlic, ginger and chili flakes for 2 minutes, until the oil runs deep red.
-    fr: Baissez à feu moyen et faites revenir le doubanjiang, l'ail, le gingembre et le piment 2 minutes, jusqu'à ce que l'huile soit rouge sombre.
-    es: Baja a fuego medio y sofríe el doubanjiang, el ajo, el jengibre y la guindilla 2 minutos, hasta que el aceite se tiña de rojo.
+    fr: Passez à feu moyen et faites revenir le doubanjiang, l'ail, le gingembre et le piment 2 minutes, jusqu'à ce que l'huile soit rouge sombre.
+    es: Baja a fuego medio y sofríe el doubanjiang, el ajo, el jengibre y los copos de guindilla 2 minutos, hasta que el aceite se tiña de rojo.
   - uses: [vegetable-stock 4/5, soy-sauce, silken-tofu]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Pour in the soy sauce and most of the stock. Slide in the tofu and simmer for 5 minutes, until hot and stained with sauce, nudging it rather than stirring.
-    fr: Mouillez avec la sauce soja et presque tout le bouillon. Glissez-y le tofu et laissez frémir 5 minutes, jusqu'à ce qu'il se colore, en le poussant sans le briser.
-    es: Moja con la salsa de soja y casi todo el caldo. Añade el tofu y cuece 5 minutos, hasta que tome color, empujándolo con cuidado para no romperlo.
+    fr: Mouillez avec la sauce soja et presque tout le bouillon. Glissez-y le tofu et laissez frémir 5 minutes, jusqu'à ce qu'il soit chaud et imprégné de sauce. Poussez-le délicatement au lieu de le remuer.
+    es: Moja con la salsa de soja y casi todo el caldo. Añade el tofu y cuece 5 minutos, moviéndolo con cuidado para no romperlo, hasta que esté caliente y teñido de salsa.
   - uses: [cornstarch, vegetable-stock 1/5, spring-onion]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Mix the cornstarch with the remaining cold stock, drizzle it in and bubble for 1 minute, until glossy. Sprinkle with the ground pepper and scallions and serve with the rice.
-    fr: Délayez la fécule dans le reste de bouillon froid, versez en filet et laissez épaissir 1 minute. Parsemez de poivre pilé et d'oignons nouveaux et servez avec le riz.
-    es: Disuelve la maicena en el caldo frío restante, viértela en hilo y hierve 1 minuto, hasta que brille. Espolvorea la pimienta molida y la cebolleta fina y sirve con el arroz.
+    fr: Délayez la fécule dans le reste de bouillon froid, versez en filet et laissez bouillonner 1 minute, jusqu'à ce que la sauce soit brillante. Parsemez de poivre pilé et d'oignons nouveaux et servez avec le riz.
+    es: Disuelve la maicena en el caldo frío restante, viértela en hilo y hierve 1 minuto, hasta que la salsa brille. Esparce la pimienta de Sichuan molida y la cebolleta fina y sirve con el arroz.

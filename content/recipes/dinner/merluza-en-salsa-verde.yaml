@@ -3,7 +3,7 @@ short: {en: Hake in green sauce, fr: Merlu sauce verte, es: Merluza en salsa}
 description:
   en: Hake and clams barely simmered in a garlic and parsley sauce, with peas.
   fr: Merlu et palourdes à peine pochés dans une sauce basque à l'ail et au persil.
-  es: El clásico vasco, con almejas, guisantes y una salsa ligada a golpe de muñeca.
+  es: El clásico vasco, con almejas, guisantes y una salsa ligada con el vaivén de la cazuela.
 cuisine: spanish
 category: fish
 picture:
@@ -44,17 +44,17 @@ steps:
     timers: [{en: Garlic, fr: Ail, es: Ajo}, {en: Flour, fr: Farine, es: Harina}]
     en: Warm the oil and garlic in a shallow {pan} casserole over medium-low heat for 2 minutes, until the garlic sizzles but is still pale. Stir in the flour for 1 minute, without browning.
     fr: Chauffez l'huile et l'ail dans une sauteuse de {pan} 2 minutes à feu assez doux, jusqu'à ce que l'ail grésille sans dorer. Ajoutez la farine et remuez 1 minute, sans coloration.
-    es: Calienta el aceite con el ajo en una cazuela baja de {pan} 2 minutos a fuego medio-bajo, hasta que baile sin dorarse. Rehoga la harina 1 minuto, sin que tome color.
+    es: Calienta el aceite con el ajo en una cazuela baja de {pan} 2 minutos a fuego medio-bajo, hasta que el ajo chisporrotee sin dorarse. Rehoga la harina 1 minuto, sin que tome color.
   - uses: [white-wine, fish-stock, peas, parsley 1/2]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Whisk in the wine, then the stock. Add the peas and half the parsley and simmer for 4 minutes, until lightly thickened.
     fr: Versez le vin en fouettant, puis le fumet. Ajoutez les petits pois et la moitié du persil et laissez frémir 4 minutes, jusqu'à ce que la sauce épaississe un peu.
-    es: Moja con el vino, sin dejar de remover, y luego con el caldo. Añade los guisantes y la mitad del perejil y cuece 4 minutos, hasta que engorde un poco.
+    es: Moja con el vino, sin dejar de remover, y luego con el caldo. Añade los guisantes y la mitad del perejil y cuece 4 minutos, hasta que la salsa espese un poco.
   - timers: [{en: Hake, fr: Merlu, es: Merluza}, {en: Clams, fr: Palourdes, es: Almejas}]
     en: Lay in the hake, skin up, for 2 minutes, until white underneath. Turn it, tuck in the clams and cook, covered, for 4–5 minutes, until they open and the fish flakes. Discard clams that stay closed.
-    fr: Posez le merlu, peau dessus, et laissez-le cuire 2 minutes, jusqu'à ce que le dessous soit opaque. Retournez-le, ajoutez les palourdes et couvrez 4 à 5 minutes, jusqu'à ce qu'elles s'ouvrent et que la chair s'effeuille. Jetez celles restées fermées.
-    es: Coloca la merluza con la piel hacia arriba 2 minutos, hasta que blanquee. Dale la vuelta, reparte las almejas y tapa de 4 a 5 minutos, hasta que se abran y el pescado esté hecho. Desecha las que sigan cerradas.
+    fr: Déposez le merlu dans la sauce, peau dessus, et laissez-le cuire 2 minutes, jusqu'à ce que le dessous soit opaque. Retournez-le, ajoutez les palourdes et cuisez 4 à 5 minutes à couvert, jusqu'à ce qu'elles s'ouvrent et que le poisson s'effeuille. Jetez les palourdes restées fermées.
+    es: Coloca la merluza con la piel hacia arriba y cuécela 2 minutos, hasta que esté blanca por debajo. Dale la vuelta, reparte las almejas, tapa y cuece de 4 a 5 minutos, hasta que se abran y el pescado se separe en lascas. Desecha las almejas que sigan cerradas.
   - uses: [parsley 1/2, country-bread]
     en: Off the heat, add the remaining parsley and rock the pan in small circles until the sauce is glossy and green. Take the pan to the table. Serve with bread.
-    fr: Hors du feu, ajoutez le reste du persil et faites tourner la sauteuse en petits cercles, jusqu'à ce que la sauce soit verte et brillante. Apportez-la aussitôt à table. Accompagnez de pain.
-    es: Fuera del fuego, echa el resto del perejil y mueve la cazuela en vaivén hasta que la salsa quede verde y ligada. Llévala así a la mesa. Acompaña con pan.
+    fr: Hors du feu, ajoutez le reste du persil et imprimez à la sauteuse de petits mouvements circulaires, jusqu'à ce que la sauce soit verte et brillante. Servez aussitôt dans la sauteuse, avec du pain.
+    es: Fuera del fuego, echa el resto del perejil y mueve la cazuela en vaivén hasta que la salsa quede verde y ligada. Sirve en la misma cazuela, con el pan.

@@ -42,22 +42,22 @@ steps:
   - uses: [sesame-oil, shiitake, ginger]
     timers: [{en: Mushrooms, fr: Shiitakés, es: Setas}]
     en: Cook the shiitake and ginger in the sesame oil in a large pot over medium heat for 4 minutes, until the mushrooms slump and begin to color.
-    fr: Dans un faitout, faites revenir les shiitakés et le gingembre dans l'huile de sésame 4 minutes à feu moyen, jusqu'à ce qu'ils commencent à colorer.
-    es: En una olla grande, rehoga las setas y el jengibre en el aceite de sésamo 4 minutos a fuego medio, hasta que empiecen a tomar color.
+    fr: Dans un faitout, faites revenir les shiitakés et le gingembre dans l'huile de sésame 4 minutes à feu moyen, jusqu'à ce que les champignons commencent à colorer.
+    es: En una olla grande, rehoga las setas y el jengibre en el aceite de sésamo 4 minutos a fuego medio, hasta que las setas se ablanden y empiecen a tomar color.
   - uses: [water, soy-sauce, mirin, carrot]
     timers: [{en: Broth, fr: Bouillon, es: Caldo}]
     en: Add the water, soy sauce, mirin and carrot. Bring to a boil and simmer for 7 minutes, until the carrot is tender and the broth amber.
     fr: Ajoutez l'eau, la sauce soja, le mirin et la carotte. Portez à ébullition et laissez frémir 7 minutes, jusqu'à ce que la carotte soit tendre et le bouillon ambré.
-    es: Añade el agua, la salsa de soja, el mirin y la zanahoria. Cuando hierva, cuece 7 minutos, hasta que la zanahoria esté tierna y el caldo, ámbar.
+    es: Añade el agua, la salsa de soja, el mirin y la zanahoria. Cuando hierva, cuece 7 minutos, hasta que la zanahoria esté tierna y el caldo tenga color ámbar.
   - uses: [udon, spinach, silken-tofu]
     timers: [{en: Udon, fr: Udon, es: Udon}]
     en: Drop in the udon and cook for 2 minutes, until the strands come apart by themselves. Press in the spinach, add the tofu and turn off the heat.
-    fr: Plongez-y les udon 2 minutes, le temps que les nouilles se détachent. Ajoutez les épinards et le tofu, immergez-les et coupez le feu.
-    es: Echa los udon y cuécelos 2 minutos, hasta que se separen solos. Sumerge las espinacas, añade el tofu y apaga el fuego.
+    fr: Plongez-y les udon 2 minutes, le temps que les nouilles se séparent. Ajoutez les épinards et le tofu, immergez-les et coupez le feu.
+    es: Echa los fideos udon y cuécelos 2 minutos, hasta que se separen solos. Sumerge las espinacas, añade el tofu y apaga el fuego.
   - uses: [miso]
     en: Dissolve the miso in a ladleful of broth and stir it gently back in. Do not boil the soup again, or it will lose its aroma.
-    fr: Délayez le miso dans une louche de bouillon et reversez délicatement. Ne faites plus bouillir, il perdrait son parfum.
-    es: Disuelve el miso en un cucharón de caldo y devuélvelo a la olla con suavidad. No dejes que vuelva a hervir o perderá el aroma.
+    fr: Délayez le miso dans une louche de bouillon et reversez-le délicatement dans le faitout. Ne faites plus bouillir la soupe, car elle perdrait son parfum.
+    es: Disuelve el miso en un cucharón de caldo y devuélvelo a la olla con suavidad. No dejes que la sopa vuelva a hervir o perderá el aroma.
   - uses: [spring-onion, nori-sheet]
     en: Share the noodles among deep bowls, ladle over the rest and finish with the scallions and crumbled nori.
     fr: Répartissez les nouilles dans de grands bols, couvrez de soupe et terminez par les oignons nouveaux et le nori émietté.

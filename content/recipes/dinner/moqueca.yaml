@@ -40,9 +40,9 @@ ingredients:
   - {item: cilantro, amount: 30 g, prep: chopped}
 steps:
   - uses: [white-fish, shrimp, lime-juice 2/3, garlic-clove, salt 2/3]
-    timers: [{en: Marinade, fr: Marinade, es: Marinada}]
+    timers: [{en: Marinade, fr: Marinade, es: Adobo del pescado}]
     en: Turn the fish and shrimp in the garlic and most of the lime juice and salt. Chill for 20 minutes, until the surface whitens, while you start the vegetables.
-    fr: Enrobez le poisson et les crevettes de l'ail et de la plus grande partie du jus de citron vert et du sel. Laissez 20 minutes au frais, jusqu'à ce que la chair blanchisse, et passez aux légumes.
+    fr: Mélangez le poisson et les crevettes avec l'ail et la plus grande partie du jus de citron vert et du sel. Laissez mariner 20 minutes au frais, jusqu'à ce que la chair blanchisse, et passez aux légumes.
     es: Adoba el pescado y las gambas con el ajo y la mayor parte del zumo de lima y de la sal. Déjalos 20 minutos en la nevera, hasta que blanqueen por fuera, y sigue con las verduras.
   - uses: [olive-oil, onion, red-bell-pepper, red-chili, paprika]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
@@ -56,14 +56,14 @@ steps:
     es: Cubre con los tomates y añade la leche de coco y el resto de la sal. Cuece a fuego suave 10 minutos, hasta que el tomate se deshaga y el caldo se vuelva naranja.
   - uses: [rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Meanwhile, boil the rice in salted water for 12 minutes, until tender, then drain and cover it.
-    fr: Pendant ce temps, cuisez le riz 12 minutes à l'eau salée, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le.
-    es: Mientras, cuece el arroz 12 minutos en agua con sal, hasta que esté tierno; escúrrelo y tápalo.
+    en: Meanwhile, boil the rice in plenty of water for 12 minutes, until tender, then drain and cover it.
+    fr: Pendant ce temps, cuisez le riz 12 minutes dans beaucoup d'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le.
+    es: Mientras, cuece el arroz 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo.
   - timers: [{en: Fish, fr: Poisson, es: Pescado}]
     en: Sink the fish into the broth with its marinade and scatter the shrimp over. Cover and cook over medium-low heat for 7–8 minutes without stirring, until the fish flakes and the shrimp are opaque.
     fr: Plongez le poisson dans la sauce avec sa marinade et posez les crevettes dessus. Couvrez et cuisez 7 à 8 minutes à feu assez doux sans remuer, jusqu'à ce que le poisson s'effeuille et que les crevettes soient opaques.
-    es: Sumerge el pescado en el caldo con su adobo y pon las gambas encima. Tapa y cuece de 7 a 8 minutos a fuego medio-bajo sin remover, hasta que el pescado se abra en lascas y las gambas estén opacas.
+    es: Sumerge el pescado en el caldo con su adobo y pon las gambas encima. Tapa y cuece de 7 a 8 minutos a fuego medio-bajo sin remover, hasta que el pescado se separe en lascas y las gambas estén opacas.
   - uses: [lime-juice 1/3, cilantro]
     en: Add the rest of the lime juice and the cilantro, swirl the pot and serve with the rice.
     fr: Ajoutez le reste du jus de citron vert et la coriandre, secouez doucement la cocotte et servez avec le riz.
-    es: Añade el resto del zumo de lima y el cilantro, menea la cazuela y sirve con el arroz.
+    es: Añade el resto del zumo de lima y el cilantro, mueve la cazuela en vaivén y sirve con el arroz.

@@ -3,7 +3,7 @@ short: {en: Black beans and rice, fr: Riz aux haricots, es: Moros y cristianos}
 description:
   en: Rice and black beans cooked together with cumin, with avocado and tomato.
   fr: Du riz et des haricots noirs cuits ensemble au cumin, avec avocat et tomate.
-  es: Arroz y frijoles negros cocidos juntos con comino, con aguacate y tomate.
+  es: Arroz y frijoles negros cocidos juntos con comino y servidos con aguacate y tomate.
 cuisine: cuban
 category: rice
 picture:
@@ -40,7 +40,7 @@ steps:
     timers: [{en: Sofrito, fr: Oignon et poivron, es: Sofrito}]
     en: Put the water on to boil. Soften the onion and bell pepper in the oil in a pot over medium-high heat for 4 minutes. Stir in the garlic, cumin and oregano until fragrant.
     fr: Mettez l'eau à bouillir. Dans une cocotte, faites fondre l'oignon et le poivron dans l'huile 4 minutes à feu assez vif. Faites-y revenir un instant l'ail, le cumin et l'origan.
-    es: Pon el agua a hervir. En una cazuela, sofríe la cebolla y el pimiento en el aceite 4 minutos a fuego medio-alto, hasta que se ablanden. Rehoga un momento el ajo, el comino y el orégano.
+    es: Pon el agua a hervir. En una cazuela, sofríe la cebolla y el pimiento en el aceite 4 minutos a fuego medio-alto, hasta que se ablanden. Añade el ajo, el comino y el orégano y rehógalos hasta que suelten su aroma.
   - uses: [rice, black-beans, water, salt 4/5]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Stir in the rice, beans, boiling water and most of the salt. Cover and cook over low heat for 16 minutes, until the rice is tender and the water absorbed.

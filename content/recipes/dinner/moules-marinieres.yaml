@@ -21,6 +21,7 @@ effort: medium
 servings: 4
 minutes: {active: 35, total: 40}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: mussels, amount: 2.5 kg}
   - {item: butter, amount: 30 g}
@@ -39,9 +40,9 @@ steps:
     es: Raspa los mejillones bajo el grifo y arráncales las barbas. Tira los rotos y los que no se cierren al darles un golpecito.
   - uses: [butter, shallot, garlic-clove]
     timers: [{en: Shallots, fr: Échalotes, es: Chalotas}]
-    en: In your largest pot, soften the shallots and garlic in the butter over medium heat for 4 minutes, until clear but not colored.
-    fr: Dans votre plus grand faitout, faites suer les échalotes et l'ail dans le beurre 4 minutes à feu moyen, sans coloration.
-    es: En tu olla más grande, pocha las chalotas y el ajo en la mantequilla 4 minutos a fuego medio, sin que tomen color.
+    en: In a deep {pan} pot, soften the shallots and garlic in the butter over medium heat for 4 minutes, until clear but not colored.
+    fr: Dans un faitout de {pan}, faites suer les échalotes et l'ail dans le beurre 4 minutes à feu moyen, sans coloration.
+    es: En una olla alta de {pan}, pocha las chalotas y el ajo en la mantequilla 4 minutos a fuego medio, hasta que estén transparentes pero sin tomar color.
   - uses: [white-wine, thyme-sprig, bay-leaf]
     timers: [{en: Wine, fr: Vin, es: Vino}]
     en: Add the wine, thyme and bay leaf and boil over high heat for 2 minutes, until it no longer smells of alcohol.
@@ -49,9 +50,9 @@ steps:
     es: Añade el vino, el tomillo y el laurel y hierve 2 minutos a fuego fuerte, hasta que no huela a alcohol.
   - timers: [{en: Mussels, fr: Moules, es: Mejillones}]
     en: Tip in the mussels, clamp on the lid and steam for 5–7 minutes, shaking the pot now and then, until the shells gape. Discard any that stay shut.
-    fr: Versez les moules, couvrez et laissez cuire 5 à 7 minutes en secouant de temps en temps, jusqu'à ce qu'elles soient grandes ouvertes. Jetez celles restées fermées.
+    fr: Versez les moules, couvrez et laissez cuire 5 à 7 minutes en secouant le faitout de temps en temps, jusqu'à ce qu'elles soient bien ouvertes. Jetez celles restées fermées.
     es: Echa los mejillones, tapa y cuece de 5 a 7 minutos, sacudiendo la olla de vez en cuando, hasta que se abran bien. Desecha los que sigan cerrados.
   - uses: [parsley, black-pepper, baguette]
     en: Toss with the parsley and pepper; the broth is salty enough. Ladle into deep bowls, leaving the gritty last drops behind, and serve with the baguette.
     fr: Ajoutez le persil et du poivre ; le jus est assez salé. Servez en assiettes creuses, avec la baguette, en laissant dans le faitout le fond de jus sableux.
-    es: Mezcla con el perejil y pimienta; el caldo ya está salado. Sirve en platos hondos, sin apurar el fondo por si tiene arena, con el pan.
+    es: Mezcla con el perejil y pimienta; el caldo ya está salado. Sirve en platos hondos, sin apurar el fondo de la olla por si tiene arena, y acompaña con el pan.

@@ -42,13 +42,13 @@ steps:
   - uses: [eggplant, potato, olive-oil 5/6, salt 1/2]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Heat the oven to 220 °C (425 °F). Spread the eggplant and potatoes on lined baking sheets, brush with most of the oil and sprinkle with half the salt. Roast for 30 minutes, swapping the sheets halfway, until soft and browned.
-    fr: Préchauffez le four à 220 °C (425 °F). Étalez aubergines et pommes de terre sur des plaques chemisées, avec presque toute l'huile et la moitié du sel. Enfournez 30 minutes en les permutant à mi-cuisson, jusqu'à ce que tout soit tendre et doré.
-    es: Calienta el horno a 220 °C (425 °F). Extiende las berenjenas y las patatas en bandejas con papel, píntalas con casi todo el aceite y echa la mitad de la sal. Asa 30 minutos, intercambiándolas a media cocción, hasta que estén tiernas y doradas.
+    fr: Préchauffez le four à 220 °C (425 °F). Étalez aubergines et pommes de terre sur des plaques chemisées, avec presque toute l'huile et la moitié du sel. Enfournez 30 minutes en intervertissant les plaques à mi-cuisson, jusqu'à ce que tout soit tendre et doré.
+    es: Precalienta el horno a 220 °C (425 °F). Extiende las berenjenas y las patatas en bandejas forradas, píntalas con casi todo el aceite y sazónalas con la mitad de la sal. Ásalas 30 minutos, intercambiando las bandejas a media cocción, hasta que estén tiernas y doradas.
   - uses: [olive-oil 1/6, onion, ground-lamb, salt 1/3]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}, {en: Lamb, fr: Agneau, es: Cordero}]
     en: Meanwhile, soften the onions in the remaining oil in a wide pan over medium heat for 6 minutes. Add the lamb and most of the remaining salt and brown over high heat for 8 minutes, past 71 °C (160 °F). Spoon off the fat.
-    fr: Pendant ce temps, faites fondre les oignons dans le reste d'huile 6 minutes à feu moyen, dans une sauteuse. Ajoutez l'agneau et une bonne part du sel restant et faites dorer 8 minutes à feu vif, jusqu'à dépasser 71 °C (160 °F). Dégraissez.
-    es: Mientras, pocha las cebollas con el aceite restante en una sartén ancha, 6 minutos a fuego medio. Añade el cordero y buena parte de la sal que queda y dóralo 8 minutos a fuego fuerte, hasta superar los 71 °C (160 °F). Retira la grasa.
+    fr: Pendant ce temps, faites fondre les oignons dans le reste d'huile 6 minutes à feu moyen, dans une sauteuse. Ajoutez l'agneau et une bonne part du sel restant et faites dorer 8 minutes à feu vif, jusqu'à ce que la viande dépasse 71 °C (160 °F). Dégraissez.
+    es: Mientras, pocha las cebollas con el aceite restante en una sartén ancha, 6 minutos a fuego medio. Añade el cordero y buena parte de la sal que queda y dóralo 8 minutos a fuego fuerte, hasta que supere los 71 °C (160 °F). Retira la grasa.
   - uses: [garlic-clove, cinnamon, dried-oregano, red-wine, canned-tomatoes]
     timers: [{en: Meat sauce, fr: Sauce, es: Salsa}]
     en: Stir in the garlic, cinnamon and oregano, then the wine and tomatoes. Simmer uncovered for 20 minutes, until no liquid pools when you draw a spoon through.
@@ -57,17 +57,17 @@ steps:
   - uses: [butter, flour, milk]
     timers: [{en: Roux, fr: Roux, es: Harina}, {en: Béchamel, fr: Béchamel, es: Bechamel}]
     en: Cook the butter and flour together in a saucepan over medium heat for 2 minutes, until sandy. Gradually whisk in the milk and simmer for 4 minutes, until the whisk leaves tracks.
-    fr: Faites un roux blanc avec le beurre et la farine, 2 minutes à feu moyen. Versez le lait progressivement et laissez frémir 4 minutes, jusqu'à ce que le fouet laisse des traces.
-    es: Cocina la mantequilla con la harina en un cazo 2 minutos a fuego medio, sin que se dore. Añade la leche poco a poco y cuece 4 minutos, hasta que las varillas dejen marca.
+    fr: Faites un roux blanc avec le beurre et la farine, 2 minutes à feu moyen. Incorporez peu à peu le lait au fouet et laissez frémir 4 minutes, jusqu'à ce que le fouet laisse des traces.
+    es: Cocina la mantequilla con la harina en un cazo 2 minutos a fuego medio, hasta que la mezcla quede arenosa. Añade la leche poco a poco, batiendo, y cuece 4 minutos, hasta que las varillas dejen marca.
   - uses: [nutmeg, salt 1/6, pecorino 1/2, egg]
     en: Off the heat, beat in the nutmeg, the last of the salt and half the pecorino. When the sauce stops steaming, whisk in the eggs. Lower the oven to 180 °C (350 °F).
     fr: Hors du feu, ajoutez la muscade, le reste du sel et la moitié du pecorino. Quand la sauce ne fume plus, incorporez les œufs. Baissez le four à 180 °C (350 °F).
-    es: Fuera del fuego, añade la nuez moscada, el resto de la sal y la mitad del queso. Cuando deje de humear, incorpora los huevos. Baja el horno a 180 °C (350 °F).
+    es: Fuera del fuego, añade la nuez moscada, el resto de la sal y la mitad del queso. Cuando la bechamel deje de humear, incorpora los huevos. Baja el horno a 180 °C (350 °F).
   - uses: [pecorino 1/2]
     en: Line a {pan} dish with the potatoes. Add half the eggplant, all the meat and the other half. Smooth the béchamel on top and scatter with the remaining pecorino.
     fr: Tapissez de pommes de terre un plat de {pan}. Superposez la moitié des aubergines, la viande, puis les autres aubergines. Lissez la béchamel dessus et parsemez du reste de pecorino.
-    es: Cubre con las patatas el fondo de una fuente de {pan}. Pon la mitad de la berenjena, la carne y la otra mitad. Alisa encima la bechamel y esparce el queso restante.
+    es: Cubre con las patatas el fondo de una fuente de {pan}. Pon la mitad de la berenjena, toda la carne y el resto de la berenjena. Extiende encima la bechamel y esparce el queso restante.
   - timers: [{en: Moussaka, fr: Moussaka, es: Musaka}, {en: Resting moussaka, fr: Repos de la moussaka, es: Reposo de la musaka}]
     en: Bake for 40–45 minutes, until puffed and patched with brown. Let it settle for 25 minutes, until firm enough to slice.
-    fr: Enfournez 40 à 45 minutes, jusqu'à ce que le dessus soit gonflé et bien doré. Laissez tiédir 25 minutes pour pouvoir couper la moussaka.
-    es: Hornea de 40 a 45 minutos, hasta que suba y se dore por zonas. Déjala asentarse 25 minutos para poder cortarla.
+    fr: Enfournez 40 à 45 minutes, jusqu'à ce que le dessus soit gonflé et bien doré. Laissez tiédir 25 minutes pour que la moussaka se tienne à la découpe.
+    es: Hornea de 40 a 45 minutos, hasta que la musaka suba y se dore por zonas. Déjala asentarse 25 minutos para poder cortarla.

@@ -41,32 +41,32 @@ steps:
     timers: [{en: Porcini, fr: Cèpes, es: Boletus}]
     en: Bring the stock to a simmer, add the porcini and leave over the lowest heat for 10 minutes, until supple. Lift them out and chop them, keeping the stock hot.
     fr: Faites frémir le bouillon, plongez-y les cèpes et laissez-les s'assouplir 10 minutes à feu très doux. Retirez-les, hachez-les et gardez le bouillon au chaud.
-    es: Calienta el caldo hasta que hierva, añade los boletus y déjalos 10 minutos al mínimo, hasta que se ablanden. Sácalos, pícalos y mantén el caldo caliente.
+    es: Calienta el caldo hasta que hierva, añade los boletus y déjalos 10 minutos con el fuego al mínimo, hasta que se ablanden. Sácalos, pícalos y mantén el caldo caliente.
   - uses: [olive-oil, mushroom, salt]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
-    en: Heat the oil in a wide, heavy pot over high heat. Fry the mushrooms for 7–8 minutes, until their water has gone and they are well browned. Add the salt and tip onto a plate.
-    fr: Chauffez l'huile à feu vif dans une large sauteuse. Saisissez les champignons 7 à 8 minutes, jusqu'à ce qu'ils aient rendu leur eau et soient bien dorés. Ajoutez le sel et réservez.
-    es: Calienta el aceite a fuego fuerte en una cazuela ancha. Saltea los champiñones de 7 a 8 minutos, hasta que pierdan el agua y se doren bien. Añade la sal y resérvalos.
+    en: Heat the oil in a wide, heavy pot over high heat. Fry the mushrooms for 7–8 minutes, until their water has gone and they are well browned. Add the salt and keep warm in a covered bowl.
+    fr: Chauffez l'huile à feu vif dans une large sauteuse. Saisissez-y les champignons de Paris 7 à 8 minutes, jusqu'à ce que leur eau se soit évaporée et qu'ils soient bien dorés. Ajoutez le sel et réservez au chaud, à couvert.
+    es: Calienta el aceite a fuego fuerte en una cazuela ancha. Saltea los champiñones de 7 a 8 minutos, hasta que pierdan el agua y se doren bien. Añade la sal y resérvalos tapados, al calor.
   - uses: [butter 1/4, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Over medium-low heat, melt a little of the butter and soften the onion for 5 minutes, until translucent.
     fr: À feu assez doux, faites fondre une partie du beurre et laissez-y suer l'oignon 5 minutes, jusqu'à ce qu'il soit translucide.
-    es: A fuego medio-bajo, derrite un poco de la mantequilla y pocha la cebolla 5 minutos, hasta que esté transparente.
+    es: A fuego medio-bajo, derrite parte de la mantequilla y pocha la cebolla 5 minutos, hasta que esté transparente.
   - uses: [risotto-rice, white-wine]
-    timers: [{en: Toast the rice, fr: Nacrer le riz, es: Nacarar el arroz}]
+    timers: [{en: Toast the rice, fr: Riz à nacrer, es: Nacarar el arroz}]
     en: Raise the heat to medium and stir in the rice and porcini for 2 minutes, until the grains turn glassy at the edges. Add the wine and let it bubble away.
     fr: Passez à feu moyen, ajoutez le riz et les cèpes et remuez 2 minutes, jusqu'à ce que les grains soient nacrés. Versez le vin et laissez-le s'évaporer.
     es: Sube a fuego medio y rehoga el arroz con los boletus 2 minutos, hasta que los granos se vean nacarados. Vierte el vino y deja que se evapore.
   - timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Ladle in the stock little by little, stirring often and letting each addition be absorbed, for 17–19 minutes, until the rice is tender with a slight bite. Leave any grit in the stock pan.
-    fr: Versez le bouillon louche par louche, en remuant souvent et en attendant qu'il soit absorbé, pendant 17 à 19 minutes, jusqu'à ce que le riz soit tendre mais encore ferme à cœur. Laissez le dépôt au fond de la casserole.
+    fr: Versez le bouillon louche par louche, en remuant souvent et en attendant qu'il soit absorbé, pendant 17 à 19 minutes, jusqu'à ce que le riz soit tendre mais encore ferme à cœur. Laissez au fond de la casserole de bouillon le sable des cèpes.
     es: Añade el caldo cucharón a cucharón, removiendo a menudo y dejando que se absorba, de 17 a 19 minutos, hasta que el arroz esté al dente. No apures el fondo del caldo, que puede tener tierra.
   - uses: [butter 3/4, vegetarian-hard-cheese]
     timers: [{en: Resting risotto, fr: Repos du risotto, es: Reposo del risotto}]
     en: Off the heat, beat in the remaining butter, the cheese and most of the mushrooms. Cover for 2 minutes; it should ripple when you shake the pot.
-    fr: Hors du feu, incorporez vivement le reste du beurre, le fromage et la plupart des champignons. Couvrez 2 minutes ; le risotto doit onduler quand on secoue la sauteuse.
-    es: Fuera del fuego, incorpora con energía el resto de la mantequilla, el queso y casi todos los champiñones. Tapa 2 minutos; debe hacer ondas al mover la cazuela.
+    fr: Hors du feu, incorporez vivement le reste du beurre, le fromage et la plupart des champignons. Laissez reposer 2 minutes à couvert ; le risotto doit onduler quand vous secouez la sauteuse.
+    es: Fuera del fuego, incorpora con energía el resto de la mantequilla, el queso y casi todos los champiñones. Tapa y deja reposar 2 minutos; el risotto debe hacer ondas al mover la cazuela.
   - uses: [parsley, black-pepper]
     en: Spoon onto warm plates and finish with the last mushrooms, the parsley and plenty of pepper.
-    fr: Servez dans des assiettes chaudes avec les derniers champignons, le persil et un bon tour de moulin à poivre.
+    fr: Servez dans des assiettes chaudes avec le reste des champignons, le persil et un bon tour de moulin à poivre.
     es: Sirve en platos calientes con los champiñones restantes, el perejil y bastante pimienta.

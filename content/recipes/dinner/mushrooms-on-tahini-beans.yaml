@@ -25,6 +25,7 @@ effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: mushroom, amount: 350 g, prep: quartered}
@@ -40,9 +41,9 @@ ingredients:
 steps:
   - uses: [olive-oil, mushroom]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
-    en: Heat the oil in a large skillet over high heat. Sear the mushrooms for 8 minutes, tossing halfway, until deep brown.
-    fr: Chauffez l'huile à feu vif dans une grande poêle. Saisissez les champignons 8 minutes en remuant à mi-cuisson, jusqu'à ce qu'ils soient bien dorés.
-    es: Calienta el aceite a fuego fuerte en una sartén grande. Saltea los champiñones 8 minutos, removiendo a media cocción, hasta que estén bien dorados.
+    en: Heat the oil in a {pan} skillet over high heat. Sear the mushrooms for 8 minutes, tossing halfway, until deep brown.
+    fr: Chauffez l'huile à feu vif dans une poêle de {pan}. Saisissez-y les champignons 8 minutes en remuant à mi-cuisson, jusqu'à ce qu'ils soient bien dorés.
+    es: Calienta el aceite a fuego fuerte en una sartén de {pan}. Saltea los champiñones 8 minutos, removiendo a media cocción, hasta que estén bien dorados.
   - uses: [white-beans, water, tahini, lemon-juice, salt 1/2]
     timers: [{en: Beans, fr: Haricots, es: Alubias}]
     en: Meanwhile, simmer the beans in the water for 4 minutes, until very soft. Mash with the tahini, lemon juice and half the salt.
@@ -50,5 +51,5 @@ steps:
     es: Mientras, cuece las alubias en el agua 4 minutos, hasta que estén muy tiernas. Aplástalas con el tahini, el zumo de limón y la mitad de la sal.
   - uses: [garlic-clove, ground-cumin, cinnamon, salt 1/2, parsley]
     en: Stir the garlic, cumin, cinnamon and remaining salt into the mushrooms until fragrant. Pile onto the mash and scatter with the parsley.
-    fr: Ajoutez aux champignons l'ail, le cumin, la cannelle et le reste du sel, et remuez jusqu'à ce qu'ils embaument. Dressez sur la purée et parsemez de persil.
+    fr: Ajoutez aux champignons l'ail, le cumin, la cannelle et le reste du sel, et remuez jusqu'à ce que les épices embaument. Dressez sur la purée et parsemez de persil.
     es: Añade a los champiñones el ajo, el comino, la canela y el resto de la sal, y remueve hasta que suelten su aroma. Sirve sobre el puré, con el perejil.

@@ -2,7 +2,7 @@ title: {en: Pad kra pao, fr: Porc sauté au basilic thaï, es: Cerdo salteado co
 short: {en: Pad kra pao, fr: Pad kra pao, es: Pad kra pao}
 description:
   en: Bangkok's scorching pork and basil stir-fry, over rice with a lacy fried egg.
-  fr: Le sauté brûlant des rues de Bangkok, sur du riz, avec un œuf frit croustillant.
+  fr: Le sauté très pimenté des rues de Bangkok, sur du riz, avec un œuf frit croustillant.
   es: El salteado más picante de las calles de Bangkok, con arroz y huevo con puntilla.
 cuisine: thai
 category: stir-fry
@@ -38,8 +38,8 @@ steps:
   - uses: [jasmine-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Put the rice and water in a saucepan, and when it boils, cover and give it 12 minutes on low, until the water has gone. It can wait under its lid.
-    fr: Mettez le riz et l'eau dans une casserole ; à ébullition, couvrez et laissez 12 minutes à feu doux, jusqu'à absorption. Réservez à couvert.
-    es: Pon el arroz y el agua en un cazo y, cuando hierva, tapa y cuece 12 minutos a fuego suave, hasta que no quede líquido. Puede esperar tapado.
+    fr: Mettez le riz et l'eau dans une casserole ; à ébullition, couvrez et laissez cuire 12 minutes à feu doux, jusqu'à absorption. Réservez à couvert.
+    es: Pon el arroz y el agua en un cazo y, cuando hierva, tapa y cuece 12 minutos a fuego suave, hasta que no quede líquido. Resérvalo tapado.
   - uses: [garlic-clove, red-chili, oyster-sauce, fish-sauce, soy-sauce, sugar]
     en: Pound the garlic and chilies to a rough paste in a mortar. In a cup, stir together the oyster sauce, fish sauce, soy sauce and sugar.
     fr: Pilez grossièrement l'ail et les piments au mortier. Dans une tasse, mélangez la sauce d'huître, la sauce nuoc-mâm, la sauce soja et le sucre.
@@ -47,15 +47,15 @@ steps:
   - uses: [vegetable-oil, egg]
     timers: [{en: Egg, fr: Œuf, es: Huevo}]
     en: Get the oil very hot in a wok and fry the eggs in turn for 1 minute each, basting, until the edges are brown and frilly. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.
-    fr: Chauffez fortement l'huile dans un wok et faites-y frire les œufs tour à tour 1 minute, en les arrosant, jusqu'à ce que les bords dorent. Le jaune reste coulant ; prenez des œufs pasteurisés pour les personnes fragiles.
-    es: Calienta mucho el aceite en un wok y fríe los huevos por turnos, 1 minuto cada vez, hasta que hagan puntilla. La yema queda líquida, así que usa huevos pasteurizados para personas vulnerables.
+    fr: Chauffez fortement l'huile dans un wok et faites-y frire les œufs un par un, 1 minute chacun, en les arrosant, jusqu'à ce que les bords dorent. Le jaune reste coulant ; prenez des œufs pasteurisés pour les personnes fragiles.
+    es: Calienta mucho el aceite en un wok y fríe los huevos de uno en uno, 1 minuto cada uno, regándolos con el aceite, hasta que hagan puntilla. La yema queda líquida, así que usa huevos pasteurizados para personas vulnerables.
   - uses: [ground-pork]
     timers: [{en: Pork, fr: Porc, es: Carne}]
     en: Pour off some of the oil and fry the paste over high heat just until pungent. Add the pork and break it up for 5 minutes, until browned and at 71 °C (160 °F).
-    fr: Retirez un peu d'huile et faites revenir la pâte un instant à feu vif, jusqu'à ce qu'elle pique le nez. Ajoutez le porc et égrenez-le 5 minutes, jusqu'à ce qu'il soit doré et à 71 °C (160 °F).
-    es: Retira parte del aceite y fríe el majado un momento a fuego fuerte, hasta que suelte su aroma. Añade la carne y desmenúzala 5 minutos, hasta que esté dorada y a 71 °C (160 °F).
+    fr: Retirez un peu d'huile et faites revenir la pâte d'ail et de piment un instant à feu vif, jusqu'à ce qu'elle pique le nez. Ajoutez le porc et égrenez-le 5 minutes, jusqu'à ce qu'il soit doré et à 71 °C (160 °F).
+    es: Retira parte del aceite y fríe el majado un momento a fuego fuerte, hasta que suelte su aroma. Añade la carne y saltéala 5 minutos, desmenuzándola, hasta que se dore y alcance 71 °C (160 °F).
   - uses: [thai-basil]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Toss with the sauce for 1 minute, until the meat shines. Off the heat, wilt in the basil. Pile onto the rice and top with the eggs.
     fr: Versez la sauce et faites sauter 1 minute, jusqu'à ce que la viande brille. Hors du feu, faites-y tomber le basilic. Dressez sur le riz et posez les œufs dessus.
-    es: Vierte la salsa y saltea 1 minuto, hasta que la carne brille. Fuera del fuego, mezcla con la albahaca. Sirve sobre el arroz, con los huevos encima.
+    es: Vierte la salsa y saltea 1 minuto, hasta que la carne brille. Fuera del fuego, añade la albahaca y remueve hasta que se ablande. Sirve sobre el arroz, con los huevos encima.

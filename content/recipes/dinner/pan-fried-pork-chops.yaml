@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: new-potato, amount: 700 g, prep: quartered}
   - {item: water, amount: to cover}
@@ -35,12 +36,12 @@ steps:
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Barely cover the potatoes with hot water, add half the salt and bring to a boil with the lid on. Simmer for 12 minutes, until tender. Cook the chops meanwhile.
     fr: Couvrez les pommes de terre d'eau chaude à hauteur, ajoutez la moitié du sel et portez à ébullition à couvert. Laissez cuire 12 minutes, jusqu'à ce qu'elles soient tendres. Occupez-vous des côtes pendant ce temps.
-    es: Cubre apenas las patatas con agua caliente, añade la mitad de la sal, tapa y lleva a ebullición. Cuece 12 minutos, hasta que estén tiernas. Mientras, haz las chuletas.
+    es: Cubre las patatas con el agua caliente justa, añade la mitad de la sal, tapa y lleva a ebullición. Cuécelas 12 minutos, hasta que estén tiernas. Mientras, haz las chuletas.
   - uses: [pork-chop, salt 1/2, black-pepper, olive-oil 1/2]
     timers: [{en: Chops, fr: Côtes, es: Chuletas}]
-    en: Season finger-thick chops with pepper and the remaining salt. Fry in half the oil in a large skillet over medium-high heat for 8 minutes, turning halfway, until golden and at 63 °C (145 °F). Rest on a plate.
-    fr: Poivrez les côtes, épaisses d'un doigt, et ajoutez le reste du sel. Faites-les dorer 8 minutes à feu assez vif dans une grande poêle avec la moitié de l'huile, en les retournant à mi-cuisson, jusqu'à 63 °C (145 °F) à cœur. Laissez reposer.
-    es: Sazona las chuletas, de un dedo de grosor, con pimienta y el resto de la sal. Dóralas 8 minutos a fuego medio-alto en una sartén grande con la mitad del aceite, dándoles la vuelta a media cocción, hasta alcanzar 63 °C (145 °F). Déjalas reposar.
+    en: Season finger-thick chops with pepper and the remaining salt. Fry in half the oil in a {pan} skillet over medium-high heat for 8 minutes, turning halfway, until golden and at 63 °C (145 °F). Rest on a plate.
+    fr: Assaisonnez les côtes, épaisses d'un doigt, avec du poivre et le reste du sel. Faites-les dorer 8 minutes à feu assez vif dans une poêle de {pan} avec la moitié de l'huile, en les retournant à mi-cuisson, jusqu'à 63 °C (145 °F) à cœur. Laissez-les reposer sur une assiette.
+    es: Sazona las chuletas, de un dedo de grosor, con pimienta y el resto de la sal. Dóralas 8 minutos a fuego medio-alto en una sartén de {pan} con la mitad del aceite, dándoles la vuelta a media cocción, hasta que alcancen 63 °C (145 °F). Déjalas reposar.
   - uses: [apple, chicken-stock, dijon-mustard]
     timers: [{en: Apples, fr: Pommes, es: Manzana}]
     en: Fry the apples in the same pan for 4 minutes, until golden. Add the stock and mustard and boil until syrupy, scraping up the browned bits.

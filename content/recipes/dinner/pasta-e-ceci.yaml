@@ -38,7 +38,7 @@ steps:
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Soften the onion in most of the oil in a pot over medium heat for 5 minutes. Stir in the garlic, rosemary and tomato paste until the paste darkens.
     fr: Dans une cocotte, faites fondre l'oignon 5 minutes à feu moyen dans les trois quarts de l'huile. Ajoutez l'ail, le romarin et le concentré et remuez jusqu'à ce que ce dernier fonce.
-    es: Pocha la cebolla 5 minutos a fuego medio en una cazuela con casi todo el aceite. Rehoga el ajo, el romero y el concentrado hasta que este se oscurezca.
+    es: Pocha la cebolla 5 minutos a fuego medio en una cazuela con casi todo el aceite. Rehoga el ajo, el romero y el concentrado de tomate hasta que este se oscurezca.
   - uses: [chickpeas, vegetable-stock]
     en: Add the chickpeas and crush about a third of them with a fork. Pour in the stock, cover and bring to a boil over high heat.
     fr: Ajoutez les pois chiches et écrasez-en environ le tiers à la fourchette. Versez le bouillon, couvrez et portez à ébullition à feu vif.
@@ -46,9 +46,9 @@ steps:
   - uses: [small-pasta]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Add the pasta and simmer for 10 minutes, stirring often, until tender and creamy. Add a little water if it gets too thick.
-    fr: Versez les pâtes et laissez mijoter 10 minutes en remuant souvent, jusqu'à ce qu'elles soient tendres et bien liées. Ajoutez un peu d'eau au besoin.
+    fr: Versez les pâtes et laissez mijoter 10 minutes en remuant souvent, jusqu'à ce qu'elles soient tendres et la sauce crémeuse. Ajoutez un peu d'eau si elle épaissit trop.
     es: Echa la pasta y cuece 10 minutos, removiendo a menudo, hasta que esté tierna y melosa. Añade un poco de agua si espesa demasiado.
   - uses: [salt, black-pepper, olive-oil 1/4]
     en: Remove the rosemary, season with salt and plenty of pepper and finish with the remaining oil.
     fr: Retirez le romarin, salez, poivrez généreusement et arrosez du reste de l'huile.
-    es: Retira el romero, salpimienta y riega con el aceite restante.
+    es: Retira el romero, sazona con sal y abundante pimienta y riega con el aceite restante.

@@ -42,13 +42,13 @@ steps:
   - uses: [potato, paprika]
     en: Cut partway into the potatoes and snap off walnut-sized pieces; the rough edges thicken the broth. Stir them into the pot with the paprika.
     fr: 'Entaillez les pommes de terre et cassez-les en morceaux gros comme des noix : leur amidon liera le bouillon. Mettez-les dans la cocotte avec le paprika et remuez.'
-    es: Chasca las patatas en trozos como nueces, para que suelten almidón y espesen el caldo. Rehógalas en la cazuela con el pimentón.
+    es: Chasca las patatas (hunde el cuchillo y arranca el trozo) en pedazos del tamaño de una nuez, para que suelten almidón y espesen el caldo. Rehógalas en la cazuela con el pimentón.
   - uses: [bay-leaf, water, salt]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Add the bay leaf, some salt and water just to cover. Simmer, half covered, for 25 minutes, topping up if needed, until the potatoes are very tender.
     fr: Ajoutez le laurier, salez et mouillez à hauteur. Laissez mijoter 25 minutes à demi couvert, en rajoutant de l'eau au besoin, jusqu'à ce que les pommes de terre soient fondantes.
-    es: Añade el laurel, sal y agua justo hasta cubrir. Cuece 25 minutos medio tapado, reponiendo agua si hace falta, hasta que las patatas estén muy tiernas.
+    es: Añade el laurel, sal y el agua justa para cubrir. Cuece 25 minutos a medio tapar, reponiendo agua si hace falta, hasta que las patatas estén muy tiernas.
   - timers: [{en: Resting stew, fr: Repos du ragoût, es: Reposo del guiso}]
     en: Crush a few pieces of potato into the broth and rest off the heat for 5 minutes, until it thickens.
-    fr: Écrasez quelques morceaux dans le bouillon et laissez-le épaissir 5 minutes hors du feu.
-    es: Aplasta algunos trozos de patata en el caldo y deja reposar 5 minutos fuera del fuego, hasta que espese.
+    fr: Écrasez quelques morceaux de pomme de terre dans le bouillon et laissez-le épaissir 5 minutes hors du feu.
+    es: Aplasta algunos trozos de patata en el caldo y deja reposar 5 minutos fuera del fuego, hasta que el guiso espese.

@@ -19,6 +19,7 @@ effort: easy
 servings: 2
 minutes: {active: 30, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: butter, amount: 30 g}
   - {item: onion, amount: 1, prep: thin-half-moons}
@@ -30,16 +31,16 @@ ingredients:
 steps:
   - uses: [butter 1/3, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Melt a little of the butter in a large skillet over medium-high heat. Fry the onion for 7 minutes, until soft and browned. Push it aside.
-    fr: Faites fondre une partie du beurre à feu assez vif dans une grande poêle. Faites revenir l'oignon 7 minutes, jusqu'à ce qu'il soit tendre et doré. Poussez-le sur le côté.
-    es: Derrite parte de la mantequilla a fuego medio-alto en una sartén grande. Sofríe la cebolla 7 minutos, hasta que esté tierna y dorada. Apártala a un lado.
+    en: Melt a little of the butter in a {pan} skillet over medium-high heat. Fry the onion for 7 minutes, until soft and browned. Lift it onto a plate.
+    fr: Faites fondre un peu de beurre à feu assez vif dans une poêle de {pan}. Faites-y revenir l'oignon 7 minutes, jusqu'à ce qu'il soit tendre et doré. Réservez-le sur une assiette.
+    es: Derrite parte de la mantequilla a fuego medio-alto en una sartén de {pan}. Sofríe la cebolla 7 minutos, hasta que esté tierna y dorada. Pásala a un plato.
   - uses: [ground-beef, salt]
     timers: [{en: Patties, fr: Steaks, es: Hamburguesas}]
     en: Press the beef into thin patties the shape of the bread and season with the salt. Sear for 6 minutes, turning halfway, until crusty and at 71 °C (160 °F).
-    fr: Aplatissez le bœuf en steaks fins de la forme du pain et salez-les. Saisissez-les 6 minutes en les retournant à mi-cuisson, jusqu'à 71 °C (160 °F) à cœur.
-    es: Forma hamburguesas finas del tamaño del pan y sálalas. Dóralas 6 minutos, dándoles la vuelta a media cocción, hasta alcanzar 71 °C (160 °F).
+    fr: Aplatissez le bœuf en steaks fins de la forme du pain et salez-les. Saisissez-les 6 minutes en les retournant à mi-cuisson, jusqu'à ce qu'ils soient bien dorés et à 71 °C (160 °F) à cœur.
+    es: Forma hamburguesas finas del tamaño del pan y sálalas. Dóralas 6 minutos, dándoles la vuelta a media cocción, hasta que formen costra y alcancen 71 °C (160 °F).
   - uses: [bread-slice, emmental, butter 2/3, dill-pickle]
     timers: [{en: Sandwiches, fr: Croques, es: Sándwiches}]
     en: Sandwich the patties, onion and cheese in the bread. Wipe the pan, melt the remaining butter over medium heat and toast for 5 minutes, turning halfway, until golden. Serve with the pickles.
-    fr: Montez les croques avec les steaks, l'oignon et le fromage. Dans la poêle essuyée, faites-les dorer 5 minutes à feu moyen avec le reste du beurre, en les retournant à mi-cuisson. Servez avec les cornichons.
-    es: Monta los sándwiches con la carne, la cebolla y el queso. Limpia la sartén y dóralos 5 minutos a fuego medio con el resto de la mantequilla, dándoles la vuelta a media cocción. Sirve con los pepinillos.
+    fr: Garnissez la moitié des tranches de pain avec les steaks, l'oignon et le fromage, et couvrez des autres. Dans la poêle essuyée, faites dorer les croques 5 minutes à feu moyen avec le reste du beurre, en les retournant à mi-cuisson. Servez avec les cornichons.
+    es: Monta los sándwiches con el pan, las hamburguesas, la cebolla y el queso. Limpia la sartén y dora los sándwiches 5 minutos a fuego medio con el resto de la mantequilla, dándoles la vuelta a media cocción. Sirve con los pepinillos.

@@ -2,7 +2,7 @@ title: {en: Peanut noodles with broccoli, fr: 'Nouilles au brocoli, sauce cacahu
 short: {en: Peanut noodles, fr: Nouilles cacahuète, es: Fideos con cacahuete}
 description:
   en: Chewy udon and broccoli in a rich peanut and lime sauce.
-  fr: Des udon moelleuses et du brocoli dans une sauce onctueuse à la cacahuète.
+  fr: Des nouilles udon moelleuses et du brocoli dans une sauce onctueuse à la cacahuète.
   es: Udon y brócoli en una salsa cremosa de cacahuete y lima.
 cuisine: international
 category: noodles
@@ -32,13 +32,13 @@ ingredients:
 steps:
   - uses: [peanut-butter, soy-sauce, lime-juice, brown-sugar, water 1/3]
     en: Whisk the peanut butter, soy sauce, lime juice and sugar with some of the water until smooth.
-    fr: Fouettez le beurre de cacahuète, la sauce soja, le jus de citron vert et le sucre avec une partie de l'eau, jusqu'à obtenir une sauce lisse.
+    fr: Fouettez le beurre de cacahuète, la sauce soja, le jus de citron vert et la cassonade avec une partie de l'eau, jusqu'à obtenir une sauce lisse.
     es: Bate la crema de cacahuete, la salsa de soja, el zumo de lima y el azúcar con parte del agua hasta que no queden grumos.
   - uses: [water 2/3, broccoli, udon]
     timers: [{en: Broccoli and noodles, fr: Brocoli et nouilles, es: Brócoli y fideos}]
     en: Bring the remaining water to a boil in a large skillet. Add the broccoli and udon, cover and steam for 4 minutes, until the broccoli is just tender and the noodles separate.
-    fr: Portez le reste de l'eau à ébullition dans une grande poêle. Ajoutez le brocoli et les udon et couvrez 4 minutes, jusqu'à ce que le brocoli soit juste tendre et que les nouilles se détachent.
-    es: Hierve el resto del agua en una sartén grande. Añade el brócoli y los fideos y tapa 4 minutos, hasta que el brócoli esté al dente y los fideos se suelten.
+    fr: Portez le reste de l'eau à ébullition dans une grande poêle. Ajoutez le brocoli et les udon et cuisez 4 minutes à couvert, jusqu'à ce que le brocoli soit juste tendre et que les nouilles se séparent.
+    es: Hierve el resto del agua en una sartén grande. Añade el brócoli y los fideos, tapa y cuece al vapor 4 minutos, hasta que el brócoli esté al dente y los fideos se suelten.
   - uses: [peanuts]
     en: Pour in the sauce and toss over low heat until creamy. Scatter with the peanuts.
     fr: Versez la sauce et mélangez à feu doux pour bien enrober les nouilles. Parsemez de cacahuètes.

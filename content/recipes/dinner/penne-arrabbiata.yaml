@@ -33,13 +33,13 @@ steps:
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
     en: Put a pot of salted water on to boil. Warm the oil, garlic and chili flakes in a large skillet over medium heat for 2 minutes, until pale gold.
     fr: Mettez une grande casserole d'eau salée à bouillir. Faites blondir l'ail avec le piment dans l'huile 2 minutes à feu moyen, dans une sauteuse.
-    es: Pon a hervir una olla de agua con sal. Dora ligeramente el ajo con la guindilla en el aceite 2 minutos a fuego medio, en una sartén grande.
+    es: Pon a hervir una olla de agua con sal. En una sartén grande, sofríe el ajo y la guindilla en el aceite 2 minutos a fuego medio, hasta que el ajo empiece a dorarse.
   - uses: [canned-tomatoes, salt, penne]
-    timers: [{en: Penne, fr: Penne, es: Pasta}]
+    timers: [{en: Penne, fr: Pennes, es: Pasta}]
     en: Add the tomatoes and salt to the skillet and let them simmer gently, half covered, to thicken. When the water boils, cook the penne for 11 minutes, until al dente. Save a ladle of the water and drain.
-    fr: Ajoutez les tomates, salez et laissez la sauce réduire doucement, à demi couvert. Quand l'eau bout, cuisez-y les penne 11 minutes, jusqu'à ce qu'elles soient al dente. Gardez une louche d'eau de cuisson et égouttez.
-    es: Añade el tomate y sal a la sartén y deja que espese a fuego suave, medio tapado. Cuando hierva el agua, cuece la pasta 11 minutos, hasta que esté al dente. Reserva un cucharón del agua y escurre.
+    fr: Ajoutez les tomates dans la sauteuse, salez, couvrez à demi et laissez réduire doucement. Quand l'eau bout, faites-y cuire les pennes 11 minutes, jusqu'à ce qu'elles soient al dente. Gardez une louche d'eau de cuisson et égouttez.
+    es: Añade el tomate y sal a la sartén y deja que espese a fuego suave, medio tapado. Cuando hierva el agua, cuece las plumas 11 minutos, hasta que estén al dente. Reserva un cucharón del agua de cocción y escúrrelas.
   - uses: [parsley]
     en: Toss the penne in the sauce with the parsley, adding enough of the saved water to make it glossy.
-    fr: Mélangez les penne à la sauce avec le persil, en ajoutant assez d'eau de cuisson pour bien les enrober.
+    fr: Mélangez les pennes à la sauce avec le persil, en ajoutant assez d'eau de cuisson pour bien les enrober.
     es: Mezcla la pasta con la salsa y el perejil, añadiendo el agua reservada que necesite para quedar jugosa.

@@ -48,15 +48,15 @@ steps:
   - uses: [tomato, bay-leaf, dried-oregano, salt 1/3]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Add the tomatoes, bay leaves, oregano and a little of the salt. Simmer for 15 minutes, until the tomatoes have broken down but the sauce is still juicy.
-    fr: Ajoutez les tomates, le laurier, l'origan et une partie du sel. Laissez mijoter 15 minutes, jusqu'à ce que les tomates se défassent, sans que la sauce sèche.
-    es: Incorpora el tomate, el laurel, el orégano y un poco de la sal. Cuece 15 minutos, hasta que el tomate se deshaga sin que la salsa se seque.
+    fr: Ajoutez les tomates, le laurier, l'origan et une partie du sel. Laissez mijoter 15 minutes, jusqu'à ce que les tomates se défassent, sans laisser la sauce se dessécher.
+    es: Incorpora el tomate, el laurel, el orégano y un poco de sal. Cuece 15 minutos, hasta que el tomate se deshaga sin que la salsa se seque.
   - uses: [green-olives, capers, white-fish, lime-juice, salt 2/3]
     en: Stir in the olives and capers. Sprinkle the fish with the lime juice and remaining salt, lay it in the pan and spoon sauce over each piece.
     fr: Ajoutez les olives et les câpres. Assaisonnez le poisson avec le jus de citron vert et le reste du sel, couchez-le dans la sauteuse et nappez-le de sauce.
     es: Añade las aceitunas y las alcaparras. Sazona el pescado con el zumo de lima y la sal restante, ponlo en la cazuela y cúbrelo con salsa.
   - timers: [{en: Fish, fr: Poisson, es: Pescado}]
     en: Bake for 12–15 minutes, until the thickest part is opaque and flakes under a fork.
-    fr: Enfournez 12 à 15 minutes, jusqu'à ce que la partie la plus épaisse soit opaque et s'effeuille.
+    fr: Enfournez 12 à 15 minutes, jusqu'à ce que la partie la plus épaisse soit opaque et s'effeuille à la fourchette.
     es: Hornea de 12 a 15 minutos, hasta que la parte más gruesa esté opaca y se abra en lascas.
   - uses: [parsley, corn-tortilla]
     en: Mind the hot handle. Remove the bay, scatter with the parsley and serve with hot tortillas.

@@ -38,21 +38,21 @@ steps:
   - uses: [pine-nuts, garlic-clove, salt 1/6]
     en: Set a large pot of water to boil. In a food processor, grind the pine nuts and garlic with a little of the salt until sandy.
     fr: Portez une grande casserole d'eau à ébullition. Au mixeur, réduisez en poudre grossière les pignons et l'ail avec une partie du sel.
-    es: Pon al fuego una olla grande de agua. Tritura en la picadora los piñones y el ajo con un poco de la sal hasta que parezcan arena.
+    es: Pon al fuego una olla grande de agua. Tritura en la picadora los piñones y el ajo con un poco de sal hasta obtener una textura arenosa.
   - uses: [basil, olive-oil, parmesan]
     en: Add the basil and oil and pulse in short bursts, so that the leaves stay cool and green. Scrape into a serving bowl and stir in the Parmesan.
     fr: Ajoutez le basilic et l'huile et mixez par à-coups, pour que les feuilles restent bien vertes. Versez dans le plat de service et incorporez le parmesan.
-    es: Añade la albahaca y el aceite y tritura a golpes cortos, para que las hojas no se calienten ni se oscurezcan. Pásalo a una fuente honda y mezcla con el parmesano.
+    es: Añade la albahaca y el aceite y tritura a golpes cortos, para que las hojas no se calienten ni se oscurezcan. Pasa el pesto a una fuente honda y mézclalo con el parmesano.
   - uses: [salt 5/6, new-potato, penne]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Drop the remaining salt, the potatoes and the penne into the boiling water and cook for 6 minutes, until the pasta begins to give.
-    fr: Ajoutez le reste du sel à l'eau bouillante, plongez-y les pommes de terre et les pennes et laissez cuire 6 minutes, le temps que les pâtes s'assouplissent.
+    fr: Ajoutez le reste du sel à l'eau bouillante, plongez-y les pommes de terre et les pennes, puis laissez cuire 6 minutes, le temps que les pâtes commencent à s'assouplir.
     es: Echa al agua hirviendo el resto de la sal, las patatas y las plumas, y cuece 6 minutos, hasta que la pasta empiece a ablandarse.
   - uses: [green-beans]
     timers: [{en: Beans, fr: Haricots, es: Judías}]
     en: Add the green beans and boil for 5–6 minutes more, until the potatoes are soft and the pasta is al dente. Keep a mug of the water and drain.
-    fr: Ajoutez les haricots verts et poursuivez 5 à 6 minutes, jusqu'à ce que les pommes de terre soient tendres et les pâtes al dente. Gardez un bol d'eau de cuisson et égouttez.
-    es: Incorpora las judías y cuece de 5 a 6 minutos más, hasta que la patata esté tierna y la pasta al dente. Guarda un tazón del agua y escurre.
+    fr: Ajoutez les haricots verts et poursuivez la cuisson 5 à 6 minutes, jusqu'à ce que les pommes de terre soient tendres et les pâtes al dente. Gardez un bol d'eau de cuisson et égouttez.
+    es: Incorpora las judías y cuece de 5 a 6 minutos más, hasta que la patata esté tierna y la pasta al dente. Reserva un tazón del agua de cocción y escurre el resto.
   - en: Thin the pesto with a few spoonfuls of the water and toss everything in the bowl, away from the heat. The potatoes will crumble a little and thicken the sauce.
-    fr: Allongez le pesto de quelques cuillerées d'eau et mélangez le tout dans le plat, sans réchauffer. Les pommes de terre se défont un peu et lient la sauce.
-    es: Aligera el pesto con unas cucharadas del agua y mézclalo todo en la fuente, sin volver al fuego. La patata se deshará un poco y ligará la salsa.
+    fr: Allongez le pesto de quelques cuillerées de cette eau et mélangez le tout dans le plat, sans réchauffer. Les pommes de terre se défont un peu et lient la sauce.
+    es: Aligera el pesto con unas cucharadas del agua reservada y mézclalo todo en la fuente, sin volver al fuego. La patata se deshará un poco y ligará la salsa.

@@ -2,7 +2,7 @@ title: {en: Pizza margherita, fr: Pizza margherita, es: Pizza margarita}
 short: {en: Pizza margherita, fr: Pizza margherita, es: Pizza margarita}
 description:
   en: Slow-risen dough, raw tomato sauce and pools of mozzarella, blistered in a home oven.
-  fr: Pâte à pousse lente, tomate crue et mozzarella fondante, saisies dans le four de la maison.
+  fr: Une pâte à pousse lente, de la tomate crue et de la mozzarella fondante, saisies à four très chaud.
   es: Masa de fermentación lenta, tomate crudo y mozzarella fundida, en el horno de casa.
 cuisine: italian
 category: pizza
@@ -34,18 +34,18 @@ steps:
     timers: [{en: Kneading, fr: Pétrissage, es: Amasado}]
     en: Mix the bread flour, yeast and most of the salt, then add the water and a little of the oil. Knead for 10 minutes, until the dough is smooth and lets go of the counter.
     fr: Mélangez la farine de force, la levure et presque tout le sel, puis ajoutez l'eau et une partie de l'huile. Pétrissez 10 minutes, jusqu'à ce que la pâte soit lisse et ne colle plus.
-    es: Mezcla la harina de fuerza, la levadura y casi toda la sal, y añade el agua y un poco del aceite. Amasa 10 minutos, hasta que esté lisa y se despegue de la mesa.
-  - timers: [{en: Dough, fr: Pâte, es: Masa}]
+    es: Mezcla la harina de fuerza, la levadura y casi toda la sal, y añade el agua y un poco de aceite. Amasa 10 minutos, hasta que la masa esté lisa y se despegue de la mesa.
+  - timers: [{en: Dough, fr: Pousse de la pâte, es: Masa}]
     en: Cover in a bowl and leave at room temperature for 2 hours, until doubled.
     fr: Laissez lever 2 heures à température ambiante dans un saladier couvert, jusqu'à ce que la pâte double de volume.
     es: Déjala 2 horas a temperatura ambiente en un bol tapado, hasta que doble su volumen.
   - timers: [{en: Dough balls, fr: Pâtons, es: Bolas de masa}]
     en: Cut a piece per person and roll each into a taut ball. Cover and leave for 90 minutes, until puffy and slack. Partway through, put a pizza stone or upturned baking sheet high in the oven and heat it to 260 °C (500 °F).
-    fr: Divisez la pâte en un pâton par personne et boulez-les bien serré. Couvrez et laissez gonfler et se détendre 90 minutes. À mi-parcours, placez une pierre ou une plaque retournée en haut du four et préchauffez à 260 °C (500 °F).
-    es: Forma una bola tensa por persona. Tápalas y espera 90 minutos, hasta que estén hinchadas y relajadas. A mitad de la espera, pon una piedra o una bandeja del revés en lo alto del horno y caliéntalo a 260 °C (500 °F).
+    fr: Divisez la pâte en pâtons, un par personne, et façonnez-les en boules bien serrées. Couvrez et laissez gonfler et se détendre 90 minutes. À mi-parcours, placez une pierre à pizza ou une plaque retournée en haut du four et préchauffez-le à 260 °C (500 °F).
+    es: Forma una bola tensa por persona. Tápalas y espera 90 minutos, hasta que estén hinchadas y relajadas. A mitad del reposo, pon una piedra para pizza o una bandeja del revés en la parte alta del horno y caliéntalo a 260 °C (500 °F).
   - uses: [canned-tomatoes, salt 1/5, mozzarella]
     en: Drain the thin juice from the tomatoes and crush them with the remaining salt; the sauce needs no cooking. Spread the mozzarella on paper towel to dry.
-    fr: Égouttez légèrement les tomates et écrasez-les avec le reste du sel ; la sauce ne se cuit pas. Étalez la mozzarella sur du papier absorbant.
+    fr: Égouttez légèrement les tomates et écrasez-les avec le reste du sel ; inutile de cuire cette sauce. Faites égoutter la mozzarella sur du papier absorbant.
     es: Escurre un poco el tomate y aplástalo con la sal restante; la salsa va en crudo. Extiende la mozzarella sobre papel de cocina para que se seque.
   - uses: [flour]
     en: Dust a ball with flour and press it out from the center, sparing the rim. Stretch it over your knuckles to 28 cm (11 inches) and lay it on a well-floured peel or board.
@@ -53,9 +53,9 @@ steps:
     es: Espolvorea una bola con harina y aplástala desde el centro, respetando el borde. Estírala sobre los nudillos hasta 28 cm (11 pulgadas) y ponla en una pala o tabla bien enharinada.
   - timers: [{en: Pizza, fr: Pizza, es: Pizza}]
     en: Spread thinly with tomato and dot with cheese. Check that it slides, shuffle it onto the hot stone and bake for 6–8 minutes, until the rim is puffed and spotted brown.
-    fr: Couvrez d'une fine couche de tomate et parsemez de fromage. Vérifiez que la pizza glisse, déposez-la sur la pierre et laissez cuire 6 à 8 minutes, jusqu'à ce que le bord soit gonflé et tacheté.
-    es: Extiende una capa fina de tomate y reparte el queso. Comprueba que resbala, deslízala sobre la piedra y hornea de 6 a 8 minutos, hasta que el borde esté inflado y con manchas tostadas.
+    fr: Couvrez d'une fine couche de tomate et parsemez de mozzarella. Vérifiez que la pizza n'attache pas, faites-la glisser sur la pierre chaude et laissez cuire 6 à 8 minutes, jusqu'à ce que le bord soit gonflé et tacheté de brun.
+    es: Extiende una capa fina de tomate y reparte el queso. Comprueba que la pizza no se ha pegado, deslízala sobre la piedra y hornea de 6 a 8 minutos, hasta que el borde esté inflado y con manchas tostadas.
   - uses: [basil, olive-oil 2/3]
     en: Finish each pizza with basil and a thread of the remaining oil, and share it while the next one bakes.
     fr: Terminez chaque pizza par du basilic et un filet de l'huile restante, et partagez-la pendant que cuit la suivante.
-    es: Termina cada pizza con albahaca y un hilo del aceite restante, y repártela mientras se hace la siguiente.
+    es: Termina cada pizza con albahaca y un hilo del aceite restante, y sírvela para compartir mientras se hace la siguiente.

@@ -18,7 +18,7 @@ picture:
 vibes: [cozy, comforting]
 effort: project
 servings: 6
-minutes: {active: 30, total: 230}
+minutes: {active: 30, total: 240}
 needs: [oven]
 smallest: {servings: 4, because: whole}
 ingredients:
@@ -38,13 +38,13 @@ steps:
   - uses: [stewing-beef, salt, black-pepper, vegetable-oil]
     timers: [{en: Browning beef, fr: Bœuf à dorer, es: Dorar la carne}]
     en: Heat the oven to 150 °C (300 °F). Dry the beef, in one piece, and season it. Brown it in the oil in a Dutch oven over medium-high heat for 10 minutes, turning halfway. Lift it out.
-    fr: Préchauffez le four à 150 °C (300 °F). Épongez le bœuf, laissé entier, et assaisonnez-le. Faites-le dorer dans l'huile 10 minutes à feu assez vif dans une cocotte, en le retournant à mi-cuisson. Réservez.
+    fr: Préchauffez le four à 150 °C (300 °F). Épongez le bœuf, laissé entier, et assaisonnez-le. Dans une cocotte, faites-le dorer dans l'huile 10 minutes à feu assez vif, en le retournant à mi-cuisson. Réservez.
     es: Calienta el horno a 150 °C (300 °F). Seca la pieza de carne entera y salpimiéntala. Dórala en el aceite 10 minutos a fuego medio-alto en una cazuela de hierro, dándole la vuelta a media cocción. Sácala.
   - uses: [onion, garlic-clove, tomato-paste, flour, beef-stock, thyme-sprig]
     timers: [{en: Onions, fr: Oignons, es: Cebollas}]
     en: Brown the onions in the pot for 5 minutes. Stir in the garlic, tomato paste and flour, then the stock and thyme. Scrape the bottom and bring to a simmer.
-    fr: Faites dorer les oignons 5 minutes dans la cocotte. Ajoutez l'ail, le concentré et la farine, puis le bouillon et le thym. Grattez les sucs et portez à frémissement.
-    es: Dora las cebollas 5 minutos en la cazuela. Rehoga el ajo, el concentrado y la harina y añade el caldo y el tomillo. Raspa el fondo y lleva a un hervor suave.
+    fr: Faites dorer les oignons 5 minutes dans la cocotte. Ajoutez l'ail, le concentré de tomate et la farine, puis le bouillon et le thym. Grattez les sucs et portez à frémissement.
+    es: Dora las cebollas 5 minutos en la cazuela. Rehoga el ajo, el concentrado de tomate y la harina, y añade el caldo y el tomillo. Raspa el fondo y lleva a un hervor suave.
   - timers: [{en: "Beef, add vegetables", fr: "Bœuf, ajouter les légumes", es: "Carne, añadir las verduras"}]
     en: Return the beef, cover and braise in the oven for 2 hours, until it begins to yield to a fork.
     fr: Remettez le bœuf, couvrez et enfournez 2 heures, jusqu'à ce qu'il commence à céder sous la fourchette.
@@ -52,8 +52,8 @@ steps:
   - uses: [carrot, new-potato]
     timers: [{en: Beef and vegetables, fr: Bœuf et légumes, es: Carne y verduras}]
     en: Tuck in the carrots and potatoes, adding water if the liquid is low. Cover and cook for 75 minutes, until they are tender and the beef pulls apart.
-    fr: Ajoutez les carottes et les pommes de terre, et un peu d'eau si le jus a trop réduit. Couvrez et poursuivez 75 minutes, jusqu'à ce qu'elles soient tendres et que la viande se défasse.
+    fr: Ajoutez les carottes et les pommes de terre, et un peu d'eau si le jus a trop réduit. Couvrez et poursuivez la cuisson 75 minutes, jusqu'à ce que les légumes soient tendres et que la viande se défasse.
     es: Añade las zanahorias y las patatas, y algo de agua si queda poco líquido. Tapa y hornea 75 minutos, hasta que estén tiernas y la carne se deshaga.
   - en: Skim the fat and discard the thyme. Pull the beef into large pieces and serve with the vegetables and gravy.
-    fr: Dégraissez le jus et retirez le thym. Détaillez la viande en gros morceaux et servez avec les légumes et le jus.
+    fr: Dégraissez et retirez le thym. Séparez la viande en gros morceaux et servez-la avec les légumes et le jus.
     es: Desgrasa la salsa y retira el tomillo. Separa la carne en trozos grandes y sírvela con las verduras y la salsa.

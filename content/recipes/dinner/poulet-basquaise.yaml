@@ -42,13 +42,13 @@ steps:
   - uses: [bone-in-chicken-thigh, salt, olive-oil]
     timers: [{en: Browning chicken, fr: Poulet à dorer, es: Dorar el pollo}]
     en: Season the chicken with the salt. Brown it in the oil in a wide pot over medium-high heat for 10 minutes, mostly on the skin side, until deep gold. Lift out and pour off all but a film of fat.
-    fr: Frottez le poulet avec le sel. Faites-le bien dorer dans l'huile 10 minutes à feu assez vif, surtout côté peau, dans une large cocotte. Réservez-le et ne gardez qu'un fond de graisse.
-    es: Sazona el pollo con la sal. Dóralo bien en el aceite 10 minutos a fuego medio-alto, sobre todo por la piel, en una cazuela ancha. Sácalo y deja solo un fondo de grasa.
+    fr: Frottez le poulet avec le sel. Dans une large cocotte, faites-le bien dorer dans l'huile 10 minutes à feu assez vif, surtout côté peau. Réservez-le et ne gardez qu'un fond de graisse.
+    es: Sazona el pollo con la sal. Dóralo bien en el aceite 10 minutos a fuego medio-alto, sobre todo por el lado de la piel, en una cazuela ancha. Sácalo y deja solo un fondo de grasa.
   - uses: [serrano-ham, onion, red-bell-pepper, green-bell-pepper, garlic-clove]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
     en: Over medium heat, sizzle the ham briefly, then add the onions, red and green peppers and garlic. Cook for 10 minutes, until limp.
-    fr: À feu moyen, saisissez rapidement le jambon, puis ajoutez les oignons, les poivrons rouges et verts et l'ail. Laissez fondre 10 minutes, jusqu'à ce qu'ils soient souples.
-    es: A fuego medio, da una vuelta al jamón y añade las cebollas, los pimientos rojos y verdes y el ajo. Sofríe 10 minutos, hasta que se ablanden.
+    fr: À feu moyen, saisissez rapidement le jambon, puis ajoutez les oignons, les poivrons rouges et verts et l'ail. Laissez fondre 10 minutes, jusqu'à ce que les légumes soient souples.
+    es: A fuego medio, saltea un momento el jamón y añade las cebollas, los pimientos rojos y verdes y el ajo. Sofríe 10 minutos, hasta que se ablanden.
   - uses: [white-wine, canned-tomatoes, thyme-sprig, espelette-pepper]
     en: Pour in the wine and scrape up the browned bits as it boils down by half. Stir in the tomatoes, thyme and Espelette pepper.
     fr: Déglacez au vin blanc et laissez réduire de moitié. Ajoutez les tomates, le thym et le piment d'Espelette.

@@ -41,18 +41,18 @@ steps:
   - uses: [olive-oil 1/2, eggplant]
     timers: [{en: Eggplant, fr: Aubergines, es: Berenjena}]
     en: Heat half the oil in a large, heavy pot over medium-high heat. Fry the eggplant for 8 minutes, turning now and then, until golden and starting to slump. Move it to a bowl.
-    fr: Chauffez la moitié de l'huile à feu assez vif dans une grande cocotte. Faites-y revenir les aubergines 8 minutes, jusqu'à ce qu'elles dorent et s'affaissent. Réservez-les.
+    fr: Chauffez la moitié de l'huile à feu assez vif dans une grande cocotte. Faites-y revenir les aubergines 8 minutes en les retournant de temps en temps, jusqu'à ce qu'elles dorent et commencent à fondre. Réservez-les.
     es: Calienta la mitad del aceite a fuego medio-alto en una cazuela grande. Saltea la berenjena 8 minutos, hasta que se dore y empiece a ablandarse. Pásala a un bol.
   - uses: [olive-oil 1/4, zucchini]
     timers: [{en: Zucchini, fr: Courgettes, es: Calabacín}]
     en: Add a little more oil and brown the zucchini for 5 minutes, until colored but still firm. Put it with the eggplant.
-    fr: Remettez un peu d'huile et saisissez les courgettes 5 minutes, pour qu'elles colorent en restant fermes. Ajoutez-les aux aubergines.
+    fr: Rajoutez un peu d'huile et saisissez les courgettes 5 minutes, pour qu'elles colorent en restant fermes. Réservez-les avec les aubergines.
     es: Echa un poco más de aceite y dora el calabacín 5 minutos, hasta que tome color sin ablandarse. Júntalo con la berenjena.
   - uses: [olive-oil 1/4, onion, red-bell-pepper, salt]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
     en: Lower the heat to medium. Cook the onion and peppers in the last of the oil with the salt for 8 minutes, until limp and sweet.
     fr: Baissez à feu moyen. Faites fondre l'oignon et les poivrons 8 minutes avec le reste de l'huile et le sel, jusqu'à ce qu'ils soient souples.
-    es: Baja a fuego medio. Sofríe la cebolla y los pimientos con el resto del aceite y la sal 8 minutos, hasta que estén blandos.
+    es: Sofríe la cebolla y los pimientos con la sal y el resto del aceite 8 minutos a fuego medio, hasta que estén blandos.
   - uses: [garlic-clove, tomato, thyme-sprig, bay-leaf]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomate}]
     en: Add the garlic, tomatoes, thyme and bay leaf. Cook for 5 minutes, scraping the bottom, until the tomatoes collapse.
@@ -61,7 +61,7 @@ steps:
   - timers: [{en: Ratatouille, fr: Ratatouille, es: Ratatouille}]
     en: Return the browned vegetables and simmer, half covered, over low heat for 25 minutes, until everything is soft and the juices are thick.
     fr: Remettez les légumes dorés et laissez mijoter 25 minutes à feu doux, à demi couvert, jusqu'à ce que tout soit fondant et le jus épais.
-    es: Reincorpora las verduras doradas y guisa medio tapado 25 minutos a fuego bajo, hasta que todo esté tierno y el jugo espese.
+    es: Vuelve a poner en la cazuela las verduras doradas y guisa medio tapado 25 minutos a fuego bajo, hasta que todo esté tierno y el jugo espese.
   - uses: [basil, black-pepper, country-bread]
     en: Pick out the thyme and bay, then fold in the basil and some black pepper. Serve warm rather than hot, with bread.
     fr: Retirez le thym et le laurier, puis ajoutez le basilic et du poivre. Servez tiède plutôt que brûlant, avec du pain.

@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: smoked-sausage, amount: 350 g, prep: in-rounds}
@@ -52,4 +53,4 @@ steps:
   - uses: [salt, hot-sauce]
     en: Mash some of the beans against the pan until the sauce is creamy. Check the salt and serve over the rice with hot sauce.
     fr: Écrasez une partie des haricots pour lier la sauce. Rectifiez l'assaisonnement et servez sur le riz, avec la sauce piquante.
-    es: Aplasta parte de las alubias para espesar el caldo. Ajusta de sal y sirve sobre el arroz, con salsa picante.
+    es: Aplasta parte de las alubias contra la cazuela hasta que el caldo quede cremoso. Ajusta de sal y sirve sobre el arroz, con salsa picante.

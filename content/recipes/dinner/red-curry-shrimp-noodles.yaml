@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 20}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: water, amount: to cover}
   - {item: rice-vermicelli, amount: 250 g}
@@ -36,7 +37,7 @@ steps:
     timers: [{en: Noodles, fr: Vermicelles, es: Fideos}]
     en: Put the water on to boil and start the sauce meanwhile. Once the water boils, pour it over the vermicelli and soak for 4 minutes, until tender, then drain.
     fr: Mettez l'eau à bouillir et commencez la sauce en attendant. Dès que l'eau bout, versez-la sur les vermicelles, laissez-les tremper 4 minutes, jusqu'à ce qu'ils soient tendres, puis égouttez.
-    es: Pon el agua a hervir y, mientras, empieza la salsa. Cuando hierva el agua, viértela sobre los fideos, déjalos 4 minutos, hasta que estén tiernos, y escúrrelos.
+    es: Pon el agua a hervir y, mientras, empieza la salsa. Cuando hierva el agua, viértela sobre los fideos, déjalos en remojo 4 minutos, hasta que estén tiernos, y escúrrelos.
   - uses: [vegetable-oil, red-curry-paste, coconut-milk, brown-sugar]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Fry the curry paste in the oil in a wide pan over medium heat until fragrant. Add the coconut milk and sugar and simmer for 4 minutes, until smooth.

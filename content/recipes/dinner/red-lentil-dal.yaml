@@ -29,7 +29,7 @@ ingredients:
   - {item: water, amount: 1080 ml}
   - {item: turmeric, amount: 1 tsp}
   - {item: ginger, amount: 4 tsp, prep: peeled-grated}
-  - {item: salt, amount: 1 1/2 tsp}
+  - {item: salt, amount: 2 tsp}
   - {item: basmati-rice, amount: 250 g, prep: rinsed}
   - {item: vegetable-oil, amount: 4 tbsp}
   - {item: cumin-seeds, amount: 2 tsp}
@@ -40,16 +40,16 @@ ingredients:
   - {item: lemon-juice, amount: 1 tbsp}
   - {item: cilantro, amount: 2 tbsp, prep: chopped}
 steps:
-  - uses: [red-lentils, water, turmeric, ginger, salt]
+  - uses: [red-lentils, water, turmeric, ginger, salt 3/4]
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
-    en: Bring the lentils and water to a boil in a saucepan and skim off the foam. Add the turmeric, ginger and salt and simmer on low, lid ajar, for 20 minutes, until the lentils collapse.
-    fr: Portez les lentilles et l'eau à ébullition dans une casserole et écumez. Ajoutez le curcuma, le gingembre et le sel, puis laissez mijoter 20 minutes à feu doux, couvercle entrouvert, jusqu'à ce qu'elles se défassent.
-    es: Lleva a ebullición las lentejas con el agua en un cazo y retira la espuma. Añade la cúrcuma, el jengibre y la sal y cuece 20 minutos a fuego suave, medio tapado, hasta que se deshagan.
-  - uses: [basmati-rice]
+    en: Bring the lentils and water to a boil in a saucepan and skim off the foam. Add the turmeric, ginger and most of the salt and simmer on low, lid ajar, for 20 minutes, until the lentils collapse.
+    fr: Portez les lentilles et l'eau à ébullition dans une casserole et écumez. Ajoutez le curcuma, le gingembre et les trois quarts du sel, puis laissez mijoter 20 minutes à feu doux, couvercle entrouvert, jusqu'à ce que les lentilles se défassent.
+    es: Lleva a ebullición las lentejas con el agua en un cazo y retira la espuma. Añade la cúrcuma, el jengibre y la mayor parte de la sal y cuece 20 minutos a fuego suave, medio tapado, hasta que las lentejas se deshagan.
+  - uses: [basmati-rice, salt 1/4]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Meanwhile, boil the rice in plenty of salted water, as you would pasta, for 10 minutes, until tender. Drain it and leave it covered in its pot.
-    fr: En parallèle, faites bouillir le riz 10 minutes dans beaucoup d'eau salée, comme des pâtes, jusqu'à ce qu'il soit tendre. Égouttez-le et gardez-le à couvert.
-    es: Entretanto, hierve el arroz 10 minutos en abundante agua con sal, como si fuera pasta, hasta que esté tierno. Escúrrelo y déjalo tapado.
+    en: Meanwhile, boil the rice in plenty of water with the remaining salt, as you would pasta, for 10 minutes, until tender. Drain it and leave it covered in its pot.
+    fr: Pendant ce temps, faites cuire le riz 10 minutes dans un grand volume d'eau bouillante avec le reste du sel, comme des pâtes, jusqu'à ce qu'il soit tendre. Égouttez-le et gardez-le à couvert.
+    es: Entretanto, hierve el arroz 10 minutos en abundante agua con el resto de la sal, como si fuera pasta, hasta que esté tierno. Escúrrelo y déjalo tapado.
   - uses: [vegetable-oil, cumin-seeds, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Heat the oil in a frying pan over medium-high heat and add the cumin. As soon as it crackles, add the onion and fry for 6 minutes, until brown at the edges.
@@ -59,7 +59,7 @@ steps:
     timers: [{en: Garlic, fr: Ail, es: Ajo}, {en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Stir in the garlic and chili flakes for 1 minute, until fragrant, then cook the tomatoes with them for 4 minutes, until pulpy.
     fr: Faites-y blondir l'ail avec le piment 1 minute, puis ajoutez les tomates et laissez-les compoter 4 minutes.
-    es: Dora el ajo con la guindilla 1 minuto, agrega los tomates y sofríe 4 minutos, hasta que estén deshechos.
+    es: Añade el ajo y la guindilla y rehoga 1 minuto, hasta que suelten su aroma. Agrega los tomates y sofríe 4 minutos, hasta que estén deshechos.
   - uses: [lemon-juice, cilantro]
     en: Whisk the lentils until creamy, then swirl in the contents of the frying pan and the lemon juice. Ladle over the rice and top with cilantro.
     fr: Fouettez les lentilles pour les rendre crémeuses, puis ajoutez le contenu de la poêle et le jus de citron. Servez sur le riz, avec la coriandre.

@@ -3,7 +3,7 @@ short: {en: Shrimp revuelto, fr: Œufs aux crevettes, es: Revuelto de gambas}
 description:
   en: Spain's soft supper eggs, folded through garlicky shrimp and asparagus.
   fr: Des œufs brouillés à l'espagnole, avec crevettes à l'ail et asperges vertes.
-  es: Huevos jugosos con gambas al ajo y espárragos trigueros.
+  es: Huevos jugosos con gambas al ajillo y espárragos verdes.
 cuisine: spanish
 category: eggs
 picture:
@@ -40,7 +40,7 @@ steps:
     timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
     en: Add the garlic and shrimp and toss for 3 minutes, until pink and opaque.
     fr: Ajoutez l'ail et les crevettes et faites-les sauter 3 minutes, jusqu'à ce qu'elles soient roses et opaques.
-    es: Añade el ajo y las gambas y saltea 3 minutos, hasta que estén rosadas y opacas.
+    es: Añade el ajo y las gambas y saltea 3 minutos, hasta que las gambas estén rosadas y opacas.
   - uses: [egg, salt, country-bread]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: On low heat, add the eggs and salt and fold for 2 minutes, until softly set. Serve at once with bread. Use pasteurized eggs for anyone vulnerable.

@@ -46,22 +46,22 @@ steps:
     es: Calienta el horno a 220 °C (425 °F). En una bandeja honda de {pan} apta para el fuego, mezcla las patatas y los ajos sin pelar con el aceite y la sal restante. Deja un hueco en el centro.
   - uses: [butter, thyme-sprig, lemon]
     en: Blot the bird again. Ease the skin from the breast with your fingers and spread the butter under it and over the legs. Put the thyme and lemon inside, tie the legs and set it in the pan.
-    fr: Épongez de nouveau la volaille. Décollez du doigt la peau des blancs, glissez-y du beurre et étalez le reste sur les cuisses. Farcissez de thym et de citron, ficelez et posez dans le plat.
-    es: Vuelve a secar el ave. Despega con los dedos la piel de la pechuga y unta la mantequilla por debajo y sobre los muslos. Mete dentro el tomillo y el limón, ata las patas y ponlo en la bandeja.
+    fr: Épongez de nouveau la volaille. Décollez du doigt la peau des blancs, glissez-y du beurre et étalez le reste sur les cuisses. Mettez le thym et le citron à l'intérieur, ficelez les cuisses et posez le poulet dans le plat.
+    es: Vuelve a secar el pollo. Despega con los dedos la piel de la pechuga y unta la mantequilla por debajo y sobre los muslos. Mete dentro el tomillo y el limón, ata las patas y ponlo en la bandeja.
   - timers: [{en: 'Chicken, turn oven down', fr: 'Poulet, baisser le four', es: 'Pollo, bajar el horno'}]
     en: Roast for 25 minutes, until the skin starts to color. Turn the potatoes in the fat and lower the oven to 190 °C (375 °F).
-    fr: Enfournez 25 minutes, jusqu'à ce que la peau commence à dorer. Retournez les pommes de terre dans le gras et baissez à 190 °C (375 °F).
+    fr: Enfournez 25 minutes, jusqu'à ce que la peau commence à dorer. Retournez les pommes de terre dans le gras et baissez le four à 190 °C (375 °F).
     es: Asa 25 minutos, hasta que la piel empiece a dorarse. Da la vuelta a las patatas en la grasa y baja el horno a 190 °C (375 °F).
   - timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Roast for 45–55 minutes more, until the thickest part of the thigh reads 74 °C (165 °F), away from the bone.
-    fr: Poursuivez 45 à 55 minutes, jusqu'à 74 °C (165 °F) au plus épais de la cuisse, sans toucher l'os.
+    fr: Poursuivez la cuisson 45 à 55 minutes, jusqu'à ce qu'un thermomètre piqué au plus épais de la cuisse, sans toucher l'os, indique 74 °C (165 °F).
     es: Sigue asando de 45 a 55 minutos, hasta que la parte más gruesa del muslo marque 74 °C (165 °F), sin tocar el hueso.
   - timers: [{en: Resting chicken, fr: Repos du poulet, es: Reposo del pollo}]
     en: Tip the juices from the cavity into the pan and rest the chicken on a board for 15 minutes, so that it stays moist when carved. Keep the potatoes hot in a dish in the switched-off oven.
-    fr: Videz le jus du poulet dans le plat et laissez-le reposer 15 minutes sur une planche, pour qu'il reste moelleux. Gardez les pommes de terre à part dans le four éteint.
-    es: Vacía en la bandeja el jugo del interior y deja reposar el pollo 15 minutos en una tabla, para que quede jugoso. Guarda las patatas en una fuente, en el horno apagado.
+    fr: Inclinez le poulet pour vider son jus dans le plat, puis laissez-le reposer 15 minutes sur une planche, pour qu'il reste moelleux. Gardez les pommes de terre au chaud dans un autre plat, dans le four éteint.
+    es: Vierte en la bandeja el jugo del interior del pollo y déjalo reposar 15 minutos en una tabla, para que quede jugoso. Mantén las patatas calientes en una fuente, dentro del horno apagado.
   - uses: [chicken-stock]
     timers: [{en: Pan juices, fr: Jus, es: Salsa}]
     en: Spoon off the fat, add the stock and boil for 3 minutes, scraping, until slightly syrupy. Squeeze in some of the soft garlic. Carve, and pass the juices at the table.
-    fr: Dégraissez le plat, déglacez au bouillon et faites réduire 3 minutes, jusqu'à obtenir un jus un peu sirupeux. Pressez-y un peu d'ail confit. Découpez et servez le jus en saucière.
-    es: Desgrasa la bandeja, añade el caldo y hierve 3 minutos, rascando, hasta que espese un poco. Añade la pulpa de algunos ajos asados. Trincha y sirve la salsa aparte.
+    fr: Dégraissez le plat, déglacez au bouillon et faites réduire 3 minutes, jusqu'à obtenir un jus un peu sirupeux. Pressez-y un peu d'ail confit. Découpez le poulet et servez le jus en saucière.
+    es: Desgrasa la bandeja, añade el caldo y deja hervir 3 minutos, raspando el fondo, hasta que espese un poco. Añade la pulpa de algunos ajos asados. Trincha y sirve la salsa aparte.

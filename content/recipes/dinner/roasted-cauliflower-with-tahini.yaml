@@ -45,20 +45,20 @@ steps:
   - timers: [{en: 'Cauliflower, turn', fr: 'Chou-fleur, retourner', es: 'Coliflor, dar la vuelta'}]
     en: Roast on the lowest rack for 20 minutes, until deep brown underneath.
     fr: Enfournez 20 minutes sur la grille du bas, jusqu'à ce que le dessous soit bien brun.
-    es: Asa 20 minutos en la parte baja del horno, hasta que estén bien tostados por debajo.
+    es: Asa los gajos 20 minutos en la parte baja del horno, hasta que estén bien tostados por debajo.
   - uses: [chickpeas, olive-oil 1/4]
     timers: [{en: Cauliflower and chickpeas, fr: Chou-fleur et pois chiches, es: Coliflor y garbanzos}]
     en: Turn the wedges. Dry the chickpeas, toss them in the remaining oil, scatter them around and roast for 15 minutes, until the cores are tender to a knife.
-    fr: Retournez les quartiers. Séchez les pois chiches, enrobez-les du reste de l'huile, répartissez-les autour et poursuivez 15 minutes, jusqu'à ce que le trognon soit tendre.
+    fr: Retournez les quartiers. Séchez les pois chiches, enrobez-les du reste de l'huile, répartissez-les autour et poursuivez la cuisson 15 minutes, jusqu'à ce que le trognon soit tendre sous la pointe d'un couteau.
     es: Dales la vuelta. Seca los garbanzos, mézclalos con el aceite restante, repártelos alrededor y asa 15 minutos, hasta que el tronco esté tierno al pincharlo.
   - uses: [red-onion, sumac, lemon-juice 1/4]
     en: Meanwhile, scrunch the onion with the sumac and a little of the lemon juice until it goes limp and pink.
     fr: Pendant ce temps, malaxez l'oignon avec le sumac et une partie du jus de citron, jusqu'à ce qu'il s'assouplisse et rosisse.
-    es: Mientras, estruja la cebolla con el zumaque y un poco del zumo de limón, hasta que se ablande y se ponga rosa.
+    es: Mientras, estruja la cebolla con el zumaque y parte del zumo de limón, hasta que se ablande y se ponga rosa.
   - uses: [tahini, garlic-clove, lemon-juice 3/4, salt 1/3, water]
     en: Whisk the tahini with the garlic and the remaining lemon juice and salt. It will seize; whisk in the water a little at a time until it is pale and pours.
-    fr: Fouettez le tahini avec l'ail et le reste du jus de citron et du sel. Il va figer ; ajoutez l'eau petit à petit, jusqu'à obtenir une sauce claire et coulante.
-    es: Bate el tahini con el ajo y el resto del zumo y de la sal. Se espesará; añade el agua poco a poco hasta que quede claro y fluido.
+    fr: Fouettez le tahini avec l'ail et le reste du jus de citron et du sel. Il va figer ; incorporez l'eau petit à petit en fouettant, jusqu'à obtenir une sauce claire et coulante.
+    es: Bate el tahini con el ajo y el resto del zumo y de la sal. Se espesará de golpe; añade el agua poco a poco, sin dejar de batir, hasta obtener una salsa clara y fluida.
   - uses: [parsley, mint, pomegranate-seeds, pita]
     en: Spread the sauce on a platter and set the cauliflower and chickpeas on it. Toss the parsley, mint and pomegranate with the onion and pile on top. Warm the pitas in the cooling oven to go alongside.
     fr: Étalez la sauce sur un plat et posez-y le chou-fleur et les pois chiches. Mêlez le persil, la menthe et la grenade à l'oignon, et couvrez-en le tout. Servez avec les pains pita tiédis dans le four éteint.

@@ -51,5 +51,5 @@ steps:
     es: Cuela el arroz y el maíz, enfríalos bajo el grifo y escúrrelos muy bien.
   - uses: [tomato, cucumber, chickpeas, black-olives, basil]
     en: Toss in the dressing with the tomatoes, cucumber, chickpeas, olives and basil. Serve at once, or refrigerate and eat by the next day.
-    fr: Mêlez-les à la vinaigrette avec les tomates, le concombre, les pois chiches, les olives et le basilic. Servez aussitôt, ou gardez au frais jusqu'au lendemain.
-    es: Mézclalos con la vinagreta, el tomate, el pepino, los garbanzos, las aceitunas y la albahaca. Sirve enseguida o guarda en la nevera hasta el día siguiente.
+    fr: Mêlez-les à la vinaigrette avec les tomates, le concombre, les pois chiches, les olives et le basilic. Servez aussitôt, ou gardez au réfrigérateur jusqu'au lendemain au plus tard.
+    es: Mézclalos con la vinagreta, el tomate, el pepino, los garbanzos, las aceitunas y la albahaca. Sirve la ensalada enseguida o guárdala en la nevera, como mucho hasta el día siguiente.

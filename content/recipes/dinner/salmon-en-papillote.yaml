@@ -34,20 +34,20 @@ ingredients:
   - {item: country-bread, amount: to serve}
 steps:
   - en: Heat the oven to 200 °C (400 °F) with a baking sheet inside. For each person, cut a square of parchment paper as long as your forearm and crease it down the middle.
-    fr: Préchauffez le four à 200 °C (400 °F) avec une plaque. Découpez pour chaque convive un carré de papier cuisson long comme l'avant-bras et marquez un pli au milieu.
+    fr: Préchauffez le four à 200 °C (400 °F), avec une plaque à l'intérieur. Découpez pour chaque convive un carré de papier cuisson long comme l'avant-bras et marquez un pli au milieu.
     es: Calienta el horno a 200 °C (400 °F) con una bandeja dentro. Corta por persona un cuadrado de papel de horno del largo de tu antebrazo y marca un pliegue en el centro.
   - uses: [fennel-bulb, zucchini, olive-oil, salt 1/2]
     en: Toss the fennel and zucchini with the oil and half the salt; they must be paper-thin to cook in time. Make a bed of them beside each crease.
-    fr: Mélangez le fenouil et les courgettes avec l'huile et la moitié du sel ; ils doivent être très fins pour cuire à temps. Faites-en un lit le long de chaque pli.
-    es: Mezcla el hinojo y los calabacines con el aceite y la mitad de la sal; deben ser finísimos para hacerse a tiempo. Forma una cama junto a cada pliegue.
+    fr: Mélangez le fenouil et les courgettes avec l'huile et la moitié du sel ; les légumes doivent être émincés très finement pour cuire à temps. Faites-en un lit le long de chaque pli.
+    es: Mezcla el hinojo y los calabacines con el aceite y la mitad de la sal; las láminas deben ser finísimas para hacerse a tiempo. Forma una cama de verduras junto a cada pliegue.
   - uses: [salmon-fillet, salt 1/2, black-pepper, lemon 1/2, white-wine]
     en: Set the salmon on top and season with the remaining salt and some pepper. Cover with thin slices cut from half the lemon and spoon over the wine.
-    fr: Posez le saumon dessus, avec le reste du sel et du poivre. Couvrez de fines rondelles taillées dans la moitié du citron et arrosez de vin.
-    es: Coloca encima el salmón, con el resto de la sal y pimienta. Cúbrelo con la mitad del limón en rodajas finas y riega con el vino.
+    fr: Posez le saumon dessus, assaisonnez-le avec le reste du sel et poivrez. Couvrez de fines rondelles taillées dans la moitié du citron et arrosez de vin.
+    es: Coloca encima el salmón y sazónalo con el resto de la sal y pimienta. Cúbrelo con la mitad del limón en rodajas finas y riega con el vino.
   - timers: [{en: Parcels, fr: Papillotes, es: Papillotes}]
     en: Fold the paper over and pleat the edges tightly. Bake on the hot sheet for 13–15 minutes, until the parcels puff and the fish flakes.
-    fr: Rabattez le papier et fermez hermétiquement en plissant les bords. Enfournez sur la plaque chaude 13 à 15 minutes, jusqu'à ce que les papillotes gonflent et que la chair s'effeuille.
-    es: Dobla el papel y sella los bordes con pliegues apretados. Hornea en la bandeja caliente de 13 a 15 minutos, hasta que se inflen y el pescado se separe en lascas.
+    fr: Rabattez le papier et fermez hermétiquement en plissant les bords. Enfournez sur la plaque chaude 13 à 15 minutes, jusqu'à ce que les papillotes gonflent et que le saumon s'effeuille.
+    es: Dobla el papel y sella los bordes con pliegues apretados. Hornea en la bandeja caliente de 13 a 15 minutos, hasta que los papillotes se inflen y el pescado se separe en lascas.
   - uses: [dill, lemon 1/2, country-bread]
     en: Slit the parcels open on the plates, minding the steam. Add the dill and a squeeze from the rest of the lemon. Serve with bread.
     fr: Fendez les papillotes dans les assiettes en prenant garde à la vapeur. Ajoutez l'aneth et pressez le reste du citron. Accompagnez de pain.

@@ -39,27 +39,27 @@ ingredients:
 steps:
   - uses: [whole-sea-bass, lemon 1/2, parsley 1/3]
     en: Have the sea bass gutted but not scaled, as the scales keep the salt out. Heat the oven to 200 °C (400 °F). Dry the fish, fill it with half the lemons in slices and the parsley stems, and press the belly shut.
-    fr: Faites vider le bar sans l'écailler, car les écailles le protègent du sel. Préchauffez le four à 200 °C (400 °F). Séchez le poisson, garnissez-le de la moitié des citrons en rondelles et des tiges du persil, puis refermez bien le ventre.
+    fr: Faites vider le bar sans le faire écailler, car les écailles le protègent du sel. Préchauffez le four à 200 °C (400 °F). Séchez le poisson, garnissez-le de la moitié des citrons en rondelles et des tiges du persil, puis refermez bien le ventre.
     es: Pide la lubina eviscerada pero con escamas, que la protegen de la sal. Calienta el horno a 200 °C (400 °F). Seca la lubina, rellénala con la mitad de los limones en rodajas y los tallos del perejil, y cierra bien el vientre.
   - uses: [coarse-salt, egg-white, water]
     en: Work the salt, egg whites and water together with your hands until the mixture holds its shape like wet sand.
     fr: Malaxez le gros sel, les blancs d'œufs et l'eau, jusqu'à ce que le mélange se tienne comme du sable mouillé.
-    es: Mezcla con las manos la sal, las claras y el agua, hasta que se compacte como arena mojada.
+    es: Mezcla con las manos la sal, las claras y el agua, hasta que la mezcla se compacte como arena mojada.
   - en: Pat a finger-thick bed of it onto a lined rimmed baking sheet. Lay the fish on top and bury it, sealing every crack; the tail may stick out. Poke a hole for a thermometer just behind the head.
-    fr: Tassez-en un lit épais d'un doigt sur une plaque chemisée. Posez le poisson et enfouissez-le sans laisser de fissure ; la queue peut dépasser. Percez un trou pour le thermomètre derrière la tête.
-    es: Forma una cama de un dedo de grosor en una bandeja con papel. Coloca el pescado y entiérralo sin dejar grietas; la cola puede asomar. Haz un agujero para el termómetro detrás de la cabeza.
+    fr: Tassez-en un lit épais d'un doigt sur une plaque à rebords tapissée de papier cuisson. Posez le poisson dessus et recouvrez-le du reste du mélange sans laisser de fissure ; la queue peut dépasser. Percez un trou pour le thermomètre derrière la tête.
+    es: Forma una cama de sal de un dedo de grosor en una bandeja con papel de horno. Coloca encima el pescado y cúbrelo con el resto sin dejar grietas; la cola puede asomar. Haz un agujero para el termómetro detrás de la cabeza.
   - timers: [{en: Fish, fr: Poisson, es: Lubina}, {en: Resting fish, fr: Repos du poisson, es: Reposo de la lubina}]
     en: Bake for 30–35 minutes, until the crust is hard and the flesh reads 57 °C (135 °F). Leave it sealed out of the oven for 10 minutes, to rise to 63 °C (145 °F).
-    fr: Enfournez 30 à 35 minutes, jusqu'à ce que la croûte soit dure et la chair à 57 °C (135 °F). Laissez reposer 10 minutes hors du four, sans ouvrir, pour atteindre 63 °C (145 °F).
-    es: Hornea de 30 a 35 minutos, hasta que la costra esté dura y la carne marque 57 °C (135 °F). Déjala 10 minutos fuera del horno, sin abrir, para que suba a 63 °C (145 °F).
+    fr: Enfournez 30 à 35 minutes, jusqu'à ce que la croûte soit dure et la chair à 57 °C (135 °F). Laissez reposer 10 minutes hors du four, sans casser la croûte, pour que la chair atteigne 63 °C (145 °F).
+    es: Hornea de 30 a 35 minutos, hasta que la costra esté dura y la carne marque 57 °C (135 °F). Deja reposar la lubina 10 minutos fuera del horno, sin romper la costra, para que suba a 63 °C (145 °F).
   - uses: [orange, fennel-bulb, mint]
     en: While it bakes, cut the peel and pith from the oranges and slice out the segments over a bowl. Toss them and their juice with the fennel and mint.
     fr: Pendant la cuisson, pelez les oranges à vif et levez les suprêmes au-dessus d'un saladier. Mélangez-les, avec leur jus, au fenouil et à la menthe.
-    es: Mientras se hornea, pela las naranjas a lo vivo y saca los gajos sobre un bol. Mézclalos, con su zumo, con el hinojo y la menta.
+    es: Mientras se hornea, pela las naranjas a lo vivo y saca los gajos sobre un bol. Mezcla los gajos y su zumo con el hinojo y la menta.
   - uses: [parsley 2/3, capers, olive-oil, lemon 1/2]
     en: Chop the parsley leaves and stir them with the capers, oil and the juice of the remaining lemon. Spoon half of this over the salad.
-    fr: Hachez les feuilles de persil et mélangez-les avec les câpres, l'huile et le jus du citron restant. Versez-en la moitié sur la salade.
-    es: Pica las hojas de perejil y mézclalas con las alcaparras, el aceite y el zumo del limón restante. Aliña la ensalada con la mitad.
+    fr: Hachez les feuilles de persil et mélangez-les avec les câpres, l'huile et le jus du citron restant. Versez la moitié de cette sauce sur la salade.
+    es: Pica las hojas de perejil y mézclalas con las alcaparras, el aceite y el zumo del limón restante. Vierte la mitad de este aliño sobre la ensalada.
   - uses: [country-bread]
     en: Crack the crust along its side, lift it off and brush away loose salt. Peel back the skin, ease off the top fillet, then pull out the spine to free the other. Serve with the salad, the rest of the dressing and bread.
     fr: Cassez la croûte sur le côté, soulevez-la et balayez le sel. Ôtez la peau, levez le filet du dessus, puis retirez l'arête pour dégager l'autre. Servez avec la salade, le reste de la sauce et du pain.

@@ -42,8 +42,8 @@ steps:
   - uses: [bacon, onion, carrot]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Cook the bacon, onion and carrots in the pot for 5 minutes, until the onion is soft.
-    fr: Faites-y revenir les lardons, l'oignon et les carottes 5 minutes, jusqu'à ce que l'oignon soit tendre.
-    es: Rehoga el beicon, la cebolla y las zanahorias 5 minutos, hasta que la cebolla esté blanda.
+    fr: Dans la même cocotte, faites revenir les lardons, l'oignon et les carottes 5 minutes, jusqu'à ce que l'oignon soit tendre.
+    es: En la misma cazuela, rehoga el beicon, la cebolla y las zanahorias 5 minutos, hasta que la cebolla esté blanda.
   - uses: [green-lentils, water, thyme-sprig, bay-leaf]
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
     en: Add the lentils, water, herbs and sausages and bring to a boil. Cover and simmer for 30 minutes, topping up if dry, until the lentils are tender and the sausages reach 71 °C (160 °F).

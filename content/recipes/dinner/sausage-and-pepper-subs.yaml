@@ -22,6 +22,7 @@ effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: sausage, amount: 4, whole: true}
@@ -36,20 +37,20 @@ ingredients:
 steps:
   - uses: [olive-oil, sausage]
     timers: [{en: Browning sausages, fr: Saucisses à dorer, es: Dorar las salchichas}]
-    en: Brown the sausages in the oil in a large skillet over medium-high heat for 5 minutes, turning often. Move them to a plate.
-    fr: Dans une grande poêle, faites dorer les saucisses dans l'huile 5 minutes à feu assez vif, en les retournant souvent. Réservez.
-    es: Dora las salchichas en el aceite 5 minutos a fuego medio-alto en una sartén grande, girándolas a menudo. Pásalas a un plato.
+    en: Brown the sausages in the oil in a {pan} skillet over medium-high heat for 5 minutes, turning often. Move them to a plate.
+    fr: Dans une poêle de {pan}, faites dorer les saucisses dans l'huile 5 minutes à feu assez vif, en les retournant souvent. Réservez.
+    es: Dora las salchichas en el aceite 5 minutos a fuego medio-alto en una sartén de {pan}, girándolas a menudo. Pásalas a un plato.
   - uses: [red-bell-pepper, green-bell-pepper, onion, fennel-seeds, salt]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
     en: Add the peppers, onion, fennel seeds and salt and fry for 6 minutes, until softening and browned at the edges.
-    fr: Faites-y revenir les poivrons et l'oignon 6 minutes avec les graines de fenouil et le sel, jusqu'à ce qu'ils commencent à dorer.
-    es: Saltea los pimientos y la cebolla con las semillas de hinojo y la sal 6 minutos, hasta que empiecen a dorarse.
+    fr: Dans la même poêle, faites revenir les poivrons et l'oignon 6 minutes avec les graines de fenouil et le sel, jusqu'à ce que les légumes commencent à fondre et à dorer.
+    es: Saltea los pimientos y la cebolla con las semillas de hinojo y la sal 6 minutos, hasta que empiecen a ablandarse y se doren por los bordes.
   - uses: [passata]
     timers: [{en: Sausages in sauce, fr: Saucisses en sauce, es: Salchichas en salsa}]
-    en: Stir in the passata and nestle in the sausages. Cover and simmer for 10 minutes, until the peppers are soft and the sausages reach 71 °C (160 °F).
-    fr: Ajoutez le coulis et les saucisses. Couvrez et laissez mijoter 10 minutes, jusqu'à ce que les poivrons soient fondants et que les saucisses atteignent 71 °C (160 °F).
-    es: Añade el tomate y las salchichas. Tapa y cuece 10 minutos, hasta que los pimientos estén tiernos y las salchichas alcancen 71 °C (160 °F).
+    en: Stir in the passata and nestle in the sausages. Cover and simmer over medium-low heat for 10 minutes, until the peppers are soft and the sausages reach 71 °C (160 °F).
+    fr: Ajoutez le coulis et les saucisses. Couvrez et laissez mijoter 10 minutes à feu assez doux, jusqu'à ce que les poivrons soient fondants et que les saucisses atteignent 71 °C (160 °F).
+    es: Añade el tomate y las salchichas. Tapa y cuece 10 minutos a fuego medio-bajo, hasta que los pimientos estén tiernos y las salchichas alcancen 71 °C (160 °F).
   - uses: [red-wine-vinegar, sandwich-roll]
     en: Stir in the vinegar. Split the rolls and fill each with a sausage and a heap of peppers.
     fr: Relevez avec le vinaigre. Ouvrez les pains et garnissez chacun d'une saucisse et de poivrons.
-    es: Añade el vinagre. Abre los panes y rellena cada uno con una salchicha y abundantes pimientos.
+    es: Añade el vinagre. Abre los panecillos y rellena cada uno con una salchicha y abundantes pimientos.

@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 2 tsp}
   - {item: sausage, amount: 400 g}
@@ -32,13 +33,13 @@ ingredients:
 steps:
   - uses: [olive-oil, sausage]
     timers: [{en: Sausage, fr: Saucisse, es: Salchicha}]
-    en: Heat the oil in a large deep skillet over medium-high heat. Squeeze the sausage out of its casings into the pan and fry for 6 minutes, breaking it up, until browned and at 71 °C (160 °F).
-    fr: Chauffez l'huile à feu assez vif dans une grande sauteuse. Ôtez la peau des saucisses et faites dorer la chair 6 minutes en l'émiettant, jusqu'à ce qu'elle atteigne 71 °C (160 °F).
-    es: Calienta el aceite a fuego medio-alto en una sartén honda grande. Quita la piel a las salchichas y dora la carne 6 minutos, desmenuzándola, hasta alcanzar 71 °C (160 °F).
+    en: Heat the oil in a deep {pan} skillet over medium-high heat. Squeeze the sausage out of its casings into the pan and fry for 6 minutes, breaking it up, until browned and at 71 °C (160 °F).
+    fr: Chauffez l'huile à feu assez vif dans une sauteuse de {pan}. Ôtez la peau des saucisses et faites dorer la chair 6 minutes en l'émiettant, jusqu'à ce qu'elle atteigne 71 °C (160 °F).
+    es: Calienta el aceite a fuego medio-alto en una sartén honda de {pan}. Quita la piel a las salchichas y dora la carne 6 minutos, desmenuzándola, hasta que alcance 71 °C (160 °F).
   - uses: [gnocchi, chicken-stock, heavy-cream]
     timers: [{en: Gnocchi, fr: Gnocchis, es: Ñoquis}]
     en: Add the gnocchi, stock and cream and bring to a simmer. Cover and cook over medium heat for 5 minutes, stirring halfway, until tender.
-    fr: Ajoutez les gnocchis, le bouillon et la crème et portez à frémissement. Couvrez et cuisez 5 minutes à feu moyen en remuant à mi-cuisson, jusqu'à ce qu'ils soient tendres.
+    fr: Ajoutez les gnocchis, le bouillon et la crème et portez à frémissement. Couvrez et cuisez 5 minutes à feu moyen en remuant à mi-cuisson, jusqu'à ce que les gnocchis soient tendres.
     es: Añade los ñoquis, el caldo y la nata. Cuando hierva, tapa y cuece 5 minutos a fuego medio, removiendo a media cocción, hasta que estén tiernos.
   - uses: [spinach, parmesan, black-pepper]
     en: Stir in the spinach until it wilts, then the Parmesan and pepper.

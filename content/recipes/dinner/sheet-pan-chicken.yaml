@@ -18,7 +18,7 @@ picture:
 vibes: [cozy, comforting]
 effort: medium
 servings: 4
-minutes: {active: 15, total: 55}
+minutes: {active: 15, total: 60}
 needs: [oven]
 ingredients:
   - {item: new-potato, amount: 700 g, prep: halved}
@@ -37,14 +37,14 @@ steps:
     es: Calienta el horno a 220 °C (425 °F). Seca el pollo y mézclalo con las patatas, dos tercios del aceite, el pimentón, el ajo en polvo, el orégano y la sal.
   - timers: [{en: "Chicken, add broccoli", fr: "Poulet, ajouter le brocoli", es: "Pollo, añadir el brócoli"}]
     en: Spread in a single layer on a large sheet pan, or more than one, with the chicken skin side up. Roast for 25 minutes, until starting to brown.
-    fr: Étalez le tout en une seule couche sur une grande plaque, ou plusieurs, la peau vers le haut. Enfournez 25 minutes, jusqu'à ce que le poulet commence à dorer.
-    es: Extiende todo en una sola capa en una bandeja grande, o en varias, con la piel hacia arriba. Asa 25 minutos, hasta que empiece a dorarse.
+    fr: Étalez le tout en une seule couche sur une ou plusieurs grandes plaques, la peau du poulet vers le haut. Enfournez 25 minutes, jusqu'à ce que le poulet commence à dorer.
+    es: Extiende todo en una sola capa en una bandeja grande, o en varias, con la piel del pollo hacia arriba. Asa 25 minutos, hasta que empiece a dorarse.
   - uses: [broccoli, olive-oil 1/3]
     timers: [{en: Chicken and broccoli, fr: Poulet et brocoli, es: Pollo y brócoli}]
     en: Toss the broccoli with the remaining oil and tuck it into the gaps. Roast for 15 minutes, until the potatoes are tender and the chicken reaches 74 °C (165 °F).
-    fr: Enrobez le brocoli du reste de l'huile et glissez-le entre les morceaux. Poursuivez 15 minutes, jusqu'à ce que les pommes de terre soient tendres et que le poulet atteigne 74 °C (165 °F).
+    fr: Enrobez le brocoli du reste de l'huile et glissez-le entre les morceaux. Poursuivez la cuisson 15 minutes, jusqu'à ce que les pommes de terre soient tendres et que le poulet atteigne 74 °C (165 °F).
     es: Mezcla el brócoli con el aceite restante y repártelo por los huecos. Asa 15 minutos, hasta que las patatas estén tiernas y el pollo alcance 74 °C (165 °F).
   - uses: [lemon]
     en: Turn the vegetables in the pan juices and squeeze the lemon over everything.
-    fr: Retournez les légumes dans le jus de cuisson et arrosez le tout de citron.
+    fr: Retournez les légumes dans le jus de cuisson et arrosez le tout de jus de citron.
     es: Remueve las verduras en los jugos de la bandeja y exprime el limón por encima.

@@ -40,17 +40,17 @@ steps:
     timers: [{en: Flour, fr: Farine, es: Harina}]
     en: Stir the chickpea flour in a dry heavy pot over medium heat for 3–4 minutes, until a shade darker and nutty-smelling. Sift it into a bowl and wipe the pot.
     fr: Dans une cocotte à feu moyen, remuez la farine de pois chiche à sec 3 à 4 minutes, jusqu'à ce qu'elle fonce un peu et sente la noisette. Tamisez-la dans un bol et essuyez la cocotte.
-    es: Tuesta la harina de garbanzo en una cazuela gruesa de 3 a 4 minutos a fuego medio, removiendo, hasta que tome algo de color y huela a frutos secos. Tamízala sobre un bol y limpia la cazuela.
+    es: Tuesta la harina de garbanzo en una cazuela de fondo grueso, sin aceite, de 3 a 4 minutos a fuego medio, removiendo, hasta que tome algo de color y huela a frutos secos. Tamízala sobre un bol y limpia la cazuela.
   - uses: [vegetable-oil, red-onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: Fry the onions in the oil over medium-high heat for 6 minutes, until soft and starting to brown.
-    fr: Faites revenir les oignons dans l'huile 6 minutes à feu assez vif, jusqu'à ce qu'ils commencent à dorer.
-    es: Sofríe las cebollas en el aceite 6 minutos a fuego medio-alto, hasta que empiecen a dorarse.
+    fr: Faites revenir les oignons dans l'huile 6 minutes à feu assez vif, jusqu'à ce qu'ils soient tendres et commencent à dorer.
+    es: Sofríe las cebollas en el aceite 6 minutos a fuego medio-alto, hasta que se ablanden y empiecen a dorarse.
   - uses: [garlic-clove, berbere, tomato]
-    timers: [{en: Spices, fr: Épices, es: Especias}]
+    timers: [{en: Spices, fr: Épices, es: Sofrito}]
     en: Add the garlic, berbere and tomatoes and cook for 3 minutes, stirring, until thick and dark red.
     fr: Ajoutez l'ail, le berbéré et les tomates et remuez 3 minutes, jusqu'à obtenir une pâte rouge sombre.
-    es: Añade el ajo, el berbere y los tomates y remueve 3 minutos, hasta tener una pasta de color rojo oscuro.
+    es: Añade el ajo, el berbere y los tomates y remueve 3 minutos, hasta obtener una pasta de color rojo oscuro.
   - uses: [water, salt]
     timers: [{en: Shiro, fr: Shiro, es: Shiro}]
     en: Whisk the water and salt gradually into the flour, pour into the pot and stir until it boils. Simmer on low, lid ajar, for 12 minutes, stirring often, until it has no raw taste and falls thickly from the spoon.

@@ -47,13 +47,13 @@ steps:
   - uses: [ketchup, passata, worcestershire, yellow-mustard, brown-sugar, salt]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the ketchup, passata, Worcestershire sauce, mustard, sugar and salt. Simmer gently for 8 minutes, until the mixture mounds on a spoon.
-    fr: Ajoutez le ketchup, le coulis, la sauce Worcestershire, la moutarde, le sucre et le sel. Laissez réduire 8 minutes à feu doux, jusqu'à ce que le mélange tienne dans la cuillère.
-    es: Añade el kétchup, el tomate, la salsa Worcestershire, la mostaza, el azúcar y la sal. Cuece 8 minutos a fuego suave, hasta que quede bien espeso.
+    fr: Ajoutez le ketchup, le coulis, la sauce Worcestershire, la moutarde, la cassonade et le sel. Laissez réduire 8 minutes à feu doux, jusqu'à ce que le mélange tienne dans la cuillère.
+    es: Añade el kétchup, el tomate, la salsa Worcestershire, la mostaza, el azúcar y la sal. Cuece 8 minutos a fuego suave, hasta que la mezcla quede bien espesa.
   - uses: [burger-bun]
     timers: [{en: Buns, fr: Pains, es: Panes}]
     en: Meanwhile, split the buns and toast them cut side down in a dry pan for 2 minutes, until golden.
     fr: Pendant ce temps, ouvrez les pains et faites-les dorer 2 minutes à sec dans une poêle, côté mie.
-    es: Mientras, abre los panes y tuéstalos 2 minutos por la miga en una sartén sin aceite, hasta que se doren.
+    es: Mientras, abre los panes y tuéstalos 2 minutos por el lado del corte en una sartén sin aceite, hasta que se doren.
   - uses: [carrot, dill-pickle]
     en: Pile the beef into the buns, top with the pickles and serve with the carrot sticks.
     fr: Garnissez les pains avec la viande et les cornichons, et servez avec les bâtonnets de carotte.

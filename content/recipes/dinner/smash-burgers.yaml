@@ -46,22 +46,22 @@ steps:
   - uses: [butter, burger-bun]
     timers: [{en: Buns, fr: Pains, es: Panes}]
     en: Butter the cut sides of the buns and toast them in a 30 cm (12-inch) cast-iron pan over medium heat for 1–2 minutes, until golden. Wipe the pan and turn the heat to high.
-    fr: Tartinez de beurre l'intérieur des pains et dorez-les 1 à 2 minutes à feu moyen dans une poêle en fonte de 30 cm (12 po). Essuyez-la et passez à feu vif.
-    es: Unta con la mantequilla el interior de los panes y dóralos de 1 a 2 minutos a fuego medio en una sartén de hierro de 30 cm (12 pulgadas). Límpiala y sube el fuego al máximo.
+    fr: Tartinez de beurre l'intérieur des pains et dorez-les 1 à 2 minutes à feu moyen dans une poêle en fonte de 30 cm (12 po). Essuyez la poêle et passez à feu vif.
+    es: Unta con la mantequilla el interior de los panes y dóralos de 1 a 2 minutos a fuego medio en una sartén de hierro de 30 cm (12 pulgadas). Limpia la sartén y sube el fuego al máximo.
   - uses: [ground-beef, vegetable-oil]
     en: Gather the beef, ideally a fatty grind, into loose egg-sized balls. Rub the pan with the oil. When it smokes, add a few balls and crush them very thin with a stiff spatula, through a square of parchment.
-    fr: Formez des boules de bœuf, plutôt gras, de la taille d'un œuf, sans tasser. Graissez la poêle avec l'huile. Quand elle fume, posez-y quelques boules et aplatissez-les au maximum à la spatule, sous un carré de papier cuisson.
-    es: Haz con la carne, mejor si tiene grasa, bolas sueltas del tamaño de un huevo. Unta la sartén con el aceite. Cuando humee, pon unas pocas y aplástalas muy finas con una espátula, con un trozo de papel de horno en medio.
+    fr: Sans tasser, façonnez le bœuf, de préférence assez gras, en boules de la taille d'un œuf. Graissez la poêle avec l'huile. Quand elle fume, posez-y quelques boules et aplatissez-les au maximum à la spatule, sous un carré de papier cuisson.
+    es: Haz con la carne, mejor si tiene grasa, bolas poco apretadas del tamaño de un huevo. Unta la sartén con el aceite. Cuando humee, pon unas pocas bolas, cúbrelas con un trozo de papel de horno y aplástalas con una espátula rígida hasta dejarlas muy finas.
   - uses: [salt]
     timers: [{en: Patties, fr: Steaks, es: Carne}]
     en: Peel off the paper, season with the salt and leave alone for 2 minutes, until the edges are lacy and dark brown.
     fr: Retirez le papier, saupoudrez de sel et ne touchez plus à rien pendant 2 minutes, jusqu'à ce que les bords soient bruns et dentelés.
-    es: Quita el papel, sazona con la sal y no las toques durante 2 minutos, hasta que los bordes estén bien tostados y crujientes.
+    es: Quita el papel, sala las hamburguesas y no las toques durante 2 minutos, hasta que los bordes estén bien tostados y crujientes.
   - uses: [cheddar]
-    timers: [{en: Cheese, fr: Fromage, es: Queso}]
+    timers: [{en: Patties and cheese, fr: Steaks et fromage, es: Carne con queso}]
     en: Scrape the patties up with all their crust and flip. Top with the cheddar and cook for 1 minute, until it melts and the meat is at 71 °C (160 °F). Stack in pairs and cook the rest.
-    fr: Décollez les steaks avec toute leur croûte et retournez-les. Couvrez de cheddar et laissez fondre 1 minute, jusqu'à 71 °C (160 °F) à cœur. Empilez-les par paires et faites cuire les autres.
-    es: Despégalas con toda su costra y dales la vuelta. Cubre con el queso y deja 1 minuto, hasta que se funda y la carne esté a 71 °C (160 °F). Apílalas por parejas y haz el resto.
+    fr: Décollez les steaks avec toute leur croûte et retournez-les. Couvrez de cheddar et laissez cuire 1 minute, jusqu'à ce qu'il fonde et que la viande atteigne 71 °C (160 °F) à cœur. Empilez les steaks deux par deux et faites cuire les autres.
+    es: Despégalas con toda su costra y dales la vuelta. Cúbrelas con el queso y cocina 1 minuto, hasta que se funda y la carne esté a 71 °C (160 °F). Apílalas por parejas y haz el resto.
   - uses: [lettuce-leaf, onion]
     en: Spread the buns with sauce and fill with the lettuce, patties and onion.
     fr: Nappez les pains de sauce et garnissez-les de laitue, de viande et d'oignon.

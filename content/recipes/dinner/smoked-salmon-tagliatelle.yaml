@@ -34,13 +34,13 @@ steps:
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Bring a covered saucepan of salted water to a boil. Cook the tagliatelle and peas for 7 minutes, until al dente. Save a ladle of the water and drain.
     fr: Portez à ébullition une casserole d'eau salée, à couvert. Cuisez-y les tagliatelles et les petits pois 7 minutes, jusqu'à ce que les pâtes soient al dente. Gardez une louche d'eau de cuisson et égouttez.
-    es: Pon a hervir una cazuela tapada con agua y sal. Cuece la pasta y los guisantes 7 minutos, hasta que la pasta esté al dente. Reserva un cucharón del agua y escurre.
+    es: Pon a hervir una cazuela tapada con agua y sal. Cuece los tallarines y los guisantes 7 minutos, hasta que la pasta esté al dente. Reserva un cucharón del agua de cocción y escurre el resto.
   - uses: [heavy-cream, lemon-zest, black-pepper]
     timers: [{en: Cream, fr: Crème, es: Nata}]
     en: While the pasta cooks, simmer the cream, zest and pepper in a skillet for 2 minutes, until slightly thickened.
-    fr: Pendant la cuisson des pâtes, faites frémir la crème avec le zeste et le poivre 2 minutes dans une poêle, jusqu'à ce qu'elle épaississe un peu.
+    fr: Pendant la cuisson des pâtes, faites frémir la crème avec le zeste de citron et le poivre 2 minutes dans une poêle, jusqu'à ce qu'elle épaississe un peu.
     es: Mientras se hace la pasta, cuece la nata con la ralladura y la pimienta 2 minutos en una sartén, hasta que espese un poco.
   - uses: [smoked-salmon, dill]
     en: Toss the pasta and peas in the cream, loosening with the saved water. Off the heat, fold in the salmon and dill.
     fr: Mélangez les pâtes et les petits pois à la crème, en la détendant avec l'eau de cuisson. Hors du feu, ajoutez le saumon et l'aneth.
-    es: Mezcla la pasta y los guisantes con la nata, aligerando con el agua reservada. Fuera del fuego, incorpora el salmón y el eneldo.
+    es: Mezcla la pasta y los guisantes con la nata y aligera la salsa con el agua reservada. Fuera del fuego, incorpora el salmón y el eneldo.

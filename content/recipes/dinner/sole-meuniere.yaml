@@ -3,7 +3,7 @@ short: {en: Sole meunière, fr: Sole meunière, es: Lenguado meunière}
 description:
   en: Golden fillets under foaming brown butter, lemon and parsley, with new potatoes.
   fr: Des filets dorés sous un beurre noisette au citron et au persil, avec des pommes de terre.
-  es: Filetes dorados con mantequilla tostada, limón y perejil, y patatas nuevas.
+  es: Filetes dorados con mantequilla tostada, limón y perejil, acompañados de patatas nuevas.
 cuisine: french
 category: fish
 picture:
@@ -19,7 +19,7 @@ alsoFor: [lunch]
 vibes: [indulgent]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 35}
+minutes: {active: 25, total: 35}
 needs: []
 ingredients:
   - {item: new-potato, amount: 700 g, prep: halved}
@@ -35,23 +35,23 @@ steps:
   - uses: [new-potato, salt 1/2]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Cover the potatoes with cold water, add half the salt, bring to a boil and simmer for 15 minutes, until a knife meets no resistance. Drain and keep covered.
-    fr: Couvrez les pommes de terre d'eau froide, ajoutez la moitié du sel, portez à ébullition et laissez frémir 15 minutes, jusqu'à ce que la lame y entre sans effort. Égouttez et couvrez.
+    fr: Couvrez les pommes de terre d'eau froide, ajoutez la moitié du sel, portez à ébullition et laissez frémir 15 minutes, jusqu'à ce que la lame d'un couteau y entre sans effort. Égouttez et couvrez.
     es: Cubre las patatas con agua fría, añade la mitad de la sal y, cuando hierva, cuécelas 15 minutos, hasta que el cuchillo entre sin esfuerzo. Escúrrelas y tápalas.
   - uses: [sole-fillet, salt 1/2, black-pepper, flour]
-    en: Just before frying, season the sole with the remaining salt and some pepper. Press into the flour and pat off all but a veil.
-    fr: Au dernier moment, assaisonnez la sole avec le reste du sel et du poivre. Passez les filets dans la farine et tapotez pour n'en laisser qu'un voile.
-    es: Justo antes de freír, sazona el lenguado con el resto de la sal y pimienta. Pásalo por la harina y sacúdelo para quitar el exceso.
+    en: When the potatoes are about half done, season the sole with the remaining salt and some pepper. Press into the flour and pat off all but a veil.
+    fr: À mi-cuisson des pommes de terre, assaisonnez la sole avec le reste du sel et poivrez-la. Passez les filets dans la farine et tapotez pour n'en laisser qu'un voile.
+    es: A media cocción de las patatas, sazona el lenguado con el resto de la sal y pimienta. Pásalo por la harina y sacúdelo para quitar el exceso.
   - uses: [vegetable-oil, butter 1/4]
     timers: [{en: 'Sole, first side', fr: 'Sole, première face', es: 'Lenguado, primera cara'}, {en: 'Sole, second side', fr: 'Sole, seconde face', es: 'Lenguado, segunda cara'}]
     en: Heat the oil and a knob of the butter in a 30 cm (12-inch) nonstick pan over medium-high heat. Fry the fish in batches for 2 minutes, until golden, then turn for 1 minute, until opaque. Move to warm plates.
-    fr: Chauffez l'huile et une noix de beurre à feu assez vif dans une poêle antiadhésive de 30 cm (12 po). Dorez les filets par fournées 2 minutes, puis 1 minute sur l'autre face, jusqu'à ce qu'ils soient opaques. Gardez au chaud.
-    es: Calienta el aceite y una nuez de mantequilla a fuego medio-alto en una sartén antiadherente de 30 cm (12 pulgadas). Dora los filetes por tandas 2 minutos y 1 minuto por la otra cara, hasta que estén opacos. Resérvalos calientes.
+    fr: Chauffez l'huile et une noix de beurre à feu assez vif dans une poêle antiadhésive de 30 cm (12 po). En plusieurs fois, faites dorer les filets 2 minutes, puis 1 minute sur l'autre face, jusqu'à ce qu'ils soient opaques. Gardez au chaud.
+    es: Calienta el aceite y una nuez de mantequilla a fuego medio-alto en una sartén antiadherente de 30 cm (12 pulgadas). Dora los filetes por tandas, 2 minutos por una cara y 1 minuto por la otra, hasta que estén opacos. Pásalos a platos calientes.
   - uses: [butter 3/4]
     timers: [{en: Brown butter, fr: Beurre noisette, es: Mantequilla}]
     en: Wipe out the pan and cook the rest of the butter over medium heat for 2–3 minutes, until it falls quiet and turns the color of hazelnuts.
     fr: Essuyez la poêle et faites-y cuire le reste du beurre 2 à 3 minutes à feu moyen, jusqu'à ce qu'il cesse de chanter et devienne noisette.
-    es: Limpia la sartén y cocina el resto de la mantequilla de 2 a 3 minutos a fuego medio, hasta que deje de sonar y tome color avellana.
+    es: Limpia la sartén y cocina el resto de la mantequilla de 2 a 3 minutos a fuego medio, hasta que deje de chisporrotear y tome color avellana.
   - uses: [lemon-juice, parsley]
     en: Off the heat, add the lemon juice and parsley at arm's length. Spoon the foaming butter over the fish and potatoes.
-    fr: Hors du feu, ajoutez le jus de citron et le persil en vous écartant. Nappez le poisson et les pommes de terre de ce beurre mousseux.
-    es: Fuera del fuego, añade el zumo de limón y el perejil, apartándote un poco. Riega el pescado y las patatas con la mantequilla espumosa.
+    fr: Hors du feu, ajoutez le jus de citron et le persil, en prenant garde aux projections. Nappez le poisson et les pommes de terre de ce beurre mousseux.
+    es: Fuera del fuego, añade el zumo de limón y el perejil, con cuidado porque salpica. Riega el pescado y las patatas con la mantequilla espumosa.

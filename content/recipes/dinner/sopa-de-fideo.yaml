@@ -24,35 +24,35 @@ minutes: {active: 20, total: 30}
 needs: []
 smallest: {servings: 2, because: simmer}
 ingredients:
+  - {item: vegetable-stock, amount: 1440 ml}
   - {item: spaghetti, amount: 200 g}
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}
   - {item: garlic-clove, amount: 2, prep: finely-chopped}
   - {item: ground-cumin, amount: 1/2 tsp}
   - {item: passata, amount: 360 ml}
-  - {item: vegetable-stock, amount: 1440 ml}
   - {item: zucchini, amount: 1, prep: diced}
   - {item: black-beans, amount: 240 g}
   - {item: salt, amount: to taste}
   - {item: avocado, amount: 1, prep: diced}
   - {item: lime, amount: 1, prep: in-wedges}
 steps:
-  - uses: [spaghetti, vegetable-oil]
+  - uses: [vegetable-stock, spaghetti, vegetable-oil]
     timers: [{en: Toasting noodles, fr: Pâtes à dorer, es: Dorar los fideos}]
-    en: Use fideo noodles, or snap thin spaghetti into short lengths. Stir them in the oil in a pot over medium heat for 3 minutes, until golden.
-    fr: Prenez des vermicelles, ou cassez des spaghettis fins en petits tronçons. Dans une cocotte, faites-les dorer dans l'huile 3 minutes à feu moyen, en remuant.
-    es: Usa fideos, o parte espaguetis finos en trozos cortos. Dóralos en el aceite 3 minutos a fuego medio en una olla, sin dejar de remover.
+    en: Put the stock on to heat in a covered saucepan. Use fideo noodles, or snap thin spaghetti into short lengths. Stir them in the oil in a pot over medium heat for 3 minutes, until golden.
+    fr: Mettez le bouillon à chauffer dans une casserole couverte. Prenez des vermicelles, ou cassez des spaghettis fins en petits tronçons. Dans une cocotte, faites-les dorer dans l'huile 3 minutes à feu moyen, en remuant.
+    es: Pon el caldo a calentar en un cazo tapado. Usa fideos, o parte espaguetis finos en trozos cortos. Dóralos en el aceite 3 minutos a fuego medio en una olla, sin dejar de remover.
   - uses: [onion, garlic-clove, ground-cumin, passata]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Add the onion, garlic and cumin and stir for 2 minutes, until fragrant. Pour in the passata and let it bubble up.
-    fr: Ajoutez l'oignon, l'ail et le cumin et faites revenir 2 minutes en remuant. Versez le coulis et laissez-le bouillonner un instant.
-    es: Añade la cebolla, el ajo y el comino y rehoga 2 minutos. Vierte el tomate y deja que dé un hervor.
-  - uses: [vegetable-stock, zucchini, black-beans]
+    fr: Ajoutez l'oignon, l'ail et le cumin et faites revenir 2 minutes en remuant. Quand le mélange embaume, versez le coulis et laissez-le bouillonner un instant.
+    es: Añade la cebolla, el ajo y el comino y rehoga 2 minutos, hasta que suelten su aroma. Vierte el tomate y deja que dé un hervor.
+  - uses: [zucchini, black-beans]
     timers: [{en: Soup, fr: Soupe, es: Sopa}]
-    en: Add the stock, zucchini and beans, cover and bring to a boil. Simmer for 10 minutes, until the noodles and zucchini are tender.
-    fr: Ajoutez le bouillon, la courgette et les haricots, couvrez et portez à ébullition. Laissez mijoter 10 minutes, jusqu'à ce que les pâtes et la courgette soient tendres.
-    es: Agrega el caldo, el calabacín y los frijoles, tapa y lleva a ebullición. Cuece 10 minutos, hasta que los fideos y el calabacín estén tiernos.
+    en: Add the hot stock, zucchini and beans, cover and bring to a boil. Simmer for 10 minutes, until the noodles and zucchini are tender.
+    fr: Ajoutez le bouillon chaud, la courgette et les haricots, couvrez et portez à ébullition. Laissez mijoter 10 minutes, jusqu'à ce que les pâtes et la courgette soient tendres.
+    es: Agrega el caldo caliente, el calabacín y los frijoles, tapa y lleva a ebullición. Cuece 10 minutos, hasta que los fideos y el calabacín estén tiernos.
   - uses: [salt, avocado, lime]
     en: Season with salt and serve at once, topped with the avocado and a squeeze of lime.
     fr: Salez et servez aussitôt, avec l'avocat et un filet de citron vert.
-    es: Ajusta de sal y sirve enseguida, con el aguacate y un chorrito de lima.
+    es: Ajusta de sal y sirve enseguida, con el aguacate y un chorrito de zumo de lima.

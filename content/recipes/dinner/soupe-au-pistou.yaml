@@ -48,11 +48,11 @@ steps:
     timers: [{en: Leek, fr: Poireau, es: Puerro}]
     en: Sweat the leek and carrots in a little of the oil in a large pot over medium heat for 5 minutes, until the leek is soft but not colored.
     fr: Dans une marmite, faites suer le poireau et les carottes 5 minutes à feu moyen avec une partie de l'huile, sans les colorer.
-    es: Rehoga el puerro y las zanahorias en una olla con un poco del aceite, 5 minutos a fuego medio, hasta que el puerro se ablande sin dorarse.
+    es: Rehoga el puerro y las zanahorias en una olla con un poco de aceite, 5 minutos a fuego medio, hasta que el puerro se ablande sin dorarse.
   - uses: [potato, water, salt 3/4]
     timers: [{en: Potato, fr: Pommes de terre, es: Patata}]
     en: Add the potato, water and most of the salt. Bring to a boil and simmer for 10 minutes, until the potato is nearly tender.
-    fr: Ajoutez les pommes de terre, l'eau et la plus grande partie du sel. Portez à ébullition et laissez frémir 10 minutes, jusqu'à ce qu'elles soient presque tendres.
+    fr: Ajoutez les pommes de terre, l'eau et la plus grande partie du sel. Portez à ébullition et laissez frémir 10 minutes, jusqu'à ce que les pommes de terre soient presque tendres.
     es: Añade la patata, el agua y casi toda la sal. Lleva a ebullición y cuece a fuego suave 10 minutos, hasta que la patata esté casi tierna.
   - uses: [green-beans, zucchini, white-beans, small-pasta]
     timers: [{en: Soup, fr: Soupe, es: Sopa}]
@@ -61,9 +61,9 @@ steps:
     es: Echa las judías verdes, el calabacín y las alubias, y la pasta cuando vuelva a hervir. Cuece 12 minutos, hasta que la pasta y las judías estén tiernas.
   - uses: [tomato, garlic-clove, salt 1/4, basil, olive-oil 3/4]
     en: Meanwhile, halve the tomatoes and grate their flesh. Pound the garlic with the remaining salt, then with the basil, to a paste. Work in the rest of the oil and the tomato pulp.
-    fr: Pendant ce temps, coupez les tomates en deux et râpez leur chair. Pilez l'ail avec le reste du sel, puis avec le basilic, jusqu'à obtenir une pommade. Incorporez le reste de l'huile et la pulpe.
-    es: Mientras, parte los tomates y ralla la pulpa. Maja el ajo con la sal restante y luego con la albahaca, hasta hacer una pasta. Liga con el resto del aceite y el tomate.
+    fr: Pendant ce temps, coupez les tomates en deux et râpez leur chair. Pilez l'ail avec le reste du sel, puis avec le basilic, jusqu'à obtenir une pommade. Incorporez le reste de l'huile et la pulpe de tomate pour terminer le pistou.
+    es: Mientras, parte los tomates y ralla la pulpa. Maja el ajo con la sal restante y luego con la albahaca, hasta obtener una pasta. Liga este pistou con el resto del aceite y el tomate.
   - uses: [black-pepper, country-bread]
     en: Take the pot off the heat, since pistou must never boil. Stir in half of it, season with pepper and pass the rest at the table. Serve with bread.
-    fr: Retirez la marmite du feu, car le pistou ne doit jamais bouillir. Incorporez-en la moitié, poivrez et servez le reste à table. Accompagnez de pain.
-    es: Aparta la olla del fuego, porque el pistou no debe hervir. Mezcla la mitad con la sopa, añade pimienta y lleva el resto a la mesa. Acompaña con pan.
+    fr: Retirez la marmite du feu, car le pistou ne doit jamais bouillir. Incorporez-en la moitié à la soupe, poivrez et présentez le reste à table. Accompagnez de pain.
+    es: Aparta la olla del fuego, porque el pistou no debe hervir. Mezcla la mitad del pistou con la sopa, añade pimienta y lleva el resto a la mesa. Acompaña con pan.

@@ -41,14 +41,14 @@ steps:
   - uses: [garlic-clove, tomato-paste, dried-oregano, passata, salt]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the garlic, tomato paste and oregano until fragrant. Add the passata and some salt and simmer, half covered, for 13 minutes, until thick.
-    fr: Faites-y revenir l'ail, le concentré et l'origan. Ajoutez le coulis, salez et laissez mijoter 13 minutes à demi couvert, jusqu'à ce que la sauce épaississe.
-    es: Rehoga el ajo, el concentrado y el orégano. Añade el tomate triturado y sal y cuece 13 minutos medio tapado, hasta que espese.
+    fr: Ajoutez l'ail, le concentré de tomate et l'origan et remuez jusqu'à ce qu'ils embaument. Versez le coulis, salez et laissez mijoter 13 minutes à demi couvert, jusqu'à ce que la sauce épaississe.
+    es: Rehoga el ajo, el concentrado de tomate y el orégano hasta que suelten su aroma. Añade el tomate triturado y sal y cuece 13 minutos a fuego suave, medio tapado, hasta que la salsa espese.
   - uses: [spaghetti, salt]
     timers: [{en: Spaghetti, fr: Spaghettis, es: Espaguetis}]
     en: Meanwhile, salt the boiling water and cook the spaghetti for 9 minutes, until al dente. Save a ladleful of the water and drain.
     fr: Pendant ce temps, salez l'eau bouillante et cuisez-y les spaghettis 9 minutes, jusqu'à ce qu'ils soient al dente. Gardez une louche d'eau de cuisson et égouttez.
-    es: Mientras, sala el agua hirviendo y cuece los espaguetis 9 minutos, hasta que estén al dente. Reserva un cucharón del agua y escúrrelos.
+    es: Mientras, sala el agua hirviendo y cuece los espaguetis 9 minutos, hasta que estén al dente. Reserva un cucharón del agua de cocción y escúrrelos.
   - uses: [black-pepper, parmesan]
     en: Toss the spaghetti in the sauce with enough pasta water to coat every strand. Season with pepper and serve with the Parmesan.
     fr: Mêlez les pâtes à la sauce en la détendant avec un peu d'eau de cuisson. Poivrez et servez avec le parmesan.
-    es: Mezcla la pasta con la salsa y aligérala con un poco del agua de cocción. Añade pimienta y sirve con el parmesano.
+    es: Mezcla la pasta con la salsa y el agua reservada que necesite para quedar bien cubierta. Añade pimienta y sirve con el parmesano.

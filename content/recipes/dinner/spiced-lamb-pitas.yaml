@@ -39,13 +39,13 @@ steps:
   - uses: [olive-oil, ground-lamb, ground-cumin, cinnamon, chili-flakes, salt 3/4]
     timers: [{en: Lamb, fr: Agneau, es: Cordero}]
     en: Heat the oil in a large skillet over medium-high heat. Fry the lamb with the cumin, cinnamon, chili flakes and most of the salt for 8 minutes, breaking it up, until crisp and at 71 °C (160 °F). Drain off the fat.
-    fr: Chauffez l'huile à feu assez vif dans une grande poêle. Faites rissoler l'agneau 8 minutes en l'égrenant, avec le cumin, la cannelle, le piment et presque tout le sel, jusqu'à ce que la viande atteigne 71 °C (160 °F). Dégraissez.
-    es: Calienta el aceite a fuego medio-alto en una sartén grande. Dora el cordero 8 minutos, desmenuzándolo, con el comino, la canela, la guindilla y casi toda la sal, hasta alcanzar 71 °C (160 °F). Escurre la grasa.
+    fr: Chauffez l'huile à feu assez vif dans une grande poêle. Faites rissoler l'agneau 8 minutes en l'égrenant, avec le cumin, la cannelle, le piment et presque tout le sel, jusqu'à ce que la viande soit croustillante et atteigne 71 °C (160 °F). Dégraissez.
+    es: Calienta el aceite a fuego medio-alto en una sartén grande. Dora el cordero 8 minutos, desmenuzándolo, con el comino, la canela, la guindilla y casi toda la sal, hasta que esté crujiente y alcance 71 °C (160 °F). Escurre la grasa.
   - uses: [greek-yogurt, cucumber, mint, salt 1/4]
     en: Meanwhile, mix the yogurt, cucumber, mint and remaining salt.
     fr: Pendant ce temps, mélangez le yaourt, le concombre, la menthe et le reste du sel.
     es: Mientras, mezcla el yogur, el pepino, la menta y el resto de la sal.
   - uses: [pita, tomato]
     en: Warm the pitas in a dry pan until soft. Split and fill with the lamb, tomatoes and yogurt.
-    fr: Réchauffez les pitas à sec dans une poêle. Ouvrez-les et garnissez-les d'agneau, de tomates et de yaourt.
-    es: Calienta las pitas en una sartén sin aceite. Ábrelas y rellénalas con el cordero, el tomate y el yogur.
+    fr: Réchauffez les pitas à sec dans une poêle pour les assouplir. Ouvrez-les et garnissez-les d'agneau, de tomates et de yaourt.
+    es: Calienta las pitas en una sartén sin aceite hasta que estén tiernas. Ábrelas y rellénalas con el cordero, el tomate y la salsa de yogur.

@@ -38,28 +38,28 @@ steps:
   - uses: [new-potato, vegetable-oil 2/3, salt 1/4]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Heat the oven to 220 °C (425 °F). Toss the potatoes with most of the vegetable oil and a little of the salt. Roast cut side down for 35 minutes, until crisp beneath and soft within.
-    fr: Préchauffez le four à 220 °C (425 °F). Enrobez les pommes de terre de la plus grande partie de l'huile neutre et d'une partie du sel. Faites-les rôtir 35 minutes, côté coupé dessous, jusqu'à ce qu'elles soient croustillantes et tendres.
-    es: Calienta el horno a 220 °C (425 °F). Mezcla las patatas con la mayor parte del aceite de girasol y un poco de la sal. Ásalas con el corte hacia abajo 35 minutos, hasta que estén crujientes por fuera y tiernas por dentro.
+    fr: Préchauffez le four à 220 °C (425 °F). Enrobez les pommes de terre de la plus grande partie de l'huile neutre et d'une partie du sel. Faites-les rôtir 35 minutes, côté coupé dessous, jusqu'à ce qu'elles soient croustillantes dessous et tendres à cœur.
+    es: Calienta el horno a 220 °C (425 °F). Mezcla las patatas con la mayor parte del aceite de girasol y un poco de sal. Ásalas con el corte hacia abajo 35 minutos, hasta que estén crujientes por fuera y tiernas por dentro.
   - uses: [garlic-clove, dried-oregano, chili-flakes, red-wine-vinegar, salt 1/4]
     timers: [{en: Chimichurri, fr: Chimichurri, es: Chimichurri}]
     en: Meanwhile, stir the garlic, oregano and chili flakes into the vinegar with a little more salt. Leave for 10 minutes, until the oregano swells and the garlic mellows.
-    fr: Pendant ce temps, mettez l'ail, l'origan et le piment dans le vinaigre avec encore un peu de sel. Attendez 10 minutes, que l'origan gonfle et que l'ail s'adoucisse.
-    es: Mientras, pon el ajo, el orégano y la guindilla en el vinagre con otro poco de sal. Deja 10 minutos, hasta que el orégano se hidrate y el ajo se suavice.
+    fr: Pendant ce temps, mettez l'ail, l'origan et le piment dans le vinaigre avec encore un peu de sel. Laissez reposer 10 minutes, le temps que l'origan gonfle et que l'ail s'adoucisse.
+    es: Mientras, pon el ajo, el orégano y la guindilla en el vinagre con otro poco de sal. Deja macerar 10 minutos, hasta que el orégano se hidrate y el ajo se suavice.
   - uses: [parsley, olive-oil]
     en: Stir in the parsley and olive oil with a spoon; the sauce should be loose and flecked, not a purée.
-    fr: Incorporez le persil et l'huile d'olive à la cuillère ; la sauce doit rester fluide, sans être mixée.
+    fr: Incorporez le persil et l'huile d'olive à la cuillère ; la sauce doit rester fluide et les herbes bien visibles, sans tourner en purée.
     es: Añade el perejil y el aceite de oliva y mezcla con cuchara; la salsa debe quedar suelta, no triturada.
   - uses: [sirloin, salt 1/2, vegetable-oil 1/3]
     timers: [{en: 'Steaks, first side', fr: 'Steaks, première face', es: 'Carne, primera cara'}]
-    en: Dry the sirloin, cut it into thumb-thick steaks and rub them with the remaining salt and vegetable oil. Heat a heavy pan over high heat until it just smokes. Sear without moving for 3 minutes, until darkly crusted.
-    fr: Épongez le faux-filet, taillez-le en steaks épais comme le pouce et frottez-les du reste du sel et de l'huile neutre. Chauffez une poêle épaisse à feu vif jusqu'à ce qu'elle fume un peu. Saisissez la viande 3 minutes sans y toucher, pour former une croûte brune.
-    es: Seca el lomo, córtalo en filetes gruesos como el pulgar y úntalos con el resto de la sal y del aceite de girasol. Calienta una sartén gruesa a fuego fuerte hasta que humee un poco. Marca la carne 3 minutos sin moverla, hasta que haga costra.
+    en: Once the potatoes are browning, dry the sirloin, cut it into thumb-thick steaks and rub them with the remaining salt and vegetable oil. Heat a heavy pan over high heat until it just smokes. Sear without moving for 3 minutes, until darkly crusted.
+    fr: Quand les pommes de terre dorent, épongez le faux-filet, taillez-le en steaks épais comme le pouce et frottez-les du reste du sel et de l'huile neutre. Chauffez une poêle épaisse à feu vif jusqu'à ce qu'elle fume. Saisissez la viande 3 minutes sans y toucher, pour former une croûte brune.
+    es: Cuando las patatas empiecen a dorarse, seca el lomo, córtalo en filetes gruesos como el pulgar y úntalos con el resto de la sal y del aceite de girasol. Calienta una sartén gruesa a fuego fuerte hasta que humee un poco. Marca la carne 3 minutos sin moverla, hasta que forme una costra oscura.
   - timers: [{en: 'Steaks, second side', fr: 'Steaks, seconde face', es: 'Carne, segunda cara'}]
     en: Turn and cook for 2–4 minutes, to 54 °C (130 °F) for medium-rare or 63 °C (145 °F) for anyone vulnerable. Hold the fat edge against the pan to brown it.
-    fr: Retournez et cuisez 2 à 4 minutes, jusqu'à 54 °C (130 °F) pour une viande saignante ou 63 °C (145 °F) pour les personnes fragiles. Dorez aussi la bordure de gras.
-    es: Dale la vuelta y cocina de 2 a 4 minutos, hasta 54 °C (130 °F) si te gusta poco hecha o 63 °C (145 °F) para personas vulnerables. Dora también el borde de grasa.
+    fr: Retournez les steaks et faites-les cuire 2 à 4 minutes, jusqu'à 54 °C (130 °F) pour une viande saignante ou 63 °C (145 °F) pour les personnes fragiles. Tenez-les sur la tranche pour dorer la bordure de gras.
+    es: Dale la vuelta y cocina de 2 a 4 minutos, hasta que alcance 54 °C (130 °F) si te gusta poco hecha o 63 °C (145 °F) para personas vulnerables. Dora también el borde de grasa.
   - uses: [black-pepper]
     timers: [{en: Resting steaks, fr: Repos de la viande, es: Reposo de la carne}]
     en: Season with pepper and rest on a board for 5 minutes, so that the juices settle. Slice across the grain, spoon on plenty of chimichurri and serve with the potatoes.
-    fr: Poivrez et laissez reposer 5 minutes sur une planche. Tranchez en travers des fibres, arrosez généreusement de chimichurri et servez avec les pommes de terre.
-    es: Añade pimienta y deja reposar 5 minutos en una tabla para que se asienten los jugos. Corta a contrafibra, riega con bastante chimichurri y sirve con las patatas.
+    fr: Poivrez et laissez reposer 5 minutes sur une planche. Tranchez la viande perpendiculairement aux fibres, arrosez généreusement de chimichurri et servez avec les pommes de terre.
+    es: Añade pimienta y deja reposar 5 minutos en una tabla para que se asienten los jugos. Corta la carne a contrafibra, riégala con abundante chimichurri y sírvela con las patatas.

@@ -39,24 +39,24 @@ steps:
   - uses: [potato, salt]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Heat the oven to 200 °C (400 °F). Slice the potatoes, ideally waxy ones, as thick as a finger. Simmer in salted water for 10 minutes, until barely tender, and drain.
-    fr: Préchauffez le four à 200 °C (400 °F). Coupez les pommes de terre, à chair ferme de préférence, en rondelles épaisses d'un doigt. Cuisez-les 10 minutes à l'eau salée, jusqu'à ce qu'elles soient à peine tendres, et égouttez.
-    es: Calienta el horno a 200 °C (400 °F). Corta las patatas, mejor de carne firme, en rodajas de un dedo. Cuécelas 10 minutos en agua con sal, hasta que estén apenas tiernas, y escúrrelas.
+    fr: Préchauffez le four à 200 °C (400 °F). Coupez les pommes de terre, à chair ferme de préférence, en rondelles épaisses d'un doigt. Cuisez-les 10 minutes à l'eau frémissante salée, jusqu'à ce qu'elles soient à peine tendres, et égouttez.
+    es: Calienta el horno a 200 °C (400 °F). Corta las patatas, mejor de carne firme, en rodajas de un dedo de grosor. Cuécelas 10 minutos en agua con sal, hasta que estén apenas tiernas, y escúrrelas.
   - uses: [lardons, onion]
     timers: [{en: Bacon, fr: Lardons, es: Beicon}, {en: Onions, fr: Oignons, es: Cebollas}]
-    en: Fry the bacon in a large dry pan over medium heat for 4 minutes, until the fat runs. Add the onions and cook for 8 minutes, until soft and golden.
-    fr: Faites revenir les lardons à sec 4 minutes à feu moyen dans une grande poêle, jusqu'à ce qu'ils rendent leur gras. Ajoutez les oignons et laissez-les blondir 8 minutes.
-    es: Fríe el beicon sin aceite en una sartén grande 4 minutos a fuego medio, hasta que suelte la grasa. Añade las cebollas y pocha 8 minutos, hasta que se doren.
+    en: Meanwhile, fry the bacon in a large dry pan over medium heat for 4 minutes, until the fat runs. Add the onions and cook for 8 minutes, until soft and golden.
+    fr: Pendant ce temps, faites revenir les lardons à sec 4 minutes à feu moyen dans une grande poêle, jusqu'à ce qu'ils rendent leur gras. Ajoutez les oignons et laissez-les blondir 8 minutes.
+    es: Mientras, fríe el beicon sin aceite en una sartén grande 4 minutos a fuego medio, hasta que suelte la grasa. Añade las cebollas y póchalas 8 minutos, hasta que estén tiernas y doradas.
   - uses: [white-wine]
     timers: [{en: Wine, fr: Vin, es: Vino}]
     en: Add the wine and boil for 2 minutes, until nearly gone. Gently fold in the potatoes.
     fr: Versez le vin et faites-le réduire 2 minutes, presque à sec. Incorporez délicatement les pommes de terre.
-    es: Vierte el vino y deja que hierva 2 minutos, hasta que casi se evapore. Mezcla con cuidado con las patatas.
+    es: Vierte el vino y deja que hierva 2 minutos, hasta que casi se evapore. Incorpora las patatas con cuidado.
   - uses: [garlic-clove, heavy-cream, black-pepper, reblochon]
     en: Rub a {pan} baking dish with the garlic and fill with the potatoes. Add the cream and some pepper. Split the Reblochon (or a ripe Brie or Taleggio) through its thickness, cut it into wedges and lay them on top, rind up.
-    fr: Frottez d'ail un plat de {pan} et versez-y les pommes de terre. Ajoutez la crème et du poivre. Fendez le reblochon (à défaut, un brie bien fait) dans l'épaisseur, recoupez-le en quartiers et posez-les dessus, croûte vers le haut.
-    es: Frota con el ajo una fuente de {pan} y llénala con las patatas. Añade la nata y pimienta. Abre el reblochon (o un brie maduro) en horizontal, córtalo en cuñas y ponlas encima con la corteza hacia arriba.
+    fr: Frottez d'ail un plat de {pan} et versez-y les pommes de terre. Ajoutez la crème et du poivre. Fendez le reblochon (à défaut, un brie bien fait) dans l'épaisseur, recoupez-le en quartiers et posez-les sur les pommes de terre, croûte vers le haut.
+    es: Frota con el ajo una fuente de {pan} y llénala con las patatas. Añade la nata y pimienta. Abre el reblochon (o un brie o un taleggio maduros) en horizontal, córtalo en cuñas y ponlas encima con la corteza hacia arriba.
   - uses: [salad-leaves]
     timers: [{en: Tartiflette, fr: Tartiflette, es: Tartiflette}]
     en: Bake for 25 minutes, until the cheese has melted down through the potatoes and the rind is crisp. Serve very hot with salad leaves.
     fr: Enfournez 25 minutes, jusqu'à ce que le fromage ait coulé entre les pommes de terre et que la croûte croustille. Servez très chaud avec du mesclun.
-    es: Hornea 25 minutos, hasta que el queso se cuele entre las patatas y la corteza esté crujiente. Sirve muy caliente con la ensalada.
+    es: Hornea 25 minutos, hasta que el queso se funda entre las patatas y la corteza esté crujiente. Sirve muy caliente con la mezcla de lechugas.

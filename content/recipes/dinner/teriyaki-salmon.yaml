@@ -34,14 +34,14 @@ steps:
     timers: [{en: Salmon, fr: Saumon, es: Salmón}]
     en: Heat the oil in a large nonstick skillet over medium-high heat. Starting skin side down, fry the salmon for 7 minutes, turning halfway, until golden and nearly opaque.
     fr: Chauffez l'huile à feu assez vif dans une grande poêle antiadhésive. Faites dorer le saumon 7 minutes, côté peau d'abord, en le retournant à mi-cuisson, jusqu'à ce qu'il soit presque opaque.
-    es: Calienta el aceite a fuego medio-alto en una sartén antiadherente grande. Dora el salmón 7 minutos, primero por la piel y dándole la vuelta a media cocción, hasta que esté casi opaco.
+    es: Calienta el aceite a fuego medio-alto en una sartén antiadherente grande. Dora el salmón 7 minutos, empezando por el lado de la piel y dándole la vuelta a media cocción, hasta que esté casi opaco.
   - uses: [soy-sauce, honey, rice-vinegar, ginger]
-    timers: [{en: Glaze, fr: Laquage, es: Glaseado}]
+    timers: [{en: Glaze, fr: Saumon à laquer, es: Glaseado}]
     en: Lower the heat and add the soy sauce, honey, vinegar and ginger. Spoon over the fish for 1 minute, until it is glazed and flakes easily. Lift it out.
-    fr: Baissez le feu et ajoutez la sauce soja, le miel, le vinaigre et le gingembre. Arrosez le poisson 1 minute, jusqu'à ce qu'il soit laqué et s'effeuille. Réservez-le.
-    es: Baja el fuego y añade la salsa de soja, la miel, el vinagre y el jengibre. Riega el pescado 1 minuto, hasta que brille y se abra en lascas. Sácalo.
+    fr: Baissez le feu et ajoutez la sauce soja, le miel, le vinaigre et le gingembre. Arrosez le saumon de cette sauce pendant 1 minute, jusqu'à ce qu'il soit laqué et s'effeuille. Réservez-le.
+    es: Baja el fuego y añade la salsa de soja, la miel, el vinagre y el jengibre. Riega el salmón con esta salsa durante 1 minuto, hasta que quede glaseado y se abra en lascas. Sácalo.
   - uses: [udon, snow-peas, water]
     timers: [{en: Noodles, fr: Nouilles, es: Fideos}]
     en: Add the udon, snow peas and water to the pan. Cover for 3 minutes, until the noodles loosen, then toss in the sauce. Top with the salmon.
-    fr: Mettez les udon, les pois gourmands et l'eau dans la poêle. Couvrez 3 minutes, jusqu'à ce que les nouilles se détachent, puis mélangez. Posez le saumon dessus.
-    es: Echa en la sartén los fideos, los tirabeques y el agua. Tapa 3 minutos, hasta que los fideos se suelten, y mezcla. Sirve con el salmón encima.
+    fr: Mettez les udon, les pois gourmands et l'eau dans la poêle. Couvrez et laissez cuire 3 minutes, jusqu'à ce que les nouilles se séparent, puis enrobez-les de sauce. Posez le saumon dessus.
+    es: Echa en la sartén los fideos, los tirabeques y el agua. Tapa y cuece 3 minutos, hasta que los fideos se suelten, y mézclalos con la salsa. Sirve con el salmón encima.

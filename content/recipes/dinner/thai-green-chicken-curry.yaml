@@ -23,6 +23,7 @@ effort: easy
 servings: 4
 minutes: {active: 25, total: 35}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: jasmine-rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 600 ml}
@@ -41,17 +42,17 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Bring the rice to a boil with most of the water. Cover and cook on the lowest heat for 12 minutes, until dry, then leave it off the heat with the lid on.
     fr: Portez le riz à ébullition avec la plus grande partie de l'eau. Couvrez, laissez cuire 12 minutes à feu minimum, jusqu'à absorption, puis réservez hors du feu sans découvrir.
-    es: Lleva a ebullición el arroz con la mayor parte del agua. Tapa, cuece 12 minutos al mínimo, hasta que esté seco, y apártalo sin destapar.
+    es: Lleva a ebullición el arroz con la mayor parte del agua. Tapa, cuece 12 minutos a fuego mínimo, hasta que absorba el agua, y apártalo del fuego sin destaparlo.
   - uses: [vegetable-oil, coconut-milk 1/4, green-curry-paste]
     timers: [{en: Curry paste, fr: Pâte de curry, es: Pasta de curry}]
-    en: In a wok over medium heat, fry the curry paste with the oil and the thick top of the coconut milk for 3–4 minutes, until green oil seeps out.
-    fr: Dans un wok à feu moyen, faites revenir la pâte de curry avec l'huile et la partie épaisse du lait de coco 3 à 4 minutes, jusqu'à voir perler une huile verte.
-    es: En un wok a fuego medio, fríe la pasta de curry con el aceite y la parte espesa de la leche de coco de 3 a 4 minutos, hasta que suelte una grasa verde.
+    en: Meanwhile, in a wok over medium heat, fry the curry paste with the oil and the thick top of the coconut milk for 3–4 minutes, until green oil seeps out.
+    fr: Pendant ce temps, dans un wok à feu moyen, faites revenir la pâte de curry avec l'huile et la partie épaisse du lait de coco 3 à 4 minutes, jusqu'à voir perler une huile verte.
+    es: Mientras, en un wok a fuego medio, fríe la pasta de curry con el aceite y la parte espesa de la leche de coco de 3 a 4 minutos, hasta que suelte un aceite verde.
   - uses: [chicken-thigh]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Turn the chicken in the paste for 2 minutes, until coated and white on the outside.
-    fr: Enrobez-y le poulet pendant 2 minutes, jusqu'à ce qu'il blanchisse en surface.
-    es: Rehoga el pollo en la pasta 2 minutos, hasta que esté blanco por fuera.
+    fr: Ajoutez le poulet et remuez 2 minutes, jusqu'à ce qu'il soit bien enrobé et blanchisse en surface.
+    es: Rehoga el pollo en la pasta de curry 2 minutos, hasta que esté bien impregnado y blanco por fuera.
   - uses: [coconut-milk 3/4, water 1/4, eggplant, makrut-lime-leaf]
     timers: [{en: Curry, fr: Curry, es: Curry}]
     en: Add the remaining coconut milk and water, the eggplant and the lime leaves. Simmer for 10–12 minutes, pushing the eggplant under, until it is soft and the chicken reaches 74 °C (165 °F).

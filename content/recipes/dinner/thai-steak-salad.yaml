@@ -36,14 +36,14 @@ ingredients:
 steps:
   - uses: [vegetable-oil, sirloin]
     timers: [{en: Steak, fr: Bœuf, es: Carne}, {en: 'Steak, resting', fr: Repos du bœuf, es: Reposo de la carne}]
-    en: Heat the oil in a skillet over high heat. Sear the steak for 6 minutes, turning halfway, until well browned and springy. Rest it for 5 minutes while you make the salad.
-    fr: Chauffez l'huile à feu vif dans une poêle. Saisissez la viande 6 minutes en la retournant à mi-cuisson, jusqu'à ce qu'elle soit bien dorée et souple sous le doigt. Laissez-la reposer 5 minutes en préparant la salade.
-    es: Calienta el aceite a fuego fuerte en una sartén. Marca la carne 6 minutos, dándole la vuelta a media cocción, hasta que esté bien dorada y ceda un poco al presionarla. Déjala reposar 5 minutos mientras haces la ensalada.
+    en: Heat the oil in a skillet over high heat. Sear the steak for 6 minutes, turning halfway, until well browned and 54 °C (130 °F) inside for medium-rare, or longer, to 63 °C (145 °F), for anyone vulnerable. Rest it for 5 minutes while you make the salad.
+    fr: Chauffez l'huile à feu vif dans une poêle. Saisissez la viande 6 minutes en la retournant à mi-cuisson, jusqu'à 54 °C (130 °F) à cœur pour une viande saignante, ou 63 °C (145 °F) pour les personnes fragiles. Laissez-la reposer 5 minutes en préparant la salade.
+    es: Calienta el aceite a fuego fuerte en una sartén. Marca la carne 6 minutos, dándole la vuelta a media cocción, hasta que se dore y alcance 54 °C (130 °F) si la quieres poco hecha, o 63 °C (145 °F) para personas vulnerables. Déjala reposar 5 minutos mientras haces la ensalada.
   - uses: [lime-juice, fish-sauce, brown-sugar, chili-flakes]
     en: Stir the lime juice, fish sauce, sugar and chili flakes in a large bowl until the sugar dissolves.
-    fr: Dans un saladier, mélangez le jus de citron vert, le nuoc-mâm, le sucre et le piment jusqu'à ce que le sucre soit dissous.
+    fr: Dans un saladier, mélangez le jus de citron vert, le nuoc-mâm, la cassonade et le piment jusqu'à ce que le sucre soit dissous.
     es: Mezcla en una ensaladera el zumo de lima, la salsa de pescado, el azúcar y la guindilla hasta que se disuelva el azúcar.
   - uses: [cucumber, cherry-tomato, mint, salad-leaves]
     en: Slice the steak thinly across the grain. Toss in the dressing with the cucumber, tomatoes and mint, and pile onto the greens.
-    fr: Émincez la viande perpendiculairement aux fibres. Mélangez-la à la sauce avec le concombre, les tomates et la menthe, et dressez sur la salade.
-    es: Corta la carne en tiras finas, a contrafibra. Mézclala con el aliño, el pepino, los tomates y la menta, y sirve sobre las hojas de ensalada.
+    fr: Émincez la viande perpendiculairement aux fibres. Mélangez-la à la sauce avec le concombre, les tomates et la menthe, et dressez sur le mesclun.
+    es: Corta la carne en tiras finas, a contrafibra. Mézclala con el aliño, el pepino, los tomates y la menta, y sirve sobre la mezcla de lechugas.

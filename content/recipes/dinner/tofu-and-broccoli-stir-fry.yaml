@@ -2,7 +2,7 @@ title: {en: Tofu and broccoli stir-fry, fr: Tofu sauté au brocoli, es: Salteado
 short: {en: Tofu and broccoli, fr: Tofu au brocoli, es: Tofu con brócoli}
 description:
   en: Seared tofu and plenty of crisp vegetables in a thin, gingery soy glaze.
-  fr: Du tofu doré et beaucoup de légumes croquants, à peine laqués de soja au gingembre.
+  fr: Du tofu doré et beaucoup de légumes croquants, à peine laqués de sauce soja au gingembre.
   es: Tofu dorado y mucha verdura crujiente con un glaseado ligero de soja y jengibre.
 cuisine: chinese
 category: stir-fry
@@ -56,14 +56,14 @@ steps:
   - uses: [broccoli, red-bell-pepper, water 1/3]
     timers: [{en: Broccoli, fr: Brocoli, es: Brócoli}]
     en: Add the broccoli, bell pepper and remaining water. Cover and steam for 3 minutes, until vivid and still snappy, then let the pan cook dry.
-    fr: Mettez le brocoli, le poivron et le reste de l'eau dans la poêle. Couvrez 3 minutes, jusqu'à ce que les légumes soient bien colorés et encore croquants, puis laissez l'eau s'évaporer.
-    es: Echa el brócoli, el pimiento y el agua restante. Tapa 3 minutos, hasta que estén de color vivo y aún crujientes, y deja que se evapore el líquido.
+    fr: Mettez le brocoli, le poivron et le reste de l'eau dans la poêle. Couvrez et laissez cuire 3 minutes, jusqu'à ce que les légumes soient d'une couleur vive et encore croquants, puis laissez l'eau s'évaporer.
+    es: Echa el brócoli, el pimiento y el agua restante. Tapa y cuece 3 minutos, hasta que las verduras tengan un color vivo y sigan crujientes; destapa y deja que se evapore el líquido.
   - uses: [vegetable-oil 1/2, garlic-clove, ginger]
     en: Clear a space in the middle and fry the garlic and ginger there in the rest of the oil, just until fragrant.
-    fr: Dégagez le centre et faites-y revenir l'ail et le gingembre dans le reste d'huile, juste jusqu'à ce qu'ils embaument.
+    fr: Dégagez le centre de la poêle et faites-y revenir l'ail et le gingembre dans le reste d'huile, juste jusqu'à ce qu'ils embaument.
     es: Haz un hueco en el centro y sofríe ahí el ajo y el jengibre con el resto del aceite, solo hasta que suelten su aroma.
   - uses: [sesame-seeds]
     timers: [{en: Glaze, fr: Sauce, es: Glaseado}]
     en: Put back the tofu, shake the sauce again and pour it in. Toss for 1 minute, until it turns clear and clings, and sprinkle with the sesame seeds. Serve over the rice.
     fr: Remettez le tofu, secouez de nouveau la sauce et versez-la. Remuez 1 minute, jusqu'à ce qu'elle soit translucide et nappante, puis parsemez de sésame. Servez sur le riz.
-    es: Reincorpora el tofu, agita otra vez la salsa y viértela. Saltea 1 minuto, hasta que se vuelva transparente y se adhiera, y esparce el sésamo. Sirve sobre el arroz.
+    es: Devuelve el tofu a la sartén, agita otra vez la salsa y viértela. Saltea 1 minuto, hasta que la salsa se vuelva transparente y lo envuelva todo, y esparce el sésamo. Sirve sobre el arroz.

@@ -44,26 +44,26 @@ steps:
     en: Boil the rice in plenty of water for 10–12 minutes, until tender, then drain and cover it. Carry on while it cooks.
     fr: Faites cuire le riz 10 à 12 minutes dans un grand volume d'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le. Poursuivez la recette pendant la cuisson.
     es: Cuece el arroz de 10 a 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo. Sigue con la receta mientras se hace.
-  - uses: [lemongrass-stalk, red-chili]
-    en: Bash the lemongrass and chilies with a rolling pin until they split, then cut the stalks into finger lengths.
-    fr: Écrasez la citronnelle et les piments au rouleau pour les faire éclater, puis coupez les tiges en tronçons.
-    es: Golpea la hierba limón y las guindillas con un rodillo hasta que se abran, y corta los tallos en trozos de un dedo.
-  - uses: [chicken-stock, ginger, makrut-lime-leaf]
+  - uses: [chicken-stock, lemongrass-stalk, red-chili]
+    en: Put the stock on to boil in a covered pot. Bash the lemongrass and chilies with a rolling pin until they split, then cut the stalks into finger lengths.
+    fr: Mettez le bouillon à chauffer dans une casserole couverte. Écrasez la citronnelle et les piments au rouleau à pâtisserie pour les faire éclater, puis coupez les tiges en tronçons.
+    es: Pon el caldo a calentar en una olla tapada. Golpea la hierba limón y las guindillas con un rodillo hasta que se abran, y corta los tallos en trozos de un dedo de largo.
+  - uses: [ginger, makrut-lime-leaf]
     timers: [{en: Broth, fr: Bouillon, es: Caldo}]
-    en: Put them in a pot with the stock, ginger and lime leaves. Cover and simmer for 10 minutes, until strongly perfumed. Fish out the aromatics, which are too woody to eat.
-    fr: Mettez-les dans une casserole avec le bouillon, le gingembre et les feuilles de combava. Laissez frémir 10 minutes à couvert, jusqu'à ce que le bouillon soit très parfumé, puis retirez les aromates, trop fibreux.
-    es: Ponlos en una olla con el caldo, el jengibre y las hojas de lima. Tapa y cuece 10 minutos, hasta que esté muy perfumado. Cuela el caldo, porque los tallos y las hojas son leñosos, y devuélvelo a la olla.
+    en: Add them to the stock with the ginger and lime leaves. Cover and simmer for 10 minutes, until strongly perfumed. Fish out the aromatics, which are too woody to eat.
+    fr: Ajoutez-les au bouillon avec le gingembre et les feuilles de combava. Laissez frémir 10 minutes à couvert, jusqu'à ce que le bouillon soit très parfumé, puis retirez les aromates, trop fibreux.
+    es: Échalos al caldo con el jengibre y las hojas de lima. Tapa y cuece 10 minutos, hasta que el caldo esté muy perfumado. Cuélalo, porque los tallos y las hojas son leñosos, y devuélvelo a la olla.
   - uses: [mushroom, cherry-tomato]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Add the mushrooms and tomatoes and cook over medium heat for 4 minutes, until the tomato skins wrinkle.
-    fr: Ajoutez les champignons et les tomates et laissez cuire 4 minutes à feu moyen, jusqu'à ce que les peaux se plissent.
+    fr: Ajoutez les champignons et les tomates et laissez cuire 4 minutes à feu moyen, jusqu'à ce que la peau des tomates se plisse.
     es: Añade los champiñones y los tomates y cuece 4 minutos a fuego medio, hasta que se arrugue la piel de los tomates.
   - uses: [shrimp, fish-sauce, sugar]
     timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
     en: Slip in the shrimp with the fish sauce and sugar and poach for 2–3 minutes, until pink and loosely curled.
-    fr: Plongez-y les crevettes avec la sauce nuoc-mâm et le sucre et pochez 2 à 3 minutes, jusqu'à ce qu'elles soient roses et recourbées.
-    es: Echa las gambas con la salsa de pescado y el azúcar y cuécelas de 2 a 3 minutos, hasta que estén rosadas y curvadas.
+    fr: Plongez-y les crevettes avec la sauce nuoc-mâm et le sucre et pochez-les 2 à 3 minutes, jusqu'à ce qu'elles soient roses et légèrement recourbées.
+    es: Echa las gambas con la salsa de pescado y el azúcar y cuécelas de 2 a 3 minutos, hasta que estén rosadas y algo curvadas.
   - uses: [lime-juice, cilantro]
     en: Take the pot off the heat before adding the lime juice, as boiling dulls it. It should taste sour first, then salty and hot. Top with the cilantro. Serve with the rice.
     fr: Retirez du feu avant d'ajouter le jus de citron vert, qui perd son parfum en bouillant. La soupe doit être d'abord acide, puis salée et piquante. Parsemez de coriandre. Servez avec le riz.
-    es: Aparta la olla antes de añadir el zumo de lima, que pierde fuerza al hervir. La sopa debe saber primero ácida y luego salada y picante. Termina con el cilantro. Sirve con el arroz.
+    es: Aparta la olla del fuego antes de añadir el zumo de lima, que pierde fuerza al hervir. La sopa debe saber primero ácida y luego salada y picante. Termina con el cilantro. Sirve con el arroz.

@@ -34,17 +34,17 @@ ingredients:
 steps:
   - uses: [tomato, salt 1/4]
     en: Heat the oven to 190 °C (375 °F). Cut a lid from each tomato and scoop out the pulp, keeping it. Sprinkle the insides with a quarter of the salt and drain upside down.
-    fr: Préchauffez le four à 190 °C (375 °F). Coupez un chapeau à chaque tomate et évidez-les en gardant la pulpe. Saupoudrez l'intérieur du quart du sel et retournez-les pour les égoutter.
+    fr: Préchauffez le four à 190 °C (375 °F). Découpez un chapeau sur les tomates et évidez-les en gardant la pulpe. Saupoudrez l'intérieur du quart du sel et retournez-les pour les égoutter.
     es: Calienta el horno a 190 °C (375 °F). Corta una tapa a cada tomate y vacíalos, reservando la pulpa. Sálalos por dentro con un cuarto de la sal y déjalos escurrir boca abajo.
   - uses: [ground-pork, shallot, garlic-clove, parsley, breadcrumbs, egg, salt 1/2, black-pepper]
     en: Mix the pork with the shallots, garlic, parsley, breadcrumbs, egg, half the salt and some pepper. Fill the tomatoes and put their lids on.
-    fr: Mélangez le porc, les échalotes, l'ail, le persil, la chapelure, l'œuf, la moitié du sel et du poivre. Farcissez les tomates et coiffez-les de leur chapeau.
+    fr: Mélangez le porc, les échalotes, l'ail, le persil, la chapelure, l'œuf, la moitié du sel et un peu de poivre. Farcissez les tomates et coiffez-les de leur chapeau.
     es: Mezcla la carne con las chalotas, el ajo, el perejil, el pan rallado, el huevo, la mitad de la sal y pimienta. Rellena los tomates y ponles la tapa.
   - uses: [olive-oil]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Chop the pulp and spread it in a {pan} baking dish. Set the tomatoes on it, drizzle with the oil and bake for 50 minutes, basting halfway, until wrinkled and 71 °C (160 °F) in the center.
     fr: Hachez la pulpe et étalez-la dans un plat de {pan}. Posez-y les tomates, versez l'huile en filet et enfournez 50 minutes, en les arrosant à mi-cuisson, jusqu'à ce qu'elles soient fripées et à 71 °C (160 °F) à cœur.
-    es: Pica la pulpa y extiéndela en una fuente de {pan}. Coloca los tomates, rocía con el aceite y hornea 50 minutos, regándolos con su jugo a media cocción, hasta que se arruguen y el centro alcance 71 °C (160 °F).
+    es: Pica la pulpa y extiéndela en una fuente de {pan}. Coloca encima los tomates, rocíalos con el aceite y hornea 50 minutos, regándolos con su jugo a media cocción, hasta que se arruguen y el centro alcance 71 °C (160 °F).
   - uses: [rice, salt 1/4]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Toward the end, boil the rice with the remaining salt for 13 minutes, until tender, and drain. Serve with the tomatoes and their juices.

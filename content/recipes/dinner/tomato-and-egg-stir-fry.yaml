@@ -35,17 +35,17 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until the water is absorbed, then leave covered off the heat. Prepare the rest while it cooks.
     fr: Portez le riz et l'eau à ébullition dans une casserole. Couvrez et laissez cuire 15 minutes à feu doux, jusqu'à absorption, puis gardez à couvert hors du feu. Préparez la suite pendant la cuisson.
-    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que la absorba, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
+    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que el arroz absorba el agua, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
   - uses: [vegetable-oil 2/3, egg, salt 1/2]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Heat most of the oil in a wok over medium-high heat. Add the eggs and half the salt and fold for 2 minutes, into large soft curds. Move to a plate.
     fr: Chauffez presque toute l'huile à feu assez vif dans un wok. Versez les œufs et la moitié du sel et remuez 2 minutes, pour former de gros morceaux moelleux. Réservez.
-    es: Calienta casi todo el aceite a fuego medio-alto en un wok. Añade los huevos y la mitad de la sal y remueve 2 minutos, hasta que cuajen en trozos grandes y tiernos. Reserva.
+    es: Calienta casi todo el aceite a fuego medio-alto en un wok. Añade los huevos y la mitad de la sal y remueve 2 minutos, hasta que cuajen en trozos grandes y tiernos. Pásalos a un plato.
   - uses: [vegetable-oil 1/3, tomato, sugar, salt 1/2]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Cook the tomatoes with the sugar and the remaining oil and salt for 5 minutes, until they slump into a sauce.
     fr: Faites revenir les tomates 5 minutes avec le sucre et le reste de l'huile et du sel, jusqu'à ce qu'elles fondent en sauce.
-    es: Saltea los tomates 5 minutos con el azúcar y el resto del aceite y de la sal, hasta que se deshagan en salsa.
+    es: Saltea los tomates 5 minutos con el azúcar y el resto del aceite y de la sal, hasta que se deshagan y formen una salsa.
   - uses: [spring-onion]
     en: Fold in the eggs and scallions until the eggs are set through. Spoon over the rice.
     fr: Ajoutez les œufs et les oignons nouveaux et remuez jusqu'à ce que les œufs soient bien pris. Servez sur le riz.

@@ -40,10 +40,10 @@ steps:
   - uses: [olive-oil 1/2, cherry-tomato, garlic-clove, sage-leaf]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Add the remaining oil, tomatoes, garlic and sage. Cook for 4 minutes, until the tomatoes collapse.
-    fr: Ajoutez le reste de l'huile, les tomates, l'ail et la sauge. Cuisez 4 minutes, jusqu'à ce que les tomates s'affaissent.
+    fr: Mettez dans la poêle le reste de l'huile, les tomates, l'ail et la sauge. Laissez cuire 4 minutes, jusqu'à ce que les tomates éclatent.
     es: Añade el resto del aceite, los tomates, el ajo y la salvia. Sofríe 4 minutos, hasta que los tomates se deshagan.
   - uses: [white-beans, water, salt]
     timers: [{en: Beans, fr: Haricots, es: Alubias}]
     en: Add the beans, water and salt and simmer for 3 minutes, crushing a few, until creamy. Spoon over the toast.
-    fr: Ajoutez les haricots, l'eau et le sel et laissez mijoter 3 minutes en les écrasant un peu pour lier la sauce. Répartissez sur le pain.
+    fr: Ajoutez les haricots, l'eau et le sel et laissez mijoter 3 minutes en écrasant quelques haricots, jusqu'à obtenir une sauce crémeuse. Répartissez sur le pain.
     es: Añade las alubias, el agua y la sal y cuece 3 minutos, aplastando unas pocas, hasta que queden cremosas. Repártelas sobre el pan.

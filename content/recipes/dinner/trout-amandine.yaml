@@ -33,16 +33,16 @@ ingredients:
 steps:
   - uses: [olive-oil 1/2, spinach, salt 1/2]
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
-    en: Heat half the oil in a large nonstick skillet. Add the spinach by handfuls with half the salt and toss for 2 minutes, until wilted. Move to plates and wipe the pan.
-    fr: Chauffez la moitié de l'huile dans une grande poêle antiadhésive. Faites-y tomber les épinards 2 minutes, par poignées, avec la moitié du sel. Dressez-les et essuyez la poêle.
-    es: Calienta la mitad del aceite en una sartén antiadherente grande. Saltea las espinacas 2 minutos, a puñados y con la mitad de la sal, hasta que pierdan volumen. Emplátalas y seca la sartén.
+    en: Heat half the oil in a large nonstick skillet over medium-high heat. Add the spinach by handfuls with half the salt and toss for 2 minutes, until wilted. Keep it hot in a covered bowl and wipe the pan.
+    fr: Chauffez la moitié de l'huile à feu assez vif dans une grande poêle antiadhésive. Faites-y tomber les épinards 2 minutes, par poignées, avec la moitié du sel. Gardez-les au chaud dans un bol couvert et essuyez la poêle.
+    es: Calienta la mitad del aceite a fuego medio-alto en una sartén antiadherente grande. Añade las espinacas a puñados, con la mitad de la sal, y saltéalas 2 minutos, hasta que pierdan volumen. Mantenlas calientes en un bol tapado y seca la sartén.
   - uses: [trout-fillet, salt 1/2, flour, olive-oil 1/2]
     timers: [{en: Trout, fr: Truite, es: Trucha}]
-    en: Season the trout with the remaining salt and dust with the flour. Fry skin side down in the rest of the oil over medium-high heat for 5 minutes, turning halfway, until it flakes. Lay on the spinach.
-    fr: 'Assaisonnez la truite avec le reste du sel et farinez-la. Cuisez-la 5 minutes à feu assez vif dans le reste de l''huile, côté peau d''abord, en la retournant à mi-cuisson : la chair doit s''effeuiller. Posez-la sur les épinards.'
-    es: Sazona la trucha con el resto de la sal y enharínala. Fríela 5 minutos a fuego medio-alto en el aceite restante, primero por la piel y dándole la vuelta a media cocción, hasta que se abra en lascas. Ponla sobre las espinacas.
+    en: Season the trout with the remaining salt and dust with the flour. Fry skin side down in the rest of the oil over medium-high heat for 5 minutes, turning halfway, until it flakes. Lay on warm plates with the spinach.
+    fr: 'Assaisonnez la truite avec le reste du sel et farinez-la. Cuisez-la 5 minutes à feu assez vif dans le reste de l''huile, côté peau d''abord, en la retournant à mi-cuisson : la chair doit s''effeuiller. Dressez-la avec les épinards sur des assiettes chaudes.'
+    es: Sazona la trucha con el resto de la sal y enharínala. Fríela 5 minutos a fuego medio-alto en el aceite restante, empezando por el lado de la piel y dándole la vuelta a media cocción, hasta que se abra en lascas. Sírvela con las espinacas en platos calientes.
   - uses: [butter, sliced-almonds, lemon-juice, baguette]
     timers: [{en: Almonds, fr: Amandes, es: Almendras}]
     en: Wipe the pan and stir the butter and almonds over medium heat for 2 minutes, until golden. Off the heat, add the lemon juice. Pour over the fish and serve with baguette.
-    fr: Essuyez la poêle et faites blondir les amandes dans le beurre 2 minutes à feu moyen. Hors du feu, ajoutez le jus de citron. Nappez le poisson et servez avec la baguette.
-    es: Limpia la sartén y dora las almendras en la mantequilla 2 minutos a fuego medio. Fuera del fuego, añade el zumo de limón. Vierte sobre el pescado y sirve con pan.
+    fr: Essuyez la poêle et faites blondir les amandes dans le beurre 2 minutes à feu moyen. Hors du feu, ajoutez le jus de citron. Nappez-en le poisson et servez avec la baguette.
+    es: Limpia la sartén y dora las almendras en la mantequilla 2 minutos a fuego medio. Fuera del fuego, añade el zumo de limón. Viértelo todo sobre la trucha y sirve con pan.

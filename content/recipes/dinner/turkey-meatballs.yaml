@@ -47,9 +47,9 @@ steps:
     es: Pon a hervir una olla de agua. Dora las albóndigas en el aceite 7 minutos a fuego medio-alto en una sartén antiadherente amplia, girándolas con cuidado.
   - uses: [garlic-clove, passata, salt 1/3]
     timers: [{en: Meatballs in sauce, fr: Boulettes en sauce, es: Albóndigas en salsa}]
-    en: Add the garlic and, once fragrant, the passata and another third of the salt. Simmer, half covered, for 15 minutes, until the meatballs reach 74 °C (165 °F).
-    fr: Faites-y revenir l'ail un instant, puis ajoutez le coulis et un autre tiers du sel. Laissez mijoter 15 minutes à demi couvert, jusqu'à ce que les boulettes atteignent 74 °C (165 °F) à cœur.
-    es: Rehoga el ajo un momento y añade el tomate y otro tercio de la sal. Cuece 15 minutos medio tapado, hasta que las albóndigas alcancen 74 °C (165 °F).
+    en: Add the garlic and, once fragrant, the passata and another third of the salt. Simmer over medium-low heat, half covered, for 15 minutes, until the meatballs reach 74 °C (165 °F).
+    fr: Ajoutez l'ail et, dès qu'il embaume, le coulis et un autre tiers du sel. Laissez mijoter 15 minutes à feu assez doux, à demi couvert, jusqu'à ce que les boulettes atteignent 74 °C (165 °F) à cœur.
+    es: Rehoga el ajo un momento y añade el tomate y otro tercio de la sal. Cuece 15 minutos a fuego medio-bajo, medio tapado, hasta que las albóndigas alcancen 74 °C (165 °F).
   - uses: [orzo, salt 1/3, basil]
     timers: [{en: Orzo, fr: Orzo, es: Orzo}]
     en: Meanwhile, boil the orzo with the remaining salt for 9 minutes, until tender, and drain. Serve topped with the meatballs, sauce and basil.

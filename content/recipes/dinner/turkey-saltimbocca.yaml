@@ -3,7 +3,7 @@ short: {en: Turkey saltimbocca, fr: Saltimbocca de dinde, es: Saltimbocca de pav
 description:
   en: Thin cutlets under sage and crisp ham, with beans and spinach from the same pan.
   fr: Des escalopes à la sauge et au jambon cru, avec haricots et épinards dans la même poêle.
-  es: Filetes con salvia y jamón crujiente, con alubias y espinacas en la misma sartén.
+  es: Filetes con salvia y jamón crujiente, acompañados de alubias y espinacas hechas en la misma sartén.
 cuisine: italian
 category: poultry
 picture:
@@ -38,14 +38,14 @@ steps:
   - uses: [turkey-cutlet, black-pepper, sage-leaf, serrano-ham]
     en: Flatten the cutlets until pencil-thin and season with pepper. Lay the sage on top and press the ham over it so that it sticks.
     fr: Aplatissez les escalopes à l'épaisseur d'un crayon et poivrez-les. Posez la sauge dessus, puis le jambon, en appuyant pour qu'il adhère.
-    es: Aplana los filetes hasta el grosor de un lápiz y sazónalos con pimienta. Coloca encima la salvia y el jamón, presionando para que se pegue.
+    es: Aplana los filetes hasta dejarlos del grosor de un lápiz y sazónalos con pimienta. Coloca encima la salvia y el jamón, presionando para que se pegue.
   - uses: [olive-oil]
     timers: [{en: Turkey, fr: Dinde, es: Pavo}]
     en: Heat the oil in a large skillet over medium-high heat. Starting ham side down, fry for 6 minutes, turning halfway, until golden and at 74 °C (165 °F). Move to plates.
     fr: Chauffez l'huile à feu assez vif dans une grande poêle. Faites dorer les escalopes 6 minutes, côté jambon d'abord, en les retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Réservez.
-    es: Calienta el aceite a fuego medio-alto en una sartén grande. Dora los filetes 6 minutos, primero por el lado del jamón y dándoles la vuelta a media cocción, hasta alcanzar 74 °C (165 °F). Reserva.
+    es: Calienta el aceite a fuego medio-alto en una sartén grande. Dora los filetes 6 minutos, primero por el lado del jamón y dándoles la vuelta a media cocción, hasta que alcancen 74 °C (165 °F). Pásalos a los platos.
   - uses: [chicken-stock, white-beans, spinach, lemon-juice, salt]
     timers: [{en: Beans, fr: Haricots, es: Alubias}]
     en: Add the stock and beans to the pan and simmer for 3 minutes, until creamy. Wilt in the spinach, season with the lemon juice and salt, and spoon beside the turkey.
-    fr: Versez le bouillon et les haricots dans la poêle et laissez mijoter 3 minutes, jusqu'à ce qu'ils soient crémeux. Faites-y tomber les épinards, ajoutez le jus de citron, salez et servez avec la dinde.
+    fr: Versez le bouillon et les haricots dans la poêle et laissez mijoter 3 minutes, jusqu'à ce que le mélange soit crémeux. Faites-y tomber les épinards, ajoutez le jus de citron, salez et servez avec la dinde.
     es: Echa el caldo y las alubias en la sartén y cuece 3 minutos, hasta que estén cremosas. Añade las espinacas y, cuando pierdan volumen, el zumo de limón y sal. Sirve junto al pavo.

@@ -26,6 +26,7 @@ effort: medium
 servings: 4
 minutes: {active: 45, total: 50}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: short-grain-rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 420 ml}
@@ -50,20 +51,20 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Bring the rice and water to a boil, cover and cook over the lowest heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat, until you serve.
     fr: Portez le riz et l'eau à ébullition, couvrez et laissez cuire 15 minutes à feu très doux, jusqu'à absorption. Gardez-le couvert, hors du feu, jusqu'au service.
-    es: Lleva a ebullición el arroz con el agua, tapa y cuece 15 minutos al mínimo, hasta que la absorba. Déjalo tapado fuera del fuego hasta servir.
+    es: Lleva a ebullición el arroz con el agua, tapa y cuece 15 minutos a fuego mínimo, hasta que el arroz absorba el agua. Déjalo tapado fuera del fuego hasta servir.
   - uses: [gochujang, rice-vinegar, sugar, sesame-oil 1/2]
-    en: Stir the gochujang, vinegar, sugar and half the sesame oil into a glossy sauce.
-    fr: Mélangez le gochujang, le vinaigre, le sucre et la moitié de l'huile de sésame jusqu'à obtenir une sauce brillante.
-    es: Mezcla el gochujang, el vinagre, el azúcar y la mitad del aceite de sésamo hasta tener una salsa brillante.
+    en: While the rice cooks, stir the gochujang, vinegar, sugar and half the sesame oil into a glossy sauce.
+    fr: Pendant la cuisson du riz, mélangez le gochujang, le vinaigre, le sucre et la moitié de l'huile de sésame jusqu'à obtenir une sauce brillante.
+    es: Mientras se hace el arroz, mezcla el gochujang, el vinagre, el azúcar y la mitad del aceite de sésamo hasta obtener una salsa brillante.
   - uses: [bean-sprouts, spinach]
-    timers: [{en: Sprouts, fr: Pousses, es: Brotes}]
+    timers: [{en: Sprouts, fr: Pousses de mungo, es: Brotes}]
     en: Boil the bean sprouts for 2 minutes, until translucent, and scoop them out. Dip the spinach in the same pot, just until wilted. Cool both under the tap and squeeze dry.
-    fr: Ébouillantez les pousses 2 minutes, jusqu'à ce qu'elles soient translucides, et retirez-les. Plongez les épinards un instant dans la même eau, juste pour les flétrir. Rafraîchissez le tout et pressez bien.
-    es: Escalda los brotes 2 minutos, hasta que estén translúcidos, y sácalos. Mete las espinacas en la misma agua un momento, solo hasta que se ablanden. Enfría todo bajo el grifo y estrújalo.
+    fr: Faites blanchir les pousses de haricot mungo 2 minutes, jusqu'à ce qu'elles soient translucides, et retirez-les. Plongez les épinards un instant dans la même eau, juste pour les faire tomber. Rafraîchissez les deux légumes sous l'eau froide et pressez-les bien.
+    es: Escalda los brotes 2 minutos, hasta que estén translúcidos, y sácalos. Mete las espinacas en la misma agua un momento, solo hasta que se ablanden. Enfría los brotes y las espinacas bajo el grifo y escúrrelos apretando con las manos.
   - uses: [sesame-oil 1/2, garlic-clove, salt]
     en: Mix the remaining sesame oil with the garlic and salt, and dress the sprouts and the spinach with it, keeping them apart.
     fr: Mélangez le reste de l'huile de sésame avec l'ail et le sel, puis assaisonnez-en séparément les pousses et les épinards.
-    es: Junta el resto del aceite de sésamo con el ajo y la sal, y aliña por separado los brotes y las espinacas.
+    es: Mezcla el resto del aceite de sésamo con el ajo y la sal, y aliña por separado los brotes y las espinacas.
   - uses: [vegetable-oil 1/2, shiitake, soy-sauce]
     timers: [{en: Shiitake, fr: Shiitakés, es: Setas}]
     en: Fry the shiitake in half the vegetable oil over medium-high heat for 5 minutes, until browned. Toss with the soy sauce, lift out and wipe the pan.
@@ -73,8 +74,8 @@ steps:
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Fry the eggs in the rest of the oil over medium heat for 3 minutes, until the whites are set and the yolks still runny. Use pasteurized eggs for anyone vulnerable.
     fr: Cuisez les œufs au plat 3 minutes à feu moyen dans le reste de l'huile, jusqu'à ce que le blanc soit pris et le jaune encore coulant. Prenez des œufs pasteurisés pour les personnes fragiles.
-    es: Fríe los huevos en el aceite restante 3 minutos a fuego medio, hasta que cuaje la clara y la yema siga líquida. Usa huevos pasteurizados para personas vulnerables.
+    es: Fríe los huevos en el aceite restante 3 minutos a fuego medio, hasta que la clara esté cuajada y la yema siga líquida. Usa huevos pasteurizados para personas vulnerables.
   - uses: [carrot, cucumber, radish, sesame-seeds]
     en: Share the rice among bowls. Arrange the cooked vegetables and the raw carrots, cucumber and radishes in separate heaps, and top with an egg and sesame seeds. Add sauce at the table and mix everything hard.
-    fr: Répartissez le riz dans des bols. Disposez en petits tas les légumes cuits, les carottes, le concombre et les radis crus, puis l'œuf et les graines de sésame. À table, chacun ajoute de la sauce et mélange le tout.
+    fr: Répartissez le riz dans des bols. Disposez en petits tas les légumes cuits et les crudités (carottes, concombre et radis), puis ajoutez un œuf par bol et les graines de sésame. À table, chacun ajoute de la sauce et mélange vigoureusement.
     es: Reparte el arroz en cuencos. Coloca en montoncitos las verduras cocinadas y la zanahoria, el pepino y los rabanitos crudos, y corona con el huevo y el sésamo. En la mesa, añade salsa y mézclalo todo bien.

@@ -56,19 +56,19 @@ steps:
   - uses: [carrot, vegetable-stock, salt 1/2]
     timers: [{en: Carrots, fr: Carottes, es: Zanahorias}]
     en: Add the carrots, stock and half the salt. Cover and simmer over medium-low heat for 10 minutes, until the carrots begin to give.
-    fr: Ajoutez les carottes, le bouillon et la moitié du sel. Couvrez et laissez frémir 10 minutes à feu assez doux, jusqu'à ce qu'elles commencent à s'attendrir.
-    es: Incorpora las zanahorias, el caldo y la mitad de la sal. Tapa y cuece 10 minutos a fuego medio-bajo, hasta que empiecen a ablandarse.
+    fr: Ajoutez les carottes, le bouillon et la moitié du sel. Couvrez et laissez frémir 10 minutes à feu assez doux, jusqu'à ce que les carottes commencent à s'attendrir.
+    es: Incorpora las zanahorias, el caldo y la mitad de la sal. Tapa y cuece 10 minutos a fuego medio-bajo, hasta que las zanahorias empiecen a ablandarse.
   - uses: [butternut-squash, chickpeas, dried-apricot]
     timers: [{en: Tagine, fr: Tajine, es: Tayín}]
     en: Tuck in the squash, chickpeas and apricots. Cover again and cook for 20 minutes without stirring, until a knife slides into the squash.
-    fr: Ajoutez la courge, les pois chiches et les abricots. Couvrez et poursuivez 20 minutes sans remuer, jusqu'à ce qu'un couteau traverse la courge sans effort.
+    fr: Ajoutez la courge, les pois chiches et les abricots. Couvrez et poursuivez la cuisson 20 minutes sans remuer, jusqu'à ce qu'un couteau traverse la courge sans effort.
     es: Añade la calabaza, los garbanzos y los orejones. Vuelve a tapar y cuece 20 minutos sin remover, hasta que el cuchillo entre con facilidad en la calabaza.
   - uses: [couscous, olive-oil 1/4, salt 1/2, water]
     timers: [{en: Couscous, fr: Semoule, es: Cuscús}]
     en: Meanwhile, rub the couscous with the remaining oil and salt. Pour on the boiling water, cover for 5 minutes, until swollen, and fluff with a fork.
     fr: Pendant ce temps, mélangez la semoule avec le reste de l'huile et du sel. Versez l'eau bouillante, laissez gonfler 5 minutes à couvert et égrenez à la fourchette.
-    es: Mientras, mezcla el cuscús con el resto del aceite y de la sal. Vierte el agua hirviendo, tapa 5 minutos, hasta que se hinche, y suéltalo con un tenedor.
+    es: Mientras, mezcla el cuscús con el resto del aceite y de la sal. Vierte el agua hirviendo, tapa y deja reposar 5 minutos, hasta que se hinche, y suéltalo con un tenedor.
   - uses: [green-olives, lemon-juice, sliced-almonds, cilantro]
     en: Stir the olives and lemon juice gently into the tagine and remove the cinnamon. Spoon over the couscous and scatter with the almonds and cilantro.
-    fr: Ajoutez délicatement les olives et le jus de citron au tajine, et retirez la cannelle. Servez sur la semoule, parsemé d'amandes et de coriandre.
-    es: Añade con cuidado las aceitunas y el zumo de limón, y retira la canela. Sirve sobre el cuscús, con las almendras y el cilantro por encima.
+    fr: Ajoutez délicatement les olives et le jus de citron au tajine, et retirez la cannelle. Servez sur la semoule et parsemez d'amandes et de coriandre.
+    es: Incorpora al tayín, con cuidado, las aceitunas y el zumo de limón, y retira la canela. Sirve sobre el cuscús, con las almendras y el cilantro por encima.

@@ -43,24 +43,24 @@ steps:
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Fry the onion in the oil in a large pot over medium heat for 6 minutes, until the edges brown.
     fr: Dans une marmite, faites revenir l'oignon dans l'huile 6 minutes à feu moyen, jusqu'à ce qu'il commence à dorer.
-    es: Sofríe la cebolla en el aceite, en una olla, 6 minutos a fuego medio, hasta que se doren los bordes.
+    es: En una olla grande, sofríe la cebolla en el aceite 6 minutos a fuego medio, hasta que se doren los bordes.
   - uses: [garlic-clove, ginger, red-chili, tomato-paste]
-    timers: [{en: Tomato paste, fr: Concentré, es: Sofrito}]
+    timers: [{en: Tomato paste, fr: Concentré de tomate, es: Sofrito}]
     en: Add the garlic, ginger, chilies and tomato paste. Stir for 3 minutes, until the paste turns brick red.
-    fr: Ajoutez l'ail, le gingembre, les piments et le concentré de tomate. Remuez 3 minutes, jusqu'à ce qu'il vire au rouge brique.
-    es: Añade el ajo, el jengibre, las guindillas y el concentrado de tomate. Remueve 3 minutos, hasta que tome color teja.
+    fr: Ajoutez l'ail, le gingembre, les piments et le concentré de tomate. Remuez 3 minutes, jusqu'à ce que le concentré vire au rouge brique.
+    es: Añade el ajo, el jengibre, las guindillas y el concentrado de tomate. Remueve 3 minutos, hasta que el concentrado tome color teja.
   - uses: [peanut-butter, vegetable-stock, sweet-potato, salt 1/2]
     timers: [{en: Stew, fr: Mafé, es: Guiso}]
     en: Whisk the peanut butter smooth with the stock and pour it in. Add the sweet potatoes and half the salt. Simmer, half covered, over low heat for 25 minutes, stirring often, until tender and beaded with oil.
-    fr: Délayez le beurre de cacahuète dans le bouillon et versez. Ajoutez les patates douces et la moitié du sel. Laissez mijoter 25 minutes à feu doux, à demi couvert, en remuant souvent, jusqu'à ce qu'elles soient tendres et que l'huile perle.
-    es: Deslíe la crema de cacahuete en el caldo y viértela. Añade el boniato y la mitad de la sal. Cuece medio tapado 25 minutos a fuego bajo, removiendo a menudo, hasta que esté tierno y asome el aceite.
+    fr: Délayez le beurre de cacahuète dans le bouillon et versez dans la marmite. Ajoutez les patates douces et la moitié du sel. Laissez mijoter 25 minutes à feu doux, à demi couvert, en remuant souvent, jusqu'à ce que les patates douces soient tendres et que l'huile perle.
+    es: Deslíe la crema de cacahuete en el caldo y viértela en la olla. Añade el boniato y la mitad de la sal. Cuece medio tapado 25 minutos a fuego bajo, removiendo a menudo, hasta que el boniato esté tierno y el aceite asome en la superficie.
   - uses: [rice, water, salt 1/2]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Meanwhile, bring the rice, water and remaining salt to a boil. Cover and cook over low heat for 15 minutes, until dry, then leave the lid on.
     fr: Pendant ce temps, portez à ébullition le riz, l'eau et le reste du sel. Cuisez 15 minutes à couvert et à feu doux, jusqu'à absorption, puis gardez couvert.
-    es: Mientras, pon a hervir el arroz con el agua y el resto de la sal. Tapa y cuece 15 minutos a fuego bajo, hasta que quede seco, y déjalo tapado.
+    es: Mientras, pon a hervir el arroz con el agua y el resto de la sal. Tapa y cuece 15 minutos a fuego bajo, hasta que el arroz absorba el agua, y déjalo tapado.
   - uses: [kale]
-    timers: [{en: Kale, fr: Chou kale, es: Kale}]
+    timers: [{en: Kale, fr: Chou kale, es: Col kale}]
     en: Stir the kale into the stew and cook for 5 minutes, until soft. Crush a few pieces of sweet potato against the pot to thicken the sauce.
     fr: Ajoutez le chou kale au mafé et laissez-le s'attendrir 5 minutes. Écrasez quelques morceaux de patate douce contre la paroi pour lier la sauce.
     es: Incorpora la col al guiso y cuece 5 minutos, hasta que esté tierna. Aplasta unos trozos de boniato contra la olla para espesar la salsa.

@@ -46,19 +46,19 @@ steps:
   - uses: [garlic-clove, rosemary-sprig, chili-flakes, cherry-tomato]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Add the garlic, rosemary, chili flakes and tomatoes and cook for 4 minutes, until the tomatoes give up their juice.
-    fr: Ajoutez l'ail, le romarin, le piment et les tomates et laissez cuire 4 minutes, jusqu'à ce qu'elles rendent leur jus.
-    es: Añade el ajo, el romero, la guindilla y los tomates y sofríe 4 minutos, hasta que suelten su jugo.
+    fr: Ajoutez l'ail, le romarin, le piment et les tomates et laissez cuire 4 minutes, jusqu'à ce que les tomates rendent leur jus.
+    es: Añade el ajo, el romero, la guindilla y los tomates y sofríe 4 minutos, hasta que los tomates suelten su jugo.
   - uses: [white-beans, vegetable-stock]
     timers: [{en: Beans, fr: Haricots, es: Alubias}]
     en: Tip in the beans and stock and crush a corner of the beans with a fork. Simmer for 6 minutes, until the broth turns cloudy and gains some body.
     fr: Versez les haricots et le bouillon et écrasez une partie des haricots à la fourchette. Laissez frémir 6 minutes, jusqu'à ce que le bouillon se trouble et prenne du corps.
-    es: Incorpora las alubias y el caldo y aplasta una parte con un tenedor. Cuece 6 minutos, hasta que el caldo se enturbie y coja cuerpo.
+    es: Incorpora las alubias y el caldo y aplasta parte de las alubias con un tenedor. Cuece 6 minutos, hasta que el caldo se enturbie y tome cuerpo.
   - uses: [kale]
     timers: [{en: Kale, fr: Chou kale, es: Col kale}]
     en: Strip the kale from its ribs and tear it into the pan. Cover and cook for 6 minutes, until tender to chew.
-    fr: Ôtez les côtes du chou kale et ajoutez les feuilles déchirées en morceaux. Couvrez 6 minutes, jusqu'à ce qu'elles soient tendres.
+    fr: Ôtez les côtes du chou kale et ajoutez les feuilles déchirées en morceaux. Couvrez et laissez cuire 6 minutes, jusqu'à ce qu'elles soient tendres.
     es: Quita los nervios a la col y trocéala sobre la sartén. Tapa y cuece 6 minutos, hasta que esté tierna.
   - uses: [lemon-juice, black-pepper, country-bread]
     en: Pull out the rosemary and sharpen with the lemon juice and pepper. Ladle into shallow bowls. Serve with bread.
-    fr: Retirez le romarin et relevez avec le jus de citron et du poivre. Servez en assiettes creuses. Accompagnez de pain.
-    es: Retira el romero y sazona con el zumo de limón y pimienta. Sirve en platos hondos. Acompaña con pan.
+    fr: Retirez le romarin et relevez avec le jus de citron et du poivre. Servez dans des assiettes creuses, avec du pain.
+    es: Retira el romero y sazona con el zumo de limón y pimienta. Sirve en platos hondos, con pan.

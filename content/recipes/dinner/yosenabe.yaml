@@ -46,29 +46,29 @@ steps:
     timers: [{en: Kombu, fr: Kombu, es: Kombu}]
     en: Soak the kombu in the water in a saucepan for 20 minutes, until it unfurls. Use the time to cut up everything else.
     fr: Faites tremper le kombu dans l'eau 20 minutes, dans une casserole, jusqu'à ce qu'il se déploie. Profitez-en pour découper tout le reste.
-    es: Remoja el kombu en el agua, en un cazo, 20 minutos, hasta que se despliegue. Aprovecha para cortar todo lo demás.
+    es: En un cazo, remoja el kombu en el agua durante 20 minutos, hasta que se despliegue. Aprovecha para cortar todo lo demás.
   - uses: [bonito-flakes]
     timers: [{en: Bonito, fr: Bonite, es: Bonito}]
     en: Bring slowly to the edge of a boil over medium heat and remove the kombu. Add the bonito flakes, turn off the heat and wait 3 minutes, until they sink.
-    fr: Chauffez à feu moyen et retirez le kombu juste avant l'ébullition. Ajoutez la bonite, éteignez et attendez 3 minutes, qu'elle tombe au fond.
-    es: Calienta a fuego medio y saca el kombu justo antes de que hierva. Añade el bonito, apaga el fuego y espera 3 minutos, hasta que se hunda.
+    fr: Chauffez à feu moyen et retirez le kombu juste avant l'ébullition. Ajoutez la bonite, éteignez le feu et attendez 3 minutes, le temps que les flocons tombent au fond.
+    es: Calienta a fuego medio y saca el kombu justo antes de que el agua hierva. Añade los copos de bonito, apaga el fuego y espera 3 minutos, hasta que se hundan.
   - uses: [soy-sauce, mirin, salt, chicken-thigh, carrot]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Strain into a wide, shallow pot and add the soy sauce, mirin and salt. Add the chicken and carrot and simmer over medium heat for 5 minutes, skimming until the broth is clear.
     fr: Filtrez dans une marmite large et basse, puis ajoutez la sauce soja, le mirin et le sel. Faites-y frémir le poulet et la carotte 5 minutes à feu moyen, en écumant pour garder le bouillon limpide.
-    es: Cuela sobre una cazuela ancha y añade la salsa de soja, el mirin y la sal. Echa el pollo y la zanahoria y cuece 5 minutos a fuego medio, espumando hasta que el caldo quede limpio.
+    es: Cuela el caldo sobre una cazuela ancha y baja y añade la salsa de soja, el mirin y la sal. Echa el pollo y la zanahoria y cuece 5 minutos a fuego medio, espumando hasta que el caldo quede limpio.
   - uses: [leek, napa-cabbage, shiitake, firm-tofu]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Arrange the leek, cabbage, shiitake and tofu in the pot, each in its own cluster. Cover and simmer for 6 minutes, until the cabbage wilts.
-    fr: Rangez le poireau, le chou, les shiitakés et le tofu côte à côte, sans les mélanger. Couvrez et laissez frémir 6 minutes, jusqu'à ce que le chou s'affaisse.
+    fr: Disposez dans la marmite le poireau, le chou, les shiitakés et le tofu côte à côte, sans les mélanger. Couvrez et laissez frémir 6 minutes, jusqu'à ce que le chou s'affaisse.
     es: Coloca el puerro, la col, las setas y el tofu por grupos, sin mezclarlos. Tapa y cuece 6 minutos, hasta que la col se ablande.
   - uses: [cod-fillet, shrimp]
     timers: [{en: Seafood, fr: Poisson, es: Pescado}]
     en: Tuck in the cod and shrimp and cover for 4 minutes, until both are opaque and the chicken has reached 74 °C (165 °F). Bring the pot to the table and let everyone help themselves.
-    fr: Glissez-y le cabillaud et les crevettes et couvrez 4 minutes, jusqu'à ce qu'ils soient opaques et le poulet à 74 °C (165 °F). Posez la marmite sur la table, où chacun se sert.
-    es: Añade el bacalao y las gambas y tapa 4 minutos, hasta que estén opacos y el pollo alcance 74 °C (165 °F). Lleva la cazuela a la mesa para que cada cual se sirva.
+    fr: Glissez-y le cabillaud et les crevettes et laissez cuire 4 minutes à couvert, jusqu'à ce qu'ils soient opaques et le poulet à 74 °C (165 °F). Posez la marmite sur la table, où chacun se sert.
+    es: Añade el bacalao y las gambas y cuécelos tapados 4 minutos, hasta que estén opacos y el pollo alcance 74 °C (165 °F). Lleva la cazuela a la mesa para que cada cual se sirva.
   - uses: [udon]
     timers: [{en: Udon, fr: Udon, es: Udon}]
     en: When only broth is left, bring it back to a boil and heat the udon in it for 2 minutes, until the strands loosen, to end the meal.
-    fr: Quand il ne reste que le bouillon, refaites-le bouillir et réchauffez-y les udon 2 minutes, jusqu'à ce que les nouilles se détachent, pour clore le repas.
-    es: Cuando solo quede caldo, vuelve a hervirlo y calienta en él los udon 2 minutos, hasta que se suelten, para rematar la cena.
+    fr: Pour clore le repas, quand il ne reste que le bouillon, ramenez-le à ébullition et réchauffez-y les udon 2 minutes, jusqu'à ce que les nouilles se séparent.
+    es: Cuando solo quede caldo, vuelve a hervirlo y calienta en él los fideos udon 2 minutos, hasta que se suelten, para rematar la cena.

@@ -2,7 +2,7 @@ title: {en: Alcohol-free fruit sangria, fr: Sangria sans alcool, es: Sangría si
 short: {en: Fruit sangria, fr: Sangria sans alcool, es: Sangría sin alcohol}
 description:
   en: Grape juice steeped with citrus and summer fruit, with tea for a wine-like grip.
-  fr: Du jus de raisin macéré avec agrumes et fruits d'été, et du thé pour les tanins.
+  fr: Des agrumes et des fruits d'été macérés dans du jus de raisin, avec du thé pour les tanins.
   es: Mosto macerado con cítricos y fruta de verano, con un poco de té que le da cuerpo.
 cuisine: spanish
 category: cold-drink
@@ -37,15 +37,15 @@ steps:
     timers: [{en: Tea, fr: Thé, es: Té}]
     en: Steep the tea and cinnamon in the boiling water for 5 minutes, until strong. Strain, keeping the cinnamon.
     fr: Faites infuser le thé et la cannelle 5 minutes dans l'eau bouillante, pour un thé corsé. Filtrez en gardant la cannelle.
-    es: Infusiona el té y la canela en el agua hirviendo 5 minutos, hasta que esté cargado. Cuela y conserva la canela.
+    es: Infusiona el té y la canela en el agua hirviendo 5 minutos, hasta que el té esté cargado. Cuélalo y reserva la canela.
   - uses: [orange, lemon, peach, apple]
     en: Squeeze most of the oranges and lemons into a large pitcher and slice the rest thinly. Add the slices, peaches and apple, and bruise them with a wooden spoon.
     fr: Pressez la plupart des oranges et des citrons dans un grand pichet et tranchez finement le reste. Ajoutez ces tranches, les pêches et la pomme, et pilez légèrement à la cuillère en bois.
-    es: Exprime en una jarra grande la mayor parte de las naranjas y los limones, y corta el resto en rodajas finas. Añádelas con los melocotones y la manzana, y aplasta un poco con una cuchara de madera.
+    es: Exprime en una jarra grande la mayor parte de las naranjas y los limones, y corta el resto en rodajas finas. Añade las rodajas, los melocotones y la manzana, y aplástalos un poco con una cuchara de madera.
   - uses: [grape-juice]
     timers: [{en: Sangria, fr: Sangria, es: Sangría}]
     en: Add the grape juice, tea and cinnamon. Refrigerate for 45 minutes, until cold and the apple is stained pink.
-    fr: Ajoutez le jus de raisin, le thé et la cannelle. Laissez macérer 45 minutes au réfrigérateur, jusqu'à ce que la pomme soit teintée de rose.
+    fr: Ajoutez le jus de raisin, le thé et la cannelle. Laissez macérer 45 minutes au réfrigérateur, jusqu'à ce que la sangria soit froide et la pomme teintée de rose.
     es: Incorpora el mosto, el té y la canela. Deja macerar 45 minutos en la nevera, hasta que la sangría esté fría y la manzana se tiña de rosa.
   - uses: [sparkling-water, ice-cube]
     en: Add the sparkling water at the last moment. Pour over ice and spoon some fruit into every glass.

@@ -29,12 +29,12 @@ steps:
   - uses: [yogurt, salt]
     en: Whisk the yogurt and salt in a pitcher until perfectly smooth. The sourer the yogurt, the better the drink.
     fr: Dans un pichet, fouettez le yaourt avec le sel jusqu'à ce qu'il soit bien lisse. Plus le yaourt est acide, meilleur sera l'ayran.
-    es: Bate el yogur con la sal en una jarra hasta que quede liso. Cuanto más ácido sea el yogur, mejor saldrá.
+    es: Bate el yogur con la sal en una jarra hasta que quede liso. Cuanto más ácido sea el yogur, mejor saldrá la bebida.
   - uses: [water]
-    timers: [{en: Ayran, fr: Ayran, es: Ayran}]
+    timers: [{en: Ayran, fr: Ayran, es: Batir el ayran}]
     en: Stir in the water gradually, then whisk hard for 1 minute, until a thick foam rises.
     fr: Ajoutez l'eau peu à peu, puis fouettez vivement 1 minute, jusqu'à ce qu'une mousse épaisse se forme.
-    es: Añade el agua poco a poco y bate con fuerza durante 1 minuto, hasta que suba una espuma densa.
+    es: Añade el agua poco a poco y bate con fuerza durante 1 minuto, hasta que se forme una espuma densa.
   - uses: [ice-cube, dried-mint]
     en: Pour over the ice, share out the foam and rub the mint between your fingers over the top.
     fr: Versez sur les glaçons, répartissez la mousse et émiettez la menthe par-dessus.

@@ -2,7 +2,7 @@ title: {en: Berry kompot, fr: Kompot aux fruits rouges, es: Kompot de frutos roj
 short: {en: Berry kompot, fr: Kompot, es: Kompot}
 description:
   en: A grandmother's clear, gently sweet fruit drink, good warm or cold.
-  fr: La boisson aux fruits des grands-mères d'Europe de l'Est, douce et limpide, tiède ou froide.
+  fr: La boisson fruitée des grands-mères d'Europe de l'Est, douce et limpide, à boire tiède ou froide.
   es: La bebida de fruta de las abuelas de Europa del Este, clara y dulce, tibia o fría.
 cuisine: ukrainian
 category: cold-drink
@@ -36,8 +36,8 @@ steps:
   - uses: [cherry, mixed-berries]
     timers: [{en: Berries, fr: Fruits rouges, es: Frutos rojos}]
     en: Add the cherries and berries, fresh or frozen. Once it simmers again, cook over low heat for 8 minutes, until the fruit pales. Do not stir, or it will cloud.
-    fr: Ajoutez les cerises et les fruits rouges, frais ou surgelés. À la reprise du frémissement, comptez 8 minutes à feu doux, jusqu'à ce qu'ils pâlissent. Ne remuez pas, le jus se troublerait.
-    es: Echa las cerezas y los frutos rojos, frescos o congelados. Cuando vuelva a hervir, cuece 8 minutos a fuego bajo, hasta que palidezcan. No remuevas, o se enturbiará.
+    fr: Ajoutez les cerises et les fruits rouges, frais ou surgelés. À la reprise du frémissement, comptez 8 minutes à feu doux, jusqu'à ce que les fruits pâlissent. Ne remuez pas, le jus se troublerait.
+    es: Echa las cerezas y los frutos rojos, frescos o congelados. Cuando vuelva a hervir, cuece 8 minutos a fuego bajo, hasta que la fruta pierda color. No remuevas, o el líquido se enturbiará.
   - uses: [lemon-juice]
     timers: [{en: Kompot, fr: Kompot, es: Kompot}]
     en: Add the lemon juice, cover and leave off the heat for 40 minutes, until the fruit sinks and the liquid is garnet red.

@@ -35,15 +35,15 @@ steps:
     es: Infusiona el té en la mitad del agua hirviendo 5 minutos, hasta que esté muy oscuro. Cuélalo y deja que se enfríe.
   - uses: [water 1/4, brown-sugar 1/4, tapioca-starch]
     en: In a small pan, boil half the remaining water with a quarter of the sugar. Stir in a spoonful of the tapioca starch until gluey, then the rest off the heat. Once you can handle it, knead until smooth.
-    fr: Dans une petite casserole, faites bouillir la moitié de l'eau restante avec le quart de la cassonade. Ajoutez une cuillerée de fécule, remuez jusqu'à obtenir une pâte gluante, puis incorporez le reste hors du feu. Pétrissez la pâte tiédie pour la lisser.
-    es: Hierve en un cazo la mitad del agua restante con una cuarta parte del azúcar. Añade un poco de almidón y remueve hasta formar un engrudo; incorpora el resto fuera del fuego. Cuando no queme, amasa hasta que quede liso.
+    fr: Dans une petite casserole, faites bouillir la moitié de l'eau restante avec le quart de la cassonade. Ajoutez une cuillerée de fécule, remuez jusqu'à obtenir une pâte gluante, puis incorporez le reste de la fécule hors du feu. Pétrissez la pâte tiédie pour la lisser.
+    es: Hierve en un cazo la mitad del agua restante con una cuarta parte del azúcar. Añade un poco de almidón y remueve hasta formar una pasta pegajosa; incorpora el resto fuera del fuego. Cuando la masa no queme, amásala hasta que quede lisa.
   - en: Roll the dough into ropes as thin as a pencil, cut into pea-sized pieces and roll them round. Keep the waiting dough covered, as it dries fast.
-    fr: Roulez la pâte en boudins fins comme un crayon, détaillez des morceaux gros comme un petit pois et arrondissez-les. Couvrez la pâte en attente, qui sèche vite.
-    es: Forma rulos finos como un lápiz, corta trocitos del tamaño de un guisante y redondéalos. Mantén tapada la masa, porque se seca enseguida.
+    fr: Roulez la pâte en boudins fins comme un crayon, détaillez des morceaux gros comme un petit pois et roulez-les en perles. Couvrez la pâte en attente, qui sèche vite.
+    es: Forma con la masa cordones finos como un lápiz, corta trocitos del tamaño de un guisante y redondéalos. Mantén tapada la masa restante, porque se seca enseguida.
   - timers: [{en: Pearls, fr: Perles, es: Perlas}]
     en: Drop the pearls into a large pan of boiling water, stir and simmer for 20 minutes, until translucent and chewy right through. Drain and rinse.
     fr: Jetez les perles dans une grande casserole d'eau bouillante, remuez et laissez frémir 20 minutes, jusqu'à ce qu'elles soient translucides et élastiques à cœur. Égouttez et rincez.
-    es: Echa las perlas en una olla de agua hirviendo, remueve y cuece 20 minutos, hasta que estén translúcidas y elásticas por dentro. Escurre y enjuaga.
+    es: Echa las perlas en una olla de agua hirviendo, remueve y cuece 20 minutos, hasta que estén translúcidas y elásticas por dentro. Escúrrelas y enjuágalas.
   - uses: [brown-sugar 3/4, water 1/4]
     timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
     en: Simmer the pearls with the remaining sugar and water over medium-low heat for 5 minutes, until the syrup is thick and dark.
@@ -52,4 +52,4 @@ steps:
   - uses: [ice-cube, milk, heavy-cream]
     en: Cool slightly, spoon into tall glasses and tilt to streak the sides. Add the ice, tea, milk and cream, and serve with wide straws. Small children can choke on the pearls, so leave them out of theirs.
     fr: Laissez tiédir, répartissez dans de grands verres et inclinez-les pour zébrer les parois. Ajoutez les glaçons, le thé, le lait et la crème. Servez avec de grosses pailles, et sans perles pour les jeunes enfants, qui pourraient s'étouffer.
-    es: Deja templar, reparte en vasos altos e inclínalos para que el almíbar resbale por las paredes. Añade el hielo, el té, la leche y la nata, y sirve con pajitas anchas. No des perlas a niños pequeños, que podrían atragantarse.
+    es: Deja templar las perlas, repártelas con su almíbar en vasos altos e inclínalos para que este resbale por las paredes. Añade el hielo, el té, la leche y la nata, y sirve con pajitas anchas. No des perlas a niños pequeños, que podrían atragantarse.

@@ -38,4 +38,4 @@ steps:
     es: Apaga el fuego, echa el café y remueve. Tapa y deja reposar 5 minutos, hasta que los posos bajen al fondo.
   - en: Pour slowly through a fine sieve or a cloth into mugs, leaving the last of the sediment behind.
     fr: Versez lentement dans les tasses à travers une passoire fine ou un linge, en laissant le dépôt dans la casserole.
-    es: Sirve despacio en jarritos con un colador fino o de tela, sin apurar el fondo.
+    es: Vierte el café despacio en las tazas a través de un colador fino o de tela, dejando los posos en el fondo.

@@ -40,11 +40,11 @@ steps:
     fr: Couvrez et laissez frémir 40 minutes à feu assez doux, jusqu'à ce que le liquide soit presque noir et que des grains éclatent.
     es: Tapa y cuece 40 minutos a fuego medio-bajo, hasta que el líquido esté casi negro y revienten algunos granos.
   - uses: [sugar]
-    timers: [{en: Chicha cooling, fr: Repos de la chicha, es: Enfriado de la chicha}]
+    timers: [{en: Chicha cooling, fr: Chicha à refroidir, es: Enfriado de la chicha}]
     en: Strain into a metal bowl and dissolve the sugar in it. Stand the bowl in a sink of iced water and stir often for 15 minutes, until cool.
-    fr: Filtrez dans un récipient en métal et faites-y fondre le sucre. Posez-le dans l'évier rempli d'eau glacée et remuez souvent pendant 15 minutes, jusqu'à refroidissement.
-    es: Cuela sobre un bol metálico y disuelve el azúcar. Ponlo en el fregadero con agua helada y remueve a menudo durante 15 minutos, hasta que se enfríe.
+    fr: Filtrez dans un récipient en métal et faites-y fondre le sucre. Posez le récipient dans l'évier rempli d'eau glacée et remuez souvent pendant 15 minutes, jusqu'à refroidissement.
+    es: Cuela sobre un bol metálico y disuelve el azúcar en el líquido. Pon el bol en el fregadero con agua helada y remueve a menudo durante 15 minutos, hasta que la chicha se enfríe.
   - uses: [lime-juice, apple, pineapple 1/3, ice-cube]
     en: Add the lime juice, which turns it a brighter purple. Serve over ice, with the apple and remaining pineapple in the glasses.
     fr: Ajoutez le jus de citron vert, qui avive la couleur. Servez sur des glaçons, avec la pomme et le reste de l'ananas dans les verres.
-    es: Añade el zumo de lima, que aviva el color. Sirve con hielo, con la manzana y el resto de la piña en los vasos.
+    es: Añade el zumo de lima, que aviva el color. Sirve con hielo y reparte en los vasos la manzana y el resto de la piña.

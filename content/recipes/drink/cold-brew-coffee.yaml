@@ -3,7 +3,7 @@ short: {en: Cold brew, fr: Cold brew, es: Café en frío}
 description:
   en: Steeped overnight without heat, for a smooth black coffee with little bitterness.
   fr: Une nuit d'infusion sans chaleur, pour un café noir rond et sans amertume.
-  es: Una noche de reposo sin calor da un café solo suave y apenas amargo.
+  es: Una noche de reposo sin calor da un café suave y apenas amargo.
 cuisine: american
 category: cold-drink
 picture:
@@ -26,12 +26,12 @@ steps:
   - uses: [ground-coffee, water 2/3]
     en: Put the coffee in a large jar and pour on most of the water. Stir until no dry pockets float on top.
     fr: Mettez le café dans un grand bocal et versez la plus grande partie de l'eau. Remuez jusqu'à ce que toute la mouture soit mouillée.
-    es: Pon el café en un tarro grande y vierte la mayor parte del agua. Remueve hasta que no flote nada seco.
+    es: Pon el café en un tarro grande y vierte la mayor parte del agua. Remueve hasta que no quede café seco en la superficie.
   - en: Cover and steep in the fridge for 16 hours, until nearly black and most of the grounds have sunk.
     fr: Couvrez et laissez infuser 16 heures au réfrigérateur, jusqu'à ce que le liquide soit presque noir et le marc tombé au fond.
-    es: Tapa y deja reposar 16 horas en la nevera, hasta que esté casi negro y los posos se hayan hundido.
+    es: Tapa y deja reposar 16 horas en la nevera, hasta que el café esté casi negro y los posos se hayan hundido.
   - en: Pour through a sieve, then through a rinsed paper filter. Let it drip at its own pace, since pressing makes it muddy.
-    fr: Filtrez à travers une passoire, puis un filtre en papier rincé. Laissez couler sans presser, sinon le café se trouble.
+    fr: Filtrez à travers une passoire, puis à travers un filtre en papier rincé. Laissez couler sans presser, sinon le café se trouble.
     es: Pásalo por un colador y luego por un filtro de papel enjuagado. Deja que gotee a su ritmo, porque si aprietas se enturbia.
   - uses: [water 1/3, ice-cube]
     en: Dilute with the remaining water, tasting as you go, and serve in glasses full of ice.

@@ -39,16 +39,16 @@ steps:
     en: Whisk the yolks, sugar and salt until pale. Pour in the warm milk in a thin stream, whisking, then return it all to the pan.
     fr: Fouettez les jaunes avec le sucre et le sel jusqu'à ce qu'ils blanchissent. Versez le lait en filet sans cesser de fouetter, puis remettez le tout dans la casserole.
     es: Bate las yemas con el azúcar y la sal hasta que blanqueen. Añade la leche en hilo, sin dejar de batir, y devuélvelo todo al cazo.
-  - timers: [{en: Custard, fr: Crème, es: Crema}]
+  - timers: [{en: Custard, fr: Cuisson des jaunes, es: Crema}]
     en: Stir constantly over medium-low heat for 5–7 minutes, until it reaches 74 °C (165 °F) and lightly coats the spoon. Do not let it boil.
     fr: Remuez sans arrêt 5 à 7 minutes à feu assez doux, jusqu'à ce que le mélange atteigne 74 °C (165 °F) et nappe légèrement la cuillère. Il ne doit pas bouillir.
-    es: Remueve sin parar de 5 a 7 minutos a fuego medio-bajo, hasta que alcance 74 °C (165 °F) y nape ligeramente la cuchara. No dejes que hierva.
+    es: Remueve sin parar de 5 a 7 minutos a fuego medio-bajo, hasta que la crema alcance 74 °C (165 °F) y nape ligeramente la cuchara. No dejes que hierva.
   - uses: [vanilla]
     timers: [{en: Eggnog cooling, fr: Lait de poule au froid, es: Enfriado del ponche}]
     en: Strain into a metal bowl and add the vanilla. Stand it in a larger bowl of iced water for 30 minutes, stirring now and then, until cold.
-    fr: Filtrez dans un cul-de-poule et ajoutez la vanille. Posez-le 30 minutes dans un bain d'eau glacée, en remuant de temps en temps, jusqu'à complet refroidissement.
-    es: Cuela sobre un bol metálico y añade la vainilla. Ponlo 30 minutos en un baño de agua helada, removiendo de vez en cuando, hasta que esté frío.
+    fr: Filtrez dans un cul-de-poule et ajoutez la vanille. Posez le récipient 30 minutes dans un bain d'eau glacée, en remuant de temps en temps, jusqu'à complet refroidissement.
+    es: Cuélala sobre un bol metálico y añade la vainilla. Pon el bol 30 minutos en un baño de agua helada, removiendo de vez en cuando, hasta que la crema esté fría.
   - uses: [heavy-cream, nutmeg 1/2]
     en: Whip the cream until it just thickens and whisk it in. Pour into small glasses and dust with the remaining nutmeg.
-    fr: Fouettez la crème liquide jusqu'à ce qu'elle épaississe à peine et incorporez-la. Servez dans de petits verres et saupoudrez du reste de la muscade.
-    es: Bate la nata solo hasta que espese e incorpórala. Sirve en vasitos con el resto de la nuez moscada por encima.
+    fr: Fouettez la crème liquide jusqu'à ce qu'elle épaississe à peine et incorporez-la au lait de poule. Servez dans de petits verres et saupoudrez du reste de la muscade.
+    es: Bate la nata solo hasta que espese e incorpórala con las varillas. Sirve en vasitos con el resto de la nuez moscada por encima.

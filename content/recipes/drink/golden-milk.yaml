@@ -31,13 +31,13 @@ ingredients:
 steps:
   - uses: [milk, turmeric, ginger, cardamom-pod, black-pepper]
     en: Whisk the milk and turmeric in a small saucepan until evenly yellow. Add the ginger, cardamom and pepper, and bring to a simmer over medium heat.
-    fr: Délayez le curcuma dans le lait, dans une petite casserole. Ajoutez le gingembre, la cardamome et le poivre, puis portez à frémissement à feu moyen.
-    es: Disuelve la cúrcuma en la leche, en un cazo. Añade el jengibre, el cardamomo y la pimienta, y calienta a fuego medio hasta que empiece a hervir.
+    fr: Dans une petite casserole, fouettez le lait et le curcuma jusqu'à obtenir un jaune uniforme. Ajoutez le gingembre, la cardamome et le poivre, puis portez à frémissement à feu moyen.
+    es: En un cazo, bate la leche con la cúrcuma hasta que tome un color amarillo uniforme. Añade el jengibre, el cardamomo y la pimienta, y calienta a fuego medio hasta que empiece a hervir.
   - timers: [{en: Milk, fr: Lait, es: Leche}]
     en: Turn the heat to low and cook for 5 minutes, stirring often, until the color deepens and the turmeric no longer smells raw.
-    fr: Laissez 5 minutes à feu doux en remuant souvent, jusqu'à ce que la couleur fonce et que le curcuma perde son odeur terreuse.
+    fr: Laissez cuire 5 minutes à feu doux en remuant souvent, jusqu'à ce que la couleur fonce et que le curcuma perde son odeur terreuse.
     es: Baja el fuego y cuece 5 minutos, removiendo a menudo, hasta que el color se intensifique y la cúrcuma deje de oler a crudo.
   - uses: [honey, cinnamon]
     en: Stir in the honey off the heat. Strain into mugs from a little height to raise a froth, and dust with cinnamon.
     fr: Ajoutez le miel hors du feu. Filtrez dans les tasses en versant d'assez haut pour faire mousser, et poudrez de cannelle.
-    es: Añade la miel fuera del fuego. Cuela sobre las tazas desde cierta altura para que haga espuma y espolvorea con canela.
+    es: Añade la miel fuera del fuego. Cuela la leche sobre las tazas desde cierta altura para que haga espuma y espolvorea con canela.

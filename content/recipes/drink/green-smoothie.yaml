@@ -33,13 +33,13 @@ steps:
     timers: [{en: Greens, fr: Épinards, es: Espinacas}]
     en: Blend the spinach and ginger with the water alone for 30 seconds, until you have a green juice with no flecks of leaf.
     fr: Mixez d'abord les épinards et le gingembre avec l'eau pendant 30 secondes, jusqu'à obtenir un jus vert sans morceaux de feuille.
-    es: Tritura primero las espinacas y el jengibre con el agua durante 30 segundos, hasta tener un zumo verde sin trocitos de hoja.
+    es: Tritura primero las espinacas y el jengibre con el agua durante 30 segundos, hasta obtener un zumo verde sin trocitos de hoja.
   - uses: [pineapple, cucumber, banana]
     timers: [{en: Fruit, fr: Fruits, es: Fruta}]
     en: Add the pineapple, cucumber and peeled banana, and blend on high for 1 minute, until thick and smooth.
     fr: Ajoutez l'ananas, le concombre et la banane pelée, puis mixez 1 minute à pleine vitesse, jusqu'à ce que le smoothie soit épais et lisse.
-    es: Añade la piña, el pepino y el plátano pelado, y bate 1 minuto a máxima potencia, hasta que quede espeso y fino.
+    es: Añade la piña, el pepino y el plátano pelado, y tritura 1 minuto a máxima potencia, hasta que el batido quede espeso y homogéneo.
   - uses: [lime-juice]
     en: Sharpen with the lime juice and drink while it is still frosty.
     fr: Relevez avec le jus de citron vert et buvez bien glacé.
-    es: Añade el zumo de lima y tómalo bien frío.
+    es: Añade el zumo de lima y toma el batido bien frío.

@@ -26,7 +26,7 @@ ingredients:
   - {item: vanilla, amount: 1/2 tsp}
 steps:
   - uses: [almonds]
-    timers: [{en: Almonds, fr: Amandes, es: Almendras}]
+    timers: [{en: Almonds, fr: Trempage des amandes, es: Almendras}]
     en: Cover the almonds generously with tap water and soak in the fridge for 10 hours, until plump.
     fr: Couvrez largement les amandes d'eau du robinet et laissez-les gonfler 10 heures au réfrigérateur.
     es: Cubre bien las almendras con agua del grifo y déjalas 10 horas en la nevera, hasta que se hinchen.
@@ -37,9 +37,9 @@ steps:
     es: Escúrrelas y enjuágalas. Tritúralas con el agua indicada, los dátiles y la sal 2 minutos a máxima potencia, hasta obtener un líquido blanco y espumoso.
   - en: Pour into a fine cloth set over a bowl. Gather the corners and wring until the pulp is dry and crumbly; it is good in oatmeal or cakes.
     fr: Versez dans une étamine posée sur un saladier. Rassemblez les coins et tordez jusqu'à ce que la pulpe soit sèche ; elle servira dans un porridge ou un gâteau.
-    es: Vierte sobre un paño fino puesto en un bol. Junta las puntas y retuerce hasta que la pulpa quede seca; te servirá para gachas o bizcochos.
+    es: Viértelo en un paño fino colocado sobre un bol. Junta las puntas y retuerce el paño hasta que la pulpa quede seca; te servirá para gachas o bizcochos.
   - uses: [vanilla]
     timers: [{en: Almond milk, fr: Lait d'amande, es: Leche de almendras}]
     en: Add the vanilla, bottle and refrigerate for 1 hour, until cold. Shake before pouring, as it separates, and drink it within a couple of days.
-    fr: Ajoutez la vanille, mettez en bouteille et laissez refroidir 1 heure au réfrigérateur. Secouez avant de servir, car il se sépare, et buvez-le au plus tard le surlendemain.
-    es: Añade la vainilla, embotella y enfría 1 hora en la nevera. Agita antes de servir, porque se separa, y tómala en un par de días.
+    fr: Ajoutez la vanille, mettez en bouteille et laissez refroidir 1 heure au réfrigérateur. Secouez avant de servir, car le lait se sépare, et buvez-le au plus tard le surlendemain.
+    es: Añade la vainilla, embotella la leche y déjala 1 hora en la nevera, hasta que esté fría. Agítala antes de servir, porque se separa, y consúmela en un par de días como máximo.

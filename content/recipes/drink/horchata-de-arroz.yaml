@@ -2,7 +2,7 @@ title: {en: Mexican rice horchata, fr: Horchata de riz, es: Horchata de arroz}
 short: {en: Horchata, fr: Horchata, es: Horchata de arroz}
 description:
   en: Rice and cinnamon, soaked and blended into something like iced rice pudding.
-  fr: Du riz et de la cannelle longuement trempés, comme un riz au lait à boire glacé.
+  fr: Une boisson glacée au goût de riz au lait, faite de riz et de cannelle longuement trempés.
   es: Arroz y canela remojados y triturados, como un arroz con leche para beber.
 cuisine: mexican
 category: cold-drink
@@ -41,13 +41,13 @@ steps:
     es: Tritura todo, con el agua del remojo, 3 minutos a máxima potencia, hasta que el arroz quede fino como arena.
   - en: Strain through a fine cloth into a pitcher, twisting to get out all the liquid. If it still feels chalky, strain again.
     fr: Filtrez dans un pichet à travers une étamine, en la tordant bien. Si la boisson reste farineuse, filtrez de nouveau.
-    es: Cuela sobre una jarra con un paño fino, retorciéndolo bien. Si aún queda arenosa, cuélala otra vez.
+    es: Cuela la horchata sobre una jarra con un paño fino, retorciéndolo bien. Si aún queda arenosa, cuélala otra vez.
   - uses: [evaporated-milk, condensed-milk, vanilla]
     timers: [{en: Horchata, fr: Horchata, es: Horchata}]
     en: Whisk in the evaporated milk, condensed milk and vanilla. Refrigerate for 1 hour, until very cold.
-    fr: Incorporez au fouet le lait concentré non sucré, le lait concentré sucré et la vanille. Placez 1 heure au réfrigérateur, pour qu'elle soit très froide.
+    fr: Incorporez au fouet le lait concentré non sucré, le lait concentré sucré et la vanille. Placez 1 heure au réfrigérateur, pour que l'horchata soit très froide.
     es: Añade la leche evaporada, la leche condensada y la vainilla, y bate. Refrigera 1 hora, hasta que esté muy fría.
   - uses: [ice-cube, cinnamon]
     en: Stir up from the bottom, pour over ice and dust with ground cinnamon. Keep it cold and finish it by the next day.
-    fr: Remuez bien, versez sur des glaçons et poudrez de cannelle. Gardez-la au frais et buvez-la le lendemain au plus tard.
-    es: Remueve desde el fondo, sirve con hielo y espolvorea canela. Guárdala en frío y consúmela, como muy tarde, al día siguiente.
+    fr: Remuez bien, versez sur des glaçons et poudrez de cannelle. Gardez l'horchata au frais et buvez-la le lendemain au plus tard.
+    es: Remueve desde el fondo, sirve con hielo y espolvorea con la canela molida. Guarda la horchata en la nevera y consúmela, como muy tarde, al día siguiente.

@@ -30,15 +30,15 @@ steps:
     timers: [{en: Barley, fr: Orge, es: Cebada}]
     en: Rinse the barley until the water runs clear. Bring it to a boil with the listed water, half cover and simmer over low heat for 25 minutes, until the liquid is cloudy and silky.
     fr: Rincez l'orge perlé jusqu'à ce que l'eau soit claire. Portez-le à ébullition avec la quantité d'eau indiquée, couvrez à moitié et laissez frémir 25 minutes à feu doux, jusqu'à obtenir un liquide trouble et soyeux.
-    es: Lava la cebada hasta que el agua salga clara. Llévala a ebullición con el agua indicada y cuece medio tapada 25 minutos a fuego bajo, hasta que el líquido esté turbio y sedoso.
+    es: Lava la cebada hasta que el agua salga clara. Llévala a ebullición con el agua indicada y cuécela 25 minutos a fuego bajo, con el cazo medio tapado, hasta que el líquido esté turbio y sedoso.
   - uses: [lemon, honey]
     en: Meanwhile, pare the zest from the lemons into a heatproof bowl and add the honey. Squeeze the juice and keep it cold.
-    fr: Pendant ce temps, prélevez le zeste des citrons dans un saladier résistant à la chaleur et ajoutez le miel. Pressez les fruits et gardez le jus au frais.
-    es: Mientras, pela finamente los limones sobre un bol resistente al calor y añade la miel. Exprímelos y guarda el zumo en frío.
-  - timers: [{en: Barley water cooling, fr: Repos de l'eau d'orge, es: Enfriado del agua de cebada}]
+    fr: Pendant ce temps, prélevez le zeste des citrons en rubans et mettez-le avec le miel dans un saladier résistant à la chaleur. Pressez les fruits et gardez le jus au frais.
+    es: Mientras, corta la piel de los limones en tiras finas, ponlas en un bol resistente al calor y añade la miel. Exprime los limones y guarda el zumo en la nevera.
+  - timers: [{en: Barley water cooling, fr: Eau d'orge à refroidir, es: Enfriado del agua de cebada}]
     en: Strain the hot liquid over the zest and stir; save the grains for a soup. Stand the bowl in cold water for 25 minutes, until cool.
-    fr: Filtrez le liquide chaud sur les zestes et remuez ; gardez les grains pour une soupe. Laissez refroidir 25 minutes, le saladier posé dans l'eau froide.
-    es: Cuela el líquido caliente sobre las pieles y remueve; guarda el grano para una sopa. Deja el bol 25 minutos en un baño de agua fría, hasta que se enfríe.
+    fr: Filtrez le liquide chaud sur les zestes et remuez ; gardez les grains pour une soupe. Posez le saladier dans de l'eau froide et laissez refroidir 25 minutes.
+    es: Cuela el líquido caliente sobre las pieles y remueve; guarda la cebada para una sopa. Deja el bol 25 minutos en un baño de agua fría, hasta que la bebida se enfríe.
   - uses: [ice-cube]
     en: Lift out the zest, stir in the lemon juice and pour over ice.
     fr: Retirez les zestes, ajoutez le jus de citron et servez sur des glaçons.

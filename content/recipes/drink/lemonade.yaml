@@ -30,12 +30,12 @@ steps:
     timers: [{en: Lemon sugar, fr: Sucre citronné, es: Azúcar al limón}]
     en: Rub the zest into the sugar with your fingertips, then leave for 10 minutes, until damp, yellow and fragrant. Squeeze the lemons while you wait.
     fr: Frottez le zeste et le sucre du bout des doigts, puis laissez reposer 10 minutes, jusqu'à ce que le sucre soit jaune, humide et parfumé. Profitez-en pour presser les citrons.
-    es: Frota la ralladura con el azúcar entre los dedos y deja reposar 10 minutos, hasta que esté húmedo, amarillo y fragante. Aprovecha para exprimir los limones.
+    es: Frota la ralladura con el azúcar entre los dedos y deja reposar 10 minutos, hasta que el azúcar esté húmedo, amarillo y aromático. Aprovecha para exprimir los limones.
   - uses: [lemon-juice, water 1/4]
     en: Add the lemon juice and some of the water, and stir until you feel no grit under the spoon.
     fr: Ajoutez le jus de citron et une partie de l'eau, puis remuez jusqu'à ne plus sentir de grains sous la cuillère.
-    es: Añade el zumo de limón y parte del agua, y remueve hasta que no notes granos bajo la cuchara.
+    es: Añade el zumo de limón y parte del agua, y remueve hasta que no notes granos de azúcar bajo la cuchara.
   - uses: [water 3/4, ice-cube]
     en: Strain into a pitcher, add the remaining water and serve in glasses filled with ice.
     fr: Filtrez dans un pichet, complétez avec le reste de l'eau et servez dans des verres remplis de glaçons.
-    es: Cuela sobre una jarra, completa con el resto del agua y sirve en vasos llenos de hielo.
+    es: Cuela la limonada sobre una jarra, completa con el resto del agua y sirve en vasos llenos de hielo.

@@ -28,14 +28,14 @@ ingredients:
 steps:
   - uses: [lime]
     en: Grate a little zest from the limes and set it aside for the top, then squeeze them into a blender.
-    fr: Râpez un peu de zeste des citrons verts pour le décor, puis pressez-les dans le blender.
+    fr: Râpez un peu de zeste de citron vert et réservez-le pour le décor, puis pressez les fruits dans le blender.
     es: Ralla un poco de piel de las limas para decorar y exprímelas en el vaso de la batidora.
   - uses: [coconut-cream, water, sugar]
     en: Add the coconut cream, water and sugar, and blend until the sugar dissolves. It should taste a little too strong, since the ice will soften it.
-    fr: Ajoutez la crème de coco, l'eau et le sucre, et mixez jusqu'à dissolution. Le goût doit sembler un peu trop marqué, car la glace l'adoucira.
-    es: Añade la crema de coco, el agua y el azúcar, y bate hasta que el azúcar se disuelva. Debe saber algo fuerte, porque el hielo lo suavizará.
+    fr: Ajoutez la crème de coco, l'eau et le sucre, et mixez jusqu'à ce que le sucre soit dissous. Le goût doit sembler un peu trop marqué, car la glace l'adoucira.
+    es: Añade la crema de coco, el agua y el azúcar, y bate hasta que el azúcar se disuelva. El sabor debe resultar algo fuerte, porque el hielo lo suavizará.
   - uses: [ice-cube]
     timers: [{en: Limeade, fr: Citronnade, es: Limonada}]
     en: Add the ice and blend on high for 45 seconds, until it looks like wet snow. Pour into cold glasses and sprinkle with the zest.
     fr: Ajoutez les glaçons et mixez 45 secondes à pleine vitesse, jusqu'à obtenir une texture de neige fondante. Versez dans des verres froids et parsemez de zeste.
-    es: Echa el hielo y tritura 45 segundos a máxima potencia, hasta que parezca nieve húmeda. Sirve en vasos fríos con la ralladura por encima.
+    es: Echa el hielo y tritura 45 segundos a máxima potencia, hasta obtener un granizado fino. Sirve en vasos fríos con la ralladura por encima.

@@ -1,8 +1,8 @@
-title: {en: Slow-simmered masala chai, fr: Masala chai mijoté, es: Masala chai a fuego lento}
+title: {en: Slow-simmered masala chai, fr: Masala chai longuement infusé, es: Masala chai a fuego lento}
 short: {en: Masala chai, fr: Masala chai, es: Masala chai}
 description:
   en: Whole spices toasted and simmered, then boiled up with strong tea and milk.
-  fr: Des épices entières grillées et mijotées, puis bouillies avec du thé fort et du lait.
+  fr: Des épices entières grillées et longuement infusées, puis bouillies avec du thé fort et du lait.
   es: Especias enteras tostadas y cocidas sin prisa, con té fuerte y leche.
 cuisine: indian
 category: hot-drink
@@ -37,8 +37,8 @@ steps:
   - uses: [cardamom-pod, cinnamon-stick, clove, peppercorns, fennel-seeds]
     timers: [{en: Spices toasting, fr: Épices à griller, es: Tostado de las especias}]
     en: Toast the cardamom, cinnamon, cloves, peppercorns and fennel in a deep, dry saucepan over medium heat for 2 minutes, until fragrant. Crush coarsely in a mortar.
-    fr: Grillez à sec la cardamome, la cannelle, les clous de girofle, le poivre et le fenouil 2 minutes à feu moyen dans une casserole haute, jusqu'à ce qu'ils embaument. Concassez-les au mortier.
-    es: Tuesta el cardamomo, la canela, los clavos, la pimienta y el hinojo en un cazo hondo 2 minutos a fuego medio, hasta que suelten su aroma. Machácalos un poco en el mortero.
+    fr: Dans une casserole haute, faites griller à sec la cardamome, la cannelle, les clous de girofle, le poivre et le fenouil 2 minutes à feu moyen, jusqu'à ce que les épices embaument. Concassez-les au mortier.
+    es: Tuesta el cardamomo, la canela, los clavos, la pimienta y el hinojo en un cazo hondo, sin grasa, 2 minutos a fuego medio, hasta que suelten su aroma. Machácalos un poco en el mortero.
   - uses: [water, ginger]
     timers: [{en: Spices simmering, fr: Infusion des épices, es: Cocción de las especias}]
     en: Return them to the pan with the water and ginger. Simmer, half covered, over low heat for 20 minutes, until brown and reduced by about a quarter.
@@ -48,9 +48,9 @@ steps:
     timers: [{en: Tea, fr: Thé, es: Té}]
     en: Add the tea and simmer for 3 minutes, until nearly black.
     fr: Ajoutez le thé et laissez frémir 3 minutes, jusqu'à ce que l'infusion soit presque noire.
-    es: Añade el té y cuece 3 minutos, hasta que esté casi negro.
+    es: Añade el té y cuece 3 minutos, hasta que la infusión esté casi negra.
   - uses: [milk, sugar]
     timers: [{en: Milk, fr: Lait, es: Leche}]
     en: Add the milk and sugar and raise the heat. When the foam climbs the pan, turn it to low and simmer for 4 minutes, until caramel colored. Strain into cups.
-    fr: Ajoutez le lait et le sucre et augmentez le feu. Dès que le lait mousse et monte, baissez et laissez frémir 4 minutes, jusqu'à obtenir une couleur caramel. Filtrez dans les tasses.
-    es: Incorpora la leche y el azúcar y sube el fuego. Cuando suba la espuma, baja el fuego y cuece 4 minutos, hasta que tenga color caramelo. Cuela sobre las tazas.
+    fr: Ajoutez le lait et le sucre et augmentez le feu. Dès que le lait mousse et monte, passez à feu doux et laissez frémir 4 minutes, jusqu'à obtenir une couleur caramel. Filtrez dans les tasses.
+    es: Incorpora la leche y el azúcar y sube el fuego. Cuando suba la espuma, baja el fuego y cuece 4 minutos, hasta que el chai tenga color caramelo. Cuélalo sobre las tazas.

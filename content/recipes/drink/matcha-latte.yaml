@@ -29,9 +29,9 @@ steps:
     es: Calienta el agua a unos 80 °C (175 °F), sin que hierva, porque amargaría el té. Tamiza el matcha en un cuenco ancho.
   - en: Work a splash of the water into the powder to make a paste. Add the rest and whisk in a fast zigzag until covered in fine foam. Share between mugs.
     fr: Délayez la poudre avec un filet de cette eau. Versez le reste et fouettez vivement en zigzag jusqu'à obtenir une mousse fine. Répartissez dans les tasses.
-    es: Haz una pasta con el polvo y un chorrito de esa agua. Añade el resto y bate rápido en zigzag hasta que se cubra de espuma fina. Reparte en tazas.
+    es: Haz una pasta con el matcha y un chorrito de esa agua. Añade el resto y bate rápido en zigzag hasta que la superficie se cubra de espuma fina. Reparte el té en tazas.
   - uses: [oat-milk, maple-syrup]
     timers: [{en: Oat milk, fr: Boisson à l'avoine, es: Bebida de avena}]
     en: Heat the oat milk and maple syrup over medium heat for 3 minutes, whisking hard, until steaming and frothy. Pour over the tea and spoon the foam on top.
-    fr: Chauffez la boisson à l'avoine et le sirop d'érable 3 minutes à feu moyen en fouettant fort, jusqu'à ce qu'elle fume et mousse. Versez sur le thé et terminez par la mousse.
+    fr: Chauffez la boisson à l'avoine avec le sirop d'érable 3 minutes à feu moyen en fouettant vivement, jusqu'à ce qu'elle soit fumante et mousseuse. Versez sur le thé et terminez par la mousse.
     es: Calienta la bebida de avena con el sirope 3 minutos a fuego medio, batiendo con fuerza, hasta que humee y espume. Viértela sobre el té y termina con la espuma.

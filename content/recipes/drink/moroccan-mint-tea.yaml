@@ -26,13 +26,13 @@ ingredients:
 steps:
   - uses: [gunpowder-tea, water 1/4]
     en: Put the tea in a teapot, add a quarter of the boiling water and swirl. Pour the water away, keeping the leaves; this rinses off their bitterness.
-    fr: Mettez le thé dans une théière, versez le quart de l'eau bouillante et faites tourner. Jetez cette eau en gardant les feuilles, qui perdent ainsi leur amertume.
-    es: Pon el té en una tetera, añade una cuarta parte del agua hirviendo y muévela en círculos. Tira esa agua y conserva las hojas, que así pierden amargor.
+    fr: Mettez le thé dans une théière, versez le quart de l'eau bouillante et faites tourner la théière pour rincer le thé. Jetez cette eau en gardant les feuilles, qui perdent ainsi leur amertume.
+    es: Pon el té en una tetera, añade una cuarta parte del agua hirviendo y mueve la tetera en círculos. Tira esa agua y conserva las hojas, que así pierden amargor.
   - uses: [mint, sugar, water 3/4]
     timers: [{en: Tea, fr: Thé, es: Té}]
     en: Pack in the mint, stems and all, with the sugar. Add the remaining water, push the mint under and steep for 5 minutes, until amber.
-    fr: Tassez-y la menthe avec ses tiges et ajoutez le sucre. Versez le reste de l'eau, immergez bien la menthe et laissez infuser 5 minutes, jusqu'à obtenir une couleur ambrée.
-    es: Mete la menta con sus tallos y el azúcar. Vierte el resto del agua, hunde bien la menta y deja reposar 5 minutos, hasta que tome color ámbar.
+    fr: Tassez la menthe, avec ses tiges, dans la théière et ajoutez le sucre. Versez le reste de l'eau, immergez bien la menthe et laissez infuser 5 minutes, jusqu'à obtenir une couleur ambrée.
+    es: Mete en la tetera la menta, con sus tallos, y el azúcar. Vierte el resto del agua, hunde bien la menta y deja reposar 5 minutos, hasta que el té tome color ámbar.
   - en: Fill a heatproof glass and tip it back into the pot, then do so again to mix. Serve in a thin stream from well above the glasses, so that each gets a collar of foam.
     fr: Remplissez un verre à thé, reversez-le dans la théière et recommencez pour bien mélanger. Servez de haut, en mince filet, pour couronner chaque verre de mousse.
-    es: Llena un vaso resistente al calor, devuélvelo a la tetera y repite para mezclar. Sirve desde lo alto, en un chorro fino, para que cada vaso tenga su espuma.
+    es: Llena un vaso resistente al calor, vuelve a verter el té en la tetera y repite para mezclar. Sirve desde lo alto, en un chorro fino, para que cada vaso tenga su espuma.

@@ -33,14 +33,14 @@ steps:
   - uses: [orange, clove]
     en: Pare wide strips of zest from the orange, avoiding the bitter pith, and pin the cloves through them. Squeeze the juice and set it aside.
     fr: Prélevez de larges rubans de zeste sur l'orange, sans la peau blanche, et piquez-y les clous de girofle. Pressez le fruit et réservez le jus.
-    es: Saca tiras anchas de piel de la naranja, sin la parte blanca, y pincha en ellas los clavos. Exprímela y reserva el zumo.
+    es: Saca tiras anchas de piel de la naranja, sin la parte blanca, y pincha en ellas los clavos. Exprime la naranja y reserva el zumo.
   - uses: [apple-juice, cinnamon-stick, star-anise, ginger]
     timers: [{en: Cider, fr: Jus épicé, es: Zumo especiado}]
     en: Heat the apple juice with the zest, cinnamon, star anise and ginger until about to simmer. Cover and keep over the lowest heat for 30 minutes, without boiling, until it tastes clearly of spice.
-    fr: Chauffez le jus de pomme avec les zestes, la cannelle, la badiane et le gingembre jusqu'au frémissement. Couvrez et laissez 30 minutes à feu très doux, sans laisser bouillir, jusqu'à ce qu'il soit bien parfumé.
-    es: Calienta el zumo de manzana con las pieles, la canela, el anís estrellado y el jengibre hasta que esté a punto de hervir. Tapa y déjalo 30 minutos al mínimo, sin hervir, hasta que sepa bien a especias.
+    fr: Chauffez le jus de pomme avec les zestes, la cannelle, la badiane et le gingembre jusqu'au frémissement. Couvrez et laissez infuser 30 minutes à feu très doux, sans faire bouillir, jusqu'à ce que le jus soit bien parfumé.
+    es: Calienta el zumo de manzana con las pieles, la canela, el anís estrellado y el jengibre hasta que esté a punto de hervir. Tapa y déjalo 30 minutos a fuego mínimo, sin que hierva, hasta que sepa bien a especias.
   - uses: [apple, lemon-juice]
     timers: [{en: Apple, fr: Pomme, es: Manzana}]
     en: Scoop out the spices and zest. Add the apple and the orange and lemon juices, and heat for 5 minutes, until the slices bend. Ladle into mugs with some apple in each.
-    fr: Retirez les épices et les zestes. Ajoutez la pomme et les jus d'orange et de citron, et chauffez 5 minutes, jusqu'à ce que les lamelles soient souples. Servez à la louche, avec un peu de pomme.
+    fr: Retirez les épices et les zestes. Ajoutez la pomme et les jus d'orange et de citron, et chauffez 5 minutes, jusqu'à ce que les lamelles soient souples. Servez à la louche, avec un peu de pomme dans chaque tasse.
     es: Retira las especias y las pieles. Añade la manzana y los zumos de naranja y de limón, y calienta 5 minutos, hasta que las láminas estén flexibles. Sirve en tazas, con algo de fruta en cada una.

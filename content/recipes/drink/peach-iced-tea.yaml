@@ -36,8 +36,8 @@ steps:
   - uses: [water 1/2, black-tea]
     timers: [{en: Tea, fr: Thé, es: Té}]
     en: Meanwhile, boil half the water, pour it over the tea and steep for 4 minutes, until copper colored. Strain without pressing the leaves and let it cool.
-    fr: Pendant ce temps, faites bouillir la moitié de l'eau et laissez-y infuser le thé 4 minutes, jusqu'à obtenir une teinte cuivrée. Filtrez sans presser les feuilles et laissez tiédir.
-    es: Mientras, hierve la mitad del agua e infusiona el té 4 minutos, hasta que tenga color cobre. Cuela sin apretar las hojas y deja que se temple.
+    fr: Pendant ce temps, faites bouillir la moitié de l'eau, puis versez-la sur le thé et laissez infuser 4 minutes, jusqu'à obtenir une teinte cuivrée. Filtrez sans presser les feuilles et laissez tiédir.
+    es: Mientras, hierve la mitad del agua e infusiona en ella el té 4 minutos, hasta que tome un color cobrizo. Cuélalo sin apretar las hojas y deja que se temple.
   - uses: [water 1/2]
     timers: [{en: Pitcher chilling, fr: Pichet au frais, es: Jarra en la nevera}]
     en: Blend the crushed fruit with the remaining water and pass through a fine sieve into a pitcher. Add the tea and refrigerate for 20 minutes, until cool.
@@ -45,5 +45,5 @@ steps:
     es: Tritura la fruta macerada con el resto del agua y pásala a una jarra por un colador fino. Añade el té y refrigera 20 minutos, hasta que esté fresco.
   - uses: [peach 1/4, mint, ice-cube]
     en: Fill glasses with ice, the remaining peach wedges and the mint. Stir the tea and pour it over.
-    fr: Remplissez les verres de glaçons, du reste des pêches et de menthe. Remuez le thé et versez.
+    fr: Répartissez dans les verres les glaçons, le reste des pêches et la menthe. Remuez le thé et versez-le par-dessus.
     es: Llena los vasos con hielo, el melocotón restante y la menta. Remueve el té y sírvelo encima.

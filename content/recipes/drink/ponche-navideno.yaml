@@ -38,7 +38,7 @@ steps:
     timers: [{en: Tamarind, fr: Tamarin, es: Tamarindo}]
     en: Crack off the tamarind shells and pull away the strings. Boil the pulp with the water and hibiscus over medium heat for 10 minutes, until deep red. Strain into a large pot, pressing hard.
     fr: Ôtez la coque et les fils du tamarin. Faites bouillir la pulpe avec l'eau et l'hibiscus 10 minutes à feu moyen, jusqu'à ce que le liquide soit rouge foncé. Filtrez dans une marmite en pressant bien.
-    es: Quita la cáscara y las hebras al tamarindo. Hierve la pulpa con el agua y la jamaica 10 minutos a fuego medio, hasta que esté bien roja. Cuela sobre una olla grande, apretando bien.
+    es: Quita la cáscara y las hebras al tamarindo. Hierve la pulpa con el agua y la jamaica 10 minutos a fuego medio, hasta que el líquido tenga un color rojo intenso. Cuélalo sobre una olla grande, apretando bien.
   - uses: [piloncillo, cinnamon-stick, apple, pear, prune]
     timers: [{en: Fruit, fr: Fruits, es: Fruta}]
     en: Add the piloncillo, cinnamon, apples, pear and prunes. Simmer, half covered, over low heat for 15 minutes, until the sugar has dissolved and the prunes are plump.
@@ -47,9 +47,9 @@ steps:
   - uses: [guava]
     timers: [{en: Guavas, fr: Goyaves, es: Guayabas}]
     en: Add the guavas and simmer for 12 minutes, until soft but still in one piece.
-    fr: Ajoutez les goyaves et poursuivez 12 minutes, jusqu'à ce qu'elles soient tendres sans se défaire.
+    fr: Ajoutez les goyaves et poursuivez la cuisson 12 minutes, jusqu'à ce qu'elles soient tendres sans se défaire.
     es: Echa las guayabas y cuece 12 minutos, hasta que estén blandas pero enteras.
   - uses: [orange]
     en: Stir in the orange juice off the heat. Ladle into mugs with plenty of fruit, and hand out spoons.
     fr: Ajoutez le jus d'orange hors du feu. Servez à la louche dans de grandes tasses, avec beaucoup de fruits et une cuillère.
-    es: Añade el zumo de naranja fuera del fuego. Sirve en jarros, con bastante fruta y una cuchara.
+    es: Añade el zumo de naranja fuera del fuego. Sirve en tazas, con bastante fruta y una cuchara.

@@ -39,11 +39,11 @@ steps:
   - uses: [cider-vinegar]
     timers: [{en: Syrup, fr: Sirop, es: Sirope}]
     en: Stir in the vinegar to dissolve the last of the sugar. Chill for 12 hours more, until it smells of fruit first and vinegar second.
-    fr: Ajoutez le vinaigre et remuez pour dissoudre le sucre restant. Remettez 12 heures au frais, jusqu'à ce que le parfum du fruit l'emporte.
-    es: Añade el vinagre y remueve para disolver el azúcar que quede. Refrigera otras 12 horas, hasta que huela más a fruta que a vinagre.
+    fr: Ajoutez le vinaigre et remuez pour dissoudre le sucre restant. Remettez 12 heures au frais, jusqu'à ce que le parfum du fruit l'emporte sur celui du vinaigre.
+    es: Añade el vinagre y remueve para disolver el azúcar que quede. Refrigera otras 12 horas, hasta que la mezcla huela más a fruta que a vinagre.
   - en: Press through a fine sieve, discard the seeds and bottle the syrup. Store it in the fridge.
     fr: Passez au tamis en pressant, jetez les pépins et mettez le sirop en bouteille. Conservez-le au réfrigérateur.
-    es: Pásalo por un colador fino apretando, desecha las pepitas y embotella el sirope. Consérvalo en la nevera.
+    es: Pásala por un colador fino, apretando bien, desecha las pepitas y embotella el sirope. Consérvalo en la nevera.
   - uses: [ice-cube, sparkling-water, mint]
     en: Pour a finger of syrup into each glass, add ice and top up with the sparkling water. Stir gently and add some mint.
     fr: Versez un doigt de sirop dans chaque verre, ajoutez des glaçons et complétez d'eau gazeuse. Remuez doucement et décorez de menthe.

@@ -32,17 +32,17 @@ steps:
   - uses: [sugar, water]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
     en: Dissolve the sugar in the water in a deep saucepan over medium heat. Boil for 6–8 minutes, swirling but not stirring, until deep amber. Stay close, and never touch or taste it hot.
-    fr: Faites fondre le sucre avec l'eau à feu moyen dans une casserole haute. Laissez bouillir 6 à 8 minutes sans remuer, en inclinant la casserole, jusqu'à obtenir une couleur ambrée soutenue. Surveillez-le sans le toucher ni le goûter, car il est brûlant.
-    es: Disuelve el azúcar con el agua en un cazo hondo a fuego medio. Hierve de 6 a 8 minutos, moviendo el cazo pero sin remover, hasta que tome un color ámbar oscuro. Vigílalo y no lo toques ni lo pruebes, porque quema mucho.
+    fr: Faites fondre le sucre avec l'eau à feu moyen dans une casserole haute. Laissez bouillir 6 à 8 minutes sans remuer, en inclinant la casserole, jusqu'à obtenir une couleur ambrée soutenue. Surveillez le caramel sans le toucher ni le goûter, car il est brûlant.
+    es: Disuelve el azúcar en el agua en un cazo hondo a fuego medio. Deja que hierva de 6 a 8 minutos, moviendo el cazo pero sin remover, hasta que tome un color ámbar oscuro. Vigílalo y no lo toques ni lo pruebes, porque quema mucho.
   - uses: [heavy-cream 1/2, butter, salt]
     en: Warm half the cream. Off the heat, pour it slowly into the caramel at arm's length, as it will surge. Add the butter and salt and stir over low heat until smooth.
-    fr: Tiédissez la moitié de la crème. Hors du feu, versez-la lentement dans le caramel, bras tendu, car il va bouillonner. Ajoutez le beurre et le sel et lissez à feu doux.
-    es: Templa la mitad de la nata. Fuera del fuego, viértela despacio en el caramelo, con el brazo estirado porque subirá. Añade la mantequilla y la sal y remueve a fuego bajo hasta que quede liso.
+    fr: Tiédissez la moitié de la crème. Hors du feu, versez-la lentement dans le caramel, bras tendu, car il va bouillonner. Ajoutez le beurre et le sel, puis remuez à feu doux jusqu'à ce que le caramel soit lisse.
+    es: Templa la mitad de la nata. Fuera del fuego, viértela despacio en el caramelo, con el brazo estirado, porque subirá de golpe. Añade la mantequilla y la sal y remueve a fuego bajo hasta que el caramelo quede liso.
   - uses: [heavy-cream 1/2]
     timers: [{en: Caramel cooling, fr: Repos du caramel, es: Reposo del caramelo}]
     en: Cool the caramel for 15 minutes, until it falls in a ribbon. Meanwhile, whip the remaining cold cream to soft peaks.
     fr: Laissez tiédir le caramel 15 minutes, jusqu'à ce qu'il coule en ruban. Pendant ce temps, montez le reste de la crème bien froide en chantilly souple.
-    es: Deja templar el caramelo 15 minutos, hasta que caiga en cinta. Mientras, semimonta el resto de la nata bien fría.
+    es: Deja templar el caramelo 15 minutos, hasta que caiga de la cuchara formando una cinta. Mientras, semimonta el resto de la nata bien fría.
   - uses: [milk]
     timers: [{en: Milk, fr: Lait, es: Leche}]
     en: Heat the milk over medium heat for 5 minutes, until steaming, then whisk hard or use a frother until foamy.
@@ -51,4 +51,4 @@ steps:
   - uses: [coffee]
     en: Share most of the caramel among mugs and stir in the coffee. Fill with the milk, top with the whipped cream and drizzle with the last of the caramel.
     fr: Répartissez presque tout le caramel dans les tasses et délayez-le avec le café. Complétez de lait, couronnez de chantilly et nappez du caramel restant.
-    es: Reparte casi todo el caramelo en las tazas y disuélvelo con el café. Llena con la leche, corona con la nata y termina con un hilo del caramelo restante.
+    es: Reparte casi todo el caramelo en las tazas y disuélvelo con el café. Completa con la leche, corona con la nata y termina con un hilo del caramelo restante.

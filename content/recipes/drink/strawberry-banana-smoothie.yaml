@@ -35,8 +35,8 @@ steps:
     es: Echa primero la leche y el yogur en la batidora para que las cuchillas giren bien. Añade el plátano pelado y troceado, las fresas y el hielo.
   - timers: [{en: Smoothie, fr: Smoothie, es: Batido}]
     en: Start on low speed, then blend on high for 1 minute, until the ice stops rattling and the color is even.
-    fr: Démarrez doucement, puis mixez 1 minute à pleine vitesse, jusqu'à ce que les glaçons soient broyés et la couleur uniforme.
-    es: Empieza despacio y bate después 1 minuto a máxima potencia, hasta que el hielo deje de sonar y el color sea uniforme.
+    fr: Démarrez à petite vitesse, puis mixez 1 minute à pleine vitesse, jusqu'à ce que les glaçons soient broyés et la couleur uniforme.
+    es: Empieza a velocidad baja y bate después 1 minuto a máxima potencia, hasta que el hielo deje de sonar y el color sea uniforme.
   - uses: [lemon-juice]
     en: Stir in the lemon juice to wake up the berries, and serve right away.
     fr: Ajoutez le jus de citron pour réveiller le goût des fruits et servez aussitôt.

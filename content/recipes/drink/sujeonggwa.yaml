@@ -1,4 +1,4 @@
-title: {en: Korean cinnamon punch, fr: Sujeonggwa cannelle et gingembre, es: Sujeonggwa de canela y jengibre}
+title: {en: Korean cinnamon punch, fr: Sujeonggwa à la cannelle et au gingembre, es: Sujeonggwa de canela y jengibre}
 short: {en: Sujeonggwa, fr: Sujeonggwa, es: Sujeonggwa}
 description:
   en: Ice-cold yet fiery with ginger and cinnamon, with dried persimmon and pine nuts.
@@ -32,15 +32,15 @@ ingredients:
 steps:
   - uses: [ginger, cinnamon-stick, water]
     timers: [{en: Ginger and cinnamon, fr: Gingembre et cannelle, es: Jengibre y canela}]
-    en: Bring the ginger, cinnamon and water to a boil. Cover and simmer over medium-low heat for 35 minutes, until red-brown and hot on the tongue.
-    fr: Portez à ébullition le gingembre, la cannelle et l'eau. Couvrez et laissez frémir 35 minutes à feu assez doux, jusqu'à ce que le liquide soit acajou et pique la langue.
-    es: Lleva a ebullición el jengibre, la canela y el agua. Tapa y cuece 35 minutos a fuego medio-bajo, hasta que tenga color caoba y pique en la lengua.
+    en: Bring the ginger, cinnamon and water to a boil. Cover and simmer over medium-low heat for 30 minutes, until red-brown and hot on the tongue.
+    fr: Portez à ébullition le gingembre, la cannelle et l'eau. Couvrez et laissez frémir 30 minutes à feu assez doux, jusqu'à ce que le liquide soit acajou et pique la langue.
+    es: Lleva a ebullición el jengibre, la canela y el agua. Tapa y cuece 30 minutos a fuego medio-bajo, hasta que el líquido tenga color caoba y pique en la lengua.
   - uses: [brown-sugar]
     en: Pour through a cloth-lined sieve into a metal bowl, so that it is perfectly clear, and stir in the sugar until dissolved.
     fr: Filtrez à travers un linge dans un récipient en métal, pour que le liquide soit bien limpide, et faites-y fondre la cassonade.
-    es: Cuela con un paño sobre un bol metálico, para que quede bien limpio, y disuelve el azúcar.
+    es: Pásalo a un bol metálico por un colador forrado con un paño, para que quede transparente, y disuelve en él el azúcar.
   - uses: [dried-persimmon]
-    timers: [{en: Punch cooling, fr: Repos de la boisson, es: Enfriado del ponche}]
+    timers: [{en: Punch cooling, fr: Boisson à refroidir, es: Enfriado del ponche}]
     en: Add the persimmons, without their stems or seeds. Set the bowl in iced water for 25 minutes, until the punch is cold and the fruit has softened.
     fr: Ajoutez les kakis, sans pédoncule ni pépins. Posez le récipient 25 minutes dans l'eau glacée, jusqu'à ce que la boisson soit froide et les fruits assouplis.
     es: Añade los caquis, sin rabito ni pepitas. Deja el bol 25 minutos en agua helada, hasta que el ponche esté frío y la fruta, blanda.

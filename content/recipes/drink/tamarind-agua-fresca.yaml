@@ -17,7 +17,7 @@ picture:
 vibes: [adventurous, light]
 effort: medium
 servings: 6
-minutes: {active: 25, total: 65}
+minutes: {active: 30, total: 70}
 needs: []
 smallest: {servings: 2, because: simmer}
 ingredients:
@@ -29,7 +29,7 @@ ingredients:
 steps:
   - uses: [tamarind-pods]
     en: Crack the tamarind pods, pick off every bit of shell and pull out the woody strings.
-    fr: Cassez les gousses de tamarin, ôtez toute la coque et tirez sur les fils pour les retirer.
+    fr: Cassez les gousses de tamarin, ôtez toute la coque et retirez les fils ligneux.
     es: Rompe las vainas de tamarindo, quita toda la cáscara y tira de las hebras para sacarlas.
   - uses: [water 1/2]
     timers: [{en: Tamarind, fr: Tamarin, es: Tamarindo}]
@@ -40,8 +40,8 @@ steps:
     timers: [{en: Tamarind soaking, fr: Trempage du tamarin, es: Tamarindo en remojo}]
     en: Stir in the sugar and salt, and leave off the heat for 30 minutes, until very soft.
     fr: Ajoutez le sucre et le sel, puis laissez reposer 30 minutes hors du feu, jusqu'à ce que la pulpe soit très tendre.
-    es: Disuelve el azúcar y la sal, y deja reposar 30 minutos fuera del fuego, hasta que la pulpa esté muy blanda.
+    es: Añade el azúcar y la sal, remueve y deja reposar 30 minutos fuera del fuego, hasta que la pulpa esté muy blanda.
   - uses: [water 1/2, ice-cube]
     en: Add the remaining cold water and, once it is cool to the touch, rub the pulp off the seeds with your fingers. Press through a sieve into a pitcher, stir well and serve over ice.
-    fr: Ajoutez le reste de l'eau froide et, quand le mélange est tiède, frottez la pulpe entre vos doigts pour dégager les graines. Passez au tamis dans un pichet, remuez et servez sur des glaçons.
-    es: Añade el resto del agua fría y, cuando no queme, deshaz la pulpa con los dedos. Pásala a una jarra por un colador, apretando, remueve bien y sirve con hielo.
+    fr: Ajoutez le reste de l'eau froide et, quand le mélange a refroidi, frottez la pulpe entre vos doigts pour dégager les graines. Passez au tamis dans un pichet, remuez et servez sur des glaçons.
+    es: Añade el resto del agua, fría, y, cuando la pulpa no queme, sepárala de las semillas con los dedos. Pásalo todo a una jarra por un colador, apretando, remueve bien y sirve con hielo.

@@ -28,13 +28,13 @@ ingredients:
 steps:
   - uses: [egg-yolk, condensed-milk, vanilla]
     en: Put the yolks, condensed milk and vanilla in a narrow, deep bowl. The yolks stay raw, so use pasteurized eggs for anyone pregnant, very young, elderly or unwell.
-    fr: Mettez les jaunes, le lait concentré et la vanille dans un bol haut et étroit. Les jaunes restent crus, prenez donc des œufs pasteurisés pour les femmes enceintes, les enfants et les personnes âgées ou fragiles.
-    es: Pon las yemas, la leche condensada y la vainilla en un bol alto y estrecho. Las yemas quedan crudas, así que usa huevos pasteurizados para embarazadas, niños y personas mayores o delicadas.
+    fr: Mettez les jaunes, le lait concentré et la vanille dans un bol haut et étroit. Les jaunes restent crus ; prenez donc des œufs pasteurisés pour les femmes enceintes, les enfants et les personnes âgées ou fragiles.
+    es: Pon las yemas, la leche condensada y la vainilla en un bol alto y estrecho. Las yemas quedan crudas, así que usa huevos pasteurizados para embarazadas, niños pequeños y personas mayores o enfermas.
   - timers: [{en: Yolks, fr: Jaunes, es: Yemas}]
     en: Beat with an electric mixer on high for 4–5 minutes, until pale, much increased in volume and light enough for a drop to float on water.
-    fr: Fouettez au batteur 4 à 5 minutes à pleine vitesse, jusqu'à obtenir une mousse pâle et gonflée, dont une goutte flotte sur l'eau.
-    es: Bate con varillas eléctricas de 4 a 5 minutos a máxima velocidad, hasta lograr una crema pálida y tan aireada que una gota flote en agua.
+    fr: Fouettez au batteur électrique 4 à 5 minutes à pleine vitesse, jusqu'à obtenir une mousse pâle et gonflée, dont une goutte flotte sur l'eau.
+    es: Bate con varillas eléctricas de 4 a 5 minutos a máxima velocidad, hasta lograr una crema pálida, voluminosa y tan aireada que una gota flote en agua.
   - uses: [coffee, cocoa]
     en: Pour the coffee into small heatproof glasses, spoon the foam gently on top and dust with cocoa. Stand each glass in a bowl of hot water to keep it warm, and serve with a spoon.
-    fr: Versez le café dans de petits verres à thé, déposez délicatement la mousse dessus et poudrez de cacao. Servez avec une cuillère, chaque verre posé dans un bol d'eau chaude.
-    es: Reparte el café en vasitos resistentes al calor, cúbrelo con cuidado con la crema y espolvorea cacao. Sirve con cuchara, cada vaso dentro de un cuenco con agua caliente.
+    fr: Versez le café dans de petits verres à thé, déposez délicatement la mousse dessus et poudrez de cacao. Servez avec une cuillère, chaque verre posé dans un bol d'eau chaude pour que le café ne refroidisse pas.
+    es: Reparte el café en vasitos resistentes al calor, cúbrelo con cuidado con la crema y espolvorea con cacao. Pon cada vasito en un cuenco con agua caliente, para que no se enfríe, y sirve con cuchara.

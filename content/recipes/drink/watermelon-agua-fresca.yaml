@@ -34,9 +34,9 @@ steps:
     es: Tritura la sandía con el agua, el azúcar y la sal 30 segundos a velocidad baja, por tandas si hace falta, hasta licuar la pulpa sin romper las pepitas.
   - uses: [lime-juice]
     en: Pour through a coarse sieve into a pitcher and stir in the lime juice.
-    fr: Passez dans un pichet à travers une passoire pas trop fine et ajoutez le jus de citron vert.
+    fr: Filtrez dans un pichet à travers une passoire à grosses mailles et ajoutez le jus de citron vert.
     es: Pásala a una jarra por un colador no muy fino y añade el zumo de lima.
   - uses: [mint, ice-cube]
     en: Clap the mint between your palms and drop it in. Serve over ice, stirring before each pour, as the pulp settles.
-    fr: Froissez la menthe entre vos paumes et ajoutez-la. Servez sur des glaçons, en remuant avant de verser, car la pulpe se dépose.
-    es: Estruja la menta entre las manos y échala a la jarra. Sirve con hielo y remueve antes de cada vaso, porque la pulpa se posa.
+    fr: Froissez la menthe entre vos paumes et plongez-la dans le pichet. Servez sur des glaçons, en remuant avant de verser, car la pulpe se dépose.
+    es: Golpea la menta entre las palmas de las manos y échala a la jarra. Sirve con hielo y remueve antes de llenar cada vaso, porque la pulpa se posa.

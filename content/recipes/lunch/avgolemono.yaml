@@ -43,7 +43,7 @@ steps:
   - uses: [cooked-chicken]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Add the chicken and simmer for 3 minutes, until it is 74 °C (165 °F) throughout. Take the pan off the heat.
-    fr: Ajoutez le poulet et laissez frémir 3 minutes, jusqu'à 74 °C (165 °F) à cœur. Retirez du feu.
+    fr: Ajoutez le poulet et laissez frémir 3 minutes, jusqu'à ce qu'il atteigne 74 °C (165 °F) à cœur. Retirez du feu.
     es: Incorpora el pollo y cuece 3 minutos, hasta que alcance 74 °C (165 °F) por dentro. Aparta del fuego.
   - uses: [egg, lemon-juice]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
@@ -51,8 +51,8 @@ steps:
     fr: Fouettez vivement les œufs 2 minutes dans un saladier, jusqu'à ce qu'ils soient pâles et mousseux, puis ajoutez le jus de citron.
     es: Bate los huevos con energía 2 minutos en un bol grande, hasta que estén pálidos y espumosos, y añade el zumo de limón.
   - en: Still whisking, trickle in hot broth a ladle at a time until the bowl feels hot. This keeps the eggs from curdling.
-    fr: Sans cesser de fouetter, versez du bouillon en filet, louche après louche, jusqu'à ce que le saladier soit chaud. Ainsi, les œufs ne coaguleront pas.
-    es: Sin dejar de batir, vierte caldo en hilo, cucharón a cucharón, hasta que notes el bol caliente. Así el huevo no se cortará.
+    fr: Sans cesser de fouetter, versez du bouillon chaud en filet, louche après louche, jusqu'à ce que le saladier soit chaud. Ainsi, les œufs ne coaguleront pas.
+    es: Sin dejar de batir, vierte caldo caliente en hilo, cucharón a cucharón, hasta que notes el bol caliente. Así el huevo no se cortará.
   - timers: [{en: Soup, fr: Soupe, es: Sopa}]
     en: Pour it all back into the pan and stir over low heat for 3–4 minutes, until the soup coats the spoon and reaches 71 °C (160 °F). Do not let it boil.
     fr: Reversez le tout dans la casserole et remuez 3 à 4 minutes à feu doux, jusqu'à ce que la soupe nappe la cuillère et atteigne 71 °C (160 °F). Elle ne doit pas bouillir.

@@ -45,17 +45,17 @@ steps:
   - uses: [ground-beef, paprika, ground-cumin, chili-flakes, salt 1/2, beef-stock]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
     en: Break in the beef with the paprika, cumin, chili flakes and half the salt. Add the stock and cook for 7–8 minutes, until still moist but at 71 °C (160 °F), with no pink left.
-    fr: Émiettez-y le bœuf avec le paprika, le cumin, le piment et la moitié du sel. Mouillez avec le bouillon et cuisez 7 à 8 minutes, jusqu'à ce que la viande, encore juteuse, atteigne 71 °C (160 °F).
-    es: Añade la carne, desmenuzándola, con el pimentón, el comino, los copos de guindilla y la mitad de la sal. Moja con el caldo y cocina de 7 a 8 minutos, hasta que llegue a 71 °C (160 °F) sin secarse.
-  - timers: [{en: Filling, fr: Farce, es: Relleno}]
+    fr: Émiettez-y le bœuf avec le paprika, le cumin, le piment et la moitié du sel. Mouillez avec le bouillon et cuisez 7 à 8 minutes, jusqu'à ce que la viande, encore juteuse, ne soit plus rosée et atteigne 71 °C (160 °F).
+    es: Añade la carne, desmenuzándola, con el pimentón, el comino, los copos de guindilla y la mitad de la sal. Moja con el caldo y cocina de 7 a 8 minutos, hasta que la carne, aún jugosa, alcance 71 °C (160 °F) y ya no esté rosada.
+  - timers: [{en: Filling, fr: Farce au frais, es: Relleno}]
     en: Spread in a dish and chill for 1 hour, until the juices set. They will melt again inside the pastry.
-    fr: Étalez dans un plat et réservez 1 heure au frais, le temps que le jus fige. Il refondra dans la pâte.
+    fr: Étalez la farce dans un plat et réservez 1 heure au frais, le temps que le jus fige. Il refondra dans la pâte.
     es: Extiende el relleno en una fuente y refrigéralo 1 hora, hasta que el jugo cuaje. Volverá a fundirse dentro de la masa.
   - uses: [flour, salt 1/2, butter, water]
     timers: [{en: Kneading, fr: Pétrissage, es: Amasado}, {en: Resting dough, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Meanwhile, mix the flour, remaining salt, butter and water. Knead for 6 minutes, until smooth and firm, then cover and rest for 30 minutes, until easy to roll.
     fr: Pendant ce temps, mélangez la farine, le reste du sel, le beurre et l'eau. Pétrissez 6 minutes, jusqu'à obtenir une pâte lisse et ferme, puis laissez-la se détendre 30 minutes à couvert.
-    es: Mientras, mezcla la harina, el resto de la sal, la mantequilla y el agua. Amasa 6 minutos, hasta que esté lisa y firme, y déjala tapada 30 minutos para que se estire bien.
+    es: Mientras, mezcla la harina, el resto de la sal, la mantequilla y el agua. Amasa 6 minutos, hasta que la masa esté lisa y firme, y déjala tapada 30 minutos para que se estire bien.
   - uses: [egg 2/3, green-olives]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Keep back a third of the eggs for glazing and boil the rest for 10 minutes, until hard. Cool, peel and chop them, and fold into the cold filling with the olives.
@@ -63,12 +63,12 @@ steps:
     es: Reserva un tercio de los huevos para pintar y cuece el resto 10 minutos, hasta que estén duros. Enfríalos, pélalos, pícalos y mézclalos con el relleno frío y las aceitunas.
   - en: Heat the oven to 220 °C (425 °F). Roll the dough as thin as a coin and cut 13 cm (5-inch) rounds, rerolling the scraps.
     fr: Préchauffez le four à 220 °C (425 °F). Abaissez la pâte à l'épaisseur d'une pièce de monnaie et découpez des disques de 13 cm (5 po), en réutilisant les chutes.
-    es: Precalienta el horno a 220 °C (425 °F). Estira la masa fina como una moneda y corta discos de 13 cm (5 pulgadas), aprovechando los recortes.
+    es: Precalienta el horno a 220 °C (425 °F). Estira la masa hasta dejarla fina como una moneda y corta discos de 13 cm (5 pulgadas), aprovechando los recortes.
   - en: Put a heaped spoonful of filling on each, wet the rim and fold into a half-moon. Press shut, then turn the edge over itself in small pleats, like a rope.
-    fr: Garnissez chacun d'une grosse cuillerée de farce, mouillez le bord et pliez en demi-lune. Soudez, puis repliez le bord sur lui-même à petits plis, comme une torsade.
-    es: Pon una cucharada colmada de relleno en cada uno, moja el borde y dobla en media luna. Sella y haz el repulgue, plegando el borde sobre sí mismo como un cordón.
+    fr: Garnissez chaque disque d'une grosse cuillerée de farce, mouillez le bord et pliez en demi-lune. Soudez, puis repliez le bord sur lui-même à petits plis, comme une torsade.
+    es: Pon una cucharada colmada de relleno en cada disco, moja el borde y dóblalo en media luna. Sella y haz el repulgue, plegando el borde sobre sí mismo como un cordón.
   - uses: [egg 1/3]
     timers: [{en: Empanadas, fr: Empanadas, es: Empanadas}]
     en: Set on a parchment-lined sheet pan and brush with the remaining egg, beaten. Bake for 20–22 minutes, until well browned. Bite carefully, as the juice is hot.
-    fr: Posez-les sur une plaque tapissée de papier cuisson et dorez avec le reste d'œuf battu. Enfournez 20 à 22 minutes, jusqu'à ce qu'elles soient bien dorées. Attention au jus brûlant.
-    es: Ponlas en una bandeja con papel y píntalas con el huevo restante, batido. Hornea de 20 a 22 minutos, hasta que estén bien doradas. Muerde con cuidado, que el jugo quema.
+    fr: Posez les empanadas sur une plaque tapissée de papier cuisson et badigeonnez-les de l'œuf réservé, battu. Enfournez 20 à 22 minutes, jusqu'à ce qu'elles soient bien dorées. Attention au jus brûlant.
+    es: Pon las empanadas en una bandeja con papel de horno y píntalas con el huevo restante, batido. Hornea de 20 a 22 minutos, hasta que estén bien doradas. Muerde con cuidado, que el jugo quema.

@@ -43,15 +43,15 @@ steps:
     timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Stir in the cumin and chipotle, then the beans, water and salt. Cook for 3 minutes, crushing with a fork, until you have a thick, chunky paste.
     fr: Ajoutez le cumin et le chipotle, puis les haricots, l'eau et le sel. Laissez cuire 3 minutes en écrasant à la fourchette, jusqu'à obtenir une purée épaisse et grossière.
-    es: Añade el comino y el chipotle, y después los frijoles, el agua y la sal. Cocina 3 minutos, aplastando con un tenedor, hasta tener una pasta espesa con tropezones.
+    es: Añade el comino y el chipotle, y después los frijoles, el agua y la sal. Cocina 3 minutos, aplastando con un tenedor, hasta obtener una pasta espesa con tropezones.
   - uses: [flour-tortilla, oaxaca-cheese, cilantro]
     en: Spread the beans over one half of each tortilla. Top with the Oaxaca cheese (or grated mozzarella or cheddar) and the cilantro, fold and press shut.
-    fr: Étalez les haricots sur une moitié de chaque tortilla. Couvrez de fromage Oaxaca (ou de mozzarella ou de cheddar râpés) et de coriandre, pliez et appuyez.
-    es: Extiende los frijoles sobre la mitad de cada tortilla. Cubre con el queso Oaxaca (o mozzarella o cheddar rallados) y el cilantro, dobla y presiona.
+    fr: Étalez les haricots sur une moitié de chaque tortilla. Couvrez de fromage Oaxaca (à défaut, de mozzarella ou de cheddar râpés) et de coriandre, puis pliez les tortillas et appuyez pour les fermer.
+    es: Extiende los frijoles sobre la mitad de cada tortilla. Cubre con el queso Oaxaca (o mozzarella o cheddar rallados) y el cilantro, dobla las tortillas y presiónalas para cerrarlas.
   - uses: [vegetable-oil 1/2]
     timers: [{en: 'Quesadillas, first side', fr: 'Quesadillas, première face', es: 'Quesadillas, primera cara'}, {en: 'Quesadillas, second side', fr: 'Quesadillas, seconde face', es: 'Quesadillas, segunda cara'}]
     en: Brush a large frying pan with the remaining oil and set over medium heat. Cook in batches for 2 minutes, until freckled brown, then flip and cook for 2 minutes more, until the cheese has melted.
-    fr: Badigeonnez une grande poêle du reste d'huile et chauffez à feu moyen. Faites dorer les quesadillas 2 minutes, par fournées, puis retournez-les et comptez encore 2 minutes, jusqu'à ce que le fromage ait fondu.
+    fr: Badigeonnez une grande poêle du reste d'huile et chauffez-la à feu moyen. En plusieurs fois, faites dorer les quesadillas 2 minutes, puis retournez-les et comptez encore 2 minutes, jusqu'à ce que le fromage ait fondu.
     es: Pinta una sartén grande con el resto del aceite y ponla a fuego medio. Dora las quesadillas por tandas 2 minutos, dales la vuelta y déjalas otros 2 minutos, hasta que el queso se funda.
   - uses: [sour-cream]
     en: Cut into wedges and serve with sour cream for dipping.

@@ -29,11 +29,11 @@ steps:
   - uses: [bacon-slice]
     timers: [{en: Bacon, fr: Poitrine fumée, es: Beicon}]
     en: Lay the bacon in a large cold frying pan and set it over medium heat. Cook for 8–10 minutes, turning now and then, until deep brown and crisp. Drain on paper towels.
-    fr: Rangez la poitrine fumée dans une grande poêle froide et chauffez à feu moyen. Laissez cuire 8 à 10 minutes en la retournant, jusqu'à ce qu'elle croustille. Égouttez sur du papier absorbant.
-    es: Pon el beicon en una sartén grande fría y ponla a fuego medio. Cocínalo de 8 a 10 minutos, dándole vueltas, hasta que esté tostado y crujiente. Escúrrelo sobre papel de cocina.
+    fr: Rangez la poitrine fumée dans une grande poêle froide et chauffez à feu moyen. Laissez cuire 8 à 10 minutes en la retournant de temps en temps, jusqu'à ce qu'elle soit bien brune et croustillante. Égouttez sur du papier absorbant.
+    es: Extiende el beicon en una sartén grande fría y ponla a fuego medio. Cocínalo de 8 a 10 minutos, dándole la vuelta de vez en cuando, hasta que esté tostado y crujiente. Escúrrelo sobre papel de cocina.
   - uses: [tomato, salt, black-pepper]
     en: Meanwhile, spread the tomato out on a plate and season with the salt and plenty of pepper.
-    fr: Pendant ce temps, étalez la tomate sur une assiette et assaisonnez-la de sel et de beaucoup de poivre.
+    fr: Pendant ce temps, étalez les tranches de tomate sur une assiette, salez-les et poivrez-les généreusement.
     es: Mientras, extiende el tomate en un plato y sazónalo con la sal y bastante pimienta.
   - uses: [bread-slice]
     timers: [{en: Bread, fr: Pain, es: Pan}]
@@ -42,8 +42,8 @@ steps:
     es: Deja solo una película de grasa en la sartén. Tuesta el pan por una sola cara 2 minutos, hasta que se dore.
   - uses: [mayonnaise, lettuce-leaf]
     en: Spread the soft sides with the mayonnaise. On half the slices, stack lettuce, tomato, bacon and more lettuce, which keeps the bread dry.
-    fr: Tartinez les faces moelleuses de mayonnaise. Sur la moitié des tranches, empilez laitue, tomate, poitrine et encore de la laitue, qui protège le pain.
+    fr: Tartinez les faces non grillées de mayonnaise. Sur la moitié des tranches, empilez laitue, tomate, poitrine fumée et de nouveau laitue, qui évite au pain de se détremper.
     es: Unta la mayonesa en las caras sin tostar. Sobre la mitad de las rebanadas apila lechuga, tomate, beicon y más lechuga, que evita que el pan se moje.
   - en: Close, cut into triangles and eat while the bacon is warm.
-    fr: Refermez, coupez en triangles et dégustez encore tiède.
-    es: Cierra, corta en triángulos y come antes de que el beicon se enfríe.
+    fr: Refermez les sandwichs, coupez-les en triangles et dégustez tant que la poitrine fumée est chaude.
+    es: Cierra los sándwiches, córtalos en triángulos y cómelos antes de que el beicon se enfríe.

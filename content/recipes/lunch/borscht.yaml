@@ -45,13 +45,13 @@ steps:
   - uses: [vegetable-oil, onion, carrot]
     timers: [{en: Onion, fr: Oignon, es: Sofrito}]
     en: Heat the oil in a large frying pan over medium heat and cook the onion and carrots for 6 minutes, until soft and the oil is orange.
-    fr: Chauffez l'huile à feu moyen dans une sauteuse et faites fondre l'oignon et les carottes 6 minutes, jusqu'à ce que l'huile soit orangée.
+    fr: Chauffez l'huile à feu moyen dans une sauteuse et faites fondre l'oignon et les carottes 6 minutes, jusqu'à ce qu'ils soient tendres et l'huile orangée.
     es: Calienta el aceite en una sartén grande a fuego medio y sofríe la cebolla y las zanahorias 6 minutos, hasta que se ablanden y tiñan el aceite.
   - uses: [beet, tomato-paste, red-wine-vinegar, sugar, vegetable-stock 1/8]
     timers: [{en: Beets, fr: Betteraves, es: Remolacha}]
     en: Add the beets, tomato paste, vinegar, sugar and a big ladle of the stock. Cover and stew over low heat for 20 minutes, until tender. The vinegar keeps them red.
-    fr: Ajoutez les betteraves, le concentré, le vinaigre, le sucre et une grande louche de bouillon. Couvrez et laissez étuver 20 minutes à feu doux, jusqu'à ce qu'elles soient tendres. Le vinaigre fixe leur couleur.
-    es: Añade la remolacha, el concentrado, el vinagre, el azúcar y un buen cucharón de caldo. Tapa y estofa 20 minutos a fuego bajo, hasta que esté tierna. El vinagre mantiene el color.
+    fr: Ajoutez les betteraves, le concentré de tomate, le vinaigre, le sucre et une grande louche de bouillon. Couvrez et laissez étuver 20 minutes à feu doux, jusqu'à ce que les betteraves soient tendres. Le vinaigre fixe leur couleur.
+    es: Añade la remolacha, el concentrado de tomate, el vinagre, el azúcar y un buen cucharón de caldo. Tapa y estofa 20 minutos a fuego bajo, hasta que la remolacha esté tierna. El vinagre mantiene el color.
   - uses: [vegetable-stock 7/8, potato, bay-leaf, cabbage]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Meanwhile, bring the remaining stock to a boil in a large pot. Add the potatoes, bay leaves and cabbage and simmer for 15 minutes, until the potatoes are fully soft.
@@ -60,12 +60,12 @@ steps:
   - timers: [{en: Soup, fr: Soupe, es: Sopa}]
     en: Scrape the beets into the pot and keep at the barest simmer for 5 minutes, until the broth is deep red.
     fr: Versez les betteraves dans la marmite et laissez à peine frémir 5 minutes, jusqu'à ce que le bouillon soit d'un rouge profond.
-    es: Pasa la remolacha a la olla y deja que hierva muy suave 5 minutos, hasta que el caldo sea de un rojo intenso.
+    es: Pasa la remolacha a la olla y deja que hierva muy suavemente 5 minutos, hasta que el caldo sea de un rojo intenso.
   - uses: [garlic-clove, salt, dill]
     timers: [{en: Resting soup, fr: Repos de la soupe, es: Reposo de la sopa}]
     en: Crush the garlic with the salt and stir it in with the dill. Cover and leave off the heat for 10 minutes, until the garlic mellows.
-    fr: Pilez l'ail avec le sel et ajoutez-le avec l'aneth. Couvrez et laissez infuser 10 minutes hors du feu, le temps que l'ail s'adoucisse.
-    es: Maja los ajos con la sal y añádelos con el eneldo. Tapa y deja 10 minutos fuera del fuego, hasta que el ajo se suavice.
+    fr: Pilez l'ail avec le sel et ajoutez-le à la soupe avec l'aneth. Couvrez et laissez infuser 10 minutes hors du feu, le temps que l'ail s'adoucisse.
+    es: Maja los ajos con la sal y añádelos con el eneldo. Tapa y deja reposar 10 minutos fuera del fuego, hasta que el ajo se suavice.
   - uses: [sour-cream, country-bread]
     en: Remove the bay leaves and top each bowl with a spoonful of sour cream. Serve with bread.
     fr: Retirez le laurier et servez avec une cuillerée de crème dans chaque bol. Accompagnez de pain.

@@ -2,7 +2,7 @@ title: {en: Roasted butternut squash soup, fr: Velouté de butternut rôtie, es:
 short: {en: Squash soup, fr: Velouté de butternut, es: Crema de calabaza}
 description:
   en: Oven-caramelized squash and apple, with sage and toasted seeds.
-  fr: Courge et pomme caramélisées au four, sauge et graines grillées.
+  fr: Courge et pomme caramélisées au four, avec de la sauge frite et des graines de courge.
   es: Calabaza y manzana caramelizadas al horno, con salvia y pipas tostadas.
 cuisine: american
 category: soup
@@ -37,22 +37,22 @@ ingredients:
 steps:
   - uses: [butternut-squash, onion, apple, olive-oil 1/2, salt]
     en: Preheat the oven to 220 °C (425 °F). Toss the squash, onion and apple with half the olive oil and the salt, and spread out on a large lined baking sheet.
-    fr: Préchauffez le four à 220 °C (425 °F). Mélangez la courge, l'oignon et la pomme avec la moitié de l'huile et le sel, puis étalez sur une grande plaque couverte de papier cuisson.
-    es: Precalienta el horno a 220 °C (425 °F). Mezcla la calabaza, la cebolla y la manzana con la mitad del aceite y la sal y extiéndelas en una bandeja grande con papel.
+    fr: Préchauffez le four à 220 °C (425 °F). Mélangez la courge, l'oignon et la pomme avec le sel et la moitié de l'huile, puis étalez-les sur une grande plaque couverte de papier cuisson.
+    es: Precalienta el horno a 220 °C (425 °F). Mezcla la calabaza, la cebolla y la manzana con la sal y la mitad del aceite y extiéndelas en una bandeja grande con papel de horno.
   - timers: [{en: Squash, fr: Courge, es: Calabaza}]
     en: Roast for 30–35 minutes, turning once, until the squash is soft and brown at the corners.
-    fr: Faites rôtir 30 à 35 minutes en retournant une fois, jusqu'à ce que la courge soit tendre et brunie aux angles.
+    fr: Faites rôtir 30 à 35 minutes en retournant les morceaux une fois, jusqu'à ce que la courge soit tendre et dorée sur les bords.
     es: Asa de 30 a 35 minutos, removiendo una vez, hasta que la calabaza esté blanda y tostada por los bordes.
   - uses: [olive-oil 1/2, sage-leaf, pumpkin-seeds]
     timers: [{en: Seeds, fr: Graines, es: Pipas}]
     en: Meanwhile, heat the remaining oil in a large pot over medium heat. Fry the sage and pumpkin seeds for 2 minutes, until the leaves stiffen and the seeds pop. Spoon them onto a plate.
-    fr: Entre-temps, chauffez le reste d'huile à feu moyen dans une marmite. Faites frire la sauge et les graines 2 minutes, jusqu'à ce que les feuilles raidissent et que les graines éclatent. Réservez.
-    es: Mientras, calienta el resto del aceite en una olla a fuego medio. Fríe la salvia y las pipas 2 minutos, hasta que las hojas estén tiesas y las pipas salten. Sácalas a un plato.
+    fr: Entre-temps, chauffez le reste d'huile à feu moyen dans une marmite. Faites frire la sauge et les graines de courge 2 minutes, jusqu'à ce que les feuilles raidissent et que les graines éclatent. Réservez.
+    es: Mientras, calienta el resto del aceite en una olla a fuego medio. Fríe la salvia y las pipas 2 minutos, hasta que las hojas estén crujientes y las pipas salten. Sácalas a un plato.
   - uses: [vegetable-stock, nutmeg]
     timers: [{en: Soup, fr: Velouté, es: Crema}]
     en: Tip everything from the oven into the pot with the stock and nutmeg. Simmer for 5 minutes, until the squash falls apart.
     fr: Versez le contenu de la plaque dans la marmite avec le bouillon et la muscade. Laissez frémir 5 minutes, jusqu'à ce que la courge se défasse.
-    es: Vuelca las verduras asadas en la olla con el caldo y la nuez moscada. Cuece 5 minutos, hasta que la calabaza se deshaga.
+    es: Pasa todo lo asado a la olla y añade el caldo y la nuez moscada. Cuece 5 minutos, hasta que la calabaza se deshaga.
   - uses: [cider-vinegar, country-bread]
     en: Off the heat, add the vinegar and purée with an immersion blender until velvety. Top with the seeds and crumbled sage. Serve with bread.
     fr: Hors du feu, ajoutez le vinaigre et passez au mixeur plongeant jusqu'à obtenir un velouté. Parsemez de graines et de sauge émiettée. Accompagnez de pain.

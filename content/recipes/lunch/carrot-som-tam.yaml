@@ -42,16 +42,16 @@ steps:
   - uses: [garlic-clove, red-chili, brown-sugar, lime-juice, fish-sauce]
     en: Pound the garlic, chili and sugar to a rough paste in a mortar. Stir in the lime juice and fish sauce and scrape into a sturdy bowl.
     fr: Pilez grossièrement l'ail, le piment et la cassonade au mortier. Délayez avec le jus de citron vert et le nuoc-mâm, puis versez dans un saladier solide.
-    es: Maja el ajo, la guindilla y el azúcar en el mortero. Añade el zumo de lima y la salsa de pescado y pásalo a un bol resistente.
+    es: Maja el ajo, la guindilla y el azúcar en el mortero hasta obtener una pasta gruesa. Añade el zumo de lima y la salsa de pescado y pásalo todo a un bol resistente.
   - uses: [cherry-tomato]
     en: Add the beans and tomatoes and bruise them with the pestle, until the beans split and the tomatoes give up their juice.
-    fr: Ajoutez les haricots et les tomates et écrasez-les à peine au pilon, pour fendre les uns et faire rendre leur jus aux autres.
+    fr: Ajoutez les haricots et les tomates et écrasez-les à peine au pilon, jusqu'à ce que les haricots se fendent et que les tomates rendent leur jus.
     es: Agrega las judías y los tomates y golpéalos con la mano del mortero, hasta que las judías se abran y los tomates suelten su jugo.
   - uses: [carrot]
     timers: [{en: Carrots, fr: Carottes, es: Zanahorias}]
     en: Shred the carrots into long strands with a julienne peeler or coarse grater. Add to the bowl, then pound lightly and turn for 1 minute, until they soften slightly.
-    fr: Taillez les carottes en longs filaments, à l'éplucheur à julienne ou à la grosse râpe. Ajoutez-les, puis pilez doucement 1 minute en les retournant, pour les assouplir.
-    es: Corta las zanahorias en hebras largas con un pelador de juliana o un rallador grueso. Añádelas y golpea con suavidad 1 minuto, removiendo, hasta que se ablanden un poco.
+    fr: Taillez les carottes en longs filaments, à l'éplucheur à julienne ou à la grosse râpe. Ajoutez-les dans le saladier, puis pilez doucement 1 minute en les retournant, pour les assouplir.
+    es: Corta las zanahorias en hebras largas con un pelador de juliana o un rallador grueso. Añádelas al bol y golpéalas con suavidad 1 minuto, removiendo, hasta que se ablanden un poco.
   - uses: [peanuts, cabbage]
     en: Heap onto plates with all the dressing and scatter with the peanuts. Serve with the raw cabbage, to nibble when the heat builds.
     fr: Dressez avec toute la sauce et parsemez de cacahuètes. Servez avec le chou cru, à croquer pour apaiser le feu du piment.

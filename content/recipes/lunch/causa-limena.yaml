@@ -35,25 +35,25 @@ steps:
   - uses: [potato, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}, {en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Lower the potatoes, a floury yellow kind, and the eggs into boiling water. After 10 minutes, move the hard eggs to cold water. Give the potatoes 8–10 minutes more, until they crumble.
-    fr: Plongez les pommes de terre, jaunes et farineuses, et les œufs dans l'eau bouillante. Après 10 minutes, mettez les œufs durs dans l'eau froide. Laissez les pommes de terre encore 8 à 10 minutes, jusqu'à ce qu'elles s'écrasent facilement.
-    es: Echa las patatas, amarillas y harinosas, y los huevos en agua hirviendo. A los 10 minutos, pasa los huevos duros a agua fría. Deja las patatas de 8 a 10 minutos más, hasta que se deshagan.
+    fr: Plongez les pommes de terre, jaunes et farineuses, et les œufs dans l'eau bouillante. Après 10 minutes, mettez les œufs durs dans l'eau froide. Laissez cuire les pommes de terre encore 8 à 10 minutes, jusqu'à ce qu'elles s'écrasent facilement.
+    es: Echa las patatas, amarillas y harinosas, y los huevos en agua hirviendo. A los 10 minutos, pasa los huevos duros a agua fría. Deja las patatas de 8 a 10 minutos más, hasta que se desmenucen al pincharlas.
   - timers: [{en: Cooling potato, fr: Purée à tiédir, es: Enfriar el puré}]
     en: Drain well and press through a ricer, or mash very smooth. Spread on a tray and leave for 10 minutes, until no longer steaming.
-    fr: Égouttez bien et passez au presse-purée. Étalez sur un plateau et laissez 10 minutes, jusqu'à ce que la purée ne fume plus.
-    es: Escúrrelas bien y pásalas por el pasapurés. Extiende el puré en una bandeja y déjalo 10 minutos, hasta que no humee.
+    fr: Égouttez bien les pommes de terre et passez-les au presse-purée. Étalez sur un plateau et laissez tiédir 10 minutes, jusqu'à ce que la purée ne fume plus.
+    es: Escúrrelas bien y pásalas por el pasapurés o aplástalas hasta que no queden grumos. Extiende el puré en una bandeja y déjalo 10 minutos, hasta que no humee.
   - uses: [aji-amarillo-paste, vegetable-oil, lime-juice 3/4, salt]
     en: Knead in the ají amarillo, oil, most of the lime juice and the salt, until evenly yellow and as pliable as dough.
-    fr: Pétrissez-la avec l'ají amarillo, l'huile, la plus grande partie du jus de citron vert et le sel, jusqu'à obtenir une pâte souple et bien jaune.
-    es: Amásalo con el ají amarillo, el aceite, la mayor parte del zumo de lima y la sal, hasta tener una masa suave y amarilla por igual.
+    fr: Pétrissez la purée avec l'ají amarillo, l'huile, le sel et la plus grande partie du jus de citron vert, jusqu'à obtenir une pâte souple et bien jaune.
+    es: Amásalo con el ají amarillo, el aceite, la sal y la mayor parte del zumo de lima, hasta obtener una masa moldeable y de un amarillo uniforme.
   - uses: [canned-tuna, mayonnaise, red-onion, lime-juice 1/4]
     en: Mix the tuna with the mayonnaise, onion and remaining lime juice.
-    fr: Mélangez le thon avec la mayonnaise, l'oignon et le reste du jus.
+    fr: Mélangez le thon avec la mayonnaise, l'oignon et le reste du jus de citron vert.
     es: Mezcla el atún con la mayonesa, la cebolla y el resto del zumo.
   - uses: [avocado]
     timers: [{en: Causa, fr: Causa, es: Causa}]
     en: Line small bowls with plastic wrap. Press in half the potato, add the avocado and tuna, then seal with the rest of the potato. Refrigerate for 1 hour, until cold and firm.
-    fr: Chemisez de petits bols de film alimentaire. Tassez-y la moitié de la purée, ajoutez l'avocat et le thon, puis fermez avec le reste. Réfrigérez 1 heure, jusqu'à ce que la causa soit froide et ferme.
-    es: Forra unos cuencos pequeños con film. Aprieta dentro la mitad de la masa, añade el aguacate y el atún y cierra con el resto. Refrigera 1 hora, hasta que la causa esté fría y firme.
+    fr: Chemisez de petits bols de film alimentaire. Tassez-y la moitié de la purée, ajoutez l'avocat et le thon, puis recouvrez du reste de purée. Réfrigérez 1 heure, jusqu'à ce que la causa soit froide et ferme.
+    es: Forra unos cuencos pequeños con film. Aprieta dentro la mitad de la masa, añade el aguacate y el atún y cubre con el resto de la masa. Refrigera 1 hora, hasta que la causa esté fría y firme.
   - uses: [black-olives]
     en: Turn out onto plates and lift off the wrap. Peel and quarter the eggs and arrange them on top with the olives.
     fr: Démoulez sur les assiettes et ôtez le film. Décorez avec les œufs, écalés et coupés en quartiers, et les olives.

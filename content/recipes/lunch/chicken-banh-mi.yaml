@@ -43,21 +43,21 @@ steps:
   - uses: [lemongrass-stalk, garlic-clove, fish-sauce, sugar 1/3, chicken-thigh]
     en: Peel the lemongrass to its pale core and mince it very finely. Mix with the garlic, fish sauce and a third of the sugar, rub into the chicken and refrigerate.
     fr: Ne gardez que le cœur tendre de la citronnelle et hachez-le très fin. Mélangez avec l'ail, le nuoc-mâm et un tiers du sucre, enrobez-en le poulet et mettez au frais.
-    es: Pela la hierba limón hasta el corazón tierno y pícala muy fina. Mézclala con el ajo, la salsa de pescado y un tercio del azúcar, adoba el pollo y mételo en la nevera.
+    es: Pela la hierba limón hasta el corazón tierno y pícala muy fina. Mézclala con el ajo, la salsa de pescado y un tercio del azúcar, frota el pollo con este adobo y mételo en la nevera.
   - uses: [rice-vinegar, sugar 2/3, salt, carrot, radish]
     timers: [{en: Pickles, fr: Légumes marinés, es: Encurtidos}]
     en: Dissolve the remaining sugar and the salt in the vinegar. Add the carrots and radishes, squeeze them in the brine and leave for 20 minutes, until they bend. Preheat the oven to 180 °C (350 °F).
     fr: Dissolvez le reste du sucre et le sel dans le vinaigre. Malaxez-y les carottes et les radis et laissez mariner 20 minutes, jusqu'à ce qu'ils soient souples. Préchauffez le four à 180 °C (350 °F).
-    es: Disuelve el resto del azúcar y la sal en el vinagre. Añade las zanahorias y los rabanitos, estrújalos y déjalos 20 minutos, hasta que estén flexibles. Precalienta el horno a 180 °C (350 °F).
+    es: Disuelve la sal y el resto del azúcar en el vinagre. Añade las zanahorias y los rabanitos, estrújalos en el líquido y déjalos 20 minutos, hasta que estén flexibles. Precalienta el horno a 180 °C (350 °F).
   - uses: [vegetable-oil]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Heat the oil in a large frying pan over medium heat. Cook the chicken, opened flat, for 12–14 minutes, turning a few times, until caramelized and 74 °C (165 °F) inside. Move to a clean board.
-    fr: Chauffez l'huile à feu moyen dans une grande poêle. Cuisez le poulet bien à plat 12 à 14 minutes en le retournant, jusqu'à ce qu'il soit caramélisé et à 74 °C (165 °F) à cœur. Posez-le sur une planche propre.
-    es: Calienta el aceite en una sartén grande a fuego medio. Cocina el pollo bien extendido de 12 a 14 minutos, dándole vueltas, hasta que esté caramelizado y a 74 °C (165 °F) por dentro. Pásalo a una tabla limpia.
+    fr: Chauffez l'huile à feu moyen dans une grande poêle. Cuisez le poulet bien à plat 12 à 14 minutes en le retournant plusieurs fois, jusqu'à ce qu'il soit caramélisé et à 74 °C (165 °F) à cœur. Posez-le sur une planche propre.
+    es: Calienta el aceite en una sartén grande a fuego medio. Cocina el pollo bien extendido de 12 a 14 minutos, dándole la vuelta varias veces, hasta que esté caramelizado y a 74 °C (165 °F) por dentro. Pásalo a una tabla limpia.
   - uses: [baguette]
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Cut the baguettes into sandwich lengths, slit along one side and pull out some crumb. Bake for 3 minutes, until the crust crackles.
-    fr: Coupez les baguettes en tronçons, fendez-les sur un côté et ôtez un peu de mie. Enfournez 3 minutes, jusqu'à ce que la croûte craque.
+    fr: Coupez les baguettes en tronçons, fendez-les sur un côté et ôtez un peu de mie. Enfournez 3 minutes, jusqu'à ce que la croûte croustille.
     es: Corta las barras en trozos para bocadillo, ábrelos por un lado y quita algo de miga. Hornéalos 3 minutos, hasta que la corteza cruja.
   - uses: [mayonnaise, cucumber, red-chili, cilantro]
     en: Slice the chicken and drain the pickles. Spread the bread with the mayonnaise and pack with cucumber, chicken, pickles, chili and whole sprigs of cilantro.

@@ -2,7 +2,7 @@ title: {en: Chicken Caesar salad, fr: Salade César au poulet, es: Ensalada Cés
 short: {en: Caesar salad, fr: Salade César, es: Ensalada César}
 description:
   en: Cold romaine, warm chicken and croutons in a creamy anchovy dressing.
-  fr: Romaine croquante, poulet doré et croûtons, sauce crémeuse à l'anchois.
+  fr: Romaine croquante, poulet doré et croûtons dans une sauce crémeuse à l'anchois.
   es: Lechuga crujiente, pollo dorado y picatostes con salsa cremosa de anchoas.
 cuisine: american
 category: salad
@@ -43,16 +43,16 @@ steps:
   - uses: [chicken-breast, salt, black-pepper]
     en: Slice the chicken breasts horizontally into thin cutlets and season with the salt and pepper.
     fr: Coupez les blancs de poulet dans l'épaisseur pour obtenir des escalopes, puis assaisonnez-les de sel et de poivre.
-    es: Abre las pechugas de pollo en filetes y sazónalos con la sal y la pimienta.
+    es: Corta las pechugas de pollo en horizontal, en filetes finos, y sazónalos con la sal y la pimienta.
   - uses: [olive-oil 1/3]
     timers: [{en: 'Chicken, first side', fr: 'Poulet, première face', es: 'Pollo, primera cara'}, {en: 'Chicken, second side', fr: 'Poulet, seconde face', es: 'Pollo, segunda cara'}]
     en: Sear the chicken in the remaining oil over medium-high heat for 4 minutes, until browned. Turn and cook for 3–4 minutes, until it reaches 74 °C (165 °F) inside. Rest it on a clean board.
-    fr: Faites dorer le poulet 4 minutes à feu assez vif dans le reste d'huile. Retournez-le et poursuivez 3 à 4 minutes, jusqu'à 74 °C (165 °F) à cœur. Laissez-le reposer sur une planche propre.
+    fr: Faites dorer le poulet 4 minutes à feu assez vif dans le reste d'huile. Retournez-le et poursuivez la cuisson 3 à 4 minutes, jusqu'à 74 °C (165 °F) à cœur. Laissez-le reposer sur une planche propre.
     es: Dora el pollo 4 minutos a fuego medio-alto en el resto del aceite. Dale la vuelta y cocina de 3 a 4 minutos, hasta que alcance 74 °C (165 °F) por dentro. Déjalo reposar en una tabla limpia.
   - uses: [anchovy, garlic-clove, mayonnaise, lemon-juice, dijon-mustard, parmesan 1/2]
     en: Mash the anchovies and garlic to a paste in a large bowl. Whisk in the mayonnaise, lemon juice, mustard and half the Parmesan.
     fr: Écrasez les anchois et l'ail en pommade dans un saladier. Incorporez la mayonnaise, le jus de citron, la moutarde et la moitié du parmesan.
-    es: Machaca las anchoas con el ajo en una ensaladera. Añade la mayonesa, el zumo de limón, la mostaza y la mitad del parmesano y bate bien.
+    es: Machaca las anchoas con el ajo en una ensaladera hasta obtener una pasta. Añade la mayonesa, el zumo de limón, la mostaza y la mitad del parmesano y bate bien.
   - uses: [romaine, parmesan 1/2]
     en: Toss the romaine and croutons in the dressing until every leaf is coated. Slice the chicken, lay it on top and shower with the remaining Parmesan.
     fr: Enrobez bien de sauce la romaine et les croûtons. Tranchez le poulet, disposez-le dessus et parsemez du reste de parmesan.

@@ -41,23 +41,23 @@ steps:
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Sweat the onion and celery in the olive oil in a large pot over medium heat for 5 minutes, until translucent.
     fr: Dans un faitout, faites suer l'oignon et le céleri dans l'huile 5 minutes à feu moyen, jusqu'à ce qu'ils soient translucides.
-    es: Rehoga la cebolla y el apio con el aceite en una olla grande a fuego medio 5 minutos, hasta que estén transparentes.
+    es: En una olla grande, rehoga la cebolla y el apio con el aceite 5 minutos a fuego medio, hasta que estén transparentes.
   - uses: [bone-in-chicken-thigh, chicken-stock, thyme-sprig, bay-leaf]
     timers: [{en: Broth, fr: Bouillon, es: Caldo}]
     en: Add the chicken, stock, thyme and bay leaf. Bring just to a boil, skim off the foam and simmer half covered over low heat for 20 minutes, until the broth is clear and fragrant.
     fr: Ajoutez le poulet, le bouillon, le thym et le laurier. Portez juste à ébullition, écumez et laissez frémir 20 minutes à feu doux, à demi couvert, jusqu'à ce que le bouillon soit clair et parfumé.
-    es: Añade el pollo, el caldo, el tomillo y el laurel. Cuando rompa a hervir, desespuma y cuece a medio tapar y a fuego bajo 20 minutos, hasta que el caldo esté limpio y aromático.
+    es: Añade el pollo, el caldo, el tomillo y el laurel. Cuando rompa a hervir, retira la espuma y cuece medio tapado y a fuego bajo 20 minutos, hasta que el caldo esté limpio y aromático.
   - uses: [carrot]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Add the carrots and simmer for 10 minutes, until the chicken is at least 74 °C (165 °F) at the bone. Lift it onto a plate and discard the thyme and bay leaf.
-    fr: Ajoutez les carottes et poursuivez 10 minutes, jusqu'à ce que le poulet atteigne au moins 74 °C (165 °F) près de l'os. Sortez-le et jetez le thym et le laurier.
+    fr: Ajoutez les carottes et poursuivez la cuisson 10 minutes, jusqu'à ce que le poulet atteigne au moins 74 °C (165 °F) près de l'os. Sortez-le et jetez le thym et le laurier.
     es: Echa las zanahorias y cuece 10 minutos, hasta que el pollo alcance al menos 74 °C (165 °F) junto al hueso. Sácalo a un plato y desecha el tomillo y el laurel.
   - uses: [egg-noodles]
     timers: [{en: Noodles, fr: Nouilles, es: Fideos}]
     en: Raise the heat to medium and cook the noodles in the broth for 5–7 minutes, until soft. Meanwhile, pull the meat from the bones with forks.
     fr: Passez à feu moyen et cuisez les nouilles dans le bouillon 5 à 7 minutes, jusqu'à ce qu'elles soient tendres. Pendant ce temps, désossez et effilochez la viande.
-    es: Sube a fuego medio y cuece los fideos en el caldo de 5 a 7 minutos, hasta que estén tiernos. Mientras, deshuesa y desmenuza la carne.
+    es: Sube el fuego a intensidad media y cuece los fideos en el caldo de 5 a 7 minutos, hasta que estén tiernos. Mientras, deshuesa y desmenuza el pollo.
   - uses: [parsley, salt, black-pepper]
     en: Return the chicken to the pot with the parsley. Add salt a little at a time until the broth tastes full, then some pepper.
     fr: Remettez le poulet dans le faitout avec le persil. Salez peu à peu, en goûtant, puis poivrez.
-    es: Devuelve el pollo a la olla con el perejil. Añade sal poco a poco, probando el caldo, y un toque de pimienta.
+    es: Devuelve el pollo a la olla con el perejil. Añade sal poco a poco, hasta que el caldo esté sabroso, y un toque de pimienta.

@@ -40,19 +40,19 @@ steps:
     timers: [{en: Sesame, fr: Sésame, es: Sésamo}]
     en: Bring a large pot of unsalted water to a boil. Meanwhile, shake the sesame seeds in a dry pan over medium heat for 3 minutes, until golden, then crush them coarsely in a mortar.
     fr: Portez à ébullition une grande casserole d'eau non salée. Pendant ce temps, faites dorer le sésame à sec 3 minutes à feu moyen, puis pilez-le grossièrement au mortier.
-    es: Pon a hervir una olla grande de agua sin sal. Mientras, tuesta el sésamo en una sartén a fuego medio 3 minutos, hasta que se dore, y májalo un poco en el mortero.
+    es: Pon a hervir una olla grande de agua sin sal. Mientras, tuesta el sésamo en una sartén sin aceite 3 minutos a fuego medio, hasta que se dore, y májalo un poco en el mortero.
   - uses: [soy-sauce, rice-vinegar, sesame-oil, sugar, ginger]
     en: In a large bowl, stir the seeds with the soy sauce, vinegar, sesame oil, sugar and ginger until the sugar dissolves.
-    fr: Dans un saladier, mélangez-le avec la sauce soja, le vinaigre, l'huile de sésame, le sucre et le gingembre, jusqu'à dissolution du sucre.
+    fr: Dans un saladier, mélangez le sésame pilé avec la sauce soja, le vinaigre, l'huile de sésame, le sucre et le gingembre, jusqu'à dissolution du sucre.
     es: Mézclalo en un bol grande con la salsa de soja, el vinagre, el aceite de sésamo, el azúcar y el jengibre, hasta que el azúcar se disuelva.
   - uses: [edamame, soba]
     timers: [{en: Soba, fr: Soba, es: Soba}]
     en: Drop the edamame into the pot. When it boils again, add the soba and cook for 4–5 minutes, until tender with no hard core.
-    fr: Plongez les edamames dans l'eau. À la reprise de l'ébullition, ajoutez les soba et laissez cuire 4 à 5 minutes, jusqu'à ce qu'elles soient tendres à cœur.
-    es: Echa el edamame a la olla. Cuando vuelva a hervir, añade los fideos soba y cuece de 4 a 5 minutos, hasta que no tengan el centro duro.
+    fr: Plongez les edamames dans l'eau bouillante. À la reprise de l'ébullition, ajoutez les soba et laissez cuire 4 à 5 minutes, jusqu'à ce qu'elles soient tendres à cœur.
+    es: Echa el edamame a la olla. Cuando el agua vuelva a hervir, añade los fideos soba y cuece de 4 a 5 minutos, hasta que estén tiernos y no tengan el centro duro.
   - en: Drain and rinse under cold running water, rubbing the noodles gently until they feel cold and no longer sticky. Shake very dry.
     fr: Égouttez et rincez à l'eau froide en frottant doucement les nouilles, jusqu'à ce qu'elles soient froides et ne collent plus. Secouez bien la passoire.
-    es: Escurre y lava bajo el grifo, frotando los fideos con suavidad hasta que estén fríos y no se peguen. Escúrrelos a conciencia.
+    es: Cuela los fideos y el edamame y enjuágalos bajo el grifo, frotando los fideos con suavidad hasta que estén fríos y no se peguen. Escúrrelos a conciencia.
   - uses: [cucumber, radish, spring-onion]
     en: Toss the noodles and edamame in the dressing with the cucumber and radishes. Top with the scallions.
     fr: Mélangez nouilles et edamames à la sauce avec le concombre et les radis. Parsemez d'oignons nouveaux.

@@ -2,7 +2,7 @@ title: {en: Corn chowder, fr: Chaudrée de maïs, es: Sopa cremosa de maíz}
 short: {en: Corn chowder, fr: Chaudrée de maïs, es: Sopa de maíz}
 description:
   en: Sweet corn and potato in a thick, creamy soup with smoky bacon.
-  fr: Maïs doux et pommes de terre dans une soupe épaisse à la crème et au lard.
+  fr: Maïs doux et pommes de terre dans une soupe épaisse à la crème et aux lardons.
   es: Maíz dulce y patata en una sopa espesa con nata y beicon.
 cuisine: american
 category: soup
@@ -41,7 +41,7 @@ steps:
     timers: [{en: Bacon, fr: Lardons, es: Beicon}]
     en: Cook the bacon in a large, heavy pot over medium heat for 7 minutes, until crisp. Scoop it out, leaving the fat.
     fr: Faites rissoler les lardons 7 minutes à feu moyen dans une cocotte, jusqu'à ce qu'ils croustillent. Retirez-les en laissant la graisse.
-    es: Dora el beicon en una olla de fondo grueso a fuego medio 7 minutos, hasta que esté crujiente. Sácalo y deja la grasa.
+    es: Dora el beicon en una olla de fondo grueso a fuego medio 7 minutos, hasta que esté crujiente. Sácalo y deja la grasa en la olla.
   - uses: [butter, onion, celery-stalk, flour]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}, {en: Flour, fr: Farine, es: Harina}]
     en: Add the butter, onion and celery and cook for 5 minutes, until soft. Sprinkle in the flour and stir for 1 minute, until it smells toasty.
@@ -50,14 +50,14 @@ steps:
   - uses: [chicken-stock, potato, dried-thyme]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Gradually pour in the stock, scraping the bottom. Add the potatoes and thyme and simmer over medium-low heat for 12 minutes, until almost tender.
-    fr: Mouillez peu à peu avec le bouillon en grattant le fond. Ajoutez les pommes de terre et le thym et laissez mijoter 12 minutes à feu assez doux, jusqu'à ce qu'elles soient presque tendres.
-    es: Vierte el caldo poco a poco, raspando el fondo. Añade las patatas y el tomillo y cuece 12 minutos a fuego medio-bajo, hasta que estén casi tiernas.
+    fr: Mouillez peu à peu avec le bouillon en grattant le fond. Ajoutez les pommes de terre et le thym et laissez mijoter 12 minutes à feu assez doux, jusqu'à ce que les pommes de terre soient presque tendres.
+    es: Vierte el caldo poco a poco, raspando el fondo. Añade las patatas y el tomillo y cuece 12 minutos a fuego medio-bajo, hasta que las patatas estén casi tiernas.
   - uses: [corn, heavy-cream]
     timers: [{en: Corn, fr: Maïs, es: Maíz}]
     en: Stir in the corn and cream and simmer gently for 6–8 minutes, until the kernels are tender and the potatoes soft.
     fr: Ajoutez le maïs et la crème et laissez frémir 6 à 8 minutes, jusqu'à ce que les grains soient tendres et les pommes de terre fondantes.
-    es: Incorpora el maíz y la nata y cuece a fuego suave de 6 a 8 minutos, hasta que los granos estén tiernos y la patata blanda.
+    es: Incorpora el maíz y la nata y cuece a fuego suave de 6 a 8 minutos, hasta que los granos estén tiernos y las patatas, blandas.
   - uses: [salt, cayenne, chives]
     en: Off the heat, give the soup a few bursts with an immersion blender, to thicken it while leaving it chunky. Season with the salt and cayenne and top with the bacon and chives.
     fr: Hors du feu, donnez quelques coups de mixeur plongeant pour épaissir la soupe en gardant des morceaux. Ajoutez le sel et le piment de Cayenne, puis garnissez de lardons et de ciboulette.
-    es: Fuera del fuego, da unos toques de batidora para espesar la sopa sin perder los tropezones. Sazona con la sal y la cayena y sirve con el beicon y el cebollino.
+    es: Fuera del fuego, da unos toques con la batidora de mano para espesar la sopa sin perder los tropezones. Sazona con la sal y la cayena y sirve con el beicon y el cebollino.

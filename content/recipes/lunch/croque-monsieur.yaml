@@ -1,5 +1,5 @@
 title: {en: Croque monsieur, fr: Croque-monsieur, es: Croque-monsieur}
-short: {en: Croque monsieur, fr: Croque monsieur, es: Croque monsieur}
+short: {en: Croque monsieur, fr: Croque-monsieur, es: Croque monsieur}
 description:
   en: The café ham sandwich, under bubbling béchamel and Gruyère.
   fr: Comme au bistrot, sous une béchamel gratinée au gruyère.
@@ -39,11 +39,11 @@ steps:
     timers: [{en: Béchamel, fr: Béchamel, es: Bechamel}]
     en: Whisk in the milk a splash at a time. Simmer for 3–4 minutes, whisking, until thick enough to spread, then add the nutmeg and salt.
     fr: Versez le lait petit à petit en fouettant. Laissez frémir 3 à 4 minutes sans cesser de fouetter, jusqu'à ce que la sauce soit assez épaisse pour être étalée, puis ajoutez la muscade et le sel.
-    es: Vierte la leche poco a poco, batiendo. Cuece de 3 a 4 minutos sin dejar de batir, hasta que se pueda untar, y añade la nuez moscada y la sal.
+    es: Vierte la leche poco a poco, batiendo. Cuece de 3 a 4 minutos sin dejar de remover, hasta que la bechamel esté tan espesa que se pueda untar, y añade la nuez moscada y la sal.
   - uses: [bread-slice, butter 1/2, dijon-mustard]
     en: Spread one side of the bread with the remaining butter. Lay half the slices butter side down on a lined baking sheet and spread them with the mustard and a thin layer of béchamel.
-    fr: Tartinez une face du pain avec le reste du beurre. Posez la moitié des tranches sur une plaque couverte de papier cuisson, côté beurré dessous, et étalez-y la moutarde et un voile de béchamel.
-    es: Unta una cara del pan con el resto de la mantequilla. Pon la mitad de las rebanadas en una bandeja con papel, con la cara untada hacia abajo, y extiende encima la mostaza y un poco de bechamel.
+    fr: Tartinez une face de chaque tranche de pain avec le reste du beurre. Posez la moitié des tranches sur une plaque couverte de papier cuisson, côté beurré dessous, et étalez-y la moutarde et un voile de béchamel.
+    es: Unta una cara de cada rebanada con el resto de la mantequilla. Pon la mitad de las rebanadas en una bandeja con papel de horno, con la cara untada hacia abajo, y extiende encima la mostaza y un poco de bechamel.
   - uses: [ham-slice, gruyere]
     en: Add the ham and half the Gruyère and close the sandwiches. Cover the tops right to the edges with the remaining béchamel, then the rest of the cheese.
     fr: Ajoutez le jambon et la moitié du gruyère, puis refermez. Nappez jusqu'aux bords avec la béchamel restante et couvrez du reste de fromage.
@@ -51,5 +51,5 @@ steps:
   - uses: [salad-leaves]
     timers: [{en: Croques, fr: Croque-monsieur, es: Sándwiches}]
     en: Bake in the upper part of the oven for 10–12 minutes, until bubbling and spotted brown. Serve with a green salad.
-    fr: Enfournez en haut du four 10 à 12 minutes, jusqu'à ce que le dessus bouillonne et gratine. Accompagnez d'une salade verte.
-    es: Hornea en la parte alta de 10 a 12 minutos, hasta que burbujeen y se doren. Acompaña con una ensalada verde.
+    fr: Enfournez 10 à 12 minutes sur la grille du haut, jusqu'à ce que le dessus bouillonne et gratine. Accompagnez de mesclun.
+    es: Cocínalos en la parte alta del horno de 10 a 12 minutos, hasta que burbujeen y se doren. Acompaña con una ensalada verde.

@@ -39,17 +39,17 @@ steps:
   - timers: [{en: Pork, fr: Porc, es: Cerdo}]
     en: Sear in a large frying pan over medium-high heat for 5 minutes, turning once, until browned and 63 °C (145 °F) inside.
     fr: Saisissez-les 5 minutes à feu assez vif dans une grande poêle, en les retournant une fois, jusqu'à ce qu'ils soient dorés et à 63 °C (145 °F) à cœur.
-    es: Márcalos en una sartén grande a fuego medio-alto 5 minutos, girándolos una vez, hasta que estén dorados y a 63 °C (145 °F) por dentro.
+    es: Márcalos en una sartén grande a fuego medio-alto 5 minutos, dándoles la vuelta una vez, hasta que estén dorados y a 63 °C (145 °F) por dentro.
   - uses: [orange-juice]
     timers: [{en: Resting pork, fr: Repos du porc, es: Reposo de la carne}]
     en: Pour in the orange juice and let it bubble to a glaze. Rest the meat on a plate for 3 minutes, until the juices settle, then slice it thinly. Wash and dry the pan.
     fr: Déglacez au jus d'orange et faites réduire jusqu'à consistance sirupeuse. Laissez reposer la viande 3 minutes sur une assiette, le temps que les sucs se répartissent, puis émincez-la. Lavez et séchez la poêle.
-    es: Vierte el zumo de naranja y redúcelo hasta que glasee la carne. Deja reposar la carne 3 minutos en un plato, para que se asienten los jugos, y córtala fina. Lava y seca la sartén.
+    es: Vierte el zumo de naranja y redúcelo hasta que glasee la carne. Déjala reposar 3 minutos en un plato, para que se asienten los jugos, y córtala en lonchas finas. Lava y seca la sartén.
   - uses: [sandwich-roll, yellow-mustard, emmental, ham-slice, dill-pickle, butter]
     en: Split the rolls and spread with the mustard. Fill with Emmental, ham, pork, pickles and more Emmental. Close and spread the butter over the outsides.
     fr: Ouvrez les petits pains et tartinez-les de moutarde. Garnissez d'emmental, de jambon, de porc, de cornichons et encore d'emmental. Refermez et étalez le beurre à l'extérieur.
     es: Abre los panecillos y úntalos con la mostaza. Rellena con emmental, jamón, cerdo, pepinillos y más emmental. Ciérralos y úntalos por fuera con la mantequilla.
   - timers: [{en: 'Sandwiches, first side', fr: 'Sandwichs, première face', es: 'Sándwiches, primera cara'}, {en: 'Sandwiches, second side', fr: 'Sandwichs, seconde face', es: 'Sándwiches, segunda cara'}]
     en: Put them in the pan, in batches if need be, over medium-low heat and weigh down with a heavy pot. Cook for 4 minutes, until crisp, then turn and press for 3 minutes more, until the cheese oozes. Halve on the diagonal.
-    fr: Mettez-les dans la poêle, en plusieurs fois au besoin, à feu assez doux, sous une cocotte lourde. Laissez dorer 4 minutes, puis retournez et pressez encore 3 minutes, jusqu'à ce que le fromage coule. Coupez en biais.
-    es: Ponlos en la sartén, por tandas si hace falta, a fuego medio-bajo con una olla pesada encima. Tuéstalos 4 minutos, dales la vuelta y prénsalos otros 3 minutos, hasta que el queso se derrita. Córtalos en diagonal.
+    fr: Mettez les sandwichs dans la poêle à feu assez doux, en plusieurs fois au besoin, et posez une cocotte lourde dessus. Laissez-les dorer 4 minutes, puis retournez-les et pressez-les encore 3 minutes, jusqu'à ce que le fromage coule. Coupez en biais.
+    es: Ponlos en la sartén, por tandas si hace falta, a fuego medio-bajo con una olla pesada encima. Tuéstalos 4 minutos, hasta que estén crujientes; dales la vuelta y prénsalos otros 3 minutos, hasta que el queso se derrita. Córtalos en diagonal.

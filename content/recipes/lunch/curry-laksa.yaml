@@ -48,12 +48,12 @@ steps:
   - uses: [lemongrass-stalk, shallot, garlic-clove, ginger, red-chili, cashews, vegetable-oil]
     en: Thinly slice the tender core of the lemongrass. Blend it with the shallots, garlic, ginger, chilies, cashews and oil to a smooth paste, scraping down the sides.
     fr: Émincez le cœur tendre de la citronnelle. Réduisez-le en pâte lisse au mixeur avec les échalotes, l'ail, le gingembre, les piments, les noix de cajou et l'huile, en raclant les parois.
-    es: Corta fino el corazón de la hierba limón. Tritúralo con las chalotas, los ajos, el jengibre, las guindillas, los anacardos y el aceite hasta tener una pasta lisa.
+    es: Corta en rodajas finas el corazón tierno de la hierba limón. Tritúralo con las chalotas, los ajos, el jengibre, las guindillas, los anacardos y el aceite hasta obtener una pasta lisa.
   - uses: [curry-powder]
     timers: [{en: Spice paste, fr: Pâte d'épices, es: Pasta de especias}]
     en: Fry the paste with the curry powder in a large pot over medium-low heat for 10 minutes, stirring often, until it darkens and the oil seeps out.
-    fr: Faites revenir la pâte avec le curry dans une cocotte 10 minutes à feu assez doux, en remuant souvent, jusqu'à ce qu'elle fonce et rende son huile.
-    es: Sofríe la pasta con el curry en una olla a fuego medio-bajo 10 minutos, removiendo a menudo, hasta que oscurezca y suelte el aceite.
+    fr: Dans une cocotte, faites revenir cette pâte avec le curry 10 minutes à feu assez doux, en remuant souvent, jusqu'à ce qu'elle fonce et rende son huile.
+    es: Sofríe la pasta con el curry en una olla a fuego medio-bajo 10 minutos, removiendo a menudo, hasta que se oscurezca y suelte el aceite.
   - uses: [chicken-stock, chicken-thigh]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Add the stock and chicken and bring to a boil. Simmer for 12 minutes, until the meat is tender and 74 °C (165 °F) inside.
@@ -62,14 +62,14 @@ steps:
   - uses: [rice-vermicelli]
     timers: [{en: Vermicelli, fr: Vermicelles, es: Fideos}]
     en: Meanwhile, cover the vermicelli with boiling water for 4 minutes, until soft. Drain and divide among deep bowls.
-    fr: Pendant ce temps, couvrez les vermicelles d'eau bouillante 4 minutes, jusqu'à ce qu'ils soient tendres. Égouttez et répartissez dans de grands bols.
-    es: Mientras, cubre los fideos con agua hirviendo 4 minutos, hasta que se ablanden. Escúrrelos y repártelos en cuencos hondos.
+    fr: Pendant ce temps, couvrez les vermicelles d'eau bouillante et laissez-les tremper 4 minutes, jusqu'à ce qu'ils soient tendres. Égouttez et répartissez dans de grands bols.
+    es: Mientras, cubre los fideos con agua hirviendo y déjalos 4 minutos, hasta que se ablanden. Escúrrelos y repártelos en cuencos hondos.
   - uses: [coconut-milk, fish-sauce, brown-sugar, shrimp, bean-sprouts]
     timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
     en: Stir the coconut milk, fish sauce and sugar into the pot and return to a simmer. Add the shrimp and bean sprouts and cook for 3 minutes, until the shrimp are pink and opaque.
-    fr: Versez le lait de coco, le nuoc-mâm et la cassonade dans la cocotte et ramenez à frémissement. Ajoutez les crevettes et les pousses et cuisez 3 minutes, jusqu'à ce que les crevettes soient roses et opaques.
+    fr: Versez le lait de coco, le nuoc-mâm et la cassonade dans la cocotte et ramenez à frémissement. Ajoutez les crevettes et les pousses de haricot mungo, puis laissez cuire 3 minutes, jusqu'à ce que les crevettes soient roses et opaques.
     es: Agrega a la olla la leche de coco, la salsa de pescado y el azúcar. Cuando vuelva a hervir, echa las gambas y los brotes y cuece 3 minutos, hasta que las gambas estén rosadas y opacas.
   - uses: [mint, lime]
     en: Ladle over the noodles, top with the mint and squeeze in the lime at the table.
-    fr: Versez sur les vermicelles, parsemez de menthe et pressez le citron vert à table.
-    es: Sirve sobre los fideos, pon encima la menta y exprime la lima en la mesa.
+    fr: Versez la soupe sur les vermicelles, parsemez de menthe et pressez le citron vert à table.
+    es: Sirve la sopa sobre los fideos, pon encima la menta y exprime la lima en la mesa.

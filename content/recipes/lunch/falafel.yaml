@@ -43,12 +43,12 @@ ingredients:
 steps:
   - uses: [dried-chickpeas]
     en: Cover the chickpeas with plenty of cold water and soak in the fridge for 18 hours, until doubled in size. Drain, rinse and dry well. Don't boil them, as cooked or canned ones fall apart in the oil.
-    fr: Couvrez largement les pois chiches d'eau froide et laissez-les doubler de volume 18 heures au frais. Égouttez, rincez et séchez bien. Ne les faites pas bouillir, car cuits ou en conserve ils se défont dans l'huile.
-    es: Cubre los garbanzos con mucha agua fría y déjalos 18 horas en la nevera, hasta que doblen su tamaño. Escúrrelos, lávalos y sécalos bien. No los cuezas, porque cocidos o de bote se deshacen en el aceite.
+    fr: Couvrez largement les pois chiches d'eau froide et laissez-les tremper 18 heures au réfrigérateur, jusqu'à ce qu'ils doublent de volume. Égouttez, rincez et séchez bien. Ne les faites pas bouillir, car cuits ou en conserve ils se défont dans l'huile.
+    es: Cubre los garbanzos con mucha agua fría y déjalos en remojo 18 horas en la nevera, hasta que doblen su tamaño. Escúrrelos, lávalos y sécalos bien. No los cuezas, porque cocidos o de bote se deshacen en el aceite.
   - uses: [onion, garlic-clove, parsley, cilantro, ground-cumin, ground-coriander, salt 5/6]
     en: Grind them in a food processor with the onion, garlic, parsley, cilantro, cumin, coriander and most of the salt, until as fine as couscous and a squeezed handful holds. Don't taste it raw.
-    fr: Mixez-les avec l'oignon, l'ail, le persil, la coriandre fraîche, le cumin, la coriandre moulue et la plus grande partie du sel, jusqu'à obtenir une semoule qui se tient quand on la presse. Ne la goûtez pas crue.
-    es: Pícalos en el robot con la cebolla, el ajo, el perejil, el cilantro fresco, el comino, el cilantro molido y la mayor parte de la sal, hasta tener un grano como de cuscús que se compacte al apretar. No lo pruebes crudo.
+    fr: Au robot, mixez les pois chiches avec l'oignon, l'ail, le persil, la coriandre fraîche, le cumin, la coriandre moulue et la plus grande partie du sel, jusqu'à obtenir une semoule qui se tient quand on la presse. Ne la goûtez pas crue.
+    es: Pícalos en un robot de cocina con la cebolla, el ajo, el perejil, el cilantro fresco, el comino, el cilantro molido y la mayor parte de la sal, hasta obtener una masa de grano fino, como el cuscús, que se compacte al apretarla. No la pruebes cruda.
   - timers: [{en: Chickpea mixture, fr: Pâte à falafels, es: Masa de garbanzos}]
     en: Cover and chill for 30 minutes, until the mixture binds more readily.
     fr: Couvrez et réservez 30 minutes au frais, le temps que le mélange se lie.
@@ -56,7 +56,7 @@ steps:
   - uses: [tahini, lemon-juice, water, salt 1/6]
     en: Whisk the tahini with the lemon juice and remaining salt. It will seize; whisk in the water until it pours like cream.
     fr: Fouettez le tahini avec le jus de citron et le reste du sel. Quand il épaissit, détendez-le avec l'eau jusqu'à ce qu'il coule comme une crème.
-    es: Bate el tahini con el zumo de limón y el resto de la sal. Se pondrá espeso; añade el agua hasta que caiga como una crema.
+    es: Bate el tahini con el zumo de limón y el resto de la sal. Se espesará de golpe; añade el agua, sin dejar de batir, hasta obtener una salsa cremosa y fluida.
   - uses: [baking-powder]
     en: Stir the baking powder into the chickpea mixture. Press into walnut-sized balls with wet hands and flatten them a little, so that they cook through.
     fr: Incorporez la levure aux pois chiches. Les mains mouillées, façonnez des boulettes grosses comme une noix et aplatissez-les un peu pour qu'elles cuisent à cœur.
@@ -64,8 +64,8 @@ steps:
   - uses: [vegetable-oil]
     timers: [{en: Falafel, fr: Falafels, es: Falafel}]
     en: Fill a deep pot a third full of oil and heat to 170 °C (340 °F). Fry a few at a time for 5–6 minutes, turning, until dark brown. Break one open; it should be fluffy and steaming, with no wet center.
-    fr: Remplissez d'huile une casserole haute, au tiers seulement, et chauffez à 170 °C (340 °F). Faites frire par petites fournées 5 à 6 minutes, jusqu'à ce qu'ils soient bien bruns. Ouvrez-en un pour vérifier. Le cœur doit être fumant et aéré, jamais humide.
-    es: Llena de aceite un tercio de una cazuela honda y caliéntalo a 170 °C (340 °F). Fríe pocos cada vez, de 5 a 6 minutos, hasta que estén bien tostados. Abre uno; debe estar esponjoso y humeante, sin humedad en el centro.
+    fr: Remplissez d'huile une casserole haute, au tiers seulement, et chauffez à 170 °C (340 °F). Faites frire quelques falafels à la fois 5 à 6 minutes, en les retournant, jusqu'à ce qu'ils soient bien bruns. Ouvrez-en un ; le cœur doit être fumant et aéré, jamais humide.
+    es: Llena de aceite una cazuela honda hasta un tercio de su altura y caliéntalo a 170 °C (340 °F). Fríe las bolas en tandas pequeñas de 5 a 6 minutos, dándoles la vuelta, hasta que estén bien tostadas. Abre una; debe estar esponjosa y humeante, sin humedad en el centro.
   - uses: [pita, tomato, cucumber]
     en: Drain the falafel on paper towels. Warm the pitas in a dry pan, stuff with the falafel, tomatoes and cucumber and pour in the sauce.
     fr: Égouttez les falafels sur du papier absorbant. Tiédissez les pains pita à la poêle et garnissez-les de falafels, de tomates et de concombre. Arrosez de sauce.

@@ -39,11 +39,11 @@ ingredients:
 steps:
   - uses: [pita, olive-oil 1/4, sumac 1/4]
     en: Preheat the oven to 190 °C (375 °F). Split the pitas into thin rounds, brush with a little of the olive oil and dust with a little of the sumac.
-    fr: Préchauffez le four à 190 °C (375 °F). Ouvrez les pains pita en disques, badigeonnez-les d'un peu d'huile et saupoudrez-les d'un peu de sumac.
-    es: Precalienta el horno a 190 °C (375 °F). Abre los panes de pita en discos, píntalos con un poco del aceite y espolvoréalos con un poco del zumaque.
+    fr: Préchauffez le four à 190 °C (375 °F). Séparez les pains pita en fins disques, badigeonnez-les d'un peu d'huile et saupoudrez-les d'un peu de sumac.
+    es: Precalienta el horno a 190 °C (375 °F). Abre los panes de pita en discos finos, píntalos con un poco de aceite y espolvoréalos con un poco de zumaque.
   - timers: [{en: Pita, fr: Pita, es: Pita}]
     en: Bake on a sheet for 6–8 minutes, until golden and dry enough to snap. Leave to cool.
-    fr: Enfournez sur une plaque 6 à 8 minutes, jusqu'à ce qu'ils soient dorés et cassants. Laissez refroidir.
+    fr: Enfournez les pains 6 à 8 minutes sur une plaque, jusqu'à ce qu'ils soient dorés et cassants. Laissez refroidir.
     es: Hornéalos en una bandeja de 6 a 8 minutos, hasta que estén dorados y quebradizos. Deja que se enfríen.
   - uses: [lemon-juice, garlic-clove, salt, sumac 3/4, olive-oil 3/4]
     en: Whisk the lemon juice, garlic and salt in a large bowl with the rest of the sumac and oil.
@@ -56,4 +56,4 @@ steps:
   - uses: [romaine, mint, parsley]
     en: At the table, add the romaine, mint and parsley, shatter the pita over the top and toss.
     fr: Au moment de servir, ajoutez la romaine, la menthe et le persil, brisez le pain par-dessus et mélangez.
-    es: Justo antes de servir, agrega la lechuga, la menta y el perejil, rompe la pita por encima y remueve.
+    es: Justo antes de servir, agrega la lechuga, la menta y el perejil, trocea la pita por encima y remueve.

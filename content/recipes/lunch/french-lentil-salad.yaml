@@ -19,7 +19,7 @@ alsoFor: [dinner]
 vibes: [light, fresh]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 50}
+minutes: {active: 20, total: 55}
 needs: []
 ingredients:
   - {item: green-lentils, amount: 250 g, prep: rinsed}
@@ -41,12 +41,12 @@ steps:
   - uses: [green-lentils, bay-leaf, thyme-sprig]
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
     en: Put the lentils, bay leaf and thyme in a saucepan and cover generously with cold water. Bring to a boil, then simmer over low heat for 15 minutes, until plump but still chalky.
-    fr: Mettez les lentilles, le laurier et le thym dans une casserole et couvrez largement d'eau froide. Portez à ébullition, puis laissez frémir 15 minutes à feu doux, jusqu'à ce qu'elles aient gonflé.
+    fr: Mettez les lentilles, le laurier et le thym dans une casserole et couvrez largement d'eau froide. Portez à ébullition, puis laissez frémir 15 minutes à feu doux, jusqu'à ce que les lentilles soient gonflées mais encore fermes.
     es: Pon las lentejas, el laurel y el tomillo en una cazuela con abundante agua fría. Lleva a ebullición y cuece 15 minutos a fuego suave, hasta que estén hinchadas pero aún duras.
   - uses: [carrot, salt 2/3]
-    timers: [{en: Carrots, fr: Carottes, es: Zanahorias}]
+    timers: [{en: Carrots, fr: Lentilles et carottes, es: Zanahorias}]
     en: Add the carrots and most of the salt. Simmer for 8–10 minutes, until the lentils are tender but hold their shape.
-    fr: Ajoutez les carottes et la plus grande partie du sel. Poursuivez 8 à 10 minutes, jusqu'à ce que les lentilles soient tendres sans éclater.
+    fr: Ajoutez les carottes et la plus grande partie du sel. Poursuivez la cuisson 8 à 10 minutes, jusqu'à ce que les lentilles soient tendres sans éclater.
     es: Añade las zanahorias y la mayor parte de la sal. Cuece de 8 a 10 minutos, hasta que las lentejas estén tiernas pero enteras.
   - uses: [shallot, red-wine-vinegar, salt 1/3, dijon-mustard, olive-oil]
     en: While they cook, stir the shallots, vinegar and remaining salt in a salad bowl. Whisk in the mustard, then the olive oil.
@@ -54,8 +54,8 @@ steps:
     es: Mientras, mezcla las chalotas, el vinagre y el resto de la sal en una ensaladera. Añade la mostaza y después el aceite, batiendo.
   - timers: [{en: Cooling lentils, fr: Lentilles à tiédir, es: Templar las lentejas}]
     en: Drain the lentils, discard the bay leaf and thyme and toss with the dressing while hot. Leave for 15 minutes, until lukewarm and the dressing is absorbed.
-    fr: Égouttez les lentilles, ôtez le laurier et le thym et versez-les toutes chaudes dans la vinaigrette. Mélangez et laissez tiédir 15 minutes, le temps qu'elles s'en imprègnent.
-    es: Escurre las lentejas, retira el laurel y el tomillo y alíñalas en caliente. Déjalas 15 minutos, hasta que se templen y absorban la vinagreta.
+    fr: Ôtez le laurier et le thym, égouttez les lentilles et versez-les toutes chaudes dans la vinaigrette. Mélangez et laissez tiédir 15 minutes, le temps qu'elles s'en imprègnent.
+    es: Escurre las lentejas, retira el laurel y el tomillo y mézclalas, aún calientes, con la vinagreta. Déjalas 15 minutos, hasta que se templen y absorban el aliño.
   - uses: [celery-stalk, radish, parsley, tarragon, black-pepper, country-bread]
     en: Fold in the celery, radishes, parsley and tarragon and finish with pepper. Serve with bread.
     fr: Incorporez le céleri, les radis, le persil et l'estragon, et poivrez généreusement. Accompagnez de pain.

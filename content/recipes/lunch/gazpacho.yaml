@@ -37,7 +37,7 @@ ingredients:
 steps:
   - uses: [tomato, cucumber, green-bell-pepper]
     en: Use very ripe tomatoes, straight from the fridge. Core them and cut them into chunks with the cucumber and bell pepper, dicing a small handful finely for the garnish.
-    fr: Prenez des tomates très mûres, sorties du réfrigérateur. Ôtez le pédoncule et coupez-les en morceaux, comme le concombre et le poivron. Taillez une poignée de légumes en petits dés pour la garniture.
+    fr: Prenez des tomates très mûres, tout juste sorties du réfrigérateur. Ôtez-leur le pédoncule et coupez-les en morceaux, comme le concombre et le poivron. Taillez une poignée de légumes en petits dés pour la garniture.
     es: Usa tomates muy maduros, recién sacados de la nevera. Quítales el pedúnculo y trocéalos con el pepino y el pimiento. Pica fino un puñado de verdura para la guarnición.
   - uses: [garlic-clove, sherry-vinegar, salt]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
@@ -48,11 +48,11 @@ steps:
     timers: [{en: Gazpacho, fr: Gaspacho, es: Gazpacho}]
     en: Blend on high speed for 2 minutes, until smooth. With the motor running, pour in the olive oil; the soup will turn orange and creamy.
     fr: Mixez 2 minutes à pleine puissance, jusqu'à ce que tout soit lisse. Versez l'huile en filet sans arrêter le moteur, pour que la soupe devienne orangée et onctueuse.
-    es: Tritura a máxima potencia 2 minutos, hasta que quede fino. Sin parar la batidora, añade el aceite en hilo y verás que se vuelve anaranjado y cremoso.
+    es: Tritura a máxima potencia 2 minutos, hasta que no queden trozos. Sin parar la batidora, añade el aceite en hilo; el gazpacho se volverá anaranjado y cremoso.
   - uses: [ice-cube]
     en: Push through a sieve into a pitcher. Add the ice cubes and stir until they have mostly melted and the soup is very cold.
     fr: Passez au chinois au-dessus d'un pichet. Ajoutez les glaçons et remuez jusqu'à ce qu'ils aient presque fondu et que la soupe soit glacée.
-    es: Pásalo por un colador a una jarra. Añade los cubitos de hielo y remueve hasta que casi se deshagan y esté muy frío.
+    es: Pásalo por un colador a una jarra. Añade los cubitos de hielo y remueve hasta que casi se deshagan y el gazpacho esté muy frío.
   - en: Pour into glasses or bowls and top with the diced vegetables.
     fr: Servez dans des verres ou des bols, avec les dés de légumes.
     es: Sirve en vasos o cuencos con la guarnición por encima.

@@ -47,13 +47,13 @@ steps:
     es: Pon los tomates en una ensaladera ancha, espolvoréalos con la sal y déjalos 10 minutos, hasta que suelten jugo.
   - uses: [cucumber]
     en: Meanwhile, peel the cucumber in stripes, split it lengthwise and cut it into thick half-moons.
-    fr: Pendant ce temps, épluchez le concombre une bande sur deux, fendez-le et taillez-le en demi-lunes épaisses.
+    fr: Pendant ce temps, épluchez le concombre une bande sur deux, fendez-le dans la longueur et taillez-le en demi-lunes épaisses.
     es: Mientras, pela el pepino a franjas, ábrelo a lo largo y córtalo en medias lunas gruesas.
   - uses: [green-bell-pepper, black-olives, olive-oil 1/2]
     en: Add the cucumber, bell pepper, olives and the onion with its vinegar to the bowl. Pour in half the olive oil and turn gently.
     fr: Ajoutez aux tomates le concombre, le poivron, les olives et l'oignon avec son vinaigre. Versez la moitié de l'huile et mélangez délicatement.
-    es: Añade el pepino, el pimiento, las aceitunas y la cebolla con su vinagre. Riega con la mitad del aceite y mezcla con cuidado.
+    es: Añade a la ensaladera el pepino, el pimiento, las aceitunas y la cebolla con su vinagre. Riega con la mitad del aceite y mezcla con cuidado.
   - uses: [feta, dried-oregano, olive-oil 1/2, country-bread]
     en: Lay the feta on top in slabs, rub the oregano over it and finish with the remaining oil. Serve with bread for the juices.
-    fr: Posez la feta dessus en larges tranches, effritez l'origan et arrosez du reste d'huile. Servez avec du pain pour saucer.
+    fr: Posez la feta dessus en larges tranches, émiettez l'origan par-dessus et arrosez du reste d'huile. Servez avec du pain pour saucer.
     es: Coloca encima el feta en trozos grandes, espolvorea el orégano frotándolo entre los dedos y termina con el resto del aceite. Sirve con pan para mojar.

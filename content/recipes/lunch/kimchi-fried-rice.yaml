@@ -21,6 +21,7 @@ servings: 2
 minutes: {active: 22, total: 22}
 needs: []
 ahead: {en: cold cooked rice, fr: du riz cuit et refroidi, es: arroz cocido y frío}
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: kimchi, amount: 200 g}
   - {item: gochujang, amount: 1 tbsp}
@@ -35,18 +36,18 @@ ingredients:
 steps:
   - uses: [kimchi, gochujang, soy-sauce, sugar]
     en: Squeeze the kimchi over a bowl, then chop it. Stir the gochujang, soy sauce and sugar into the juice.
-    fr: Pressez le kimchi au-dessus d'un bol, puis hachez-le. Délayez le gochujang, la sauce soja et le sucre dans son jus.
+    fr: Pressez le kimchi au-dessus d'un bol, puis hachez-le. Délayez le gochujang, la sauce soja et le sucre dans le jus recueilli.
     es: Estruja el kimchi sobre un bol y pícalo. Disuelve en su jugo el gochujang, la salsa de soja y el azúcar.
   - uses: [vegetable-oil 2/3, spring-onion]
     timers: [{en: Kimchi, fr: Kimchi, es: Kimchi}]
-    en: Heat two thirds of the vegetable oil in a large skillet over medium-high heat. Fry the kimchi and scallions for 4 minutes, until browning at the edges.
-    fr: Chauffez les deux tiers de l'huile neutre à feu assez vif dans une grande poêle. Faites revenir le kimchi et les oignons nouveaux 4 minutes, jusqu'à ce qu'ils caramélisent.
-    es: Calienta dos tercios del aceite de girasol en una sartén grande a fuego medio-alto. Sofríe el kimchi y las cebolletas finas 4 minutos, hasta que se tuesten los bordes.
+    en: Heat two thirds of the vegetable oil in a {pan} skillet over medium-high heat. Fry the kimchi and scallions for 4 minutes, until browning at the edges.
+    fr: Chauffez les deux tiers de l'huile neutre à feu assez vif dans une poêle de {pan}. Faites revenir le kimchi et les oignons nouveaux 4 minutes, jusqu'à ce qu'ils caramélisent.
+    es: Calienta dos tercios del aceite de girasol en una sartén de {pan} a fuego medio-alto. Sofríe el kimchi y las cebolletas finas 4 minutos, hasta que se tuesten los bordes.
   - uses: [cooked-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Crumble in the rice, which should have been chilled soon after cooking, and add the sauce. Stir-fry for 4 minutes, until evenly red and steaming hot.
-    fr: Égrenez dans la poêle le riz, mis au frais aussitôt après sa cuisson, et versez la sauce. Faites sauter 4 minutes, jusqu'à ce qu'il soit bien rouge et brûlant.
-    es: Añade el arroz, refrigerado nada más cocerlo, y la salsa. Saltea 4 minutos, deshaciendo los grumos, hasta que esté rojo por igual y muy caliente.
+    fr: Égrenez dans la poêle le riz, mis au frais aussitôt après sa cuisson, et versez la sauce. Faites sauter 4 minutes, jusqu'à ce que le riz soit bien rouge et brûlant.
+    es: Añade la salsa y el arroz, que debe haberse refrigerado nada más cocerlo. Saltea 4 minutos, deshaciendo los grumos, hasta que el arroz tenga un color rojo uniforme y esté muy caliente.
   - uses: [sesame-oil]
     timers: [{en: Rice crust, fr: Croûte du riz, es: Costra del arroz}]
     en: Stir in the sesame oil, press the rice flat and leave it alone for 2 minutes, until it crackles. Scrape into bowls.
@@ -55,5 +56,5 @@ steps:
   - uses: [vegetable-oil 1/3, egg, nori-sheet]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Wipe the pan and fry the eggs in the remaining oil for 2–3 minutes, until the whites are set. Put them on the rice with the nori. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.
-    fr: Essuyez la poêle et cuisez les œufs 2 à 3 minutes dans le reste d'huile, jusqu'à ce que le blanc soit pris. Posez-les sur le riz avec le nori. Le jaune restant coulant, prenez des œufs pasteurisés pour les personnes fragiles.
+    fr: Essuyez la poêle et faites cuire les œufs au plat 2 à 3 minutes dans le reste d'huile, jusqu'à ce que le blanc soit pris. Posez-les sur le riz avec le nori. Comme le jaune reste coulant, prenez des œufs pasteurisés pour les personnes fragiles.
     es: Limpia la sartén y fríe los huevos en el resto del aceite de 2 a 3 minutos, hasta que cuaje la clara. Ponlos sobre el arroz con el nori. La yema queda líquida, así que usa huevos pasteurizados para personas vulnerables.

@@ -41,8 +41,8 @@ steps:
   - uses: [olive-oil, chorizo]
     timers: [{en: Chorizo, fr: Chorizo, es: Chorizo}]
     en: Fry the chorizo in the olive oil in a large pot over medium heat for 2 minutes, until the oil turns red. Lift it onto a plate.
-    fr: Faites revenir le chorizo dans l'huile 2 minutes à feu moyen, dans une cocotte, jusqu'à ce que l'huile rougisse. Réservez-le.
-    es: Rehoga el chorizo con el aceite en una olla a fuego medio 2 minutos, hasta que lo tiña de rojo. Sácalo a un plato.
+    fr: Dans une cocotte, faites revenir le chorizo dans l'huile 2 minutes à feu moyen, jusqu'à ce qu'il la colore en rouge. Réservez-le.
+    es: Rehoga el chorizo con el aceite en una olla a fuego medio 2 minutos, hasta que el aceite se tiña de rojo. Saca el chorizo a un plato.
   - uses: [onion, green-bell-pepper, carrot, garlic-clove]
     timers: [{en: Vegetables, fr: Légumes, es: Sofrito}]
     en: Cook the onion, bell pepper, carrots and garlic in the same fat for 7 minutes, until the onion is translucent.
@@ -57,13 +57,13 @@ steps:
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
     en: Add the lentils, bay leaf, water and chorizo. Bring to a boil, skim, then simmer half covered over low heat for 20 minutes, until the lentils have swollen.
     fr: Ajoutez les lentilles, le laurier, l'eau et le chorizo. Faites bouillir, écumez, puis laissez mijoter 20 minutes à feu doux, à demi couvert, jusqu'à ce que les lentilles aient gonflé.
-    es: Incorpora las lentejas, el laurel, el agua y el chorizo. Lleva a ebullición, desespuma y cuece a medio tapar y a fuego suave 20 minutos, hasta que las lentejas se hinchen.
+    es: Incorpora las lentejas, el laurel, el agua y el chorizo. Lleva a ebullición, retira la espuma y cuece a medio tapar y a fuego suave 20 minutos, hasta que las lentejas se hinchen.
   - uses: [potato, salt]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Add the potatoes and salt and simmer for 20 minutes more, shaking the pot now and then, until both potatoes and lentils are soft. Add hot water if the lentils are no longer covered.
-    fr: Ajoutez les pommes de terre et le sel et poursuivez 20 minutes, en secouant parfois la cocotte, jusqu'à ce que tout soit fondant. Ajoutez de l'eau chaude si les lentilles ne sont plus couvertes.
-    es: Echa las patatas y la sal y cuece otros 20 minutos, meneando la olla de vez en cuando, hasta que todo esté tierno. Añade agua caliente si las lentejas se quedan sin caldo.
+    fr: Ajoutez les pommes de terre et le sel et poursuivez la cuisson 20 minutes, en secouant la cocotte de temps en temps, jusqu'à ce que tout soit fondant. Ajoutez de l'eau chaude si les lentilles ne sont plus couvertes.
+    es: Echa las patatas y la sal y cuece otros 20 minutos, moviendo la olla de vez en cuando, hasta que todo esté tierno. Añade agua caliente si las lentejas dejan de estar cubiertas.
   - uses: [sherry-vinegar]
     en: Remove the bay leaf and crush a few pieces of potato into the broth to thicken it. Sharpen with the vinegar and serve in shallow bowls.
     fr: Ôtez le laurier et écrasez quelques morceaux de pomme de terre pour lier le jus. Relevez avec le vinaigre et servez en assiettes creuses.
-    es: Retira el laurel y aplasta unos trozos de patata para engordar el caldo. Añade el vinagre y sirve en plato hondo.
+    es: Retira el laurel y aplasta unos trozos de patata para espesar el caldo. Añade el vinagre y sirve en platos hondos.

@@ -2,7 +2,7 @@ title: {en: Loaded baked potatoes, fr: Pommes de terre au four garnies, es: Pata
 short: {en: Baked potatoes, fr: Patates garnies, es: Patatas rellenas}
 description:
   en: Crisp skins and buttery middles, heaped with cheddar, bacon and sour cream.
-  fr: Peau croustillante et cœur beurré, sous le cheddar, le lard et la crème.
+  fr: Peau croustillante et cœur beurré, sous le cheddar, les lardons et la crème.
   es: Piel crujiente e interior mantecoso, con cheddar, beicon y nata agria.
 cuisine: american
 category: vegetables
@@ -37,25 +37,25 @@ steps:
   - uses: [potato, olive-oil, salt 1/2]
     en: Preheat the oven to 220 °C (425 °F). Dry the potatoes, large floury ones, and halve them lengthwise. Rub with the olive oil and half the salt and lay cut side down on a lined baking sheet.
     fr: Préchauffez le four à 220 °C (425 °F). Séchez les pommes de terre, grosses et farineuses, et fendez-les dans la longueur. Frottez-les d'huile et de la moitié du sel et posez-les, face coupée dessous, sur une plaque couverte de papier cuisson.
-    es: Precalienta el horno a 220 °C (425 °F). Seca las patatas, grandes y harinosas, y pártelas a lo largo. Frótalas con el aceite y la mitad de la sal y ponlas con el corte hacia abajo en una bandeja con papel.
+    es: Precalienta el horno a 220 °C (425 °F). Seca las patatas, grandes y harinosas, y pártelas por la mitad a lo largo. Frótalas con el aceite y la mitad de la sal y ponlas con el corte hacia abajo en una bandeja con papel de horno.
   - timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Bake for 35–40 minutes, until the skins are crisp and a knife meets no resistance.
-    fr: Enfournez 35 à 40 minutes, jusqu'à ce que la peau croustille et que la lame entre sans résistance.
-    es: Ásalas de 35 a 40 minutos, hasta que la piel cruja y el cuchillo entre sin resistencia.
+    fr: Enfournez 35 à 40 minutes, jusqu'à ce que la peau croustille et que la lame d'un couteau s'enfonce sans résistance.
+    es: Ásalas de 35 a 40 minutos, hasta que la piel esté crujiente y el cuchillo entre sin resistencia.
   - uses: [bacon]
     timers: [{en: Bacon, fr: Lardons, es: Beicon}]
     en: Meanwhile, fry the bacon in a dry pan over medium heat for 7 minutes, until crunchy. Drain on paper towels.
     fr: Pendant ce temps, faites rissoler les lardons à sec 7 minutes à feu moyen, jusqu'à ce qu'ils croustillent. Égouttez sur du papier absorbant.
-    es: Mientras, fríe el beicon sin aceite a fuego medio 7 minutos, hasta que esté crujiente. Escúrrelo sobre papel.
+    es: Mientras, fríe el beicon sin aceite a fuego medio 7 minutos, hasta que esté crujiente. Escúrrelo sobre papel de cocina.
   - uses: [butter, salt 1/2, black-pepper]
     en: Turn the potatoes over and slash the golden faces. Holding each in a towel, fork the butter, remaining salt and some pepper into the flesh until fluffy.
-    fr: Retournez les pommes de terre et entaillez la face dorée. En les tenant dans un torchon, écrasez la chair à la fourchette avec le beurre, le reste du sel et du poivre.
-    es: Dales la vuelta y haz unos cortes en la cara dorada. Sujetándolas con un paño, ahueca la pulpa con un tenedor y mézclala con la mantequilla, el resto de la sal y pimienta.
+    fr: Retournez les pommes de terre et entaillez la face dorée. En les tenant dans un torchon, écrasez la chair à la fourchette avec le beurre, le reste du sel et un peu de poivre, pour la rendre légère.
+    es: Da la vuelta a las patatas y haz unos cortes en la cara dorada. Sujetándolas con un paño, ahueca la pulpa con un tenedor y mézclala con la mantequilla, el resto de la sal y pimienta.
   - uses: [cheddar]
     timers: [{en: Cheese, fr: Fromage, es: Queso}]
     en: Pile on the cheddar and return to the oven for 5–7 minutes, until it bubbles down the sides.
-    fr: Couvrez de cheddar et remettez au four 5 à 7 minutes, jusqu'à ce qu'il bouillonne et déborde.
-    es: Cúbrelas con el cheddar y hornea de 5 a 7 minutos, hasta que burbujee y chorree por los lados.
+    fr: Couvrez de cheddar et remettez au four 5 à 7 minutes, jusqu'à ce que le fromage bouillonne et coule sur les côtés.
+    es: Cúbrelas con el cheddar y hornea de 5 a 7 minutos, hasta que el queso burbujee y chorree por los lados.
   - uses: [sour-cream, chives]
     en: Crown with the sour cream, bacon and chives.
     fr: Garnissez de crème, de lardons et de ciboulette.

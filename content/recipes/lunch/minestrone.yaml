@@ -50,7 +50,7 @@ steps:
     timers: [{en: Tomatoes, fr: Tomates, es: Tomate}]
     en: Stir in the garlic and rosemary, then the tomatoes. Cook for 5 minutes, until thick and jammy.
     fr: Ajoutez l'ail et le romarin, puis les tomates. Laissez compoter 5 minutes, jusqu'à épaississement.
-    es: Añade el ajo y el romero, y después el tomate. Cocina 5 minutos, hasta que se concentre.
+    es: Añade el ajo y el romero, y después el tomate. Cocina 5 minutos, hasta que el tomate esté espeso y concentrado.
   - uses: [cabbage, vegetable-stock]
     timers: [{en: Soup, fr: Soupe, es: Sopa}]
     en: Add the cabbage and stock and bring to a boil. Simmer half covered over medium-low heat for 15 minutes, until the cabbage is tender.
@@ -59,8 +59,8 @@ steps:
   - uses: [white-beans, zucchini, small-pasta]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Mash a handful of the beans to thicken the broth. Add them with the whole beans, zucchini and pasta and simmer for 10 minutes, stirring often, until the pasta is cooked.
-    fr: Écrasez une poignée de haricots pour lier le bouillon. Ajoutez-les avec les haricots entiers, la courgette et les pâtes, et laissez frémir 10 minutes en remuant souvent, jusqu'à ce que les pâtes soient cuites.
-    es: Aplasta un puñado de alubias para espesar el caldo. Añádelas con las enteras, el calabacín y la pasta y cuece 10 minutos, removiendo a menudo, hasta que la pasta esté hecha.
+    fr: Écrasez une poignée de haricots pour lier le bouillon. Ajoutez cette purée avec les haricots entiers, la courgette et les pâtes, et laissez frémir 10 minutes en remuant souvent, jusqu'à ce que les pâtes soient cuites.
+    es: Aplasta un puñado de alubias para espesar el caldo. Añádelas junto con las alubias enteras, el calabacín y la pasta y cuece 10 minutos, removiendo a menudo, hasta que la pasta esté hecha.
   - uses: [basil, black-pepper, olive-oil 1/3]
     en: Fish out the rosemary. Stir in the basil and plenty of pepper, and drizzle each bowl with the remaining oil.
     fr: Retirez le romarin. Ajoutez le basilic et beaucoup de poivre, puis arrosez chaque assiette du reste d'huile.

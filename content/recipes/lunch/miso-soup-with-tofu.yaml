@@ -21,6 +21,7 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 28}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: water, amount: 1.2 l}
   - {item: kombu, amount: 10 g}
@@ -36,7 +37,7 @@ steps:
     timers: [{en: Broth, fr: Bouillon, es: Caldo}]
     en: Put the water and kombu in a saucepan over medium heat for about 10 minutes, until small bubbles rise. Lift out the kombu before it boils, or the broth turns bitter.
     fr: Chauffez l'eau et le kombu à feu moyen environ 10 minutes, jusqu'aux premières petites bulles. Retirez le kombu avant l'ébullition, qui rendrait le bouillon amer.
-    es: Calienta el agua con el alga kombu a fuego medio unos 10 minutos, hasta que suban burbujitas. Saca el alga antes de que hierva para que no amargue.
+    es: Calienta el agua con el alga kombu a fuego medio unos 10 minutos, hasta que suban burbujitas. Saca el alga antes de que el agua hierva, para que el caldo no amargue.
   - uses: [shiitake]
     timers: [{en: Shiitake, fr: Shiitakés, es: Setas}]
     en: Add the shiitake, bring to a simmer and cook for 6 minutes, until tender all the way through.
@@ -53,5 +54,5 @@ steps:
     es: Apaga el fuego. Disuelve el miso en un cucharón de caldo y añádelo a la sopa con la salsa de soja. No dejes que vuelva a hervir.
   - uses: [spring-onion]
     en: Ladle into bowls while still cloudy and add the scallions.
-    fr: Servez avant que le miso ne se dépose, parsemé d'oignons nouveaux.
+    fr: Versez dans des bols avant que le miso ne se dépose et parsemez d'oignons nouveaux.
     es: Sirve antes de que el miso se pose, con las cebolletas finas por encima.

@@ -39,17 +39,17 @@ steps:
     timers: [{en: Onions, fr: Oignons, es: Cebollas}]
     en: Heat the olive oil in a wide, heavy pot over medium-high heat. Fry the onions with a third of the salt for 25–30 minutes, stirring often and lowering the heat as they color, until chestnut brown. Start the lentils meanwhile.
     fr: Chauffez l'huile à feu assez vif dans une large cocotte. Faites revenir les oignons avec un tiers du sel 25 à 30 minutes, en remuant souvent et en baissant le feu peu à peu, jusqu'à ce qu'ils soient bien bruns. Faites cuire les lentilles pendant ce temps.
-    es: Calienta el aceite en una cazuela ancha a fuego medio-alto. Fríe las cebollas con un tercio de la sal de 25 a 30 minutos, removiendo y bajando el fuego según se doren, hasta que tomen un color castaño. Mientras, ve cociendo las lentejas.
+    es: Calienta el aceite en una cazuela ancha a fuego medio-alto. Fríe las cebollas con un tercio de la sal de 25 a 30 minutos, removiendo a menudo y bajando el fuego a medida que se doren, hasta que tomen un color castaño. Mientras, ve cociendo las lentejas.
   - uses: [brown-lentils]
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
     en: Boil the lentils in a saucepan of unsalted water for 15–18 minutes, until nearly tender but still whole. Drain.
-    fr: Cuisez les lentilles 15 à 18 minutes dans une casserole d'eau bouillante non salée, jusqu'à ce qu'elles soient presque tendres. Égouttez.
+    fr: Cuisez les lentilles 15 à 18 minutes dans une casserole d'eau bouillante non salée, jusqu'à ce qu'elles soient presque tendres mais encore entières. Égouttez.
     es: Hierve las lentejas en un cazo con agua sin sal de 15 a 18 minutos, hasta que estén casi tiernas pero enteras. Escúrrelas.
   - uses: [ground-cumin, allspice, basmati-rice]
-    timers: [{en: Spices, fr: Épices, es: Especias}]
+    timers: [{en: Spices, fr: Riz à nacrer, es: Especias}]
     en: Lift half the onions onto a plate. Stir the cumin, allspice and rice into the rest for 1 minute, until the grains glisten.
-    fr: Réservez la moitié des oignons. Ajoutez au reste le cumin, le piment de la Jamaïque et le riz, et remuez 1 minute pour le nacrer.
-    es: Aparta la mitad de la cebolla. Añade al resto el comino, la pimienta de Jamaica y el arroz y remueve 1 minuto, hasta que los granos brillen.
+    fr: Réservez la moitié des oignons. Ajoutez dans la cocotte le cumin, le piment de la Jamaïque et le riz, et remuez 1 minute pour nacrer les grains.
+    es: Reserva la mitad de la cebolla en un plato. Añade al resto el comino, la pimienta de Jamaica y el arroz y remueve 1 minuto, hasta que los granos brillen.
   - uses: [water, salt 2/3]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Add the lentils, water and remaining salt and bring to a boil. Cover tightly and cook over low heat for 15 minutes, until the water is absorbed.
@@ -58,5 +58,5 @@ steps:
   - uses: [parsley, lemon]
     timers: [{en: "Mujaddara, resting", fr: Repos du riz, es: Reposo del arroz}]
     en: Leave covered off the heat for 10 minutes, until the grains firm up. Fluff with a fork, heap with the saved onions and the parsley, and serve with the lemon.
-    fr: Laissez reposer 10 minutes à couvert, hors du feu, pour que les grains se détachent. Égrenez, couvrez des oignons réservés et de persil, et servez avec le citron.
+    fr: Laissez reposer 10 minutes à couvert, hors du feu, pour que les grains se raffermissent. Égrenez à la fourchette, couvrez des oignons réservés et de persil, et servez avec le citron.
     es: Deja reposar 10 minutos sin destapar y fuera del fuego, para que el grano quede suelto. Ahueca con un tenedor, cubre con la cebolla reservada y el perejil y sirve con el limón.

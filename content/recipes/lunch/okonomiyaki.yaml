@@ -2,7 +2,7 @@ title: {en: Okonomiyaki, fr: Okonomiyaki, es: Okonomiyaki}
 short: {en: Okonomiyaki, fr: Okonomiyaki, es: Okonomiyaki}
 description:
   en: Osaka's thick cabbage and bacon pancake, with sauce and dancing bonito.
-  fr: L'épaisse galette d'Osaka au chou et au lard, laquée et couverte de bonite.
+  fr: L'épaisse galette d'Osaka au chou et au lard, nappée de sauce et couverte de bonite.
   es: La gruesa torta de repollo y beicon de Osaka, con salsa y copos de bonito.
 cuisine: japanese
 category: pancakes
@@ -41,10 +41,10 @@ ingredients:
   - {item: bonito-flakes, amount: 5 g}
 steps:
   - uses: [flour, baking-powder, water, soy-sauce]
-    timers: [{en: Batter, fr: Pâte, es: Masa}]
+    timers: [{en: Batter, fr: Repos de la pâte, es: Masa}]
     en: Whisk the flour, baking powder, water and soy sauce in a large bowl. Rest for 15 minutes, until smooth and slack.
     fr: Fouettez la farine, la levure, l'eau et la sauce soja dans un saladier. Laissez la pâte se détendre 15 minutes.
-    es: Bate la harina, la levadura, el agua y la salsa de soja en un bol grande. Deja reposar la masa 15 minutos, hasta que esté lisa.
+    es: Bate la harina, la levadura, el agua y la salsa de soja en un bol grande. Deja reposar la masa 15 minutos, hasta que esté lisa y fluida.
   - uses: [ketchup, worcestershire, oyster-sauce]
     en: For the glaze, stir the ketchup, Worcestershire sauce and oyster sauce together in a cup.
     fr: Pour le nappage, mélangez dans une tasse le ketchup, la sauce Worcestershire et la sauce d'huître.
@@ -56,13 +56,13 @@ steps:
   - uses: [vegetable-oil, bacon-slice]
     timers: [{en: "Pancake, first side", fr: "Galette, 1re face", es: "Torta, primera cara"}]
     en: Heat a little oil in a nonstick pan over medium-low heat. Shape one serving of the mixture into a thumb-thick round and lay its share of bacon on top. Cover and cook for 5 minutes, until browned underneath.
-    fr: Chauffez un peu d'huile à feu assez doux dans une poêle antiadhésive. Formez-y une galette individuelle épaisse d'un doigt et couvrez-la de tranches de lard. Cuisez 5 minutes à couvert, jusqu'à ce que le dessous dore.
-    es: Calienta un poco de aceite en una sartén antiadherente a fuego medio-bajo. Forma una torta individual de un dedo de grosor y cúbrela con lonchas de beicon. Tapa y cocina 5 minutos, hasta que la base se dore.
-  - timers: [{en: Bacon side, fr: Côté lard, es: Lado del beicon}, {en: Pancake center, fr: Cœur de la galette, es: Centro de la torta}]
-    en: Flip with a wide spatula, without pressing. Cover and cook for 5 minutes, until the bacon is browned. Flip again and cook uncovered for 2 minutes, until no wet batter shows in the center. Repeat with the rest.
-    fr: Retournez avec une large spatule, sans appuyer. Couvrez et laissez dorer le lard 5 minutes. Retournez encore et finissez 2 minutes à découvert, jusqu'à ce que la pâte soit prise au centre. Recommencez avec le reste.
-    es: Dale la vuelta con una espátula ancha, sin aplastar. Tapa y cocina 5 minutos, hasta que el beicon se dore. Gírala otra vez y déjala 2 minutos sin tapa, hasta que cuaje el centro. Repite con el resto.
+    fr: Chauffez un peu d'huile à feu assez doux dans une poêle antiadhésive. Formez-y une galette individuelle épaisse comme le pouce et couvrez-la de sa part de poitrine fumée. Cuisez 5 minutes à couvert, jusqu'à ce que le dessous dore.
+    es: Calienta un poco de aceite en una sartén antiadherente a fuego medio-bajo. Con una ración de la mezcla, forma en ella una torta de un dedo de grosor y cúbrela con su parte del beicon. Tapa y cocina 5 minutos, hasta que la base se dore.
+  - timers: [{en: Bacon side, fr: Côté poitrine fumée, es: Lado del beicon}, {en: Pancake center, fr: Cœur de la galette, es: Centro de la torta}]
+    en: Flip with a wide spatula, without pressing. Cover and cook for 5 minutes, until the bacon is browned. Flip again and cook uncovered for 2 minutes, until no wet batter shows in the center. Keep it warm under foil and repeat with the rest.
+    fr: Retournez la galette avec une large spatule, sans appuyer. Couvrez et laissez dorer la poitrine fumée 5 minutes. Retournez de nouveau et terminez la cuisson 2 minutes à découvert, jusqu'à ce que la pâte soit prise au centre. Gardez-la au chaud sous de l'aluminium et recommencez avec le reste.
+    es: Dale la vuelta con una espátula ancha, sin aplastar. Tapa y cocina 5 minutos, hasta que el beicon se dore. Gírala otra vez y déjala 2 minutos sin tapa, hasta que cuaje el centro. Mantenla caliente bajo papel de aluminio y repite con el resto.
   - uses: [mayonnaise, bonito-flakes]
     en: Brush with the glaze, zigzag with the mayonnaise and scatter with the bonito flakes, which wave in the heat.
     fr: Badigeonnez de nappage, tracez des zigzags de mayonnaise et parsemez de bonite, qui ondule à la chaleur.
-    es: Pinta con el glaseado, dibuja un zigzag de mayonesa y esparce los copos de bonito, que bailan con el calor.
+    es: Pinta las tortas con el glaseado, dibuja un zigzag de mayonesa y esparce los copos de bonito, que bailan con el calor.

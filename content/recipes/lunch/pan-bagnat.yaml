@@ -47,7 +47,7 @@ steps:
     es: Cuece los huevos 10 minutos en agua hirviendo, hasta que estén duros. Enfríalos bajo el grifo, pélalos y córtalos en rodajas.
   - uses: [tomato, salt, red-wine-vinegar]
     en: While they cook, sprinkle the tomatoes with the salt and vinegar in a shallow dish.
-    fr: Pendant leur cuisson, assaisonnez les tomates de sel et de vinaigre dans une assiette creuse.
+    fr: Pendant que les œufs cuisent, mettez les tomates dans une assiette creuse et assaisonnez-les de sel et de vinaigre.
     es: Mientras se cuecen, aliña los tomates con la sal y el vinagre en un plato hondo.
   - uses: [sandwich-roll, garlic-clove, olive-oil]
     en: Split the rolls, round ones if possible, and pull out a little crumb. Rub with the garlic, then soak both sides with the olive oil and the juice from the tomatoes.
@@ -59,5 +59,5 @@ steps:
     es: Rellénalos con los tomates, el atún, el pimiento, los rabanitos y las cebolletas finas. Termina con los huevos, las anchoas, las aceitunas y la albahaca.
   - timers: [{en: Sandwiches, fr: Pans bagnats, es: Bocadillos}]
     en: Close, wrap tightly and press under a heavy board for 10 minutes, until the crumb is moist. They keep in the fridge until evening.
-    fr: Refermez, emballez serré et laissez 10 minutes sous une planche lourde, pour que la mie s'imprègne. Ils se gardent au frais jusqu'au soir.
-    es: Ciérralos, envuélvelos bien y déjalos 10 minutos bajo una tabla pesada, hasta que la miga se empape. Aguantan en la nevera hasta la noche.
+    fr: Refermez les pains, emballez-les bien serré et laissez-les 10 minutes sous une planche lourde, pour que la mie s'imprègne. Les pans bagnats se gardent au frais jusqu'au soir.
+    es: Ciérralos, envuélvelos bien y déjalos 10 minutos bajo una tabla pesada, hasta que la miga se empape. Se conservan en la nevera hasta la noche.

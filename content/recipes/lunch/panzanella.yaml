@@ -41,13 +41,13 @@ steps:
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Toss the bread with a third of the olive oil on a baking sheet. Bake for 8–10 minutes, until crisp at the edges but still chewy inside.
     fr: Sur une plaque, enrobez le pain d'un tiers de l'huile. Enfournez 8 à 10 minutes, pour qu'il croustille sur les bords et reste souple au centre.
-    es: Mezcla el pan con un tercio del aceite en una bandeja. Hornea de 8 a 10 minutos, hasta que cruja por fuera y siga tierno por dentro.
+    es: Mezcla el pan con un tercio del aceite en una bandeja. Hornea de 8 a 10 minutos, hasta que esté crujiente por fuera y siga tierno por dentro.
   - uses: [red-wine-vinegar, olive-oil 2/3, red-onion, capers]
     en: Lift off the colander. Whisk the vinegar and remaining oil into the tomato juice, then add the onion and capers.
     fr: Retirez la passoire. Fouettez le jus des tomates avec le vinaigre et le reste d'huile, puis ajoutez l'oignon et les câpres.
     es: Retira el colador. Bate el jugo de los tomates con el vinagre y el resto del aceite y añade la cebolla y las alcaparras.
   - uses: [cucumber]
-    timers: [{en: Salad, fr: Salade, es: Ensalada}]
+    timers: [{en: Salad, fr: Repos de la salade, es: Ensalada}]
     en: Add the bread, tomatoes and cucumber and mix with your hands. Leave for 10 minutes, until no dressing is left in the bottom of the bowl.
     fr: Ajoutez le pain, les tomates et le concombre et mélangez à la main. Laissez reposer 10 minutes, jusqu'à ce que toute la sauce soit absorbée.
     es: Agrega el pan, los tomates y el pepino y mezcla con las manos. Deja reposar 10 minutos, hasta que no quede aliño en el fondo.

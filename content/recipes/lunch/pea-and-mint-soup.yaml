@@ -1,5 +1,5 @@
 title: {en: Pea and mint soup, fr: Velouté de petits pois à la menthe, es: Crema de guisantes y menta}
-short: {en: Pea and mint soup, fr: Soupe aux pois, es: Crema de guisantes}
+short: {en: Pea and mint soup, fr: Soupe de petits pois, es: Crema de guisantes}
 description:
   en: Vivid green and barely cooked, as good chilled as it is hot.
   fr: Vert vif et à peine cuit, aussi bon glacé que chaud.
@@ -40,16 +40,16 @@ steps:
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Add the stock and bring to a boil over high heat. Add the peas, return to a boil and cook uncovered for 3 minutes, until tender and still bright.
     fr: Mouillez avec le bouillon et faites bouillir à feu vif. Ajoutez les petits pois et comptez 3 minutes à découvert dès la reprise de l'ébullition, pour qu'ils soient tendres et bien verts.
-    es: Añade el caldo y llévalo a ebullición a fuego fuerte. Echa los guisantes y, cuando vuelva a hervir, cuécelos 3 minutos sin tapa, hasta que estén tiernos y muy verdes.
+    es: Añade el caldo y llévalo a ebullición a fuego fuerte. Echa los guisantes y, cuando el caldo vuelva a hervir, cuécelos 3 minutos sin tapa, hasta que estén tiernos y muy verdes.
   - uses: [mint]
     en: Off the heat, scoop out a ladle of peas for the garnish. Add the mint to the pan and purée with an immersion blender until very smooth.
-    fr: Hors du feu, prélevez une louche de petits pois pour le décor. Ajoutez la menthe et passez au mixeur plongeant jusqu'à obtenir un velouté bien lisse.
-    es: Fuera del fuego, reserva un cucharón de guisantes para decorar. Añade la menta a la cazuela y tritura con la batidora de mano hasta que quede muy fina.
+    fr: Hors du feu, prélevez une louche de petits pois pour le décor. Ajoutez la menthe dans la casserole et passez au mixeur plongeant jusqu'à obtenir un velouté bien lisse.
+    es: Fuera del fuego, reserva un cucharón de guisantes para decorar. Añade la menta a la cazuela y tritura con la batidora de mano hasta obtener una crema muy fina.
   - uses: [lemon-juice, salt, black-pepper]
     en: Season with the salt and pepper. Stir in the lemon juice just before serving, since it dulls the color as it stands.
     fr: Salez et poivrez. Ne mettez le jus de citron qu'au dernier moment, car il ternit la couleur.
-    es: Sazona con la sal y la pimienta. Añade el zumo de limón justo antes de servir, porque apaga el color.
+    es: Sazona con la sal y la pimienta. Añade el zumo de limón justo antes de servir, porque con el tiempo apaga el color.
   - uses: [olive-oil 1/2]
     en: Top each bowl with the whole peas and a thread of the remaining oil.
-    fr: Garnissez chaque bol de petits pois entiers et d'un filet de l'huile restante.
+    fr: Garnissez chaque bol des petits pois réservés et d'un filet de l'huile restante.
     es: Remata cada cuenco con los guisantes enteros y un hilo del aceite restante.

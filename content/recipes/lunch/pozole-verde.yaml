@@ -46,35 +46,35 @@ steps:
   - uses: [bone-in-chicken-thigh, water, onion 1/2, garlic-clove 1/2, salt]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Bring the chicken, water, salt and half the onion and garlic to a boil in a large pot. Skim, half cover and simmer for 45 minutes, until the meat leaves the bone and is at least 74 °C (165 °F).
-    fr: Dans un faitout, portez à ébullition le poulet, l'eau, le sel et la moitié des oignons et de l'ail. Écumez et laissez frémir 45 minutes à demi couvert, jusqu'à ce que la chair se détache et atteigne au moins 74 °C (165 °F).
-    es: Lleva a ebullición en una olla el pollo, el agua, la sal y la mitad de la cebolla y del ajo. Desespuma y cuece suave 45 minutos a medio tapar, hasta que la carne se suelte del hueso y esté al menos a 74 °C (165 °F).
+    fr: Dans un faitout, portez à ébullition le poulet, l'eau, le sel et la moitié des oignons et de l'ail. Écumez et laissez frémir 45 minutes à demi couvert, jusqu'à ce que la chair se détache de l'os et atteigne au moins 74 °C (165 °F).
+    es: Lleva a ebullición en una olla el pollo, el agua, la sal y la mitad de la cebolla y del ajo. Retira la espuma y cuece a fuego suave 45 minutos, medio tapado, hasta que la carne se suelte del hueso y esté al menos a 74 °C (165 °F).
   - uses: [pumpkin-seeds]
     timers: [{en: Seeds, fr: Graines, es: Pipas}]
     en: Meanwhile, stir the pumpkin seeds in a dry pan over medium heat for 3–4 minutes, until they swell and pop. Grind to a powder in a blender.
     fr: Pendant ce temps, grillez les graines de courge à sec 3 à 4 minutes à feu moyen, jusqu'à ce qu'elles gonflent et crépitent. Réduisez-les en poudre au blender.
-    es: Mientras, tuesta las pipas en una sartén a fuego medio de 3 a 4 minutos, hasta que se hinchen y salten. Muélelas finas en la batidora de vaso.
+    es: Mientras, tuesta las pipas en una sartén sin aceite a fuego medio de 3 a 4 minutos, hasta que se hinchen y salten. Muélelas en la batidora de vaso hasta reducirlas a polvo.
   - uses: [tomatillo, green-bell-pepper, jalapeno, onion 1/2, garlic-clove 1/2]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Heat the broiler. Husk and rinse the tomatillos, and stem and seed the bell pepper and jalapeños. Broil them with the remaining onion and garlic for 10–12 minutes, until soft and blistered. Canned tomatillos need only draining.
-    fr: Allumez le gril. Ôtez l'enveloppe des tomatilles et rincez-les, épépinez le poivron et les piments. Passez le tout 10 à 12 minutes sous le gril avec le reste des oignons et de l'ail, jusqu'à ce qu'ils cloquent. Si les tomatilles sont en conserve, égouttez-les simplement.
-    es: Enciende el grill. Pela y lava los tomatillos y limpia el pimiento y los jalapeños. Ásalos con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablanden y se tuesten. Si los tomatillos son de lata, solo escúrrelos.
+    fr: Allumez le gril. Décortiquez et rincez les tomatilles, équeutez et épépinez le poivron et les piments. Faites-les griller 10 à 12 minutes avec le reste des oignons et de l'ail, jusqu'à ce que tout soit tendre et cloqué. Si les tomatilles sont en conserve, égouttez-les simplement.
+    es: Enciende el grill. Pela y lava los tomatillos y quita el tallo y las semillas al pimiento y a los jalapeños. Ásalo todo con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablande y se tueste. Si los tomatillos son de lata, solo escúrrelos.
   - uses: [cilantro, dried-oregano]
     en: Let the vegetables cool a little, then blend them with the seeds, cilantro, oregano and a ladle of broth until very smooth.
     fr: Laissez tiédir les légumes, puis mixez-les très finement avec les graines, la coriandre, l'origan et une louche de bouillon.
-    es: Deja templar las verduras y tritúralas con las pipas, el cilantro, el orégano y un cucharón de caldo hasta que quede muy fino.
+    es: Deja templar las verduras y tritúralas con las pipas, el cilantro, el orégano y un cucharón de caldo hasta obtener una salsa muy fina.
   - en: Lift out the chicken and shred it, discarding the bones. Strain the broth into a bowl and wipe the pot dry.
     fr: Sortez le poulet, désossez-le et effilochez-le. Filtrez le bouillon dans un saladier et essuyez le faitout.
     es: Saca el pollo, deshuésalo y deshébralo. Cuela el caldo en un bol y seca la olla.
   - uses: [vegetable-oil]
     timers: [{en: Green sauce, fr: Sauce verte, es: Salsa verde}]
     en: Heat the oil in the pot over medium heat and pour in the purée, which will spit. Stir for 10 minutes, until thick and olive green.
-    fr: Chauffez-y l'huile à feu moyen et versez la purée, en prenant garde aux projections. Remuez 10 minutes, jusqu'à ce qu'elle épaississe et vire au vert olive.
+    fr: Chauffez l'huile à feu moyen dans le faitout et versez-y la purée de légumes, en prenant garde aux projections. Remuez 10 minutes, jusqu'à ce qu'elle épaississe et vire au vert olive.
     es: Calienta el aceite en la olla a fuego medio y vierte la salsa con cuidado, que salpica. Sofríe 10 minutos, removiendo, hasta que espese y se oscurezca.
   - uses: [hominy]
     timers: [{en: Pozole, fr: Pozole, es: Pozole}, {en: Reheat chicken, fr: Réchauffer le poulet, es: Calentar el pollo}]
     en: Add the broth and hominy and simmer gently for 25 minutes, until the kernels are plump, adding water if it gets too thick. Return the chicken for 5 minutes, until hot through.
     fr: Ajoutez le bouillon et le maïs, et laissez mijoter 25 minutes, jusqu'à ce que les grains soient gonflés, en allongeant d'eau au besoin. Remettez le poulet 5 minutes pour bien le réchauffer.
-    es: Añade el caldo y el maíz y cuece suave 25 minutos, hasta que los granos se hinchen, con más agua si espesa demasiado. Devuelve el pollo a la olla 5 minutos, hasta que esté bien caliente.
+    es: Añade el caldo y el maíz y cuece a fuego suave 25 minutos, hasta que los granos se hinchen; agrega agua si espesa demasiado. Devuelve el pollo a la olla y déjalo 5 minutos, hasta que esté bien caliente.
   - uses: [radish, lettuce-leaf, avocado, lime]
     en: Ladle into deep bowls and pass the radishes, lettuce, avocado and limes at the table.
     fr: Servez dans de grands bols. Chacun ajoute à table radis, laitue, avocat et citron vert.

@@ -42,18 +42,18 @@ steps:
   - uses: [eggplant, zucchini, red-bell-pepper, red-onion, olive-oil 2/3, ground-coriander, salt 2/3]
     en: Preheat the oven to 220 °C (425 °F). On a large lined baking sheet, toss the eggplant, zucchini, bell peppers and onion with the coriander and most of the olive oil and salt.
     fr: Préchauffez le four à 220 °C (425 °F). Sur une grande plaque couverte de papier cuisson, mélangez l'aubergine, la courgette, les poivrons et l'oignon avec la coriandre et la plus grande partie de l'huile et du sel.
-    es: Precalienta el horno a 220 °C (425 °F). En una bandeja grande con papel, mezcla la berenjena, el calabacín, los pimientos y la cebolla con el cilantro molido y la mayor parte del aceite y de la sal.
+    es: Precalienta el horno a 220 °C (425 °F). En una bandeja grande con papel de horno, mezcla la berenjena, el calabacín, los pimientos y la cebolla con el cilantro molido y la mayor parte del aceite y de la sal.
   - timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Spread in a single layer and roast for 30 minutes, turning once, until the eggplant is creamy and the edges are brown.
     fr: Étalez en une seule couche et faites rôtir 30 minutes en remuant une fois, jusqu'à ce que l'aubergine soit fondante et les bords dorés.
-    es: Extiéndelas en una sola capa y ásalas 30 minutos, removiendo una vez, hasta que la berenjena esté cremosa y los bordes tostados.
+    es: Extiende las verduras en una sola capa y ásalas 30 minutos, removiendo una vez, hasta que la berenjena esté cremosa y los bordes, tostados.
   - uses: [quinoa, water, salt 1/3]
     timers: [{en: Quinoa, fr: Quinoa, es: Quinoa}]
     en: Meanwhile, bring the quinoa, water and remaining salt to a boil. Cover and cook over low heat for 15 minutes, until dry and each grain shows a white ring.
     fr: Pendant ce temps, portez à ébullition le quinoa, l'eau et le reste du sel. Couvrez et cuisez 15 minutes à feu doux, jusqu'à ce que l'eau soit absorbée et le germe visible.
-    es: Mientras, lleva a ebullición la quinoa con el agua y el resto de la sal. Tapa y cuece 15 minutos a fuego bajo, hasta que esté seca y asome el germen.
+    es: Mientras, lleva a ebullición la quinoa con el agua y el resto de la sal. Tapa y cuece 15 minutos a fuego bajo, hasta que la quinoa absorba el agua y cada grano muestre un anillo blanco.
   - uses: [lemon, olive-oil 1/3]
-    timers: [{en: "Salad, cooling", fr: Salade, es: Ensalada}]
+    timers: [{en: "Salad, cooling", fr: Salade à tiédir, es: Ensalada}]
     en: Fork the quinoa into a wide bowl with the lemon zest and juice and the remaining oil. Add the vegetables and leave for 5 minutes, until just warm.
     fr: Égrenez le quinoa dans un grand saladier avec le zeste et le jus du citron et le reste d'huile. Ajoutez les légumes et laissez tiédir 5 minutes.
     es: Ahueca la quinoa con un tenedor y mézclala en una ensaladera con la ralladura y el zumo del limón y el resto del aceite. Añade las verduras y deja templar 5 minutos.

@@ -43,13 +43,13 @@ steps:
   - uses: [new-potato, salt 3/4]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Cover the potatoes with plenty of cold water, add most of the salt and bring to a boil. Simmer for 15–18 minutes, until a knife slips in. Lift them out, keeping the water.
-    fr: Couvrez largement les pommes de terre d'eau froide, ajoutez la plus grande partie du sel et portez à ébullition. Cuisez 15 à 18 minutes, jusqu'à ce que la lame s'enfonce. Sortez-les en gardant l'eau.
+    fr: Couvrez largement les pommes de terre d'eau froide, ajoutez la plus grande partie du sel et portez à ébullition. Cuisez 15 à 18 minutes, jusqu'à ce que la lame d'un couteau s'y enfonce sans effort. Sortez-les en gardant l'eau de cuisson.
     es: Cubre las patatas con abundante agua fría, añade la mayor parte de la sal y lleva a ebullición. Cuece de 15 a 18 minutos, hasta que el cuchillo entre sin esfuerzo. Sácalas sin tirar el agua.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Meanwhile, lower the eggs into a small pan of boiling water and cook for 10 minutes, until just hard. Chill in cold water, peel and quarter.
     fr: Pendant ce temps, faites durcir les œufs 10 minutes dans une petite casserole d'eau bouillante. Rafraîchissez-les, écalez-les et coupez-les en quartiers.
-    es: Mientras, cuece los huevos 10 minutos en un cazo de agua hirviendo, hasta que estén duros. Enfríalos, pélalos y córtalos en cuartos.
+    es: Mientras, cuece los huevos 10 minutos en un cazo de agua hirviendo, hasta que estén duros. Enfríalos en agua, pélalos y córtalos en cuartos.
   - uses: [green-beans]
     timers: [{en: Beans, fr: Haricots, es: Judías}]
     en: Boil the green beans in the potato water for 5–6 minutes, until just tender. Plunge into cold water and pat dry.
@@ -58,7 +58,7 @@ steps:
   - uses: [shallot, red-wine-vinegar, dijon-mustard, salt 1/4, olive-oil]
     en: Shake the shallot, vinegar, mustard, remaining salt and olive oil in a jar. Slice the potatoes while warm and toss them and the beans with half of this dressing.
     fr: Secouez dans un bocal l'échalote, le vinaigre, la moutarde, le reste du sel et l'huile. Tranchez les pommes de terre encore tièdes et assaisonnez-les, avec les haricots, de la moitié de cette vinaigrette.
-    es: Agita en un tarro la chalota, el vinagre, la mostaza, el resto de la sal y el aceite. Corta las patatas aún templadas y alíñalas, junto con las judías, con la mitad de esta vinagreta.
+    es: Agita en un tarro la chalota, el vinagre, la mostaza, el aceite y el resto de la sal. Corta en rodajas las patatas aún templadas y alíñalas, junto con las judías, con la mitad de esta vinagreta.
   - uses: [lettuce-leaf, tomato, canned-tuna]
     en: Line a platter with the lettuce. Arrange the potatoes, beans, tomatoes, eggs and big chunks of tuna in separate heaps.
     fr: Tapissez un grand plat de laitue. Disposez-y en bouquets les pommes de terre, les haricots, les tomates, les œufs et le thon en gros morceaux.

@@ -39,17 +39,17 @@ steps:
   - uses: [tomato]
     en: Meanwhile, quarter the tomatoes, which should be very ripe and well chilled. Blend until liquid, sieve out the skins and seeds and return the juice to the blender.
     fr: Pendant ce temps, coupez en quartiers les tomates, très mûres et bien froides. Mixez-les, filtrez pour ôter peaux et pépins et remettez le jus dans le blender.
-    es: Mientras, trocea los tomates, muy maduros y bien fríos. Tritúralos, cuélalos para quitar pieles y pepitas y devuelve el jugo al vaso.
+    es: Mientras, trocea los tomates, muy maduros y bien fríos. Tritúralos, cuélalos para quitar pieles y pepitas y devuelve el jugo al vaso de la batidora.
   - uses: [country-bread, garlic-clove, salt]
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Trim any hard crust from the bread and tear it into the juice. Add the garlic and salt and refrigerate for 10 minutes, until the bread is sodden.
-    fr: Ôtez la croûte dure du pain et mettez-le en morceaux dans le jus. Ajoutez l'ail et le sel et réservez 10 minutes au frais, jusqu'à ce qu'il soit détrempé.
-    es: Quita al pan la corteza más dura y trocéalo sobre el tomate. Añade el ajo y la sal y deja 10 minutos en la nevera, hasta que se empape.
+    fr: Ôtez la croûte du pain si elle est dure, puis déchirez-le en morceaux et plongez-le dans le jus. Ajoutez l'ail et le sel et réservez 10 minutes au frais, jusqu'à ce que le pain soit bien imbibé.
+    es: Quita al pan la corteza más dura y trocéalo sobre el tomate. Añade el ajo y la sal y déjalo todo 10 minutos en la nevera, hasta que el pan se empape.
   - uses: [olive-oil]
     timers: [{en: Salmorejo, fr: Salmorejo, es: Salmorejo}]
     en: Blend on high speed for 2 minutes, adding the olive oil in a thin stream, until glossy and thick enough to hold a spoon's trail.
     fr: Mixez 2 minutes à pleine puissance en versant l'huile en filet, jusqu'à obtenir une crème brillante où la cuillère laisse une trace.
-    es: Tritura 2 minutos a máxima potencia, echando el aceite en hilo, hasta que brille y la cuchara deje surco.
+    es: Tritura 2 minutos a máxima potencia, echando el aceite en hilo, hasta que el salmorejo brille y la cuchara deje surco.
   - uses: [serrano-ham]
     en: Peel and chop the eggs. Pour the salmorejo into the cold bowls and top with the egg and ham.
     fr: Écalez et hachez les œufs. Versez le salmorejo dans les bols glacés et garnissez d'œuf et de jambon.

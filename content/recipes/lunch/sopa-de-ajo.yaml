@@ -36,13 +36,13 @@ steps:
   - uses: [olive-oil, garlic-clove]
     timers: [{en: Garlic, fr: Ail, es: Ajos}]
     en: Warm the olive oil and garlic together in a wide pot over medium-low heat for 3–4 minutes, until the slices are pale gold.
-    fr: Chauffez ensemble l'huile et l'ail dans une cocotte à feu assez doux 3 à 4 minutes, jusqu'à ce que les lamelles blondissent.
+    fr: Dans une cocotte, chauffez ensemble l'huile et l'ail 3 à 4 minutes à feu assez doux, jusqu'à ce que les lamelles blondissent.
     es: Calienta el aceite con los ajos en una cazuela ancha a fuego medio-bajo de 3 a 4 minutos, hasta que empiecen a dorarse.
   - uses: [serrano-ham, country-bread]
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Cut the bread into small, thin slices and add it with the ham. Turn over medium heat for 3 minutes, until it has soaked up the oil and is lightly toasted.
-    fr: Taillez le pain en petites tranches fines et ajoutez-le avec le jambon. Remuez 3 minutes à feu moyen, jusqu'à ce qu'il ait bu l'huile et commence à dorer.
-    es: Corta el pan en rebanaditas finas y añádelo con el jamón. Rehoga 3 minutos a fuego medio, hasta que absorba el aceite y se tueste un poco.
+    fr: Taillez le pain en petites tranches fines et ajoutez-le avec le jambon. Remuez 3 minutes à feu moyen, jusqu'à ce que le pain ait bu l'huile et commence à dorer.
+    es: Corta el pan en rebanaditas finas y añádelo con el jamón. Rehoga 3 minutos a fuego medio, hasta que el pan absorba el aceite y se tueste un poco.
   - uses: [smoked-paprika, chicken-stock]
     en: Pull the pot off the heat and stir in the paprika, which burns easily. Pour in the stock at once.
     fr: Hors du feu, ajoutez le paprika, qui brûle vite. Remuez et mouillez aussitôt avec le bouillon.

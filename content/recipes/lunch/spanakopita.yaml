@@ -45,17 +45,17 @@ steps:
     es: Rehoga las cebolletas finas con el aceite a fuego medio 3 minutos, hasta que se ablanden. Mézclalas con las espinacas en un bol grande.
   - uses: [egg, feta, dill, nutmeg, black-pepper, salt]
     en: Stir in the eggs, feta, dill, nutmeg, pepper and salt, keeping some lumps of cheese.
-    fr: Incorporez les œufs, la feta, l'aneth, la muscade, le poivre et le sel, en gardant des morceaux de fromage.
+    fr: Incorporez les œufs, la feta, l'aneth, la muscade, le poivre et le sel, en gardant des morceaux de feta.
     es: Incorpora los huevos, el feta, el eneldo, la nuez moscada, la pimienta y la sal, sin deshacer del todo el queso.
   - uses: [butter 1/2, phyllo-sheet 1/2]
     en: Brush a {pan} baking dish with butter. Line it with half the phyllo, fresh or thawed, buttering each sheet and letting the edges overhang. Keep the rest under a damp towel.
     fr: Badigeonnez de beurre un plat de {pan}. Tapissez-le de la moitié des feuilles de filo, fraîches ou décongelées, beurrées une à une, en les laissant déborder. Gardez les autres sous un linge humide.
-    es: Pinta con mantequilla una fuente de {pan}. Fórrala con la mitad de la pasta filo, fresca o descongelada, pintando cada hoja y dejando que sobresalga. Guarda el resto bajo un paño húmedo.
+    es: Pinta con mantequilla una fuente de {pan}. Fórrala con la mitad de la pasta filo, fresca o descongelada, untando cada hoja con mantequilla y dejando que sobresalga. Guarda el resto bajo un paño húmedo.
   - uses: [butter 1/2, phyllo-sheet 1/2]
     en: Spread in the filling and fold the edges over it. Cover with the remaining phyllo, brushing each sheet with butter and tucking it in. Score the top layers into squares.
     fr: Étalez la garniture et rabattez les bords. Couvrez du reste de filo en badigeonnant chaque feuille de beurre et en rentrant ses bords. Incisez le dessus en carrés.
     es: Extiende el relleno y dobla los bordes encima. Cubre con el resto de la pasta filo, pintando cada hoja con mantequilla y remetiéndola. Marca cuadrados en las capas de arriba.
-  - timers: [{en: Spanakopita, fr: Spanakopita, es: Spanakopita}, {en: "Pie, cooling", fr: Repos de la tourte, es: Reposo del pastel}]
+  - timers: [{en: Spanakopita, fr: Spanakopita, es: Spanakopita}, {en: "Pie, cooling", fr: Repos de la tourte, es: Reposo de la spanakopita}]
     en: Bake low in the oven for 40–45 minutes, until deep gold and crisp. Cool uncovered for 10 minutes, until the filling firms, then cut along the marks.
-    fr: Enfournez sur la grille du bas 40 à 45 minutes, jusqu'à ce que la pâte soit bien dorée et craquante. Laissez la garniture se raffermir 10 minutes, sans couvrir, puis découpez.
-    es: Hornea en la parte baja del horno de 40 a 45 minutos, hasta que esté muy dorada y crujiente. Déjala reposar 10 minutos sin tapar, para que el relleno se asiente, y corta por las marcas.
+    fr: Enfournez sur la grille du bas 40 à 45 minutes, jusqu'à ce que la pâte soit bien dorée et craquante. Laissez la garniture se raffermir 10 minutes, sans couvrir, puis découpez en suivant les incisions.
+    es: Hornea en la parte baja del horno de 40 a 45 minutos, hasta que la spanakopita esté muy dorada y crujiente. Déjala reposar 10 minutos sin tapar, para que el relleno se asiente, y corta por las marcas.

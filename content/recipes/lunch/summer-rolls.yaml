@@ -40,25 +40,25 @@ steps:
   - uses: [rice-vermicelli]
     timers: [{en: Vermicelli, fr: Vermicelles, es: Fideos}]
     en: Soak the vermicelli in just-boiled water for 4–5 minutes, until tender. Rinse cold and drain on a clean towel.
-    fr: Faites tremper les vermicelles 4 à 5 minutes dans de l'eau frémissante, jusqu'à ce qu'ils soient tendres. Rincez à l'eau froide et égouttez sur un torchon.
+    fr: Faites tremper les vermicelles 4 à 5 minutes dans de l'eau tout juste bouillie, jusqu'à ce qu'ils soient tendres. Rincez à l'eau froide et égouttez sur un torchon.
     es: Remoja los fideos en agua recién hervida de 4 a 5 minutos, hasta que estén tiernos. Enfríalos bajo el grifo y escúrrelos sobre un paño.
   - uses: [vegetable-oil, firm-tofu, soy-sauce]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Pat the tofu dry and brown it in the oil in a nonstick pan over medium-high heat for 8 minutes, turning, until golden. Off the heat, toss with the soy sauce and let cool.
-    fr: Épongez le tofu et faites-le dorer dans l'huile 8 minutes à feu assez vif, dans une poêle antiadhésive, en le retournant. Hors du feu, enrobez-le de sauce soja et laissez refroidir.
+    fr: Épongez le tofu. Dans une poêle antiadhésive, faites-le dorer dans l'huile 8 minutes à feu assez vif, en le retournant. Hors du feu, enrobez-le de sauce soja et laissez refroidir.
     es: Seca el tofu y saltéalo con el aceite en una sartén antiadherente a fuego medio-alto 8 minutos, girándolo, hasta que se dore. Fuera del fuego, báñalo con la salsa de soja y deja que se enfríe.
   - uses: [peanut-butter, hoisin, lime-juice, water, red-chili]
     en: Whisk the peanut butter, hoisin and lime juice, then thin with the hot water until it drips from the spoon. Top with the chili.
     fr: Fouettez le beurre de cacahuète, la sauce hoisin et le jus de citron vert, puis détendez avec l'eau chaude, jusqu'à ce que la sauce coule de la cuillère. Parsemez de piment.
-    es: Bate la crema de cacahuete con la salsa hoisin y el zumo de lima y aligera con el agua caliente hasta que caiga de la cuchara. Pon encima la guindilla.
+    es: Bate la crema de cacahuete con la salsa hoisin y el zumo de lima y aligérala con el agua caliente hasta que gotee de la cuchara. Pon encima la guindilla.
   - uses: [rice-paper]
     en: Working one at a time, dip a rice paper wrapper in lukewarm water and lay it on a damp board while still a little stiff. It softens as you fill it.
     fr: Passez une galette de riz à la fois dans de l'eau tiède et posez-la, encore un peu raide, sur une planche humide. Elle s'assouplira pendant que vous la garnissez.
     es: Moja las obleas de una en una en agua tibia y ponlas, aún algo rígidas, sobre una tabla húmeda. Se ablandan mientras las rellenas.
   - uses: [lettuce-leaf, carrot, cucumber, mint, cilantro]
     en: Put a piece of lettuce near the edge closest to you. Fill it sparingly with vermicelli, carrot, cucumber, tofu, mint and cilantro.
-    fr: Posez un morceau de laitue près du bord, de votre côté. Garnissez-le sans excès de vermicelles, de carotte, de concombre, de tofu, de menthe et de coriandre.
-    es: Coloca un trozo de lechuga cerca del borde más próximo a ti. Rellénalo, sin pasarte, con fideos, zanahoria, pepino, tofu, menta y cilantro.
+    fr: Posez un morceau de laitue sur la galette, près du bord le plus proche de vous. Garnissez-le sans excès de vermicelles, de carotte, de concombre, de tofu, de menthe et de coriandre.
+    es: Coloca un trozo de lechuga cerca del borde más próximo a ti. Pon encima una pequeña cantidad de fideos, zanahoria, pepino, tofu, menta y cilantro.
   - en: Pull the near edge snugly over the filling, fold in the sides and roll up tight. Keep the rolls apart under a damp towel, then serve with the sauce.
     fr: Rabattez le bord sur la garniture en serrant, repliez les côtés et roulez. Gardez les rouleaux espacés sous un linge humide, puis servez avec la sauce.
-    es: Dobla el borde sobre el relleno, cierra los lados y enrolla apretando. Guarda los rollitos separados bajo un paño húmedo y sírvelos con la salsa.
+    es: Dobla ese borde de la oblea sobre el relleno, cierra los lados y enrolla apretando. Guarda los rollitos separados bajo un paño húmedo y sírvelos con la salsa.

@@ -37,8 +37,8 @@ steps:
   - uses: [bulgur, water]
     timers: [{en: Bulgur, fr: Boulgour, es: Bulgur}]
     en: Put the bulgur, fine if you can get it, in a bowl with the boiling water. Cover and leave for 15 minutes, until tender with a little chew.
-    fr: Mettez le boulgour, fin de préférence, dans un bol avec l'eau bouillante. Couvrez et laissez gonfler 15 minutes, jusqu'à ce qu'il soit tendre sous la dent.
-    es: Pon el bulgur, mejor si es fino, en un bol con el agua hirviendo. Tapa y deja 15 minutos, hasta que esté tierno pero entero.
+    fr: Mettez le boulgour, fin de préférence, dans un bol avec l'eau bouillante. Couvrez et laissez gonfler 15 minutes, jusqu'à ce qu'il soit tendre mais encore un peu ferme sous la dent.
+    es: Pon el bulgur, mejor si es fino, en un bol con el agua hirviendo. Tapa y déjalo reposar 15 minutos, hasta que esté tierno pero entero.
   - uses: [parsley, mint]
     en: Meanwhile, wash the parsley and mint and dry them very well. Discard the thick stems, bunch the leaves tightly and slice them finely with a sharp knife.
     fr: Pendant ce temps, lavez le persil et la menthe et séchez-les avec soin. Ôtez les grosses tiges, serrez les feuilles en bouquet et ciselez-les avec un couteau bien affûté.
@@ -49,8 +49,8 @@ steps:
     es: Escurre el bulgur si hace falta y extiéndelo en una ensaladera para que se enfríe. Mézclalo con los tomates, las cebolletas finas, la sal y la pimienta de Jamaica.
   - uses: [lemon-juice, olive-oil]
     en: Add the herbs, lemon juice and olive oil and toss lightly. It should taste distinctly sour.
-    fr: Ajoutez les herbes, le jus de citron et l'huile, puis mélangez sans tasser. Le taboulé doit être franchement acidulé.
-    es: Añade las hierbas, el zumo de limón y el aceite y mezcla sin apelmazar. Tiene que quedar bien ácido.
+    fr: Ajoutez les herbes, le jus de citron et l'huile, puis mélangez délicatement. Le taboulé doit être franchement acidulé.
+    es: Añade las hierbas, el zumo de limón y el aceite y mezcla sin apelmazar. El tabulé debe quedar bien ácido.
   - uses: [lettuce-leaf]
     en: Serve right away, with the lettuce leaves as scoops.
     fr: Servez sans attendre, avec les feuilles de laitue en guise de cuillères.

@@ -19,6 +19,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
 needs: [blender]
+smallest: {servings: 2, because: blend}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}
@@ -36,12 +37,12 @@ steps:
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Warm the olive oil in a large saucepan over medium heat. Cook the onion and carrot for 6 minutes, stirring often, until soft but not browned.
     fr: Chauffez l'huile d'olive à feu moyen dans une grande casserole. Faites-y fondre l'oignon et la carotte 6 minutes en remuant souvent, sans les colorer.
-    es: Calienta el aceite en una cazuela a fuego medio. Pocha la cebolla y la zanahoria 6 minutos, removiendo a menudo, hasta que estén blandas pero sin color.
+    es: Calienta el aceite en una cazuela a fuego medio. Pocha la cebolla y la zanahoria 6 minutos, removiendo a menudo, hasta que estén blandas, sin que se doren.
   - uses: [garlic-clove, tomato-paste]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
     en: Add the garlic and tomato paste and stir for 1 minute, until the paste turns brick red.
     fr: Ajoutez l'ail et le concentré de tomate, puis remuez 1 minute, jusqu'à ce que le concentré prenne une teinte brique.
-    es: Añade el ajo y el concentrado de tomate y remueve 1 minuto, hasta que tome un color teja.
+    es: Añade el ajo y el concentrado de tomate y remueve 1 minuto, hasta que el concentrado tome un color teja.
   - uses: [canned-tomatoes, vegetable-stock, sugar]
     timers: [{en: Soup, fr: Soupe, es: Sopa}]
     en: Add the tomatoes, stock and sugar and bring to a boil. Simmer half covered over medium-low heat for 10 minutes, until the tomatoes collapse.
@@ -50,7 +51,7 @@ steps:
   - uses: [salt, black-pepper]
     en: Take the pan off the heat and purée with an immersion blender until completely smooth. Season with salt and pepper, tasting as you go.
     fr: Hors du feu, passez la soupe au mixeur plongeant jusqu'à ce qu'elle soit bien lisse. Goûtez, puis rectifiez l'assaisonnement.
-    es: Aparta del fuego y tritura con la batidora de mano hasta que quede muy fina. Prueba y ajusta de sal y pimienta.
+    es: Aparta del fuego y tritura con la batidora de mano hasta que la sopa quede muy fina. Prueba y ajusta de sal y pimienta.
   - uses: [basil]
     en: Ladle into warm bowls and scatter with the basil.
     fr: Versez dans des bols chauds et parsemez de basilic.

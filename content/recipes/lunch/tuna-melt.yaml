@@ -47,12 +47,12 @@ steps:
   - uses: [bread-slice]
     timers: [{en: Toast, fr: Pain, es: Pan}]
     en: Broil the bread on a baking sheet for 1–2 minutes, until golden on top, then turn it over.
-    fr: Passez le pain sous le gril 1 à 2 minutes sur une plaque, jusqu'à ce qu'il dore, puis retournez-le.
+    fr: Posez le pain sur une plaque et passez-le sous le gril 1 à 2 minutes, jusqu'à ce qu'il dore, puis retournez-le.
     es: Tuesta el pan en una bandeja bajo el grill de 1 a 2 minutos, hasta que se dore, y dale la vuelta.
   - uses: [tomato, salt, cheddar]
     en: Spread the tuna right to the crusts, so that they don't burn. Add the tomato, sprinkle with the salt and cover with the cheddar.
-    fr: Étalez le thon jusqu'aux bords pour qu'ils ne brûlent pas. Ajoutez la tomate et le sel, puis couvrez de cheddar.
-    es: Extiende el atún hasta los bordes para que no se quemen. Añade el tomate y la sal y cubre con el cheddar.
+    fr: Étalez le thon sur le pain jusqu'aux bords, pour que ceux-ci ne brûlent pas. Ajoutez la tomate et le sel, puis couvrez de cheddar.
+    es: Extiende el atún hasta los bordes del pan para que no se quemen. Añade el tomate y la sal y cubre con el cheddar.
   - timers: [{en: Cheese, fr: Fromage, es: Queso}]
     en: Broil on the middle rack for 3–4 minutes, until the cheese blisters and the filling is warm.
     fr: Faites gratiner à mi-hauteur 3 à 4 minutes, jusqu'à ce que le fromage cloque et que la garniture soit chaude.

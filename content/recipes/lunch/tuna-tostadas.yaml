@@ -2,7 +2,7 @@ title: {en: Tuna tostadas, fr: Tostadas au thon, es: Tostadas mexicanas de atún
 short: {en: Tuna tostadas, fr: Tostadas au thon, es: Tostadas de atún}
 description:
   en: Oven-crisp tortillas piled with limey tuna, jalapeño and avocado.
-  fr: Tortillas dorées au four, thon au citron vert, piment et avocat.
+  fr: Des tortillas dorées au four, garnies d'avocat et de thon au citron vert et au piment.
   es: Tortillas tostadas al horno con atún a la lima, jalapeño y aguacate.
 cuisine: mexican
 category: tortillas
@@ -46,7 +46,7 @@ steps:
     timers: [{en: Tortillas, fr: Tortillas, es: Tortillas}]
     en: Preheat the oven to 200 °C (400 °F). Brush the tortillas with the oil and bake in a single layer for 10–12 minutes, turning once, until golden and rigid.
     fr: Préchauffez le four à 200 °C (400 °F). Badigeonnez les tortillas d'huile et enfournez-les côte à côte 10 à 12 minutes, en les retournant une fois, jusqu'à ce qu'elles soient dorées et rigides.
-    es: Precalienta el horno a 200 °C (400 °F). Pinta las tortillas con el aceite y hornéalas sin amontonar de 10 a 12 minutos, girándolas una vez, hasta que estén doradas y rígidas.
+    es: Precalienta el horno a 200 °C (400 °F). Pinta las tortillas con el aceite y hornéalas en una sola capa de 10 a 12 minutos, dándoles la vuelta una vez, hasta que estén doradas y rígidas.
   - uses: [red-onion, jalapeno, lime-juice 3/4, salt 2/3]
     en: While they bake, steep the onion and jalapeño in a bowl with most of the lime juice and salt.
     fr: Pendant la cuisson, faites macérer l'oignon et le jalapeño avec la plus grande partie du jus de citron vert et du sel.
@@ -54,12 +54,12 @@ steps:
   - uses: [canned-tuna, tomato, cilantro]
     en: Add the tuna in large flakes with the tomatoes and cilantro, and mix lightly.
     fr: Ajoutez le thon en gros morceaux, les tomates et la coriandre, et mélangez légèrement.
-    es: Añade el atún en lascas, los tomates y el cilantro y mezcla sin deshacerlo.
+    es: Añade el atún en lascas, los tomates y el cilantro y mezcla con suavidad.
   - uses: [avocado, lime-juice 1/4, salt 1/3]
     en: Mash the avocado flesh with the remaining lime juice and salt and spread it over the cooled tortillas.
     fr: Écrasez la chair de l'avocat avec le reste du jus de citron vert et du sel, et tartinez-en les tortillas refroidies.
-    es: Aplasta la pulpa del aguacate con el resto del zumo y de la sal y úntala en las tostadas ya frías.
+    es: Aplasta la pulpa del aguacate con el resto del zumo y de la sal y úntala en las tortillas ya frías.
   - uses: [cabbage, hot-sauce]
     en: Top with the cabbage, then the tuna, leaving its liquid behind. Add hot sauce and eat at once.
     fr: Garnissez de chou, puis de thon, sans son jus. Ajoutez un trait de sauce piquante et mangez aussitôt.
-    es: Cubre con el repollo y después con el atún, sin su jugo. Añade salsa picante y cómelas al momento.
+    es: Cúbrelas con el repollo y después con el atún, sin su jugo. Añade salsa picante y cómelas al momento.

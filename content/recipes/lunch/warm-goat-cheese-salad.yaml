@@ -37,8 +37,8 @@ steps:
   - uses: [baguette, walnuts]
     timers: [{en: Toasts, fr: Toasts, es: Tostas}]
     en: Preheat the oven to 200 °C (400 °F). Cut a slice of baguette for each round of cheese and bake on a sheet with the walnuts for 4 minutes, until dry to the touch. Set the nuts aside.
-    fr: Préchauffez le four à 200 °C (400 °F). Coupez une tranche de baguette par rondelle de fromage et enfournez sur une plaque avec les noix 4 minutes, pour sécher le pain. Réservez les noix.
-    es: Precalienta el horno a 200 °C (400 °F). Corta una rebanada de pan por cada rodaja de queso y hornéalas con las nueces 4 minutos, hasta que estén secas al tacto. Reserva las nueces.
+    fr: Préchauffez le four à 200 °C (400 °F). Coupez une tranche de baguette par rondelle de fromage de chèvre. Posez les tranches sur une plaque avec les noix et enfournez 4 minutes, jusqu'à ce que le pain soit sec au toucher. Réservez les noix.
+    es: Precalienta el horno a 200 °C (400 °F). Corta una rebanada de pan por cada rodaja de queso y hornea el pan en una bandeja con las nueces 4 minutos, hasta que esté seco al tacto. Reserva las nueces.
   - uses: [goat-cheese-log, honey, dried-thyme]
     timers: [{en: Cheese, fr: Chèvre, es: Queso}]
     en: Turn the toasts over and top with the goat cheese, honey and thyme. Bake for 6–7 minutes, until the cheese slumps and its edges color.
@@ -47,7 +47,7 @@ steps:
   - uses: [dijon-mustard, red-wine-vinegar, salt, olive-oil]
     en: Meanwhile, whisk the mustard, vinegar and salt in a large bowl, then whisk in the olive oil.
     fr: Pendant ce temps, fouettez la moutarde, le vinaigre et le sel dans un saladier, puis montez la vinaigrette à l'huile.
-    es: Mientras, bate la mostaza, el vinagre y la sal en una ensaladera y liga con el aceite.
+    es: Mientras, bate la mostaza, el vinagre y la sal en una ensaladera y añade el aceite sin dejar de batir.
   - uses: [salad-leaves, apple]
     en: Toss the salad leaves and apple in the dressing and divide among plates.
     fr: Mélangez le mesclun et la pomme à la vinaigrette et répartissez dans les assiettes.

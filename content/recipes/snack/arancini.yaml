@@ -46,11 +46,11 @@ steps:
     timers: [{en: "Rice, chilling", fr: Riz au frais, es: Arroz en la nevera}]
     en: Beat in the Parmesan and remaining butter. Spread thinly on a tray and, as soon as it stops steaming, chill for 1 hour, until cold and firm.
     fr: Incorporez le parmesan et le reste du beurre. Étalez en couche fine sur un plateau et, dès que le riz ne fume plus, laissez-le raffermir 1 heure au réfrigérateur.
-    es: Incorpora el parmesano y el resto de la mantequilla. Extiéndelo en una bandeja y, en cuanto deje de humear, mételo 1 hora en la nevera, hasta que esté frío y firme.
+    es: Incorpora el parmesano y el resto de la mantequilla. Extiende el arroz en una capa fina en una bandeja y, en cuanto deje de humear, mételo 1 hora en la nevera, hasta que esté frío y firme.
   - uses: [mozzarella]
     en: Blot the mozzarella dry. With wet hands, hollow an egg-sized scoop of rice, tuck in some cheese and squeeze into a tight ball with no cracks.
-    fr: Épongez la mozzarella. Les mains mouillées, creusez une portion de riz grosse comme un œuf, glissez-y du fromage et serrez en une boule sans fissure.
-    es: Seca la mozzarella con papel. Con las manos mojadas, ahueca una porción de arroz del tamaño de un huevo, rellénala de queso y aprieta hasta formar una bola sin grietas.
+    fr: Épongez la mozzarella. Les mains mouillées, creusez une portion de riz grosse comme un œuf, glissez-y du fromage et refermez en serrant bien, pour former une boule sans fissure.
+    es: Seca la mozzarella con papel de cocina. Con las manos mojadas, ahueca una porción de arroz del tamaño de un huevo, rellénala de mozzarella y aprieta hasta formar una bola sin grietas.
   - uses: [flour, water, breadcrumbs]
     en: Whisk the flour and water to a smooth batter. Dip each ball, let it drip and roll it in the breadcrumbs.
     fr: Fouettez la farine et l'eau jusqu'à obtenir une pâte lisse. Trempez-y chaque boule, laissez-la s'égoutter et roulez-la dans la chapelure.
@@ -58,5 +58,5 @@ steps:
   - uses: [vegetable-oil]
     timers: [{en: Arancini, fr: Arancini, es: Arancini}]
     en: Fill a deep pot a third full of oil and heat to 170 °C (340 °F). Fry a few at a time for 5–6 minutes, turning, until deep gold and piping hot in the center. Drain on paper towels.
-    fr: Remplissez d'huile une casserole haute jusqu'au tiers et chauffez à 170 °C (340 °F). Faites frire les arancini par petites quantités, 5 à 6 minutes, jusqu'à ce qu'ils soient bien dorés et brûlants à cœur. Égouttez sur du papier absorbant.
-    es: Llena de aceite un tercio de una cazuela honda y caliéntalo a 170 °C (340 °F). Fríe los arancini en tandas pequeñas, de 5 a 6 minutos, hasta que estén bien dorados y muy calientes por dentro. Escúrrelos sobre papel.
+    fr: Remplissez d'huile une casserole haute jusqu'au tiers et chauffez à 170 °C (340 °F). Faites frire les arancini par petites quantités, 5 à 6 minutes en les retournant, jusqu'à ce qu'ils soient bien dorés et brûlants à cœur. Égouttez sur du papier absorbant.
+    es: Llena de aceite una cazuela honda hasta un tercio de su altura y caliéntalo a 170 °C (340 °F). Fríe los arancini en tandas pequeñas, de 5 a 6 minutos, dándoles la vuelta, hasta que estén bien dorados y muy calientes por dentro. Escúrrelos sobre papel de cocina.

@@ -35,20 +35,20 @@ steps:
   - uses: [eggplant]
     timers: [{en: Eggplants, fr: Aubergines, es: Berenjenas}]
     en: Heat the broiler to high and open a window. Prick the eggplants all over so that they can't burst. Broil on a foil-lined pan for 30–35 minutes, turning now and then, until black and collapsed.
-    fr: Allumez le gril du four au maximum et aérez. Piquez les aubergines de toutes parts pour qu'elles n'éclatent pas. Grillez-les 30 à 35 minutes sur une feuille d'aluminium, en les tournant, jusqu'à ce qu'elles soient noires et affaissées.
-    es: Enciende el grill al máximo y abre la ventana. Pincha bien las berenjenas para que no revienten. Ásalas sobre papel de aluminio de 30 a 35 minutos, girándolas de vez en cuando, hasta que estén negras y muy blandas.
+    fr: Allumez le gril du four au maximum et ouvrez une fenêtre. Piquez les aubergines de toutes parts pour qu'elles n'éclatent pas. Grillez-les 30 à 35 minutes sur une plaque tapissée de papier d'aluminium, en les retournant de temps en temps, jusqu'à ce qu'elles soient noires et affaissées.
+    es: Enciende el grill al máximo y abre la ventana. Pincha bien las berenjenas para que no revienten. Ásalas en una bandeja forrada con papel de aluminio de 30 a 35 minutos, girándolas de vez en cuando, hasta que estén negras y muy blandas.
   - timers: [{en: "Eggplant, draining", fr: Chair à égoutter, es: Escurrir la pulpa}]
     en: Slit them open, minding the steam, and scoop the flesh into a sieve. Drain for 15 minutes, until cool and no longer dripping.
-    fr: Fendez-les en prenant garde à la vapeur et recueillez la chair dans une passoire. Laissez-la s'égoutter 15 minutes, le temps qu'elle tiédisse et ne goutte plus.
+    fr: Fendez les aubergines en prenant garde à la vapeur et recueillez la chair dans une passoire. Laissez-la s'égoutter 15 minutes, le temps qu'elle tiédisse et ne goutte plus.
     es: Ábrelas, con cuidado de no quemarte con el vapor, y pasa la pulpa a un colador. Déjala escurrir 15 minutos, hasta que se temple y deje de gotear.
   - uses: [tahini, lemon-juice, garlic-clove, salt]
     en: Meanwhile, stir the tahini, lemon juice, garlic and salt into a thick paste.
     fr: Pendant ce temps, mélangez le tahini, le jus de citron, l'ail et le sel pour obtenir une pâte épaisse.
-    es: Mientras, mezcla el tahini, el zumo de limón, el ajo y la sal hasta tener una pasta espesa.
+    es: Mientras, mezcla el tahini, el zumo de limón, el ajo y la sal hasta obtener una pasta espesa.
   - en: Chop the eggplant to shorten its fibers, then beat it into the paste with a fork until pale, with some texture left.
-    fr: Hachez l'aubergine au couteau pour couper les fibres, puis battez-la à la fourchette avec cette pâte, sans chercher à la rendre lisse.
-    es: Pica la berenjena a cuchillo para cortar las hebras y bátela con la pasta usando un tenedor, hasta que se aclare pero conserve textura.
+    fr: Hachez l'aubergine au couteau pour couper les fibres, puis battez-la à la fourchette avec la pâte au tahini, jusqu'à obtenir une purée claire, pas tout à fait lisse.
+    es: Pica la berenjena a cuchillo para cortar las hebras e incorpórala a la pasta batiendo con un tenedor, hasta que la crema se aclare pero conserve textura.
   - uses: [olive-oil, pomegranate-seeds, parsley, pita]
     en: Spread in a shallow bowl, top with the olive oil, pomegranate seeds and parsley, and scoop up with the pita, warmed in a dry pan.
-    fr: Étalez dans une assiette creuse, garnissez d'huile d'olive, de grenade et de persil, et servez avec le pain pita tiédi à la poêle.
+    fr: Étalez dans une assiette creuse, arrosez d'huile d'olive, parsemez de graines de grenade et de persil, et servez avec le pain pita tiédi à la poêle.
     es: Extiéndela en un plato hondo, termina con el aceite, la granada y el perejil y sírvela con el pan de pita calentado en una sartén.

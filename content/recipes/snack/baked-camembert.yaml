@@ -32,22 +32,22 @@ steps:
   - uses: [camembert]
     en: Heat the oven to 190 °C (375 °F). Unwrap the Camembert, set it in a baking dish that just holds it and score the top rind in a crisscross.
     fr: Préchauffez le four à 190 °C (375 °F). Déballez le camembert, posez-le dans un plat juste à sa taille et quadrillez la croûte du dessus.
-    es: Precalienta el horno a 190 °C (375 °F). Desenvuelve el camembert, ponlo en una cazuelita en la que quepa justo y haz unos cortes en rejilla por encima.
+    es: Precalienta el horno a 190 °C (375 °F). Desenvuelve el camembert, ponlo en una cazuelita en la que quepa justo y haz unos cortes en rejilla en la corteza superior.
   - uses: [garlic-clove, thyme-sprig]
     timers: [{en: Camembert, fr: Camembert, es: Camembert}]
     en: Push the garlic and tufts of thyme into the cuts. Bake for 10 minutes, until the top begins to puff.
-    fr: Glissez l'ail et des pointes de thym dans les entailles. Enfournez 10 minutes, jusqu'à ce que le dessus commence à gonfler.
-    es: Mete el ajo y trocitos de tomillo en los cortes. Hornea 10 minutos, hasta que empiece a hincharse.
+    fr: Glissez l'ail et de petits brins de thym dans les entailles. Enfournez 10 minutes, jusqu'à ce que le dessus commence à gonfler.
+    es: Mete el ajo y trocitos de tomillo en los cortes. Hornea 10 minutos, hasta que el queso empiece a hincharse.
   - uses: [baguette, olive-oil]
     en: Meanwhile, slice the baguette thinly, spread it on a baking sheet and brush with the olive oil.
     fr: Pendant ce temps, tranchez finement la baguette, disposez les tranches sur une plaque et badigeonnez-les d'huile d'olive.
     es: Mientras, corta el pan en rebanadas finas, extiéndelas en una bandeja y píntalas con el aceite.
   - uses: [walnuts]
-    timers: [{en: Toasts, fr: Pain, es: Tostadas}]
+    timers: [{en: Toasts, fr: Pain et camembert, es: Tostadas}]
     en: Scatter the walnuts on the cheese and slide the bread in beside it. Bake for 6–8 minutes, until the toasts are golden and the cheese is liquid under its rind.
-    fr: Parsemez le fromage de noix et enfournez le pain à côté. Poursuivez 6 à 8 minutes, jusqu'à ce que le pain soit doré et le fromage coulant sous sa croûte.
-    es: Reparte las nueces sobre el queso y mete el pan al lado. Hornea de 6 a 8 minutos, hasta que el pan se dore y el queso esté líquido bajo la corteza.
+    fr: Parsemez le fromage de noix et enfournez le pain à côté. Poursuivez la cuisson 6 à 8 minutes, jusqu'à ce que le pain soit doré et le fromage coulant sous sa croûte.
+    es: Reparte las nueces sobre el queso y mete también el pan en el horno. Hornea de 6 a 8 minutos, hasta que el pan se dore y el queso esté líquido bajo la corteza.
   - uses: [honey, black-pepper]
     en: Drizzle with the honey, grind over some pepper and start dipping before it sets.
-    fr: Arrosez de miel, donnez un tour de moulin à poivre et servez avant qu'il ne fige.
-    es: Riégalo con la miel, termina con pimienta recién molida y sírvelo antes de que se enfríe.
+    fr: Arrosez de miel, donnez un tour de moulin à poivre et servez avant que le fromage ne fige.
+    es: Riega el queso con la miel, termina con pimienta recién molida y sírvelo antes de que se enfríe.

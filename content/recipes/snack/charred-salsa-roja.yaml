@@ -38,21 +38,21 @@ steps:
   - uses: [tomato, jalapeno, garlic-clove]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Heat the broiler to high. Broil the whole tomatoes, jalapeños and unpeeled garlic on a sheet pan for 10–12 minutes, turning once, until blackened in patches. Take out the garlic as soon as it is soft.
-    fr: Allumez le gril au maximum. Passez-y les tomates et les piments entiers et l'ail en chemise 10 à 12 minutes, en les retournant, jusqu'à ce qu'ils noircissent par endroits. Sortez l'ail dès qu'il est tendre.
-    es: Enciende el grill al máximo. Asa los tomates y los jalapeños enteros y los ajos sin pelar de 10 a 12 minutos, dándoles la vuelta, hasta que tengan manchas negras. Saca los ajos en cuanto estén blandos.
+    fr: Allumez le gril du four au maximum. Sur une plaque, faites griller les tomates entières, les piments et l'ail en chemise 10 à 12 minutes, en les retournant une fois, jusqu'à ce qu'ils noircissent par endroits. Sortez l'ail dès qu'il est tendre.
+    es: Enciende el grill al máximo. Asa los tomates y los jalapeños enteros y los ajos sin pelar de 10 a 12 minutos, dándoles la vuelta una vez, hasta que tengan manchas negras. Saca los ajos en cuanto estén blandos.
   - uses: [corn-tortilla, vegetable-oil, salt 1/4]
     en: Leave them to cool and set the oven to 180 °C (350 °F). Brush the tortillas thinly with the oil, cut into wedges, spread on baking sheets and sprinkle with a little of the salt.
-    fr: Laissez refroidir et réglez le four à 180 °C (350 °F). Badigeonnez les tortillas d'un voile d'huile, coupez-les en triangles, étalez-les sur des plaques et saupoudrez-les d'un peu de sel.
+    fr: Laissez refroidir les légumes et réglez le four à 180 °C (350 °F). Badigeonnez les tortillas d'un voile d'huile, coupez-les en triangles, étalez-les sur des plaques et saupoudrez-les d'un peu de sel.
     es: Déjalos enfriar y pon el horno a 180 °C (350 °F). Pinta las tortillas con el aceite, córtalas en triángulos, extiéndelas en bandejas y échales un poco de sal.
   - timers: [{en: Chips, fr: Chips, es: Totopos}]
     en: Bake for 12–15 minutes, turning halfway, until golden and curling. They crisp further as they cool.
-    fr: Enfournez 12 à 15 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles dorent et se recourbent. Elles durciront en refroidissant.
-    es: Hornea de 12 a 15 minutos, girándolas a media cocción, hasta que se doren y se curven. Al enfriarse quedan más crujientes.
+    fr: Enfournez les tortillas 12 à 15 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles dorent et se recourbent. Elles deviendront croustillantes en refroidissant.
+    es: Hornea de 12 a 15 minutos, dando la vuelta a los totopos a media cocción, hasta que se doren y se curven. Al enfriarse quedan más crujientes.
   - uses: [salt 3/4]
     en: Peel the garlic and stem the jalapeños, seeding them for less heat. Pulse in a blender with the tomatoes, black skin and all, and the remaining salt to a rough purée.
-    fr: Pelez l'ail et équeutez les piments, en les épépinant pour moins de piquant. Mixez-les grossièrement avec les tomates non pelées et le reste du sel.
-    es: Pela los ajos y quita el rabo a los jalapeños, y las semillas si quieres menos picante. Tritúralos solo un poco con los tomates sin pelar y el resto de la sal.
+    fr: Pelez l'ail et équeutez les piments, en les épépinant si vous voulez une salsa plus douce. Mixez le tout grossièrement avec les tomates non pelées et le reste du sel.
+    es: Pela los ajos y quita el tallo a los jalapeños, y también las semillas si quieres menos picante. Tritúralos a golpes cortos con los tomates, con su piel quemada, y el resto de la sal, hasta obtener un puré grueso.
   - uses: [onion, cilantro, lime-juice]
     en: Rinse the onion in cold water and stir it in with the cilantro and lime juice. Serve cool, with the chips.
-    fr: Rincez l'oignon à l'eau froide et ajoutez-le avec la coriandre et le jus de citron vert. Servez frais, avec les chips.
-    es: Pasa la cebolla por agua fría y añádela con el cilantro y el zumo de lima. Sirve la salsa fresca, con los totopos.
+    fr: Rincez l'oignon à l'eau froide et ajoutez-le à la salsa avec la coriandre et le jus de citron vert. Servez frais, avec les chips.
+    es: Pasa la cebolla por agua fría y añádela con el cilantro y el zumo de lima. Sirve la salsa fría, con los totopos.

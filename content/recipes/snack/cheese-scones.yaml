@@ -34,19 +34,19 @@ steps:
   - uses: [flour, baking-powder, salt, cayenne, butter 3/4]
     en: Heat the oven to 220 °C (425 °F). Mix the flour, baking powder, salt and cayenne, then rub in most of the butter with your fingertips until it looks like coarse crumbs.
     fr: Préchauffez le four à 220 °C (425 °F). Mélangez la farine, la levure, le sel et le piment, puis sablez du bout des doigts avec la plus grande partie du beurre.
-    es: Precalienta el horno a 220 °C (425 °F). Mezcla la harina, la levadura, la sal y la cayena e incorpora con los dedos la mayor parte de la mantequilla hasta tener migas gruesas.
+    es: Precalienta el horno a 220 °C (425 °F). Mezcla la harina, la levadura, la sal y la cayena e incorpora con los dedos la mayor parte de la mantequilla hasta obtener migas gruesas.
   - uses: [cheddar 3/4, chives, milk, dijon-mustard]
     en: Toss in the chives and most of the cheddar. Whisk the milk with the mustard, keep back a little for brushing and stir in the rest with a knife, just until it clumps.
-    fr: Ajoutez la ciboulette et la plus grande partie du cheddar. Fouettez le lait et la moutarde, gardez-en un fond pour dorer et incorporez le reste au couteau, juste pour amalgamer.
+    fr: Ajoutez la ciboulette et la plus grande partie du cheddar. Fouettez le lait et la moutarde, gardez un peu de ce mélange pour la dorure et incorporez le reste à la farine avec un couteau, juste assez pour amalgamer la pâte.
     es: Añade el cebollino y la mayor parte del queso. Bate la leche con la mostaza, reserva un poco para pintar e incorpora el resto con un cuchillo, lo justo para unir la masa.
   - en: Turn onto parchment, fold the dough over itself a few times without kneading, and pat into a round as thick as two fingers. Cut into wedges and space them out on a baking sheet.
     fr: Sur du papier cuisson, repliez la pâte quelques fois sans la pétrir et formez un disque épais de deux doigts. Coupez-le en parts et espacez-les sur une plaque.
-    es: Sobre papel de horno, pliega la masa unas cuantas veces sin amasar y forma un disco de dos dedos de grosor. Córtalo en cuñas y sepáralas en una bandeja.
+    es: Sobre papel de horno, pliega la masa unas cuantas veces sin amasar y forma un disco de dos dedos de grosor. Córtalo en cuñas y colócalas separadas en una bandeja.
   - uses: [cheddar 1/4]
     timers: [{en: Scones, fr: Scones, es: Scones}]
     en: Brush the tops with the saved milk and pile on the remaining cheddar. Bake for 15–18 minutes, until well risen and golden underneath.
-    fr: Badigeonnez le dessus du lait réservé et couvrez du reste de cheddar. Enfournez 15 à 18 minutes, jusqu'à ce qu'ils soient bien levés et dorés dessous.
-    es: Píntalos con la leche reservada y cúbrelos con el resto del queso. Hornea de 15 a 18 minutos, hasta que suban y estén dorados por debajo.
+    fr: Badigeonnez le dessus du lait réservé et couvrez du reste de cheddar. Enfournez 15 à 18 minutes, jusqu'à ce que les scones soient bien levés et dorés dessous.
+    es: Pinta los scones con la leche reservada y cúbrelos con el resto del queso. Hornea de 15 a 18 minutos, hasta que suban y estén dorados por debajo.
   - uses: [butter 1/4]
     timers: [{en: "Scones, cooling", fr: Repos des scones, es: Reposo de los scones}]
     en: Cool on a rack for 5 minutes, until the crumb sets, then pull apart and spread with the remaining butter.

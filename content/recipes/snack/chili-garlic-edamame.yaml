@@ -2,7 +2,7 @@ title: {en: Chili-garlic edamame, fr: Edamames à l'ail et au piment, es: Edamam
 short: {en: Spicy edamame, fr: Edamames pimentés, es: Edamame picante}
 description:
   en: Steaming pods in a spicy soy glaze that ends up on your fingers.
-  fr: Des cosses fumantes, laquées de soja pimenté, à manger avec les doigts.
+  fr: Des cosses fumantes, laquées de sauce soja pimentée, à manger avec les doigts.
   es: Vainas humeantes con un glaseado picante de soja, para chuparse los dedos.
 cuisine: japanese
 category: nibbles
@@ -38,13 +38,13 @@ steps:
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
     en: Warm the sesame oil in a large skillet over medium heat. Stir in the garlic and chili flakes for 1 minute, until fragrant but still pale.
     fr: Chauffez l'huile de sésame à feu moyen dans une grande poêle. Faites-y revenir l'ail et le piment 1 minute, sans coloration.
-    es: Calienta el aceite de sésamo a fuego medio en una sartén grande. Rehoga el ajo y los copos de guindilla 1 minuto, sin que tomen color.
+    es: Calienta el aceite de sésamo a fuego medio en una sartén grande. Rehoga el ajo y los copos de guindilla 1 minuto, hasta que suelten su aroma, sin que tomen color.
   - uses: [soy-sauce, mirin]
-    timers: [{en: Glaze, fr: Laquage, es: Glaseado}]
+    timers: [{en: Glaze, fr: Edamames à laquer, es: Glaseado}]
     en: Add the pods, soy sauce and mirin, turn the heat to high and toss for 2 minutes, until the pan is dry and the pods are glossy.
-    fr: Ajoutez les cosses, la sauce soja et le mirin. Faites sauter 2 minutes à feu vif, jusqu'à ce que la sauce ait réduit et les fasse briller.
-    es: Añade las vainas, la salsa de soja y el mirin. Saltea 2 minutos a fuego fuerte, hasta que no quede líquido y brillen.
+    fr: Ajoutez les cosses, la sauce soja et le mirin. Faites sauter 2 minutes à feu vif, jusqu'à ce que la sauce ait réduit et que les cosses soient brillantes.
+    es: Añade las vainas, la salsa de soja y el mirin. Saltea 2 minutos a fuego fuerte, hasta que no quede líquido y las vainas brillen.
   - uses: [sesame-seeds]
     en: Sprinkle with the sesame seeds. Pull the beans out with your teeth, and set out a bowl for the pods, which aren't eaten.
-    fr: Parsemez de graines de sésame. Faites glisser les grains entre les dents et prévoyez un bol pour les cosses, qui ne se mangent pas.
+    fr: Parsemez de graines de sésame. Pressez les cosses entre les dents pour en sortir les grains et prévoyez un bol pour les cosses vides, qui ne se mangent pas.
     es: Espolvorea las semillas de sésamo. Saca los granos con los dientes y ten a mano un cuenco para las vainas, que no se comen.

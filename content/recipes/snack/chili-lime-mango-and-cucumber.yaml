@@ -32,7 +32,7 @@ steps:
   - uses: [lime, salt, paprika, cayenne]
     en: Finely grate a little zest from the limes, saving the fruit. Rub the zest into the salt, paprika and cayenne until it looks like damp red sand.
     fr: Râpez finement un peu de zeste de citron vert et gardez les fruits. Mélangez ce zeste au sel, au paprika et au piment pour obtenir un sel rouge et humide.
-    es: Ralla un poco de piel de lima y reserva las frutas. Mezcla la ralladura con la sal, el pimentón y la cayena hasta que parezca arena roja húmeda.
+    es: Ralla un poco de piel de las limas y resérvalas para exprimirlas. Mezcla la ralladura con la sal, el pimentón y la cayena hasta que parezca arena roja húmeda.
   - uses: [mango]
     en: Peel the mangoes, slice the flesh off each side of the pit and cut it into long spears.
     fr: Épluchez les mangues, levez la chair de chaque côté du noyau et taillez-la en longs bâtonnets.
@@ -44,4 +44,4 @@ steps:
   - uses: [hot-sauce]
     en: Squeeze the limes over the top, shower with the chili salt and add a few drops of hot sauce.
     fr: Pressez les citrons verts par-dessus, poudrez de sel pimenté et ajoutez quelques gouttes de sauce piquante.
-    es: Exprime las limas por encima, espolvorea la sal de chile y termina con unas gotas de salsa picante.
+    es: Exprime las limas por encima, espolvorea la sal especiada y termina con unas gotas de salsa picante.

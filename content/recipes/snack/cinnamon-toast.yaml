@@ -29,12 +29,12 @@ ingredients:
 steps:
   - uses: [butter, sugar, cinnamon, vanilla, salt]
     en: Heat the oven to 180 °C (350 °F). Mash the butter with the sugar, cinnamon, vanilla and salt until evenly brown.
-    fr: Préchauffez le four à 180 °C (350 °F). Travaillez le beurre à la fourchette avec le sucre, la cannelle, la vanille et le sel.
+    fr: Préchauffez le four à 180 °C (350 °F). Travaillez le beurre à la fourchette avec le sucre, la cannelle, la vanille et le sel, jusqu'à ce que la couleur soit uniforme.
     es: Precalienta el horno a 180 °C (350 °F). Trabaja la mantequilla con el azúcar, la canela, la vainilla y la sal hasta que tenga un color uniforme.
   - uses: [bread-slice]
     en: Lay the bread on a baking sheet and spread the butter right to the crusts, since bare corners burn.
-    fr: Posez les tranches de pain sur une plaque et tartinez-les jusqu'aux bords, qui brûleraient sans beurre.
-    es: Coloca las rebanadas de pan en una bandeja y úntalas hasta los bordes, porque las esquinas sin cubrir se queman.
+    fr: Posez les tranches de pain sur une plaque et tartinez-les de ce beurre jusqu'aux bords, sinon ceux-ci brûleraient.
+    es: Coloca las rebanadas de pan en una bandeja y úntalas con la mezcla hasta los bordes, porque las esquinas sin cubrir se queman.
   - timers: [{en: Toast, fr: Tartines, es: Tostadas}]
     en: Bake for 7 minutes, until the butter has sunk into the bread.
     fr: Enfournez 7 minutes, le temps que le beurre imprègne la mie.
@@ -42,4 +42,4 @@ steps:
   - timers: [{en: Sugar crust, fr: Croûte de sucre, es: Costra de azúcar}]
     en: Switch to the broiler and watch for 1–2 minutes, until the sugar bubbles all over. Let it cool to a crust before you bite, as it is scalding.
     fr: Passez sous le gril 1 à 2 minutes en surveillant, jusqu'à ce que le sucre bouillonne. Comme il est brûlant, laissez-le durcir avant de croquer.
-    es: Gratina de 1 a 2 minutos sin perderlas de vista, hasta que el azúcar burbujee. Espera a que se endurezca antes de morder, porque quema.
+    es: Enciende el grill y gratina las tostadas de 1 a 2 minutos sin perderlas de vista, hasta que el azúcar burbujee. Espera a que forme costra antes de comerlas, porque quema.

@@ -39,10 +39,10 @@ steps:
   - uses: [olive-oil, salt]
     timers: [{en: Roast chickpeas, fr: Pois chiches à rôtir, es: Tostar los garbanzos}]
     en: Toss with the olive oil and salt. Roast for 20–25 minutes, shaking now and then, until deep gold and rattling in the pan.
-    fr: Enrobez-les d'huile d'olive et de sel. Faites rôtir 20 à 25 minutes en secouant de temps en temps, jusqu'à ce qu'ils soient bien dorés et sonnent creux.
+    fr: Enrobez-les d'huile d'olive et de sel. Faites rôtir 20 à 25 minutes en secouant de temps en temps, jusqu'à ce qu'ils soient bien dorés et roulent sur la plaque avec un bruit sec.
     es: Mézclalos con el aceite y la sal. Tuéstalos de 20 a 25 minutos, moviendo la bandeja de vez en cuando, hasta que estén bien dorados y suenen al rodar.
   - uses: [ground-cumin, smoked-paprika, sumac, cayenne]
     timers: [{en: "Chickpeas, cooling", fr: Repos des pois chiches, es: Reposo de los garbanzos}]
     en: Toss straight away with the cumin, paprika, sumac and cayenne, which would have burned in the oven. Wait 5 minutes, until fully crunchy, and eat warm.
-    fr: Ajoutez aussitôt le cumin, le paprika, le sumac et le piment, qui auraient brûlé au four. Attendez 5 minutes qu'ils soient bien croquants et servez chaud.
-    es: Añade enseguida el comino, el pimentón, el zumaque y la cayena, que en el horno se quemarían. Espera 5 minutos, hasta que crujan, y tómalos calientes.
+    fr: Ajoutez aussitôt le cumin, le paprika, le sumac et le piment, qui auraient brûlé au four. Attendez 5 minutes que les pois chiches soient bien croquants et servez-les encore chauds.
+    es: Añade enseguida el comino, el pimentón, el zumaque y la cayena, que en el horno se quemarían. Espera 5 minutos, hasta que los garbanzos estén bien crujientes, y tómalos calientes.

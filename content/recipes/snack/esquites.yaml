@@ -21,8 +21,9 @@ picture:
 vibes: [indulgent, adventurous, comforting]
 effort: easy
 servings: 4
-minutes: {active: 20, total: 20}
+minutes: {active: 25, total: 25}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: corn, amount: 500 g, prep: patted-dry}
@@ -39,19 +40,19 @@ ingredients:
 steps:
   - uses: [vegetable-oil, corn]
     timers: [{en: Corn, fr: Maïs, es: Maíz}]
-    en: Heat the oil in a large skillet over high heat. Add the corn and cook for 6–7 minutes, seldom stirring, until well spotted with brown. Stand back, as kernels may jump.
-    fr: Chauffez l'huile à feu vif dans une grande poêle. Faites-y griller le maïs 6 à 7 minutes en remuant peu, jusqu'à ce qu'il soit tacheté de brun. Attention, les grains peuvent sauter.
-    es: Calienta el aceite a fuego fuerte en una sartén grande. Tuesta el maíz de 6 a 7 minutos, removiendo poco, hasta que tenga manchas oscuras. Cuidado, que algún grano salta.
+    en: Heat the oil in a {pan} skillet over high heat. Add the corn and cook for 6–7 minutes, seldom stirring, until well spotted with brown. Stand back, as kernels may jump.
+    fr: Chauffez l'huile à feu vif dans une poêle de {pan}. Faites-y griller le maïs 6 à 7 minutes en remuant peu, jusqu'à ce qu'il soit tacheté de brun. Attention, les grains peuvent sauter.
+    es: Calienta el aceite a fuego fuerte en una sartén de {pan}. Tuesta el maíz de 6 a 7 minutos, removiendo poco, hasta que tenga manchas oscuras. Cuidado, que algún grano salta.
   - uses: [butter, onion, jalapeno, salt]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Lower the heat to medium. Add the butter, onion, jalapeño and salt and stir for 3 minutes, until the onion softens.
-    fr: Baissez à feu moyen. Ajoutez le beurre, l'oignon, le piment et le sel, et remuez 3 minutes, le temps que l'oignon fonde.
-    es: Baja a fuego medio. Añade la mantequilla, la cebolla, el jalapeño y la sal y rehoga 3 minutos, hasta que la cebolla se ablande.
+    fr: Baissez à feu moyen. Ajoutez le beurre, l'oignon, le jalapeño et le sel, et remuez 3 minutes, le temps que l'oignon fonde.
+    es: Añade la mantequilla, la cebolla, el jalapeño y la sal y rehoga 3 minutos a fuego medio, hasta que la cebolla se ablande.
   - uses: [water]
-    timers: [{en: Broth, fr: Jus, es: Caldo}]
+    timers: [{en: Broth, fr: Jus à réduire, es: Caldo}]
     en: Pour in the water, scrape up the browned bits and simmer for 2 minutes, until only a little buttery broth is left.
     fr: Versez l'eau, décollez les sucs et laissez frémir 2 minutes, jusqu'à ce qu'il ne reste qu'un fond de jus.
-    es: Vierte el agua, raspa el fondo y deja hervir 2 minutos, hasta que quede solo un poco de caldito.
+    es: Vierte el agua, raspa el fondo y deja hervir 2 minutos, hasta que quede solo un poco de caldo.
   - uses: [lime-juice, cilantro]
     en: Off the heat, stir in the lime juice and cilantro and spoon into cups.
     fr: Hors du feu, ajoutez le jus de citron vert et la coriandre, puis répartissez dans des gobelets.
@@ -59,4 +60,4 @@ steps:
   - uses: [mayonnaise, queso-fresco, cayenne]
     en: Top with the mayonnaise, queso fresco (or cotija or feta) and cayenne, and let everyone stir their own while it is hot.
     fr: Garnissez de mayonnaise, de queso fresco (ou de feta) et de piment de Cayenne. Chacun mélange sa part tant qu'elle est chaude.
-    es: Termina con la mayonesa, el queso fresco (o feta) y la cayena, y que cada uno remueva el suyo en caliente.
+    es: Termina con la mayonesa, el queso fresco (o cotija o feta) y la cayena. Sirve caliente y deja que cada comensal mezcle su ración.

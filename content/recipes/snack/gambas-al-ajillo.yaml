@@ -39,11 +39,11 @@ steps:
     timers: [{en: Garlic, fr: Ail, es: Ajos}]
     en: Put the olive oil and garlic in a cold {pan} skillet. Cook over medium-low heat for 4–5 minutes, until the edges turn pale gold, then add the chili flakes.
     fr: Mettez l'huile et l'ail dans une poêle froide de {pan}. Chauffez 4 à 5 minutes à feu assez doux, jusqu'à ce que l'ail blondisse, puis ajoutez le piment.
-    es: Pon el aceite y los ajos en frío en una sartén de {pan}. Sofríe a fuego medio-bajo de 4 a 5 minutos, hasta que empiecen a dorarse, y añade los copos de guindilla.
+    es: Pon el aceite y los ajos en frío en una sartén de {pan}. Sofríe a fuego medio-bajo de 4 a 5 minutos, hasta que los ajos empiecen a dorarse, y añade los copos de guindilla.
   - timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
     en: Raise the heat to medium-high and add the shrimp. Cook for 2–3 minutes, turning once, until pink and just opaque in the center.
-    fr: Montez à feu assez vif et ajoutez les crevettes. Cuisez 2 à 3 minutes en les retournant, jusqu'à ce qu'elles soient roses et tout juste opaques à cœur.
-    es: Sube a fuego medio-alto y echa las gambas. Hazlas de 2 a 3 minutos, dándoles la vuelta, hasta que estén rosadas y opacas por dentro.
+    fr: Montez à feu assez vif et ajoutez les crevettes. Faites-les cuire 2 à 3 minutes en les retournant une fois, jusqu'à ce qu'elles soient roses et tout juste opaques à cœur.
+    es: Echa las gambas y saltéalas de 2 a 3 minutos a fuego medio-alto, dándoles la vuelta una vez, hasta que estén rosadas y opacas por dentro.
   - uses: [parsley, baguette]
     en: Throw in the parsley and take the pan straight to the table, with the baguette torn up for dipping.
     fr: Parsemez de persil et portez aussitôt la poêle à table, avec la baguette pour saucer.

@@ -31,13 +31,13 @@ ingredients:
 steps:
   - uses: [water, butter, salt]
     en: Heat the oven to 200 °C (400 °F) and line baking sheets with parchment. In a saucepan over medium heat, bring the water, butter and salt just to a boil.
-    fr: Préchauffez le four à 200 °C (400 °F) et tapissez des plaques de papier cuisson. Portez tout juste à ébullition l'eau, le beurre et le sel à feu moyen.
-    es: Precalienta el horno a 200 °C (400 °F) y forra unas bandejas con papel. Calienta en un cazo el agua, la mantequilla y la sal a fuego medio hasta que rompa a hervir.
+    fr: Préchauffez le four à 200 °C (400 °F) et tapissez des plaques de papier cuisson. Dans une casserole à feu moyen, portez tout juste à ébullition l'eau, le beurre et le sel.
+    es: Precalienta el horno a 200 °C (400 °F) y forra unas bandejas con papel de horno. Calienta en un cazo el agua, la mantequilla y la sal a fuego medio hasta que la mezcla rompa a hervir.
   - uses: [flour]
-    timers: [{en: Drying the paste, fr: Dessécher, es: Secar la masa}]
+    timers: [{en: Drying the paste, fr: Pâte à dessécher, es: Secar la masa}]
     en: Off the heat, tip in all the flour and beat smooth. Stir over medium heat for 2 minutes, until it forms a ball and leaves a film on the pan.
-    fr: Hors du feu, jetez-y la farine d'un coup et mélangez vivement. Desséchez 2 minutes à feu moyen, jusqu'à ce que la pâte forme une boule et laisse une pellicule au fond.
-    es: Fuera del fuego, echa la harina de golpe y remueve con energía. Trabájala 2 minutos a fuego medio, hasta que forme una bola y deje una película en el fondo.
+    fr: Hors du feu, versez la farine d'un coup et mélangez vivement. Desséchez 2 minutes à feu moyen, jusqu'à ce que la pâte forme une boule et laisse une pellicule au fond.
+    es: Fuera del fuego, echa la harina de golpe y remueve con energía. Trabaja la masa 2 minutos a fuego medio, hasta que forme una bola y deje una película en el fondo.
   - uses: [egg]
     timers: [{en: "Paste, cooling", fr: Pâte à tiédir, es: Templar la masa}]
     en: Cool in a bowl for 5 minutes, until just warm. Beat in the eggs a little at a time, stopping when the paste is glossy and hangs from the spoon in a point.
@@ -50,8 +50,8 @@ steps:
   - uses: [gruyere 1/4]
     en: Spoon or pipe walnut-sized mounds onto the sheets, well apart, and top with the remaining Gruyère.
     fr: Dressez à la cuillère ou à la poche des choux gros comme une noix, bien espacés, et parsemez-les du reste de gruyère.
-    es: Forma con cuchara o manga montoncitos como nueces, bien separados, y reparte encima el resto del queso.
+    es: Con una cuchara o una manga pastelera, forma en las bandejas montoncitos del tamaño de una nuez, bien separados, y reparte encima el resto del queso.
   - timers: [{en: Gougères, fr: Gougères, es: Gougères}]
     en: Bake for 22–25 minutes without opening the door, until puffed, firm and browned even in the cracks. Prick each to let out the steam and serve warm.
-    fr: Enfournez 22 à 25 minutes sans ouvrir la porte, jusqu'à ce qu'elles soient gonflées, fermes et dorées jusque dans les fissures. Piquez-les pour libérer la vapeur et servez chaud.
-    es: Hornea de 22 a 25 minutos sin abrir la puerta, hasta que estén infladas y doradas incluso en las grietas. Pínchalas para que salga el vapor y sírvelas calientes.
+    fr: Enfournez 22 à 25 minutes sans ouvrir la porte, jusqu'à ce que les gougères soient gonflées, fermes et dorées jusque dans les fissures. Piquez-les pour libérer la vapeur et servez chaud.
+    es: Hornea de 22 a 25 minutos sin abrir el horno, hasta que las gougères estén infladas, firmes y doradas incluso en las grietas. Pínchalas para que salga el vapor y sírvelas calientes.

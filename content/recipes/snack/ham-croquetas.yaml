@@ -16,7 +16,7 @@ picture:
 vibes: [indulgent, comforting]
 effort: project
 servings: 6
-minutes: {active: 75, total: 335}
+minutes: {active: 75, total: 345}
 needs: [deep-frying]
 smallest: {servings: 3, because: frying}
 ingredients:
@@ -35,7 +35,7 @@ steps:
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Melt the butter in a wide saucepan over medium-low heat and cook the onion for 8 minutes, until soft but not browned. Stir in the ham just until its fat turns clear.
     fr: Faites fondre le beurre dans une sauteuse à feu assez doux et laissez-y suer l'oignon 8 minutes, sans coloration. Ajoutez le jambon, juste le temps que son gras devienne translucide.
-    es: Derrite la mantequilla en una cazuela a fuego medio-bajo y pocha la cebolla 8 minutos, sin que tome color. Añade el jamón y dale unas vueltas, hasta que la grasa se transparente.
+    es: Derrite la mantequilla en una cazuela a fuego medio-bajo y pocha la cebolla 8 minutos, hasta que esté blanda, sin que tome color. Añade el jamón y rehógalo solo hasta que su grasa se transparente.
   - uses: [flour 3/4]
     timers: [{en: Roux, fr: Roux, es: Harina}]
     en: Add three quarters of the flour and stir for 3 minutes, until it smells toasty.
@@ -45,17 +45,17 @@ steps:
     timers: [{en: Béchamel, fr: Béchamel, es: Bechamel}]
     en: Whisk in the milk a ladle at a time. Stir constantly for 15–20 minutes, until very thick and pulling away from the pan. Add the nutmeg and taste before you salt.
     fr: Incorporez le lait louche par louche, au fouet. Remuez sans cesse 15 à 20 minutes, jusqu'à ce que la béchamel, très épaisse, se détache des parois. Ajoutez la muscade et goûtez avant de saler.
-    es: Incorpora la leche cucharón a cucharón, con varillas. Remueve sin parar de 15 a 20 minutos, hasta que espese mucho y se despegue de las paredes. Añade la nuez moscada y rectifica de sal.
+    es: Incorpora la leche cucharón a cucharón, con varillas. Remueve sin parar de 15 a 20 minutos, hasta que la bechamel espese mucho y se despegue de las paredes. Añade la nuez moscada y rectifica de sal.
   - timers: [{en: "Béchamel, chilling", fr: Béchamel au frais, es: Masa en la nevera}]
     en: Spread in a shallow dish and press plastic wrap onto the surface. Once it stops steaming, chill for 4 hours, until firm.
-    fr: Étalez dans un plat et filmez au contact. Une fois tiédie, réservez-la 4 heures au réfrigérateur, jusqu'à ce qu'elle soit ferme.
+    fr: Étalez la béchamel dans un plat et filmez-la au contact. Dès qu'elle ne fume plus, réservez-la 4 heures au réfrigérateur, jusqu'à ce qu'elle soit ferme.
     es: Extiende la masa en una fuente y tápala con film pegado a la superficie. Cuando se temple, enfríala 4 horas en la nevera, hasta que esté firme.
   - uses: [flour 1/4, egg, breadcrumbs]
     en: Shape spoonfuls into logs the size of a cork. Roll them in the remaining flour, then the egg, then the breadcrumbs, leaving no bare spot, or they will burst.
-    fr: Façonnez des croquettes de la taille d'un bouchon. Passez-les dans le reste de farine, l'œuf puis la chapelure, sans laisser de trou, sinon elles éclateront.
-    es: Forma croquetas del tamaño de un corcho. Pásalas por el resto de la harina, el huevo y el pan rallado, sin dejar huecos, para que no revienten.
+    fr: Façonnez des croquettes de la taille d'un bouchon. Passez-les dans le reste de farine, puis dans l'œuf et enfin dans la chapelure, en les enrobant entièrement, sinon elles éclateront.
+    es: Forma croquetas del tamaño de un tapón de corcho. Pásalas por el resto de la harina, el huevo y el pan rallado, cubriéndolas por completo para que no revienten.
   - uses: [vegetable-oil]
     timers: [{en: Croquetas, fr: Croquettes, es: Croquetas}]
     en: Fill a deep pot a third full of oil and heat to 180 °C (350 °F). Fry a few at a time for 2–3 minutes, until golden and hot inside. Drain on paper towels and let them cool a little.
-    fr: Remplissez d'huile une casserole haute jusqu'au tiers et chauffez à 180 °C (350 °F). Faites frire les croquettes par petites quantités, 2 à 3 minutes, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez et laissez un peu tiédir.
-    es: Llena de aceite un tercio de una cazuela honda y caliéntalo a 180 °C (350 °F). Fríe las croquetas en tandas pequeñas, de 2 a 3 minutos, hasta que estén doradas y calientes por dentro. Escúrrelas sobre papel y espera un poco, que queman.
+    fr: Remplissez d'huile une casserole haute jusqu'au tiers et chauffez à 180 °C (350 °F). Faites frire les croquettes par petites quantités, 2 à 3 minutes, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez-les sur du papier absorbant et laissez-les tiédir un peu.
+    es: Llena de aceite una cazuela honda hasta un tercio de su altura y caliéntalo a 180 °C (350 °F). Fríe las croquetas en tandas pequeñas, de 2 a 3 minutos, hasta que estén doradas y calientes por dentro. Escúrrelas sobre papel de cocina y deja que se templen un poco.

@@ -35,11 +35,11 @@ steps:
     timers: [{en: Beat dough, fr: Pâte à battre, es: Batir la masa}]
     en: Mix the flour, yeast, white sugar and salt. Add the water and a quarter of the oil and beat with a spoon for 3 minutes, until sticky and elastic.
     fr: Mélangez la farine, la levure, le sucre et le sel. Ajoutez l'eau et le quart de l'huile, puis battez 3 minutes à la cuillère, jusqu'à obtenir une pâte collante et élastique.
-    es: Mezcla la harina, la levadura, el azúcar blanco y la sal. Añade el agua y un cuarto del aceite y bate con una cuchara 3 minutos, hasta tener una masa pegajosa y elástica.
+    es: Mezcla la harina, la levadura, el azúcar blanco y la sal. Añade el agua y un cuarto del aceite y bate con una cuchara 3 minutos, hasta obtener una masa pegajosa y elástica.
   - timers: [{en: First rise, fr: Première pousse, es: Primer levado}, {en: Second rise, fr: Seconde pousse, es: Segundo levado}]
     en: Cover and leave somewhere warm for 1 hour, until doubled. Knock out the air and leave for another 20 minutes, until puffy again.
-    fr: Couvrez et laissez la pâte doubler de volume 1 heure au chaud. Dégazez, puis laissez regonfler 20 minutes.
-    es: Tapa y deja 1 hora en un sitio cálido, hasta que doble su volumen. Desgasifícala y espera otros 20 minutos, hasta que vuelva a hincharse.
+    fr: Couvrez et laissez lever la pâte 1 heure dans un endroit tiède, jusqu'à ce qu'elle double de volume. Dégazez-la, puis laissez-la regonfler 20 minutes.
+    es: Tápala y déjala 1 hora en un sitio cálido, hasta que doble su volumen. Desgasifícala y espera otros 20 minutos, hasta que vuelva a hincharse.
   - uses: [brown-sugar, cinnamon, walnuts]
     en: Stir together the brown sugar, cinnamon and walnuts, breaking up any lumps.
     fr: Mélangez la cassonade, la cannelle et les cerneaux de noix en écrasant les grumeaux.
@@ -47,13 +47,13 @@ steps:
   - uses: [vegetable-oil 1/4]
     en: Coat your hands and a plate with a little of the oil. Flatten an egg-sized piece of dough in your palm, add a heaped spoonful of filling and pinch the edges firmly over it. Fill the rest.
     fr: Enduisez vos mains et une assiette d'un peu d'huile. Aplatissez dans la paume un pâton gros comme un œuf, déposez-y une bonne cuillerée de garniture et soudez bien les bords. Façonnez les autres.
-    es: Úntate las manos y un plato con un poco de aceite. Aplana en la palma una porción de masa del tamaño de un huevo, pon una cucharada colmada de relleno y ciérrala pellizcando bien. Haz el resto.
+    es: Úntate las manos y un plato con un poco de aceite. Aplana en la palma una porción de masa del tamaño de un huevo, pon una cucharada colmada de relleno y ciérrala pellizcando bien. Repite con el resto de la masa.
   - uses: [vegetable-oil 1/2]
-    timers: [{en: Seam side, fr: Côté soudure, es: Lado del cierre}]
+    timers: [{en: Sealing hotteok, fr: Hotteok côté soudure, es: Sellar los hotteok}]
     en: Heat the remaining oil in a large nonstick pan over medium heat. Add a few balls, seam down, and cook for 1 minute, until sealed. Flip and press to a finger's thickness with a greased spatula.
-    fr: Chauffez le reste de l'huile à feu moyen dans une grande poêle antiadhésive. Saisissez quelques boules 1 minute, côté soudure, pour les sceller. Retournez et aplatissez à un doigt d'épaisseur avec une spatule huilée.
-    es: Calienta el resto del aceite a fuego medio en una sartén grande antiadherente. Sella unas cuantas bolas 1 minuto, con el cierre abajo. Gíralas y aplástalas con una espátula engrasada hasta un dedo de grosor.
+    fr: Chauffez le reste de l'huile à feu moyen dans une grande poêle antiadhésive. Saisissez quelques boules 1 minute, côté soudure, pour les sceller. Retournez-les et aplatissez-les à un doigt d'épaisseur avec une spatule huilée.
+    es: Calienta el resto del aceite a fuego medio en una sartén grande antiadherente. Sella unas cuantas bolas 1 minuto, con el cierre hacia abajo. Dales la vuelta y aplástalas con una espátula engrasada hasta dejarlas de un dedo de grosor.
   - timers: [{en: Hotteok, fr: Hotteok, es: Hotteok}, {en: "Hotteok, cooling", fr: Hotteok à tiédir, es: Templar los hotteok}]
     en: Cover and cook over medium-low heat for 4–5 minutes, turning once, until golden and puffed. Wait 3 minutes before biting, as the syrup inside is scalding.
-    fr: Couvrez et cuisez 4 à 5 minutes à feu assez doux, en retournant, jusqu'à ce qu'ils soient dorés et gonflés. Attendez 3 minutes avant de croquer, car le sirop est brûlant.
-    es: Tapa y cocina a fuego medio-bajo de 4 a 5 minutos, dándoles la vuelta, hasta que se doren y se inflen. Espera 3 minutos antes de morder, porque el almíbar abrasa.
+    fr: Couvrez et cuisez 4 à 5 minutes à feu assez doux, en retournant les galettes une fois, jusqu'à ce qu'elles soient dorées et gonflées. Attendez 3 minutes avant de croquer, car le sirop est brûlant.
+    es: Tapa y cocina los hotteok a fuego medio-bajo de 4 a 5 minutos, dándoles la vuelta una vez, hasta que se doren y se inflen. Espera 3 minutos antes de comerlos, porque el almíbar del interior quema mucho.

@@ -30,14 +30,14 @@ steps:
     es: Precalienta el horno a 150 °C (300 °F). Quita los tallos a la col, rompe las hojas en trozos grandes, lávalas y sécalas del todo, o quedarán blandas.
   - uses: [olive-oil, garlic-powder, salt]
     en: Rub the olive oil into every frill with your fingers, then toss with the garlic powder and salt.
-    fr: Massez les feuilles avec l'huile d'olive jusque dans les replis, puis saupoudrez d'ail et de sel.
-    es: Masajea las hojas con el aceite, llegando a todos los rizos, y sazónalas con el ajo en polvo y la sal.
+    fr: Massez les feuilles avec l'huile d'olive jusque dans les replis, puis mélangez-les avec l'ail en poudre et le sel.
+    es: Masajea las hojas con el aceite, hasta impregnar todos los pliegues, y sazónalas con el ajo en polvo y la sal.
   - timers: [{en: Kale, fr: Chou kale, es: Kale}]
     en: Spread on sheet pans with no leaves overlapping. Bake for 16–20 minutes, swapping the pans halfway, until dry and rustling but still green. Brown kale is bitter.
-    fr: Étalez sur des plaques sans superposer. Enfournez 16 à 20 minutes en intervertissant les plaques à mi-cuisson. Les feuilles doivent sécher en restant vertes, car elles deviennent amères en brunissant.
-    es: Extiéndelas en bandejas sin que se monten. Hornea de 16 a 20 minutos, cambiando las bandejas a media cocción, hasta que estén secas pero aún verdes. Si se tuestan, amargan.
+    fr: Étalez les feuilles sur des plaques sans les superposer. Enfournez 16 à 20 minutes en intervertissant les plaques à mi-cuisson. Les feuilles doivent sécher en restant vertes, car elles deviennent amères en brunissant.
+    es: Extiéndelas en bandejas sin que se solapen. Hornea de 16 a 20 minutos, intercambiando las bandejas a media cocción, hasta que las hojas estén secas pero aún verdes. Si se tuestan, amargan.
   - uses: [lemon-zest]
-    timers: [{en: "Kale, cooling", fr: Repos des chips, es: Reposo del kale}]
+    timers: [{en: "Kale, cooling", fr: Repos des chips, es: Reposo de las hojas}]
     en: Sprinkle with the lemon zest and leave on the pans for 3 minutes, until brittle.
-    fr: Parsemez de zeste de citron et laissez 3 minutes sur les plaques, le temps qu'elles deviennent cassantes.
-    es: Reparte la ralladura de limón y déjalas 3 minutos en las bandejas, hasta que estén quebradizas.
+    fr: Parsemez de zeste de citron et laissez 3 minutes sur les plaques, le temps que les chips deviennent cassantes.
+    es: Espolvoréalas con la ralladura de limón y déjalas 3 minutos en las bandejas, hasta que estén quebradizas.

@@ -38,12 +38,12 @@ ingredients:
 steps:
   - uses: [black-beans, chipotle, ground-cumin]
     en: Heat the oven to 200 °C (400 °F) and line a sheet pan with parchment. Stir the beans with the chipotle paste and cumin, crushing some so that they cling.
-    fr: Préchauffez le four à 200 °C (400 °F) et tapissez une plaque de papier cuisson. Mélangez les haricots, la pâte de chipotle et le cumin en les écrasant un peu.
-    es: Precalienta el horno a 200 °C (400 °F) y forra una bandeja con papel. Mezcla los frijoles con la pasta de chipotle y el comino, aplastándolos un poco.
+    fr: Préchauffez le four à 200 °C (400 °F) et tapissez une plaque de papier cuisson. Mélangez les haricots, en les écrasant un peu, avec la pâte de chipotle et le cumin.
+    es: Precalienta el horno a 200 °C (400 °F) y forra una bandeja con papel de horno. Mezcla los frijoles con la pasta de chipotle y el comino, aplastándolos un poco.
   - uses: [tortilla-chips, cheddar, jalapeno]
     en: Spread half the tortilla chips on the pan and scatter with half the beans and cheddar. Repeat the layers, going right to the edges, and top with the jalapeño.
-    fr: Étalez la moitié des chips sur la plaque et couvrez de la moitié des haricots et du cheddar. Recommencez sans oublier les bords, puis parsemez de piment.
-    es: Extiende la mitad de los totopos y reparte encima la mitad de los frijoles y del queso. Repite las capas, llegando a los bordes, y termina con el jalapeño.
+    fr: Étalez la moitié des chips sur la plaque et couvrez de la moitié des haricots et du cheddar. Répétez ces couches en garnissant bien jusqu'aux bords, puis parsemez de jalapeño.
+    es: Extiende en la bandeja la mitad de los totopos y reparte encima la mitad de los frijoles y del queso. Repite las capas, llegando a los bordes, y termina con el jalapeño.
   - timers: [{en: Nachos, fr: Nachos, es: Nachos}]
     en: Bake for 7–9 minutes, until the cheese has melted right through and the tips of the chips are browning.
     fr: Enfournez 7 à 9 minutes, jusqu'à ce que le fromage soit fondu à cœur et que la pointe des chips brunisse.
@@ -51,7 +51,7 @@ steps:
   - uses: [tomato, red-onion, cilantro, lime-juice, salt]
     en: Meanwhile, toss the tomatoes, onion and cilantro with the lime juice and salt.
     fr: Pendant ce temps, assaisonnez les tomates, l'oignon et la coriandre avec le jus de citron vert et le sel.
-    es: Mientras, aliña los tomates, la cebolla y el cilantro con el zumo de lima y la sal.
+    es: Mientras, aliña los tomates, la cebolla y el cilantro con el zumo de lima y la sal para hacer un pico de gallo.
   - uses: [sour-cream]
     en: Spoon the salsa over the nachos, leaving its juice behind, dot with the sour cream and eat while hot.
     fr: Répartissez cette salsa, sans son jus, sur les nachos, ajoutez des touches de crème et servez bien chaud.

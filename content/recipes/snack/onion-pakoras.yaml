@@ -16,7 +16,7 @@ picture:
 vibes: [cozy, indulgent, adventurous]
 effort: medium
 servings: 4
-minutes: {active: 35, total: 50}
+minutes: {active: 35, total: 55}
 needs: [deep-frying]
 smallest: {servings: 2, because: frying}
 ingredients:
@@ -36,7 +36,7 @@ steps:
   - uses: [onion, salt]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: Scrunch the onions with the salt in a bowl and leave for 15 minutes, until limp and wet. Keep the juice, which will make the batter.
-    fr: Malaxez les oignons avec le sel et laissez-les 15 minutes, jusqu'à ce qu'ils soient souples et humides. Gardez leur jus, il liera la pâte.
+    fr: Malaxez les oignons avec le sel et laissez-les dégorger 15 minutes, jusqu'à ce qu'ils soient souples et humides. Gardez leur jus, qui liera la pâte.
     es: Estruja la cebolla con la sal en un bol y déjala 15 minutos, hasta que esté blanda y húmeda. No tires el jugo, que ligará la masa.
   - uses: [green-chili, ginger, cilantro, cumin-seeds, turmeric]
     en: Mix in the chilies, ginger, cilantro, cumin seeds and turmeric.
@@ -45,16 +45,16 @@ steps:
   - uses: [chickpea-flour, cornstarch, water]
     en: Work in the chickpea flour and cornstarch, then only as much of the water as it takes to coat every strand in a thick, sticky paste.
     fr: Incorporez la farine de pois chiche et la fécule, puis juste assez d'eau pour enrober chaque lamelle d'une pâte épaisse et collante.
-    es: Incorpora la harina de garbanzo y la maicena, y después solo el agua necesaria para que una pasta espesa envuelva cada tira.
+    es: Incorpora la harina de garbanzo y la maicena, y después solo el agua necesaria para que una pasta espesa envuelva cada tira de cebolla.
   - uses: [vegetable-oil]
     en: Fill a deep pot a third full of oil and heat it to 175 °C (350 °F). A speck of batter should sizzle and rise at once.
-    fr: Remplissez une casserole haute d'huile au tiers et chauffez à 175 °C (350 °F). Une goutte de pâte doit remonter aussitôt en grésillant.
-    es: Llena una cazuela honda de aceite hasta un tercio y caliéntalo a 175 °C (350 °F). Una gota de masa debe subir enseguida burbujeando.
+    fr: Remplissez d'huile une casserole haute jusqu'au tiers et chauffez à 175 °C (350 °F). Une goutte de pâte doit remonter aussitôt en grésillant.
+    es: Llena de aceite una cazuela honda hasta un tercio de su altura y caliéntalo a 175 °C (350 °F). Una gota de masa debe subir enseguida burbujeando.
   - timers: [{en: Pakoras, fr: Pakoras, es: Pakoras}]
     en: Slip in loose, straggly spoonfuls, a few at a time. Fry for 4–5 minutes, turning, until deep gold with no wet batter inside.
-    fr: Déposez-y des cuillerées de préparation, sans les tasser et en plusieurs fois. Laissez frire 4 à 5 minutes en les retournant, jusqu'à ce qu'elles soient bien dorées et cuites à cœur.
-    es: Echa cucharadas de la mezcla, sin apretarlas y por tandas. Fríelas de 4 a 5 minutos, girándolas, hasta que estén muy doradas y sin masa cruda dentro.
+    fr: Déposez-y des cuillerées de préparation, sans les tasser et en plusieurs fois. Laissez frire les pakoras 4 à 5 minutes en les retournant, jusqu'à ce qu'ils soient bien dorés et cuits à cœur.
+    es: Echa cucharadas de la mezcla, sin apretarlas y por tandas. Fríe las pakoras de 4 a 5 minutos, dándoles la vuelta, hasta que estén muy doradas y sin masa cruda dentro.
   - uses: [lemon]
     en: Drain on a rack and eat piping hot, with a squeeze of lemon.
-    fr: Égouttez sur une grille et dégustez brûlant, avec un filet de citron.
+    fr: Égouttez sur une grille et dégustez brûlant, avec un filet de jus de citron.
     es: Escúrrelas en una rejilla y cómelas muy calientes, con unas gotas de limón.

@@ -35,22 +35,22 @@ steps:
   - uses: [chicken-wing]
     en: Heat the oven to 220 °C (425 °F) and set a rack in a foil-lined sheet pan. Cut the wings apart at the joints, discard the tips and pat very dry.
     fr: Préchauffez le four à 220 °C (425 °F) et posez une grille sur une plaque couverte de papier d'aluminium. Coupez les ailes aux articulations, jetez les pointes et épongez bien.
-    es: Precalienta el horno a 220 °C (425 °F) y pon una rejilla sobre una bandeja forrada con papel de aluminio. Corta las alitas por las articulaciones, desecha las puntas y sécalas muy bien.
+    es: Precalienta el horno a 220 °C (425 °F) y pon una rejilla sobre una bandeja forrada con papel de aluminio. Corta las alitas por las articulaciones, desecha las puntas y seca muy bien los trozos.
   - uses: [baking-powder, salt, garlic-powder]
     en: Toss them with the baking powder, salt and garlic powder, which will dry and blister the skin. Space them out on the rack and wash your hands.
-    fr: Enrobez-les de levure chimique, de sel et d'ail en poudre, qui feront croustiller la peau. Espacez-les sur la grille et lavez-vous les mains.
-    es: Mézclalas con la levadura química, la sal y el ajo en polvo, que dejarán la piel crujiente. Sepáralas sobre la rejilla y lávate las manos.
+    fr: Enrobez les ailes de levure chimique, de sel et d'ail en poudre, qui feront croustiller la peau. Espacez-les sur la grille et lavez-vous les mains.
+    es: Mezcla las alitas con la levadura química, la sal y el ajo en polvo, que dejarán la piel crujiente. Colócalas separadas sobre la rejilla y lávate las manos.
   - timers: [{en: Wings, fr: Ailes, es: Alitas}]
     en: Roast for 45–50 minutes, turning halfway, until browned, crisp and at least 74 °C (165 °F) next to the bone.
-    fr: Faites rôtir 45 à 50 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles soient dorées, croustillantes et à 74 °C (165 °F) au moins près de l'os.
+    fr: Faites rôtir les ailes 45 à 50 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles soient dorées, croustillantes et à 74 °C (165 °F) au moins près de l'os.
     es: Ásalas de 45 a 50 minutos, dándoles la vuelta a media cocción, hasta que estén doradas, crujientes y al menos a 74 °C (165 °F) junto al hueso.
   - uses: [blue-cheese, sour-cream, lemon-juice]
     en: Meanwhile, mash the blue cheese into the sour cream and lemon juice, and chill.
     fr: Pendant ce temps, écrasez le bleu avec la crème et le jus de citron, puis réservez au frais.
-    es: Mientras, aplasta el queso azul con la nata agria y el zumo de limón y guárdalo en la nevera.
+    es: Mientras, aplasta el queso azul con la nata agria y el zumo de limón y guarda esta crema en la nevera.
   - uses: [butter, hot-sauce, honey]
     en: Melt the butter over low heat and whisk in the honey and hot sauce, ideally a mild, vinegary cayenne one. Don't let it boil.
-    fr: Faites fondre le beurre à feu doux et fouettez-le, sans faire bouillir, avec le miel et la sauce piquante, choisie vinaigrée et pas trop forte.
+    fr: Faites fondre le beurre à feu doux et incorporez au fouet le miel et la sauce piquante, de préférence vinaigrée et pas trop forte. Ne laissez pas bouillir.
     es: Derrite la mantequilla a fuego bajo y bátela, sin que hierva, con la miel y la salsa picante, mejor una suave y avinagrada.
   - uses: [celery-stalk]
     en: Toss the hot wings with the sauce in a clean bowl and serve with the celery and the dip.

@@ -34,19 +34,19 @@ steps:
     fr: Préchauffez le four à 200 °C (400 °F). Portez à franche ébullition le lait, l'huile et le sel dans une petite casserole, à feu moyen.
     es: Precalienta el horno a 200 °C (400 °F). Pon la leche, el aceite y la sal en un cazo a fuego medio hasta que hiervan con fuerza.
   - uses: [tapioca-starch]
-    timers: [{en: Scalded starch, fr: Fécule ébouillantée, es: Almidón escaldado}]
+    timers: [{en: Scalded starch, fr: Fécule à tiédir, es: Almidón escaldado}]
     en: Pour it, still boiling, over the tapioca starch and stir; it will look dry and lumpy. Leave for 10 minutes, until cool enough to handle.
     fr: Versez le liquide bouillant sur la fécule de tapioca et remuez. Le mélange reste sec et grumeleux. Laissez tiédir 10 minutes, jusqu'à ce qu'il ne brûle plus les doigts.
-    es: Viértelo hirviendo sobre el almidón de yuca y remueve; quedará seco y con grumos. Espera 10 minutos, hasta que puedas tocarlo.
+    es: Vierte el líquido hirviendo sobre el almidón de yuca y remueve; la mezcla quedará seca y con grumos. Espera 10 minutos, hasta que puedas tocarla sin quemarte.
   - uses: [egg, parmesan, mozzarella]
     timers: [{en: Kneading the dough, fr: Pétrissage de la pâte, es: Amasado}]
     en: Work in the egg, then the Parmesan and mozzarella. Knead in the bowl for 4–5 minutes, until the crumbs become a soft, slightly tacky dough.
     fr: Incorporez l'œuf, puis le parmesan et la mozzarella. Pétrissez 4 à 5 minutes dans le saladier, jusqu'à obtenir une pâte souple et un peu collante.
-    es: Incorpora el huevo y después el parmesano y la mozzarella. Amasa en el bol de 4 a 5 minutos, hasta tener una masa blanda y algo pegajosa.
+    es: Incorpora el huevo y después el parmesano y la mozzarella. Amasa en el bol de 4 a 5 minutos, hasta obtener una masa blanda y algo pegajosa.
   - en: With wet hands, roll into walnut-sized balls and space them well apart on a parchment-lined baking sheet.
     fr: Les mains mouillées, roulez des boules de la taille d'une noix et espacez-les sur une plaque tapissée de papier cuisson.
     es: Con las manos mojadas, forma bolas del tamaño de una nuez y colócalas separadas en una bandeja con papel de horno.
   - timers: [{en: Rolls, fr: Petits pains, es: Panecillos}]
     en: Bake for 20–24 minutes, until puffed, cracked and freckled with gold. Eat them hot; the middle is meant to be chewy.
-    fr: Enfournez 20 à 24 minutes, jusqu'à ce qu'ils soient gonflés, craquelés et tachetés d'or. Mangez-les chauds, le cœur doit rester élastique.
+    fr: Enfournez 20 à 24 minutes, jusqu'à ce que les petits pains soient gonflés, craquelés et tachetés d'or. Mangez-les chauds ; le cœur doit rester élastique.
     es: Hornea de 20 a 24 minutos, hasta que se inflen, se agrieten y tengan motas doradas. Cómelos calientes; el centro debe quedar elástico.

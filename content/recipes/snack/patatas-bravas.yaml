@@ -17,7 +17,7 @@ picture:
 vibes: [comforting, indulgent, cozy]
 effort: medium
 servings: 4
-minutes: {active: 45, total: 60}
+minutes: {active: 50, total: 70}
 needs: [blender, deep-frying]
 smallest: {servings: 2, because: blend}
 ingredients:
@@ -41,21 +41,21 @@ steps:
   - uses: [smoked-paprika, cayenne, flour, vegetable-stock]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Off the heat, so that they don't scorch, stir in the paprika, cayenne and flour. Whisk in the stock and simmer over low heat for 8 minutes, until it coats a spoon.
-    fr: Hors du feu, pour ne pas les brûler, ajoutez le paprika, le piment et la farine. Délayez avec le bouillon et laissez frémir 8 minutes à feu doux, jusqu'à ce que la sauce nappe la cuillère.
-    es: Fuera del fuego, para que no se quemen, añade el pimentón, la cayena y la harina. Deslíe con el caldo y cuece 8 minutos a fuego bajo, hasta que la salsa nape la cuchara.
+    fr: Ajoutez le paprika, le piment et la farine hors du feu, pour qu'ils ne brûlent pas. Délayez avec le bouillon et laissez frémir 8 minutes à feu doux, jusqu'à ce que la sauce nappe la cuillère.
+    es: Añade el pimentón, la cayena y la harina fuera del fuego, para que no se quemen. Deslíe con el caldo y cuece 8 minutos a fuego bajo, hasta que la salsa nape la cuchara.
   - uses: [sherry-vinegar, salt 1/4]
     en: Blend the sauce smooth with the vinegar and a quarter of the salt, and keep it warm.
     fr: Mixez finement la sauce avec le vinaigre et le quart du sel, puis gardez-la au chaud.
     es: Tritura la salsa con el vinagre y una cuarta parte de la sal y mantenla caliente.
   - uses: [potato, vegetable-oil]
     timers: [{en: 'Potatoes, first fry', fr: 'Pommes de terre, premier bain', es: 'Patatas, primera fritura'}]
-    en: Cut the potatoes into rough bite-size chunks and dry them well. Fill a wide, deep pot a third full of vegetable oil and heat to 140 °C (285 °F). Fry for 10–12 minutes, until tender but pale, and lift out.
-    fr: Coupez les pommes de terre en gros dés irréguliers et séchez-les. Remplissez une grande cocotte d'huile neutre au tiers et chauffez à 140 °C (285 °F). Pochez-les 10 à 12 minutes, pour les attendrir sans les colorer, puis sortez-les.
-    es: Corta las patatas en trozos irregulares y sécalas. Llena una cazuela honda de aceite de girasol hasta un tercio y caliéntalo a 140 °C (285 °F). Fríelas de 10 a 12 minutos, hasta que estén tiernas y sin color, y sácalas.
+    en: Cut the potatoes into rough bite-size chunks and dry them well. Fill a wide, deep pot a third full of vegetable oil and heat to 140 °C (285 °F). Fry, in batches if they crowd the pot, for 10–12 minutes, until tender but pale, and lift out.
+    fr: Coupez les pommes de terre en gros dés irréguliers et séchez-les. Remplissez d'huile neutre une grande cocotte jusqu'au tiers et chauffez à 140 °C (285 °F). Faites-y frire les dés, en plusieurs fois au besoin, 10 à 12 minutes, pour les attendrir sans les colorer, puis sortez-les.
+    es: Corta las patatas en trozos irregulares del tamaño de un bocado y sécalas. Llena de aceite de girasol una cazuela honda hasta un tercio de su altura y caliéntalo a 140 °C (285 °F). Fríelas, por tandas si hace falta, de 10 a 12 minutos, hasta que estén tiernas, sin dorarse, y sácalas.
   - timers: [{en: 'Potatoes, second fry', fr: 'Pommes de terre, second bain', es: 'Patatas, segunda fritura'}]
     en: Raise the oil to 190 °C (375 °F). Fry the potatoes again in batches for 3–4 minutes, until deep gold and crisp, and drain on paper towels.
     fr: Montez l'huile à 190 °C (375 °F). Replongez-y les pommes de terre en plusieurs fois, 3 à 4 minutes, jusqu'à ce qu'elles soient dorées et croustillantes, et égouttez sur du papier absorbant.
-    es: Sube el aceite a 190 °C (375 °F). Vuelve a freírlas por tandas de 3 a 4 minutos, hasta que estén doradas y crujientes, y escúrrelas sobre papel.
+    es: Sube la temperatura del aceite a 190 °C (375 °F). Vuelve a freír las patatas por tandas de 3 a 4 minutos, hasta que estén doradas y crujientes, y escúrrelas sobre papel de cocina.
   - uses: [salt 3/4]
     en: Toss with the remaining salt, spoon the sauce over and serve at once with toothpicks.
     fr: Saupoudrez du reste de sel, nappez de sauce et servez aussitôt avec des piques.

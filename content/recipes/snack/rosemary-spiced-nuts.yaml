@@ -36,16 +36,16 @@ steps:
     fr: Préchauffez le four à 170 °C (340 °F). Fouettez dans un saladier le sirop d'érable, l'huile, le paprika, le piment et le sel.
     es: Precalienta el horno a 170 °C (340 °F). Bate en un bol grande el sirope, el aceite, el pimentón, la cayena y la sal.
   - uses: [almonds, cashews, pecans]
-    timers: [{en: 'Nuts, add rosemary', fr: 'Fruits secs, puis romarin', es: 'Frutos secos, añadir romero'}]
+    timers: [{en: 'Nuts, add rosemary', fr: 'Ajouter le romarin', es: 'Frutos secos, añadir romero'}]
     en: Coat the almonds, cashews and pecans in the glaze and spread on a parchment-lined sheet pan. Roast for 8 minutes, until the syrup bubbles.
-    fr: Enrobez-en les amandes, les noix de cajou et les noix de pécan, puis étalez-les sur une plaque tapissée de papier cuisson. Enfournez 8 minutes, jusqu'à ce que le sirop bouillonne.
+    fr: Enrobez de ce mélange les amandes, les noix de cajou et les noix de pécan, puis étalez-les sur une plaque tapissée de papier cuisson. Enfournez 8 minutes, jusqu'à ce que le sirop bouillonne.
     es: Baña en la mezcla las almendras, los anacardos y las nueces pecanas y extiéndelos en una bandeja con papel de horno. Hornea 8 minutos, hasta que el sirope burbujee.
   - uses: [rosemary-sprig]
     timers: [{en: Nuts, fr: Fruits secs, es: Frutos secos}]
     en: Strip and finely chop the rosemary and stir it through. Roast for another 5–6 minutes, until the cashews are deep gold.
-    fr: Effeuillez le romarin, hachez-le finement et mélangez-le aux fruits secs. Poursuivez 5 à 6 minutes, jusqu'à ce que les noix de cajou soient bien dorées.
+    fr: Effeuillez le romarin, hachez-le finement et mélangez-le aux fruits secs. Poursuivez la cuisson 5 à 6 minutes, jusqu'à ce que les noix de cajou soient bien dorées.
     es: Deshoja el romero, pícalo fino y mézclalo con los frutos secos. Hornea de 5 a 6 minutos más, hasta que los anacardos estén bien dorados.
-  - timers: [{en: Glaze setting, fr: Prise du glaçage, es: Glaseado}]
+  - timers: [{en: Glaze setting, fr: Repos des fruits secs, es: Glaseado}]
     en: Leave on the pan for 5 minutes, until the glaze turns crisp. Break up the clusters and serve warm.
-    fr: Laissez durcir le glaçage 5 minutes sur la plaque. Séparez les fruits secs et servez-les encore chauds.
-    es: Déjalos 5 minutos en la bandeja, hasta que el glaseado se endurezca. Sepáralos y sírvelos aún calientes.
+    fr: Laissez reposer 5 minutes sur la plaque, jusqu'à ce que l'enrobage soit croquant. Séparez les fruits secs et servez-les encore chauds.
+    es: Déjalos 5 minutos en la bandeja, hasta que el glaseado se endurezca. Separa los que estén pegados y sírvelos aún calientes.

@@ -45,7 +45,7 @@ steps:
   - uses: [garlic-clove, rice-vinegar, soy-sauce, sugar, sesame-oil, chili-flakes]
     en: Stir the garlic, vinegar, soy sauce, sugar, sesame oil and chili flakes in a serving bowl until the sugar dissolves.
     fr: Dans un saladier, mélangez l'ail, le vinaigre, la sauce soja, le sucre, l'huile de sésame et le piment jusqu'à ce que le sucre soit dissous.
-    es: Remueve en una ensaladera el ajo, el vinagre, la salsa de soja, el azúcar, el aceite y los copos de guindilla hasta disolver el azúcar.
+    es: Remueve en una ensaladera el ajo, el vinagre, la salsa de soja, el azúcar, el aceite de sésamo y los copos de guindilla hasta disolver el azúcar.
   - uses: [cilantro, sesame-seeds]
     en: Shake the cucumber dry and toss it in the dressing with the cilantro and sesame seeds. Eat while it is cold and crunchy.
     fr: Égouttez bien le concombre et mélangez-le à la sauce avec la coriandre et les graines de sésame. Dégustez-le froid et croquant.

@@ -27,17 +27,17 @@ steps:
   - uses: [butter]
     timers: [{en: Butter, fr: Beurre, es: Mantequilla}]
     en: Melt the butter in a small pan over low heat and let it bubble for 2 minutes, until the sputtering dies down. With its water gone, it won't make the popcorn soggy.
-    fr: Faites fondre le beurre à feu doux et laissez-le grésiller 2 minutes, jusqu'à ce qu'il cesse de crépiter. Débarrassé de son eau, il ne ramollira pas le pop-corn.
+    fr: Faites fondre le beurre à feu doux et laissez-le mousser 2 minutes, jusqu'à ce qu'il cesse de crépiter. Débarrassé de son eau, il ne ramollira pas le pop-corn.
     es: Derrite la mantequilla en un cazo a fuego bajo y déjala burbujear 2 minutos, hasta que deje de chisporrotear. Así pierde el agua y no ablanda las palomitas.
   - uses: [vegetable-oil, popcorn-kernels]
-    en: Heat the oil with a few of the popcorn kernels in a large covered pot over medium heat. When they pop, add the rest, cover again and shake to coat.
-    fr: Chauffez l'huile à feu moyen dans un grand faitout couvert, avec quelques grains de maïs. Dès qu'ils éclatent, versez les autres, couvrez et secouez.
-    es: Calienta el aceite a fuego medio en una olla grande tapada, con unos granos de maíz. Cuando exploten, echa el resto, vuelve a tapar y agita.
+    en: Heat the oil with a few of the popcorn kernels in a large covered pot over medium heat. When they pop, add the rest, cover again and shake to coat. If they would not fit in a single layer, pop them in batches.
+    fr: Chauffez l'huile à feu moyen dans un grand faitout couvert, avec quelques grains de maïs. Dès qu'ils éclatent, versez les autres, couvrez et secouez. S'ils ne tiennent pas en une seule couche, procédez en plusieurs fois.
+    es: Calienta el aceite a fuego medio en una olla grande tapada, con unos granos de maíz. Cuando exploten, echa el resto, vuelve a tapar y agita la olla. Si no caben en una sola capa, hazlos por tandas.
   - timers: [{en: Popcorn, fr: Pop-corn, es: Palomitas}]
     en: Cook for 3–4 minutes, shaking often, with the lid open a crack on the far side to let out steam. Take it off the heat when you hear only the odd pop.
-    fr: Laissez éclater 3 à 4 minutes en secouant souvent, couvercle à peine entrouvert pour laisser sortir la vapeur. Retirez du feu quand les claquements s'espacent.
-    es: Cocina de 3 a 4 minutos, agitando a menudo y con la tapa apenas entreabierta para que salga el vapor. Retira cuando solo se oiga algún estallido suelto.
+    fr: Laissez éclater le maïs 3 à 4 minutes en secouant souvent, couvercle à peine entrouvert pour laisser sortir la vapeur. Retirez du feu quand les claquements s'espacent.
+    es: Cocina de 3 a 4 minutos, agitando a menudo y con la tapa apenas entreabierta para que salga el vapor. Aparta la olla del fuego cuando solo se oiga algún estallido suelto.
   - uses: [salt]
     en: Tip into a very large bowl. Drizzle with the butter and sprinkle with the salt in stages, tossing as you go.
-    fr: Versez dans un très grand saladier. Ajoutez le beurre et le sel en plusieurs fois, en faisant sauter le pop-corn.
-    es: Pásalas a un bol muy grande. Añade la mantequilla y la sal en varias veces, removiendo para que se repartan.
+    fr: Versez dans un très grand saladier. Ajoutez le beurre et le sel en plusieurs fois, en mélangeant bien le pop-corn.
+    es: Pasa las palomitas a un bol muy grande. Añade la mantequilla y la sal en varias veces, removiendo para que se repartan.

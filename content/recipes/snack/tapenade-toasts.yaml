@@ -32,10 +32,10 @@ steps:
   - uses: [capers, anchovy, garlic-clove, thyme-sprig]
     en: Grind the capers, anchovies, garlic and thyme to a paste in a mortar, or chop and crush them with a knife.
     fr: Réduisez en pâte les câpres, les anchois, l'ail et le thym, au mortier ou au couteau.
-    es: Maja las alcaparras, las anchoas, el ajo y el tomillo en el mortero, o pícalos a cuchillo, hasta tener una pasta.
+    es: Maja las alcaparras, las anchoas, el ajo y el tomillo en el mortero, o pícalos a cuchillo, hasta obtener una pasta.
   - uses: [black-olives]
     en: Finely chop the olives, the wrinkled or Kalamata kind if you can, and pound them into the paste, leaving a little texture.
-    fr: Hachez finement les olives, à la grecque de préférence, et pilez-les avec le reste en gardant un peu de texture.
+    fr: Hachez finement les olives, à la grecque de préférence, et pilez-les avec cette pâte en gardant un peu de texture.
     es: Pica finas las aceitunas, mejor si son de Aragón o kalamata, y májalas con lo demás sin llegar a hacer puré.
   - uses: [olive-oil, lemon-juice, black-pepper]
     en: Stir in the olive oil, lemon juice and plenty of pepper. It will be salty enough already.
@@ -44,5 +44,5 @@ steps:
   - uses: [baguette]
     timers: [{en: Toasts, fr: Toasts, es: Tostas}]
     en: Slice the baguette on a slant and toast in a dry skillet over medium-high heat for 2–3 minutes, turning once, until golden. Spread with the tapenade.
-    fr: Tranchez la baguette en biais et dorez-la 2 à 3 minutes dans une poêle sèche, à feu assez vif, en la retournant à mi-cuisson. Tartinez de tapenade.
-    es: Corta el pan al bies y tuéstalo en una sartén sin grasa, a fuego medio-alto, de 2 a 3 minutos, dándole la vuelta, hasta que se dore. Úntalo con la tapenade.
+    fr: Coupez la baguette en tranches, en biais, et faites-les dorer à sec dans une poêle 2 à 3 minutes à feu assez vif, en les retournant à mi-cuisson. Tartinez-les de tapenade.
+    es: Corta el pan en rebanadas al bies y tuéstalo en una sartén sin grasa, a fuego medio-alto, de 2 a 3 minutos, dándole la vuelta una vez, hasta que se dore. Úntalo con la tapenade.

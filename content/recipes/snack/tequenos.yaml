@@ -33,7 +33,7 @@ steps:
     fr: Mélangez la farine, le sucre et le sel, puis sablez avec le beurre du bout des doigts.
     es: Mezcla la harina, el azúcar y la sal e incorpora la mantequilla con los dedos hasta obtener una textura arenosa.
   - uses: [egg, water]
-    timers: [{en: Kneading the dough, fr: Pétrissage de la pâte, es: Amasado}, {en: Dough, fr: Pâte, es: Masa}]
+    timers: [{en: Kneading the dough, fr: Pétrissage de la pâte, es: Amasado}, {en: Dough, fr: Repos de la pâte, es: Masa}]
     en: Add the egg and water and knead for 5 minutes, until smooth. Wrap and rest for 30 minutes, until it stretches without springing back.
     fr: Ajoutez l'œuf et l'eau, et pétrissez 5 minutes pour obtenir une pâte lisse. Filmez et laissez reposer 30 minutes, jusqu'à ce qu'elle s'étire sans se rétracter.
     es: Añade el huevo y el agua y amasa 5 minutos, hasta que la masa esté lisa. Envuélvela y déjala reposar 30 minutos, hasta que se estire sin encogerse.
@@ -44,12 +44,12 @@ steps:
   - en: Roll the dough into a rectangle as thin as a coin and cut it into long ribbons as wide as your thumb.
     fr: Abaissez la pâte en un rectangle fin comme une pièce de monnaie et découpez de longs rubans larges comme le pouce.
     es: Estira la masa en un rectángulo fino como una moneda y córtala en cintas largas, del ancho del pulgar.
-  - timers: [{en: 'Tequeños, freezer', fr: Tequeños au congélateur, es: Tequeños al congelador}]
+  - timers: [{en: 'Tequeños, freezer', fr: Tequeños au congélateur, es: Congelar los tequeños}]
     en: Cap one end of a stick with a ribbon and wind it down in overlapping turns. Pinch the ends and roll gently, so that no cheese shows. Freeze them for 20 minutes, until firm.
-    fr: Coiffez le bout d'un bâtonnet d'un ruban et enroulez-le en faisant se chevaucher les tours. Pincez les extrémités et roulez pour bien enfermer le fromage. Laissez raffermir 20 minutes au congélateur.
-    es: Cubre la punta de un bastón con una cinta y enróllala en espiral, montando cada vuelta. Pellizca los extremos y hazlo rodar para que no asome queso. Congélalos 20 minutos, hasta que estén firmes.
+    fr: Couvrez le bout d'un bâtonnet avec un ruban de pâte, puis enroulez ce ruban tout du long en faisant se chevaucher les tours. Pincez les extrémités et roulez pour bien enfermer le fromage. Laissez raffermir 20 minutes au congélateur.
+    es: Cubre la punta de un bastón con una cinta y enróllala en espiral, solapando las vueltas. Pellizca los extremos y haz rodar el bastón para que no asome el queso. Congela los tequeños 20 minutos, hasta que estén firmes.
   - uses: [vegetable-oil]
     timers: [{en: Tequeños, fr: Tequeños, es: Tequeños}]
     en: Fill a deep pot a third full of oil and heat to 180 °C (350 °F). Fry in batches for 3–4 minutes, turning, until blistered and golden. Drain and serve while the cheese is soft.
-    fr: Remplissez une casserole haute d'huile au tiers et chauffez à 180 °C (350 °F). Faites frire les tequeños en plusieurs fois, 3 à 4 minutes, jusqu'à ce qu'ils soient cloqués et dorés. Égouttez et servez tant que le fromage est tendre.
-    es: Llena una cazuela honda de aceite hasta un tercio y caliéntalo a 180 °C (350 °F). Fríe por tandas de 3 a 4 minutos, hasta que se doren y les salgan burbujitas. Escúrrelos y sírvelos con el queso aún blando.
+    fr: Remplissez d'huile une casserole haute jusqu'au tiers et chauffez à 180 °C (350 °F). Faites frire les tequeños en plusieurs fois, 3 à 4 minutes en les retournant, jusqu'à ce qu'ils soient cloqués et dorés. Égouttez et servez tant que le fromage est tendre.
+    es: Llena de aceite una cazuela honda hasta un tercio de su altura y caliéntalo a 180 °C (350 °F). Fríe los tequeños por tandas de 3 a 4 minutos, dándoles la vuelta, hasta que se doren y les salgan burbujitas. Escúrrelos y sírvelos con el queso aún blando.

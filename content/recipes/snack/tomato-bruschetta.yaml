@@ -30,13 +30,13 @@ steps:
   - uses: [tomato, salt]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomate}]
     en: Toss the tomatoes with the salt and leave in a sieve for 10 minutes, until they stop dripping.
-    fr: Mélangez les tomates et le sel, puis laissez dégorger 10 minutes dans une passoire, jusqu'à ce qu'elles ne gouttent plus.
+    fr: Mélangez les tomates avec le sel, puis laissez-les dégorger 10 minutes dans une passoire, jusqu'à ce qu'elles ne gouttent plus.
     es: Mezcla el tomate con la sal y déjalo 10 minutos en un colador, hasta que deje de gotear.
   - uses: [country-bread]
     timers: [{en: Toast, fr: Pain, es: Pan}]
     en: Cut the bread into finger-thick slices. Toast on a grill pan over high heat for 3–4 minutes, turning once, until striped and crisp outside.
-    fr: Coupez le pain en tranches d'un doigt d'épaisseur. Faites-les griller 3 à 4 minutes à feu vif dans une poêle-gril, en les retournant, jusqu'à ce qu'elles soient marquées et croustillantes.
-    es: Corta el pan en rebanadas de un dedo de grosor. Tuéstalas en una plancha a fuego fuerte de 3 a 4 minutos, dándoles la vuelta, hasta que estén marcadas y crujientes.
+    fr: Coupez le pain en tranches d'un doigt d'épaisseur. Faites-les griller 3 à 4 minutes à feu vif dans une poêle-gril, en les retournant une fois, jusqu'à ce qu'elles soient marquées et croustillantes.
+    es: Corta el pan en rebanadas de un dedo de grosor. Tuéstalas en una plancha a fuego fuerte de 3 a 4 minutos, dándoles la vuelta una vez, hasta que estén marcadas y crujientes.
   - uses: [garlic-clove]
     en: Rub the hot toast lightly with the cut side of the garlic.
     fr: Frottez légèrement le pain encore chaud avec la face coupée de l'ail.
@@ -44,4 +44,4 @@ steps:
   - uses: [basil, olive-oil, red-wine-vinegar, black-pepper]
     en: Dress the tomatoes with the basil, olive oil, vinegar and pepper. Heap them on the toast only as you serve it.
     fr: Assaisonnez les tomates avec le basilic, l'huile d'olive, le vinaigre et le poivre. Garnissez-en le pain au dernier moment.
-    es: Aliña el tomate con la albahaca, el aceite, el vinagre y la pimienta. Ponlo sobre el pan justo al servir.
+    es: Aliña el tomate con la albahaca, el aceite, el vinagre y la pimienta. Ponlo sobre el pan justo antes de servir.

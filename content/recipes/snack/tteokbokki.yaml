@@ -45,7 +45,7 @@ steps:
     timers: [{en: Rice cakes, fr: Gâteaux de riz, es: Pastelitos}]
     en: Add the rice cakes and cabbage. Simmer over medium heat for 8–10 minutes, stirring often so that nothing sticks, until the cakes are soft right through.
     fr: Ajoutez les gâteaux de riz et le chou. Laissez mijoter 8 à 10 minutes à feu moyen, en remuant souvent pour que rien n'attache, jusqu'à ce que les gâteaux soient tendres à cœur.
-    es: Añade los pastelitos y el repollo. Cuece a fuego medio de 8 a 10 minutos, removiendo a menudo para que no se peguen, hasta que estén blandos por dentro.
+    es: Añade los pastelitos y el repollo. Cuece a fuego medio de 8 a 10 minutos, removiendo a menudo para que no se pegue nada, hasta que los pastelitos estén blandos por dentro.
   - uses: [spring-onion]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the scallions and bubble for 2 minutes more, until the sauce is thick and glossy.
@@ -53,5 +53,5 @@ steps:
     es: Incorpora las cebolletas finas y deja reducir 2 minutos, hasta que la salsa esté espesa y brillante.
   - uses: [sesame-oil, sesame-seeds]
     en: Finish with the sesame oil and sesame seeds and eat hot. The cakes are very chewy, so cut them small for children.
-    fr: Terminez par l'huile et les graines de sésame, et servez bien chaud. Les gâteaux sont très élastiques, coupez-les menu pour les enfants.
-    es: Termina con el aceite y las semillas de sésamo y sirve caliente. Los pastelitos son muy elásticos, así que córtalos pequeños para los niños.
+    fr: Terminez par l'huile et les graines de sésame, et servez bien chaud. Comme les gâteaux de riz sont très élastiques, coupez-les en petits morceaux pour les enfants.
+    es: Termina con el aceite y las semillas de sésamo y sirve caliente. Los pastelitos son muy elásticos, así que córtalos en trozos pequeños para los niños.
