@@ -50,7 +50,7 @@ steps:
   - timers: [{en: Churros, fr: Churros, es: Churros}]
     en: Lower in a few churros at a time, standing back, and fry for 3–4 minutes, turning once, until deep gold and crisp. Drain on paper towels.
     fr: Plongez-y quelques churros à la fois, en prenant garde aux projections, et faites-les frire 3 à 4 minutes en les retournant, jusqu'à ce qu'ils soient bien dorés et croustillants. Égouttez sur du papier absorbant.
-    es: Echa unos pocos churros cada vez, con cuidado de las salpicaduras, y fríelos de 3 a 4 minutos, dándoles la vuelta, hasta que estén dorados y crujientes. Escúrrelos en papel de cocina.
+    es: Introduce pocos churros cada vez, sin acercarte, porque el aceite salpica, y fríelos de 3 a 4 minutos, dándoles la vuelta, hasta que estén dorados y crujientes. Escúrrelos en papel de cocina.
   - uses: [sugar 1/2]
     en: Sprinkle with the remaining sugar. Rewarm the chocolate, pour it into cups and dunk.
     fr: Saupoudrez du reste du sucre. Réchauffez le chocolat, versez-le dans des tasses et trempez-y les churros.

@@ -3,7 +3,7 @@ short: {en: Chimichurri steak, fr: Bœuf chimichurri, es: Bife con chimichurri}
 description:
   en: Seared sirloin and crisp potatoes, drenched in a sharp raw parsley sauce.
   fr: Un faux-filet saisi et des pommes de terre rôties, arrosés d'une sauce vive au persil.
-  es: Lomo a la plancha y patatas crujientes, con abundante salsa cruda de perejil.
+  es: Lomo de ternera a la plancha y patatas crujientes, con abundante salsa cruda de perejil.
 cuisine: argentinian
 category: meat
 picture:

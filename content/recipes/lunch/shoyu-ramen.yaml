@@ -60,7 +60,7 @@ steps:
   - timers: [{en: Pork and eggs, fr: Porc et œufs, es: Panceta y huevos}]
     en: Lift out the pork and let it cool until just warm. Put it in one bag and the eggs in another, and share the tare between them. Chill for 1 hour, turning once, until stained brown. Leave the broth simmering meanwhile, topping it up.
     fr: Sortez le porc et laissez-le tiédir. Mettez-le dans un sachet, les œufs dans un autre, et répartissez-y le tare. Laissez mariner 1 heure au frais en les retournant une fois, jusqu'à ce qu'ils brunissent. Pendant ce temps, laissez frémir le bouillon en rajoutant de l'eau.
-    es: Saca la panceta y deja que se temple. Métela en una bolsa y los huevos en otra, y reparte el tare entre ambas. Refrigéralas 1 hora, dándoles la vuelta una vez, hasta que la carne y los huevos tomen color. Mientras, deja el caldo a fuego suave y repón el agua que pierda.
+    es: Saca la panceta y deja que se temple. Mete la carne en una bolsa y los huevos en otra, y reparte el tare entre ambas. Refrigéralas 1 hora, dándoles la vuelta una vez, hasta que la carne y los huevos tomen color. Mientras, deja el caldo a fuego suave y repón el agua que pierda.
   - uses: [kombu]
     timers: [{en: Kombu, fr: Kombu, es: Kombu}]
     en: Take the broth off the heat and steep the kombu in it for 15 minutes, until soft. Strain into a clean pan, stir in the tare from the bags little by little, until well seasoned, and bring back to a boil.

@@ -20,7 +20,7 @@ minutes: {active: 45, total: 105}
 needs: [oven]
 smallest: {servings: 3, because: tin}
 pan: {kind: dish, cm: [23, 33]}
-ahead: {en: "thawed phyllo, if frozen", fr: "de la pâte filo décongelée, si elle est surgelée", es: "pasta filo descongelada, si es congelada"}
+ahead: {en: "thawed phyllo, if frozen", fr: "de la pâte filo décongelée, si elle est surgelée", es: "pasta filo descongelada, si la compras congelada"}
 ingredients:
   - {item: frozen-spinach, amount: 750 g}
   - {item: olive-oil, amount: 2 tbsp}
