@@ -45,7 +45,7 @@ steps:
   - uses: [flour]
     en: Cut one piece of dough per person. With a little flour, roll each into an oval 28 cm (11 inches) long and lay on lined baking sheets. Roll the long edges inward and twist the ends firmly to make a boat.
     fr: Détaillez un pâton par personne. Abaissez les pâtons, avec un peu de farine, en ovales de 28 cm (11 po) de long et posez-les sur des plaques couvertes de papier cuisson. Roulez les grands bords vers l'intérieur et torsadez les pointes pour former des barques.
-    es: Corta una porción de masa por persona. Con algo de harina, estira cada una en un óvalo de 28 cm (11 pulgadas) y pasa los óvalos a bandejas forradas. Enrolla los lados largos hacia dentro y retuerce las puntas para formar una barca.
+    es: Corta una porción de masa por persona. Con algo de harina, estira las porciones hasta formar óvalos de 28 cm (11 pulgadas) de largo y pásalos a bandejas forradas. Enrolla los lados largos hacia dentro y retuerce bien las puntas para formar una barca.
   - timers: [{en: "Boats, rising", fr: Pousse des barques, es: Reposo de las barcas}, {en: Khachapuri, fr: Khatchapouri, es: Jachapuri}]
     en: Open the boats wide, fill with the cheese and rest for 15 minutes, until the rims puff. Bake for 12–14 minutes, until the crust is golden and the cheese bubbles.
     fr: Écartez bien les bords, garnissez de fromage et laissez gonfler 15 minutes. Enfournez 12 à 14 minutes, jusqu'à ce que la croûte soit dorée et que le fromage bouillonne.

@@ -36,9 +36,9 @@ steps:
     es: Descorazona las manzanas. Ralla la mitad de la fruta con su piel, por el lado grueso del rallador, y corta el resto en daditos.
   - uses: [maple-syrup, cinnamon 1/2]
     timers: [{en: Apple, fr: Pomme, es: Manzana}]
-    en: Put the diced apple in a small skillet with the maple syrup and half the cinnamon. Cook over medium heat for 5–6 minutes, tossing now and then, until tender and glossy.
-    fr: Mettez les dés de pomme dans une petite poêle avec le sirop d'érable et la moitié de la cannelle. Faites-les sauter 5 à 6 minutes à feu moyen, jusqu'à ce qu'ils soient tendres et brillants.
-    es: Pon los dados de manzana en una sartén pequeña con el sirope de arce y la mitad de la canela. Saltéalos a fuego medio de 5 a 6 minutos, hasta que estén tiernos y brillantes.
+    en: Put the diced apple in a skillet with the maple syrup and half the cinnamon. Cook over medium heat for 5–6 minutes, tossing now and then, until tender and glossy.
+    fr: Mettez les dés de pomme dans une poêle avec le sirop d'érable et la moitié de la cannelle. Faites-les sauter 5 à 6 minutes à feu moyen, jusqu'à ce qu'ils soient tendres et brillants.
+    es: Pon los dados de manzana en una sartén con el sirope de arce y la mitad de la canela. Saltéalos a fuego medio de 5 a 6 minutos, hasta que estén tiernos y brillantes.
   - uses: [oats, oat-milk, water, salt, cinnamon 1/2]
     en: Meanwhile, in a saucepan, stir the oats, oat milk, water, salt and remaining cinnamon with the grated apple. Bring to a simmer over medium heat.
     fr: Pendant ce temps, mélangez dans une casserole les flocons d'avoine, la boisson à l'avoine, l'eau, le sel, le reste de cannelle et la pomme râpée. Portez à frémissement à feu moyen.

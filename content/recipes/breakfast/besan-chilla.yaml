@@ -59,4 +59,4 @@ steps:
   - timers: [{en: Chilla, fr: Galette, es: Segunda cara}]
     en: Flip, press lightly and cook for 1–2 minutes, until spotted brown and cooked through. Repeat with the rest, oiling the pan each time, and serve folded, with the chutney.
     fr: Retournez, appuyez un peu et cuisez 1 à 2 minutes, jusqu'à ce que la galette soit tachetée et cuite à cœur. Continuez en huilant la poêle à chaque fois, et servez les galettes pliées avec le chutney.
-    es: Dale la vuelta, presiona un poco y cocina de 1 a 2 minutos, hasta que tenga manchas tostadas y esté hecha por dentro. Repite con el resto de la masa, engrasando la sartén cada vez, y sirve las tortitas dobladas con el chutney.
+    es: Da la vuelta a la tortita, presiónala un poco y cocínala de 1 a 2 minutos, hasta que tenga manchas tostadas y esté hecha por dentro. Repite con el resto de la masa, engrasando la sartén cada vez, y sirve las tortitas dobladas con el chutney.

@@ -23,6 +23,7 @@ servings: 4
 minutes: {active: 35, total: 45}
 needs: [oven]
 smallest: {servings: 2, because: dough}
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: flour, amount: 280 g}
   - {item: baking-powder, amount: 1 tbsp}
@@ -35,9 +36,9 @@ ingredients:
   - {item: black-pepper, amount: 1 tsp}
 steps:
   - uses: [flour 7/8, baking-powder, salt, butter]
-    en: Heat the oven to 220 °C (425 °F). Set a little of the flour aside for the gravy and mix the rest with the baking powder and salt. Rub in the butter, leaving flat, pea-sized flakes.
-    fr: Préchauffez le four à 220 °C (425 °F). Réservez une petite partie de la farine pour la sauce et mélangez le reste avec la levure et le sel. Sablez avec le beurre en laissant des éclats de la taille d'un petit pois.
-    es: Precalienta el horno a 220 °C (425 °F). Aparta una parte de la harina para la salsa y mezcla el resto con la levadura y la sal. Incorpora la mantequilla con los dedos, dejando trocitos del tamaño de un guisante.
+    en: Heat the oven to 220 °C (425 °F). Set an eighth of the flour aside for the gravy and mix the rest with the baking powder and salt. Rub in the butter, leaving flat, pea-sized flakes.
+    fr: Préchauffez le four à 220 °C (425 °F). Réservez un huitième de la farine pour la sauce et mélangez le reste avec la levure et le sel. Sablez avec le beurre en laissant des éclats de la taille d'un petit pois.
+    es: Precalienta el horno a 220 °C (425 °F). Aparta una octava parte de la harina para la salsa y mezcla el resto con la levadura y la sal. Incorpora la mantequilla con los dedos, dejando trocitos del tamaño de un guisante.
   - uses: [buttermilk]
     en: Stir in the buttermilk to make a shaggy dough. On parchment paper, pat it flat and fold it like a letter, then do so again. Pat to 2.5 cm (1 inch) thick and cut into palm-sized squares.
     fr: Ajoutez le lait fermenté pour former une pâte grossière. Sur du papier cuisson, aplatissez-la et pliez-la en portefeuille, puis recommencez. Abaissez à 2,5 cm (1 po) d'épaisseur et coupez en carrés grands comme la paume.
@@ -48,9 +49,9 @@ steps:
     es: Pasa el papel a una bandeja, separa un poco los cuadrados y hornea de 14 a 17 minutos, hasta que hayan subido y estén dorados.
   - uses: [sausage, sage-leaf]
     timers: [{en: Sausage, fr: Saucisse, es: Salchicha}]
-    en: Meanwhile, crumble the sausages into a large skillet over medium-high heat. Cook with the sage for 7–8 minutes, until browned, with no pink left, and at 71 °C (160 °F). Do not drain the fat.
-    fr: Pendant ce temps, émiettez les saucisses dans une grande poêle à feu assez vif. Faites-les rissoler avec la sauge 7 à 8 minutes, jusqu'à ce qu'elles ne soient plus rosées et atteignent 71 °C (160 °F). Gardez la graisse.
-    es: Mientras, desmenuza las salchichas en una sartén grande a fuego medio-alto. Dóralas con la salvia de 7 a 8 minutos, hasta que no quede nada rosado y alcancen 71 °C (160 °F). No retires la grasa.
+    en: Meanwhile, crumble the sausages into a {pan} skillet over medium-high heat. Cook with the sage for 7–8 minutes, until browned, with no pink left, and at 71 °C (160 °F). Do not drain the fat.
+    fr: Pendant ce temps, émiettez les saucisses dans une poêle de {pan} à feu assez vif. Faites-les rissoler avec la sauge 7 à 8 minutes, jusqu'à ce qu'elles ne soient plus rosées et atteignent 71 °C (160 °F). Gardez la graisse.
+    es: Mientras, desmenuza las salchichas en una sartén de {pan} a fuego medio-alto. Dóralas con la salvia de 7 a 8 minutos, hasta que no quede nada rosado y alcancen 71 °C (160 °F). No retires la grasa.
   - uses: [flour 1/8, milk, black-pepper]
     timers: [{en: Gravy, fr: Sauce, es: Salsa}]
     en: Stir in the reserved flour until it vanishes, then add the milk gradually, scraping the pan. Add the pepper and simmer over medium-low heat for 5–6 minutes, until the gravy coats a spoon thickly.

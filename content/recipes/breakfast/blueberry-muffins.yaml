@@ -52,7 +52,7 @@ steps:
   - timers: [{en: Muffins, fr: Muffins, es: Muffins}]
     en: Bake for 20–24 minutes, until domed and golden and a skewer comes out with no wet batter on it.
     fr: Enfournez 20 à 24 minutes, jusqu'à ce que les muffins soient bombés et dorés et qu'une pique en ressorte sans pâte.
-    es: Hornea de 20 a 24 minutos, hasta que tengan copete dorado y al pincharlos el palillo salga sin masa cruda.
+    es: Hornea los muffins de 20 a 24 minutos, hasta que tengan copete dorado y al pincharlos el palillo salga sin masa cruda.
   - timers: [{en: "Muffins, cooling", fr: Repos des muffins, es: Enfriar los muffins}]
     en: Leave in the pan for 10 minutes, until firm enough to lift out. They are best still warm.
     fr: Attendez 10 minutes qu'ils se raffermissent avant de les démouler. Ils sont meilleurs tièdes.

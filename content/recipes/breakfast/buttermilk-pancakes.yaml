@@ -16,7 +16,7 @@ picture:
 vibes: [cozy, comforting]
 effort: easy
 servings: 4
-minutes: {active: 25, total: 30}
+minutes: {active: 30, total: 35}
 needs: []
 ingredients:
   - {item: flour, amount: 2 cups}
@@ -32,15 +32,15 @@ steps:
   - uses: [flour, sugar, baking-powder, baking-soda, salt]
     en: Whisk the flour, sugar, baking powder, baking soda and salt in a large bowl, so that no pocket of leavening is left.
     fr: Dans un saladier, fouettez la farine, le sucre, la levure, le bicarbonate et le sel pour bien les répartir.
-    es: Mezcla con unas varillas la harina, el azúcar, la levadura, el bicarbonato y la sal en un bol grande.
+    es: Mezcla con unas varillas la harina, el azúcar, la levadura, el bicarbonato y la sal en un bol grande, hasta que todo quede bien repartido.
   - uses: [buttermilk, egg, butter 3/4]
     en: Beat the buttermilk, eggs and most of the butter in a pitcher. Pour into the bowl and fold just until no dry flour shows; lumps are fine.
     fr: Battez le lait fermenté avec les œufs et la plus grande partie du beurre. Versez dans le saladier et mélangez juste assez pour absorber la farine, même s'il reste des grumeaux.
     es: Bate el suero de mantequilla con los huevos y casi toda la mantequilla. Viértelo en el bol y mezcla lo justo para que no se vea harina seca, aunque queden grumos.
   - timers: [{en: Batter, fr: Repos de la pâte, es: Reposo de la masa}]
-    en: Rest the batter for 5 minutes, until it thickens and bubbles. Meanwhile, warm a 28 cm (11-inch) skillet over medium heat.
-    fr: Laissez reposer la pâte 5 minutes, le temps qu'elle épaississe et fasse des bulles. Pendant ce temps, chauffez une poêle de 28 cm (11 po) à feu moyen.
-    es: Deja reposar la masa 5 minutos, hasta que espese y haga burbujas. Mientras, calienta una sartén de 28 cm (11 pulgadas) a fuego medio.
+    en: Rest the batter for 5 minutes, until it thickens and bubbles. Meanwhile, warm a large skillet over medium heat.
+    fr: Laissez reposer la pâte 5 minutes, le temps qu'elle épaississe et fasse des bulles. Pendant ce temps, chauffez une grande poêle à feu moyen.
+    es: Deja reposar la masa 5 minutos, hasta que espese y haga burbujas. Mientras, calienta una sartén grande a fuego medio.
   - uses: [butter 1/4]
     timers: [{en: First side, fr: "Pancakes, première face", es: Primera cara}]
     en: Brush the pan with a little of the remaining butter and add small ladles of batter, well apart. Cook for 2–3 minutes, until bubbles burst on top and the edges look dry.

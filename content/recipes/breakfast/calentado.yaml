@@ -23,6 +23,7 @@ servings: 4
 minutes: {active: 30, total: 30}
 needs: []
 ahead: {en: cold cooked rice, fr: du riz cuit et refroidi, es: arroz cocido y frío}
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: vegetable-oil, amount: 3 tbsp}
   - {item: spring-onion, amount: 4, prep: finely-chopped}
@@ -38,9 +39,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil 2/3, spring-onion, garlic-clove]
     timers: [{en: Scallions, fr: Oignons, es: Cebolletas}]
-    en: Heat most of the oil in a large sauté pan over medium heat. Cook the scallions and garlic for 2 minutes, until limp and fragrant.
-    fr: Chauffez la plus grande partie de l'huile à feu moyen dans une grande sauteuse. Faites suer les oignons nouveaux et l'ail 2 minutes, jusqu'à ce qu'ils embaument.
-    es: Calienta la mayor parte del aceite a fuego medio en una sartén honda y amplia. Sofríe las cebolletas finas y el ajo 2 minutos, hasta que se ablanden.
+    en: Heat most of the oil in a {pan} sauté pan over medium heat. Cook the scallions and garlic for 2 minutes, until limp and fragrant.
+    fr: Chauffez la plus grande partie de l'huile à feu moyen dans une sauteuse de {pan}. Faites suer les oignons nouveaux et l'ail 2 minutes, jusqu'à ce qu'ils embaument.
+    es: Calienta la mayor parte del aceite a fuego medio en una sartén honda de {pan}. Sofríe las cebolletas finas y el ajo 2 minutos, hasta que se ablanden.
   - uses: [tomato, ground-cumin, salt]
     timers: [{en: Hogao, fr: Hogao, es: Hogao}]
     en: Add the tomatoes, cumin and salt and cook for 6–7 minutes, until they collapse into a thick sauce. This is the hogao.
@@ -55,7 +56,7 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Add the rice, which should have been chilled promptly and be no more than a day old. Break up the lumps and stir for 4–5 minutes, until steaming hot all through.
     fr: Ajoutez le riz, mis au frais sans tarder après sa cuisson et datant au plus de la veille. Égrenez-le et remuez 4 à 5 minutes, jusqu'à ce qu'il soit brûlant à cœur.
-    es: Agrega el arroz, que debe haberse refrigerado poco después de cocerlo y ser como mucho de la víspera. Separa los granos y remueve de 4 a 5 minutos, hasta que todo esté muy caliente y humee.
+    es: Agrega el arroz, que debe haberse refrigerado poco después de la cocción y ser como mucho de la víspera. Separa los granos y remueve de 4 a 5 minutos, hasta que todo esté muy caliente y humee.
   - uses: [vegetable-oil 1/3, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Meanwhile, in another pan, fry the eggs in the remaining oil over medium heat for 3 minutes, until the whites set. For anyone vulnerable, use pasteurized eggs or cook the yolks firm.

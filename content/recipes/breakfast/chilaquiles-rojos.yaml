@@ -3,7 +3,7 @@ short: {en: Chilaquiles, fr: Chilaquiles, es: Chilaquiles}
 description:
   en: Fried tortillas tossed in guajillo chili sauce, with cream, cheese and raw onion.
   fr: Des tortillas frites enrobées de sauce au piment guajillo, avec crème, fromage et oignon.
-  es: Totopos recién fritos en salsa de guajillo, con nata agria, queso y cebolla.
+  es: Totopos recién fritos y bañados en salsa de guajillo, con nata agria, queso y cebolla.
 cuisine: mexican
 category: tortillas
 picture:

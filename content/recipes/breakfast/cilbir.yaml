@@ -44,9 +44,9 @@ steps:
     fr: Quand l'eau frémit à peine, versez le vinaigre. Cassez chaque œuf dans une tasse. Le jaune restant coulant, prenez des œufs pasteurisés pour les personnes fragiles.
     es: Cuando el agua apenas burbujee, añade el vinagre. Casca cada huevo en una taza. La yema queda líquida, así que usa huevos pasteurizados para personas vulnerables.
   - timers: [{en: Eggs, fr: Œufs, es: Huevos}]
-    en: Slip the eggs in close to the surface and poach for 3 minutes, until the whites are firm and the yolks wobble. Lift out with a slotted spoon and blot on paper towels.
-    fr: Glissez les œufs au ras de l'eau et pochez-les 3 minutes, jusqu'à ce que le blanc soit ferme et le jaune tremblotant. Sortez-les à l'écumoire et épongez-les.
-    es: Echa los huevos con cuidado, acercando la taza al agua, y escálfalos 3 minutos, hasta que la clara esté firme y la yema tiemble. Sácalos con una espumadera y sécalos sobre papel de cocina.
+    en: Slip the eggs in close to the surface, a few at a time, and poach for 3 minutes, until the whites are firm and the yolks wobble. Lift out with a slotted spoon and blot on paper towels.
+    fr: Glissez les œufs au ras de l'eau, quelques-uns à la fois, et pochez-les 3 minutes, jusqu'à ce que le blanc soit ferme et le jaune tremblotant. Sortez-les à l'écumoire et épongez-les.
+    es: Echa los huevos con cuidado, de pocos en pocos, acercando la taza al agua, y escálfalos 3 minutos, hasta que la clara esté firme y la yema tiemble. Sácalos con una espumadera y sécalos sobre papel de cocina.
   - uses: [butter, chili-flakes, paprika]
     timers: [{en: Butter, fr: Beurre, es: Mantequilla}]
     en: While the eggs poach, cook the butter in a small pan over medium heat for 2–3 minutes, until it smells nutty and shows brown specks. Off the heat, swirl in the chili flakes and paprika.

@@ -50,7 +50,7 @@ steps:
     es: Unta la encimera de aceite y estira la masa en un rectángulo de 30 cm (12 pulgadas) de ancho y 5 mm (¼ de pulgada) de grosor. Mezcla el resto de la mantequilla con el azúcar moreno y la canela, y extiende esta pasta por encima.
   - en: Roll up snugly from a long side. Cut one roll per serving by looping a thread around the log and pulling, and arrange in a lined {pan} pan.
     fr: Roulez serré en partant d'un grand côté. Coupez le boudin en autant de tranches que de portions, à l'aide d'un fil croisé autour, et rangez-les dans un moule de {pan} chemisé de papier cuisson.
-    es: Enrolla la masa desde un lado largo, apretando. Corta un rollo por ración rodeando el cilindro con un hilo y tirando, y colócalos en un molde forrado de {pan}.
+    es: Enrolla la masa desde un lado largo, apretando. Corta un rollo por ración rodeando el cilindro con un hilo y tirando de los extremos, y coloca los rollos en un molde forrado de {pan}.
   - timers: [{en: Second rise, fr: Seconde pousse, es: Último levado}]
     en: Cover and let rise for 45 minutes, until puffy and touching. Toward the end, heat the oven to 180 °C (350 °F).
     fr: Couvrez et laissez pousser 45 minutes, jusqu'à ce que les brioches soient gonflées et se touchent. Vers la fin, préchauffez le four à 180 °C (350 °F).

@@ -53,7 +53,7 @@ steps:
     es: Calienta una sartén antiadherente de 24 cm (9 pulgadas) a fuego medio-alto y úntala de aceite. Vierte un cucharón pequeño de masa, girando la sartén para cubrir el fondo. Cocina 1 minuto, hasta que los bordes se doren y se despeguen.
   - en: Flip and cook briefly, until freckled. Stack on a covered plate and carry on, stirring the batter before each crêpe.
     fr: Retournez et cuisez quelques instants, jusqu'à l'apparition de taches blondes. Empilez sur une assiette couverte et continuez, en remuant la pâte avant chaque crêpe.
-    es: Dale la vuelta y cocina un momento, hasta que salgan manchas doradas. Haz las demás crepes, removiendo la masa antes de cada una, y apílalas en un plato tapado.
+    es: Da la vuelta a la crepe y cocínala un momento, hasta que le salgan manchas doradas. Haz las demás, removiendo la masa antes de cada una, y apílalas en un plato tapado.
   - uses: [butter 1/2, sugar 3/4, lemon]
     en: Rub the warm crêpes with the remaining butter, sprinkle with the remaining sugar and fold into triangles. Offer the lemon for squeezing.
     fr: Tartinez les crêpes chaudes du reste de beurre, saupoudrez du reste de sucre et pliez-les en triangle. Proposez le citron à part.

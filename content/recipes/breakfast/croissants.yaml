@@ -56,7 +56,7 @@ steps:
   - timers: [{en: Final rise, fr: Pousse des croissants, es: Fermentación}]
     en: Stretch each triangle gently and roll it up from the base. Space on lined sheets, tip underneath, cover loosely and proof for 2–3 hours, no warmer than 25 °C (77 °F), until they wobble and the layers show.
     fr: Étirez doucement chaque triangle et roulez-le depuis la base. Espacez les croissants sur des plaques couvertes de papier cuisson, pointe dessous, couvrez sans serrer et laissez pousser 2 à 3 heures, à 25 °C (77 °F) au plus, jusqu'à ce qu'ils tremblotent et que les feuillets se voient.
-    es: Alarga un poco cada triángulo y enróllalo desde la base. Colócalos separados en bandejas forradas, con la punta debajo, tapa y deja fermentar de 2 a 3 horas, a no más de 25 °C (77 °F), hasta que tiemblen y se vean las capas.
+    es: Alarga un poco cada triángulo y enróllalo desde la base. Coloca los cruasanes separados en bandejas forradas, con la punta debajo, tápalos sin apretar y deja que fermenten de 2 a 3 horas, a no más de 25 °C (77 °F), hasta que tiemblen y se vean las capas.
   - uses: [egg]
     timers: [{en: Croissants, fr: Croissants, es: Cruasanes}]
     en: Heat the oven to 200 °C (400 °F). Brush the tops with the egg, avoiding the cut edges. Bake one sheet at a time for 18–20 minutes, until a rich brown even in the creases.

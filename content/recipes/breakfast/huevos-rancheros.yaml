@@ -41,9 +41,9 @@ ingredients:
 steps:
   - uses: [tomato, onion, jalapeno, garlic-clove]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
-    en: Char the tomatoes, skin down, with the onion, jalapeños and garlic in a dry heavy pan over high heat for 8 minutes, until blackened in patches. Turn the smaller pieces often and lift out the garlic once spotted.
-    fr: Dans une poêle épaisse à feu vif, faites griller à sec les tomates côté peau, l'oignon, les jalapeños et l'ail 8 minutes, jusqu'à ce qu'ils noircissent par endroits. Retournez souvent les petits morceaux et retirez l'ail dès qu'il colore.
-    es: Asa los tomates con la piel hacia abajo, la cebolla, los jalapeños y el ajo en una sartén gruesa sin aceite, 8 minutos a fuego fuerte, hasta que tengan manchas negras. Gira a menudo los trozos pequeños y saca el ajo en cuanto se tueste.
+    en: Char the tomatoes, skin down, with the onion, jalapeños and garlic in a dry heavy pan over high heat for 8 minutes, until blackened in patches. Turn the smaller pieces often and lift out the garlic once spotted. Work in batches if space is short.
+    fr: Dans une poêle épaisse à feu vif, faites griller à sec les tomates côté peau, l'oignon, les jalapeños et l'ail 8 minutes, jusqu'à ce qu'ils noircissent par endroits. Retournez souvent les petits morceaux et retirez l'ail dès qu'il colore. Procédez en plusieurs fois si la place manque.
+    es: Asa los tomates con la piel hacia abajo, la cebolla, los jalapeños y el ajo en una sartén gruesa sin aceite, 8 minutos a fuego fuerte, hasta que tengan manchas negras. Gira a menudo los trozos pequeños y saca el ajo en cuanto se tueste. Hazlo por tandas si falta espacio.
   - uses: [salt]
     en: Pull the stems off the chilies, and remove the seeds for less heat. Pulse all the vegetables with the salt in a blender, lid vented, to a chunky salsa.
     fr: Équeutez les piments, et épépinez-les pour une sauce plus douce. Mixez grossièrement tous les légumes avec le sel, en laissant la vapeur s'échapper du couvercle.

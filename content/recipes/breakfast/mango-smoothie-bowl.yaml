@@ -3,7 +3,7 @@ short: {en: Mango bowl, fr: Bowl à la mangue, es: Bol de mango}
 description:
   en: Frozen mango blended thick enough for a spoon, with fruit and seeds on top.
   fr: Un smoothie de mangue glacée, si épais qu'il se mange à la cuillère, avec fruits et graines.
-  es: Mango congelado batido tan espeso que se come con cuchara, con fruta y semillas.
+  es: Un batido de mango tan espeso que se come con cuchara, coronado con fruta y semillas.
 cuisine: international
 category: smoothie
 picture:

@@ -1,4 +1,4 @@
-title: {en: Molletes with pico de gallo, fr: Molletes mexicains aux haricots et au fromage, es: Molletes con pico de gallo}
+title: {en: Molletes with pico de gallo, fr: Molletes mexicains aux haricots et au fromage, es: Molletes mexicanos con pico de gallo}
 short: {en: Molletes, fr: Molletes, es: Molletes}
 description:
   en: Toasted bread spread with refried beans and buried under bubbling cheese.
@@ -50,9 +50,9 @@ steps:
     es: Derrite la mitad de la mantequilla en una sartén a fuego medio y sofríe el resto de la cebolla 4 minutos, hasta que empiece a dorarse.
   - uses: [black-beans, water, salt 1/2]
     timers: [{en: Beans, fr: Haricots, es: Frijoles}]
-    en: Add the beans, water and remaining salt. Mash as they bubble for 4–5 minutes, until you have a soft, spreadable paste.
-    fr: Ajoutez les haricots, l'eau et le reste du sel. Laissez mijoter 4 à 5 minutes en écrasant les haricots, jusqu'à obtenir une purée souple à tartiner.
-    es: Añade los frijoles, el agua y el resto de la sal. Machácalos al fuego de 4 a 5 minutos, hasta tener una pasta suave que se pueda untar.
+    en: Add the beans, water and remaining salt. Mash as they bubble for 4–5 minutes, until you have a soft, spreadable paste. Add a splash of water if it starts to stick.
+    fr: Ajoutez les haricots, l'eau et le reste du sel. Laissez mijoter 4 à 5 minutes en écrasant les haricots, jusqu'à obtenir une purée souple à tartiner. Ajoutez un peu d'eau si le fond attache.
+    es: Añade los frijoles, el agua y el resto de la sal. Machácalos al fuego de 4 a 5 minutos, hasta tener una pasta suave que se pueda untar. Añade un chorrito de agua si empieza a pegarse.
   - uses: [baguette, butter 1/2]
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Cut the baguette into hand-length pieces, split them and pull out a little crumb. Spread with the remaining butter and broil on a baking sheet for 1–2 minutes, until golden.

@@ -36,7 +36,7 @@ steps:
   - uses: [egg, milk, sugar 1/2, vanilla, salt]
     en: Whisk the eggs, milk, half the sugar, the vanilla and the salt in a wide, shallow dish.
     fr: Dans un grand plat creux, fouettez les œufs, le lait, la moitié du sucre, la vanille et le sel.
-    es: Bate en una fuente ancha y baja los huevos, la leche, la mitad del azúcar, la vainilla y la sal.
+    es: En una fuente ancha y poco honda, bate los huevos, la leche, la mitad del azúcar, la vainilla y la sal.
   - uses: [bread-slice]
     timers: [{en: Soak bread, fr: Trempage du pain, es: Remojo del pan}]
     en: Soak the bread, a panful at a time, for 2 minutes, turning it halfway, until heavy but not falling apart. Thick slices work best.
@@ -44,9 +44,9 @@ steps:
     es: Remoja las rebanadas de pan por tandas 2 minutos, dándoles la vuelta, hasta que se empapen sin llegar a romperse. Mejor si son gruesas.
   - uses: [butter]
     timers: [{en: "Toast, flip", fr: Pain à retourner, es: Primera cara}]
-    en: Melt some of the butter in a 28 cm (11-inch) skillet over medium heat. Let the slices drip, lay them in and cook for 3 minutes, until golden underneath.
-    fr: Faites fondre une partie du beurre à feu moyen dans une poêle de 28 cm (11 po). Égouttez les tranches et faites-les cuire 3 minutes, jusqu'à ce que le dessous soit doré.
-    es: Derrite parte de la mantequilla a fuego medio en una sartén de 28 cm (11 pulgadas). Escurre las rebanadas y cocínalas 3 minutos, hasta que se doren por debajo.
+    en: Melt some of the butter in a large skillet over medium heat. Let the slices drip, lay them in and cook for 3 minutes, until golden underneath.
+    fr: Faites fondre une partie du beurre à feu moyen dans une grande poêle. Égouttez les tranches et faites-les cuire 3 minutes, jusqu'à ce que le dessous soit doré.
+    es: Derrite parte de la mantequilla a fuego medio en una sartén grande. Escurre las rebanadas y cocínalas 3 minutos, hasta que se doren por debajo.
   - uses: [sugar 1/2]
     timers: [{en: Sugared side, fr: Pain à caraméliser, es: Caramelizar las tostadas}]
     en: Sprinkle the tops with some of the remaining sugar, flip and cook for 2–3 minutes, until caramelized and set in the middle. Wipe the pan and repeat with the other slices.

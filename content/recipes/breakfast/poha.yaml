@@ -22,6 +22,7 @@ effort: easy
 servings: 2
 minutes: {active: 18, total: 20}
 needs: []
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: flattened-rice, amount: 130 g}
   - {item: salt, amount: 1/2 tsp}
@@ -44,9 +45,9 @@ steps:
     fr: Rincez rapidement les flocons de riz dans une passoire, sans les faire tremper. Saupoudrez de sel et de sucre et laissez égoutter 5 minutes, jusqu'à ce qu'ils s'écrasent entre les doigts.
     es: Enjuaga un momento los copos de arroz en un colador, sin remojarlos. Espolvoréalos con la sal y el azúcar y déjalos escurrir 5 minutos, hasta que se aplasten fácilmente entre los dedos.
   - uses: [vegetable-oil, mustard-seeds, curry-leaf]
-    en: Heat the oil in a wide pan over medium heat. Fry the mustard seeds until they pop, then drop in the curry leaves and stand back as they splutter.
-    fr: Chauffez l'huile à feu moyen dans une sauteuse. Faites-y frire les graines de moutarde jusqu'à ce qu'elles éclatent, puis ajoutez les feuilles de curry en prenant garde aux projections.
-    es: Calienta el aceite a fuego medio en una sartén amplia. Fríe las semillas de mostaza hasta que salten, y echa las hojas de curry con cuidado, porque salpican.
+    en: Heat the oil in a {pan} sauté pan over medium heat. Fry the mustard seeds until they pop, then drop in the curry leaves and stand back as they splutter.
+    fr: Chauffez l'huile à feu moyen dans une sauteuse de {pan}. Faites-y frire les graines de moutarde jusqu'à ce qu'elles éclatent, puis ajoutez les feuilles de curry en prenant garde aux projections.
+    es: Calienta el aceite a fuego medio en una sartén honda de {pan}. Fríe las semillas de mostaza hasta que salten, y echa las hojas de curry con cuidado, porque salpican.
   - uses: [onion, green-chili, peas]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Add the onion, chili and peas and cook for 5 minutes, until the onion is translucent but not browned.

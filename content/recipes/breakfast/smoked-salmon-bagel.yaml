@@ -40,7 +40,7 @@ steps:
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Scrunch the onion with the lemon juice and leave for 10 minutes, until bright pink and mellow.
     fr: Malaxez l'oignon avec le jus de citron et laissez-le mariner 10 minutes, jusqu'à ce qu'il soit rose vif et adouci.
-    es: Estruja la cebolla con el zumo de limón y déjala 10 minutos, hasta que se ponga rosa y pierda fuerza.
+    es: Masajea la cebolla con el zumo de limón y déjala 10 minutos, hasta que se ponga rosa y pierda fuerza.
   - uses: [cream-cheese, dill, lemon-zest, black-pepper]
     en: Beat the cream cheese with the dill, lemon zest and plenty of pepper. It needs no salt, as the salmon and capers bring enough.
     fr: Travaillez le fromage frais avec l'aneth, le zeste de citron et une bonne dose de poivre. Inutile de saler, le saumon et les câpres s'en chargent.

@@ -43,4 +43,4 @@ steps:
   - uses: [dark-chocolate]
     en: Scatter with the hazelnuts and chocolate, and eat with a spoon as it melts.
     fr: Parsemez de noisettes et de chocolat, et dégustez à la cuillère sans attendre.
-    es: Esparce las avellanas y el chocolate, y tómalo con cuchara mientras se derrite.
+    es: Esparce las avellanas y el chocolate, y toma el helado con cuchara mientras se derrite.

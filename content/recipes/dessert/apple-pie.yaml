@@ -35,7 +35,7 @@ steps:
     timers: [{en: Chilling dough, fr: Pâte au frais, es: Enfriar la masa}]
     en: Rub the butter into the flour and salt, leaving pea-sized bits. Stir in just enough of the water to make a dough. Divide in half, flatten, wrap and chill for 1 hour, until firm.
     fr: Sablez la farine, le sel et le beurre en gardant des morceaux gros comme des petits pois. Ajoutez juste assez d'eau pour lier. Partagez la pâte en deux, aplatissez, filmez et réfrigérez 1 heure, jusqu'à ce qu'elle soit ferme.
-    es: Mezcla con los dedos la mantequilla, la harina y la sal, dejando trocitos como guisantes. Añade el agua justa para ligar la masa. Divídela por la mitad, aplana y envuelve cada porción y refrigéralas 1 hora, hasta que estén firmes.
+    es: Mezcla con los dedos la mantequilla, la harina y la sal, dejando trocitos como guisantes. Añade el agua justa para ligar la masa. Divídela por la mitad, aplana y envuelve las porciones y refrigéralas 1 hora, hasta que estén firmes.
   - uses: [apple, sugar, cornstarch, cinnamon, lemon-juice]
     en: Heat the oven to 200 °C (400 °F) with a sheet pan on the lowest rack. Toss the apples with the sugar, cornstarch, cinnamon and lemon juice.
     fr: Préchauffez le four à 200 °C (400 °F), avec une plaque tout en bas. Mélangez les pommes avec le sucre, la fécule, la cannelle et le jus de citron.

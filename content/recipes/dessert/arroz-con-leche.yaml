@@ -37,7 +37,7 @@ steps:
     timers: [{en: Rice in water, fr: Riz à l'eau, es: Arroz en agua}]
     en: Put the unrinsed rice, water and salt in a wide, heavy saucepan. Simmer over medium heat for 5 minutes, until the water has almost gone.
     fr: Mettez le riz non rincé, l'eau et le sel dans une grande casserole à fond épais. Laissez frémir 5 minutes à feu moyen, jusqu'à ce que l'eau soit presque absorbée.
-    es: Pon el arroz sin lavar, el agua y la sal en una cazuela de fondo grueso. Cuece a fuego medio 5 minutos, hasta que casi no quede agua.
+    es: Pon el arroz sin lavar, el agua y la sal en una cazuela ancha de fondo grueso. Cuece a fuego medio 5 minutos, hasta que casi no quede agua.
   - uses: [lemon, milk, cinnamon-stick]
     en: Pare the lemon peel in strips, leaving the bitter pith behind. Add it with the milk and cinnamon stick and bring to a simmer, stirring.
     fr: Prélevez le zeste du citron en rubans, sans la peau blanche. Ajoutez-le avec le lait et le bâton de cannelle, et portez à frémissement en remuant.

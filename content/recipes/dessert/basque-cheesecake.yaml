@@ -37,7 +37,7 @@ steps:
   - uses: [flour, heavy-cream]
     en: Whisk the flour to a paste with a splash of the cream, add the rest of the cream and stir into the batter. Pour into the pan and tap it to free the bubbles.
     fr: Délayez la farine dans un peu de crème, ajoutez le reste de la crème et incorporez à l'appareil. Versez dans le moule et tapotez-le pour chasser les bulles.
-    es: Deslíe la harina en un chorrito de nata, añade el resto de la nata e incorpórala a la mezcla. Vierte en el molde y dale unos golpecitos para sacar las burbujas.
+    es: Deslíe la harina en un chorrito de nata, añade el resto de la nata e incorpóralo todo a la crema de queso. Vierte en el molde y dale unos golpecitos para sacar las burbujas.
   - timers: [{en: Cheesecake, fr: Cheesecake, es: Tarta}]
     en: Bake on a sheet for 40–45 minutes, until puffed and dark brown, with a center that still wobbles a lot. As it stays soft, use pasteurized eggs for anyone vulnerable.
     fr: Enfournez sur une plaque 40 à 45 minutes, jusqu'à ce que le cheesecake soit gonflé, brun foncé et encore très tremblotant au centre. Le cœur restant crémeux, prenez des œufs pasteurisés pour les personnes fragiles.

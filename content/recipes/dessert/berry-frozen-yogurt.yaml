@@ -39,7 +39,7 @@ steps:
   - timers: [{en: Frozen yogurt, fr: Yaourt glacé, es: Yogur helado}]
     en: Add the yogurt mixture and process for 1–2 minutes, scraping down the bowl, until smooth and thick. Stop before it starts to melt.
     fr: Ajoutez le yaourt au miel et mixez 1 à 2 minutes en raclant le bol, jusqu'à obtenir une glace lisse et épaisse. Arrêtez avant qu'elle ne fonde.
-    es: Añade la mezcla de yogur y tritura de 1 a 2 minutos, rebañando el vaso, hasta que quede liso y espeso. Detén el robot antes de que el helado empiece a derretirse.
+    es: Añade la mezcla de yogur y tritura de 1 a 2 minutos, rebañando el vaso, hasta obtener una crema lisa y espesa. Detén el robot antes de que el helado empiece a derretirse.
   - uses: [mint]
     en: Swirl into cold glasses, top with mint and serve at once.
     fr: Dressez dans des verres bien froids, décorez de menthe et servez sans attendre.

@@ -29,7 +29,7 @@ ingredients:
   - {item: sugar, amount: 30 g}
 steps:
   - uses: [dark-chocolate, butter]
-    timers: [{en: Chocolate, fr: Chocolat, es: Templar el chocolate}]
+    timers: [{en: Chocolate, fr: Chocolat, es: Reposo del chocolate}]
     en: Melt the chocolate and butter in a large bowl over barely simmering water. Take off the heat and leave for 5 minutes, until just warm and still fluid.
     fr: Faites fondre le chocolat et le beurre dans un saladier, au bain-marie frémissant. Laissez reposer 5 minutes hors du feu, pour que le mélange soit tiède mais encore fluide.
     es: Funde el chocolate y la mantequilla en un bol grande al baño maría, a fuego suave. Retira el bol y espera 5 minutos, hasta que el chocolate esté templado pero aún fluido.

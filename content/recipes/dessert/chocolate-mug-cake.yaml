@@ -50,4 +50,4 @@ steps:
   - timers: [{en: Cake resting, fr: Repos du gâteau, es: Reposo del bizcocho}]
     en: Let stand for 2 minutes, until the middle is cool enough to eat, and serve in the mug.
     fr: Patientez 2 minutes, le temps que le cœur ne soit plus brûlant, et dégustez dans le mug.
-    es: Espera 2 minutos, hasta que el centro deje de quemar, y cómelo en la misma taza.
+    es: Espera 2 minutos, hasta que el centro deje de quemar, y sirve el bizcocho en la misma taza.

@@ -39,7 +39,7 @@ steps:
   - uses: [egg, sugar 1/2]
     en: Mix the eggs and remaining sugar gently, since foam leaves holes. Stir in the milk in a thin stream and strain into the mold.
     fr: Mélangez doucement les œufs et le reste du sucre, car la mousse ferait des trous. Ajoutez le lait en filet et filtrez au-dessus du moule.
-    es: Mezcla los huevos y el resto del azúcar con suavidad, porque la espuma deja agujeros. Añade la leche en hilo y cuela sobre la flanera.
+    es: Mezcla los huevos y el resto del azúcar con suavidad, porque la espuma deja agujeros. Añade la leche en hilo, removiendo, y cuela la mezcla sobre la flanera.
   - timers: [{en: Flan, fr: Flan, es: Flan}]
     en: Cover with foil and stand in a deep pan with hot water halfway up the mold. Bake for 50–60 minutes, until the center wobbles but a knife near it comes out clean.
     fr: Couvrez de papier d'aluminium et placez au bain-marie, avec de l'eau chaude à mi-hauteur. Enfournez 50 à 60 minutes, jusqu'à ce qu'une lame plantée près du centre, encore tremblotant, ressorte propre.

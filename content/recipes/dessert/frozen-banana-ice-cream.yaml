@@ -45,4 +45,4 @@ steps:
   - uses: [dairy-free-dark-chocolate]
     en: Spoon into the cold bowls, sprinkle with the chocolate and eat straight away.
     fr: Répartissez dans les coupes glacées, parsemez de chocolat et dégustez aussitôt.
-    es: Reparte en los cuencos fríos, espolvorea el chocolate y tómalo al momento.
+    es: Reparte en los cuencos fríos, espolvorea con el chocolate y sirve al momento.

@@ -16,9 +16,9 @@ picture:
     - {part: fudgy-brownie, at: [4, -28], size: 0.85, turn: 5}
 alsoFor: [snack]
 vibes: [indulgent, comforting]
-effort: medium
+effort: project
 servings: 9
-minutes: {active: 15, total: 75}
+minutes: {active: 15, total: 85}
 needs: [oven]
 smallest: {servings: 4, because: tin}
 pan: {kind: tin, cm: [20, 20]}
@@ -45,7 +45,7 @@ steps:
   - uses: [flour, cocoa, salt, walnuts]
     en: Stir in the warm chocolate. Sift over the flour, cocoa and salt, add the walnuts and fold just until no dry patches remain.
     fr: Incorporez le chocolat tiède. Tamisez dessus la farine, le cacao et le sel, ajoutez les noix et mélangez juste assez pour que la pâte soit homogène.
-    es: Incorpora el chocolate templado. Tamiza encima la harina, el cacao y la sal, añade las nueces y mezcla lo justo para que no quede nada seco.
+    es: Incorpora el chocolate tibio. Tamiza encima la harina, el cacao y la sal, añade las nueces y mezcla lo justo para que no quede nada seco.
   - timers: [{en: Brownies, fr: Brownies, es: Brownies}]
     en: Spread in the pan and bake for 26–30 minutes, until the middle no longer wobbles and a skewer comes out with damp crumbs.
     fr: Étalez dans le moule et enfournez 26 à 30 minutes, jusqu'à ce que le centre ne tremble plus et qu'une pique ressorte avec des miettes humides.

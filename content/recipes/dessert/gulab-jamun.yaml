@@ -59,4 +59,4 @@ steps:
     timers: [{en: Dumplings soaking, fr: Boulettes dans le sirop, es: Bolitas en almíbar}]
     en: Soak for 2 hours, turning once, until swollen and soft to the center. Rewarm over low heat and serve with some syrup and the pistachios.
     fr: Laissez tremper les boulettes 2 heures en les retournant une fois, jusqu'à ce qu'elles soient gonflées et tendres à cœur. Réchauffez à feu doux et servez avec du sirop et les pistaches.
-    es: Déjalas 2 horas en remojo, dándoles la vuelta, hasta que se hinchen y estén tiernas por dentro. Caliéntalas a fuego bajo y sirve con algo de almíbar y los pistachos.
+    es: Déjalas 2 horas en remojo, dándoles la vuelta a mitad de tiempo, hasta que se hinchen y estén tiernas por dentro. Caliéntalas a fuego bajo y sirve con algo de almíbar y los pistachos.

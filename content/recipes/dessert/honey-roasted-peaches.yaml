@@ -38,9 +38,9 @@ steps:
     fr: Délayez le miel et la cannelle dans le jus d'orange et nappez-en les fruits, en remplissant les creux.
     es: Disuelve la miel y la canela en el zumo de naranja y riega la fruta, llenando los huecos.
   - timers: [{en: Peaches, fr: Pêches, es: Melocotones}]
-    en: Roast for 18–20 minutes, basting once, until a knife slides in easily and the edges begin to brown.
-    fr: Enfournez 18 à 20 minutes en arrosant à mi-cuisson, jusqu'à ce qu'une lame s'enfonce sans effort et que les bords dorent.
-    es: Asa los melocotones de 18 a 20 minutos, regándolos con su jugo a media cocción, hasta que el cuchillo entre sin esfuerzo y los bordes empiecen a dorarse.
+    en: Roast for 18–20 minutes, basting once, until a knife slides in easily and the edges begin to brown. Add a splash of water if the syrup starts to dry up.
+    fr: Enfournez 18 à 20 minutes en arrosant à mi-cuisson, jusqu'à ce qu'une lame s'enfonce sans effort et que les bords dorent. Ajoutez un peu d'eau si le sirop réduit trop.
+    es: Asa los melocotones de 18 a 20 minutos, regándolos con su jugo a media cocción, hasta que el cuchillo entre sin esfuerzo y los bordes empiecen a dorarse. Añade un chorrito de agua si el almíbar se reduce demasiado.
   - uses: [pistachios, yogurt]
     en: Serve hot with the syrup from the dish, the pistachios and a spoonful of yogurt.
     fr: Servez chaud avec le sirop du plat, les pistaches et un peu de yaourt.

@@ -49,7 +49,7 @@ steps:
     es: Bate las claras hasta que espumen y añade poco a poco el resto del azúcar. Sigue batiendo de 2 a 3 minutos, hasta que hagan picos brillantes que se curven en la punta.
   - en: Whisk a big spoonful of the whites into the custard, then gently fold in the rest. Fill the ramekins, level the tops and run your thumb around the inside of each rim.
     fr: Détendez la crème avec un peu de blancs, puis incorporez délicatement le reste. Remplissez les ramequins, lissez et passez le pouce le long du bord intérieur.
-    es: Aligera la crema con una cucharada grande de claras e incorpora el resto con suavidad. Llena los moldes, alisa y pasa el pulgar por el borde interior.
+    es: Aligera la crema con una cucharada grande de claras e incorpora el resto con suavidad. Llena los moldes, alisa la superficie y pasa el pulgar por el borde interior.
   - uses: [powdered-sugar]
     timers: [{en: Soufflés, fr: Soufflés, es: Suflés}]
     en: Bake on the hot sheet, door shut, for 12–14 minutes, until tall and golden with a slight wobble. Dust with powdered sugar and serve at once. The centers stay soft, so use pasteurized eggs for anyone vulnerable.

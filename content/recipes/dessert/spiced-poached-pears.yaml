@@ -45,9 +45,9 @@ steps:
     fr: Couchez-les dans le sirop avec le jus de citron et couvrez d'un disque de papier cuisson. Pochez 20 à 25 minutes à feu doux en les retournant une fois, jusqu'à ce qu'une lame entre sans résistance.
     es: Colócalas tumbadas en el almíbar con el zumo de limón y cúbrelas con un disco de papel de horno. Cuece a fuego bajo de 20 a 25 minutos, dándoles la vuelta a media cocción, hasta que el cuchillo entre sin resistencia.
   - timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
-    en: Lift the pears into a dish and cover them. Boil the liquid over high heat for 18–22 minutes, until it lightly coats a spoon.
-    fr: Réservez les poires à couvert. Faites réduire le sirop 18 à 22 minutes à feu vif, jusqu'à ce qu'il nappe légèrement la cuillère.
-    es: Pasa las peras a una fuente y tápalas. Reduce el líquido a fuego fuerte de 18 a 22 minutos, hasta que nape ligeramente la cuchara.
+    en: Lift the pears into a dish and cover them. Boil the liquid over high heat for 18–22 minutes, until it lightly coats a spoon. Watch it closely, as a small batch is ready much sooner.
+    fr: Réservez les poires à couvert. Faites réduire le sirop 18 à 22 minutes à feu vif, jusqu'à ce qu'il nappe légèrement la cuillère. Surveillez-le de près, car une petite quantité réduit bien plus vite.
+    es: Pasa las peras a una fuente y tápalas. Reduce el líquido a fuego fuerte de 18 a 22 minutos, hasta que nape ligeramente la cuchara. Vigílalo de cerca, porque una cantidad pequeña se reduce mucho antes.
   - en: Stand the pears in shallow bowls and strain the hot syrup over them.
     fr: Dressez les poires debout dans des assiettes creuses et nappez-les du sirop chaud, filtré.
     es: Pon las peras de pie en platos hondos y báñalas con el almíbar caliente, colado.

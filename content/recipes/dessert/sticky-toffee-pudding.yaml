@@ -54,7 +54,7 @@ steps:
     timers: [{en: Sauce, fr: Caramel, es: Tofe}]
     en: Meanwhile, melt the remaining butter, sugar and salt with the cream over medium heat. Simmer for 3–4 minutes, stirring, until it coats the spoon.
     fr: Pendant ce temps, faites fondre à feu moyen le reste du beurre, de la cassonade et du sel avec la crème. Laissez frémir 3 à 4 minutes en remuant, jusqu'à ce que la sauce nappe la cuillère.
-    es: Mientras, funde a fuego medio el resto de la mantequilla, del azúcar y de la sal con la nata. Cuece de 3 a 4 minutos, removiendo, hasta que la salsa nape la cuchara.
+    es: Mientras, funde a fuego medio el resto de la mantequilla con la nata y lo que queda de azúcar y de sal. Cuece de 3 a 4 minutos, removiendo, hasta que la salsa nape la cuchara.
   - timers: [{en: Sponge soaking, fr: Repos du gâteau, es: Reposo del bizcocho}]
     en: Prick the hot sponge all over, pour on a good ladleful of sauce and wait 10 minutes, until absorbed. Serve in squares with the rest of the sauce, hot.
     fr: Piquez le gâteau chaud, arrosez-le d'une bonne louche de sauce et attendez 10 minutes qu'elle soit absorbée. Servez en carrés, nappés du reste de sauce bien chaude.

@@ -30,7 +30,7 @@ steps:
   - uses: [strawberry, red-bean-paste]
     en: Dry the strawberries well. Flatten a ball of bean paste for each and mold it around the fruit, leaving the tip bare. Keep in the fridge.
     fr: Séchez bien les fraises. Aplatissez une boule de pâte de haricots pour chacune et enrobez-en le fruit en laissant la pointe nue. Gardez au frais.
-    es: Seca bien las fresas. Aplasta una bola de pasta de judía para cada una y envuélvela con ella, dejando la punta al aire. Guarda las fresas en la nevera.
+    es: Seca bien las fresas. Aplasta una bola de pasta de judía para cada una y envuelve con ella la fruta, dejando la punta al aire. Guarda las fresas en la nevera.
   - uses: [glutinous-rice-flour, sugar, water]
     timers: [{en: 'Mochi, stir', fr: Mochi à remuer, es: 'Mochi, remover'}]
     en: Whisk the rice flour, sugar and water in a glass bowl until smooth. Cover loosely and microwave at full power for 1 minute, until partly set, then stir with a wet spatula.
@@ -44,7 +44,7 @@ steps:
     timers: [{en: Mochi cooling, fr: Repos du mochi, es: Reposo del mochi}]
     en: Scrape onto a tray thickly dusted with cornstarch and dust the top. Wait 5 minutes, until you can handle it, then cut a piece for each strawberry and stretch into palm-sized rounds.
     fr: Versez sur un plateau couvert de fécule et poudrez le dessus. Laissez tiédir 5 minutes, jusqu'à ce que la pâte ne brûle plus les doigts, puis coupez un morceau par fraise et étirez-le en un disque grand comme la paume.
-    es: Vuélcala en una bandeja cubierta de maicena y espolvorea más por encima. Espera 5 minutos, hasta que no queme, corta un trozo por fresa y estíralo en un disco del tamaño de la palma de la mano.
+    es: Vuélcala en una bandeja cubierta de maicena y espolvorea más por encima. Espera 5 minutos, hasta que no queme, corta un trozo por fresa y estira cada uno hasta formar un disco del tamaño de la palma de la mano.
   - en: Brush off the loose starch. Set a strawberry tip down on each round, draw up the edges and pinch shut. Turn over and round it in your hands.
     fr: Brossez l'excédent de fécule. Posez une fraise pointe en bas sur chaque disque, remontez les bords et pincez pour fermer. Retournez et arrondissez entre vos mains.
     es: Sacude la maicena sobrante. Pon una fresa con la punta hacia abajo en cada disco, sube los bordes y pellizca para cerrar. Da la vuelta a cada daifuku y redondéalo con las manos.

@@ -28,7 +28,7 @@ ingredients:
   - {item: black-sesame-seeds, amount: 60 g}
   - {item: sugar, amount: 40 g}
   - {item: coconut-oil, amount: 35 g, prep: melted}
-  - {item: water, amount: 840 ml}
+  - {item: water, amount: 720 ml}
   - {item: ginger, amount: 40 g, prep: sliced}
   - {item: brown-sugar, amount: 70 g}
   - {item: glutinous-rice-flour, amount: 150 g}
@@ -42,15 +42,15 @@ steps:
     en: Spread on a plate and freeze for 15 minutes, until firm. Roll into marble-sized balls and return them to the freezer.
     fr: Étalez sur une assiette et faites raffermir 15 minutes au congélateur. Façonnez des billes et remettez-les au congélateur.
     es: Extiende este relleno en un plato y congélalo 15 minutos, hasta que esté firme. Forma bolitas del tamaño de una canica y devuélvelas al congelador.
-  - uses: [water 6/7, ginger, brown-sugar]
+  - uses: [water 5/6, ginger, brown-sugar]
     timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
-    en: Meanwhile, simmer most of the water with the ginger and brown sugar, covered, over low heat for 15 minutes, until it tastes fiery. Keep it hot.
-    fr: Pendant ce temps, faites frémir presque toute l'eau avec le gingembre et la cassonade 15 minutes, à couvert et à feu doux, jusqu'à ce que le sirop soit bien relevé. Gardez au chaud.
-    es: Mientras, cuece casi toda el agua con el jengibre y el azúcar moreno 15 minutos, con tapa y a fuego bajo, hasta que el almíbar esté bien picante. Mantenlo caliente.
-  - uses: [water 1/7, glutinous-rice-flour]
-    en: Boil the remaining water and stir half of it into the rice flour. Let the rest cool a little, then knead in enough to make a smooth dough as soft as an earlobe.
-    fr: Faites bouillir le reste de l'eau et mêlez-en la moitié à la farine de riz. Laissez tiédir l'autre moitié, puis incorporez-en juste assez, en pétrissant, pour obtenir une pâte lisse et très souple.
-    es: Hierve el resto del agua y mezcla la mitad con la harina de arroz. Deja templar la otra mitad y añade, amasando, la necesaria para lograr una masa lisa y blanda como el lóbulo de la oreja.
+    en: Meanwhile, set a sixth of the water aside for the dough. Simmer the rest with the ginger and brown sugar, covered, over low heat for 15 minutes, until it tastes fiery. Keep it hot.
+    fr: Pendant ce temps, réservez un sixième de l'eau pour la pâte. Faites frémir le reste avec le gingembre et la cassonade 15 minutes, à couvert et à feu doux, jusqu'à ce que le sirop soit bien relevé. Gardez au chaud.
+    es: Mientras, reserva una sexta parte del agua para la masa. Cuece el resto con el jengibre y el azúcar moreno 15 minutos, con tapa y a fuego bajo, hasta que el almíbar esté bien picante. Mantenlo caliente.
+  - uses: [water 1/6, glutinous-rice-flour]
+    en: Boil the reserved water and stir half of it into the rice flour. Let the rest cool a little, then knead in enough to make a smooth dough as soft as an earlobe.
+    fr: Faites bouillir l'eau réservée et mêlez-en la moitié à la farine de riz. Laissez tiédir l'autre moitié, puis incorporez-en juste assez, en pétrissant, pour obtenir une pâte lisse et très souple.
+    es: Hierve el agua reservada y mezcla la mitad con la harina de arroz. Deja templar la otra mitad y añade, amasando, la necesaria para lograr una masa lisa y blanda como el lóbulo de la oreja.
   - en: Cut a piece of dough for each ball of filling and keep them under a damp cloth. Press each into a cup, tuck in the filling, close and roll until no cracks show. Meanwhile, put water on to boil.
     fr: Coupez autant de morceaux de pâte que de billes et gardez-les sous un linge humide. Creusez chacun, glissez-y la farce, refermez et roulez sans laisser de fissure. Mettez de l'eau à bouillir entre-temps.
     es: Corta tantos trozos de masa como bolitas de relleno y tápalos con un paño húmedo. Ahueca cada uno, mete el relleno, cierra y bolea hasta que no se vean grietas. Entretanto, pon agua a hervir.

@@ -36,7 +36,7 @@ steps:
     timers: [{en: Eggs and sugar, fr: Œufs et sucre, es: Huevos y azúcar}]
     en: Rub the sugar and lemon zest together. Add the eggs and whisk by hand for 1 minute, until just blended; this cake should be dense rather than airy.
     fr: Frottez le sucre avec le zeste. Ajoutez les œufs et fouettez 1 minute à la main, juste pour mélanger, car ce gâteau doit rester dense.
-    es: Frota el azúcar con la ralladura. Añade los huevos y bate a mano 1 minuto, solo hasta mezclar; no hay que montarlos.
+    es: Frota el azúcar con la ralladura. Añade los huevos y bate a mano 1 minuto, solo hasta mezclar; no hay que montarlos, porque la tarta debe quedar densa.
   - uses: [ground-almonds, cinnamon, salt]
     en: Stir in the almonds, cinnamon and salt, pressing out any lumps, and pour into the pan.
     fr: Incorporez la poudre d'amandes, la cannelle et le sel en écrasant les grumeaux, puis versez dans le moule.
@@ -49,4 +49,4 @@ steps:
     timers: [{en: Cake cooling, fr: Repos du gâteau, es: Reposo de la tarta}]
     en: Release the sides and cool on a rack for 25 minutes, until barely warm. Lay a paper cross of Saint James on top, dust thickly with powdered sugar and lift the cross away.
     fr: Ôtez le cercle du moule et laissez reposer le gâteau 25 minutes sur une grille, jusqu'à ce qu'il soit à peine tiède. Posez dessus une croix de Saint-Jacques en papier, saupoudrez généreusement de sucre glace, puis retirez la croix.
-    es: Quita el aro y deja enfriar 25 minutos sobre una rejilla, hasta que esté apenas tibia. Pon encima una cruz de Santiago de papel, espolvorea con abundante azúcar glas y retira la cruz.
+    es: Quita el aro y deja enfriar la tarta 25 minutos sobre una rejilla, hasta que esté apenas tibia. Pon encima una cruz de Santiago de papel, espolvorea con abundante azúcar glas y retira la cruz.

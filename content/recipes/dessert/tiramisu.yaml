@@ -54,4 +54,4 @@ steps:
   - uses: [cocoa]
     en: Sift the cocoa over just before serving. Keep cold and finish by the next day.
     fr: Tamisez le cacao dessus au moment de servir. Gardez le tiramisu au frais et consommez-le au plus tard le lendemain.
-    es: Tamiza el cacao por encima justo antes de servir. Consérvalo en frío y consúmelo, como muy tarde, al día siguiente.
+    es: Tamiza el cacao por encima justo antes de servir. Conserva el tiramisú en frío y consúmelo, como muy tarde, al día siguiente.

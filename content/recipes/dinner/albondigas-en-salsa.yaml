@@ -64,4 +64,4 @@ steps:
     timers: [{en: Meatballs in sauce, fr: Boulettes en sauce, es: Albóndigas en salsa}]
     en: Return the meatballs with the peas. Simmer, half covered, over low heat for 12 minutes, shaking the pot now and then, until they reach 71 °C (160 °F) inside. Serve with the baguette for the sauce.
     fr: Remettez les boulettes avec les petits pois. Laissez mijoter 12 minutes à feu doux, à demi couvert, en secouant la sauteuse de temps en temps, jusqu'à 71 °C (160 °F) à cœur. Servez avec la baguette pour saucer.
-    es: Devuelve las albóndigas a la salsa y añade los guisantes. Cuécelas a medio tapar 12 minutos a fuego bajo, moviendo la cazuela de vez en cuando, hasta que alcancen 71 °C (160 °F) por dentro. Sirve con la barra de pan para mojar.
+    es: Devuelve las albóndigas a la salsa y añade los guisantes. Cuécelas a medio tapar 12 minutos a fuego bajo, moviendo la cazuela de vez en cuando, hasta que alcancen 71 °C (160 °F) por dentro. Sirve con el pan para mojar.

@@ -35,9 +35,9 @@ ingredients:
 steps:
   - uses: [rice, water 3/5]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Bring the rice to a boil with a little more than half the water. Cover and cook on low for 15 minutes, until absorbed, then leave covered off the heat. Make the curry meanwhile.
-    fr: Portez le riz à ébullition avec un peu plus de la moitié de l'eau. Couvrez et cuisez 15 minutes à feu doux, jusqu'à absorption, puis gardez à couvert hors du feu. Préparez le curry pendant ce temps.
-    es: Lleva a ebullición el arroz con algo más de la mitad del agua. Tapa y cuece 15 minutos a fuego suave, hasta que el arroz la absorba, y déjalo tapado fuera del fuego. Mientras, haz el curry.
+    en: Bring the rice to a boil with a little more than half the water. Cover and cook on low for 15 minutes, until absorbed, adding a splash more if the rice dries too soon. Leave covered off the heat. Make the curry meanwhile.
+    fr: Portez le riz à ébullition avec un peu plus de la moitié de l'eau. Couvrez et cuisez 15 minutes à feu doux, jusqu'à absorption, en ajoutant un peu d'eau si le riz sèche trop vite. Gardez à couvert hors du feu. Préparez le curry pendant ce temps.
+    es: Lleva a ebullición el arroz con algo más de la mitad del agua. Tapa y cuece 15 minutos a fuego suave, hasta que el arroz la absorba; añade un chorrito más si se seca antes de tiempo. Déjalo tapado fuera del fuego. Mientras, haz el curry.
   - uses: [vegetable-oil, cumin-seeds, ginger, turmeric, garam-masala]
     en: Heat the oil in a wide pan over medium heat. Sizzle the cumin until it darkens, then stir in the ginger, turmeric and garam masala.
     fr: Chauffez l'huile à feu moyen dans une sauteuse. Faites-y grésiller le cumin jusqu'à ce qu'il fonce, puis ajoutez le gingembre, le curcuma et le garam masala.
@@ -49,6 +49,6 @@ steps:
     es: Añade las patatas, el resto del agua y la sal. Tapa y hierve 10 minutos, hasta que las patatas estén tiernas, reponiendo agua si hace falta.
   - uses: [passata, peas]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
-    en: Add the passata and peas and simmer uncovered for 6 minutes, until thick. Serve with the rice.
-    fr: Ajoutez le coulis de tomate et les petits pois et laissez épaissir 6 minutes à découvert. Servez avec le riz.
-    es: Añade el tomate y los guisantes y cuece 6 minutos sin tapar, hasta que la salsa espese. Sirve con el arroz.
+    en: Add the passata and peas and simmer uncovered for 6 minutes, until thick. Add a splash of water if it starts to stick. Serve with the rice.
+    fr: Ajoutez le coulis de tomate et les petits pois et laissez épaissir 6 minutes à découvert. Ajoutez un peu d'eau si la sauce réduit trop. Servez avec le riz.
+    es: Añade el tomate y los guisantes y cuece 6 minutos sin tapar, hasta que la salsa espese. Si se reduce demasiado, echa un chorrito de agua. Sirve con el arroz.

@@ -21,6 +21,7 @@ effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: onion, amount: 1, prep: chopped}
@@ -35,9 +36,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion, green-bell-pepper]
     timers: [{en: Onion and pepper, fr: Oignon et poivron, es: Cebolla y pimiento}]
-    en: Fry the onion and bell pepper in the oil in a wide pan over medium-high heat for 5 minutes, until softening. Dice the zucchini while they cook.
-    fr: Dans une sauteuse, faites fondre l'oignon et le poivron dans l'huile 5 minutes à feu assez vif. Pendant ce temps, coupez les courgettes en dés.
-    es: En una sartén amplia, sofríe la cebolla y el pimiento en el aceite 5 minutos a fuego medio-alto, hasta que se ablanden. Mientras, corta el calabacín en dados.
+    en: Fry the onion and bell pepper in the oil in a {pan} sauté pan over medium-high heat for 5 minutes, until softening. Dice the zucchini while they cook.
+    fr: Dans une sauteuse de {pan}, faites fondre l'oignon et le poivron dans l'huile 5 minutes à feu assez vif. Pendant ce temps, coupez les courgettes en dés.
+    es: En una sartén honda de {pan}, sofríe la cebolla y el pimiento en el aceite 5 minutos a fuego medio-alto, hasta que se ablanden. Mientras, corta el calabacín en dados.
   - uses: [zucchini, garlic-clove]
     timers: [{en: Zucchini, fr: Courgettes, es: Calabacín}]
     en: Add the zucchini and garlic and fry for 5 minutes, until lightly golden.
@@ -45,9 +46,9 @@ steps:
     es: Añade el calabacín y el ajo y rehoga 5 minutos, hasta que empiecen a dorarse.
   - uses: [paprika, passata, salt]
     timers: [{en: Pisto, fr: Pisto, es: Pisto}]
-    en: Stir in the paprika, passata and some salt. Simmer, half covered, over medium-low heat for 8 minutes, until thick and tender.
-    fr: Ajoutez le paprika et le coulis, et salez. Laissez compoter 8 minutes à feu assez doux, à demi couvert, jusqu'à ce que les légumes soient fondants.
-    es: Agrega el pimentón, el tomate y sal, y pon el fuego medio-bajo. Cuece 8 minutos a medio tapar, hasta que el pisto espese y la verdura esté tierna.
+    en: Stir in the paprika, passata and some salt. Simmer, half covered, over medium-low heat for 8 minutes, until thick and tender. Add a splash of water if it starts to stick.
+    fr: Ajoutez le paprika et le coulis, et salez. Laissez compoter 8 minutes à feu assez doux, à demi couvert, jusqu'à ce que les légumes soient fondants. Ajoutez un peu d'eau si le fond attache.
+    es: Agrega el pimentón, el tomate y un poco de sal. Cuece a fuego medio-bajo 8 minutos, a medio tapar, hasta que el pisto espese y la verdura esté tierna. Añade un chorrito de agua si empieza a pegarse.
   - uses: [white-beans, country-bread]
     timers: [{en: Beans, fr: Haricots, es: Alubias}]
     en: Fold in the beans and simmer for 3 minutes, until hot. Serve with the bread.

@@ -22,6 +22,8 @@ effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
 needs: []
+smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: olive-oil, amount: 6 tbsp}
   - {item: garlic-clove, amount: 2, prep: crushed}
@@ -45,9 +47,9 @@ steps:
     es: Mientras, fríe el tomate 12 minutos, a medio tapar, con un tercio del aceite, el azúcar y sal, a fuego medio-bajo, hasta que espese.
   - uses: [olive-oil 1/2, banana]
     timers: [{en: Bananas, fr: Bananes, es: Plátanos}]
-    en: Peel the bananas and halve them lengthwise. Fry in the remaining oil in a nonstick skillet over medium heat for 3 minutes, turning halfway, until golden. Lift out.
-    fr: Épluchez les bananes et fendez-les dans la longueur. Faites-les dorer 3 minutes à feu moyen dans le reste de l'huile, dans une poêle antiadhésive, en les retournant à mi-cuisson. Réservez.
-    es: Pela los plátanos y ábrelos a lo largo. Dóralos 3 minutos a fuego medio en una sartén antiadherente con el aceite restante, dándoles la vuelta a media cocción. Sácalos.
+    en: Peel the bananas and halve them lengthwise. Fry in the remaining oil in a {pan} nonstick skillet over medium heat for 3 minutes, turning halfway, until golden. Lift out.
+    fr: Épluchez les bananes et fendez-les dans la longueur. Faites-les dorer 3 minutes à feu moyen dans le reste de l'huile, dans une poêle antiadhésive de {pan}, en les retournant à mi-cuisson. Réservez.
+    es: Pela los plátanos y ábrelos a lo largo. Dóralos 3 minutos a fuego medio en una sartén antiadherente de {pan} con el aceite restante, dándoles la vuelta a media cocción. Sácalos.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Fry the eggs in the same oil for 3 minutes, until the whites are set. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.

@@ -21,6 +21,7 @@ effort: medium
 servings: 4
 minutes: {active: 25, total: 60}
 needs: []
+smallest: {servings: 2, because: simmer}
 pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: bone-in-chicken-thigh, amount: 4, whole: true}

@@ -50,7 +50,7 @@ steps:
     timers: [{en: Blanching bones, fr: Os à blanchir, es: Escaldar huesos}]
     en: Cover the bones and the whole piece of chuck with cold water in a stockpot and boil hard for 5 minutes, until the scum rises. Drain, rinse every piece and wash the pot; this keeps the broth clear.
     fr: Dans une marmite, couvrez d'eau froide les os et le paleron entier et faites bouillir 5 minutes à gros bouillons, jusqu'à ce que l'écume monte. Égouttez, rincez chaque morceau et lavez la marmite ; le bouillon restera limpide.
-    es: Cubre de agua fría los huesos y la aguja entera en una olla alta y hierve 5 minutos, hasta que suba la espuma. Escurre, enjuaga cada pieza y lava la olla; así el caldo saldrá claro.
+    es: Cubre de agua fría los huesos y la aguja entera en una olla alta y hierve a borbotones 5 minutos, hasta que suba la espuma. Escurre, enjuaga cada pieza y lava la olla; así el caldo saldrá claro.
   - uses: [onion, ginger]
     timers: [{en: Onions and ginger, fr: Oignons et gingembre, es: Cebolla y jengibre}]
     en: Char the onions and ginger under a hot broiler for 12–15 minutes, turning, until blackened in places. Rub off any loose burnt skin.
@@ -78,7 +78,7 @@ steps:
   - uses: [sirloin, spring-onion]
     en: Slice the chuck thinly and the raw sirloin paper-thin. Drape both over the noodles, add the scallions and ladle on broth at a full boil. For anyone vulnerable, cook the sirloin through in the pot first.
     fr: Coupez le paleron en tranches fines et le faux-filet cru en lamelles aussi fines qu'un carpaccio. Étalez-les sur les nouilles avec les oignons nouveaux et couvrez de bouillon en pleine ébullition. Pour les personnes fragiles, cuisez d'abord le faux-filet dans le bouillon.
-    es: Corta la aguja en lonchas finas y el lomo crudo en láminas finísimas. Extiende la carne sobre los tallarines con la cebolleta fina y cubre con el caldo en pleno hervor. Para personas vulnerables, cuece antes el lomo por completo en la olla.
+    es: Corta la aguja en lonchas finas y el lomo bajo crudo en láminas finísimas. Extiende la carne sobre los tallarines con la cebolleta fina y cubre con el caldo en pleno hervor. Para personas vulnerables, cuece antes la carne cruda por completo en la olla.
   - uses: [thai-basil, red-chili, lime]
     en: Put the basil, chilies and limes on the table for everyone to tear, scatter and squeeze.
     fr: Posez sur la table le basilic, les piments et les citrons verts, pour que chacun assaisonne son bol.

@@ -28,6 +28,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: vegetable-oil, amount: 2 tsp}
   - {item: ground-beef, amount: 500 g}
@@ -45,14 +46,14 @@ ingredients:
 steps:
   - uses: [vegetable-oil, ground-beef, salt]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
-    en: Heat the oil in a large skillet over high heat. Add the beef and salt and cook for 6 minutes, breaking it up, until browned and at 71 °C (160 °F). Cut the lettuce and tomatoes meanwhile.
-    fr: Chauffez l'huile à feu vif dans une grande poêle. Faites-y dorer le bœuf avec le sel 6 minutes en l'égrenant, jusqu'à ce que la viande atteigne 71 °C (160 °F). Pendant ce temps, coupez la salade et les tomates.
-    es: Calienta el aceite a fuego fuerte en una sartén grande. Sofríe la carne con la sal 6 minutos, desmenuzándola, hasta que se dore y alcance 71 °C (160 °F). Mientras, corta la lechuga y los tomates.
+    en: Heat the oil in a {pan} skillet over high heat. Add the beef and salt and cook for 6 minutes, breaking it up, until browned and at 71 °C (160 °F). Cut the lettuce and tomatoes meanwhile.
+    fr: Chauffez l'huile à feu vif dans une poêle de {pan}. Faites-y dorer le bœuf avec le sel 6 minutes en l'égrenant, jusqu'à ce que la viande atteigne 71 °C (160 °F). Pendant ce temps, coupez la salade et les tomates.
+    es: Calienta el aceite a fuego fuerte en una sartén de {pan}. Sofríe la carne con la sal 6 minutos, desmenuzándola, hasta que se dore y alcance 71 °C (160 °F). Mientras, corta la lechuga y los tomates.
   - uses: [ground-cumin, smoked-paprika, garlic-powder, tomato-paste, water]
     timers: [{en: Filling, fr: Bœuf en sauce, es: Relleno}]
-    en: Spoon off excess fat. Stir in the cumin, paprika, garlic powder, tomato paste and water. Simmer over medium heat for 4 minutes, until the sauce clings.
-    fr: Retirez l'excès de gras. Ajoutez le cumin, le paprika, l'ail en poudre, le concentré de tomate et l'eau. Laissez mijoter 4 minutes à feu moyen, jusqu'à ce que la sauce enrobe la viande.
-    es: Retira el exceso de grasa. Añade el comino, el pimentón, el ajo en polvo, el concentrado de tomate y el agua. Cuece 4 minutos a fuego medio, hasta que la salsa espese.
+    en: Spoon off excess fat. Stir in the cumin, paprika, garlic powder, tomato paste and water. Simmer over medium heat for 4 minutes, until the sauce clings. Add a splash of water if it starts to stick.
+    fr: Retirez l'excès de gras. Ajoutez le cumin, le paprika, l'ail en poudre, le concentré de tomate et l'eau. Laissez mijoter 4 minutes à feu moyen, jusqu'à ce que la sauce enrobe la viande. Ajoutez un peu d'eau si le fond attache.
+    es: Retira el exceso de grasa. Añade el comino, el pimentón, el ajo en polvo, el concentrado de tomate y el agua. Cuece 4 minutos a fuego medio, hasta que la salsa espese. Añade un chorrito de agua si empieza a pegarse.
   - uses: [corn-tortilla]
     en: Meanwhile, warm the tortillas a few at a time in a hot dry pan until pliable, and wrap them in a towel.
     fr: Pendant ce temps, réchauffez les tortillas à sec dans une poêle, en plusieurs fois, pour les assouplir, puis gardez-les dans un torchon.

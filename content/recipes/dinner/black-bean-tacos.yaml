@@ -40,12 +40,12 @@ steps:
   - uses: [red-cabbage, lime, salt 1/2]
     en: Scrunch the cabbage with the lime juice and half the salt until it softens.
     fr: Malaxez le chou avec le jus de citron vert et la moitié du sel pour l'attendrir.
-    es: Estruja la col lombarda con el zumo de lima y la mitad de la sal hasta que se ablande.
+    es: Masajea la col lombarda con el zumo de lima y la mitad de la sal hasta que se ablande.
   - uses: [olive-oil, garlic-clove, ground-cumin, black-beans, water, salt 1/2]
     timers: [{en: Beans, fr: Haricots, es: Frijoles}]
-    en: Fry the garlic and cumin in the oil over medium heat until fragrant. Add the beans, water and remaining salt and simmer for 5 minutes, crushing them roughly, until thick.
-    fr: Faites revenir l'ail et le cumin dans l'huile à feu moyen. Dès qu'ils embaument, ajoutez les haricots, l'eau et le reste du sel. Laissez épaissir 5 minutes en écrasant grossièrement les haricots.
-    es: Sofríe el ajo y el comino en el aceite a fuego medio hasta que suelten su aroma. Añade los frijoles, el agua y el resto de la sal y cuece 5 minutos, machacándolos un poco, hasta que espesen.
+    en: Fry the garlic and cumin in the oil over medium heat until fragrant. Add the beans, water and remaining salt and simmer for 5 minutes, crushing them roughly, until thick. Add a splash of water if it starts to stick.
+    fr: Faites revenir l'ail et le cumin dans l'huile à feu moyen. Dès qu'ils embaument, ajoutez les haricots, l'eau et le reste du sel. Laissez épaissir 5 minutes en écrasant grossièrement les haricots. Ajoutez un peu d'eau si le fond attache.
+    es: Sofríe el ajo y el comino en el aceite a fuego medio hasta que suelten su aroma. Añade los frijoles, el agua y el resto de la sal y cuece 5 minutos, machacándolos un poco, hasta que espesen. Añade un chorrito de agua si empieza a pegarse.
   - uses: [corn-tortilla, avocado]
     en: While the beans simmer, warm the tortillas a few at a time in a hot dry pan until pliable. Fill with the beans, cabbage and avocado.
     fr: Pendant que les haricots mijotent, assouplissez les tortillas à sec dans une poêle bien chaude, en plusieurs fois. Garnissez-les de haricots, de chou et d'avocat.

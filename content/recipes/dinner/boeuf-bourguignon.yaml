@@ -74,9 +74,9 @@ steps:
     es: Hacia el final, dora las chalotas en una sartén con la mitad de la mantequilla, 5 minutos a fuego medio. Añade el caldo restante y cuece 15 minutos a medio tapar, hasta que estén tiernas y glaseadas. Sácalas.
   - uses: [butter 1/2, mushroom, salt 1/4]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
-    en: In the same pan, fry the mushrooms with the rest of the butter and salt over high heat for 7 minutes, until dry and golden.
-    fr: Dans la même poêle, faites sauter les champignons avec le reste du beurre et du sel 7 minutes à feu vif, jusqu'à ce qu'ils soient secs et dorés.
-    es: En la misma sartén, saltea los champiñones con el resto de la mantequilla y la sal 7 minutos a fuego fuerte, hasta que estén secos y dorados.
+    en: In the same pan, fry the mushrooms with the rest of the butter and salt over high heat for 7 minutes, until dry and golden. Work in batches if space is short.
+    fr: Dans la même poêle, faites sauter les champignons avec le reste du beurre et du sel 7 minutes à feu vif, jusqu'à ce qu'ils soient secs et dorés. Procédez en plusieurs fois si la place manque.
+    es: En la misma sartén, saltea los champiñones con el resto de la mantequilla y la sal 7 minutos a fuego fuerte, hasta que estén secos y dorados. Hazlo por tandas si falta espacio.
   - uses: [black-pepper, country-bread]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Skim the fat from the stew and discard the herbs. Add the shallots and mushrooms and simmer uncovered for 10 minutes, until the sauce coats the meat. Season with pepper and serve with bread.

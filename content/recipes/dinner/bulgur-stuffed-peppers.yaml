@@ -60,9 +60,9 @@ steps:
     es: Pocha la cebolla en un cazo con el aceite restante 6 minutos a fuego medio, hasta que esté transparente. Añade el concentrado de tomate y la pimienta de Jamaica.
   - uses: [bulgur, chickpeas, water, salt 2/3]
     timers: [{en: Bulgur, fr: Boulgour, es: Bulgur}]
-    en: Add the bulgur, chickpeas, water and remaining salt. Bring to a boil, cover and cook over low heat for 12 minutes, until the water is absorbed.
-    fr: Ajoutez le boulgour, les pois chiches, l'eau et le reste du sel. Portez à ébullition, couvrez et cuisez 12 minutes à feu doux, jusqu'à absorption.
-    es: Incorpora el bulgur, los garbanzos, el agua y el resto de la sal. Cuando hierva, tapa y cuece 12 minutos a fuego bajo, hasta que el bulgur absorba el agua.
+    en: Add the bulgur, chickpeas, water and remaining salt. Bring to a boil, cover and cook over low heat for 12 minutes, until the water is absorbed. Add a splash of water if the bulgur dries before it is tender.
+    fr: Ajoutez le boulgour, les pois chiches, l'eau et le reste du sel. Portez à ébullition, couvrez et cuisez 12 minutes à feu doux, jusqu'à absorption. Ajoutez un peu d'eau si le boulgour sèche avant d'être tendre.
+    es: Incorpora el bulgur, los garbanzos, el agua y el resto de la sal. Cuando hierva, tapa y cuece 12 minutos a fuego bajo, hasta que el bulgur absorba el agua. Añade un chorrito más si se seca antes de estar tierno.
   - uses: [parsley, mint, dill, tomato, lemon]
     en: Tip into a wide bowl and fork through until it stops steaming. Fold in the parsley, mint, dill, tomatoes and the lemon zest and juice.
     fr: Versez dans un saladier et égrenez jusqu'à ce que la vapeur se dissipe. Incorporez le persil, la menthe, l'aneth, les tomates, le zeste et le jus du citron.
@@ -70,4 +70,4 @@ steps:
   - uses: [pine-nuts]
     en: Turn the peppers over and heap with the bulgur. Spoon on their roasting juices, scatter with the pine nuts and serve warm.
     fr: Retournez les poivrons et garnissez-les généreusement de boulgour. Arrosez de leur jus de cuisson, parsemez de pignons et servez tiède.
-    es: Da la vuelta a los pimientos y cólmalos de bulgur. Riega con el jugo del asado, reparte los piñones y sírvelos templados.
+    es: Da la vuelta a los pimientos y cólmalos de bulgur. Riégalos con el jugo del asado, decóralos con los piñones y sírvelos templados.

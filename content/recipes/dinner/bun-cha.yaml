@@ -24,6 +24,7 @@ effort: project
 servings: 4
 minutes: {active: 60, total: 115}
 needs: [oven]
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: sugar, amount: 8 tbsp}
   - {item: water, amount: 480 ml}
@@ -45,19 +46,19 @@ ingredients:
 steps:
   - uses: [sugar 1/4, water 1/8]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
-    en: Melt a small share of the sugar in a little pan over medium heat for 4–5 minutes, until as dark as coffee. Off the heat, standing well back, add a splash of the water and swirl to dissolve. Let it cool.
-    fr: Faites fondre une petite partie du sucre 4 à 5 minutes à feu moyen, jusqu'à obtenir un caramel couleur café. Hors du feu, ajoutez un peu d'eau en prenant garde aux projections, et remuez pour dissoudre le caramel. Laissez refroidir.
-    es: Funde una parte pequeña del azúcar en un cazo de 4 a 5 minutos a fuego medio, hasta que esté oscuro como el café. Fuera del fuego, con mucho cuidado porque salpica, añade un chorrito del agua y mueve el cazo hasta que el caramelo se disuelva. Deja enfriar.
+    en: Melt a quarter of the sugar in a little pan over medium heat for 4–5 minutes, until as dark as coffee. Off the heat, standing well back, add a splash of the water and swirl to dissolve. Let it cool.
+    fr: Faites fondre le quart du sucre 4 à 5 minutes à feu moyen, jusqu'à obtenir un caramel couleur café. Hors du feu, ajoutez un peu d'eau en prenant garde aux projections, et remuez pour dissoudre le caramel. Laissez refroidir.
+    es: Funde una cuarta parte del azúcar en un cazo de 4 a 5 minutos a fuego medio, hasta que esté oscuro como el café. Fuera del fuego, con mucho cuidado porque salpica, añade una pequeña parte del agua y mueve el cazo hasta que el caramelo se disuelva. Deja enfriar.
   - uses: [fish-sauce 1/3, shallot, garlic-clove 2/3, black-pepper, ground-pork, pork-belly]
     timers: [{en: Marinade, fr: Marinade, es: Adobo del cerdo}]
-    en: Mix the caramel with the smaller share of the fish sauce, the shallots, most of the garlic and the pepper. Knead half into the ground pork and toss the belly in the rest. Chill for 1 hour, until firm and stained brown.
-    fr: Mélangez le caramel avec une petite partie de la sauce nuoc-mâm, les échalotes, presque tout l'ail et le poivre. Malaxez la moitié de cette marinade avec le porc haché et enrobez la poitrine du reste. Laissez la viande mariner et raffermir 1 heure au frais.
-    es: Mezcla el caramelo con una parte pequeña de la salsa de pescado, las chalotas, casi todo el ajo y la pimienta. Amasa la mitad de este adobo con la carne picada y adoba la panceta con el resto. Deja 1 hora en la nevera, hasta que las carnes estén firmes y oscuras.
+    en: Mix the caramel with a third of the fish sauce, the shallots, most of the garlic and the pepper. Knead half into the ground pork and toss the belly in the rest. Chill for 1 hour, until firm and stained brown.
+    fr: Mélangez le caramel avec le tiers de la sauce nuoc-mâm, les échalotes, presque tout l'ail et le poivre. Malaxez la moitié de cette marinade avec le porc haché et enrobez la poitrine du reste. Laissez la viande mariner et raffermir 1 heure au frais.
+    es: Mezcla el caramelo con un tercio de la salsa de pescado, las chalotas, casi todo el ajo y la pimienta. Amasa la mitad de este adobo con la carne picada y adoba la panceta con el resto. Deja 1 hora en la nevera, hasta que las carnes estén firmes y oscuras.
   - uses: [carrot, radish, rice-vinegar, sugar 1/4]
     timers: [{en: Pickles, fr: Légumes marinés, es: Encurtido}]
-    en: Meanwhile, toss the carrots and radishes with the vinegar and another small share of the sugar. Leave for 30 minutes, until bendy but still crunchy.
-    fr: Pendant ce temps, mélangez les carottes et les radis avec le vinaigre et une autre petite partie du sucre. Laissez mariner 30 minutes, jusqu'à ce que les légumes soient souples mais encore croquants.
-    es: Mientras, mezcla las zanahorias y los rabanitos con el vinagre y otra parte pequeña del azúcar. Déjalos 30 minutos, hasta que estén flexibles pero sigan crujientes.
+    en: Meanwhile, toss the carrots and radishes with the vinegar and another quarter of the sugar. Leave for 30 minutes, until bendy but still crunchy.
+    fr: Pendant ce temps, mélangez les carottes et les radis avec le vinaigre et un autre quart du sucre. Laissez mariner 30 minutes, jusqu'à ce que les légumes soient souples mais encore croquants.
+    es: Mientras, mezcla las zanahorias y los rabanitos con el vinagre y otra cuarta parte del azúcar. Déjalos 30 minutos, hasta que estén flexibles pero sigan crujientes.
   - uses: [rice-vermicelli]
     timers: [{en: Vermicelli, fr: Vermicelles, es: Fideos}]
     en: Cook the vermicelli in boiling water for 3–4 minutes, until soft. Rinse cold, drain and twist into small nests on a platter.
@@ -66,7 +67,7 @@ steps:
   - uses: [water 7/8, sugar 1/2, fish-sauce 2/3, lime-juice, garlic-clove 1/3, red-chili]
     en: Warm the remaining water, sugar and fish sauce until the sugar dissolves. Off the heat, add the lime juice, the rest of the garlic and the chilies. It should be mild enough to sip.
     fr: Faites tiédir le reste de l'eau, du sucre et de la sauce nuoc-mâm, jusqu'à dissolution. Hors du feu, ajoutez le jus de citron vert, le reste d'ail et les piments. Le bouillon doit être assez doux pour se boire tel quel.
-    es: Templa el resto del agua, del azúcar y de la salsa de pescado hasta que el azúcar se disuelva. Fuera del fuego, añade el zumo de lima, el ajo restante y las guindillas. El caldo debe quedar tan suave que se pueda beber.
+    es: Templa el resto del agua, del azúcar y de la salsa de pescado hasta que el azúcar se disuelva. Fuera del fuego, añade el zumo de lima, el ajo restante y las guindillas. El caldo debe quedar lo bastante suave como para beberlo.
   - timers: [{en: Pork, fr: Porc, es: Cerdo}]
     en: Heat a grill or the broiler to high. Flatten walnut-sized balls of the ground pork into patties. Grill them and the belly for 8–10 minutes, turning halfway, until charred at the edges and at 71 °C (160 °F).
     fr: Chauffez fortement le barbecue ou le gril du four. Aplatissez en palets des boulettes de porc haché grosses comme une noix. Grillez-les avec la poitrine 8 à 10 minutes en les retournant à mi-cuisson, jusqu'à ce que les bords brunissent et que le cœur soit à 71 °C (160 °F).

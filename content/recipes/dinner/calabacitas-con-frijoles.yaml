@@ -3,7 +3,7 @@ short: {en: Calabacitas, fr: Calabacitas, es: Calabacitas}
 description:
   en: Zucchini and corn stewed with tomato, with black beans and warm tortillas.
   fr: Des courgettes et du maïs mijotés à la tomate, avec haricots noirs et tortillas chaudes.
-  es: Calabacín y maíz guisados con tomate, con frijoles negros y tortillas calientes.
+  es: Calabacín y maíz guisados con tomate y frijoles negros, con tortillas calientes al lado.
 cuisine: mexican
 category: vegetables
 picture:
@@ -43,9 +43,9 @@ steps:
     es: En una sartén amplia, sofríe la cebolla, el ajo y el jalapeño en el aceite 3 minutos a fuego medio-alto, hasta que se ablanden.
   - uses: [zucchini, corn, tomato, salt]
     timers: [{en: Zucchini, fr: Courgettes, es: Calabacín}]
-    en: Add the zucchini, corn, tomatoes and salt. Cover and cook over medium heat for 10 minutes, stirring halfway, until the zucchini is just tender.
-    fr: Ajoutez les courgettes, le maïs, les tomates et le sel. Couvrez et cuisez 10 minutes à feu moyen, en remuant à mi-cuisson, jusqu'à ce que les courgettes soient juste tendres.
-    es: Añade el calabacín, el maíz, el tomate y la sal. Tapa y cuece 10 minutos a fuego medio, removiendo a media cocción, hasta que el calabacín esté tierno.
+    en: Add the zucchini, corn, tomatoes and salt. Cover and cook over medium heat for 10 minutes, stirring halfway, until the zucchini is just tender. Add a splash of water if it starts to stick.
+    fr: Ajoutez les courgettes, le maïs, les tomates et le sel. Couvrez et cuisez 10 minutes à feu moyen, en remuant à mi-cuisson, jusqu'à ce que les courgettes soient juste tendres. Ajoutez un peu d'eau si le fond attache.
+    es: Añade el calabacín, el maíz, el tomate y la sal. Tapa y cuece 10 minutos a fuego medio, removiendo a media cocción, hasta que el calabacín esté tierno. Añade un chorrito de agua si empieza a pegarse.
   - uses: [black-beans]
     timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Fold in the beans and simmer uncovered for 3 minutes, until hot.

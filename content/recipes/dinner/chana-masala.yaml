@@ -21,6 +21,7 @@ effort: medium
 servings: 4
 minutes: {active: 25, total: 40}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: vegetable-oil, amount: 3 tbsp}
   - {item: cumin-seeds, amount: 1 tsp}
@@ -55,9 +56,9 @@ steps:
     es: Sofríe el tomate con la sal 5 minutos, aplastándolo, hasta que se forme una pasta y el aceite asome por los bordes.
   - uses: [chickpeas, water]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
-    en: Add the chickpeas and water and simmer over medium-low heat for 10 minutes, until the gravy is thick. Mash a ladleful against the side of the pot.
-    fr: Versez les pois chiches et l'eau et laissez mijoter 10 minutes à feu assez doux, jusqu'à ce que la sauce épaississe. Écrasez une louche de pois chiches contre la paroi.
-    es: Incorpora los garbanzos y el agua y cuece 10 minutos a fuego medio-bajo, hasta que la salsa espese. Aplasta un cucharón de garbanzos contra la pared de la cazuela.
+    en: Add the chickpeas and water and simmer over medium-low heat for 10 minutes, until the gravy is thick. Add a splash of water if it starts to stick. Mash a ladleful against the side of the pot.
+    fr: Versez les pois chiches et l'eau et laissez mijoter 10 minutes à feu assez doux, jusqu'à ce que la sauce épaississe. Ajoutez un peu d'eau si le fond attache. Écrasez une louche de pois chiches contre la paroi.
+    es: Incorpora los garbanzos y el agua y cuece 10 minutos a fuego medio-bajo, hasta que la salsa espese. Añade un chorrito de agua si empieza a pegarse. Aplasta un cucharón de garbanzos contra la pared de la cazuela.
   - uses: [garam-masala, lemon-juice, pita]
     en: Stir in the garam masala and lemon juice. Warm the pitas in a dry pan and use them for scooping.
     fr: Incorporez le garam masala et le jus de citron. Faites tiédir les pains pita à sec dans une poêle et servez-les pour saucer.

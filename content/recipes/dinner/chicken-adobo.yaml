@@ -38,9 +38,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, bone-in-chicken-thigh]
     timers: [{en: Chicken skin, fr: Poulet à dorer, es: Dorar el pollo}]
-    en: Heat the oil in a wide pot over medium-high heat. Fry the chicken skin side down for 8 minutes, until golden and the skin lets go of the pot. Lift out and spoon off most of the fat.
-    fr: Chauffez l'huile à feu assez vif dans une large cocotte. Saisissez le poulet côté peau 8 minutes, jusqu'à ce qu'il dore et se décolle seul. Réservez-le et retirez presque toute la graisse.
-    es: Calienta el aceite a fuego medio-alto en una cazuela ancha. Fríe el pollo por el lado de la piel 8 minutos, hasta que esta se dore y se despegue sola. Sácalo y retira casi toda la grasa.
+    en: Heat the oil in a wide pot over medium-high heat. Fry the chicken skin side down, in batches if crowded, for 8 minutes, until golden and the skin lets go of the pot. Lift out and spoon off most of the fat.
+    fr: Chauffez l'huile à feu assez vif dans une large cocotte. Saisissez le poulet côté peau 8 minutes, en plusieurs fois au besoin, jusqu'à ce qu'il dore et se décolle seul. Réservez-le et retirez presque toute la graisse.
+    es: Calienta el aceite a fuego medio-alto en una cazuela ancha. Fríe el pollo por el lado de la piel 8 minutos, por tandas si hace falta, hasta que la piel se dore y se despegue sola. Sácalo y retira casi toda la grasa.
   - uses: [garlic-clove, peppercorns, bay-leaf]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
     en: Over medium heat, stir the garlic, peppercorns and bay leaves for 1 minute, until the garlic starts to color.
@@ -48,9 +48,9 @@ steps:
     es: A fuego medio, rehoga el ajo, la pimienta y el laurel 1 minuto, hasta que el ajo empiece a dorarse.
   - uses: [rice-vinegar, soy-sauce, brown-sugar, water 1/3]
     timers: [{en: Chicken, fr: Poulet, es: Guisar el pollo}]
-    en: Add the vinegar, soy sauce, sugar and the smaller share of the water. Return the chicken, cover and simmer over low heat for 30 minutes, turning once, until tender and at least 74 °C (165 °F).
-    fr: Ajoutez le vinaigre, la sauce soja, la cassonade et la plus petite part de l'eau. Remettez le poulet, couvrez et laissez mijoter 30 minutes à feu doux en le retournant une fois, jusqu'à ce qu'il soit tendre et à 74 °C (165 °F) au moins.
-    es: Añade el vinagre, la salsa de soja, el azúcar y una parte pequeña del agua. Devuelve el pollo a la cazuela, tapa y guisa 30 minutos a fuego bajo, dándole la vuelta una vez, hasta que esté tierno y alcance al menos 74 °C (165 °F).
+    en: Add the vinegar, soy sauce, sugar and a third of the water. Return the chicken, cover and simmer over low heat for 30 minutes, turning once, until tender and at least 74 °C (165 °F).
+    fr: Ajoutez le vinaigre, la sauce soja, la cassonade et le tiers de l'eau. Remettez le poulet, couvrez et laissez mijoter 30 minutes à feu doux en le retournant une fois, jusqu'à ce qu'il soit tendre et à 74 °C (165 °F) au moins.
+    es: Añade el vinagre, la salsa de soja, el azúcar y un tercio del agua. Devuelve el pollo a la cazuela, tapa y guisa 30 minutos a fuego bajo, dándole la vuelta una vez, hasta que esté tierno y alcance al menos 74 °C (165 °F).
   - uses: [jasmine-rice, water 2/3]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Meanwhile, bring the rice and remaining water to a boil. Cover, cook over low heat for 12 minutes, until absorbed, and leave it to steam off the heat.

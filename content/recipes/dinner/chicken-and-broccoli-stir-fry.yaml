@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 540 ml}
@@ -34,18 +35,18 @@ ingredients:
 steps:
   - uses: [rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until the water is absorbed, then leave covered off the heat. Prepare the rest while it cooks.
-    fr: Portez le riz et l'eau à ébullition dans une casserole. Couvrez et laissez cuire 15 minutes à feu doux, jusqu'à absorption, puis gardez à couvert hors du feu. Préparez la suite pendant la cuisson.
-    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
+    en: Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until the water is absorbed, adding a splash more if the rice dries too soon. Leave covered off the heat. Prepare the rest while it cooks.
+    fr: Portez le riz et l'eau à ébullition dans une casserole. Couvrez et laissez cuire 15 minutes à feu doux, jusqu'à absorption, en ajoutant un peu d'eau si le riz sèche trop vite. Gardez à couvert hors du feu. Préparez la suite pendant la cuisson.
+    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua; añade un chorrito más si el arroz se seca antes de tiempo. Déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
   - uses: [soy-sauce, honey, cornstarch, chicken-stock 1/3]
     en: Stir the soy sauce, honey, cornstarch and a little of the stock together in a cup.
     fr: Dans une tasse, délayez la fécule avec la sauce soja, le miel et un peu de bouillon.
     es: En una taza, disuelve la maicena con la salsa de soja, la miel y parte del caldo.
   - uses: [vegetable-oil, chicken-breast, garlic-clove]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
-    en: Heat the oil in a wok over high heat. Stir-fry the chicken for 4 minutes, until golden. Add the garlic and stir until fragrant.
-    fr: Chauffez l'huile à feu vif dans un wok. Faites-y dorer le poulet 4 minutes. Ajoutez l'ail et remuez jusqu'à ce qu'il embaume.
-    es: Calienta el aceite a fuego fuerte en un wok. Saltea el pollo 4 minutos, hasta que se dore. Añade el ajo y remueve hasta que suelte su aroma.
+    en: Heat the oil in a {pan} skillet or a wok over high heat. Stir-fry the chicken for 4 minutes, until golden. Add the garlic and stir until fragrant.
+    fr: Chauffez l'huile à feu vif dans une sauteuse de {pan} ou un wok. Faites-y dorer le poulet 4 minutes. Ajoutez l'ail et remuez jusqu'à ce qu'il embaume.
+    es: Calienta el aceite a fuego fuerte en una sartén honda de {pan} o un wok. Saltea el pollo 4 minutos, hasta que se dore. Añade el ajo y remueve hasta que suelte su aroma.
   - uses: [broccoli, chicken-stock 2/3]
     timers: [{en: Broccoli, fr: Brocoli, es: Brócoli}]
     en: Add the broccoli and the remaining stock. Cover for 3 minutes, until the broccoli is bright green and the chicken is at 74 °C (165 °F). Stir the sauce, pour it in and toss until it boils and thickens. Serve on the rice.

@@ -47,9 +47,9 @@ ingredients:
 steps:
   - uses: [chicken-thigh, yogurt, garlic-clove, ginger, garam-masala, turmeric, cayenne, lemon-juice, salt 1/3]
     timers: [{en: Marinade, fr: Marinade, es: Marinar el pollo}]
-    en: Coat the chicken in the yogurt, garlic, ginger, garam masala, turmeric, cayenne, lemon juice and the smaller share of the salt. Refrigerate for at least 1 hour, so that the spices sink in.
-    fr: Enrobez le poulet de yaourt, d'ail, de gingembre, de garam masala, de curcuma, de piment, de jus de citron et d'une petite partie du sel. Laissez-le mariner au moins 1 heure au frais.
-    es: Unta bien el pollo con el yogur, el ajo, el jengibre, el garam masala, la cúrcuma, la cayena, el zumo de limón y una parte pequeña de la sal. Déjalo al menos 1 hora en la nevera para que tome sabor.
+    en: Coat the chicken in the yogurt, garlic, ginger, garam masala, turmeric, cayenne, lemon juice and a third of the salt. Refrigerate for at least 1 hour, so that the spices sink in.
+    fr: Enrobez le poulet de yaourt, d'ail, de gingembre, de garam masala, de curcuma, de piment, de jus de citron et du tiers du sel. Laissez-le mariner au moins 1 heure au frais.
+    es: Unta bien el pollo con el yogur, el ajo, el jengibre, el garam masala, la cúrcuma, la cayena, el zumo de limón y un tercio de la sal. Déjalo al menos 1 hora en la nevera para que tome sabor.
   - uses: [basmati-rice, saffron, milk]
     timers: [{en: Soaking rice, fr: Trempage du riz, es: Remojo del arroz}]
     en: Meanwhile, wash the rice until the water runs clear and soak it for 30 minutes, until the grains turn opaque. Crumble the saffron into the hot milk.

@@ -52,4 +52,4 @@ steps:
   - uses: [flour-tortilla, avocado]
     en: While the chicken cooks, warm the tortillas in another dry pan until soft. Fill with the chicken, vegetables and avocado, and roll up.
     fr: Pendant que le poulet cuit, réchauffez les tortillas à sec dans une poêle pour les assouplir. Garnissez-les de poulet, de légumes et d'avocat, puis roulez-les.
-    es: Mientras se hace el pollo, calienta las tortillas en una sartén sin aceite hasta que se ablanden. Rellénalas con el pollo, las verduras y el aguacate, y enróllalas.
+    es: Mientras se hace el pollo, calienta las tortillas en otra sartén, sin aceite, hasta que se ablanden. Rellénalas con el pollo, las verduras y el aguacate, y enróllalas.

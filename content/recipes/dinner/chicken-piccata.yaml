@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: chicken-breast, amount: 650 g}
   - {item: salt, amount: 3/4 tsp}
@@ -41,9 +42,9 @@ steps:
     es: Abre el pollo en filetes y aplánalos entre hojas de papel de horno hasta dejarlos del grosor de un lápiz. Salpimiéntalos y pásalos por la harina.
   - uses: [olive-oil]
     timers: [{en: 'Cutlets, first side', fr: 'Escalopes, première face', es: 'Filetes, primera cara'}, {en: 'Cutlets, second side', fr: 'Escalopes, seconde face', es: 'Filetes, segunda cara'}]
-    en: Heat the oil in a 30 cm (12-inch) frying pan over medium-high heat. Working in batches, brown the cutlets for 3 minutes, then turn and give them 2 minutes, to reach 74 °C (165 °F). Set aside.
-    fr: Chauffez l'huile à feu assez vif dans une poêle de 30 cm (12 po). En plusieurs fois, faites dorer les escalopes 3 minutes, puis 2 minutes sur l'autre face, jusqu'à 74 °C (165 °F) à cœur. Réservez.
-    es: Calienta el aceite a fuego medio-alto en una sartén de 30 cm (12 pulgadas). Dora los filetes por tandas 3 minutos, y 2 minutos por el otro lado, hasta que alcancen 74 °C (165 °F). Resérvalos.
+    en: Heat the oil in a {pan} frying pan over medium-high heat. Working in batches, brown the cutlets for 3 minutes, then turn and give them 2 minutes, to reach 74 °C (165 °F). Set aside.
+    fr: Chauffez l'huile à feu assez vif dans une poêle de {pan}. En plusieurs fois, faites dorer les escalopes 3 minutes, puis 2 minutes sur l'autre face, jusqu'à 74 °C (165 °F) à cœur. Réservez.
+    es: Calienta el aceite a fuego medio-alto en una sartén de {pan}. Dora los filetes por tandas 3 minutos, y 2 minutos por el otro lado, hasta que alcancen 74 °C (165 °F). Resérvalos.
   - uses: [white-wine, chicken-stock, capers]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Drain off the oil, pour in the wine and loosen the browned bits. Add the stock and capers and boil for 4 minutes, until reduced by half.

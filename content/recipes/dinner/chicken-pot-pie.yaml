@@ -40,9 +40,9 @@ ingredients:
 steps:
   - uses: [butter, chicken-thigh, onion, carrot, celery-stalk]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
-    en: Heat the oven to 200 °C (400 °F). Cook the chicken, onion, carrots and celery in the butter over medium-high heat for 9 minutes, until the chicken is opaque and the onion soft.
-    fr: Préchauffez le four à 200 °C (400 °F). Faites revenir le poulet, l'oignon, les carottes et le céleri au beurre 9 minutes à feu assez vif, jusqu'à ce que le poulet soit opaque et l'oignon tendre.
-    es: Precalienta el horno a 200 °C (400 °F). Rehoga el pollo, la cebolla, la zanahoria y el apio en la mantequilla 9 minutos a fuego medio-alto, hasta que el pollo esté opaco y la cebolla blanda.
+    en: Heat the oven to 200 °C (400 °F). In a wide pot, cook the chicken, onion, carrots and celery in the butter over medium-high heat for 9 minutes, until the chicken is opaque and the onion soft.
+    fr: Préchauffez le four à 200 °C (400 °F). Dans une large cocotte, faites revenir le poulet, l'oignon, les carottes et le céleri au beurre 9 minutes à feu assez vif, jusqu'à ce que le poulet soit opaque et l'oignon tendre.
+    es: Precalienta el horno a 200 °C (400 °F). En una cazuela ancha, rehoga el pollo, la cebolla, la zanahoria y el apio en la mantequilla 9 minutos a fuego medio-alto, hasta que el pollo esté opaco y la cebolla blanda.
   - uses: [flour, chicken-stock, milk, dried-thyme, peas, salt, black-pepper]
     timers: [{en: Gravy, fr: Sauce, es: Salsa}]
     en: Stir in the flour, then gradually the stock and milk. Add the thyme and simmer for 5 minutes, until thick. Off the heat, add the peas and season.

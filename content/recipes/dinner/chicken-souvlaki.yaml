@@ -3,7 +3,7 @@ short: {en: Souvlaki, fr: Souvlakis, es: Souvlaki}
 description:
   en: Lemon and oregano skewers with cold cucumber yogurt and ripe tomatoes.
   fr: Des brochettes au citron et à l'origan, avec yaourt au concombre et tomates mûres.
-  es: Brochetas al limón y orégano, con salsa fría de yogur y pepino y tomate maduro.
+  es: Brochetas al limón y orégano, con tomate maduro y salsa fría de yogur y pepino.
 cuisine: greek
 category: poultry
 picture:
@@ -53,9 +53,9 @@ steps:
     fr: Assaisonnez les tomates et l'oignon avec le vinaigre et le reste de l'huile.
     es: Aliña los tomates y la cebolla con el vinagre y el aceite restante.
   - timers: [{en: Skewers, fr: Brochettes, es: Brochetas}]
-    en: Heat a grill pan over medium-high heat. Thread the chicken loosely onto skewers and grill for 10–12 minutes, turning often, until charred in stripes and 74 °C (165 °F) inside.
-    fr: Chauffez une poêle-gril à feu assez vif. Enfilez le poulet sur les piques sans le serrer et grillez-le 10 à 12 minutes en le tournant souvent, jusqu'à ce qu'il soit bien marqué et à 74 °C (165 °F) à cœur.
-    es: Calienta una plancha a fuego medio-alto. Ensarta el pollo en las brochetas, sin apretarlo, y ásalo de 10 a 12 minutos, girándolo a menudo, hasta que esté bien marcado y a 74 °C (165 °F) por dentro.
+    en: Heat a grill pan over medium-high heat. Thread the chicken loosely onto skewers and grill for 10–12 minutes, turning often, until charred in stripes and 74 °C (165 °F) inside. Work in batches if space is short.
+    fr: Chauffez une poêle-gril à feu assez vif. Enfilez le poulet sur les piques sans le serrer et grillez-le 10 à 12 minutes en le tournant souvent, jusqu'à ce qu'il soit bien marqué et à 74 °C (165 °F) à cœur. Procédez en plusieurs fois si la place manque.
+    es: Calienta una plancha a fuego medio-alto. Ensarta el pollo en las brochetas, sin apretarlo, y ásalo de 10 a 12 minutos, girándolo a menudo, hasta que esté bien marcado y a 74 °C (165 °F) por dentro. Hazlo por tandas si falta espacio.
   - uses: [pita]
     en: Warm the pitas in the same pan until soft. Serve with the skewers, the tomato salad and the tzatziki.
     fr: Assouplissez les pains pita dans la poêle encore chaude. Servez avec les brochettes, la salade de tomates et le tzatziki.

@@ -23,6 +23,7 @@ servings: 4
 minutes: {active: 25, total: 30}
 needs: []
 ahead: {en: cooked or rotisserie chicken, fr: du poulet cuit ou rôti, es: pollo cocido o asado}
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: onion, amount: 2, prep: thin-half-moons}
@@ -45,9 +46,9 @@ steps:
     es: En una sartén amplia, pocha la cebolla en el aceite 8 minutos a fuego medio, hasta que esté blanda y empiece a dorarse.
   - uses: [garlic-clove, chipotle, dried-oregano, passata, chicken-stock]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
-    en: Stir in the garlic, chipotle and oregano, then the passata and stock. Simmer for 6 minutes, until the sauce darkens.
-    fr: Ajoutez l'ail, le chipotle et l'origan, puis le coulis et le bouillon. Laissez mijoter 6 minutes, jusqu'à ce que la sauce fonce.
-    es: Añade el ajo, el chipotle y el orégano, y después el tomate y el caldo. Cuece 6 minutos, hasta que la salsa se oscurezca.
+    en: Stir in the garlic, chipotle and oregano, then the passata and stock. Simmer for 6 minutes, until the sauce darkens. Add a splash of water if it starts to stick.
+    fr: Ajoutez l'ail, le chipotle et l'origan, puis le coulis et le bouillon. Laissez mijoter 6 minutes, jusqu'à ce que la sauce fonce. Ajoutez un peu d'eau si la sauce réduit trop.
+    es: Añade el ajo, el chipotle y el orégano, y después el tomate y el caldo. Cuece 6 minutos, hasta que la salsa se oscurezca. Si se reduce demasiado, echa un chorrito de agua.
   - uses: [cooked-chicken, salt]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Add the chicken and simmer for 6 minutes, until it has soaked up most of the sauce and reaches 74 °C (165 °F). Season with salt.

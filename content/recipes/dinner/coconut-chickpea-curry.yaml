@@ -35,9 +35,9 @@ ingredients:
 steps:
   - uses: [rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until the water is absorbed, then leave covered off the heat. Prepare the rest while it cooks.
-    fr: Portez le riz et l'eau à ébullition dans une casserole. Couvrez et laissez cuire 15 minutes à feu doux, jusqu'à absorption, puis gardez à couvert hors du feu. Préparez la suite pendant la cuisson.
-    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
+    en: Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until the water is absorbed, adding a splash more if the rice dries too soon. Leave covered off the heat. Prepare the rest while it cooks.
+    fr: Portez le riz et l'eau à ébullition dans une casserole. Couvrez et laissez cuire 15 minutes à feu doux, jusqu'à absorption, en ajoutant un peu d'eau si le riz sèche trop vite. Gardez à couvert hors du feu. Préparez la suite pendant la cuisson.
+    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua; añade un chorrito más si el arroz se seca antes de tiempo. Déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
   - uses: [vegetable-oil, onion, ginger, curry-powder]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Soften the onion in the oil in a wide pan over medium heat for 5 minutes. Stir in the ginger and curry powder until fragrant.
@@ -45,9 +45,9 @@ steps:
     es: Pocha la cebolla en el aceite 5 minutos a fuego medio, en una cazuela ancha. Añade el jengibre y el curry y remueve hasta que suelten su aroma.
   - uses: [chickpeas, coconut-milk, tomato-paste, salt]
     timers: [{en: Curry, fr: Curry, es: Curry}]
-    en: Add the chickpeas, coconut milk, tomato paste and salt. Simmer for 8 minutes, until the sauce coats a spoon.
-    fr: Ajoutez les pois chiches, le lait de coco, le concentré de tomate et le sel. Laissez mijoter 8 minutes, jusqu'à ce que la sauce nappe la cuillère.
-    es: Añade los garbanzos, la leche de coco, el concentrado de tomate y la sal. Cuece 8 minutos, hasta que la salsa nape la cuchara.
+    en: Add the chickpeas, coconut milk, tomato paste and salt. Simmer for 8 minutes, until the sauce coats a spoon. Add a splash of water if it starts to stick.
+    fr: Ajoutez les pois chiches, le lait de coco, le concentré de tomate et le sel. Laissez mijoter 8 minutes, jusqu'à ce que la sauce nappe la cuillère. Ajoutez un peu d'eau si la sauce réduit trop.
+    es: Añade los garbanzos, la leche de coco, el concentrado de tomate y la sal. Cuece 8 minutos, hasta que la salsa nape la cuchara. Si se reduce demasiado, echa un chorrito de agua.
   - uses: [spinach, lime-juice]
     en: Stir in the spinach until wilted, add the lime juice and serve over the rice.
     fr: Faites tomber les épinards dans la sauce, ajoutez le jus de citron vert et servez sur le riz.

@@ -42,6 +42,6 @@ steps:
     es: Echa enseguida el tomate, los garbanzos, el agua y la mitad de la sal. Cuece 5 minutos a fuego fuerte, hasta que la salsa burbujee y espese un poco.
   - uses: [cod-fillet, salt 1/2, parsley]
     timers: [{en: Cod, fr: Cabillaud, es: Bacalao}]
-    en: Season the cod with the remaining salt and nestle it in. Cover and simmer gently for 7 minutes, until opaque and flaking. Scatter with the parsley.
-    fr: Assaisonnez le cabillaud avec le reste du sel et posez-le dans la sauce. Couvrez et laissez frémir 7 minutes, jusqu'à ce qu'il soit opaque et s'effeuille. Parsemez de persil.
-    es: Sazona el bacalao con el resto de la sal y ponlo en la salsa. Tapa y cuece 7 minutos a fuego suave, hasta que esté opaco y se separe en lascas. Espolvorea con el perejil.
+    en: Season the cod with the remaining salt and nestle it in. Cover and simmer gently for 7 minutes, until opaque and flaking. Add a splash of water if it starts to stick. Scatter with the parsley.
+    fr: Assaisonnez le cabillaud avec le reste du sel et posez-le dans la sauce. Couvrez et laissez frémir 7 minutes, jusqu'à ce qu'il soit opaque et s'effeuille. Ajoutez un peu d'eau si le fond attache. Parsemez de persil.
+    es: Sazona el bacalao con el resto de la sal y ponlo en la salsa. Tapa y cuece 7 minutos a fuego suave, hasta que esté opaco y se separe en lascas. Añade un chorrito de agua si empieza a pegarse. Espolvorea con el perejil.

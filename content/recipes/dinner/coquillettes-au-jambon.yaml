@@ -50,4 +50,4 @@ steps:
   - uses: [sour-cream, emmental, nutmeg, black-pepper]
     en: Off the heat, add the pasta and peas, sour cream, cheese, nutmeg and pepper. Stir in pasta water a little at a time until creamy.
     fr: Hors du feu, ajoutez les pâtes et les petits pois, la crème, le fromage, la muscade et du poivre. Détendez peu à peu avec l'eau de cuisson, jusqu'à obtenir une sauce crémeuse.
-    es: Fuera del fuego, añade la pasta con los guisantes, la nata agria, el queso, la nuez moscada y pimienta. Agrega poco a poco el agua de cocción, removiendo, hasta que la salsa quede cremosa.
+    es: Fuera del fuego, añade la pasta con los guisantes, la nata agria, el queso, la nuez moscada y la pimienta. Agrega agua de cocción poco a poco, removiendo, hasta que la salsa quede cremosa.

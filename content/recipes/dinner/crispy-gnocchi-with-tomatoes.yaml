@@ -44,4 +44,4 @@ steps:
     timers: [{en: Mozzarella, fr: Mozzarella, es: Mozzarella}]
     en: Dot with the mozzarella and cover for 1 minute, until it softens. Scatter with the basil.
     fr: Répartissez la mozzarella et laissez 1 minute à couvert, le temps qu'elle ramollisse. Parsemez de basilic.
-    es: Reparte la mozzarella y deja la sartén tapada 1 minuto, hasta que se ablande. Termina con la albahaca.
+    es: Reparte la mozzarella y deja la sartén tapada 1 minuto, hasta que el queso se ablande. Termina con la albahaca.

@@ -21,6 +21,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}
@@ -38,9 +39,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion, green-bell-pepper]
     timers: [{en: Sofrito, fr: Oignon et poivron, es: Sofrito}]
-    en: Put a pot of water on to boil. Soften the onion and bell pepper in the oil in a large skillet over medium-high heat for 4 minutes.
-    fr: Mettez une casserole d'eau à bouillir. Dans une grande poêle, faites fondre l'oignon et le poivron dans l'huile 4 minutes à feu assez vif.
-    es: Pon a hervir una olla de agua. En una sartén grande, sofríe la cebolla y el pimiento en el aceite 4 minutos a fuego medio-alto, hasta que se ablanden.
+    en: Put a pot of water on to boil. Soften the onion and bell pepper in the oil in a {pan} skillet over medium-high heat for 4 minutes.
+    fr: Mettez une casserole d'eau à bouillir. Dans une poêle de {pan}, faites fondre l'oignon et le poivron dans l'huile 4 minutes à feu assez vif.
+    es: Pon a hervir una olla de agua. En una sartén de {pan}, sofríe la cebolla y el pimiento en el aceite 4 minutos a fuego medio-alto, hasta que se ablanden.
   - uses: [ground-beef, garlic-clove, ground-cumin, dried-oregano]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
     en: Add the beef, garlic, cumin and oregano. Fry for 5 minutes, breaking up the meat, until no pink remains and it reaches 71 °C (160 °F).
@@ -55,4 +56,4 @@ steps:
     timers: [{en: Picadillo, fr: Picadillo, es: Picadillo}]
     en: Meanwhile, add the passata, olives and raisins to the beef. Cover and simmer over low heat for 12 minutes, until thick but juicy. Season with salt and the vinegar and serve over the rice.
     fr: Pendant ce temps, ajoutez à la viande le coulis, les olives et les raisins. Couvrez et laissez mijoter 12 minutes, jusqu'à ce que le mélange soit épais mais encore juteux. Salez, ajoutez le vinaigre et servez sur le riz.
-    es: Mientras, añade a la carne el tomate, las aceitunas y las pasas. Tapa y cuece 12 minutos a fuego bajo, hasta que el picadillo quede espeso pero jugoso. Sazona con sal y el vinagre y sirve sobre el arroz.
+    es: Mientras, añade a la carne el tomate, las aceitunas y las pasas. Tapa y cuece 12 minutos a fuego bajo, hasta que el picadillo quede espeso pero jugoso. Ajusta de sal, añade el vinagre y sirve sobre el arroz.

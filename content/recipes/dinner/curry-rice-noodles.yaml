@@ -22,6 +22,7 @@ effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: water, amount: to cover}
   - {item: rice-vermicelli, amount: 150 g}
@@ -40,9 +41,9 @@ steps:
     es: Hierve el agua mientras cortas las verduras. Viértela sobre los fideos y déjalos 3 minutos, hasta que estén casi tiernos. Enjuágalos y escúrrelos.
   - uses: [vegetable-oil, red-bell-pepper, cabbage, edamame]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
-    en: Heat the oil in a wok over high heat. Stir-fry the bell pepper, cabbage and edamame for 5 minutes, until hot through and lightly charred.
-    fr: Chauffez l'huile à feu vif dans un wok. Faites-y sauter le poivron, le chou et les edamames 5 minutes, jusqu'à ce qu'ils soient bien chauds et légèrement grillés.
-    es: Calienta el aceite a fuego fuerte en un wok. Saltea el pimiento, el repollo y el edamame 5 minutos, hasta que estén bien calientes y algo tostados.
+    en: Heat the oil in a {pan} skillet or a wok over high heat. Stir-fry the bell pepper, cabbage and edamame for 5 minutes, until hot through and lightly charred.
+    fr: Chauffez l'huile à feu vif dans une sauteuse de {pan} ou un wok. Faites-y sauter le poivron, le chou et les edamames 5 minutes, jusqu'à ce qu'ils soient bien chauds et légèrement grillés.
+    es: Calienta el aceite a fuego fuerte en una sartén honda de {pan} o un wok. Saltea el pimiento, el repollo y el edamame 5 minutos, hasta que estén bien calientes y algo tostados.
   - uses: [curry-powder, soy-sauce, sugar]
     timers: [{en: Noodles in the wok, fr: Vermicelles au wok, es: Fideos en el wok}]
     en: Stir in the curry powder, then the noodles, soy sauce and sugar. Toss for 2 minutes, until evenly golden.

@@ -51,14 +51,14 @@ steps:
     es: Bate la pimienta con el tahini, casi toda la salsa de soja, el aceite de chile, el vinagre, el azúcar y el ajo. Reparte esta salsa en el fondo de los cuencos.
   - uses: [vegetable-oil, ground-pork, hoisin, five-spice, soy-sauce 1/4]
     timers: [{en: Pork, fr: Porc, es: Carne}, {en: Pork glaze, fr: Porc à laquer, es: Glasear la carne}]
-    en: Fry the pork in the oil over high heat for 6 minutes, chopping it small, until crisp and past 71 °C (160 °F). Add the hoisin, five-spice and remaining soy sauce and stir for 1 minute, until dark and dry.
-    fr: Faites rissoler le porc dans l'huile 6 minutes à feu vif en l'émiettant, jusqu'à ce qu'il croustille et dépasse 71 °C (160 °F). Ajoutez la sauce hoisin, le cinq-épices et le reste de sauce soja et remuez 1 minute, jusqu'à évaporation.
-    es: Fríe la carne en el aceite de girasol 6 minutos a fuego fuerte, desmenuzándola, hasta que esté crujiente y supere los 71 °C (160 °F). Añade la salsa hoisin, las cinco especias y el resto de la salsa de soja y remueve 1 minuto, hasta que la carne quede oscura y seca.
+    en: Fry the pork in the oil, in batches if crowded, over high heat for 6 minutes, chopping it small, until crisp and past 71 °C (160 °F). Add the hoisin, five-spice and remaining soy sauce and stir for 1 minute, until dark and dry.
+    fr: Faites rissoler le porc dans l'huile, en plusieurs fois au besoin, 6 minutes à feu vif en l'émiettant, jusqu'à ce qu'il croustille et dépasse 71 °C (160 °F). Ajoutez la sauce hoisin, le cinq-épices et le reste de sauce soja et remuez 1 minute, jusqu'à évaporation.
+    es: Fríe la carne en el aceite de girasol, por tandas si hace falta, 6 minutos a fuego fuerte, desmenuzándola, hasta que esté crujiente y supere los 71 °C (160 °F). Añade la salsa hoisin, las cinco especias y el resto de la salsa de soja y remueve 1 minuto, hasta que la carne quede oscura y seca.
   - uses: [egg-noodles, bok-choy]
     timers: [{en: Noodles, fr: Nouilles, es: Fideos}, {en: Bok choy, fr: Pak-choï, es: Pak choi}]
     en: Boil the noodles for 3 minutes, until almost tender, then add the bok choy for 1 minute, until it brightens. Thin the sauce in each bowl with a small ladle of the water before draining.
     fr: Cuisez les nouilles 3 minutes à l'eau bouillante, jusqu'à ce qu'elles soient presque tendres, puis ajoutez le pak-choï et comptez 1 minute, le temps qu'il devienne vert vif. Avant d'égoutter, délayez la sauce de chaque bol avec une petite louche d'eau de cuisson.
-    es: Hierve los fideos 3 minutos, hasta que estén casi tiernos, añade el pak choi y cuécelo 1 minuto, hasta que tome un verde vivo. Antes de escurrir, aligera la salsa de cada cuenco con un poco del agua de cocción.
+    es: Hierve los fideos 3 minutos, hasta que estén casi tiernos, añade el pak choi y cuécelo 1 minuto, hasta que tome un color verde vivo. Antes de escurrir, aligera la salsa de cada cuenco con un poco del agua de cocción.
   - uses: [peanuts, spring-onion]
     en: Heap the noodles and greens on the sauce and top with the pork, peanuts and scallions. Stir well from the bottom before eating.
     fr: Déposez les nouilles et le pak-choï sur la sauce, puis le porc, les cacahuètes et les oignons nouveaux. Mélangez bien depuis le fond avant de manger.

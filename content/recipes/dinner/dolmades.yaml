@@ -44,7 +44,7 @@ steps:
     timers: [{en: Leaves, fr: Feuilles de vigne, es: Escaldar las hojas}]
     en: Unroll and rinse the grape leaves, then blanch them in boiling water for 2 minutes, until supple. Snip off the stems. Use the torn ones to line a heavy {pan} pot.
     fr: Déroulez et rincez les feuilles de vigne, puis blanchissez-les 2 minutes à l'eau bouillante pour les assouplir. Coupez les queues. Avec les feuilles abîmées, tapissez une cocotte de {pan}.
-    es: Desenrolla y enjuaga las hojas de parra y escáldalas en agua hirviendo 2 minutos, hasta que estén flexibles. Corta los rabitos. Forra con las rotas una cazuela de {pan}.
+    es: Desenrolla y enjuaga las hojas de parra y escáldalas en agua hirviendo 2 minutos, hasta que estén flexibles. Corta los rabitos. Forra con las hojas rotas una cazuela de {pan}.
   - uses: [olive-oil 1/2, onion, pine-nuts]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: In a frying pan, cook the onions and pine nuts in half the oil over medium heat for 8 minutes, until the onions are soft and the nuts blond.
@@ -52,9 +52,9 @@ steps:
     es: En una sartén, pocha las cebollas con los piñones en la mitad del aceite 8 minutos a fuego medio, hasta que la cebolla esté blanda y los piñones, dorados.
   - uses: [short-grain-rice, salt, water 1/3]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Add the rice, salt and the smaller share of the water and simmer for 5 minutes, until the liquid has gone. The grains will still be hard.
-    fr: Ajoutez le riz, le sel et une petite partie de l'eau et laissez frémir 5 minutes, jusqu'à absorption. Les grains restent durs.
-    es: Añade el arroz, la sal y una parte pequeña del agua y cuece 5 minutos, hasta que no quede líquido. El grano seguirá duro.
+    en: Add the rice, salt and a third of the water and simmer for 5 minutes, until the liquid has gone. The grains will still be hard.
+    fr: Ajoutez le riz, le sel et le tiers de l'eau et laissez frémir 5 minutes, jusqu'à absorption. Les grains restent durs.
+    es: Añade el arroz, la sal y un tercio del agua y cuece 5 minutos, hasta que no quede líquido. El grano seguirá duro.
   - uses: [spring-onion, dill 3/4, mint 2/3, lemon-zest]
     en: Let it cool a little, then mix in the scallions, most of the dill and mint, and the lemon zest.
     fr: Laissez tiédir, puis incorporez les oignons nouveaux, presque tout l'aneth et la menthe, et le zeste de citron.

@@ -69,4 +69,4 @@ steps:
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Add the eggs, cardamom and remaining butter and cook uncovered for 10 minutes, until the sauce is thick and red fat gleams on top. Scoop it up with injera if you can buy it, or with pita.
     fr: Ajoutez les œufs, la cardamome et le reste du beurre et laissez épaissir 10 minutes à découvert, jusqu'à ce qu'un gras rouge perle en surface. Mangez avec de l'injera si vous en trouvez, sinon avec du pain pita.
-    es: Añade los huevos, el cardamomo y la mantequilla restante y cuece destapado 10 minutos, hasta que la salsa espese y aflore una grasa roja. Cómelo con injera, si la encuentras, o con pan de pita.
+    es: Añade los huevos, el cardamomo y la mantequilla restante y cuece destapado 10 minutos, hasta que la salsa espese y aflore una grasa roja. Come el guiso con injera, si la encuentras, o con pan de pita, a modo de cuchara.

@@ -19,6 +19,7 @@ effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: ground-pork, amount: 250 g}
@@ -33,9 +34,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, ground-pork]
     timers: [{en: Pork, fr: Porc, es: Cerdo}]
-    en: Heat the oil in a wok over high heat. Cook the pork for 6 minutes, breaking it up, until browned and at 71 °C (160 °F). Cut the vegetables meanwhile.
-    fr: Chauffez l'huile à feu vif dans un wok. Faites-y dorer le porc 6 minutes en l'égrenant, jusqu'à ce que la viande atteigne 71 °C (160 °F). Pendant ce temps, préparez les légumes.
-    es: Calienta el aceite a fuego fuerte en un wok. Dora el cerdo 6 minutos, desmenuzándolo, hasta que alcance 71 °C (160 °F). Mientras, prepara las verduras.
+    en: Heat the oil in a {pan} skillet or a wok over high heat. Cook the pork for 6 minutes, breaking it up, until browned and at 71 °C (160 °F). Cut the vegetables meanwhile.
+    fr: Chauffez l'huile à feu vif dans une sauteuse de {pan} ou un wok. Faites-y dorer le porc 6 minutes en l'égrenant, jusqu'à ce que la viande atteigne 71 °C (160 °F). Pendant ce temps, préparez les légumes.
+    es: Calienta el aceite a fuego fuerte en una sartén honda de {pan} o un wok. Dora el cerdo 6 minutos, desmenuzándolo, hasta que alcance 71 °C (160 °F). Mientras, prepara las verduras.
   - uses: [ginger, garlic-clove, cabbage, carrot, udon]
     timers: [{en: Cabbage, fr: Chou, es: Repollo}]
     en: Stir in the ginger and garlic, then the cabbage, carrot and udon. Toss for 5 minutes, until the noodles separate and the cabbage is wilted but still a little crisp.

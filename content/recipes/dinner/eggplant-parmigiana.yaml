@@ -55,7 +55,7 @@ steps:
   - uses: [basil, mozzarella, vegetarian-hard-cheese 2/3]
     en: Smear a {pan} baking dish with sauce. Layer the eggplant, sauce, basil, torn mozzarella and most of the grated cheese, repeating and ending with sauce.
     fr: Nappez de sauce un plat de {pan}. Alternez aubergines, sauce, basilic, mozzarella en morceaux et la plus grande partie du fromage râpé, en terminant par de la sauce.
-    es: Cubre con salsa el fondo de una fuente de {pan}. Alterna berenjena, salsa, albahaca, mozzarella troceada y la mayor parte del queso rallado, y termina con salsa.
+    es: Cubre con salsa el fondo de una fuente de {pan}. Alterna capas de berenjena, salsa, albahaca, mozzarella troceada y la mayor parte del queso rallado, y termina con salsa.
   - uses: [vegetarian-hard-cheese 1/3, breadcrumbs]
     timers: [{en: Parmigiana, fr: Parmigiana, es: Parmesana}]
     en: Scatter with the remaining cheese and the breadcrumbs. Bake for 20 minutes, until browned and bubbling in the center.

@@ -21,6 +21,7 @@ effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: pork-tenderloin, amount: 600 g}
   - {item: salt, amount: to taste}
@@ -35,9 +36,9 @@ ingredients:
 steps:
   - uses: [pork-tenderloin, salt, black-pepper, butter]
     timers: [{en: Searing pork, fr: Porc à saisir, es: Dorar el solomillo}]
-    en: Put a large pot of salted water on to boil. Cut the pork into 2 cm (¾-inch) slices and season. Brown in the butter over medium-high heat for 5 minutes, turning halfway, then lift out.
-    fr: Mettez une grande casserole d'eau salée à bouillir. Coupez le porc en médaillons de 2 cm (¾ po) et assaisonnez-les. Faites-les dorer au beurre 5 minutes à feu assez vif, en les retournant à mi-cuisson. Réservez.
-    es: Pon a hervir una olla de agua con sal. Corta el solomillo en medallones de 2 cm (¾ de pulgada) y salpimiéntalos. Dóralos en la mantequilla 5 minutos a fuego medio-alto, dándoles la vuelta a media cocción, y sácalos.
+    en: Put a large pot of salted water on to boil. Cut the pork into 2 cm (¾-inch) slices and season. Brown in the butter in a {pan} skillet over medium-high heat for 5 minutes, turning halfway, then lift out.
+    fr: Mettez une grande casserole d'eau salée à bouillir. Coupez le porc en médaillons de 2 cm (¾ po) et assaisonnez-les. Dans une poêle de {pan}, faites-les dorer au beurre 5 minutes à feu assez vif, en les retournant à mi-cuisson. Réservez.
+    es: Pon a hervir una olla de agua con sal. Corta el solomillo en medallones de 2 cm (¾ de pulgada) y salpimiéntalos. En una sartén de {pan}, dóralos en la mantequilla 5 minutos a fuego medio-alto, dándoles la vuelta a media cocción, y sácalos.
   - uses: [green-beans, tagliatelle]
     timers: [{en: Pasta and beans, fr: Pâtes et haricots, es: Pasta y judías}]
     en: Once the water boils, cook the green beans and tagliatelle together for 8 minutes, until tender, then drain.

@@ -32,6 +32,7 @@ effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: red-cabbage, amount: 300 g, prep: shredded}
   - {item: lime-juice, amount: 4 tbsp}
@@ -49,20 +50,20 @@ steps:
   - uses: [red-cabbage, lime-juice 3/4, salt 1/2, cilantro]
     en: Scrunch the cabbage with most of the lime juice and half the salt until it softens and turns magenta. Mix in the cilantro.
     fr: Malaxez le chou avec presque tout le jus de citron vert et la moitié du sel, jusqu'à ce qu'il s'assouplisse et vire au fuchsia. Ajoutez la coriandre.
-    es: Estruja la col con casi todo el zumo de lima y la mitad de la sal, hasta que se ablande y se vuelva fucsia. Añade el cilantro.
+    es: Masajea la col con casi todo el zumo de lima y la mitad de la sal, hasta que se ablande y se vuelva fucsia. Añade el cilantro.
   - uses: [greek-yogurt, chipotle, lime-juice 1/4]
     en: Stir the yogurt, chipotle and remaining lime juice into a sauce loose enough to drizzle.
     fr: Mélangez le yaourt, le chipotle et le reste du jus de citron vert pour obtenir une sauce coulante.
     es: Mezcla el yogur, el chipotle y el zumo restante hasta tener una salsa fluida.
   - uses: [white-fish, paprika, ground-cumin, salt 1/2, vegetable-oil]
     timers: [{en: Fish, fr: Poisson, es: Pescado}]
-    en: Dry the fish and rub it with the paprika, cumin and remaining salt. Sear in the oil in a large nonstick pan over medium-high heat for 4–5 minutes, turning once, until browned and flaky.
-    fr: Épongez le poisson et frottez-le de paprika, de cumin et du reste de sel. Saisissez-le dans l'huile, dans une grande poêle antiadhésive, 4 à 5 minutes à feu assez vif, en le retournant une fois, jusqu'à ce qu'il soit doré des deux côtés et s'effeuille.
-    es: Seca el pescado y frótalo con el pimentón, el comino y el resto de la sal. Márcalo con el aceite en una sartén antiadherente grande de 4 a 5 minutos a fuego medio-alto, dándole la vuelta una vez, hasta que esté dorado y se separe en lascas.
+    en: Dry the fish and rub it with the paprika, cumin and remaining salt. Sear in the oil in a {pan} nonstick pan over medium-high heat for 4–5 minutes, turning once, until browned and flaky.
+    fr: Épongez le poisson et frottez-le de paprika, de cumin et du reste de sel. Saisissez-le dans l'huile, dans une poêle antiadhésive de {pan}, 4 à 5 minutes à feu assez vif, en le retournant une fois, jusqu'à ce qu'il soit doré des deux côtés et s'effeuille.
+    es: Seca el pescado y frótalo con el pimentón, el comino y el resto de la sal. Márcalo con el aceite en una sartén antiadherente de {pan}, de 4 a 5 minutos a fuego medio-alto, dándole la vuelta una vez, hasta que esté dorado y se separe en lascas.
   - uses: [corn-tortilla]
     en: Meanwhile, toast the tortillas, a few at a time, in another hot dry pan, turning once, until freckled and supple, stacking them in a cloth as you go.
     fr: Pendant ce temps, passez les tortillas, plusieurs à la fois, à sec dans une poêle bien chaude, en les retournant une fois, jusqu'à ce qu'elles soient tachetées et souples. Empilez-les dans un torchon.
-    es: Mientras, calienta las tortillas, varias a la vez, en un comal o una sartén sin aceite, vuelta y vuelta, hasta que estén moteadas y flexibles. Ve guardándolas en un paño.
+    es: Mientras, calienta las tortillas, varias a la vez, en otra sartén sin aceite, vuelta y vuelta, hasta que estén moteadas y flexibles. Ve guardándolas en un paño.
   - uses: [avocado]
     en: Fill each with slaw, fish and avocado, and drizzle with the sauce.
     fr: Garnissez-les de chou, de poisson et d'avocat et terminez par un filet de sauce.

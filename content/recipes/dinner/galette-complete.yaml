@@ -39,12 +39,12 @@ steps:
     timers: [{en: Batter, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Whisk the flour and salt with the water, adding it gradually, then beat hard until bubbly. Rest for 30 minutes. It should pour like heavy cream; thin it with water if not.
     fr: Délayez peu à peu la farine et le sel avec l'eau, puis battez vigoureusement jusqu'à ce que des bulles se forment. Laissez reposer 30 minutes. La pâte doit couler comme une crème liquide ; sinon, allongez-la d'eau.
-    es: Mezcla la harina y la sal con el agua, poco a poco, y bate con fuerza hasta que haga burbujas. Deja reposar 30 minutos. La masa debe caer como nata líquida; si no, aligérala con agua.
+    es: Mezcla la harina y la sal con el agua, poco a poco, y bate con fuerza hasta que la masa haga burbujas. Déjala reposar 30 minutos. Debe caer como nata líquida; si no, aligérala con agua.
   - uses: [butter 1/2]
     timers: [{en: Galette, fr: Galette, es: Galette}]
     en: Butter a 30 cm (12-inch) nonstick skillet over medium-high heat. Swirl in a ladleful of batter and cook for 2 minutes, until the edges lift. Flip briefly, slide out and repeat, making one for each person.
     fr: Beurrez une poêle antiadhésive de 30 cm (12 po) et chauffez-la à feu assez vif. Étalez-y une louche de pâte et cuisez 2 minutes, jusqu'à ce que les bords se décollent. Retournez un instant et réservez. Faites une galette par personne.
-    es: Calienta una sartén antiadherente de 30 cm (12 pulgadas), untada de mantequilla, a fuego medio-alto. Extiende un cucharón de masa y cocina 2 minutos, hasta que se despegue el borde. Dale la vuelta un instante y sácala. Haz una galette por persona.
+    es: Calienta una sartén antiadherente de 30 cm (12 pulgadas), untada de mantequilla, a fuego medio-alto. Extiende un cucharón de masa y cocina 2 minutos, hasta que se despegue el borde. Da la vuelta a la galette, déjala un instante y sácala. Haz una por persona.
   - uses: [butter 1/2, egg, emmental, ham-slice]
     timers: [{en: Egg, fr: Œuf, es: Huevo}]
     en: Return a galette to the buttered pan over medium heat. Crack an egg onto it, spread the white and surround the yolk with cheese and ham. Cover for 3 minutes, until the white is set. Use pasteurized eggs for anyone vulnerable.

@@ -42,7 +42,7 @@ steps:
   - uses: [ground-cumin, sherry-vinegar, salt, water 1/5]
     en: Pound them with the cumin, vinegar and salt, working in a splash of the water to make a thick paste.
     fr: Pilez-les avec le cumin, le vinaigre et le sel, en ajoutant un peu d'eau pour obtenir une pâte épaisse.
-    es: Májalos con el comino, el vinagre y la sal, añadiendo un chorrito del agua hasta tener una pasta espesa.
+    es: Májalos con el comino, el vinagre y la sal, añadiendo una pequeña parte del agua hasta tener una pasta espesa.
   - uses: [olive-oil 1/5, smoked-paprika, passata]
     timers: [{en: Tomato, fr: Coulis de tomate, es: Tomate}]
     en: Off the heat, stir the paprika into the pot with the remaining oil, then quickly add the passata so that it cannot scorch. Cook over medium heat for 3 minutes, until jammy.
@@ -55,6 +55,6 @@ steps:
     es: Añade las espinacas a puñados y dales vueltas 3 minutos, hasta que mengüen.
   - uses: [chickpeas, water 4/5, baguette]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
-    en: Stir in the chickpeas, the bread paste and the rest of the water. Simmer gently for 10 minutes, until moist and creamy rather than soupy. Serve with the baguette.
-    fr: Incorporez les pois chiches, la pâte de pain et le reste de l'eau. Laissez mijoter 10 minutes, jusqu'à ce que l'ensemble soit onctueux, sans être liquide. Servez avec de la baguette.
-    es: Incorpora los garbanzos, el majado y el resto del agua. Cuece a fuego suave 10 minutos, hasta que queden melosos, no caldosos. Sirve con la barra de pan.
+    en: Stir in the chickpeas, the bread paste and the rest of the water. Simmer gently for 10 minutes, until moist and creamy rather than soupy. Add a splash of water if it starts to stick. Serve with the baguette.
+    fr: Incorporez les pois chiches, la pâte de pain et le reste de l'eau. Laissez mijoter 10 minutes, jusqu'à ce que l'ensemble soit onctueux, sans être liquide. Ajoutez un peu d'eau si le fond attache. Servez avec de la baguette.
+    es: Incorpora los garbanzos, el majado y el resto del agua. Cuece a fuego suave 10 minutos, hasta que queden melosos, no caldosos. Añade un chorrito de agua si empieza a pegarse. Sirve con el pan de barra.

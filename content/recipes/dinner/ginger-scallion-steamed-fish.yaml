@@ -40,13 +40,13 @@ steps:
     fr: Faites cuire le riz 10 à 12 minutes dans un grand volume d'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le. Poursuivez la recette pendant la cuisson.
     es: Cuece el arroz de 10 a 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo. Sigue con la receta mientras se hace.
   - uses: [white-fish, salt, ginger 1/2]
-    en: Set a rack in a lidded wok and bring a shallow pool of water to a boil beneath it. Lay the fish on a heatproof plate that fits inside, and sprinkle with the salt and half the ginger.
-    fr: Placez une grille dans un wok à couvercle et faites-y bouillir un fond d'eau. Disposez le poisson sur une assiette résistant à la chaleur, avec le sel et la moitié du gingembre.
-    es: Coloca una rejilla en un wok con tapa y pon a hervir un fondo de agua. Dispón el pescado en un plato resistente al calor que quepa en el wok y esparce por encima la sal y la mitad del jengibre.
+    en: Set a rack in a lidded wok and bring a shallow pool of water to a boil beneath it. Lay the fish on a heatproof plate that fits inside, and sprinkle with the salt and half the ginger. If the fish does not fit in a single layer, steam it in batches.
+    fr: Placez une grille dans un wok à couvercle et faites-y bouillir un fond d'eau. Disposez le poisson sur une assiette résistant à la chaleur, avec le sel et la moitié du gingembre. Si le poisson ne tient pas en une seule couche, cuisez-le en plusieurs fois.
+    es: Coloca una rejilla en un wok con tapa y pon a hervir un fondo de agua. Dispón el pescado en un plato resistente al calor que quepa en el wok y esparce por encima la sal y la mitad del jengibre. Si el pescado no cabe en una sola capa, cuécelo por tandas.
   - timers: [{en: Fish, fr: Poisson, es: Pescado}]
     en: Set the plate on the rack and steam, covered, over high heat for 7–9 minutes, until a chopstick slips through the thickest part. Lift out the plate with a cloth, tip away its liquid and cover it to keep warm.
     fr: Posez l'assiette sur la grille, couvrez et laissez cuire à la vapeur 7 à 9 minutes à feu vif, jusqu'à ce qu'une baguette traverse la chair sans résistance. Sortez l'assiette avec un torchon, jetez le jus et couvrez pour garder au chaud.
-    es: Pon el plato en la rejilla, tapa y cuece al vapor de 7 a 9 minutos a fuego fuerte, hasta que un palillo chino atraviese la parte más gruesa sin resistencia. Saca el plato con un paño, tira el líquido y tápalo para que no se enfríe.
+    es: Pon el plato en la rejilla, tapa y cuece al vapor de 7 a 9 minutos a fuego fuerte, hasta que un palillo chino atraviese la parte más gruesa sin resistencia. Saca el plato con un paño, tira el líquido y tapa el pescado para que no se enfríe.
   - uses: [bok-choy]
     timers: [{en: Bok choy, fr: Pak-choï, es: Pak choi}]
     en: Put the bok choy on the rack and steam for 3 minutes, until the stems are crisp-tender.

@@ -34,9 +34,9 @@ ingredients:
 steps:
   - uses: [rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until the water is absorbed, then leave covered off the heat. Prepare the rest while it cooks.
-    fr: Portez le riz et l'eau à ébullition dans une casserole. Couvrez et laissez cuire 15 minutes à feu doux, jusqu'à absorption, puis gardez à couvert hors du feu. Préparez la suite pendant la cuisson.
-    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
+    en: Bring the rice and water to a boil in a saucepan. Cover and cook on low for 15 minutes, until the water is absorbed, adding a splash more if the rice dries too soon. Leave covered off the heat. Prepare the rest while it cooks.
+    fr: Portez le riz et l'eau à ébullition dans une casserole. Couvrez et laissez cuire 15 minutes à feu doux, jusqu'à absorption, en ajoutant un peu d'eau si le riz sèche trop vite. Gardez à couvert hors du feu. Préparez la suite pendant la cuisson.
+    es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua; añade un chorrito más si el arroz se seca antes de tiempo. Déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
   - uses: [firm-tofu, cornstarch, vegetable-oil]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Pat the tofu dry and toss with the cornstarch. Fry in the oil in a {pan} nonstick skillet over medium-high heat for 10 minutes, turning now and then, until crisp.

@@ -51,4 +51,4 @@ steps:
   - uses: [dijon-mustard, red-wine-vinegar, olive-oil, salad-leaves, ham-slice]
     en: Whisk the mustard, vinegar and oil and toss with the leaves. Serve with the gratin and the ham.
     fr: Fouettez la moutarde, le vinaigre et l'huile, puis assaisonnez la salade. Servez avec le gratin et le jambon.
-    es: Bate la mostaza, el vinagre y el aceite y aliña la lechuga. Sirve con el gratén y el jamón.
+    es: Bate la mostaza, el vinagre y el aceite y aliña la lechuga con esta vinagreta. Sírvela con el gratén y el jamón.

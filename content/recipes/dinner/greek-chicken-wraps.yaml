@@ -26,6 +26,7 @@ effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: olive-oil, amount: 1 tbsp}
   - {item: chicken-breast, amount: 300 g, prep: in-strips}
@@ -40,9 +41,9 @@ ingredients:
 steps:
   - uses: [olive-oil, chicken-breast, dried-oregano, salt, lemon-juice]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
-    en: Heat the oil in a skillet over medium-high heat. Fry the chicken with the oregano and salt for 7 minutes, turning halfway, until golden and at 74 °C (165 °F). Add the lemon juice.
-    fr: Chauffez l'huile à feu assez vif dans une poêle. Faites-y dorer le poulet avec l'origan et le sel 7 minutes en le retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Ajoutez le jus de citron.
-    es: Calienta el aceite a fuego medio-alto en una sartén. Dora el pollo con el orégano y la sal 7 minutos, dándole la vuelta a media cocción, hasta que alcance 74 °C (165 °F). Añade el zumo de limón.
+    en: Heat the oil in a {pan} skillet over medium-high heat. Fry the chicken with the oregano and salt for 7 minutes, turning halfway, until golden and at 74 °C (165 °F). Add the lemon juice.
+    fr: Chauffez l'huile à feu assez vif dans une poêle de {pan}. Faites-y dorer le poulet avec l'origan et le sel 7 minutes en le retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Ajoutez le jus de citron.
+    es: Calienta el aceite a fuego medio-alto en una sartén de {pan}. Dora el pollo con el orégano y la sal 7 minutos, dándole la vuelta a media cocción, hasta que alcance 74 °C (165 °F). Añade el zumo de limón.
   - uses: [feta, greek-yogurt]
     en: Meanwhile, mash the feta into the yogurt with a fork.
     fr: Pendant ce temps, écrasez la feta dans le yaourt à la fourchette.

@@ -3,7 +3,7 @@ short: {en: Peas with ham, fr: Petits pois et œufs, es: Guisantes con jamón}
 description:
   en: Sweet peas braised with serrano ham, with eggs set on top.
   fr: Des petits pois étuvés au jambon serrano, avec des œufs cuits dessus.
-  es: Guisantes rehogados con jamón serrano y huevos cuajados encima.
+  es: Guisantes rehogados con jamón serrano y coronados con huevos cuajados.
 cuisine: spanish
 category: vegetables
 picture:
@@ -39,9 +39,9 @@ steps:
     es: Calienta el aceite a fuego medio en una sartén de {pan}. Pocha la cebolla 4 minutos, hasta que se ablande, y añade el jamón.
   - uses: [peas, chicken-stock]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
-    en: Add the peas and stock, cover and cook over high heat for 5 minutes, until bubbling and bright green.
-    fr: Ajoutez les petits pois et le bouillon, couvrez et cuisez 5 minutes à feu vif, jusqu'à ce que le liquide bouillonne et que les petits pois soient vert vif.
-    es: Añade los guisantes y el caldo, tapa y cuece 5 minutos a fuego fuerte, hasta que el caldo hierva y los guisantes estén de un verde vivo.
+    en: Add the peas and stock, cover and cook over high heat for 5 minutes, until bubbling and bright green. Add a splash of water if it starts to stick.
+    fr: Ajoutez les petits pois et le bouillon, couvrez et cuisez 5 minutes à feu vif, jusqu'à ce que le liquide bouillonne et que les petits pois soient vert vif. Ajoutez un peu d'eau si le fond attache.
+    es: Añade los guisantes y el caldo, tapa y cuece 5 minutos a fuego fuerte, hasta que el caldo hierva y los guisantes estén de un verde vivo. Añade un chorrito de agua si empieza a pegarse.
   - uses: [egg, black-pepper, country-bread]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Make hollows and crack in the eggs. Cover and cook over medium-low heat for 4 minutes, until the whites set. Season with pepper and serve with bread. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.

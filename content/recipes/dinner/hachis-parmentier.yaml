@@ -53,14 +53,14 @@ steps:
     es: Mientras, pocha la cebolla y la zanahoria con parte de la mantequilla en una sartén amplia, 7 minutos a fuego medio, hasta que estén blandas.
   - uses: [ground-beef, garlic-clove]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
-    en: Turn the heat to high, add the beef and garlic and fry for 5 minutes, breaking up the meat, until browned.
-    fr: Passez à feu vif, ajoutez le bœuf et l'ail et faites dorer 5 minutes en émiettant la viande.
-    es: Sube el fuego, añade la carne y el ajo y saltea 5 minutos, desmenuzando la carne, hasta que se dore.
+    en: Turn the heat to high, add the beef and garlic and fry for 5 minutes, breaking up the meat, until browned. Work in batches if space is short.
+    fr: Passez à feu vif, ajoutez le bœuf et l'ail et faites dorer 5 minutes en émiettant la viande. Procédez en plusieurs fois si la place manque.
+    es: Sube el fuego, añade la carne y el ajo y saltea 5 minutos, desmenuzando la carne, hasta que se dore. Hazlo por tandas si falta espacio.
   - uses: [tomato-paste, beef-stock, salt 1/4, parsley, black-pepper]
     timers: [{en: Meat sauce, fr: Viande en sauce, es: Carne en salsa}]
     en: Add the tomato paste, stock and half the remaining salt. Simmer over medium heat for 8 minutes, until moist but not soupy. Add the parsley and pepper, and spread in a {pan} baking dish.
     fr: Ajoutez le concentré, le bouillon et la moitié du sel restant. Laissez réduire 8 minutes à feu moyen, pour que la viande reste moelleuse sans baigner dans le jus. Ajoutez le persil et du poivre, puis étalez dans un plat de {pan}.
-    es: Añade el concentrado de tomate, el caldo y la mitad de la sal que queda. Reduce 8 minutos a fuego medio, hasta que la carne quede jugosa pero sin caldo. Agrega el perejil y pimienta, y extiéndela en una fuente de {pan}.
+    es: Añade el concentrado de tomate, el caldo y la mitad de la sal que queda. Reduce 8 minutos a fuego medio, hasta que la carne quede jugosa pero sin caldo. Agrega el perejil y la pimienta, y extiende la carne en una fuente de {pan}.
   - uses: [butter 3/4, milk, nutmeg, salt 1/4]
     en: Drain the potatoes and mash with the remaining butter, then beat in the milk, nutmeg and the rest of the salt.
     fr: Égouttez les pommes de terre et écrasez-les avec le reste du beurre, puis incorporez le lait, la muscade et le reste du sel.

@@ -22,6 +22,7 @@ effort: easy
 servings: 4
 minutes: {active: 25, total: 25}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: couscous, amount: 240 g}
   - {item: salt, amount: 1/2 tsp}
@@ -48,12 +49,12 @@ steps:
   - uses: [cucumber, parsley, mint]
     en: When the couscous has cooled a little more, toss through the cucumber, parsley and mint.
     fr: Quand la semoule a encore un peu refroidi, ajoutez le concombre, le persil et la menthe.
-    es: Cuando se haya enfriado un poco más, mézclalo con el pepino, el perejil y la menta.
+    es: Cuando el cuscús se haya enfriado un poco más, mézclalo con el pepino, el perejil y la menta.
   - uses: [halloumi, olive-oil 1/4]
     timers: [{en: Halloumi, fr: Halloumi, es: Halloumi}]
-    en: Blot the halloumi and fry it in the remaining oil in a large nonstick pan over medium-high heat for 4 minutes, turning halfway, until browned and soft in the middle.
-    fr: Épongez le halloumi et poêlez-le dans le reste d'huile à feu assez vif, 4 minutes, en le retournant à mi-cuisson, jusqu'à ce qu'il soit doré et souple au centre.
-    es: Seca el halloumi y fríelo con el aceite restante en una sartén antiadherente a fuego medio-alto, 4 minutos, dándole la vuelta a media cocción, hasta que esté dorado y blando por dentro.
+    en: Blot the halloumi and fry it in the remaining oil in a {pan} nonstick pan over medium-high heat for 4 minutes, turning halfway, until browned and soft in the middle.
+    fr: Épongez le halloumi et faites-le revenir avec le reste d'huile dans une poêle antiadhésive de {pan}, 4 minutes à feu assez vif, en le retournant à mi-cuisson, jusqu'à ce qu'il soit doré et souple au centre.
+    es: Seca el halloumi y fríelo con el aceite restante en una sartén antiadherente de {pan} a fuego medio-alto, 4 minutos, dándole la vuelta a media cocción, hasta que esté dorado y blando por dentro.
   - uses: [honey, pomegranate-seeds]
     en: Trickle the honey over the cheese, lay it on the couscous and scatter with the pomegranate seeds. Eat while the cheese is hot.
     fr: Arrosez le fromage de miel, posez-le sur la semoule et parsemez de graines de grenade. Dégustez tant que le halloumi est chaud.

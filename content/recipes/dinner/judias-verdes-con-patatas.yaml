@@ -51,4 +51,4 @@ steps:
   - uses: [sherry-vinegar, salt]
     en: Pour the garlic oil over the vegetables, sprinkle with the vinegar and salt and toss gently.
     fr: Versez l'huile à l'ail sur les légumes, ajoutez le vinaigre, salez et mélangez délicatement.
-    es: Riega las verduras con este refrito (la ajada), añade el vinagre y sal y mezcla con cuidado.
+    es: Riega las verduras con este refrito (la ajada), añade el vinagre y un poco de sal, y mezcla con cuidado.

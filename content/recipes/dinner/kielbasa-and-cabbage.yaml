@@ -30,14 +30,14 @@ ingredients:
 steps:
   - uses: [vegetable-oil, smoked-sausage]
     timers: [{en: Sausage, fr: Saucisse, es: Salchicha}]
-    en: Heat the oil in a large pot over medium-high heat. Brown the sausage for 5 minutes, turning halfway. Cut the vegetables meanwhile.
-    fr: Chauffez l'huile à feu assez vif dans une cocotte. Faites-y dorer la saucisse 5 minutes en la retournant à mi-cuisson. Pendant ce temps, coupez les légumes.
-    es: Calienta el aceite a fuego medio-alto en una cazuela grande. Dora la salchicha 5 minutos, dándole la vuelta a media cocción. Mientras, corta las verduras.
+    en: Heat the oil in a large pot over medium-high heat. Brown the sausage for 5 minutes, turning halfway. Work in batches if space is short. Cut the vegetables meanwhile.
+    fr: Chauffez l'huile à feu assez vif dans une cocotte. Faites-y dorer la saucisse 5 minutes en la retournant à mi-cuisson. Procédez en plusieurs fois si la place manque. Pendant ce temps, coupez les légumes.
+    es: Calienta el aceite a fuego medio-alto en una cazuela grande. Dora la salchicha 5 minutos, dándole la vuelta a media cocción. Hazlo por tandas si falta espacio. Mientras, corta las verduras.
   - uses: [onion, cabbage, salt, water]
     timers: [{en: Cabbage, fr: Chou, es: Repollo}]
-    en: Add the onion, cabbage, salt and water. Cover and cook over medium heat for 12 minutes, stirring halfway, until tender and the sausage is at 71 °C (160 °F).
-    fr: Ajoutez l'oignon, le chou, le sel et l'eau. Couvrez et cuisez 12 minutes à feu moyen en remuant à mi-cuisson, jusqu'à ce que le chou soit tendre et la saucisse à 71 °C (160 °F).
-    es: Añade la cebolla, el repollo, la sal y el agua. Tapa y cuece 12 minutos a fuego medio, removiendo a media cocción, hasta que el repollo esté tierno y la salchicha alcance 71 °C (160 °F).
+    en: Add the onion, cabbage, salt and water. Cover and cook over medium heat for 12 minutes, stirring halfway, until tender and the sausage is at 71 °C (160 °F). Add a splash of water if it starts to stick.
+    fr: Ajoutez l'oignon, le chou, le sel et l'eau. Couvrez et cuisez 12 minutes à feu moyen en remuant à mi-cuisson, jusqu'à ce que le chou soit tendre et la saucisse à 71 °C (160 °F). Ajoutez un peu d'eau si le fond attache.
+    es: Añade la cebolla, el repollo, la sal y el agua. Tapa y cuece 12 minutos a fuego medio, removiendo a media cocción, hasta que el repollo esté tierno y la salchicha alcance 71 °C (160 °F). Añade un chorrito de agua si empieza a pegarse.
   - uses: [dijon-mustard, cider-vinegar, country-bread]
     en: Uncover and boil off any liquid. Stir in the mustard and vinegar and serve with bread.
     fr: Découvrez et laissez le liquide s'évaporer. Incorporez la moutarde et le vinaigre et servez avec du pain.

@@ -31,7 +31,7 @@ ingredients:
   - {item: gochujang, amount: 1 tbsp}
   - {item: soy-sauce, amount: 1 tbsp}
   - {item: sugar, amount: 1 tsp}
-  - {item: water, amount: 1140 ml}
+  - {item: water, amount: 1080 ml}
   - {item: short-grain-rice, amount: 280 g, prep: rinsed}
   - {item: firm-tofu, amount: 350 g, prep: in-slices}
   - {item: spring-onion, amount: 2, prep: in-thin-rounds}
@@ -46,16 +46,16 @@ steps:
     en: Squeeze the kimchi, saving its juice, and add it with the onion and garlic. Stir for 4 minutes, until darker and a little translucent.
     fr: Pressez le kimchi en gardant son jus et ajoutez-le avec l'oignon et l'ail. Remuez 4 minutes, jusqu'à ce que le kimchi fonce et devienne un peu translucide.
     es: Estruja el kimchi, guardando el jugo, y añádelo con la cebolla y el ajo. Remueve 4 minutos, hasta que el kimchi se oscurezca y quede algo transparente.
-  - uses: [gochujang, soy-sauce, sugar, water 12/19]
+  - uses: [gochujang, soy-sauce, sugar, water 2/3]
     timers: [{en: Stew, fr: Ragoût, es: Guiso}]
-    en: Add the saved juice, gochujang, soy sauce, sugar and the larger share of the water. Cover and bubble over medium heat for 15 minutes, until the pork is cooked through and tender.
-    fr: Ajoutez le jus réservé, le gochujang, la sauce soja, le sucre et la plus grande partie de l'eau. Couvrez et laissez bouillonner 15 minutes à feu moyen, jusqu'à ce que le porc soit bien cuit et tendre.
-    es: Agrega el jugo reservado, el gochujang, la salsa de soja, el azúcar y la mayor parte del agua. Tapa y hierve 15 minutos a fuego medio, hasta que la panceta esté bien hecha y tierna.
-  - uses: [short-grain-rice, water 7/19]
+    en: Add the saved juice, gochujang, soy sauce, sugar and two thirds of the water. Cover and bubble over medium heat for 15 minutes, until the pork is cooked through and tender.
+    fr: Ajoutez le jus réservé, le gochujang, la sauce soja, le sucre et les deux tiers de l'eau. Couvrez et laissez bouillonner 15 minutes à feu moyen, jusqu'à ce que le porc soit bien cuit et tendre.
+    es: Agrega el jugo reservado, el gochujang, la salsa de soja, el azúcar y dos tercios del agua. Tapa y hierve 15 minutos a fuego medio, hasta que la panceta esté bien hecha y tierna.
+  - uses: [short-grain-rice, water 1/3]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: As soon as the stew is covered, bring the rice and the remaining water to a boil in a saucepan. Cook, covered, on low for 14 minutes, until absorbed, and let it stand.
-    fr: Dès que la cocotte est couverte, portez le riz et le reste de l'eau à ébullition dans une casserole. Laissez-le cuire 14 minutes à couvert et à feu doux, jusqu'à absorption, puis laissez-le reposer.
-    es: Nada más tapar el guiso, pon a hervir el arroz con el resto del agua. Cuécelo tapado 14 minutos a fuego suave, hasta que absorba el agua, y déjalo reposar.
+    en: As soon as the stew is covered, bring the rice and the remaining water to a boil in a saucepan. Cook, covered, on low for 14 minutes, until absorbed, adding a splash more if the rice dries too soon. Let it stand.
+    fr: Dès que la cocotte est couverte, portez le riz et le reste de l'eau à ébullition dans une casserole. Laissez-le cuire 14 minutes à couvert et à feu doux, jusqu'à absorption, en ajoutant un peu d'eau s'il sèche trop vite. Laissez-le reposer.
+    es: Nada más tapar el guiso, pon a hervir el arroz con el resto del agua. Cuécelo tapado 14 minutos a fuego suave, hasta que absorba el agua; añade un chorrito más si se seca antes de tiempo. Déjalo reposar.
   - uses: [firm-tofu, spring-onion]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Lay the tofu on the stew and baste it with broth for 4 minutes, until hot through. Scatter with scallions and bring the pot to the table, with the rice alongside.

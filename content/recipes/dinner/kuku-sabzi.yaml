@@ -3,7 +3,7 @@ short: {en: Kuku sabzi, fr: Kuku sabzi, es: Kuku sabzi}
 description:
   en: A Persian omelet that is far more herb than egg, with walnuts and cool yogurt.
   fr: Une omelette persane où les herbes l'emportent sur l'œuf, avec noix et yaourt frais.
-  es: Una tortilla persa con mucha más hierba que huevo, con nueces y yogur fresco.
+  es: Una tortilla persa con nueces y muchas más hierbas que huevo, servida con yogur fresco.
 cuisine: persian
 category: eggs
 picture:
@@ -43,7 +43,7 @@ steps:
   - uses: [parsley, cilantro, dill, spring-onion]
     en: Wash the parsley, cilantro and dill and dry them very well. Discard the thick stems and chop the rest finely with the scallions.
     fr: Lavez le persil, la coriandre et l'aneth, puis séchez-les avec soin. Ôtez les grosses tiges et hachez finement le reste avec les oignons nouveaux.
-    es: Lava el perejil, el cilantro y el eneldo y sécalos muy bien. Quita los tallos gruesos y pica muy bien el resto junto con las cebolletas finas.
+    es: Lava el perejil, el cilantro y el eneldo y sécalos muy bien. Quita los tallos gruesos y pica muy fino el resto junto con las cebolletas finas.
   - uses: [egg, turmeric, baking-powder, salt 2/3, walnuts]
     en: Beat the eggs with the turmeric, baking powder and most of the salt. Fold in the herbs and walnuts; there should seem to be barely enough egg.
     fr: Battez les œufs avec le curcuma, la levure et la plus grande partie du sel. Incorporez les herbes et les noix ; l'œuf doit tout juste les lier.

@@ -23,6 +23,7 @@ effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: rice, amount: 250 g, prep: rinsed}
   - {item: jasmine-rice, amount: 3 tbsp}
@@ -50,9 +51,9 @@ steps:
     es: Tuesta el arroz jazmín crudo en una sartén sin aceite de 6 a 8 minutos a fuego medio, hasta que tome color canela y huela a palomitas. Májalo en el mortero hasta que parezca arena.
   - uses: [water, ground-chicken]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
-    en: Bring the water to a simmer in the pan and add the chicken. Break it up over medium-high heat for 6–7 minutes, until crumbly and at 74 °C (165 °F). It should stay pale and juicy.
-    fr: Faites frémir l'eau dans la poêle et ajoutez le poulet. Égrenez-le 6 à 7 minutes à feu assez vif, jusqu'à ce qu'il atteigne 74 °C (165 °F). Il doit rester pâle et juteux.
-    es: Lleva el agua a un hervor suave en la sartén y añade el pollo. Cuécelo de 6 a 7 minutos a fuego medio-alto, desmenuzándolo, hasta que esté suelto y alcance 74 °C (165 °F). Debe quedar pálido y jugoso.
+    en: Bring the water to a simmer in a {pan} skillet and add the chicken. Break it up over medium-high heat for 6–7 minutes, until crumbly and at 74 °C (165 °F). It should stay pale and juicy.
+    fr: Faites frémir l'eau dans une poêle de {pan} et ajoutez le poulet. Égrenez-le 6 à 7 minutes à feu assez vif, jusqu'à ce qu'il atteigne 74 °C (165 °F). Il doit rester pâle et juteux.
+    es: Lleva el agua a un hervor suave en una sartén de {pan} y añade el pollo. Cuécelo de 6 a 7 minutos a fuego medio-alto, desmenuzándolo, hasta que esté suelto y alcance 74 °C (165 °F). Debe quedar pálido y jugoso.
   - uses: [fish-sauce, lime-juice, chili-flakes, sugar, shallot]
     en: Off the heat, stir in the fish sauce, lime juice, chili flakes, sugar and shallots, which will mellow in the warmth.
     fr: Hors du feu, ajoutez la sauce nuoc-mâm, le jus de citron vert, le piment, le sucre et les échalotes, que la chaleur adoucira.

@@ -49,7 +49,7 @@ steps:
     timers: [{en: Meat, fr: Viande, es: Carne}, {en: Wine, fr: Vin, es: Vino}]
     en: Raise the heat, add the beef, pork and most of the salt and crumble for 12 minutes, until the meat sizzles and browns. Stir in the tomato paste and wine and boil for 3 minutes, until dry.
     fr: Montez le feu, ajoutez le bœuf, le porc et la plus grande partie du sel, et faites revenir 12 minutes en égrenant la viande, jusqu'à ce qu'elle soit dorée. Ajoutez le concentré et le vin et faites bouillir 3 minutes, jusqu'à évaporation.
-    es: Sube el fuego, añade la carne de ternera, la de cerdo y la mayor parte de la sal y rehógalas 12 minutos, desmenuzándolas, hasta que se doren. Agrega el concentrado de tomate y el vino y hierve 3 minutos, hasta que se evapore el líquido.
+    es: Sube el fuego, añade la carne de ternera, la de cerdo y la mayor parte de la sal y rehoga 12 minutos, desmenuzando la carne, hasta que se dore. Agrega el concentrado de tomate y el vino y hierve 3 minutos, hasta que se evapore el líquido.
   - uses: [passata, water]
     timers: [{en: Ragù, fr: Ragù, es: Ragú}]
     en: Add the passata and water. Cook at the barest bubble, lid ajar, for 90 minutes, stirring now and then, until rich but still loose; the dry pasta needs that moisture. Top up with water if it gets thick.
@@ -64,15 +64,15 @@ steps:
     timers: [{en: Béchamel, fr: Béchamel, es: Bechamel}]
     en: Whisk in the milk little by little, bring to a simmer and cook for 5 minutes, until like thin custard. Add the nutmeg and remaining salt. Heat the oven to 190 °C (375 °F).
     fr: Incorporez le lait petit à petit au fouet et laissez frémir 5 minutes, jusqu'à obtenir la consistance d'une crème anglaise. Ajoutez la muscade et le reste du sel. Préchauffez le four à 190 °C (375 °F).
-    es: Añade la leche poco a poco, batiendo, y cuece 5 minutos desde que hierva, hasta que parezca unas natillas ligeras. Sazona con la nuez moscada y la sal restante. Precalienta el horno a 190 °C (375 °F).
+    es: Añade la leche poco a poco, batiendo, y cuece 5 minutos desde que hierva, hasta que la salsa tenga la textura de unas natillas ligeras. Sazona con la nuez moscada y la sal restante. Precalienta el horno a 190 °C (375 °F).
   - uses: [lasagna-sheets, parmesan]
     en: Smear a {pan} dish with ragù. Build thin layers of lasagna sheets, ragù, béchamel and Parmesan, covering the pasta to its corners. Save enough béchamel and cheese to blanket the top.
     fr: Étalez un peu de ragù dans un plat de {pan}. Alternez en couches fines lasagnes, ragù, béchamel et parmesan, en couvrant bien les angles. Terminez par une bonne couche de béchamel et de fromage.
     es: Unta con ragú una fuente de {pan}. Alterna las placas de lasaña con capas finas de ragú, bechamel y parmesano, cubriendo bien la pasta hasta las esquinas. Termina con una buena capa de bechamel y queso.
-  - timers: [{en: 'Lasagna, remove foil', fr: "Lasagnes, ôter l'aluminium", es: 'Lasaña, destapar'}, {en: Browning lasagna, fr: Lasagnes à gratiner, es: Gratinar la lasaña}]
+  - timers: [{en: 'Lasagna, remove foil', fr: "Lasagnes, ôter l'aluminium", es: 'Lasaña, destapar'}, {en: Browning lasagna, fr: Lasagnes à gratiner, es: Dorar la lasaña}]
     en: Tent with foil and bake for 25 minutes, until bubbling at the sides. Uncover and bake for 20–25 minutes, until blistered and tender under a knife.
     fr: Couvrez de papier d'aluminium et enfournez 25 minutes, jusqu'à ce que les bords bouillonnent. Découvrez et laissez gratiner 20 à 25 minutes ; une lame de couteau doit s'enfoncer sans peine.
-    es: Cubre con papel de aluminio y hornea 25 minutos, hasta que burbujee por los lados. Destapa y gratina de 20 a 25 minutos, hasta que la superficie se dore y el cuchillo entre sin esfuerzo.
+    es: Cubre con papel de aluminio y hornea 25 minutos, hasta que burbujee por los lados. Destapa y hornea de 20 a 25 minutos más, hasta que la superficie se dore y el cuchillo entre sin esfuerzo.
   - timers: [{en: Resting lasagna, fr: Repos des lasagnes, es: Reposo de la lasaña}]
     en: Wait 20 minutes before cutting, so that the layers set and come out in clean squares.
     fr: Patientez 20 minutes avant de couper, pour que les parts se tiennent.

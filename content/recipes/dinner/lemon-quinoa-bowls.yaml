@@ -22,6 +22,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: quinoa, amount: 250 g, prep: rinsed}
   - {item: water, amount: 540 ml}
@@ -34,17 +35,17 @@ ingredients:
   - {item: cucumber, amount: 1, prep: diced}
   - {item: cherry-tomato, amount: 250 g, prep: halved}
 steps:
-  - uses: [quinoa, water 8/9, salt 1/2]
+  - uses: [quinoa, water 5/6, salt 1/2]
     timers: [{en: Quinoa, fr: Quinoa, es: Quinoa}]
-    en: Bring the quinoa to a boil with most of the water and half the salt. Cover and cook on low for 15 minutes, until the water is absorbed. Leave covered.
-    fr: Portez le quinoa à ébullition avec presque toute l'eau et la moitié du sel. Couvrez et cuisez 15 minutes à feu doux, jusqu'à absorption. Gardez à couvert.
-    es: Lleva a ebullición la quinoa con casi toda el agua y la mitad de la sal. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua. Deja la quinoa tapada.
+    en: Set a sixth of the water aside for the sauce. Bring the quinoa to a boil with the remaining water and half the salt. Cover and cook on low for 15 minutes, until the water is absorbed, adding a splash if it dries too soon. Leave covered.
+    fr: Réservez un sixième de l'eau pour la sauce. Portez le quinoa à ébullition avec le reste de l'eau et la moitié du sel. Couvrez et cuisez 15 minutes à feu doux, jusqu'à absorption, en ajoutant un peu d'eau s'il sèche trop vite. Gardez à couvert.
+    es: Reserva una sexta parte del agua para la salsa. Lleva a ebullición la quinoa con el resto del agua y la mitad de la sal. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua. Añade un chorrito más si se seca antes de tiempo. Deja la quinoa tapada.
   - uses: [olive-oil, chickpeas, ground-cumin]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
-    en: Meanwhile, dry the chickpeas and fry them in the oil over medium-high heat for 6 minutes, until golden. Toss with the cumin.
-    fr: Pendant ce temps, épongez les pois chiches et faites-les dorer dans l'huile 6 minutes à feu assez vif. Ajoutez le cumin.
-    es: Mientras, seca los garbanzos y dóralos en el aceite 6 minutos a fuego medio-alto. Añade el comino.
-  - uses: [tahini, lemon-juice, water 1/9, salt 1/2, cucumber, cherry-tomato]
-    en: Whisk the tahini and lemon juice with the remaining water and salt until smooth. Top the quinoa with the chickpeas, cucumber and tomatoes, and pour the sauce over.
-    fr: Fouettez le tahini et le jus de citron avec le reste de l'eau et du sel, jusqu'à obtenir une sauce lisse. Garnissez le quinoa de pois chiches, de concombre et de tomates, puis nappez de sauce.
-    es: Bate el tahini y el zumo de limón con el resto del agua y de la sal hasta obtener una salsa lisa. Reparte sobre la quinoa los garbanzos, el pepino y los tomates, y riega con la salsa.
+    en: Meanwhile, dry the chickpeas and fry them in the oil in a {pan} skillet over medium-high heat for 6 minutes, until golden. Toss with the cumin.
+    fr: Pendant ce temps, épongez les pois chiches et faites-les dorer avec l'huile dans une poêle de {pan}, 6 minutes à feu assez vif. Ajoutez le cumin.
+    es: Mientras, seca los garbanzos y dóralos con el aceite en una sartén de {pan}, 6 minutos a fuego medio-alto. Añade el comino.
+  - uses: [tahini, lemon-juice, water 1/6, salt 1/2, cucumber, cherry-tomato]
+    en: Whisk the tahini and lemon juice with the remaining salt and enough of the reserved water to make a smooth sauce. Top the quinoa with the chickpeas, cucumber and tomatoes, and pour the sauce over.
+    fr: Fouettez le tahini et le jus de citron avec le reste du sel, en ajoutant l'eau réservée peu à peu, jusqu'à obtenir une sauce lisse. Garnissez le quinoa de pois chiches, de concombre et de tomates, puis nappez de sauce.
+    es: Bate el tahini y el zumo de limón con el resto de la sal, añadiendo poco a poco el agua reservada, hasta obtener una salsa lisa. Reparte sobre la quinoa los garbanzos, el pepino y los tomates, y riega con la salsa.

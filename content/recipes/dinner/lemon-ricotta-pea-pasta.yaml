@@ -3,7 +3,7 @@ short: {en: Lemon ricotta pasta, fr: Pâtes ricotta citron, es: Pasta al limón}
 description:
   en: A no-cook sauce, bright with lemon and mint, that is ready before the pasta.
   fr: Une sauce sans cuisson, relevée de citron et de menthe, prête avant les pâtes.
-  es: Una salsa sin fuego, con limón y menta, que está lista antes que la pasta.
+  es: Una salsa sin cocción, con limón y menta, que está lista antes que la pasta.
 cuisine: italian
 category: pasta
 picture:
@@ -55,4 +55,4 @@ steps:
   - uses: [mint, olive-oil 1/3, black-pepper]
     en: Tear in the mint, drizzle with the last of the oil and grind over lots of pepper.
     fr: Parsemez de menthe déchirée, arrosez du reste d'huile et poivrez généreusement.
-    es: Trocea la menta por encima, riega con el aceite restante y termina con abundante pimienta recién molida.
+    es: Esparce la menta troceada a mano, riega con el aceite restante y termina con abundante pimienta recién molida.

@@ -20,9 +20,9 @@ picture:
     - {part: nuts, n: 8, spread: 24}
 alsoFor: [lunch]
 vibes: [fresh, adventurous]
-effort: easy
+effort: medium
 servings: 4
-minutes: {active: 35, total: 35}
+minutes: {active: 40, total: 45}
 needs: []
 pan: {kind: skillet, cm: [30]}
 ingredients:

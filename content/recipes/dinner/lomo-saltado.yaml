@@ -3,7 +3,7 @@ short: {en: Lomo saltado, fr: Lomo saltado, es: Lomo saltado}
 description:
   en: Peru's smoky stir-fry of steak, onion and tomato, with fries tossed into the juices.
   fr: Bœuf, oignon et tomate saisis au wok, avec des frites qui s'imbibent de jus.
-  es: Carne, cebolla y tomate a fuego vivo, con patatas fritas que se empapan del jugo.
+  es: Ternera, cebolla y tomate a fuego vivo, con patatas fritas que se empapan del jugo.
 cuisine: peruvian
 category: stir-fry
 picture:
@@ -46,7 +46,7 @@ steps:
   - uses: [sirloin, salt, ground-cumin, soy-sauce, red-wine-vinegar, oyster-sauce, beef-stock]
     en: Dry the steak and toss it with the salt and cumin. Mix the soy sauce, vinegar, oyster sauce and stock in a cup and set it by the stove.
     fr: Épongez le faux-filet et mélangez-le avec le sel et le cumin. Réunissez dans une tasse la sauce soja, le vinaigre, la sauce d'huître et le bouillon.
-    es: Seca el lomo y sazónalo con la sal y el comino. Mezcla en una taza la salsa de soja, el vinagre, la salsa de ostras y el caldo, y ten esta salsa a mano.
+    es: Seca la ternera y sazónala con la sal y el comino. Mezcla en una taza la salsa de soja, el vinagre, la salsa de ostras y el caldo, y ten esta salsa a mano.
   - uses: [vegetable-oil 2/3]
     timers: [{en: Steak, fr: Bœuf, es: Carne}]
     en: When the fries are nearly done, heat most of the oil in a wok until it smokes. Sear the meat in small batches for 2 minutes, until charred outside and pink within, and lift it out.
@@ -60,4 +60,4 @@ steps:
   - uses: [cilantro]
     en: Return the meat, pour the sauce down the side of the wok and let it boil up. Fold in the fries and cilantro and serve before they soften.
     fr: Remettez la viande, versez la sauce le long de la paroi et donnez un bouillon. Ajoutez les frites et la coriandre et servez avant que les frites ne ramollissent.
-    es: Devuelve la carne al wok, vierte la salsa por la pared y deja que dé un hervor. Mezcla con las patatas y el cilantro y sirve antes de que las patatas se ablanden.
+    es: Devuelve la carne al wok, vierte la salsa por el borde y deja que dé un hervor. Mezcla con las patatas y el cilantro y sirve antes de que las patatas se ablanden.

@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: jasmine-rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 480 ml}
@@ -38,19 +39,19 @@ ingredients:
 steps:
   - uses: [jasmine-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Start with the rice. Bring it to a boil with the water, then cover and steam on very low heat for 12 minutes, until holes dot the surface. Keep it covered, off the heat.
-    fr: Commencez par le riz. Portez-le à ébullition avec l'eau, couvrez et comptez 12 minutes à feu très doux, jusqu'à ce que la surface se creuse de petits trous. Gardez couvert hors du feu.
-    es: Empieza por el arroz. Llévalo a ebullición con el agua, tápalo y déjalo 12 minutos a fuego muy suave, hasta que salgan agujeritos en la superficie. Resérvalo tapado.
+    en: Start with the rice. Bring it to a boil with the water, then cover and steam on very low heat for 12 minutes, until holes dot the surface. Add a splash of water if the rice dries before it is tender. Keep it covered, off the heat.
+    fr: Commencez par le riz. Portez-le à ébullition avec l'eau, couvrez et comptez 12 minutes à feu très doux, jusqu'à ce que la surface se creuse de petits trous. Ajoutez un peu d'eau si le riz sèche avant d'être tendre. Gardez couvert hors du feu.
+    es: Empieza por el arroz. Llévalo a ebullición con el agua, tápalo y déjalo 12 minutos a fuego muy suave, hasta que salgan agujeritos en la superficie. Añade un chorrito de agua si el arroz se seca antes de estar tierno. Resérvalo tapado.
   - uses: [sichuan-pepper]
     timers: [{en: Pepper, fr: Poivre, es: Pimienta}]
-    en: Toast the Sichuan pepper in a dry wok over medium heat for 1 minute, until it smells citrusy, and pound it to a powder.
-    fr: Grillez le poivre du Sichuan à sec dans un wok, 1 minute à feu moyen, jusqu'à ce qu'il sente les agrumes, puis pilez-le finement.
-    es: Tuesta la pimienta de Sichuan en un wok sin aceite 1 minuto a fuego medio, hasta que huela a cítrico, y muélela en el mortero.
+    en: Toast the Sichuan pepper in a dry pan over medium heat for 1 minute, until it smells citrusy, and pound it to a powder.
+    fr: Grillez le poivre du Sichuan à sec dans une poêle, 1 minute à feu moyen, jusqu'à ce qu'il sente les agrumes, puis pilez-le finement.
+    es: Tuesta la pimienta de Sichuan en una sartén sin aceite 1 minuto a fuego medio, hasta que huela a cítrico, y muélela en el mortero.
   - uses: [vegetable-oil, shiitake]
     timers: [{en: Mushrooms, fr: Shiitakés, es: Setas}]
-    en: Add the oil to the wok and fry the shiitake over high heat for 5 minutes, until shrunken and chewy.
-    fr: Versez l'huile dans le wok et faites rissoler les shiitakés 5 minutes à feu vif, jusqu'à ce qu'ils aient réduit et soient dorés.
-    es: Echa el aceite al wok y fríe las setas 5 minutos a fuego fuerte, hasta que mengüen y se doren.
+    en: Heat the oil in a {pan} skillet or a wok and fry the shiitake over high heat for 5 minutes, until shrunken and chewy.
+    fr: Chauffez l'huile dans une sauteuse de {pan} ou un wok et faites rissoler les shiitakés 5 minutes à feu vif, jusqu'à ce qu'ils aient réduit et soient dorés.
+    es: Calienta el aceite en una sartén honda de {pan} o un wok y fríe las setas 5 minutos a fuego fuerte, hasta que mengüen y se doren.
   - uses: [doubanjiang, garlic-clove, ginger, chili-flakes]
     timers: [{en: Chili paste, fr: Pâte pimentée, es: Sofrito}]
     en: Lower the heat to medium and stir in the doubanjiang, garlic, ginger and chili flakes for 2 minutes, until the oil runs deep red.

@@ -3,7 +3,7 @@ short: {en: Chicken milanesa, fr: Milanaise de poulet, es: Milanesa de pollo}
 description:
   en: Thin, crisp cutlets with garlic and parsley, a wedge of lemon and a salad.
   fr: De fines escalopes panées à l'ail et au persil, avec du citron et une salade.
-  es: Filetes finos y crujientes con ajo y perejil, limón y ensalada.
+  es: Filetes finos y crujientes con ajo y perejil, servidos con limón y ensalada.
 cuisine: argentinian
 category: poultry
 picture:
@@ -47,7 +47,7 @@ steps:
     timers: [{en: Cutlets, fr: Escalopes, es: Milanesas}]
     en: Heat a shallow layer of oil in a large skillet over medium-high heat until a crumb sizzles. Fry each batch for 5 minutes, turning halfway, until golden and 74 °C (165 °F) inside. Drain on paper towels.
     fr: Chauffez un fond d'huile à feu assez vif dans une grande poêle, jusqu'à ce qu'une miette y grésille. En plusieurs fois, faites dorer les escalopes 5 minutes, en les retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Égouttez sur du papier absorbant.
-    es: Calienta un fondo de aceite a fuego medio-alto de girasol en una sartén grande hasta que una miga chisporrotee. Fríe los filetes por tandas 5 minutos, dándoles la vuelta a media cocción, hasta que se doren y alcancen 74 °C (165 °F). Escúrrelos sobre papel de cocina.
+    es: Calienta un fondo de aceite de girasol a fuego medio-alto en una sartén grande hasta que una miga chisporrotee. Fríe los filetes por tandas 5 minutos, dándoles la vuelta a media cocción, hasta que se doren y alcancen 74 °C (165 °F). Escúrrelos sobre papel de cocina.
   - uses: [tomato, salad-leaves, olive-oil, red-wine-vinegar, salt 1/4, lemon]
     en: While the last batch fries, toss the tomatoes and leaves with the olive oil, vinegar and remaining salt. Serve with the milanesas and lemon.
     fr: Pendant que les dernières cuisent, assaisonnez les tomates et la salade avec l'huile d'olive, le vinaigre et le reste du sel. Servez avec les escalopes et le citron.

@@ -23,6 +23,7 @@ effort: medium
 servings: 4
 minutes: {active: 25, total: 50}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: white-fish, amount: 500 g, prep: in-chunks}
   - {item: shrimp, amount: 250 g}

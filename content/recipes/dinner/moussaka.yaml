@@ -46,9 +46,9 @@ steps:
     es: Precalienta el horno a 220 °C (425 °F). Extiende las berenjenas y las patatas en bandejas forradas, píntalas con casi todo el aceite y sazónalas con la mitad de la sal. Ásalas 30 minutos, intercambiando las bandejas a media cocción, hasta que estén tiernas y doradas.
   - uses: [olive-oil 1/6, onion, ground-lamb, salt 1/3]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}, {en: Lamb, fr: Agneau, es: Cordero}]
-    en: Meanwhile, soften the onions in the remaining oil in a wide pan over medium heat for 6 minutes. Add the lamb and most of the remaining salt and brown over high heat for 8 minutes, past 71 °C (160 °F). Spoon off the fat.
-    fr: Pendant ce temps, faites fondre les oignons dans le reste d'huile 6 minutes à feu moyen, dans une sauteuse. Ajoutez l'agneau et une bonne part du sel restant et faites dorer 8 minutes à feu vif, jusqu'à ce que la viande dépasse 71 °C (160 °F). Dégraissez.
-    es: Mientras, pocha las cebollas con el aceite restante en una sartén ancha, 6 minutos a fuego medio. Añade el cordero y buena parte de la sal que queda y dóralo 8 minutos a fuego fuerte, hasta que supere los 71 °C (160 °F). Retira la grasa.
+    en: Meanwhile, soften the onions in the remaining oil in a wide pan over medium heat for 6 minutes. Add the lamb and most of the remaining salt and brown over high heat for 8 minutes, in batches if crowded, until past 71 °C (160 °F). Spoon off the fat.
+    fr: Pendant ce temps, faites fondre les oignons dans le reste d'huile 6 minutes à feu moyen, dans une sauteuse. Ajoutez l'agneau et une bonne part du sel restant et faites dorer 8 minutes à feu vif, en plusieurs fois au besoin, jusqu'à ce que la viande dépasse 71 °C (160 °F). Dégraissez.
+    es: Mientras, pocha las cebollas con el aceite restante en una sartén ancha, 6 minutos a fuego medio. Añade el cordero y buena parte de la sal que queda y dóralo 8 minutos a fuego fuerte, por tandas si hace falta, hasta que supere los 71 °C (160 °F). Retira la grasa.
   - uses: [garlic-clove, cinnamon, dried-oregano, red-wine, canned-tomatoes]
     timers: [{en: Meat sauce, fr: Sauce, es: Salsa}]
     en: Stir in the garlic, cinnamon and oregano, then the wine and tomatoes. Simmer uncovered for 20 minutes, until no liquid pools when you draw a spoon through.

@@ -44,9 +44,9 @@ steps:
     es: Calienta el caldo hasta que hierva, añade los boletus y déjalos 10 minutos con el fuego al mínimo, hasta que se ablanden. Sácalos, pícalos y mantén el caldo caliente.
   - uses: [olive-oil, mushroom, salt]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
-    en: Heat the oil in a wide, heavy pot over high heat. Fry the mushrooms for 7–8 minutes, until their water has gone and they are well browned. Add the salt and keep warm in a covered bowl.
-    fr: Chauffez l'huile à feu vif dans une large sauteuse. Saisissez-y les champignons de Paris 7 à 8 minutes, jusqu'à ce que leur eau se soit évaporée et qu'ils soient bien dorés. Ajoutez le sel et réservez au chaud, à couvert.
-    es: Calienta el aceite a fuego fuerte en una cazuela ancha. Saltea los champiñones de 7 a 8 minutos, hasta que pierdan el agua y se doren bien. Añade la sal y resérvalos tapados, al calor.
+    en: Heat the oil in a wide, heavy pot over high heat. Fry the mushrooms for 7–8 minutes, in batches if crowded, until their water has gone and they are well browned. Add the salt and keep warm in a covered bowl.
+    fr: Chauffez l'huile à feu vif dans une large sauteuse. Saisissez-y les champignons de Paris 7 à 8 minutes, en plusieurs fois au besoin, jusqu'à ce que leur eau se soit évaporée et qu'ils soient bien dorés. Ajoutez le sel et réservez au chaud, à couvert.
+    es: Calienta el aceite a fuego fuerte en una cazuela ancha. Saltea los champiñones de 7 a 8 minutos, por tandas si hace falta, hasta que pierdan el agua y se doren bien. Añade la sal y resérvalos tapados, al calor.
   - uses: [butter 1/4, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Over medium-low heat, melt a little of the butter and soften the onion for 5 minutes, until translucent.
@@ -58,9 +58,9 @@ steps:
     fr: Passez à feu moyen, ajoutez le riz et les cèpes et remuez 2 minutes, jusqu'à ce que les grains soient nacrés. Versez le vin et laissez-le s'évaporer.
     es: Sube a fuego medio y rehoga el arroz con los boletus 2 minutos, hasta que los granos se vean nacarados. Vierte el vino y deja que se evapore.
   - timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Ladle in the stock little by little, stirring often and letting each addition be absorbed, for 17–19 minutes, until the rice is tender with a slight bite. Leave any grit in the stock pan.
-    fr: Versez le bouillon louche par louche, en remuant souvent et en attendant qu'il soit absorbé, pendant 17 à 19 minutes, jusqu'à ce que le riz soit tendre mais encore ferme à cœur. Laissez au fond de la casserole de bouillon le sable des cèpes.
-    es: Añade el caldo cucharón a cucharón, removiendo a menudo y dejando que se absorba, de 17 a 19 minutos, hasta que el arroz esté al dente. No apures el fondo del caldo, que puede tener tierra.
+    en: Ladle in the stock little by little, stirring often and letting each addition be absorbed, for 17–19 minutes, until the rice is tender with a slight bite. Leave any grit in the stock pan. If the stock runs out, use hot water.
+    fr: Versez le bouillon louche par louche, en remuant souvent et en attendant qu'il soit absorbé, pendant 17 à 19 minutes, jusqu'à ce que le riz soit tendre mais encore ferme à cœur. Laissez au fond de la casserole de bouillon le sable des cèpes. Si le bouillon manque, continuez à l'eau chaude.
+    es: Añade el caldo cucharón a cucharón, removiendo a menudo y dejando que se absorba, de 17 a 19 minutos, hasta que el arroz esté al dente. No apures el fondo del caldo, que puede tener tierra. Si se acaba el caldo, sigue con agua caliente.
   - uses: [butter 3/4, vegetarian-hard-cheese]
     timers: [{en: Resting risotto, fr: Repos du risotto, es: Reposo del risotto}]
     en: Off the heat, beat in the remaining butter, the cheese and most of the mushrooms. Cover for 2 minutes; it should ripple when you shake the pot.

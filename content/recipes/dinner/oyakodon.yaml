@@ -23,6 +23,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
 needs: []
+smallest: {servings: 2, because: simmer}
 pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: short-grain-rice, amount: 360 g, prep: rinsed}

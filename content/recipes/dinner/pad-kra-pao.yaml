@@ -37,9 +37,9 @@ ingredients:
 steps:
   - uses: [jasmine-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
-    en: Put the rice and water in a saucepan, and when it boils, cover and give it 12 minutes on low, until the water has gone. It can wait under its lid.
-    fr: Mettez le riz et l'eau dans une casserole ; à ébullition, couvrez et laissez cuire 12 minutes à feu doux, jusqu'à absorption. Réservez à couvert.
-    es: Pon el arroz y el agua en un cazo y, cuando hierva, tapa y cuece 12 minutos a fuego suave, hasta que no quede líquido. Resérvalo tapado.
+    en: Put the rice and water in a saucepan, and when it boils, cover and give it 12 minutes on low, until the water has gone. Add a splash of water if the rice dries before it is tender. It can wait under its lid.
+    fr: Mettez le riz et l'eau dans une casserole ; à ébullition, couvrez et laissez cuire 12 minutes à feu doux, jusqu'à absorption. Ajoutez un peu d'eau si le riz sèche avant d'être tendre. Réservez à couvert.
+    es: Pon el arroz y el agua en un cazo y, cuando hierva, tapa y cuece 12 minutos a fuego suave, hasta que no quede líquido. Añade un chorrito de agua si el arroz se seca antes de estar tierno. Resérvalo tapado.
   - uses: [garlic-clove, red-chili, oyster-sauce, fish-sauce, soy-sauce, sugar]
     en: Pound the garlic and chilies to a rough paste in a mortar. In a cup, stir together the oyster sauce, fish sauce, soy sauce and sugar.
     fr: Pilez grossièrement l'ail et les piments au mortier. Dans une tasse, mélangez la sauce d'huître, la sauce nuoc-mâm, la sauce soja et le sucre.
@@ -51,9 +51,9 @@ steps:
     es: Calienta mucho el aceite en un wok y fríe los huevos de uno en uno, 1 minuto cada uno, regándolos con el aceite, hasta que hagan puntilla. La yema queda líquida, así que usa huevos pasteurizados para personas vulnerables.
   - uses: [ground-pork]
     timers: [{en: Pork, fr: Porc, es: Carne}]
-    en: Pour off some of the oil and fry the paste over high heat just until pungent. Add the pork and break it up for 5 minutes, until browned and at 71 °C (160 °F).
-    fr: Retirez un peu d'huile et faites revenir la pâte d'ail et de piment un instant à feu vif, jusqu'à ce qu'elle pique le nez. Ajoutez le porc et égrenez-le 5 minutes, jusqu'à ce qu'il soit doré et à 71 °C (160 °F).
-    es: Retira parte del aceite y fríe el majado un momento a fuego fuerte, hasta que suelte su aroma. Añade la carne y saltéala 5 minutos, desmenuzándola, hasta que se dore y alcance 71 °C (160 °F).
+    en: Pour off some of the oil and fry the paste over high heat just until pungent. Add the pork and break it up for 5 minutes, until browned and at 71 °C (160 °F). Work in batches if the wok is crowded.
+    fr: Retirez un peu d'huile et faites revenir la pâte d'ail et de piment un instant à feu vif, jusqu'à ce qu'elle pique le nez. Ajoutez le porc et égrenez-le 5 minutes, jusqu'à ce qu'il soit doré et à 71 °C (160 °F). Procédez en plusieurs fois si la place manque.
+    es: Retira parte del aceite y fríe el majado un momento a fuego fuerte, hasta que suelte su aroma. Añade la carne y saltéala 5 minutos, desmenuzándola, hasta que se dore y alcance 71 °C (160 °F). Hazlo por tandas si falta espacio.
   - uses: [thai-basil]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Toss with the sauce for 1 minute, until the meat shines. Off the heat, wilt in the basil. Pile onto the rice and top with the eggs.

@@ -50,9 +50,9 @@ steps:
     es: Cuece el arroz 10 minutos en abundante agua hirviendo, hasta que esté en su punto. Escúrrelo y resérvalo tapado. Sigue con la receta mientras se cuece.
   - uses: [butter 1/3, paneer]
     timers: [{en: Paneer, fr: Paneer, es: Paneer}]
-    en: Melt some of the butter in a deep nonstick pan over medium heat. Fry the paneer for 5 minutes, turning, until golden in patches, and lift it out.
-    fr: Faites fondre une partie du beurre à feu moyen dans une sauteuse antiadhésive. Faites-y dorer le paneer 5 minutes en le retournant, puis réservez-le.
-    es: Derrite parte de la mantequilla a fuego medio en una sartén honda antiadherente. Fríe el paneer 5 minutos, dándole vueltas, hasta que se dore, y sácalo.
+    en: Melt some of the butter in a deep nonstick pan over medium heat. Fry the paneer for 5 minutes, turning, until golden in patches, and lift it out. Work in batches if space is short.
+    fr: Faites fondre une partie du beurre à feu moyen dans une sauteuse antiadhésive. Faites-y dorer le paneer 5 minutes en le retournant, puis réservez-le. Procédez en plusieurs fois si la place manque.
+    es: Derrite parte de la mantequilla a fuego medio en una sartén honda antiadherente. Fríe el paneer 5 minutos, dándole vueltas, hasta que se dore, y sácalo. Hazlo por tandas si falta espacio.
   - uses: [butter 2/3, cumin-seeds, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Add the rest of the butter and the cumin. When the seeds sizzle, add the onion and cook for 8 minutes, until deep gold.

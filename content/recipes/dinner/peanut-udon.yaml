@@ -20,6 +20,7 @@ effort: easy
 servings: 2
 minutes: {active: 15, total: 15}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: peanut-butter, amount: 4 tbsp}
   - {item: soy-sauce, amount: 2 tbsp}
@@ -36,9 +37,9 @@ steps:
     es: Bate la crema de cacahuete, la salsa de soja, el zumo de lima y el azúcar con parte del agua hasta que no queden grumos.
   - uses: [water 2/3, broccoli, udon]
     timers: [{en: Broccoli and noodles, fr: Brocoli et nouilles, es: Brócoli y fideos}]
-    en: Bring the remaining water to a boil in a large skillet. Add the broccoli and udon, cover and steam for 4 minutes, until the broccoli is just tender and the noodles separate.
-    fr: Portez le reste de l'eau à ébullition dans une grande poêle. Ajoutez le brocoli et les udon et cuisez 4 minutes à couvert, jusqu'à ce que le brocoli soit juste tendre et que les nouilles se séparent.
-    es: Hierve el resto del agua en una sartén grande. Añade el brócoli y los fideos, tapa y cuece al vapor 4 minutos, hasta que el brócoli esté al dente y los fideos se suelten.
+    en: Bring the remaining water to a boil in a {pan} skillet. Add the broccoli and udon, cover and steam for 4 minutes, until the broccoli is just tender and the noodles separate. Add a splash of water if it starts to stick.
+    fr: Portez le reste de l'eau à ébullition dans une poêle de {pan}. Ajoutez le brocoli et les udon et cuisez 4 minutes à couvert, jusqu'à ce que le brocoli soit juste tendre et que les nouilles se séparent. Ajoutez un peu d'eau si le fond attache.
+    es: Hierve el resto del agua en una sartén de {pan}. Añade el brócoli y los fideos, tapa y cuece al vapor 4 minutos, hasta que el brócoli esté al dente y los fideos se suelten. Añade un chorrito de agua si empieza a pegarse.
   - uses: [peanuts]
     en: Pour in the sauce and toss over low heat until creamy. Scatter with the peanuts.
     fr: Versez la sauce et mélangez à feu doux pour bien enrober les nouilles. Parsemez de cacahuètes.

@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 10, total: 25}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: salt, amount: to taste}
   - {item: olive-oil, amount: 4 tbsp}
@@ -31,14 +32,14 @@ ingredients:
 steps:
   - uses: [salt, olive-oil, garlic-clove, chili-flakes]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
-    en: Put a pot of salted water on to boil. Warm the oil, garlic and chili flakes in a large skillet over medium heat for 2 minutes, until pale gold.
-    fr: Mettez une grande casserole d'eau salée à bouillir. Faites blondir l'ail avec le piment dans l'huile 2 minutes à feu moyen, dans une sauteuse.
-    es: Pon a hervir una olla de agua con sal. En una sartén grande, sofríe el ajo y la guindilla en el aceite 2 minutos a fuego medio, hasta que el ajo empiece a dorarse.
+    en: Put a pot of salted water on to boil. Warm the oil, garlic and chili flakes in a {pan} skillet over medium heat for 2 minutes, until pale gold.
+    fr: Mettez une grande casserole d'eau salée à bouillir. Faites blondir l'ail avec le piment dans l'huile 2 minutes à feu moyen, dans une sauteuse de {pan}.
+    es: Pon a hervir una olla de agua con sal. En una sartén de {pan}, sofríe el ajo y la guindilla en el aceite 2 minutos a fuego medio, hasta que el ajo empiece a dorarse.
   - uses: [canned-tomatoes, salt, penne]
     timers: [{en: Penne, fr: Pennes, es: Pasta}]
-    en: Add the tomatoes and salt to the skillet and let them simmer gently, half covered, to thicken. When the water boils, cook the penne for 11 minutes, until al dente. Save a ladle of the water and drain.
-    fr: Ajoutez les tomates dans la sauteuse, salez, couvrez à demi et laissez réduire doucement. Quand l'eau bout, faites-y cuire les pennes 11 minutes, jusqu'à ce qu'elles soient al dente. Gardez une louche d'eau de cuisson et égouttez.
-    es: Añade el tomate y sal a la sartén y deja que espese a fuego suave, medio tapado. Cuando hierva el agua, cuece las plumas 11 minutos, hasta que estén al dente. Reserva un cucharón del agua de cocción y escúrrelas.
+    en: Add the tomatoes and salt to the skillet and let them simmer gently, half covered, to thicken, adding a splash of water if they dry out. When the water boils, cook the penne for 11 minutes, until al dente. Save a ladle of the water and drain.
+    fr: Ajoutez les tomates dans la sauteuse, salez, couvrez à demi et laissez réduire doucement, en ajoutant un peu d'eau si la sauce attache. Quand l'eau bout, faites-y cuire les pennes 11 minutes, jusqu'à ce qu'elles soient al dente. Gardez une louche d'eau de cuisson et égouttez.
+    es: Añade el tomate y sal a la sartén y deja que espese a fuego suave, medio tapado, con un chorrito de agua si se seca. Cuando hierva el agua, cuece las plumas 11 minutos, hasta que estén al dente. Reserva un cucharón del agua de cocción y escúrrelas.
   - uses: [parsley]
     en: Toss the penne in the sauce with the parsley, adding enough of the saved water to make it glossy.
     fr: Mélangez les pennes à la sauce avec le persil, en ajoutant assez d'eau de cuisson pour bien les enrober.

@@ -53,7 +53,7 @@ steps:
     es: Espolvorea una bola con harina y aplástala desde el centro, respetando el borde. Estírala sobre los nudillos hasta 28 cm (11 pulgadas) y ponla en una pala o tabla bien enharinada.
   - timers: [{en: Pizza, fr: Pizza, es: Pizza}]
     en: Spread thinly with tomato and dot with cheese. Check that it slides, shuffle it onto the hot stone and bake for 6–8 minutes, until the rim is puffed and spotted brown.
-    fr: Couvrez d'une fine couche de tomate et parsemez de mozzarella. Vérifiez que la pizza n'attache pas, faites-la glisser sur la pierre chaude et laissez cuire 6 à 8 minutes, jusqu'à ce que le bord soit gonflé et tacheté de brun.
+    fr: Couvrez d'une fine couche de tomate et parsemez de mozzarella. Vérifiez que la pizza glisse bien, faites-la glisser sur la pierre chaude et laissez cuire 6 à 8 minutes, jusqu'à ce que le bord soit gonflé et tacheté de brun.
     es: Extiende una capa fina de tomate y reparte el queso. Comprueba que la pizza no se ha pegado, deslízala sobre la piedra y hornea de 6 a 8 minutos, hasta que el borde esté inflado y con manchas tostadas.
   - uses: [basil, olive-oil 2/3]
     en: Finish each pizza with basil and a thread of the remaining oil, and share it while the next one bakes.

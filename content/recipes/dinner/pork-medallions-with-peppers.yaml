@@ -19,6 +19,7 @@ effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: pork-tenderloin, amount: 350 g}
   - {item: smoked-paprika, amount: 1 tsp}
@@ -35,9 +36,9 @@ steps:
     es: Corta el solomillo en medallones de un dedo de grosor, aplástalos un poco y frótalos con el pimentón y la sal.
   - uses: [olive-oil]
     timers: [{en: Pork, fr: Porc, es: Solomillo}]
-    en: Fry in the oil in a large skillet over medium-high heat for 5 minutes, turning halfway, until browned and at 63 °C (145 °F). Rest on a plate.
-    fr: Dans une poêle, faites-les dorer dans l'huile 5 minutes à feu assez vif dans une grande poêle, en les retournant à mi-cuisson, jusqu'à 63 °C (145 °F) à cœur. Laissez reposer sur une assiette.
-    es: Dóralos en el aceite 5 minutos a fuego medio-alto en una sartén grande, dándoles la vuelta a media cocción, hasta que alcancen 63 °C (145 °F). Déjalos reposar en un plato.
+    en: Fry in the oil in a {pan} skillet over medium-high heat for 5 minutes, turning halfway, until browned and at 63 °C (145 °F). Rest on a plate.
+    fr: Faites-les dorer dans l'huile 5 minutes à feu assez vif dans une poêle de {pan}, en les retournant à mi-cuisson, jusqu'à 63 °C (145 °F) à cœur. Laissez reposer sur une assiette.
+    es: Dóralos en el aceite 5 minutos a fuego medio-alto en una sartén de {pan}, dándoles la vuelta a media cocción, hasta que alcancen 63 °C (145 °F). Déjalos reposar en un plato.
   - uses: [garlic-clove, roasted-peppers, sherry-vinegar, country-bread]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
     en: Lower the heat and stir the garlic in the pan until pale gold. Add the peppers and vinegar and cook for 3 minutes, until glossy. Serve with the pork, its juices and bread.

@@ -24,6 +24,7 @@ servings: 4
 minutes: {active: 35, total: 75}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: bone-in-chicken-thigh, amount: 8, prep: patted-dry, whole: true}
   - {item: salt, amount: 1 tsp}
@@ -41,9 +42,9 @@ ingredients:
 steps:
   - uses: [bone-in-chicken-thigh, salt, olive-oil]
     timers: [{en: Browning chicken, fr: Poulet à dorer, es: Dorar el pollo}]
-    en: Season the chicken with the salt. Brown it in the oil in a wide pot over medium-high heat for 10 minutes, mostly on the skin side, until deep gold. Lift out and pour off all but a film of fat.
-    fr: Frottez le poulet avec le sel. Dans une large cocotte, faites-le bien dorer dans l'huile 10 minutes à feu assez vif, surtout côté peau. Réservez-le et ne gardez qu'un fond de graisse.
-    es: Sazona el pollo con la sal. Dóralo bien en el aceite 10 minutos a fuego medio-alto, sobre todo por el lado de la piel, en una cazuela ancha. Sácalo y deja solo un fondo de grasa.
+    en: Season the chicken with the salt. Brown it in the oil in a {pan} pot over medium-high heat for 10 minutes, mostly on the skin side, until deep gold. Lift out and pour off all but a film of fat.
+    fr: Frottez le poulet avec le sel. Dans une cocotte de {pan}, faites-le bien dorer dans l'huile 10 minutes à feu assez vif, surtout côté peau. Réservez-le et ne gardez qu'un fond de graisse.
+    es: Sazona el pollo con la sal. Dóralo bien en el aceite 10 minutos a fuego medio-alto, sobre todo por el lado de la piel, en una cazuela de {pan}. Sácalo y deja solo un fondo de grasa.
   - uses: [serrano-ham, onion, red-bell-pepper, green-bell-pepper, garlic-clove]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
     en: Over medium heat, sizzle the ham briefly, then add the onions, red and green peppers and garlic. Cook for 10 minutes, until limp.

@@ -23,6 +23,7 @@ servings: 4
 minutes: {active: 40, total: 70}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: eggplant, amount: 500 g, prep: cubed}
@@ -40,9 +41,9 @@ ingredients:
 steps:
   - uses: [olive-oil 1/2, eggplant]
     timers: [{en: Eggplant, fr: Aubergines, es: Berenjena}]
-    en: Heat half the oil in a large, heavy pot over medium-high heat. Fry the eggplant for 8 minutes, turning now and then, until golden and starting to slump. Move it to a bowl.
-    fr: Chauffez la moitié de l'huile à feu assez vif dans une grande cocotte. Faites-y revenir les aubergines 8 minutes en les retournant de temps en temps, jusqu'à ce qu'elles dorent et commencent à fondre. Réservez-les.
-    es: Calienta la mitad del aceite a fuego medio-alto en una cazuela grande. Saltea la berenjena 8 minutos, hasta que se dore y empiece a ablandarse. Pásala a un bol.
+    en: Heat half the oil in a heavy {pan} pot over medium-high heat. Fry the eggplant for 8 minutes, turning now and then, until golden and starting to slump. Move it to a bowl.
+    fr: Chauffez la moitié de l'huile à feu assez vif dans une cocotte de {pan}. Faites-y revenir les aubergines 8 minutes en les retournant de temps en temps, jusqu'à ce qu'elles dorent et commencent à fondre. Réservez-les.
+    es: Calienta la mitad del aceite a fuego medio-alto en una cazuela de {pan}. Saltea la berenjena 8 minutos, hasta que se dore y empiece a ablandarse. Pásala a un bol.
   - uses: [olive-oil 1/4, zucchini]
     timers: [{en: Zucchini, fr: Courgettes, es: Calabacín}]
     en: Add a little more oil and brown the zucchini for 5 minutes, until colored but still firm. Put it with the eggplant.

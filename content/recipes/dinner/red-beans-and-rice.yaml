@@ -21,6 +21,7 @@ servings: 4
 minutes: {active: 20, total: 35}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: smoked-sausage, amount: 350 g, prep: in-rounds}
@@ -37,9 +38,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, smoked-sausage, onion, green-bell-pepper, celery-stalk]
     timers: [{en: Sausage, fr: Saucisse, es: Salchicha}]
-    en: Put a pot of water on to boil. Fry the sausage, onion, bell pepper and celery in the oil in a wide pan over medium-high heat for 7 minutes, until browning.
-    fr: Mettez une casserole d'eau à bouillir. Dans une sauteuse, faites dorer la saucisse, l'oignon, le poivron et le céleri dans l'huile 7 minutes à feu assez vif.
-    es: Pon a hervir una olla de agua. En una cazuela, sofríe en el aceite la salchicha, la cebolla, el pimiento y el apio 7 minutos a fuego medio-alto, hasta que se doren.
+    en: Put a pot of water on to boil. Fry the sausage, onion, bell pepper and celery in the oil in a deep {pan} pan over medium-high heat for 7 minutes, until browning.
+    fr: Mettez une casserole d'eau à bouillir. Dans une sauteuse de {pan}, faites dorer la saucisse, l'oignon, le poivron et le céleri dans l'huile 7 minutes à feu assez vif.
+    es: Pon a hervir una olla de agua. En una cazuela de {pan}, sofríe en el aceite la salchicha, la cebolla, el pimiento y el apio 7 minutos a fuego medio-alto, hasta que se doren.
   - uses: [rice, salt]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Salt the boiling water and cook the rice for 13 minutes, until tender, then drain.

@@ -37,9 +37,9 @@ ingredients:
 steps:
   - uses: [whole-chicken, salt 2/3, black-pepper]
     timers: [{en: Salting chicken, fr: Salage du poulet, es: Pollo en sal}]
-    en: Dry the chicken with paper towel, without washing it. Rub it inside and out with the pepper and most of the salt, and chill uncovered for at least 45 minutes, until the salt has sunk in.
-    fr: Séchez le poulet au papier absorbant, sans le laver. Frottez-le dedans et dehors avec le poivre et la plus grande partie du sel. Laissez-le au moins 45 minutes au réfrigérateur, à découvert, pour que le sel pénètre.
-    es: Seca el pollo con papel de cocina, sin lavarlo. Frótalo por dentro y por fuera con la pimienta y la mayor parte de la sal, y déjalo destapado en la nevera al menos 45 minutos, hasta que la sal penetre.
+    en: Dry the chicken with paper towel, without washing it. Rub it inside and out with the pepper and most of the salt, and chill uncovered for at least 45 minutes, until the salt has sunk in. For a crowd, use several birds rather than a bigger one.
+    fr: Séchez le poulet au papier absorbant, sans le laver. Frottez-le dedans et dehors avec le poivre et la plus grande partie du sel. Laissez-le au moins 45 minutes au réfrigérateur, à découvert, pour que le sel pénètre. Pour une grande tablée, prenez plusieurs poulets plutôt qu'un plus gros.
+    es: Seca el pollo con papel de cocina, sin lavarlo. Frótalo por dentro y por fuera con la pimienta y la mayor parte de la sal, y déjalo destapado en la nevera al menos 45 minutos, hasta que la sal penetre. Si hay muchos comensales, usa varios pollos en vez de uno más grande.
   - uses: [potato, garlic-clove, olive-oil, salt 1/3]
     en: Heat the oven to 220 °C (425 °F). Toss the potatoes and unpeeled garlic with the oil and remaining salt in a {pan} flameproof roasting pan, and clear a space in the middle.
     fr: Préchauffez le four à 220 °C (425 °F). Dans un plat à rôtir de {pan} allant sur le feu, mélangez les pommes de terre et l'ail en chemise avec l'huile et le reste du sel. Dégagez le centre.
@@ -47,7 +47,7 @@ steps:
   - uses: [butter, thyme-sprig, lemon]
     en: Blot the bird again. Ease the skin from the breast with your fingers and spread the butter under it and over the legs. Put the thyme and lemon inside, tie the legs and set it in the pan.
     fr: Épongez de nouveau la volaille. Décollez du doigt la peau des blancs, glissez-y du beurre et étalez le reste sur les cuisses. Mettez le thym et le citron à l'intérieur, ficelez les cuisses et posez le poulet dans le plat.
-    es: Vuelve a secar el pollo. Despega con los dedos la piel de la pechuga y unta la mantequilla por debajo y sobre los muslos. Mete dentro el tomillo y el limón, ata las patas y ponlo en la bandeja.
+    es: Vuelve a secar el pollo. Despega con los dedos la piel de la pechuga y unta la mantequilla por debajo y sobre los muslos. Rellena el pollo con el tomillo y el limón, átale las patas y ponlo en la bandeja.
   - timers: [{en: 'Chicken, turn oven down', fr: 'Poulet, baisser le four', es: 'Pollo, bajar el horno'}]
     en: Roast for 25 minutes, until the skin starts to color. Turn the potatoes in the fat and lower the oven to 190 °C (375 °F).
     fr: Enfournez 25 minutes, jusqu'à ce que la peau commence à dorer. Retournez les pommes de terre dans le gras et baissez le four à 190 °C (375 °F).
@@ -59,7 +59,7 @@ steps:
   - timers: [{en: Resting chicken, fr: Repos du poulet, es: Reposo del pollo}]
     en: Tip the juices from the cavity into the pan and rest the chicken on a board for 15 minutes, so that it stays moist when carved. Keep the potatoes hot in a dish in the switched-off oven.
     fr: Inclinez le poulet pour vider son jus dans le plat, puis laissez-le reposer 15 minutes sur une planche, pour qu'il reste moelleux. Gardez les pommes de terre au chaud dans un autre plat, dans le four éteint.
-    es: Vierte en la bandeja el jugo del interior del pollo y déjalo reposar 15 minutos en una tabla, para que quede jugoso. Mantén las patatas calientes en una fuente, dentro del horno apagado.
+    es: Vierte en la bandeja el jugo de la cavidad y deja reposar el pollo 15 minutos en una tabla, para que quede jugoso. Mantén las patatas calientes en una fuente, dentro del horno apagado.
   - uses: [chicken-stock]
     timers: [{en: Pan juices, fr: Jus, es: Salsa}]
     en: Spoon off the fat, add the stock and boil for 3 minutes, scraping, until slightly syrupy. Squeeze in some of the soft garlic. Carve, and pass the juices at the table.

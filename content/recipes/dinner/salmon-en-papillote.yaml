@@ -43,7 +43,7 @@ steps:
   - uses: [salmon-fillet, salt 1/2, black-pepper, lemon 1/2, white-wine]
     en: Set the salmon on top and season with the remaining salt and some pepper. Cover with thin slices cut from half the lemon and spoon over the wine.
     fr: Posez le saumon dessus, assaisonnez-le avec le reste du sel et poivrez. Couvrez de fines rondelles taillées dans la moitié du citron et arrosez de vin.
-    es: Coloca encima el salmón y sazónalo con el resto de la sal y pimienta. Cúbrelo con la mitad del limón en rodajas finas y riega con el vino.
+    es: Coloca encima el salmón y sazónalo con pimienta y el resto de la sal. Cúbrelo con la mitad del limón en rodajas finas y riega con el vino.
   - timers: [{en: Parcels, fr: Papillotes, es: Papillotes}]
     en: Fold the paper over and pleat the edges tightly. Bake on the hot sheet for 13–15 minutes, until the parcels puff and the fish flakes.
     fr: Rabattez le papier et fermez hermétiquement en plissant les bords. Enfournez sur la plaque chaude 13 à 15 minutes, jusqu'à ce que les papillotes gonflent et que le saumon s'effeuille.

@@ -38,13 +38,13 @@ ingredients:
   - {item: country-bread, amount: to serve}
 steps:
   - uses: [whole-sea-bass, lemon 1/2, parsley 1/3]
-    en: Have the sea bass gutted but not scaled, as the scales keep the salt out. Heat the oven to 200 °C (400 °F). Dry the fish, fill it with half the lemons in slices and the parsley stems, and press the belly shut.
-    fr: Faites vider le bar sans le faire écailler, car les écailles le protègent du sel. Préchauffez le four à 200 °C (400 °F). Séchez le poisson, garnissez-le de la moitié des citrons en rondelles et des tiges du persil, puis refermez bien le ventre.
-    es: Pide la lubina eviscerada pero con escamas, que la protegen de la sal. Calienta el horno a 200 °C (400 °F). Seca la lubina, rellénala con la mitad de los limones en rodajas y los tallos del perejil, y cierra bien el vientre.
+    en: Have the sea bass gutted but not scaled, as the scales keep the salt out. Heat the oven to 200 °C (400 °F). Dry the fish, fill it with half the lemons in slices and the parsley stems, and press the belly shut. For a crowd, use several fish.
+    fr: Faites vider le bar sans le faire écailler, car les écailles le protègent du sel. Préchauffez le four à 200 °C (400 °F). Séchez le poisson, garnissez-le de la moitié des citrons en rondelles et des tiges du persil, puis refermez bien le ventre. Pour une grande tablée, prenez plusieurs bars.
+    es: Pide la lubina eviscerada pero con escamas, que la protegen de la sal. Calienta el horno a 200 °C (400 °F). Seca la lubina, rellénala con la mitad de los limones en rodajas y los tallos del perejil, y cierra bien el vientre. Si hay muchos comensales, usa varias lubinas.
   - uses: [coarse-salt, egg-white, water]
     en: Work the salt, egg whites and water together with your hands until the mixture holds its shape like wet sand.
     fr: Malaxez le gros sel, les blancs d'œufs et l'eau, jusqu'à ce que le mélange se tienne comme du sable mouillé.
-    es: Mezcla con las manos la sal, las claras y el agua, hasta que la mezcla se compacte como arena mojada.
+    es: Trabaja con las manos la sal, las claras y el agua, hasta que la mezcla se compacte como arena mojada.
   - en: Pat a finger-thick bed of it onto a lined rimmed baking sheet. Lay the fish on top and bury it, sealing every crack; the tail may stick out. Poke a hole for a thermometer just behind the head.
     fr: Tassez-en un lit épais d'un doigt sur une plaque à rebords tapissée de papier cuisson. Posez le poisson dessus et recouvrez-le du reste du mélange sans laisser de fissure ; la queue peut dépasser. Percez un trou pour le thermomètre derrière la tête.
     es: Forma una cama de sal de un dedo de grosor en una bandeja con papel de horno. Coloca encima el pescado y cúbrelo con el resto sin dejar grietas; la cola puede asomar. Haz un agujero para el termómetro detrás de la cabeza.

@@ -47,9 +47,9 @@ steps:
     es: Saltea los pimientos y la cebolla con las semillas de hinojo y la sal 6 minutos, hasta que empiecen a ablandarse y se doren por los bordes.
   - uses: [passata]
     timers: [{en: Sausages in sauce, fr: Saucisses en sauce, es: Salchichas en salsa}]
-    en: Stir in the passata and nestle in the sausages. Cover and simmer over medium-low heat for 10 minutes, until the peppers are soft and the sausages reach 71 °C (160 °F).
-    fr: Ajoutez le coulis et les saucisses. Couvrez et laissez mijoter 10 minutes à feu assez doux, jusqu'à ce que les poivrons soient fondants et que les saucisses atteignent 71 °C (160 °F).
-    es: Añade el tomate y las salchichas. Tapa y cuece 10 minutos a fuego medio-bajo, hasta que los pimientos estén tiernos y las salchichas alcancen 71 °C (160 °F).
+    en: Stir in the passata and nestle in the sausages. Cover and simmer over medium-low heat for 10 minutes, until the peppers are soft and the sausages reach 71 °C (160 °F). Add a splash of water if the pan dries.
+    fr: Ajoutez le coulis et les saucisses. Couvrez et laissez mijoter 10 minutes à feu assez doux, jusqu'à ce que les poivrons soient fondants et que les saucisses atteignent 71 °C (160 °F). Ajoutez un peu d'eau si la sauce attache.
+    es: Añade el tomate y las salchichas. Tapa y cuece 10 minutos a fuego medio-bajo, hasta que los pimientos estén tiernos y las salchichas alcancen 71 °C (160 °F). Agrega un chorrito de agua si la salsa se seca.
   - uses: [red-wine-vinegar, sandwich-roll]
     en: Stir in the vinegar. Split the rolls and fill each with a sausage and a heap of peppers.
     fr: Relevez avec le vinaigre. Ouvrez les pains et garnissez chacun d'une saucisse et de poivrons.

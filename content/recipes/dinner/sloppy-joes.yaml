@@ -24,6 +24,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: ground-beef, amount: 500 g}
@@ -41,14 +42,14 @@ ingredients:
 steps:
   - uses: [vegetable-oil, ground-beef, onion, green-bell-pepper]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
-    en: Heat the oil in a large skillet over medium-high heat. Fry the beef, onion and bell pepper for 8 minutes, breaking up the meat, until browned and at 71 °C (160 °F). Spoon off excess fat.
-    fr: Dans une grande poêle, faites dorer le bœuf, l'oignon et le poivron dans l'huile 8 minutes à feu assez vif, en égrenant la viande, jusqu'à ce qu'elle atteigne 71 °C (160 °F). Retirez l'excès de gras.
-    es: En una sartén grande, sofríe en el aceite la carne, la cebolla y el pimiento 8 minutos a fuego medio-alto, deshaciendo la carne, hasta que se dore y alcance 71 °C (160 °F). Retira el exceso de grasa.
+    en: Heat the oil in a {pan} skillet over medium-high heat. Fry the beef, onion and bell pepper for 8 minutes, breaking up the meat, until browned and at 71 °C (160 °F). Spoon off excess fat.
+    fr: Dans une poêle de {pan}, faites dorer le bœuf, l'oignon et le poivron dans l'huile 8 minutes à feu assez vif, en égrenant la viande, jusqu'à ce qu'elle atteigne 71 °C (160 °F). Retirez l'excès de gras.
+    es: En una sartén de {pan}, sofríe en el aceite la carne, la cebolla y el pimiento 8 minutos a fuego medio-alto, deshaciendo la carne, hasta que se dore y alcance 71 °C (160 °F). Retira el exceso de grasa.
   - uses: [ketchup, passata, worcestershire, yellow-mustard, brown-sugar, salt]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
-    en: Stir in the ketchup, passata, Worcestershire sauce, mustard, sugar and salt. Simmer gently for 8 minutes, until the mixture mounds on a spoon.
-    fr: Ajoutez le ketchup, le coulis, la sauce Worcestershire, la moutarde, la cassonade et le sel. Laissez réduire 8 minutes à feu doux, jusqu'à ce que le mélange tienne dans la cuillère.
-    es: Añade el kétchup, el tomate, la salsa Worcestershire, la mostaza, el azúcar y la sal. Cuece 8 minutos a fuego suave, hasta que la mezcla quede bien espesa.
+    en: Stir in the ketchup, passata, Worcestershire sauce, mustard, sugar and salt. Simmer gently for 8 minutes, until the mixture mounds on a spoon. Add a splash of water if it dries.
+    fr: Ajoutez le ketchup, le coulis, la sauce Worcestershire, la moutarde, la cassonade et le sel. Laissez réduire 8 minutes à feu doux, jusqu'à ce que le mélange tienne dans la cuillère. Versez un peu d'eau s'il attache.
+    es: Añade el kétchup, el tomate, la salsa Worcestershire, la mostaza, el azúcar y la sal. Cuece 8 minutos a fuego suave, hasta que la mezcla quede bien espesa. Agrega un chorrito de agua si se seca.
   - uses: [burger-bun]
     timers: [{en: Buns, fr: Pains, es: Panes}]
     en: Meanwhile, split the buns and toast them cut side down in a dry pan for 2 minutes, until golden.

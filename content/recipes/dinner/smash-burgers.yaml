@@ -45,9 +45,9 @@ steps:
     es: Prepara la salsa mezclando la mayonesa, el kétchup, la mostaza y los pepinillos.
   - uses: [butter, burger-bun]
     timers: [{en: Buns, fr: Pains, es: Panes}]
-    en: Butter the cut sides of the buns and toast them in a 30 cm (12-inch) cast-iron pan over medium heat for 1–2 minutes, until golden. Wipe the pan and turn the heat to high.
-    fr: Tartinez de beurre l'intérieur des pains et dorez-les 1 à 2 minutes à feu moyen dans une poêle en fonte de 30 cm (12 po). Essuyez la poêle et passez à feu vif.
-    es: Unta con la mantequilla el interior de los panes y dóralos de 1 a 2 minutos a fuego medio en una sartén de hierro de 30 cm (12 pulgadas). Limpia la sartén y sube el fuego al máximo.
+    en: Butter the cut sides of the buns and toast them in a large cast-iron pan over medium heat for 1–2 minutes, until golden, in batches if need be. Wipe the pan and turn the heat to high.
+    fr: Tartinez de beurre l'intérieur des pains et dorez-les 1 à 2 minutes à feu moyen dans une grande poêle en fonte, en plusieurs fois au besoin. Essuyez la poêle et passez à feu vif.
+    es: Unta con la mantequilla el interior de los panes y dóralos de 1 a 2 minutos a fuego medio en una sartén grande de hierro, por tandas si hace falta. Limpia la sartén y sube el fuego al máximo.
   - uses: [ground-beef, vegetable-oil]
     en: Gather the beef, ideally a fatty grind, into loose egg-sized balls. Rub the pan with the oil. When it smokes, add a few balls and crush them very thin with a stiff spatula, through a square of parchment.
     fr: Sans tasser, façonnez le bœuf, de préférence assez gras, en boules de la taille d'un œuf. Graissez la poêle avec l'huile. Quand elle fume, posez-y quelques boules et aplatissez-les au maximum à la spatule, sous un carré de papier cuisson.

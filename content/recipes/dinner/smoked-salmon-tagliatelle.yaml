@@ -34,7 +34,7 @@ steps:
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Bring a covered saucepan of salted water to a boil. Cook the tagliatelle and peas for 7 minutes, until al dente. Save a ladle of the water and drain.
     fr: Portez à ébullition une casserole d'eau salée, à couvert. Cuisez-y les tagliatelles et les petits pois 7 minutes, jusqu'à ce que les pâtes soient al dente. Gardez une louche d'eau de cuisson et égouttez.
-    es: Pon a hervir una cazuela tapada con agua y sal. Cuece los tallarines y los guisantes 7 minutos, hasta que la pasta esté al dente. Reserva un cucharón del agua de cocción y escurre el resto.
+    es: Pon a hervir agua con sal en una cazuela tapada. Cuece los tallarines y los guisantes 7 minutos, hasta que la pasta esté al dente. Reserva un cucharón del agua de cocción y escurre el resto.
   - uses: [heavy-cream, lemon-zest, black-pepper]
     timers: [{en: Cream, fr: Crème, es: Nata}]
     en: While the pasta cooks, simmer the cream, zest and pepper in a skillet for 2 minutes, until slightly thickened.

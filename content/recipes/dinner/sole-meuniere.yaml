@@ -40,12 +40,12 @@ steps:
   - uses: [sole-fillet, salt 1/2, black-pepper, flour]
     en: When the potatoes are about half done, season the sole with the remaining salt and some pepper. Press into the flour and pat off all but a veil.
     fr: À mi-cuisson des pommes de terre, assaisonnez la sole avec le reste du sel et poivrez-la. Passez les filets dans la farine et tapotez pour n'en laisser qu'un voile.
-    es: A media cocción de las patatas, sazona el lenguado con el resto de la sal y pimienta. Pásalo por la harina y sacúdelo para quitar el exceso.
+    es: A media cocción de las patatas, sazona el lenguado con pimienta y el resto de la sal. Pásalo por la harina y sacúdelo para quitar el exceso.
   - uses: [vegetable-oil, butter 1/4]
     timers: [{en: 'Sole, first side', fr: 'Sole, première face', es: 'Lenguado, primera cara'}, {en: 'Sole, second side', fr: 'Sole, seconde face', es: 'Lenguado, segunda cara'}]
-    en: Heat the oil and a knob of the butter in a 30 cm (12-inch) nonstick pan over medium-high heat. Fry the fish in batches for 2 minutes, until golden, then turn for 1 minute, until opaque. Move to warm plates.
-    fr: Chauffez l'huile et une noix de beurre à feu assez vif dans une poêle antiadhésive de 30 cm (12 po). En plusieurs fois, faites dorer les filets 2 minutes, puis 1 minute sur l'autre face, jusqu'à ce qu'ils soient opaques. Gardez au chaud.
-    es: Calienta el aceite y una nuez de mantequilla a fuego medio-alto en una sartén antiadherente de 30 cm (12 pulgadas). Dora los filetes por tandas, 2 minutos por una cara y 1 minuto por la otra, hasta que estén opacos. Pásalos a platos calientes.
+    en: Heat the oil and a quarter of the butter in a large nonstick pan over medium-high heat. Fry the fish in batches for 2 minutes, until golden, then turn for 1 minute, until opaque. Move to warm plates.
+    fr: Chauffez l'huile et un quart du beurre à feu assez vif dans une grande poêle antiadhésive. En plusieurs fois, faites dorer les filets 2 minutes, puis 1 minute sur l'autre face, jusqu'à ce qu'ils soient opaques. Gardez au chaud.
+    es: Calienta el aceite y una cuarta parte de la mantequilla a fuego medio-alto en una sartén antiadherente grande. Dora los filetes por tandas, 2 minutos por una cara y 1 minuto por la otra, hasta que estén opacos. Pásalos a platos calientes.
   - uses: [butter 3/4]
     timers: [{en: Brown butter, fr: Beurre noisette, es: Mantequilla}]
     en: Wipe out the pan and cook the rest of the butter over medium heat for 2–3 minutes, until it falls quiet and turns the color of hazelnuts.

@@ -66,4 +66,4 @@ steps:
   - uses: [black-pepper, country-bread]
     en: Take the pot off the heat, since pistou must never boil. Stir in half of it, season with pepper and pass the rest at the table. Serve with bread.
     fr: Retirez la marmite du feu, car le pistou ne doit jamais bouillir. Incorporez-en la moitié à la soupe, poivrez et présentez le reste à table. Accompagnez de pain.
-    es: Aparta la olla del fuego, porque el pistou no debe hervir. Mezcla la mitad del pistou con la sopa, añade pimienta y lleva el resto a la mesa. Acompaña con pan.
+    es: Aparta la olla del fuego, porque el pistou no debe hervir. Mezcla la mitad con la sopa, añade pimienta y sirve aparte el pistou restante. Acompaña con pan.

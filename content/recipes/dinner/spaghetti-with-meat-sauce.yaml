@@ -20,6 +20,7 @@ servings: 4
 minutes: {active: 20, total: 30}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 1 tbsp}
   - {item: ground-beef, amount: 450 g}
@@ -35,9 +36,9 @@ ingredients:
 steps:
   - uses: [olive-oil, ground-beef, onion]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
-    en: Put a large pot of water on to boil. Heat the oil in a deep skillet over medium-high heat and fry the beef and onion for 7 minutes, breaking up the meat, until browned and at 71 °C (160 °F).
-    fr: Mettez une grande casserole d'eau à bouillir. Dans une sauteuse, faites dorer le bœuf et l'oignon dans l'huile 7 minutes à feu assez vif, en égrenant la viande, jusqu'à ce qu'elle atteigne 71 °C (160 °F).
-    es: Pon a hervir una olla grande de agua. Sofríe la carne y la cebolla en el aceite 7 minutos a fuego medio-alto en una sartén honda, deshaciendo la carne, hasta que se dore y alcance 71 °C (160 °F).
+    en: Put a large pot of water on to boil. Heat the oil in a deep {pan} skillet over medium-high heat and fry the beef and onion for 7 minutes, breaking up the meat, until browned and at 71 °C (160 °F).
+    fr: Mettez une grande casserole d'eau à bouillir. Dans une sauteuse de {pan}, faites dorer le bœuf et l'oignon dans l'huile 7 minutes à feu assez vif, en égrenant la viande, jusqu'à ce qu'elle atteigne 71 °C (160 °F).
+    es: Pon a hervir una olla grande de agua. Sofríe la carne y la cebolla en el aceite 7 minutos a fuego medio-alto en una sartén honda de {pan}, deshaciendo la carne, hasta que se dore y alcance 71 °C (160 °F).
   - uses: [garlic-clove, tomato-paste, dried-oregano, passata, salt]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the garlic, tomato paste and oregano until fragrant. Add the passata and some salt and simmer, half covered, for 13 minutes, until thick.

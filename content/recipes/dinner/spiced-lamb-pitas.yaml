@@ -23,6 +23,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 1 tsp}
   - {item: ground-lamb, amount: 500 g}
@@ -38,9 +39,9 @@ ingredients:
 steps:
   - uses: [olive-oil, ground-lamb, ground-cumin, cinnamon, chili-flakes, salt 3/4]
     timers: [{en: Lamb, fr: Agneau, es: Cordero}]
-    en: Heat the oil in a large skillet over medium-high heat. Fry the lamb with the cumin, cinnamon, chili flakes and most of the salt for 8 minutes, breaking it up, until crisp and at 71 °C (160 °F). Drain off the fat.
-    fr: Chauffez l'huile à feu assez vif dans une grande poêle. Faites rissoler l'agneau 8 minutes en l'égrenant, avec le cumin, la cannelle, le piment et presque tout le sel, jusqu'à ce que la viande soit croustillante et atteigne 71 °C (160 °F). Dégraissez.
-    es: Calienta el aceite a fuego medio-alto en una sartén grande. Dora el cordero 8 minutos, desmenuzándolo, con el comino, la canela, la guindilla y casi toda la sal, hasta que esté crujiente y alcance 71 °C (160 °F). Escurre la grasa.
+    en: Heat the oil in a {pan} skillet over medium-high heat. Fry the lamb with the cumin, cinnamon, chili flakes and most of the salt for 8 minutes, breaking it up, until crisp and at 71 °C (160 °F). Drain off the fat.
+    fr: Chauffez l'huile à feu assez vif dans une poêle de {pan}. Faites rissoler l'agneau 8 minutes en l'égrenant, avec le cumin, la cannelle, le piment et presque tout le sel, jusqu'à ce que la viande soit croustillante et atteigne 71 °C (160 °F). Dégraissez.
+    es: Calienta el aceite a fuego medio-alto en una sartén de {pan}. Dora el cordero 8 minutos, desmenuzándolo, con el comino, la canela, la guindilla y casi toda la sal, hasta que esté crujiente y alcance 71 °C (160 °F). Escurre la grasa.
   - uses: [greek-yogurt, cucumber, mint, salt 1/4]
     en: Meanwhile, mix the yogurt, cucumber, mint and remaining salt.
     fr: Pendant ce temps, mélangez le yaourt, le concombre, la menthe et le reste du sel.

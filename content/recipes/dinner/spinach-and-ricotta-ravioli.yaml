@@ -55,7 +55,7 @@ steps:
   - uses: [flour 1/11]
     en: Take a lemon-sized piece of dough at a time, keeping the rest wrapped. Dust with the remaining flour and roll, by machine or with a pin, into a long strip thin enough to show your hand through.
     fr: Prélevez un morceau de pâte gros comme un citron, en gardant le reste couvert. Saupoudrez-le d'un peu de la farine restante et abaissez-le, au laminoir ou au rouleau, en une bande assez fine pour voir votre main au travers.
-    es: Toma cada vez un trozo de masa del tamaño de un limón y deja el resto tapado. Espolvoréalo con la harina restante y estíralo, a máquina o con rodillo, en una tira tan fina que deje ver la mano al trasluz.
+    es: Toma cada vez un trozo de masa del tamaño de un limón, espolvoréalo con la harina restante y estíralo, a máquina o con rodillo, en una tira larga y tan fina que deje ver la mano al trasluz. Mantén tapado el resto de la masa.
   - en: Set cherry-sized mounds of filling along one side, well apart. Dampen the edges, fold the pasta over and press out the air around each mound. Cut into squares and lay on a floured cloth.
     fr: Alignez sur un côté de la bande des noix de farce bien espacées. Humectez les bords, rabattez la pâte et chassez l'air autour de chaque noix. Découpez en carrés et déposez sur un torchon fariné.
     es: Reparte a lo largo de un lado de la tira montoncitos de relleno del tamaño de una cereza, bien separados. Humedece los bordes, dobla la pasta y saca el aire alrededor de cada montoncito. Corta en cuadrados y déjalos en un paño enharinado.

@@ -3,7 +3,7 @@ short: {en: Steak au poivre, fr: Steak au poivre, es: Filete a la pimienta}
 description:
   en: Bistro steak in a crust of cracked pepper, with a brandy and cream pan sauce.
   fr: Le steak du bistrot en croûte de poivre, avec sa sauce à la crème et au cognac.
-  es: Lomo con costra de pimienta y una salsa de nata y brandy, como en un bistró.
+  es: Lomo de ternera con costra de pimienta y una salsa de nata y brandy, como en un bistró.
 cuisine: french
 category: meat
 picture:

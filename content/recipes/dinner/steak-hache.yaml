@@ -21,6 +21,7 @@ effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: green-beans, amount: 300 g, prep: trimmed}
   - {item: water, amount: 240 ml}
@@ -36,14 +37,14 @@ ingredients:
 steps:
   - uses: [green-beans, water, salt 1/2]
     timers: [{en: Green beans, fr: Haricots verts, es: Judías}]
-    en: Put the beans, water and half the salt in a covered pan over high heat. Once boiling, cook for 7 minutes, until tender, then drain and keep covered. Start the beef meanwhile.
-    fr: Mettez les haricots, l'eau et la moitié du sel dans une casserole couverte, à feu vif. Comptez 7 minutes d'ébullition, jusqu'à ce que les haricots soient tendres, puis égouttez-les et gardez-les à couvert. Occupez-vous de la viande pendant ce temps.
-    es: Pon las judías, el agua y la mitad de la sal en un cazo tapado, a fuego fuerte. Cuando hierva, cuece 7 minutos, hasta que estén tiernas, escúrrelas y déjalas tapadas. Mientras, empieza con la carne.
+    en: Put the beans, water and half the salt in a covered pan over high heat. Once boiling, cook for 7 minutes, until tender, adding water if the pan dries, then drain and keep covered. Start the beef meanwhile.
+    fr: Mettez les haricots, l'eau et la moitié du sel dans une casserole couverte, à feu vif. Comptez 7 minutes d'ébullition, en rajoutant de l'eau s'il en manque, jusqu'à ce que les haricots soient tendres, puis égouttez-les et gardez-les à couvert. Occupez-vous de la viande pendant ce temps.
+    es: Pon las judías, el agua y la mitad de la sal en un cazo tapado, a fuego fuerte. Cuando hierva, cuece 7 minutos, añadiendo más agua si se evapora, hasta que estén tiernas, escúrrelas y déjalas tapadas. Mientras, empieza con la carne.
   - uses: [ground-beef, salt 1/2, black-pepper, vegetable-oil]
     timers: [{en: Patties, fr: Steaks, es: Filetes}]
-    en: Shape the beef into finger-thick ovals and season with pepper and the remaining salt. Sear in the oil over medium-high heat for 8 minutes, turning halfway, until crusty and at 71 °C (160 °F). Move to plates.
-    fr: Façonnez le bœuf en steaks ovales épais d'un doigt, poivrez-les et assaisonnez-les avec le reste du sel. Saisissez-les dans l'huile 8 minutes à feu assez vif, en les retournant à mi-cuisson, jusqu'à ce qu'ils soient bien dorés et à 71 °C (160 °F) à cœur. Réservez.
-    es: Forma con la carne filetes ovalados de un dedo de grosor y sazónalos con pimienta y el resto de la sal. Dóralos en el aceite 8 minutos a fuego medio-alto, dándoles la vuelta a media cocción, hasta que formen costra y alcancen 71 °C (160 °F). Pásalos a los platos.
+    en: Shape the beef into finger-thick ovals and season with pepper and the remaining salt. Sear in the oil in a {pan} skillet over medium-high heat for 8 minutes, turning halfway, until crusty and at 71 °C (160 °F). Move to plates.
+    fr: Façonnez le bœuf en steaks ovales épais d'un doigt, poivrez-les et assaisonnez-les avec le reste du sel. Saisissez-les dans l'huile 8 minutes à feu assez vif, dans une poêle de {pan}, en les retournant à mi-cuisson, jusqu'à ce qu'ils soient bien dorés et à 71 °C (160 °F) à cœur. Réservez.
+    es: Forma con la carne filetes ovalados de un dedo de grosor y sazónalos con pimienta y el resto de la sal. Dóralos en el aceite 8 minutos a fuego medio-alto en una sartén de {pan}, dándoles la vuelta a media cocción, hasta que formen costra y alcancen 71 °C (160 °F). Pásalos a los platos.
   - uses: [butter, shallot, beef-stock, dijon-mustard, baguette]
     timers: [{en: Shallots, fr: Échalotes, es: Chalotas}]
     en: Lower the heat and soften the shallots in the butter in the same pan for 2 minutes. Add the stock and mustard and boil until glossy. Spoon over the beef and beans, and serve with baguette.

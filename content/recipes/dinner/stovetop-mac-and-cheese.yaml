@@ -50,7 +50,7 @@ steps:
     timers: [{en: Cheese, fr: Fromage, es: Queso}]
     en: Toss the cheddar with the cornstarch. Lower the heat and stir it in by handfuls for about 3 minutes, until the sauce is smooth, thick and just starting to bubble.
     fr: Mélangez le cheddar et la fécule. Baissez le feu et incorporez le fromage par poignées, en remuant environ 3 minutes, jusqu'à ce que la sauce soit lisse et épaisse et commence à frémir.
-    es: Mezcla el queso con la maicena. Baja el fuego e incorpóralo a puñados durante unos 3 minutos, hasta que la salsa esté lisa y espesa y empiece a burbujear.
+    es: Baja el fuego. Mezcla el queso con la maicena e incorpóralo a puñados durante unos 3 minutos, hasta que la salsa esté lisa y espesa y empiece a burbujear.
   - uses: [salad-leaves]
     en: Fold in the macaroni with enough pasta water to keep things loose, as the sauce firms up in the bowl. Top with the crumbs. Serve with a green salad.
     fr: Ajoutez les macaronis et assez d'eau de cuisson pour garder une sauce coulante, car elle épaissit dans l'assiette. Parsemez de panko doré et accompagnez de mesclun.

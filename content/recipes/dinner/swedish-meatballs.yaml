@@ -21,6 +21,7 @@ effort: medium
 servings: 4
 minutes: {active: 50, total: 60}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: breadcrumbs, amount: 40 g}
   - {item: milk, amount: 240 ml}

@@ -19,6 +19,7 @@ effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: salmon-fillet, amount: 2, prep: patted-dry, whole: true}
@@ -32,9 +33,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, salmon-fillet]
     timers: [{en: Salmon, fr: Saumon, es: Salmón}]
-    en: Heat the oil in a large nonstick skillet over medium-high heat. Starting skin side down, fry the salmon for 7 minutes, turning halfway, until golden and nearly opaque.
-    fr: Chauffez l'huile à feu assez vif dans une grande poêle antiadhésive. Faites dorer le saumon 7 minutes, côté peau d'abord, en le retournant à mi-cuisson, jusqu'à ce qu'il soit presque opaque.
-    es: Calienta el aceite a fuego medio-alto en una sartén antiadherente grande. Dora el salmón 7 minutos, empezando por el lado de la piel y dándole la vuelta a media cocción, hasta que esté casi opaco.
+    en: Heat the oil in a {pan} nonstick skillet over medium-high heat. Starting skin side down, fry the salmon for 7 minutes, turning halfway, until golden and nearly opaque.
+    fr: Chauffez l'huile à feu assez vif dans une poêle antiadhésive de {pan}. Faites dorer le saumon 7 minutes, côté peau d'abord, en le retournant à mi-cuisson, jusqu'à ce qu'il soit presque opaque.
+    es: Calienta el aceite a fuego medio-alto en una sartén antiadherente de {pan}. Dora el salmón 7 minutos, empezando por el lado de la piel y dándole la vuelta a media cocción, hasta que esté casi opaco.
   - uses: [soy-sauce, honey, rice-vinegar, ginger]
     timers: [{en: Glaze, fr: Saumon à laquer, es: Glaseado}]
     en: Lower the heat and add the soy sauce, honey, vinegar and ginger. Spoon over the fish for 1 minute, until it is glazed and flakes easily. Lift it out.

@@ -22,6 +22,7 @@ effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: vegetable-oil, amount: 2 tsp}
   - {item: sirloin, amount: 350 g, prep: patted-dry}
@@ -36,9 +37,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, sirloin]
     timers: [{en: Steak, fr: Bœuf, es: Carne}, {en: 'Steak, resting', fr: Repos du bœuf, es: Reposo de la carne}]
-    en: Heat the oil in a skillet over high heat. Sear the steak for 6 minutes, turning halfway, until well browned and 54 °C (130 °F) inside for medium-rare, or longer, to 63 °C (145 °F), for anyone vulnerable. Rest it for 5 minutes while you make the salad.
-    fr: Chauffez l'huile à feu vif dans une poêle. Saisissez la viande 6 minutes en la retournant à mi-cuisson, jusqu'à 54 °C (130 °F) à cœur pour une viande saignante, ou 63 °C (145 °F) pour les personnes fragiles. Laissez-la reposer 5 minutes en préparant la salade.
-    es: Calienta el aceite a fuego fuerte en una sartén. Marca la carne 6 minutos, dándole la vuelta a media cocción, hasta que se dore y alcance 54 °C (130 °F) si la quieres poco hecha, o 63 °C (145 °F) para personas vulnerables. Déjala reposar 5 minutos mientras haces la ensalada.
+    en: Heat the oil in a {pan} skillet over high heat. Sear the steak for 6 minutes, turning halfway, until well browned and 54 °C (130 °F) inside for medium-rare, or longer, to 63 °C (145 °F), for anyone vulnerable. Rest it for 5 minutes while you make the salad.
+    fr: Chauffez l'huile à feu vif dans une poêle de {pan}. Saisissez la viande 6 minutes en la retournant à mi-cuisson, jusqu'à 54 °C (130 °F) à cœur pour une viande saignante, ou 63 °C (145 °F) pour les personnes fragiles. Laissez-la reposer 5 minutes en préparant la salade.
+    es: Calienta el aceite a fuego fuerte en una sartén de {pan}. Marca la carne 6 minutos, dándole la vuelta a media cocción, hasta que se dore y alcance 54 °C (130 °F) si la quieres poco hecha, o más tiempo, hasta 63 °C (145 °F), para personas vulnerables. Déjala reposar 5 minutos y prepara la ensalada.
   - uses: [lime-juice, fish-sauce, brown-sugar, chili-flakes]
     en: Stir the lime juice, fish sauce, sugar and chili flakes in a large bowl until the sugar dissolves.
     fr: Dans un saladier, mélangez le jus de citron vert, le nuoc-mâm, la cassonade et le piment jusqu'à ce que le sucre soit dissous.

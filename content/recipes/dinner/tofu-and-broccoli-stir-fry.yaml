@@ -55,9 +55,9 @@ steps:
     es: Seca el tofu con un paño y espolvoréalo con la sal. Dóralo por varias caras con la mitad del aceite, 8 minutos a fuego medio-alto, en una sartén antiadherente de {pan}. Sácalo.
   - uses: [broccoli, red-bell-pepper, water 1/3]
     timers: [{en: Broccoli, fr: Brocoli, es: Brócoli}]
-    en: Add the broccoli, bell pepper and remaining water. Cover and steam for 3 minutes, until vivid and still snappy, then let the pan cook dry.
-    fr: Mettez le brocoli, le poivron et le reste de l'eau dans la poêle. Couvrez et laissez cuire 3 minutes, jusqu'à ce que les légumes soient d'une couleur vive et encore croquants, puis laissez l'eau s'évaporer.
-    es: Echa el brócoli, el pimiento y el agua restante. Tapa y cuece 3 minutos, hasta que las verduras tengan un color vivo y sigan crujientes; destapa y deja que se evapore el líquido.
+    en: Add the broccoli, bell pepper and remaining water. Cover and steam for 3 minutes, until vivid and still snappy, adding a splash of water if needed. Uncover and let the pan cook dry.
+    fr: Mettez le brocoli, le poivron et le reste de l'eau dans la poêle. Couvrez et laissez cuire 3 minutes, jusqu'à ce que les légumes soient d'une couleur vive et encore croquants, en rajoutant un peu d'eau au besoin. Découvrez et laissez le liquide s'évaporer.
+    es: Echa el brócoli, el pimiento y el agua restante. Tapa y cuece 3 minutos, hasta que las verduras tengan un color vivo y sigan crujientes, añadiendo un chorrito de agua si hace falta. Destapa y deja que se evapore el líquido.
   - uses: [vegetable-oil 1/2, garlic-clove, ginger]
     en: Clear a space in the middle and fry the garlic and ginger there in the rest of the oil, just until fragrant.
     fr: Dégagez le centre de la poêle et faites-y revenir l'ail et le gingembre dans le reste d'huile, juste jusqu'à ce qu'ils embaument.

@@ -52,7 +52,7 @@ steps:
     timers: [{en: Broth, fr: Bouillon, es: Caldo}]
     en: Add them to the stock with the ginger and lime leaves. Cover and simmer for 10 minutes, until strongly perfumed. Fish out the aromatics, which are too woody to eat.
     fr: Ajoutez-les au bouillon avec le gingembre et les feuilles de combava. Laissez frémir 10 minutes à couvert, jusqu'à ce que le bouillon soit très parfumé, puis retirez les aromates, trop fibreux.
-    es: Échalos al caldo con el jengibre y las hojas de lima. Tapa y cuece 10 minutos, hasta que el caldo esté muy perfumado. Cuélalo, porque los tallos y las hojas son leñosos, y devuélvelo a la olla.
+    es: Echa al caldo la hierba limón, las guindillas, el jengibre y las hojas de lima. Tapa y cuece 10 minutos, hasta que el caldo esté muy perfumado. Cuélalo, porque los tallos y las hojas son leñosos, y devuélvelo a la olla.
   - uses: [mushroom, cherry-tomato]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Add the mushrooms and tomatoes and cook over medium heat for 4 minutes, until the tomato skins wrinkle.

@@ -21,6 +21,8 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 25}
 needs: []
+smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 540 ml}
@@ -38,9 +40,9 @@ steps:
     es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que el arroz absorba el agua, y déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
   - uses: [vegetable-oil 2/3, egg, salt 1/2]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
-    en: Heat most of the oil in a wok over medium-high heat. Add the eggs and half the salt and fold for 2 minutes, into large soft curds. Move to a plate.
-    fr: Chauffez presque toute l'huile à feu assez vif dans un wok. Versez les œufs et la moitié du sel et remuez 2 minutes, pour former de gros morceaux moelleux. Réservez.
-    es: Calienta casi todo el aceite a fuego medio-alto en un wok. Añade los huevos y la mitad de la sal y remueve 2 minutos, hasta que cuajen en trozos grandes y tiernos. Pásalos a un plato.
+    en: Heat most of the oil in a {pan} wok over medium-high heat. Add the eggs and half the salt and fold for 2 minutes, into large soft curds. Move to a plate.
+    fr: Chauffez presque toute l'huile à feu assez vif dans un wok de {pan}. Versez les œufs et la moitié du sel et remuez 2 minutes, pour former de gros morceaux moelleux. Réservez.
+    es: Calienta casi todo el aceite a fuego medio-alto en un wok de {pan}. Añade los huevos y la mitad de la sal y remueve 2 minutos, hasta que cuajen en trozos grandes y tiernos. Pásalos a un plato.
   - uses: [vegetable-oil 1/3, tomato, sugar, salt 1/2]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Cook the tomatoes with the sugar and the remaining oil and salt for 5 minutes, until they slump into a sauce.

@@ -22,6 +22,7 @@ effort: easy
 servings: 2
 minutes: {active: 20, total: 20}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: country-bread, amount: 140 g}
@@ -34,9 +35,9 @@ ingredients:
 steps:
   - uses: [olive-oil 1/2, country-bread]
     timers: [{en: Toast, fr: Pain, es: Pan}]
-    en: Heat half the oil in a large skillet over medium-high heat. Slice the bread thickly and fry it for 3 minutes, turning halfway, until golden. Move to plates.
-    fr: Chauffez la moitié de l'huile à feu assez vif dans une grande poêle. Coupez le pain en tranches épaisses et faites-le dorer 3 minutes en le retournant à mi-cuisson. Posez-le dans les assiettes.
-    es: Calienta la mitad del aceite a fuego medio-alto en una sartén grande. Corta el pan en rebanadas gruesas y dóralo 3 minutos, dándole la vuelta a media cocción. Ponlo en los platos.
+    en: Heat half the oil in a {pan} skillet over medium-high heat. Slice the bread thickly and fry it for 3 minutes, turning halfway, until golden. Move to plates.
+    fr: Chauffez la moitié de l'huile à feu assez vif dans une poêle de {pan}. Coupez le pain en tranches épaisses et faites-le dorer 3 minutes en le retournant à mi-cuisson. Posez-le dans les assiettes.
+    es: Calienta la mitad del aceite a fuego medio-alto en una sartén de {pan}. Corta el pan en rebanadas gruesas y dóralo 3 minutos, dándole la vuelta a media cocción. Ponlo en los platos.
   - uses: [olive-oil 1/2, cherry-tomato, garlic-clove, sage-leaf]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Add the remaining oil, tomatoes, garlic and sage. Cook for 4 minutes, until the tomatoes collapse.

@@ -38,9 +38,9 @@ steps:
     es: Calienta la mitad del aceite a fuego medio-alto en una sartén antiadherente grande. Añade las espinacas a puñados, con la mitad de la sal, y saltéalas 2 minutos, hasta que pierdan volumen. Mantenlas calientes en un bol tapado y seca la sartén.
   - uses: [trout-fillet, salt 1/2, flour, olive-oil 1/2]
     timers: [{en: Trout, fr: Truite, es: Trucha}]
-    en: Season the trout with the remaining salt and dust with the flour. Fry skin side down in the rest of the oil over medium-high heat for 5 minutes, turning halfway, until it flakes. Lay on warm plates with the spinach.
-    fr: 'Assaisonnez la truite avec le reste du sel et farinez-la. Cuisez-la 5 minutes à feu assez vif dans le reste de l''huile, côté peau d''abord, en la retournant à mi-cuisson : la chair doit s''effeuiller. Dressez-la avec les épinards sur des assiettes chaudes.'
-    es: Sazona la trucha con el resto de la sal y enharínala. Fríela 5 minutos a fuego medio-alto en el aceite restante, empezando por el lado de la piel y dándole la vuelta a media cocción, hasta que se abra en lascas. Sírvela con las espinacas en platos calientes.
+    en: Season the trout with the remaining salt and dust with the flour. Fry skin side down in the rest of the oil over medium-high heat for 5 minutes, turning halfway, until it flakes. Work in batches if need be. Lay on warm plates with the spinach.
+    fr: 'Assaisonnez la truite avec le reste du sel et farinez-la. Cuisez-la 5 minutes à feu assez vif dans le reste de l''huile, côté peau d''abord, en la retournant à mi-cuisson : la chair doit s''effeuiller. Procédez en plusieurs fois au besoin. Dressez avec les épinards sur des assiettes chaudes.'
+    es: Sazona la trucha con el resto de la sal y enharínala. Fríela 5 minutos a fuego medio-alto en el aceite restante, empezando por el lado de la piel y dándole la vuelta a media cocción, hasta que se abra en lascas. Hazlo por tandas si no cabe. Sírvela con las espinacas en platos calientes.
   - uses: [butter, sliced-almonds, lemon-juice, baguette]
     timers: [{en: Almonds, fr: Amandes, es: Almendras}]
     en: Wipe the pan and stir the butter and almonds over medium heat for 2 minutes, until golden. Off the heat, add the lemon juice. Pour over the fish and serve with baguette.

@@ -23,6 +23,7 @@ servings: 4
 minutes: {active: 30, total: 45}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: ground-turkey, amount: 500 g}
   - {item: breadcrumbs, amount: 50 g}
@@ -42,9 +43,9 @@ steps:
     es: Mezcla el pavo con el pan rallado, la leche, el huevo, el parmesano y un tercio de la sal. Con las manos húmedas, forma bolas del tamaño de una nuez.
   - uses: [olive-oil]
     timers: [{en: Browning meatballs, fr: Boulettes à dorer, es: Dorar las albóndigas}]
-    en: Put a pot of water on to boil. Brown the meatballs in the oil in a wide nonstick pan over medium-high heat for 7 minutes, turning gently.
-    fr: Mettez une casserole d'eau à bouillir. Dans une sauteuse antiadhésive, faites dorer les boulettes dans l'huile 7 minutes à feu assez vif, en les retournant délicatement.
-    es: Pon a hervir una olla de agua. Dora las albóndigas en el aceite 7 minutos a fuego medio-alto en una sartén antiadherente amplia, girándolas con cuidado.
+    en: Put a pot of water on to boil. Brown the meatballs in the oil in a deep {pan} nonstick pan over medium-high heat for 7 minutes, turning gently.
+    fr: Mettez une casserole d'eau à bouillir. Dans une sauteuse antiadhésive de {pan}, faites dorer les boulettes dans l'huile 7 minutes à feu assez vif, en les retournant délicatement.
+    es: Pon a hervir una olla de agua. Dora las albóndigas en el aceite 7 minutos a fuego medio-alto en una sartén antiadherente honda de {pan}, girándolas con cuidado.
   - uses: [garlic-clove, passata, salt 1/3]
     timers: [{en: Meatballs in sauce, fr: Boulettes en sauce, es: Albóndigas en salsa}]
     en: Add the garlic and, once fragrant, the passata and another third of the salt. Simmer over medium-low heat, half covered, for 15 minutes, until the meatballs reach 74 °C (165 °F).

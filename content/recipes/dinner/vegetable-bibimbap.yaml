@@ -72,9 +72,9 @@ steps:
     es: Saltea las setas 5 minutos a fuego medio-alto con la mitad del aceite de girasol, hasta que se doren. Riégalas con la salsa de soja, sácalas y limpia la sartén.
   - uses: [vegetable-oil 1/2, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
-    en: Fry the eggs in the rest of the oil over medium heat for 3 minutes, until the whites are set and the yolks still runny. Use pasteurized eggs for anyone vulnerable.
-    fr: Cuisez les œufs au plat 3 minutes à feu moyen dans le reste de l'huile, jusqu'à ce que le blanc soit pris et le jaune encore coulant. Prenez des œufs pasteurisés pour les personnes fragiles.
-    es: Fríe los huevos en el aceite restante 3 minutos a fuego medio, hasta que la clara esté cuajada y la yema siga líquida. Usa huevos pasteurizados para personas vulnerables.
+    en: Fry the eggs, in batches if need be, in the rest of the oil over medium heat for 3 minutes, until the whites are set and the yolks still runny. Use pasteurized eggs for anyone vulnerable.
+    fr: Cuisez les œufs au plat 3 minutes à feu moyen dans le reste de l'huile, en plusieurs fois au besoin, jusqu'à ce que le blanc soit pris et le jaune encore coulant. Prenez des œufs pasteurisés pour les personnes fragiles.
+    es: Fríe los huevos en el aceite restante 3 minutos a fuego medio, por tandas si hace falta, hasta que la clara esté cuajada y la yema siga líquida. Usa huevos pasteurizados para personas vulnerables.
   - uses: [carrot, cucumber, radish, sesame-seeds]
     en: Share the rice among bowls. Arrange the cooked vegetables and the raw carrots, cucumber and radishes in separate heaps, and top with an egg and sesame seeds. Add sauce at the table and mix everything hard.
     fr: Répartissez le riz dans des bols. Disposez en petits tas les légumes cuits et les crudités (carottes, concombre et radis), puis ajoutez un œuf par bol et les graines de sésame. À table, chacun ajoute de la sauce et mélange vigoureusement.

@@ -53,7 +53,7 @@ steps:
     timers: [{en: Stew, fr: Mafé, es: Guiso}]
     en: Whisk the peanut butter smooth with the stock and pour it in. Add the sweet potatoes and half the salt. Simmer, half covered, over low heat for 25 minutes, stirring often, until tender and beaded with oil.
     fr: Délayez le beurre de cacahuète dans le bouillon et versez dans la marmite. Ajoutez les patates douces et la moitié du sel. Laissez mijoter 25 minutes à feu doux, à demi couvert, en remuant souvent, jusqu'à ce que les patates douces soient tendres et que l'huile perle.
-    es: Deslíe la crema de cacahuete en el caldo y viértela en la olla. Añade el boniato y la mitad de la sal. Cuece medio tapado 25 minutos a fuego bajo, removiendo a menudo, hasta que el boniato esté tierno y el aceite asome en la superficie.
+    es: Deslíe la crema de cacahuete en el caldo y vierte la mezcla en la olla. Añade el boniato y la mitad de la sal. Cuece medio tapado 25 minutos a fuego bajo, removiendo a menudo, hasta que el boniato esté tierno y el aceite asome en la superficie.
   - uses: [rice, water, salt 1/2]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Meanwhile, bring the rice, water and remaining salt to a boil. Cover and cook over low heat for 15 minutes, until dry, then leave the lid on.

@@ -43,7 +43,7 @@ steps:
   - timers: [{en: Pearls, fr: Perles, es: Perlas}]
     en: Drop the pearls into a large pan of boiling water, stir and simmer for 20 minutes, until translucent and chewy right through. Drain and rinse.
     fr: Jetez les perles dans une grande casserole d'eau bouillante, remuez et laissez frémir 20 minutes, jusqu'à ce qu'elles soient translucides et élastiques à cœur. Égouttez et rincez.
-    es: Echa las perlas en una olla de agua hirviendo, remueve y cuece 20 minutos, hasta que estén translúcidas y elásticas por dentro. Escúrrelas y enjuágalas.
+    es: Echa las perlas en una olla de agua hirviendo, remueve y cuece 20 minutos, hasta que estén translúcidas y elásticas también por dentro. Escúrrelas y enjuágalas.
   - uses: [brown-sugar 3/4, water 1/4]
     timers: [{en: Syrup, fr: Sirop, es: Almíbar}]
     en: Simmer the pearls with the remaining sugar and water over medium-low heat for 5 minutes, until the syrup is thick and dark.
@@ -52,4 +52,4 @@ steps:
   - uses: [ice-cube, milk, heavy-cream]
     en: Cool slightly, spoon into tall glasses and tilt to streak the sides. Add the ice, tea, milk and cream, and serve with wide straws. Small children can choke on the pearls, so leave them out of theirs.
     fr: Laissez tiédir, répartissez dans de grands verres et inclinez-les pour zébrer les parois. Ajoutez les glaçons, le thé, le lait et la crème. Servez avec de grosses pailles, et sans perles pour les jeunes enfants, qui pourraient s'étouffer.
-    es: Deja templar las perlas, repártelas con su almíbar en vasos altos e inclínalos para que este resbale por las paredes. Añade el hielo, el té, la leche y la nata, y sirve con pajitas anchas. No des perlas a niños pequeños, que podrían atragantarse.
+    es: Deja templar las perlas, repártelas sin escurrir en vasos altos e inclínalos para que el almíbar resbale por las paredes. Añade el hielo, el té, la leche y la nata, y sirve con pajitas anchas. No des perlas a niños pequeños, que podrían atragantarse.

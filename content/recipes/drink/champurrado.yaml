@@ -38,7 +38,7 @@ steps:
   - uses: [masa-harina, water 1/3]
     en: Whisk the masa harina with the remaining cold water until free of lumps. Pour it through a sieve into the pan, whisking as you go.
     fr: Délayez la masa harina dans le reste de l'eau, froide, jusqu'à ce qu'il n'y ait plus de grumeaux. Versez dans la casserole à travers une passoire, en fouettant.
-    es: Deslíe la harina de maíz en el resto del agua, fría, hasta que no queden grumos. Viértela en la olla a través de un colador, sin dejar de batir.
+    es: Deslíe la harina de maíz en el resto del agua, fría, hasta que no queden grumos. Vierte la mezcla en la olla a través de un colador, sin dejar de batir.
   - uses: [milk, dark-chocolate, salt]
     timers: [{en: Champurrado, fr: Champurrado, es: Champurrado}]
     en: Add the milk, chocolate and salt and bring back to a simmer. Cook over low heat for 15 minutes, scraping the bottom often, until as thick as cream and no longer gritty.

@@ -38,7 +38,7 @@ steps:
     timers: [{en: Cumin, fr: Cumin, es: Comino}]
     en: Shake the cumin in a small dry pan over medium heat for 2 minutes, until a shade darker and smelling nutty. Grind it in a mortar.
     fr: Grillez le cumin à sec 2 minutes à feu moyen en secouant la poêle, jusqu'à ce qu'il fonce un peu et embaume. Pilez-le au mortier.
-    es: Tuesta el comino en una sartén sin aceite 2 minutos a fuego medio, moviéndola, hasta que se oscurezca un poco y suelte su aroma. Májalo en el mortero.
+    es: Tuesta el comino en una sartén sin aceite 2 minutos a fuego medio, removiéndolo, hasta que se oscurezca un poco y suelte su aroma. Májalo en el mortero.
   - uses: [mint, cilantro, ginger, green-chili, tamarind-paste, sugar, water 1/4]
     en: Blend it with the mint, cilantro, ginger, chili, tamarind, sugar and a little of the water to a smooth, dark green liquid.
     fr: Mixez-le avec la menthe, la coriandre, le gingembre, le piment, le tamarin, le sucre et une partie de l'eau, jusqu'à obtenir un jus lisse et vert foncé.

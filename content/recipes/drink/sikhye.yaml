@@ -49,7 +49,7 @@ steps:
     timers: [{en: Sikhye boiling, fr: Ébullition du sikhye, es: Hervor del sikhye}]
     en: Return it to the pot with the sugar and ginger. Boil over medium heat for 10 minutes, skimming until no more foam rises, then remove the ginger.
     fr: Remettez le tout dans la casserole avec le sucre et le gingembre. Faites bouillir 10 minutes à feu moyen, en écumant jusqu'à ce qu'il n'y ait plus de mousse, puis ôtez le gingembre.
-    es: Devuélvelo a la olla con el azúcar y el jengibre. Hiérvelo 10 minutos a fuego medio, espumando hasta que deje de formarse espuma, y retira el jengibre.
+    es: Devuélvelo a la olla con el azúcar y el jengibre. Hiérvelo 10 minutos a fuego medio, retirando la espuma hasta que deje de formarse, y saca el jengibre.
   - uses: [pine-nuts]
     timers: [{en: Sikhye chilling, fr: Sikhye au frais, es: Sikhye en la nevera}]
     en: Cool the pot quickly in a sink of cold water, then refrigerate for 3 hours, until icy. Serve in cups with some of the rice and a few pine nuts.

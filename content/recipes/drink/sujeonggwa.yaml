@@ -34,7 +34,7 @@ steps:
     timers: [{en: Ginger and cinnamon, fr: Gingembre et cannelle, es: Jengibre y canela}]
     en: Bring the ginger, cinnamon and water to a boil. Cover and simmer over medium-low heat for 30 minutes, until red-brown and hot on the tongue.
     fr: Portez à ébullition le gingembre, la cannelle et l'eau. Couvrez et laissez frémir 30 minutes à feu assez doux, jusqu'à ce que le liquide soit acajou et pique la langue.
-    es: Lleva a ebullición el jengibre, la canela y el agua. Tapa y cuece 30 minutos a fuego medio-bajo, hasta que el líquido tenga color caoba y pique en la lengua.
+    es: Lleva a ebullición el agua con el jengibre y la canela. Tapa y cuece 30 minutos a fuego medio-bajo, hasta que el líquido tenga color caoba y pique en la lengua.
   - uses: [brown-sugar]
     en: Pour through a cloth-lined sieve into a metal bowl, so that it is perfectly clear, and stir in the sugar until dissolved.
     fr: Filtrez à travers un linge dans un récipient en métal, pour que le liquide soit bien limpide, et faites-y fondre la cassonade.

@@ -44,9 +44,9 @@ steps:
     es: Mientras, pon el agua templada y la mayor parte de la sal en un bol y añade la harina en lluvia, amasando hasta que no haya grumos. Deja reposar la masa 5 minutos, hasta que esté suave y moldeable.
   - uses: [vegetable-oil]
     timers: [{en: 'Arepas, first side', fr: 'Arepas, première face', es: 'Arepas, primera cara'}, {en: 'Arepas, second side', fr: 'Arepas, seconde face', es: 'Arepas, segunda cara'}]
-    en: With wet hands, pat the dough into palm-sized, finger-thick discs. Cook in the oil in a large frying pan over medium heat for 5 minutes, until crusted, then turn and cook for 5 minutes more.
-    fr: Les mains mouillées, façonnez des disques larges comme la paume et épais d'un doigt. Dans une grande poêle, faites-les cuire dans l'huile 5 minutes à feu moyen, jusqu'à ce qu'une croûte se forme, puis 5 minutes sur l'autre face.
-    es: Con las manos mojadas, forma discos del tamaño de la palma y de un dedo de grosor. Ásalos con el aceite en una sartén grande a fuego medio 5 minutos, hasta que formen costra, y otros 5 minutos por la otra cara.
+    en: With wet hands, pat the dough into palm-sized, finger-thick discs. Cook in the oil in a large frying pan over medium heat for 5 minutes, until crusted, then turn and cook for 5 minutes more. Work in batches if need be.
+    fr: Les mains mouillées, façonnez des disques larges comme la paume et épais d'un doigt. Dans une grande poêle, faites-les cuire dans l'huile 5 minutes à feu moyen, jusqu'à ce qu'une croûte se forme, puis 5 minutes sur l'autre face. Procédez en plusieurs fois au besoin.
+    es: Con las manos mojadas, forma discos del tamaño de la palma y de un dedo de grosor. Ásalos con el aceite en una sartén grande a fuego medio 5 minutos, hasta que formen costra, y otros 5 minutos por la otra cara. Hazlo por tandas si no caben.
   - timers: [{en: Baking arepas, fr: Arepas au four, es: Arepas al horno}]
     en: Move the arepas to the oven rack and bake for 10–12 minutes, until slightly puffed and hollow-sounding when tapped.
     fr: Posez les arepas sur la grille du four et cuisez 10 à 12 minutes, jusqu'à ce qu'elles gonflent un peu et sonnent creux quand on les tapote.
@@ -54,7 +54,7 @@ steps:
   - uses: [avocado, mayonnaise, lime-juice, salt 1/3, red-onion, cilantro]
     en: Mash the avocado flesh with the mayonnaise, lime juice and remaining salt. Shred the chicken finely and fold it in with the onion and cilantro.
     fr: Écrasez la chair des avocats avec la mayonnaise, le jus de citron vert et le reste du sel. Effilochez le poulet et incorporez-le avec l'oignon et la coriandre.
-    es: Aplasta la pulpa de los aguacates con la mayonesa, el zumo de lima y el resto de la sal. Desmecha el pollo e incorpóralo con la cebolla y el cilantro.
+    es: Aplasta la pulpa de los aguacates con la mayonesa, el zumo de lima y el resto de la sal. Desmenuza bien el pollo e incorpóralo con la cebolla y el cilantro.
   - uses: [butter]
     en: Slit each hot arepa open like a pocket, spread the inside with butter and stuff until it gapes.
     fr: Fendez chaque arepa chaude comme une poche, tartinez l'intérieur de beurre et garnissez généreusement.

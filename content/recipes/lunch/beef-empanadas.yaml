@@ -66,7 +66,7 @@ steps:
     es: Precalienta el horno a 220 °C (425 °F). Estira la masa hasta dejarla fina como una moneda y corta discos de 13 cm (5 pulgadas), aprovechando los recortes.
   - en: Put a heaped spoonful of filling on each, wet the rim and fold into a half-moon. Press shut, then turn the edge over itself in small pleats, like a rope.
     fr: Garnissez chaque disque d'une grosse cuillerée de farce, mouillez le bord et pliez en demi-lune. Soudez, puis repliez le bord sur lui-même à petits plis, comme une torsade.
-    es: Pon una cucharada colmada de relleno en cada disco, moja el borde y dóblalo en media luna. Sella y haz el repulgue, plegando el borde sobre sí mismo como un cordón.
+    es: Pon una cucharada colmada de relleno en cada disco, moja el borde y dobla la masa en forma de media luna. Sella y haz el repulgue, plegando el borde sobre sí mismo como un cordón.
   - uses: [egg 1/3]
     timers: [{en: Empanadas, fr: Empanadas, es: Empanadas}]
     en: Set on a parchment-lined sheet pan and brush with the remaining egg, beaten. Bake for 20–22 minutes, until well browned. Bite carefully, as the juice is hot.

@@ -28,9 +28,9 @@ ingredients:
 steps:
   - uses: [bacon-slice]
     timers: [{en: Bacon, fr: Poitrine fumée, es: Beicon}]
-    en: Lay the bacon in a large cold frying pan and set it over medium heat. Cook for 8–10 minutes, turning now and then, until deep brown and crisp. Drain on paper towels.
-    fr: Rangez la poitrine fumée dans une grande poêle froide et chauffez à feu moyen. Laissez cuire 8 à 10 minutes en la retournant de temps en temps, jusqu'à ce qu'elle soit bien brune et croustillante. Égouttez sur du papier absorbant.
-    es: Extiende el beicon en una sartén grande fría y ponla a fuego medio. Cocínalo de 8 a 10 minutos, dándole la vuelta de vez en cuando, hasta que esté tostado y crujiente. Escúrrelo sobre papel de cocina.
+    en: Lay the bacon in a large cold frying pan and set it over medium heat. Cook for 8–10 minutes, turning now and then, until deep brown and crisp. Drain on paper towels. If the pan is crowded, fry the bacon, and later the bread, in batches.
+    fr: Rangez la poitrine fumée dans une grande poêle froide et chauffez à feu moyen. Laissez cuire 8 à 10 minutes en la retournant de temps en temps, jusqu'à ce qu'elle soit bien brune et croustillante. Égouttez sur du papier absorbant. Au besoin, procédez en plusieurs fois, comme pour le pain ensuite.
+    es: Extiende el beicon en una sartén grande fría y ponla a fuego medio. Cocínalo de 8 a 10 minutos, dándole la vuelta de vez en cuando, hasta que esté tostado y crujiente. Escúrrelo sobre papel de cocina. Si no cabe, fríelo por tandas, y haz lo mismo después con el pan.
   - uses: [tomato, salt, black-pepper]
     en: Meanwhile, spread the tomato out on a plate and season with the salt and plenty of pepper.
     fr: Pendant ce temps, étalez les tranches de tomate sur une assiette, salez-les et poivrez-les généreusement.

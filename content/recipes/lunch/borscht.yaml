@@ -49,9 +49,9 @@ steps:
     es: Calienta el aceite en una sartén grande a fuego medio y sofríe la cebolla y las zanahorias 6 minutos, hasta que se ablanden y tiñan el aceite.
   - uses: [beet, tomato-paste, red-wine-vinegar, sugar, vegetable-stock 1/8]
     timers: [{en: Beets, fr: Betteraves, es: Remolacha}]
-    en: Add the beets, tomato paste, vinegar, sugar and a big ladle of the stock. Cover and stew over low heat for 20 minutes, until tender. The vinegar keeps them red.
-    fr: Ajoutez les betteraves, le concentré de tomate, le vinaigre, le sucre et une grande louche de bouillon. Couvrez et laissez étuver 20 minutes à feu doux, jusqu'à ce que les betteraves soient tendres. Le vinaigre fixe leur couleur.
-    es: Añade la remolacha, el concentrado de tomate, el vinagre, el azúcar y un buen cucharón de caldo. Tapa y estofa 20 minutos a fuego bajo, hasta que la remolacha esté tierna. El vinagre mantiene el color.
+    en: Add the beets, tomato paste, vinegar, sugar and a big ladle of the stock. Cover and stew over low heat for 20 minutes, until tender, adding more stock if the pan dries. The vinegar keeps them red.
+    fr: Ajoutez les betteraves, le concentré de tomate, le vinaigre, le sucre et une grande louche de bouillon. Couvrez et laissez étuver 20 minutes à feu doux, jusqu'à ce que les betteraves soient tendres, en rajoutant du bouillon si elles attachent. Le vinaigre fixe leur couleur.
+    es: Añade la remolacha, el concentrado de tomate, el vinagre, el azúcar y un buen cucharón de caldo. Tapa y estofa 20 minutos a fuego bajo, hasta que la remolacha esté tierna, añadiendo más caldo si se seca. El vinagre mantiene el color.
   - uses: [vegetable-stock 7/8, potato, bay-leaf, cabbage]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Meanwhile, bring the remaining stock to a boil in a large pot. Add the potatoes, bay leaves and cabbage and simmer for 15 minutes, until the potatoes are fully soft.

@@ -23,6 +23,7 @@ effort: medium
 servings: 4
 minutes: {active: 35, total: 55}
 needs: [oven]
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: lemongrass-stalk, amount: 2}
   - {item: garlic-clove, amount: 2, prep: finely-grated}
@@ -51,9 +52,9 @@ steps:
     es: Disuelve la sal y el resto del azúcar en el vinagre. Añade las zanahorias y los rabanitos, estrújalos en el líquido y déjalos 20 minutos, hasta que estén flexibles. Precalienta el horno a 180 °C (350 °F).
   - uses: [vegetable-oil]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
-    en: Heat the oil in a large frying pan over medium heat. Cook the chicken, opened flat, for 12–14 minutes, turning a few times, until caramelized and 74 °C (165 °F) inside. Move to a clean board.
-    fr: Chauffez l'huile à feu moyen dans une grande poêle. Cuisez le poulet bien à plat 12 à 14 minutes en le retournant plusieurs fois, jusqu'à ce qu'il soit caramélisé et à 74 °C (165 °F) à cœur. Posez-le sur une planche propre.
-    es: Calienta el aceite en una sartén grande a fuego medio. Cocina el pollo bien extendido de 12 a 14 minutos, dándole la vuelta varias veces, hasta que esté caramelizado y a 74 °C (165 °F) por dentro. Pásalo a una tabla limpia.
+    en: Heat the oil in a {pan} frying pan over medium heat. Cook the chicken, opened flat, for 12–14 minutes, turning a few times, until caramelized and 74 °C (165 °F) inside. Move to a clean board.
+    fr: Chauffez l'huile à feu moyen dans une poêle de {pan}. Cuisez le poulet bien à plat 12 à 14 minutes en le retournant plusieurs fois, jusqu'à ce qu'il soit caramélisé et à 74 °C (165 °F) à cœur. Posez-le sur une planche propre.
+    es: Calienta el aceite en una sartén de {pan} a fuego medio. Cocina el pollo bien extendido de 12 a 14 minutos, dándole la vuelta varias veces, hasta que esté caramelizado y a 74 °C (165 °F) por dentro. Pásalo a una tabla limpia.
   - uses: [baguette]
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Cut the baguettes into sandwich lengths, slit along one side and pull out some crumb. Bake for 3 minutes, until the crust crackles.

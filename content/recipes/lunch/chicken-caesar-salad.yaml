@@ -21,6 +21,7 @@ effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: country-bread, amount: 120 g, prep: cubed}
@@ -37,9 +38,9 @@ ingredients:
 steps:
   - uses: [olive-oil 2/3, country-bread]
     timers: [{en: Croutons, fr: Croûtons, es: Picatostes}]
-    en: Heat most of the olive oil in a large frying pan over medium heat. Fry the bread for 5 minutes, tossing, until golden and crunchy, then tip onto a plate.
-    fr: Chauffez la plus grande partie de l'huile à feu moyen dans une grande poêle. Faites-y sauter le pain 5 minutes, jusqu'à ce qu'il soit doré et croustillant, puis réservez.
-    es: Calienta la mayor parte del aceite en una sartén grande a fuego medio. Saltea el pan 5 minutos, hasta que esté dorado y crujiente, y sácalo a un plato.
+    en: Heat most of the olive oil in a {pan} frying pan over medium heat. Fry the bread for 5 minutes, tossing, until golden and crunchy, then tip onto a plate.
+    fr: Chauffez la plus grande partie de l'huile à feu moyen dans une poêle de {pan}. Faites-y sauter le pain 5 minutes, jusqu'à ce qu'il soit doré et croustillant, puis réservez.
+    es: Calienta la mayor parte del aceite en una sartén de {pan} a fuego medio. Saltea el pan 5 minutos, hasta que esté dorado y crujiente, y sácalo a un plato.
   - uses: [chicken-breast, salt, black-pepper]
     en: Slice the chicken breasts horizontally into thin cutlets and season with the salt and pepper.
     fr: Coupez les blancs de poulet dans l'épaisseur pour obtenir des escalopes, puis assaisonnez-les de sel et de poivre.

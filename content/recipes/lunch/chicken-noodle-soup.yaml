@@ -56,7 +56,7 @@ steps:
     timers: [{en: Noodles, fr: Nouilles, es: Fideos}]
     en: Raise the heat to medium and cook the noodles in the broth for 5–7 minutes, until soft. Meanwhile, pull the meat from the bones with forks.
     fr: Passez à feu moyen et cuisez les nouilles dans le bouillon 5 à 7 minutes, jusqu'à ce qu'elles soient tendres. Pendant ce temps, désossez et effilochez la viande.
-    es: Sube el fuego a intensidad media y cuece los fideos en el caldo de 5 a 7 minutos, hasta que estén tiernos. Mientras, deshuesa y desmenuza el pollo.
+    es: Cuece los fideos en el caldo a fuego medio de 5 a 7 minutos, hasta que estén tiernos. Mientras, deshuesa y desmenuza el pollo.
   - uses: [parsley, salt, black-pepper]
     en: Return the chicken to the pot with the parsley. Add salt a little at a time until the broth tastes full, then some pepper.
     fr: Remettez le poulet dans le faitout avec le persil. Salez peu à peu, en goûtant, puis poivrez.

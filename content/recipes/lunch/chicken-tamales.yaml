@@ -43,7 +43,7 @@ steps:
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Simmer the chicken in the stock, covered, over low heat for 25 minutes, until tender and at least 74 °C (165 °F). Lift it out and shred it, and let the stock cool to lukewarm.
     fr: Pochez le poulet dans le bouillon 25 minutes à couvert et à feu doux, jusqu'à ce qu'il soit tendre et à 74 °C (165 °F) au moins. Sortez-le, effilochez-le et laissez tiédir le bouillon.
-    es: Cuece el pollo en el caldo, tapado y a fuego bajo, 25 minutos, hasta que esté tierno y al menos a 74 °C (165 °F). Sácalo, deshébralo y deja templar el caldo.
+    es: Cuece el pollo en el caldo, tapado y a fuego bajo, 25 minutos, hasta que esté tierno y al menos a 74 °C (165 °F). Sácalo, desmenúzalo y deja templar el caldo.
   - uses: [canned-tomatoes, onion, garlic-clove, chipotle, ground-cumin, salt 1/4]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Blend the tomatoes, onion, garlic, chipotle paste, cumin and a quarter of the salt. Simmer in a pan over medium heat for 12–15 minutes, until thick and brick red, then stir in the chicken.
@@ -60,12 +60,12 @@ steps:
     fr: Incorporez la masa harina en alternant avec presque tout le bouillon, pour obtenir une pâte facile à étaler, comme du houmous. Battez encore 5 minutes, jusqu'à ce qu'une noisette de pâte flotte dans l'eau froide.
     es: Añade la harina de maíz alternándola con casi todo el caldo, hasta obtener una masa que se pueda untar. Bate 5 minutos más, hasta que una bolita flote en agua fría.
   - en: Set a few husks aside. Spread an egg-sized scoop of masa over the wide half of each of the others and lay chicken down the middle. Fold in the sides so that the masa meets, then fold up the tip.
-    fr: Réservez quelques feuilles. Sur la moitié large des autres, étalez une portion de pâte grosse comme un œuf et déposez du poulet au centre. Rabattez les côtés pour enfermer la farce, puis repliez la pointe.
+    fr: Réservez quelques feuilles. Sur la partie large de chacune des autres, étalez une portion de pâte grosse comme un œuf et déposez du poulet au centre. Rabattez les côtés pour enfermer la farce, puis repliez la pointe.
     es: Aparta unas hojas. En la mitad ancha de las demás, extiende una porción de masa del tamaño de un huevo y pon pollo en el centro. Junta los lados para que la masa envuelva el relleno y dobla la punta.
   - timers: [{en: Tamales, fr: Tamales, es: Tamales}]
     en: Stand them open end up in a steamer over simmering water and cover with the spare husks and a lid. Steam for 70–80 minutes, topping up the water, until a husk peels away cleanly.
     fr: Rangez les tamales debout, ouverture en haut, dans un cuit-vapeur, au-dessus d'une eau frémissante. Couvrez des feuilles réservées et du couvercle. Faites cuire 70 à 80 minutes en rajoutant de l'eau au besoin, jusqu'à ce que la feuille se détache sans coller à la pâte.
-    es: Coloca los tamales de pie en una vaporera, sobre agua hirviendo suavemente y con la abertura hacia arriba, y cúbrelos con las hojas apartadas y la tapa. Cuece de 70 a 80 minutos, reponiendo agua, hasta que la hoja se despegue con facilidad.
+    es: Coloca los tamales de pie, con la abertura hacia arriba, en una vaporera sobre agua que hierva suavemente, y cúbrelos con las hojas apartadas y la tapa. Cuece de 70 a 80 minutos, reponiendo agua, hasta que la hoja se despegue con facilidad.
   - timers: [{en: Resting tamales, fr: Repos des tamales, es: Reposo de los tamales}]
     en: Rest uncovered for 15 minutes, until the masa firms up. Unwrap to eat, and discard the husks.
     fr: Laissez la pâte se raffermir 15 minutes à découvert. Chacun déballe ses tamales, car la feuille ne se mange pas.

@@ -52,4 +52,4 @@ steps:
     timers: [{en: Croques, fr: Croque-monsieur, es: Sándwiches}]
     en: Bake in the upper part of the oven for 10–12 minutes, until bubbling and spotted brown. Serve with a green salad.
     fr: Enfournez 10 à 12 minutes sur la grille du haut, jusqu'à ce que le dessus bouillonne et gratine. Accompagnez de mesclun.
-    es: Cocínalos en la parte alta del horno de 10 a 12 minutos, hasta que burbujeen y se doren. Acompaña con una ensalada verde.
+    es: Hornéalos en la rejilla de arriba de 10 a 12 minutos, hasta que burbujeen y se doren. Acompaña con una ensalada verde.

@@ -65,7 +65,7 @@ steps:
     timers: [{en: Falafel, fr: Falafels, es: Falafel}]
     en: Fill a deep pot a third full of oil and heat to 170 °C (340 °F). Fry a few at a time for 5–6 minutes, turning, until dark brown. Break one open; it should be fluffy and steaming, with no wet center.
     fr: Remplissez d'huile une casserole haute, au tiers seulement, et chauffez à 170 °C (340 °F). Faites frire quelques falafels à la fois 5 à 6 minutes, en les retournant, jusqu'à ce qu'ils soient bien bruns. Ouvrez-en un ; le cœur doit être fumant et aéré, jamais humide.
-    es: Llena de aceite una cazuela honda hasta un tercio de su altura y caliéntalo a 170 °C (340 °F). Fríe las bolas en tandas pequeñas de 5 a 6 minutos, dándoles la vuelta, hasta que estén bien tostadas. Abre una; debe estar esponjosa y humeante, sin humedad en el centro.
+    es: Llena de aceite una cazuela honda hasta un tercio de su altura y caliéntalo a 170 °C (340 °F). Fríe las bolas en tandas pequeñas, de 5 a 6 minutos, dándoles la vuelta, hasta que estén bien tostadas. Abre una; debe estar esponjosa y humeante, sin humedad en el centro.
   - uses: [pita, tomato, cucumber]
     en: Drain the falafel on paper towels. Warm the pitas in a dry pan, stuff with the falafel, tomatoes and cucumber and pour in the sauce.
     fr: Égouttez les falafels sur du papier absorbant. Tiédissez les pains pita à la poêle et garnissez-les de falafels, de tomates et de concombre. Arrosez de sauce.

@@ -18,6 +18,7 @@ effort: easy
 servings: 2
 minutes: {active: 28, total: 30}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: butter, amount: 45 g, prep: softened}
   - {item: onion, amount: 1, prep: thin-half-moons}
@@ -29,9 +30,9 @@ ingredients:
 steps:
   - uses: [butter 1/3, onion, salt]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Melt a third of the butter in a large skillet over medium heat. Cook the onion with the salt for 12 minutes, stirring often, until limp and deep gold.
-    fr: Faites fondre un tiers du beurre à feu moyen dans une grande poêle. Faites-y revenir l'oignon avec le sel 12 minutes en remuant souvent, jusqu'à ce qu'il soit fondant et bien doré.
-    es: Derrite un tercio de la mantequilla en una sartén grande a fuego medio. Sofríe la cebolla con la sal 12 minutos, removiendo a menudo, hasta que esté blanda y bien dorada.
+    en: Melt a third of the butter in a {pan} skillet over medium heat. Cook the onion with the salt for 12 minutes, stirring often, until limp and deep gold.
+    fr: Faites fondre un tiers du beurre à feu moyen dans une poêle de {pan}. Faites-y revenir l'oignon avec le sel 12 minutes en remuant souvent, jusqu'à ce qu'il soit fondant et bien doré.
+    es: Derrite un tercio de la mantequilla en una sartén de {pan} a fuego medio. Sofríe la cebolla con la sal 12 minutos, removiendo a menudo, hasta que esté blanda y bien dorada.
   - uses: [cider-vinegar]
     en: Sprinkle in the vinegar and scrape up the brown bits. Tip the onion onto a plate and wipe the pan clean.
     fr: Déglacez avec le vinaigre en grattant les sucs. Réservez l'oignon sur une assiette et essuyez la poêle.

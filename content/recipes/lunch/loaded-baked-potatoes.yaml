@@ -35,9 +35,9 @@ ingredients:
   - {item: chives, amount: 3 tbsp, prep: snipped}
 steps:
   - uses: [potato, olive-oil, salt 1/2]
-    en: Preheat the oven to 220 °C (425 °F). Dry the potatoes, large floury ones, and halve them lengthwise. Rub with the olive oil and half the salt and lay cut side down on a lined baking sheet.
-    fr: Préchauffez le four à 220 °C (425 °F). Séchez les pommes de terre, grosses et farineuses, et fendez-les dans la longueur. Frottez-les d'huile et de la moitié du sel et posez-les, face coupée dessous, sur une plaque couverte de papier cuisson.
-    es: Precalienta el horno a 220 °C (425 °F). Seca las patatas, grandes y harinosas, y pártelas por la mitad a lo largo. Frótalas con el aceite y la mitad de la sal y ponlas con el corte hacia abajo en una bandeja con papel de horno.
+    en: Preheat the oven to 220 °C (425 °F). Dry the potatoes, large floury ones, and halve them lengthwise. Rub with the olive oil and half the salt and lay cut side down on a lined baking sheet, or more than one.
+    fr: Préchauffez le four à 220 °C (425 °F). Séchez les pommes de terre, grosses et farineuses, et fendez-les dans la longueur. Frottez-les d'huile et de la moitié du sel et posez-les, face coupée dessous, sur une plaque couverte de papier cuisson, ou sur plusieurs.
+    es: Precalienta el horno a 220 °C (425 °F). Seca las patatas, grandes y harinosas, y pártelas por la mitad a lo largo. Frótalas con el aceite y la mitad de la sal y ponlas con el corte hacia abajo en una bandeja con papel de horno, o en varias.
   - timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Bake for 35–40 minutes, until the skins are crisp and a knife meets no resistance.
     fr: Enfournez 35 à 40 minutes, jusqu'à ce que la peau croustille et que la lame d'un couteau s'enfonce sans résistance.
@@ -55,7 +55,7 @@ steps:
     timers: [{en: Cheese, fr: Fromage, es: Queso}]
     en: Pile on the cheddar and return to the oven for 5–7 minutes, until it bubbles down the sides.
     fr: Couvrez de cheddar et remettez au four 5 à 7 minutes, jusqu'à ce que le fromage bouillonne et coule sur les côtés.
-    es: Cúbrelas con el cheddar y hornea de 5 a 7 minutos, hasta que el queso burbujee y chorree por los lados.
+    es: Cubre las patatas con el cheddar y hornea de 5 a 7 minutos, hasta que el queso burbujee y chorree por los lados.
   - uses: [sour-cream, chives]
     en: Crown with the sour cream, bacon and chives.
     fr: Garnissez de crème, de lardons et de ciboulette.

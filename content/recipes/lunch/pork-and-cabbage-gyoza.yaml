@@ -20,6 +20,7 @@ effort: project
 servings: 4
 minutes: {active: 75, total: 95}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: cabbage, amount: 300 g, prep: finely-chopped}
   - {item: salt, amount: 3/4 tsp}
@@ -51,9 +52,9 @@ steps:
     es: Pon una cucharadita colmada de relleno en una oblea y moja el borde. Ciérrala haciendo pliegues solo en un lado y pegándolos al otro. Deja las gyozas de pie sobre papel de horno, bajo un paño húmedo.
   - uses: [vegetable-oil]
     timers: [{en: Brown gyoza, fr: Gyozas à dorer, es: Dorar las gyozas}]
-    en: Work in batches, sharing out the vegetable oil. Heat it in a 28 cm (11-inch) nonstick pan over medium-high heat and fry the gyoza, flat side down, for 2–3 minutes, until golden underneath.
-    fr: Procédez en plusieurs fois, en répartissant l'huile neutre. Chauffez-la à feu assez vif dans une poêle antiadhésive de 28 cm (11 po) et dorez la base des gyozas 2 à 3 minutes.
-    es: Cocínalas por tandas. Para cada una, calienta parte del aceite de girasol a fuego medio-alto en una sartén antiadherente de 28 cm (11 pulgadas) y dora la base de las gyozas de 2 a 3 minutos.
+    en: Work in batches, sharing out the vegetable oil. Heat it in a {pan} nonstick pan over medium-high heat and fry the gyoza, flat side down, for 2–3 minutes, until golden underneath.
+    fr: Procédez en plusieurs fois, en répartissant l'huile neutre. Chauffez-la à feu assez vif dans une poêle antiadhésive de {pan} et dorez la base des gyozas 2 à 3 minutes.
+    es: Cocínalas por tandas. Cada vez, calienta parte del aceite de girasol a fuego medio-alto en una sartén antiadherente de {pan} y dora la base de las gyozas de 2 a 3 minutos.
   - uses: [water]
     timers: [{en: Steam gyoza, fr: Gyozas à la vapeur, es: Gyozas al vapor}]
     en: Shielding yourself with the lid, pour in enough of the water to cover the base of the pan. Cover and steam over medium heat for 5–6 minutes, until the filling reaches 71 °C (160 °F).

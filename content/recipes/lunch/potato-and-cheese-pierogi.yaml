@@ -40,7 +40,7 @@ steps:
     timers: [{en: Knead dough, fr: Pétrissage, es: Amasado}, {en: Dough resting, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Melt a quarter of the butter in the hot water and stir into the flour with a third of the salt. Knead for 6 minutes, until silky, then cover and rest for 30 minutes, until stretchy.
     fr: Faites fondre le quart du beurre dans l'eau chaude et versez sur la farine avec le tiers du sel. Pétrissez 6 minutes jusqu'à obtenir une pâte soyeuse, puis laissez-la se détendre 30 minutes à couvert.
-    es: Derrite un cuarto de la mantequilla en el agua caliente y mézclala con la harina y un tercio de la sal. Amasa 6 minutos, hasta que la masa esté sedosa, y déjala reposar tapada 30 minutos, hasta que se estire con facilidad.
+    es: Derrite un cuarto de la mantequilla en el agua caliente y mezcla este líquido con la harina y un tercio de la sal. Amasa 6 minutos, hasta que la masa esté sedosa, y déjala reposar tapada 30 minutos, hasta que se estire con facilidad.
   - uses: [potato]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Meanwhile, boil the potatoes for 15–18 minutes, until a knife slides in. Drain, let them steam dry and mash.

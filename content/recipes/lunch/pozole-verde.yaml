@@ -57,14 +57,14 @@ steps:
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Heat the broiler. Husk and rinse the tomatillos, and stem and seed the bell pepper and jalapeños. Broil them with the remaining onion and garlic for 10–12 minutes, until soft and blistered. Canned tomatillos need only draining.
     fr: Allumez le gril. Décortiquez et rincez les tomatilles, équeutez et épépinez le poivron et les piments. Faites-les griller 10 à 12 minutes avec le reste des oignons et de l'ail, jusqu'à ce que tout soit tendre et cloqué. Si les tomatilles sont en conserve, égouttez-les simplement.
-    es: Enciende el grill. Pela y lava los tomatillos y quita el tallo y las semillas al pimiento y a los jalapeños. Ásalo todo con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablande y se tueste. Si los tomatillos son de lata, solo escúrrelos.
+    es: Enciende el grill. Quita la envoltura a los tomatillos y lávalos; retira el tallo y las semillas del pimiento y de los jalapeños. Ásalo todo con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablande y se tueste. Si los tomatillos son de lata, solo escúrrelos.
   - uses: [cilantro, dried-oregano]
     en: Let the vegetables cool a little, then blend them with the seeds, cilantro, oregano and a ladle of broth until very smooth.
     fr: Laissez tiédir les légumes, puis mixez-les très finement avec les graines, la coriandre, l'origan et une louche de bouillon.
     es: Deja templar las verduras y tritúralas con las pipas, el cilantro, el orégano y un cucharón de caldo hasta obtener una salsa muy fina.
   - en: Lift out the chicken and shred it, discarding the bones. Strain the broth into a bowl and wipe the pot dry.
     fr: Sortez le poulet, désossez-le et effilochez-le. Filtrez le bouillon dans un saladier et essuyez le faitout.
-    es: Saca el pollo, deshuésalo y deshébralo. Cuela el caldo en un bol y seca la olla.
+    es: Saca el pollo, deshuésalo y desmenúzalo. Cuela el caldo en un bol y seca la olla.
   - uses: [vegetable-oil]
     timers: [{en: Green sauce, fr: Sauce verte, es: Salsa verde}]
     en: Heat the oil in the pot over medium heat and pour in the purée, which will spit. Stir for 10 minutes, until thick and olive green.

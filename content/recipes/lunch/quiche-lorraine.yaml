@@ -37,7 +37,7 @@ steps:
     timers: [{en: Dough, fr: Pâte au frais, es: Masa}]
     en: Rub the butter into the flour with two thirds of the salt, leaving a few flakes. Add the water and press into a disk without kneading. Wrap and chill for 40 minutes, until firm.
     fr: Sablez la farine avec le beurre et les deux tiers du sel, en laissant quelques parcelles de beurre. Ajoutez l'eau et rassemblez en galette, sans pétrir. Filmez et laissez raffermir 40 minutes au frais.
-    es: Mezcla con los dedos la mantequilla, la harina y dos tercios de la sal, dejando algún trocito de mantequilla. Añade el agua y forma un disco sin amasar. Envuélvelo y enfríalo 40 minutos, hasta que esté firme.
+    es: Mezcla con los dedos la mantequilla, la harina y dos tercios de la sal, dejando algún trocito de mantequilla. Añade el agua y forma un disco sin amasar. Envuélvelo y refrigéralo 40 minutos, hasta que esté firme.
   - timers: [{en: "Shell, freezing", fr: Fond au congélateur, es: Base en el congelador}]
     en: Roll out thinly between sheets of parchment and line a {pan} tart pan, patching any cracks. Freeze for 15 minutes, until hard, while the oven heats to 200 °C (400 °F).
     fr: Abaissez finement la pâte entre des feuilles de papier cuisson et foncez un moule de {pan}, sans laisser de fissure. Faites durcir le fond de tarte 15 minutes au congélateur et préchauffez le four à 200 °C (400 °F).

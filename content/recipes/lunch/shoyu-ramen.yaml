@@ -41,7 +41,7 @@ steps:
   - uses: [chicken-wing, pork-belly, water]
     en: Put the chicken wings and the pork belly, in one piece, in a stockpot with the water. Bring slowly to a simmer over medium heat, skimming off all the foam.
     fr: Mettez les ailes de poulet et la poitrine de porc entière dans un grand faitout avec l'eau. Portez lentement à frémissement, à feu moyen, en écumant avec soin.
-    es: Pon las alitas y la panceta, en una pieza, en una olla con el agua. Llévalo todo despacio a un hervor suave, a fuego medio, retirando toda la espuma.
+    es: Pon en una olla las alitas, la panceta sin trocear y el agua. Llévalo todo despacio a un hervor suave, a fuego medio, retirando toda la espuma.
   - uses: [ginger, garlic-clove, spring-onion 1/2]
     timers: [{en: Pork, fr: Porc, es: Panceta}]
     en: Add the ginger, garlic and half the scallions. Keep at a bare simmer, uncovered, for 2 hours, until the pork is skewer-tender and both meats are well past 74 °C (165 °F). Top up with hot water to keep the meat covered. Boiling clouds the broth.
@@ -67,9 +67,9 @@ steps:
     fr: Hors du feu, laissez infuser le kombu 15 minutes dans le bouillon, jusqu'à ce que l'algue soit souple. Filtrez dans une casserole propre, assaisonnez peu à peu avec le tare des sachets, en goûtant, et portez de nouveau à ébullition.
     es: Aparta el caldo del fuego e infusiona en él el kombu 15 minutos, hasta que se ablande. Cuela el caldo, sazónalo poco a poco con el tare de las bolsas, probando, y vuelve a llevarlo a ebullición.
   - timers: [{en: Sear pork, fr: Porc grillé, es: Dorar la panceta}]
-    en: Slice the pork thinly and sear in a dry skillet over medium-high heat for 2 minutes, turning once, until hot and caramelized at the edges.
-    fr: Tranchez finement le porc et saisissez-le à sec dans une poêle 2 minutes à feu assez vif, en le retournant une fois, jusqu'à ce que les bords caramélisent.
-    es: Corta la panceta en lonchas finas y márcalas en una sartén sin aceite a fuego medio-alto, 2 minutos, dándoles la vuelta una vez, hasta que se caramelicen los bordes.
+    en: Slice the pork thinly and sear in a dry skillet over medium-high heat for 2 minutes, turning once, until hot and caramelized at the edges. Work in batches if need be.
+    fr: Tranchez finement le porc et saisissez-le à sec dans une poêle 2 minutes à feu assez vif, en le retournant une fois, jusqu'à ce que les bords caramélisent. Procédez en plusieurs fois au besoin.
+    es: Corta la panceta en lonchas finas y márcalas en una sartén sin aceite a fuego medio-alto, 2 minutos, dándoles la vuelta una vez, hasta que se caramelicen los bordes. Hazlo por tandas si no caben.
   - uses: [ramen-noodles]
     timers: [{en: Noodles, fr: Nouilles, es: Fideos}]
     en: Cook the noodles in plenty of unsalted boiling water for 3–4 minutes, until just springy. Shake dry and divide among warm bowls.

@@ -23,6 +23,7 @@ effort: easy
 servings: 4
 minutes: {active: 22, total: 32}
 needs: []
+smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: olive-oil, amount: 5 tbsp}
   - {item: garlic-clove, amount: 8, prep: thinly-sliced}

@@ -3,7 +3,7 @@ short: {en: Tortilla soup, fr: Soupe à la tortilla, es: Sopa de tortilla}
 description:
   en: Charred tomato and dried chili broth over crisp tortilla strips.
   fr: Un bouillon de tomates grillées et de piment séché sur des tortillas frites.
-  es: Caldo de tomate tatemado y chile ancho sobre tiras de tortilla crujientes.
+  es: Caldo de tomate asado y chile ancho sobre tiras de tortilla crujientes.
 cuisine: mexican
 category: soup
 picture:
@@ -44,9 +44,9 @@ steps:
     es: Abre los chiles y quítales el tallo y las semillas. Tuéstalos 30 segundos en una sartén sin aceite a fuego medio, hasta que suelten su aroma, y déjalos ablandar en el caldo caliente.
   - uses: [tomato, onion, garlic-clove]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
-    en: Raise the heat to medium-high and char the tomatoes, skin side down, with the onion and garlic for 10 minutes, until blackened in patches. Turn the onion once and take out the garlic as soon as it browns.
-    fr: À feu assez vif, faites griller les tomates côté peau avec l'oignon et l'ail 10 minutes, jusqu'à ce que les légumes noircissent par endroits. Retournez l'oignon une fois et sortez l'ail dès qu'il brunit.
-    es: En la misma sartén, asa los tomates por el lado de la piel, con la cebolla y los ajos, 10 minutos a fuego medio-alto, hasta que tengan manchas negras. Gira la cebolla una vez y saca los ajos en cuanto se doren.
+    en: Raise the heat to medium-high and char the tomatoes, skin side down, with the onion and garlic for 10 minutes, until blackened in patches. Turn the onion once and take out the garlic as soon as it browns. Work in batches if need be.
+    fr: À feu assez vif, faites griller les tomates côté peau avec l'oignon et l'ail 10 minutes, jusqu'à ce que les légumes noircissent par endroits. Retournez l'oignon une fois et sortez l'ail dès qu'il brunit. Procédez en plusieurs fois au besoin.
+    es: En la misma sartén, asa los tomates por el lado de la piel, con la cebolla y los ajos, 10 minutos a fuego medio-alto, hasta que tengan manchas negras. Gira la cebolla una vez y saca los ajos en cuanto se doren. Hazlo por tandas si no caben.
   - en: Blend the charred vegetables and the soaked chilies with a ladle of the stock until smooth.
     fr: Mixez finement les légumes grillés et les piments réhydratés avec une louche de bouillon.
     es: Tritura las verduras asadas y los chiles remojados con un cucharón de caldo, hasta que no queden trozos.
@@ -59,7 +59,7 @@ steps:
     timers: [{en: Purée, fr: Purée, es: Salsa}, {en: Soup, fr: Soupe, es: Sopa}]
     en: Pour in the purée, standing back as it spits, and stir over medium heat for 5 minutes, until darker. Add the rest of the stock and the salt and simmer for 15 minutes, until the chili tastes mellow.
     fr: Versez la purée de légumes dans la cocotte, en prenant garde aux projections, et remuez 5 minutes à feu moyen, jusqu'à ce qu'elle fonce. Ajoutez le reste du bouillon et le sel et laissez frémir 15 minutes, le temps que le piment s'adoucisse.
-    es: Vierte en la olla la salsa triturada con cuidado, que salpica, y remueve 5 minutos a fuego medio, hasta que se oscurezca. Añade el resto del caldo y la sal y cuece 15 minutos, hasta que el chile se suavice.
+    es: Vierte la salsa en la olla con cuidado, que salpica, y remueve 5 minutos a fuego medio, hasta que se oscurezca. Añade el resto del caldo y la sal y cuece 15 minutos, hasta que el chile se suavice.
   - uses: [avocado, queso-fresco, sour-cream, lime]
     en: Pile the strips into bowls and ladle the broth around them. Top with the avocado, queso fresco (or feta) and sour cream, and serve with the lime.
     fr: Répartissez les lanières de tortilla dans des bols et versez le bouillon autour. Garnissez d'avocat, de queso fresco (ou de feta) et de crème, et servez avec le citron vert.

@@ -20,7 +20,7 @@ minutes: {active: 45, total: 105}
 needs: [oven]
 smallest: {servings: 3, because: tin}
 pan: {kind: dish, cm: [23, 33]}
-ahead: {en: "thawed phyllo, if frozen", fr: "de la pâte filo décongelée, si elle est surgelée", es: "pasta filo descongelada, si la compras congelada"}
+ahead: {en: "thawed phyllo, if frozen", fr: "de la pâte filo fraîche ou décongelée", es: "pasta filo descongelada, si la compras congelada"}
 ingredients:
   - {item: frozen-spinach, amount: 750 g}
   - {item: olive-oil, amount: 2 tbsp}
@@ -37,7 +37,7 @@ steps:
   - uses: [frozen-spinach]
     en: Preheat the oven to 190 °C (375 °F). Thaw the spinach in a sieve under warm running water. Wring it in a clean towel until no more drips, then chop it.
     fr: Préchauffez le four à 190 °C (375 °F). Décongelez les épinards dans une passoire sous l'eau tiède. Essorez-les à fond dans un torchon, puis hachez-les.
-    es: Precalienta el horno a 190 °C (375 °F). Descongela las espinacas en un colador bajo el grifo de agua tibia. Estrújalas en un paño hasta que no goteen y pícalas.
+    es: Precalienta el horno a 190 °C (375 °F). Descongela las espinacas en un colador bajo un chorro de agua tibia. Estrújalas en un paño hasta que no goteen y pícalas.
   - uses: [olive-oil, spring-onion]
     timers: [{en: Scallions, fr: Oignons, es: Cebolletas}]
     en: Cook the scallions in the olive oil in a skillet over medium heat for 3 minutes, until soft. Mix with the spinach in a large bowl.

@@ -42,7 +42,7 @@ steps:
   - timers: [{en: "Tortilla, flip", fr: Tortilla à retourner, es: Girar la tortilla}]
     en: Film a {pan} nonstick pan with the saved oil and heat over medium-high. Pour in the mixture, turn to medium-low and cook for 5–6 minutes, tucking in the rim, until the edge is set and it slides freely.
     fr: Graissez une poêle antiadhésive de {pan} avec l'huile réservée et chauffez-la à feu assez vif. Versez le mélange, passez à feu assez doux et cuisez 5 à 6 minutes en arrondissant le bord, jusqu'à ce que celui-ci soit pris et que la tortilla se décolle.
-    es: Unta con el aceite reservado una sartén antiadherente de {pan} y caliéntala a fuego medio-alto. Vierte la mezcla, baja a fuego medio-bajo y cuaja de 5 a 6 minutos, redondeando el borde, hasta que este quede firme y la tortilla se deslice.
+    es: Unta con un poco del aceite reservado una sartén antiadherente de {pan} y caliéntala a fuego medio-alto. Vierte la mezcla, baja a fuego medio-bajo y cuaja de 5 a 6 minutos, redondeando el borde, hasta que este quede firme y la tortilla se deslice.
   - timers: [{en: Tortilla, fr: Tortilla, es: Tortilla}]
     en: Cover with a plate wider than the pan, flip in one confident move and slide the omelet back in. Cook for 3–4 minutes, until springy at the edge and soft in the middle.
     fr: Couvrez d'une assiette plus large que la poêle, retournez d'un geste franc et faites glisser la tortilla dans la poêle. Cuisez 3 à 4 minutes, pour un bord ferme et un cœur moelleux.

@@ -30,9 +30,9 @@ ingredients:
   - {item: black-pepper, amount: to taste}
 steps:
   - uses: [camembert]
-    en: Heat the oven to 190 °C (375 °F). Unwrap the Camembert, set it in a baking dish that just holds it and score the top rind in a crisscross.
-    fr: Préchauffez le four à 190 °C (375 °F). Déballez le camembert, posez-le dans un plat juste à sa taille et quadrillez la croûte du dessus.
-    es: Precalienta el horno a 190 °C (375 °F). Desenvuelve el camembert, ponlo en una cazuelita en la que quepa justo y haz unos cortes en rejilla en la corteza superior.
+    en: Heat the oven to 190 °C (375 °F). Unwrap the Camembert, set it in a baking dish that just holds it and score the top rind in a crisscross. For a crowd, bake several cheeses, each in its own dish.
+    fr: Préchauffez le four à 190 °C (375 °F). Déballez le camembert, posez-le dans un plat juste à sa taille et quadrillez la croûte du dessus. Pour une grande tablée, prévoyez plusieurs fromages, chacun dans son plat.
+    es: Precalienta el horno a 190 °C (375 °F). Desenvuelve el camembert, ponlo en una cazuelita en la que quepa justo y haz unos cortes en rejilla en la corteza superior. Si hay muchos comensales, usa varios quesos, cada uno en su cazuelita.
   - uses: [garlic-clove, thyme-sprig]
     timers: [{en: Camembert, fr: Camembert, es: Camembert}]
     en: Push the garlic and tufts of thyme into the cuts. Bake for 10 minutes, until the top begins to puff.

@@ -3,7 +3,7 @@ short: {en: Salsa roja, fr: Salsa roja, es: Salsa roja}
 description:
   en: Blistered tomatoes brightened with raw onion, cilantro and lime.
   fr: Des tomates saisies au gril, réveillées d'oignon cru, de coriandre et de citron vert.
-  es: Tomates tatemados, avivados con cebolla cruda, cilantro y lima.
+  es: Tomates asados, avivados con cebolla cruda, cilantro y lima.
 cuisine: mexican
 category: dip
 picture:
@@ -43,7 +43,7 @@ steps:
   - uses: [corn-tortilla, vegetable-oil, salt 1/4]
     en: Leave them to cool and set the oven to 180 °C (350 °F). Brush the tortillas thinly with the oil, cut into wedges, spread on baking sheets and sprinkle with a little of the salt.
     fr: Laissez refroidir les légumes et réglez le four à 180 °C (350 °F). Badigeonnez les tortillas d'un voile d'huile, coupez-les en triangles, étalez-les sur des plaques et saupoudrez-les d'un peu de sel.
-    es: Déjalos enfriar y pon el horno a 180 °C (350 °F). Pinta las tortillas con el aceite, córtalas en triángulos, extiéndelas en bandejas y échales un poco de sal.
+    es: Deja enfriar las verduras y pon el horno a 180 °C (350 °F). Pinta las tortillas con el aceite, córtalas en triángulos, extiéndelas en bandejas y échales un poco de sal.
   - timers: [{en: Chips, fr: Chips, es: Totopos}]
     en: Bake for 12–15 minutes, turning halfway, until golden and curling. They crisp further as they cool.
     fr: Enfournez les tortillas 12 à 15 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles dorent et se recourbent. Elles deviendront croustillantes en refroidissant.

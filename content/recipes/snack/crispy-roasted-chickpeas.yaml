@@ -33,9 +33,9 @@ steps:
     fr: Préchauffez le four à 200 °C (400 °F). Roulez les pois chiches dans un torchon jusqu'à ce qu'ils soient mats et jetez les peaux qui se détachent.
     es: Precalienta el horno a 200 °C (400 °F). Frota los garbanzos con un paño hasta que queden mates y tira las pieles que se suelten.
   - timers: [{en: Dry chickpeas, fr: Séchage des pois chiches, es: Secar los garbanzos}]
-    en: Spread them on a bare sheet pan and bake for 15 minutes, until dry to the touch.
-    fr: Étalez-les sur une plaque, sans matière grasse, et enfournez 15 minutes, jusqu'à ce qu'ils soient secs au toucher.
-    es: Extiéndelos en una bandeja, sin nada de grasa, y hornéalos 15 minutos, hasta que estén secos al tacto.
+    en: Spread them in a single layer on a bare sheet pan, or more than one, and bake for 15 minutes, until dry to the touch.
+    fr: Étalez-les en une seule couche sur une ou plusieurs plaques, sans matière grasse, et enfournez 15 minutes, jusqu'à ce qu'ils soient secs au toucher.
+    es: Extiéndelos en una sola capa en una o varias bandejas, sin nada de grasa, y hornéalos 15 minutos, hasta que estén secos al tacto.
   - uses: [olive-oil, salt]
     timers: [{en: Roast chickpeas, fr: Pois chiches à rôtir, es: Tostar los garbanzos}]
     en: Toss with the olive oil and salt. Roast for 20–25 minutes, shaking now and then, until deep gold and rattling in the pan.

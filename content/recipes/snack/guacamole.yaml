@@ -47,4 +47,4 @@ steps:
   - uses: [tortilla-chips]
     en: Serve at once with the tortilla chips. If it must wait, press plastic wrap onto the surface and chill it so that it stays green.
     fr: Servez aussitôt avec les chips de maïs. Si le guacamole doit attendre, filmez-le au contact et gardez-le au frais pour qu'il reste vert.
-    es: Sirve enseguida con los totopos. Si tiene que esperar, guárdalo en la nevera con film pegado a la superficie para que no se oscurezca.
+    es: Sirve el guacamole enseguida con los totopos. Si tiene que esperar, guárdalo en la nevera con film pegado a la superficie para que no se oscurezca.

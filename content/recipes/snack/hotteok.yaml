@@ -47,7 +47,7 @@ steps:
   - uses: [vegetable-oil 1/4]
     en: Coat your hands and a plate with a little of the oil. Flatten an egg-sized piece of dough in your palm, add a heaped spoonful of filling and pinch the edges firmly over it. Fill the rest.
     fr: Enduisez vos mains et une assiette d'un peu d'huile. Aplatissez dans la paume un pâton gros comme un œuf, déposez-y une bonne cuillerée de garniture et soudez bien les bords. Façonnez les autres.
-    es: Úntate las manos y un plato con un poco de aceite. Aplana en la palma una porción de masa del tamaño de un huevo, pon una cucharada colmada de relleno y ciérrala pellizcando bien. Repite con el resto de la masa.
+    es: Unta un plato con un poco de aceite y engrásate también las manos. Aplana en la palma una porción de masa del tamaño de un huevo, pon una cucharada colmada de relleno y ciérrala pellizcando bien. Repite con el resto de la masa.
   - uses: [vegetable-oil 1/2]
     timers: [{en: Sealing hotteok, fr: Hotteok côté soudure, es: Sellar los hotteok}]
     en: Heat the remaining oil in a large nonstick pan over medium heat. Add a few balls, seam down, and cook for 1 minute, until sealed. Flip and press to a finger's thickness with a greased spatula.

@@ -37,9 +37,9 @@ ingredients:
   - {item: sour-cream, amount: 120 g}
 steps:
   - uses: [black-beans, chipotle, ground-cumin]
-    en: Heat the oven to 200 °C (400 °F) and line a sheet pan with parchment. Stir the beans with the chipotle paste and cumin, crushing some so that they cling.
-    fr: Préchauffez le four à 200 °C (400 °F) et tapissez une plaque de papier cuisson. Mélangez les haricots, en les écrasant un peu, avec la pâte de chipotle et le cumin.
-    es: Precalienta el horno a 200 °C (400 °F) y forra una bandeja con papel de horno. Mezcla los frijoles con la pasta de chipotle y el comino, aplastándolos un poco.
+    en: Heat the oven to 200 °C (400 °F) and line a sheet pan with parchment, or more than one for a crowd. Stir the beans with the chipotle paste and cumin, crushing some so that they cling.
+    fr: Préchauffez le four à 200 °C (400 °F) et tapissez une plaque de papier cuisson, ou plusieurs pour une grande tablée. Mélangez les haricots, en les écrasant un peu, avec la pâte de chipotle et le cumin.
+    es: Precalienta el horno a 200 °C (400 °F) y forra una bandeja con papel de horno, o varias si hay muchos comensales. Mezcla los frijoles con la pasta de chipotle y el comino, aplastándolos un poco.
   - uses: [tortilla-chips, cheddar, jalapeno]
     en: Spread half the tortilla chips on the pan and scatter with half the beans and cheddar. Repeat the layers, going right to the edges, and top with the jalapeño.
     fr: Étalez la moitié des chips sur la plaque et couvrez de la moitié des haricots et du cheddar. Répétez ces couches en garnissant bien jusqu'aux bords, puis parsemez de jalapeño.

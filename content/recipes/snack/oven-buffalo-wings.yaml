@@ -37,9 +37,9 @@ steps:
     fr: Préchauffez le four à 220 °C (425 °F) et posez une grille sur une plaque couverte de papier d'aluminium. Coupez les ailes aux articulations, jetez les pointes et épongez bien.
     es: Precalienta el horno a 220 °C (425 °F) y pon una rejilla sobre una bandeja forrada con papel de aluminio. Corta las alitas por las articulaciones, desecha las puntas y seca muy bien los trozos.
   - uses: [baking-powder, salt, garlic-powder]
-    en: Toss them with the baking powder, salt and garlic powder, which will dry and blister the skin. Space them out on the rack and wash your hands.
-    fr: Enrobez les ailes de levure chimique, de sel et d'ail en poudre, qui feront croustiller la peau. Espacez-les sur la grille et lavez-vous les mains.
-    es: Mezcla las alitas con la levadura química, la sal y el ajo en polvo, que dejarán la piel crujiente. Colócalas separadas sobre la rejilla y lávate las manos.
+    en: Toss them with the baking powder, salt and garlic powder, which will dry and blister the skin. Space them out on the rack, or more than one, and wash your hands.
+    fr: Enrobez les ailes de levure chimique, de sel et d'ail en poudre, qui feront croustiller la peau. Espacez-les sur la grille, ou sur plusieurs, et lavez-vous les mains.
+    es: Mezcla las alitas con la levadura química, la sal y el ajo en polvo, que dejarán la piel crujiente. Colócalas separadas sobre la rejilla, o sobre varias, y lávate las manos.
   - timers: [{en: Wings, fr: Ailes, es: Alitas}]
     en: Roast for 45–50 minutes, turning halfway, until browned, crisp and at least 74 °C (165 °F) next to the bone.
     fr: Faites rôtir les ailes 45 à 50 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles soient dorées, croustillantes et à 74 °C (165 °F) au moins près de l'os.

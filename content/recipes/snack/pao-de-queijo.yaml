@@ -32,7 +32,7 @@ steps:
   - uses: [milk, vegetable-oil, salt]
     en: Heat the oven to 200 °C (400 °F). Bring the milk, oil and salt to a full boil in a small saucepan over medium heat.
     fr: Préchauffez le four à 200 °C (400 °F). Portez à franche ébullition le lait, l'huile et le sel dans une petite casserole, à feu moyen.
-    es: Precalienta el horno a 200 °C (400 °F). Pon la leche, el aceite y la sal en un cazo a fuego medio hasta que hiervan con fuerza.
+    es: Precalienta el horno a 200 °C (400 °F). Calienta la leche, el aceite y la sal en un cazo a fuego medio hasta que hiervan con fuerza.
   - uses: [tapioca-starch]
     timers: [{en: Scalded starch, fr: Fécule à tiédir, es: Almidón escaldado}]
     en: Pour it, still boiling, over the tapioca starch and stir; it will look dry and lumpy. Leave for 10 minutes, until cool enough to handle.
@@ -49,4 +49,4 @@ steps:
   - timers: [{en: Rolls, fr: Petits pains, es: Panecillos}]
     en: Bake for 20–24 minutes, until puffed, cracked and freckled with gold. Eat them hot; the middle is meant to be chewy.
     fr: Enfournez 20 à 24 minutes, jusqu'à ce que les petits pains soient gonflés, craquelés et tachetés d'or. Mangez-les chauds ; le cœur doit rester élastique.
-    es: Hornea de 20 a 24 minutos, hasta que se inflen, se agrieten y tengan motas doradas. Cómelos calientes; el centro debe quedar elástico.
+    es: Hornea los panecillos de 20 a 24 minutos, hasta que se inflen, se agrieten y tengan motas doradas. Cómelos calientes; el centro debe quedar elástico.

@@ -48,4 +48,4 @@ steps:
   - timers: [{en: Glaze setting, fr: Repos des fruits secs, es: Glaseado}]
     en: Leave on the pan for 5 minutes, until the glaze turns crisp. Break up the clusters and serve warm.
     fr: Laissez reposer 5 minutes sur la plaque, jusqu'à ce que l'enrobage soit croquant. Séparez les fruits secs et servez-les encore chauds.
-    es: Déjalos 5 minutos en la bandeja, hasta que el glaseado se endurezca. Separa los que estén pegados y sírvelos aún calientes.
+    es: Deja los frutos secos 5 minutos en la bandeja, hasta que el glaseado se endurezca. Separa los que estén pegados y sírvelos aún calientes.

@@ -53,7 +53,7 @@ steps:
   - uses: [egg, flaky-salt]
     en: Space them on baking sheets lined with dry parchment. Brush with the egg, slash each plump belly and sprinkle with the flaky salt.
     fr: Espacez les bretzels sur des plaques couvertes de papier cuisson sec. Dorez à l'œuf, incisez la partie renflée et parsemez de fleur de sel.
-    es: Colócalos separados en bandejas con papel de horno seco. Píntalos con el huevo, haz un corte en la parte gruesa y reparte la sal en escamas.
+    es: Coloca los pretzels separados en bandejas con papel de horno seco. Píntalos con el huevo, haz un corte en la parte gruesa y reparte la sal en escamas.
   - timers: [{en: Pretzels, fr: Bretzels, es: Pretzels}]
     en: Bake for 13–16 minutes, until deep chestnut brown. They are best while still warm.
     fr: Enfournez 13 à 16 minutes, jusqu'à ce que les bretzels soient d'un brun soutenu. Dégustez-les de préférence encore tièdes.

@@ -43,9 +43,9 @@ steps:
     es: En una sartén honda, deslíe el gochujang en el caldo con el azúcar, la salsa de soja y el ajo. Llévalo a ebullición a fuego fuerte.
   - uses: [cabbage]
     timers: [{en: Rice cakes, fr: Gâteaux de riz, es: Pastelitos}]
-    en: Add the rice cakes and cabbage. Simmer over medium heat for 8–10 minutes, stirring often so that nothing sticks, until the cakes are soft right through.
-    fr: Ajoutez les gâteaux de riz et le chou. Laissez mijoter 8 à 10 minutes à feu moyen, en remuant souvent pour que rien n'attache, jusqu'à ce que les gâteaux soient tendres à cœur.
-    es: Añade los pastelitos y el repollo. Cuece a fuego medio de 8 a 10 minutos, removiendo a menudo para que no se pegue nada, hasta que los pastelitos estén blandos por dentro.
+    en: Add the rice cakes and cabbage. Simmer over medium heat for 8–10 minutes, stirring often so that nothing sticks, until the cakes are soft right through. Add a splash of water if the sauce thickens too soon.
+    fr: Ajoutez les gâteaux de riz et le chou. Laissez mijoter 8 à 10 minutes à feu moyen, en remuant souvent pour que rien n'attache, jusqu'à ce que les gâteaux soient tendres à cœur. Versez un peu d'eau si la sauce épaissit trop vite.
+    es: Añade los pastelitos y el repollo. Cuece a fuego medio de 8 a 10 minutos, removiendo a menudo para que no se pegue nada, hasta que los pastelitos estén blandos por dentro. Agrega un chorrito de agua si la salsa espesa demasiado pronto.
   - uses: [spring-onion]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the scallions and bubble for 2 minutes more, until the sauce is thick and glossy.

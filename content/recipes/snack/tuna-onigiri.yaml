@@ -42,7 +42,7 @@ steps:
   - uses: [canned-tuna, mayonnaise, soy-sauce]
     en: Mash the tuna with the mayonnaise and soy sauce. Spread the rice on a plate until it is just cool enough to hold.
     fr: Écrasez le thon avec la mayonnaise et la sauce soja. Étalez le riz sur un plat et laissez-le tiédir juste assez pour pouvoir le prendre en main.
-    es: Desmenuza el atún con la mayonesa y la salsa de soja. Extiende el arroz en una fuente y deja que se temple hasta que puedas manipularlo sin quemarte.
+    es: Desmenuza el atún y mézclalo con la mayonesa y la salsa de soja. Extiende el arroz en una fuente y deja que se temple hasta que puedas manipularlo sin quemarte.
   - uses: [salt]
     en: Wet your palms and rub them with a little of the salt. Take a tangerine-sized scoop of rice, hollow it, add a spoonful of tuna and close the rice over it.
     fr: Mouillez vos paumes et frottez-les d'un peu de sel. Prenez une boule de riz grosse comme une clémentine, creusez-la, garnissez-la d'une cuillerée de thon et refermez-la.

@@ -49,7 +49,7 @@ steps:
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Heat the remaining coconut oil in a frying pan over medium heat and let the cumin crackle. Add the ginger, chilies and peas and stir for 3 minutes, until the peas are hot.
     fr: Chauffez le reste de l'huile de coco à feu moyen dans une poêle et faites-y crépiter le cumin. Ajoutez le gingembre, les piments et les petits pois, et remuez 3 minutes, jusqu'à ce que les petits pois soient chauds.
-    es: Calienta el resto del aceite de coco en una sartén a fuego medio y deja que crepite el comino. Añade el jengibre, las guindillas y los guisantes y rehoga 3 minutos, hasta que los guisantes estén calientes.
+    es: Calienta el resto del aceite de coco en una sartén a fuego medio, echa el comino y deja que crepite. Añade el jengibre, las guindillas y los guisantes y rehoga 3 minutos, hasta que los guisantes estén calientes.
   - uses: [garam-masala, salt 2/3, lemon-juice, cilantro]
     timers: [{en: Filling, fr: Farce à refroidir, es: Relleno}]
     en: Stir in the potatoes, garam masala and remaining salt. Off the heat, add the lemon juice and cilantro, then spread on a plate for 15 minutes, until cool.
