@@ -36,7 +36,7 @@ steps:
   - uses: [bread-flour, yeast, sugar, salt, milk, vegetable-oil]
     timers: [{en: Knead dough, fr: Pétrissage de la pâte, es: Amasado}, {en: Dough rising, fr: Pousse de la pâte, es: Levado de la masa}]
     en: Knead the bread flour, yeast, sugar, salt, milk and oil for 10 minutes, until soft and smooth. Cover and let rise for 75 minutes, until doubled.
-    fr: Pétrissez la farine de force, la levure, le sucre, le sel, le lait et l'huile 10 minutes, jusqu'à obtenir une pâte souple et lisse. Couvrez et laissez-la lever 75 minutes, jusqu'à ce qu'elle ait doublé.
+    fr: Pétrissez la farine de force, la levure, le sucre, le sel, le lait et l'huile 10 minutes, jusqu'à obtenir une pâte souple et lisse. Couvrez-la et laissez-la lever 75 minutes, jusqu'à ce qu'elle ait doublé.
     es: Amasa la harina de fuerza, la levadura, el azúcar, la sal, la leche y el aceite 10 minutos, hasta tener una masa blanda y lisa. Tapa y deja levar 75 minutos, hasta que doble su volumen.
   - uses: [mozzarella, feta, yogurt]
     en: Heat the oven to 240 °C (475 °F). Mash the mozzarella, feta and yogurt together into a moist, lumpy filling.
@@ -44,7 +44,7 @@ steps:
     es: Precalienta el horno a 240 °C (475 °F). Aplasta juntos la mozzarella, el queso feta y el yogur hasta tener un relleno húmedo y grumoso.
   - uses: [flour]
     en: Cut one piece of dough per person. With a little flour, roll each into an oval 28 cm (11 inches) long and lay on lined baking sheets. Roll the long edges inward and twist the ends firmly to make a boat.
-    fr: Détaillez un pâton par personne. Abaissez les pâtons, avec un peu de farine, en ovales de 28 cm (11 po) de long et posez-les sur des plaques couvertes de papier cuisson. Roulez les grands bords vers l'intérieur et torsadez les pointes pour former des barques.
+    fr: Détaillez un pâton par personne. Abaissez les pâtons, avec un peu de farine, en ovales de 28 cm (11 po) de long et posez-les sur des plaques couvertes de papier cuisson. Roulez les grands bords vers l'intérieur et torsadez fermement les pointes pour former des barques.
     es: Corta una porción de masa por persona. Con algo de harina, estira las porciones hasta formar óvalos de 28 cm (11 pulgadas) de largo y pásalos a bandejas forradas. Enrolla los lados largos hacia dentro y retuerce bien las puntas para formar una barca.
   - timers: [{en: "Boats, rising", fr: Pousse des barques, es: Reposo de las barcas}, {en: Khachapuri, fr: Khatchapouri, es: Jachapuri}]
     en: Open the boats wide, fill with the cheese and rest for 15 minutes, until the rims puff. Bake for 12–14 minutes, until the crust is golden and the cheese bubbles.

@@ -40,18 +40,18 @@ ingredients:
   - {item: yogurt, amount: to serve}
 steps:
   - uses: [potato]
-    timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}, {en: "Potatoes, cooling", fr: Pommes de terre à refroidir, es: Enfriar las patatas}]
+    timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}, {en: "Potatoes, cooling", fr: Repos des pommes de terre, es: Enfriar las patatas}]
     en: Boil the potatoes whole in their skins for 25–30 minutes, until a knife slides to the center. Drain and leave for 20 minutes, until dry and cool.
-    fr: Faites cuire à l'eau les pommes de terre entières, avec la peau, 25 à 30 minutes, jusqu'à ce qu'un couteau y entre sans effort. Égouttez et laissez-les sécher et refroidir 20 minutes.
+    fr: Faites cuire à l'eau les pommes de terre entières, avec la peau, 25 à 30 minutes, jusqu'à ce qu'un couteau y entre sans effort. Égouttez-les et laissez-les sécher et refroidir 20 minutes.
     es: Cuece las patatas enteras y con piel de 25 a 30 minutos, hasta que el cuchillo entre sin esfuerzo. Escúrrelas y déjalas 20 minutos, hasta que estén secas y frías.
   - uses: [whole-wheat-flour, salt 1/3, water, vegetable-oil]
     timers: [{en: Knead dough, fr: Pétrissage de la pâte, es: Amasado}, {en: Dough, fr: Repos de la pâte, es: Reposo de la masa}]
     en: While they cook, knead the whole wheat flour, a third of the salt, the water and the oil for 6 minutes, until as soft as an earlobe. Cover and rest for 30 minutes, until it stretches easily.
-    fr: Pendant leur cuisson, pétrissez la farine complète, un tiers du sel, l'eau et l'huile 6 minutes, jusqu'à ce que la pâte soit très souple. Couvrez et laissez-la reposer 30 minutes, jusqu'à ce qu'elle s'étire facilement.
+    fr: Pendant leur cuisson, pétrissez la farine complète, un tiers du sel, l'eau et l'huile 6 minutes, jusqu'à ce que la pâte soit très souple. Couvrez-la et laissez-la reposer 30 minutes, jusqu'à ce qu'elle s'étire facilement.
     es: Mientras se cuecen, amasa la harina integral, un tercio de la sal, el agua y el aceite 6 minutos, hasta que la masa esté blanda como el lóbulo de la oreja. Tapa y deja 30 minutos, hasta que se estire con facilidad.
   - uses: [green-chili, ginger, cilantro, garam-masala, ground-cumin, lemon-juice, salt 2/3]
     en: Peel and grate the potatoes, since any lump would tear the dough. Mix with the chilies, ginger, cilantro, garam masala, cumin, lemon juice and remaining salt.
-    fr: Pelez et râpez les pommes de terre, car le moindre morceau percerait la pâte. Ajoutez les piments, le gingembre, la coriandre, le garam masala, le cumin, le jus de citron et le reste du sel.
+    fr: Pelez et râpez les pommes de terre, car le moindre morceau percerait la pâte. Mélangez la pulpe obtenue avec les piments, le gingembre, la coriandre, le garam masala, le cumin, le jus de citron et le reste du sel.
     es: Pela y ralla las patatas, porque cualquier grumo rompería la masa. Mézclalas con las guindillas, el jengibre, el cilantro, el garam masala, el comino, el zumo de limón y el resto de la sal.
   - en: Shape the dough into egg-sized balls and the filling into as many again. Flatten a ball of dough to the size of your palm, set a ball of filling on it, pleat the edges over and pinch shut.
     fr: Formez des boules de pâte de la taille d'un œuf, et autant de boules de farce. Aplatissez chaque boule de pâte à la taille de la paume, posez la farce dessus, refermez en bourse et pincez.
@@ -67,5 +67,5 @@ steps:
   - uses: [butter, yogurt]
     timers: [{en: "Paratha, buttered", fr: Paratha au beurre, es: Dorar el paratha}]
     en: Brush both sides with butter and cook for 2 minutes more, turning and pressing the edges, until crisp with brown patches. Keep in a cloth while you cook the others, and serve with yogurt.
-    fr: Badigeonnez chaque face de beurre et cuisez encore 2 minutes, en le retournant et en pressant les bords, jusqu'à ce qu'il soit croustillant et tacheté. Gardez-le dans un torchon, cuisez les autres et servez avec du yaourt.
+    fr: Badigeonnez de beurre chaque face du paratha et cuisez-le encore 2 minutes, en le retournant et en pressant les bords, jusqu'à ce qu'il soit croustillant et tacheté. Gardez-le dans un torchon, cuisez les autres et servez avec du yaourt.
     es: Pinta ambas caras con mantequilla y cocina 2 minutos más, dándole la vuelta y presionando los bordes, hasta que esté crujiente y tostado. Guárdalo en un paño, haz los demás y sirve con yogur.

@@ -41,7 +41,7 @@ steps:
   - uses: [pumpkin-seeds]
     timers: [{en: Seeds, fr: Graines, es: Pipas}]
     en: Shake the pumpkin seeds in a small dry pan over medium heat for 2–3 minutes, until they swell and start to pop. Tip onto a saucer.
-    fr: Faites griller les graines de courge à sec 2 à 3 minutes à feu moyen, jusqu'à ce qu'elles gonflent et crépitent. Versez-les dans une soucoupe.
+    fr: Faites griller les graines de courge à sec 2 à 3 minutes à feu moyen, en secouant la poêle, jusqu'à ce qu'elles gonflent et crépitent. Versez-les dans une soucoupe.
     es: Tuesta las pipas de calabaza en una sartén sin aceite a fuego medio de 2 a 3 minutos, hasta que se hinchen y empiecen a saltar. Pásalas a un platito.
   - uses: [avocado, lime 1/2, salt]
     en: Scoop the avocado flesh into a bowl and crush it with the rest of the lime and the salt, leaving plenty of chunks.

@@ -51,7 +51,7 @@ steps:
   - uses: [hazelnuts, brown-sugar 1/4]
     timers: [{en: Oatmeal, fr: Gratin, es: Avena}]
     en: Fan the pear slices on top and scatter with the hazelnuts and remaining sugar. Bake for 35–40 minutes, until golden and set in the center.
-    fr: Disposez les lamelles de poire en éventail, parsemez de noisettes et du reste de cassonade. Enfournez 35 à 40 minutes, jusqu'à ce que le dessus soit doré et le centre pris.
+    fr: Disposez les lamelles de poire en éventail sur l'avoine, puis parsemez de noisettes et du reste de cassonade. Enfournez 35 à 40 minutes, jusqu'à ce que le dessus soit doré et le centre pris.
     es: Coloca las láminas de pera en abanico y esparce las avellanas y el azúcar restante. Hornea de 35 a 40 minutos, hasta que la avena esté dorada y cuajada en el centro.
   - uses: [yogurt]
     timers: [{en: "Oatmeal, resting", fr: Repos du gratin, es: Reposo de la avena}]

@@ -39,7 +39,7 @@ ingredients:
 steps:
   - uses: [flour, yeast, sugar, salt, milk, egg, butter]
     en: Mix the flour, yeast, sugar and salt in a large bowl. Whisk in the milk and egg yolks until smooth, then the butter. Keep the whites in a clean bowl.
-    fr: Mélangez la farine, la levure, le sucre et le sel dans un grand saladier. Incorporez au fouet le lait et les jaunes d'œufs, puis le beurre. Réservez les blancs dans un bol bien propre.
+    fr: Mélangez la farine, la levure, le sucre et le sel dans un grand saladier. Incorporez au fouet le lait et les jaunes d'œufs jusqu'à obtenir une pâte lisse, puis le beurre. Réservez les blancs dans un bol bien propre.
     es: Mezcla la harina, la levadura, el azúcar y la sal en un bol grande. Añade batiendo la leche y las yemas hasta que no queden grumos, y después la mantequilla. Guarda las claras en un bol limpio.
   - timers: [{en: Batter, fr: Pousse de la pâte, es: Levado de la masa}]
     en: Cover and leave in a warm place for 35 minutes, until bubbly and nearly doubled.

@@ -41,7 +41,7 @@ steps:
   - uses: [chickpea-flour, cumin-seeds, turmeric, salt 3/4, water 5/6]
     timers: [{en: Batter, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Mix the chickpea flour, cumin, turmeric and most of the salt. Gradually whisk in most of the water, keeping a little for the chutney. Rest for 20 minutes, until smooth and like pouring cream.
-    fr: Mélangez la farine de pois chiche, le cumin, le curcuma et les trois quarts du sel. Réservez un peu d'eau pour le chutney et délayez avec le reste. Laissez reposer 20 minutes, jusqu'à ce que la pâte soit lisse et nappante.
+    fr: Mélangez la farine de pois chiche, le cumin, le curcuma et les trois quarts du sel. Réservez un peu d'eau pour le chutney et incorporez le reste petit à petit, au fouet. Laissez reposer 20 minutes, jusqu'à ce que la pâte soit lisse et nappante.
     es: Mezcla la harina de garbanzo, el comino, la cúrcuma y la mayor parte de la sal. Añade el agua poco a poco, batiendo, y guarda un poco para el chutney. Deja reposar 20 minutos, hasta que la masa quede lisa como una crema ligera.
   - uses: [cilantro, mint, green-chili 1/2, ginger 1/2, lime-juice, salt 1/4, water 1/6]
     en: Blend the cilantro, stems included, with the mint, half the chilies, half the ginger, the lime juice and the remaining salt and water, to a smooth green chutney.
@@ -49,7 +49,7 @@ steps:
     es: Tritura el cilantro con sus tallos, la menta, la mitad de las guindillas y del jengibre, el zumo de lima y el resto de la sal y del agua, hasta tener un chutney fino.
   - uses: [red-onion, tomato, green-chili 1/2, ginger 1/2]
     en: Stir the onion, tomato and the rest of the chilies and ginger into the batter.
-    fr: Ajoutez à la pâte l'oignon, la tomate et le reste des piments et du gingembre.
+    fr: Incorporez à la pâte l'oignon, la tomate et le reste des piments et du gingembre.
     es: Incorpora a la masa la cebolla, el tomate y el resto de las guindillas y del jengibre.
   - uses: [vegetable-oil]
     timers: [{en: "Chilla, flip", fr: Galette à retourner, es: Primera cara}]

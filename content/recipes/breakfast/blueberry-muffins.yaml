@@ -43,7 +43,7 @@ steps:
     es: Mezcla la harina, la levadura y la sal en un bol grande. Añade los arándanos y remueve para enharinarlos.
   - uses: [egg, sugar, butter, yogurt, milk, lemon-zest]
     en: In another bowl, beat the eggs with the sugar until frothy, then beat in the butter, yogurt, milk and lemon zest.
-    fr: À part, fouettez les œufs avec le sucre jusqu'à ce qu'ils moussent, puis ajoutez le beurre, le yaourt, le lait et le zeste de citron.
+    fr: À part, fouettez les œufs avec le sucre jusqu'à ce que le mélange mousse, puis incorporez le beurre, le yaourt, le lait et le zeste de citron.
     es: En otro bol, bate los huevos con el azúcar hasta que espumen y agrega la mantequilla, el yogur, la leche y la ralladura de limón.
   - uses: [brown-sugar]
     en: Fold the wet mixture into the dry just until the flour disappears; the batter will be thick. Fill the liners to the rim and sprinkle with the brown sugar.

@@ -43,7 +43,7 @@ steps:
   - uses: [egg, salt, cheddar]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Lower the heat, pour in the eggs with the salt and fold for 2 minutes, until set with no liquid left. Stir in the cheddar, tip onto a plate and wipe the pan.
-    fr: Baissez le feu, versez les œufs avec le sel et remuez 2 minutes, jusqu'à ce qu'ils soient bien pris. Ajoutez le cheddar, débarrassez dans une assiette et essuyez la poêle.
+    fr: Baissez le feu, versez les œufs avec le sel et remuez 2 minutes, jusqu'à ce qu'ils soient bien pris. Incorporez le cheddar, débarrassez dans une assiette et essuyez la poêle.
     es: Baja el fuego, vierte los huevos con la sal y remueve 2 minutos, hasta que cuajen del todo. Incorpora el cheddar, pasa el relleno a un plato y limpia la sartén.
   - uses: [flour-tortilla, avocado, hot-sauce]
     en: Warm the tortillas, the largest you can buy, in the pan until supple. Pile the filling, avocado and hot sauce just below the center, fold in the sides and roll up tightly.

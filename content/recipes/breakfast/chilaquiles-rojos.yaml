@@ -41,7 +41,7 @@ steps:
   - uses: [guajillo-chili]
     timers: [{en: Chilies, fr: Piments, es: Chiles}]
     en: Tear open the guajillo chilies and discard the stems and seeds. Toast in a dry saucepan over medium heat for 1 minute, turning, until fragrant. Do not let them blacken, or the sauce will be bitter.
-    fr: Ouvrez les piments guajillo et retirez queues et graines. Grillez-les à sec 1 minute à feu moyen dans une casserole, jusqu'à ce qu'ils embaument. Noircis, ils rendraient la sauce amère.
+    fr: Ouvrez les piments guajillo et retirez queues et graines. Grillez les piments à sec 1 minute à feu moyen dans une casserole, en les retournant, jusqu'à ce qu'ils embaument. Noircis, ils rendraient la sauce amère.
     es: Abre los chiles guajillos y quítales el rabito y las semillas. Tuéstalos en un cazo sin aceite a fuego medio 1 minuto, girándolos, hasta que suelten su aroma. Si se queman, la salsa amargará.
   - uses: [tomato, onion 3/4, garlic-clove, water]
     timers: [{en: Tomatoes and chilies, fr: Tomates et piments, es: Tomates y chiles}]

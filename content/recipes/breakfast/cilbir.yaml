@@ -37,7 +37,7 @@ ingredients:
 steps:
   - uses: [greek-yogurt, garlic-clove, salt]
     en: Put a wide, deep pan of water on to heat. Beat the yogurt with the garlic and salt until silky. Spread it in warm shallow bowls, making a hollow for the eggs.
-    fr: Faites chauffer de l'eau dans une sauteuse profonde. Fouettez le yaourt avec l'ail et le sel jusqu'à ce qu'il soit soyeux. Étalez-le dans des assiettes creuses tièdes en ménageant un puits pour les œufs.
+    fr: Faites chauffer de l'eau dans une sauteuse profonde. Fouettez le yaourt avec l'ail et le sel jusqu'à obtenir une crème soyeuse. Étalez-la dans des assiettes creuses tièdes en ménageant un puits pour les œufs.
     es: Pon a calentar agua en una cazuela ancha. Bate el yogur con el ajo y la sal hasta que quede sedoso. Extiéndelo en platos hondos templados y haz un hueco para los huevos.
   - uses: [white-wine-vinegar, egg]
     en: When the water is at a bare simmer, add the vinegar. Crack each egg into a cup. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.
@@ -50,7 +50,7 @@ steps:
   - uses: [butter, chili-flakes, paprika]
     timers: [{en: Butter, fr: Beurre, es: Mantequilla}]
     en: While the eggs poach, cook the butter in a small pan over medium heat for 2–3 minutes, until it smells nutty and shows brown specks. Off the heat, swirl in the chili flakes and paprika.
-    fr: Pendant que les œufs pochent, chauffez le beurre 2 à 3 minutes à feu moyen dans une petite casserole, jusqu'à ce qu'il soit noisette. Hors du feu, ajoutez le piment et le paprika.
+    fr: Pendant que les œufs pochent, chauffez le beurre 2 à 3 minutes à feu moyen dans une petite casserole, jusqu'à ce qu'il soit noisette. Hors du feu, incorporez le piment et le paprika.
     es: Mientras se escalfan los huevos, calienta la mantequilla en un cazo a fuego medio de 2 a 3 minutos, hasta que huela a avellana y tenga motas tostadas. Fuera del fuego, añade los copos de guindilla y el pimentón.
   - uses: [dill, country-bread]
     en: Nestle the eggs in the yogurt, pour over the warm red butter and scatter with dill. Serve with bread for mopping.

@@ -57,10 +57,10 @@ steps:
     es: Tapa y deja levar 45 minutos, hasta que los rollos se hinchen y se toquen. Hacia el final, precalienta el horno a 180 °C (350 °F).
   - timers: [{en: Rolls, fr: Brioches, es: Rollos}]
     en: Bake for 24–28 minutes, until light golden and the middle rolls spring back when pressed.
-    fr: Enfournez 24 à 28 minutes, jusqu'à ce qu'elles soient blondes et que celles du centre résistent sous le doigt.
+    fr: Enfournez 24 à 28 minutes, jusqu'à ce que les brioches soient blondes et que celles du centre résistent sous le doigt.
     es: Hornea de 24 a 28 minutos, hasta que estén algo dorados y los del centro recuperen la forma al presionarlos.
   - uses: [cream-cheese, powdered-sugar, vanilla]
-    timers: [{en: "Rolls, cooling", fr: Brioches à tiédir, es: Templar los rollos}]
+    timers: [{en: "Rolls, cooling", fr: Repos des brioches, es: Templar los rollos}]
     en: Cool for 10 minutes, until warm rather than hot. Beat the cream cheese, powdered sugar and vanilla smooth and spread over the rolls.
     fr: Laissez-les tiédir 10 minutes. Battez le fromage frais, le sucre glace et la vanille en une crème lisse et étalez-la sur les brioches.
     es: Deja que se templen 10 minutos. Bate el queso crema, el azúcar glas y la vainilla hasta obtener un glaseado liso y extiéndelo sobre los rollos.

@@ -42,7 +42,7 @@ steps:
   - uses: [butter 1/2]
     timers: [{en: Kneading in the butter, fr: Pétrissage avec le beurre, es: Segundo amasado}, {en: First rise, fr: Première pousse, es: Primer levado}]
     en: Add half the butter bit by bit and knead for 8 minutes, until smooth and clearing the bowl. Cover and leave in a warm place for 90 minutes, until doubled.
-    fr: Ajoutez peu à peu la moitié du beurre et pétrissez 8 minutes, jusqu'à ce que la pâte soit lisse et se décolle. Couvrez et laissez-la lever 90 minutes au chaud, jusqu'à ce qu'elle ait doublé.
+    fr: Ajoutez peu à peu la moitié du beurre et pétrissez 8 minutes, jusqu'à ce que la pâte soit lisse et se décolle des parois. Couvrez-la et laissez-la lever 90 minutes au chaud, jusqu'à ce qu'elle ait doublé.
     es: Añade poco a poco la mitad de la mantequilla y amasa 8 minutos, hasta que la masa esté lisa y se despegue del bol. Tapa y deja en un sitio cálido 90 minutos, hasta que doble su volumen.
   - uses: [butter 1/2, powdered-sugar, flour, vanilla, cocoa]
     en: For the crust, work the remaining butter, powdered sugar, all-purpose flour and vanilla into a paste like modeling clay. Knead the cocoa into half of it. Keep covered somewhere cool.

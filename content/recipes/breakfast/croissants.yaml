@@ -40,7 +40,7 @@ steps:
     es: Entre hojas de papel de horno, golpea y estira el resto de la mantequilla fría en un cuadrado de 1 cm (½ pulgada) de grosor. Refrigera 15 minutos, hasta que esté fría pero se doble sin romperse.
   - uses: [flour]
     en: On a counter dusted with flour, roll the dough to a square half as wide again as the butter. Set the butter on it like a diamond, fold the corners over to meet and pinch the seams shut.
-    fr: Sur un plan de travail saupoudré de farine, abaissez la pâte en un carré d'une fois et demie la largeur du beurre. Posez le beurre en losange, rabattez les coins vers le centre et soudez bien.
+    fr: Sur un plan de travail saupoudré de farine, abaissez la pâte en un carré d'une fois et demie la largeur du beurre. Posez le beurre dessus, en losange, rabattez les coins de la pâte vers le centre et soudez bien.
     es: En la encimera con un poco de harina, estira la masa en un cuadrado de una vez y media el ancho de la mantequilla. Pon esta encima, girada como un rombo, dobla las esquinas de la masa hacia el centro y sella las juntas.
   - timers: [{en: Chill after first fold, fr: Repos après le premier tour, es: Primer pliegue}]
     en: Roll into a long strip 8 mm (⅓ inch) thick, brush off loose flour and fold like a letter. Wrap and chill for 40 minutes, until firm. Whenever the butter feels soft, stop and chill.

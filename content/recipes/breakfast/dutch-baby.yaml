@@ -41,7 +41,7 @@ steps:
     es: Bate con varillas los huevos, la leche, la harina, el azúcar, la ralladura de limón y la sal hasta tener una masa líquida y sin grumos. Déjala 20 minutos, hasta que baje la espuma y el horno esté bien caliente.
   - uses: [butter]
     en: With oven mitts, take out the skillet and swirl the butter in it until melted and foaming up the sides. Pour the batter into the center all at once.
-    fr: Sortez la poêle avec des maniques et ajoutez le beurre. Inclinez-la en tous sens jusqu'à ce qu'il fonde, mousse et nappe les parois. Versez toute la pâte au centre, d'un coup.
+    fr: Avec des maniques, sortez la poêle, déposez-y le beurre et inclinez-la en tous sens jusqu'à ce que le beurre fonde, mousse et nappe les parois. Versez toute la pâte au centre, d'un coup.
     es: Saca la sartén con manoplas y derrite en ella la mantequilla, moviéndola, hasta que espume y cubra las paredes. Vierte toda la masa de golpe en el centro.
   - timers: [{en: Dutch baby, fr: Crêpe, es: Tortita}]
     en: Bake for 15–18 minutes without opening the door, until the sides have climbed above the rim and are deep brown.

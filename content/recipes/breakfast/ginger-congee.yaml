@@ -48,7 +48,7 @@ steps:
     en: Toward the end, sear the shiitake mushrooms in the vegetable oil over medium-high heat for 6 minutes, until browned. Add half the soy sauce and toss until it is absorbed.
     fr: Vers la fin de la cuisson, faites dorer les shiitakés dans l'huile neutre 6 minutes à feu assez vif. Ajoutez la moitié de la sauce soja et remuez jusqu'à ce qu'elle soit absorbée.
     es: Hacia el final, saltea las setas en el aceite de girasol a fuego medio-alto 6 minutos, hasta que se doren. Añade la mitad de la salsa de soja y remueve hasta que la absorban.
-  - timers: [{en: Whisk congee, fr: Congee à fouetter, es: Batir el congee}]
+  - timers: [{en: Whisk congee, fr: Congee au fouet, es: Batir el congee}]
     en: Whisk the congee briskly for 1 minute, until the rice breaks down and it pours like a creamy soup.
     fr: Fouettez vivement le congee 1 minute, jusqu'à ce que le riz se défasse et donne un velouté.
     es: Bate el congee con unas varillas 1 minuto, hasta que el arroz se deshaga y quede como una crema.

@@ -44,12 +44,12 @@ steps:
     es: Forra una bandeja y pinta el papel con aceite. Corta una pieza de masa por ración y forma bolas tensas. Atraviesa cada una con el pulgar y abre el agujero hasta 5 cm (2 pulgadas), porque luego encoge.
   - timers: [{en: "Rings, rising", fr: Pousse des anneaux, es: Reposo de los aros}]
     en: Set the rings on the sheet, cover and leave for 20–25 minutes, until slightly puffed and one floats in a bowl of cold water. Meanwhile, put a wide pot of water on to boil and heat the oven to 220 °C (425 °F).
-    fr: Laissez les anneaux 20 à 25 minutes à couvert sur la plaque, jusqu'à ce qu'ils aient un peu gonflé et que l'un d'eux flotte dans un bol d'eau froide. Pendant ce temps, commencez à chauffer l'eau de pochage et préchauffez le four à 220 °C (425 °F).
+    fr: Laissez les anneaux 20 à 25 minutes à couvert sur la plaque, jusqu'à ce qu'ils aient un peu gonflé et que l'un d'eux flotte dans un bol d'eau froide. Pendant ce temps, mettez de l'eau à bouillir dans un large faitout et préchauffez le four à 220 °C (425 °F).
     es: Deja los aros tapados en la bandeja de 20 a 25 minutos, hasta que se hinchen un poco y uno de ellos flote en un bol de agua fría. Mientras, pon a hervir agua en una olla ancha y precalienta el horno a 220 °C (425 °F).
   - uses: [brown-sugar 2/3, baking-soda]
     timers: [{en: Boil bagels, fr: Pochage des bagels, es: Escaldar los bagels}]
     en: When the water boils, add the remaining sugar and the baking soda, which will foam. Simmer the bagels a few at a time for 90 seconds, turning halfway, until swollen and taut.
-    fr: Faites bouillir de l'eau dans un large faitout et ajoutez le reste de cassonade et le bicarbonate, qui va mousser. Pochez les bagels en plusieurs fois, 90 secondes, en les retournant à mi-cuisson, jusqu'à ce qu'ils soient gonflés.
+    fr: Quand l'eau bout, ajoutez le reste de cassonade et le bicarbonate, qui va mousser. Pochez les bagels 90 secondes dans l'eau frémissante, quelques-uns à la fois, en les retournant à mi-cuisson, jusqu'à ce qu'ils soient gonflés et bien lisses.
     es: Cuando hierva el agua, añade el resto del azúcar y el bicarbonato, que hará espuma. Escalda los bagels por tandas 90 segundos, dándoles la vuelta a media cocción, hasta que estén hinchados y tersos.
   - uses: [sesame-seeds]
     timers: [{en: Bake bagels, fr: Bagels au four, es: Hornear los bagels}]

@@ -54,7 +54,7 @@ steps:
     fr: Poursuivez la cuisson 15 à 18 minutes sans remuer, jusqu'à ce que tout soit doré. Le granola est encore mou à ce stade.
     es: Hornea de 15 a 18 minutos más sin remover, hasta que esté dorada por igual. Aún se notará blanda.
   - uses: [raisins, oat-milk]
-    timers: [{en: "Granola, cooling", fr: Granola à refroidir, es: Enfriar la granola}]
+    timers: [{en: "Granola, cooling", fr: Refroidissement du granola, es: Enfriar la granola}]
     en: Cool on the sheet for 30 minutes, until crisp. Break it up, mix in the raisins and serve with oat milk. Keep the rest in an airtight jar.
     fr: Laissez refroidir 30 minutes sur la plaque, jusqu'à ce que le granola croustille. Cassez-le, ajoutez les raisins secs et servez avec de la boisson à l'avoine. Gardez le reste en bocal hermétique.
     es: Deja enfriar en la bandeja 30 minutos, hasta que la granola esté crujiente. Trocéala, añade las pasas y sirve con bebida de avena. Guarda el resto en un tarro hermético.

@@ -48,7 +48,7 @@ steps:
     fr: Faites fondre une partie du beurre à feu moyen dans une grande poêle. Égouttez les tranches et faites-les cuire 3 minutes, jusqu'à ce que le dessous soit doré.
     es: Derrite parte de la mantequilla a fuego medio en una sartén grande. Escurre las rebanadas y cocínalas 3 minutos, hasta que se doren por debajo.
   - uses: [sugar 1/2]
-    timers: [{en: Sugared side, fr: Pain à caraméliser, es: Caramelizar las tostadas}]
+    timers: [{en: Sugared side, fr: Caramélisation du pain, es: Caramelizar las tostadas}]
     en: Sprinkle the tops with some of the remaining sugar, flip and cook for 2–3 minutes, until caramelized and set in the middle. Wipe the pan and repeat with the other slices.
     fr: Saupoudrez d'une partie du sucre restant, retournez et laissez caraméliser 2 à 3 minutes, jusqu'à ce que le cœur soit pris. Essuyez la poêle et recommencez avec les autres tranches.
     es: Espolvoréalas con parte del azúcar restante, dales la vuelta y deja que se caramelicen de 2 a 3 minutos, hasta que cuaje el centro. Limpia la sartén y repite con las demás.

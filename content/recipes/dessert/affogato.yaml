@@ -34,7 +34,7 @@ steps:
   - uses: [hazelnuts]
     timers: [{en: Hazelnuts, fr: Noisettes, es: Avellanas}]
     en: Meanwhile, shake the hazelnuts in a dry pan over medium heat for 4 minutes, until fragrant. Rub off the loose skins in a cloth and chop roughly.
-    fr: Pendant ce temps, torréfiez les noisettes 4 minutes à sec, à feu moyen, jusqu'à ce qu'elles embaument. Frottez-les dans un torchon pour ôter la peau et concassez-les.
+    fr: Pendant ce temps, torréfiez les noisettes 4 minutes à sec, à feu moyen, en secouant la poêle, jusqu'à ce qu'elles embaument. Frottez-les dans un torchon pour ôter la peau et concassez-les.
     es: Mientras, tuesta las avellanas en una sartén sin grasa a fuego medio 4 minutos, hasta que suelten su aroma. Frótalas con un paño para quitar la piel y trocéalas.
   - uses: [coffee]
     en: Brew the coffee at the last moment, in an espresso machine or moka pot, and pour it over the ice cream at the table.

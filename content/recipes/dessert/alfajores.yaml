@@ -36,7 +36,7 @@ steps:
   - uses: [butter, powdered-sugar, egg-yolk, vanilla, lemon-zest]
     timers: [{en: Butter and sugar, fr: Beurre et sucre, es: Mantequilla y azúcar}]
     en: Beat the butter and sugar for 3 minutes, until pale and fluffy. Beat in the yolks, vanilla and lemon zest.
-    fr: Battez le beurre et le sucre glace 3 minutes, jusqu'à obtenir une crème pâle et légère. Ajoutez les jaunes, la vanille et le zeste.
+    fr: Battez le beurre et le sucre glace 3 minutes, jusqu'à obtenir une crème pâle et légère. Incorporez les jaunes, la vanille et le zeste en battant.
     es: Bate la mantequilla y el azúcar glas 3 minutos, hasta que blanqueen y esponjen. Añade las yemas, la vainilla y la ralladura.
   - uses: [cornstarch, flour, baking-powder, salt]
     timers: [{en: Dough, fr: Pâte au frais, es: Enfriar la masa}]

@@ -42,13 +42,13 @@ steps:
     es: Precalienta el horno a 200 °C (400 °F) con una bandeja en la posición más baja. Mezcla las manzanas con el azúcar, la maicena, la canela y el zumo de limón.
   - uses: [egg]
     en: Roll both pieces of dough 3 mm (⅛ inch) thick between sheets of parchment. Line a {pan} pie pan with one, pack in the apples and cover with the other. Trim, crimp, brush with egg and cut a few vents.
-    fr: Abaissez les pâtons à 3 mm (⅛ po) entre des feuilles de papier cuisson. Foncez un moule à tourte de {pan} avec l'un, tassez-y les pommes et couvrez de l'autre. Égalisez et pincez les bords, dorez à l'œuf et entaillez le dessus.
+    fr: Abaissez les pâtons à 3 mm (⅛ po) entre des feuilles de papier cuisson. Foncez un moule à tourte de {pan} avec l'un, tassez-y les pommes et couvrez avec l'autre. Égalisez et pincez les bords, dorez à l'œuf et entaillez le dessus.
     es: Entre hojas de papel de horno, estira las porciones de masa hasta dejarlas de 3 mm (⅛ de pulgada) de grosor. Forra un molde de {pan} con una de ellas, llénalo de manzana y cubre con la otra. Recorta y sella el borde, pinta con huevo y haz unos cortes para que salga el vapor.
   - timers: [{en: "Pie, turn oven down", fr: "Tourte, baisser le four", es: "Pastel, bajar el horno"}, {en: Pie, fr: Tourte, es: Pastel}]
     en: Bake on the hot sheet pan for 20 minutes. Lower the oven to 180 °C (350 °F) and bake for 45 minutes more, until deep golden with juices bubbling through the vents.
     fr: Enfournez 20 minutes sur la plaque chaude. Baissez à 180 °C (350 °F) et poursuivez 45 minutes, jusqu'à ce que la pâte soit bien dorée et que le jus bouillonne par les entailles.
     es: Hornea 20 minutos sobre la bandeja caliente. Baja el horno a 180 °C (350 °F) y hornea 45 minutos más, hasta que el pastel esté bien dorado y el jugo burbujee por los cortes.
-  - timers: [{en: Cooling pie, fr: Tourte à refroidir, es: Enfriar el pastel}]
+  - timers: [{en: Cooling pie, fr: Refroidissement de la tourte, es: Enfriar el pastel}]
     en: Cool on a rack for 2 hours, so that the juices set before you slice it.
     fr: Laissez refroidir 2 heures sur une grille, pour que le jus prenne avant la découpe.
     es: Antes de cortarlo, deja enfriar el pastel 2 horas sobre una rejilla, para que el jugo cuaje.

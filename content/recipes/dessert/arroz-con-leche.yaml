@@ -40,7 +40,7 @@ steps:
     es: Pon el arroz sin lavar, el agua y la sal en una cazuela ancha de fondo grueso. Cuece a fuego medio 5 minutos, hasta que casi no quede agua.
   - uses: [lemon, milk, cinnamon-stick]
     en: Pare the lemon peel in strips, leaving the bitter pith behind. Add it with the milk and cinnamon stick and bring to a simmer, stirring.
-    fr: Prélevez le zeste du citron en rubans, sans la peau blanche. Ajoutez-le avec le lait et le bâton de cannelle, et portez à frémissement en remuant.
+    fr: Prélevez le zeste du citron en rubans, sans la peau blanche. Ajoutez ces rubans au riz avec le lait et le bâton de cannelle, et portez à frémissement en remuant.
     es: Saca la piel del limón en tiras, sin la parte blanca. Añádela con la leche y la rama de canela, y remueve hasta que rompa a hervir.
   - timers: [{en: Rice in milk, fr: Riz au lait, es: Arroz con leche}]
     en: Cook uncovered over low heat for 35–40 minutes, scraping the bottom often, until the grains are completely soft and the milk is like cream. Add a splash of hot water if it thickens too soon.

@@ -30,7 +30,7 @@ ingredients:
 steps:
   - uses: [strawberry]
     en: Rinse the strawberries before hulling them, so that they take in no water. Pat dry, then halve the small ones and quarter the large.
-    fr: Rincez les fraises avant de les équeuter, pour qu'elles ne se gorgent pas d'eau. Épongez-les et coupez-les en moitiés ou en quartiers selon leur taille.
+    fr: Rincez les fraises avant de les équeuter, pour qu'elles ne se gorgent pas d'eau. Épongez-les et coupez-les en deux ou en quartiers selon leur taille.
     es: Lava las fresas antes de quitarles el rabito, para que no absorban agua. Sécalas y córtalas en mitades o en cuartos, según su tamaño.
   - uses: [sugar, balsamic-vinegar]
     timers: [{en: Strawberries, fr: Fraises, es: Macerar las fresas}]

@@ -44,7 +44,7 @@ steps:
     en: Sift in the flour, baking soda, cinnamon and salt and fold just until no dry flour shows. Scrape into the pan.
     fr: Tamisez au-dessus la farine, le bicarbonate, la cannelle et le sel, et mélangez juste assez pour les incorporer. Versez dans le moule.
     es: Tamiza encima la harina, el bicarbonato, la canela y la sal y mezcla lo justo para integrarlos. Vierte en el molde.
-  - timers: [{en: Banana bread, fr: Cake, es: Pan de plátano}, {en: Cooling loaf, fr: Cake à tiédir, es: Enfriar el pan}]
+  - timers: [{en: Banana bread, fr: Cake, es: Pan de plátano}, {en: Cooling loaf, fr: Repos du cake, es: Enfriar el pan}]
     en: Bake for 60 minutes, until a skewer comes out clean, covering with foil if it darkens early. Cool for 30 minutes before turning out and slicing.
     fr: Enfournez 60 minutes, jusqu'à ce qu'une lame ressorte sèche ; couvrez d'aluminium si le cake brunit trop vite. Laissez tiédir 30 minutes avant de démouler et de trancher.
     es: Hornea 60 minutos, hasta que al pinchar el pan con una brocheta esta salga limpia; cúbrelo con papel de aluminio si se dora demasiado. Deja enfriar 30 minutos antes de desmoldar y cortar.

@@ -27,7 +27,7 @@ ingredients:
   - {item: heavy-cream, amount: 300 ml}
 steps:
   - en: Heat the oven to 220 °C (425 °F). Wet and wring out large sheets of parchment and press them into a deep {pan} springform pan, so that they stand well above the rim.
-    fr: Préchauffez le four à 220 °C (425 °F). Mouillez et essorez de grandes feuilles de papier cuisson, puis tapissez-en un moule à charnière à bords hauts de {pan} en les laissant bien dépasser.
+    fr: Préchauffez le four à 220 °C (425 °F). Mouillez et essorez de grandes feuilles de papier cuisson, puis tapissez-en un moule à charnière de {pan} à bords hauts, en les laissant bien dépasser.
     es: Precalienta el horno a 220 °C (425 °F). Moja y escurre unas hojas grandes de papel de horno y forra con ellas un molde desmontable alto de {pan}, dejando que sobresalgan bien.
   - uses: [cream-cheese, sugar, salt, egg]
     timers: [{en: Cream cheese, fr: Fromage frais, es: Queso crema}]

@@ -38,7 +38,7 @@ steps:
     es: Saca los frutos rojos del congelador, comprueba en el envase que se pueden comer crudos y tritúralos a intervalos cortos en el robot de cocina hasta hacerlos migas.
   - timers: [{en: Frozen yogurt, fr: Yaourt glacé, es: Yogur helado}]
     en: Add the yogurt mixture and process for 1–2 minutes, scraping down the bowl, until smooth and thick. Stop before it starts to melt.
-    fr: Ajoutez le yaourt au miel et mixez 1 à 2 minutes en raclant le bol, jusqu'à obtenir une glace lisse et épaisse. Arrêtez avant qu'elle ne fonde.
+    fr: Ajoutez le yaourt sucré et mixez 1 à 2 minutes en raclant le bol, jusqu'à obtenir une glace lisse et épaisse. Arrêtez avant qu'elle ne fonde.
     es: Añade la mezcla de yogur y tritura de 1 a 2 minutos, rebañando el vaso, hasta obtener una crema lisa y espesa. Detén el robot antes de que el helado empiece a derretirse.
   - uses: [mint]
     en: Swirl into cold glasses, top with mint and serve at once.

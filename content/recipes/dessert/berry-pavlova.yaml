@@ -46,7 +46,7 @@ steps:
     es: Añade el azúcar muy poco a poco y bate de 6 a 8 minutos a velocidad alta, hasta que el merengue esté firme y no notes granos de azúcar entre los dedos. Incorpora la maicena y el vinagre.
   - timers: [{en: Meringue, fr: Meringue, es: Merengue}]
     en: Mound into a {pan} round, sweep up the sides with a spatula and hollow the top slightly. Bake for 75 minutes, until pale and dry to the touch.
-    fr: Dressez la meringue en un disque épais de {pan} de diamètre, lissez les côtés de bas en haut et creusez un peu le dessus. Enfournez 75 minutes, jusqu'à ce que la meringue soit sèche au toucher, sans colorer.
+    fr: Dressez la meringue en un disque de {pan} de diamètre, bien épais, lissez les côtés de bas en haut et creusez un peu le dessus. Enfournez 75 minutes, jusqu'à ce que la meringue soit sèche au toucher, sans colorer.
     es: Forma en la bandeja un disco alto de {pan}, alisa los lados de abajo arriba y ahueca un poco el centro. Hornea 75 minutos, hasta que esté seco al tacto pero pálido.
   - timers: [{en: Meringue cooling, fr: Repos de la meringue, es: Reposo del merengue}]
     en: Switch off the oven and leave the meringue inside, door shut, for 2 hours, until cold. A few cracks are normal.

@@ -52,5 +52,5 @@ steps:
   - uses: [powdered-sugar]
     timers: [{en: Clafoutis cooling, fr: Repos du clafoutis, es: Reposo del clafoutis}]
     en: Cool for 15 minutes, until it sinks and is just warm. Dust with powdered sugar and serve from the dish.
-    fr: Laissez tiédir 15 minutes, le temps qu'il retombe. Saupoudrez de sucre glace et servez dans le plat.
+    fr: Laissez tiédir 15 minutes, le temps que le clafoutis retombe. Saupoudrez de sucre glace et servez dans le plat.
     es: Deja templar 15 minutos, hasta que baje. Espolvoréalo con azúcar glas y sírvelo en la misma fuente.

@@ -43,7 +43,7 @@ steps:
     fr: Faites mousser les blancs avec le sel, puis versez le sucre en pluie. Fouettez vivement 3 à 5 minutes, jusqu'à ce que les blancs brillent et forment un bec d'oiseau.
     es: Bate las claras con la sal hasta que espumen y añade el azúcar en lluvia. Sigue batiendo con energía de 3 a 5 minutos, hasta que hagan picos brillantes y flexibles.
   - en: Briskly whisk a large scoop of the whites into the chocolate to loosen it. Fold in the rest in stages, lifting from the bottom, just until no white shows.
-    fr: Détendez le chocolat en y incorporant vivement au fouet une louche de blancs. Incorporez le reste en plusieurs fois, en soulevant la masse, jusqu'à ce qu'il n'y ait plus de trace blanche.
+    fr: Détendez le chocolat en y incorporant vivement au fouet une louche de blancs. Ajoutez le reste en plusieurs fois, en soulevant la masse, jusqu'à ce qu'il n'y ait plus de trace blanche.
     es: Aligera el chocolate batiéndolo con un cucharón de las claras. Incorpora el resto por tandas, con movimientos envolventes, solo hasta que no queden vetas blancas.
   - timers: [{en: Mousse, fr: Mousse, es: Mousse}]
     en: Spoon into cups, cover and refrigerate for 4 hours, until set. Eat by the next day.

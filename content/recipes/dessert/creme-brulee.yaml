@@ -30,7 +30,7 @@ steps:
     es: Abre la vainilla a lo largo, raspa las semillas sobre la nata y añade la vaina y la sal. Calienta a fuego medio hasta que humee, tapa y deja infusionar 15 minutos fuera del fuego, hasta que la nata tome aroma. Precalienta el horno a 150 °C (300 °F).
   - uses: [egg-yolk, sugar 3/5]
     en: Stir the yolks with a little over half the sugar without making foam. Slowly mix in the warm cream, strain into a pitcher and skim off any bubbles.
-    fr: Mélangez les jaunes avec un peu plus de la moitié du sucre, sans les faire mousser. Versez peu à peu la crème chaude, filtrez et écumez.
+    fr: Mélangez les jaunes avec un peu plus de la moitié du sucre, sans les faire mousser. Versez peu à peu la crème chaude en remuant, filtrez dans un pichet et écumez.
     es: Mezcla las yemas con algo más de la mitad del azúcar sin hacer espuma. Añade poco a poco la nata caliente, cuela y retira las burbujas.
   - en: Set shallow 12 cm (5-inch) ramekins, one per person, in a roasting pan and fill them. Pour hot water into the pan to come halfway up their sides.
     fr: Posez des ramequins plats de 12 cm (5 po), un par personne, dans un grand plat à four et remplissez-les de crème. Versez de l'eau chaude dans le plat, jusqu'à mi-hauteur des ramequins.

@@ -42,7 +42,7 @@ steps:
     es: Corta las demás fresas en cuartos, mézclalas con la salsa y déjalas macerar 10 minutos, hasta que suelten su jugo.
   - uses: [heavy-cream, vanilla]
     en: Meanwhile, whip the cream with the vanilla until it holds soft, drooping peaks. It will stiffen more as you fold.
-    fr: Pendant ce temps, montez la crème avec la vanille en chantilly souple, car elle se raffermira au mélange.
+    fr: Pendant ce temps, montez la crème avec la vanille en chantilly souple, car elle se raffermira encore quand vous la mélangerez.
     es: Mientras, monta la nata con la vainilla hasta que haga picos blandos; se pondrá más firme al mezclarla.
   - uses: [meringues 3/4]
     en: Break most of the meringues into the cream in large pieces. Add most of the fruit and fold a few times, leaving red streaks.

@@ -38,11 +38,11 @@ steps:
     es: Precalienta el horno a 160 °C (325 °F). Calienta la leche con la ralladura y la canela hasta que humee, tápala y deja que se aromatice 10 minutos fuera del fuego.
   - uses: [egg, sugar 1/2]
     en: Mix the eggs and remaining sugar gently, since foam leaves holes. Stir in the milk in a thin stream and strain into the mold.
-    fr: Mélangez doucement les œufs et le reste du sucre, car la mousse ferait des trous. Ajoutez le lait en filet et filtrez au-dessus du moule.
+    fr: Mélangez doucement les œufs et le reste du sucre, car la mousse ferait des trous. Versez le lait en filet sans cesser de remuer, puis filtrez au-dessus du moule.
     es: Mezcla los huevos y el resto del azúcar con suavidad, porque la espuma deja agujeros. Añade la leche en hilo, removiendo, y cuela la mezcla sobre la flanera.
   - timers: [{en: Flan, fr: Flan, es: Flan}]
     en: Cover with foil and stand in a deep pan with hot water halfway up the mold. Bake for 50–60 minutes, until the center wobbles but a knife near it comes out clean.
-    fr: Couvrez de papier d'aluminium et placez au bain-marie, avec de l'eau chaude à mi-hauteur. Enfournez 50 à 60 minutes, jusqu'à ce qu'une lame plantée près du centre, encore tremblotant, ressorte propre.
+    fr: Couvrez de papier d'aluminium et placez au bain-marie, avec de l'eau chaude à mi-hauteur. Enfournez 50 à 60 minutes, jusqu'à ce qu'une lame plantée près du centre ressorte propre. Le cœur du flan doit encore trembler.
     es: Tápala con papel de aluminio y ponla al baño maría, con agua caliente hasta media altura. Hornea de 50 a 60 minutos, hasta que el centro tiemble pero, al pinchar cerca de él, el cuchillo salga limpio.
   - timers: [{en: Flan cooling, fr: Repos du flan, es: Reposo del flan}, {en: Flan chilling, fr: Flan au frais, es: Flan en la nevera}]
     en: Cool out of the water for 30 minutes, until lukewarm. Refrigerate for 6 hours, until the flan is firm and the caramel has turned liquid.

@@ -52,5 +52,5 @@ steps:
     es: Extiende en el molde y hornea de 26 a 30 minutos, hasta que el centro no tiemble y un palillo salga con migas húmedas.
   - timers: [{en: Brownies cooling, fr: Repos des brownies, es: Reposo de los brownies}]
     en: Cool in the pan on a rack for 30 minutes, until firm enough to lift out. Cut into squares, soft while warm and neater once cold.
-    fr: Laissez tiédir 30 minutes dans le moule, sur une grille, jusqu'à ce que le gâteau se tienne. Coupez-le en carrés. Tièdes, ils sont fondants ; froids, ils se découpent plus nettement.
+    fr: Laissez tiédir 30 minutes dans le moule, sur une grille, jusqu'à ce que le gâteau se tienne. Coupez-le en carrés. Tiède, il est fondant ; froid, il se découpe plus nettement.
     es: Deja templar el brownie 30 minutos en el molde, sobre una rejilla, hasta que puedas sacarlo. Córtalo en cuadrados; templados están más tiernos y en frío el corte queda más limpio.

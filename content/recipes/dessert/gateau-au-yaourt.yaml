@@ -37,13 +37,13 @@ steps:
     es: Precalienta el horno a 180 °C (350 °F). Unta con mantequilla un molde redondo de {pan} y forra la base con papel de horno.
   - uses: [egg, sugar, yogurt, vegetable-oil, lemon-zest]
     en: Whisk the eggs and sugar until frothy, then whisk in the yogurt, oil and lemon zest.
-    fr: Fouettez les œufs et le sucre jusqu'à ce que le mélange mousse, puis ajoutez le yaourt, l'huile et le zeste.
+    fr: Fouettez les œufs et le sucre jusqu'à ce que le mélange mousse, puis incorporez le yaourt, l'huile et le zeste.
     es: Bate los huevos con el azúcar hasta que espumen y añade el yogur, el aceite y la ralladura.
   - uses: [flour, baking-powder, salt]
     en: Stir in the flour, baking powder and salt just until smooth, and pour into the pan.
     fr: Incorporez la farine, la levure et le sel sans trop travailler la pâte, puis versez dans le moule.
     es: Incorpora la harina, la levadura y la sal, lo justo para que no queden grumos, y vierte en el molde.
-  - timers: [{en: Cake, fr: Gâteau, es: Bizcocho}, {en: Cooling cake, fr: Gâteau à tiédir, es: Enfriar el bizcocho}]
+  - timers: [{en: Cake, fr: Gâteau, es: Bizcocho}, {en: Cooling cake, fr: Repos du gâteau, es: Enfriar el bizcocho}]
     en: Bake for 33 minutes, until golden and a skewer comes out clean. Cool for 15 minutes, then turn out onto a rack.
     fr: Enfournez 33 minutes, jusqu'à ce que le gâteau soit doré et qu'une lame ressorte sèche. Laissez tiédir 15 minutes et démoulez sur une grille.
     es: Hornea 33 minutos, hasta que el bizcocho esté dorado y, al pincharlo, la brocheta salga limpia. Deja templar 15 minutos y desmolda sobre una rejilla.

@@ -42,7 +42,7 @@ steps:
   - uses: [milk-powder, flour, baking-powder, ghee, milk]
     timers: [{en: Dough, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Mix the milk powder, flour and baking powder and rub in the ghee. Add just enough milk to make a soft, tacky dough, without kneading. Cover for 5 minutes, until less sticky.
-    fr: Mélangez le lait en poudre, la farine et la levure, puis sablez avec le ghee. Ajoutez juste assez de lait pour obtenir une pâte molle, sans pétrir. Couvrez et laissez-la reposer 5 minutes, le temps qu'elle colle moins.
+    fr: Mélangez le lait en poudre, la farine et la levure, puis sablez avec le ghee. Ajoutez juste assez de lait pour obtenir une pâte molle, sans pétrir. Couvrez-la et laissez-la reposer 5 minutes, le temps qu'elle colle moins.
     es: Mezcla la leche en polvo, la harina y la levadura, e incorpora el ghee con los dedos. Añade la leche justa para formar una masa blanda, sin amasar. Tápala y déjala reposar 5 minutos, hasta que se pegue menos.
   - en: With greased palms, lightly roll balls the size of a large marble. They must be free of cracks, so dampen the dough if you see any.
     fr: Les paumes graissées, roulez sans serrer des boulettes de la taille d'une grosse bille. Elles ne doivent avoir aucune fissure ; si vous en voyez, humectez la pâte.

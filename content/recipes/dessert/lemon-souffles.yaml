@@ -40,7 +40,7 @@ steps:
   - uses: [lemon-juice, lemon-zest]
     timers: [{en: Custard cooling, fr: Repos de la crème, es: Reposo de la crema}]
     en: Off the heat, whisk in the lemon juice and zest. Scrape into a large bowl, cover the surface and leave for 10 minutes, until lukewarm.
-    fr: Hors du feu, incorporez le jus et le zeste de citron. Versez dans un saladier, filmez au contact et laissez tiédir 10 minutes.
+    fr: Hors du feu, incorporez au fouet le jus et le zeste de citron. Versez dans un saladier, filmez au contact et laissez tiédir 10 minutes.
     es: Fuera del fuego, añade el zumo y la ralladura de limón. Pasa la crema a un bol grande, tápala con film pegado a la superficie y déjala 10 minutos, hasta que se temple.
   - uses: [egg-white, sugar 1/2]
     timers: [{en: Whites, fr: Blancs, es: Claras}]
@@ -48,7 +48,7 @@ steps:
     fr: Faites mousser les blancs, puis ajoutez peu à peu le reste du sucre. Battez 2 à 3 minutes, jusqu'à ce que les blancs brillent et forment un bec d'oiseau.
     es: Bate las claras hasta que espumen y añade poco a poco el resto del azúcar. Sigue batiendo de 2 a 3 minutos, hasta que hagan picos brillantes que se curven en la punta.
   - en: Whisk a big spoonful of the whites into the custard, then gently fold in the rest. Fill the ramekins, level the tops and run your thumb around the inside of each rim.
-    fr: Détendez la crème avec un peu de blancs, puis incorporez délicatement le reste. Remplissez les ramequins, lissez et passez le pouce le long du bord intérieur.
+    fr: Détendez la crème au fouet avec une petite partie des blancs, puis incorporez délicatement le reste. Remplissez les ramequins, lissez et passez le pouce le long du bord intérieur.
     es: Aligera la crema con una cucharada grande de claras e incorpora el resto con suavidad. Llena los moldes, alisa la superficie y pasa el pulgar por el borde interior.
   - uses: [powdered-sugar]
     timers: [{en: Soufflés, fr: Soufflés, es: Suflés}]

@@ -50,5 +50,5 @@ steps:
     es: Mientras, disuelve la maicena en el resto de la leche de coco fría, con el azúcar y la sal que quedan. Hierve a fuego medio 1 minuto, hasta que la salsa nape la cuchara.
   - uses: [mango, sesame-seeds]
     en: Peel and slice the mangoes. Lay them beside mounds of rice, spoon over the sauce and sprinkle with the sesame seeds.
-    fr: Pelez et tranchez les mangues. Disposez-les à côté d'un dôme de riz, nappez de sauce et parsemez de sésame.
+    fr: Pelez et tranchez les mangues. Disposez-les à côté du riz dressé en dômes, nappez de sauce et parsemez de sésame.
     es: Pela los mangos y córtalos en láminas. Sírvelos junto a un montoncito de arroz, con la salsa y el sésamo por encima.

@@ -30,7 +30,7 @@ ingredients:
 steps:
   - uses: [orange]
     en: Slice the ends off the oranges and cut away the peel with all the white pith, catching the juice in a bowl. Cut into thin rounds, remove any seeds and overlap them on a platter.
-    fr: Pelez les oranges à vif en recueillant le jus dans un bol. Coupez-les en fines rondelles, ôtez les pépins et disposez-les en rosace sur un plat.
+    fr: Pelez les oranges à vif en recueillant le jus dans un bol. Tranchez-les finement, ôtez les pépins et disposez les rondelles en rosace sur un plat.
     es: Pela las naranjas a cuchillo sin dejar nada de la parte blanca y recoge el zumo en un bol. Córtalas en rodajas finas, quita las pepitas y coloca las rodajas en una fuente, algo superpuestas.
   - uses: [orange-blossom-water, powdered-sugar]
     timers: [{en: Oranges, fr: Oranges, es: Macerar las naranjas}]

@@ -43,13 +43,13 @@ steps:
     fr: Portez à ébullition le sucre, l'eau, le bâton de cannelle et le zeste, à feu moyen. Laissez bouillir 2 à 3 minutes sans remuer, jusqu'à ce que le sirop atteigne 104 °C (220 °F), puis réservez.
     es: Lleva a ebullición el azúcar, el agua, la rama de canela y la ralladura a fuego medio. Hierve de 2 a 3 minutos sin remover, hasta que el almíbar alcance 104 °C (220 °F), y reserva.
   - uses: [flour, milk]
-    timers: [{en: Milk, fr: Lait à épaissir, es: Espesar la leche}, {en: Custard cooling, fr: Repos de la crème, es: Reposo de la crema}]
+    timers: [{en: Milk, fr: Épaississement de la crème, es: Espesar la leche}, {en: Custard cooling, fr: Repos de la crème, es: Reposo de la crema}]
     en: In another pan, whisk the flour with the cold milk, then stir over medium heat for 4 minutes, until thick. Off the heat, whisk in the syrup in a thin stream. Cool for 15 minutes, until just warm.
     fr: Dans une autre casserole, délayez la farine dans le lait froid, puis remuez 4 minutes à feu moyen, jusqu'à épaississement. Hors du feu, versez le sirop en filet en fouettant. Laissez tiédir 15 minutes.
     es: En otro cazo, deslíe la harina en la leche fría y remueve a fuego medio 4 minutos, hasta que espese. Fuera del fuego, añade el almíbar en hilo, batiendo. Deja reposar 15 minutos, hasta que la crema esté tibia.
   - uses: [egg-yolk]
     en: Whisk in the yolks and strain into a pitcher. Fill the cold shells, stopping 1 cm (1/2 inch) below the rim, as the custard rises.
-    fr: Incorporez les jaunes et filtrez dans un pichet. Garnissez les fonds bien froids jusqu'à 1 cm (1/2 po) du bord, car la crème gonfle.
+    fr: Incorporez les jaunes au fouet et filtrez dans un pichet. Garnissez les fonds bien froids jusqu'à 1 cm (1/2 po) du bord, car la crème gonfle.
     es: Incorpora las yemas y cuela sobre una jarra. Llena las tartaletas frías hasta 1 cm (1/2 pulgada) del borde, porque la crema sube.
   - timers: [{en: Tarts, fr: Pastéis, es: Pasteles}]
     en: Bake high in the oven for 13–16 minutes, until the pastry is well browned and the custard is blistered with dark spots.

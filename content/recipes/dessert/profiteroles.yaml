@@ -38,9 +38,9 @@ steps:
     fr: Préchauffez le four à 200 °C (400 °F) et couvrez une plaque de papier cuisson. Faites fondre le beurre dans l'eau avec le sucre et le sel, à feu moyen, et portez juste à ébullition.
     es: Precalienta el horno a 200 °C (400 °F) y forra una bandeja. Derrite la mantequilla en el agua con el azúcar y la sal a fuego medio, y espera a que rompa a hervir.
   - uses: [flour]
-    timers: [{en: Dough, fr: Pâte à dessécher, es: Secar la masa}, {en: Dough cooling, fr: Pâte à tiédir, es: Reposo de la masa}]
+    timers: [{en: Dough, fr: Pâte sur le feu, es: Secar la masa}, {en: Dough cooling, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Off the heat, beat in all the flour. Return to the heat and stir for 2 minutes, until it forms a ball and films the pan. Cool in a bowl for 5 minutes, until just warm.
-    fr: Hors du feu, jetez-y toute la farine. Desséchez la pâte 2 minutes sur le feu en remuant, jusqu'à ce qu'elle forme une boule et laisse une pellicule au fond de la casserole. Laissez tiédir 5 minutes dans un saladier.
+    fr: Hors du feu, ajoutez toute la farine et mélangez vivement. Desséchez la pâte 2 minutes sur le feu en remuant, jusqu'à ce qu'elle forme une boule et laisse une pellicule au fond de la casserole. Laissez tiédir 5 minutes dans un saladier.
     es: Fuera del fuego, echa la harina de golpe y mezcla bien. Pon de nuevo al fuego y remueve 2 minutos, hasta que la masa forme una bola y deje una película en el fondo. Déjala templar 5 minutos en un bol.
   - uses: [egg]
     en: Beat in the egg a little at a time. Stop as soon as the dough is glossy and hangs from the spoon in a V, even if some egg is left.
@@ -48,7 +48,7 @@ steps:
     es: Incorpora el huevo poco a poco, batiendo. Deja de añadirlo en cuanto la masa brille y cuelgue de la cuchara en pico, aunque sobre algo de huevo.
   - timers: [{en: Puffs, fr: Choux, es: Profiteroles}]
     en: Pipe walnut-sized mounds well apart and flatten the tips with a wet finger. Bake for 25–28 minutes without opening the door, until deep golden and firm.
-    fr: Dressez à la poche des choux gros comme une noix, bien espacés, et aplatissez la pointe d'un doigt mouillé. Enfournez 25 à 28 minutes sans ouvrir, jusqu'à ce qu'ils soient fermes et bien dorés.
+    fr: Dressez à la poche des choux gros comme une noix, bien espacés, et aplatissez leur pointe avec un doigt mouillé. Enfournez 25 à 28 minutes sans ouvrir, jusqu'à ce qu'ils soient fermes et bien dorés.
     es: Forma con la manga montoncitos del tamaño de una nuez, bien separados, y aplana las puntas con el dedo mojado. Hornea de 25 a 28 minutos sin abrir el horno, hasta que estén firmes y bien dorados.
   - timers: [{en: Puffs drying, fr: Séchage des choux, es: Secado de los profiteroles}, {en: Puffs cooling, fr: Choux sur grille, es: Profiteroles en rejilla}]
     en: Pierce each puff and leave in the switched-off oven, door ajar, for 10 minutes to dry out. Move to a rack for 20 minutes, until cold.

@@ -40,7 +40,7 @@ steps:
   - uses: [butter 1/2, brown-sugar 1/2, egg, vanilla]
     timers: [{en: Butter and sugar, fr: Beurre et sucre, es: Mantequilla y azúcar}]
     en: Beat half the butter with half the sugar for 3 minutes, until fluffy. Beat in the eggs one by one, then the vanilla.
-    fr: Battez la moitié du beurre et la moitié de la cassonade 3 minutes, jusqu'à obtenir une crème légère. Ajoutez les œufs un à un, puis la vanille.
+    fr: Battez la moitié du beurre et la moitié de la cassonade 3 minutes, jusqu'à obtenir une crème légère. Sans cesser de battre, ajoutez les œufs un à un, puis la vanille.
     es: Bate la mitad de la mantequilla con la mitad del azúcar 3 minutos, hasta que la mezcla esté esponjosa. Añade los huevos de uno en uno, y después la vainilla.
   - uses: [flour, baking-powder, salt 1/2]
     en: Fold in the flour, baking powder and half the salt, then the mashed dates with all their liquid. The batter will be loose.

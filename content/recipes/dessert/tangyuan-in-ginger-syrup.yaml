@@ -36,7 +36,7 @@ steps:
   - uses: [black-sesame-seeds, sugar, coconut-oil]
     timers: [{en: Sesame, fr: Sésame, es: Sésamo}]
     en: Toast the sesame seeds in a dry pan over medium-low heat for 4 minutes, until they crackle. Cool a little, pound finely in a mortar with the sugar and stir in the coconut oil.
-    fr: Torréfiez le sésame 4 minutes à sec, à feu assez doux, jusqu'à ce qu'il crépite. Laissez tiédir, pilez finement au mortier avec le sucre et ajoutez l'huile de coco.
+    fr: Torréfiez le sésame 4 minutes à sec, à feu assez doux, jusqu'à ce qu'il crépite. Laissez tiédir, pilez finement au mortier avec le sucre et incorporez l'huile de coco.
     es: Tuesta el sésamo en una sartén sin grasa a fuego medio-bajo 4 minutos, hasta que crepite. Deja que se temple, májalo fino en el mortero con el azúcar y añade el aceite de coco.
   - timers: [{en: Filling, fr: Farce au congélateur, es: Congelar el relleno}]
     en: Spread on a plate and freeze for 15 minutes, until firm. Roll into marble-sized balls and return them to the freezer.

@@ -53,7 +53,7 @@ steps:
   - uses: [butter 1/2]
     timers: [{en: Tart, fr: Tarte, es: Tarta}]
     en: Strain, whisk in the remaining butter piece by piece and pour into the shell. Bake for 6–8 minutes, until the edge is set and the center barely trembles.
-    fr: Filtrez, incorporez le reste du beurre morceau par morceau et versez sur le fond de tarte. Enfournez 6 à 8 minutes, jusqu'à ce que le bord soit pris et que le centre tremble à peine.
+    fr: Filtrez, incorporez au fouet le reste du beurre, morceau par morceau, et versez sur le fond de tarte. Enfournez 6 à 8 minutes, jusqu'à ce que le bord soit pris et que le centre tremble à peine.
     es: Cuélala, incorpora el resto de la mantequilla dado a dado y vierte sobre la base. Hornea de 6 a 8 minutos, hasta que el borde cuaje y el centro apenas tiemble.
   - timers: [{en: Tart cooling, fr: Repos de la tarte, es: Reposo de la tarta}, {en: Tart chilling, fr: Tarte au frais, es: Tarta en la nevera}]
     en: Cool on a rack for 30 minutes, until lukewarm, then refrigerate for 3 hours, until it slices cleanly.

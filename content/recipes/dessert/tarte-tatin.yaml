@@ -34,7 +34,7 @@ steps:
   - uses: [sugar, water, butter, salt]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
     en: In a {pan} ovenproof skillet, cook the sugar and water over medium heat for 7–9 minutes without stirring, until amber. Off the heat, stir in the butter and salt; it will spit.
-    fr: Dans une poêle de {pan} allant au four, cuisez le sucre et l'eau 7 à 9 minutes à feu moyen sans remuer, jusqu'à obtenir un caramel ambré. Hors du feu, ajoutez le beurre et le sel, en prenant garde aux projections.
+    fr: Dans une poêle de {pan} allant au four, cuisez le sucre et l'eau 7 à 9 minutes à feu moyen sans remuer, jusqu'à obtenir un caramel ambré. Hors du feu, incorporez le beurre et le sel, en prenant garde aux projections.
     es: En una sartén de {pan} apta para horno, cuece el azúcar y el agua a fuego medio de 7 a 9 minutos sin remover, hasta obtener un caramelo de color ámbar. Fuera del fuego, añade la mantequilla y la sal, con cuidado porque salpica.
   - timers: [{en: Apples, fr: Pommes, es: Manzanas}]
     en: Pack in the apples in tight, overlapping rings, keeping your fingers clear of the scalding caramel. Simmer over medium heat for 15–20 minutes, basting, until they have shrunk and the juices are syrupy.

@@ -46,5 +46,5 @@ steps:
     es: Añade los plátanos y cuécelos a fuego bajo de 3 a 4 minutos, hasta que estén tiernos pero enteros.
   - uses: [coconut-milk 1/4]
     en: Stir in the remaining coconut milk off the heat. Ladle hot into bowls and sprinkle with the sesame.
-    fr: Hors du feu, versez le reste du lait de coco. Servez chaud dans des bols et parsemez de sésame.
+    fr: Hors du feu, incorporez le reste du lait de coco. Servez chaud dans des bols et parsemez de sésame.
     es: Fuera del fuego, agrega el resto de la leche de coco. Sirve caliente en cuencos, con el sésamo por encima.

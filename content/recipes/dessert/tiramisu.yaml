@@ -44,7 +44,7 @@ steps:
     es: Añade las claras por tandas, con movimientos envolventes para que la crema no baje.
   - uses: [coffee 1/2, ladyfinger 1/2]
     en: Dip half the ladyfingers in the coffee, just in and out, and fit them into a deep {pan} dish. Spread with half the cream.
-    fr: Trempez très rapidement la moitié des boudoirs dans le café et rangez-les dans un plat profond de {pan}. Couvrez de la moitié de la crème.
+    fr: Trempez très rapidement la moitié des boudoirs dans le café et rangez-les dans un plat de {pan} à bords hauts. Couvrez de la moitié de la crème.
     es: Moja la mitad de los bizcochos en el café, solo un instante, y colócalos en una fuente honda de {pan}. Cubre con la mitad de la crema.
   - uses: [coffee 1/2, ladyfinger 1/2]
     timers: [{en: Tiramisu, fr: Tiramisu, es: Tiramisú}]

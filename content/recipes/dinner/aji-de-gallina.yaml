@@ -60,7 +60,7 @@ steps:
   - uses: [salt 1/3, parmesan]
     timers: [{en: Chicken in sauce, fr: Poulet en sauce, es: Pollo en salsa}]
     en: Add the bread cream, chicken and remaining salt. Stir over low heat for 6 minutes, until thick and bubbling, then add the Parmesan. Loosen with more stock until it slides off the spoon.
-    fr: Ajoutez la crème de pain, le poulet et le reste du sel. Remuez 6 minutes à feu doux, jusqu'à épaississement, puis ajoutez le parmesan. Détendez avec du bouillon pour que la sauce glisse de la cuillère.
+    fr: Ajoutez la crème de pain, le poulet et le reste du sel. Remuez 6 minutes à feu doux, jusqu'à ce que le mélange épaississe et bouillonne, puis ajoutez le parmesan. Détendez avec du bouillon pour que la sauce glisse de la cuillère.
     es: Incorpora la crema de pan, el pollo y el resto de la sal. Remueve 6 minutos a fuego bajo, hasta que la salsa espese y burbujee, y añade el parmesano. Aligérala con más caldo hasta que resbale de la cuchara.
   - uses: [black-olives]
     en: Lay the potatoes on plates, cover with the chicken and garnish with the olives and wedges of egg.

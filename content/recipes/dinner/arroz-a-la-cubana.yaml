@@ -38,7 +38,7 @@ steps:
   - uses: [olive-oil 1/6, garlic-clove, short-grain-rice, water, salt]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Fry the garlic in a little of the oil in a saucepan over medium heat until golden. Stir in the rice, add the water and some salt and bring to a boil. Cover and cook over low heat for 16 minutes, until tender and dry.
-    fr: Dans une casserole, faites dorer l'ail à feu moyen dans un peu d'huile. Ajoutez le riz, puis l'eau, salez et portez à ébullition. Couvrez et cuisez 16 minutes à feu doux, jusqu'à ce que le riz soit tendre et l'eau absorbée.
+    fr: Dans une casserole, faites dorer l'ail à feu moyen dans un peu d'huile. Ajoutez le riz et remuez, puis versez l'eau, salez et portez à ébullition. Couvrez et cuisez 16 minutes à feu doux, jusqu'à ce que le riz soit tendre et l'eau absorbée.
     es: Dora el ajo a fuego medio en un cazo con un poco de aceite. Rehoga el arroz, añade el agua y sal y lleva a ebullición. Tapa y cuece 16 minutos a fuego bajo, hasta que el arroz esté tierno y seco.
   - uses: [olive-oil 1/3, passata, sugar, salt]
     timers: [{en: Tomato sauce, fr: Sauce tomate, es: Tomate}]

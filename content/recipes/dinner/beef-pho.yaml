@@ -2,7 +2,7 @@ title: {en: Beef pho, fr: Phô au bœuf, es: Pho de ternera}
 short: {en: Beef pho, fr: Phô au bœuf, es: Pho de ternera}
 description:
   en: A clear bone broth of charred ginger and star anise, poured boiling over noodles and beef.
-  fr: Un bouillon limpide au gingembre brûlé et à la badiane, versé sur les nouilles et le bœuf.
+  fr: Un bouillon limpide au gingembre grillé et à la badiane, versé sur les nouilles et le bœuf.
   es: Caldo claro de huesos, jengibre tostado y anís, vertido hirviendo sobre tallarines y carne.
 cuisine: vietnamese
 category: soup
@@ -47,9 +47,9 @@ ingredients:
   - {item: lime, amount: 2, prep: in-wedges}
 steps:
   - uses: [beef-bones, stewing-beef]
-    timers: [{en: Blanching bones, fr: Os à blanchir, es: Escaldar huesos}]
+    timers: [{en: Blanching bones, fr: Blanchiment des os, es: Escaldar huesos}]
     en: Cover the bones and the whole piece of chuck with cold water in a stockpot and boil hard for 5 minutes, until the scum rises. Drain, rinse every piece and wash the pot; this keeps the broth clear.
-    fr: Dans une marmite, couvrez d'eau froide les os et le paleron entier et faites bouillir 5 minutes à gros bouillons, jusqu'à ce que l'écume monte. Égouttez, rincez chaque morceau et lavez la marmite ; le bouillon restera limpide.
+    fr: Dans une marmite, couvrez d'eau froide les os et le paleron, laissé en un seul morceau, et faites bouillir 5 minutes à gros bouillons, jusqu'à ce que l'écume monte. Égouttez, rincez chaque morceau et lavez la marmite ; le bouillon restera limpide.
     es: Cubre de agua fría los huesos y la aguja entera en una olla alta y hierve a borbotones 5 minutos, hasta que suba la espuma. Escurre, enjuaga cada pieza y lava la olla; así el caldo saldrá claro.
   - uses: [onion, ginger]
     timers: [{en: Onions and ginger, fr: Oignons et gingembre, es: Cebolla y jengibre}]
@@ -64,7 +64,7 @@ steps:
   - uses: [star-anise, cinnamon-stick, clove]
     timers: [{en: Spices, fr: Épices, es: Especias}, {en: Broth, fr: Bouillon, es: Caldo}]
     en: Toast the star anise, cinnamon and cloves in a dry pan over medium heat for 2 minutes, until fragrant. Add them to the bones and simmer for 2 hours more, until the broth tastes deep and beefy. Top up with hot water to keep the bones covered.
-    fr: Torréfiez la badiane, la cannelle et les clous de girofle à sec 2 minutes à feu moyen, jusqu'à ce qu'ils embaument. Ajoutez-les aux os et laissez frémir encore 2 heures, jusqu'à ce que le bouillon soit corsé. Ajoutez de l'eau chaude pour que les os restent couverts.
+    fr: Torréfiez la badiane, la cannelle et les clous de girofle à sec 2 minutes à feu moyen, jusqu'à ce qu'ils embaument. Ajoutez-les aux os et laissez frémir encore 2 heures, jusqu'à ce que le bouillon soit corsé. Ajoutez de l'eau chaude pour que les os restent immergés.
     es: Tuesta el anís estrellado, la canela y los clavos en una sartén sin grasa 2 minutos a fuego medio, hasta que suelten su aroma. Échalos a la olla y cuece 2 horas más, hasta que el caldo tenga mucho sabor. Añade agua caliente para que los huesos sigan cubiertos.
   - uses: [fish-sauce, sugar]
     en: Strain through a fine sieve into a clean pot and skim off most of the fat. Add the fish sauce and sugar. It should taste a touch too salty, as the noodles will soften it.

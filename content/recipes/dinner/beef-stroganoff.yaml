@@ -54,7 +54,7 @@ steps:
   - uses: [flour, beef-stock, dijon-mustard]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir the flour into the mushrooms, then the stock and mustard. Simmer for 4 minutes, until the sauce coats a spoon.
-    fr: Saupoudrez les champignons de farine, remuez, puis ajoutez le bouillon et la moutarde. Laissez frémir 4 minutes, jusqu'à ce que la sauce nappe la cuillère.
+    fr: Saupoudrez les champignons de farine, remuez, puis incorporez le bouillon et la moutarde. Laissez frémir 4 minutes, jusqu'à ce que la sauce nappe la cuillère.
     es: Rehoga la harina con los champiñones y añade el caldo y la mostaza. Cuece 4 minutos, hasta que la salsa nape la cuchara.
   - uses: [sour-cream]
     en: Over low heat, stir in the sour cream and the beef with its juices. Warm through without boiling and spoon over the noodles.

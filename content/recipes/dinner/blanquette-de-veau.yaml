@@ -55,7 +55,7 @@ steps:
   - uses: [flour]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the flour, then enough broth, a ladleful at a time, to make a sauce that coats a spoon. Add the veal and carrots and simmer for 8 minutes, until silky.
-    fr: Ajoutez la farine, puis du bouillon, louche après louche, jusqu'à obtenir une sauce nappante. Remettez le veau et les carottes et laissez frémir 8 minutes, jusqu'à ce que la sauce soit veloutée.
+    fr: Incorporez la farine, puis versez du bouillon louche après louche, sans cesser de remuer, jusqu'à obtenir une sauce nappante. Remettez le veau et les carottes et laissez frémir 8 minutes, jusqu'à ce que la sauce soit veloutée.
     es: Añade la harina y después caldo, cucharón a cucharón, hasta lograr una salsa que nape la cuchara. Incorpora la carne y las zanahorias y cuece a fuego suave 8 minutos, hasta que la salsa esté sedosa.
   - uses: [heavy-cream, egg-yolk, lemon-juice]
     timers: [{en: Cream and yolks, fr: Liaison de la sauce, es: Ligar la salsa}]

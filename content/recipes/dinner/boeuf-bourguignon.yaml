@@ -49,14 +49,14 @@ steps:
     fr: Préchauffez le four à 160 °C (325 °F). Dans une grande cocotte, faites dorer les lardons 6 minutes à feu moyen. Retirez-les en laissant le gras.
     es: Precalienta el horno a 160 °C (325 °F). En una cazuela grande de hierro, dora el beicon 6 minutos a fuego medio. Sácalo y deja la grasa.
   - uses: [stewing-beef, salt 3/4, vegetable-oil]
-    timers: [{en: Browning beef, fr: Bœuf à saisir, es: Dorar la carne}]
+    timers: [{en: Browning beef, fr: Coloration du bœuf, es: Dorar la carne}]
     en: Dry the beef and season it with most of the salt. Add the oil, raise the heat and brown the meat in roomy batches for 7 minutes each, until mahogany on all sides. Set it with the bacon.
-    fr: Épongez le paleron et assaisonnez-le avec presque tout le sel. Ajoutez l'huile, montez le feu et saisissez la viande en plusieurs fois, 7 minutes par fournée, jusqu'à ce qu'elle soit bien colorée sur toutes ses faces. Réservez.
+    fr: Épongez le paleron et assaisonnez-le avec presque tout le sel. Ajoutez l'huile, montez le feu et saisissez la viande en plusieurs fois, 7 minutes par fournée, jusqu'à ce qu'elle soit bien colorée sur toutes ses faces. Réservez-la avec les lardons.
     es: Seca la ternera y sazónala con casi toda la sal. Añade el aceite, sube el fuego y dora la carne sin amontonarla, 7 minutos por tanda, hasta que esté tostada por todas partes. Resérvala.
   - uses: [onion, carrot, garlic-clove, tomato-paste, flour]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}, {en: Flour, fr: Farine, es: Harina}]
     en: Over medium heat, cook the onion and carrots for 5 minutes, until lightly colored. Stir in the garlic, tomato paste and flour for 2 minutes, until brick red.
-    fr: À feu moyen, faites colorer l'oignon et les carottes 5 minutes. Ajoutez l'ail, le concentré et la farine et remuez 2 minutes, jusqu'à obtenir une teinte brique.
+    fr: À feu moyen, faites légèrement colorer l'oignon et les carottes 5 minutes. Ajoutez l'ail, le concentré et la farine et remuez 2 minutes, jusqu'à obtenir une teinte brique.
     es: A fuego medio, rehoga la cebolla y las zanahorias 5 minutos, hasta que tomen color. Añade el ajo, el concentrado de tomate y la harina y remueve 2 minutos, hasta que la mezcla tome color ladrillo.
   - uses: [red-wine, beef-stock 2/3, thyme-sprig, bay-leaf]
     timers: [{en: Wine, fr: Vin, es: Vino}]
@@ -68,9 +68,9 @@ steps:
     fr: Couvrez et enfournez 2 heures 30 minutes, jusqu'à ce que la viande se coupe à la cuillère. Ajoutez un peu d'eau si la sauce réduit trop.
     es: Tapa y guisa en el horno 2 horas y 30 minutos, hasta que la carne se parta con una cuchara. Añade un poco de agua si el guiso se queda seco.
   - uses: [butter 1/2, shallot, beef-stock 1/3]
-    timers: [{en: Shallots, fr: Échalotes, es: Dorar las chalotas}, {en: Glazing shallots, fr: Échalotes à glacer, es: Glasear las chalotas}]
+    timers: [{en: Shallots, fr: Échalotes, es: Dorar las chalotas}, {en: Glazing shallots, fr: Glaçage des échalotes, es: Glasear las chalotas}]
     en: Toward the end, roll the shallots in half the butter in a frying pan over medium heat for 5 minutes, until browned. Add the remaining stock and cook, half covered, for 15 minutes, until tender and glazed. Remove them.
-    fr: Vers la fin, dorez les échalotes à la poêle dans la moitié du beurre, 5 minutes à feu moyen. Ajoutez le reste du bouillon et laissez-les glacer 15 minutes à demi couvertes, jusqu'à ce qu'elles soient fondantes. Réservez.
+    fr: Vers la fin, dorez les échalotes à la poêle dans la moitié du beurre, 5 minutes à feu moyen. Ajoutez le reste du bouillon et couvrez à demi. Laissez glacer les échalotes 15 minutes, jusqu'à ce qu'elles soient fondantes. Réservez.
     es: Hacia el final, dora las chalotas en una sartén con la mitad de la mantequilla, 5 minutos a fuego medio. Añade el caldo restante y cuece 15 minutos a medio tapar, hasta que estén tiernas y glaseadas. Sácalas.
   - uses: [butter 1/2, mushroom, salt 1/4]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]

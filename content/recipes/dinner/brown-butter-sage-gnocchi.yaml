@@ -39,14 +39,14 @@ steps:
   - uses: [butter, sage-leaf]
     timers: [{en: Brown butter, fr: Beurre noisette, es: Mantequilla}]
     en: Melt the butter in the same pan, add the sage and swirl for 3–4 minutes, until the foam subsides and brown flecks appear. Lift the crisp leaves onto paper towel and pour most of the butter into a bowl.
-    fr: Faites fondre le beurre dans la poêle, ajoutez la sauge et laissez mousser 3 à 4 minutes, jusqu'à ce que le beurre prenne une couleur noisette. Égouttez les feuilles sur du papier absorbant et versez presque tout le beurre dans un bol.
+    fr: Faites fondre le beurre dans la poêle, ajoutez la sauge et laissez cuire 3 à 4 minutes en remuant, jusqu'à ce que la mousse retombe et que le beurre prenne une couleur noisette. Égouttez les feuilles sur du papier absorbant et versez presque tout le beurre dans un bol.
     es: Derrite la mantequilla en la misma sartén, añade la salvia y cocina de 3 a 4 minutos, moviendo la sartén, hasta que baje la espuma y salgan motas tostadas. Deja las hojas, ya crujientes, sobre papel de cocina y pasa casi toda la mantequilla a un cuenco.
   - uses: [salt, gnocchi]
     timers: [{en: Gnocchi, fr: Gnocchis, es: Cocer los ñoquis}]
     en: Add the salt to the boiling water and poach the gnocchi for 2 minutes, until they bob to the surface. Drain them well, keeping a ladle of the water.
     fr: Ajoutez le sel à l'eau bouillante et pochez les gnocchis 2 minutes, jusqu'à ce qu'ils remontent à la surface. Égouttez-les bien en gardant une louche d'eau de cuisson.
     es: Echa la sal al agua hirviendo y cuece los ñoquis 2 minutos, hasta que floten. Escúrrelos bien y guarda un cucharón del agua de cocción.
-  - timers: [{en: Browning gnocchi, fr: Gnocchis à dorer, es: Dorar los ñoquis}]
+  - timers: [{en: Browning gnocchi, fr: Gnocchis à la poêle, es: Dorar los ñoquis}]
     en: Fry the gnocchi in the buttery pan over medium-high heat for 4 minutes, turning only once, until golden in patches.
     fr: Faites rissoler les gnocchis dans la poêle beurrée 4 minutes à feu assez vif, en ne les retournant qu'une fois, jusqu'à ce qu'ils soient dorés par endroits.
     es: Fríe los ñoquis en la sartén de la mantequilla 4 minutos a fuego medio-alto, dándoles una sola vuelta, hasta que se doren por zonas.

@@ -65,7 +65,7 @@ steps:
     es: Incorpora el bulgur, los garbanzos, el agua y el resto de la sal. Cuando hierva, tapa y cuece 12 minutos a fuego bajo, hasta que el bulgur absorba el agua. Añade un chorrito más si se seca antes de estar tierno.
   - uses: [parsley, mint, dill, tomato, lemon]
     en: Tip into a wide bowl and fork through until it stops steaming. Fold in the parsley, mint, dill, tomatoes and the lemon zest and juice.
-    fr: Versez dans un saladier et égrenez jusqu'à ce que la vapeur se dissipe. Incorporez le persil, la menthe, l'aneth, les tomates, le zeste et le jus du citron.
+    fr: Versez dans un saladier et égrenez à la fourchette jusqu'à ce que la vapeur se dissipe. Incorporez le persil, la menthe, l'aneth, les tomates, le zeste et le jus du citron.
     es: Pásalo a un bol ancho y suéltalo con un tenedor hasta que deje de humear. Mezcla con el perejil, la menta, el eneldo, los tomates y la ralladura y el zumo del limón.
   - uses: [pine-nuts]
     en: Turn the peppers over and heap with the bulgur. Spoon on their roasting juices, scatter with the pine nuts and serve warm.

@@ -52,7 +52,7 @@ steps:
   - uses: [fish-sauce 1/3, shallot, garlic-clove 2/3, black-pepper, ground-pork, pork-belly]
     timers: [{en: Marinade, fr: Marinade, es: Adobo del cerdo}]
     en: Mix the caramel with a third of the fish sauce, the shallots, most of the garlic and the pepper. Knead half into the ground pork and toss the belly in the rest. Chill for 1 hour, until firm and stained brown.
-    fr: Mélangez le caramel avec le tiers de la sauce nuoc-mâm, les échalotes, presque tout l'ail et le poivre. Malaxez la moitié de cette marinade avec le porc haché et enrobez la poitrine du reste. Laissez la viande mariner et raffermir 1 heure au frais.
+    fr: Mélangez le caramel avec le tiers de la sauce nuoc-mâm, les échalotes, le poivre et presque tout l'ail. Malaxez la moitié de cette marinade avec le porc haché et enrobez la poitrine avec l'autre moitié. Laissez la viande mariner et raffermir 1 heure au frais.
     es: Mezcla el caramelo con un tercio de la salsa de pescado, las chalotas, casi todo el ajo y la pimienta. Amasa la mitad de este adobo con la carne picada y adoba la panceta con el resto. Deja 1 hora en la nevera, hasta que las carnes estén firmes y oscuras.
   - uses: [carrot, radish, rice-vinegar, sugar 1/4]
     timers: [{en: Pickles, fr: Légumes marinés, es: Encurtido}]

@@ -51,7 +51,7 @@ steps:
   - uses: [garam-masala 1/2, garlic-clove 1/2, ginger 1/2, paprika, cayenne, passata, sugar, salt 1/2]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Fry the remaining garam masala, garlic and ginger with the paprika and cayenne until fragrant. Add the passata, sugar and remaining salt. Simmer, half covered, over low heat for 15 minutes, until thick, then blend smooth.
-    fr: Faites-y revenir le reste du garam masala, de l'ail et du gingembre avec le paprika et le piment, jusqu'à ce que le mélange embaume. Ajoutez le coulis, le sucre et le reste du sel. Laissez épaissir 15 minutes à feu doux, à demi couvert, puis mixez.
+    fr: Faites-y revenir le reste du garam masala, de l'ail et du gingembre avec le paprika et le piment, jusqu'à ce que le mélange embaume. Ajoutez le coulis, le sucre et le reste du sel. Laissez épaissir 15 minutes à feu doux, à demi couvert, puis mixez finement.
     es: Rehoga el resto del garam masala, del ajo y del jengibre con el pimentón y la cayena hasta que suelten su aroma. Añade el tomate, el azúcar y la sal restante. Cuece a medio tapar 15 minutos a fuego bajo, hasta que la salsa espese, y tritúrala bien.
   - timers: [{en: Broiled chicken, fr: Poulet au gril, es: Pollo al grill}]
     en: Heat the broiler to high. Spread the chicken on a foil-lined sheet and broil close to the heat for 10 minutes, turning once, until charred at the edges.

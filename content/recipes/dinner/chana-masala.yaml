@@ -42,7 +42,7 @@ steps:
   - uses: [vegetable-oil, cumin-seeds, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: Sizzle the cumin in the oil in a wide pot over medium-high heat. Add the onions and fry for 8 minutes, stirring often, until properly brown; they give the gravy its depth.
-    fr: Dans une sauteuse, faites grésiller le cumin dans l'huile à feu assez vif. Ajoutez les oignons et remuez souvent pendant 8 minutes, jusqu'à ce qu'ils soient bien bruns ; tout le goût vient de là.
+    fr: Dans une sauteuse, faites grésiller le cumin dans l'huile à feu assez vif. Ajoutez les oignons et faites-les revenir 8 minutes en remuant souvent, jusqu'à ce qu'ils soient bien bruns ; tout le goût vient de là.
     es: Fríe el comino en el aceite, en una cazuela ancha a fuego medio-alto. Añade las cebollas y sofríelas 8 minutos, removiendo a menudo, hasta que estén bien doradas; son las que dan sabor a la salsa.
   - uses: [garlic-clove, ginger, green-chili, ground-coriander, turmeric]
     timers: [{en: Spices, fr: Épices, es: Especias}]
@@ -52,7 +52,7 @@ steps:
   - uses: [canned-tomatoes, salt]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomate}]
     en: Cook the tomatoes and salt in the pot for 5 minutes, crushing them, until you have a paste with oil showing at its edge.
-    fr: Faites réduire les tomates avec le sel 5 minutes en les écrasant, jusqu'à ce qu'elles forment une pâte et que l'huile perle sur les bords.
+    fr: Ajoutez les tomates avec le sel et faites-les réduire 5 minutes en les écrasant, jusqu'à ce qu'elles forment une pâte et que l'huile perle sur les bords.
     es: Sofríe el tomate con la sal 5 minutos, aplastándolo, hasta que se forme una pasta y el aceite asome por los bordes.
   - uses: [chickpeas, water]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]

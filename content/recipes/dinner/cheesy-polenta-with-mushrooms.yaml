@@ -38,7 +38,7 @@ steps:
   - uses: [water, salt 1/2, instant-polenta, butter 1/2, cheddar]
     timers: [{en: Polenta, fr: Polenta, es: Polenta}]
     en: Meanwhile, boil the water with the remaining salt. Whisk in the polenta and stir on low for 4 minutes, until thick. Beat in the cheese and the rest of the butter.
-    fr: Pendant ce temps, faites bouillir l'eau avec le reste du sel. Versez la polenta en pluie et remuez 4 minutes à feu doux, jusqu'à ce qu'elle épaississe. Incorporez le fromage et le reste du beurre.
+    fr: Pendant ce temps, faites bouillir l'eau avec le reste du sel. Versez la polenta en pluie en fouettant, puis remuez 4 minutes à feu doux, jusqu'à ce qu'elle épaississe. Incorporez le fromage et le reste du beurre.
     es: Mientras, hierve el agua con el resto de la sal. Echa la polenta en forma de lluvia, batiendo con las varillas, y remueve 4 minutos a fuego suave, hasta que espese. Incorpora el queso y el resto de la mantequilla.
   - uses: [garlic-clove, spinach]
     en: Toss the garlic and spinach with the mushrooms until wilted, and spoon over the polenta.

@@ -2,7 +2,7 @@ title: {en: Chicken adobo, fr: Poulet adobo, es: Adobo filipino de pollo}
 short: {en: Chicken adobo, fr: Poulet adobo, es: Adobo de pollo}
 description:
   en: Chicken braised in vinegar, soy and a lot of garlic until sharp and sticky.
-  fr: Du poulet braisé au vinaigre, au soja et à l'ail, acidulé et bien laqué.
+  fr: Du poulet acidulé et bien laqué, braisé au vinaigre, à la sauce soja et à l'ail.
   es: Pollo guisado en vinagre, soja y mucho ajo hasta quedar ácido y meloso.
 cuisine: filipino
 category: poultry
@@ -37,7 +37,7 @@ ingredients:
   - {item: spring-onion, amount: 2, prep: in-thin-rounds}
 steps:
   - uses: [vegetable-oil, bone-in-chicken-thigh]
-    timers: [{en: Chicken skin, fr: Poulet à dorer, es: Dorar el pollo}]
+    timers: [{en: Chicken skin, fr: Poulet côté peau, es: Dorar el pollo}]
     en: Heat the oil in a wide pot over medium-high heat. Fry the chicken skin side down, in batches if crowded, for 8 minutes, until golden and the skin lets go of the pot. Lift out and spoon off most of the fat.
     fr: Chauffez l'huile à feu assez vif dans une large cocotte. Saisissez le poulet côté peau 8 minutes, en plusieurs fois au besoin, jusqu'à ce qu'il dore et se décolle seul. Réservez-le et retirez presque toute la graisse.
     es: Calienta el aceite a fuego medio-alto en una cazuela ancha. Fríe el pollo por el lado de la piel 8 minutos, por tandas si hace falta, hasta que la piel se dore y se despegue sola. Sácalo y retira casi toda la grasa.

@@ -45,10 +45,10 @@ steps:
   - uses: [vegetable-oil, chicken-breast, garlic-clove]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Heat the oil in a {pan} skillet or a wok over high heat. Stir-fry the chicken for 4 minutes, until golden. Add the garlic and stir until fragrant.
-    fr: Chauffez l'huile à feu vif dans une sauteuse de {pan} ou un wok. Faites-y dorer le poulet 4 minutes. Ajoutez l'ail et remuez jusqu'à ce qu'il embaume.
+    fr: Chauffez l'huile à feu vif dans une sauteuse de {pan} ou un wok. Faites-y sauter le poulet 4 minutes, jusqu'à ce qu'il soit doré. Ajoutez l'ail et remuez jusqu'à ce qu'il embaume.
     es: Calienta el aceite a fuego fuerte en una sartén honda de {pan} o un wok. Saltea el pollo 4 minutos, hasta que se dore. Añade el ajo y remueve hasta que suelte su aroma.
   - uses: [broccoli, chicken-stock 2/3]
     timers: [{en: Broccoli, fr: Brocoli, es: Brócoli}]
     en: Add the broccoli and the remaining stock. Cover for 3 minutes, until the broccoli is bright green and the chicken is at 74 °C (165 °F). Stir the sauce, pour it in and toss until it boils and thickens. Serve on the rice.
-    fr: 'Ajoutez le brocoli et le reste du bouillon. Couvrez et cuisez 3 minutes : le brocoli doit être vert vif et le poulet à 74 °C (165 °F). Remuez la sauce, versez-la dans le wok et mélangez jusqu''à ce qu''elle bouille et épaississe. Servez sur le riz.'
+    fr: 'Ajoutez le brocoli et le reste du bouillon. Couvrez et cuisez 3 minutes : le brocoli doit être vert vif et le poulet à 74 °C (165 °F). Remuez la sauce, versez-la sur le poulet et mélangez jusqu''à ce qu''elle bouille et épaississe. Servez sur le riz.'
     es: Añade el brócoli y el resto del caldo. Tapa y cuece 3 minutos, hasta que el brócoli esté de un verde vivo y el pollo alcance 74 °C (165 °F). Remueve la salsa, viértela y saltea hasta que hierva y espese. Sirve sobre el arroz.

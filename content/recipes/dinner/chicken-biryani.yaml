@@ -53,7 +53,7 @@ steps:
   - uses: [basmati-rice, saffron, milk]
     timers: [{en: Soaking rice, fr: Trempage du riz, es: Remojo del arroz}]
     en: Meanwhile, wash the rice until the water runs clear and soak it for 30 minutes, until the grains turn opaque. Crumble the saffron into the hot milk.
-    fr: Pendant ce temps, lavez le riz jusqu'à ce que l'eau soit claire et faites-le tremper 30 minutes, pour que les grains blanchissent. Émiettez le safran dans le lait chaud.
+    fr: Pendant ce temps, lavez le riz jusqu'à ce que l'eau soit claire et faites-le tremper 30 minutes, jusqu'à ce que les grains soient opaques. Émiettez le safran dans le lait chaud.
     es: Mientras, lava el arroz hasta que el agua salga clara y déjalo en remojo 30 minutos, hasta que el grano esté opaco. Desmenuza el azafrán en la leche caliente.
   - uses: [vegetable-oil, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]

@@ -47,9 +47,9 @@ steps:
   - uses: [vegetable-oil 1/2, lime]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Sear the chicken in the rest of the oil for 6 minutes, turning halfway, until browned and at 74 °C (165 °F). Toss in the vegetables and lime juice.
-    fr: Saisissez le poulet dans le reste de l'huile 6 minutes en le retournant à mi-cuisson, jusqu'à ce qu'il soit doré et à 74 °C (165 °F) à cœur. Ajoutez les légumes et le jus de citron vert.
+    fr: Saisissez le poulet dans le reste de l'huile 6 minutes en le retournant à mi-cuisson, jusqu'à ce qu'il soit doré et à 74 °C (165 °F) à cœur. Ajoutez les légumes et le jus de citron vert, et mélangez.
     es: Dora el pollo en el resto del aceite 6 minutos, dándole la vuelta a media cocción, hasta que alcance 74 °C (165 °F). Mezcla con las verduras y el zumo de lima.
   - uses: [flour-tortilla, avocado]
     en: While the chicken cooks, warm the tortillas in another dry pan until soft. Fill with the chicken, vegetables and avocado, and roll up.
-    fr: Pendant que le poulet cuit, réchauffez les tortillas à sec dans une poêle pour les assouplir. Garnissez-les de poulet, de légumes et d'avocat, puis roulez-les.
+    fr: Pendant que le poulet cuit, réchauffez les tortillas à sec dans une autre poêle pour les assouplir. Garnissez-les de poulet, de légumes et d'avocat, puis roulez-les.
     es: Mientras se hace el pollo, calienta las tortillas en otra sartén, sin aceite, hasta que se ablanden. Rellénalas con el pollo, las verduras y el aguacate, y enróllalas.

@@ -45,7 +45,7 @@ steps:
   - uses: [curry-powder, flour 1/3, chicken-stock, apple, soy-sauce]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the curry powder and a little of the flour until fragrant, then the stock, gradually. Add the apple and soy sauce and simmer over low heat for 15 minutes, until thick. Blend smooth and keep warm.
-    fr: Faites-y revenir le curry et un peu de farine, puis délayez progressivement avec le bouillon. Ajoutez la pomme et la sauce soja et laissez épaissir 15 minutes à feu doux. Mixez et gardez au chaud.
+    fr: Ajoutez le curry et un peu de farine, remuez jusqu'à ce que le mélange embaume, puis délayez progressivement avec le bouillon. Ajoutez la pomme et la sauce soja et laissez épaissir 15 minutes à feu doux. Mixez finement et gardez au chaud.
     es: Rehoga el curry y una parte pequeña de la harina hasta que suelten su aroma, y añade el caldo poco a poco. Incorpora la manzana y la salsa de soja y cuece 15 minutos a fuego bajo, hasta que la salsa espese. Tritúrala bien y mantenla caliente.
   - uses: [short-grain-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]

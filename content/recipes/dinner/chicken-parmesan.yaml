@@ -39,14 +39,14 @@ steps:
   - uses: [olive-oil, garlic-clove, passata, salt]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Heat the oven to 220 °C (425 °F). Sizzle the garlic in the olive oil over medium heat until fragrant, add the passata and some salt and simmer gently for 15 minutes, until thick. Add a splash of water if it starts to stick.
-    fr: Préchauffez le four à 220 °C (425 °F). Faites revenir l'ail à feu moyen dans l'huile d'olive, ajoutez le coulis, salez et laissez épaissir 15 minutes à feu doux. Ajoutez un peu d'eau si la sauce réduit trop.
+    fr: Préchauffez le four à 220 °C (425 °F). Faites revenir l'ail à feu moyen dans l'huile d'olive jusqu'à ce qu'il embaume, ajoutez le coulis, salez et laissez épaissir 15 minutes à feu doux. Ajoutez un peu d'eau si la sauce attache.
     es: Precalienta el horno a 220 °C (425 °F). Sofríe el ajo a fuego medio en el aceite de oliva hasta que suelte su aroma, añade el tomate y sal y cuece 15 minutos a fuego suave, hasta que la salsa espese. Si se reduce demasiado, echa un chorrito de agua.
   - uses: [chicken-breast, salt, flour, egg, breadcrumbs, parmesan]
     en: Meanwhile, slice the chicken into cutlets 1 cm (½ inch) thick and salt them. Coat in the flour, then the egg, then the breadcrumbs mixed with the Parmesan.
-    fr: Pendant ce temps, tranchez le poulet en escalopes de 1 cm (½ po) d'épaisseur et salez-les. Passez-les dans la farine, l'œuf, puis la chapelure mêlée au parmesan.
+    fr: Pendant ce temps, tranchez le poulet en escalopes de 1 cm (½ po) d'épaisseur et salez-les. Passez-les dans la farine, dans l'œuf, puis dans la chapelure mêlée au parmesan.
     es: Mientras, corta el pollo en filetes de 1 cm (½ pulgada) de grosor y sálalos. Pásalos por la harina, el huevo y el pan rallado mezclado con el parmesano.
   - uses: [vegetable-oil]
-    timers: [{en: Frying cutlets, fr: Escalopes à dorer, es: Freír los filetes}]
+    timers: [{en: Frying cutlets, fr: Escalopes à la poêle, es: Freír los filetes}]
     en: Put a pot of salted water on to boil. Heat a shallow layer of oil in a large skillet over medium-high heat and fry each batch of cutlets for 5 minutes, turning halfway, until golden.
     fr: Mettez une casserole d'eau salée à bouillir. Chauffez un fond d'huile à feu assez vif dans une grande poêle et faites-y dorer les escalopes 5 minutes, en les retournant à mi-cuisson. Procédez en plusieurs fois.
     es: Pon a hervir una olla de agua con sal. Calienta un fondo de aceite de girasol en una sartén grande a fuego medio-alto y fríe los filetes por tandas 5 minutos, dándoles la vuelta a media cocción, hasta que se doren.

@@ -38,7 +38,7 @@ ingredients:
 steps:
   - uses: [chicken-breast, salt, black-pepper, flour]
     en: Slice the chicken through its thickness into cutlets and pound them between sheets of parchment until pencil-thin. Season with the salt and pepper and dust with the flour.
-    fr: Tranchez le poulet dans l'épaisseur et aplatissez les escalopes entre des feuilles de papier cuisson, à l'épaisseur d'un crayon. Assaisonnez de sel et de poivre et passez-les dans la farine.
+    fr: Tranchez le poulet dans l'épaisseur et aplatissez les escalopes entre des feuilles de papier cuisson, à l'épaisseur d'un crayon. Assaisonnez-les de sel et de poivre et passez-les dans la farine.
     es: Abre el pollo en filetes y aplánalos entre hojas de papel de horno hasta dejarlos del grosor de un lápiz. Salpimiéntalos y pásalos por la harina.
   - uses: [olive-oil]
     timers: [{en: 'Cutlets, first side', fr: 'Escalopes, première face', es: 'Filetes, primera cara'}, {en: 'Cutlets, second side', fr: 'Escalopes, seconde face', es: 'Filetes, segunda cara'}]

@@ -46,10 +46,10 @@ steps:
   - uses: [flour, chicken-stock, milk, dried-thyme, peas, salt, black-pepper]
     timers: [{en: Gravy, fr: Sauce, es: Salsa}]
     en: Stir in the flour, then gradually the stock and milk. Add the thyme and simmer for 5 minutes, until thick. Off the heat, add the peas and season.
-    fr: Ajoutez la farine, puis peu à peu le bouillon et le lait. Parfumez de thym et laissez épaissir 5 minutes. Hors du feu, incorporez les petits pois et assaisonnez.
+    fr: Ajoutez la farine en remuant, puis délayez peu à peu avec le bouillon et le lait. Parfumez de thym et laissez mijoter 5 minutes, jusqu'à ce que la sauce épaississe. Hors du feu, incorporez les petits pois et assaisonnez.
     es: Añade la harina y, poco a poco, el caldo y la leche. Agrega el tomillo y cuece 5 minutos, hasta que la salsa espese. Fuera del fuego, incorpora los guisantes y salpimienta.
   - uses: [puff-pastry, egg]
-    timers: [{en: Cooling filling, fr: Garniture à tiédir, es: Templar el relleno}]
+    timers: [{en: Cooling filling, fr: Repos de la garniture, es: Templar el relleno}]
     en: Spread in a deep {pan} pie dish and cool for 10 minutes. Cover with the pastry, press it to the rim, brush with egg and cut a few slits.
     fr: Versez dans un plat creux de {pan} et laissez tiédir 10 minutes. Couvrez de pâte, soudez-la au bord, dorez à l'œuf et pratiquez quelques entailles.
     es: Pasa el relleno a una fuente honda de {pan} y deja que se temple 10 minutos. Cubre con el hojaldre, presiónalo contra el borde para sellarlo, píntalo con huevo y hazle unos cortes.

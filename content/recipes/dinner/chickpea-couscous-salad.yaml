@@ -38,7 +38,7 @@ steps:
   - uses: [water, couscous, salt 1/3]
     timers: [{en: Couscous, fr: Semoule, es: Cuscús}]
     en: Bring the water to a boil in a saucepan. Off the heat, stir in the couscous and a little of the salt, cover and leave for 5 minutes, until tender. Go on to the next step while it swells.
-    fr: Portez l'eau à ébullition dans une casserole. Hors du feu, versez la semoule et une partie du sel, couvrez et laissez gonfler 5 minutes, jusqu'à ce qu'elle soit tendre. Pendant ce temps, passez à l'étape suivante.
+    fr: Portez l'eau à ébullition dans une casserole. Hors du feu, versez la semoule et une partie du sel, remuez, couvrez et laissez gonfler 5 minutes, jusqu'à ce que les grains soient tendres. Pendant ce temps, passez à l'étape suivante.
     es: Hierve el agua en un cazo. Fuera del fuego, añade el cuscús y parte de la sal, tapa y deja reposar 5 minutos, hasta que esté tierno. Sigue con la receta mientras tanto.
   - uses: [olive-oil, lemon, ras-el-hanout, salt 2/3, chickpeas, cucumber, dried-apricot]
     en: Whisk the oil, lemon juice, ras el hanout and remaining salt in a large bowl. Add the chickpeas, cucumber and apricots.
@@ -46,5 +46,5 @@ steps:
     es: Bate en una ensaladera el aceite, el zumo de limón, el ras el hanout y el resto de la sal. Añade los garbanzos, el pepino y los orejones.
   - uses: [mint, sliced-almonds]
     en: Fluff the couscous with a fork and toss it in with the mint and almonds. Serve just warm.
-    fr: Égrenez la semoule à la fourchette et ajoutez-la avec la menthe et les amandes. Servez tiède.
+    fr: Égrenez la semoule à la fourchette et ajoutez-la dans le saladier avec la menthe et les amandes, puis mélangez. Servez tiède.
     es: Suelta el cuscús con un tenedor y añádelo a la ensaladera con la menta y las almendras. Mezcla y sirve la ensalada templada.

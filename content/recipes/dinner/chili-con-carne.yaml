@@ -69,5 +69,5 @@ steps:
     es: Añade las alubias y cuece destapado 12 minutos, removiendo de vez en cuando, hasta que el chili esté bien espeso.
   - uses: [cider-vinegar, sour-cream, tortilla-chips]
     en: Stir in the vinegar and ladle into bowls. Top with sour cream and serve with tortilla chips for scooping.
-    fr: Ajoutez le vinaigre et servez dans des bols, avec de la crème fraîche et des chips de maïs à y tremper.
+    fr: Incorporez le vinaigre et servez dans des bols, avec de la crème fraîche et des chips de maïs à y tremper.
     es: Añade el vinagre y sirve en cuencos, con nata agria por encima y totopos para mojar.

@@ -33,12 +33,12 @@ steps:
   - uses: [olive-oil, garlic-clove, smoked-paprika]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
     en: Warm the oil and garlic in a {pan} skillet over medium heat for 2 minutes, until pale gold. Stir in the paprika.
-    fr: Faites blondir l'ail dans l'huile 2 minutes à feu moyen, dans une sauteuse de {pan}. Ajoutez le paprika.
+    fr: Faites blondir l'ail dans l'huile 2 minutes à feu moyen, dans une sauteuse de {pan}. Ajoutez le paprika et remuez.
     es: Dora ligeramente el ajo en el aceite 2 minutos a fuego medio, en una sartén de {pan}. Añade el pimentón.
   - uses: [canned-tomatoes, chickpeas, water, salt 1/2]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
     en: At once add the tomatoes, chickpeas, water and half the salt. Cook over high heat for 5 minutes, until bubbling and slightly thickened.
-    fr: Ajoutez aussitôt les tomates, les pois chiches, l'eau et la moitié du sel. Cuisez 5 minutes à feu vif, jusqu'à ce que la sauce épaississe un peu.
+    fr: Ajoutez aussitôt les tomates, les pois chiches, l'eau et la moitié du sel. Cuisez 5 minutes à feu vif, jusqu'à ce que la sauce bouillonne et épaississe un peu.
     es: Echa enseguida el tomate, los garbanzos, el agua y la mitad de la sal. Cuece 5 minutos a fuego fuerte, hasta que la salsa burbujee y espese un poco.
   - uses: [cod-fillet, salt 1/2, parsley]
     timers: [{en: Cod, fr: Cabillaud, es: Bacalao}]

@@ -45,9 +45,9 @@ steps:
   - uses: [butter, ham-slice]
     timers: [{en: Ham, fr: Jambon, es: Jamón}]
     en: Melt the butter in the empty pot over medium heat and warm the ham for 1 minute, until it sizzles.
-    fr: Faites fondre le beurre à feu moyen dans la casserole vide et faites-y revenir le jambon 1 minute, sans le colorer.
+    fr: Faites fondre le beurre à feu moyen dans la casserole vide et faites-y revenir le jambon 1 minute, jusqu'à ce qu'il grésille.
     es: Derrite la mantequilla a fuego medio en la olla vacía y saltea el jamón 1 minuto, hasta que chisporrotee.
   - uses: [sour-cream, emmental, nutmeg, black-pepper]
     en: Off the heat, add the pasta and peas, sour cream, cheese, nutmeg and pepper. Stir in pasta water a little at a time until creamy.
-    fr: Hors du feu, ajoutez les pâtes et les petits pois, la crème, le fromage, la muscade et du poivre. Détendez peu à peu avec l'eau de cuisson, jusqu'à obtenir une sauce crémeuse.
+    fr: Hors du feu, ajoutez les pâtes et les petits pois, la crème, le fromage, la muscade et du poivre. Versez peu à peu de l'eau de cuisson en remuant, jusqu'à obtenir une sauce crémeuse.
     es: Fuera del fuego, añade la pasta con los guisantes, la nata agria, el queso, la nuez moscada y la pimienta. Agrega agua de cocción poco a poco, removiendo, hasta que la salsa quede cremosa.

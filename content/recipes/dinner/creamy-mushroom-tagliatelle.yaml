@@ -39,7 +39,7 @@ steps:
   - uses: [olive-oil, mushroom]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
     en: Put a pot of water on for the pasta. Heat the oil in a {pan} frying pan over high heat and fry the mushrooms for 8–10 minutes, stirring seldom, until their juices have gone and they are well browned.
-    fr: Mettez de l'eau à chauffer pour les pâtes. Dans une poêle de {pan}, saisissez les champignons dans l'huile 8 à 10 minutes à feu vif, en remuant peu, jusqu'à ce qu'ils soient secs et bien dorés.
+    fr: Mettez de l'eau à chauffer pour les pâtes. Dans une poêle de {pan}, saisissez les champignons dans l'huile 8 à 10 minutes à feu vif, en remuant peu, jusqu'à ce que leur eau se soit évaporée et qu'ils soient bien dorés.
     es: Pon agua a calentar para la pasta. En una sartén de {pan}, saltea los champiñones en el aceite de 8 a 10 minutos a fuego fuerte, sin moverlos mucho, hasta que pierdan el agua y se doren bien.
   - uses: [butter, shallot, garlic-clove, thyme-sprig, salt 1/4]
     timers: [{en: Shallots, fr: Échalotes, es: Chalotas}]

@@ -55,5 +55,5 @@ steps:
   - uses: [passata, green-olives, raisins, salt, red-wine-vinegar]
     timers: [{en: Picadillo, fr: Picadillo, es: Picadillo}]
     en: Meanwhile, add the passata, olives and raisins to the beef. Cover and simmer over low heat for 12 minutes, until thick but juicy. Season with salt and the vinegar and serve over the rice.
-    fr: Pendant ce temps, ajoutez à la viande le coulis, les olives et les raisins. Couvrez et laissez mijoter 12 minutes, jusqu'à ce que le mélange soit épais mais encore juteux. Salez, ajoutez le vinaigre et servez sur le riz.
+    fr: Pendant ce temps, ajoutez à la viande le coulis, les olives et les raisins. Couvrez et laissez mijoter 12 minutes à feu doux, jusqu'à ce que le mélange soit épais mais encore juteux. Salez, ajoutez le vinaigre et servez sur le riz.
     es: Mientras, añade a la carne el tomate, las aceitunas y las pasas. Tapa y cuece 12 minutos a fuego bajo, hasta que el picadillo quede espeso pero jugoso. Ajusta de sal, añade el vinagre y sirve sobre el arroz.

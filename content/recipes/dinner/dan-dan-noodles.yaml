@@ -43,14 +43,14 @@ steps:
   - uses: [sichuan-pepper]
     timers: [{en: Pepper, fr: Poivre, es: Pimienta}]
     en: Put a big pot of water on to boil. Shake the Sichuan pepper in a dry wok over medium heat for 1 minute, until aromatic, then grind it.
-    fr: Mettez une grande casserole d'eau à bouillir. Torréfiez le poivre du Sichuan à sec dans un wok 1 minute à feu moyen, jusqu'à ce qu'il embaume, puis broyez-le.
+    fr: Mettez une grande casserole d'eau à bouillir. Torréfiez le poivre du Sichuan à sec dans un wok 1 minute à feu moyen, en remuant, jusqu'à ce qu'il embaume, puis broyez-le.
     es: Pon a hervir una olla grande de agua. Tuesta la pimienta de Sichuan en un wok sin aceite 1 minuto a fuego medio, hasta que suelte su aroma, y muélela.
   - uses: [tahini, soy-sauce 3/4, chili-crisp, rice-vinegar, sugar, garlic-clove]
     en: Whisk the ground pepper with the tahini, most of the soy sauce, the chili crisp, vinegar, sugar and garlic. Share this among the serving bowls.
     fr: Fouettez ce poivre avec le tahini, presque toute la sauce soja, l'huile pimentée, le vinaigre, le sucre et l'ail. Répartissez au fond des bols.
     es: Bate la pimienta con el tahini, casi toda la salsa de soja, el aceite de chile, el vinagre, el azúcar y el ajo. Reparte esta salsa en el fondo de los cuencos.
   - uses: [vegetable-oil, ground-pork, hoisin, five-spice, soy-sauce 1/4]
-    timers: [{en: Pork, fr: Porc, es: Carne}, {en: Pork glaze, fr: Porc à laquer, es: Glasear la carne}]
+    timers: [{en: Pork, fr: Porc, es: Carne}, {en: Pork glaze, fr: Porc en sauce, es: Glasear la carne}]
     en: Fry the pork in the oil, in batches if crowded, over high heat for 6 minutes, chopping it small, until crisp and past 71 °C (160 °F). Add the hoisin, five-spice and remaining soy sauce and stir for 1 minute, until dark and dry.
     fr: Faites rissoler le porc dans l'huile, en plusieurs fois au besoin, 6 minutes à feu vif en l'émiettant, jusqu'à ce qu'il croustille et dépasse 71 °C (160 °F). Ajoutez la sauce hoisin, le cinq-épices et le reste de sauce soja et remuez 1 minute, jusqu'à évaporation.
     es: Fríe la carne en el aceite de girasol, por tandas si hace falta, 6 minutos a fuego fuerte, desmenuzándola, hasta que esté crujiente y supere los 71 °C (160 °F). Añade la salsa hoisin, las cinco especias y el resto de la salsa de soja y remueve 1 minuto, hasta que la carne quede oscura y seca.

@@ -60,7 +60,7 @@ steps:
     fr: Laissez tiédir, puis incorporez les oignons nouveaux, presque tout l'aneth et la menthe, et le zeste de citron.
     es: Deja templar y mezcla con las cebolletas finas, la mayor parte del eneldo y de la menta, y la ralladura de limón.
   - en: Lay a leaf veins up and put a small spoonful of rice near the stem. Fold in the sides and roll like a cigar, snug but with room for the rice to swell. Pack the rolls in the pot, seams down, in tight layers.
-    fr: Posez une feuille nervures dessus et déposez une petite cuillerée de riz à sa base. Rabattez les côtés et roulez en cigare, sans trop serrer, car le riz gonfle. Rangez les rouleaux côte à côte dans la cocotte, pli dessous.
+    fr: Étalez une feuille, nervures vers le haut, et déposez une petite cuillerée de riz à sa base. Rabattez les côtés et roulez en cigare, sans trop serrer, car le riz gonfle. Rangez les rouleaux dans la cocotte en couches serrées, pli dessous.
     es: Extiende cada hoja con los nervios hacia arriba y pon un poco de arroz en la base. Dobla los lados y enrolla como un puro, sin apretar mucho, porque el arroz se hincha. Coloca los rollitos en la cazuela, muy juntos y en capas, con el cierre hacia abajo.
   - uses: [olive-oil 1/2, lemon-juice 1/2, water 2/3]
     timers: [{en: Rolls, fr: Rouleaux, es: Rollitos}]

@@ -43,7 +43,7 @@ steps:
   - uses: [red-onion, salt 1/2]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: Mince the onions almost to a purée in a food processor. Cook them with the remaining salt and no fat in a heavy pot over medium-low heat for 35–40 minutes, stirring often, until dry, shrunken and tan.
-    fr: Hachez les oignons au robot, presque en purée. Faites-les cuire sans matière grasse avec le reste du sel, en cocotte, 35 à 40 minutes à feu assez doux, en remuant souvent, jusqu'à ce qu'ils soient secs et blonds.
+    fr: Hachez les oignons au robot, presque en purée. Faites-les cuire sans matière grasse avec le reste du sel, en cocotte, 35 à 40 minutes à feu assez doux, en remuant souvent, jusqu'à ce qu'ils aient réduit et soient secs et blonds.
     es: Tritura las cebollas en la picadora hasta casi hacerlas puré. Cocínalas sin grasa, con la sal restante, en una cazuela gruesa de 35 a 40 minutos a fuego medio-bajo, removiendo a menudo, hasta que estén secas y tostadas.
   - uses: [butter 3/4, garlic-clove, ginger]
     timers: [{en: Garlic and ginger, fr: Ail et gingembre, es: Ajo y jengibre}]

@@ -41,7 +41,7 @@ ingredients:
 steps:
   - uses: [eggplant, olive-oil 2/3, salt 1/2]
     en: Heat the oven to 220 °C (425 °F). Cut the eggplants lengthwise into slices as thick as a pencil and spread on lined baking sheets. Brush both sides with most of the oil and sprinkle with half the salt.
-    fr: Préchauffez le four à 220 °C (425 °F). Coupez les aubergines dans la longueur, en tranches de l'épaisseur d'un crayon. Étalez-les sur des plaques chemisées, badigeonnez les deux faces de la plus grande partie de l'huile et saupoudrez de la moitié du sel.
+    fr: Préchauffez le four à 220 °C (425 °F). Coupez les aubergines dans la longueur, en tranches de l'épaisseur d'un crayon. Étalez-les sur des plaques chemisées, badigeonnez-les des deux côtés avec presque toute l'huile et saupoudrez-les de la moitié du sel.
     es: Precalienta el horno a 220 °C (425 °F). Corta las berenjenas a lo largo en láminas del grosor de un lápiz y extiéndelas en bandejas forradas. Píntalas por ambas caras con casi todo el aceite y échales la mitad de la sal.
   - timers: [{en: Eggplant, fr: Aubergines, es: Berenjenas}]
     en: Roast for 20 minutes, swapping the sheets halfway, until golden and floppy. Start the sauce meanwhile.

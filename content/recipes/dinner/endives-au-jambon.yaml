@@ -44,7 +44,7 @@ steps:
   - uses: [butter 2/3, flour, milk, nutmeg, emmental 1/2, salt]
     timers: [{en: Sauce, fr: Béchamel, es: Bechamel}]
     en: Meanwhile, heat the oven to 200 °C (400 °F). Melt the remaining butter over medium heat, stir in the flour and gradually whisk in the milk. Simmer for 5 minutes, whisking, until thick. Add the nutmeg, half the cheese and a little salt.
-    fr: Pendant ce temps, préchauffez le four à 200 °C (400 °F). Faites fondre le reste du beurre à feu moyen, ajoutez la farine, puis le lait peu à peu. Faites épaissir 5 minutes en fouettant. Ajoutez la muscade, la moitié du fromage et un peu de sel.
+    fr: Pendant ce temps, préchauffez le four à 200 °C (400 °F). Faites fondre le reste du beurre à feu moyen, incorporez la farine, puis délayez peu à peu avec le lait. Faites épaissir 5 minutes en fouettant. Ajoutez la muscade, la moitié du fromage et un peu de sel.
     es: Mientras, precalienta el horno a 200 °C (400 °F). Derrite la mantequilla restante a fuego medio, rehoga la harina y añade la leche poco a poco. Cuece 5 minutos, batiendo, hasta que la bechamel espese. Agrega la nuez moscada, la mitad del queso y algo de sal.
   - uses: [ham-slice, emmental 1/2]
     en: Roll each endive in a slice of ham and lay them in a {pan} baking dish. Cover with the sauce and the remaining cheese.

@@ -46,7 +46,7 @@ steps:
   - uses: [chorizo, water 1/4]
     timers: [{en: Beans, fr: Haricots, es: Fabes}]
     en: Add the whole chorizo and keep at a bare simmer on low, lid ajar, for 90 minutes, until the beans start to soften. Add splashes of the remaining cold water to keep them covered. Shake the pot, as a spoon would break them.
-    fr: Ajoutez le chorizo entier et laissez frémir 90 minutes à feu doux, couvercle entrouvert, jusqu'à ce que les haricots s'attendrissent. Ajoutez peu à peu le reste d'eau froide pour qu'ils restent couverts. Secouez la cocotte au lieu de remuer, pour ne pas les briser.
+    fr: Ajoutez le chorizo entier et laissez frémir 90 minutes à feu doux, couvercle entrouvert, jusqu'à ce que les haricots s'attendrissent. Ajoutez peu à peu le reste d'eau froide pour qu'ils restent immergés. Secouez la cocotte au lieu de remuer, pour ne pas les briser.
     es: Añade el chorizo entero y cuece 90 minutos a fuego suave, a medio tapar, hasta que las fabes empiecen a ablandarse. Ve añadiendo chorritos del agua fría restante para que sigan cubiertas. Mueve la cazuela en vez de remover, porque la cuchara las rompería.
   - uses: [morcilla, saffron]
     timers: [{en: Beans and morcilla, fr: Haricots et boudin, es: Fabes y morcilla}]
@@ -56,7 +56,7 @@ steps:
   - uses: [salt]
     timers: [{en: Resting fabada, fr: Repos de la fabada, es: Reposo de la fabada}]
     en: Mash the onion and garlic with a few beans and shake this back in. Taste before adding the salt, since the meats vary. Rest off the heat for 30 minutes, until the broth turns creamy.
-    fr: Écrasez l'oignon et l'ail avec quelques haricots et remettez-les dans la cocotte. Goûtez avant d'ajouter le sel, car les viandes en apportent. Laissez reposer 30 minutes hors du feu, jusqu'à ce que le bouillon soit lié.
+    fr: Écrasez l'oignon et l'ail avec quelques haricots et remettez cette purée dans la cocotte, en secouant pour la répartir. Goûtez avant d'ajouter le sel, car les viandes en apportent. Laissez reposer 30 minutes hors du feu, jusqu'à ce que le bouillon soit lié.
     es: Aplasta la cebolla y los ajos con unas pocas fabes y devuelve este puré a la cazuela. Prueba antes de echar la sal, porque las carnes ya son saladas. Deja reposar 30 minutos fuera del fuego, hasta que el caldo quede cremoso.
   - en: Lift out the meats and cut them into chunks. Rewarm the beans gently and serve in deep plates, with a piece of each meat.
     fr: Sortez les viandes et coupez-les en morceaux. Réchauffez doucement les haricots et servez en assiettes creuses, avec un peu de chaque viande.

@@ -57,7 +57,7 @@ steps:
     es: Dora el beicon 5 minutos a fuego medio-alto en una sartén grande y échalo a la olla. Separa las costillas, sazónalas, igual que la paleta, con la mitad de la sal y dora toda la carne en esa grasa por tandas, 8 minutos cada una.
   - timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Add the pork to the pot, keeping the fat in the pan. Simmer with the lid ajar for 2 hours, until the beans are creamy and the ribs loosen. Top up with hot water if the beans show.
-    fr: Plongez le porc dans le faitout et gardez le gras dans la poêle. Laissez mijoter 2 heures, couvercle entrouvert, jusqu'à ce que les haricots soient fondants et que les os se détachent. Ajoutez de l'eau chaude si les haricots ne sont plus couverts.
+    fr: Plongez le porc dans le faitout et gardez le gras dans la poêle. Laissez mijoter 2 heures, couvercle entrouvert, jusqu'à ce que les haricots soient fondants et que les os se détachent. Ajoutez de l'eau chaude si les haricots ne sont plus immergés.
     es: Pasa el cerdo a la olla y guarda la grasa en la sartén. Cuece 2 horas a medio tapar, hasta que los frijoles estén cremosos y la carne de las costillas se separe del hueso. Añade agua caliente si los frijoles quedan al descubierto.
   - uses: [smoked-sausage, onion, garlic-clove 3/4]
     timers: [{en: Onions, fr: Oignons, es: Sofrito}]

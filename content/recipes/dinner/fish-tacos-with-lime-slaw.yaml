@@ -49,7 +49,7 @@ ingredients:
 steps:
   - uses: [red-cabbage, lime-juice 3/4, salt 1/2, cilantro]
     en: Scrunch the cabbage with most of the lime juice and half the salt until it softens and turns magenta. Mix in the cilantro.
-    fr: Malaxez le chou avec presque tout le jus de citron vert et la moitié du sel, jusqu'à ce qu'il s'assouplisse et vire au fuchsia. Ajoutez la coriandre.
+    fr: Malaxez le chou avec presque tout le jus de citron vert et la moitié du sel, jusqu'à ce qu'il s'assouplisse et vire au fuchsia. Incorporez la coriandre.
     es: Masajea la col con casi todo el zumo de lima y la mitad de la sal, hasta que se ablande y se vuelva fucsia. Añade el cilantro.
   - uses: [greek-yogurt, chipotle, lime-juice 1/4]
     en: Stir the yogurt, chipotle and remaining lime juice into a sauce loose enough to drizzle.
@@ -62,7 +62,7 @@ steps:
     es: Seca el pescado y frótalo con el pimentón, el comino y el resto de la sal. Márcalo con el aceite en una sartén antiadherente de {pan}, de 4 a 5 minutos a fuego medio-alto, dándole la vuelta una vez, hasta que esté dorado y se separe en lascas.
   - uses: [corn-tortilla]
     en: Meanwhile, toast the tortillas, a few at a time, in another hot dry pan, turning once, until freckled and supple, stacking them in a cloth as you go.
-    fr: Pendant ce temps, passez les tortillas, plusieurs à la fois, à sec dans une poêle bien chaude, en les retournant une fois, jusqu'à ce qu'elles soient tachetées et souples. Empilez-les dans un torchon.
+    fr: Pendant ce temps, passez les tortillas, plusieurs à la fois, à sec dans une autre poêle bien chaude, en les retournant une fois, jusqu'à ce qu'elles soient tachetées et souples. Empilez-les dans un torchon.
     es: Mientras, calienta las tortillas, varias a la vez, en otra sartén sin aceite, vuelta y vuelta, hasta que estén moteadas y flexibles. Ve guardándolas en un paño.
   - uses: [avocado]
     en: Fill each with slaw, fish and avocado, and drizzle with the sauce.

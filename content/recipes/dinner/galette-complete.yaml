@@ -43,7 +43,7 @@ steps:
   - uses: [butter 1/2]
     timers: [{en: Galette, fr: Galette, es: Galette}]
     en: Butter a 30 cm (12-inch) nonstick skillet over medium-high heat. Swirl in a ladleful of batter and cook for 2 minutes, until the edges lift. Flip briefly, slide out and repeat, making one for each person.
-    fr: Beurrez une poêle antiadhésive de 30 cm (12 po) et chauffez-la à feu assez vif. Étalez-y une louche de pâte et cuisez 2 minutes, jusqu'à ce que les bords se décollent. Retournez un instant et réservez. Faites une galette par personne.
+    fr: Beurrez une poêle antiadhésive de 30 cm (12 po) et chauffez-la à feu assez vif. Étalez-y une louche de pâte et cuisez 2 minutes, jusqu'à ce que les bords se décollent. Retournez la galette un instant, puis réservez-la. Faites-en une par personne.
     es: Calienta una sartén antiadherente de 30 cm (12 pulgadas), untada de mantequilla, a fuego medio-alto. Extiende un cucharón de masa y cocina 2 minutos, hasta que se despegue el borde. Da la vuelta a la galette, déjala un instante y sácala. Haz una por persona.
   - uses: [butter 1/2, egg, emmental, ham-slice]
     timers: [{en: Egg, fr: Œuf, es: Huevo}]

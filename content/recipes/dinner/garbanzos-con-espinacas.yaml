@@ -46,7 +46,7 @@ steps:
   - uses: [olive-oil 1/5, smoked-paprika, passata]
     timers: [{en: Tomato, fr: Coulis de tomate, es: Tomate}]
     en: Off the heat, stir the paprika into the pot with the remaining oil, then quickly add the passata so that it cannot scorch. Cook over medium heat for 3 minutes, until jammy.
-    fr: Hors du feu, mettez le reste d'huile et le paprika dans la cocotte, puis aussitôt le coulis pour que l'épice ne brûle pas. Faites épaissir 3 minutes à feu moyen.
+    fr: Hors du feu, mettez le reste d'huile et le paprika dans la cocotte, remuez, puis versez aussitôt le coulis pour que l'épice ne brûle pas. Faites épaissir 3 minutes à feu moyen.
     es: Fuera del fuego, echa a la cazuela el aceite restante y el pimentón, y, para que este no se queme, añade enseguida el tomate. Sofríelo 3 minutos a fuego medio, hasta que espese.
   - uses: [spinach]
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]

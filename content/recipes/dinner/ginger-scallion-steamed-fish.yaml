@@ -41,7 +41,7 @@ steps:
     es: Cuece el arroz de 10 a 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo. Sigue con la receta mientras se hace.
   - uses: [white-fish, salt, ginger 1/2]
     en: Set a rack in a lidded wok and bring a shallow pool of water to a boil beneath it. Lay the fish on a heatproof plate that fits inside, and sprinkle with the salt and half the ginger. If the fish does not fit in a single layer, steam it in batches.
-    fr: Placez une grille dans un wok à couvercle et faites-y bouillir un fond d'eau. Disposez le poisson sur une assiette résistant à la chaleur, avec le sel et la moitié du gingembre. Si le poisson ne tient pas en une seule couche, cuisez-le en plusieurs fois.
+    fr: Faites bouillir un fond d'eau sous une grille, dans un wok à couvercle. Prenez une assiette qui résiste à la chaleur et entre dans le wok. Disposez-y le poisson avec le sel et la moitié du gingembre. Si les filets ne tiennent pas en une seule couche, cuisez-les en plusieurs fois.
     es: Coloca una rejilla en un wok con tapa y pon a hervir un fondo de agua. Dispón el pescado en un plato resistente al calor que quepa en el wok y esparce por encima la sal y la mitad del jengibre. Si el pescado no cabe en una sola capa, cuécelo por tandas.
   - timers: [{en: Fish, fr: Poisson, es: Pescado}]
     en: Set the plate on the rack and steam, covered, over high heat for 7–9 minutes, until a chopstick slips through the thickest part. Lift out the plate with a cloth, tip away its liquid and cover it to keep warm.

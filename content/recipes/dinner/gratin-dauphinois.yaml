@@ -42,7 +42,7 @@ steps:
   - uses: [potato, milk, heavy-cream, garlic-clove, salt, nutmeg]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Put the potatoes, unrinsed, in a pot with the milk, cream, garlic, salt and nutmeg. Simmer gently for 8 minutes, stirring often so that they do not stick, until the cream thickens.
-    fr: Mettez les pommes de terre, sans les rincer, dans une casserole avec le lait, la crème, l'ail, le sel et la muscade. Laissez frémir 8 minutes en remuant souvent, jusqu'à ce que la crème épaississe.
+    fr: Mettez les pommes de terre, sans les rincer, dans une casserole avec le lait, la crème, l'ail, le sel et la muscade. Laissez frémir 8 minutes en remuant souvent pour qu'elles n'attachent pas, jusqu'à ce que la crème épaississe.
     es: Pon las patatas, sin enjuagar, en una cazuela con la leche, la nata, el ajo, la sal y la nuez moscada. Cuece a fuego suave 8 minutos, removiendo a menudo para que no se peguen, hasta que la nata espese.
   - timers: [{en: Gratin, fr: Gratin, es: Gratén}, {en: Resting gratin, fr: Repos du gratin, es: Reposo del gratén}]
     en: Spread in the dish and bake for 55 minutes, until golden and a knife meets no resistance. Rest for 10 minutes.

@@ -35,7 +35,7 @@ steps:
   - uses: [olive-oil, onion, serrano-ham]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Heat the oil in a {pan} skillet over medium heat. Soften the onion for 4 minutes, then stir in the ham.
-    fr: Chauffez l'huile à feu moyen dans une poêle de {pan}. Faites-y fondre l'oignon 4 minutes, puis ajoutez le jambon.
+    fr: Chauffez l'huile à feu moyen dans une poêle de {pan}. Faites-y fondre l'oignon 4 minutes, puis incorporez le jambon.
     es: Calienta el aceite a fuego medio en una sartén de {pan}. Pocha la cebolla 4 minutos, hasta que se ablande, y añade el jamón.
   - uses: [peas, chicken-stock]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]

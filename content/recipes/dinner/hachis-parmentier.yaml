@@ -59,7 +59,7 @@ steps:
   - uses: [tomato-paste, beef-stock, salt 1/4, parsley, black-pepper]
     timers: [{en: Meat sauce, fr: Viande en sauce, es: Carne en salsa}]
     en: Add the tomato paste, stock and half the remaining salt. Simmer over medium heat for 8 minutes, until moist but not soupy. Add the parsley and pepper, and spread in a {pan} baking dish.
-    fr: Ajoutez le concentré, le bouillon et la moitié du sel restant. Laissez réduire 8 minutes à feu moyen, pour que la viande reste moelleuse sans baigner dans le jus. Ajoutez le persil et du poivre, puis étalez dans un plat de {pan}.
+    fr: Ajoutez le concentré, le bouillon et la moitié du sel restant. Laissez réduire 8 minutes à feu moyen, jusqu'à ce que la viande, encore moelleuse, ne baigne plus dans le jus. Ajoutez le persil et du poivre, puis étalez dans un plat de {pan}.
     es: Añade el concentrado de tomate, el caldo y la mitad de la sal que queda. Reduce 8 minutos a fuego medio, hasta que la carne quede jugosa pero sin caldo. Agrega el perejil y la pimienta, y extiende la carne en una fuente de {pan}.
   - uses: [butter 3/4, milk, nutmeg, salt 1/4]
     en: Drain the potatoes and mash with the remaining butter, then beat in the milk, nutmeg and the rest of the salt.

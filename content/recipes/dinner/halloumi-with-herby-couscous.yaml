@@ -48,7 +48,7 @@ steps:
     es: Bate la ralladura y el zumo de los limones con casi todo el aceite, añade la cebolleta fina y vierte este aliño sobre el cuscús templado.
   - uses: [cucumber, parsley, mint]
     en: When the couscous has cooled a little more, toss through the cucumber, parsley and mint.
-    fr: Quand la semoule a encore un peu refroidi, ajoutez le concombre, le persil et la menthe.
+    fr: Quand la semoule a encore un peu refroidi, ajoutez le concombre, le persil et la menthe, et mélangez.
     es: Cuando el cuscús se haya enfriado un poco más, mézclalo con el pepino, el perejil y la menta.
   - uses: [halloumi, olive-oil 1/4]
     timers: [{en: Halloumi, fr: Halloumi, es: Halloumi}]

@@ -35,7 +35,7 @@ steps:
   - uses: [water, couscous, salt 1/3]
     timers: [{en: Couscous, fr: Semoule, es: Cuscús}]
     en: Bring the water to a boil in a saucepan. Off the heat, stir in the couscous and a little of the salt, cover and leave for 5 minutes, until tender. Go on to the next step while it swells.
-    fr: Portez l'eau à ébullition dans une casserole. Hors du feu, versez la semoule et une partie du sel, couvrez et laissez gonfler 5 minutes, jusqu'à ce qu'elle soit tendre. Pendant ce temps, passez à l'étape suivante.
+    fr: Portez l'eau à ébullition dans une casserole. Hors du feu, versez la semoule et une partie du sel, remuez, couvrez et laissez gonfler 5 minutes, jusqu'à ce que les grains soient tendres. Pendant ce temps, passez à l'étape suivante.
     es: Hierve el agua en un cazo. Fuera del fuego, añade el cuscús y parte de la sal, tapa y deja reposar 5 minutos, hasta que esté tierno. Sigue con la receta mientras tanto.
   - uses: [olive-oil, chicken-thigh, salt 2/3]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]

@@ -30,12 +30,12 @@ ingredients:
   - {item: serrano-ham, amount: 60 g, prep: torn}
 steps:
   - uses: [olive-oil, potato]
-    timers: [{en: 'Potatoes, to soften', fr: Pommes de terre à confire, es: 'Patatas, pochar'}]
+    timers: [{en: 'Potatoes, to soften', fr: Pommes de terre, es: 'Patatas, pochar'}]
     en: Heat a shallow layer of oil in a {pan} skillet over medium heat. Dry the potatoes, add them and cook for 12 minutes, turning now and then, until tender.
     fr: Chauffez un fond d'huile à feu moyen dans une poêle de {pan}. Séchez les pommes de terre et faites-les cuire dans l'huile 12 minutes en les retournant de temps en temps, jusqu'à ce qu'elles soient tendres.
     es: Calienta un dedo de aceite a fuego medio en una sartén de {pan}. Seca las patatas y póchalas 12 minutos, moviéndolas de vez en cuando, hasta que estén tiernas.
   - uses: [salt]
-    timers: [{en: 'Potatoes, to brown', fr: Pommes de terre à dorer, es: 'Patatas, dorar'}]
+    timers: [{en: 'Potatoes, to brown', fr: Pommes de terre à feu vif, es: 'Patatas, dorar'}]
     en: Raise the heat and fry for 4 minutes, until the edges are golden. Lift onto a platter with a slotted spoon and season with salt.
     fr: Montez le feu et poursuivez 4 minutes, jusqu'à ce que les bords dorent. Sortez les pommes de terre à l'écumoire, déposez-les sur un plat et salez.
     es: Sube el fuego y fríelas 4 minutos, hasta que se doren los bordes. Pásalas a una fuente con la espumadera y sálalas.

@@ -43,7 +43,7 @@ ingredients:
 steps:
   - uses: [scotch-bonnet, spring-onion, garlic-clove, ginger, allspice, dried-thyme, brown-sugar, soy-sauce, vegetable-oil, lime-juice 1/2, salt 3/4]
     en: Wearing gloves, stem and seed the Scotch bonnet. Blend it to a paste with the scallions, garlic, ginger, allspice, thyme, sugar, soy sauce, oil, half the lime juice and most of the salt.
-    fr: Avec des gants, équeutez et épépinez le piment antillais. Réduisez-le en pâte au mixeur avec les oignons nouveaux, l'ail, le gingembre, le piment de la Jamaïque, le thym, la cassonade, la sauce soja, l'huile, la moitié du jus de citron vert et presque tout le sel.
+    fr: Mettez des gants pour équeuter et épépiner le piment antillais. Réduisez-le en pâte au mixeur avec les oignons nouveaux, l'ail, le gingembre, le piment de la Jamaïque, le thym, la cassonade, la sauce soja, l'huile, la moitié du jus de citron vert et presque tout le sel.
     es: Con guantes, quita el rabito y las semillas al habanero. Tritúralo con las cebolletas finas, el ajo, el jengibre, la pimienta de Jamaica, el tomillo, el azúcar, la salsa de soja, el aceite, la mitad del zumo de lima y casi toda la sal, hasta obtener una pasta.
   - uses: [chicken-thigh]
     timers: [{en: Marinade, fr: Marinade, es: Marinar el pollo}]

@@ -46,7 +46,7 @@ steps:
   - uses: [olive-oil, garlic-clove, smoked-paprika]
     timers: [{en: Garlic, fr: Ail, es: Ajos}]
     en: Meanwhile, fry the garlic in the oil over medium-low heat for 3 minutes, until pale gold. Take off the heat, let the sizzling stop and stir in the paprika.
-    fr: Pendant ce temps, faites blondir l'ail dans l'huile 3 minutes à feu assez doux. Hors du feu, attendez que l'huile ne grésille plus et ajoutez le paprika.
+    fr: Pendant ce temps, faites blondir l'ail dans l'huile 3 minutes à feu assez doux. Hors du feu, attendez que l'huile ne grésille plus et incorporez le paprika.
     es: Mientras, dora ligeramente los ajos en el aceite 3 minutos a fuego medio-bajo. Aparta del fuego, espera a que el aceite deje de chisporrotear y añade el pimentón.
   - uses: [sherry-vinegar, salt]
     en: Pour the garlic oil over the vegetables, sprinkle with the vinegar and salt and toss gently.

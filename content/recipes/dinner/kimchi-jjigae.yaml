@@ -44,7 +44,7 @@ steps:
   - uses: [kimchi, onion, garlic-clove]
     timers: [{en: Kimchi, fr: Kimchi, es: Kimchi}]
     en: Squeeze the kimchi, saving its juice, and add it with the onion and garlic. Stir for 4 minutes, until darker and a little translucent.
-    fr: Pressez le kimchi en gardant son jus et ajoutez-le avec l'oignon et l'ail. Remuez 4 minutes, jusqu'à ce que le kimchi fonce et devienne un peu translucide.
+    fr: Pressez le kimchi, puis ajoutez-le au porc avec l'oignon et l'ail ; réservez le jus à part. Remuez 4 minutes, jusqu'à ce que le kimchi fonce et devienne un peu translucide.
     es: Estruja el kimchi, guardando el jugo, y añádelo con la cebolla y el ajo. Remueve 4 minutos, hasta que el kimchi se oscurezca y quede algo transparente.
   - uses: [gochujang, soy-sauce, sugar, water 2/3]
     timers: [{en: Stew, fr: Ragoût, es: Guiso}]
@@ -54,7 +54,7 @@ steps:
   - uses: [short-grain-rice, water 1/3]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: As soon as the stew is covered, bring the rice and the remaining water to a boil in a saucepan. Cook, covered, on low for 14 minutes, until absorbed, adding a splash more if the rice dries too soon. Let it stand.
-    fr: Dès que la cocotte est couverte, portez le riz et le reste de l'eau à ébullition dans une casserole. Laissez-le cuire 14 minutes à couvert et à feu doux, jusqu'à absorption, en ajoutant un peu d'eau s'il sèche trop vite. Laissez-le reposer.
+    fr: Dès que la cocotte est couverte, portez le riz et le reste de l'eau à ébullition dans une casserole. Laissez cuire 14 minutes à couvert et à feu doux, jusqu'à absorption, en ajoutant un peu d'eau si le riz sèche trop vite. Laissez-le reposer.
     es: Nada más tapar el guiso, pon a hervir el arroz con el resto del agua. Cuécelo tapado 14 minutos a fuego suave, hasta que absorba el agua; añade un chorrito más si se seca antes de tiempo. Déjalo reposar.
   - uses: [firm-tofu, spring-onion]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]

@@ -45,9 +45,9 @@ steps:
     fr: Faites cuire le riz long, rincé, 12 minutes dans un grand volume d'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le. Poursuivez la recette pendant la cuisson.
     es: Enjuaga el arroz largo y cuécelo 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo. Sigue con la receta mientras se hace.
   - uses: [jasmine-rice]
-    timers: [{en: Toasted rice, fr: Riz thaï à griller, es: Arroz tostado}]
+    timers: [{en: Toasted rice, fr: Riz grillé, es: Arroz tostado}]
     en: Shake the raw jasmine rice in a dry frying pan over medium heat for 6–8 minutes, until tan and smelling of popcorn. Pound it in a mortar to the texture of sand.
-    fr: Faites griller le riz thaï cru à sec dans une poêle 6 à 8 minutes à feu moyen, jusqu'à ce qu'il soit brun clair et sente le pop-corn. Pilez-le au mortier en une poudre sableuse.
+    fr: Faites griller le riz thaï cru à sec dans une poêle 6 à 8 minutes à feu moyen, en remuant, jusqu'à ce qu'il soit brun clair et sente le pop-corn. Pilez-le au mortier en une poudre sableuse.
     es: Tuesta el arroz jazmín crudo en una sartén sin aceite de 6 a 8 minutos a fuego medio, hasta que tome color canela y huela a palomitas. Májalo en el mortero hasta que parezca arena.
   - uses: [water, ground-chicken]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
@@ -56,7 +56,7 @@ steps:
     es: Lleva el agua a un hervor suave en una sartén de {pan} y añade el pollo. Cuécelo de 6 a 7 minutos a fuego medio-alto, desmenuzándolo, hasta que esté suelto y alcance 74 °C (165 °F). Debe quedar pálido y jugoso.
   - uses: [fish-sauce, lime-juice, chili-flakes, sugar, shallot]
     en: Off the heat, stir in the fish sauce, lime juice, chili flakes, sugar and shallots, which will mellow in the warmth.
-    fr: Hors du feu, ajoutez la sauce nuoc-mâm, le jus de citron vert, le piment, le sucre et les échalotes, que la chaleur adoucira.
+    fr: Hors du feu, incorporez la sauce nuoc-mâm, le jus de citron vert, le piment, le sucre et les échalotes, que la chaleur adoucira.
     es: Fuera del fuego, mezcla con la salsa de pescado, el zumo de lima, los copos de guindilla, el azúcar y las chalotas, que se suavizan con el calor.
   - uses: [mint, cilantro]
     en: Once the meat has stopped steaming, fold in the mint, cilantro and rice powder.

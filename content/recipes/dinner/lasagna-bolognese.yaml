@@ -48,7 +48,7 @@ steps:
   - uses: [ground-beef, ground-pork, salt 2/3, tomato-paste, white-wine]
     timers: [{en: Meat, fr: Viande, es: Carne}, {en: Wine, fr: Vin, es: Vino}]
     en: Raise the heat, add the beef, pork and most of the salt and crumble for 12 minutes, until the meat sizzles and browns. Stir in the tomato paste and wine and boil for 3 minutes, until dry.
-    fr: Montez le feu, ajoutez le bœuf, le porc et la plus grande partie du sel, et faites revenir 12 minutes en égrenant la viande, jusqu'à ce qu'elle soit dorée. Ajoutez le concentré et le vin et faites bouillir 3 minutes, jusqu'à évaporation.
+    fr: Montez le feu, ajoutez le bœuf, le porc et la plus grande partie du sel, et faites revenir 12 minutes en égrenant la viande, jusqu'à ce qu'elle soit dorée. Incorporez le concentré et le vin et faites bouillir 3 minutes, jusqu'à évaporation.
     es: Sube el fuego, añade la carne de ternera, la de cerdo y la mayor parte de la sal y rehoga 12 minutos, desmenuzando la carne, hasta que se dore. Agrega el concentrado de tomate y el vino y hierve 3 minutos, hasta que se evapore el líquido.
   - uses: [passata, water]
     timers: [{en: Ragù, fr: Ragù, es: Ragú}]
@@ -58,7 +58,7 @@ steps:
   - uses: [butter, flour]
     timers: [{en: Roux, fr: Roux, es: Harina}]
     en: For the béchamel, melt the butter in a saucepan over medium heat and stir in the flour for 2 minutes, until foamy but pale.
-    fr: Pour la béchamel, faites fondre le beurre à feu moyen et cuisez-y la farine 2 minutes, jusqu'à ce qu'elle mousse sans colorer.
+    fr: Pour la béchamel, faites fondre le beurre à feu moyen et cuisez-y la farine 2 minutes en remuant, jusqu'à ce que le roux mousse sans colorer.
     es: Para la bechamel, derrite la mantequilla a fuego medio y rehoga la harina 2 minutos, hasta que espume sin dorarse.
   - uses: [milk, nutmeg, salt 1/3]
     timers: [{en: Béchamel, fr: Béchamel, es: Bechamel}]
@@ -69,7 +69,7 @@ steps:
     en: Smear a {pan} dish with ragù. Build thin layers of lasagna sheets, ragù, béchamel and Parmesan, covering the pasta to its corners. Save enough béchamel and cheese to blanket the top.
     fr: Étalez un peu de ragù dans un plat de {pan}. Alternez en couches fines lasagnes, ragù, béchamel et parmesan, en couvrant bien les angles. Terminez par une bonne couche de béchamel et de fromage.
     es: Unta con ragú una fuente de {pan}. Alterna las placas de lasaña con capas finas de ragú, bechamel y parmesano, cubriendo bien la pasta hasta las esquinas. Termina con una buena capa de bechamel y queso.
-  - timers: [{en: 'Lasagna, remove foil', fr: "Lasagnes, ôter l'aluminium", es: 'Lasaña, destapar'}, {en: Browning lasagna, fr: Lasagnes à gratiner, es: Dorar la lasaña}]
+  - timers: [{en: 'Lasagna, remove foil', fr: "Lasagnes, ôter l'aluminium", es: 'Lasaña, destapar'}, {en: Browning lasagna, fr: Lasagnes à découvert, es: Dorar la lasaña}]
     en: Tent with foil and bake for 25 minutes, until bubbling at the sides. Uncover and bake for 20–25 minutes, until blistered and tender under a knife.
     fr: Couvrez de papier d'aluminium et enfournez 25 minutes, jusqu'à ce que les bords bouillonnent. Découvrez et laissez gratiner 20 à 25 minutes ; une lame de couteau doit s'enfoncer sans peine.
     es: Cubre con papel de aluminio y hornea 25 minutos, hasta que burbujee por los lados. Destapa y hornea de 20 a 25 minutos más, hasta que la superficie se dore y el cuchillo entre sin esfuerzo.

@@ -38,7 +38,7 @@ steps:
   - uses: [salt 5/6, penne]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Boil the penne in plenty of water with most of the salt for 8 minutes, until nearly done.
-    fr: Plongez les pennes 8 minutes dans un grand volume d'eau bouillante avec presque tout le sel, jusqu'à ce qu'elles soient presque cuites.
+    fr: Faites cuire les pennes 8 minutes dans un grand volume d'eau bouillante avec la plus grande partie du sel, jusqu'à ce qu'elles soient presque cuites.
     es: Cuece las plumas 8 minutos en agua abundante con casi toda la sal, hasta que estén casi hechas.
   - uses: [ricotta, lemon, olive-oil 2/3, vegetarian-hard-cheese, salt 1/6]
     en: While they cook, whisk the ricotta in a large bowl with the lemon zest and juice, most of the oil, the cheese and the remaining salt, until no grains are left.
@@ -47,10 +47,10 @@ steps:
   - uses: [peas]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Tip the peas into the pot and cook for 3 minutes, until they are bright and the pasta is al dente. Scoop out a mug of water and drain.
-    fr: Jetez les petits pois dans la casserole et comptez 3 minutes, pour qu'ils soient vert vif et les pâtes al dente. Prélevez un bol d'eau de cuisson et égouttez.
+    fr: Jetez les petits pois dans la casserole et comptez 3 minutes, jusqu'à ce qu'ils soient vert vif et les pâtes al dente. Prélevez un bol d'eau de cuisson et égouttez.
     es: Echa los guisantes a la olla y cuece 3 minutos, hasta que estén de un verde vivo y la pasta, al dente. Reserva un tazón del agua de cocción y escurre.
   - en: Whisk hot pasta water into the ricotta, a splash at a time, until it pours like cream. Add the pasta and peas and turn to coat.
-    fr: Délayez peu à peu la ricotta avec de l'eau de cuisson chaude, jusqu'à ce qu'elle coule comme une crème. Enrobez-en les pâtes et les petits pois.
+    fr: Au fouet, délayez peu à peu la ricotta avec de l'eau de cuisson chaude, jusqu'à ce que la sauce coule comme une crème. Enrobez-en les pâtes et les petits pois.
     es: Ve añadiendo agua de cocción caliente a la ricota, batiendo, hasta que caiga como una crema. Mézclala con la pasta y los guisantes.
   - uses: [mint, olive-oil 1/3, black-pepper]
     en: Tear in the mint, drizzle with the last of the oil and grind over lots of pepper.

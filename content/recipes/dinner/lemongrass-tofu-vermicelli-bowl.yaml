@@ -59,12 +59,12 @@ steps:
   - uses: [vegetable-oil, firm-tofu]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Dry the tofu and fry it in the oil in a {pan} nonstick pan over medium-high heat for 8 minutes, turning, until it has a golden skin.
-    fr: Épongez le tofu et faites-le rissoler dans l'huile, dans une poêle antiadhésive de {pan}, 8 minutes à feu assez vif, jusqu'à ce qu'il soit bien doré.
+    fr: Épongez le tofu et faites-le rissoler dans l'huile, dans une poêle antiadhésive de {pan}, 8 minutes à feu assez vif, en le retournant, jusqu'à ce qu'il soit bien doré.
     es: Seca el tofu y fríelo en el aceite, en una sartén antiadherente de {pan}, 8 minutos a fuego medio-alto, hasta que esté dorado por todos lados.
   - uses: [turmeric, soy-sauce 1/5]
     timers: [{en: Lemongrass, fr: Citronnelle, es: Hierba limón}]
     en: Lower the heat to medium, add the lemongrass mixture and turmeric and stir for 3 minutes, until toasty. Sprinkle in the remaining soy sauce so that it all sticks.
-    fr: Passez à feu moyen, ajoutez le hachis de citronnelle et le curcuma et remuez 3 minutes, jusqu'à ce que le mélange soit doré. Arrosez du reste de sauce soja pour le faire adhérer au tofu.
+    fr: Passez à feu moyen, ajoutez le hachis de citronnelle et le curcuma et remuez 3 minutes, jusqu'à ce que le mélange soit doré. Arrosez du reste de sauce soja pour que le tout adhère au tofu.
     es: Baja a fuego medio, añade la mezcla de hierba limón y la cúrcuma y remueve 3 minutos, hasta que se tueste. Rocía con la salsa de soja restante para que todo se adhiera al tofu.
   - uses: [carrot, cucumber, mint, thai-basil, peanuts]
     en: Fill bowls with the noodles, carrots, cucumber, mint and basil. Top with the hot tofu and peanuts and douse with dressing.

@@ -2,7 +2,7 @@ title: {en: Mapo tofu with shiitake, fr: Mapo tofu aux shiitakés, es: Mapo tofu
 short: {en: Mapo tofu, fr: Mapo tofu, es: Mapo tofu}
 description:
   en: Trembling tofu in a hot, tongue-numbing Sichuan sauce, with mushrooms for the meat.
-  fr: Du tofu soyeux dans une sauce du Sichuan qui pique et engourdit la langue, en version végétale.
+  fr: Du tofu soyeux dans une sauce végétale à la sichuanaise, qui pique et engourdit la langue.
   es: Tofu sedoso en una salsa de Sichuan que pica y adormece la lengua, con setas en vez de carne.
 cuisine: chinese
 category: stir-fry
@@ -40,7 +40,7 @@ steps:
   - uses: [jasmine-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Start with the rice. Bring it to a boil with the water, then cover and steam on very low heat for 12 minutes, until holes dot the surface. Add a splash of water if the rice dries before it is tender. Keep it covered, off the heat.
-    fr: Commencez par le riz. Portez-le à ébullition avec l'eau, couvrez et comptez 12 minutes à feu très doux, jusqu'à ce que la surface se creuse de petits trous. Ajoutez un peu d'eau si le riz sèche avant d'être tendre. Gardez couvert hors du feu.
+    fr: Commencez par le riz. Portez-le à ébullition avec l'eau, couvrez et comptez 12 minutes à feu très doux, jusqu'à ce que la surface se creuse de petits trous. Ajoutez un peu d'eau si le riz sèche avant d'être tendre. Gardez à couvert hors du feu.
     es: Empieza por el arroz. Llévalo a ebullición con el agua, tápalo y déjalo 12 minutos a fuego muy suave, hasta que salgan agujeritos en la superficie. Añade un chorrito de agua si el arroz se seca antes de estar tierno. Resérvalo tapado.
   - uses: [sichuan-pepper]
     timers: [{en: Pepper, fr: Poivre, es: Pimienta}]
@@ -55,7 +55,7 @@ steps:
   - uses: [doubanjiang, garlic-clove, ginger, chili-flakes]
     timers: [{en: Chili paste, fr: Pâte pimentée, es: Sofrito}]
     en: Lower the heat to medium and stir in the doubanjiang, garlic, ginger and chili flakes for 2 minutes, until the oil runs deep red.
-    fr: Passez à feu moyen et faites revenir le doubanjiang, l'ail, le gingembre et le piment 2 minutes, jusqu'à ce que l'huile soit rouge sombre.
+    fr: Passez à feu moyen et faites revenir le doubanjiang, l'ail, le gingembre et le piment 2 minutes en remuant, jusqu'à ce que l'huile soit rouge sombre.
     es: Baja a fuego medio y sofríe el doubanjiang, el ajo, el jengibre y los copos de guindilla 2 minutos, hasta que el aceite se tiña de rojo.
   - uses: [vegetable-stock 4/5, soy-sauce, silken-tofu]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]

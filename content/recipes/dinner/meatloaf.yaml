@@ -50,9 +50,9 @@ steps:
   - uses: [peas]
     timers: [{en: Resting meatloaf, fr: Repos de la viande, es: Reposo del pastel}, {en: Peas, fr: Petits pois, es: Guisantes}]
     en: Rest the meatloaf for 10 minutes, so that it slices cleanly. Meanwhile, boil the peas for 3 minutes, until tender, and drain.
-    fr: Laissez reposer le pain de viande 10 minutes, pour qu'il se tienne à la découpe. Pendant ce temps, cuisez les petits pois 3 minutes à l'eau bouillante et égouttez-les.
+    fr: Laissez reposer le pain de viande 10 minutes, pour qu'il se tienne à la découpe. Pendant ce temps, cuisez les petits pois 3 minutes à l'eau bouillante, jusqu'à ce qu'ils soient tendres, et égouttez-les.
     es: Deja reposar el pastel 10 minutos, para que no se rompa al cortarlo. Mientras, hierve los guisantes 3 minutos, hasta que estén tiernos, y escúrrelos.
   - uses: [butter, milk 2/3, salt 1/2]
     en: Warm the remaining milk with the butter and remaining salt and mash into the potatoes. Serve with thick slices of meatloaf and the peas.
-    fr: Chauffez le reste du lait avec le beurre et le reste du sel, puis écrasez-y les pommes de terre. Servez avec le pain de viande tranché et les petits pois.
+    fr: Chauffez le reste du lait avec le beurre et le reste du sel, puis écrasez-y les pommes de terre. Servez avec d'épaisses tranches de pain de viande et les petits pois.
     es: Calienta la leche restante con la mantequilla y el resto de la sal y añádela a las patatas mientras las aplastas. Sirve con el pastel en rodajas gruesas y los guisantes.

@@ -50,5 +50,5 @@ steps:
     es: Calienta un fondo de aceite de girasol a fuego medio-alto en una sartén grande hasta que una miga chisporrotee. Fríe los filetes por tandas 5 minutos, dándoles la vuelta a media cocción, hasta que se doren y alcancen 74 °C (165 °F). Escúrrelos sobre papel de cocina.
   - uses: [tomato, salad-leaves, olive-oil, red-wine-vinegar, salt 1/4, lemon]
     en: While the last batch fries, toss the tomatoes and leaves with the olive oil, vinegar and remaining salt. Serve with the milanesas and lemon.
-    fr: Pendant que les dernières cuisent, assaisonnez les tomates et la salade avec l'huile d'olive, le vinaigre et le reste du sel. Servez avec les escalopes et le citron.
+    fr: Pendant que les dernières escalopes cuisent, assaisonnez les tomates et la salade avec l'huile d'olive, le vinaigre et le reste du sel. Servez avec les escalopes et le citron.
     es: Mientras se fríe la última tanda, aliña el tomate y la lechuga con el aceite de oliva, el vinagre y la sal restante. Sirve con las milanesas y el limón.

@@ -56,7 +56,7 @@ steps:
     es: Echa los fideos udon y cuécelos 2 minutos, hasta que se separen solos. Sumerge las espinacas, añade el tofu y apaga el fuego.
   - uses: [miso]
     en: Dissolve the miso in a ladleful of broth and stir it gently back in. Do not boil the soup again, or it will lose its aroma.
-    fr: Délayez le miso dans une louche de bouillon et reversez-le délicatement dans le faitout. Ne faites plus bouillir la soupe, car elle perdrait son parfum.
+    fr: Délayez le miso dans une louche de bouillon et incorporez-le délicatement à la soupe. Ne la faites plus bouillir, car elle perdrait son parfum.
     es: Disuelve el miso en un cucharón de caldo y devuélvelo a la olla con suavidad. No dejes que la sopa vuelva a hervir o perderá el aroma.
   - uses: [spring-onion, nori-sheet]
     en: Share the noodles among deep bowls, ladle over the rest and finish with the scallions and crumbled nori.

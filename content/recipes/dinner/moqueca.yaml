@@ -48,7 +48,7 @@ steps:
   - uses: [olive-oil, onion, red-bell-pepper, red-chili, paprika]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
     en: Heat the oil in a wide pot over medium heat. Cook the onion, bell peppers and chili for 7 minutes, until they bend, then stir in the paprika.
-    fr: Chauffez l'huile à feu moyen dans une large cocotte. Faites-y revenir l'oignon, les poivrons et le piment 7 minutes, jusqu'à ce qu'ils soient souples, puis ajoutez le paprika.
+    fr: Chauffez l'huile à feu moyen dans une large cocotte. Faites-y revenir l'oignon, les poivrons et le piment 7 minutes, jusqu'à ce qu'ils soient souples, puis incorporez le paprika.
     es: Calienta el aceite a fuego medio en una cazuela ancha. Sofríe la cebolla, los pimientos y la guindilla 7 minutos, hasta que se ablanden, y añade el pimentón.
   - uses: [tomato, coconut-milk, salt 1/3]
     timers: [{en: Broth, fr: Sauce, es: Caldo}]

@@ -54,5 +54,5 @@ steps:
     es: Echa los mejillones, tapa y cuece de 5 a 7 minutos, sacudiendo la olla de vez en cuando, hasta que se abran bien. Desecha los que sigan cerrados.
   - uses: [parsley, black-pepper, baguette]
     en: Toss with the parsley and pepper; the broth is salty enough. Ladle into deep bowls, leaving the gritty last drops behind, and serve with the baguette.
-    fr: Ajoutez le persil et du poivre ; le jus est assez salé. Servez en assiettes creuses, avec la baguette, en laissant dans le faitout le fond de jus sableux.
+    fr: Ajoutez le persil et du poivre, et mélangez ; le jus est assez salé. Servez en assiettes creuses, avec la baguette, en laissant dans le faitout le fond de jus sableux.
     es: Añade el perejil y la pimienta y mezcla; el caldo no necesita sal. Sirve en platos hondos, sin apurar el fondo de la olla por si tiene arena, y acompaña con el pan.

@@ -42,7 +42,7 @@ steps:
   - uses: [eggplant, potato, olive-oil 5/6, salt 1/2]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Heat the oven to 220 °C (425 °F). Spread the eggplant and potatoes on lined baking sheets, brush with most of the oil and sprinkle with half the salt. Roast for 30 minutes, swapping the sheets halfway, until soft and browned.
-    fr: Préchauffez le four à 220 °C (425 °F). Étalez aubergines et pommes de terre sur des plaques chemisées, avec presque toute l'huile et la moitié du sel. Enfournez 30 minutes en intervertissant les plaques à mi-cuisson, jusqu'à ce que tout soit tendre et doré.
+    fr: Préchauffez le four à 220 °C (425 °F). Sur des plaques chemisées, badigeonnez aubergines et pommes de terre de presque toute l'huile et saupoudrez-les de la moitié du sel. Enfournez 30 minutes en intervertissant les plaques à mi-cuisson, jusqu'à ce que tout soit tendre et doré.
     es: Precalienta el horno a 220 °C (425 °F). Extiende las berenjenas y las patatas en bandejas forradas, píntalas con casi todo el aceite y sazónalas con la mitad de la sal. Ásalas 30 minutos, intercambiando las bandejas a media cocción, hasta que estén tiernas y doradas.
   - uses: [olive-oil 1/6, onion, ground-lamb, salt 1/3]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}, {en: Lamb, fr: Agneau, es: Cordero}]
@@ -52,7 +52,7 @@ steps:
   - uses: [garlic-clove, cinnamon, dried-oregano, red-wine, canned-tomatoes]
     timers: [{en: Meat sauce, fr: Sauce, es: Salsa}]
     en: Stir in the garlic, cinnamon and oregano, then the wine and tomatoes. Simmer uncovered for 20 minutes, until no liquid pools when you draw a spoon through.
-    fr: Ajoutez l'ail, la cannelle et l'origan, puis le vin et les tomates. Laissez mijoter 20 minutes à découvert, jusqu'à ce qu'il ne reste plus de jus au fond.
+    fr: Incorporez l'ail, la cannelle et l'origan, puis le vin et les tomates. Laissez mijoter 20 minutes à découvert, jusqu'à ce qu'il ne reste plus de jus au fond.
     es: Agrega el ajo, la canela y el orégano, y luego el vino y el tomate. Cuece destapado 20 minutos, hasta que no quede líquido en el fondo.
   - uses: [butter, flour, milk]
     timers: [{en: Roux, fr: Roux, es: Harina}, {en: Béchamel, fr: Béchamel, es: Bechamel}]
@@ -61,7 +61,7 @@ steps:
     es: Cocina la mantequilla con la harina en un cazo 2 minutos a fuego medio, hasta que la mezcla quede arenosa. Añade la leche poco a poco, batiendo, y cuece 4 minutos, hasta que las varillas dejen marca.
   - uses: [nutmeg, salt 1/6, pecorino 1/2, egg]
     en: Off the heat, beat in the nutmeg, the last of the salt and half the pecorino. When the sauce stops steaming, whisk in the eggs. Lower the oven to 180 °C (350 °F).
-    fr: Hors du feu, ajoutez la muscade, le reste du sel et la moitié du pecorino. Quand la sauce ne fume plus, incorporez les œufs. Baissez le four à 180 °C (350 °F).
+    fr: Hors du feu, incorporez la muscade, le reste du sel et la moitié du pecorino. Quand la sauce ne fume plus, ajoutez les œufs en fouettant. Baissez le four à 180 °C (350 °F).
     es: Fuera del fuego, añade la nuez moscada, el resto de la sal y la mitad del queso. Cuando la bechamel deje de humear, incorpora los huevos. Baja el horno a 180 °C (350 °F).
   - uses: [pecorino 1/2]
     en: Line a {pan} dish with the potatoes. Add half the eggplant, all the meat and the other half. Smooth the béchamel on top and scatter with the remaining pecorino.

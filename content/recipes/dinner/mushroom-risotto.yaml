@@ -53,13 +53,13 @@ steps:
     fr: À feu assez doux, faites fondre une partie du beurre et laissez-y suer l'oignon 5 minutes, jusqu'à ce qu'il soit translucide.
     es: A fuego medio-bajo, derrite parte de la mantequilla y pocha la cebolla 5 minutos, hasta que esté transparente.
   - uses: [risotto-rice, white-wine]
-    timers: [{en: Toast the rice, fr: Riz à nacrer, es: Nacarar el arroz}]
+    timers: [{en: Toast the rice, fr: Riz nacré, es: Nacarar el arroz}]
     en: Raise the heat to medium and stir in the rice and porcini for 2 minutes, until the grains turn glassy at the edges. Add the wine and let it bubble away.
     fr: Passez à feu moyen, ajoutez le riz et les cèpes et remuez 2 minutes, jusqu'à ce que les grains soient nacrés. Versez le vin et laissez-le s'évaporer.
     es: Sube a fuego medio y rehoga el arroz con los boletus 2 minutos, hasta que los granos se vean nacarados. Vierte el vino y deja que se evapore.
   - timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Ladle in the stock little by little, stirring often and letting each addition be absorbed, for 17–19 minutes, until the rice is tender with a slight bite. Leave any grit in the stock pan. If the stock runs out, use hot water.
-    fr: Versez le bouillon louche par louche, en remuant souvent et en attendant qu'il soit absorbé, pendant 17 à 19 minutes, jusqu'à ce que le riz soit tendre mais encore ferme à cœur. Laissez au fond de la casserole de bouillon le sable des cèpes. Si le bouillon manque, continuez à l'eau chaude.
+    fr: Versez le bouillon louche par louche, en remuant souvent et en attendant qu'il soit absorbé, pendant 17 à 19 minutes, jusqu'à ce que le riz soit tendre mais encore ferme à cœur. Laissez le sable des cèpes au fond de la casserole. Si le bouillon manque, continuez à l'eau chaude.
     es: Añade el caldo cucharón a cucharón, removiendo a menudo y dejando que se absorba, de 17 a 19 minutos, hasta que el arroz esté al dente. No apures el fondo del caldo, que puede tener tierra. Si se acaba el caldo, sigue con agua caliente.
   - uses: [butter 3/4, vegetarian-hard-cheese]
     timers: [{en: Resting risotto, fr: Repos du risotto, es: Reposo del risotto}]

@@ -46,7 +46,7 @@ steps:
   - uses: [basmati-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Boil the rice in plenty of water for 10 minutes, until just tender. Drain and keep covered in its pot. Carry on while it cooks.
-    fr: Faites cuire le riz 10 minutes dans beaucoup d'eau bouillante, jusqu'à ce qu'il soit juste tendre. Égouttez-le et gardez-le à couvert. Poursuivez pendant la cuisson.
+    fr: Faites cuire le riz 10 minutes dans beaucoup d'eau bouillante, jusqu'à ce qu'il soit juste tendre. Égouttez-le et gardez-le à couvert. Poursuivez la recette pendant la cuisson.
     es: Cuece el arroz 10 minutos en abundante agua hirviendo, hasta que esté en su punto. Escúrrelo y resérvalo tapado. Sigue con la receta mientras se cuece.
   - uses: [butter 1/3, paneer]
     timers: [{en: Paneer, fr: Paneer, es: Paneer}]
@@ -66,5 +66,5 @@ steps:
   - uses: [heavy-cream, lemon-juice]
     timers: [{en: Curry, fr: Curry, es: Curry}]
     en: Add the spinach purée, cream and paneer. Simmer uncovered over low heat for 4 minutes, until hot and still bright green. Stir in the lemon juice and serve with the rice.
-    fr: Ajoutez la purée d'épinards, la crème et le paneer. Laissez frémir 4 minutes à feu doux et à découvert, jusqu'à ce que le curry soit chaud mais encore bien vert. Ajoutez le jus de citron et servez avec le riz.
+    fr: Ajoutez la purée d'épinards, la crème et le paneer. Laissez frémir 4 minutes à feu doux et à découvert, jusqu'à ce que le curry soit chaud mais encore bien vert. Incorporez le jus de citron et servez avec le riz.
     es: Incorpora el puré de espinacas, la nata y el paneer. Cuece destapado 4 minutos a fuego bajo, hasta que el curry esté caliente pero aún muy verde. Añade el zumo de limón y sirve con el arroz.

@@ -49,5 +49,5 @@ steps:
     es: Dora la manzana 4 minutos en la misma sartén. Añade el caldo y la mostaza y hierve, raspando el fondo, hasta que la salsa espese.
   - uses: [olive-oil 1/2]
     en: Drain the potatoes and crush them with the rest of the oil. Serve with the chops, apples and pan sauce.
-    fr: Égouttez les pommes de terre et écrasez-les avec le reste de l'huile. Servez avec les côtes, les pommes et leur jus.
+    fr: Égouttez les pommes de terre et écrasez-les avec le reste de l'huile. Servez avec les côtes, les pommes et le jus de cuisson.
     es: Escurre las patatas y aplástalas con el resto del aceite. Sírvelas con las chuletas, la manzana y la salsa.

@@ -37,7 +37,7 @@ steps:
   - uses: [olive-oil 3/4, onion, garlic-clove, rosemary-sprig, tomato-paste]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Soften the onion in most of the oil in a pot over medium heat for 5 minutes. Stir in the garlic, rosemary and tomato paste until the paste darkens.
-    fr: Dans une cocotte, faites fondre l'oignon 5 minutes à feu moyen dans les trois quarts de l'huile. Ajoutez l'ail, le romarin et le concentré et remuez jusqu'à ce que ce dernier fonce.
+    fr: Dans une cocotte, faites fondre l'oignon 5 minutes à feu moyen dans la plus grande partie de l'huile. Ajoutez l'ail, le romarin et le concentré et remuez jusqu'à ce que ce dernier fonce.
     es: Pocha la cebolla 5 minutos a fuego medio en una cazuela con casi todo el aceite. Rehoga el ajo, el romero y el concentrado de tomate hasta que este se oscurezca.
   - uses: [chickpeas, vegetable-stock]
     en: Add the chickpeas and crush about a third of them with a fork. Pour in the stock, cover and bring to a boil over high heat.

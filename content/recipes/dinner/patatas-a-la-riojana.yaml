@@ -41,7 +41,7 @@ steps:
     es: Pocha la cebolla, el pimiento y el ajo en el aceite 8 minutos a fuego medio en una cazuela. Añade el chorizo y rehógalo 2 minutos, hasta que tiña el aceite.
   - uses: [potato, paprika]
     en: Cut partway into the potatoes and snap off walnut-sized pieces; the rough edges thicken the broth. Stir them into the pot with the paprika.
-    fr: 'Entaillez les pommes de terre et cassez-les en morceaux gros comme des noix : leur amidon liera le bouillon. Mettez-les dans la cocotte avec le paprika et remuez.'
+    fr: 'Entaillez les pommes de terre et cassez-les en morceaux gros comme des noix : l''amidon libéré liera le bouillon. Mettez-les dans la cocotte avec le paprika et remuez.'
     es: Chasca las patatas (hunde el cuchillo y arranca el trozo) en pedazos del tamaño de una nuez, para que suelten almidón y espesen el caldo. Rehógalas en la cazuela con el pimentón.
   - uses: [bay-leaf, water, salt]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]

@@ -48,11 +48,11 @@ steps:
   - uses: [tomato, bay-leaf, dried-oregano, salt 1/3]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Add the tomatoes, bay leaves, oregano and a little of the salt. Simmer for 15 minutes, until the tomatoes have broken down but the sauce is still juicy. Add a splash of water if it dries.
-    fr: Ajoutez les tomates, le laurier, l'origan et une partie du sel. Laissez mijoter 15 minutes, jusqu'à ce que les tomates se défassent. Ajoutez un peu d'eau si la sauce se dessèche.
+    fr: Ajoutez les tomates, le laurier, l'origan et une partie du sel. Laissez mijoter 15 minutes, jusqu'à ce que les tomates se défassent ; la sauce doit rester juteuse. Ajoutez un peu d'eau si elle se dessèche.
     es: Incorpora el tomate, el laurel, el orégano y un poco de sal. Cuece 15 minutos, hasta que el tomate se deshaga. Añade un chorrito de agua si la salsa se seca.
   - uses: [green-olives, capers, white-fish, lime-juice, salt 2/3]
     en: Stir in the olives and capers. Sprinkle the fish with the lime juice and remaining salt, lay it in the pan and spoon sauce over each piece.
-    fr: Ajoutez les olives et les câpres. Assaisonnez le poisson avec le jus de citron vert et le reste du sel, couchez-le dans la sauteuse et nappez-le de sauce.
+    fr: Incorporez les olives et les câpres. Assaisonnez le poisson avec le jus de citron vert et le reste du sel, couchez-le dans la sauteuse et nappez-le de sauce.
     es: Añade las aceitunas y las alcaparras. Sazona el pescado con el zumo de lima y la sal restante, ponlo en la cazuela y cúbrelo con salsa.
   - timers: [{en: Fish, fr: Poisson, es: Pescado}]
     en: Bake for 12–15 minutes, until the thickest part is opaque and flakes under a fork.

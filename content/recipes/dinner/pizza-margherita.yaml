@@ -2,7 +2,7 @@ title: {en: Pizza margherita, fr: Pizza margherita, es: Pizza margarita}
 short: {en: Pizza margherita, fr: Pizza margherita, es: Pizza margarita}
 description:
   en: Slow-risen dough, raw tomato sauce and pools of mozzarella, blistered in a home oven.
-  fr: Une pâte à pousse lente, de la tomate crue et de la mozzarella fondante, saisies à four très chaud.
+  fr: Une pâte à pousse lente, garnie de tomate crue et de mozzarella fondante, cuite à four très chaud.
   es: Masa de fermentación lenta, tomate crudo y mozzarella fundida, en el horno de casa.
 cuisine: italian
 category: pizza
@@ -41,7 +41,7 @@ steps:
     es: Déjala 2 horas a temperatura ambiente en un bol tapado, hasta que doble su volumen.
   - timers: [{en: Dough balls, fr: Pâtons, es: Bolas de masa}]
     en: Cut a piece per person and roll each into a taut ball. Cover and leave for 90 minutes, until puffy and slack. Partway through, put a pizza stone or upturned baking sheet high in the oven and heat it to 260 °C (500 °F).
-    fr: Divisez la pâte en pâtons, un par personne, et façonnez-les en boules bien serrées. Couvrez et laissez gonfler et se détendre 90 minutes. À mi-parcours, placez une pierre à pizza ou une plaque retournée en haut du four et préchauffez-le à 260 °C (500 °F).
+    fr: Divisez la pâte en pâtons, un par personne, et façonnez-les en boules bien serrées. Couvrez-les et laissez-les gonfler et se détendre 90 minutes. À mi-parcours, placez une pierre à pizza ou une plaque retournée en haut du four et préchauffez-le à 260 °C (500 °F).
     es: Forma una bola tensa por persona. Tapa las bolas y espera 90 minutos, hasta que estén hinchadas y relajadas. A mitad del reposo, pon una piedra para pizza o una bandeja del revés en la parte alta del horno y caliéntalo a 260 °C (500 °F).
   - uses: [canned-tomatoes, salt 1/5, mozzarella]
     en: Drain the thin juice from the tomatoes and crush them with the remaining salt; the sauce needs no cooking. Spread the mozzarella on paper towel to dry.
@@ -53,7 +53,7 @@ steps:
     es: Espolvorea una bola con harina y aplástala desde el centro, respetando el borde. Estírala sobre los nudillos hasta 28 cm (11 pulgadas) y ponla en una pala o tabla bien enharinada.
   - timers: [{en: Pizza, fr: Pizza, es: Pizza}]
     en: Spread thinly with tomato and dot with cheese. Check that it slides, shuffle it onto the hot stone and bake for 6–8 minutes, until the rim is puffed and spotted brown.
-    fr: Couvrez d'une fine couche de tomate et parsemez de mozzarella. Vérifiez que la pizza glisse bien, faites-la glisser sur la pierre chaude et laissez cuire 6 à 8 minutes, jusqu'à ce que le bord soit gonflé et tacheté de brun.
+    fr: Couvrez d'une fine couche de tomate et parsemez de mozzarella. Vérifiez que la pizza ne colle pas, faites-la glisser sur la pierre chaude et laissez cuire 6 à 8 minutes, jusqu'à ce que le bord soit gonflé et tacheté de brun.
     es: Extiende una capa fina de tomate y reparte el queso. Comprueba que la pizza no se ha pegado, deslízala sobre la piedra y hornea de 6 a 8 minutos, hasta que el borde esté inflado y con manchas tostadas.
   - uses: [basil, olive-oil 2/3]
     en: Finish each pizza with basil and a thread of the remaining oil, and share it while the next one bakes.

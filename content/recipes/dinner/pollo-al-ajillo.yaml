@@ -40,7 +40,7 @@ steps:
     fr: Dans une poêle de {pan}, faites blondir l'ail 3 minutes à feu moyen dans les deux tiers de l'huile. Réservez-le.
     es: Dora ligeramente los ajos 3 minutos a fuego medio en una sartén de {pan} con dos tercios del aceite. Sácalos.
   - uses: [chicken-thigh, salt]
-    timers: [{en: Browning chicken, fr: Poulet à dorer, es: Dorar el pollo}]
+    timers: [{en: Browning chicken, fr: Poulet, es: Dorar el pollo}]
     en: Dry and salt the chicken. Fry it in the same oil over medium-high heat for 9 minutes, turning halfway, until well browned.
     fr: Épongez et salez le poulet. Faites-le bien dorer dans la même huile 9 minutes à feu assez vif, en le retournant à mi-cuisson.
     es: Seca y sala el pollo. Fríelo en el mismo aceite 9 minutos a fuego medio-alto, dándole la vuelta a media cocción, hasta que esté bien dorado.

@@ -42,5 +42,5 @@ steps:
   - uses: [garlic-clove, roasted-peppers, sherry-vinegar, country-bread]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
     en: Lower the heat and stir the garlic in the pan until pale gold. Add the peppers and vinegar and cook for 3 minutes, until glossy. Serve with the pork, its juices and bread.
-    fr: Baissez le feu et faites blondir l'ail dans la poêle. Ajoutez les poivrons et le vinaigre et laissez cuire 3 minutes, jusqu'à ce que les poivrons soient brillants. Servez avec le porc, son jus et du pain.
+    fr: Baissez le feu et faites blondir l'ail dans la poêle en remuant. Ajoutez les poivrons et le vinaigre et laissez cuire 3 minutes, jusqu'à ce que les poivrons soient brillants. Servez avec le porc, son jus et du pain.
     es: Baja el fuego y dora ligeramente el ajo en la sartén. Añade los pimientos y el vinagre y rehoga 3 minutos, hasta que brillen. Sírvelos con la carne, su jugo y pan.

@@ -2,7 +2,7 @@ title: {en: Pot roast, fr: Bœuf braisé aux carottes et pommes de terre, es: Te
 short: {en: Pot roast, fr: Bœuf braisé, es: Ternera en cazuela}
 description:
   en: A whole piece of chuck braised until fork-tender, with carrots, potatoes and gravy.
-  fr: Un paleron entier longuement braisé, servi dans son jus avec carottes et pommes de terre.
+  fr: Une pièce de paleron longuement braisée, servie dans son jus avec carottes et pommes de terre.
   es: Una pieza de aguja guisada hasta deshacerse, con zanahorias, patatas y su salsa.
 cuisine: american
 category: stew
@@ -37,14 +37,14 @@ ingredients:
   - {item: new-potato, amount: 900 g}
 steps:
   - uses: [stewing-beef, salt, black-pepper, vegetable-oil]
-    timers: [{en: Browning beef, fr: Bœuf à dorer, es: Dorar la carne}]
+    timers: [{en: Browning beef, fr: Bœuf, es: Dorar la carne}]
     en: Heat the oven to 150 °C (300 °F). Dry the beef, in one piece, and season it. Brown it in the oil in a {pan} Dutch oven over medium-high heat for 10 minutes, turning halfway. Lift it out.
-    fr: Préchauffez le four à 150 °C (300 °F). Épongez le bœuf, laissé entier, et assaisonnez-le. Dans une cocotte de {pan}, faites-le dorer dans l'huile 10 minutes à feu assez vif, en le retournant à mi-cuisson. Réservez.
+    fr: Préchauffez le four à 150 °C (300 °F). Épongez le bœuf, en un seul morceau, et assaisonnez-le. Dans une cocotte de {pan}, faites-le dorer dans l'huile 10 minutes à feu assez vif, en le retournant à mi-cuisson. Réservez.
     es: Calienta el horno a 150 °C (300 °F). Seca la pieza de carne entera y salpimiéntala. Dórala en el aceite 10 minutos a fuego medio-alto en una cazuela de hierro de {pan}, dándole la vuelta a media cocción. Sácala.
   - uses: [onion, garlic-clove, tomato-paste, flour, beef-stock, thyme-sprig]
     timers: [{en: Onions, fr: Oignons, es: Cebollas}]
     en: Brown the onions in the pot for 5 minutes. Stir in the garlic, tomato paste and flour, then the stock and thyme. Scrape the bottom and bring to a simmer.
-    fr: Faites dorer les oignons 5 minutes dans la cocotte. Ajoutez l'ail, le concentré de tomate et la farine, puis le bouillon et le thym. Grattez les sucs et portez à frémissement.
+    fr: Faites dorer les oignons 5 minutes dans la cocotte. Ajoutez l'ail, le concentré de tomate et la farine, remuez, puis incorporez le bouillon et le thym. Grattez les sucs et portez à frémissement.
     es: Dora las cebollas 5 minutos en la cazuela. Rehoga el ajo, el concentrado de tomate y la harina, y añade el caldo y el tomillo. Raspa el fondo y lleva a un hervor suave.
   - timers: [{en: "Beef, add vegetables", fr: "Bœuf, ajouter les légumes", es: "Carne, añadir las verduras"}]
     en: Return the beef, cover and braise in the oven for 2 hours, until it begins to yield to a fork.

@@ -34,7 +34,7 @@ ingredients:
   - {item: dijon-mustard, amount: 2 tsp}
 steps:
   - uses: [chicken-breast, salt, black-pepper, butter]
-    timers: [{en: Browning chicken, fr: Poulet à dorer, es: Dorar el pollo}]
+    timers: [{en: Browning chicken, fr: Poulet, es: Dorar el pollo}]
     en: Put a pot of salted water on to boil. Season the chicken and brown it in the butter in a {pan} sauté pan over medium-high heat for 5 minutes, turning halfway. Move it to a plate.
     fr: Mettez une casserole d'eau salée à bouillir. Assaisonnez le poulet. Dans une sauteuse de {pan}, faites-le dorer au beurre 5 minutes à feu assez vif, en le retournant à mi-cuisson. Réservez.
     es: Pon a hervir una olla de agua con sal. Salpimienta el pollo y dóralo en la mantequilla 5 minutos a fuego medio-alto en una sartén de {pan}, dándole la vuelta a media cocción. Resérvalo.

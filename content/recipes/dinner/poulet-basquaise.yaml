@@ -41,7 +41,7 @@ ingredients:
   - {item: country-bread, amount: to serve}
 steps:
   - uses: [bone-in-chicken-thigh, salt, olive-oil]
-    timers: [{en: Browning chicken, fr: Poulet à dorer, es: Dorar el pollo}]
+    timers: [{en: Browning chicken, fr: Poulet côté peau, es: Dorar el pollo}]
     en: Season the chicken with the salt. Brown it in the oil in a {pan} pot over medium-high heat for 10 minutes, mostly on the skin side, until deep gold. Lift out and pour off all but a film of fat.
     fr: Frottez le poulet avec le sel. Dans une cocotte de {pan}, faites-le bien dorer dans l'huile 10 minutes à feu assez vif, surtout côté peau. Réservez-le et ne gardez qu'un fond de graisse.
     es: Sazona el pollo con la sal. Dóralo bien en el aceite 10 minutos a fuego medio-alto, sobre todo por el lado de la piel, en una cazuela de {pan}. Sácalo y deja solo un fondo de grasa.
@@ -52,9 +52,9 @@ steps:
     es: A fuego medio, saltea un momento el jamón y añade las cebollas, los pimientos rojos y verdes y el ajo. Sofríe 10 minutos, hasta que se ablanden.
   - uses: [white-wine, canned-tomatoes, thyme-sprig, espelette-pepper]
     en: Pour in the wine and scrape up the browned bits as it boils down by half. Stir in the tomatoes, thyme and Espelette pepper.
-    fr: Déglacez au vin blanc et laissez réduire de moitié. Ajoutez les tomates, le thym et le piment d'Espelette.
+    fr: Déglacez au vin blanc et laissez réduire de moitié. Incorporez les tomates, le thym et le piment d'Espelette.
     es: Vierte el vino y raspa el fondo mientras se reduce a la mitad. Añade el tomate, el tomillo y el pimiento de Espelette.
-  - timers: [{en: Chicken, fr: Poulet, es: Pollo}]
+  - timers: [{en: Chicken, fr: Poulet en sauce, es: Pollo}]
     en: Nestle in the chicken, skin up. Cover and simmer over low heat for 25 minutes, until tender and at least 74 °C (165 °F) by the bone.
     fr: Remettez le poulet, peau vers le haut. Couvrez et laissez mijoter 25 minutes à feu doux, jusqu'à ce qu'il soit tendre et à 74 °C (165 °F) au moins près de l'os.
     es: Acomoda el pollo con la piel hacia arriba. Tapa y guisa 25 minutos a fuego bajo, hasta que esté tierno y alcance al menos 74 °C (165 °F) junto al hueso.

@@ -65,5 +65,5 @@ steps:
     es: Vuelve a poner en la cazuela las verduras doradas y guisa medio tapado 25 minutos a fuego bajo, hasta que todo esté tierno y el jugo espese.
   - uses: [basil, black-pepper, country-bread]
     en: Pick out the thyme and bay, then fold in the basil and some black pepper. Serve warm rather than hot, with bread.
-    fr: Retirez le thym et le laurier, puis ajoutez le basilic et du poivre. Servez tiède plutôt que brûlant, avec du pain.
+    fr: Retirez le thym et le laurier, puis incorporez délicatement le basilic et poivrez. Servez tiède plutôt que brûlant, avec du pain.
     es: Retira el tomillo y el laurel, y añade la albahaca y pimienta. Sirve más templado que caliente, con pan.

@@ -43,7 +43,7 @@ steps:
   - uses: [red-lentils, water, turmeric, ginger, salt 3/4]
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
     en: Bring the lentils and water to a boil in a saucepan and skim off the foam. Add the turmeric, ginger and most of the salt and simmer on low, lid ajar, for 20 minutes, until the lentils collapse.
-    fr: Portez les lentilles et l'eau à ébullition dans une casserole et écumez. Ajoutez le curcuma, le gingembre et les trois quarts du sel, puis laissez mijoter 20 minutes à feu doux, couvercle entrouvert, jusqu'à ce que les lentilles se défassent.
+    fr: Portez les lentilles et l'eau à ébullition dans une casserole et écumez. Ajoutez le curcuma, le gingembre et la plus grande partie du sel, puis laissez mijoter 20 minutes à feu doux, couvercle entrouvert, jusqu'à ce que les lentilles se défassent.
     es: Lleva a ebullición las lentejas con el agua en un cazo y retira la espuma. Añade la cúrcuma, el jengibre y la mayor parte de la sal y cuece 20 minutos a fuego suave, medio tapado, hasta que las lentejas se deshagan.
   - uses: [basmati-rice, salt 1/4]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
@@ -58,9 +58,9 @@ steps:
   - uses: [garlic-clove, chili-flakes, tomato]
     timers: [{en: Garlic, fr: Ail, es: Ajo}, {en: Tomatoes, fr: Tomates, es: Tomates}]
     en: Stir in the garlic and chili flakes for 1 minute, until fragrant, then cook the tomatoes with them for 4 minutes, until pulpy.
-    fr: Faites-y blondir l'ail avec le piment 1 minute, puis ajoutez les tomates et laissez-les compoter 4 minutes.
+    fr: Ajoutez l'ail et le piment et remuez 1 minute, jusqu'à ce qu'ils embaument, puis ajoutez les tomates et laissez-les compoter 4 minutes.
     es: Añade el ajo y la guindilla y rehoga 1 minuto, hasta que suelten su aroma. Agrega los tomates y sofríe 4 minutos, hasta que estén deshechos.
   - uses: [lemon-juice, cilantro]
     en: Whisk the lentils until creamy, then swirl in the contents of the frying pan and the lemon juice. Ladle over the rice and top with cilantro.
-    fr: Fouettez les lentilles pour les rendre crémeuses, puis ajoutez le contenu de la poêle et le jus de citron. Servez sur le riz, avec la coriandre.
+    fr: Fouettez les lentilles pour les rendre crémeuses, puis incorporez le contenu de la poêle et le jus de citron. Servez sur le riz, avec la coriandre.
     es: Bate las lentejas con varillas hasta que estén cremosas y añade el refrito y el zumo de limón. Sirve sobre el arroz, con el cilantro.

@@ -39,7 +39,7 @@ steps:
   - uses: [garlic-clove, shrimp]
     timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
     en: Add the garlic and shrimp and toss for 3 minutes, until pink and opaque.
-    fr: Ajoutez l'ail et les crevettes et faites-les sauter 3 minutes, jusqu'à ce qu'elles soient roses et opaques.
+    fr: Ajoutez l'ail et les crevettes et faites sauter 3 minutes, jusqu'à ce que les crevettes soient roses et opaques.
     es: Añade el ajo y las gambas y saltea 3 minutos, hasta que las gambas estén rosadas y opacas.
   - uses: [egg, salt, country-bread]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]

@@ -50,5 +50,5 @@ steps:
     es: Dobla el papel y sella los bordes con pliegues apretados. Hornea en la bandeja caliente de 13 a 15 minutos, hasta que los papillotes se inflen y el pescado se separe en lascas.
   - uses: [dill, lemon 1/2, country-bread]
     en: Slit the parcels open on the plates, minding the steam. Add the dill and a squeeze from the rest of the lemon. Serve with bread.
-    fr: Fendez les papillotes dans les assiettes en prenant garde à la vapeur. Ajoutez l'aneth et pressez le reste du citron. Accompagnez de pain.
+    fr: Fendez les papillotes dans les assiettes en prenant garde à la vapeur. Ajoutez l'aneth et un filet de jus du citron restant. Accompagnez de pain.
     es: Abre los papillotes en el plato, con cuidado de no quemarte con el vapor. Añade el eneldo y exprime el limón restante. Acompaña con pan.

@@ -62,5 +62,5 @@ steps:
     es: Pica las hojas de perejil y mézclalas con las alcaparras, el aceite y el zumo del limón restante. Vierte la mitad de este aliño sobre la ensalada.
   - uses: [country-bread]
     en: Crack the crust along its side, lift it off and brush away loose salt. Peel back the skin, ease off the top fillet, then pull out the spine to free the other. Serve with the salad, the rest of the dressing and bread.
-    fr: Cassez la croûte sur le côté, soulevez-la et balayez le sel. Ôtez la peau, levez le filet du dessus, puis retirez l'arête pour dégager l'autre. Servez avec la salade, le reste de la sauce et du pain.
+    fr: Cassez la croûte sur le côté, soulevez-la et balayez le sel. Ôtez la peau, levez le filet du dessus, puis retirez l'arête centrale pour dégager celui du dessous. Servez avec la salade, le reste de la sauce et du pain.
     es: Rompe la costra por un lado, levántala y aparta la sal suelta. Quita la piel, saca el lomo de arriba y retira la espina para llegar al otro. Sirve con la ensalada, el resto del aliño y pan.

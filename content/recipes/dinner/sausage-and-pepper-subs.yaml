@@ -36,7 +36,7 @@ ingredients:
   - {item: sandwich-roll, amount: 4, whole: true}
 steps:
   - uses: [olive-oil, sausage]
-    timers: [{en: Browning sausages, fr: Saucisses à dorer, es: Dorar las salchichas}]
+    timers: [{en: Browning sausages, fr: Saucisses, es: Dorar las salchichas}]
     en: Brown the sausages in the oil in a {pan} skillet over medium-high heat for 5 minutes, turning often. Move them to a plate.
     fr: Dans une poêle de {pan}, faites dorer les saucisses dans l'huile 5 minutes à feu assez vif, en les retournant souvent. Réservez.
     es: Dora las salchichas en el aceite 5 minutos a fuego medio-alto en una sartén de {pan}, girándolas a menudo. Pásalas a un plato.
@@ -48,7 +48,7 @@ steps:
   - uses: [passata]
     timers: [{en: Sausages in sauce, fr: Saucisses en sauce, es: Salchichas en salsa}]
     en: Stir in the passata and nestle in the sausages. Cover and simmer over medium-low heat for 10 minutes, until the peppers are soft and the sausages reach 71 °C (160 °F). Add a splash of water if the pan dries.
-    fr: Ajoutez le coulis et les saucisses. Couvrez et laissez mijoter 10 minutes à feu assez doux, jusqu'à ce que les poivrons soient fondants et que les saucisses atteignent 71 °C (160 °F). Ajoutez un peu d'eau si la sauce attache.
+    fr: Incorporez le coulis et remettez les saucisses. Couvrez et laissez mijoter 10 minutes à feu assez doux, jusqu'à ce que les poivrons soient fondants et que les saucisses atteignent 71 °C (160 °F). Ajoutez un peu d'eau si la sauce attache.
     es: Añade el tomate y las salchichas. Tapa y cuece 10 minutos a fuego medio-bajo, hasta que los pimientos estén tiernos y las salchichas alcancen 71 °C (160 °F). Agrega un chorrito de agua si la salsa se seca.
   - uses: [red-wine-vinegar, sandwich-roll]
     en: Stir in the vinegar. Split the rolls and fill each with a sausage and a heap of peppers.

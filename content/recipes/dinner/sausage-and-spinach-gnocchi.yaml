@@ -43,5 +43,5 @@ steps:
     es: Añade los ñoquis, el caldo y la nata. Cuando hierva, tapa y cuece 5 minutos a fuego medio, removiendo a media cocción, hasta que estén tiernos.
   - uses: [spinach, parmesan, black-pepper]
     en: Stir in the spinach until it wilts, then the Parmesan and pepper.
-    fr: Faites tomber les épinards dans la sauce, puis ajoutez le parmesan et poivrez.
+    fr: Faites tomber les épinards dans la sauce, puis incorporez le parmesan et poivrez.
     es: Incorpora las espinacas y, cuando pierdan volumen, el parmesano y la pimienta.

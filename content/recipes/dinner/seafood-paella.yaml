@@ -50,7 +50,7 @@ steps:
   - uses: [garlic-clove, paprika, tomato]
     timers: [{en: Sofrito, fr: Tomates, es: Sofrito}]
     en: Over medium heat, stir in the garlic, then the paprika, and add the tomatoes before it can scorch. Cook for 6 minutes, until dark and thick.
-    fr: À feu moyen, ajoutez l'ail, puis le paprika, et aussitôt les tomates pour que l'épice ne brûle pas. Laissez réduire 6 minutes, jusqu'à obtenir une pâte sombre.
+    fr: À feu moyen, ajoutez l'ail, puis le paprika, en remuant, et versez aussitôt les tomates pour que l'épice ne brûle pas. Laissez réduire 6 minutes, jusqu'à obtenir une pâte sombre.
     es: A fuego medio, añade el ajo, luego el pimentón y enseguida el tomate, antes de que el pimentón se queme. Sofríe 6 minutos, hasta que el sofrito esté oscuro y espeso.
   - uses: [short-grain-rice, salt]
     timers: [{en: 'Rice, turn heat down', fr: 'Riz, baisser le feu', es: 'Arroz, bajar el fuego'}]

@@ -33,7 +33,7 @@ ingredients:
 steps:
   - uses: [new-potato, bone-in-chicken-thigh, olive-oil 2/3, paprika, garlic-powder, dried-oregano, salt]
     en: Heat the oven to 220 °C (425 °F). Pat the chicken dry and toss it and the potatoes with two thirds of the oil, the paprika, garlic powder, oregano and salt.
-    fr: Préchauffez le four à 220 °C (425 °F). Épongez le poulet et enrobez-le, avec les pommes de terre, des deux tiers de l'huile, du paprika, de l'ail en poudre, de l'origan et du sel.
+    fr: Préchauffez le four à 220 °C (425 °F). Épongez le poulet. Mélangez-le avec les pommes de terre, les deux tiers de l'huile, le paprika, l'ail en poudre, l'origan et le sel.
     es: Calienta el horno a 220 °C (425 °F). Seca el pollo y mézclalo con las patatas, dos tercios del aceite, el pimentón, el ajo en polvo, el orégano y la sal.
   - timers: [{en: "Chicken, add broccoli", fr: "Poulet, ajouter le brocoli", es: "Pollo, añadir el brócoli"}]
     en: Spread in a single layer on a large sheet pan, or more than one, with the chicken skin side up. Roast for 25 minutes, until starting to brown.

@@ -48,7 +48,7 @@ steps:
   - uses: [ketchup, passata, worcestershire, yellow-mustard, brown-sugar, salt]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the ketchup, passata, Worcestershire sauce, mustard, sugar and salt. Simmer gently for 8 minutes, until the mixture mounds on a spoon. Add a splash of water if it dries.
-    fr: Ajoutez le ketchup, le coulis, la sauce Worcestershire, la moutarde, la cassonade et le sel. Laissez réduire 8 minutes à feu doux, jusqu'à ce que le mélange tienne dans la cuillère. Versez un peu d'eau s'il attache.
+    fr: Incorporez le ketchup, le coulis, la sauce Worcestershire, la moutarde, la cassonade et le sel. Laissez réduire 8 minutes à feu doux, jusqu'à ce que le mélange tienne dans la cuillère. Versez un peu d'eau s'il se dessèche.
     es: Añade el kétchup, el tomate, la salsa Worcestershire, la mostaza, el azúcar y la sal. Cuece 8 minutos a fuego suave, hasta que la mezcla quede bien espesa. Agrega un chorrito de agua si se seca.
   - uses: [burger-bun]
     timers: [{en: Buns, fr: Pains, es: Panes}]

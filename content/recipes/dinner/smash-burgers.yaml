@@ -50,7 +50,7 @@ steps:
     es: Unta con la mantequilla el interior de los panes y dóralos de 1 a 2 minutos a fuego medio en una sartén grande de hierro, por tandas si hace falta. Limpia la sartén y sube el fuego al máximo.
   - uses: [ground-beef, vegetable-oil]
     en: Gather the beef, ideally a fatty grind, into loose egg-sized balls. Rub the pan with the oil. When it smokes, add a few balls and crush them very thin with a stiff spatula, through a square of parchment.
-    fr: Sans tasser, façonnez le bœuf, de préférence assez gras, en boules de la taille d'un œuf. Graissez la poêle avec l'huile. Quand elle fume, posez-y quelques boules et aplatissez-les au maximum à la spatule, sous un carré de papier cuisson.
+    fr: Sans tasser, façonnez le bœuf, de préférence assez gras, en boules de la taille d'un œuf. Graissez la poêle avec l'huile. Quand l'huile fume, déposez quelques boules et aplatissez-les au maximum à la spatule, sous un carré de papier cuisson.
     es: Haz con la carne, mejor si tiene grasa, bolas poco apretadas del tamaño de un huevo. Unta la sartén con el aceite. Cuando humee, pon unas pocas bolas, cúbrelas con un trozo de papel de horno y aplástalas con una espátula rígida hasta dejarlas muy finas.
   - uses: [salt]
     timers: [{en: Patties, fr: Steaks, es: Carne}]
@@ -60,7 +60,7 @@ steps:
   - uses: [cheddar]
     timers: [{en: Patties and cheese, fr: Steaks et fromage, es: Carne con queso}]
     en: Scrape the patties up with all their crust and flip. Top with the cheddar and cook for 1 minute, until it melts and the meat is at 71 °C (160 °F). Stack in pairs and cook the rest.
-    fr: Décollez les steaks avec toute leur croûte et retournez-les. Couvrez de cheddar et laissez cuire 1 minute, jusqu'à ce qu'il fonde et que la viande atteigne 71 °C (160 °F) à cœur. Empilez les steaks deux par deux et faites cuire les autres.
+    fr: Décollez les steaks avec toute leur croûte et retournez-les. Couvrez de cheddar et laissez cuire 1 minute, jusqu'à ce que le fromage fonde et que la viande atteigne 71 °C (160 °F) à cœur. Empilez les steaks deux par deux et faites cuire les autres.
     es: Despégalas con toda su costra y dales la vuelta. Cúbrelas con el queso y cocina 1 minuto, hasta que se funda y la carne esté a 71 °C (160 °F). Apílalas por parejas y haz el resto.
   - uses: [lettuce-leaf, onion]
     en: Spread the buns with sauce and fill with the lettuce, patties and onion.

@@ -42,5 +42,5 @@ steps:
     es: Mientras se hace la pasta, cuece la nata con la ralladura y la pimienta 2 minutos en una sartén, hasta que espese un poco.
   - uses: [smoked-salmon, dill]
     en: Toss the pasta and peas in the cream, loosening with the saved water. Off the heat, fold in the salmon and dill.
-    fr: Mélangez les pâtes et les petits pois à la crème, en la détendant avec l'eau de cuisson. Hors du feu, ajoutez le saumon et l'aneth.
+    fr: Mélangez les pâtes et les petits pois à la crème, en la détendant avec l'eau de cuisson. Hors du feu, incorporez délicatement le saumon et l'aneth.
     es: Mezcla la pasta y los guisantes con la nata y aligera la salsa con el agua reservada. Fuera del fuego, incorpora el salmón y el eneldo.

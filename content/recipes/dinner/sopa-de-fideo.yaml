@@ -38,7 +38,7 @@ ingredients:
   - {item: lime, amount: 1, prep: in-wedges}
 steps:
   - uses: [vegetable-stock, spaghetti, vegetable-oil]
-    timers: [{en: Toasting noodles, fr: Pâtes à dorer, es: Dorar los fideos}]
+    timers: [{en: Toasting noodles, fr: Pâtes, es: Dorar los fideos}]
     en: Put the stock on to heat in a covered saucepan. Use fideo noodles, or snap thin spaghetti into short lengths. Stir them in the oil in a pot over medium heat for 3 minutes, until golden.
     fr: Mettez le bouillon à chauffer dans une casserole couverte. Prenez des vermicelles, ou cassez des spaghettis fins en petits tronçons. Dans une cocotte, faites-les dorer dans l'huile 3 minutes à feu moyen, en remuant.
     es: Pon el caldo a calentar en un cazo tapado. Usa fideos, o parte espaguetis finos en trozos cortos. Dóralos en el aceite 3 minutos a fuego medio en una olla, sin dejar de remover.

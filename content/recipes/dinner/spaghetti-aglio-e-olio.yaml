@@ -33,7 +33,7 @@ steps:
   - uses: [salt, spaghetti]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Boil just enough water to cover the pasta well, so that it turns starchy. Add the salt and spaghetti and cook for 8 minutes, until pliable but still chalky at the core.
-    fr: Faites bouillir juste assez d'eau pour bien couvrir les pâtes, afin qu'elle se charge d'amidon. Ajoutez le sel et les spaghettis et comptez 8 minutes, pour qu'ils soient souples mais fermes à cœur.
+    fr: Faites bouillir juste assez d'eau pour bien couvrir les pâtes ; l'eau se chargera ainsi d'amidon. Ajoutez le sel et les spaghettis et comptez 8 minutes, jusqu'à ce qu'ils soient souples mais encore fermes à cœur.
     es: Hierve el agua justa para cubrir bien la pasta; así el agua quedará cargada de almidón. Añade la sal y los espaguetis y cuécelos 8 minutos, hasta que estén flexibles pero duros en el centro.
   - uses: [olive-oil, garlic-clove]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
@@ -42,7 +42,7 @@ steps:
     es: Mientras, calienta el aceite con el ajo en una sartén de {pan} a fuego medio-bajo de 5 a 6 minutos, hasta que las láminas estén apenas doradas. Si se oscurecen, amargan.
   - uses: [chili-flakes]
     en: Take the pan off the heat and stir in the chili flakes. Stand back and add a ladle of pasta water to stop the frying; it will spit.
-    fr: Hors du feu, ajoutez le piment, puis une louche d'eau de cuisson des pâtes pour que l'ail cesse de frire. Attention aux projections.
+    fr: Hors du feu, ajoutez le piment et remuez, puis versez une louche d'eau de cuisson des pâtes pour que l'ail cesse de frire. Attention aux projections.
     es: Fuera del fuego, echa la guindilla y después un cucharón de agua de la pasta para cortar la fritura. Cuidado, que salpica.
   - timers: [{en: Spaghetti in sauce, fr: Spaghettis en sauce, es: Espaguetis en salsa}]
     en: Lift the spaghetti into the pan and toss over high heat for 2 minutes, adding more pasta water, until it is al dente and the oil has become a creamy glaze.

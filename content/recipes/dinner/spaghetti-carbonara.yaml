@@ -42,7 +42,7 @@ steps:
   - uses: [salt, spaghetti]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Add the salt to the boiling water and cook the spaghetti for 9–10 minutes, until just firm to the bite. Scoop out a mug of the water, then drain.
-    fr: Jetez le sel dans l'eau bouillante et faites cuire les spaghettis 9 à 10 minutes, pour qu'ils restent al dente. Prélevez un bol d'eau de cuisson, puis égouttez.
+    fr: Jetez le sel dans l'eau bouillante et faites cuire les spaghettis 9 à 10 minutes, jusqu'à ce qu'ils soient al dente. Prélevez un bol d'eau de cuisson, puis égouttez.
     es: Echa la sal al agua hirviendo y cuece los espaguetis de 9 a 10 minutos, hasta que estén al dente. Reserva un tazón del agua de cocción y escúrrelos.
   - timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Still off the heat, turn the pasta in the pancetta fat. Loosen the egg mixture with a splash of pasta water, pour it in and toss for 1 minute, until it clings like cream. If it stays thin, stir briefly over very low heat.

@@ -37,7 +37,7 @@ steps:
   - uses: [flour 10/11, egg, olive-oil]
     timers: [{en: Kneading, fr: Pétrissage, es: Amasado}]
     en: Heap nearly all the flour on the counter, make a well and add the eggs and oil. Draw in the flour with a fork, then knead for 10 minutes, until firm and satiny. Wet your hands if it stays crumbly.
-    fr: Versez presque toute la farine en fontaine et mettez-y les œufs et l'huile. Amalgamez à la fourchette, puis pétrissez 10 minutes, jusqu'à obtenir une pâte ferme et satinée. Mouillez vos mains si elle s'effrite.
+    fr: Versez presque toute la farine en fontaine et mettez-y les œufs et l'huile. Amalgamez à la fourchette, puis pétrissez 10 minutes, jusqu'à obtenir une pâte ferme et satinée. Mouillez-vous les mains si elle s'effrite.
     es: Haz un volcán con casi toda la harina y pon dentro los huevos y el aceite. Mezcla con un tenedor y amasa 10 minutos, hasta que la masa esté firme y satinada. Mójate las manos si se desmigaja.
   - timers: [{en: Dough, fr: Repos de la pâte, es: Masa}]
     en: Wrap the dough and rest it for 45 minutes, until a fingerprint stays in it.
@@ -67,5 +67,5 @@ steps:
   - uses: [salt 5/6, vegetarian-hard-cheese 1/3]
     timers: [{en: Ravioli, fr: Raviolis, es: Raviolis}]
     en: Add the remaining salt to the water and simmer the ravioli in batches for 3–4 minutes, until the seams are tender. Lift them, dripping, into the butter, swirl to coat and serve with the rest of the cheese.
-    fr: Ajoutez le reste du sel à l'eau et pochez les raviolis 3 à 4 minutes, en plusieurs fois, jusqu'à ce que les bords soient tendres. Déposez-les à peine égouttés dans le beurre, enrobez-les et servez avec le reste du fromage.
+    fr: Ajoutez le reste du sel à l'eau et pochez les raviolis 3 à 4 minutes, en plusieurs fois, jusqu'à ce que les bords soient tendres. Déposez-les à peine égouttés dans le beurre, secouez la poêle pour les enrober et servez avec le reste du fromage.
     es: Echa la sal restante al agua y cuece los raviolis por tandas, de 3 a 4 minutos, hasta que los bordes estén tiernos. Pásalos sin escurrir mucho a la mantequilla, mueve la sartén para que se impregnen y sirve con el resto del queso.

@@ -58,9 +58,9 @@ steps:
   - uses: [beef-stock, heavy-cream, dijon-mustard]
     timers: [{en: Stock, fr: Bouillon, es: Caldo}, {en: Cream, fr: Crème, es: Nata}]
     en: Add the stock and boil over high heat for 3 minutes, until syrupy. Whisk in the cream and mustard and simmer for 3 minutes, until a spoon leaves a trail.
-    fr: Ajoutez le bouillon et faites-le réduire 3 minutes à feu vif, jusqu'à consistance sirupeuse. Incorporez la crème et la moutarde et laissez frémir 3 minutes, jusqu'à ce que la sauce nappe la cuillère.
+    fr: Ajoutez le bouillon et faites-le réduire 3 minutes à feu vif, jusqu'à consistance sirupeuse. Incorporez la crème et la moutarde au fouet et laissez frémir 3 minutes, jusqu'à ce que la sauce nappe la cuillère.
     es: Añade el caldo y redúcelo 3 minutos a fuego fuerte, hasta que tenga textura de almíbar. Incorpora la nata y la mostaza y cuece 3 minutos, hasta que la cuchara deje surco.
   - uses: [salad-leaves, country-bread]
     en: Stir the resting juices into the sauce and pour it over the steaks. Serve with the salad leaves and bread.
-    fr: Ajoutez à la sauce le jus rendu par les steaks, puis nappez-les. Accompagnez de mesclun et de pain.
+    fr: Incorporez à la sauce le jus rendu par les steaks, puis nappez-en la viande. Accompagnez de mesclun et de pain.
     es: Añade a la salsa el jugo que haya soltado la carne y viértela sobre los filetes. Acompaña con la mezcla de lechugas y pan.

@@ -39,16 +39,16 @@ steps:
   - uses: [new-potato, vegetable-oil 2/3, salt 1/4]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Heat the oven to 220 °C (425 °F). Toss the potatoes with most of the vegetable oil and a little of the salt. Roast cut side down in a single layer for 35 minutes, until crisp beneath and soft within.
-    fr: Préchauffez le four à 220 °C (425 °F). Enrobez les pommes de terre de la plus grande partie de l'huile neutre et d'une partie du sel. Faites-les rôtir 35 minutes, en une seule couche et côté coupé dessous, jusqu'à ce qu'elles soient croustillantes dessous et tendres à cœur.
+    fr: Préchauffez le four à 220 °C (425 °F). Enrobez les pommes de terre de la plus grande partie de l'huile neutre et d'une partie du sel. Faites-les rôtir 35 minutes, en une seule couche, face coupée vers le bas, jusqu'à ce qu'elles soient croustillantes dessous et tendres à cœur.
     es: Calienta el horno a 220 °C (425 °F). Mezcla las patatas con la mayor parte del aceite de girasol y un poco de sal. Ásalas 35 minutos en una sola capa, con el corte hacia abajo, hasta que estén crujientes por fuera y tiernas por dentro.
   - uses: [garlic-clove, dried-oregano, chili-flakes, red-wine-vinegar, salt 1/4]
     timers: [{en: Chimichurri, fr: Chimichurri, es: Chimichurri}]
     en: Meanwhile, stir the garlic, oregano and chili flakes into the vinegar with a little more salt. Leave for 10 minutes, until the oregano swells and the garlic mellows.
-    fr: Pendant ce temps, mettez l'ail, l'origan et le piment dans le vinaigre avec encore un peu de sel. Laissez reposer 10 minutes, le temps que l'origan gonfle et que l'ail s'adoucisse.
+    fr: Pendant ce temps, mélangez l'ail, l'origan et le piment au vinaigre, avec encore un peu de sel. Laissez reposer 10 minutes, le temps que l'origan gonfle et que l'ail s'adoucisse.
     es: Mientras, pon el ajo, el orégano y la guindilla en el vinagre con otro poco de sal. Deja macerar 10 minutos, hasta que el orégano se hidrate y el ajo se suavice.
   - uses: [parsley, olive-oil]
     en: Stir in the parsley and olive oil with a spoon; the sauce should be loose and flecked, not a purée.
-    fr: Incorporez le persil et l'huile d'olive à la cuillère ; la sauce doit rester fluide et les herbes bien visibles, sans tourner en purée.
+    fr: Incorporez le persil et l'huile d'olive à la cuillère ; la sauce doit rester fluide et les herbes bien visibles, sans former une purée.
     es: Añade el perejil y el aceite de oliva y mezcla con cuchara; la salsa debe quedar suelta, no triturada.
   - uses: [sirloin, salt 1/2, vegetable-oil 1/3]
     timers: [{en: 'Steaks, first side', fr: 'Steaks, première face', es: 'Carne, primera cara'}]
@@ -62,5 +62,5 @@ steps:
   - uses: [black-pepper]
     timers: [{en: Resting steaks, fr: Repos de la viande, es: Reposo de la carne}]
     en: Season with pepper and rest on a board for 5 minutes, so that the juices settle. Slice across the grain, spoon on plenty of chimichurri and serve with the potatoes.
-    fr: Poivrez et laissez reposer 5 minutes sur une planche. Tranchez la viande perpendiculairement aux fibres, arrosez généreusement de chimichurri et servez avec les pommes de terre.
+    fr: Poivrez et laissez reposer 5 minutes sur une planche, le temps que le jus se répartisse. Tranchez la viande perpendiculairement aux fibres, arrosez généreusement de chimichurri et servez avec les pommes de terre.
     es: Añade pimienta y deja reposar 5 minutos en una tabla para que se asienten los jugos. Corta la carne a contrafibra, riégala con abundante chimichurri y sírvela con las patatas.

@@ -51,7 +51,7 @@ steps:
   - uses: [potato, salt 1/4]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Start the potatoes in cold water with a quarter of the salt and simmer for 18 minutes, until they crush easily. Fry the meatballs as they cook.
-    fr: Mettez les pommes de terre dans l'eau froide avec un quart du sel et comptez 18 minutes d'ébullition, jusqu'à ce qu'elles s'écrasent facilement. Passez aux boulettes pendant ce temps.
+    fr: Mettez les pommes de terre dans l'eau froide avec un quart du sel et comptez 18 minutes à petits bouillons, jusqu'à ce qu'elles s'écrasent facilement. Passez aux boulettes pendant ce temps.
     es: Pon las patatas en agua fría con una cuarta parte de la sal y déjalas hervir 18 minutos, hasta que se aplasten fácilmente. Mientras, pasa a freír las albóndigas.
   - uses: [butter 1/2]
     timers: [{en: Meatballs, fr: Boulettes, es: Albóndigas}]

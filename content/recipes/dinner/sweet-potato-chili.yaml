@@ -43,7 +43,7 @@ steps:
   - uses: [ground-cumin, smoked-paprika, chili-flakes, sweet-potato, canned-tomatoes, kidney-beans, water, salt]
     timers: [{en: Chili, fr: Chili, es: Chili}]
     en: Stir in the cumin, paprika and chili flakes. Add the sweet potato, tomatoes, beans, water and salt. Bring to a boil, cover and simmer for 15 minutes, stirring halfway, until the sweet potato is tender.
-    fr: Ajoutez le cumin, le paprika et le piment, puis la patate douce, les tomates, les haricots, l'eau et le sel. Portez à ébullition, couvrez et laissez mijoter 15 minutes en remuant à mi-cuisson, jusqu'à ce que la patate douce soit tendre.
+    fr: Incorporez le cumin, le paprika et le piment, puis ajoutez la patate douce, les tomates, les haricots, l'eau et le sel. Portez à ébullition, couvrez et laissez mijoter 15 minutes en remuant à mi-cuisson, jusqu'à ce que la patate douce soit tendre.
     es: Añade el comino, el pimentón y la guindilla, y luego el boniato, el tomate, las alubias, el agua y la sal. Cuando hierva, tapa y cuece 15 minutos, removiendo a media cocción, hasta que el boniato esté tierno.
   - uses: [cilantro, lime]
     en: Crush a few pieces against the pot to thicken the chili. Serve with the cilantro and lime.

@@ -44,7 +44,7 @@ steps:
   - uses: [lardons, onion]
     timers: [{en: Bacon, fr: Lardons, es: Beicon}, {en: Onions, fr: Oignons, es: Cebollas}]
     en: Meanwhile, fry the bacon in a large dry pan over medium heat for 4 minutes, until the fat runs. Add the onions and cook for 8 minutes, until soft and golden.
-    fr: Pendant ce temps, faites revenir les lardons à sec 4 minutes à feu moyen dans une grande poêle, jusqu'à ce qu'ils rendent leur gras. Ajoutez les oignons et laissez-les blondir 8 minutes.
+    fr: Pendant ce temps, faites revenir les lardons à sec 4 minutes à feu moyen dans une grande poêle, jusqu'à ce qu'ils rendent leur gras. Ajoutez les oignons et laissez-les fondre et blondir 8 minutes.
     es: Mientras, fríe el beicon sin aceite en una sartén grande 4 minutos a fuego medio, hasta que suelte la grasa. Añade las cebollas y póchalas 8 minutos, hasta que estén tiernas y doradas.
   - uses: [white-wine]
     timers: [{en: Wine, fr: Vin, es: Vino}]
@@ -53,7 +53,7 @@ steps:
     es: Vierte el vino y deja que hierva 2 minutos, hasta que casi se evapore. Incorpora las patatas con cuidado.
   - uses: [garlic-clove, heavy-cream, black-pepper, reblochon]
     en: Rub a {pan} baking dish with the garlic and fill with the potatoes. Add the cream and some pepper. Split the Reblochon (or a ripe Brie or Taleggio) through its thickness, cut it into wedges and lay them on top, rind up.
-    fr: Frottez d'ail un plat de {pan} et versez-y les pommes de terre. Ajoutez la crème et du poivre. Fendez le reblochon (à défaut, un brie bien fait) dans l'épaisseur, recoupez-le en quartiers et posez-les sur les pommes de terre, croûte vers le haut.
+    fr: Frottez d'ail un plat de {pan} et versez-y les pommes de terre. Ajoutez la crème et du poivre. Fendez le reblochon (à défaut, un brie bien fait ou un taleggio) dans l'épaisseur, recoupez-le en quartiers et posez-les sur les pommes de terre, croûte vers le haut.
     es: Frota con el ajo una fuente de {pan} y llénala con las patatas. Añade la nata y pimienta. Abre el reblochon (o un brie o un taleggio maduros) en horizontal, córtalo en cuñas y ponlas encima con la corteza hacia arriba.
   - uses: [salad-leaves]
     timers: [{en: Tartiflette, fr: Tartiflette, es: Tartiflette}]

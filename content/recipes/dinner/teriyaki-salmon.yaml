@@ -37,7 +37,7 @@ steps:
     fr: Chauffez l'huile à feu assez vif dans une poêle antiadhésive de {pan}. Faites dorer le saumon 7 minutes, côté peau d'abord, en le retournant à mi-cuisson, jusqu'à ce qu'il soit presque opaque.
     es: Calienta el aceite a fuego medio-alto en una sartén antiadherente de {pan}. Dora el salmón 7 minutos, empezando por el lado de la piel y dándole la vuelta a media cocción, hasta que esté casi opaco.
   - uses: [soy-sauce, honey, rice-vinegar, ginger]
-    timers: [{en: Glaze, fr: Saumon à laquer, es: Glaseado}]
+    timers: [{en: Glaze, fr: Laquage du saumon, es: Glaseado}]
     en: Lower the heat and add the soy sauce, honey, vinegar and ginger. Spoon over the fish for 1 minute, until it is glazed and flakes easily. Lift it out.
     fr: Baissez le feu et ajoutez la sauce soja, le miel, le vinaigre et le gingembre. Arrosez le saumon de cette sauce pendant 1 minute, jusqu'à ce qu'il soit laqué et s'effeuille. Réservez-le.
     es: Baja el fuego y añade la salsa de soja, la miel, el vinagre y el jengibre. Riega el salmón con esta salsa durante 1 minuto, hasta que quede glaseado y se abra en lascas. Sácalo.

@@ -56,9 +56,9 @@ steps:
   - uses: [coconut-milk 3/4, water 1/4, eggplant, makrut-lime-leaf]
     timers: [{en: Curry, fr: Curry, es: Curry}]
     en: Add the remaining coconut milk and water, the eggplant and the lime leaves. Simmer for 10–12 minutes, pushing the eggplant under, until it is soft and the chicken reaches 74 °C (165 °F).
-    fr: Ajoutez le reste du lait de coco et de l'eau, l'aubergine et les feuilles de combava. Laissez frémir 10 à 12 minutes en immergeant l'aubergine, jusqu'à ce qu'elle soit fondante et le poulet à 74 °C (165 °F).
+    fr: Ajoutez le reste du lait de coco et de l'eau, l'aubergine et les feuilles de combava. Laissez frémir 10 à 12 minutes en immergeant l'aubergine, jusqu'à ce qu'elle soit fondante et que le poulet atteigne 74 °C (165 °F).
     es: Añade el resto de la leche de coco y del agua, la berenjena y las hojas de lima. Cuece de 10 a 12 minutos, hundiendo la berenjena, hasta que esté blanda y el pollo llegue a 74 °C (165 °F).
   - uses: [fish-sauce, brown-sugar, thai-basil, red-chili]
     en: Season with the fish sauce and sugar. Turn off the heat, stir in the basil and chili, and spoon over the rice.
-    fr: Assaisonnez avec la sauce nuoc-mâm et la cassonade. Coupez le feu, ajoutez le basilic et le piment et servez sur le riz.
+    fr: Assaisonnez avec la sauce nuoc-mâm et la cassonade. Coupez le feu, incorporez le basilic et le piment, puis servez sur le riz.
     es: Sazona con la salsa de pescado y el azúcar. Apaga el fuego, echa la albahaca y la guindilla y sirve sobre el arroz.

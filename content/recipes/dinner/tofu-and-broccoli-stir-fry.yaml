@@ -51,7 +51,7 @@ steps:
   - uses: [firm-tofu, salt, vegetable-oil 1/2]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Press the tofu dry in a cloth and sprinkle with the salt. Sear it in half the oil in a {pan} nonstick pan over medium-high heat for 8 minutes, until golden on several sides. Take it out.
-    fr: Séchez le tofu dans un torchon et saupoudrez-le de sel. Dorez-le sur plusieurs faces dans la moitié de l'huile, 8 minutes à feu assez vif, dans une poêle antiadhésive de {pan}. Réservez.
+    fr: Pressez le tofu dans un torchon pour le sécher, puis saupoudrez-le de sel. Dorez-le sur plusieurs faces dans la moitié de l'huile, 8 minutes à feu assez vif, dans une poêle antiadhésive de {pan}. Réservez.
     es: Seca el tofu con un paño y espolvoréalo con la sal. Dóralo por varias caras con la mitad del aceite, 8 minutos a fuego medio-alto, en una sartén antiadherente de {pan}. Sácalo.
   - uses: [broccoli, red-bell-pepper, water 1/3]
     timers: [{en: Broccoli, fr: Brocoli, es: Brócoli}]

@@ -51,7 +51,7 @@ steps:
   - uses: [ginger, makrut-lime-leaf]
     timers: [{en: Broth, fr: Bouillon, es: Caldo}]
     en: Add them to the stock with the ginger and lime leaves. Cover and simmer for 10 minutes, until strongly perfumed. Fish out the aromatics, which are too woody to eat.
-    fr: Ajoutez-les au bouillon avec le gingembre et les feuilles de combava. Laissez frémir 10 minutes à couvert, jusqu'à ce que le bouillon soit très parfumé, puis retirez les aromates, trop fibreux.
+    fr: Ajoutez la citronnelle et les piments au bouillon, avec le gingembre et les feuilles de combava. Laissez frémir 10 minutes à couvert, jusqu'à ce que le bouillon soit très parfumé, puis retirez les aromates, trop fibreux pour être mangés.
     es: Echa al caldo la hierba limón, las guindillas, el jengibre y las hojas de lima. Tapa y cuece 10 minutos, hasta que el caldo esté muy perfumado. Cuélalo, porque los tallos y las hojas son leñosos, y devuélvelo a la olla.
   - uses: [mushroom, cherry-tomato]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
@@ -61,7 +61,7 @@ steps:
   - uses: [shrimp, fish-sauce, sugar]
     timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
     en: Slip in the shrimp with the fish sauce and sugar and poach for 2–3 minutes, until pink and loosely curled.
-    fr: Plongez-y les crevettes avec la sauce nuoc-mâm et le sucre et pochez-les 2 à 3 minutes, jusqu'à ce qu'elles soient roses et légèrement recourbées.
+    fr: Ajoutez la sauce nuoc-mâm, le sucre et les crevettes, et pochez celles-ci 2 à 3 minutes, jusqu'à ce qu'elles soient roses et légèrement recourbées.
     es: Echa las gambas con la salsa de pescado y el azúcar y cuécelas de 2 a 3 minutos, hasta que estén rosadas y algo curvadas.
   - uses: [lime-juice, cilantro]
     en: Take the pot off the heat before adding the lime juice, as boiling dulls it. It should taste sour first, then salty and hot. Top with the cilantro. Serve with the rice.

@@ -34,7 +34,7 @@ ingredients:
 steps:
   - uses: [tomato, salt 1/4]
     en: Heat the oven to 190 °C (375 °F). Cut a lid from each tomato and scoop out the pulp, keeping it. Sprinkle the insides with a quarter of the salt and drain upside down.
-    fr: Préchauffez le four à 190 °C (375 °F). Découpez un chapeau sur les tomates et évidez-les en gardant la pulpe. Saupoudrez l'intérieur du quart du sel et retournez-les pour les égoutter.
+    fr: Préchauffez le four à 190 °C (375 °F). Découpez un chapeau sur les tomates et évidez-les en gardant la pulpe. Saupoudrez l'intérieur avec le quart du sel et retournez les tomates pour les égoutter.
     es: Calienta el horno a 190 °C (375 °F). Corta una tapa a cada tomate y vacíalo, reservando la pulpa. Sala los tomates por dentro con un cuarto de la sal y déjalos escurrir boca abajo.
   - uses: [ground-pork, shallot, garlic-clove, parsley, breadcrumbs, egg, salt 1/2, black-pepper]
     en: Mix the pork with the shallots, garlic, parsley, breadcrumbs, egg, half the salt and some pepper. Fill the tomatoes and put their lids on.

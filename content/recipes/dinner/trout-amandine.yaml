@@ -34,7 +34,7 @@ steps:
   - uses: [olive-oil 1/2, spinach, salt 1/2]
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
     en: Heat half the oil in a large nonstick skillet over medium-high heat. Add the spinach by handfuls with half the salt and toss for 2 minutes, until wilted. Keep it hot in a covered bowl and wipe the pan.
-    fr: Chauffez la moitié de l'huile à feu assez vif dans une grande poêle antiadhésive. Faites-y tomber les épinards 2 minutes, par poignées, avec la moitié du sel. Gardez-les au chaud dans un bol couvert et essuyez la poêle.
+    fr: Chauffez la moitié de l'huile à feu assez vif dans une grande poêle antiadhésive. Faites-y tomber les épinards 2 minutes, par poignées, avec la moitié du sel, en remuant. Gardez-les au chaud dans un bol couvert et essuyez la poêle.
     es: Calienta la mitad del aceite a fuego medio-alto en una sartén antiadherente grande. Añade las espinacas a puñados, con la mitad de la sal, y saltéalas 2 minutos, hasta que pierdan volumen. Mantenlas calientes en un bol tapado y seca la sartén.
   - uses: [trout-fillet, salt 1/2, flour, olive-oil 1/2]
     timers: [{en: Trout, fr: Truite, es: Trucha}]
@@ -44,5 +44,5 @@ steps:
   - uses: [butter, sliced-almonds, lemon-juice, baguette]
     timers: [{en: Almonds, fr: Amandes, es: Almendras}]
     en: Wipe the pan and stir the butter and almonds over medium heat for 2 minutes, until golden. Off the heat, add the lemon juice. Pour over the fish and serve with baguette.
-    fr: Essuyez la poêle et faites blondir les amandes dans le beurre 2 minutes à feu moyen. Hors du feu, ajoutez le jus de citron. Nappez-en le poisson et servez avec la baguette.
+    fr: Essuyez la poêle et faites blondir les amandes dans le beurre 2 minutes à feu moyen, en remuant. Hors du feu, ajoutez le jus de citron. Versez le tout sur le poisson et servez avec la baguette.
     es: Limpia la sartén y dora las almendras en la mantequilla 2 minutos a fuego medio. Fuera del fuego, añade el zumo de limón. Viértelo todo sobre la trucha y sirve con pan.

@@ -50,7 +50,7 @@ steps:
   - uses: [flour, milk, canned-tuna, peas, salt, black-pepper]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Over medium heat, stir in the flour, then the milk little by little. Simmer for 4 minutes, stirring, until it coats a spoon. Fold in the tuna, peas and noodles and season.
-    fr: À feu moyen, ajoutez la farine, puis le lait peu à peu. Laissez frémir 4 minutes en remuant, jusqu'à ce que la sauce soit nappante. Incorporez le thon, les petits pois et les nouilles, et assaisonnez.
+    fr: À feu moyen, incorporez la farine, puis le lait peu à peu. Laissez frémir 4 minutes en remuant, jusqu'à ce que la sauce soit nappante. Ajoutez le thon, les petits pois et les nouilles, mélangez délicatement et assaisonnez.
     es: Rehoga la harina a fuego medio y añade la leche poco a poco. Cuece 4 minutos sin dejar de remover, hasta que la salsa nape la cuchara. Incorpora el atún, los guisantes y los fideos, y salpimienta.
   - uses: [cheddar, panko]
     timers: [{en: Casserole, fr: Gratin, es: Gratinado}]

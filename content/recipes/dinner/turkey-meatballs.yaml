@@ -42,7 +42,7 @@ steps:
     fr: Mélangez la dinde, la chapelure, le lait, l'œuf, le parmesan et le tiers du sel. Les mains mouillées, façonnez des boulettes de la taille d'une noix.
     es: Mezcla el pavo con el pan rallado, la leche, el huevo, el parmesano y un tercio de la sal. Con las manos húmedas, forma bolas del tamaño de una nuez.
   - uses: [olive-oil]
-    timers: [{en: Browning meatballs, fr: Boulettes à dorer, es: Dorar las albóndigas}]
+    timers: [{en: Browning meatballs, fr: Boulettes à la poêle, es: Dorar las albóndigas}]
     en: Put a pot of water on to boil. Brown the meatballs in the oil in a deep {pan} nonstick pan over medium-high heat for 7 minutes, turning gently.
     fr: Mettez une casserole d'eau à bouillir. Dans une sauteuse antiadhésive de {pan}, faites dorer les boulettes dans l'huile 7 minutes à feu assez vif, en les retournant délicatement.
     es: Pon a hervir una olla de agua. Dora las albóndigas en el aceite 7 minutos a fuego medio-alto en una sartén antiadherente honda de {pan}, girándolas con cuidado.

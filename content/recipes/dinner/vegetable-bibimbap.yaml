@@ -50,7 +50,7 @@ steps:
   - uses: [short-grain-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Bring the rice and water to a boil, cover and cook over the lowest heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat, until you serve.
-    fr: Portez le riz et l'eau à ébullition, couvrez et laissez cuire 15 minutes à feu très doux, jusqu'à absorption. Gardez-le couvert, hors du feu, jusqu'au service.
+    fr: Portez le riz et l'eau à ébullition, couvrez et laissez cuire 15 minutes à feu très doux, jusqu'à absorption. Gardez le riz couvert, hors du feu, jusqu'au service.
     es: Lleva a ebullición el arroz con el agua, tapa y cuece 15 minutos a fuego mínimo, hasta que el arroz absorba el agua. Déjalo tapado fuera del fuego hasta servir.
   - uses: [gochujang, rice-vinegar, sugar, sesame-oil 1/2]
     en: While the rice cooks, stir the gochujang, vinegar, sugar and half the sesame oil into a glossy sauce.

@@ -70,5 +70,5 @@ steps:
     es: Mientras, mezcla el cuscús con el resto del aceite y de la sal. Vierte el agua hirviendo, tapa y deja reposar 5 minutos, hasta que se hinche, y suéltalo con un tenedor.
   - uses: [green-olives, lemon-juice, sliced-almonds, cilantro]
     en: Stir the olives and lemon juice gently into the tagine and remove the cinnamon. Spoon over the couscous and scatter with the almonds and cilantro.
-    fr: Ajoutez délicatement les olives et le jus de citron au tajine, et retirez la cannelle. Servez sur la semoule et parsemez d'amandes et de coriandre.
+    fr: Incorporez délicatement les olives et le jus de citron au tajine, et retirez la cannelle. Servez sur la semoule et parsemez d'amandes et de coriandre.
     es: Incorpora al tayín, con cuidado, las aceitunas y el zumo de limón, y retira la canela. Sirve sobre el cuscús, con las almendras y el cilantro por encima.

@@ -52,7 +52,7 @@ steps:
   - uses: [peanut-butter, vegetable-stock, sweet-potato, salt 1/2]
     timers: [{en: Stew, fr: Mafé, es: Guiso}]
     en: Whisk the peanut butter smooth with the stock and pour it in. Add the sweet potatoes and half the salt. Simmer, half covered, over low heat for 25 minutes, stirring often, until tender and beaded with oil.
-    fr: Délayez le beurre de cacahuète dans le bouillon et versez dans la marmite. Ajoutez les patates douces et la moitié du sel. Laissez mijoter 25 minutes à feu doux, à demi couvert, en remuant souvent, jusqu'à ce que les patates douces soient tendres et que l'huile perle.
+    fr: Délayez le beurre de cacahuète au fouet dans le bouillon et versez dans la marmite. Ajoutez les patates douces et la moitié du sel. Laissez mijoter 25 minutes à feu doux, à demi couvert, en remuant souvent, jusqu'à ce que les patates douces soient tendres et que l'huile perle.
     es: Deslíe la crema de cacahuete en el caldo y vierte la mezcla en la olla. Añade el boniato y la mitad de la sal. Cuece medio tapado 25 minutos a fuego bajo, removiendo a menudo, hasta que el boniato esté tierno y el aceite asome en la superficie.
   - uses: [rice, water, salt 1/2]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
@@ -62,7 +62,7 @@ steps:
   - uses: [kale]
     timers: [{en: Kale, fr: Chou kale, es: Col kale}]
     en: Stir the kale into the stew and cook for 5 minutes, until soft. Crush a few pieces of sweet potato against the pot to thicken the sauce.
-    fr: Ajoutez le chou kale au mafé et laissez-le s'attendrir 5 minutes. Écrasez quelques morceaux de patate douce contre la paroi pour lier la sauce.
+    fr: Incorporez le chou kale et laissez-le s'attendrir 5 minutes. Écrasez quelques morceaux de patate douce contre la paroi pour lier la sauce.
     es: Incorpora la col al guiso y cuece 5 minutos, hasta que esté tierna. Aplasta unos trozos de boniato contra la olla para espesar la salsa.
   - uses: [lime-juice, peanuts]
     en: Sharpen with the lime juice, ladle over the rice and sprinkle with the peanuts.

@@ -55,7 +55,7 @@ steps:
   - uses: [soy-sauce, mirin, salt, chicken-thigh, carrot]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Strain into a wide, shallow pot and add the soy sauce, mirin and salt. Add the chicken and carrot and simmer over medium heat for 5 minutes, skimming until the broth is clear.
-    fr: Filtrez dans une marmite large et basse, puis ajoutez la sauce soja, le mirin et le sel. Faites-y frémir le poulet et la carotte 5 minutes à feu moyen, en écumant pour garder le bouillon limpide.
+    fr: Filtrez dans une marmite large et basse, puis assaisonnez avec la sauce soja, le mirin et le sel. Ajoutez le poulet et la carotte et laissez frémir 5 minutes à feu moyen, en écumant pour garder le bouillon limpide.
     es: Cuela el caldo sobre una cazuela ancha y baja y añade la salsa de soja, el mirin y la sal. Echa el pollo y la zanahoria y cuece 5 minutos a fuego medio, espumando hasta que el caldo quede limpio.
   - uses: [leek, napa-cabbage, shiitake, firm-tofu]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
@@ -65,7 +65,7 @@ steps:
   - uses: [cod-fillet, shrimp]
     timers: [{en: Seafood, fr: Poisson, es: Pescado}]
     en: Tuck in the cod and shrimp and cover for 4 minutes, until both are opaque and the chicken has reached 74 °C (165 °F). Bring the pot to the table and let everyone help themselves.
-    fr: Glissez-y le cabillaud et les crevettes et laissez cuire 4 minutes à couvert, jusqu'à ce qu'ils soient opaques et le poulet à 74 °C (165 °F). Posez la marmite sur la table, où chacun se sert.
+    fr: Glissez-y le cabillaud et les crevettes et laissez cuire 4 minutes à couvert, jusqu'à ce qu'ils soient opaques et que le poulet atteigne 74 °C (165 °F). Posez la marmite sur la table, où chacun se sert.
     es: Añade el bacalao y las gambas y cuécelos tapados 4 minutos, hasta que estén opacos y el pollo alcance 74 °C (165 °F). Lleva la cazuela a la mesa para que cada cual se sirva.
   - uses: [udon]
     timers: [{en: Udon, fr: Udon, es: Udon}]

@@ -34,7 +34,7 @@ steps:
   - uses: [sugar]
     timers: [{en: Hibiscus steeping, fr: Infusion de l'hibiscus, es: Reposo de la jamaica}]
     en: Stir in the sugar off the heat and steep for 20 minutes, until as dark as wine.
-    fr: Ajoutez le sucre hors du feu et laissez infuser 20 minutes, jusqu'à obtenir une couleur lie-de-vin.
+    fr: Hors du feu, ajoutez le sucre, remuez et laissez infuser 20 minutes, jusqu'à obtenir une couleur lie-de-vin.
     es: Disuelve el azúcar fuera del fuego y deja reposar 20 minutos, hasta que la infusión esté oscura como el vino.
   - uses: [water 1/2]
     timers: [{en: Pitcher chilling, fr: Pichet au frais, es: Enfriar la jarra}]

@@ -37,7 +37,7 @@ steps:
     es: Hierve la mayor parte del agua con el piloncillo y la canela en una olla de fondo grueso, 10 minutos a fuego medio, hasta que el piloncillo se disuelva y la canela suelte su aroma.
   - uses: [masa-harina, water 1/3]
     en: Whisk the masa harina with the remaining cold water until free of lumps. Pour it through a sieve into the pan, whisking as you go.
-    fr: Délayez la masa harina dans le reste de l'eau, froide, jusqu'à ce qu'il n'y ait plus de grumeaux. Versez dans la casserole à travers une passoire, en fouettant.
+    fr: Délayez la masa harina au fouet dans le reste de l'eau, froide, jusqu'à ce qu'il n'y ait plus de grumeaux. Versez dans la casserole à travers une passoire, en fouettant.
     es: Deslíe la harina de maíz en el resto del agua, fría, hasta que no queden grumos. Vierte la mezcla en la olla a través de un colador, sin dejar de batir.
   - uses: [milk, dark-chocolate, salt]
     timers: [{en: Champurrado, fr: Champurrado, es: Champurrado}]

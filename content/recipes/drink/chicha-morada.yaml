@@ -40,7 +40,7 @@ steps:
     fr: Couvrez et laissez frémir 40 minutes à feu assez doux, jusqu'à ce que le liquide soit presque noir et que des grains éclatent.
     es: Tapa y cuece 40 minutos a fuego medio-bajo, hasta que el líquido esté casi negro y revienten algunos granos.
   - uses: [sugar]
-    timers: [{en: Chicha cooling, fr: Chicha à refroidir, es: Enfriado de la chicha}]
+    timers: [{en: Chicha cooling, fr: Chicha au frais, es: Enfriado de la chicha}]
     en: Strain into a metal bowl and dissolve the sugar in it. Stand the bowl in a sink of iced water and stir often for 15 minutes, until cool.
     fr: Filtrez dans un récipient en métal et faites-y fondre le sucre. Posez le récipient dans l'évier rempli d'eau glacée et remuez souvent pendant 15 minutes, jusqu'à refroidissement.
     es: Cuela sobre un bol metálico y disuelve el azúcar en el líquido. Pon el bol en el fregadero con agua helada y remueve a menudo durante 15 minutos, hasta que la chicha se enfríe.

@@ -39,5 +39,5 @@ steps:
     es: Baja el fuego y cuece 5 minutos, removiendo a menudo, hasta que el color se intensifique y la cúrcuma deje de oler a crudo.
   - uses: [honey, cinnamon]
     en: Stir in the honey off the heat. Strain into mugs from a little height to raise a froth, and dust with cinnamon.
-    fr: Ajoutez le miel hors du feu. Filtrez dans les tasses en versant d'assez haut pour faire mousser, et poudrez de cannelle.
+    fr: Incorporez le miel hors du feu. Filtrez dans les tasses en versant d'assez haut pour faire mousser, et poudrez de cannelle.
     es: Añade la miel fuera del fuego. Cuela la leche sobre las tazas desde cierta altura para que haga espuma y espolvorea con canela.

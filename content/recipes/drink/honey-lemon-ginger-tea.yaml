@@ -36,5 +36,5 @@ steps:
     es: Mientras, corta una rodaja fina de limón por taza y exprime el resto.
   - uses: [honey]
     en: Take the pan off the heat, then stir in the honey and the juice, which stays brighter if it never boils. Strain into the mugs, over the lemon slices.
-    fr: Hors du feu, ajoutez le miel et le jus de citron, qui garde son parfum s'il ne bout pas. Filtrez dans les tasses, sur les rondelles de citron.
+    fr: Hors du feu, incorporez le miel et le jus de citron, qui garde son parfum s'il ne bout pas. Filtrez dans les tasses, sur les rondelles de citron.
     es: Aparta el cazo del fuego y añade la miel y el zumo, que conserva su aroma si no hierve. Cuela la infusión en las tazas, sobre las rodajas de limón.

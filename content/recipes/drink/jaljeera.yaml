@@ -41,9 +41,9 @@ steps:
     es: Tuesta el comino en una sartén sin aceite 2 minutos a fuego medio, removiéndolo, hasta que se oscurezca un poco y suelte su aroma. Májalo en el mortero.
   - uses: [mint, cilantro, ginger, green-chili, tamarind-paste, sugar, water 1/4]
     en: Blend it with the mint, cilantro, ginger, chili, tamarind, sugar and a little of the water to a smooth, dark green liquid.
-    fr: Mixez-le avec la menthe, la coriandre, le gingembre, le piment, le tamarin, le sucre et une partie de l'eau, jusqu'à obtenir un jus lisse et vert foncé.
+    fr: Mixez le cumin avec la menthe, la coriandre, le gingembre, le piment, le tamarin, le sucre et une partie de l'eau, jusqu'à obtenir un jus lisse et vert foncé.
     es: Tritúralo con la menta, el cilantro, el jengibre, la guindilla, el tamarindo, el azúcar y parte del agua, hasta obtener un líquido fino y verde oscuro.
   - uses: [water 3/4, lime-juice, black-salt, ice-cube]
     en: Strain into a pitcher and stir in the remaining water, the lime juice and the black salt, whose eggy smell soon fades. Serve over plenty of ice.
-    fr: Filtrez dans un pichet, puis ajoutez le reste de l'eau, le jus de citron vert et le sel noir, dont l'odeur soufrée s'estompe vite. Servez avec beaucoup de glaçons.
+    fr: Filtrez dans un pichet, puis incorporez le reste de l'eau, le jus de citron vert et le sel noir, dont l'odeur soufrée s'estompe vite. Servez avec beaucoup de glaçons.
     es: Cuélalo sobre una jarra y añade el resto del agua, el zumo de lima y la sal negra, cuyo olor a azufre se va enseguida. Sirve con mucho hielo.

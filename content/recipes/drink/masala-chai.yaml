@@ -35,14 +35,14 @@ ingredients:
   - {item: sugar, amount: 3 tbsp}
 steps:
   - uses: [cardamom-pod, cinnamon-stick, clove, peppercorns, fennel-seeds]
-    timers: [{en: Spices toasting, fr: Épices à griller, es: Tostado de las especias}]
+    timers: [{en: Spices toasting, fr: Torréfaction des épices, es: Tostado de las especias}]
     en: Toast the cardamom, cinnamon, cloves, peppercorns and fennel in a deep, dry saucepan over medium heat for 2 minutes, until fragrant. Crush coarsely in a mortar.
     fr: Dans une casserole haute, faites griller à sec la cardamome, la cannelle, les clous de girofle, le poivre et le fenouil 2 minutes à feu moyen, jusqu'à ce que les épices embaument. Concassez-les au mortier.
     es: Tuesta el cardamomo, la canela, los clavos, la pimienta y el hinojo en un cazo hondo, sin grasa, 2 minutos a fuego medio, hasta que suelten su aroma. Machácalos un poco en el mortero.
   - uses: [water, ginger]
     timers: [{en: Spices simmering, fr: Infusion des épices, es: Cocción de las especias}]
     en: Return them to the pan with the water and ginger. Simmer, half covered, over low heat for 20 minutes, until brown and reduced by about a quarter.
-    fr: Remettez-les dans la casserole avec l'eau et le gingembre. Laissez frémir 20 minutes à feu doux, à demi couvert, jusqu'à ce que l'eau brunisse et réduise d'un quart.
+    fr: Remettez les épices dans la casserole avec l'eau et le gingembre. Laissez frémir 20 minutes à feu doux, à demi couvert, jusqu'à ce que l'eau brunisse et réduise d'environ un quart.
     es: Devuélvelos al cazo con el agua y el jengibre. Cuece medio tapado 20 minutos a fuego bajo, hasta que el agua se oscurezca y merme una cuarta parte.
   - uses: [black-tea]
     timers: [{en: Tea, fr: Thé, es: Té}]

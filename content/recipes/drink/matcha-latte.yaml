@@ -28,7 +28,7 @@ steps:
     fr: Chauffez l'eau à environ 80 °C (175 °F), sans la faire bouillir, ce qui rendrait le thé amer. Tamisez le matcha dans un bol large.
     es: Calienta el agua a unos 80 °C (175 °F), sin que hierva, porque amargaría el té. Tamiza el matcha en un cuenco ancho.
   - en: Work a splash of the water into the powder to make a paste. Add the rest and whisk in a fast zigzag until covered in fine foam. Share between mugs.
-    fr: Délayez la poudre avec un filet de cette eau. Versez le reste et fouettez vivement en zigzag jusqu'à obtenir une mousse fine. Répartissez dans les tasses.
+    fr: Délayez la poudre avec un filet de cette eau pour obtenir une pâte. Versez le reste de l'eau et fouettez vivement en zigzag jusqu'à obtenir une mousse fine. Répartissez dans les tasses.
     es: Haz una pasta con el matcha y un chorrito de esa agua. Añade el resto y bate rápido en zigzag hasta que la superficie se cubra de espuma fina. Reparte el té en tazas.
   - uses: [oat-milk, maple-syrup]
     timers: [{en: Oat milk, fr: Boisson à l'avoine, es: Bebida de avena}]

@@ -51,5 +51,5 @@ steps:
     es: Echa las guayabas y cuece 12 minutos, hasta que estén blandas pero enteras.
   - uses: [orange]
     en: Stir in the orange juice off the heat. Ladle into mugs with plenty of fruit, and hand out spoons.
-    fr: Ajoutez le jus d'orange hors du feu. Servez à la louche dans de grandes tasses, avec beaucoup de fruits et une cuillère.
+    fr: Incorporez le jus d'orange hors du feu. Servez à la louche dans de grandes tasses, avec beaucoup de fruits et une cuillère.
     es: Añade el zumo de naranja fuera del fuego. Sirve en tazas, con bastante fruta y una cuchara.

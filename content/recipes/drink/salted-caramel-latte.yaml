@@ -32,11 +32,11 @@ steps:
   - uses: [sugar, water]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
     en: Dissolve the sugar in the water in a deep saucepan over medium heat. Boil for 6–8 minutes, swirling but not stirring, until deep amber. Stay close, and never touch or taste it hot.
-    fr: Faites fondre le sucre avec l'eau à feu moyen dans une casserole haute. Laissez bouillir 6 à 8 minutes sans remuer, en inclinant la casserole, jusqu'à obtenir une couleur ambrée soutenue. Surveillez le caramel sans le toucher ni le goûter, car il est brûlant.
+    fr: Faites fondre le sucre avec l'eau à feu moyen dans une casserole haute. Laissez bouillir 6 à 8 minutes sans remuer, en faisant tourner la casserole, jusqu'à obtenir une couleur ambrée soutenue. Surveillez le caramel sans le toucher ni le goûter, car il est brûlant.
     es: Disuelve el azúcar en el agua en un cazo hondo a fuego medio. Deja que hierva de 6 a 8 minutos, moviendo el cazo pero sin remover, hasta que tome un color ámbar oscuro. Vigílalo y no lo toques ni lo pruebes, porque quema mucho.
   - uses: [heavy-cream 1/2, butter, salt]
     en: Warm half the cream. Off the heat, pour it slowly into the caramel at arm's length, as it will surge. Add the butter and salt and stir over low heat until smooth.
-    fr: Tiédissez la moitié de la crème. Hors du feu, versez-la lentement dans le caramel, bras tendu, car il va bouillonner. Ajoutez le beurre et le sel, puis remuez à feu doux jusqu'à ce que le caramel soit lisse.
+    fr: Tiédissez la moitié de la crème. Hors du feu, versez-la lentement, bras tendu, dans le caramel, qui va bouillonner. Ajoutez le beurre et le sel, puis remuez à feu doux jusqu'à ce que le caramel soit lisse.
     es: Templa la mitad de la nata. Fuera del fuego, viértela despacio en el caramelo, con el brazo estirado, porque subirá de golpe. Añade la mantequilla y la sal y remueve a fuego bajo hasta que el caramelo quede liso.
   - uses: [heavy-cream 1/2]
     timers: [{en: Caramel cooling, fr: Repos du caramel, es: Reposo del caramelo}]

@@ -39,5 +39,5 @@ steps:
     es: Empieza a velocidad baja y bate después 1 minuto a máxima potencia, hasta que el hielo deje de sonar y el color sea uniforme.
   - uses: [lemon-juice]
     en: Stir in the lemon juice to wake up the berries, and serve right away.
-    fr: Ajoutez le jus de citron pour réveiller le goût des fruits et servez aussitôt.
+    fr: Incorporez le jus de citron pour réveiller le goût des fruits et servez aussitôt.
     es: Añade el zumo de limón para avivar el sabor de la fruta y sirve enseguida.

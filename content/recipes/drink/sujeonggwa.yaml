@@ -37,10 +37,10 @@ steps:
     es: Lleva a ebullición el agua con el jengibre y la canela. Tapa y cuece 30 minutos a fuego medio-bajo, hasta que el líquido tenga color caoba y pique en la lengua.
   - uses: [brown-sugar]
     en: Pour through a cloth-lined sieve into a metal bowl, so that it is perfectly clear, and stir in the sugar until dissolved.
-    fr: Filtrez à travers un linge dans un récipient en métal, pour que le liquide soit bien limpide, et faites-y fondre la cassonade.
+    fr: Filtrez à travers un linge dans un récipient en métal, pour que le liquide soit bien limpide, et faites-y fondre la cassonade en remuant.
     es: Pásalo a un bol metálico por un colador forrado con un paño, para que quede transparente, y disuelve en él el azúcar.
   - uses: [dried-persimmon]
-    timers: [{en: Punch cooling, fr: Boisson à refroidir, es: Enfriado del ponche}]
+    timers: [{en: Punch cooling, fr: Boisson au frais, es: Enfriado del ponche}]
     en: Add the persimmons, without their stems or seeds. Set the bowl in iced water for 25 minutes, until the punch is cold and the fruit has softened.
     fr: Ajoutez les kakis, sans pédoncule ni pépins. Posez le récipient 25 minutes dans l'eau glacée, jusqu'à ce que la boisson soit froide et les fruits assouplis.
     es: Añade los caquis, sin rabito ni pepitas. Deja el bol 25 minutos en agua helada, hasta que el ponche esté frío y la fruta, blanda.

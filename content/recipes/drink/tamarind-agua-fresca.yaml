@@ -34,12 +34,12 @@ steps:
   - uses: [water 1/2]
     timers: [{en: Tamarind, fr: Tamarin, es: Tamarindo}]
     en: Bring the pulp to a boil with half the water and simmer over medium-low heat for 10 minutes, until it starts to fall from the seeds.
-    fr: Portez la pulpe à ébullition avec la moitié de l'eau et laissez frémir 10 minutes à feu assez doux, jusqu'à ce qu'elle se détache des graines.
+    fr: Portez la pulpe à ébullition avec la moitié de l'eau et laissez frémir 10 minutes à feu assez doux, jusqu'à ce qu'elle commence à se détacher des graines.
     es: Lleva la pulpa a ebullición con la mitad del agua y cuece 10 minutos a fuego medio-bajo, hasta que empiece a soltarse de las semillas.
   - uses: [sugar, salt]
     timers: [{en: Tamarind soaking, fr: Trempage du tamarin, es: Tamarindo en remojo}]
     en: Stir in the sugar and salt, and leave off the heat for 30 minutes, until very soft.
-    fr: Ajoutez le sucre et le sel, puis laissez reposer 30 minutes hors du feu, jusqu'à ce que la pulpe soit très tendre.
+    fr: Ajoutez le sucre et le sel, remuez, puis laissez reposer 30 minutes hors du feu, jusqu'à ce que la pulpe soit très tendre.
     es: Añade el azúcar y la sal, remueve y deja reposar 30 minutos fuera del fuego, hasta que la pulpa esté muy blanda.
   - uses: [water 1/2, ice-cube]
     en: Add the remaining cold water and, once it is cool to the touch, rub the pulp off the seeds with your fingers. Press through a sieve into a pitcher, stir well and serve over ice.

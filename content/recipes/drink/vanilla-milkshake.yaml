@@ -38,5 +38,5 @@ steps:
   - uses: [milk, vanilla, salt]
     timers: [{en: Milkshake, fr: Milk-shake, es: Batido}]
     en: Add the milk, vanilla and salt to the blender and run it on low for 20 seconds, just until smooth; any longer thins the shake. Pour into the glasses and top with the whipped cream.
-    fr: Ajoutez le lait, la vanille et le sel dans le blender, puis mixez 20 secondes à petite vitesse, juste assez pour que le mélange soit lisse, sinon il se liquéfie. Versez dans les verres et couronnez de chantilly.
+    fr: Ajoutez le lait, la vanille et le sel dans le blender, puis mixez 20 secondes à petite vitesse, juste assez pour que le mélange soit lisse ; trop mixé, il se liquéfie. Versez dans les verres et couronnez de chantilly.
     es: Añade a la batidora la leche, la vainilla y la sal, y bate 20 segundos a velocidad baja, lo justo para que el batido quede homogéneo; si bates más, perderá espesor. Sirve en los vasos y corona con la nata.

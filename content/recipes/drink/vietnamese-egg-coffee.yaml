@@ -32,7 +32,7 @@ steps:
     es: Pon las yemas, la leche condensada y la vainilla en un bol alto y estrecho. Las yemas quedan crudas, así que usa huevos pasteurizados para embarazadas, niños pequeños y personas mayores o enfermas.
   - timers: [{en: Yolks, fr: Jaunes, es: Yemas}]
     en: Beat with an electric mixer on high for 4–5 minutes, until pale, much increased in volume and light enough for a drop to float on water.
-    fr: Fouettez au batteur électrique 4 à 5 minutes à pleine vitesse, jusqu'à obtenir une mousse pâle et gonflée, dont une goutte flotte sur l'eau.
+    fr: Fouettez au batteur électrique 4 à 5 minutes à pleine vitesse, jusqu'à obtenir une mousse pâle et gonflée, assez légère pour qu'une goutte flotte sur l'eau.
     es: Bate con varillas eléctricas de 4 a 5 minutos a máxima velocidad, hasta lograr una crema pálida, voluminosa y tan aireada que una gota flote en agua.
   - uses: [coffee, cocoa]
     en: Pour the coffee into small heatproof glasses, spoon the foam gently on top and dust with cocoa. Stand each glass in a bowl of hot water to keep it warm, and serve with a spoon.

@@ -34,7 +34,7 @@ steps:
     es: Tritura la sandía con el agua, el azúcar y la sal 30 segundos a velocidad baja, por tandas si hace falta, hasta licuar la pulpa sin romper las pepitas.
   - uses: [lime-juice]
     en: Pour through a coarse sieve into a pitcher and stir in the lime juice.
-    fr: Filtrez dans un pichet à travers une passoire à grosses mailles et ajoutez le jus de citron vert.
+    fr: Filtrez dans un pichet à travers une passoire à grosses mailles et incorporez le jus de citron vert.
     es: Pásala a una jarra por un colador no muy fino y añade el zumo de lima.
   - uses: [mint, ice-cube]
     en: Clap the mint between your palms and drop it in. Serve over ice, stirring before each pour, as the pulp settles.

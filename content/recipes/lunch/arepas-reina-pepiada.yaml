@@ -2,7 +2,7 @@ title: {en: Arepas with chicken and avocado, fr: Arepas au poulet et à l'avocat
 short: {en: Arepas, fr: Arepas, es: Reina pepiada}
 description:
   en: Hot, crusty corn cakes stuffed with Venezuela's creamy reina pepiada salad.
-  fr: Des galettes de maïs croustillantes, garnies d'une crémeuse salade de poulet à l'avocat.
+  fr: Des galettes de maïs croustillantes, garnies d'une salade crémeuse de poulet à l'avocat.
   es: Arepas recién hechas, bien rellenas de pollo cremoso con aguacate.
 cuisine: venezuelan
 category: sandwich
@@ -40,7 +40,7 @@ steps:
   - uses: [water, salt 2/3, arepa-flour]
     timers: [{en: Dough, fr: Repos de la pâte, es: Masa}]
     en: Meanwhile, put the lukewarm water and most of the salt in a bowl and sprinkle in the cornmeal, mixing by hand until smooth. Rest for 5 minutes, until it feels like soft clay.
-    fr: Pendant ce temps, mettez l'eau tiède et la plus grande partie du sel dans un saladier. Versez la farine de maïs en pluie en mélangeant à la main, pour obtenir une pâte lisse. Laissez gonfler 5 minutes, jusqu'à obtenir la texture d'une pâte à modeler souple.
+    fr: Pendant ce temps, mettez l'eau tiède et la plus grande partie du sel dans un saladier. Versez la farine de maïs en pluie en mélangeant à la main, pour obtenir une pâte lisse. Laissez-la gonfler 5 minutes, jusqu'à ce qu'elle ait la texture d'une pâte à modeler souple.
     es: Mientras, pon el agua templada y la mayor parte de la sal en un bol y añade la harina en lluvia, amasando hasta que no haya grumos. Deja reposar la masa 5 minutos, hasta que esté suave y moldeable.
   - uses: [vegetable-oil]
     timers: [{en: 'Arepas, first side', fr: 'Arepas, première face', es: 'Arepas, primera cara'}, {en: 'Arepas, second side', fr: 'Arepas, seconde face', es: 'Arepas, segunda cara'}]
@@ -53,7 +53,7 @@ steps:
     es: Pasa las arepas a la rejilla del horno y hornéalas de 10 a 12 minutos, hasta que se inflen un poco y suenen a hueco.
   - uses: [avocado, mayonnaise, lime-juice, salt 1/3, red-onion, cilantro]
     en: Mash the avocado flesh with the mayonnaise, lime juice and remaining salt. Shred the chicken finely and fold it in with the onion and cilantro.
-    fr: Écrasez la chair des avocats avec la mayonnaise, le jus de citron vert et le reste du sel. Effilochez le poulet et incorporez-le avec l'oignon et la coriandre.
+    fr: Écrasez la chair des avocats avec la mayonnaise, le jus de citron vert et le reste du sel. Effilochez finement le poulet et incorporez-le avec l'oignon et la coriandre.
     es: Aplasta la pulpa de los aguacates con la mayonesa, el zumo de lima y el resto de la sal. Desmenuza bien el pollo e incorpóralo con la cebolla y el cilantro.
   - uses: [butter]
     en: Slit each hot arepa open like a pocket, spread the inside with butter and stuff until it gapes.

@@ -48,7 +48,7 @@ steps:
   - uses: [egg, lemon-juice]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Whisk the eggs hard in a large bowl for 2 minutes, until pale and frothy, then whisk in the lemon juice.
-    fr: Fouettez vivement les œufs 2 minutes dans un saladier, jusqu'à ce qu'ils soient pâles et mousseux, puis ajoutez le jus de citron.
+    fr: Fouettez vivement les œufs 2 minutes dans un saladier, jusqu'à ce qu'ils soient pâles et mousseux, puis incorporez le jus de citron au fouet.
     es: Bate los huevos con energía 2 minutos en un bol grande, hasta que estén pálidos y espumosos, y añade el zumo de limón.
   - en: Still whisking, trickle in hot broth a ladle at a time until the bowl feels hot. This keeps the eggs from curdling.
     fr: Sans cesser de fouetter, versez du bouillon chaud en filet, louche après louche, jusqu'à ce que le saladier soit chaud. Ainsi, les œufs ne coaguleront pas.

@@ -45,7 +45,7 @@ steps:
   - uses: [ground-beef, paprika, ground-cumin, chili-flakes, salt 1/2, beef-stock]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
     en: Break in the beef with the paprika, cumin, chili flakes and half the salt. Add the stock and cook for 7–8 minutes, until still moist but at 71 °C (160 °F), with no pink left.
-    fr: Émiettez-y le bœuf avec le paprika, le cumin, le piment et la moitié du sel. Mouillez avec le bouillon et cuisez 7 à 8 minutes, jusqu'à ce que la viande, encore juteuse, ne soit plus rosée et atteigne 71 °C (160 °F).
+    fr: Émiettez le bœuf dans la poêle et ajoutez le paprika, le cumin, le piment et la moitié du sel. Mouillez avec le bouillon et cuisez 7 à 8 minutes, jusqu'à ce que la viande, encore juteuse, ne soit plus rosée et atteigne 71 °C (160 °F).
     es: Añade la carne, desmenuzándola, con el pimentón, el comino, los copos de guindilla y la mitad de la sal. Moja con el caldo y cocina de 7 a 8 minutos, hasta que la carne, aún jugosa, alcance 71 °C (160 °F) y ya no esté rosada.
   - timers: [{en: Filling, fr: Farce au frais, es: Relleno}]
     en: Spread in a dish and chill for 1 hour, until the juices set. They will melt again inside the pastry.
@@ -59,7 +59,7 @@ steps:
   - uses: [egg 2/3, green-olives]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Keep back a third of the eggs for glazing and boil the rest for 10 minutes, until hard. Cool, peel and chop them, and fold into the cold filling with the olives.
-    fr: Gardez le tiers des œufs pour la dorure et faites durcir les autres 10 minutes à l'eau bouillante. Rafraîchissez-les, écalez-les et hachez-les, puis ajoutez-les à la farce froide avec les olives.
+    fr: Gardez le tiers des œufs pour la dorure et faites durcir les autres 10 minutes à l'eau bouillante. Rafraîchissez-les, écalez-les et hachez-les, puis incorporez-les à la farce froide avec les olives.
     es: Reserva un tercio de los huevos para pintar y cuece el resto 10 minutos, hasta que estén duros. Enfríalos, pélalos, pícalos y mézclalos con el relleno frío y las aceitunas.
   - en: Heat the oven to 220 °C (425 °F). Roll the dough as thin as a coin and cut 13 cm (5-inch) rounds, rerolling the scraps.
     fr: Préchauffez le four à 220 °C (425 °F). Abaissez la pâte à l'épaisseur d'une pièce de monnaie et découpez des disques de 13 cm (5 po), en réutilisant les chutes.

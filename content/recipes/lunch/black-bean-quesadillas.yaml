@@ -42,7 +42,7 @@ steps:
   - uses: [ground-cumin, chipotle, black-beans, water, salt]
     timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Stir in the cumin and chipotle, then the beans, water and salt. Cook for 3 minutes, crushing with a fork, until you have a thick, chunky paste.
-    fr: Ajoutez le cumin et le chipotle, puis les haricots, l'eau et le sel. Laissez cuire 3 minutes en écrasant à la fourchette, jusqu'à obtenir une purée épaisse et grossière.
+    fr: Incorporez le cumin et le chipotle, puis les haricots, l'eau et le sel. Laissez cuire 3 minutes en écrasant à la fourchette, jusqu'à obtenir une purée épaisse et grossière.
     es: Añade el comino y el chipotle, y después los frijoles, el agua y la sal. Cocina 3 minutos, aplastando con un tenedor, hasta obtener una pasta espesa con tropezones.
   - uses: [flour-tortilla, oaxaca-cheese, cilantro]
     en: Spread the beans over one half of each tortilla. Top with the Oaxaca cheese (or grated mozzarella or cheddar) and the cilantro, fold and press shut.

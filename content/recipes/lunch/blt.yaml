@@ -29,7 +29,7 @@ steps:
   - uses: [bacon-slice]
     timers: [{en: Bacon, fr: Poitrine fumée, es: Beicon}]
     en: Lay the bacon in a large cold frying pan and set it over medium heat. Cook for 8–10 minutes, turning now and then, until deep brown and crisp. Drain on paper towels. If the pan is crowded, fry the bacon, and later the bread, in batches.
-    fr: Rangez la poitrine fumée dans une grande poêle froide et chauffez à feu moyen. Laissez cuire 8 à 10 minutes en la retournant de temps en temps, jusqu'à ce qu'elle soit bien brune et croustillante. Égouttez sur du papier absorbant. Au besoin, procédez en plusieurs fois, comme pour le pain ensuite.
+    fr: Rangez la poitrine fumée dans une grande poêle froide et chauffez à feu moyen. Laissez cuire 8 à 10 minutes en retournant parfois les tranches, jusqu'à ce qu'elles soient brunes et croustillantes. Égouttez sur du papier absorbant. Au besoin, cuisez-les en plusieurs fois, de même que le pain.
     es: Extiende el beicon en una sartén grande fría y ponla a fuego medio. Cocínalo de 8 a 10 minutos, dándole la vuelta de vez en cuando, hasta que esté tostado y crujiente. Escúrrelo sobre papel de cocina. Si no cabe, fríelo por tandas, y haz lo mismo después con el pan.
   - uses: [tomato, salt, black-pepper]
     en: Meanwhile, spread the tomato out on a plate and season with the salt and plenty of pepper.
@@ -42,7 +42,7 @@ steps:
     es: Deja solo una película de grasa en la sartén. Tuesta el pan por una sola cara 2 minutos, hasta que se dore.
   - uses: [mayonnaise, lettuce-leaf]
     en: Spread the soft sides with the mayonnaise. On half the slices, stack lettuce, tomato, bacon and more lettuce, which keeps the bread dry.
-    fr: Tartinez les faces non grillées de mayonnaise. Sur la moitié des tranches, empilez laitue, tomate, poitrine fumée et de nouveau laitue, qui évite au pain de se détremper.
+    fr: Tartinez les faces non grillées de mayonnaise. Sur la moitié des tranches, empilez la laitue, la tomate, la poitrine fumée, puis encore de la laitue, qui empêche le pain de se détremper.
     es: Unta la mayonesa en las caras sin tostar. Sobre la mitad de las rebanadas apila lechuga, tomate, beicon y más lechuga, que evita que el pan se moje.
   - en: Close, cut into triangles and eat while the bacon is warm.
     fr: Refermez les sandwichs, coupez-les en triangles et dégustez tant que la poitrine fumée est chaude.

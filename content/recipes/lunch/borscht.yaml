@@ -64,7 +64,7 @@ steps:
   - uses: [garlic-clove, salt, dill]
     timers: [{en: Resting soup, fr: Repos de la soupe, es: Reposo de la sopa}]
     en: Crush the garlic with the salt and stir it in with the dill. Cover and leave off the heat for 10 minutes, until the garlic mellows.
-    fr: Pilez l'ail avec le sel et ajoutez-le à la soupe avec l'aneth. Couvrez et laissez infuser 10 minutes hors du feu, le temps que l'ail s'adoucisse.
+    fr: Pilez l'ail avec le sel et incorporez le tout à la soupe avec l'aneth. Couvrez et laissez infuser 10 minutes hors du feu, le temps que l'ail s'adoucisse.
     es: Maja los ajos con la sal y añádelos con el eneldo. Tapa y deja reposar 10 minutos fuera del fuego, hasta que el ajo se suavice.
   - uses: [sour-cream, country-bread]
     en: Remove the bay leaves and top each bowl with a spoonful of sour cream. Serve with bread.

@@ -37,7 +37,7 @@ ingredients:
 steps:
   - uses: [butternut-squash, onion, apple, olive-oil 1/2, salt]
     en: Preheat the oven to 220 °C (425 °F). Toss the squash, onion and apple with half the olive oil and the salt, and spread out on a large lined baking sheet, or more than one.
-    fr: Préchauffez le four à 220 °C (425 °F). Mélangez la courge, l'oignon et la pomme avec le sel et la moitié de l'huile, puis étalez-les sur une grande plaque couverte de papier cuisson, ou sur plusieurs.
+    fr: Préchauffez le four à 220 °C (425 °F). Mélangez la courge, l'oignon et la pomme avec le sel et la moitié de l'huile, puis étalez le tout sur une grande plaque couverte de papier cuisson, ou sur plusieurs.
     es: Precalienta el horno a 220 °C (425 °F). Mezcla la calabaza, la cebolla y la manzana con la sal y la mitad del aceite y extiéndelas en una bandeja grande con papel de horno, o en varias.
   - timers: [{en: Squash, fr: Courge, es: Calabaza}]
     en: Roast for 30–35 minutes, turning once, until the squash is soft and brown at the corners.

@@ -2,7 +2,7 @@ title: {en: Causa limeña, fr: Causa péruvienne au thon, es: Causa limeña}
 short: {en: Causa limeña, fr: Causa limeña, es: Causa limeña}
 description:
   en: Chilled layers of golden chili-lime potato, tuna and avocado.
-  fr: Un dôme frais de pomme de terre au piment jaune, de thon et d'avocat.
+  fr: Un dôme de purée froide au piment jaune, garni de thon et d'avocat.
   es: Capas frías de patata con ají amarillo y lima, atún y aguacate.
 cuisine: peruvian
 category: salad
@@ -37,7 +37,7 @@ steps:
     en: Lower the potatoes, a floury yellow kind, and the eggs into boiling water. After 10 minutes, move the hard eggs to cold water. Give the potatoes 8–10 minutes more, until they crumble.
     fr: Plongez les pommes de terre, jaunes et farineuses, et les œufs dans l'eau bouillante. Après 10 minutes, mettez les œufs durs dans l'eau froide. Laissez cuire les pommes de terre encore 8 à 10 minutes, jusqu'à ce qu'elles s'écrasent facilement.
     es: Echa las patatas, amarillas y harinosas, y los huevos en agua hirviendo. A los 10 minutos, pasa los huevos duros a agua fría. Deja las patatas de 8 a 10 minutos más, hasta que se desmenucen al pincharlas.
-  - timers: [{en: Cooling potato, fr: Purée à tiédir, es: Enfriar el puré}]
+  - timers: [{en: Cooling potato, fr: Repos de la purée, es: Enfriar el puré}]
     en: Drain well and press through a ricer, or mash very smooth. Spread on a tray and leave for 10 minutes, until no longer steaming.
     fr: Égouttez bien les pommes de terre et passez-les au presse-purée. Étalez sur un plateau et laissez tiédir 10 minutes, jusqu'à ce que la purée ne fume plus.
     es: Escúrrelas bien y pásalas por el pasapurés o aplástalas hasta que no queden grumos. Extiende el puré en una bandeja y déjalo 10 minutos, hasta que no humee.

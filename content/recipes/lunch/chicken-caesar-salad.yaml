@@ -52,7 +52,7 @@ steps:
     es: Dora el pollo 4 minutos a fuego medio-alto en el resto del aceite. Dale la vuelta y cocina de 3 a 4 minutos, hasta que alcance 74 °C (165 °F) por dentro. Déjalo reposar en una tabla limpia.
   - uses: [anchovy, garlic-clove, mayonnaise, lemon-juice, dijon-mustard, parmesan 1/2]
     en: Mash the anchovies and garlic to a paste in a large bowl. Whisk in the mayonnaise, lemon juice, mustard and half the Parmesan.
-    fr: Écrasez les anchois et l'ail en pommade dans un saladier. Incorporez la mayonnaise, le jus de citron, la moutarde et la moitié du parmesan.
+    fr: Écrasez les anchois et l'ail en pommade dans un saladier. Incorporez au fouet la mayonnaise, le jus de citron, la moutarde et la moitié du parmesan.
     es: Machaca las anchoas con el ajo en una ensaladera hasta obtener una pasta. Añade la mayonesa, el zumo de limón, la mostaza y la mitad del parmesano y bate bien.
   - uses: [romaine, parmesan 1/2]
     en: Toss the romaine and croutons in the dressing until every leaf is coated. Slice the chicken, lay it on top and shower with the remaining Parmesan.

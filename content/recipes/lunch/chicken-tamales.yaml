@@ -37,7 +37,7 @@ steps:
   - uses: [corn-husk]
     timers: [{en: Husks, fr: Feuilles de maïs, es: Hojas}]
     en: Cover the corn husks with hot water, weigh them down with a plate and soak for 45 minutes, until pliable. Carry on with the filling meanwhile.
-    fr: Couvrez les feuilles de maïs d'eau chaude, lestez-les d'une assiette et laissez-les s'assouplir 45 minutes. Préparez la farce pendant ce temps.
+    fr: Couvrez d'eau chaude les feuilles de maïs, lestez-les d'une assiette et laissez-les s'assouplir 45 minutes. Préparez la farce pendant ce temps.
     es: Cubre las hojas de maíz con agua caliente, ponles un plato encima y déjalas en remojo 45 minutos, hasta que estén flexibles. Mientras, prepara el relleno.
   - uses: [chicken-thigh, chicken-stock]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
@@ -47,7 +47,7 @@ steps:
   - uses: [canned-tomatoes, onion, garlic-clove, chipotle, ground-cumin, salt 1/4]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Blend the tomatoes, onion, garlic, chipotle paste, cumin and a quarter of the salt. Simmer in a pan over medium heat for 12–15 minutes, until thick and brick red, then stir in the chicken.
-    fr: Mixez les tomates, l'oignon, l'ail, la pâte de chipotle, le cumin et le quart du sel. Faites réduire dans une casserole 12 à 15 minutes à feu moyen, jusqu'à obtenir une sauce épaisse et rouge brique, puis ajoutez le poulet.
+    fr: Mixez les tomates, l'oignon, l'ail, la pâte de chipotle, le cumin et le quart du sel. Faites réduire dans une casserole 12 à 15 minutes à feu moyen, jusqu'à obtenir une sauce épaisse et rouge brique, puis incorporez le poulet.
     es: Tritura el tomate, la cebolla, el ajo, la pasta de chipotle, el comino y un cuarto de la sal. Cuece esta salsa en un cazo a fuego medio de 12 a 15 minutos, hasta que espese y tome color teja, y añade el pollo.
   - uses: [lard, baking-powder, salt 3/4]
     timers: [{en: Lard, fr: Saindoux, es: Manteca}]

@@ -39,7 +39,7 @@ steps:
   - uses: [sesame-seeds]
     timers: [{en: Sesame, fr: Sésame, es: Sésamo}]
     en: Bring a large pot of unsalted water to a boil. Meanwhile, shake the sesame seeds in a dry pan over medium heat for 3 minutes, until golden, then crush them coarsely in a mortar.
-    fr: Portez à ébullition une grande casserole d'eau non salée. Pendant ce temps, faites dorer le sésame à sec 3 minutes à feu moyen, puis pilez-le grossièrement au mortier.
+    fr: Portez à ébullition une grande casserole d'eau non salée. Pendant ce temps, faites dorer le sésame à sec 3 minutes à feu moyen en secouant la poêle, puis pilez-le grossièrement au mortier.
     es: Pon a hervir una olla grande de agua sin sal. Mientras, tuesta el sésamo en una sartén sin aceite 3 minutos a fuego medio, hasta que se dore, y májalo un poco en el mortero.
   - uses: [soy-sauce, rice-vinegar, sesame-oil, sugar, ginger]
     en: In a large bowl, stir the seeds with the soy sauce, vinegar, sesame oil, sugar and ginger until the sugar dissolves.

@@ -55,7 +55,7 @@ steps:
   - uses: [corn, heavy-cream]
     timers: [{en: Corn, fr: Maïs, es: Maíz}]
     en: Stir in the corn and cream and simmer gently for 6–8 minutes, until the kernels are tender and the potatoes soft.
-    fr: Ajoutez le maïs et la crème et laissez frémir 6 à 8 minutes, jusqu'à ce que les grains soient tendres et les pommes de terre fondantes.
+    fr: Incorporez le maïs et la crème et laissez frémir 6 à 8 minutes, jusqu'à ce que les grains soient tendres et les pommes de terre fondantes.
     es: Incorpora el maíz y la nata y cuece a fuego suave de 6 a 8 minutos, hasta que los granos estén tiernos y las patatas, blandas.
   - uses: [salt, cayenne, chives]
     en: Off the heat, give the soup a few bursts with an immersion blender, to thicken it while leaving it chunky. Season with the salt and cayenne and top with the bacon and chives.

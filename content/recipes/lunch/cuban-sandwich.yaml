@@ -38,7 +38,7 @@ steps:
     es: Corta el solomillo en medallones de un dedo de grosor y aplástalos con la palma. Úntalos con el ajo, el comino, la sal y el aceite.
   - timers: [{en: Pork, fr: Porc, es: Cerdo}]
     en: Sear in a large frying pan, in batches if need be, over medium-high heat for 5 minutes, turning once, until browned and 63 °C (145 °F) inside.
-    fr: Saisissez-les 5 minutes à feu assez vif dans une grande poêle, en les retournant une fois, jusqu'à ce qu'ils soient dorés et à 63 °C (145 °F) à cœur. Procédez en plusieurs fois au besoin.
+    fr: Saisissez les médaillons 5 minutes à feu assez vif dans une grande poêle, en les retournant une fois, jusqu'à ce qu'ils soient dorés et à 63 °C (145 °F) à cœur. Procédez en plusieurs fois au besoin.
     es: Márcalos en una sartén grande a fuego medio-alto 5 minutos, dándoles la vuelta una vez, hasta que estén dorados y a 63 °C (145 °F) por dentro. Hazlo por tandas si no caben.
   - uses: [orange-juice]
     timers: [{en: Resting pork, fr: Repos du porc, es: Reposo de la carne}]

@@ -67,7 +67,7 @@ steps:
   - uses: [coconut-milk, fish-sauce, brown-sugar, shrimp, bean-sprouts]
     timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
     en: Stir the coconut milk, fish sauce and sugar into the pot and return to a simmer. Add the shrimp and bean sprouts and cook for 3 minutes, until the shrimp are pink and opaque.
-    fr: Versez le lait de coco, le nuoc-mâm et la cassonade dans la cocotte et ramenez à frémissement. Ajoutez les crevettes et les pousses de haricot mungo, puis laissez cuire 3 minutes, jusqu'à ce que les crevettes soient roses et opaques.
+    fr: Ajoutez le lait de coco, le nuoc-mâm et la cassonade dans la cocotte, remuez et ramenez à frémissement. Plongez-y les crevettes et les pousses de haricot mungo, puis laissez cuire 3 minutes, jusqu'à ce que les crevettes soient roses et opaques.
     es: Agrega a la olla la leche de coco, la salsa de pescado y el azúcar. Cuando vuelva a hervir, echa las gambas y los brotes y cuece 3 minutos, hasta que las gambas estén rosadas y opacas.
   - uses: [mint, lime]
     en: Ladle over the noodles, top with the mint and squeeze in the lime at the table.

@@ -49,7 +49,7 @@ steps:
   - uses: [vegetable-oil 1/2, carrot, peas, garlic-clove]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Add the remaining oil and stir-fry the carrot and peas for 3 minutes, until barely tender. Stir in the garlic.
-    fr: Faites sauter la carotte et les petits pois 3 minutes dans le reste d'huile, en les gardant un peu croquants. Ajoutez l'ail.
+    fr: Faites sauter la carotte et les petits pois 3 minutes dans le reste d'huile, en les gardant un peu croquants. Ajoutez l'ail et remuez.
     es: Saltea la zanahoria y los guisantes 3 minutos en el resto del aceite, hasta que estén al dente. Añade el ajo.
   - timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Add the rice and fry for 4–5 minutes, pressing it against the wok and tossing, until the grains are separate and steaming hot throughout.

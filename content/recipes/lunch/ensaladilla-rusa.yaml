@@ -40,21 +40,21 @@ steps:
   - uses: [potato, carrot, salt, peas]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}, {en: Peas, fr: Petits pois, es: Guisantes}]
     en: Cover the potatoes and carrots with salted water, bring to a boil and simmer for 9 minutes, until nearly tender. Add the peas and cook for 3 minutes more, until everything is tender.
-    fr: Couvrez les pommes de terre et les carottes d'eau salée, portez à ébullition et cuisez 9 minutes, en les gardant un peu fermes. Ajoutez les petits pois et poursuivez la cuisson 3 minutes, jusqu'à ce que tout soit tendre.
+    fr: Couvrez d'eau salée les pommes de terre et les carottes, portez à ébullition et cuisez 9 minutes, en les gardant un peu fermes. Ajoutez les petits pois et poursuivez la cuisson 3 minutes, jusqu'à ce que tout soit tendre.
     es: Cubre las patatas y las zanahorias con agua y sal, lleva a ebullición y cuece 9 minutos, hasta que estén casi hechas. Añade los guisantes y cuece 3 minutos más, hasta que todo esté tierno.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Meanwhile, boil the eggs for 11 minutes, until hard. Cool them in cold water, peel and chop.
     fr: Pendant ce temps, faites durcir les œufs 11 minutes à l'eau bouillante. Rafraîchissez-les, écalez-les et hachez-les.
     es: Mientras, cuece los huevos 11 minutos, hasta que estén duros. Enfríalos en agua, pélalos y pícalos.
-  - timers: [{en: Cooling vegetables, fr: Légumes à refroidir, es: Enfriar las verduras}]
+  - timers: [{en: Cooling vegetables, fr: Refroidissement des légumes, es: Enfriar las verduras}]
     en: Drain the vegetables well and spread them on a tray for 20 minutes, until cool and dry.
     fr: Égouttez bien les légumes et laissez-les refroidir et sécher 20 minutes, étalés sur un plateau.
     es: Escurre bien las verduras y déjalas extendidas en una bandeja 20 minutos, hasta que estén frías y secas.
   - uses: [canned-tuna, green-olives, mayonnaise, salt]
     timers: [{en: Chilling salad, fr: Salade au frais, es: Ensaladilla}]
     en: Fold them with the eggs, tuna, olives and mayonnaise, crushing a little of the potato. Season with salt, cover and refrigerate for 1 hour, until cold.
-    fr: Mêlez-les aux œufs, au thon, aux olives et à la mayonnaise, en écrasant un peu les pommes de terre. Salez, couvrez et réfrigérez 1 heure.
+    fr: Mêlez les légumes aux œufs, au thon, aux olives et à la mayonnaise, en écrasant un peu les pommes de terre. Salez, couvrez et réfrigérez 1 heure.
     es: Mézclalas con el huevo, el atún, las aceitunas y la mayonesa, aplastando un poco la patata. Ajusta de sal, tapa y refrigera 1 hora, hasta que la ensaladilla esté bien fría.
   - uses: [roasted-peppers, baguette]
     en: Top with the pepper strips and serve with the bread.

@@ -2,7 +2,7 @@ title: {en: Falafel in pita, fr: Falafels en pita, es: Falafel en pan de pita}
 short: {en: Falafel, fr: Falafels, es: Falafel}
 description:
   en: Made from soaked dried chickpeas, crunchy outside and bright green within.
-  fr: Aux pois chiches secs trempés, croustillants dehors et tout verts dedans.
+  fr: Des boulettes croustillantes dehors et toutes vertes dedans, à base de pois chiches trempés.
   es: De garbanzos remojados, crujiente por fuera y bien verde por dentro.
 cuisine: middle-eastern
 category: pulses
@@ -55,7 +55,7 @@ steps:
     es: Tapa y refrigera 30 minutos, hasta que la masa ligue mejor.
   - uses: [tahini, lemon-juice, water, salt 1/6]
     en: Whisk the tahini with the lemon juice and remaining salt. It will seize; whisk in the water until it pours like cream.
-    fr: Fouettez le tahini avec le jus de citron et le reste du sel. Quand il épaissit, détendez-le avec l'eau jusqu'à ce qu'il coule comme une crème.
+    fr: Fouettez le tahini avec le jus de citron et le reste du sel. Le mélange va épaissir ; détendez-le avec l'eau, en fouettant, jusqu'à ce qu'il coule comme une crème.
     es: Bate el tahini con el zumo de limón y el resto de la sal. Se espesará de golpe; añade el agua, sin dejar de batir, hasta obtener una salsa cremosa y fluida.
   - uses: [baking-powder]
     en: Stir the baking powder into the chickpea mixture. Press into walnut-sized balls with wet hands and flatten them a little, so that they cook through.

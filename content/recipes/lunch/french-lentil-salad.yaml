@@ -50,13 +50,13 @@ steps:
     es: Añade las zanahorias y la mayor parte de la sal. Cuece de 8 a 10 minutos, hasta que las lentejas estén tiernas pero enteras.
   - uses: [shallot, red-wine-vinegar, salt 1/3, dijon-mustard, olive-oil]
     en: While they cook, stir the shallots, vinegar and remaining salt in a salad bowl. Whisk in the mustard, then the olive oil.
-    fr: Pendant la cuisson, mélangez les échalotes, le vinaigre et le reste du sel dans un saladier. Ajoutez la moutarde, puis l'huile en fouettant.
+    fr: Pendant la cuisson, mélangez les échalotes, le vinaigre et le reste du sel dans un saladier. Incorporez au fouet la moutarde, puis l'huile.
     es: Mientras, mezcla las chalotas, el vinagre y el resto de la sal en una ensaladera. Añade la mostaza y después el aceite, batiendo.
-  - timers: [{en: Cooling lentils, fr: Lentilles à tiédir, es: Templar las lentejas}]
+  - timers: [{en: Cooling lentils, fr: Repos des lentilles, es: Templar las lentejas}]
     en: Drain the lentils, discard the bay leaf and thyme and toss with the dressing while hot. Leave for 15 minutes, until lukewarm and the dressing is absorbed.
     fr: Ôtez le laurier et le thym, égouttez les lentilles et versez-les toutes chaudes dans la vinaigrette. Mélangez et laissez tiédir 15 minutes, le temps qu'elles s'en imprègnent.
     es: Escurre las lentejas, retira el laurel y el tomillo y mézclalas, aún calientes, con la vinagreta. Déjalas 15 minutos, hasta que se templen y absorban el aliño.
   - uses: [celery-stalk, radish, parsley, tarragon, black-pepper, country-bread]
     en: Fold in the celery, radishes, parsley and tarragon and finish with pepper. Serve with bread.
-    fr: Incorporez le céleri, les radis, le persil et l'estragon, et poivrez généreusement. Accompagnez de pain.
+    fr: Incorporez le céleri, les radis, le persil et l'estragon, et poivrez. Accompagnez de pain.
     es: Incorpora el apio, los rabanitos, el perejil y el estragón y termina con pimienta. Acompaña con pan.

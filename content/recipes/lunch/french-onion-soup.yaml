@@ -57,10 +57,10 @@ steps:
   - uses: [baguette, garlic-clove]
     timers: [{en: Toasts, fr: Croûtons, es: Pan}]
     en: Heat the broiler. Slice the baguette and toast for 3–4 minutes, turning once, until golden and dry. Rub with the garlic.
-    fr: Allumez le gril du four. Coupez la baguette en tranches et faites-les griller 3 à 4 minutes en les retournant une fois, jusqu'à ce qu'elles soient dorées et sèches. Frottez ces croûtons d'ail.
+    fr: Allumez le gril du four. Coupez la baguette en tranches et faites-les griller 3 à 4 minutes en les retournant une fois, jusqu'à ce qu'elles soient dorées et sèches. Frottez-les d'ail.
     es: Enciende el grill. Corta el pan en rebanadas y tuéstalas de 3 a 4 minutos, dándoles la vuelta una vez, hasta que estén doradas y secas. Frótalas con el ajo.
   - uses: [gruyere]
-    timers: [{en: Cheese, fr: Soupe à gratiner, es: Gratinado}]
+    timers: [{en: Cheese, fr: Soupe sous le gril, es: Gratinado}]
     en: Ladle the soup into broiler-safe bowls on a sheet pan. Float the toasts, bury them in Gruyère and broil for 3–5 minutes, until browned and bubbling. The bowls will be very hot.
     fr: Versez la soupe dans des bols à gratiner posés sur une plaque. Couvrez de croûtons puis de gruyère et faites gratiner 3 à 5 minutes, jusqu'à ce que le fromage dore et bouillonne. Attention, les bols sont brûlants.
     es: Reparte la sopa en cuencos refractarios sobre una bandeja. Pon encima el pan, cúbrelo con el queso y gratina de 3 a 5 minutos, hasta que se dore y burbujee. Cuidado, los cuencos queman.

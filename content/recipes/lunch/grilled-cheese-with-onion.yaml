@@ -41,11 +41,11 @@ steps:
     en: Spread half the bread with the mustard, then layer on cheddar, onion and more cheddar. Close the sandwiches and spread the remaining butter over both outer sides.
     fr: Tartinez de moutarde la moitié des tranches de pain, puis superposez du cheddar, l'oignon et encore du cheddar. Refermez et étalez le reste du beurre sur les faces extérieures.
     es: Unta la mitad de las rebanadas con la mostaza y pon encima cheddar, la cebolla y más cheddar. Cierra los sándwiches y úntalos por fuera con el resto de la mantequilla.
-  - timers: [{en: "Sandwiches, flip", fr: Sandwichs à retourner, es: Girar los sándwiches}]
+  - timers: [{en: "Sandwiches, flip", fr: Première face des sandwichs, es: Girar los sándwiches}]
     en: Cook covered over medium-low heat for 3–4 minutes, until evenly golden underneath.
     fr: Faites cuire les sandwichs dans la poêle, à couvert, 3 à 4 minutes à feu assez doux, jusqu'à ce que le dessous soit uniformément doré.
     es: Tuéstalos en la sartén tapada a fuego medio-bajo de 3 a 4 minutos, hasta que la base esté dorada por igual.
   - timers: [{en: Sandwiches, fr: Sandwichs, es: Sándwiches}]
     en: Flip, press with a spatula and cook uncovered for 3 minutes, until the cheese runs at the edges. Cut corner to corner.
-    fr: Retournez-les, appuyez avec une spatule et poursuivez la cuisson 3 minutes à découvert, jusqu'à ce que le fromage coule sur les bords. Coupez en diagonale.
+    fr: Retournez les sandwichs, appuyez avec une spatule et poursuivez la cuisson 3 minutes à découvert, jusqu'à ce que le fromage coule sur les bords. Coupez en diagonale.
     es: Dales la vuelta, aprieta con la espátula y déjalos 3 minutos sin tapa, hasta que el queso fundido asome por los bordes. Córtalos en diagonal.

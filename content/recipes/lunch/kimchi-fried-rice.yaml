@@ -36,12 +36,12 @@ ingredients:
 steps:
   - uses: [kimchi, gochujang, soy-sauce, sugar]
     en: Squeeze the kimchi over a bowl, then chop it. Stir the gochujang, soy sauce and sugar into the juice.
-    fr: Pressez le kimchi au-dessus d'un bol, puis hachez-le. Délayez le gochujang, la sauce soja et le sucre dans le jus recueilli.
+    fr: Au-dessus d'un bol, pressez le kimchi, puis hachez-le. Délayez le gochujang, la sauce soja et le sucre dans le jus recueilli.
     es: Estruja el kimchi sobre un bol y pícalo. Disuelve en su jugo el gochujang, la salsa de soja y el azúcar.
   - uses: [vegetable-oil 2/3, spring-onion]
     timers: [{en: Kimchi, fr: Kimchi, es: Kimchi}]
     en: Heat two thirds of the vegetable oil in a {pan} skillet over medium-high heat. Fry the kimchi and scallions for 4 minutes, until browning at the edges.
-    fr: Chauffez les deux tiers de l'huile neutre à feu assez vif dans une poêle de {pan}. Faites revenir le kimchi et les oignons nouveaux 4 minutes, jusqu'à ce qu'ils caramélisent.
+    fr: Chauffez les deux tiers de l'huile neutre à feu assez vif dans une poêle de {pan}. Faites revenir le kimchi et les oignons nouveaux 4 minutes, jusqu'à ce qu'ils dorent sur les bords.
     es: Calienta dos tercios del aceite de girasol en una sartén de {pan} a fuego medio-alto. Sofríe el kimchi y las cebolletas finas 4 minutos, hasta que se tuesten los bordes.
   - uses: [cooked-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
@@ -51,7 +51,7 @@ steps:
   - uses: [sesame-oil]
     timers: [{en: Rice crust, fr: Croûte du riz, es: Costra del arroz}]
     en: Stir in the sesame oil, press the rice flat and leave it alone for 2 minutes, until it crackles. Scrape into bowls.
-    fr: Ajoutez l'huile de sésame, tassez le riz et n'y touchez plus pendant 2 minutes, jusqu'à ce qu'il crépite. Répartissez dans des bols.
+    fr: Incorporez l'huile de sésame, tassez le riz et n'y touchez plus pendant 2 minutes, jusqu'à ce qu'il crépite. Répartissez dans des bols.
     es: Incorpora el aceite de sésamo, aplana el arroz y no lo toques durante 2 minutos, hasta que crepite. Repártelo en cuencos.
   - uses: [vegetable-oil 1/3, egg, nori-sheet]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]

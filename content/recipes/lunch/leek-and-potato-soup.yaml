@@ -51,9 +51,9 @@ steps:
     fr: Ajoutez les pommes de terre, le bouillon et le laurier, et portez à ébullition. Laissez mijoter 20 minutes à demi couvert, jusqu'à ce que les pommes de terre s'écrasent contre la paroi.
     es: Incorpora las patatas, el caldo y el laurel y lleva a ebullición. Cuece a medio tapar 20 minutos, hasta que la patata se deshaga al apretarla.
   - en: Take off the heat and remove the bay leaf. Purée with an immersion blender only until smooth; longer makes potato gluey.
-    fr: Hors du feu, retirez le laurier. Passez la soupe au mixeur plongeant juste assez pour qu'elle soit lisse, sinon elle deviendrait collante.
+    fr: Hors du feu, retirez le laurier. Passez la soupe au mixeur plongeant juste assez pour qu'elle soit lisse ; trop mixée, elle deviendrait collante.
     es: Aparta del fuego y retira el laurel. Tritura con la batidora de mano solo hasta obtener una crema fina; si te pasas, la patata se volverá pegajosa.
   - uses: [heavy-cream, black-pepper, chives, country-bread]
     en: Stir in the cream and some pepper and warm through without boiling. Serve sprinkled with the chives, with bread.
-    fr: Ajoutez la crème et du poivre, et réchauffez sans faire bouillir. Parsemez de ciboulette et servez avec du pain.
+    fr: Incorporez la crème, poivrez et réchauffez sans faire bouillir. Parsemez de ciboulette et servez avec du pain.
     es: Añade la nata y un poco de pimienta y calienta sin que hierva. Sirve con el cebollino por encima y acompaña con pan.

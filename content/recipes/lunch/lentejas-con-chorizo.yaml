@@ -41,7 +41,7 @@ steps:
   - uses: [olive-oil, chorizo]
     timers: [{en: Chorizo, fr: Chorizo, es: Chorizo}]
     en: Fry the chorizo in the olive oil in a large pot over medium heat for 2 minutes, until the oil turns red. Lift it onto a plate.
-    fr: Dans une cocotte, faites revenir le chorizo dans l'huile 2 minutes à feu moyen, jusqu'à ce qu'il la colore en rouge. Réservez-le.
+    fr: Dans une cocotte, faites revenir le chorizo dans l'huile 2 minutes à feu moyen, jusqu'à ce que l'huile rougisse. Réservez le chorizo sur une assiette.
     es: Rehoga el chorizo con el aceite en una olla a fuego medio 2 minutos, hasta que el aceite se tiña de rojo. Saca el chorizo a un plato.
   - uses: [onion, green-bell-pepper, carrot, garlic-clove]
     timers: [{en: Vegetables, fr: Légumes, es: Sofrito}]
@@ -51,7 +51,7 @@ steps:
   - uses: [smoked-paprika, tomato]
     timers: [{en: Tomato, fr: Tomate, es: Tomate}]
     en: Stir in the paprika and, straight after, the tomato. Cook for 2 minutes, until its water has gone.
-    fr: Ajoutez le paprika et, aussitôt après, la tomate. Laissez réduire 2 minutes, jusqu'à ce que son eau s'évapore.
+    fr: Incorporez le paprika et, aussitôt après, la tomate. Laissez réduire 2 minutes, jusqu'à ce que le jus se soit évaporé.
     es: Añade el pimentón y, acto seguido, el tomate. Cocina 2 minutos, hasta que pierda el agua.
   - uses: [brown-lentils, bay-leaf, water]
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]

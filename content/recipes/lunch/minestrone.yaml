@@ -49,7 +49,7 @@ steps:
   - uses: [garlic-clove, rosemary-sprig, canned-tomatoes]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomate}]
     en: Stir in the garlic and rosemary, then the tomatoes. Cook for 5 minutes, until thick and jammy.
-    fr: Ajoutez l'ail et le romarin, puis les tomates. Laissez compoter 5 minutes, jusqu'à épaississement.
+    fr: Incorporez l'ail et le romarin, puis les tomates. Laissez compoter 5 minutes, jusqu'à épaississement.
     es: Añade el ajo y el romero, y después el tomate. Cocina 5 minutos, hasta que el tomate esté espeso y concentrado.
   - uses: [cabbage, vegetable-stock]
     timers: [{en: Soup, fr: Soupe, es: Sopa}]
@@ -63,5 +63,5 @@ steps:
     es: Aplasta un puñado de alubias para espesar el caldo. Añádelas junto con las alubias enteras, el calabacín y la pasta y cuece 10 minutos, removiendo a menudo, hasta que la pasta esté hecha.
   - uses: [basil, black-pepper, olive-oil 1/3]
     en: Fish out the rosemary. Stir in the basil and plenty of pepper, and drizzle each bowl with the remaining oil.
-    fr: Retirez le romarin. Ajoutez le basilic et beaucoup de poivre, puis arrosez chaque assiette du reste d'huile.
+    fr: Retirez le romarin. Incorporez le basilic et poivrez généreusement, puis arrosez chaque assiette du reste d'huile.
     es: Retira el romero. Añade la albahaca y bastante pimienta y riega cada plato con el resto del aceite.

@@ -46,11 +46,11 @@ steps:
   - uses: [wakame, silken-tofu, spinach]
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Slip in the wakame, tofu and spinach. Simmer over low heat for 3 minutes, until the seaweed unfurls and the tofu is hot.
-    fr: Glissez-y le wakamé, le tofu et les épinards. Laissez frémir 3 minutes à feu doux, le temps que l'algue se déploie et que le tofu soit chaud.
+    fr: Ajoutez délicatement le wakamé, le tofu et les épinards. Laissez frémir 3 minutes à feu doux, le temps que l'algue se déploie et que le tofu soit chaud.
     es: Incorpora con cuidado el wakame, el tofu y las espinacas. Cuece 3 minutos a fuego bajo, hasta que el alga se abra y el tofu esté caliente.
   - uses: [miso, soy-sauce]
     en: Turn off the heat. Loosen the miso with a ladle of broth in a cup, then stir it gently into the pan with the soy sauce. Don't let it boil again.
-    fr: Coupez le feu. Délayez le miso dans une louche de bouillon, puis versez-le dans la casserole avec la sauce soja. Ne faites plus bouillir.
+    fr: Coupez le feu. Délayez le miso dans une louche de bouillon, puis versez-le dans la casserole avec la sauce soja, en remuant doucement. Ne faites plus bouillir.
     es: Apaga el fuego. Disuelve el miso en un cucharón de caldo y añádelo a la sopa con la salsa de soja. No dejes que vuelva a hervir.
   - uses: [spring-onion]
     en: Ladle into bowls while still cloudy and add the scallions.

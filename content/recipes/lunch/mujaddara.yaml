@@ -47,7 +47,7 @@ steps:
     fr: Cuisez les lentilles 15 à 18 minutes dans une casserole d'eau bouillante non salée, jusqu'à ce qu'elles soient presque tendres mais encore entières. Égouttez.
     es: Hierve las lentejas en un cazo con agua sin sal de 15 a 18 minutos, hasta que estén casi tiernas pero enteras. Escúrrelas.
   - uses: [ground-cumin, allspice, basmati-rice]
-    timers: [{en: Spices, fr: Riz à nacrer, es: Especias}]
+    timers: [{en: Spices, fr: Riz et épices, es: Especias}]
     en: Lift half the onions onto a plate. Stir the cumin, allspice and rice into the rest for 1 minute, until the grains glisten.
     fr: Réservez la moitié des oignons. Ajoutez dans la cocotte le cumin, le piment de la Jamaïque et le riz, et remuez 1 minute pour nacrer les grains.
     es: Reserva la mitad de la cebolla en un plato. Añade al resto el comino, la pimienta de Jamaica y el arroz y remueve 1 minuto, hasta que los granos brillen.

@@ -47,7 +47,7 @@ steps:
     es: Fuera del fuego, reserva un cucharón de guisantes para decorar. Añade la menta a la cazuela y tritura con la batidora de mano hasta obtener una crema muy fina.
   - uses: [lemon-juice, salt, black-pepper]
     en: Season with the salt and pepper. Stir in the lemon juice just before serving, since it dulls the color as it stands.
-    fr: Salez et poivrez. Ne mettez le jus de citron qu'au dernier moment, car il ternit la couleur.
+    fr: Salez et poivrez. N'incorporez le jus de citron qu'au dernier moment, car il ternit la couleur.
     es: Sazona con la sal y la pimienta. Añade el zumo de limón justo antes de servir, porque con el tiempo apaga el color.
   - uses: [olive-oil 1/2]
     en: Top each bowl with the whole peas and a thread of the remaining oil.

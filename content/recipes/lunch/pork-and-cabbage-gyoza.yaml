@@ -44,21 +44,21 @@ steps:
   - uses: [ground-pork, soy-sauce 1/4, sesame-oil, cornstarch, ginger, garlic-clove, spring-onion]
     timers: [{en: Filling, fr: Farce, es: Relleno}]
     en: Knead the pork with a quarter of the soy sauce, the sesame oil and cornstarch for 2 minutes, until sticky. Mix in the cabbage, ginger, garlic and scallions.
-    fr: Malaxez le porc 2 minutes avec l'huile de sésame, la fécule et le quart de la sauce soja, jusqu'à ce que la farce soit collante. Ajoutez le chou, le gingembre, l'ail et les oignons nouveaux.
+    fr: Malaxez le porc 2 minutes avec l'huile de sésame, la fécule et le quart de la sauce soja, jusqu'à ce que la farce soit collante. Incorporez le chou, le gingembre, l'ail et les oignons nouveaux.
     es: Amasa la carne 2 minutos con un cuarto de la salsa de soja, el aceite de sésamo y la maicena, hasta que esté pegajosa. Añade el repollo, el jengibre, el ajo y las cebolletas finas.
   - uses: [gyoza-wrapper]
     en: Put a small spoonful of filling on a wrapper and wet the rim. Fold it up, pleating the near side and pressing each pleat onto the flat back. Stand the gyoza on parchment under a damp cloth.
     fr: Déposez une petite cuillerée de farce sur une feuille à gyoza et mouillez le bord. Pliez en demi-lune, en plissant un seul côté et en soudant chaque pli au côté lisse. Posez les gyozas debout sur du papier cuisson, sous un linge humide.
     es: Pon una cucharadita colmada de relleno en una oblea y moja el borde. Ciérrala haciendo pliegues solo en un lado y pegándolos al otro. Deja las gyozas de pie sobre papel de horno, bajo un paño húmedo.
   - uses: [vegetable-oil]
-    timers: [{en: Brown gyoza, fr: Gyozas à dorer, es: Dorar las gyozas}]
+    timers: [{en: Brown gyoza, fr: Dessous des gyozas, es: Dorar las gyozas}]
     en: Work in batches, sharing out the vegetable oil. Heat it in a {pan} nonstick pan over medium-high heat and fry the gyoza, flat side down, for 2–3 minutes, until golden underneath.
     fr: Procédez en plusieurs fois, en répartissant l'huile neutre. Chauffez-la à feu assez vif dans une poêle antiadhésive de {pan} et dorez la base des gyozas 2 à 3 minutes.
     es: Cocínalas por tandas. Cada vez, calienta parte del aceite de girasol a fuego medio-alto en una sartén antiadherente de {pan} y dora la base de las gyozas de 2 a 3 minutos.
   - uses: [water]
     timers: [{en: Steam gyoza, fr: Gyozas à la vapeur, es: Gyozas al vapor}]
     en: Shielding yourself with the lid, pour in enough of the water to cover the base of the pan. Cover and steam over medium heat for 5–6 minutes, until the filling reaches 71 °C (160 °F).
-    fr: En vous abritant derrière le couvercle, versez assez d'eau pour napper le fond de la poêle. Couvrez et laissez cuire 5 à 6 minutes à feu moyen, jusqu'à ce que la farce atteigne 71 °C (160 °F).
+    fr: En vous abritant derrière le couvercle, versez assez d'eau pour recouvrir le fond de la poêle. Couvrez et laissez cuire 5 à 6 minutes à feu moyen, jusqu'à ce que la farce atteigne 71 °C (160 °F).
     es: Protegiéndote con la tapa, echa el agua justa para cubrir el fondo. Tapa y cuece a fuego medio de 5 a 6 minutos, hasta que el relleno llegue a 71 °C (160 °F).
   - timers: [{en: Crisp gyoza, fr: Gyozas à découvert, es: Tostar las gyozas}]
     en: Uncover and cook for 2 minutes, until the pan is dry and the bases are crisp again and slide freely.

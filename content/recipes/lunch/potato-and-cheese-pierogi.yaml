@@ -39,12 +39,12 @@ steps:
   - uses: [flour, salt 1/3, water, butter 1/4]
     timers: [{en: Knead dough, fr: Pétrissage, es: Amasado}, {en: Dough resting, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Melt a quarter of the butter in the hot water and stir into the flour with a third of the salt. Knead for 6 minutes, until silky, then cover and rest for 30 minutes, until stretchy.
-    fr: Faites fondre le quart du beurre dans l'eau chaude et versez sur la farine avec le tiers du sel. Pétrissez 6 minutes jusqu'à obtenir une pâte soyeuse, puis laissez-la se détendre 30 minutes à couvert.
+    fr: Faites fondre le quart du beurre dans l'eau chaude et mélangez à la farine avec le tiers du sel. Pétrissez 6 minutes jusqu'à obtenir une pâte soyeuse, puis laissez-la se détendre 30 minutes à couvert.
     es: Derrite un cuarto de la mantequilla en el agua caliente y mezcla este líquido con la harina y un tercio de la sal. Amasa 6 minutos, hasta que la masa esté sedosa, y déjala reposar tapada 30 minutos, hasta que se estire con facilidad.
   - uses: [potato]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Meanwhile, boil the potatoes for 15–18 minutes, until a knife slides in. Drain, let them steam dry and mash.
-    fr: Pendant ce temps, cuisez les pommes de terre 15 à 18 minutes à l'eau bouillante, jusqu'à ce que le couteau s'y enfonce. Égouttez, laissez la vapeur s'échapper et écrasez-les en purée.
+    fr: Pendant ce temps, cuisez les pommes de terre 15 à 18 minutes à l'eau bouillante, jusqu'à ce que le couteau s'y enfonce. Égouttez-les, laissez la vapeur s'échapper et écrasez-les en purée.
     es: Mientras, cuece las patatas de 15 a 18 minutos, hasta que el cuchillo entre sin esfuerzo. Escúrrelas, deja que se sequen y hazlas puré.
   - uses: [butter 3/4, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
@@ -53,7 +53,7 @@ steps:
     es: Pocha las cebollas con el resto de la mantequilla en una sartén grande, a fuego medio-bajo, 15 minutos, hasta que estén blandas y doradas.
   - uses: [ricotta, feta, black-pepper, salt 1/3]
     en: Mix half the onions into the mash with the ricotta, feta, pepper and another third of the salt. Let it cool until stiff.
-    fr: Ajoutez à la purée la moitié des oignons, la ricotta, la feta, le poivre et un autre tiers du sel. Laissez refroidir cette farce jusqu'à ce qu'elle soit ferme.
+    fr: Incorporez à la purée la moitié des oignons, la ricotta, la feta, le poivre et un autre tiers du sel. Laissez refroidir cette farce jusqu'à ce qu'elle soit ferme.
     es: Mezcla el puré con la mitad de la cebolla, la ricota, el queso feta, la pimienta y otro tercio de la sal. Deja que el relleno se enfríe y tome cuerpo.
   - en: Roll out the dough, part at a time, as thin as a coin and cut 8 cm (3-inch) rounds. Put a spoonful of filling on each, fold over and pinch firmly, keeping the seam clean.
     fr: Abaissez la pâte en plusieurs fois, à l'épaisseur d'une pièce de monnaie, et découpez des disques de 8 cm (3 po). Garnissez chacun d'une cuillerée de farce, pliez en demi-lune et pincez fermement les bords, sans y laisser de farce.

@@ -51,12 +51,12 @@ steps:
   - uses: [pumpkin-seeds]
     timers: [{en: Seeds, fr: Graines, es: Pipas}]
     en: Meanwhile, stir the pumpkin seeds in a dry pan over medium heat for 3–4 minutes, until they swell and pop. Grind to a powder in a blender.
-    fr: Pendant ce temps, grillez les graines de courge à sec 3 à 4 minutes à feu moyen, jusqu'à ce qu'elles gonflent et crépitent. Réduisez-les en poudre au blender.
+    fr: Pendant ce temps, grillez les graines de courge à sec 3 à 4 minutes à feu moyen, en remuant, jusqu'à ce qu'elles gonflent et crépitent. Réduisez-les en poudre au blender.
     es: Mientras, tuesta las pipas en una sartén sin aceite a fuego medio de 3 a 4 minutos, hasta que se hinchen y salten. Muélelas en la batidora de vaso hasta reducirlas a polvo.
   - uses: [tomatillo, green-bell-pepper, jalapeno, onion 1/2, garlic-clove 1/2]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Heat the broiler. Husk and rinse the tomatillos, and stem and seed the bell pepper and jalapeños. Broil them with the remaining onion and garlic for 10–12 minutes, until soft and blistered. Canned tomatillos need only draining.
-    fr: Allumez le gril. Décortiquez et rincez les tomatilles, équeutez et épépinez le poivron et les piments. Faites-les griller 10 à 12 minutes avec le reste des oignons et de l'ail, jusqu'à ce que tout soit tendre et cloqué. Si les tomatilles sont en conserve, égouttez-les simplement.
+    fr: Allumez le gril. Ôtez l'enveloppe des tomatilles et rincez-les. Équeutez et épépinez le poivron et les piments. Faites griller le tout 10 à 12 minutes avec le reste des oignons et de l'ail, jusqu'à ce que les légumes soient tendres et cloqués. Les tomatilles en conserve sont seulement égouttées.
     es: Enciende el grill. Quita la envoltura a los tomatillos y lávalos; retira el tallo y las semillas del pimiento y de los jalapeños. Ásalo todo con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablande y se tueste. Si los tomatillos son de lata, solo escúrrelos.
   - uses: [cilantro, dried-oregano]
     en: Let the vegetables cool a little, then blend them with the seeds, cilantro, oregano and a ladle of broth until very smooth.
@@ -71,7 +71,7 @@ steps:
     fr: Chauffez l'huile à feu moyen dans le faitout et versez-y la purée de légumes, en prenant garde aux projections. Remuez 10 minutes, jusqu'à ce qu'elle épaississe et vire au vert olive.
     es: Calienta el aceite en la olla a fuego medio y vierte la salsa con cuidado, que salpica. Sofríe 10 minutos, removiendo, hasta que espese y se oscurezca.
   - uses: [hominy]
-    timers: [{en: Pozole, fr: Pozole, es: Pozole}, {en: Reheat chicken, fr: Réchauffer le poulet, es: Calentar el pollo}]
+    timers: [{en: Pozole, fr: Pozole, es: Pozole}, {en: Reheat chicken, fr: Poulet dans la soupe, es: Calentar el pollo}]
     en: Add the broth and hominy and simmer gently for 25 minutes, until the kernels are plump, adding water if it gets too thick. Return the chicken for 5 minutes, until hot through.
     fr: Ajoutez le bouillon et le maïs, et laissez mijoter 25 minutes, jusqu'à ce que les grains soient gonflés, en allongeant d'eau au besoin. Remettez le poulet 5 minutes pour bien le réchauffer.
     es: Añade el caldo y el maíz y cuece a fuego suave 25 minutos, hasta que los granos se hinchen; agrega agua si espesa demasiado. Devuelve el pollo a la olla y déjalo 5 minutos, hasta que esté bien caliente.

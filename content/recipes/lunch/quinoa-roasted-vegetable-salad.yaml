@@ -54,7 +54,7 @@ steps:
     fr: Pendant ce temps, portez à ébullition le quinoa, l'eau et le reste du sel. Couvrez et cuisez 15 minutes à feu doux, jusqu'à ce que l'eau soit absorbée et le germe visible.
     es: Mientras, lleva a ebullición la quinoa con el agua y el resto de la sal. Tapa y cuece 15 minutos a fuego bajo, hasta que la quinoa absorba el agua y cada grano muestre un anillo blanco.
   - uses: [lemon, olive-oil 1/3]
-    timers: [{en: "Salad, cooling", fr: Salade à tiédir, es: Ensalada}]
+    timers: [{en: "Salad, cooling", fr: Repos de la salade, es: Ensalada}]
     en: Fork the quinoa into a wide bowl with the lemon zest and juice and the remaining oil. Add the vegetables and leave for 5 minutes, until just warm.
     fr: Égrenez le quinoa dans un grand saladier avec le zeste et le jus du citron et le reste d'huile. Ajoutez les légumes et laissez tiédir 5 minutes.
     es: Ahueca la quinoa con un tenedor y mézclala en una ensaladera con la ralladura y el zumo del limón y el resto del aceite. Añade las verduras y deja templar 5 minutos.

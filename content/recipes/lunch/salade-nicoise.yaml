@@ -43,7 +43,7 @@ steps:
   - uses: [new-potato, salt 3/4]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Cover the potatoes with plenty of cold water, add most of the salt and bring to a boil. Simmer for 15–18 minutes, until a knife slips in. Lift them out, keeping the water.
-    fr: Couvrez largement les pommes de terre d'eau froide, ajoutez la plus grande partie du sel et portez à ébullition. Cuisez 15 à 18 minutes, jusqu'à ce que la lame d'un couteau s'y enfonce sans effort. Sortez-les en gardant l'eau de cuisson.
+    fr: Couvrez largement d'eau froide les pommes de terre, ajoutez la plus grande partie du sel et portez à ébullition. Cuisez 15 à 18 minutes, jusqu'à ce que la lame d'un couteau s'enfonce sans effort. Sortez les pommes de terre en gardant l'eau de cuisson.
     es: Cubre las patatas con abundante agua fría, añade la mayor parte de la sal y lleva a ebullición. Cuece de 15 a 18 minutos, hasta que el cuchillo entre sin esfuerzo. Sácalas sin tirar el agua.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]

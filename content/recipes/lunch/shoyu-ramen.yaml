@@ -40,12 +40,12 @@ ingredients:
 steps:
   - uses: [chicken-wing, pork-belly, water]
     en: Put the chicken wings and the pork belly, in one piece, in a stockpot with the water. Bring slowly to a simmer over medium heat, skimming off all the foam.
-    fr: Mettez les ailes de poulet et la poitrine de porc entière dans un grand faitout avec l'eau. Portez lentement à frémissement, à feu moyen, en écumant avec soin.
+    fr: Mettez les ailes de poulet et la poitrine de porc, en un seul morceau, dans un grand faitout avec l'eau. Portez lentement à frémissement, à feu moyen, en écumant avec soin.
     es: Pon en una olla las alitas, la panceta sin trocear y el agua. Llévalo todo despacio a un hervor suave, a fuego medio, retirando toda la espuma.
   - uses: [ginger, garlic-clove, spring-onion 1/2]
     timers: [{en: Pork, fr: Porc, es: Panceta}]
     en: Add the ginger, garlic and half the scallions. Keep at a bare simmer, uncovered, for 2 hours, until the pork is skewer-tender and both meats are well past 74 °C (165 °F). Top up with hot water to keep the meat covered. Boiling clouds the broth.
-    fr: Ajoutez le gingembre, l'ail et la moitié des oignons nouveaux. Laissez à peine frémir 2 heures à découvert, jusqu'à ce que le porc soit fondant et les viandes bien au-delà de 74 °C (165 °F). Rajoutez de l'eau chaude pour les garder couvertes. L'ébullition troublerait le bouillon.
+    fr: Ajoutez le gingembre, l'ail et la moitié des oignons nouveaux. Laissez à peine frémir 2 heures à découvert, jusqu'à ce que le porc soit fondant et les viandes bien au-delà de 74 °C (165 °F). Rajoutez de l'eau chaude pour qu'elles restent immergées. L'ébullition troublerait le bouillon.
     es: Añade el jengibre, el ajo y la mitad de las cebolletas finas. Cuece 2 horas a fuego muy suave y sin tapar, hasta que la panceta esté tierna y las carnes superen de sobra los 74 °C (165 °F). Añade agua caliente para que sigan cubiertas. Si el caldo hierve fuerte, se enturbia.
   - uses: [soy-sauce, mirin, sugar]
     timers: [{en: Tare, fr: Sauce tare, es: Tare}]
@@ -59,7 +59,7 @@ steps:
     es: Cuece los huevos 7 minutos en agua hirviendo, para que la clara cuaje y la yema quede melosa; enfríalos en agua con hielo y pélalos. Usa huevos pasteurizados para embarazadas, niños pequeños y personas mayores o enfermas.
   - timers: [{en: Pork and eggs, fr: Porc et œufs, es: Panceta y huevos}]
     en: Lift out the pork and let it cool until just warm. Put it in one bag and the eggs in another, and share the tare between them. Chill for 1 hour, turning once, until stained brown. Leave the broth simmering meanwhile, topping it up.
-    fr: Sortez le porc et laissez-le tiédir. Mettez-le dans un sachet, les œufs dans un autre, et répartissez-y le tare. Laissez mariner 1 heure au frais en les retournant une fois, jusqu'à ce qu'ils brunissent. Pendant ce temps, laissez frémir le bouillon en rajoutant de l'eau.
+    fr: Sortez le porc et laissez-le tiédir. Mettez-le dans un sachet, les œufs dans un autre, et répartissez-y le tare. Laissez mariner 1 heure au frais en retournant une fois, jusqu'à ce que le porc et les œufs brunissent. Pendant ce temps, laissez frémir le bouillon en rajoutant de l'eau.
     es: Saca la panceta y deja que se temple. Mete la carne en una bolsa y los huevos en otra, y reparte el tare entre ambas. Refrigéralas 1 hora, dándoles la vuelta una vez, hasta que la carne y los huevos tomen color. Mientras, deja el caldo a fuego suave y repón el agua que pierda.
   - uses: [kombu]
     timers: [{en: Kombu, fr: Kombu, es: Kombu}]

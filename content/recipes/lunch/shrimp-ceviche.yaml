@@ -41,12 +41,12 @@ steps:
     fr: Portez une casserole d'eau à ébullition, plongez-y les crevettes et baissez le feu. Pochez-les 2 à 3 minutes, jusqu'à ce qu'elles soient roses et opaques à cœur.
     es: Pon agua a hervir en una cazuela, echa las gambas y baja el fuego. Cuécelas de 2 a 3 minutos, hasta que estén rosadas y opacas por dentro.
   - en: Cool them at once in very cold water, so that they stay snappy. Pat dry and cut into small bites.
-    fr: Rafraîchissez-les aussitôt dans de l'eau glacée pour qu'elles restent fermes. Épongez-les et coupez-les en petits morceaux.
+    fr: Rafraîchissez aussitôt les crevettes dans de l'eau glacée pour qu'elles restent fermes. Épongez-les et coupez-les en petits morceaux.
     es: Pásalas enseguida a agua helada para que queden tersas. Sécalas y córtalas en trocitos.
   - uses: [lime-juice, orange-juice, salt, red-onion, jalapeno]
     timers: [{en: Ceviche, fr: Ceviche, es: Ceviche}]
     en: Mix in a glass bowl with the lime juice, orange juice, salt, onion and jalapeño. Refrigerate for 30 minutes, stirring once, until cold and the onion is bright pink.
-    fr: Dans un saladier en verre, mélangez les crevettes avec les jus de citron vert et d'orange, le sel, l'oignon et le jalapeño. Réfrigérez 30 minutes en remuant une fois, jusqu'à ce que l'oignon soit rose vif.
+    fr: Dans un saladier en verre, mélangez les crevettes avec les jus de citron vert et d'orange, le sel, l'oignon et le jalapeño. Réfrigérez 30 minutes en remuant une fois, jusqu'à ce que le ceviche soit froid et l'oignon rose vif.
     es: Mézclalas en un bol de cristal con los zumos de lima y de naranja, la sal, la cebolla y el jalapeño. Refrigera 30 minutos, removiendo una vez, hasta que el ceviche esté frío y la cebolla tenga un color rosa vivo.
   - uses: [tomato, cucumber]
     en: Meanwhile, scoop the seeds out of the tomatoes and cucumber and dice them as small as the shrimp.
@@ -54,5 +54,5 @@ steps:
     es: Mientras, quita las semillas a los tomates y al pepino y córtalos en dados del tamaño de los trozos de gamba.
   - uses: [avocado, cilantro, tortilla-chips]
     en: Fold the diced vegetables, avocado and cilantro into the shrimp. Spoon into glasses with the juices and serve with tortilla chips.
-    fr: Ajoutez délicatement les légumes, l'avocat et la coriandre. Répartissez dans des verres avec le jus et servez avec des chips de maïs.
+    fr: Mêlez délicatement aux crevettes les légumes, l'avocat et la coriandre. Répartissez dans des verres avec le jus et servez avec des chips de maïs.
     es: Incorpora con cuidado las verduras, el aguacate y el cilantro. Reparte el ceviche en copas con su jugo y sirve con totopos.

@@ -34,7 +34,7 @@ ingredients:
 steps:
   - uses: [tahini, lemon-juice, dijon-mustard, salt, water]
     en: Stir the tahini, lemon juice, mustard and salt in a large bowl. It will seize; beat in the water little by little until it is as smooth as mayonnaise.
-    fr: Mélangez le tahini, le jus de citron, la moutarde et le sel dans un saladier. Quand le mélange épaissit, détendez-le peu à peu avec l'eau jusqu'à obtenir la texture d'une mayonnaise.
+    fr: Mélangez le tahini, le jus de citron, la moutarde et le sel dans un saladier. La préparation va épaissir ; détendez-la peu à peu avec l'eau, en battant, jusqu'à obtenir la texture d'une mayonnaise.
     es: Mezcla el tahini, el zumo de limón, la mostaza y la sal en un bol grande. Se espesará de golpe; añade el agua poco a poco, batiendo, hasta que la salsa tenga textura de mayonesa.
   - uses: [chickpeas]
     en: Add the chickpeas and crush them with a potato masher, leaving some in large pieces.

@@ -45,7 +45,7 @@ steps:
     es: Mientras, lava el perejil y la menta y sécalos muy bien. Quita los tallos gruesos, aprieta las hojas en un manojo y córtalas finas con un cuchillo afilado.
   - uses: [tomato, spring-onion, salt, allspice]
     en: Drain off any water left in the bulgur and spread it around a large bowl to cool. Mix in the tomatoes, scallions, salt and allspice.
-    fr: Égouttez le boulgour au besoin et étalez-le dans un saladier pour le refroidir. Ajoutez les tomates, les oignons nouveaux, le sel et le piment de la Jamaïque.
+    fr: Égouttez le boulgour au besoin et étalez-le dans un saladier pour le refroidir. Incorporez les tomates, les oignons nouveaux, le sel et le piment de la Jamaïque.
     es: Escurre el bulgur si hace falta y extiéndelo en una ensaladera para que se enfríe. Mézclalo con los tomates, las cebolletas finas, la sal y la pimienta de Jamaica.
   - uses: [lemon-juice, olive-oil]
     en: Add the herbs, lemon juice and olive oil and toss lightly. It should taste distinctly sour.

@@ -37,9 +37,9 @@ steps:
   - uses: [egg, salt]
     timers: [{en: Potatoes in egg, fr: Repos du mélange, es: Reposo de la mezcla}]
     en: Lightly beat the eggs with the salt in a large bowl. Fold in the warm potatoes and leave for 10 minutes, until the mixture thickens.
-    fr: Battez légèrement les œufs avec le sel dans un saladier. Ajoutez les pommes de terre chaudes et laissez reposer 10 minutes, jusqu'à ce que le mélange épaississe.
+    fr: Battez légèrement les œufs avec le sel dans un saladier. Incorporez les pommes de terre chaudes et laissez reposer 10 minutes, jusqu'à ce que le mélange épaississe.
     es: Bate un poco los huevos con la sal en un bol grande. Incorpora las patatas calientes y deja reposar 10 minutos, hasta que la mezcla espese.
-  - timers: [{en: "Tortilla, flip", fr: Tortilla à retourner, es: Girar la tortilla}]
+  - timers: [{en: "Tortilla, flip", fr: Première face de la tortilla, es: Girar la tortilla}]
     en: Film a {pan} nonstick pan with the saved oil and heat over medium-high. Pour in the mixture, turn to medium-low and cook for 5–6 minutes, tucking in the rim, until the edge is set and it slides freely.
     fr: Graissez une poêle antiadhésive de {pan} avec l'huile réservée et chauffez-la à feu assez vif. Versez le mélange, passez à feu assez doux et cuisez 5 à 6 minutes en arrondissant le bord, jusqu'à ce que celui-ci soit pris et que la tortilla se décolle.
     es: Unta con un poco del aceite reservado una sartén antiadherente de {pan} y caliéntala a fuego medio-alto. Vierte la mezcla, baja a fuego medio-bajo y cuaja de 5 a 6 minutos, redondeando el borde, hasta que este quede firme y la tortilla se deslice.

@@ -44,7 +44,7 @@ steps:
     fr: Couvrez, portez à ébullition, puis cuisez 13 minutes à tout petit feu, jusqu'à ce que la surface soit sèche. Laissez reposer 10 minutes hors du feu, à couvert.
     es: Tapa, lleva a ebullición y cuece a fuego muy bajo 13 minutos, hasta que la superficie esté seca. Aparta el cazo del fuego y déjalo tapado 10 minutos.
   - uses: [rice-vinegar, sugar, salt]
-    timers: [{en: "Rice, cooling", fr: Riz à tiédir, es: Templar el arroz}]
+    timers: [{en: "Rice, cooling", fr: Riz vinaigré, es: Templar el arroz}]
     en: Dissolve the sugar and salt in the vinegar. Tip the rice into a wide dish, sprinkle with the vinegar and fold with slicing strokes, fanning, until glossy. Leave under a damp cloth for 15 minutes, until barely warm.
     fr: Dissolvez le sucre et le sel dans le vinaigre. Arrosez-en le riz étalé dans un grand plat et mélangez sans l'écraser, en l'éventant, jusqu'à ce qu'il brille. Laissez tiédir 15 minutes sous un linge humide.
     es: Disuelve el azúcar y la sal en el vinagre. Pasa el arroz a una fuente ancha, rocíalo con el vinagre y mézclalo sin aplastar, abanicando, hasta que brille. Déjalo templar 15 minutos bajo un paño húmedo.

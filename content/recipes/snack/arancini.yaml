@@ -45,7 +45,7 @@ steps:
   - uses: [butter 1/2, parmesan]
     timers: [{en: "Rice, chilling", fr: Riz au frais, es: Arroz en la nevera}]
     en: Beat in the Parmesan and remaining butter. Spread thinly on a tray and, as soon as it stops steaming, chill for 1 hour, until cold and firm.
-    fr: Incorporez le parmesan et le reste du beurre. Étalez en couche fine sur un plateau et, dès que le riz ne fume plus, laissez-le raffermir 1 heure au réfrigérateur.
+    fr: Incorporez vivement le parmesan et le reste du beurre. Étalez en couche fine sur un plateau et, dès que le riz ne fume plus, laissez-le raffermir 1 heure au réfrigérateur.
     es: Incorpora el parmesano y el resto de la mantequilla. Extiende el arroz en una capa fina en una bandeja y, en cuanto deje de humear, mételo 1 hora en la nevera, hasta que esté frío y firme.
   - uses: [mozzarella]
     en: Blot the mozzarella dry. With wet hands, hollow an egg-sized scoop of rice, tuck in some cheese and squeeze into a tight ball with no cracks.

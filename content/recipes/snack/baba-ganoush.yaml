@@ -37,7 +37,7 @@ steps:
     en: Heat the broiler to high and open a window. Prick the eggplants all over so that they can't burst. Broil on a foil-lined pan for 30–35 minutes, turning now and then, until black and collapsed.
     fr: Allumez le gril du four au maximum et ouvrez une fenêtre. Piquez les aubergines de toutes parts pour qu'elles n'éclatent pas. Grillez-les 30 à 35 minutes sur une plaque tapissée de papier d'aluminium, en les retournant de temps en temps, jusqu'à ce qu'elles soient noires et affaissées.
     es: Enciende el grill al máximo y abre la ventana. Pincha bien las berenjenas para que no revienten. Ásalas en una bandeja forrada con papel de aluminio de 30 a 35 minutos, girándolas de vez en cuando, hasta que estén negras y muy blandas.
-  - timers: [{en: "Eggplant, draining", fr: Chair à égoutter, es: Escurrir la pulpa}]
+  - timers: [{en: "Eggplant, draining", fr: Égouttage des aubergines, es: Escurrir la pulpa}]
     en: Slit them open, minding the steam, and scoop the flesh into a sieve. Drain for 15 minutes, until cool and no longer dripping.
     fr: Fendez les aubergines en prenant garde à la vapeur et recueillez la chair dans une passoire. Laissez-la s'égoutter 15 minutes, le temps qu'elle tiédisse et ne goutte plus.
     es: Ábrelas, con cuidado de no quemarte con el vapor, y pasa la pulpa a un colador. Déjala escurrir 15 minutos, hasta que se temple y deje de gotear.

@@ -54,5 +54,5 @@ steps:
     es: Pela los ajos y quita el tallo a los jalapeños, y también las semillas si quieres menos picante. Tritúralos a golpes cortos con los tomates, con su piel quemada, y el resto de la sal, hasta obtener un puré grueso.
   - uses: [onion, cilantro, lime-juice]
     en: Rinse the onion in cold water and stir it in with the cilantro and lime juice. Serve cool, with the chips.
-    fr: Rincez l'oignon à l'eau froide et ajoutez-le à la salsa avec la coriandre et le jus de citron vert. Servez frais, avec les chips.
+    fr: Rincez l'oignon à l'eau froide et mélangez-le à la salsa avec la coriandre et le jus de citron vert. Servez frais, avec les chips.
     es: Pasa la cebolla por agua fría y añádela con el cilantro y el zumo de lima. Sirve la salsa fría, con los totopos.

@@ -33,7 +33,7 @@ ingredients:
 steps:
   - uses: [egg, dashi, soy-sauce, mirin, salt]
     en: Stir the eggs with chopsticks until blended, without making foam. Mix in the dashi, soy sauce, mirin and salt, and pour through a fine sieve into a pitcher.
-    fr: Mélangez les œufs avec des baguettes, sans les faire mousser. Ajoutez le dashi, la sauce soja, le mirin et le sel, puis filtrez à la passoire fine.
+    fr: Mélangez les œufs avec des baguettes, sans les faire mousser. Incorporez le dashi, la sauce soja, le mirin et le sel, puis filtrez à la passoire fine.
     es: Remueve los huevos con unos palillos chinos, sin hacer espuma. Añade el dashi, la salsa de soja, el mirin y la sal y pasa la mezcla por un colador fino a una jarra.
   - uses: [shrimp, shiitake]
     en: Divide the shrimp and shiitake among heatproof teacups or ramekins. Pour in the egg, pop any bubbles and cover each with foil.

@@ -40,12 +40,12 @@ steps:
     fr: Ajoutez la ciboulette et la plus grande partie du cheddar. Fouettez le lait et la moutarde, gardez un peu de ce mélange pour la dorure et incorporez le reste à la farine avec un couteau, juste assez pour amalgamer la pâte.
     es: Añade el cebollino y la mayor parte del queso. Bate la leche con la mostaza, reserva un poco para pintar e incorpora el resto con un cuchillo, lo justo para unir la masa.
   - en: Turn onto parchment, fold the dough over itself a few times without kneading, and pat into a round as thick as two fingers. Cut into wedges and space them out on a baking sheet.
-    fr: Sur du papier cuisson, repliez la pâte quelques fois sans la pétrir et formez un disque épais de deux doigts. Coupez-le en parts et espacez-les sur une plaque.
+    fr: Sur du papier cuisson, repliez la pâte quelques fois sans la pétrir et formez un disque épais de deux doigts. Découpez-le en parts, que vous espacerez sur une plaque.
     es: Sobre papel de horno, pliega la masa unas cuantas veces sin amasar y forma un disco de dos dedos de grosor. Córtalo en cuñas y colócalas separadas en una bandeja.
   - uses: [cheddar 1/4]
     timers: [{en: Scones, fr: Scones, es: Scones}]
     en: Brush the tops with the saved milk and pile on the remaining cheddar. Bake for 15–18 minutes, until well risen and golden underneath.
-    fr: Badigeonnez le dessus du lait réservé et couvrez du reste de cheddar. Enfournez 15 à 18 minutes, jusqu'à ce que les scones soient bien levés et dorés dessous.
+    fr: Badigeonnez le dessus avec le lait réservé et couvrez du reste de cheddar. Enfournez 15 à 18 minutes, jusqu'à ce que les scones soient bien levés et dorés dessous.
     es: Pinta los scones con la leche reservada y cúbrelos con el resto del queso. Hornea de 15 a 18 minutos, hasta que suban y estén dorados por debajo.
   - uses: [butter 1/4]
     timers: [{en: "Scones, cooling", fr: Repos des scones, es: Reposo de los scones}]

@@ -37,10 +37,10 @@ steps:
   - uses: [sesame-oil, garlic-clove, chili-flakes]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
     en: Warm the sesame oil in a large skillet over medium heat. Stir in the garlic and chili flakes for 1 minute, until fragrant but still pale.
-    fr: Chauffez l'huile de sésame à feu moyen dans une grande poêle. Faites-y revenir l'ail et le piment 1 minute, sans coloration.
+    fr: Chauffez l'huile de sésame à feu moyen dans une grande poêle. Faites-y revenir l'ail et le piment 1 minute en remuant, jusqu'à ce qu'ils embaument, sans coloration.
     es: Calienta el aceite de sésamo a fuego medio en una sartén grande. Rehoga el ajo y los copos de guindilla 1 minuto, hasta que suelten su aroma, sin que tomen color.
   - uses: [soy-sauce, mirin]
-    timers: [{en: Glaze, fr: Edamames à laquer, es: Glaseado}]
+    timers: [{en: Glaze, fr: Laquage des edamames, es: Glaseado}]
     en: Add the pods, soy sauce and mirin, turn the heat to high and toss for 2 minutes, until the pan is dry and the pods are glossy.
     fr: Ajoutez les cosses, la sauce soja et le mirin. Faites sauter 2 minutes à feu vif, jusqu'à ce que la sauce ait réduit et que les cosses soient brillantes.
     es: Añade las vainas, la salsa de soja y el mirin. Saltea 2 minutos a fuego fuerte, hasta que no quede líquido y las vainas brillen.

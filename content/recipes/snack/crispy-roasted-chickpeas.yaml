@@ -34,15 +34,15 @@ steps:
     es: Precalienta el horno a 200 °C (400 °F). Frota los garbanzos con un paño hasta que queden mates y tira las pieles que se suelten.
   - timers: [{en: Dry chickpeas, fr: Séchage des pois chiches, es: Secar los garbanzos}]
     en: Spread them in a single layer on a bare sheet pan, or more than one, and bake for 15 minutes, until dry to the touch.
-    fr: Étalez-les en une seule couche sur une ou plusieurs plaques, sans matière grasse, et enfournez 15 minutes, jusqu'à ce qu'ils soient secs au toucher.
+    fr: Étalez les pois chiches en une seule couche sur une ou plusieurs plaques, sans matière grasse, et enfournez 15 minutes, jusqu'à ce qu'ils soient secs au toucher.
     es: Extiéndelos en una sola capa en una o varias bandejas, sin nada de grasa, y hornéalos 15 minutos, hasta que estén secos al tacto.
   - uses: [olive-oil, salt]
-    timers: [{en: Roast chickpeas, fr: Pois chiches à rôtir, es: Tostar los garbanzos}]
+    timers: [{en: Roast chickpeas, fr: Cuisson des pois chiches, es: Tostar los garbanzos}]
     en: Toss with the olive oil and salt. Roast for 20–25 minutes, shaking now and then, until deep gold and rattling in the pan.
     fr: Enrobez-les d'huile d'olive et de sel. Faites rôtir 20 à 25 minutes en secouant de temps en temps, jusqu'à ce qu'ils soient bien dorés et roulent sur la plaque avec un bruit sec.
     es: Mézclalos con el aceite y la sal. Tuéstalos de 20 a 25 minutos, moviendo la bandeja de vez en cuando, hasta que estén bien dorados y suenen al rodar.
   - uses: [ground-cumin, smoked-paprika, sumac, cayenne]
     timers: [{en: "Chickpeas, cooling", fr: Repos des pois chiches, es: Reposo de los garbanzos}]
     en: Toss straight away with the cumin, paprika, sumac and cayenne, which would have burned in the oven. Wait 5 minutes, until fully crunchy, and eat warm.
-    fr: Ajoutez aussitôt le cumin, le paprika, le sumac et le piment, qui auraient brûlé au four. Attendez 5 minutes que les pois chiches soient bien croquants et servez-les encore chauds.
+    fr: Ajoutez aussitôt le cumin, le paprika, le sumac et le piment, qui auraient brûlé au four, et mélangez. Attendez 5 minutes que les pois chiches soient bien croquants et servez-les encore chauds.
     es: Añade enseguida el comino, el pimentón, el zumaque y la cayena, que en el horno se quemarían. Espera 5 minutos, hasta que los garbanzos estén bien crujientes, y tómalos calientes.

@@ -34,7 +34,7 @@ steps:
     es: Cubre los dátiles con agua muy caliente y déjalos 5 minutos, hasta que se ablanden. Escúrrelos y reserva parte del agua.
   - uses: [oats, cocoa, salt]
     en: Pulse the oats, cocoa and salt in a food processor to a coarse meal.
-    fr: Mixez par à-coups les flocons d'avoine, le cacao et le sel jusqu'à obtenir une poudre grossière.
+    fr: Au robot, mixez par à-coups les flocons d'avoine, le cacao et le sel jusqu'à obtenir une poudre grossière.
     es: Pica los copos de avena con el cacao y la sal en un robot de cocina hasta obtener una harina gruesa.
   - uses: [peanut-butter, vanilla]
     en: Add the dates, peanut butter and vanilla and blend until it clumps. If a pinch of it crumbles, work in a splash of the soaking water.

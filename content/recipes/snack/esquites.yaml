@@ -49,13 +49,13 @@ steps:
     fr: Baissez à feu moyen. Ajoutez le beurre, l'oignon, le jalapeño et le sel, et remuez 3 minutes, le temps que l'oignon fonde.
     es: Añade la mantequilla, la cebolla, el jalapeño y la sal y rehoga 3 minutos a fuego medio, hasta que la cebolla se ablande.
   - uses: [water]
-    timers: [{en: Broth, fr: Jus à réduire, es: Caldo}]
+    timers: [{en: Broth, fr: Réduction du jus, es: Caldo}]
     en: Pour in the water, scrape up the browned bits and simmer for 2 minutes, until only a little buttery broth is left.
     fr: Versez l'eau, décollez les sucs et laissez frémir 2 minutes, jusqu'à ce qu'il ne reste qu'un fond de jus.
     es: Vierte el agua, raspa el fondo y deja hervir 2 minutos, hasta que quede solo un poco de caldo.
   - uses: [lime-juice, cilantro]
     en: Off the heat, stir in the lime juice and cilantro and spoon into cups.
-    fr: Hors du feu, ajoutez le jus de citron vert et la coriandre, puis répartissez dans des gobelets.
+    fr: Hors du feu, incorporez le jus de citron vert et la coriandre, puis répartissez dans des gobelets.
     es: Fuera del fuego, agrega el zumo de lima y el cilantro y reparte en vasos.
   - uses: [mayonnaise, queso-fresco, cayenne]
     en: Top with the mayonnaise, queso fresco (or cotija or feta) and cayenne, and let everyone stir their own while it is hot.

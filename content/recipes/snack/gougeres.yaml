@@ -2,7 +2,7 @@ title: {en: Gougères, fr: Gougères, es: Gougères de queso}
 short: {en: Gougères, fr: Gougères, es: Gougères}
 description:
   en: Burgundy's cheese puffs, crisp outside and full of warm air.
-  fr: Les choux au fromage de Bourgogne, dorés, aériens et servis tout chauds.
+  fr: Les choux bourguignons au fromage, dorés, aériens et servis tout chauds.
   es: Los bocaditos de queso de Borgoña, crujientes, huecos y recién horneados.
 cuisine: french
 category: pastry
@@ -34,18 +34,18 @@ steps:
     fr: Préchauffez le four à 200 °C (400 °F) et tapissez des plaques de papier cuisson. Dans une casserole à feu moyen, portez tout juste à ébullition l'eau, le beurre et le sel.
     es: Precalienta el horno a 200 °C (400 °F) y forra unas bandejas con papel de horno. Calienta en un cazo el agua, la mantequilla y la sal a fuego medio hasta que la mezcla rompa a hervir.
   - uses: [flour]
-    timers: [{en: Drying the paste, fr: Pâte à dessécher, es: Secar la masa}]
+    timers: [{en: Drying the paste, fr: Pâte sur le feu, es: Secar la masa}]
     en: Off the heat, tip in all the flour and beat smooth. Stir over medium heat for 2 minutes, until it forms a ball and leaves a film on the pan.
-    fr: Hors du feu, versez la farine d'un coup et mélangez vivement. Desséchez 2 minutes à feu moyen, jusqu'à ce que la pâte forme une boule et laisse une pellicule au fond.
+    fr: Hors du feu, versez la farine d'un coup et mélangez vivement. Desséchez la pâte 2 minutes à feu moyen en remuant, jusqu'à ce qu'elle forme une boule et laisse une pellicule au fond.
     es: Fuera del fuego, echa la harina de golpe y remueve con energía. Trabaja la masa 2 minutos a fuego medio, hasta que forme una bola y deje una película en el fondo.
   - uses: [egg]
-    timers: [{en: "Paste, cooling", fr: Pâte à tiédir, es: Templar la masa}]
+    timers: [{en: "Paste, cooling", fr: Repos de la pâte, es: Templar la masa}]
     en: Cool in a bowl for 5 minutes, until just warm. Beat in the eggs a little at a time, stopping when the paste is glossy and hangs from the spoon in a point.
-    fr: Laissez tiédir 5 minutes dans un saladier. Incorporez les œufs petit à petit, en vous arrêtant quand la pâte brille et forme un bec au bout de la spatule.
+    fr: Laissez tiédir 5 minutes dans un saladier. Incorporez les œufs petit à petit en battant, et arrêtez-vous quand la pâte brille et forme un bec au bout de la spatule.
     es: Déjala templar 5 minutos en un bol. Incorpora los huevos poco a poco y detente cuando la masa brille y cuelgue de la cuchara formando un pico.
   - uses: [gruyere 3/4, nutmeg, black-pepper]
     en: Fold in most of the Gruyère with the nutmeg and pepper.
-    fr: Ajoutez la muscade, le poivre et la plus grande partie du gruyère.
+    fr: Incorporez la muscade, le poivre et la plus grande partie du gruyère.
     es: Añade la nuez moscada, la pimienta y la mayor parte del queso.
   - uses: [gruyere 1/4]
     en: Spoon or pipe walnut-sized mounds onto the sheets, well apart, and top with the remaining Gruyère.

@@ -42,7 +42,7 @@ steps:
     es: Abre los aguacates, quítales el hueso y pasa la pulpa a un bol. Añade el majado y aplasta con un tenedor, dejando bastantes trozos.
   - uses: [lime-juice, tomato, cilantro 1/2]
     en: Fold in the lime juice, tomato and remaining cilantro, gently, so that the tomato keeps its shape.
-    fr: Incorporez délicatement le jus de citron vert, la tomate et le reste de la coriandre.
+    fr: Incorporez délicatement le jus de citron vert, le reste de la coriandre et la tomate, sans écraser celle-ci.
     es: Incorpora el zumo de lima, el tomate y el resto del cilantro, con cuidado de no deshacer el tomate.
   - uses: [tortilla-chips]
     en: Serve at once with the tortilla chips. If it must wait, press plastic wrap onto the surface and chill it so that it stays green.

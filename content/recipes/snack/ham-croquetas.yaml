@@ -34,7 +34,7 @@ steps:
   - uses: [butter, onion, serrano-ham]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Melt the butter in a wide saucepan over medium-low heat and cook the onion for 8 minutes, until soft but not browned. Stir in the ham just until its fat turns clear.
-    fr: Faites fondre le beurre dans une sauteuse à feu assez doux et laissez-y suer l'oignon 8 minutes, sans coloration. Ajoutez le jambon, juste le temps que son gras devienne translucide.
+    fr: Faites fondre le beurre dans une sauteuse à feu assez doux et laissez-y suer l'oignon 8 minutes, sans coloration. Ajoutez le jambon et remuez, juste le temps que son gras devienne translucide.
     es: Derrite la mantequilla en una cazuela a fuego medio-bajo y pocha la cebolla 8 minutos, hasta que esté blanda, sin que tome color. Añade el jamón y rehógalo solo hasta que su grasa se transparente.
   - uses: [flour 3/4]
     timers: [{en: Roux, fr: Roux, es: Harina}]

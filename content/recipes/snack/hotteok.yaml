@@ -32,7 +32,7 @@ ingredients:
   - {item: walnuts, amount: 30 g, prep: finely-chopped}
 steps:
   - uses: [flour, yeast, sugar, salt, water, vegetable-oil 1/4]
-    timers: [{en: Beat dough, fr: Pâte à battre, es: Batir la masa}]
+    timers: [{en: Beat dough, fr: Travail de la pâte, es: Batir la masa}]
     en: Mix the flour, yeast, white sugar and salt. Add the water and a quarter of the oil and beat with a spoon for 3 minutes, until sticky and elastic.
     fr: Mélangez la farine, la levure, le sucre et le sel. Ajoutez l'eau et le quart de l'huile, puis battez 3 minutes à la cuillère, jusqu'à obtenir une pâte collante et élastique.
     es: Mezcla la harina, la levadura, el azúcar blanco y la sal. Añade el agua y un cuarto del aceite y bate con una cuchara 3 minutos, hasta obtener una masa pegajosa y elástica.
@@ -53,7 +53,7 @@ steps:
     en: Heat the remaining oil in a large nonstick pan over medium heat. Add a few balls, seam down, and cook for 1 minute, until sealed. Flip and press to a finger's thickness with a greased spatula.
     fr: Chauffez le reste de l'huile à feu moyen dans une grande poêle antiadhésive. Saisissez quelques boules 1 minute, côté soudure, pour les sceller. Retournez-les et aplatissez-les à un doigt d'épaisseur avec une spatule huilée.
     es: Calienta el resto del aceite a fuego medio en una sartén grande antiadherente. Sella unas cuantas bolas 1 minuto, con el cierre hacia abajo. Dales la vuelta y aplástalas con una espátula engrasada hasta dejarlas de un dedo de grosor.
-  - timers: [{en: Hotteok, fr: Hotteok, es: Hotteok}, {en: "Hotteok, cooling", fr: Hotteok à tiédir, es: Templar los hotteok}]
+  - timers: [{en: Hotteok, fr: Hotteok, es: Hotteok}, {en: "Hotteok, cooling", fr: Repos des hotteok, es: Templar los hotteok}]
     en: Cover and cook over medium-low heat for 4–5 minutes, turning once, until golden and puffed. Wait 3 minutes before biting, as the syrup inside is scalding.
     fr: Couvrez et cuisez 4 à 5 minutes à feu assez doux, en retournant les galettes une fois, jusqu'à ce qu'elles soient dorées et gonflées. Attendez 3 minutes avant de croquer, car le sirop est brûlant.
     es: Tapa y cocina los hotteok a fuego medio-bajo de 4 a 5 minutos, dándoles la vuelta una vez, hasta que se doren y se inflen. Espera 3 minutos antes de comerlos, porque el almíbar del interior quema mucho.

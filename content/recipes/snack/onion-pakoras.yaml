@@ -40,7 +40,7 @@ steps:
     es: Estruja la cebolla con la sal en un bol y déjala 15 minutos, hasta que esté blanda y húmeda. No tires el jugo, que ligará la masa.
   - uses: [green-chili, ginger, cilantro, cumin-seeds, turmeric]
     en: Mix in the chilies, ginger, cilantro, cumin seeds and turmeric.
-    fr: Ajoutez les piments, le gingembre, la coriandre, les graines de cumin et le curcuma.
+    fr: Ajoutez les piments, le gingembre, la coriandre, les graines de cumin et le curcuma, et mélangez.
     es: Añade las guindillas, el jengibre, el cilantro, el comino y la cúrcuma.
   - uses: [chickpea-flour, cornstarch, water]
     en: Work in the chickpea flour and cornstarch, then only as much of the water as it takes to coat every strand in a thick, sticky paste.
@@ -52,7 +52,7 @@ steps:
     es: Llena de aceite una cazuela honda hasta un tercio de su altura y caliéntalo a 175 °C (350 °F). Una gota de masa debe subir enseguida burbujeando.
   - timers: [{en: Pakoras, fr: Pakoras, es: Pakoras}]
     en: Slip in loose, straggly spoonfuls, a few at a time. Fry for 4–5 minutes, turning, until deep gold with no wet batter inside.
-    fr: Déposez-y des cuillerées de préparation, sans les tasser et en plusieurs fois. Laissez frire les pakoras 4 à 5 minutes en les retournant, jusqu'à ce qu'ils soient bien dorés et cuits à cœur.
+    fr: Déposez dans l'huile des cuillerées de préparation, sans les tasser et en plusieurs fois. Laissez frire les pakoras 4 à 5 minutes en les retournant, jusqu'à ce qu'ils soient bien dorés et cuits à cœur.
     es: Echa cucharadas de la mezcla, sin apretarlas y por tandas. Fríe las pakoras de 4 a 5 minutos, dándoles la vuelta, hasta que estén muy doradas y sin masa cruda dentro.
   - uses: [lemon]
     en: Drain on a rack and eat piping hot, with a squeeze of lemon.

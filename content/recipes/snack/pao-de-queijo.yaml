@@ -34,9 +34,9 @@ steps:
     fr: Préchauffez le four à 200 °C (400 °F). Portez à franche ébullition le lait, l'huile et le sel dans une petite casserole, à feu moyen.
     es: Precalienta el horno a 200 °C (400 °F). Calienta la leche, el aceite y la sal en un cazo a fuego medio hasta que hiervan con fuerza.
   - uses: [tapioca-starch]
-    timers: [{en: Scalded starch, fr: Fécule à tiédir, es: Almidón escaldado}]
+    timers: [{en: Scalded starch, fr: Repos de la pâte, es: Almidón escaldado}]
     en: Pour it, still boiling, over the tapioca starch and stir; it will look dry and lumpy. Leave for 10 minutes, until cool enough to handle.
-    fr: Versez le liquide bouillant sur la fécule de tapioca et remuez. Le mélange reste sec et grumeleux. Laissez tiédir 10 minutes, jusqu'à ce qu'il ne brûle plus les doigts.
+    fr: Versez le liquide bouillant sur la fécule de tapioca et remuez. Le mélange reste sec et grumeleux. Laissez-le tiédir 10 minutes, jusqu'à ce qu'il ne brûle plus les doigts.
     es: Vierte el líquido hirviendo sobre el almidón de yuca y remueve; la mezcla quedará seca y con grumos. Espera 10 minutos, hasta que puedas tocarla sin quemarte.
   - uses: [egg, parmesan, mozzarella]
     timers: [{en: Kneading the dough, fr: Pétrissage de la pâte, es: Amasado}]

@@ -41,7 +41,7 @@ steps:
   - uses: [smoked-paprika, cayenne, flour, vegetable-stock]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Off the heat, so that they don't scorch, stir in the paprika, cayenne and flour. Whisk in the stock and simmer over low heat for 8 minutes, until it coats a spoon.
-    fr: Ajoutez le paprika, le piment et la farine hors du feu, pour qu'ils ne brûlent pas. Délayez avec le bouillon et laissez frémir 8 minutes à feu doux, jusqu'à ce que la sauce nappe la cuillère.
+    fr: Incorporez le paprika, le piment et la farine hors du feu, pour qu'ils ne brûlent pas. Versez le bouillon en fouettant et laissez frémir 8 minutes à feu doux, jusqu'à ce que la sauce nappe la cuillère.
     es: Añade el pimentón, la cayena y la harina fuera del fuego, para que no se quemen. Deslíe con el caldo y cuece 8 minutos a fuego bajo, hasta que la salsa nape la cuchara.
   - uses: [sherry-vinegar, salt 1/4]
     en: Blend the sauce smooth with the vinegar and a quarter of the salt, and keep it warm.

@@ -36,7 +36,7 @@ steps:
     es: Mezcla en un bol grande la harina, la levadura, la sal fina y el agua; la masa quedará muy pegajosa. Tápala y espera 30 minutos, hasta que esté elástica.
   - timers: [{en: First rise, fr: Première pousse, es: Primer levado}]
     en: With a wet hand, pull up an edge and fold it to the center, going around the bowl until the dough tightens. Cover and leave somewhere warm for 90 minutes, until doubled.
-    fr: D'une main mouillée, étirez le bord de la pâte et rabattez-le au centre, en faisant le tour du saladier, jusqu'à ce qu'elle se raffermisse. Couvrez et laissez lever 90 minutes dans un endroit tiède, jusqu'à ce qu'elle double de volume.
+    fr: D'une main mouillée, étirez le bord de la pâte et rabattez-le au centre, en faisant le tour du saladier, jusqu'à ce que la pâte se raffermisse. Couvrez-la et laissez-la lever 90 minutes dans un endroit tiède, jusqu'à ce qu'elle double de volume.
     es: Con la mano mojada, estira el borde y pliégalo hacia el centro, girando el bol, hasta que la masa se tense. Tapa y déjala 90 minutos en un sitio cálido, hasta que doble su volumen.
   - uses: [olive-oil 1/2]
     en: Line a {pan} metal pan with parchment and pour in half the olive oil. Tip in the dough, turn it in the oil and ease it toward the corners.

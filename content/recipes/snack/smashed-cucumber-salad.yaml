@@ -35,12 +35,12 @@ ingredients:
 steps:
   - uses: [cucumber]
     en: Trim the cucumbers and whack them with a rolling pin until they split along their length. Cut on a slant into rough bite-size pieces.
-    fr: Ôtez les bouts des concombres et frappez-les au rouleau à pâtisserie pour les fendre sur toute la longueur. Coupez-les en biais, en morceaux de la taille d'une bouchée.
+    fr: Éboutez les concombres et frappez-les au rouleau à pâtisserie pour les fendre sur toute la longueur. Coupez-les en biais, en morceaux de la taille d'une bouchée.
     es: Despunta los pepinos y golpéalos con un rodillo hasta que se abran a lo largo. Córtalos al bies en trozos del tamaño de un bocado.
   - uses: [salt]
     timers: [{en: Cucumber, fr: Concombre, es: Pepino}]
     en: Toss with the salt in a colander set over a bowl. Chill for 15 minutes, until a pool of juice has collected.
-    fr: Mélangez-les au sel dans une passoire posée sur un bol. Laissez dégorger 15 minutes au frais, le temps qu'ils rendent leur eau.
+    fr: Mélangez les morceaux avec le sel dans une passoire posée sur un bol. Laissez dégorger 15 minutes au frais, le temps qu'ils rendent leur eau.
     es: Mézclalos con la sal en un colador puesto sobre un bol. Déjalos 15 minutos en la nevera, hasta que suelten el agua.
   - uses: [garlic-clove, rice-vinegar, soy-sauce, sugar, sesame-oil, chili-flakes]
     en: Stir the garlic, vinegar, soy sauce, sugar, sesame oil and chili flakes in a serving bowl until the sugar dissolves.

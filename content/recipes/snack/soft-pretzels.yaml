@@ -46,7 +46,7 @@ steps:
     fr: Courbez chaque boudin en U, torsadez les bouts et rabattez-les sur l'arrondi en appuyant. Laissez raffermir 20 minutes au frais sur du papier cuisson, sans couvrir. Préchauffez le four à 220 °C (425 °F).
     es: Forma una U con cada cordón, retuerce las puntas entre sí y pégalas sobre la curva. Refrigera los pretzels sin tapar 20 minutos sobre papel de horno, hasta que estén firmes. Precalienta el horno a 220 °C (425 °F).
   - uses: [water, baking-soda]
-    timers: [{en: Soda bath, fr: Bretzel à pocher, es: Escaldado}]
+    timers: [{en: Soda bath, fr: Pochage du bretzel, es: Escaldado}]
     en: Bring the water to a simmer in a deep stainless steel pot and add the baking soda slowly, as it foams up. Dip each pretzel for 30 seconds, until yellowed, and drain well.
     fr: Faites frémir l'eau dans un faitout en inox et versez-y le bicarbonate doucement, car il mousse. Pochez chaque bretzel 30 secondes, jusqu'à ce qu'il jaunisse, et égouttez bien.
     es: Lleva el agua a un hervor suave en una olla honda de acero inoxidable y añade el bicarbonato despacio, porque hace espuma. Sumerge cada pretzel 30 segundos, hasta que amarillee, y escúrrelo bien.

@@ -35,7 +35,7 @@ steps:
     es: Calienta el aceite a fuego medio en una olla grande tapada, con unos granos de maíz. Cuando exploten, echa el resto, vuelve a tapar y agita la olla. Si no caben en una sola capa, hazlos por tandas.
   - timers: [{en: Popcorn, fr: Pop-corn, es: Palomitas}]
     en: Cook for 3–4 minutes, shaking often, with the lid open a crack on the far side to let out steam. Take it off the heat when you hear only the odd pop.
-    fr: Laissez éclater le maïs 3 à 4 minutes en secouant souvent, couvercle à peine entrouvert pour laisser sortir la vapeur. Retirez du feu quand les claquements s'espacent.
+    fr: Laissez éclater le maïs 3 à 4 minutes en secouant souvent, couvercle à peine entrouvert pour que la vapeur sorte loin de vous. Retirez du feu quand les claquements s'espacent.
     es: Cocina de 3 a 4 minutos, agitando a menudo y con la tapa apenas entreabierta por el lado más alejado de ti, para que salga el vapor. Aparta la olla del fuego cuando solo se oiga algún estallido suelto.
   - uses: [salt]
     en: Tip into a very large bowl. Drizzle with the butter and sprinkle with the salt in stages, tossing as you go.

@@ -44,5 +44,5 @@ steps:
   - uses: [baguette]
     timers: [{en: Toasts, fr: Toasts, es: Tostas}]
     en: Slice the baguette on a slant and toast in a dry skillet over medium-high heat for 2–3 minutes, turning once, until golden. Spread with the tapenade.
-    fr: Coupez la baguette en tranches, en biais, et faites-les dorer à sec dans une poêle 2 à 3 minutes à feu assez vif, en les retournant à mi-cuisson. Tartinez-les de tapenade.
+    fr: Tranchez la baguette en biais et faites dorer les tranches à sec dans une poêle 2 à 3 minutes à feu assez vif, en les retournant à mi-cuisson. Tartinez-les de tapenade.
     es: Corta el pan en rebanadas al bies y tuéstalo en una sartén sin grasa, a fuego medio-alto, de 2 a 3 minutos, dándole la vuelta una vez, hasta que se dore. Úntalo con la tapenade.

@@ -35,7 +35,7 @@ steps:
   - uses: [egg, water]
     timers: [{en: Kneading the dough, fr: Pétrissage de la pâte, es: Amasado}, {en: Dough, fr: Repos de la pâte, es: Masa}]
     en: Add the egg and water and knead for 5 minutes, until smooth. Wrap and rest for 30 minutes, until it stretches without springing back.
-    fr: Ajoutez l'œuf et l'eau, et pétrissez 5 minutes pour obtenir une pâte lisse. Filmez et laissez reposer 30 minutes, jusqu'à ce qu'elle s'étire sans se rétracter.
+    fr: Ajoutez l'œuf et l'eau, et pétrissez 5 minutes pour obtenir une pâte lisse. Filmez-la et laissez-la reposer 30 minutes, jusqu'à ce qu'elle s'étire sans se rétracter.
     es: Añade el huevo y el agua y amasa 5 minutos, hasta que la masa esté lisa. Envuélvela y déjala reposar 30 minutos, hasta que se estire sin encogerse.
   - uses: [frying-cheese]
     en: Use a firm queso blanco made for frying or, failing that, rinsed halloumi. Cut it into sticks the size of your little finger and dry them well.

@@ -32,7 +32,7 @@ ingredients:
 steps:
   - uses: [garlic-clove, salt 1/2, dried-oregano, olive-oil, orange-juice, lime-juice]
     en: Pound the garlic with half the salt and the oregano and put it in a heatproof bowl. Warm the olive oil until it shimmers and pour it over. When the sizzling stops, stir in the orange juice and lime juice.
-    fr: Pilez l'ail avec l'origan et la moitié du sel, puis mettez-le dans un bol résistant à la chaleur. Faites bien chauffer l'huile d'olive et versez-la dessus. Quand elle ne grésille plus, ajoutez les jus d'orange et de citron vert pour terminer le mojo.
+    fr: Pilez l'ail avec l'origan et la moitié du sel, puis mettez le tout dans un bol résistant à la chaleur. Faites bien chauffer l'huile d'olive et versez-la dessus. Quand elle ne grésille plus, incorporez les jus d'orange et de citron vert pour terminer le mojo.
     es: Maja el ajo con el orégano y la mitad de la sal y ponlo en un cuenco resistente al calor. Calienta bien el aceite de oliva, viértelo encima y, cuando deje de chisporrotear, añade los zumos de naranja y de lima.
   - uses: [plantain]
     en: Use hard, green plantains. Trim the ends, slit the skin along the ridges and pry it off with your thumb. Cut into rounds as thick as two fingers.

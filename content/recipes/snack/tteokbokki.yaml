@@ -39,7 +39,7 @@ steps:
     es: Remoja los pastelitos de arroz 10 minutos en agua templada, hasta que se separen con facilidad, y escúrrelos.
   - uses: [vegetable-stock, gochujang, sugar, soy-sauce, garlic-clove]
     en: In a wide, deep pan, whisk the stock with the gochujang, sugar, soy sauce and garlic, and bring to a boil over high heat.
-    fr: Dans une sauteuse, délayez le gochujang dans le bouillon avec le sucre, la sauce soja et l'ail. Portez à ébullition à feu vif.
+    fr: Dans une sauteuse, délayez au fouet le gochujang dans le bouillon avec le sucre, la sauce soja et l'ail. Portez à ébullition à feu vif.
     es: En una sartén honda, deslíe el gochujang en el caldo con el azúcar, la salsa de soja y el ajo. Llévalo a ebullición a fuego fuerte.
   - uses: [cabbage]
     timers: [{en: Rice cakes, fr: Gâteaux de riz, es: Pastelitos}]
@@ -49,7 +49,7 @@ steps:
   - uses: [spring-onion]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the scallions and bubble for 2 minutes more, until the sauce is thick and glossy.
-    fr: Ajoutez les oignons nouveaux et laissez réduire 2 minutes, jusqu'à ce que la sauce soit épaisse et brillante.
+    fr: Incorporez les oignons nouveaux et laissez réduire 2 minutes, jusqu'à ce que la sauce soit épaisse et brillante.
     es: Incorpora las cebolletas finas y deja reducir 2 minutos, hasta que la salsa esté espesa y brillante.
   - uses: [sesame-oil, sesame-seeds]
     en: Finish with the sesame oil and sesame seeds and eat hot. The cakes are very chewy, so cut them small for children.

@@ -38,15 +38,15 @@ steps:
   - uses: [cucumber, salt 2/3]
     timers: [{en: Cucumber, fr: Concombre, es: Pepino}]
     en: Seed the cucumber and grate it coarsely into a sieve. Toss with most of the salt and leave for 20 minutes, until limp and dripping.
-    fr: Épépinez le concombre et râpez-le grossièrement dans une passoire. Ajoutez la plus grande partie du sel et laissez dégorger 20 minutes, jusqu'à ce que le concombre ait ramolli et rendu son eau.
+    fr: Épépinez le concombre et râpez-le grossièrement dans une passoire. Mélangez-le avec la plus grande partie du sel et laissez-le dégorger 20 minutes, jusqu'à ce qu'il ait ramolli et rendu son eau.
     es: Quita las semillas al pepino y rállalo grueso sobre un colador. Mézclalo con la mayor parte de la sal y déjalo 20 minutos, hasta que esté blando y suelte el agua.
   - en: Gather it in a clean towel and wring hard until no more liquid comes; this is what keeps the dip thick.
-    fr: Enfermez-le dans un torchon propre et tordez fort pour en extraire toute l'eau. C'est le secret d'un tzatziki épais.
+    fr: Enfermez le concombre dans un torchon propre et tordez fort pour en extraire toute l'eau. C'est le secret d'un tzatziki épais.
     es: Envuélvelo en un paño limpio y retuércelo con fuerza hasta que no salga más líquido; así la salsa queda espesa.
   - uses: [greek-yogurt, garlic-clove, red-wine-vinegar, dill, salt 1/3]
     timers: [{en: Tzatziki, fr: Tzatziki, es: Tzatziki}]
     en: Stir it into the yogurt with the garlic, vinegar, dill and remaining salt. Chill for 30 minutes, until the garlic mellows.
-    fr: Mélangez-le au yaourt avec l'ail, le vinaigre, l'aneth et le reste du sel. Réservez 30 minutes au frais, le temps que l'ail s'adoucisse.
+    fr: Incorporez le concombre au yaourt avec l'ail, le vinaigre, l'aneth et le reste du sel. Réservez 30 minutes au frais, le temps que l'ail s'adoucisse.
     es: Mézclalo con el yogur, el ajo, el vinagre, el eneldo y el resto de la sal. Refrigera el tzatziki 30 minutos, hasta que el ajo se suavice.
   - uses: [carrot, red-bell-pepper, radish]
     en: Meanwhile, cut the carrots into sticks and the bell pepper into strips, and halve the radishes. Keep them crisp in ice water.

@@ -50,7 +50,7 @@ steps:
     es: Mientras, mezcla el yogur con la mitad de la ralladura y del zumo de limón y la mitad de la menta. Resérvalo en la nevera.
   - uses: [egg, spring-onion, dill, parsley, mint 1/2, feta, flour, baking-powder]
     en: Beat the eggs and mix in the zucchini, scallions, dill, parsley, remaining mint and feta. Fold in the flour and baking powder.
-    fr: Battez les œufs et ajoutez les courgettes, les oignons nouveaux, l'aneth, le persil, la feta et le reste de la menthe. Incorporez la farine et la levure.
+    fr: Battez les œufs et mêlez-y les courgettes, les oignons nouveaux, l'aneth, le persil, la feta et le reste de la menthe. Incorporez la farine et la levure.
     es: Bate los huevos y añade el calabacín, las cebolletas finas, el eneldo, el perejil, el feta y el resto de la menta. Incorpora la harina y la levadura.
   - uses: [olive-oil]
     timers: [{en: 'Fritters, first side', fr: 'Galettes, première face', es: 'Tortitas, primera cara'}]
