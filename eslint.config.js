@@ -79,6 +79,14 @@ const WEB_ONLY_ARIA = [
   },
 ];
 
+const NOT_TEXT =
+  ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$|^Span$|^Heading$/])';
+
+const BARE_TEXT = {
+  selector: `${NOT_TEXT} > JSXExpressionContainer > Literal, ${NOT_TEXT} > JSXText[value=/\\S|^ +$/]`,
+  message: 'A browser shows a string outside a Text, but on a phone it is an error.',
+};
+
 module.exports = defineConfig(
   globalIgnores([
     '.expo',
@@ -121,7 +129,7 @@ module.exports = defineConfig(
   {
     files: ['src/**/*.tsx'],
     ignores: [...TESTS, '**/*.web.tsx'],
-    rules: {'no-restricted-syntax': ['error', ...WEB_ONLY_ARIA]},
+    rules: {'no-restricted-syntax': ['error', ...WEB_ONLY_ARIA, BARE_TEXT]},
   },
   {
     files: ['src/domain/**/*.{ts,tsx}'],

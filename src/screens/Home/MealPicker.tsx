@@ -23,7 +23,6 @@ const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
 
   return (
     <>
-      {' '}
       <Touchable
         role="radio"
         aria-checked={checked}
