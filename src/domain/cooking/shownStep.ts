@@ -53,18 +53,33 @@ const panNotes = (recipe: Recipe, step: Step, {servings, units}: Portioning): St
   return notes;
 };
 
-/** A step as the recipe page, cook mode and speech give it, for these servings and units. */
-export const shownStep = (recipe: Recipe, step: Step, portioning: Portioning): ShownStep => {
-  const {language, baseServings, pan} = recipe;
-  const {servings, units} = portioning;
-  const text = showTemperatures(step.text, language, units, scaleOf(recipe));
-  if (recipe.source === 'online') {
-    const isUnscaled = servings !== baseServings && holdsAmount(step.text, language);
-    return {text, notes: isUnscaled ? [{kind: 'writtenFor', servings: baseServings}] : []};
-  }
-  const panSize = pan ? wordPanSize(pansFor(pan, servings / baseServings).cm, language, units) : '';
-  return {
-    text: showLengths(text, language, units, panSize),
-    notes: panNotes(recipe, step, portioning),
-  };
+export const stepNotes = (recipe: Recipe, step: Step, portioning: Portioning): StepNote[] => {
+  const {source, language, baseServings} = recipe;
+  if (source === 'catalog') return panNotes(recipe, step, portioning);
+  const isUnscaled = portioning.servings !== baseServings && holdsAmount(step.text, language);
+  return isUnscaled ? [{kind: 'writtenFor', servings: baseServings}] : [];
 };
+
+/** The one part of a step's text that follows the servings. Empty if the step names no pan. */
+export const panSizeIn = (recipe: Recipe, step: Step, {servings, units}: Portioning): string => {
+  const {pan, baseServings, language} = recipe;
+  if (!pan || !namesPan(step)) return '';
+  return wordPanSize(pansFor(pan, servings / baseServings).cm, language, units);
+};
+
+export const stepText = (
+  recipe: Recipe,
+  step: Step,
+  units: UnitSystem,
+  panSize: string,
+): string => {
+  const {source, language} = recipe;
+  const text = showTemperatures(step.text, language, units, scaleOf(recipe));
+  return source === 'catalog' ? showLengths(text, language, units, panSize) : text;
+};
+
+/** A step as cook mode and speech give it, for these servings and units. */
+export const shownStep = (recipe: Recipe, step: Step, portioning: Portioning): ShownStep => ({
+  text: stepText(recipe, step, portioning.units, panSizeIn(recipe, step, portioning)),
+  notes: stepNotes(recipe, step, portioning),
+});

@@ -1,4 +1,4 @@
-import type {Dispatch, ReactElement, SetStateAction} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -12,16 +12,12 @@ import {clampServings, MAX_SERVINGS, MIN_SERVINGS} from '../../domain/recipes/se
 import type {Recipe} from '../../domain/recipes/types';
 import {useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
+import {useServings} from './servings';
 import {ServingsNotice} from './ServingsNotice';
 
-interface Props {
-  recipe: Recipe;
-  servings: number;
-  setServings: Dispatch<SetStateAction<number>>;
-}
-
-export const Ingredients = ({recipe, servings, setServings}: Props): ReactElement => {
+export const Ingredients = ({recipe}: {recipe: Recipe}): ReactElement => {
   const {t} = useTranslation();
+  const [servings, setServings] = useServings();
   const units = useAppSelector((state) => state.settings.units);
   const step = (direction: number): void =>
     setServings((before) => clampServings(before + direction));

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
@@ -7,35 +7,52 @@ import {Card} from '../../components/Card';
 import {StepNotes} from '../../components/StepNotes';
 import {StepNumber} from '../../components/StepNumber';
 import {Heading} from '../../components/Typography';
-import {shownStep} from '../../domain/cooking/shownStep';
-import type {Recipe} from '../../domain/recipes/types';
+import type {UnitSystem} from '../../domain/amounts/types';
+import {panSizeIn, stepNotes, stepText} from '../../domain/cooking/shownStep';
+import type {Recipe, Step} from '../../domain/recipes/types';
 import {useAppSelector} from '../../redux/hooks';
+import {useServings} from './servings';
 
-interface Props {
+interface StepProps {
   recipe: Recipe;
-  servings: number;
+  step: Step;
+  units: UnitSystem;
+  panSize: string;
+  children?: ReactNode;
 }
 
-export const Method = ({recipe, servings}: Props): ReactElement => {
+/** It is not given the servings, so that most steps are left alone when they change. */
+const MethodStep = ({recipe, step, units, panSize, children}: StepProps): ReactElement => (
+  <View style={styles.step}>
+    <StepNumber order={step.order} />
+    <View style={styles.body}>
+      <Text variant="bodyLarge" style={styles.text}>
+        {stepText(recipe, step, units, panSize)}
+      </Text>
+      {children}
+    </View>
+  </View>
+);
+
+export const Method = ({recipe}: {recipe: Recipe}): ReactElement => {
   const {t} = useTranslation();
+  const [servings] = useServings();
   const units = useAppSelector((state) => state.settings.units);
-  const steps = recipe.steps.map((step) => shownStep(recipe, step, {servings, units}));
+  const steps = recipe.steps.map((step) => ({
+    step,
+    panSize: panSizeIn(recipe, step, {servings, units}),
+    notes: stepNotes(recipe, step, {servings, units}),
+  }));
   // Every step is in view here, so what holds for all their text is said once.
   const forAll = steps.flatMap(({notes}) => notes).find(({kind}) => kind === 'writtenFor');
   return (
     <Card>
       <Heading>{t('recipe.method')}</Heading>
       {forAll && <StepNotes notes={[forAll]} />}
-      {steps.map(({text, notes}, order) => (
-        <View key={order} style={styles.step}>
-          <StepNumber order={order} />
-          <View style={styles.body}>
-            <Text variant="bodyLarge" style={styles.text}>
-              {text}
-            </Text>
-            <StepNotes notes={notes.filter(({kind}) => kind !== 'writtenFor')} />
-          </View>
-        </View>
+      {steps.map(({step, panSize, notes}) => (
+        <MethodStep key={step.order} recipe={recipe} step={step} units={units} panSize={panSize}>
+          {!forAll && notes.length > 0 && <StepNotes notes={notes} />}
+        </MethodStep>
       ))}
     </Card>
   );

@@ -7,17 +7,15 @@ import {Screen} from '../../components/Screen';
 import {FIELD_MARGIN, useRevealField} from '../../components/useRevealField';
 import {useKeyboardOpen} from '../../device/useKeyboardOpen';
 import {mealTypeFor} from '../../domain/cooking/cook';
-import {openingServings} from '../../domain/recipes/servings';
 import type {Recipe} from '../../domain/recipes/types';
 import type {StackProps, StackRoutes} from '../../navigation/routes';
-import {selectCookOfRecipe} from '../../redux/features/cooks/selectors';
-import {useAppStore} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 import {FavoriteHeart} from './FavoriteHeart';
 import {Ingredients} from './Ingredients';
 import {Method} from './Method';
 import {NoteField} from './NoteField';
 import {Overview} from './Overview';
+import {ServingsProvider} from './servings';
 import {ShareIngredients} from './ShareIngredients';
 import {StartCooking} from './StartCooking';
 
@@ -32,13 +30,6 @@ const RecipePage = ({
   route: StackRoutes['Recipe'];
 }): ReactElement => {
   const {t} = useTranslation();
-  const store = useAppStore();
-  const [servings, setServings] = useState(() => {
-    const state = store.getState();
-    const logged = route.servings ?? selectCookOfRecipe(state, recipe.id)?.servings;
-    return openingServings(recipe, {people: state.settings.people, logged});
-  });
-
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const revealNote = useRevealField(scroller, content);
@@ -53,11 +44,11 @@ const RecipePage = ({
         title={t('recipe.title')}
         action={
           <>
-            <ShareIngredients recipe={recipe} servings={servings} />
+            <ShareIngredients recipe={recipe} />
             <FavoriteHeart recipeId={recipe.id} />
           </>
         }
-        footer={!cramped && <StartCooking recipe={recipe} servings={servings} occasion={route} />}
+        footer={!cramped && <StartCooking recipe={recipe} occasion={route} />}
       >
         <ScrollView
           ref={scroller}
@@ -71,8 +62,8 @@ const RecipePage = ({
           <View ref={content}>
             <Overview recipe={recipe} mealType={mealTypeFor(recipe, route)} />
             <View style={layout.column}>
-              <Ingredients recipe={recipe} servings={servings} setServings={setServings} />
-              <Method recipe={recipe} servings={servings} />
+              <Ingredients recipe={recipe} />
+              <Method recipe={recipe} />
               <NoteField
                 recipeId={recipe.id}
                 room={cramped ? roomHeight - FIELD_MARGIN : Infinity}
@@ -87,6 +78,10 @@ const RecipePage = ({
 
 export const RecipeDetailScreen = ({route: {params}}: StackProps<'Recipe'>): ReactElement => (
   <RecipeGate id={params.id}>
-    {(recipe) => <RecipePage recipe={recipe} route={params} />}
+    {(recipe) => (
+      <ServingsProvider recipe={recipe} logged={params.servings}>
+        <RecipePage recipe={recipe} route={params} />
+      </ServingsProvider>
+    )}
   </RecipeGate>
 );

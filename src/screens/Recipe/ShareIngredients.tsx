@@ -8,16 +8,13 @@ import type {Recipe} from '../../domain/recipes/types';
 import {messageChanged} from '../../redux/features/app/slice';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {usePalette} from '../../styles/themes';
+import {useServings} from './servings';
 
-interface Props {
-  recipe: Recipe;
-  servings: number;
-}
-
-export const ShareIngredients = ({recipe, servings}: Props): ReactElement => {
+export const ShareIngredients = ({recipe}: {recipe: Recipe}): ReactElement => {
   const {t} = useTranslation();
   const colors = usePalette();
   const dispatch = useAppDispatch();
+  const [servings] = useServings();
   const units = useAppSelector((state) => state.settings.units);
 
   const share = async (): Promise<void> => {

@@ -11,18 +11,19 @@ import {cookChanged} from '../../redux/features/cooks/slice';
 import {startCook} from '../../redux/features/cooks/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
+import {useServings} from './servings';
 
 interface Props {
   recipe: Recipe;
-  servings: number;
   occasion: Occasion;
 }
 
 /** Beside Resume, Start cooking begins another batch and keeps the first. */
-export const StartCooking = ({recipe, servings, occasion}: Props): ReactElement => {
+export const StartCooking = ({recipe, occasion}: Props): ReactElement => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const [servings] = useServings();
   const begunId = useAppSelector((state) => {
     const cook = selectCookOfRecipe(state, recipe.id);
     return cook && selectHasProgress(state, cook) ? cook.id : null;
