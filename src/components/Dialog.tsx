@@ -1,13 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Dialog as PaperDialog, Portal} from 'react-native-paper';
+import {Modal, Portal} from 'react-native-paper';
 
 import {useDismissKey} from '../device/useDismissKey';
 import {layout} from '../styles/layout';
+import {usePalette} from '../styles/themes';
 import {ActionButton} from './ActionButton';
 import {useCover} from './CoveredBy';
-import {Heading, SupportingText} from './Typography';
+import {SupportingText, Title} from './Typography';
 import {useTakeFocus} from './useTakeFocus';
 import {useTap} from './useTap';
 
@@ -17,7 +18,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Paper's dialog has no role or name of its own. */
+/** Paper's modal has no role or name of its own. */
 const Body = ({title, children}: Omit<Props, 'onDismiss'>): ReactElement => (
   <View
     ref={useTakeFocus()}
@@ -29,21 +30,31 @@ const Body = ({title, children}: Omit<Props, 'onDismiss'>): ReactElement => (
     style={styles.body}
   >
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Heading variant="titleLarge">{title}</Heading>
+      <Title>{title}</Title>
       {children}
     </ScrollView>
   </View>
 );
 
-/** Drawn in the app and not as a native modal, so that a ringing timer stays in reach. */
+/**
+ * Drawn in the app and not as a native modal, so that a ringing timer stays in reach. It is built
+ * on Paper's modal, since Paper's dialog names its backdrop in English only.
+ */
 export const Dialog = ({onDismiss, ...props}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const colors = usePalette();
   useDismissKey(onDismiss);
   useCover('dialog');
   return (
     <Portal>
-      <PaperDialog visible onDismiss={useTap(onDismiss)} style={styles.frame}>
+      <Modal
+        visible
+        onDismiss={useTap(onDismiss)}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={[styles.frame, {backgroundColor: colors.elevation.level3}]}
+      >
         <Body {...props} />
-      </PaperDialog>
+      </Modal>
     </Portal>
   );
 };
@@ -76,7 +87,7 @@ export const ConfirmDialog = ({
 };
 
 const styles = StyleSheet.create({
-  frame: {alignSelf: 'center', width: '92%', maxWidth: 420, maxHeight: '90%', marginHorizontal: 0},
+  frame: {alignSelf: 'center', width: '92%', maxWidth: 420, maxHeight: '90%', borderRadius: 28},
   body: {flexShrink: 1, outlineWidth: 0},
   content: {padding: 20, gap: 16},
   actions: {justifyContent: 'flex-end'},

@@ -15,7 +15,7 @@ import {usePalette} from '../styles/themes';
 import {ActionButton} from './ActionButton';
 import {useCover} from './CoveredBy';
 import {IconAction} from './IconAction';
-import {Heading} from './Typography';
+import {Title} from './Typography';
 import {useRevealField} from './useRevealField';
 import {useTakeFocus} from './useTakeFocus';
 import {useTap} from './useTap';
@@ -92,7 +92,7 @@ export const Sheet = ({title, closeLabel, children}: Props): ReactElement => {
       >
         <View style={[styles.grip, {backgroundColor: colors.outline}]} />
         <View style={[layout.column, styles.header]}>
-          <Heading variant="titleLarge">{title}</Heading>
+          <Title style={styles.title}>{title}</Title>
           {closeLabel ? (
             <ActionButton label={closeLabel} onPress={close} />
           ) : (
@@ -121,10 +121,13 @@ const styles = StyleSheet.create({
   grip: {alignSelf: 'center', width: 32, height: 4, marginTop: 10, borderRadius: 2},
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
+    rowGap: 0,
     paddingTop: 0,
     paddingBottom: 4,
   },
+  title: {flexGrow: 1},
   content: {gap: 12, paddingTop: 4},
 });

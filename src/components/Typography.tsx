@@ -17,6 +17,11 @@ export const Heading = ({style, ...props}: Props): ReactElement => (
   />
 );
 
+/** It starts large, so it grows less: "Temporizadores" must still fit the narrowest phone. */
+export const Title = (props: Props): ReactElement => (
+  <Heading variant="titleLarge" maxFontSizeMultiplier={1.6} {...props} />
+);
+
 export const SupportingText = ({style, ...props}: Props): ReactElement => (
   <Text
     variant="bodyMedium"

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Text as Span} from 'react-native';
+import {Text as Span, useWindowDimensions} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import type {Recipe} from '../../domain/recipes/types';
@@ -7,8 +7,9 @@ import {stepSpans} from '../../domain/steps/stepSpans';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
-/** Beyond this, the system's text size would leave less than a word on a line. */
 const LARGEST = 56;
+/** In font sizes. Text that grew beyond this would leave less than a word on a line. */
+const SHORTEST_LINE = 6.6;
 
 interface Props {
   recipe: Recipe;
@@ -20,6 +21,7 @@ interface Props {
 
 export const StepText = ({recipe, text: shown, size, isCurrent}: Props): ReactElement => {
   const colors = usePalette();
+  const largest = Math.min(LARGEST, useWindowDimensions().width / SHORTEST_LINE);
   const marked = {backgroundColor: colors.marker};
   const highlights = {ingredient: {color: colors.primary}, time: marked, temperature: marked};
 
@@ -27,7 +29,7 @@ export const StepText = ({recipe, text: shown, size, isCurrent}: Props): ReactEl
     <Text
       testID={isCurrent ? 'step-text' : undefined}
       role="status"
-      maxFontSizeMultiplier={LARGEST / size}
+      maxFontSizeMultiplier={Math.max(1, largest / size)}
       accessibilityLanguage={recipe.language}
       style={{fontSize: size, lineHeight: size + 9}}
     >

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Icon} from '../../components/Icon';
 import {AddMinuteButton} from '../../components/timers/AddMinuteButton';
 import {Countdown} from '../../components/timers/Countdown';
+import {Title} from '../../components/Typography';
 import {cancel, type Timer} from '../../domain/timers/timer';
 import {selectTimerName} from '../../redux/features/timers/selectors';
 import {changeTimer} from '../../redux/features/timers/thunks';
@@ -27,9 +27,9 @@ export const Alarm = ({timer}: {timer: Timer}): ReactElement => {
       <StepLink timer={timer} style={styles.link}>
         <Icon name="alarm" color={ink.color} size={28} />
         <View style={styles.words}>
-          <Text role="alert" variant="titleLarge" style={[layout.bold, layout.shrink, ink]}>
+          <Title role="alert" aria-level={undefined} style={ink}>
             {name}
-          </Text>
+          </Title>
           <Countdown timer={timer} style={ink} />
         </View>
       </StepLink>
