@@ -6,16 +6,7 @@ import {RecipePicture} from '../../components/Picture';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import {isInverted} from '../../domain/spin/wheelAngles';
 import {useWheelColors} from '../../styles/themes';
-import {FACE_RADIUS} from './WheelFace';
-
-// Shares of the face's radius, from the hub.
-const NAME_TOP = 0.96;
-const NAME_BOTTOM = 0.68;
-const NAME_WAIST = 0.72;
-const WIDEST_NAME = 0.66;
-const FONT_SIZE = 0.083;
-/** The width of a letter in a wide bold word, in font sizes. */
-const LETTER_WIDTH = 0.65;
+import {labelSizes} from './sizes';
 
 const CHOOSE = [{name: 'activate'}];
 
@@ -35,15 +26,7 @@ interface Props {
 export const SliceLabel = (props: Props): ReactElement => {
   const {recipe, name, index, sliceCount, size, rest, repeated, onChoose} = props;
   const {ink} = useWheelColors();
-  const radius = (size / 2) * FACE_RADIUS;
-  const halfAngle = Math.PI / sliceCount;
-  const width = radius * Math.min(2 * NAME_WAIST * Math.tan(halfAngle), WIDEST_NAME);
-  const nameHeight = radius * (NAME_TOP - NAME_BOTTOM);
-  // The largest circle that fits the slice beneath the name.
-  const room = (2 * radius * NAME_BOTTOM) / (1 + 1 / Math.sin(halfAngle));
-  const height = nameHeight + room;
-  const longestWord = Math.max(...name.split(/[ -]/).map((word) => word.length));
-  const fontSize = Math.min(radius * FONT_SIZE, width / (longestWord * LETTER_WIDTH));
+  const {width, height, lift, nameHeight, room, font} = labelSizes(name, sliceCount, size);
   const angle = (index * 360) / sliceCount;
 
   const placement = {
@@ -51,7 +34,7 @@ export const SliceLabel = (props: Props): ReactElement => {
     height,
     left: (size - width) / 2,
     top: (size - height) / 2,
-    transform: [{rotate: `${angle}deg`}, {translateY: height / 2 - radius * NAME_TOP}],
+    transform: [{rotate: `${angle}deg`}, {translateY: -lift}],
   };
 
   return (
@@ -68,11 +51,7 @@ export const SliceLabel = (props: Props): ReactElement => {
       <View
         style={[styles.nameBox, {height: nameHeight}, isInverted(angle + rest) && styles.flipped]}
       >
-        <Text
-          allowFontScaling={false}
-          numberOfLines={3}
-          style={[styles.name, {color: ink, fontSize, lineHeight: fontSize * 1.12}]}
-        >
+        <Text allowFontScaling={false} numberOfLines={3} style={[styles.name, font, {color: ink}]}>
           {name}
         </Text>
       </View>

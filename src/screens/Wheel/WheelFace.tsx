@@ -2,9 +2,7 @@ import type {ReactElement} from 'react';
 import Svg, {Circle, Path} from 'react-native-svg';
 
 import {useWheelColors} from '../../styles/themes';
-
-/** The slices' share of the wheel's radius. The rest is the rim. */
-export const FACE_RADIUS = 0.95;
+import {FACE_RADIUS} from './sizes';
 
 // Drawn on a grid from −100 to 100, with the hub at the origin.
 const FACE = FACE_RADIUS * 100;
