@@ -22,7 +22,7 @@ export default defineConfig({
     timezoneId: 'America/New_York',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findBrowser(), args: BROWSER_FLAGS},
+    launchOptions: {executablePath: findBrowser(), args: [...BROWSER_FLAGS, '--disable-gpu']},
   },
   projects: [
     {name: 'online build', testMatch: 'online/build.spec.ts'},

@@ -13,26 +13,32 @@ const pancakesForTwo = async (app) => {
   await expect(app.text('2 servings')).toBeVisible();
 };
 
+test.use({contextOptions: {reducedMotion: 'reduce'}});
+
 test('acceptance 1: at 08:30 a fresh install has Breakfast preselected', async ({app, page}) => {
   await page.clock.setFixedTime(localTime('08:30'));
   await app.open();
   await expect(page.getByRole('radio', {checked: true})).toHaveAccessibleName('Breakfast, Now');
 });
 
-test('acceptance 2: the wheel spins, and lands on a dinner', async ({app}) => {
-  const angle = () => app.part('wheel').evaluate((wheel) => getComputedStyle(wheel).transform);
-  await app.open();
-  await app.pick({meal: 'dinner', vibe: 'cozy', effort: 'easy'});
-  await app.button('Spin').click();
-  const early = await angle();
-  await expect.poll(angle).not.toBe(early);
+test.describe('with motion', () => {
+  test.use({contextOptions: {reducedMotion: 'no-preference'}});
 
-  const title = await app.winner();
-  expect(await app.sliceTitles()).toContain(title);
-  await app.button('View recipe').click();
-  await expect(app.heading('Ingredients')).toBeVisible();
-  await expect(app.heading(title)).toBeVisible();
-  for (const tag of [/^Dinner · /, 'Cozy', 'Easy']) await expect(app.text(tag)).toBeVisible();
+  test('acceptance 2: the wheel spins, and lands on a dinner', async ({app}) => {
+    const angle = () => app.part('wheel').evaluate((wheel) => getComputedStyle(wheel).transform);
+    await app.open();
+    await app.pick({meal: 'dinner', vibe: 'cozy', effort: 'easy'});
+    await app.button('Spin').click();
+    const early = await angle();
+    await expect.poll(angle).not.toBe(early);
+
+    const title = await app.winner();
+    expect(await app.sliceTitles()).toContain(title);
+    await app.button('View recipe').click();
+    await expect(app.heading('Ingredients')).toBeVisible();
+    await expect(app.heading(title)).toBeVisible();
+    for (const tag of [/^Dinner · /, 'Cozy', 'Easy']) await expect(app.text(tag)).toBeVisible();
+  });
 });
 
 test('acceptance 3: with one match, a notice names the relaxed filter', async ({app}) => {

@@ -1,5 +1,7 @@
 import {expect, test} from './support/test';
 
+test.use({contextOptions: {reducedMotion: 'reduce'}});
+
 test('every screen opens after the network has gone', async ({app, context, page}) => {
   await page.goto('/', {waitUntil: 'networkidle'});
   await expect(app.button('Spin')).toBeVisible();

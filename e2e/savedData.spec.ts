@@ -1,3 +1,4 @@
+import {MAX_DISHES} from '../src/domain/cooking/cook';
 import {seededRandom} from '../src/domain/spin/random';
 import {App} from './support/app';
 import {AWKWARD_TEXT} from './support/awkwardText';
@@ -63,6 +64,20 @@ const interrupt = async (page, {delayMs, words, nextPath}) => {
   return page.evaluate(() => sessionStorage.confirmed === 'true');
 };
 
+/** A Finish that was cut short leaves its dish under way, and only so many can be. */
+const discardDishes = async (app) => {
+  const path = app.page.url();
+  await app.open();
+  await expect(app.part('suggestion')).toHaveCount(3);
+  await app.databaseIdle();
+  const discard = app.button(/^Discard/);
+  for (let left = await discard.count(); left > 0; left--) {
+    await discard.first().click();
+    await expect(discard).toHaveCount(left - 1);
+  }
+  await app.reload(path);
+};
+
 test(`nothing confirmed is lost in ${ROUNDS} reloads at random moments`, async ({app, page}) => {
   test.setTimeout(300_000);
   // Tall enough for My Meals to draw every row.
@@ -83,6 +98,7 @@ test(`nothing confirmed is lost in ${ROUNDS} reloads at random moments`, async (
       nextPath: `/recipe/${catalog[round + 1].id}`,
     };
     if (await interrupt(page, moment)) confirmed.get(kind).push(catalog[round]);
+    if ((round + 1) % (kinds.length * MAX_DISHES) === 0) await discardDishes(app);
   }
 
   for (const [kind, recipes] of confirmed) {

@@ -1,38 +1,44 @@
-import {WORDS} from '../support/app';
 import {settle} from './settle';
+
+export const restoreText = (page) =>
+  page.evaluate(() => document.getElementById('large-text')?.remove());
 
 /** Doubles every font size and line height now on the page, as a phone at 200% text size does. */
 export const doubleText = async (page) => {
-  await page.evaluate(
-    (nowLabels) => {
-      const growth = (element, {fontFamily}) => {
-        if (fontFamily.includes('icons') || element.closest('[data-testid=wheel-slice]')) return 1;
-        const isTabLabel = element.closest('[role=navigation]');
-        return isTabLabel || nowLabels.includes(element.textContent) ? 1.3 : 2;
+  const grow = async () => {
+    await page.evaluate(() => {
+      document.getElementById('large-text')?.remove();
+      // A browser is not told of the limits that a phone obeys, so they are read from React.
+      const growth = (element) => {
+        const key = Object.keys(element).find((name) => name.startsWith('__reactFiber'));
+        for (let fiber = element[key]; fiber; fiber = fiber.return) {
+          const {allowFontScaling, maxFontSizeMultiplier} = fiber.memoizedProps ?? {};
+          if (allowFontScaling === false) return 1;
+          if (maxFontSizeMultiplier) return Math.min(maxFontSizeMultiplier, 2);
+        }
+        return 2;
       };
-      const rule = document.getElementById('large-text') ?? document.createElement('style');
-      rule.id = 'large-text';
-      rule.textContent = '';
-      document.head.append(rule);
-
-      const sizes = [...document.querySelectorAll('#root :is([dir], input, textarea)')].map(
-        (element) => {
-          const style = getComputedStyle(element);
-          const grow = (size) =>
-            size === 'normal' ? size : `${parseFloat(size) * growth(element, style)}px`;
-          return {element, size: grow(style.fontSize), line: grow(style.lineHeight)};
-        },
-      );
+      const texts = [...document.querySelectorAll('#root :is([dir], span, input, textarea)')];
+      const sizes = texts.map((element) => {
+        const {fontFamily, fontSize, lineHeight} = getComputedStyle(element);
+        const factor = fontFamily.includes('icons') ? 1 : growth(element);
+        const grown = (size) => (size === 'normal' ? size : `${parseFloat(size) * factor}px`);
+        return {element, size: grown(fontSize), line: grown(lineHeight)};
+      });
       for (const {element, size, line} of sizes) {
         element.style.setProperty('--size', size);
         element.style.setProperty('--line', line);
       }
+      const rule = document.head.appendChild(document.createElement('style'));
+      rule.id = 'large-text';
       rule.textContent = `[style*="--size"] {
-      font-size: var(--size) !important;
-      line-height: var(--line) !important;
-    }`;
-    },
-    Object.values(WORDS).map(({home}) => home.now),
-  );
-  await settle(page);
+        font-size: var(--size) !important;
+        line-height: var(--line) !important;
+      }`;
+    });
+    await settle(page);
+  };
+  await grow();
+  // A screen that makes way for large text draws some of it anew.
+  if ((await page.locator('#root [dir]:not([style*="--size"])').count()) > 0) await grow();
 };

@@ -1,6 +1,9 @@
 import {App} from '../support/app';
+import {chooseBackup, SAMPLE_BACKUP} from '../support/backup';
 import {localTime} from '../support/clock';
-import {expect} from '../support/test';
+import {limitTime, search} from '../support/household';
+import {expect, test} from '../support/test';
+import {restoreText} from './largeText';
 
 const SOUP = 'tomato-soup';
 const PANCAKES = 'buttermilk-pancakes';
@@ -12,12 +15,6 @@ const emptyTabs = async (app, stop) => {
   const {t} = app;
   await app.open();
   await stop('Home', app.part('suggestion').first());
-  await app.press('diet.current', {diet: t('diet.anything')});
-  await stop('Home, choosing a diet', app.radio(t('diet.vegan')));
-  await app.radio(t('diet.pescatarian')).click();
-  await app.pick({meal: 'drink', vibe: 'adventurous', effort: 'project'});
-  await stop('Home, everything picked', app.text(t('vibeMeaning.adventurous')));
-
   await app.goTo('meals');
   await stop('My Meals, empty', app.text(t('meals.empty.all')));
   await app.choose(t('meals.favorites'));
@@ -31,12 +28,51 @@ const emptyTabs = async (app, stop) => {
   await app.press('common.goBack');
 };
 
-const wheel = async (app, stop) => {
+const household = async (app, stop) => {
+  const {t} = app;
   await app.goTo('home');
+  await app.householdButton().click();
+  await stop('Household', app.text(t('household.noneHidden')));
+  await app.press('household.morePeople');
+  await app.choose(t('diet.pescatarian'));
+  await app.role('checkbox', t('household.group.peanut')).click();
+  await app.role('checkbox', t('equipment.blender')).click();
+  await app.role('searchbox').fill('tomat');
+  await stop('Household, finding an ingredient', app.role('checkbox', /^Tomat(o)?es$/));
+  await app.role('checkbox', /^Tomat(o)?es$/).click();
+  await app.press('household.done');
+};
+
+const wheel = async (app, stop) => {
+  const {t} = app;
+  await app.pick({meal: 'drink', vibe: 'adventurous', effort: 'project'});
   await app.page.context().setOffline(true);
   await app.spin();
-  await stop('Wheel, relaxed and offline', app.text(app.t('wheel.savedRecipes')));
+  await stop('Wheel, relaxed and offline', app.text(t('wheel.savedRecipes')));
   await app.page.context().setOffline(false);
+  await app.respin('wheel.notThisOne');
+  await stop('Wheel, offering to hide a dish', app.button(t('wheel.hide')));
+  await app.press('wheel.hide');
+  await app.press('common.goBack');
+
+  await app.timeLimitButton().click();
+  await stop('Time limit', app.dialog(t('home.timeLimit')));
+  await app.page.keyboard.press('Escape');
+  await limitTime(app, 20);
+  await stop('Home, everything picked', app.text(t('vibeMeaning.adventurous')));
+  await app.householdButton().click();
+  await stop('Household, filled', app.dialog().getByText(t('household.restore'), {exact: true}));
+  await app.press('household.done');
+};
+
+const searching = async (app, stop) => {
+  const {t} = app;
+  await search(app, '');
+  await stop('Search', app.heading(t('search.winners')));
+  await app.role('searchbox').fill('zzzz');
+  await stop('Search, finding nothing', app.text(t('search.nothing')));
+  await app.role('searchbox').fill('curry');
+  await stop('Search, with results', app.button(t('search.spinThese')));
 };
 
 const recipes = async (app, stop) => {
@@ -44,10 +80,10 @@ const recipes = async (app, stop) => {
   await app.reload('/recipe/no-such-recipe');
   await stop('Recipe, not found', app.text(t('recipe.notFound')));
   await app.openRecipe(SOUP);
-  await stop('Recipe', app.field(t('note.label')));
+  await stop('Recipe, with a warning', app.text(t('recipe.unsuited')));
   await app.addFavorite();
   await app.writeNote('Basilico!');
-  await app.press('recipe.fewerServings');
+  await app.press('recipe.moreServings');
   await stop('Recipe, with a favorite and a note', app.text(t('note.saved')));
 };
 
@@ -60,13 +96,17 @@ const cooking = async (app, stop) => {
   await app.press('timers.form.start');
   await stop('Timers, refusing an entry', app.text(t('timers.form.outOfRange')));
   await app.submitTimer({seconds: 1});
-  await stop('Alarm', app.part('alarm'));
-  await app.role('button', new RegExp(`^${t('timers.dismiss')}`)).click();
+  await stop('Alarm, over the timers', app.part('alarm'));
   await app.closeTimers();
+  await stop('Alarm, over cook mode', app.part('alarm'));
+  await app.role('button', new RegExp(`^${t('timers.dismiss')}`)).click();
 
   await app.part('timer-chip').click();
   await app.role('checkbox').first().click();
-  await stop('Cook mode, with a timer and a tick', app.text(t('timers.onlyWhileOpen')));
+  await stop('Cook mode, with a timer and a tick', app.role('timer'));
+  await app.press('cook.bigView');
+  await stop('Big view', app.button(t('cook.leaveBigView')));
+  await app.press('cook.leaveBigView');
   await app.openTimers();
   await app.role('button', new RegExp(`^${t('timers.pause')},`)).click();
   await app.addTimers(TIMER_LABELS, {hours: 11});
@@ -77,24 +117,34 @@ const cooking = async (app, stop) => {
   await app.press('common.goBack');
   await stop('Recipe, under way', app.button(t('cook.resume')));
   await app.press('common.goBack');
-  await stop('Home, with a cook to resume', app.button(t('home.discard')));
+  await stop('Home, with a cook to resume', app.button(new RegExp(`^${t('home.discard')}`)));
+};
 
-  await app.openRecipe(PANCAKES);
-  await app.press('recipe.startCooking');
-  await stop('Replace dialog', app.dialog(t('recipe.replace.title')));
-  await app.press('recipe.replace.confirm');
-  await expect(app.part('step-text')).toBeVisible();
+const secondDish = async (app, stop) => {
+  const {t} = app;
+  await app.startCooking(PANCAKES);
+  await stop('Cook mode, with two dishes', app.part('cook-tab').last());
   await app.finish();
-  await stop('Rating dialog', app.dialog());
-  await app.rate(4);
+  await stop('Rating', app.dialog());
+  await app.press('cook.rating.addNote');
+  await stop('Rating, with a note', app.field(t('note.label')));
+  await app.press('common.stars', {count: 1});
+  await stop('Rating, offering to hide the dish', app.dialog(t('cook.rating.hide.title')));
+  await app.press('cook.rating.hide.decline');
+  // The soup comes next.
+  await expect(app.part('cook-tab')).toHaveCount(0);
+  await app.finish();
+  await app.rate(5);
 };
 
 const filledTabs = async (app, stop) => {
   const {t} = app;
-  await app.logMeal(SOUP, 5);
   await app.logMeal('vegetable-tagine-with-apricots');
   await app.goTo('meals');
   await stop('My Meals', app.part('meal-entry').nth(2));
+  await app.button(t('meals.rate.button')).first().click();
+  await stop('Rating a meal later', app.dialog(t('meals.rate.title')));
+  await app.press('common.cancel');
   await app.button(t('meals.delete.button')).first().click();
   await stop('Delete dialog', app.dialog(t('meals.delete.title')));
   await app.press('common.cancel');
@@ -102,16 +152,23 @@ const filledTabs = async (app, stop) => {
   await stop('Favorites', app.part('meal-entry'));
   await app.goTo('vibe');
   await stop('My Vibe', app.heading(t('taste.vibes')));
+  await app.reload('/wheel?of=favorites');
+  await stop('Wheel, where nothing fits', app.text(t('wheel.nothingFits')));
+  await app.press('common.goBack');
 };
 
-const clearing = async (app, stop) => {
+const ownData = async (app, stop) => {
+  const {t} = app;
   await app.goTo('settings');
+  await chooseBackup(app, SAMPLE_BACKUP);
+  await stop('Question before restoring', app.dialog(t('backup.question')));
+  await app.press('common.cancel');
   await app.press('clearData.button');
-  await stop('First question before clearing', app.dialog(app.t('clearData.first.title')));
+  await stop('First question before clearing', app.dialog(t('clearData.first.title')));
   await app.press('clearData.first.confirm');
-  await stop('Second question before clearing', app.dialog(app.t('clearData.second.title')));
+  await stop('Second question before clearing', app.dialog(t('clearData.second.title')));
   await app.press('clearData.second.confirm');
-  await stop('Message bar', app.text(app.t('message.dataCleared')));
+  await stop('Message bar', app.text(t('message.dataCleared')));
 };
 
 const secondTab = async (app, stop) => {
@@ -120,20 +177,41 @@ const secondTab = async (app, stop) => {
   await stop('Second tab', second.text(app.t('startFailure.otherTab')));
 };
 
+const LEGS = [
+  emptyTabs,
+  household,
+  wheel,
+  searching,
+  recipes,
+  cooking,
+  secondDish,
+  filledTabs,
+  ownData,
+  secondTab,
+];
+
 /**
- * Visits every screen, dialog and sheet, empty and filled. At each, `inspect(page)` gives a list
- * of faults; the result has each fault once, after the name of the first place that showed it.
+ * Visits every screen, dialog and sheet, empty and filled, and inspects each in every one of the
+ * `views`. A fault fails the test once, with a picture of the first place that shows it.
  */
-export const tour = async (app, inspect) => {
-  const places = new Map();
+export const tour = async (app, views) => {
+  const known = new Set();
   const stop = async (name, landmark) => {
+    const page = landmark.page();
     await expect(landmark, name).toBeVisible();
-    for (const fault of await inspect(landmark.page()))
-      if (!places.has(fault)) places.set(fault, name);
+    for (const [view, {prepare, checks}] of Object.entries(views)) {
+      await prepare(page);
+      const faults = new Set();
+      for (const check of checks)
+        for (const fault of await check(page)) if (!known.has(fault)) faults.add(fault);
+      for (const fault of faults) known.add(fault);
+      if (faults.size > 0)
+        await page.screenshot({path: test.info().outputPath(`${name}, ${view}.png`)});
+      expect.soft([...faults], `${name}, ${view}`).toEqual([]);
+    }
+    await restoreText(page);
   };
   // The date decides Home's suggestions, and January is spelled differently in each language.
   await app.page.clock.setSystemTime(localTime('19:00'));
-  for (const leg of [emptyTabs, wheel, recipes, cooking, filledTabs, clearing, secondTab])
-    await leg(app, stop);
-  return [...places].map(([fault, name]) => `${name}: ${fault}`);
+  for (const leg of LEGS) await leg(app, stop);
 };

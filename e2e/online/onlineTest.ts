@@ -51,10 +51,9 @@ export const test = base.extend({
       backend.requests.push(request);
       backend.answer(request, response);
     });
-    let closing;
-    const backend = {answer: json([]), requests: [], close: () => (closing ??= server.close())};
+    const backend = {answer: json([]), requests: []};
     await run(backend);
-    await backend.close();
+    await server.close();
   },
 
   /** Opens Home, and waits until it has stored these records as dinners. */

@@ -73,6 +73,7 @@ export class App {
   }
 
   householdButton = () => this.role('button', new RegExp(`^${this.t('household.title')}`));
+  timeLimitButton = () => this.role('button', new RegExp(`^${this.t('home.timeLimit')}`));
 
   async chooseDiet(diet) {
     await this.householdButton().click();

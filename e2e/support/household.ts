@@ -12,7 +12,7 @@ export const ruleOut = async (app, names) => {
 };
 
 export const limitTime = async (app, minutes) => {
-  await app.role('button', new RegExp(`^${app.t('home.timeLimit')}`)).click();
+  await app.timeLimitButton().click();
   await app.radio(app.t('length.minutes', {value: minutes})).click();
   await expect(app.dialog()).toBeHidden();
 };
