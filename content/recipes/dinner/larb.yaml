@@ -47,7 +47,7 @@ steps:
   - uses: [jasmine-rice]
     timers: [{en: Toasted rice, fr: Riz grillé, es: Arroz tostado}]
     en: Shake the raw jasmine rice in a dry frying pan over medium heat for 6–8 minutes, until tan and smelling of popcorn. Pound it in a mortar to the texture of sand.
-    fr: Faites griller le riz thaï cru à sec dans une poêle 6 à 8 minutes à feu moyen, en remuant, jusqu'à ce qu'il soit brun clair et sente le pop-corn. Pilez-le au mortier en une poudre sableuse.
+    fr: Faites griller le riz thaï cru à sec dans une poêle 6 à 8 minutes à feu moyen, en remuant, jusqu'à ce qu'il soit brun clair et sente le pop-corn. Pilez-le au mortier jusqu'à obtenir une poudre sableuse.
     es: Tuesta el arroz jazmín crudo en una sartén sin aceite de 6 a 8 minutos a fuego medio, hasta que tome color canela y huela a palomitas. Májalo en el mortero hasta que parezca arena.
   - uses: [water, ground-chicken]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]

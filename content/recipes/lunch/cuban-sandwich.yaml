@@ -43,7 +43,7 @@ steps:
   - uses: [orange-juice]
     timers: [{en: Resting pork, fr: Repos du porc, es: Reposo de la carne}]
     en: Pour in the orange juice and let it bubble to a glaze. Rest the meat on a plate for 3 minutes, until the juices settle, then slice it thinly. Wash and dry the pan.
-    fr: Déglacez au jus d'orange et faites réduire jusqu'à consistance sirupeuse. Laissez reposer la viande 3 minutes sur une assiette, le temps que les sucs se répartissent, puis émincez-la. Lavez et séchez la poêle.
+    fr: Versez le jus d'orange sur la viande et faites-le réduire jusqu'à consistance sirupeuse. Laissez reposer la viande 3 minutes sur une assiette, le temps que les sucs se répartissent, puis émincez-la. Lavez et séchez la poêle.
     es: Vierte el zumo de naranja y redúcelo hasta que glasee la carne. Déjala reposar 3 minutos en un plato, para que se asienten los jugos, y córtala en lonchas finas. Lava y seca la sartén.
   - uses: [sandwich-roll, yellow-mustard, emmental, ham-slice, dill-pickle, butter]
     en: Split the rolls and spread with the mustard. Fill with Emmental, ham, pork, pickles and more Emmental. Close and spread the butter over the outsides.
