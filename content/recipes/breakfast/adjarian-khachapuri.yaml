@@ -16,7 +16,7 @@ alsoFor: [lunch, dinner]
 vibes: [indulgent, adventurous, cozy]
 effort: project
 servings: 4
-minutes: {active: 45, total: 155}
+minutes: {active: 45, total: 170}
 needs: [oven]
 smallest: {servings: 2, because: dough}
 ingredients:
@@ -47,14 +47,14 @@ steps:
     fr: Détaillez un pâton par personne. Abaissez les pâtons, avec un peu de farine, en ovales de 28 cm (11 po) de long et posez-les sur des plaques couvertes de papier cuisson. Roulez les grands bords vers l'intérieur et torsadez fermement les pointes pour former des barques.
     es: Corta una porción de masa por persona. Con algo de harina, estira las porciones hasta formar óvalos de 28 cm (11 pulgadas) de largo y pásalos a bandejas forradas. Enrolla los lados largos hacia dentro y retuerce bien las puntas para formar una barca.
   - timers: [{en: "Boats, rising", fr: Pousse des barques, es: Reposo de las barcas}, {en: Khachapuri, fr: Khatchapouri, es: Jachapuri}]
-    en: Open the boats wide, fill with the cheese and rest for 15 minutes, until the rims puff. Bake for 12–14 minutes, until the crust is golden and the cheese bubbles.
-    fr: Écartez bien les bords, garnissez de fromage et laissez gonfler 15 minutes. Enfournez 12 à 14 minutes, jusqu'à ce que la croûte soit dorée et que le fromage bouillonne.
-    es: Abre bien las barcas, rellénalas de queso y espera 15 minutos, hasta que se hinchen los bordes. Hornea de 12 a 14 minutos, hasta que la corteza se dore y el queso burbujee.
+    en: Open the boats wide, fill with the cheese and rest for 15 minutes, until the rims puff. Bake a sheet at a time for 12–14 minutes, until the crust is golden and the cheese bubbles.
+    fr: Écartez bien les bords, garnissez de fromage et laissez gonfler 15 minutes. Enfournez plaque par plaque 12 à 14 minutes, jusqu'à ce que la croûte soit dorée et que le fromage bouillonne.
+    es: Abre bien las barcas, rellénalas de queso y espera 15 minutos, hasta que se hinchen los bordes. Hornea cada bandeja por separado de 12 a 14 minutos, hasta que la corteza se dore y el queso burbujee.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
-    en: Press a hollow in each filling and crack in an egg. Bake for 3–4 minutes, until the white is just turning opaque. It stays runny, so use pasteurized eggs for anyone vulnerable.
-    fr: Creusez le fromage et cassez un œuf dans chaque barque. Remettez au four 3 à 4 minutes, jusqu'à ce que le blanc commence à prendre. L'œuf restant coulant, prenez des œufs pasteurisés pour les personnes fragiles.
-    es: Haz un hueco en el queso y casca un huevo en cada barca. Hornea de 3 a 4 minutos, hasta que la clara empiece a blanquear. El huevo queda poco hecho, así que usa huevos pasteurizados para personas vulnerables.
+    en: As each sheet comes out, press a hollow in each filling and crack in an egg. Bake for 3–4 minutes, until the white is just turning opaque. It stays runny, so use pasteurized eggs for anyone vulnerable.
+    fr: Dès qu'une plaque sort du four, creusez le fromage et cassez un œuf dans chaque barque. Remettez au four 3 à 4 minutes, jusqu'à ce que le blanc commence à prendre. L'œuf restant coulant, prenez des œufs pasteurisés pour les personnes fragiles.
+    es: Al sacar cada bandeja, haz un hueco en el queso y casca un huevo en cada barca. Hornea de 3 a 4 minutos, hasta que la clara empiece a blanquear. El huevo queda poco hecho, así que usa huevos pasteurizados para personas vulnerables.
   - uses: [butter]
     en: Top each with a slice of the butter. At the table, beat the egg and butter into the hot cheese with a fork, then tear off the ends and dip.
     fr: Posez sur chaque barque une lamelle de beurre. À table, mêlez à la fourchette l'œuf et le beurre au fromage brûlant, puis détachez les pointes pour les y tremper.

@@ -53,9 +53,9 @@ steps:
     en: Peel and grate the potatoes, since any lump would tear the dough. Mix with the chilies, ginger, cilantro, garam masala, cumin, lemon juice and remaining salt.
     fr: Pelez et râpez les pommes de terre, car le moindre morceau percerait la pâte. Mélangez la pulpe obtenue avec les piments, le gingembre, la coriandre, le garam masala, le cumin, le jus de citron et le reste du sel.
     es: Pela y ralla las patatas, porque cualquier grumo rompería la masa. Mézclalas con las guindillas, el jengibre, el cilantro, el garam masala, el comino, el zumo de limón y el resto de la sal.
-  - en: Shape the dough into egg-sized balls and the filling into as many again. Flatten a ball of dough to the size of your palm, set a ball of filling on it, pleat the edges over and pinch shut.
-    fr: Formez des boules de pâte de la taille d'un œuf, et autant de boules de farce. Aplatissez chaque boule de pâte à la taille de la paume, posez la farce dessus, refermez en bourse et pincez.
-    es: Forma bolas de masa del tamaño de un huevo y otras tantas de relleno. Aplana cada bola de masa hasta el tamaño de la palma de la mano, pon encima una de relleno, recoge los bordes y pellizca para cerrar.
+  - en: Shape the dough into egg-sized balls and the filling into as many again. Flatten a ball of dough to the size of your palm, set a ball of filling on it, pleat the edges over and pinch shut. Keep the filled balls under a damp cloth.
+    fr: Formez des boules de pâte de la taille d'un œuf, et autant de boules de farce. Aplatissez chaque boule de pâte à la taille de la paume, posez la farce dessus, refermez en bourse et pincez. Gardez les boules farcies sous un linge humide.
+    es: Forma bolas de masa del tamaño de un huevo y otras tantas de relleno. Aplana cada bola de masa hasta el tamaño de la palma de la mano, pon encima una de relleno, recoge los bordes y pellizca para cerrar. Ve dejándolas bajo un paño húmedo.
   - uses: [flour]
     en: Dust with flour, pat flat with the seam down and roll with very light pressure to 18 cm (7 inches) across. Patch any tear with a little more flour.
     fr: Saupoudrez de farine, aplatissez soudure dessous et étalez sans appuyer en un disque de 18 cm (7 po). Colmatez les déchirures avec un peu de farine.

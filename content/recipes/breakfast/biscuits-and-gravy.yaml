@@ -40,9 +40,9 @@ steps:
     fr: Préchauffez le four à 220 °C (425 °F). Réservez un huitième de la farine pour la sauce et mélangez le reste avec la levure et le sel. Sablez avec le beurre en laissant des éclats de la taille d'un petit pois.
     es: Precalienta el horno a 220 °C (425 °F). Aparta una octava parte de la harina para la salsa y mezcla el resto con la levadura y la sal. Incorpora la mantequilla con los dedos, dejando trocitos del tamaño de un guisante.
   - uses: [buttermilk]
-    en: Stir in the buttermilk to make a shaggy dough. On parchment paper, pat it flat and fold it like a letter, then do so again. Pat to 2.5 cm (1 inch) thick and cut into palm-sized squares.
-    fr: Ajoutez le lait fermenté pour former une pâte grossière. Sur du papier cuisson, aplatissez-la et pliez-la en portefeuille, puis recommencez. Abaissez à 2,5 cm (1 po) d'épaisseur et coupez en carrés grands comme la paume.
-    es: Añade el suero de mantequilla y une la masa sin trabajarla. Sobre papel de horno, aplánala y pliégala en tríptico, y repite. Déjala de 2,5 cm (1 pulgada) de grosor y córtala en cuadrados del tamaño de la palma de la mano.
+    en: Stir in the buttermilk to make a shaggy dough. On parchment paper, pat it flat and use the paper to fold it like a letter, then do so again. Pat to 2.5 cm (1 inch) thick and cut into palm-sized squares.
+    fr: Ajoutez le lait fermenté pour former une pâte grossière. Sur du papier cuisson, aplatissez-la et pliez-la en portefeuille en vous aidant du papier, puis recommencez. Abaissez à 2,5 cm (1 po) d'épaisseur et coupez en carrés grands comme la paume.
+    es: Añade el suero de mantequilla y une la masa sin trabajarla. Sobre papel de horno, aplánala y pliégala en tríptico con ayuda del papel, y repite. Déjala de 2,5 cm (1 pulgada) de grosor y córtala en cuadrados del tamaño de la palma de la mano.
   - timers: [{en: Biscuits, fr: Petits pains, es: Panecillos}]
     en: Slide the paper onto a baking sheet, ease the squares slightly apart and bake for 14–17 minutes, until tall and golden.
     fr: Glissez le papier sur une plaque, écartez un peu les carrés et enfournez 14 à 17 minutes, jusqu'à ce qu'ils soient hauts et dorés.

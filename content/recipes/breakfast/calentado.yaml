@@ -59,9 +59,9 @@ steps:
     es: Agrega el arroz, que debe haberse refrigerado poco después de la cocción y ser como mucho de la víspera. Separa los granos y remueve de 4 a 5 minutos, hasta que todo esté muy caliente y humee.
   - uses: [vegetable-oil 1/3, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
-    en: Meanwhile, in another pan, fry the eggs in the remaining oil over medium heat for 3 minutes, until the whites set. For anyone vulnerable, use pasteurized eggs or cook the yolks firm.
-    fr: Pendant ce temps, dans une poêle, cuisez les œufs 3 minutes à feu moyen dans le reste de l'huile, jusqu'à ce que le blanc soit pris. Pour les personnes fragiles, prenez des œufs pasteurisés ou cuisez bien le jaune.
-    es: Mientras, en otra sartén, fríe los huevos en el resto del aceite a fuego medio 3 minutos, hasta que cuaje la clara. Para personas vulnerables, usa huevos pasteurizados o cuaja bien la yema.
+    en: Meanwhile, in another pan, fry the eggs in the remaining oil over medium heat for 3 minutes, until the whites set, in batches if need be. For anyone vulnerable, use pasteurized eggs or cook the yolks firm.
+    fr: Pendant ce temps, dans une poêle, cuisez les œufs 3 minutes à feu moyen dans le reste de l'huile, jusqu'à ce que le blanc soit pris. Procédez en plusieurs fois au besoin. Pour les personnes fragiles, prenez des œufs pasteurisés ou cuisez bien le jaune.
+    es: Mientras, en otra sartén, fríe los huevos en el resto del aceite a fuego medio 3 minutos, hasta que cuaje la clara, por tandas si no caben. Para personas vulnerables, usa huevos pasteurizados o cuaja bien la yema.
   - uses: [avocado]
     en: Mound the rice on plates, crown each with an egg and lay the avocado alongside.
     fr: Dressez le riz en dôme dans les assiettes, coiffez chaque portion d'un œuf et accompagnez d'avocat.

@@ -24,6 +24,7 @@ servings: 4
 minutes: {active: 45, total: 55}
 needs: [blender]
 smallest: {servings: 2, because: blend}
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: guajillo-chili, amount: 4}
   - {item: tomato, amount: 5, prep: quartered}
@@ -50,13 +51,13 @@ steps:
     es: Añade los tomates, casi toda la cebolla, el ajo y el agua. Tapa y cuece 15 minutos, hasta que los chiles estén muy blandos.
   - uses: [vegetable-oil, corn-tortilla]
     timers: [{en: Tortilla chips, fr: Tortillas, es: Totopos}]
-    en: Meanwhile, cut the tortillas into triangles and heat a finger's depth of oil in a deep sauté pan to 180 °C (350 °F). Fry in batches for 2–3 minutes, until golden and barely bubbling. Drain on paper towels.
-    fr: Pendant ce temps, coupez les tortillas en triangles et chauffez un doigt d'huile à 180 °C (350 °F) dans une sauteuse profonde. Faites frire les triangles 2 à 3 minutes, en plusieurs fois, jusqu'à ce qu'ils soient dorés et ne grésillent presque plus. Égouttez sur du papier absorbant.
-    es: Mientras, corta las tortillas en triángulos y calienta un dedo de aceite a 180 °C (350 °F) en una sartén honda. Fríelas por tandas de 2 a 3 minutos, hasta que se doren y apenas burbujeen. Escúrrelas sobre papel.
+    en: Meanwhile, cut the tortillas into triangles and heat a finger's depth of oil in a deep {pan} sauté pan to 180 °C (350 °F). Fry in batches for 2–3 minutes, until golden and barely bubbling. Drain on paper towels.
+    fr: Pendant ce temps, coupez les tortillas en triangles et chauffez un doigt d'huile à 180 °C (350 °F) dans une sauteuse haute de {pan}. Faites frire les triangles 2 à 3 minutes, en plusieurs fois, jusqu'à ce qu'ils soient dorés et ne grésillent presque plus. Égouttez sur du papier absorbant.
+    es: Mientras, corta las tortillas en triángulos y calienta un dedo de aceite a 180 °C (350 °F) en una sartén honda de {pan}. Fríelas por tandas de 2 a 3 minutos, hasta que se doren y apenas burbujeen. Escúrrelas sobre papel.
   - uses: [chipotle, salt]
-    en: Let the chili mixture cool slightly, then blend it very smooth with the chipotle and salt, lid vented. Press it through a sieve.
-    fr: Laissez tiédir le contenu de la casserole, puis mixez-le finement avec le chipotle et le sel, en laissant la vapeur s'échapper. Passez au tamis.
-    es: Deja templar el contenido del cazo y tritúralo muy fino con el chipotle y la sal, con la tapa de la batidora entreabierta para que salga el vapor. Pásalo por un colador.
+    en: Let the chili mixture cool slightly, then blend it very smooth with the chipotle and salt, lid vented, in batches if need be. Press it through a sieve.
+    fr: Laissez tiédir le contenu de la casserole, puis mixez-le finement avec le chipotle et le sel, en laissant la vapeur s'échapper. Procédez en plusieurs fois au besoin. Passez au tamis.
+    es: Deja templar el contenido del cazo y tritúralo muy fino con el chipotle y la sal, con la tapa de la batidora entreabierta para que salga el vapor. Hazlo por tandas si no cabe. Pásalo por un colador.
   - timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Once the oil has cooled a little, pour all but a film of it into a heatproof bowl. Add the sauce to the pan, minding the spatter, and simmer over medium heat for 6–8 minutes, until brick red and slightly thickened.
     fr: Quand l'huile a un peu refroidi, videz-la dans un bol résistant à la chaleur, sans essuyer la sauteuse. Versez la sauce dans la sauteuse, en prenant garde aux projections, et faites-la réduire 6 à 8 minutes à feu moyen, jusqu'à ce qu'elle soit rouge brique et un peu épaissie.

@@ -33,6 +33,7 @@ ingredients:
   - {item: flour, amount: 110 g}
   - {item: vanilla, amount: 1 tsp}
   - {item: cocoa, amount: 1 tbsp}
+  - {item: vegetable-oil, amount: for greasing}
 steps:
   - uses: [bread-flour, sugar, yeast, salt, cinnamon, milk, egg]
     timers: [{en: Knead dough, fr: Pétrissage de la pâte, es: Amasado}]
@@ -48,9 +49,10 @@ steps:
     en: For the crust, work the remaining butter, powdered sugar, all-purpose flour and vanilla into a paste like modeling clay. Knead the cocoa into half of it. Keep covered somewhere cool.
     fr: Pour le craquelin, malaxez le reste du beurre, le sucre glace, la farine ordinaire et la vanille jusqu'à obtenir une texture de pâte à modeler. Incorporez le cacao à la moitié de ce mélange. Réservez à couvert, dans un endroit frais.
     es: Para la costra, trabaja el resto de la mantequilla, el azúcar glas, la harina común y la vainilla hasta obtener una pasta como plastilina. Mezcla la mitad con el cacao. Reserva las dos pastas tapadas en un sitio fresco.
-  - en: Divide the dough into one piece per serving. Roll into smooth balls, space them well apart on lined baking sheets and flatten slightly.
-    fr: Divisez la pâte en un pâton par portion. Formez des boules lisses, espacez-les bien sur des plaques couvertes de papier cuisson et aplatissez-les un peu.
-    es: Divide la masa en una pieza por ración. Forma bolas lisas, colócalas bien separadas en bandejas forradas y aplástalas un poco.
+  - uses: [vegetable-oil]
+    en: Divide the dough into one piece per serving. With a little oil on your hands, roll into smooth balls, space them well apart on lined baking sheets and flatten slightly.
+    fr: Divisez la pâte en un pâton par portion. Les mains légèrement huilées, formez des boules lisses, espacez-les bien sur des plaques couvertes de papier cuisson et aplatissez-les un peu.
+    es: Divide la masa en una pieza por ración. Con las manos untadas de aceite, forma bolas lisas, colócalas bien separadas en bandejas forradas y aplástalas un poco.
   - en: Divide the paste the same way. Press each piece between sheets of plastic into a thin disk and drape it over a roll. With a small knife, score curved lines fanning from one point, through the paste only.
     fr: Partagez le craquelin de même. Aplatissez chaque part en un disque fin entre des feuilles de film alimentaire et posez-le sur une boule. Tracez au couteau des courbes en éventail, sans entamer la brioche.
     es: Divide del mismo modo la pasta de la costra. Aplasta cada porción entre plásticos hasta formar un disco fino y cubre con él una bola. Marca con un cuchillo curvas en abanico, cortando solo la costra.

@@ -55,9 +55,9 @@ steps:
     es: Sazona con el zumo de limón, la sal y la cayena. Tapa y mantén el bol sobre agua tibia, lejos del fuego.
   - uses: [english-muffin, ham-slice]
     timers: [{en: Ham, fr: Jambon, es: Jamón}]
-    en: Toast the muffins. Sear the ham in a dry pan over medium-high heat for 2 minutes, turning once, until lightly browned, and fold a piece onto each muffin half.
-    fr: Faites griller les muffins. Saisissez le jambon à sec 2 minutes à feu assez vif en le retournant, pour le dorer légèrement, et pliez-en un morceau sur chaque moitié de muffin.
-    es: Tuesta los muffins. Marca el jamón en una sartén sin grasa a fuego medio-alto 2 minutos, dándole la vuelta, hasta que se dore un poco, y pon un trozo doblado sobre cada mitad de muffin.
+    en: Toast the muffins. Sear the ham in a dry pan over medium-high heat for 2 minutes, turning once, until lightly browned, in batches if need be. Fold a piece onto each muffin half.
+    fr: Faites griller les muffins. Saisissez le jambon à sec 2 minutes à feu assez vif en le retournant, pour le dorer légèrement, en plusieurs fois au besoin. Pliez-en un morceau sur chaque moitié de muffin.
+    es: Tuesta los muffins. Marca el jamón en una sartén sin grasa a fuego medio-alto 2 minutos, dándole la vuelta, hasta que se dore un poco, por tandas si no cabe. Pon un trozo doblado sobre cada mitad de muffin.
   - uses: [white-wine-vinegar, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Add the vinegar to the barely simmering poaching water. Slide in the eggs from a cup, a few at a time, and poach for 3 minutes, until the whites are set and the yolks soft. Drain on a clean cloth.

@@ -36,18 +36,18 @@ ingredients:
   - {item: sesame-oil, amount: 2 tsp}
 steps:
   - uses: [jasmine-rice, ginger 3/4, water, salt]
-    en: Put the rice, most of the ginger, the water and the salt in a large heavy pot. Bring to a boil over high heat, stirring so that no grains stick.
-    fr: Mettez le riz, la plus grande partie du gingembre, l'eau et le sel dans une grande cocotte. Portez à ébullition à feu vif, en remuant pour que rien n'attache.
-    es: Pon el arroz, casi todo el jengibre, el agua y la sal en una olla grande de fondo grueso. Lleva a ebullición a fuego fuerte, removiendo para que no se pegue.
+    en: Put the rice, most of the ginger, the water and the salt in a large heavy pot, or more than one. Bring to a boil over high heat, stirring so that no grains stick.
+    fr: Mettez le riz, la plus grande partie du gingembre, l'eau et le sel dans une grande cocotte, ou dans plusieurs. Portez à ébullition à feu vif, en remuant pour que rien n'attache.
+    es: Pon el arroz, casi todo el jengibre, el agua y la sal en una olla grande de fondo grueso, o en varias. Lleva a ebullición a fuego fuerte, removiendo para que no se pegue.
   - timers: [{en: Congee, fr: Congee, es: Congee}]
     en: Set the lid ajar and simmer over low heat for 50–55 minutes, scraping the bottom now and then, until the grains have burst and the liquid is milky. Add hot water if it gets too thick.
     fr: Couvrez à demi et laissez mijoter 50 à 55 minutes à feu doux, en raclant le fond de temps en temps, jusqu'à ce que les grains éclatent et que le bouillon soit laiteux. Ajoutez de l'eau chaude s'il épaissit trop.
     es: Deja la tapa entreabierta y cuece a fuego bajo de 50 a 55 minutos, rascando el fondo de vez en cuando, hasta que los granos se abran y el caldo quede lechoso. Añade agua caliente si espesa demasiado.
   - uses: [vegetable-oil, shiitake, soy-sauce 1/2]
     timers: [{en: Mushrooms, fr: Shiitakés, es: Setas}]
-    en: Toward the end, sear the shiitake mushrooms in the vegetable oil over medium-high heat for 6 minutes, until browned. Add half the soy sauce and toss until it is absorbed.
-    fr: Vers la fin de la cuisson, faites dorer les shiitakés dans l'huile neutre 6 minutes à feu assez vif. Ajoutez la moitié de la sauce soja et remuez jusqu'à ce qu'elle soit absorbée.
-    es: Hacia el final, saltea las setas en el aceite de girasol a fuego medio-alto 6 minutos, hasta que se doren. Añade la mitad de la salsa de soja y remueve hasta que la absorban.
+    en: Toward the end, sear the shiitake mushrooms in the vegetable oil over medium-high heat for 6 minutes, until browned, in batches if need be. Add half the soy sauce and toss until it is absorbed.
+    fr: Vers la fin de la cuisson, faites dorer les shiitakés dans l'huile neutre 6 minutes à feu assez vif, en plusieurs fois au besoin. Ajoutez la moitié de la sauce soja et remuez jusqu'à ce qu'elle soit absorbée.
+    es: Hacia el final, saltea las setas en el aceite de girasol a fuego medio-alto 6 minutos, hasta que se doren, por tandas si no caben. Añade la mitad de la salsa de soja y remueve hasta que la absorban.
   - timers: [{en: Whisk congee, fr: Congee au fouet, es: Batir el congee}]
     en: Whisk the congee briskly for 1 minute, until the rice breaks down and it pours like a creamy soup.
     fr: Fouettez vivement le congee 1 minute, jusqu'à ce que le riz se défasse et donne un velouté.

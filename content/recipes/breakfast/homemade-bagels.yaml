@@ -39,9 +39,9 @@ steps:
     fr: Couvrez et laissez lever 1 heure, jusqu'à ce que la pâte ait presque doublé.
     es: Tapa y deja levar 1 hora, hasta que casi doble su volumen.
   - uses: [vegetable-oil]
-    en: Line a baking sheet and brush the paper with oil. Cut one piece of dough per serving and roll into tight balls. Push a thumb through each and stretch the hole to 5 cm (2 inches), as it will shrink.
-    fr: Tapissez une plaque de papier cuisson et badigeonnez-le d'huile. Coupez un pâton par portion et boulez serré. Percez chaque boule du pouce et élargissez le trou à 5 cm (2 po), car il se resserre.
-    es: Forra una bandeja y pinta el papel con aceite. Corta una pieza de masa por ración y forma bolas tensas. Atraviesa cada una con el pulgar y abre el agujero hasta 5 cm (2 pulgadas), porque luego encoge.
+    en: Line a large baking sheet, or more than one, and brush the paper with oil. Cut one piece of dough per serving and roll into tight balls. Push a thumb through each and stretch the hole to 5 cm (2 inches), as it will shrink.
+    fr: Tapissez une ou plusieurs grandes plaques de papier cuisson et badigeonnez-le d'huile. Coupez un pâton par portion et boulez serré. Percez chaque boule du pouce et élargissez le trou à 5 cm (2 po), car il se resserre.
+    es: Forra una bandeja grande, o varias, y pinta el papel con aceite. Corta una pieza de masa por ración y forma bolas tensas. Atraviesa cada una con el pulgar y abre el agujero hasta 5 cm (2 pulgadas), porque luego encoge.
   - timers: [{en: "Rings, rising", fr: Pousse des anneaux, es: Reposo de los aros}]
     en: Set the rings on the sheet, cover and leave for 20–25 minutes, until slightly puffed and one floats in a bowl of cold water. Meanwhile, put a wide pot of water on to boil and heat the oven to 220 °C (425 °F).
     fr: Laissez les anneaux 20 à 25 minutes à couvert sur la plaque, jusqu'à ce qu'ils aient un peu gonflé et que l'un d'eux flotte dans un bol d'eau froide. Pendant ce temps, mettez de l'eau à bouillir dans un large faitout et préchauffez le four à 220 °C (425 °F).
@@ -53,9 +53,9 @@ steps:
     es: Cuando hierva el agua, añade el resto del azúcar y el bicarbonato, que hará espuma. Escalda los bagels por tandas 90 segundos, dándoles la vuelta a media cocción, hasta que estén hinchados y tersos.
   - uses: [sesame-seeds]
     timers: [{en: Bake bagels, fr: Bagels au four, es: Hornear los bagels}]
-    en: Drain, press the wet tops into the sesame seeds and return to the sheet, seeds up. Bake for 20–22 minutes, until shiny and chestnut brown.
-    fr: Égouttez-les, pressez le dessus humide dans les graines de sésame et reposez-les sur la plaque, graines en haut. Enfournez 20 à 22 minutes, jusqu'à ce qu'ils soient brillants et bien bruns.
-    es: Escúrrelos, presiona la cara superior, aún húmeda, sobre el sésamo y devuélvelos a la bandeja con las semillas hacia arriba. Hornea de 20 a 22 minutos, hasta que brillen y tengan color castaño.
+    en: Drain, press the wet tops into the sesame seeds and return to the sheet, seeds up. Bake a sheet at a time for 20–22 minutes, until shiny and chestnut brown.
+    fr: Égouttez-les, pressez le dessus humide dans les graines de sésame et reposez-les sur la plaque, graines en haut. Enfournez plaque par plaque 20 à 22 minutes, jusqu'à ce qu'ils soient brillants et bien bruns.
+    es: Escúrrelos, presiona la cara superior, aún húmeda, sobre el sésamo y devuélvelos a la bandeja con las semillas hacia arriba. Hornea cada bandeja por separado de 20 a 22 minutos, hasta que brillen y tengan color castaño.
   - timers: [{en: "Bagels, cooling", fr: Repos des bagels, es: Enfriar los bagels}]
     en: Cool on a rack for 20 minutes, until just warm, or the crumb will be gummy when you slice it.
     fr: Laissez tiédir 20 minutes sur une grille, sans quoi la mie collerait au couteau.

@@ -45,9 +45,9 @@ steps:
     fr: Dans une poêle épaisse à feu vif, faites griller à sec les tomates côté peau, l'oignon, les jalapeños et l'ail 8 minutes, jusqu'à ce qu'ils noircissent par endroits. Retournez souvent les petits morceaux et retirez l'ail dès qu'il colore. Procédez en plusieurs fois si la place manque.
     es: Asa los tomates con la piel hacia abajo, la cebolla, los jalapeños y el ajo en una sartén gruesa sin aceite, 8 minutos a fuego fuerte, hasta que tengan manchas negras. Gira a menudo los trozos pequeños y saca el ajo en cuanto se tueste. Hazlo por tandas si falta espacio.
   - uses: [salt]
-    en: Pull the stems off the chilies, and remove the seeds for less heat. Pulse all the vegetables with the salt in a blender, lid vented, to a chunky salsa.
-    fr: Équeutez les piments, et épépinez-les pour une sauce plus douce. Mixez grossièrement tous les légumes avec le sel, en laissant la vapeur s'échapper du couvercle.
-    es: Quita el rabito a los jalapeños, y también las semillas si quieres que piquen menos. Tritura brevemente las verduras con la sal en la batidora, con la tapa entreabierta para que salga el vapor, hasta tener una salsa con tropezones.
+    en: Pull the stems off the chilies, and remove the seeds for less heat. Pulse all the vegetables with the salt in a blender, lid vented, to a chunky salsa, in batches if need be.
+    fr: Équeutez les piments, et épépinez-les pour une sauce plus douce. Mixez grossièrement tous les légumes avec le sel, en laissant la vapeur s'échapper du couvercle. Procédez en plusieurs fois au besoin.
+    es: Quita el rabito a los jalapeños, y también las semillas si quieres que piquen menos. Tritura brevemente las verduras con la sal en la batidora, con la tapa entreabierta para que salga el vapor, hasta tener una salsa con tropezones. Hazlo por tandas si no caben.
   - uses: [vegetable-oil 1/3]
     timers: [{en: Salsa, fr: Sauce, es: Salsa}]
     en: Heat a third of the oil in a saucepan over medium heat. Add the salsa, which will spit, and simmer for 6 minutes, until darker and thick enough to coat a spoon.

@@ -46,9 +46,9 @@ steps:
     es: Espolvorea el salmón por todos los lados con la mayor parte de la sal. Déjalo en la nevera 30 minutos, hasta que sude, y ve haciendo el arroz.
   - uses: [short-grain-rice, water 1/3]
     timers: [{en: Soak rice, fr: Trempage du riz, es: Remojo del arroz}]
-    en: Wash the rice until the rinse runs almost clear and drain it. Soak it in a small saucepan with a third of the water for 15 minutes, until the grains turn opaque.
-    fr: Lavez le riz jusqu'à ce que l'eau soit presque claire, puis égouttez-le. Faites-le tremper 15 minutes dans une petite casserole avec un tiers de l'eau, jusqu'à ce que les grains blanchissent.
-    es: Lava el arroz hasta que el agua salga casi transparente y escúrrelo. Déjalo en remojo en un cazo con un tercio del agua 15 minutos, hasta que los granos se vuelvan opacos.
+    en: Wash the rice until the rinse runs almost clear and drain it. Soak it in a heavy saucepan with a third of the water for 15 minutes, until the grains turn opaque.
+    fr: Lavez le riz jusqu'à ce que l'eau soit presque claire, puis égouttez-le. Faites-le tremper 15 minutes dans une casserole à fond épais avec un tiers de l'eau, jusqu'à ce que les grains blanchissent.
+    es: Lava el arroz hasta que el agua salga casi transparente y escúrrelo. Déjalo en remojo en una cazuela de fondo grueso con un tercio del agua 15 minutos, hasta que los granos se vuelvan opacos.
   - uses: [cucumber, salt 1/4, rice-vinegar]
     en: Rub the cucumber with the remaining salt until limp. Squeeze it dry and toss with the vinegar.
     fr: Malaxez le concombre avec le reste du sel pour le faire dégorger. Pressez-le entre vos mains et arrosez-le de vinaigre.

@@ -37,9 +37,9 @@ steps:
     fr: Sortez la mangue 5 minutes à l'avance, le temps que le givre fonde, et placez les bols au congélateur.
     es: Deja el mango a temperatura ambiente 5 minutos, hasta que pierda la escarcha. Mientras, mete los cuencos en el congelador.
   - uses: [orange-juice, banana, ginger]
-    en: Put the orange juice, peeled banana and ginger in a blender, with the mango on top. Pulse to break up the pieces.
-    fr: Mettez dans un blender le jus d'orange, la banane pelée et le gingembre, puis la mangue. Mixez par à-coups pour casser les morceaux.
-    es: Pon en la batidora de vaso el zumo de naranja, el plátano pelado y el jengibre, y encima el mango. Tritura con toques cortos para romper los trozos.
+    en: Put the orange juice, peeled banana and ginger in a blender, with the mango on top, in batches if need be. Pulse to break up the pieces.
+    fr: Mettez dans un blender le jus d'orange, la banane pelée et le gingembre, puis la mangue, en plusieurs fois au besoin. Mixez par à-coups pour casser les morceaux.
+    es: Pon en la batidora de vaso el zumo de naranja, el plátano pelado y el jengibre, y encima el mango, por tandas si no cabe todo. Tritura con toques cortos para romper los trozos.
   - timers: [{en: Smoothie, fr: Smoothie, es: Triturar el mango}]
     en: Blend for 1–2 minutes, switching off to scrape the sides as needed, until as smooth and thick as soft sorbet.
     fr: Mixez 1 à 2 minutes, en arrêtant l'appareil pour racler les parois, jusqu'à obtenir la texture d'un sorbet souple.

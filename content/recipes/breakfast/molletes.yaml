@@ -55,9 +55,9 @@ steps:
     es: Añade los frijoles, el agua y el resto de la sal. Machácalos al fuego de 4 a 5 minutos, hasta tener una pasta suave que se pueda untar. Añade un chorrito de agua si empieza a pegarse.
   - uses: [baguette, butter 1/2]
     timers: [{en: Bread, fr: Pain, es: Pan}]
-    en: Cut the baguette into hand-length pieces, split them and pull out a little crumb. Spread with the remaining butter and broil on a baking sheet for 1–2 minutes, until golden.
-    fr: Coupez la baguette en tronçons, ouvrez-les et retirez un peu de mie. Tartinez-les du reste de beurre et passez-les 1 à 2 minutes sous le gril, sur une plaque, pour les dorer.
-    es: Corta la barra de pan en trozos del largo de una mano, ábrelos y quítales un poco de miga. Úntalos con la mantequilla restante y tuéstalos bajo el grill, en una bandeja, de 1 a 2 minutos, hasta que se doren.
+    en: Cut the baguette into hand-length pieces, split them and pull out a little crumb. Spread with the remaining butter and broil on a baking sheet for 1–2 minutes, until golden. If they do not all fit, broil them in batches, now and once topped.
+    fr: Coupez la baguette en tronçons, ouvrez-les et retirez un peu de mie. Tartinez-les du reste de beurre et passez-les 1 à 2 minutes sous le gril, sur une plaque, pour les dorer. S'ils ne tiennent pas tous, faites plusieurs fournées, ici comme pour les gratiner.
+    es: Corta la barra de pan en trozos del largo de una mano, ábrelos y quítales un poco de miga. Úntalos con la mantequilla restante y tuéstalos bajo el grill, en una bandeja, de 1 a 2 minutos, hasta que se doren. Si no caben todos, hazlo por tandas, también al gratinarlos.
   - uses: [mozzarella]
     timers: [{en: Cheese, fr: Fromage, es: Queso}]
     en: Spread thickly with the beans, cover with the mozzarella, which stands in for Oaxaca cheese, and broil for 3 minutes, until bubbling and spotted brown. Spoon on the pico de gallo at the table.

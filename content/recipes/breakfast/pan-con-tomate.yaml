@@ -43,9 +43,9 @@ steps:
     es: Añade la sal a la pulpa. Si suelta mucha agua, déjala en un colador mientras tuestas el pan.
   - uses: [country-bread]
     timers: [{en: Toast, fr: Pain, es: Pan}]
-    en: Slice the bread thickly and toast it in a dry grill pan over medium-high heat for 4 minutes, turning once, until crisp and browned at the edges.
-    fr: Coupez le pain en tranches épaisses et faites-le griller à sec 4 minutes dans une poêle-gril, à feu assez vif, en le retournant, jusqu'à ce qu'il soit croustillant et bruni sur les bords.
-    es: Corta el pan en rebanadas gruesas y tuéstalo en una plancha a fuego medio-alto 4 minutos, dándole la vuelta, hasta que esté crujiente y con los bordes dorados.
+    en: Slice the bread thickly and toast it in a dry grill pan over medium-high heat for 4 minutes, turning once, until crisp and browned at the edges. Work in batches if need be.
+    fr: Coupez le pain en tranches épaisses et faites-le griller à sec 4 minutes dans une poêle-gril, à feu assez vif, en le retournant, jusqu'à ce qu'il soit croustillant et bruni sur les bords. Procédez en plusieurs fois au besoin.
+    es: Corta el pan en rebanadas gruesas y tuéstalo en una plancha a fuego medio-alto 4 minutos, dándole la vuelta, hasta que esté crujiente y con los bordes dorados. Hazlo por tandas si no cabe.
   - uses: [garlic-clove, olive-oil]
     en: Rub the hot toast lightly with the garlic, spoon on the tomato and drizzle with the olive oil. Eat before the bread softens.
     fr: Frottez légèrement le pain chaud avec l'ail, couvrez de tomate et arrosez d'huile d'olive. Dégustez avant que le pain ne ramollisse.

@@ -33,9 +33,9 @@ steps:
     fr: Mélangez d'abord le yaourt, le miel et le jus de citron, car le miel durcit au contact des fruits surgelés.
     es: Mezcla primero el yogur, la miel y el zumo de limón, porque la miel se endurece al tocar la fruta congelada.
   - uses: [mixed-berries]
-    en: Take the berries straight from the freezer, choosing a pack labeled ready to eat, and pulse them to fine crumbs in a food processor.
-    fr: Vérifiez sur le sachet que les fruits rouges peuvent se consommer sans cuisson. Dès leur sortie du congélateur, réduisez-les en miettes au robot, par à-coups.
-    es: Saca los frutos rojos del congelador, comprueba en el envase que se pueden comer crudos y tritúralos a intervalos cortos en el robot de cocina hasta hacerlos migas.
+    en: Take the berries straight from the freezer, choosing a pack labeled ready to eat, and pulse them to fine crumbs in a food processor. If they would fill it more than halfway, work in batches, sharing out the yogurt mixture.
+    fr: Vérifiez sur le sachet que les fruits rouges peuvent se consommer sans cuisson. Dès leur sortie du congélateur, réduisez-les en miettes au robot, par à-coups. Si le bol doit être rempli à plus de la moitié, procédez en plusieurs fois, en répartissant le mélange au yaourt.
+    es: Saca los frutos rojos del congelador, comprueba en el envase que se pueden comer crudos y tritúralos a intervalos cortos en el robot de cocina hasta hacerlos migas. Si ocupan más de la mitad del vaso, hazlo por tandas y reparte entre ellas la mezcla de yogur.
   - timers: [{en: Frozen yogurt, fr: Yaourt glacé, es: Yogur helado}]
     en: Add the yogurt mixture and process for 1–2 minutes, scraping down the bowl, until smooth and thick. Stop before it starts to melt.
     fr: Ajoutez le yaourt sucré et mixez 1 à 2 minutes en raclant le bol, jusqu'à obtenir une glace lisse et épaisse. Arrêtez avant qu'elle ne fonde.

@@ -32,9 +32,9 @@ steps:
     en: Stir the yolks with a little over half the sugar without making foam. Slowly mix in the warm cream, strain into a pitcher and skim off any bubbles.
     fr: Mélangez les jaunes avec un peu plus de la moitié du sucre, sans les faire mousser. Versez peu à peu la crème chaude en remuant, filtrez dans un pichet et écumez.
     es: Mezcla las yemas con algo más de la mitad del azúcar sin hacer espuma. Añade poco a poco la nata caliente, cuela y retira las burbujas.
-  - en: Set shallow 12 cm (5-inch) ramekins, one per person, in a roasting pan and fill them. Pour hot water into the pan to come halfway up their sides.
-    fr: Posez des ramequins plats de 12 cm (5 po), un par personne, dans un grand plat à four et remplissez-les de crème. Versez de l'eau chaude dans le plat, jusqu'à mi-hauteur des ramequins.
-    es: Pon unas cazuelitas bajas de 12 cm (5 pulgadas), una por persona, en una fuente de horno y llénalas de crema. Vierte agua caliente en la fuente hasta media altura de las cazuelitas.
+  - en: Set shallow 12 cm (5-inch) ramekins, one per person, in a roasting pan, or more than one, and fill them. Pour hot water into the pan to come halfway up their sides.
+    fr: Posez des ramequins plats de 12 cm (5 po), un par personne, dans un grand plat à four, ou dans plusieurs, et remplissez-les de crème. Versez de l'eau chaude dans le plat, jusqu'à mi-hauteur des ramequins.
+    es: Pon unas cazuelitas bajas de 12 cm (5 pulgadas), una por persona, en una fuente de horno, o en varias, y llénalas de crema. Vierte agua caliente en la fuente hasta media altura de las cazuelitas.
   - timers: [{en: Custards, fr: Crèmes, es: Cremas}]
     en: Bake for 30–35 minutes, until set at the edges with a jelly-like quiver in the center.
     fr: Enfournez 30 à 35 minutes, jusqu'à ce que les bords soient pris et que le centre tremble comme une gelée.

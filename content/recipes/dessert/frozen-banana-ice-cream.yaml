@@ -31,9 +31,9 @@ ingredients:
 steps:
   - uses: [frozen-banana-slices]
     timers: [{en: Banana, fr: Banane, es: Atemperar el plátano}]
-    en: Tip the frozen banana into a food processor and leave for 5 minutes, until the slices come apart. Put the serving bowls in the freezer.
-    fr: Versez les rondelles de banane dans le bol d'un robot et attendez 5 minutes qu'elles se décollent. Placez les coupes au congélateur.
-    es: Pon el plátano congelado en un robot de cocina y espera 5 minutos, hasta que las rodajas se separen. Mete los cuencos en el congelador.
+    en: Tip the frozen banana into a food processor and leave for 5 minutes, until the slices come apart. If they crowd it, work in batches, sharing out the other ingredients. Put the serving bowls in the freezer.
+    fr: Versez les rondelles de banane dans le bol d'un robot et attendez 5 minutes qu'elles se décollent. Si le bol est trop plein, procédez en plusieurs fois, en répartissant les autres ingrédients. Placez les coupes au congélateur.
+    es: Pon el plátano congelado en un robot de cocina y espera 5 minutos, hasta que las rodajas se separen. Si el vaso queda muy lleno, hazlo por tandas y reparte entre ellas los demás ingredientes. Mete los cuencos en el congelador.
   - en: Pulse until the fruit looks like coarse gravel, then scrape down the sides.
     fr: Mixez par à-coups jusqu'à obtenir une grosse semoule, puis raclez les parois.
     es: Tritura a intervalos cortos hasta obtener migas gruesas y rebaña las paredes.

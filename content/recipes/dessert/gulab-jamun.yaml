@@ -17,7 +17,7 @@ picture:
 vibes: [adventurous, indulgent, cozy]
 effort: project
 servings: 6
-minutes: {active: 45, total: 170}
+minutes: {active: 55, total: 180}
 needs: [deep-frying]
 smallest: {servings: 3, because: dough}
 ingredients:
@@ -44,9 +44,10 @@ steps:
     en: Mix the milk powder, flour and baking powder and rub in the ghee. Add just enough milk to make a soft, tacky dough, without kneading. Cover for 5 minutes, until less sticky.
     fr: Mélangez le lait en poudre, la farine et la levure, puis sablez avec le ghee. Ajoutez juste assez de lait pour obtenir une pâte molle, sans pétrir. Couvrez-la et laissez-la reposer 5 minutes, le temps qu'elle colle moins.
     es: Mezcla la leche en polvo, la harina y la levadura, e incorpora el ghee con los dedos. Añade la leche justa para formar una masa blanda, sin amasar. Tápala y déjala reposar 5 minutos, hasta que se pegue menos.
-  - en: With greased palms, lightly roll balls the size of a large marble. They must be free of cracks, so dampen the dough if you see any.
-    fr: Les paumes graissées, roulez sans serrer des boulettes de la taille d'une grosse bille. Elles ne doivent avoir aucune fissure ; si vous en voyez, humectez la pâte.
-    es: Con las manos engrasadas, forma sin apretar bolitas del tamaño de una canica grande. No deben tener grietas; si las ves, humedece la masa.
+  - uses: [vegetable-oil]
+    en: With a little oil on your palms, lightly roll balls the size of a large marble and keep them under a damp cloth. They must be free of cracks, so dampen the dough if you see any.
+    fr: Les paumes légèrement huilées, roulez sans serrer des boulettes de la taille d'une grosse bille et gardez-les sous un linge humide. Elles ne doivent avoir aucune fissure ; si vous en voyez, humectez la pâte.
+    es: Con las manos untadas de aceite, forma sin apretar bolitas del tamaño de una canica grande y tápalas con un paño húmedo. No deben tener grietas; si las ves, humedece la masa.
   - uses: [vegetable-oil]
     en: Heat 5 cm (2 inches) of oil in a deep pan, no more than a third full, over medium-low heat to 145 °C (295 °F). A scrap of dough should sink, then rise slowly without coloring.
     fr: Versez 5 cm (2 po) d'huile dans une casserole haute, sans la remplir à plus du tiers, et chauffez à feu assez doux jusqu'à 145 °C (295 °F). Un petit morceau de pâte doit couler, puis remonter lentement sans colorer.

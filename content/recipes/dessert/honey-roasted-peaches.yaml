@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 10, total: 35}
 needs: [oven]
+pan: {kind: dish, cm: [23, 23]}
 ingredients:
   - {item: peach, amount: 4, prep: ripe}
   - {item: thyme-sprig, amount: 4}
@@ -30,9 +31,9 @@ ingredients:
   - {item: yogurt, amount: to serve}
 steps:
   - uses: [peach, thyme-sprig]
-    en: Heat the oven to 220 °C (425 °F). Halve and pit the peaches and fit them snugly in a baking dish, cut side up. Tuck the thyme between them.
-    fr: Préchauffez le four à 220 °C (425 °F). Ouvrez et dénoyautez les pêches, puis serrez-les dans un plat, face coupée vers le haut. Glissez le thym entre les fruits.
-    es: Precalienta el horno a 220 °C (425 °F). Parte los melocotones por la mitad, deshuésalos y colócalos bien juntos en una fuente, con el corte hacia arriba. Mete el tomillo entre ellos.
+    en: Heat the oven to 220 °C (425 °F). Halve and pit the peaches and fit them snugly in a {pan} baking dish, cut side up. Tuck the thyme between them.
+    fr: Préchauffez le four à 220 °C (425 °F). Ouvrez et dénoyautez les pêches, puis serrez-les dans un plat de {pan}, face coupée vers le haut. Glissez le thym entre les fruits.
+    es: Precalienta el horno a 220 °C (425 °F). Parte los melocotones por la mitad, deshuésalos y colócalos bien juntos en una fuente de {pan}, con el corte hacia arriba. Mete el tomillo entre ellos.
   - uses: [honey, orange-juice, cinnamon]
     en: Stir the honey, orange juice and cinnamon together and spoon over the fruit, filling the hollows.
     fr: Délayez le miel et la cannelle dans le jus d'orange et nappez-en les fruits, en remplissant les creux.

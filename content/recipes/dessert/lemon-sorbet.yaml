@@ -43,9 +43,9 @@ steps:
     fr: Placez 2 heures au congélateur, jusqu'à ce que les bords prennent, et remuez bien à la fourchette. Remettez 3 heures au congélateur, jusqu'à ce qu'il n'y ait plus de liquide.
     es: Congela 2 horas, hasta que se hielen los bordes, y remueve bien con un tenedor. Congela 3 horas más, hasta que no quede líquido.
   - timers: [{en: Sorbet blending, fr: Mixage du sorbet, es: Triturar el sorbete}]
-    en: Break into chunks and whirl in a food processor for 1 minute, until white and smooth. Work fast, so that it does not melt.
-    fr: Cassez en morceaux et mixez 1 minute au robot, jusqu'à ce que le sorbet soit blanc et lisse. Faites vite, pour qu'il ne fonde pas.
-    es: Parte el sorbete en trozos y tritúralo 1 minuto en el robot de cocina, hasta que esté blanco y fino. Date prisa para que no se derrita.
+    en: Break into chunks and whirl in a food processor for 1 minute, until white and smooth, in batches if need be. Work fast, so that it does not melt.
+    fr: Cassez en morceaux et mixez 1 minute au robot, en plusieurs fois au besoin, jusqu'à ce que le sorbet soit blanc et lisse. Faites vite, pour qu'il ne fonde pas.
+    es: Parte el sorbete en trozos y tritúralo 1 minuto en el robot de cocina, por tandas si no cabe, hasta que esté blanco y fino. Date prisa para que no se derrita.
   - timers: [{en: Sorbet firming, fr: Sorbet en bac, es: Endurecer el sorbete}]
     en: Pack into a cold tub, cover and freeze for 2 hours, until firm enough to scoop. Serve in chilled glasses.
     fr: Tassez dans un bac froid, couvrez et congelez 2 heures, jusqu'à ce que le sorbet soit assez ferme pour former des boules. Servez dans des coupes glacées.

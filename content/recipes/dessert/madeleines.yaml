@@ -43,10 +43,10 @@ steps:
     fr: Fouettez les œufs, le sucre et le zeste 2 minutes, jusqu'à ce que le mélange mousse. Incorporez la farine, la levure et le sel tamisés, puis le beurre fondu.
     es: Bate los huevos, el azúcar y la ralladura 2 minutos, hasta que espumen. Incorpora la harina, la levadura y la sal tamizadas, y después la mantequilla derretida.
   - timers: [{en: Batter, fr: Pâte au frais, es: Enfriar la masa}]
-    en: Spoon into the molds, stopping short of the rim. Refrigerate for 40 minutes, until cold and firm, which makes the hump. Meanwhile, heat the oven to 200 °C (400 °F).
-    fr: Garnissez les alvéoles sans aller jusqu'au bord. Réfrigérez 40 minutes, car c'est une pâte froide et ferme qui donne la bosse. Pendant ce temps, préchauffez le four à 200 °C (400 °F).
-    es: Llena los huecos sin llegar al borde. Enfría 40 minutos en la nevera, hasta que la masa esté firme; así sale el copete. Mientras, precalienta el horno a 200 °C (400 °F).
+    en: Spoon into the molds, stopping short of the rim. Refrigerate for 30 minutes, until cold and firm, which makes the hump. Meanwhile, heat the oven to 200 °C (400 °F).
+    fr: Garnissez les alvéoles sans aller jusqu'au bord. Réfrigérez 30 minutes, car c'est une pâte froide et ferme qui donne la bosse. Pendant ce temps, préchauffez le four à 200 °C (400 °F).
+    es: Llena los huecos sin llegar al borde. Enfría 30 minutos en la nevera, hasta que la masa esté firme; así sale el copete. Mientras, precalienta el horno a 200 °C (400 °F).
   - timers: [{en: Madeleines, fr: Madeleines, es: Madeleines}]
-    en: Bake straight from the fridge for 10–12 minutes, until the edges are golden and the humps spring back. Tip out at once and eat barely warm.
-    fr: Enfournez dès la sortie du réfrigérateur pour 10 à 12 minutes, jusqu'à ce que les bords soient dorés et la bosse souple sous le doigt. Démoulez aussitôt les madeleines et dégustez-les à peine tièdes.
-    es: Hornea las madeleines, recién sacadas de la nevera, de 10 a 12 minutos, hasta que los bordes se doren y el copete recupere la forma al tocarlo. Desmolda enseguida y tómalas apenas templadas.
+    en: Bake one pan at a time, straight from the fridge, for 10–12 minutes, until the edges are golden and the humps spring back. Tip out at once and eat barely warm.
+    fr: Enfournez un moule à la fois, dès sa sortie du réfrigérateur, pour 10 à 12 minutes, jusqu'à ce que les bords soient dorés et la bosse souple sous le doigt. Démoulez aussitôt les madeleines et dégustez-les à peine tièdes.
+    es: Hornea cada molde por separado, recién sacado de la nevera, de 10 a 12 minutos, hasta que los bordes se doren y el copete recupere la forma al tocarlo. Desmolda enseguida las madeleines y tómalas apenas templadas.

@@ -30,9 +30,9 @@ ingredients:
   - {item: cinnamon, amount: for dusting}
 steps:
   - uses: [puff-pastry, butter]
-    en: Butter a standard metal muffin pan, preferably uncoated. Roll the pastry into a thin rectangle, roll it up tightly from a short side and cut into slices 2 cm (¾ inch) thick.
-    fr: Beurrez une plaque à muffins en métal, si possible sans revêtement. Étalez la pâte en un fin rectangle, roulez-la serré par le petit côté et coupez des tronçons de 2 cm (¾ po).
-    es: Unta con mantequilla un molde metálico para magdalenas, mejor sin capa antiadherente. Estira el hojaldre en un rectángulo fino, enróllalo apretado por el lado corto y corta rodajas de 2 cm (¾ de pulgada) de grosor.
+    en: Butter a standard metal muffin pan, or more than one, preferably uncoated. Roll the pastry into a thin rectangle between sheets of parchment. Peel them off, roll it up tightly from a short side and cut into slices 2 cm (¾ inch) thick.
+    fr: Beurrez une ou plusieurs plaques à muffins en métal, si possible sans revêtement. Étalez la pâte en un fin rectangle entre deux feuilles de papier cuisson. Ôtez le papier, roulez la pâte bien serré par le petit côté et coupez des tronçons de 2 cm (¾ po).
+    es: Unta con mantequilla un molde metálico para magdalenas, o varios, mejor sin capa antiadherente. Estira el hojaldre en un rectángulo fino entre dos hojas de papel de horno. Retira el papel, enróllalo apretado por el lado corto y corta rodajas de 2 cm (¾ de pulgada) de grosor.
   - timers: [{en: Pastry, fr: Pâte au frais, es: Enfriar el hojaldre}]
     en: Set each slice in a cup, spiral up. With a wet thumb, press the center thin and ease the pastry up to the rim. Refrigerate for 30 minutes, until firm, and heat the oven to 260 °C (500 °F).
     fr: Posez chaque tronçon dans une alvéole, spirale vers le haut. Avec le pouce mouillé, amincissez le centre et faites monter la pâte jusqu'au bord. Laissez raffermir 30 minutes au frais et préchauffez le four à 260 °C (500 °F).
@@ -52,9 +52,9 @@ steps:
     fr: Incorporez les jaunes au fouet et filtrez dans un pichet. Garnissez les fonds bien froids jusqu'à 1 cm (1/2 po) du bord, car la crème gonfle.
     es: Incorpora las yemas y cuela sobre una jarra. Llena las tartaletas frías hasta 1 cm (1/2 pulgada) del borde, porque la crema sube.
   - timers: [{en: Tarts, fr: Pastéis, es: Pasteles}]
-    en: Bake high in the oven for 13–16 minutes, until the pastry is well browned and the custard is blistered with dark spots.
-    fr: Enfournez sur la grille du haut 13 à 16 minutes, jusqu'à ce que la pâte soit bien dorée et la crème tachetée de brun.
-    es: Hornea en la parte alta del horno, de 13 a 16 minutos, hasta que el hojaldre esté bien dorado y la crema tenga manchas tostadas.
+    en: Bake one pan at a time, high in the oven, for 13–16 minutes, until the pastry is well browned and the custard is blistered with dark spots.
+    fr: Enfournez une plaque à la fois, sur la grille du haut, 13 à 16 minutes, jusqu'à ce que la pâte soit bien dorée et la crème tachetée de brun.
+    es: Hornea cada molde por separado, en la parte alta del horno, de 13 a 16 minutos, hasta que el hojaldre esté bien dorado y la crema tenga manchas tostadas.
   - uses: [cinnamon]
     timers: [{en: Tarts cooling, fr: Repos des pastéis, es: Reposo de los pasteles}]
     en: Leave for 10 minutes, until the custard settles. Ease out of the pan, dust with cinnamon and eat warm.

@@ -34,9 +34,9 @@ ingredients:
   - {item: sliced-almonds, amount: 2 tbsp, prep: toasted}
 steps:
   - uses: [water, butter, sugar, salt]
-    en: Heat the oven to 200 °C (400 °F) and line a baking sheet. Melt the butter in the water with the sugar and salt over medium heat, and bring just to a boil.
-    fr: Préchauffez le four à 200 °C (400 °F) et couvrez une plaque de papier cuisson. Faites fondre le beurre dans l'eau avec le sucre et le sel, à feu moyen, et portez juste à ébullition.
-    es: Precalienta el horno a 200 °C (400 °F) y forra una bandeja. Derrite la mantequilla en el agua con el azúcar y la sal a fuego medio, y espera a que rompa a hervir.
+    en: Heat the oven to 200 °C (400 °F) and line a large baking sheet, or more than one. Melt the butter in the water with the sugar and salt over medium heat, and bring just to a boil.
+    fr: Préchauffez le four à 200 °C (400 °F) et couvrez une ou plusieurs grandes plaques de papier cuisson. Faites fondre le beurre dans l'eau avec le sucre et le sel, à feu moyen, et portez juste à ébullition.
+    es: Precalienta el horno a 200 °C (400 °F) y forra una bandeja grande, o varias. Derrite la mantequilla en el agua con el azúcar y la sal a fuego medio, y espera a que rompa a hervir.
   - uses: [flour]
     timers: [{en: Dough, fr: Pâte sur le feu, es: Secar la masa}, {en: Dough cooling, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Off the heat, beat in all the flour. Return to the heat and stir for 2 minutes, until it forms a ball and films the pan. Cool in a bowl for 5 minutes, until just warm.
@@ -47,13 +47,13 @@ steps:
     fr: Incorporez l'œuf petit à petit, en battant. Arrêtez dès que la pâte brille et retombe de la cuillère en pointe, même s'il reste un peu d'œuf.
     es: Incorpora el huevo poco a poco, batiendo. Deja de añadirlo en cuanto la masa brille y cuelgue de la cuchara en pico, aunque sobre algo de huevo.
   - timers: [{en: Puffs, fr: Choux, es: Profiteroles}]
-    en: Pipe walnut-sized mounds well apart and flatten the tips with a wet finger. Bake for 25–28 minutes without opening the door, until deep golden and firm.
-    fr: Dressez à la poche des choux gros comme une noix, bien espacés, et aplatissez leur pointe avec un doigt mouillé. Enfournez 25 à 28 minutes sans ouvrir, jusqu'à ce qu'ils soient fermes et bien dorés.
-    es: Forma con la manga montoncitos del tamaño de una nuez, bien separados, y aplana las puntas con el dedo mojado. Hornea de 25 a 28 minutos sin abrir el horno, hasta que estén firmes y bien dorados.
+    en: Pipe walnut-sized mounds well apart and flatten the tips with a wet finger. Bake a sheet at a time for 25–28 minutes without opening the door, until deep golden and firm.
+    fr: Dressez à la poche des choux gros comme une noix, bien espacés, et aplatissez leur pointe avec un doigt mouillé. Enfournez plaque par plaque 25 à 28 minutes sans ouvrir, jusqu'à ce qu'ils soient fermes et bien dorés.
+    es: Forma con la manga montoncitos del tamaño de una nuez, bien separados, y aplana las puntas con el dedo mojado. Hornea cada bandeja por separado de 25 a 28 minutos sin abrir el horno, hasta que estén firmes y bien dorados.
   - timers: [{en: Puffs drying, fr: Séchage des choux, es: Secado de los profiteroles}, {en: Puffs cooling, fr: Choux sur grille, es: Profiteroles en rejilla}]
-    en: Pierce each puff and leave in the switched-off oven, door ajar, for 10 minutes to dry out. Move to a rack for 20 minutes, until cold.
-    fr: Percez chaque chou et laissez sécher 10 minutes dans le four éteint, porte entrouverte. Posez ensuite les choux 20 minutes sur une grille, jusqu'à complet refroidissement.
-    es: Pincha los profiteroles y déjalos secar 10 minutos en el horno apagado y entreabierto. Pásalos a una rejilla 20 minutos, hasta que se enfríen.
+    en: Once all are baked, pierce each puff and leave in the switched-off oven, door ajar, for 10 minutes to dry out. Move to a rack for 20 minutes, until cold.
+    fr: Une fois tous les choux cuits, percez-les et laissez-les sécher 10 minutes dans le four éteint, porte entrouverte. Posez-les ensuite 20 minutes sur une grille, jusqu'à complet refroidissement.
+    es: Una vez horneados todos los profiteroles, pínchalos y déjalos secar 10 minutos en el horno apagado y entreabierto. Pásalos a una rejilla 20 minutos, hasta que se enfríen.
   - uses: [heavy-cream, dark-chocolate]
     en: Bring the cream to a simmer, pour it over the chocolate and let it soften, then stir from the center until glossy.
     fr: Portez la crème à frémissement, versez-la sur le chocolat et attendez qu'il ramollisse, puis lissez en partant du centre.

@@ -37,9 +37,9 @@ steps:
     fr: Fouettez la farine de riz, le sucre et l'eau dans un bol en verre. Couvrez sans fermer hermétiquement et passez 1 minute au micro-ondes à pleine puissance, jusqu'à ce que la pâte commence à prendre. Remuez à la spatule mouillée.
     es: Bate la harina de arroz, el azúcar y el agua en un bol de cristal. Tapa sin cerrar del todo y cuece 1 minuto en el microondas a máxima potencia, hasta que empiece a cuajar. Remueve con una espátula mojada.
   - timers: [{en: Mochi, fr: Mochi, es: Mochi}]
-    en: Microwave for 60–90 seconds more, until puffed and slightly translucent with no milky patches. Beat until glossy and elastic.
-    fr: Remettez 60 à 90 secondes au micro-ondes, jusqu'à ce que la pâte soit gonflée, un peu translucide et sans trace laiteuse. Battez-la pour la rendre brillante et élastique.
-    es: Cuece de 60 a 90 segundos más, hasta que la masa se hinche y esté algo translúcida, sin zonas lechosas. Trabájala hasta que quede brillante y elástica.
+    en: Microwave for 60–90 seconds more, until puffed and slightly translucent with no milky patches. A big batch takes longer, and a small one less time. Beat until glossy and elastic.
+    fr: Remettez 60 à 90 secondes au micro-ondes, jusqu'à ce que la pâte soit gonflée, un peu translucide et sans trace laiteuse. Comptez plus de temps pour une grande quantité, moins pour une petite. Battez la pâte pour la rendre brillante et élastique.
+    es: Cuece de 60 a 90 segundos más, hasta que la masa se hinche y esté algo translúcida, sin zonas lechosas. Si haces mucha cantidad tardará más, y si haces poca, menos. Trabájala hasta que quede brillante y elástica.
   - uses: [cornstarch]
     timers: [{en: Mochi cooling, fr: Repos du mochi, es: Reposo del mochi}]
     en: Scrape onto a tray thickly dusted with cornstarch and dust the top. Wait 5 minutes, until you can handle it, then cut a piece for each strawberry and stretch into palm-sized rounds.

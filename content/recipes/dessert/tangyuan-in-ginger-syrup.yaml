@@ -51,9 +51,9 @@ steps:
     en: Boil the reserved water and stir half of it into the rice flour. Let the rest cool a little, then knead in enough to make a smooth dough as soft as an earlobe.
     fr: Faites bouillir l'eau réservée et mêlez-en la moitié à la farine de riz. Laissez tiédir l'autre moitié, puis incorporez-en juste assez, en pétrissant, pour obtenir une pâte lisse et très souple.
     es: Hierve el agua reservada y mezcla la mitad con la harina de arroz. Deja templar la otra mitad y añade, amasando, la necesaria para lograr una masa lisa y blanda como el lóbulo de la oreja.
-  - en: Cut a piece of dough for each ball of filling and keep them under a damp cloth. Press each into a cup, tuck in the filling, close and roll until no cracks show. Meanwhile, put water on to boil.
-    fr: Coupez autant de morceaux de pâte que de billes et gardez-les sous un linge humide. Creusez chacun, glissez-y la farce, refermez et roulez sans laisser de fissure. Mettez de l'eau à bouillir entre-temps.
-    es: Corta tantos trozos de masa como bolitas de relleno y tápalos con un paño húmedo. Ahueca cada uno, mete el relleno, cierra y bolea hasta que no se vean grietas. Entretanto, pon agua a hervir.
+  - en: Cut a piece of dough for each ball of filling and keep them under a damp cloth. Press each into a cup, tuck in the filling, close and roll until no cracks show. Set them apart on parchment and cover them too. Meanwhile, put water on to boil.
+    fr: Coupez autant de morceaux de pâte que de billes et gardez-les sous un linge humide. Creusez chacun, glissez-y la farce, refermez et roulez sans laisser de fissure. Espacez les boules sur du papier cuisson et couvrez-les aussi. Mettez de l'eau à bouillir entre-temps.
+    es: Corta tantos trozos de masa como bolitas de relleno y tápalos con un paño húmedo. Ahueca cada uno, mete el relleno, cierra y bolea hasta que no se vean grietas. Deja las bolas separadas sobre papel de horno y tápalas también. Entretanto, pon agua a hervir.
   - timers: [{en: Dumplings, fr: Tangyuan, es: Tangyuan}]
     en: Slip them into a large pot of boiling water and stir gently. Simmer over medium heat for 5–6 minutes, until they have floated up and swollen.
     fr: Plongez les tangyuan dans une grande casserole d'eau bouillante et remuez doucement. Laissez frémir 5 à 6 minutes à feu moyen, jusqu'à ce qu'ils flottent et aient gonflé.

@@ -28,9 +28,9 @@ ingredients:
   - {item: sour-cream, amount: to serve}
 steps:
   - uses: [puff-pastry, apple]
-    en: Roll out the pastry, cut a round a little wider than your skillet, prick it and refrigerate. Peel, quarter and core the apples, choosing a firm kind such as Braeburn.
-    fr: Étalez la pâte, découpez un disque un peu plus large que la poêle, piquez-le et gardez-le au frais. Épluchez des pommes fermes, des reinettes par exemple, coupez-les en quartiers et ôtez le cœur.
-    es: Estira el hojaldre, corta un disco algo más ancho que la sartén, pínchalo y guárdalo en la nevera. Pela unas manzanas firmes, como las golden, córtalas en cuartos y quítales el corazón.
+    en: Roll out the pastry between sheets of parchment, cut a round a little wider than your skillet, prick it and refrigerate. Peel, quarter and core the apples, choosing a firm kind such as Braeburn.
+    fr: Étalez la pâte entre deux feuilles de papier cuisson, découpez un disque un peu plus large que la poêle, piquez-le et gardez-le au frais. Épluchez des pommes fermes, des reinettes par exemple, coupez-les en quartiers et ôtez le cœur.
+    es: Estira el hojaldre entre dos hojas de papel de horno, corta un disco algo más ancho que la sartén, pínchalo y guárdalo en la nevera. Pela unas manzanas firmes, como las golden, córtalas en cuartos y quítales el corazón.
   - uses: [sugar, water, butter, salt]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
     en: In a {pan} ovenproof skillet, cook the sugar and water over medium heat for 7–9 minutes without stirring, until amber. Off the heat, stir in the butter and salt; it will spit.

@@ -32,9 +32,9 @@ ingredients:
 steps:
   - uses: [milk, sugar 1/2, cinnamon-stick, lemon-zest]
     timers: [{en: Milk, fr: Lait, es: Infusionar la leche}]
-    en: Warm the milk with half the sugar, the cinnamon stick and the lemon zest over medium heat until it steams. Pour into a wide dish and leave for 8 minutes, until fragrant and just warm.
-    fr: Chauffez le lait à feu moyen avec la moitié du sucre, le bâton de cannelle et le zeste, jusqu'à ce qu'il fume. Versez dans un grand plat et laissez infuser 8 minutes, le temps que le lait tiédisse.
-    es: Calienta la leche a fuego medio con la mitad del azúcar, la rama de canela y la ralladura hasta que humee. Pásala a una fuente amplia y déjala infusionar 8 minutos, hasta que se temple.
+    en: Warm the milk with half the sugar, the cinnamon stick and the lemon zest over medium heat until it steams. Pour into a wide dish, or more than one, and leave for 8 minutes, until fragrant and just warm.
+    fr: Chauffez le lait à feu moyen avec la moitié du sucre, le bâton de cannelle et le zeste, jusqu'à ce qu'il fume. Versez dans un grand plat, ou dans plusieurs, et laissez infuser 8 minutes, le temps que le lait tiédisse.
+    es: Calienta la leche a fuego medio con la mitad del azúcar, la rama de canela y la ralladura hasta que humee. Pásala a una fuente amplia, o a varias, y déjala infusionar 8 minutos, hasta que se temple.
   - uses: [baguette]
     timers: [{en: Bread soaking, fr: Trempage du pain, es: Pan en remojo}]
     en: Cut the baguette on the diagonal into thumb-thick slices. Soak them in the milk for 8 minutes, turning once, until heavy and soft right through.

@@ -49,9 +49,9 @@ steps:
     fr: Pendant ce temps, plongez les pommes de terre et les œufs 12 minutes dans l'eau bouillante salée, jusqu'à ce que les pommes de terre soient tendres et les œufs durs. Égouttez et couvrez les pommes de terre. Refroidissez et écalez les œufs.
     es: Mientras, cuece las patatas y los huevos 12 minutos en agua hirviendo con sal, hasta que las patatas estén tiernas y los huevos, duros. Escúrrelo todo y tapa las patatas; enfría los huevos y pélalos.
   - uses: [bread-slice, evaporated-milk, pecans]
-    en: Soak the bread, without its crusts, in the evaporated milk. Blend with the pecans and half the poaching stock to a smooth cream.
-    fr: Faites tremper le pain sans sa croûte dans le lait concentré. Mixez avec les noix de pécan et la moitié du bouillon, jusqu'à obtenir une crème lisse.
-    es: Remoja el pan sin corteza en la leche evaporada. Tritúralo con las pecanas y la mitad del caldo hasta tener una crema fina.
+    en: Soak the bread, without its crusts, in the evaporated milk. Blend with the pecans and half the poaching stock to a smooth cream, in batches if need be.
+    fr: Faites tremper le pain sans sa croûte dans le lait concentré. Mixez avec les noix de pécan et la moitié du bouillon, jusqu'à obtenir une crème lisse. Procédez en plusieurs fois au besoin.
+    es: Remoja el pan sin corteza en la leche evaporada. Tritúralo con las pecanas y la mitad del caldo hasta tener una crema fina, por tandas si no cabe.
   - uses: [vegetable-oil, red-onion, garlic-clove, aji-amarillo-paste]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}, {en: Ají, fr: Ail et ají amarillo, es: Ají}]
     en: Soften the onion in the oil in a deep pan over medium heat for 7 minutes. Add the garlic and ají amarillo and fry for 4 minutes, until the oil separates.

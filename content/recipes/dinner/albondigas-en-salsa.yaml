@@ -20,9 +20,10 @@ alsoFor: [lunch]
 vibes: [comforting, cozy]
 effort: medium
 servings: 4
-minutes: {active: 45, total: 70}
+minutes: {active: 50, total: 75}
 needs: [blender]
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: bread-slice, amount: 2, prep: torn}
   - {item: milk, amount: 60 ml}
@@ -47,9 +48,9 @@ steps:
     es: Empapa las rebanadas de pan en la leche y aplástalas hasta formar una pasta. Añade la carne de ternera y la de cerdo, el huevo, el ajo, el perejil y la mayor parte de la sal, y mezcla con las manos sin amasar.
   - uses: [flour, olive-oil]
     timers: [{en: Browning meatballs, fr: Coloration des boulettes, es: Dorar albóndigas}]
-    en: Shape walnut-sized balls and roll them in the flour. Fry in the oil in a wide pot over medium-high heat, in batches, for 5 minutes, until golden all over. Lift out.
-    fr: Formez des boulettes de la taille d'une noix et roulez-les dans la farine. Faites-les dorer 5 minutes de tous côtés dans une sauteuse, avec l'huile, à feu assez vif et en plusieurs fois. Réservez.
-    es: Forma bolas del tamaño de una nuez y pásalas por la harina. En una cazuela ancha, fríelas en el aceite a fuego medio-alto, 5 minutos por tanda, hasta que se doren. Resérvalas.
+    en: Shape walnut-sized balls and roll them in the flour. Fry in the oil in a {pan} pot over medium-high heat, in batches, for 5 minutes, until golden all over. Lift out.
+    fr: Formez des boulettes de la taille d'une noix et roulez-les dans la farine. Faites-les dorer 5 minutes de tous côtés dans une sauteuse de {pan}, avec l'huile, à feu assez vif et en plusieurs fois. Réservez.
+    es: Forma bolas del tamaño de una nuez y pásalas por la harina. En una cazuela de {pan}, fríelas en el aceite a fuego medio-alto, 5 minutos por tanda, hasta que se doren. Resérvalas.
   - uses: [onion, carrot, salt 1/3]
     timers: [{en: Onions, fr: Oignons, es: Sofrito}]
     en: In the same oil, cook the onions and carrots with the remaining salt over medium heat for 10 minutes, until soft and well colored.
@@ -57,9 +58,9 @@ steps:
     es: En el mismo aceite, pocha las cebollas y las zanahorias con el resto de la sal 10 minutos a fuego medio, hasta que estén blandas y doradas.
   - uses: [white-wine, chicken-stock]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
-    en: Add the wine and boil it down by half. Add the stock and simmer for 5 minutes, until the carrots crush easily, then blend smooth.
-    fr: Versez le vin et faites-le réduire de moitié. Ajoutez le bouillon, laissez frémir 5 minutes, jusqu'à ce que les carottes s'écrasent facilement, puis mixez finement.
-    es: Vierte el vino y redúcelo a la mitad. Añade el caldo, cuece 5 minutos, hasta que la zanahoria se aplaste fácilmente, y tritura hasta obtener una salsa fina.
+    en: Add the wine and boil it down by half. Add the stock and simmer for 5 minutes, until the carrots crush easily, then blend smooth. If you use a jar blender, vent the lid and work in batches if need be.
+    fr: Versez le vin et faites-le réduire de moitié. Ajoutez le bouillon, laissez frémir 5 minutes, jusqu'à ce que les carottes s'écrasent facilement, puis mixez finement. Au blender, laissez la vapeur s'échapper et procédez en plusieurs fois au besoin.
+    es: Vierte el vino y redúcelo a la mitad. Añade el caldo, cuece 5 minutos, hasta que la zanahoria se aplaste fácilmente, y tritura hasta obtener una salsa fina. Si usas batidora de vaso, deja la tapa entreabierta y hazlo por tandas si no cabe.
   - uses: [peas, baguette]
     timers: [{en: Meatballs in sauce, fr: Boulettes en sauce, es: Albóndigas en salsa}]
     en: Return the meatballs with the peas. Simmer, half covered, over low heat for 12 minutes, shaking the pot now and then, until they reach 71 °C (160 °F) inside. Serve with the baguette for the sauce.

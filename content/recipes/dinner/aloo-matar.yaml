@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 30}
 needs: []
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 900 ml}
@@ -39,9 +40,9 @@ steps:
     fr: Portez le riz à ébullition avec un peu plus de la moitié de l'eau. Couvrez et cuisez 15 minutes à feu doux, jusqu'à absorption, en ajoutant un peu d'eau si le riz sèche trop vite. Gardez à couvert hors du feu. Préparez le curry pendant ce temps.
     es: Lleva a ebullición el arroz con algo más de la mitad del agua. Tapa y cuece 15 minutos a fuego suave, hasta que el arroz la absorba; añade un chorrito más si se seca antes de tiempo. Déjalo tapado fuera del fuego. Mientras, haz el curry.
   - uses: [vegetable-oil, cumin-seeds, ginger, turmeric, garam-masala]
-    en: Heat the oil in a wide pan over medium heat. Sizzle the cumin until it darkens, then stir in the ginger, turmeric and garam masala.
-    fr: Chauffez l'huile à feu moyen dans une sauteuse. Faites-y grésiller le cumin jusqu'à ce qu'il fonce, puis ajoutez le gingembre, le curcuma et le garam masala.
-    es: Calienta el aceite a fuego medio en una cazuela ancha. Fríe el comino hasta que se oscurezca y añade el jengibre, la cúrcuma y el garam masala.
+    en: Heat the oil in a {pan} sauté pan over medium heat. Sizzle the cumin until it darkens, then stir in the ginger, turmeric and garam masala.
+    fr: Chauffez l'huile à feu moyen dans une sauteuse de {pan}. Faites-y grésiller le cumin jusqu'à ce qu'il fonce, puis ajoutez le gingembre, le curcuma et le garam masala.
+    es: Calienta el aceite a fuego medio en una cazuela de {pan}. Fríe el comino hasta que se oscurezca y añade el jengibre, la cúrcuma y el garam masala.
   - uses: [new-potato, water 2/5, salt]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Add the potatoes, the remaining water and the salt. Cover and boil for 10 minutes, until tender, topping up if the pan runs dry.

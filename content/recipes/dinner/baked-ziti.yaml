@@ -39,9 +39,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion, garlic-clove, dried-oregano, passata, salt]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}, {en: Sauce, fr: Sauce, es: Salsa}]
-    en: Heat the oven to 200 °C (400 °F) and put a pot of salted water on to boil. Soften the onion in the oil over medium heat for 5 minutes. Add the garlic, oregano, passata and some salt and simmer for 12 minutes, until slightly thickened.
-    fr: Préchauffez le four à 200 °C (400 °F) et mettez de l'eau salée à bouillir. Faites fondre l'oignon 5 minutes à feu moyen dans l'huile. Ajoutez l'ail, l'origan et le coulis, salez et laissez épaissir 12 minutes.
-    es: Precalienta el horno a 200 °C (400 °F) y pon a hervir una olla de agua con sal. Pocha la cebolla 5 minutos a fuego medio en el aceite. Añade el ajo, el orégano, el tomate y sal y cuece 12 minutos, hasta que la salsa espese un poco.
+    en: Heat the oven to 200 °C (400 °F) and put a large pot of salted water on to boil. In another large pot, soften the onion in the oil over medium heat for 5 minutes. Add the garlic, oregano, passata and some salt and simmer for 12 minutes, until slightly thickened.
+    fr: Préchauffez le four à 200 °C (400 °F) et mettez de l'eau salée à bouillir. Dans une grande cocotte, faites fondre l'oignon 5 minutes à feu moyen dans l'huile. Ajoutez l'ail, l'origan et le coulis, salez et laissez épaissir 12 minutes.
+    es: Precalienta el horno a 200 °C (400 °F) y pon a hervir una olla de agua con sal. En una cazuela grande, pocha la cebolla 5 minutos a fuego medio en el aceite. Añade el ajo, el orégano, el tomate y sal y cuece 12 minutos, hasta que la salsa espese un poco.
   - uses: [penne, salt]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Meanwhile, boil the pasta, penne or ziti, in the salted water for 8 minutes, until still quite firm. Drain and stir into the sauce.

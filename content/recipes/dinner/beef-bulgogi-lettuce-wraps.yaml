@@ -25,7 +25,7 @@ picture:
 vibes: [fresh, light]
 effort: medium
 servings: 4
-minutes: {active: 30, total: 40}
+minutes: {active: 40, total: 45}
 needs: []
 ingredients:
   - {item: pear, amount: 1/2, prep: peeled-grated}

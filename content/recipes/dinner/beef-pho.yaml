@@ -48,9 +48,9 @@ ingredients:
 steps:
   - uses: [beef-bones, stewing-beef]
     timers: [{en: Blanching bones, fr: Blanchiment des os, es: Escaldar huesos}]
-    en: Cover the bones and the whole piece of chuck with cold water in a stockpot and boil hard for 5 minutes, until the scum rises. Drain, rinse every piece and wash the pot; this keeps the broth clear.
-    fr: Dans une marmite, couvrez d'eau froide les os et le paleron, laissé en un seul morceau, et faites bouillir 5 minutes à gros bouillons, jusqu'à ce que l'écume monte. Égouttez, rincez chaque morceau et lavez la marmite ; le bouillon restera limpide.
-    es: Cubre de agua fría los huesos y la aguja entera en una olla alta y hierve a borbotones 5 minutos, hasta que suba la espuma. Escurre, enjuaga cada pieza y lava la olla; así el caldo saldrá claro.
+    en: Cover the bones and the whole piece of chuck with cold water in a large stockpot, or more than one, and boil hard for 5 minutes, until the scum rises. Drain, rinse every piece and wash the pot; this keeps the broth clear.
+    fr: Dans une ou plusieurs grandes marmites, couvrez d'eau froide les os et le paleron, laissé en un seul morceau, et faites bouillir 5 minutes à gros bouillons, jusqu'à ce que l'écume monte. Égouttez, rincez chaque morceau et lavez la marmite ; le bouillon restera limpide.
+    es: Cubre de agua fría los huesos y la aguja entera en una olla grande y alta, o en varias, y hierve a borbotones 5 minutos, hasta que suba la espuma. Escurre, enjuaga cada pieza y lava la olla; así el caldo saldrá claro.
   - uses: [onion, ginger]
     timers: [{en: Onions and ginger, fr: Oignons et gingembre, es: Cebolla y jengibre}]
     en: Char the onions and ginger under a hot broiler for 12–15 minutes, turning, until blackened in places. Rub off any loose burnt skin.

@@ -38,9 +38,9 @@ ingredients:
 steps:
   - uses: [sirloin, salt, black-pepper, vegetable-oil]
     timers: [{en: Beef, fr: Bœuf, es: Ternera}]
-    en: Put a pot of salted water on to boil. Season the beef and sear it in the oil in a {pan} skillet over high heat for 3 minutes, until browned outside, in batches if crowded. Move it to a plate.
-    fr: Mettez une casserole d'eau salée à bouillir. Assaisonnez le bœuf. Dans une poêle de {pan}, saisissez-le dans l'huile 3 minutes à feu vif, en plusieurs fois au besoin, jusqu'à ce qu'il soit doré. Réservez.
-    es: Pon a hervir una olla de agua con sal. Salpimienta la ternera y dórala con el aceite en una sartén de {pan}, 3 minutos a fuego fuerte, por tandas si hace falta. Pásala a un plato.
+    en: Put a pot of salted water on to boil. Season the beef, bought ready cut to save time, and sear it in the oil in a {pan} skillet over high heat for 3 minutes, until browned outside, in batches if crowded. Move it to a plate.
+    fr: Mettez une casserole d'eau salée à bouillir. Assaisonnez le bœuf, acheté déjà émincé pour gagner du temps. Dans une poêle de {pan}, saisissez-le dans l'huile 3 minutes à feu vif, en plusieurs fois au besoin, jusqu'à ce qu'il soit doré. Réservez.
+    es: Pon a hervir una olla de agua con sal. Salpimienta la ternera, comprada ya en tiras para ahorrar tiempo, y dórala con el aceite en una sartén de {pan}, 3 minutos a fuego fuerte, por tandas si hace falta. Pásala a un plato.
   - uses: [butter, mushroom, onion]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
     en: Melt the butter in the skillet over medium-high heat and cook the mushrooms and onion for 7 minutes, until dry and golden.

@@ -22,6 +22,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
 needs: []
+pan: {kind: skillet, cm: [24]}
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}
@@ -38,9 +39,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion, green-bell-pepper]
     timers: [{en: Vegetables, fr: Légumes, es: Sofrito}]
-    en: Heat the oil in a pot over medium-high heat. Cook the onion and bell pepper for 5 minutes, until soft.
-    fr: Chauffez l'huile à feu assez vif dans une cocotte. Faites-y fondre l'oignon et le poivron 5 minutes.
-    es: Calienta el aceite a fuego medio-alto en una olla. Sofríe la cebolla y el pimiento 5 minutos, hasta que estén tiernos.
+    en: Heat the oil in a {pan} pot over medium-high heat. Cook the onion and bell pepper for 5 minutes, until soft.
+    fr: Chauffez l'huile à feu assez vif dans une cocotte de {pan}. Faites-y fondre l'oignon et le poivron 5 minutes.
+    es: Calienta el aceite a fuego medio-alto en una olla de {pan}. Sofríe la cebolla y el pimiento 5 minutos, hasta que estén tiernos.
   - uses: [ground-cumin, smoked-paprika, garlic-powder, black-beans, water, salt]
     timers: [{en: Soup, fr: Soupe, es: Sopa}]
     en: Stir in the cumin, paprika and garlic powder, then the beans, water and salt. Cover, bring to a boil and simmer for 8 minutes, until the beans are very soft.

@@ -39,9 +39,9 @@ ingredients:
 steps:
   - uses: [veal-shoulder, water, onion, carrot, bay-leaf, thyme-sprig, salt]
     timers: [{en: Veal, fr: Veau, es: Ternera}]
-    en: Just cover the veal with cold water, bring to a simmer and skim well. Add the onion, carrots, herbs and some salt. Cover and simmer gently for 90 minutes, until tender, topping up as needed.
-    fr: Couvrez le veau d'eau froide à hauteur, portez à frémissement et écumez. Ajoutez l'oignon, les carottes et les herbes, puis salez. Laissez frémir 90 minutes à couvert, jusqu'à ce que la viande soit fondante, en rajoutant de l'eau au besoin.
-    es: Pon la ternera en una cazuela con el agua fría justa para cubrirla, llévala a un hervor suave y retira la espuma. Añade la cebolla, las zanahorias, el laurel, el tomillo y sal. Tapa y cuece a fuego suave 90 minutos, hasta que la carne esté tierna, reponiendo agua si hace falta.
+    en: In a large pot, just cover the veal with cold water, bring to a simmer and skim well. Add the onion, carrots, herbs and some salt. Cover and simmer gently for 90 minutes, until tender, topping up as needed.
+    fr: Dans une grande cocotte, couvrez le veau d'eau froide à hauteur, portez à frémissement et écumez. Ajoutez l'oignon, les carottes et les herbes, puis salez. Laissez frémir 90 minutes à couvert, jusqu'à ce que la viande soit fondante, en rajoutant de l'eau au besoin.
+    es: Pon la ternera en una cazuela grande con el agua fría justa para cubrirla, llévala a un hervor suave y retira la espuma. Añade la cebolla, las zanahorias, el laurel, el tomillo y sal. Tapa y cuece a fuego suave 90 minutos, hasta que la carne esté tierna, reponiendo agua si hace falta.
   - uses: [rice, salt]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: When the veal is tender, boil the rice in salted water for 13 minutes, until cooked through. Drain and cover.

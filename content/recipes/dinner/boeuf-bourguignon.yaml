@@ -23,6 +23,7 @@ servings: 6
 minutes: {active: 60, total: 240}
 needs: [oven]
 smallest: {servings: 4, because: simmer}
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: lardons, amount: 200 g}
   - {item: stewing-beef, amount: 1.5 kg, prep: in-chunks}
@@ -45,9 +46,9 @@ ingredients:
 steps:
   - uses: [lardons]
     timers: [{en: Bacon, fr: Lardons, es: Beicon}]
-    en: Heat the oven to 160 °C (325 °F). In a large Dutch oven over medium heat, render the bacon for 6 minutes, until golden. Lift it out, leaving the fat.
-    fr: Préchauffez le four à 160 °C (325 °F). Dans une grande cocotte, faites dorer les lardons 6 minutes à feu moyen. Retirez-les en laissant le gras.
-    es: Precalienta el horno a 160 °C (325 °F). En una cazuela grande de hierro, dora el beicon 6 minutos a fuego medio. Sácalo y deja la grasa.
+    en: Heat the oven to 160 °C (325 °F). In a {pan} Dutch oven over medium heat, render the bacon for 6 minutes, until golden. Lift it out, leaving the fat.
+    fr: Préchauffez le four à 160 °C (325 °F). Dans une cocotte de {pan}, faites dorer les lardons 6 minutes à feu moyen. Retirez-les en laissant le gras.
+    es: Precalienta el horno a 160 °C (325 °F). En una cazuela de hierro de {pan}, dora el beicon 6 minutos a fuego medio. Sácalo y deja la grasa.
   - uses: [stewing-beef, salt 3/4, vegetable-oil]
     timers: [{en: Browning beef, fr: Coloration du bœuf, es: Dorar la carne}]
     en: Dry the beef and season it with most of the salt. Add the oil, raise the heat and brown the meat in roomy batches for 7 minutes each, until mahogany on all sides. Set it with the bacon.

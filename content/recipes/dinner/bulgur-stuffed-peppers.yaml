@@ -46,13 +46,13 @@ ingredients:
   - {item: pine-nuts, amount: 30 g, prep: toasted}
 steps:
   - uses: [red-bell-pepper, olive-oil 1/3, salt 1/3]
-    en: Heat the oven to 220 °C (425 °F). Pull the seeds from the peppers, leaving the stems so that they hold their shape. Rub with a little of the oil and salt and lay cut side down on a baking sheet.
-    fr: Préchauffez le four à 220 °C (425 °F). Épépinez les poivrons en gardant la queue, pour qu'ils se tiennent. Frottez-les d'un peu d'huile et de sel et posez-les sur une plaque, côté coupé dessous.
-    es: Precalienta el horno a 220 °C (425 °F). Quita las semillas a los pimientos y déjales el rabito para que no pierdan la forma. Úntalos con parte del aceite y de la sal y ponlos con el corte hacia abajo en una bandeja.
+    en: Heat the oven to 220 °C (425 °F). Pull the seeds from the peppers, leaving the stems so that they hold their shape. Rub with a little of the oil and salt and lay cut side down on a large baking sheet, or more than one.
+    fr: Préchauffez le four à 220 °C (425 °F). Épépinez les poivrons en gardant la queue, pour qu'ils se tiennent. Frottez-les d'un peu d'huile et de sel et posez-les sur une ou plusieurs grandes plaques, côté coupé dessous.
+    es: Precalienta el horno a 220 °C (425 °F). Quita las semillas a los pimientos y déjales el rabito para que no pierdan la forma. Úntalos con parte del aceite y de la sal y ponlos con el corte hacia abajo en una bandeja grande, o en varias.
   - timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
-    en: Roast for 25 minutes, until tender and blistered but not collapsed. Make the filling while they cook.
-    fr: Enfournez 25 minutes, jusqu'à ce que les poivrons soient tendres et cloqués, sans s'affaisser. Préparez la farce pendant la cuisson.
-    es: Ásalos 25 minutos, hasta que estén tiernos y con la piel tostada, pero sin perder la forma. Mientras, prepara el relleno.
+    en: Roast for 25 minutes, until tender and blistered but not collapsed. If you use several sheets, swap them partway through. Make the filling while the peppers cook.
+    fr: Enfournez 25 minutes, jusqu'à ce que les poivrons soient tendres et cloqués, sans s'affaisser. S'il y a plusieurs plaques, intervertissez-les en cours de cuisson. Préparez la farce pendant ce temps.
+    es: Ásalos 25 minutos, hasta que estén tiernos y con la piel tostada, pero sin perder la forma. Si usas varias bandejas, intercámbialas durante la cocción. Mientras, prepara el relleno.
   - uses: [olive-oil 2/3, onion, tomato-paste, allspice]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Soften the onion in the remaining oil in a saucepan over medium heat for 6 minutes, until translucent. Stir in the tomato paste and allspice.

@@ -69,9 +69,9 @@ steps:
     fr: Faites tiédir le reste de l'eau, du sucre et de la sauce nuoc-mâm, jusqu'à dissolution. Hors du feu, ajoutez le jus de citron vert, le reste d'ail et les piments. Le bouillon doit être assez doux pour se boire tel quel.
     es: Templa el resto del agua, del azúcar y de la salsa de pescado hasta que el azúcar se disuelva. Fuera del fuego, añade el zumo de lima, el ajo restante y las guindillas. El caldo debe quedar lo bastante suave como para beberlo.
   - timers: [{en: Pork, fr: Porc, es: Cerdo}]
-    en: Heat a grill or the broiler to high. Flatten walnut-sized balls of the ground pork into patties. Grill them and the belly for 8–10 minutes, turning halfway, until charred at the edges and at 71 °C (160 °F).
-    fr: Chauffez fortement le barbecue ou le gril du four. Aplatissez en palets des boulettes de porc haché grosses comme une noix. Grillez-les avec la poitrine 8 à 10 minutes en les retournant à mi-cuisson, jusqu'à ce que les bords brunissent et que le cœur soit à 71 °C (160 °F).
-    es: Calienta al máximo la parrilla o el grill. Forma bolas de carne picada del tamaño de una nuez y aplástalas. Ásalas con la panceta de 8 a 10 minutos, dándoles la vuelta a media cocción, hasta que los bordes se tuesten y la carne alcance 71 °C (160 °F).
+    en: Heat a grill or the broiler to high. Flatten walnut-sized balls of the ground pork into patties. Grill them and the belly, in batches if need be, for 8–10 minutes, turning halfway, until charred at the edges and at 71 °C (160 °F).
+    fr: Chauffez fortement le barbecue ou le gril du four. Aplatissez des boulettes de porc haché grosses comme une noix. Grillez-les avec la poitrine, en plusieurs fois au besoin, 8 à 10 minutes en les retournant à mi-cuisson, jusqu'à ce que les bords brunissent et que le cœur soit à 71 °C (160 °F).
+    es: Calienta al máximo la parrilla o el grill. Forma bolas de carne picada del tamaño de una nuez y aplástalas. Ásalas con la panceta, por tandas si no caben, de 8 a 10 minutos, dándoles la vuelta a media cocción, hasta que los bordes se tuesten y la carne alcance 71 °C (160 °F).
   - uses: [lettuce-leaf, mint, cilantro]
     en: Put the hot pork and drained pickles in bowls and pour the warm broth over. Heap the lettuce, mint and cilantro by the noodles, and dunk a little of each into the bowl as you eat.
     fr: Répartissez le porc chaud et les légumes égouttés dans des bols et couvrez de bouillon tiède. Présentez la laitue, la menthe et la coriandre avec les vermicelles, à tremper dans le bouillon au fur et à mesure.

@@ -50,13 +50,13 @@ steps:
     es: Derrite la mitad de la mantequilla en una cazuela a fuego medio y pocha la cebolla 7 minutos, hasta que esté blanda y dorada.
   - uses: [garam-masala 1/2, garlic-clove 1/2, ginger 1/2, paprika, cayenne, passata, sugar, salt 1/2]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
-    en: Fry the remaining garam masala, garlic and ginger with the paprika and cayenne until fragrant. Add the passata, sugar and remaining salt. Simmer, half covered, over low heat for 15 minutes, until thick, then blend smooth.
-    fr: Faites-y revenir le reste du garam masala, de l'ail et du gingembre avec le paprika et le piment, jusqu'à ce que le mélange embaume. Ajoutez le coulis, le sucre et le reste du sel. Laissez épaissir 15 minutes à feu doux, à demi couvert, puis mixez finement.
-    es: Rehoga el resto del garam masala, del ajo y del jengibre con el pimentón y la cayena hasta que suelten su aroma. Añade el tomate, el azúcar y la sal restante. Cuece a medio tapar 15 minutos a fuego bajo, hasta que la salsa espese, y tritúrala bien.
+    en: Fry the remaining garam masala, garlic and ginger with the paprika and cayenne until fragrant. Add the passata, sugar and remaining salt. Simmer, half covered, over low heat for 15 minutes, until thick, then blend smooth, in batches if need be.
+    fr: Faites-y revenir le reste du garam masala, de l'ail et du gingembre avec le paprika et le piment, jusqu'à ce que le mélange embaume. Ajoutez le coulis, le sucre et le reste du sel. Laissez épaissir 15 minutes à feu doux, à demi couvert, puis mixez finement, en plusieurs fois au besoin.
+    es: Rehoga el resto del garam masala, del ajo y del jengibre con el pimentón y la cayena hasta que suelten su aroma. Añade el tomate, el azúcar y la sal restante. Cuece a medio tapar 15 minutos a fuego bajo, hasta que la salsa espese, y tritúrala bien, por tandas si hace falta.
   - timers: [{en: Broiled chicken, fr: Poulet au gril, es: Pollo al grill}]
-    en: Heat the broiler to high. Spread the chicken on a foil-lined sheet and broil close to the heat for 10 minutes, turning once, until charred at the edges.
-    fr: Allumez le gril du four au maximum. Étalez le poulet sur une plaque couverte d'aluminium et grillez-le 10 minutes tout en haut du four, en le retournant une fois, jusqu'à ce que les bords noircissent un peu.
-    es: Enciende el grill del horno al máximo. Extiende el pollo en una bandeja con papel de aluminio y ásalo en la parte más alta del horno 10 minutos, dándole la vuelta una vez, hasta que se tuesten los bordes.
+    en: Heat the broiler to high. Spread the chicken on a foil-lined sheet and broil close to the heat for 10 minutes, turning once, until charred at the edges. Work in batches if it does not fit in one layer.
+    fr: Allumez le gril du four au maximum. Étalez le poulet sur une plaque couverte d'aluminium et grillez-le 10 minutes tout en haut du four, en le retournant une fois, jusqu'à ce que les bords noircissent un peu. Faites plusieurs fournées s'il ne tient pas en une seule couche.
+    es: Enciende el grill del horno al máximo. Extiende el pollo en una bandeja con papel de aluminio y ásalo en la parte más alta del horno 10 minutos, dándole la vuelta una vez, hasta que se tuesten los bordes. Hazlo por tandas si no cabe en una sola capa.
   - uses: [basmati-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Meanwhile, boil the rice in plenty of water for 10 minutes, until tender. Drain and cover.

@@ -22,6 +22,7 @@ effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: chopped}
@@ -38,9 +39,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, onion, garlic-clove, jalapeno]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Soften the onion, garlic and jalapeño in the oil in a wide pan over medium-high heat for 3 minutes.
-    fr: Dans une sauteuse, faites fondre l'oignon, l'ail et le piment dans l'huile 3 minutes à feu assez vif.
-    es: En una sartén amplia, sofríe la cebolla, el ajo y el jalapeño en el aceite 3 minutos a fuego medio-alto, hasta que se ablanden.
+    en: Soften the onion, garlic and jalapeño in the oil in a {pan} sauté pan over medium-high heat for 3 minutes.
+    fr: Dans une sauteuse de {pan}, faites fondre l'oignon, l'ail et le piment dans l'huile 3 minutes à feu assez vif.
+    es: En una sartén honda de {pan}, sofríe la cebolla, el ajo y el jalapeño en el aceite 3 minutos a fuego medio-alto, hasta que se ablanden.
   - uses: [zucchini, corn, tomato, salt]
     timers: [{en: Zucchini, fr: Courgettes, es: Calabacín}]
     en: Add the zucchini, corn, tomatoes and salt. Cover and cook over medium heat for 10 minutes, stirring halfway, until the zucchini is just tender. Add a splash of water if it starts to stick.

@@ -63,9 +63,9 @@ steps:
     fr: Déposez le porc sur une plaque à rebords et effilochez-le grossièrement. Filtrez le liquide, laissez remonter le gras, puis arrosez la viande d'un peu de jus et de quelques cuillerées de graisse.
     es: Pasa el cerdo a una bandeja y deshébralo en trozos. Cuela el líquido, deja que suba la grasa y riega la carne con parte del jugo y un poco de esa grasa.
   - timers: [{en: Crisping pork, fr: Porc sous le gril, es: Dorar las carnitas}]
-    en: Broil on high for 8–10 minutes, tossing halfway, until the tips are dark and crunchy.
-    fr: Passez sous le gril bien chaud 8 à 10 minutes, en remuant à mi-cuisson, jusqu'à ce que les bords de la viande soient bruns et croustillants.
-    es: Dora la carne bajo el grill, al máximo, de 8 a 10 minutos, removiendo a media cocción, hasta que las puntas estén tostadas y crujientes.
+    en: Broil on high for 8–10 minutes, tossing halfway, until the tips are dark and crunchy. If the meat is piled up, broil it in batches.
+    fr: Passez sous le gril bien chaud 8 à 10 minutes, en remuant à mi-cuisson, jusqu'à ce que les bords de la viande soient bruns et croustillants. Si elle est entassée, faites plusieurs fournées.
+    es: Dora la carne bajo el grill, al máximo, de 8 a 10 minutos, removiendo a media cocción, hasta que las puntas estén tostadas y crujientes. Si queda amontonada, hazlo por tandas.
   - uses: [corn-tortilla, lime 2/3]
     en: Soften the tortillas in a hot dry pan and fill with pork and the onion relish. Cut the remaining limes into wedges for the table.
     fr: Assouplissez les tortillas à sec dans une poêle bien chaude et garnissez-les de porc et de condiment à l'oignon. Servez avec les citrons verts restants, en quartiers.

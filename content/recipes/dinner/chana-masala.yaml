@@ -22,6 +22,7 @@ servings: 4
 minutes: {active: 25, total: 40}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: vegetable-oil, amount: 3 tbsp}
   - {item: cumin-seeds, amount: 1 tsp}
@@ -41,9 +42,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, cumin-seeds, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
-    en: Sizzle the cumin in the oil in a wide pot over medium-high heat. Add the onions and fry for 8 minutes, stirring often, until properly brown; they give the gravy its depth.
-    fr: Dans une sauteuse, faites grésiller le cumin dans l'huile à feu assez vif. Ajoutez les oignons et faites-les revenir 8 minutes en remuant souvent, jusqu'à ce qu'ils soient bien bruns ; tout le goût vient de là.
-    es: Fríe el comino en el aceite, en una cazuela ancha a fuego medio-alto. Añade las cebollas y sofríelas 8 minutos, removiendo a menudo, hasta que estén bien doradas; son las que dan sabor a la salsa.
+    en: Sizzle the cumin in the oil in a {pan} pot over medium-high heat. Add the onions and fry for 8 minutes, stirring often, until properly brown; they give the gravy its depth.
+    fr: Dans une sauteuse de {pan}, faites grésiller le cumin dans l'huile à feu assez vif. Ajoutez les oignons et faites-les revenir 8 minutes en remuant souvent, jusqu'à ce qu'ils soient bien bruns ; tout le goût vient de là.
+    es: Fríe el comino en el aceite, en una cazuela de {pan} a fuego medio-alto. Añade las cebollas y sofríelas 8 minutos, removiendo a menudo, hasta que estén bien doradas; son las que dan sabor a la salsa.
   - uses: [garlic-clove, ginger, green-chili, ground-coriander, turmeric]
     timers: [{en: Spices, fr: Épices, es: Especias}]
     en: Add the garlic, ginger, chili, coriander and turmeric and keep them moving for 1 minute, until the raw smell has gone.

@@ -22,6 +22,7 @@ effort: medium
 servings: 4
 minutes: {active: 25, total: 65}
 needs: []
+pan: {kind: skillet, cm: [30]}
 smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
@@ -38,9 +39,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, bone-in-chicken-thigh]
     timers: [{en: Chicken skin, fr: Poulet côté peau, es: Dorar el pollo}]
-    en: Heat the oil in a wide pot over medium-high heat. Fry the chicken skin side down, in batches if crowded, for 8 minutes, until golden and the skin lets go of the pot. Lift out and spoon off most of the fat.
-    fr: Chauffez l'huile à feu assez vif dans une large cocotte. Saisissez le poulet côté peau 8 minutes, en plusieurs fois au besoin, jusqu'à ce qu'il dore et se décolle seul. Réservez-le et retirez presque toute la graisse.
-    es: Calienta el aceite a fuego medio-alto en una cazuela ancha. Fríe el pollo por el lado de la piel 8 minutos, por tandas si hace falta, hasta que la piel se dore y se despegue sola. Sácalo y retira casi toda la grasa.
+    en: Heat the oil in a {pan} pot over medium-high heat. Fry the chicken skin side down, in batches if crowded, for 8 minutes, until golden and the skin lets go of the pot. Lift out and spoon off most of the fat.
+    fr: Chauffez l'huile à feu assez vif dans une cocotte de {pan}. Saisissez le poulet côté peau 8 minutes, en plusieurs fois au besoin, jusqu'à ce qu'il dore et se décolle seul. Réservez-le et retirez presque toute la graisse.
+    es: Calienta el aceite a fuego medio-alto en una cazuela de {pan}. Fríe el pollo por el lado de la piel 8 minutos, por tandas si hace falta, hasta que la piel se dore y se despegue sola. Sácalo y retira casi toda la grasa.
   - uses: [garlic-clove, peppercorns, bay-leaf]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
     en: Over medium heat, stir the garlic, peppercorns and bay leaves for 1 minute, until the garlic starts to color.

@@ -39,9 +39,9 @@ steps:
     fr: Portez le riz et l'eau à ébullition dans une casserole. Couvrez et laissez cuire 15 minutes à feu doux, jusqu'à absorption, en ajoutant un peu d'eau si le riz sèche trop vite. Gardez à couvert hors du feu. Préparez la suite pendant la cuisson.
     es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua; añade un chorrito más si el arroz se seca antes de tiempo. Déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
   - uses: [soy-sauce, honey, cornstarch, chicken-stock 1/3]
-    en: Stir the soy sauce, honey, cornstarch and a little of the stock together in a cup.
-    fr: Dans une tasse, délayez la fécule avec la sauce soja, le miel et un peu de bouillon.
-    es: En una taza, disuelve la maicena con la salsa de soja, la miel y parte del caldo.
+    en: Stir the soy sauce, honey, cornstarch and a little of the stock together in a bowl.
+    fr: Dans un bol, délayez la fécule avec la sauce soja, le miel et un peu de bouillon.
+    es: En un bol, disuelve la maicena con la salsa de soja, la miel y parte del caldo.
   - uses: [vegetable-oil, chicken-breast, garlic-clove]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Heat the oil in a {pan} skillet or a wok over high heat. Stir-fry the chicken for 4 minutes, until golden. Add the garlic and stir until fragrant.

@@ -22,6 +22,7 @@ effort: project
 servings: 6
 minutes: {active: 55, total: 165}
 needs: []
+pan: {kind: skillet, cm: [26]}
 smallest: {servings: 4, because: frying}
 ingredients:
   - {item: chicken-thigh, amount: 900 g, prep: halved}
@@ -57,9 +58,9 @@ steps:
     es: Mientras, lava el arroz hasta que el agua salga clara y déjalo en remojo 30 minutos, hasta que el grano esté opaco. Desmenuza el azafrán en la leche caliente.
   - uses: [vegetable-oil, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
-    en: Fry the onions in a shallow layer of oil in a large heavy pot over medium-high heat for 18–22 minutes, stirring often, until evenly brown. Spread on paper towel to crisp. Pour off all but a generous film of oil.
-    fr: Dans une grande cocotte, faites frire les oignons dans une bonne couche d'huile 18 à 22 minutes à feu assez vif, en remuant souvent, jusqu'à ce qu'ils soient bien bruns. Étalez-les sur du papier absorbant. Ne gardez qu'un fond d'huile dans la cocotte.
-    es: Fríe las cebollas en un dedo de aceite, en una cazuela grande y gruesa, de 18 a 22 minutos a fuego medio-alto, removiendo a menudo, hasta que estén bien doradas. Extiéndelas sobre papel de cocina para que queden crujientes. Deja en la cazuela solo un fondo de aceite.
+    en: Fry the onions in a shallow layer of oil in a heavy {pan} pot over medium-high heat for 18–22 minutes, stirring often, until evenly brown. Spread on paper towel to crisp. Pour off all but a generous film of oil.
+    fr: Dans une cocotte de {pan}, faites frire les oignons dans une bonne couche d'huile 18 à 22 minutes à feu assez vif, en remuant souvent, jusqu'à ce qu'ils soient bien bruns. Étalez-les sur du papier absorbant. Ne gardez qu'un fond d'huile dans la cocotte.
+    es: Fríe las cebollas en un dedo de aceite, en una cazuela gruesa de {pan}, de 18 a 22 minutos a fuego medio-alto, removiendo a menudo, hasta que estén bien doradas. Extiéndelas sobre papel de cocina para que queden crujientes. Deja en la cazuela solo un fondo de aceite.
   - timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Add the chicken, its marinade and half the fried onions. Cook over medium heat for 10 minutes, until it sits in a thick gravy, and take it off the heat.
     fr: Ajoutez le poulet, sa marinade et la moitié des oignons frits. Faites cuire 10 minutes à feu moyen, jusqu'à obtenir une sauce épaisse, puis retirez du feu.

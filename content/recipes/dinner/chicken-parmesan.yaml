@@ -20,7 +20,7 @@ picture:
 vibes: [indulgent, comforting]
 effort: medium
 servings: 4
-minutes: {active: 35, total: 50}
+minutes: {active: 45, total: 60}
 needs: [oven]
 ingredients:
   - {item: olive-oil, amount: 1 tbsp}
@@ -52,9 +52,9 @@ steps:
     es: Pon a hervir una olla de agua con sal. Calienta un fondo de aceite de girasol en una sartén grande a fuego medio-alto y fríe los filetes por tandas 5 minutos, dándoles la vuelta a media cocción, hasta que se doren.
   - uses: [mozzarella]
     timers: [{en: Chicken in oven, fr: Poulet au four, es: Pollo al horno}]
-    en: Lay the cutlets on a sheet pan and top each with a little sauce and the mozzarella. Bake for 10 minutes, until the cheese bubbles and the chicken reaches 74 °C (165 °F).
-    fr: Posez les escalopes sur une plaque et couvrez chacune d'un peu de sauce et de mozzarella. Enfournez 10 minutes, jusqu'à ce que le fromage bouillonne et que le poulet atteigne 74 °C (165 °F).
-    es: Pon los filetes en una bandeja y cubre cada uno con un poco de salsa y la mozzarella. Hornea 10 minutos, hasta que el queso burbujee y el pollo alcance 74 °C (165 °F).
+    en: Lay the cutlets on a sheet pan and top each with a little sauce and the mozzarella. Bake for 10 minutes, until the cheese bubbles and the chicken reaches 74 °C (165 °F). If you need several pans, bake them one at a time.
+    fr: Posez les escalopes sur une plaque et couvrez chacune d'un peu de sauce et de mozzarella. Enfournez 10 minutes, jusqu'à ce que le fromage bouillonne et que le poulet atteigne 74 °C (165 °F). S'il faut plusieurs plaques, enfournez-les l'une après l'autre.
+    es: Pon los filetes en una bandeja y cubre cada uno con un poco de salsa y la mozzarella. Hornea 10 minutos, hasta que el queso burbujee y el pollo alcance 74 °C (165 °F). Si necesitas varias bandejas, hornéalas de una en una.
   - uses: [spaghetti]
     timers: [{en: Spaghetti, fr: Spaghettis, es: Espaguetis}]
     en: Meanwhile, boil the spaghetti for 9 minutes, until al dente. Drain, toss with the remaining sauce and serve with the chicken.

@@ -18,11 +18,11 @@ picture:
 vibes: [fresh, indulgent]
 effort: easy
 servings: 4
-minutes: {active: 30, total: 30}
+minutes: {active: 35, total: 35}
 needs: []
 pan: {kind: skillet, cm: [30]}
 ingredients:
-  - {item: chicken-breast, amount: 650 g}
+  - {item: chicken-breast, amount: 550 g}
   - {item: salt, amount: 3/4 tsp}
   - {item: black-pepper, amount: to taste}
   - {item: flour, amount: 50 g}

@@ -18,7 +18,7 @@ picture:
 vibes: [cozy, comforting, indulgent]
 effort: medium
 servings: 4
-minutes: {active: 30, total: 70}
+minutes: {active: 35, total: 75}
 needs: [oven]
 smallest: {servings: 2, because: tin}
 pan: {kind: dish, cm: [23]}

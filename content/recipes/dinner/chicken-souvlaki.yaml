@@ -22,7 +22,7 @@ alsoFor: [lunch]
 vibes: [fresh, light]
 effort: medium
 servings: 4
-minutes: {active: 35, total: 55}
+minutes: {active: 40, total: 65}
 needs: []
 ingredients:
   - {item: chicken-breast, amount: 650 g, prep: bite-size}

@@ -22,6 +22,7 @@ effort: easy
 servings: 4
 minutes: {active: 25, total: 30}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ahead: {en: cooked or rotisserie chicken, fr: du poulet cuit ou rôti, es: pollo cocido o asado}
 smallest: {servings: 2, because: simmer}
 ingredients:
@@ -41,9 +42,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
-    en: Cook the onions in the oil in a wide pan over medium heat for 8 minutes, until soft and lightly golden.
-    fr: Dans une sauteuse, faites fondre les oignons dans l'huile 8 minutes à feu moyen, jusqu'à ce qu'ils blondissent.
-    es: En una sartén amplia, pocha la cebolla en el aceite 8 minutos a fuego medio, hasta que esté blanda y empiece a dorarse.
+    en: Cook the onions in the oil in a deep {pan} skillet over medium heat for 8 minutes, until soft and lightly golden. Shred the chicken meanwhile.
+    fr: Dans une sauteuse de {pan}, faites fondre les oignons dans l'huile 8 minutes à feu moyen, jusqu'à ce qu'ils blondissent. Pendant ce temps, effilochez le poulet.
+    es: En una sartén honda de {pan}, pocha la cebolla en el aceite 8 minutos a fuego medio, hasta que esté blanda y empiece a dorarse. Mientras, desmenuza el pollo.
   - uses: [garlic-clove, chipotle, dried-oregano, passata, chicken-stock]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the garlic, chipotle and oregano, then the passata and stock. Simmer for 6 minutes, until the sauce darkens. Add a splash of water if it starts to stick.

@@ -22,6 +22,7 @@ effort: medium
 servings: 4
 minutes: {active: 25, total: 70}
 needs: []
+pan: {kind: skillet, cm: [26]}
 smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
@@ -44,9 +45,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, ground-beef]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
-    en: Heat the oil in a heavy pot over high heat. Press in the beef and let it form a crust before breaking it up; cook for 7 minutes, until well browned. Work in batches if space is short.
-    fr: Chauffez l'huile à feu vif dans une cocotte. Étalez-y le bœuf, laissez une croûte se former avant de l'émietter et faites-le bien dorer pendant 7 minutes. Procédez en plusieurs fois si la place manque.
-    es: Calienta el aceite a fuego fuerte en una cazuela. Extiende la carne, deja que forme una costra antes de desmenuzarla y cocínala 7 minutos, hasta que esté bien dorada. Hazlo por tandas si falta espacio.
+    en: Heat the oil in a heavy {pan} pot over high heat. Press in the beef and let it form a crust before breaking it up; cook for 7 minutes, until well browned. Work in batches if space is short.
+    fr: Chauffez l'huile à feu vif dans une cocotte de {pan}. Étalez-y le bœuf, laissez une croûte se former avant de l'émietter et faites-le bien dorer pendant 7 minutes. Procédez en plusieurs fois si la place manque.
+    es: Calienta el aceite a fuego fuerte en una cazuela de {pan}. Extiende la carne, deja que forme una costra antes de desmenuzarla y cocínala 7 minutos, hasta que esté bien dorada. Hazlo por tandas si falta espacio.
   - uses: [onion, red-bell-pepper]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Lower the heat to medium, add the onion and bell pepper and cook for 6 minutes, until softened.

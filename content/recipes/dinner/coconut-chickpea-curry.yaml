@@ -19,6 +19,7 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 25}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 540 ml}
@@ -40,9 +41,9 @@ steps:
     es: Lleva a ebullición el arroz con el agua en un cazo. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua; añade un chorrito más si el arroz se seca antes de tiempo. Déjalo tapado fuera del fuego. Prepara lo demás mientras se hace.
   - uses: [vegetable-oil, onion, ginger, curry-powder]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Soften the onion in the oil in a wide pan over medium heat for 5 minutes. Stir in the ginger and curry powder until fragrant.
-    fr: Faites fondre l'oignon dans l'huile 5 minutes à feu moyen, dans une sauteuse. Ajoutez le gingembre et le curry et remuez jusqu'à ce qu'ils embaument.
-    es: Pocha la cebolla en el aceite 5 minutos a fuego medio, en una cazuela ancha. Añade el jengibre y el curry y remueve hasta que suelten su aroma.
+    en: Soften the onion in the oil in a deep {pan} skillet over medium heat for 5 minutes. Stir in the ginger and curry powder until fragrant.
+    fr: Faites fondre l'oignon dans l'huile 5 minutes à feu moyen, dans une sauteuse de {pan}. Ajoutez le gingembre et le curry et remuez jusqu'à ce qu'ils embaument.
+    es: Pocha la cebolla en el aceite 5 minutos a fuego medio, en una sartén honda de {pan}. Añade el jengibre y el curry y remueve hasta que suelten su aroma.
   - uses: [chickpeas, coconut-milk, tomato-paste, salt]
     timers: [{en: Curry, fr: Curry, es: Curry}]
     en: Add the chickpeas, coconut milk, tomato paste and salt. Simmer for 8 minutes, until the sauce coats a spoon. Add a splash of water if it starts to stick.

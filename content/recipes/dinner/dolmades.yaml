@@ -47,9 +47,9 @@ steps:
     es: Desenrolla y enjuaga las hojas de parra y escáldalas en agua hirviendo 2 minutos, hasta que estén flexibles. Corta los rabitos. Forra con las hojas rotas una cazuela de {pan}.
   - uses: [olive-oil 1/2, onion, pine-nuts]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
-    en: In a frying pan, cook the onions and pine nuts in half the oil over medium heat for 8 minutes, until the onions are soft and the nuts blond.
-    fr: À la poêle, faites revenir les oignons et les pignons dans la moitié de l'huile 8 minutes à feu moyen, jusqu'à ce que les oignons soient fondants et les pignons blonds.
-    es: En una sartén, pocha las cebollas con los piñones en la mitad del aceite 8 minutos a fuego medio, hasta que la cebolla esté blanda y los piñones, dorados.
+    en: In another pot, cook the onions and pine nuts in half the oil over medium heat for 8 minutes, until the onions are soft and the nuts blond.
+    fr: Dans une autre casserole, faites revenir les oignons et les pignons dans la moitié de l'huile 8 minutes à feu moyen, jusqu'à ce que les oignons soient fondants et les pignons blonds.
+    es: En otra cazuela, pocha las cebollas con los piñones en la mitad del aceite 8 minutos a fuego medio, hasta que la cebolla esté blanda y los piñones, dorados.
   - uses: [short-grain-rice, salt, water 1/3]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Add the rice, salt and a third of the water and simmer for 5 minutes, until the liquid has gone. The grains will still be hard.

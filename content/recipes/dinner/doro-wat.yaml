@@ -21,6 +21,7 @@ effort: project
 servings: 4
 minutes: {active: 60, total: 140}
 needs: [blender]
+pan: {kind: skillet, cm: [28]}
 smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: bone-in-chicken-thigh, amount: 8, prep: skinless, whole: true}
@@ -42,9 +43,9 @@ steps:
     es: Haz unos cortes al pollo hasta el hueso para que entre la salsa. Frótalo con el zumo de limón y la mitad de la sal y guárdalo en la nevera mientras haces la cebolla.
   - uses: [red-onion, salt 1/2]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
-    en: Mince the onions almost to a purée in a food processor. Cook them with the remaining salt and no fat in a heavy pot over medium-low heat for 35–40 minutes, stirring often, until dry, shrunken and tan.
-    fr: Hachez les oignons au robot, presque en purée. Faites-les cuire sans matière grasse avec le reste du sel, en cocotte, 35 à 40 minutes à feu assez doux, en remuant souvent, jusqu'à ce qu'ils aient réduit et soient secs et blonds.
-    es: Tritura las cebollas en la picadora hasta casi hacerlas puré. Cocínalas sin grasa, con la sal restante, en una cazuela gruesa de 35 a 40 minutos a fuego medio-bajo, removiendo a menudo, hasta que estén secas y tostadas.
+    en: Mince the onions almost to a purée in a food processor, in batches if need be. Cook them with the remaining salt and no fat in a heavy {pan} pot over medium-low heat for 35–40 minutes, stirring often, until dry, shrunken and tan.
+    fr: Hachez les oignons au robot, presque en purée, en plusieurs fois au besoin. Faites-les cuire sans matière grasse avec le reste du sel, dans une cocotte de {pan}, 35 à 40 minutes à feu assez doux, en remuant souvent, jusqu'à ce qu'ils aient réduit et soient secs et blonds.
+    es: Tritura las cebollas en la picadora hasta casi hacerlas puré, por tandas si hace falta. Cocínalas sin grasa, con la sal restante, en una cazuela gruesa de {pan}, de 35 a 40 minutos a fuego medio-bajo, removiendo a menudo, hasta que estén secas y tostadas.
   - uses: [butter 3/4, garlic-clove, ginger]
     timers: [{en: Garlic and ginger, fr: Ail et gingembre, es: Ajo y jengibre}]
     en: Add most of the butter, the garlic and the ginger and fry for 10 minutes, until the onions are brown and jammy.

@@ -44,9 +44,9 @@ steps:
     fr: Préchauffez le four à 220 °C (425 °F). Coupez les aubergines dans la longueur, en tranches de l'épaisseur d'un crayon. Étalez-les sur des plaques chemisées, badigeonnez-les des deux côtés avec presque toute l'huile et saupoudrez-les de la moitié du sel.
     es: Precalienta el horno a 220 °C (425 °F). Corta las berenjenas a lo largo en láminas del grosor de un lápiz y extiéndelas en bandejas forradas. Píntalas por ambas caras con casi todo el aceite y échales la mitad de la sal.
   - timers: [{en: Eggplant, fr: Aubergines, es: Berenjenas}]
-    en: Roast for 20 minutes, swapping the sheets halfway, until golden and floppy. Start the sauce meanwhile.
-    fr: Enfournez 20 minutes en intervertissant les plaques à mi-cuisson, jusqu'à ce que les aubergines soient dorées et souples. Préparez la sauce pendant ce temps.
-    es: Ásalas 20 minutos, intercambiando las bandejas a media cocción, hasta que estén doradas y flexibles. Mientras, empieza la salsa.
+    en: Roast for 20 minutes, swapping the sheets halfway, until golden and floppy. Work in batches if the oven will not hold it all. Start the sauce meanwhile.
+    fr: Enfournez 20 minutes en intervertissant les plaques à mi-cuisson, jusqu'à ce que les aubergines soient dorées et souples. Faites plusieurs fournées si la place manque. Préparez la sauce pendant ce temps.
+    es: Ásalas 20 minutos, intercambiando las bandejas a media cocción, hasta que estén doradas y flexibles. Hazlo por tandas si no cabe todo en el horno. Mientras, empieza la salsa.
   - uses: [olive-oil 1/3, garlic-clove, passata, salt 1/2]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Sizzle the garlic in the remaining oil over medium heat until pale gold. Add the passata and the rest of the salt and simmer for 15 minutes, until a spoon leaves a trail.

@@ -48,9 +48,9 @@ steps:
     fr: Pendant ce temps, ôtez l'enveloppe des tomatilles, rincez-les et équeutez les jalapeños. Pochez le tout 8 minutes à l'eau, jusqu'à ce que les tomatilles virent au vert olive sans éclater, et égouttez. Si elles sont en conserve, il suffit de les égoutter.
     es: Mientras, pela y lava los tomatillos y quita el rabito a los jalapeños. Cuece unos y otros en agua 8 minutos, hasta que tomen un color verde oliva, sin que revienten, y escúrrelos. Si los tomatillos son de lata, basta con escurrirlos.
   - uses: [garlic-clove, onion 1/2, cilantro, salt]
-    en: Blend them with the garlic, half the onion, the cilantro, the salt and about half the poaching stock, lid vented, until smooth.
-    fr: Mixez finement les tomatilles et les jalapeños avec l'ail, la moitié de l'oignon, la coriandre, le sel et environ la moitié du bouillon de cuisson, en laissant la vapeur s'échapper.
-    es: Tritura los tomatillos y los jalapeños con el ajo, la mitad de la cebolla, el cilantro, la sal y más o menos la mitad del caldo, con la tapa de la batidora entreabierta para que salga el vapor, hasta obtener una salsa fina.
+    en: Blend them with the garlic, half the onion, the cilantro, the salt and about half the poaching stock, lid vented, until smooth. Work in batches if need be.
+    fr: Mixez finement les tomatilles et les jalapeños avec l'ail, la moitié de l'oignon, la coriandre, le sel et environ la moitié du bouillon de cuisson, en laissant la vapeur s'échapper. Procédez en plusieurs fois au besoin.
+    es: Tritura los tomatillos y los jalapeños con el ajo, la mitad de la cebolla, el cilantro, la sal y más o menos la mitad del caldo, con la tapa de la batidora entreabierta para que salga el vapor, hasta obtener una salsa fina. Hazlo por tandas si hace falta.
   - uses: [vegetable-oil 1/4]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Heat a little of the oil in a deep pan over medium heat and pour in the sauce, which will spit. Simmer for 10 minutes, until it coats a spoon. Moisten the chicken with a ladleful.

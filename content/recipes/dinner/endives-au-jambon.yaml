@@ -38,9 +38,9 @@ ingredients:
 steps:
   - uses: [belgian-endive, butter 1/3, sugar, water, salt]
     timers: [{en: Endives, fr: Endives, es: Endibias}]
-    en: Put the endives in a wide pan with a third of the butter, the sugar, water and some salt. Cover and simmer over low heat for 25 minutes, turning halfway, until tender, topping up if dry. Drain and press out their liquid.
-    fr: Mettez les endives dans une sauteuse avec le tiers du beurre, le sucre, l'eau et du sel. Cuisez 25 minutes à couvert et à feu doux, en les retournant à mi-cuisson, jusqu'à ce qu'elles soient tendres ; rajoutez de l'eau au besoin. Égouttez-les en les pressant.
-    es: Pon las endibias en una cazuela con un tercio de la mantequilla, el azúcar, el agua y sal. Cuécelas tapadas 25 minutos a fuego bajo, dándoles la vuelta a media cocción, hasta que estén tiernas; repón agua si hace falta. Escúrrelas bien, presionándolas.
+    en: Put the endives in a wide pan (or several) with a third of the butter, the sugar, water and some salt. Cover and simmer over low heat for 25 minutes, turning halfway, until tender, topping up if dry. Drain and press out their liquid.
+    fr: Mettez les endives dans une sauteuse (ou plusieurs) avec le tiers du beurre, le sucre, l'eau et du sel. Cuisez 25 minutes à couvert et à feu doux, en les retournant à mi-cuisson, jusqu'à ce qu'elles soient tendres ; rajoutez de l'eau au besoin. Égouttez-les en les pressant.
+    es: Pon las endibias en una cazuela (o varias) con un tercio de la mantequilla, el azúcar, el agua y sal. Cuécelas tapadas 25 minutos a fuego bajo, dándoles la vuelta a media cocción, hasta que estén tiernas; repón agua si hace falta. Escúrrelas bien, presionándolas.
   - uses: [butter 2/3, flour, milk, nutmeg, emmental 1/2, salt]
     timers: [{en: Sauce, fr: Béchamel, es: Bechamel}]
     en: Meanwhile, heat the oven to 200 °C (400 °F). Melt the remaining butter over medium heat, stir in the flour and gradually whisk in the milk. Simmer for 5 minutes, whisking, until thick. Add the nutmeg, half the cheese and a little salt.

@@ -23,6 +23,7 @@ effort: easy
 servings: 4
 minutes: {active: 30, total: 30}
 needs: [blender]
+pan: {kind: skillet, cm: [28]}
 smallest: {servings: 2, because: blend}
 ingredients:
   - {item: vegetable-oil, amount: 3 tbsp}
@@ -39,18 +40,18 @@ ingredients:
 steps:
   - uses: [vegetable-oil 1/3, onion, garlic-clove]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Fry the onion and garlic in a third of the oil in a deep skillet over medium heat for 5 minutes, until golden.
-    fr: Dans une sauteuse, faites blondir l'oignon et l'ail 5 minutes à feu moyen dans le tiers de l'huile.
-    es: En una sartén honda, sofríe la cebolla y el ajo con un tercio del aceite 5 minutos a fuego medio, hasta que se doren.
+    en: Fry the onion and garlic in a third of the oil in a deep {pan} skillet over medium heat for 5 minutes, until golden.
+    fr: Dans une sauteuse de {pan}, faites blondir l'oignon et l'ail 5 minutes à feu moyen dans le tiers de l'huile.
+    es: En una sartén honda de {pan}, sofríe la cebolla y el ajo con un tercio del aceite 5 minutos a fuego medio, hasta que se doren.
   - uses: [black-beans, vegetable-stock, chipotle, salt]
     timers: [{en: Bean sauce, fr: Sauce aux haricots, es: Salsa de frijol}]
-    en: Blend them with the beans, stock and chipotle until smooth. Return to the skillet and simmer for 5 minutes, stirring often, until it coats a spoon. Season with salt.
-    fr: Mixez finement l'oignon et l'ail avec les haricots, le bouillon et le chipotle. Reversez dans la sauteuse et laissez frémir 5 minutes en remuant souvent, jusqu'à ce que la sauce soit nappante. Salez.
-    es: Tritúralos con los frijoles, el caldo y el chipotle hasta obtener una salsa fina. Viértela en la sartén y cuécela 5 minutos, removiendo a menudo, hasta que nape la cuchara. Ajusta de sal.
+    en: Blend them with the beans, stock and chipotle until smooth, in batches if need be. Return to the skillet and simmer for 5 minutes, stirring often, until it coats a spoon. Season with salt.
+    fr: Mixez finement l'oignon et l'ail avec les haricots, le bouillon et le chipotle, en plusieurs fois au besoin. Reversez dans la sauteuse et laissez frémir 5 minutes en remuant souvent, jusqu'à ce que la sauce soit nappante. Salez.
+    es: Tritúralos con los frijoles, el caldo y el chipotle, por tandas si hace falta, hasta obtener una salsa fina. Viértela en la sartén y cuécela 5 minutos, removiendo a menudo, hasta que nape la cuchara. Ajusta de sal.
   - uses: [vegetable-oil 2/3, corn-tortilla]
-    en: Brush the tortillas with the remaining oil and heat them in a hot skillet, turning, until soft and pliable. Stack them under a towel.
-    fr: Badigeonnez les tortillas du reste de l'huile et assouplissez-les des deux côtés dans une poêle chaude. Empilez-les sous un torchon.
-    es: Pinta las tortillas con el aceite restante y caliéntalas por ambos lados en otra sartén, hasta que estén flexibles. Apílalas bajo un paño.
+    en: Meanwhile, brush the tortillas with the remaining oil and warm them, a few at a time, in another hot skillet, turning, until soft and pliable. Stack them under a towel.
+    fr: Pendant ce temps, badigeonnez les tortillas du reste de l'huile et assouplissez-les des deux côtés dans une poêle chaude, plusieurs à la fois. Empilez-les sous un torchon.
+    es: Mientras, pinta las tortillas con el aceite restante y caliéntalas por ambos lados en otra sartén, varias a la vez, hasta que estén flexibles. Apílalas bajo un paño.
   - uses: [avocado, red-onion, cilantro]
     en: Dip each tortilla in the sauce and fold it onto a plate. Spoon more sauce over and top with the avocado, red onion and cilantro.
     fr: Trempez chaque tortilla dans la sauce et pliez-la sur l'assiette. Nappez du reste de sauce et garnissez d'avocat, d'oignon rouge et de coriandre.

@@ -21,6 +21,7 @@ effort: project
 servings: 6
 minutes: {active: 25, total: 945}
 needs: []
+pan: {kind: skillet, cm: [28]}
 smallest: {servings: 4, because: simmer}
 ingredients:
   - {item: dried-large-white-beans, amount: 500 g}
@@ -40,9 +41,9 @@ steps:
     es: Deja las alubias (fabes) en remojo 12 horas en abundante agua fría, hasta que estén hinchadas y lisas. Para desalar la panceta, déjala entera en otro bol con agua, en la nevera.
   - uses: [water 3/4, onion, garlic-clove]
     timers: [{en: 'Beans, hard boil', fr: Haricots à gros bouillons, es: 'Fabes, hervor fuerte'}]
-    en: Drain both and put them in a wide pot with most of the water, the onion and garlic. Boil hard for 10 minutes, skimming until no more foam rises.
-    fr: Égouttez les haricots et la pancetta et mettez-les dans une large cocotte avec la plus grande partie de l'eau indiquée, l'oignon et l'ail. Faites bouillir 10 minutes à gros bouillons, en écumant jusqu'à ce que la surface soit nette.
-    es: Escúrrelo todo y ponlo en una cazuela ancha con la mayor parte del agua indicada, la cebolla y los ajos. Hierve a borbotones 10 minutos, espumando hasta que la superficie quede limpia.
+    en: Drain both and put them in a {pan} pot with most of the water, the onion and garlic. Boil hard for 10 minutes, skimming until no more foam rises.
+    fr: Égouttez les haricots et la pancetta et mettez-les dans une cocotte de {pan} avec la plus grande partie de l'eau indiquée, l'oignon et l'ail. Faites bouillir 10 minutes à gros bouillons, en écumant jusqu'à ce que la surface soit nette.
+    es: Escúrrelo todo y ponlo en una cazuela de {pan} con la mayor parte del agua indicada, la cebolla y los ajos. Hierve a borbotones 10 minutos, espumando hasta que la superficie quede limpia.
   - uses: [chorizo, water 1/4]
     timers: [{en: Beans, fr: Haricots, es: Fabes}]
     en: Add the whole chorizo and keep at a bare simmer on low, lid ajar, for 90 minutes, until the beans start to soften. Add splashes of the remaining cold water to keep them covered. Shake the pot, as a spoon would break them.

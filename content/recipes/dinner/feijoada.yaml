@@ -23,6 +23,7 @@ effort: project
 servings: 8
 minutes: {active: 60, total: 710}
 needs: []
+pan: {kind: skillet, cm: [30]}
 smallest: {servings: 4, because: simmer}
 ingredients:
   - {item: dried-black-beans, amount: 600 g}
@@ -47,12 +48,12 @@ steps:
     es: Pon los frijoles en remojo 8 horas en abundante agua fría, hasta que se hinchen. Escúrrelos y enjuágalos.
   - uses: [water, bay-leaf]
     timers: [{en: 'Beans, hard boil', fr: Haricots à gros bouillons, es: 'Frijoles, hervor fuerte'}]
-    en: Put them in a very large pot with the water and bay leaves. Boil hard for 10 minutes, skimming until the foam clears, then turn the heat to low.
-    fr: Mettez-les dans un très grand faitout avec l'eau indiquée et le laurier. Faites bouillir 10 minutes à gros bouillons en écumant bien, puis passez à feu doux.
-    es: Ponlos en una olla muy grande con el agua indicada y el laurel. Hiérvelos a borbotones 10 minutos, espumando hasta que el caldo quede limpio, y baja el fuego.
+    en: Put them in a deep {pan} pot with the water and bay leaves. Boil hard for 10 minutes, skimming until the foam clears, then turn the heat to low.
+    fr: Mettez-les dans un faitout de {pan} avec l'eau indiquée et le laurier. Faites bouillir 10 minutes à gros bouillons en écumant bien, puis passez à feu doux.
+    es: Ponlos en una olla alta de {pan} con el agua indicada y el laurel. Hiérvelos a borbotones 10 minutos, espumando hasta que el caldo quede limpio, y baja el fuego.
   - uses: [bacon, pork-ribs, pork-shoulder, salt 1/2]
     timers: [{en: Bacon, fr: Poitrine fumée, es: Beicon}, {en: Pork, fr: Porc, es: Cerdo}]
-    en: Crisp the bacon in a large frying pan over medium-high heat for 5 minutes and add it to the beans. Cut the ribs apart, season them and the shoulder with half the salt, and brown in the fat in batches of 8 minutes.
+    en: Crisp the bacon in a large frying pan over medium-high heat for 5 minutes and add it to the beans. Cut the ribs apart, season them and the shoulder with half the salt, and fry in the fat for 8 minutes a batch, until browned.
     fr: Dorez la poitrine fumée 5 minutes à feu assez vif dans une grande poêle et ajoutez-la aux haricots. Séparez les travers, assaisonnez-les, ainsi que l'épaule, avec la moitié du sel et faites colorer ces viandes dans le gras, 8 minutes par fournée.
     es: Dora el beicon 5 minutos a fuego medio-alto en una sartén grande y échalo a la olla. Separa las costillas, sazónalas, igual que la paleta, con la mitad de la sal y dora toda la carne en esa grasa por tandas, 8 minutos cada una.
   - timers: [{en: Beans, fr: Haricots, es: Frijoles}]

@@ -40,10 +40,10 @@ steps:
     fr: Mettez une grande casserole d'eau salée à bouillir. Coupez le porc en médaillons de 2 cm (¾ po) et assaisonnez-les. Dans une poêle de {pan}, faites-les dorer au beurre 5 minutes à feu assez vif, en les retournant à mi-cuisson. Réservez.
     es: Pon a hervir una olla de agua con sal. Corta el solomillo en medallones de 2 cm (¾ de pulgada) y salpimiéntalos. En una sartén de {pan}, dóralos en la mantequilla 5 minutos a fuego medio-alto, dándoles la vuelta a media cocción, y sácalos.
   - uses: [green-beans, tagliatelle]
-    timers: [{en: Pasta and beans, fr: Pâtes et haricots, es: Pasta y judías}]
-    en: Once the water boils, cook the green beans and tagliatelle together for 8 minutes, until tender, then drain.
-    fr: Quand l'eau bout, cuisez-y ensemble les haricots et les tagliatelles 8 minutes, jusqu'à ce qu'ils soient tendres, puis égouttez.
-    es: Cuando hierva el agua, cuece a la vez las judías verdes y los tallarines 8 minutos, hasta que estén tiernos, y escúrrelos.
+    timers: [{en: Green beans, fr: Haricots verts, es: Judías verdes}, {en: Pasta, fr: Pâtes, es: Pasta}]
+    en: Once the water boils, cook the green beans for 3 minutes, until bright green. Add the tagliatelle and boil for 5–6 minutes, until both are tender, then drain.
+    fr: Quand l'eau bout, cuisez-y les haricots 3 minutes, jusqu'à ce qu'ils soient vert vif. Ajoutez les tagliatelles et comptez encore 5 à 6 minutes, jusqu'à ce que tout soit tendre, puis égouttez.
+    es: Cuando hierva el agua, cuece las judías 3 minutos, hasta que tomen un color verde vivo. Añade los tallarines, cuece de 5 a 6 minutos más, hasta que todo esté tierno, y escurre.
   - uses: [shallot, chicken-stock, heavy-cream]
     timers: [{en: Shallots, fr: Échalotes, es: Chalotas}, {en: Sauce, fr: Sauce, es: Salsa}]
     en: Meanwhile, soften the shallots in the pork pan over medium heat for 2 minutes. Add the stock and cream, scrape the pan and boil for 3 minutes, until slightly thickened.

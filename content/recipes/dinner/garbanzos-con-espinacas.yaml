@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
 needs: []
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: olive-oil, amount: 5 tbsp}
   - {item: country-bread, amount: 60 g, prep: cubed}
@@ -36,9 +37,9 @@ ingredients:
 steps:
   - uses: [olive-oil 4/5, country-bread, garlic-clove]
     timers: [{en: Bread, fr: Pain, es: Pan}]
-    en: Heat most of the oil in a wide pot over medium heat. Fry the bread and garlic for 4 minutes, turning, until golden all over, and scoop them into a mortar.
-    fr: Chauffez presque toute l'huile dans une cocotte à feu moyen. Faites-y frire le pain de campagne et l'ail 4 minutes en les retournant, jusqu'à ce qu'ils soient dorés partout, puis mettez-les dans un mortier.
-    es: Calienta casi todo el aceite en una cazuela ancha a fuego medio. Fríe el pan de hogaza y los ajos 4 minutos, dándoles vueltas, hasta que estén dorados por igual, y pásalos al mortero.
+    en: Heat most of the oil in a {pan} pot over medium heat. Fry the bread and garlic for 4 minutes, turning, until golden all over, and scoop them into a mortar.
+    fr: Chauffez presque toute l'huile dans une cocotte de {pan}, à feu moyen. Faites-y frire le pain de campagne et l'ail 4 minutes en les retournant, jusqu'à ce qu'ils soient dorés partout, puis mettez-les dans un mortier.
+    es: Calienta casi todo el aceite en una cazuela de {pan} a fuego medio. Fríe el pan de hogaza y los ajos 4 minutos, dándoles vueltas, hasta que estén dorados por igual, y pásalos al mortero.
   - uses: [ground-cumin, sherry-vinegar, salt, water 1/5]
     en: Pound them with the cumin, vinegar and salt, working in a splash of the water to make a thick paste.
     fr: Pilez-les avec le cumin, le vinaigre et le sel, en ajoutant un peu d'eau pour obtenir une pâte épaisse.

@@ -49,9 +49,9 @@ steps:
     es: Pon el plato en la rejilla, tapa y cuece al vapor de 7 a 9 minutos a fuego fuerte, hasta que un palillo chino atraviese la parte más gruesa sin resistencia. Saca el plato con un paño, tira el líquido y tapa el pescado para que no se enfríe.
   - uses: [bok-choy]
     timers: [{en: Bok choy, fr: Pak-choï, es: Pak choi}]
-    en: Put the bok choy on the rack and steam for 3 minutes, until the stems are crisp-tender.
-    fr: Posez le pak-choï sur la grille et cuisez-le 3 minutes à la vapeur ; les côtes doivent rester un peu croquantes.
-    es: Pon el pak choi en la rejilla y cuécelo al vapor 3 minutos, hasta que las pencas estén tiernas pero firmes.
+    en: Put the bok choy on the rack, in batches if need be, and steam, covered, for 3 minutes, until the stems are crisp-tender.
+    fr: Posez le pak-choï sur la grille et cuisez-le 3 minutes à la vapeur, à couvert, en plusieurs fois au besoin ; les côtes doivent rester un peu croquantes.
+    es: Pon el pak choi en la rejilla, por tandas si hace falta, tapa y cuécelo al vapor 3 minutos, hasta que las pencas estén tiernas pero firmes.
   - uses: [soy-sauce, sugar, water, spring-onion, cilantro, ginger 1/2]
     en: Stir the soy sauce, sugar and hot water together and pour around the fish. Mound the scallions, cilantro and remaining ginger on top.
     fr: Mélangez la sauce soja, le sucre et l'eau chaude et versez autour du poisson. Couvrez-le d'oignons nouveaux, de coriandre et du reste de gingembre.

@@ -41,9 +41,9 @@ steps:
     es: Precalienta el horno a 160 °C (325 °F) y unta con mantequilla una fuente de {pan}.
   - uses: [potato, milk, heavy-cream, garlic-clove, salt, nutmeg]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
-    en: Put the potatoes, unrinsed, in a pot with the milk, cream, garlic, salt and nutmeg. Simmer gently for 8 minutes, stirring often so that they do not stick, until the cream thickens.
-    fr: Mettez les pommes de terre, sans les rincer, dans une casserole avec le lait, la crème, l'ail, le sel et la muscade. Laissez frémir 8 minutes en remuant souvent pour qu'elles n'attachent pas, jusqu'à ce que la crème épaississe.
-    es: Pon las patatas, sin enjuagar, en una cazuela con la leche, la nata, el ajo, la sal y la nuez moscada. Cuece a fuego suave 8 minutos, removiendo a menudo para que no se peguen, hasta que la nata espese.
+    en: Put the potatoes, unrinsed, in a wide pot (or several) with the milk, cream, garlic, salt and nutmeg. Simmer gently for 8 minutes, stirring often so that they do not stick, until the cream thickens.
+    fr: Mettez les pommes de terre, sans les rincer, dans une large casserole (ou plusieurs) avec le lait, la crème, l'ail, le sel et la muscade. Laissez frémir 8 minutes en remuant souvent pour qu'elles n'attachent pas, jusqu'à ce que la crème épaississe.
+    es: Pon las patatas, sin enjuagar, en una cazuela ancha (o varias) con la leche, la nata, el ajo, la sal y la nuez moscada. Cuece a fuego suave 8 minutos, removiendo a menudo para que no se peguen, hasta que la nata espese.
   - timers: [{en: Gratin, fr: Gratin, es: Gratén}, {en: Resting gratin, fr: Repos du gratin, es: Reposo del gratén}]
     en: Spread in the dish and bake for 55 minutes, until golden and a knife meets no resistance. Rest for 10 minutes.
     fr: Étalez dans le plat et enfournez 55 minutes, jusqu'à ce que le dessus soit doré et qu'une lame s'enfonce sans résistance. Laissez reposer 10 minutes.

@@ -22,6 +22,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
 needs: []
+pan: {kind: skillet, cm: [24]}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}
@@ -39,9 +40,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion, garlic-clove, ground-cumin, dried-oregano]
     timers: [{en: Sofrito, fr: Oignon, es: Sofrito}]
-    en: Put a pot of water on to boil for the rice. In another, soften the onion in the oil over medium heat for 4 minutes. Stir in the garlic, cumin and oregano until fragrant.
-    fr: Mettez une casserole d'eau à bouillir pour le riz. Dans une cocotte, faites fondre l'oignon dans l'huile 4 minutes à feu moyen. Faites-y revenir un instant l'ail, le cumin et l'origan.
-    es: Pon a hervir una olla de agua para el arroz. En una cazuela, pocha la cebolla en el aceite 4 minutos a fuego medio. Añade el ajo, el comino y el orégano y rehógalos hasta que suelten su aroma.
+    en: Put a pot of water on to boil for the rice. In a separate {pan} pot, soften the onion in the oil over medium heat for 4 minutes. Stir in the garlic, cumin and oregano until fragrant.
+    fr: Mettez une casserole d'eau à bouillir pour le riz. Dans une cocotte de {pan}, faites fondre l'oignon dans l'huile 4 minutes à feu moyen. Faites-y revenir un instant l'ail, le cumin et l'origan.
+    es: Pon a hervir una olla de agua para el arroz. En una cazuela de {pan}, pocha la cebolla en el aceite 4 minutos a fuego medio. Añade el ajo, el comino y el orégano y rehógalos hasta que suelten su aroma.
   - uses: [passata, kidney-beans, butternut-squash, green-olives, water, salt]
     timers: [{en: Beans, fr: Haricots, es: Habichuelas}]
     en: Add the passata, beans, squash, olives, water and some salt. Simmer, half covered, for 15 minutes, topping up if dry, until the squash is soft.

@@ -20,7 +20,7 @@ alsoFor: [lunch]
 vibes: [comforting, cozy, indulgent]
 effort: medium
 servings: 4
-minutes: {active: 35, total: 70}
+minutes: {active: 40, total: 75}
 needs: [oven]
 smallest: {servings: 2, because: tin}
 pan: {kind: dish, cm: [20, 28]}

@@ -22,6 +22,7 @@ effort: medium
 servings: 4
 minutes: {active: 30, total: 65}
 needs: []
+pan: {kind: skillet, cm: [24]}
 smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: chicken-stock, amount: 1.5 l}
@@ -41,9 +42,9 @@ ingredients:
 steps:
   - uses: [chicken-stock, ginger 2/3, spring-onion, salt 1/2, chicken-breast]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
-    en: Bring the stock to a boil with most of the ginger, the scallions and half the salt. Slip in the chicken, cover and poach over the lowest heat, without bubbling, for 18–20 minutes, until it reaches 74 °C (165 °F).
-    fr: Portez le bouillon à ébullition avec la plus grande partie du gingembre, les oignons nouveaux et la moitié du sel. Plongez-y le poulet, couvrez et pochez 18 à 20 minutes à feu très doux, sans laisser bouillir, jusqu'à 74 °C (165 °F) à cœur.
-    es: Hierve el caldo con la mayor parte del jengibre, las cebolletas finas y la mitad de la sal. Sumerge el pollo, tapa y escálfalo con el fuego al mínimo, sin que borbotee, de 18 a 20 minutos, hasta que alcance 74 °C (165 °F).
+    en: In a {pan} pot, bring the stock to a boil with most of the ginger, the scallions and half the salt. Slip in the chicken, cover and poach over the lowest heat, without bubbling, for 18–20 minutes, until it reaches 74 °C (165 °F).
+    fr: Dans un faitout de {pan}, portez le bouillon à ébullition avec la plus grande partie du gingembre, les oignons nouveaux et la moitié du sel. Plongez-y le poulet, couvrez et pochez 18 à 20 minutes à feu très doux, sans laisser bouillir, jusqu'à 74 °C (165 °F) à cœur.
+    es: En una olla de {pan}, hierve el caldo con la mayor parte del jengibre, las cebolletas finas y la mitad de la sal. Sumerge el pollo, tapa y escálfalo con el fuego al mínimo, sin que borbotee, de 18 a 20 minutos, hasta que alcance 74 °C (165 °F).
   - timers: [{en: Cooling chicken, fr: Poulet dans l'eau froide, es: Enfriar el pollo}]
     en: Move the chicken to a bowl of very cold water for 5 minutes, until just warm, then drain and cover. Strain the broth and keep it hot.
     fr: Plongez le poulet 5 minutes dans de l'eau très froide, jusqu'à ce qu'il soit à peine tiède, puis égouttez-le et couvrez-le. Filtrez le bouillon et gardez-le chaud.

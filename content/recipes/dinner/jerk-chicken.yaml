@@ -20,7 +20,7 @@ picture:
 vibes: [adventurous, fresh]
 effort: medium
 servings: 4
-minutes: {active: 25, total: 70}
+minutes: {active: 25, total: 75}
 needs: [oven, blender]
 smallest: {servings: 2, because: blend}
 ingredients:
@@ -51,9 +51,9 @@ steps:
     fr: Entaillez le poulet et faites-y pénétrer la pâte. Laissez mariner 30 minutes au frais, ou toute la nuit si possible. Vers la fin, préchauffez le four à 230 °C (450 °F).
     es: Haz unos cortes al pollo y úntalo bien con la pasta. Déjalo marinar 30 minutos en la nevera, o toda la noche si puedes. Hacia el final, precalienta el horno a 230 °C (450 °F).
   - timers: [{en: Chicken, fr: Poulet, es: Pollo}]
-    en: Spread the pieces on a foil-lined sheet and roast near the top for 20 minutes, until they reach 74 °C (165 °F).
-    fr: Étalez les morceaux sur une plaque couverte d'aluminium et enfournez 20 minutes sur la grille du haut, jusqu'à 74 °C (165 °F) à cœur.
-    es: Reparte las piezas en una bandeja con papel de aluminio y ásalas en la parte alta del horno 20 minutos, hasta que alcancen 74 °C (165 °F).
+    en: Spread the pieces on a foil-lined sheet and roast near the top for 20 minutes, until they reach 74 °C (165 °F). If you need several sheets, roast and then broil them one at a time.
+    fr: Étalez les morceaux sur une plaque couverte d'aluminium et enfournez 20 minutes sur la grille du haut, jusqu'à 74 °C (165 °F) à cœur. S'il faut plusieurs plaques, passez-les une à une au four, puis sous le gril.
+    es: Reparte las piezas en una bandeja con papel de aluminio y ásalas en la parte alta del horno 20 minutos, hasta que alcancen 74 °C (165 °F). Si necesitas varias bandejas, pásalas de una en una por el horno y luego por el grill.
   - uses: [rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: While they roast, cook the rice in boiling water for 12 minutes, until tender, and drain.

@@ -22,6 +22,7 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 30}
 needs: []
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: new-potato, amount: 800 g, prep: quartered}
   - {item: water, amount: to cover}
@@ -35,9 +36,9 @@ ingredients:
 steps:
   - uses: [new-potato, water, salt]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
-    en: Cover the potatoes generously with hot salted water, put on a lid and bring to a boil. Cook for 5 minutes, until the edges soften. Trim the green beans while you wait.
-    fr: Couvrez largement les pommes de terre d'eau chaude salée et portez à ébullition à couvert. Cuisez 5 minutes, pour qu'elles commencent à s'attendrir. Équeutez les haricots verts en attendant.
-    es: Cubre bien las patatas con agua caliente y sal, tapa y lleva a ebullición. Cuécelas 5 minutos, hasta que empiecen a ablandarse. Aprovecha para limpiar las judías.
+    en: In a {pan} pot, cover the potatoes generously with hot salted water, put on a lid and bring to a boil. Cook for 5 minutes, until the edges soften. Trim the green beans while you wait.
+    fr: Dans un faitout de {pan}, couvrez largement les pommes de terre d'eau chaude salée et portez à ébullition à couvert. Cuisez 5 minutes, pour qu'elles commencent à s'attendrir. Équeutez les haricots verts en attendant.
+    es: En una olla de {pan}, cubre bien las patatas con agua caliente y sal, tapa y lleva a ebullición. Cuécelas 5 minutos, hasta que empiecen a ablandarse. Aprovecha para limpiar las judías.
   - uses: [green-beans, white-beans]
     timers: [{en: Green beans, fr: Haricots verts, es: Judías verdes}]
     en: Add the green beans and boil for 8 minutes, until they and the potatoes are tender. Add the white beans, bring back to a boil and drain.

@@ -17,6 +17,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: vegetable-oil, amount: 1 tbsp}
   - {item: smoked-sausage, amount: 450 g, prep: in-rounds}
@@ -30,9 +31,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, smoked-sausage]
     timers: [{en: Sausage, fr: Saucisse, es: Salchicha}]
-    en: Heat the oil in a large pot over medium-high heat. Brown the sausage for 5 minutes, turning halfway. Work in batches if space is short. Cut the vegetables meanwhile.
-    fr: Chauffez l'huile à feu assez vif dans une cocotte. Faites-y dorer la saucisse 5 minutes en la retournant à mi-cuisson. Procédez en plusieurs fois si la place manque. Pendant ce temps, coupez les légumes.
-    es: Calienta el aceite a fuego medio-alto en una cazuela grande. Dora la salchicha 5 minutos, dándole la vuelta a media cocción. Hazlo por tandas si falta espacio. Mientras, corta las verduras.
+    en: Heat the oil in a deep {pan} skillet over medium-high heat. Brown the sausage for 5 minutes, turning halfway. Cut the vegetables meanwhile.
+    fr: Chauffez l'huile à feu assez vif dans une sauteuse de {pan}. Faites-y dorer la saucisse 5 minutes en la retournant à mi-cuisson. Pendant ce temps, coupez les légumes.
+    es: Calienta el aceite a fuego medio-alto en una sartén honda de {pan}. Dora la salchicha 5 minutos, dándole la vuelta a media cocción. Mientras, corta las verduras.
   - uses: [onion, cabbage, salt, water]
     timers: [{en: Cabbage, fr: Chou, es: Repollo}]
     en: Add the onion, cabbage, salt and water. Cover and cook over medium heat for 12 minutes, stirring halfway, until tender and the sausage is at 71 °C (160 °F). Add a splash of water if it starts to stick.

@@ -19,8 +19,9 @@ alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 40}
+minutes: {active: 25, total: 45}
 needs: []
+pan: {kind: skillet, cm: [24]}
 smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: sesame-oil, amount: 1 tbsp}
@@ -38,9 +39,9 @@ ingredients:
 steps:
   - uses: [sesame-oil, pork-belly]
     timers: [{en: Pork, fr: Porc, es: Panceta}]
-    en: Fry the pork belly in the sesame oil in a heavy pot over medium-high heat for 3 minutes, until its fat begins to melt.
-    fr: Dans une cocotte à feu assez vif, faites revenir la poitrine de porc dans l'huile de sésame 3 minutes, jusqu'à ce que le gras commence à fondre.
-    es: En una cazuela gruesa a fuego medio-alto, fríe la panceta en el aceite de sésamo 3 minutos, hasta que empiece a soltar grasa.
+    en: Fry the pork belly in the sesame oil in a heavy {pan} pot over medium-high heat for 3 minutes, until its fat begins to melt.
+    fr: Dans une cocotte de {pan}, à feu assez vif, faites revenir la poitrine de porc dans l'huile de sésame 3 minutes, jusqu'à ce que le gras commence à fondre.
+    es: En una cazuela gruesa de {pan}, a fuego medio-alto, fríe la panceta en el aceite de sésamo 3 minutos, hasta que empiece a soltar grasa.
   - uses: [kimchi, onion, garlic-clove]
     timers: [{en: Kimchi, fr: Kimchi, es: Kimchi}]
     en: Squeeze the kimchi, saving its juice, and add it with the onion and garlic. Stir for 4 minutes, until darker and a little translucent.

@@ -21,7 +21,7 @@ alsoFor: [lunch]
 vibes: [fresh, adventurous, light]
 effort: easy
 servings: 4
-minutes: {active: 30, total: 30}
+minutes: {active: 35, total: 35}
 needs: []
 pan: {kind: skillet, cm: [28]}
 ingredients:

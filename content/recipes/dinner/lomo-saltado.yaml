@@ -40,13 +40,13 @@ ingredients:
 steps:
   - uses: [frozen-fries]
     timers: [{en: Fries, fr: Frites, es: Patatas}]
-    en: Heat the oven to 220 °C (425 °F). Spread the fries on a baking sheet and bake for 20–22 minutes, until very crisp, while you cut everything else.
-    fr: Préchauffez le four à 220 °C (425 °F). Étalez les frites sur une plaque et enfournez 20 à 22 minutes, jusqu'à ce qu'elles soient très croustillantes. Pendant ce temps, découpez les autres ingrédients.
-    es: Precalienta el horno a 220 °C (425 °F). Extiende las patatas en una bandeja y hornéalas de 20 a 22 minutos, hasta que estén muy crujientes. Mientras, corta todo lo demás.
+    en: Heat the oven to 220 °C (425 °F). Spread the fries on a baking sheet and bake for 20–22 minutes, until very crisp, while you cut everything else. If they need several sheets, swap these halfway through.
+    fr: Préchauffez le four à 220 °C (425 °F). Étalez les frites sur une plaque et enfournez 20 à 22 minutes, jusqu'à ce qu'elles soient très croustillantes. S'il faut plusieurs plaques, intervertissez-les à mi-cuisson. Pendant ce temps, découpez les autres ingrédients.
+    es: Precalienta el horno a 220 °C (425 °F). Extiende las patatas en una bandeja y hornéalas de 20 a 22 minutos, hasta que estén muy crujientes. Si necesitas varias bandejas, intercámbialas a media cocción. Mientras, corta todo lo demás.
   - uses: [sirloin, salt, ground-cumin, soy-sauce, red-wine-vinegar, oyster-sauce, beef-stock]
-    en: Dry the steak and toss it with the salt and cumin. Mix the soy sauce, vinegar, oyster sauce and stock in a cup and set it by the stove.
-    fr: Épongez le faux-filet et mélangez-le avec le sel et le cumin. Réunissez dans une tasse la sauce soja, le vinaigre, la sauce d'huître et le bouillon.
-    es: Seca la ternera y sazónala con la sal y el comino. Mezcla en una taza la salsa de soja, el vinagre, la salsa de ostras y el caldo, y ten esta salsa a mano.
+    en: Dry the steak and toss it with the salt and cumin. Mix the soy sauce, vinegar, oyster sauce and stock in a bowl and set it by the stove.
+    fr: Épongez le faux-filet et mélangez-le avec le sel et le cumin. Réunissez dans un bol la sauce soja, le vinaigre, la sauce d'huître et le bouillon.
+    es: Seca la ternera y sazónala con la sal y el comino. Mezcla en un bol la salsa de soja, el vinagre, la salsa de ostras y el caldo, y ten esta salsa a mano.
   - uses: [vegetable-oil 2/3]
     timers: [{en: Steak, fr: Bœuf, es: Carne}]
     en: When the fries are nearly done, heat most of the oil in a wok until it smokes. Sear the meat in small batches for 2 minutes, until charred outside and pink within, and lift it out.
@@ -54,10 +54,10 @@ steps:
     es: Cuando las patatas estén casi listas, calienta casi todo el aceite en un wok hasta que humee. Saltea la carne en tandas pequeñas 2 minutos, hasta que esté tostada por fuera y rosada por dentro, y sácala.
   - uses: [vegetable-oil 1/3, red-onion, red-chili, garlic-clove, tomato]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}, {en: Tomatoes, fr: Tomates, es: Tomate}]
-    en: Still on high heat, blister the onions and chili (fresh ají amarillo, or else red chili) in the remaining oil for 2 minutes, keeping their crunch. Add the garlic and tomatoes for 1 minute, until just softening.
-    fr: Toujours à feu vif, faites sauter les oignons et le piment (ají amarillo frais ou, à défaut, piment rouge) dans le reste d'huile 2 minutes, en les gardant croquants. Ajoutez l'ail et les tomates et faites sauter encore 1 minute, juste pour les attendrir.
-    es: Siempre a fuego fuerte, saltea las cebollas y el ají amarillo fresco (o, en su lugar, la guindilla) en el aceite restante 2 minutos, sin que dejen de estar crujientes. Añade el ajo y los tomates y saltea 1 minuto, hasta que empiecen a ablandarse.
+    en: Still on high heat, blister the onions and chili (fresh ají amarillo, or else red chili) in the remaining oil for 2 minutes, keeping their crunch. Add the garlic and tomatoes for 1 minute, until just softening. Work in batches if crowded.
+    fr: Toujours à feu vif, faites sauter les oignons et le piment (ají amarillo frais ou, à défaut, piment rouge) dans le reste d'huile 2 minutes, en les gardant croquants. Ajoutez l'ail et les tomates et faites sauter encore 1 minute, juste pour les attendrir. Procédez en plusieurs fois au besoin.
+    es: Siempre a fuego fuerte, saltea las cebollas y el ají amarillo fresco (o, en su lugar, la guindilla) en el aceite restante 2 minutos, sin que dejen de estar crujientes. Añade el ajo y los tomates y saltea 1 minuto, hasta que empiecen a ablandarse. Hazlo por tandas si falta espacio.
   - uses: [cilantro]
-    en: Return the meat, pour the sauce down the side of the wok and let it boil up. Fold in the fries and cilantro and serve before they soften.
-    fr: Remettez la viande, versez la sauce le long de la paroi et donnez un bouillon. Ajoutez les frites et la coriandre et servez avant que les frites ne ramollissent.
-    es: Devuelve la carne al wok, vierte la salsa por el borde y deja que dé un hervor. Mezcla con las patatas y el cilantro y sirve antes de que las patatas se ablanden.
+    en: Return the meat, pour the sauce down the side of the wok and let it boil up. Fold in the fries and cilantro, in a large warm bowl if the wok is too full, and serve before they soften.
+    fr: Remettez la viande, versez la sauce le long de la paroi et donnez un bouillon. Ajoutez les frites et la coriandre, dans un grand saladier chaud si le wok est trop plein, et servez avant que les frites ne ramollissent.
+    es: Devuelve la carne al wok, vierte la salsa por el borde y deja que dé un hervor. Mezcla con las patatas y el cilantro, en una fuente grande y caliente si no caben en el wok, y sirve antes de que las patatas se ablanden.

@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 30}
 needs: []
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}
@@ -33,9 +34,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Put a large pot of water on to boil. Soften the onion in the oil in a deep skillet over medium heat for 5 minutes, until translucent.
-    fr: Mettez une grande casserole d'eau à bouillir. Dans une sauteuse, faites fondre l'oignon dans l'huile 5 minutes à feu moyen, jusqu'à ce qu'il soit translucide.
-    es: Pon a hervir una olla grande de agua. Pocha la cebolla en el aceite 5 minutos a fuego medio en una sartén honda, hasta que esté transparente.
+    en: Put a large pot of water on to boil. Soften the onion in the oil in a deep {pan} skillet over medium heat for 5 minutes, until translucent.
+    fr: Mettez une grande casserole d'eau à bouillir. Dans une sauteuse de {pan}, faites fondre l'oignon dans l'huile 5 minutes à feu moyen, jusqu'à ce qu'il soit translucide.
+    es: Pon a hervir una olla grande de agua. Pocha la cebolla en el aceite 5 minutos a fuego medio en una sartén honda de {pan}, hasta que esté transparente.
   - uses: [chorizo, garlic-clove]
     timers: [{en: Chorizo, fr: Chorizo, es: Chorizo}]
     en: Add the chorizo and garlic and fry for 2 minutes, until the oil turns red.

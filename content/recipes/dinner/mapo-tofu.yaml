@@ -18,7 +18,7 @@ picture:
 vibes: [adventurous, cozy]
 effort: easy
 servings: 4
-minutes: {active: 30, total: 30}
+minutes: {active: 35, total: 35}
 needs: []
 pan: {kind: skillet, cm: [30]}
 ingredients:

@@ -17,9 +17,9 @@ picture:
     - {part: citrus-wedge, at: [-44, -42], size: 1.6, turn: -30}
 alsoFor: [lunch]
 vibes: [comforting, indulgent]
-effort: easy
+effort: medium
 servings: 4
-minutes: {active: 35, total: 35}
+minutes: {active: 45, total: 45}
 needs: []
 ingredients:
   - {item: chicken-breast, amount: 500 g}

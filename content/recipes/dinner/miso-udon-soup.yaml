@@ -24,6 +24,7 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 30}
 needs: []
+pan: {kind: skillet, cm: [24]}
 ingredients:
   - {item: sesame-oil, amount: 2 tsp}
   - {item: shiitake, amount: 250 g, prep: sliced}
@@ -41,9 +42,9 @@ ingredients:
 steps:
   - uses: [sesame-oil, shiitake, ginger]
     timers: [{en: Mushrooms, fr: Shiitakés, es: Setas}]
-    en: Cook the shiitake and ginger in the sesame oil in a large pot over medium heat for 4 minutes, until the mushrooms slump and begin to color.
-    fr: Dans un faitout, faites revenir les shiitakés et le gingembre dans l'huile de sésame 4 minutes à feu moyen, jusqu'à ce que les champignons commencent à colorer.
-    es: En una olla grande, rehoga las setas y el jengibre en el aceite de sésamo 4 minutos a fuego medio, hasta que las setas se ablanden y empiecen a tomar color.
+    en: Cook the shiitake and ginger in the sesame oil in a {pan} pot over medium heat for 4 minutes, until the mushrooms slump and begin to color.
+    fr: Dans un faitout de {pan}, faites revenir les shiitakés et le gingembre dans l'huile de sésame 4 minutes à feu moyen, jusqu'à ce que les champignons commencent à colorer.
+    es: En una olla de {pan}, rehoga las setas y el jengibre en el aceite de sésamo 4 minutos a fuego medio, hasta que las setas se ablanden y empiecen a tomar color.
   - uses: [water, soy-sauce, mirin, carrot]
     timers: [{en: Broth, fr: Bouillon, es: Caldo}]
     en: Add the water, soy sauce, mirin and carrot. Bring to a boil and simmer for 7 minutes, until the carrot is tender and the broth amber.

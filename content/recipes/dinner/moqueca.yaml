@@ -23,6 +23,7 @@ effort: medium
 servings: 4
 minutes: {active: 25, total: 50}
 needs: []
+pan: {kind: skillet, cm: [28]}
 smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: white-fish, amount: 500 g, prep: in-chunks}
@@ -47,9 +48,9 @@ steps:
     es: Adoba el pescado y las gambas con el ajo y la mayor parte del zumo de lima y de la sal. Déjalos 20 minutos en la nevera, hasta que blanqueen por fuera, y sigue con las verduras.
   - uses: [olive-oil, onion, red-bell-pepper, red-chili, paprika]
     timers: [{en: Peppers, fr: Poivrons, es: Pimientos}]
-    en: Heat the oil in a wide pot over medium heat. Cook the onion, bell peppers and chili for 7 minutes, until they bend, then stir in the paprika.
-    fr: Chauffez l'huile à feu moyen dans une large cocotte. Faites-y revenir l'oignon, les poivrons et le piment 7 minutes, jusqu'à ce qu'ils soient souples, puis incorporez le paprika.
-    es: Calienta el aceite a fuego medio en una cazuela ancha. Sofríe la cebolla, los pimientos y la guindilla 7 minutos, hasta que se ablanden, y añade el pimentón.
+    en: Heat the oil in a {pan} pot over medium heat. Cook the onion, bell peppers and chili for 7 minutes, until they bend, then stir in the paprika.
+    fr: Chauffez l'huile à feu moyen dans une cocotte de {pan}. Faites-y revenir l'oignon, les poivrons et le piment 7 minutes, jusqu'à ce qu'ils soient souples, puis incorporez le paprika.
+    es: Calienta el aceite a fuego medio en una cazuela de {pan}. Sofríe la cebolla, los pimientos y la guindilla 7 minutos, hasta que se ablanden, y añade el pimentón.
   - uses: [tomato, coconut-milk, salt 1/3]
     timers: [{en: Broth, fr: Sauce, es: Caldo}]
     en: Lay the tomatoes on top and add the coconut milk and remaining salt. Simmer for 10 minutes, until the tomatoes melt and the broth turns orange.

@@ -21,6 +21,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
 needs: []
+pan: {kind: skillet, cm: [24]}
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
   - {item: onion, amount: 1, prep: finely-chopped}
@@ -38,9 +39,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion, green-bell-pepper, garlic-clove, ground-cumin, dried-oregano]
     timers: [{en: Sofrito, fr: Oignon et poivron, es: Sofrito}]
-    en: Put the water on to boil. Soften the onion and bell pepper in the oil in a pot over medium-high heat for 4 minutes. Stir in the garlic, cumin and oregano until fragrant.
-    fr: Mettez l'eau à bouillir. Dans une cocotte, faites fondre l'oignon et le poivron dans l'huile 4 minutes à feu assez vif. Faites-y revenir un instant l'ail, le cumin et l'origan.
-    es: Pon el agua a hervir. En una cazuela, sofríe la cebolla y el pimiento en el aceite 4 minutos a fuego medio-alto, hasta que se ablanden. Añade el ajo, el comino y el orégano y rehógalos hasta que suelten su aroma.
+    en: Put the water on to boil. Soften the onion and bell pepper in the oil in a {pan} pot over medium-high heat for 4 minutes. Stir in the garlic, cumin and oregano until fragrant.
+    fr: Mettez l'eau à bouillir. Dans une cocotte de {pan}, faites fondre l'oignon et le poivron dans l'huile 4 minutes à feu assez vif. Faites-y revenir un instant l'ail, le cumin et l'origan.
+    es: Pon el agua a hervir. En una cazuela de {pan}, sofríe la cebolla y el pimiento en el aceite 4 minutos a fuego medio-alto, hasta que se ablanden. Añade el ajo, el comino y el orégano y rehógalos hasta que suelten su aroma.
   - uses: [rice, black-beans, water, salt 4/5]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Stir in the rice, beans, boiling water and most of the salt. Cover and cook over low heat for 16 minutes, until the rice is tender and the water absorbed. Add a splash more water if it dries too soon.

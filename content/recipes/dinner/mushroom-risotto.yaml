@@ -23,6 +23,7 @@ effort: medium
 servings: 4
 minutes: {active: 45, total: 55}
 needs: []
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: vegetable-stock, amount: 1200 ml}
   - {item: dried-porcini, amount: 15 g, prep: rinsed}
@@ -44,9 +45,9 @@ steps:
     es: Calienta el caldo hasta que hierva, añade los boletus y déjalos 10 minutos con el fuego al mínimo, hasta que se ablanden. Sácalos, pícalos y mantén el caldo caliente.
   - uses: [olive-oil, mushroom, salt]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
-    en: Heat the oil in a wide, heavy pot over high heat. Fry the mushrooms for 7–8 minutes, in batches if crowded, until their water has gone and they are well browned. Add the salt and keep warm in a covered bowl.
-    fr: Chauffez l'huile à feu vif dans une large sauteuse. Saisissez-y les champignons de Paris 7 à 8 minutes, en plusieurs fois au besoin, jusqu'à ce que leur eau se soit évaporée et qu'ils soient bien dorés. Ajoutez le sel et réservez au chaud, à couvert.
-    es: Calienta el aceite a fuego fuerte en una cazuela ancha. Saltea los champiñones de 7 a 8 minutos, por tandas si hace falta, hasta que pierdan el agua y se doren bien. Añade la sal y resérvalos tapados, al calor.
+    en: Heat the oil in a heavy {pan} pot over high heat. Fry the mushrooms for 7–8 minutes, in batches if crowded, until their water has gone and they are well browned. Add the salt and keep warm in a covered bowl.
+    fr: Chauffez l'huile à feu vif dans une sauteuse de {pan}. Saisissez-y les champignons de Paris 7 à 8 minutes, en plusieurs fois au besoin, jusqu'à ce que leur eau se soit évaporée et qu'ils soient bien dorés. Ajoutez le sel et réservez au chaud, à couvert.
+    es: Calienta el aceite a fuego fuerte en una cazuela de {pan}. Saltea los champiñones de 7 a 8 minutos, por tandas si hace falta, hasta que pierdan el agua y se doren bien. Añade la sal y resérvalos tapados, al calor.
   - uses: [butter 1/4, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Over medium-low heat, melt a little of the butter and soften the onion for 5 minutes, until translucent.

@@ -46,9 +46,9 @@ steps:
     es: Calienta el aceite a fuego fuerte en una sartén de {pan}. Saltea los champiñones 8 minutos, removiendo a media cocción, hasta que estén bien dorados.
   - uses: [white-beans, water, tahini, lemon-juice, salt 1/2]
     timers: [{en: Beans, fr: Haricots, es: Alubias}]
-    en: Meanwhile, simmer the beans in the water for 4 minutes, until very soft. Mash with the tahini, lemon juice and half the salt.
-    fr: Pendant ce temps, faites frémir les haricots dans l'eau 4 minutes, jusqu'à ce qu'ils soient fondants. Écrasez-les avec le tahini, le jus de citron et la moitié du sel.
-    es: Mientras, cuece las alubias en el agua 4 minutos, hasta que estén muy tiernas. Aplástalas con el tahini, el zumo de limón y la mitad de la sal.
+    en: Meanwhile, simmer the beans in the water for 4 minutes, until very soft. Mash with the tahini, lemon juice and half the salt, adding a splash of water if the mash is stiff.
+    fr: Pendant ce temps, faites frémir les haricots dans l'eau 4 minutes, jusqu'à ce qu'ils soient fondants. Écrasez-les avec le tahini, le jus de citron et la moitié du sel, en ajoutant un peu d'eau si la purée est trop ferme.
+    es: Mientras, cuece las alubias en el agua 4 minutos, hasta que estén muy tiernas. Aplástalas con el tahini, el zumo de limón y la mitad de la sal, y añade un chorrito de agua si el puré queda muy espeso.
   - uses: [garlic-clove, ground-cumin, cinnamon, salt 1/2, parsley]
     en: Stir the garlic, cumin, cinnamon and remaining salt into the mushrooms until fragrant. Pile onto the mash and scatter with the parsley.
     fr: Ajoutez aux champignons l'ail, le cumin, la cannelle et le reste du sel, et remuez jusqu'à ce que les épices embaument. Dressez sur la purée et parsemez de persil.

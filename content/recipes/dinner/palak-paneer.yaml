@@ -20,6 +20,7 @@ effort: medium
 servings: 4
 minutes: {active: 40, total: 50}
 needs: [blender]
+pan: {kind: skillet, cm: [28]}
 smallest: {servings: 2, because: blend}
 ingredients:
   - {item: spinach, amount: 500 g}
@@ -40,9 +41,9 @@ ingredients:
 steps:
   - uses: [spinach, green-chili, water]
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
-    en: Plunge the spinach into boiling water for 1 minute, until wilted, then cool it under the tap to keep its color. Drain and blend with the chili and the fresh water.
-    fr: Ébouillantez les épinards 1 minute, juste pour les faire tomber, puis rafraîchissez-les pour fixer leur couleur. Égouttez-les et mixez-les avec le piment et l'eau indiquée.
-    es: Escalda las espinacas 1 minuto, hasta que se ablanden, y enfríalas bajo el grifo para fijar el color. Escúrrelas y tritúralas con la guindilla y el agua indicada.
+    en: Plunge the spinach into boiling water for 1 minute, until wilted, then cool it under the tap to keep its color. Drain and blend with the chili and the fresh water. Blanch and blend in batches if need be.
+    fr: Ébouillantez les épinards 1 minute, juste pour les faire tomber, puis rafraîchissez-les pour fixer leur couleur. Égouttez-les et mixez-les avec le piment et l'eau indiquée. Procédez en plusieurs fois au besoin.
+    es: Escalda las espinacas 1 minuto, hasta que se ablanden, y enfríalas bajo el grifo para fijar el color. Escúrrelas y tritúralas con la guindilla y el agua indicada. Hazlo por tandas si hace falta.
   - uses: [basmati-rice]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Boil the rice in plenty of water for 10 minutes, until just tender. Drain and keep covered in its pot. Carry on while it cooks.
@@ -50,9 +51,9 @@ steps:
     es: Cuece el arroz 10 minutos en abundante agua hirviendo, hasta que esté en su punto. Escúrrelo y resérvalo tapado. Sigue con la receta mientras se cuece.
   - uses: [butter 1/3, paneer]
     timers: [{en: Paneer, fr: Paneer, es: Paneer}]
-    en: Melt some of the butter in a deep nonstick pan over medium heat. Fry the paneer for 5 minutes, turning, until golden in patches, and lift it out. Work in batches if space is short.
-    fr: Faites fondre une partie du beurre à feu moyen dans une sauteuse antiadhésive. Faites-y dorer le paneer 5 minutes en le retournant, puis réservez-le. Procédez en plusieurs fois si la place manque.
-    es: Derrite parte de la mantequilla a fuego medio en una sartén honda antiadherente. Fríe el paneer 5 minutos, dándole vueltas, hasta que se dore, y sácalo. Hazlo por tandas si falta espacio.
+    en: Melt some of the butter in a deep {pan} nonstick pan over medium heat. Fry the paneer for 5 minutes, turning, until golden in patches, and lift it out.
+    fr: Faites fondre une partie du beurre à feu moyen dans une sauteuse antiadhésive de {pan}. Faites-y dorer le paneer 5 minutes en le retournant, puis réservez-le.
+    es: Derrite parte de la mantequilla a fuego medio en una sartén honda antiadherente de {pan}. Fríe el paneer 5 minutos, dándole vueltas, hasta que se dore, y sácalo.
   - uses: [butter 2/3, cumin-seeds, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Add the rest of the butter and the cumin. When the seeds sizzle, add the onion and cook for 8 minutes, until deep gold.

@@ -21,6 +21,7 @@ effort: easy
 servings: 4
 minutes: {active: 15, total: 30}
 needs: []
+pan: {kind: skillet, cm: [24]}
 smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
@@ -36,9 +37,9 @@ ingredients:
 steps:
   - uses: [olive-oil 3/4, onion, garlic-clove, rosemary-sprig, tomato-paste]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Soften the onion in most of the oil in a pot over medium heat for 5 minutes. Stir in the garlic, rosemary and tomato paste until the paste darkens.
-    fr: Dans une cocotte, faites fondre l'oignon 5 minutes à feu moyen dans la plus grande partie de l'huile. Ajoutez l'ail, le romarin et le concentré et remuez jusqu'à ce que ce dernier fonce.
-    es: Pocha la cebolla 5 minutos a fuego medio en una cazuela con casi todo el aceite. Rehoga el ajo, el romero y el concentrado de tomate hasta que este se oscurezca.
+    en: Soften the onion in most of the oil in a {pan} pot over medium heat for 5 minutes. Stir in the garlic, rosemary and tomato paste until the paste darkens.
+    fr: Dans une cocotte de {pan}, faites fondre l'oignon 5 minutes à feu moyen dans la plus grande partie de l'huile. Ajoutez l'ail, le romarin et le concentré et remuez jusqu'à ce que ce dernier fonce.
+    es: Pocha la cebolla 5 minutos a fuego medio en una cazuela de {pan} con casi todo el aceite. Rehoga el ajo, el romero y el concentrado de tomate hasta que este se oscurezca.
   - uses: [chickpeas, vegetable-stock]
     en: Add the chickpeas and crush about a third of them with a fork. Pour in the stock, cover and bring to a boil over high heat.
     fr: Ajoutez les pois chiches et écrasez-en environ le tiers à la fourchette. Versez le bouillon, couvrez et portez à ébullition à feu vif.

@@ -19,8 +19,9 @@ alsoFor: [lunch]
 vibes: [cozy, comforting]
 effort: medium
 servings: 4
-minutes: {active: 20, total: 55}
+minutes: {active: 25, total: 60}
 needs: []
+pan: {kind: skillet, cm: [26]}
 smallest: {servings: 2, because: simmer}
 ingredients:
   - {item: olive-oil, amount: 3 tbsp}
@@ -36,9 +37,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion, green-bell-pepper, garlic-clove, chorizo]
     timers: [{en: Vegetables, fr: Légumes, es: Sofrito}, {en: Chorizo, fr: Chorizo, es: Chorizo}]
-    en: Soften the onion, bell pepper and garlic in the oil in a pot over medium heat for 8 minutes. Add the chorizo and fry for 2 minutes, until the oil turns red.
-    fr: Dans une cocotte, faites fondre l'oignon, le poivron et l'ail dans l'huile 8 minutes à feu moyen. Ajoutez le chorizo et faites-le revenir 2 minutes, jusqu'à ce que l'huile rougisse.
-    es: Pocha la cebolla, el pimiento y el ajo en el aceite 8 minutos a fuego medio en una cazuela. Añade el chorizo y rehógalo 2 minutos, hasta que tiña el aceite.
+    en: Soften the onion, bell pepper and garlic in the oil in a {pan} pot over medium heat for 8 minutes. Add the chorizo and fry for 2 minutes, until the oil turns red.
+    fr: Dans une cocotte de {pan}, faites fondre l'oignon, le poivron et l'ail dans l'huile 8 minutes à feu moyen. Ajoutez le chorizo et faites-le revenir 2 minutes, jusqu'à ce que l'huile rougisse.
+    es: Pocha la cebolla, el pimiento y el ajo en el aceite 8 minutos a fuego medio en una cazuela de {pan}. Añade el chorizo y rehógalo 2 minutos, hasta que tiña el aceite.
   - uses: [potato, paprika]
     en: Cut partway into the potatoes and snap off walnut-sized pieces; the rough edges thicken the broth. Stir them into the pot with the paprika.
     fr: 'Entaillez les pommes de terre et cassez-les en morceaux gros comme des noix : l''amidon libéré liera le bouillon. Mettez-les dans la cocotte avec le paprika et remuez.'

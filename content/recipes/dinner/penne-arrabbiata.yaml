@@ -32,9 +32,9 @@ ingredients:
 steps:
   - uses: [salt, olive-oil, garlic-clove, chili-flakes]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
-    en: Put a pot of salted water on to boil. Warm the oil, garlic and chili flakes in a {pan} skillet over medium heat for 2 minutes, until pale gold.
+    en: Put a pot of salted water on to boil. Warm the oil, garlic and chili flakes in a deep {pan} skillet over medium heat for 2 minutes, until pale gold.
     fr: Mettez une grande casserole d'eau salée à bouillir. Faites blondir l'ail avec le piment dans l'huile 2 minutes à feu moyen, dans une sauteuse de {pan}.
-    es: Pon a hervir una olla de agua con sal. En una sartén de {pan}, sofríe el ajo y la guindilla en el aceite 2 minutos a fuego medio, hasta que el ajo empiece a dorarse.
+    es: Pon a hervir una olla de agua con sal. En una sartén honda de {pan}, sofríe el ajo y la guindilla en el aceite 2 minutos a fuego medio, hasta que el ajo empiece a dorarse.
   - uses: [canned-tomatoes, salt, penne]
     timers: [{en: Penne, fr: Pennes, es: Pasta}]
     en: Add the tomatoes and salt to the skillet and let them simmer gently, half covered, to thicken, adding a splash of water if they dry out. When the water boils, cook the penne for 11 minutes, until al dente. Save a ladle of the water and drain.

@@ -40,9 +40,9 @@ steps:
     fr: Portez une grande casserole d'eau à ébullition. Au mixeur, réduisez en poudre grossière les pignons et l'ail avec une partie du sel.
     es: Pon al fuego una olla grande de agua. Tritura en la picadora los piñones y el ajo con un poco de sal hasta obtener una textura arenosa.
   - uses: [basil, olive-oil, parmesan]
-    en: Add the basil and oil and pulse in short bursts, so that the leaves stay cool and green. Scrape into a serving bowl and stir in the Parmesan.
-    fr: Ajoutez le basilic et l'huile et mixez par à-coups, pour que les feuilles restent bien vertes. Versez dans le plat de service et incorporez le parmesan.
-    es: Añade la albahaca y el aceite y tritura a golpes cortos, para que las hojas no se calienten ni se oscurezcan. Pasa el pesto a una fuente honda y mézclalo con el parmesano.
+    en: Add the basil and oil and pulse in short bursts, so that the leaves stay cool and green. Work in batches if need be. Scrape into a serving bowl and stir in the Parmesan.
+    fr: Ajoutez le basilic et l'huile et mixez par à-coups, pour que les feuilles restent bien vertes. Procédez en plusieurs fois au besoin. Versez dans le plat de service et incorporez le parmesan.
+    es: Añade la albahaca y el aceite y tritura a golpes cortos, para que las hojas no se calienten ni se oscurezcan. Hazlo por tandas si no cabe todo. Pasa el pesto a una fuente honda y mézclalo con el parmesano.
   - uses: [salt 5/6, new-potato, penne]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Drop the remaining salt, the potatoes and the penne into the boiling water and cook for 6 minutes, until the pasta begins to give.

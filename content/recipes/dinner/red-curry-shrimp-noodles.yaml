@@ -21,6 +21,7 @@ servings: 4
 minutes: {active: 15, total: 20}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: water, amount: to cover}
   - {item: rice-vermicelli, amount: 250 g}
@@ -40,9 +41,9 @@ steps:
     es: Pon el agua a hervir y, mientras, empieza la salsa. Cuando hierva el agua, viértela sobre los fideos, déjalos en remojo 4 minutos, hasta que estén tiernos, y escúrrelos.
   - uses: [vegetable-oil, red-curry-paste, coconut-milk, brown-sugar]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
-    en: Fry the curry paste in the oil in a wide pan over medium heat until fragrant. Add the coconut milk and sugar and simmer for 4 minutes, until smooth.
-    fr: Faites revenir la pâte de curry dans l'huile à feu moyen, dans une sauteuse, jusqu'à ce qu'elle embaume. Ajoutez le lait de coco et le sucre et laissez frémir 4 minutes, jusqu'à obtenir une sauce lisse.
-    es: Sofríe la pasta de curry en el aceite a fuego medio, en una cazuela ancha, hasta que suelte su aroma. Añade la leche de coco y el azúcar y cuece 4 minutos, hasta obtener una salsa homogénea.
+    en: Fry the curry paste in the oil in a deep {pan} pan over medium heat until fragrant. Add the coconut milk and sugar and simmer for 4 minutes, until smooth.
+    fr: Faites revenir la pâte de curry dans l'huile à feu moyen, dans une sauteuse de {pan}, jusqu'à ce qu'elle embaume. Ajoutez le lait de coco et le sucre et laissez frémir 4 minutes, jusqu'à obtenir une sauce lisse.
+    es: Sofríe la pasta de curry en el aceite a fuego medio, en una cazuela de {pan}, hasta que suelte su aroma. Añade la leche de coco y el azúcar y cuece 4 minutos, hasta obtener una salsa homogénea.
   - uses: [shrimp, snow-peas, fish-sauce, lime]
     timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
     en: Add the shrimp and snow peas and simmer for 4 minutes, until the shrimp are pink and opaque. Season with the fish sauce and lime juice and ladle over the noodles.

@@ -62,6 +62,6 @@ steps:
     es: Vierte en la bandeja el jugo de la cavidad y deja reposar el pollo 15 minutos en una tabla, para que quede jugoso. Mantén las patatas calientes en una fuente, dentro del horno apagado.
   - uses: [chicken-stock]
     timers: [{en: Pan juices, fr: Jus, es: Salsa}]
-    en: Spoon off the fat, add the stock and boil for 3 minutes, scraping, until slightly syrupy. Squeeze in some of the soft garlic. Carve, and pass the juices at the table.
-    fr: Dégraissez le plat, déglacez au bouillon et faites réduire 3 minutes, jusqu'à obtenir un jus un peu sirupeux. Pressez-y un peu d'ail confit. Découpez le poulet et servez le jus en saucière.
-    es: Desgrasa la bandeja, añade el caldo y deja hervir 3 minutos, raspando el fondo, hasta que espese un poco. Añade la pulpa de algunos ajos asados. Trincha y sirve la salsa aparte.
+    en: Spoon the fat from the pan and set it over medium-high heat. Add the stock and boil for 3 minutes, scraping, until slightly syrupy. Squeeze in some of the soft garlic. Carve, and pass the juices at the table.
+    fr: Dégraissez le plat, posez-le sur feu assez vif, déglacez au bouillon et faites réduire 3 minutes, jusqu'à obtenir un jus un peu sirupeux. Pressez-y un peu d'ail confit. Découpez le poulet et servez le jus en saucière.
+    es: Desgrasa la bandeja, ponla a fuego medio-alto, añade el caldo y deja hervir 3 minutos, raspando el fondo, hasta que espese un poco. Añade la pulpa de algunos ajos asados. Trincha y sirve la salsa aparte.

@@ -48,9 +48,9 @@ steps:
     es: Asa los gajos 20 minutos en la parte baja del horno, hasta que estén bien tostados por debajo.
   - uses: [chickpeas, olive-oil 1/4]
     timers: [{en: Cauliflower and chickpeas, fr: Chou-fleur et pois chiches, es: Coliflor y garbanzos}]
-    en: Turn the wedges. Dry the chickpeas, toss them in the remaining oil, scatter them around and roast for 15 minutes, until the cores are tender to a knife.
-    fr: Retournez les quartiers. Séchez les pois chiches, enrobez-les du reste de l'huile, répartissez-les autour du chou-fleur et poursuivez la cuisson 15 minutes, jusqu'à ce que le trognon soit tendre sous la pointe d'un couteau.
-    es: Dales la vuelta. Seca los garbanzos, mézclalos con el aceite restante, repártelos alrededor y asa 15 minutos, hasta que el tronco esté tierno al pincharlo.
+    en: Turn the wedges, and swap the sheets if there are several. Dry the chickpeas, toss them in the remaining oil, scatter them around and roast for 15 minutes, until the cores are tender to a knife.
+    fr: Retournez les quartiers et intervertissez les plaques s'il y en a plusieurs. Séchez les pois chiches, enrobez-les du reste de l'huile, répartissez-les autour du chou-fleur et poursuivez la cuisson 15 minutes, jusqu'à ce que le trognon soit tendre sous la pointe d'un couteau.
+    es: Dales la vuelta e intercambia las bandejas si hay varias. Seca los garbanzos, mézclalos con el aceite restante, repártelos alrededor y asa 15 minutos, hasta que el tronco esté tierno al pincharlo.
   - uses: [red-onion, sumac, lemon-juice 1/4]
     en: Meanwhile, scrunch the onion with the sumac and a little of the lemon juice until it goes limp and pink.
     fr: Pendant ce temps, malaxez l'oignon avec le sumac et une partie du jus de citron, jusqu'à ce qu'il s'assouplisse et rosisse.

@@ -33,9 +33,9 @@ ingredients:
   - {item: dill, amount: 4 tbsp, prep: snipped}
   - {item: country-bread, amount: to serve}
 steps:
-  - en: Heat the oven to 200 °C (400 °F) with a baking sheet inside. For each person, cut a square of parchment paper as long as your forearm and crease it down the middle.
-    fr: Préchauffez le four à 200 °C (400 °F), avec une plaque à l'intérieur. Découpez pour chaque convive un carré de papier cuisson long comme l'avant-bras et marquez un pli au milieu.
-    es: Calienta el horno a 200 °C (400 °F) con una bandeja dentro. Corta por persona un cuadrado de papel de horno del largo de tu antebrazo y marca un pliegue en el centro.
+  - en: Heat the oven to 200 °C (400 °F) with a large baking sheet inside, or more than one. For each person, cut a 40 cm (16-inch) square of parchment paper and crease it down the middle.
+    fr: Préchauffez le four à 200 °C (400 °F), avec une ou plusieurs grandes plaques à l'intérieur. Découpez pour chaque convive un carré de papier cuisson de 40 cm (16 po) de côté et marquez un pli au milieu.
+    es: Calienta el horno a 200 °C (400 °F) con una bandeja grande dentro, o varias. Corta por persona un cuadrado de papel de horno de 40 cm (16 pulgadas) de lado y marca un pliegue en el centro.
   - uses: [fennel-bulb, zucchini, olive-oil, salt 1/2]
     en: Toss the fennel and zucchini with the oil and half the salt; they must be paper-thin to cook in time. Make a bed of them beside each crease.
     fr: Mélangez le fenouil et les courgettes avec l'huile et la moitié du sel ; les légumes doivent être émincés très finement pour cuire à temps. Faites-en un lit le long de chaque pli.
@@ -45,9 +45,9 @@ steps:
     fr: Posez le saumon dessus, assaisonnez-le avec le reste du sel et poivrez. Couvrez de fines rondelles taillées dans la moitié du citron et arrosez de vin.
     es: Coloca encima el salmón y sazónalo con pimienta y el resto de la sal. Cúbrelo con la mitad del limón en rodajas finas y riega con el vino.
   - timers: [{en: Parcels, fr: Papillotes, es: Papillotes}]
-    en: Fold the paper over and pleat the edges tightly. Bake on the hot sheet for 13–15 minutes, until the parcels puff and the fish flakes.
-    fr: Rabattez le papier et fermez hermétiquement en plissant les bords. Enfournez sur la plaque chaude 13 à 15 minutes, jusqu'à ce que les papillotes gonflent et que le saumon s'effeuille.
-    es: Dobla el papel y sella los bordes con pliegues apretados. Hornea en la bandeja caliente de 13 a 15 minutos, hasta que los papillotes se inflen y el pescado se separe en lascas.
+    en: Fold the paper over and pleat the edges tightly. Bake on the hot sheet for 13–15 minutes, until the parcels puff and the fish flakes; open one to check. If there are several sheets, swap them partway through.
+    fr: Rabattez le papier et fermez hermétiquement en plissant les bords. Enfournez sur la plaque chaude 13 à 15 minutes, jusqu'à ce que les papillotes gonflent et que le saumon s'effeuille ; ouvrez-en une pour vérifier. S'il y a plusieurs plaques, intervertissez-les en cours de cuisson.
+    es: Dobla el papel y sella los bordes con pliegues apretados. Hornea en la bandeja caliente de 13 a 15 minutos, hasta que los papillotes se inflen y el pescado se separe en lascas; abre uno para comprobarlo. Si hay varias bandejas, intercámbialas durante la cocción.
   - uses: [dill, lemon 1/2, country-bread]
     en: Slit the parcels open on the plates, minding the steam. Add the dill and a squeeze from the rest of the lemon. Serve with bread.
     fr: Fendez les papillotes dans les assiettes en prenant garde à la vapeur. Ajoutez l'aneth et un filet de jus du citron restant. Accompagnez de pain.

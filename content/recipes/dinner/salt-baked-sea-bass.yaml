@@ -45,9 +45,9 @@ steps:
     en: Work the salt, egg whites and water together with your hands until the mixture holds its shape like wet sand.
     fr: Malaxez le gros sel, les blancs d'œufs et l'eau, jusqu'à ce que le mélange se tienne comme du sable mouillé.
     es: Trabaja con las manos la sal, las claras y el agua, hasta que la mezcla se compacte como arena mojada.
-  - en: Pat a finger-thick bed of it onto a lined rimmed baking sheet. Lay the fish on top and bury it, sealing every crack; the tail may stick out. Poke a hole for a thermometer just behind the head.
-    fr: Tassez-en un lit épais d'un doigt sur une plaque à rebords tapissée de papier cuisson. Posez le poisson dessus et recouvrez-le du reste du mélange sans laisser de fissure ; la queue peut dépasser. Percez un trou pour le thermomètre derrière la tête.
-    es: Forma una cama de sal de un dedo de grosor en una bandeja con papel de horno. Coloca encima el pescado y cúbrelo con el resto sin dejar grietas; la cola puede asomar. Haz un agujero para el termómetro detrás de la cabeza.
+  - en: Pat a finger-thick bed of it onto a large lined rimmed baking sheet, one for each fish. Lay the fish on top and bury it, sealing every crack; the tail may stick out. Poke a hole for a thermometer just behind the head.
+    fr: Tassez-en un lit épais d'un doigt sur une grande plaque à rebords tapissée de papier cuisson, une par poisson. Posez le poisson dessus et recouvrez-le du reste du mélange sans laisser de fissure ; la queue peut dépasser. Percez un trou pour le thermomètre derrière la tête.
+    es: Forma una cama de sal de un dedo de grosor en una bandeja grande con papel de horno, una por pieza. Coloca encima el pescado y cúbrelo con el resto sin dejar grietas; la cola puede asomar. Haz un agujero para el termómetro detrás de la cabeza.
   - timers: [{en: Fish, fr: Poisson, es: Lubina}, {en: Resting fish, fr: Repos du poisson, es: Reposo de la lubina}]
     en: Bake for 30–35 minutes, until the crust is hard and the flesh reads 57 °C (135 °F). Leave it sealed out of the oven for 10 minutes, to rise to 63 °C (145 °F).
     fr: Enfournez 30 à 35 minutes, jusqu'à ce que la croûte soit dure et la chair à 57 °C (135 °F). Laissez reposer 10 minutes hors du four, sans casser la croûte, pour que la chair atteigne 63 °C (145 °F).

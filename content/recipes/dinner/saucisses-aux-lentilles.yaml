@@ -21,6 +21,7 @@ servings: 4
 minutes: {active: 20, total: 55}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: olive-oil, amount: 1 tbsp}
   - {item: sausage, amount: 4, whole: true}
@@ -36,9 +37,9 @@ ingredients:
 steps:
   - uses: [olive-oil, sausage]
     timers: [{en: Sausages, fr: Saucisses, es: Salchichas}]
-    en: Brown the sausages in the oil in a heavy pot over medium-high heat for 6 minutes, turning often, in batches if need be. Lift them out.
-    fr: Dans une cocotte, faites dorer les saucisses dans l'huile 6 minutes à feu assez vif, en les retournant souvent. Procédez en plusieurs fois au besoin. Réservez.
-    es: Dora las salchichas en el aceite 6 minutos a fuego medio-alto en una cazuela, girándolas a menudo, por tandas si hace falta. Sácalas.
+    en: Brown the sausages in the oil in a heavy {pan} pot over medium-high heat for 6 minutes, turning often. Lift them out.
+    fr: Dans une cocotte de {pan}, faites dorer les saucisses dans l'huile 6 minutes à feu assez vif, en les retournant souvent. Réservez.
+    es: Dora las salchichas en el aceite 6 minutos a fuego medio-alto en una cazuela de {pan}, girándolas a menudo. Sácalas.
   - uses: [bacon, onion, carrot]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Cook the bacon, onion and carrots in the pot for 5 minutes, until the onion is soft.

@@ -39,7 +39,7 @@ ingredients:
 steps:
   - uses: [fish-stock, saffron, mussels]
     timers: [{en: Mussels, fr: Moules, es: Mejillones}]
-    en: Simmer the stock with the saffron. Debeard the mussels, discard any that are cracked or won't close when tapped, and cook the rest in it, covered, for 3–4 minutes, until they open. Lift them out, dropping any still shut, and keep the stock hot.
+    en: Simmer the stock with the saffron. Debeard the mussels, discard any that are cracked or won't close when tapped, and cook the rest in it, covered, for 3–4 minutes, until they open. Lift them out, throw away any still shut, and keep the stock hot.
     fr: Faites frémir le fumet avec le safran. Ébarbez les moules, jetez celles qui sont cassées ou ne se referment pas quand on les tapote, et faites ouvrir les autres dans le fumet 3 à 4 minutes à couvert. Sortez-les, jetez celles restées fermées et gardez le fumet au chaud.
     es: Pon a hervir el caldo con el azafrán. Quita las barbas a los mejillones, desecha los rotos y los que no se cierren al golpearlos y cuece los demás en el caldo, tapados, de 3 a 4 minutos, hasta que se abran. Sácalos, tira los que sigan cerrados y mantén el caldo caliente.
   - uses: [olive-oil, shrimp, squid]

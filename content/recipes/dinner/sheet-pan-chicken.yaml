@@ -41,9 +41,9 @@ steps:
     es: Extiende todo en una sola capa en una bandeja grande, o en varias, con la piel del pollo hacia arriba. Asa 25 minutos, hasta que empiece a dorarse.
   - uses: [broccoli, olive-oil 1/3]
     timers: [{en: Chicken and broccoli, fr: Poulet et brocoli, es: Pollo y brócoli}]
-    en: Toss the broccoli with the remaining oil and tuck it into the gaps. Roast for 15 minutes, until the potatoes are tender and the chicken reaches 74 °C (165 °F).
-    fr: Enrobez le brocoli du reste de l'huile et glissez-le entre les morceaux. Poursuivez la cuisson 15 minutes, jusqu'à ce que les pommes de terre soient tendres et que le poulet atteigne 74 °C (165 °F).
-    es: Mezcla el brócoli con el aceite restante y repártelo por los huecos. Asa 15 minutos, hasta que las patatas estén tiernas y el pollo alcance 74 °C (165 °F).
+    en: Toss the broccoli with the remaining oil and tuck it into the gaps. Swap the pans if there are several. Roast for 15 minutes, until the potatoes are tender and the chicken reaches 74 °C (165 °F).
+    fr: Enrobez le brocoli du reste de l'huile et glissez-le entre les morceaux. Intervertissez les plaques s'il y en a plusieurs. Poursuivez la cuisson 15 minutes, jusqu'à ce que les pommes de terre soient tendres et que le poulet atteigne 74 °C (165 °F).
+    es: Mezcla el brócoli con el aceite restante y repártelo por los huecos. Intercambia las bandejas si hay varias. Asa 15 minutos, hasta que las patatas estén tiernas y el pollo alcance 74 °C (165 °F).
   - uses: [lemon]
     en: Turn the vegetables in the pan juices and squeeze the lemon over everything.
     fr: Retournez les légumes dans le jus de cuisson et arrosez le tout de jus de citron.

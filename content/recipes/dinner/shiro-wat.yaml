@@ -21,7 +21,7 @@ alsoFor: [lunch]
 vibes: [adventurous, cozy]
 effort: medium
 servings: 4
-minutes: {active: 30, total: 40}
+minutes: {active: 30, total: 45}
 needs: []
 smallest: {servings: 2, because: simmer}
 ingredients:
@@ -43,9 +43,9 @@ steps:
     es: Tuesta la harina de garbanzo en una cazuela de fondo grueso, sin aceite, de 3 a 4 minutos a fuego medio, removiendo, hasta que tome algo de color y huela a frutos secos. Tamízala sobre un bol y limpia la cazuela.
   - uses: [vegetable-oil, red-onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
-    en: Fry the onions in the oil over medium-high heat for 6 minutes, until soft and starting to brown.
-    fr: Faites revenir les oignons dans l'huile 6 minutes à feu assez vif, jusqu'à ce qu'ils soient tendres et commencent à dorer.
-    es: Sofríe las cebollas en el aceite 6 minutos a fuego medio-alto, hasta que se ablanden y empiecen a dorarse.
+    en: In the same pot, fry the onions in the oil over medium-high heat for 6 minutes, until soft and starting to brown.
+    fr: Dans le même récipient, faites revenir les oignons dans l'huile 6 minutes à feu assez vif, jusqu'à ce qu'ils soient tendres et commencent à dorer.
+    es: En el mismo recipiente, sofríe las cebollas en el aceite 6 minutos a fuego medio-alto, hasta que se ablanden y empiecen a dorarse.
   - uses: [garlic-clove, berbere, tomato]
     timers: [{en: Spices, fr: Épices, es: Sofrito}]
     en: Add the garlic, berbere and tomatoes and cook for 3 minutes, stirring, until thick and dark red.

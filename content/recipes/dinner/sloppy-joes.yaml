@@ -52,9 +52,9 @@ steps:
     es: Añade el kétchup, el tomate, la salsa Worcestershire, la mostaza, el azúcar y la sal. Cuece 8 minutos a fuego suave, hasta que la mezcla quede bien espesa. Agrega un chorrito de agua si se seca.
   - uses: [burger-bun]
     timers: [{en: Buns, fr: Pains, es: Panes}]
-    en: Meanwhile, split the buns and toast them cut side down in a dry pan for 2 minutes, until golden.
-    fr: Pendant ce temps, ouvrez les pains et faites-les dorer 2 minutes à sec dans une poêle, côté mie.
-    es: Mientras, abre los panes y tuéstalos 2 minutos por el lado del corte en una sartén sin aceite, hasta que se doren.
+    en: Meanwhile, split the buns and toast them cut side down in a dry pan for 2 minutes, until golden, in batches if need be.
+    fr: Pendant ce temps, ouvrez les pains et faites-les dorer 2 minutes à sec dans une poêle, côté mie, en plusieurs fois au besoin.
+    es: Mientras, abre los panes y tuéstalos 2 minutos por el lado del corte en una sartén sin aceite, hasta que se doren. Hazlo por tandas si no caben.
   - uses: [carrot, dill-pickle]
     en: Pile the beef into the buns, top with the pickles and serve with the carrot sticks.
     fr: Garnissez les pains avec la viande et les cornichons, et servez avec les bâtonnets de carotte.

@@ -49,9 +49,9 @@ steps:
     fr: Tartinez de beurre l'intérieur des pains et dorez-les 1 à 2 minutes à feu moyen dans une grande poêle en fonte, en plusieurs fois au besoin. Essuyez la poêle et passez à feu vif.
     es: Unta con la mantequilla el interior de los panes y dóralos de 1 a 2 minutos a fuego medio en una sartén grande de hierro, por tandas si hace falta. Limpia la sartén y sube el fuego al máximo.
   - uses: [ground-beef, vegetable-oil]
-    en: Gather the beef, ideally a fatty grind, into loose egg-sized balls. Rub the pan with the oil. When it smokes, add a few balls and crush them very thin with a stiff spatula, through a square of parchment.
-    fr: Sans tasser, façonnez le bœuf, de préférence assez gras, en boules de la taille d'un œuf. Graissez la poêle avec l'huile. Quand l'huile fume, déposez quelques boules et aplatissez-les au maximum à la spatule, sous un carré de papier cuisson.
-    es: Haz con la carne, mejor si tiene grasa, bolas poco apretadas del tamaño de un huevo. Unta la sartén con el aceite. Cuando humee, pon unas pocas bolas, cúbrelas con un trozo de papel de horno y aplástalas con una espátula rígida hasta dejarlas muy finas.
+    en: Gather the beef, ideally a fatty grind, into loose balls, two for each bun. Rub the pan with the oil. When it smokes, add a few balls and crush them very thin with a stiff spatula, through a square of parchment.
+    fr: Sans tasser, façonnez le bœuf, de préférence assez gras, en boules, à raison de deux par pain. Graissez la poêle avec l'huile. Quand l'huile fume, déposez quelques boules et aplatissez-les au maximum à la spatule, sous un carré de papier cuisson.
+    es: Haz con la carne, mejor si tiene grasa, bolas poco apretadas, dos por cada pan. Unta la sartén con el aceite. Cuando humee, pon unas pocas bolas, cúbrelas con un trozo de papel de horno y aplástalas con una espátula rígida hasta dejarlas muy finas.
   - uses: [salt]
     timers: [{en: Patties, fr: Steaks, es: Carne}]
     en: Peel off the paper, season with the salt and leave alone for 2 minutes, until the edges are lacy and dark brown.

@@ -32,15 +32,15 @@ ingredients:
 steps:
   - uses: [salt, tagliatelle, peas]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
-    en: Bring a covered saucepan of salted water to a boil. Cook the tagliatelle and peas for 7 minutes, until al dente. Save a ladle of the water and drain.
-    fr: Portez à ébullition une casserole d'eau salée, à couvert. Cuisez-y les tagliatelles et les petits pois 7 minutes, jusqu'à ce que les pâtes soient al dente. Gardez une louche d'eau de cuisson et égouttez.
-    es: Pon a hervir agua con sal en una cazuela tapada. Cuece los tallarines y los guisantes 7 minutos, hasta que la pasta esté al dente. Reserva un cucharón del agua de cocción y escurre el resto.
+    en: Bring a covered pot of salted water to a boil. Cook the tagliatelle and peas for 7 minutes, until al dente. Save a ladle of the water and drain.
+    fr: Portez à ébullition un faitout d'eau salée, à couvert. Cuisez-y les tagliatelles et les petits pois 7 minutes, jusqu'à ce que les pâtes soient al dente. Gardez une louche d'eau de cuisson et égouttez.
+    es: Pon a hervir agua con sal en una olla tapada. Cuece los tallarines y los guisantes 7 minutos, hasta que la pasta esté al dente. Reserva un cucharón del agua de cocción y escurre el resto.
   - uses: [heavy-cream, lemon-zest, black-pepper]
     timers: [{en: Cream, fr: Crème, es: Nata}]
-    en: While the pasta cooks, simmer the cream, zest and pepper in a skillet for 2 minutes, until slightly thickened.
-    fr: Pendant la cuisson des pâtes, faites frémir la crème avec le zeste de citron et le poivre 2 minutes dans une poêle, jusqu'à ce qu'elle épaississe un peu.
-    es: Mientras se hace la pasta, cuece la nata con la ralladura y la pimienta 2 minutos en una sartén, hasta que espese un poco.
+    en: While the pasta cooks, simmer the cream, zest and pepper in a saucepan for 2 minutes, until slightly thickened.
+    fr: Pendant la cuisson des pâtes, faites frémir la crème avec le zeste de citron et le poivre 2 minutes dans une casserole, jusqu'à ce qu'elle épaississe un peu.
+    es: Mientras se hace la pasta, cuece la nata con la ralladura y la pimienta 2 minutos en un cazo, hasta que espese un poco.
   - uses: [smoked-salmon, dill]
-    en: Toss the pasta and peas in the cream, loosening with the saved water. Off the heat, fold in the salmon and dill.
-    fr: Mélangez les pâtes et les petits pois à la crème, en la détendant avec l'eau de cuisson. Hors du feu, incorporez délicatement le saumon et l'aneth.
-    es: Mezcla la pasta y los guisantes con la nata y aligera la salsa con el agua reservada. Fuera del fuego, incorpora el salmón y el eneldo.
+    en: Return the pasta and peas to their pot and toss with the cream, loosening with the saved water. Off the heat, fold in the salmon and dill.
+    fr: Remettez les pâtes et les petits pois dans le faitout et mélangez-les à la crème, en la détendant avec l'eau de cuisson. Hors du feu, incorporez délicatement le saumon et l'aneth.
+    es: Devuelve la pasta y los guisantes a la olla, mézclalos con la nata y aligera la salsa con el agua reservada. Fuera del fuego, incorpora el salmón y el eneldo.

@@ -23,6 +23,7 @@ servings: 4
 minutes: {active: 20, total: 30}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [24]}
 ingredients:
   - {item: vegetable-stock, amount: 1440 ml}
   - {item: spaghetti, amount: 200 g}
@@ -39,9 +40,9 @@ ingredients:
 steps:
   - uses: [vegetable-stock, spaghetti, vegetable-oil]
     timers: [{en: Toasting noodles, fr: Pâtes, es: Dorar los fideos}]
-    en: Put the stock on to heat in a covered saucepan. Use fideo noodles, or snap thin spaghetti into short lengths. Stir them in the oil in a pot over medium heat for 3 minutes, until golden.
-    fr: Mettez le bouillon à chauffer dans une casserole couverte. Prenez des vermicelles, ou cassez des spaghettis fins en petits tronçons. Dans une cocotte, faites-les dorer dans l'huile 3 minutes à feu moyen, en remuant.
-    es: Pon el caldo a calentar en un cazo tapado. Usa fideos, o parte espaguetis finos en trozos cortos. Dóralos en el aceite 3 minutos a fuego medio en una olla, sin dejar de remover.
+    en: Put the stock on to heat, covered. Use fideo noodles, or snap thin spaghetti into short lengths. Stir them in the oil in a separate {pan} pot over medium heat for 3 minutes, until golden.
+    fr: Mettez le bouillon à chauffer à couvert. Prenez des vermicelles, ou cassez des spaghettis fins en petits tronçons. À part, dans une cocotte de {pan}, faites-les dorer dans l'huile 3 minutes à feu moyen, en remuant.
+    es: Pon el caldo a calentar, tapado. Usa fideos, o parte espaguetis finos en trozos cortos. Dóralos en el aceite 3 minutos a fuego medio en otra olla, de {pan}, sin dejar de remover.
   - uses: [onion, garlic-clove, ground-cumin, passata]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Add the onion, garlic and cumin and stir for 2 minutes, until fragrant. Pour in the passata and let it bubble up.

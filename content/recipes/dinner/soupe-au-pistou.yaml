@@ -27,6 +27,7 @@ servings: 4
 minutes: {active: 30, total: 55}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [24]}
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: leek, amount: 1, prep: in-thin-rounds}
@@ -46,9 +47,9 @@ ingredients:
 steps:
   - uses: [olive-oil 1/4, leek, carrot]
     timers: [{en: Leek, fr: Poireau, es: Puerro}]
-    en: Sweat the leek and carrots in a little of the oil in a large pot over medium heat for 5 minutes, until the leek is soft but not colored.
-    fr: Dans une marmite, faites suer le poireau et les carottes 5 minutes à feu moyen avec une partie de l'huile, sans les colorer.
-    es: Rehoga el puerro y las zanahorias en una olla con un poco de aceite, 5 minutos a fuego medio, hasta que el puerro se ablande sin dorarse.
+    en: Sweat the leek and carrots in a little of the oil in a {pan} pot over medium heat for 5 minutes, until the leek is soft but not colored.
+    fr: Dans une marmite de {pan}, faites suer le poireau et les carottes 5 minutes à feu moyen avec une partie de l'huile, sans les colorer.
+    es: Rehoga el puerro y las zanahorias en una olla de {pan} con un poco de aceite, 5 minutos a fuego medio, hasta que el puerro se ablande sin dorarse.
   - uses: [potato, water, salt 3/4]
     timers: [{en: Potato, fr: Pommes de terre, es: Patata}]
     en: Add the potato, water and most of the salt. Bring to a boil and simmer for 10 minutes, until the potato is nearly tender.

@@ -21,6 +21,7 @@ servings: 4
 minutes: {active: 80, total: 120}
 needs: []
 smallest: {servings: 2, because: dough}
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: flour, amount: 330 g}
   - {item: egg, amount: 3}
@@ -52,18 +53,19 @@ steps:
     en: Beat the spinach with the ricotta, most of the cheese, the yolk, nutmeg and a little of the salt. The filling should stand up on a spoon.
     fr: Travaillez les épinards avec la ricotta, la plus grande partie du fromage, le jaune, la muscade et une partie du sel. La farce doit tenir sur la cuillère.
     es: Mezcla las espinacas con la ricota, la mayor parte del queso, la yema, la nuez moscada y un poco de sal. El relleno debe sostenerse en la cuchara.
-  - uses: [flour 1/11]
-    en: Take a lemon-sized piece of dough at a time, keeping the rest wrapped. Dust with the remaining flour and roll, by machine or with a pin, into a long strip thin enough to show your hand through.
+  - uses: [flour 1/22]
+    en: Take a lemon-sized piece of dough at a time, keeping the rest wrapped. Dust with some of the remaining flour and roll, by machine or with a pin, into a long strip thin enough to show your hand through.
     fr: Prélevez un morceau de pâte gros comme un citron, en gardant le reste couvert. Saupoudrez-le d'un peu de la farine restante et abaissez-le, au laminoir ou au rouleau, en une bande assez fine pour voir votre main au travers.
-    es: Toma cada vez un trozo de masa del tamaño de un limón, espolvoréalo con la harina restante y estíralo, a máquina o con rodillo, en una tira larga y tan fina que deje ver la mano al trasluz. Mantén tapado el resto de la masa.
-  - en: Set cherry-sized mounds of filling along one side, well apart. Dampen the edges, fold the pasta over and press out the air around each mound. Cut into squares and lay on a floured cloth.
-    fr: Alignez sur un côté de la bande des noix de farce bien espacées. Humectez les bords, rabattez la pâte et chassez l'air autour de chaque noix. Découpez en carrés et déposez sur un torchon fariné.
-    es: Reparte a lo largo de un lado de la tira montoncitos de relleno del tamaño de una cereza, bien separados. Humedece los bordes, dobla la pasta y saca el aire alrededor de cada montoncito. Corta en cuadrados y déjalos en un paño enharinado.
+    es: Toma cada vez un trozo de masa del tamaño de un limón, espolvoréalo con parte de la harina restante y estíralo, a máquina o con rodillo, en una tira larga y tan fina que deje ver la mano al trasluz. Mantén tapado el resto de la masa.
+  - uses: [flour 1/22]
+    en: Set cherry-sized mounds of filling along one side, well apart. Dampen the edges, fold the pasta over and press out the air around each mound. Cut into squares and lay them, not touching, on a cloth dusted with the last of the flour.
+    fr: Alignez sur un côté de la bande des noix de farce bien espacées. Humectez les bords, rabattez la pâte et chassez l'air autour de chaque noix. Découpez en carrés et déposez-les, sans qu'ils se touchent, sur un torchon saupoudré du reste de la farine.
+    es: Reparte a lo largo de un lado de la tira montoncitos de relleno del tamaño de una cereza, bien separados. Humedece los bordes, dobla la pasta y saca el aire alrededor de cada montoncito. Corta en cuadrados y déjalos, sin que se toquen, en un paño con el resto de la harina.
   - uses: [butter, sage-leaf]
     timers: [{en: Sage butter, fr: Beurre de sauge, es: Mantequilla}]
-    en: Bring a wide pot of water to a boil. In a large frying pan, warm the butter and sage over low heat for 4 minutes, until fragrant and barely golden.
-    fr: Portez une large casserole d'eau à ébullition. Dans une grande poêle, faites infuser la sauge dans le beurre 4 minutes à feu doux, jusqu'à ce qu'il embaume et blondisse à peine.
-    es: Pon a hervir una olla ancha de agua. En una sartén grande, calienta la mantequilla con la salvia 4 minutos a fuego suave, hasta que suelte su aroma y empiece a dorarse.
+    en: Bring a wide pot of water to a boil. In a {pan} frying pan, warm the butter and sage over low heat for 4 minutes, until fragrant and barely golden.
+    fr: Portez une large casserole d'eau à ébullition. Dans une poêle de {pan}, faites infuser la sauge dans le beurre 4 minutes à feu doux, jusqu'à ce qu'il embaume et blondisse à peine.
+    es: Pon a hervir una olla ancha de agua. En una sartén de {pan}, calienta la mantequilla con la salvia 4 minutos a fuego suave, hasta que suelte su aroma y empiece a dorarse.
   - uses: [salt 5/6, vegetarian-hard-cheese 1/3]
     timers: [{en: Ravioli, fr: Raviolis, es: Raviolis}]
     en: Add the remaining salt to the water and simmer the ravioli in batches for 3–4 minutes, until the seams are tender. Lift them, dripping, into the butter, swirl to coat and serve with the rest of the cheese.

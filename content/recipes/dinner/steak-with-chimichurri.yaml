@@ -38,9 +38,9 @@ ingredients:
 steps:
   - uses: [new-potato, vegetable-oil 2/3, salt 1/4]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
-    en: Heat the oven to 220 °C (425 °F). Toss the potatoes with most of the vegetable oil and a little of the salt. Roast cut side down in a single layer for 35 minutes, until crisp beneath and soft within.
-    fr: Préchauffez le four à 220 °C (425 °F). Enrobez les pommes de terre de la plus grande partie de l'huile neutre et d'une partie du sel. Faites-les rôtir 35 minutes, en une seule couche, face coupée vers le bas, jusqu'à ce qu'elles soient croustillantes dessous et tendres à cœur.
-    es: Calienta el horno a 220 °C (425 °F). Mezcla las patatas con la mayor parte del aceite de girasol y un poco de sal. Ásalas 35 minutos en una sola capa, con el corte hacia abajo, hasta que estén crujientes por fuera y tiernas por dentro.
+    en: Heat the oven to 220 °C (425 °F). Toss the potatoes with most of the vegetable oil and a little of the salt. Roast cut side down in a single layer on a baking sheet, or more than one, for 35 minutes, until crisp beneath and soft within.
+    fr: Préchauffez le four à 220 °C (425 °F). Enrobez les pommes de terre de la plus grande partie de l'huile neutre et d'une partie du sel. Étalez-les, face coupée dessous, sur une ou plusieurs plaques et enfournez 35 minutes, jusqu'à ce qu'elles soient croustillantes et tendres à cœur.
+    es: Calienta el horno a 220 °C (425 °F). Mezcla las patatas con la mayor parte del aceite de girasol y un poco de sal. Ásalas 35 minutos en una sola capa, en una o varias bandejas, con el corte hacia abajo, hasta que estén crujientes por fuera y tiernas por dentro.
   - uses: [garlic-clove, dried-oregano, chili-flakes, red-wine-vinegar, salt 1/4]
     timers: [{en: Chimichurri, fr: Chimichurri, es: Chimichurri}]
     en: Meanwhile, stir the garlic, oregano and chili flakes into the vinegar with a little more salt. Leave for 10 minutes, until the oregano swells and the garlic mellows.

@@ -22,6 +22,7 @@ servings: 4
 minutes: {active: 50, total: 60}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: breadcrumbs, amount: 40 g}
   - {item: milk, amount: 240 ml}
@@ -55,9 +56,9 @@ steps:
     es: Pon las patatas en agua fría con una cuarta parte de la sal y déjalas hervir 18 minutos, hasta que se aplasten fácilmente. Mientras, pasa a freír las albóndigas.
   - uses: [butter 1/2]
     timers: [{en: Meatballs, fr: Boulettes, es: Albóndigas}]
-    en: Foam half the butter in a large frying pan over medium heat. Fry the meatballs in batches for 6 minutes, shaking the pan to keep them round, until well browned. Lift out.
-    fr: Faites mousser la moitié du beurre à feu moyen dans une grande poêle. En plusieurs fois, faites-y bien dorer les boulettes 6 minutes, en secouant la poêle pour qu'elles restent rondes. Réservez-les.
-    es: Calienta la mitad de la mantequilla a fuego medio en una sartén grande. Fríe las albóndigas 6 minutos por tanda, moviendo la sartén para que queden redondas, hasta que se doren. Sácalas.
+    en: Foam half the butter in a deep {pan} frying pan over medium heat. Fry the meatballs in batches for 6 minutes, shaking the pan to keep them round, until well browned. Lift out.
+    fr: Faites mousser la moitié du beurre à feu moyen dans une sauteuse de {pan}. En plusieurs fois, faites-y bien dorer les boulettes 6 minutes, en la secouant pour qu'elles restent rondes. Réservez-les.
+    es: Calienta la mitad de la mantequilla a fuego medio en una sartén honda de {pan}. Fríe las albóndigas 6 minutos por tanda, moviendo la sartén para que queden redondas, hasta que se doren. Sácalas.
   - uses: [flour, beef-stock, heavy-cream, soy-sauce]
     timers: [{en: Gravy, fr: Sauce, es: Salsa}]
     en: Stir the flour into the fat until nut brown, then whisk in the stock, cream and soy sauce. Return the meatballs and simmer for 6 minutes, until the gravy thickens and they reach 71 °C (160 °F).

@@ -21,6 +21,7 @@ servings: 4
 minutes: {active: 15, total: 30}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [24]}
 ingredients:
   - {item: olive-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: chopped}
@@ -37,9 +38,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Soften the onion in the oil in a pot over medium heat for 4 minutes. Meanwhile, cut the sweet potato into dice no bigger than a fingertip.
-    fr: Faites fondre l'oignon dans l'huile 4 minutes à feu moyen, dans une cocotte. Pendant ce temps, coupez la patate douce en dés pas plus gros que le bout du doigt.
-    es: Pocha la cebolla en el aceite 4 minutos a fuego medio, en una olla. Mientras, corta el boniato en dados no más grandes que la yema de un dedo.
+    en: Soften the onion in the oil in a {pan} pot over medium heat for 4 minutes. Meanwhile, cut the sweet potato into dice no bigger than a fingertip.
+    fr: Faites fondre l'oignon dans l'huile 4 minutes à feu moyen, dans une cocotte de {pan}. Pendant ce temps, coupez la patate douce en dés pas plus gros que le bout du doigt.
+    es: Pocha la cebolla en el aceite 4 minutos a fuego medio, en una olla de {pan}. Mientras, corta el boniato en dados no más grandes que la yema de un dedo.
   - uses: [ground-cumin, smoked-paprika, chili-flakes, sweet-potato, canned-tomatoes, kidney-beans, water, salt]
     timers: [{en: Chili, fr: Chili, es: Chili}]
     en: Stir in the cumin, paprika and chili flakes. Add the sweet potato, tomatoes, beans, water and salt. Bring to a boil, cover and simmer for 15 minutes, stirring halfway, until the sweet potato is tender.

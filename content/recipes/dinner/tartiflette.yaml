@@ -48,9 +48,9 @@ steps:
     es: Mientras, fríe el beicon sin aceite en una sartén grande 4 minutos a fuego medio, hasta que suelte la grasa. Añade las cebollas y póchalas 8 minutos, hasta que estén tiernas y doradas.
   - uses: [white-wine]
     timers: [{en: Wine, fr: Vin, es: Vino}]
-    en: Add the wine and boil for 2 minutes, until nearly gone. Gently fold in the potatoes.
-    fr: Versez le vin et faites-le réduire 2 minutes, presque à sec. Incorporez délicatement les pommes de terre.
-    es: Vierte el vino y deja que hierva 2 minutos, hasta que casi se evapore. Incorpora las patatas con cuidado.
+    en: Add the wine and boil for 2 minutes, until nearly gone. Tip over the drained potatoes in their pot and mix gently.
+    fr: Versez le vin et faites-le réduire 2 minutes, presque à sec. Ajoutez le tout aux pommes de terre égouttées, dans leur casserole, et mélangez délicatement.
+    es: Vierte el vino y deja que hierva 2 minutos, hasta que casi se evapore. Échalo todo sobre las patatas escurridas, en su olla, y mezcla con cuidado.
   - uses: [garlic-clove, heavy-cream, black-pepper, reblochon]
     en: Rub a {pan} baking dish with the garlic and fill with the potatoes. Add the cream and some pepper. Split the Reblochon (or a ripe Brie or Taleggio) through its thickness, cut it into wedges and lay them on top, rind up.
     fr: Frottez d'ail un plat de {pan} et versez-y les pommes de terre. Ajoutez la crème et du poivre. Fendez le reblochon (à défaut, un brie bien fait ou un taleggio) dans l'épaisseur, recoupez-le en quartiers et posez-les sur les pommes de terre, croûte vers le haut.

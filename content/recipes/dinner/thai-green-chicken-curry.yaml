@@ -24,6 +24,7 @@ servings: 4
 minutes: {active: 25, total: 35}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [30]}
 ingredients:
   - {item: jasmine-rice, amount: 300 g, prep: rinsed}
   - {item: water, amount: 600 ml}
@@ -45,9 +46,9 @@ steps:
     es: Lleva a ebullición el arroz con la mayor parte del agua. Tapa, cuece 12 minutos a fuego mínimo, hasta que absorba el agua, y apártalo del fuego sin destaparlo.
   - uses: [vegetable-oil, coconut-milk 1/4, green-curry-paste]
     timers: [{en: Curry paste, fr: Pâte de curry, es: Pasta de curry}]
-    en: Meanwhile, in a wok over medium heat, fry the curry paste with the oil and the thick top of the coconut milk for 3–4 minutes, until green oil seeps out.
-    fr: Pendant ce temps, dans un wok à feu moyen, faites revenir la pâte de curry avec l'huile et la partie épaisse du lait de coco 3 à 4 minutes, jusqu'à voir perler une huile verte.
-    es: Mientras, en un wok a fuego medio, fríe la pasta de curry con el aceite y la parte espesa de la leche de coco de 3 a 4 minutos, hasta que suelte un aceite verde.
+    en: Meanwhile, in a {pan} wok or deep pan over medium heat, fry the curry paste with the oil and the thick top of the coconut milk for 3–4 minutes, until green oil seeps out.
+    fr: Pendant ce temps, dans un wok ou une sauteuse de {pan}, à feu moyen, faites revenir la pâte de curry avec l'huile et la partie épaisse du lait de coco 3 à 4 minutes, jusqu'à voir perler une huile verte.
+    es: Mientras, en un wok o una cazuela de {pan}, a fuego medio, fríe la pasta de curry con el aceite y la parte espesa de la leche de coco de 3 a 4 minutos, hasta que suelte un aceite verde.
   - uses: [chicken-thigh]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Turn the chicken in the paste for 2 minutes, until coated and white on the outside.

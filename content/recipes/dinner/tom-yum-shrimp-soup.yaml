@@ -24,6 +24,7 @@ effort: easy
 servings: 4
 minutes: {active: 20, total: 35}
 needs: []
+pan: {kind: skillet, cm: [24]}
 ingredients:
   - {item: jasmine-rice, amount: 280 g, prep: rinsed}
   - {item: lemongrass-stalk, amount: 3}
@@ -45,9 +46,9 @@ steps:
     fr: Faites cuire le riz 10 à 12 minutes dans un grand volume d'eau bouillante, jusqu'à ce qu'il soit tendre, puis égouttez-le et couvrez-le. Poursuivez la recette pendant la cuisson.
     es: Cuece el arroz de 10 a 12 minutos en abundante agua hirviendo, hasta que esté tierno; escúrrelo y tápalo. Sigue con la receta mientras se hace.
   - uses: [chicken-stock, lemongrass-stalk, red-chili]
-    en: Put the stock on to boil in a covered pot. Bash the lemongrass and chilies with a rolling pin until they split, then cut the stalks into finger lengths.
-    fr: Mettez le bouillon à chauffer dans une casserole couverte. Écrasez la citronnelle et les piments au rouleau à pâtisserie pour les faire éclater, puis coupez les tiges en tronçons.
-    es: Pon el caldo a calentar en una olla tapada. Golpea la hierba limón y las guindillas con un rodillo hasta que se abran, y corta los tallos en trozos de un dedo de largo.
+    en: Put the stock on to boil in a covered {pan} pot. Bash the lemongrass and chilies with a rolling pin until they split, then cut the stalks into finger lengths.
+    fr: Mettez le bouillon à chauffer à couvert dans un faitout de {pan}. Écrasez la citronnelle et les piments au rouleau à pâtisserie pour les faire éclater, puis coupez les tiges en tronçons.
+    es: Pon el caldo a calentar en una olla de {pan}, con la tapa puesta. Golpea la hierba limón y las guindillas con un rodillo hasta que se abran, y corta los tallos en trozos de un dedo de largo.
   - uses: [ginger, makrut-lime-leaf]
     timers: [{en: Broth, fr: Bouillon, es: Caldo}]
     en: Add them to the stock with the ginger and lime leaves. Cover and simmer for 10 minutes, until strongly perfumed. Fish out the aromatics, which are too woody to eat.

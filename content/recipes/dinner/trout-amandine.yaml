@@ -33,9 +33,9 @@ ingredients:
 steps:
   - uses: [olive-oil 1/2, spinach, salt 1/2]
     timers: [{en: Spinach, fr: Épinards, es: Espinacas}]
-    en: Heat half the oil in a large nonstick skillet over medium-high heat. Add the spinach by handfuls with half the salt and toss for 2 minutes, until wilted. Keep it hot in a covered bowl and wipe the pan.
-    fr: Chauffez la moitié de l'huile à feu assez vif dans une grande poêle antiadhésive. Faites-y tomber les épinards 2 minutes, par poignées, avec la moitié du sel, en remuant. Gardez-les au chaud dans un bol couvert et essuyez la poêle.
-    es: Calienta la mitad del aceite a fuego medio-alto en una sartén antiadherente grande. Añade las espinacas a puñados, con la mitad de la sal, y saltéalas 2 minutos, hasta que pierdan volumen. Mantenlas calientes en un bol tapado y seca la sartén.
+    en: Heat half the oil in a large nonstick skillet over medium-high heat. Add the spinach by handfuls with half the salt and toss for 2 minutes, until wilted, in batches if need be. Keep it hot in a covered bowl and wipe the pan.
+    fr: Chauffez la moitié de l'huile à feu assez vif dans une grande poêle antiadhésive. Faites-y tomber les épinards 2 minutes, par poignées, avec la moitié du sel, en remuant. Procédez en plusieurs fois au besoin. Gardez-les au chaud dans un bol couvert et essuyez la poêle.
+    es: Calienta la mitad del aceite a fuego medio-alto en una sartén antiadherente grande. Añade las espinacas a puñados, con la mitad de la sal, y saltéalas 2 minutos, hasta que pierdan volumen, por tandas si no caben. Mantenlas calientes en un bol tapado y seca la sartén.
   - uses: [trout-fillet, salt 1/2, flour, olive-oil 1/2]
     timers: [{en: Trout, fr: Truite, es: Trucha}]
     en: Season the trout with the remaining salt and dust with the flour. Fry skin side down in the rest of the oil over medium-high heat for 5 minutes, turning halfway, until it flakes. Work in batches if need be. Lay on warm plates with the spinach.

@@ -44,14 +44,14 @@ steps:
     es: Calienta el horno a 200 °C (400 °F). Cuece los fideos 4 minutos en agua con sal, de modo que queden algo duros, y escúrrelos.
   - uses: [butter, onion, mushroom]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
-    en: Meanwhile, cook the onion and mushrooms in the butter in a large pan over medium-high heat for 7 minutes, until dry and golden.
-    fr: Pendant ce temps, faites revenir l'oignon et les champignons au beurre 7 minutes à feu assez vif dans une sauteuse, jusqu'à ce que leur eau soit évaporée et qu'ils soient dorés.
-    es: Mientras, saltea la cebolla y los champiñones con la mantequilla 7 minutos a fuego medio-alto en una cazuela, hasta que pierdan el agua y se doren.
+    en: Meanwhile, cook the onion and mushrooms in the butter in a large, deep pan over medium-high heat for 7 minutes, until dry and golden.
+    fr: Pendant ce temps, faites revenir l'oignon et les champignons au beurre 7 minutes à feu assez vif dans une grande sauteuse, jusqu'à ce que leur eau soit évaporée et qu'ils soient dorés.
+    es: Mientras, saltea la cebolla y los champiñones con la mantequilla 7 minutos a fuego medio-alto en una cazuela grande, hasta que pierdan el agua y se doren.
   - uses: [flour, milk, canned-tuna, peas, salt, black-pepper]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
-    en: Over medium heat, stir in the flour, then the milk little by little. Simmer for 4 minutes, stirring, until it coats a spoon. Fold in the tuna, peas and noodles and season.
-    fr: À feu moyen, incorporez la farine, puis le lait peu à peu. Laissez frémir 4 minutes en remuant, jusqu'à ce que la sauce soit nappante. Ajoutez le thon, les petits pois et les nouilles, mélangez délicatement et assaisonnez.
-    es: Rehoga la harina a fuego medio y añade la leche poco a poco. Cuece 4 minutos sin dejar de remover, hasta que la salsa nape la cuchara. Incorpora el atún, los guisantes y los fideos, y salpimienta.
+    en: Over medium heat, stir in the flour, then the milk little by little. Simmer for 4 minutes, stirring, until it coats a spoon. Fold the sauce, tuna and peas into the noodles in their pot, and season.
+    fr: À feu moyen, incorporez la farine, puis le lait peu à peu. Laissez frémir 4 minutes en remuant, jusqu'à ce que la sauce soit nappante. Versez-la sur les nouilles, dans leur casserole, ajoutez le thon et les petits pois, mélangez délicatement et assaisonnez.
+    es: Rehoga la harina a fuego medio y añade la leche poco a poco. Cuece 4 minutos sin dejar de remover, hasta que la salsa nape la cuchara. Mézclala con los fideos en su olla, incorpora el atún y los guisantes, y salpimienta.
   - uses: [cheddar, panko]
     timers: [{en: Casserole, fr: Gratin, es: Gratinado}]
     en: Spread in a {pan} baking dish and top with the cheddar and panko. Bake for 20 minutes, until golden and bubbling.

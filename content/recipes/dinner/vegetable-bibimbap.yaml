@@ -67,9 +67,9 @@ steps:
     es: Mezcla el resto del aceite de sésamo con el ajo y la sal, y aliña por separado los brotes y las espinacas.
   - uses: [vegetable-oil 1/2, shiitake, soy-sauce]
     timers: [{en: Shiitake, fr: Shiitakés, es: Setas}]
-    en: Fry the shiitake in half the vegetable oil over medium-high heat for 5 minutes, until browned. Toss with the soy sauce, lift out and wipe the pan.
-    fr: Faites dorer les shiitakés 5 minutes à feu assez vif dans la moitié de l'huile neutre. Enrobez-les de sauce soja, réservez-les et essuyez la poêle.
-    es: Saltea las setas 5 minutos a fuego medio-alto con la mitad del aceite de girasol, hasta que se doren. Riégalas con la salsa de soja, sácalas y limpia la sartén.
+    en: In a large frying pan, cook the shiitake in half the vegetable oil over medium-high heat for 5 minutes, until browned. Toss with the soy sauce, lift out and wipe the pan.
+    fr: Dans une grande poêle, faites dorer les shiitakés 5 minutes à feu assez vif dans la moitié de l'huile neutre. Enrobez-les de sauce soja, réservez-les et essuyez la poêle.
+    es: En una sartén grande, saltea las setas 5 minutos a fuego medio-alto con la mitad del aceite de girasol, hasta que se doren. Riégalas con la salsa de soja, sácalas y limpia la sartén.
   - uses: [vegetable-oil 1/2, egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Fry the eggs, in batches if need be, in the rest of the oil over medium heat for 3 minutes, until the whites are set and the yolks still runny. Use pasteurized eggs for anyone vulnerable.

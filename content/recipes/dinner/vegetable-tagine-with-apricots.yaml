@@ -23,6 +23,7 @@ servings: 4
 minutes: {active: 25, total: 65}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [26]}
 ingredients:
   - {item: olive-oil, amount: 4 tbsp}
   - {item: onion, amount: 2, prep: thin-half-moons}
@@ -45,9 +46,9 @@ ingredients:
 steps:
   - uses: [olive-oil 3/4, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
-    en: Warm most of the oil in a heavy pot over medium heat and cook the onions for 8 minutes, until soft and golden.
-    fr: Dans une cocotte, faites blondir les oignons 8 minutes à feu moyen dans la plus grande partie de l'huile, jusqu'à ce qu'ils soient fondants.
-    es: Pocha la cebolla con casi todo el aceite en una cazuela, 8 minutos a fuego medio, hasta que esté blanda y dorada.
+    en: Warm most of the oil in a heavy {pan} pot over medium heat and cook the onions for 8 minutes, until soft and golden.
+    fr: Dans une cocotte de {pan}, faites blondir les oignons 8 minutes à feu moyen dans la plus grande partie de l'huile, jusqu'à ce qu'ils soient fondants.
+    es: Pocha la cebolla con casi todo el aceite en una cazuela de {pan}, 8 minutos a fuego medio, hasta que esté blanda y dorada.
   - uses: [garlic-clove, ras-el-hanout, harissa, cinnamon-stick]
     timers: [{en: Spices, fr: Épices, es: Especias}]
     en: Stir in the garlic, ras el hanout, harissa and cinnamon for 1 minute, until fragrant.

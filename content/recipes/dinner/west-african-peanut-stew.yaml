@@ -22,6 +22,7 @@ servings: 4
 minutes: {active: 25, total: 55}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [24]}
 ingredients:
   - {item: vegetable-oil, amount: 2 tbsp}
   - {item: onion, amount: 1, prep: chopped}
@@ -41,9 +42,9 @@ ingredients:
 steps:
   - uses: [vegetable-oil, onion]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Fry the onion in the oil in a large pot over medium heat for 6 minutes, until the edges brown.
-    fr: Dans une marmite, faites revenir l'oignon dans l'huile 6 minutes à feu moyen, jusqu'à ce qu'il commence à dorer.
-    es: En una olla grande, sofríe la cebolla en el aceite 6 minutos a fuego medio, hasta que se doren los bordes.
+    en: Fry the onion in the oil in a {pan} pot over medium heat for 6 minutes, until the edges brown.
+    fr: Dans une marmite de {pan}, faites revenir l'oignon dans l'huile 6 minutes à feu moyen, jusqu'à ce qu'il commence à dorer.
+    es: En una olla de {pan}, sofríe la cebolla en el aceite 6 minutos a fuego medio, hasta que se doren los bordes.
   - uses: [garlic-clove, ginger, red-chili, tomato-paste]
     timers: [{en: Tomato paste, fr: Concentré de tomate, es: Sofrito}]
     en: Add the garlic, ginger, chilies and tomato paste. Stir for 3 minutes, until the paste turns brick red.

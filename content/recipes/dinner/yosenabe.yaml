@@ -25,6 +25,7 @@ servings: 4
 minutes: {active: 30, total: 60}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: kombu, amount: 10 g}
   - {item: water, amount: 1200 ml, prep: cold}
@@ -44,9 +45,9 @@ ingredients:
 steps:
   - uses: [kombu, water]
     timers: [{en: Kombu, fr: Kombu, es: Kombu}]
-    en: Soak the kombu in the water in a saucepan for 20 minutes, until it unfurls. Use the time to cut up everything else.
+    en: Soak the kombu in the water in a pot for 20 minutes, until it unfurls. Use the time to cut up everything else.
     fr: Faites tremper le kombu dans l'eau 20 minutes, dans une casserole, jusqu'à ce qu'il se déploie. Profitez-en pour découper tout le reste.
-    es: En un cazo, remoja el kombu en el agua durante 20 minutos, hasta que se despliegue. Aprovecha para cortar todo lo demás.
+    es: En una olla, remoja el kombu en el agua durante 20 minutos, hasta que se despliegue. Aprovecha para cortar todo lo demás.
   - uses: [bonito-flakes]
     timers: [{en: Bonito, fr: Bonite, es: Bonito}]
     en: Bring slowly to the edge of a boil over medium heat and remove the kombu. Add the bonito flakes, turn off the heat and wait 3 minutes, until they sink.
@@ -54,9 +55,9 @@ steps:
     es: Calienta a fuego medio y saca el kombu justo antes de que el agua hierva. Añade los copos de bonito, apaga el fuego y espera 3 minutos, hasta que se hundan.
   - uses: [soy-sauce, mirin, salt, chicken-thigh, carrot]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
-    en: Strain into a wide, shallow pot and add the soy sauce, mirin and salt. Add the chicken and carrot and simmer over medium heat for 5 minutes, skimming until the broth is clear.
-    fr: Filtrez dans une marmite large et basse, puis assaisonnez avec la sauce soja, le mirin et le sel. Ajoutez le poulet et la carotte et laissez frémir 5 minutes à feu moyen, en écumant pour garder le bouillon limpide.
-    es: Cuela el caldo sobre una cazuela ancha y baja y añade la salsa de soja, el mirin y la sal. Echa el pollo y la zanahoria y cuece 5 minutos a fuego medio, espumando hasta que el caldo quede limpio.
+    en: Strain into a shallow {pan} pot and add the soy sauce, mirin and salt. Add the chicken and carrot and simmer over medium heat for 5 minutes, skimming until the broth is clear.
+    fr: Filtrez dans une marmite basse de {pan}, puis assaisonnez avec la sauce soja, le mirin et le sel. Ajoutez le poulet et la carotte et laissez frémir 5 minutes à feu moyen, en écumant pour garder le bouillon limpide.
+    es: Cuela el caldo sobre una cazuela baja de {pan} y añade la salsa de soja, el mirin y la sal. Echa el pollo y la zanahoria y cuece 5 minutos a fuego medio, espumando hasta que el caldo quede limpio.
   - uses: [leek, napa-cabbage, shiitake, firm-tofu]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Arrange the leek, cabbage, shiitake and tofu in the pot, each in its own cluster. Cover and simmer for 6 minutes, until the cabbage wilts.

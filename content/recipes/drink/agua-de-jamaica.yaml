@@ -38,9 +38,9 @@ steps:
     es: Disuelve el azúcar fuera del fuego y deja reposar 20 minutos, hasta que la infusión esté oscura como el vino.
   - uses: [water 1/2]
     timers: [{en: Pitcher chilling, fr: Pichet au frais, es: Enfriar la jarra}]
-    en: Strain into a pitcher, pressing the flowers and minding the splashes, which stain. Add the remaining water and stand the pitcher in iced water for 20 minutes, until cool.
-    fr: Filtrez dans un pichet en pressant les fleurs ; attention, le jus tache. Ajoutez le reste de l'eau et laissez rafraîchir le pichet 20 minutes dans de l'eau glacée.
-    es: Cuélala sobre una jarra apretando las flores, con cuidado porque mancha. Añade el resto del agua y deja la jarra 20 minutos en agua con hielo, hasta que esté fresca.
+    en: Strain into a heatproof pitcher, or more than one, pressing the flowers and minding the splashes, which stain. Add the remaining water and stand the pitcher in iced water for 20 minutes, until cool.
+    fr: Filtrez dans un pichet résistant à la chaleur, ou dans plusieurs, en pressant les fleurs ; attention, le jus tache. Ajoutez le reste de l'eau et laissez rafraîchir le pichet 20 minutes dans de l'eau glacée.
+    es: Cuélala sobre una jarra resistente al calor, o sobre varias, apretando las flores, con cuidado porque mancha. Añade el resto del agua y deja la jarra 20 minutos en agua con hielo, hasta que esté fresca.
   - uses: [lime, ice-cube]
     en: Cut a few slices from the limes for the glasses, squeeze in the rest and serve over ice.
     fr: Coupez quelques rondelles de citron vert pour les verres, pressez le reste dans le pichet et servez sur des glaçons.

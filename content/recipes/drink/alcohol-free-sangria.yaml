@@ -39,9 +39,9 @@ steps:
     fr: Faites infuser le thé et la cannelle 5 minutes dans l'eau bouillante, pour un thé corsé. Filtrez en gardant la cannelle.
     es: Infusiona el té y la canela en el agua hirviendo 5 minutos, hasta que el té esté cargado. Cuélalo y reserva la canela.
   - uses: [orange, lemon, peach, apple]
-    en: Squeeze most of the oranges and lemons into a large pitcher and slice the rest thinly. Add the slices, peaches and apple, and bruise them with a wooden spoon.
-    fr: Pressez la plupart des oranges et des citrons dans un grand pichet et tranchez finement le reste. Ajoutez ces tranches, les pêches et la pomme, et pilez légèrement à la cuillère en bois.
-    es: Exprime en una jarra grande la mayor parte de las naranjas y los limones, y corta el resto en rodajas finas. Añade las rodajas, los melocotones y la manzana, y aplástalos un poco con una cuchara de madera.
+    en: Squeeze most of the oranges and lemons into a large pitcher, or more than one, and slice the rest thinly. Add the slices, peaches and apple, and bruise them with a wooden spoon.
+    fr: Pressez la plupart des oranges et des citrons dans un ou plusieurs grands pichets et tranchez finement le reste. Ajoutez ces tranches, les pêches et la pomme, et pilez légèrement à la cuillère en bois.
+    es: Exprime en una o varias jarras grandes la mayor parte de las naranjas y los limones, y corta el resto en rodajas finas. Añade las rodajas, los melocotones y la manzana, y aplástalos un poco con una cuchara de madera.
   - uses: [grape-juice]
     timers: [{en: Sangria, fr: Sangria, es: Sangría}]
     en: Add the grape juice, tea and cinnamon. Refrigerate for 45 minutes, until cold and the apple is stained pink.

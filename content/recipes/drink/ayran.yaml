@@ -27,9 +27,9 @@ ingredients:
   - {item: dried-mint, amount: pinch}
 steps:
   - uses: [yogurt, salt]
-    en: Whisk the yogurt and salt in a pitcher until perfectly smooth. The sourer the yogurt, the better the drink.
-    fr: Dans un pichet, fouettez le yaourt avec le sel jusqu'à ce qu'il soit bien lisse. Plus le yaourt est acide, meilleur sera l'ayran.
-    es: Bate el yogur con la sal en una jarra hasta que quede liso. Cuanto más ácido sea el yogur, mejor saldrá la bebida.
+    en: Whisk the yogurt and salt in a pitcher, or a large bowl for a crowd, until perfectly smooth. The sourer the yogurt, the better the drink.
+    fr: Dans un pichet, ou un grand saladier pour une tablée nombreuse, fouettez le yaourt avec le sel jusqu'à ce qu'il soit bien lisse. Plus le yaourt est acide, meilleur sera l'ayran.
+    es: Bate el yogur con la sal en una jarra, o en un bol grande si es para muchos, hasta que quede liso. Cuanto más ácido sea el yogur, mejor saldrá la bebida.
   - uses: [water]
     timers: [{en: Ayran, fr: Ayran, es: Batir el ayran}]
     en: Stir in the water gradually, then whisk hard for 1 minute, until a thick foam rises.

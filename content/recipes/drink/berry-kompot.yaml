@@ -43,6 +43,6 @@ steps:
     en: Add the lemon juice, cover and leave off the heat for 40 minutes, until the fruit sinks and the liquid is garnet red.
     fr: Ajoutez le jus de citron, couvrez et laissez infuser 40 minutes hors du feu, jusqu'à ce que les fruits tombent au fond et que le jus soit grenat.
     es: Añade el zumo de limón, tapa y deja reposar 40 minutos fuera del fuego, hasta que la fruta se hunda y el líquido esté granate.
-  - en: Strain into a pitcher and serve warm, with a little fruit in each glass. Keep the rest in the fridge to drink cold.
-    fr: Filtrez dans un pichet et servez tiède, avec quelques fruits dans chaque verre. Gardez le reste au réfrigérateur pour le boire frais.
-    es: Cuela sobre una jarra y sirve tibio, con algo de fruta en cada vaso. Guarda el resto en la nevera para tomarlo frío.
+  - en: Strain into a pitcher, or more than one, and serve warm, with a little fruit in each glass. Keep the rest in the fridge to drink cold.
+    fr: Filtrez dans un ou plusieurs pichets et servez tiède, avec quelques fruits dans chaque verre. Gardez le reste au réfrigérateur pour le boire frais.
+    es: Cuela sobre una o varias jarras y sirve tibio, con algo de fruta en cada vaso. Guarda el resto en la nevera para tomarlo frío.

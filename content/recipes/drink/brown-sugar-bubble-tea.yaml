@@ -23,7 +23,7 @@ ingredients:
   - {item: black-tea, amount: 1 tbsp}
   - {item: water, amount: 240 ml, prep: boiling}
   - {item: brown-sugar, amount: 80 g}
-  - {item: tapioca-starch, amount: 90 g}
+  - {item: tapioca-starch, amount: 100 g}
   - {item: ice-cube, amount: 10}
   - {item: milk, amount: 240 ml, prep: cold}
   - {item: heavy-cream, amount: 60 ml}
@@ -33,13 +33,14 @@ steps:
     en: Steep the tea in half the boiling water for 5 minutes, until very dark. Strain and leave to cool.
     fr: Faites infuser le thé 5 minutes dans la moitié de l'eau bouillante, jusqu'à ce qu'il soit très foncé. Filtrez et laissez refroidir.
     es: Infusiona el té en la mitad del agua hirviendo 5 minutos, hasta que esté muy oscuro. Cuélalo y deja que se enfríe.
-  - uses: [water 1/4, brown-sugar 1/4, tapioca-starch]
-    en: In a small pan, boil half the remaining water with a quarter of the sugar. Stir in a spoonful of the tapioca starch until gluey, then the rest off the heat. Once you can handle it, knead until smooth.
-    fr: Dans une petite casserole, faites bouillir la moitié de l'eau restante avec le quart de la cassonade. Ajoutez une cuillerée de fécule, remuez jusqu'à obtenir une pâte gluante, puis incorporez le reste de la fécule hors du feu. Pétrissez la pâte tiédie pour la lisser.
-    es: Hierve en un cazo la mitad del agua restante con una cuarta parte del azúcar. Añade un poco de almidón y remueve hasta formar una pasta pegajosa; incorpora el resto fuera del fuego. Cuando la masa no queme, amásala hasta que quede lisa.
-  - en: Roll the dough into ropes as thin as a pencil, cut into pea-sized pieces and roll them round. Keep the waiting dough covered, as it dries fast.
-    fr: Roulez la pâte en boudins fins comme un crayon, détaillez des morceaux gros comme un petit pois et roulez-les en perles. Couvrez la pâte en attente, qui sèche vite.
-    es: Forma con la masa cordones finos como un lápiz, corta trocitos del tamaño de un guisante y redondéalos. Mantén tapada la masa restante, porque se seca enseguida.
+  - uses: [water 1/4, brown-sugar 1/4, tapioca-starch 9/10]
+    en: In a saucepan, boil half the remaining water with a quarter of the sugar. Stir in a spoonful of the tapioca starch until gluey, then, off the heat, all but a little of the rest. Once you can handle it, knead until smooth.
+    fr: Dans une casserole, faites bouillir la moitié de l'eau restante avec le quart de la cassonade. Ajoutez une cuillerée de fécule, remuez jusqu'à obtenir une pâte gluante, puis incorporez presque tout le reste de la fécule hors du feu. Pétrissez la pâte tiédie pour la lisser.
+    es: Hierve en un cazo la mitad del agua restante con una cuarta parte del azúcar. Añade un poco de almidón y remueve hasta formar una pasta pegajosa; incorpora casi todo el resto fuera del fuego. Cuando la masa no queme, amásala hasta que quede lisa.
+  - uses: [tapioca-starch 1/10]
+    en: Roll the dough into ropes as thin as a pencil, cut into pea-sized pieces and roll them round. Toss them in the remaining starch so that they do not stick. Keep the waiting dough covered, as it dries fast.
+    fr: Roulez la pâte en boudins fins comme un crayon, détaillez des morceaux gros comme un petit pois et façonnez-les en perles. Enrobez-les du reste de la fécule pour qu'elles ne collent pas. Couvrez la pâte en attente, qui sèche vite.
+    es: Forma con la masa cordones finos como un lápiz, corta trocitos del tamaño de un guisante y redondéalos. Pásalos por el almidón restante para que no se peguen. Mantén tapada la masa restante, porque se seca enseguida.
   - timers: [{en: Pearls, fr: Perles, es: Perlas}]
     en: Drop the pearls into a large pan of boiling water, stir and simmer for 20 minutes, until translucent and chewy right through. Drain and rinse.
     fr: Jetez les perles dans une grande casserole d'eau bouillante, remuez et laissez frémir 20 minutes, jusqu'à ce qu'elles soient translucides et élastiques à cœur. Égouttez et rincez.

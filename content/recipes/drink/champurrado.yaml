@@ -21,6 +21,7 @@ servings: 4
 minutes: {active: 25, total: 45}
 needs: []
 smallest: {servings: 2, because: simmer}
+pan: {kind: skillet, cm: [20]}
 ingredients:
   - {item: water, amount: 720 ml}
   - {item: piloncillo, amount: 80 g, prep: chopped}
@@ -32,9 +33,9 @@ ingredients:
 steps:
   - uses: [water 2/3, piloncillo, cinnamon-stick]
     timers: [{en: Syrup, fr: Sirop, es: Piloncillo}]
-    en: Simmer most of the water with the piloncillo and cinnamon in a heavy saucepan over medium heat for 10 minutes, until dissolved and fragrant.
-    fr: Dans une casserole à fond épais, faites frémir la plus grande partie de l'eau avec la panela et la cannelle 10 minutes à feu moyen, jusqu'à obtenir un sirop léger et parfumé.
-    es: Hierve la mayor parte del agua con el piloncillo y la canela en una olla de fondo grueso, 10 minutos a fuego medio, hasta que el piloncillo se disuelva y la canela suelte su aroma.
+    en: Simmer most of the water with the piloncillo and cinnamon in a heavy {pan} saucepan over medium heat for 10 minutes, until dissolved and fragrant.
+    fr: Dans une casserole de {pan} à fond épais, faites frémir la plus grande partie de l'eau avec la panela et la cannelle 10 minutes à feu moyen, jusqu'à obtenir un sirop léger et parfumé.
+    es: Hierve la mayor parte del agua con el piloncillo y la canela en una olla de {pan} con fondo grueso, 10 minutos a fuego medio, hasta que el piloncillo se disuelva y la canela suelte su aroma.
   - uses: [masa-harina, water 1/3]
     en: Whisk the masa harina with the remaining cold water until free of lumps. Pour it through a sieve into the pan, whisking as you go.
     fr: Délayez la masa harina au fouet dans le reste de l'eau, froide, jusqu'à ce qu'il n'y ait plus de grumeaux. Versez dans la casserole à travers une passoire, en fouettant.

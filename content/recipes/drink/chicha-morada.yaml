@@ -41,9 +41,9 @@ steps:
     es: Tapa y cuece 40 minutos a fuego medio-bajo, hasta que el líquido esté casi negro y revienten algunos granos.
   - uses: [sugar]
     timers: [{en: Chicha cooling, fr: Chicha au frais, es: Enfriado de la chicha}]
-    en: Strain into a metal bowl and dissolve the sugar in it. Stand the bowl in a sink of iced water and stir often for 15 minutes, until cool.
-    fr: Filtrez dans un récipient en métal et faites-y fondre le sucre. Posez le récipient dans l'évier rempli d'eau glacée et remuez souvent pendant 15 minutes, jusqu'à refroidissement.
-    es: Cuela sobre un bol metálico y disuelve el azúcar en el líquido. Pon el bol en el fregadero con agua helada y remueve a menudo durante 15 minutos, hasta que la chicha se enfríe.
+    en: Strain into a large metal bowl and dissolve the sugar in it. Stand the bowl in a sink of iced water and stir often for 15 minutes, until cool.
+    fr: Filtrez dans un grand récipient en métal et faites-y fondre le sucre. Posez le récipient dans l'évier rempli d'eau glacée et remuez souvent pendant 15 minutes, jusqu'à refroidissement.
+    es: Cuela sobre un bol metálico grande y disuelve el azúcar en el líquido. Pon el bol en el fregadero con agua helada y remueve a menudo durante 15 minutos, hasta que la chicha se enfríe.
   - uses: [lime-juice, apple, pineapple 1/3, ice-cube]
     en: Add the lime juice, which turns it a brighter purple. Serve over ice, with the apple and remaining pineapple in the glasses.
     fr: Ajoutez le jus de citron vert, qui avive la couleur. Servez sur des glaçons, avec la pomme et le reste de l'ananas dans les verres.

@@ -24,9 +24,9 @@ ingredients:
   - {item: ice-cube, amount: to serve}
 steps:
   - uses: [ground-coffee, water 2/3]
-    en: Put the coffee in a large jar and pour on most of the water. Stir until no dry pockets float on top.
-    fr: Mettez le café dans un grand bocal et versez la plus grande partie de l'eau. Remuez jusqu'à ce que toute la mouture soit mouillée.
-    es: Pon el café en un tarro grande y vierte la mayor parte del agua. Remueve hasta que no quede café seco en la superficie.
+    en: Put the coffee in a large jar, or more than one, and pour on most of the water. Stir until no dry pockets float on top.
+    fr: Mettez le café dans un ou plusieurs grands bocaux et versez la plus grande partie de l'eau. Remuez jusqu'à ce que toute la mouture soit mouillée.
+    es: Pon el café en uno o varios tarros grandes y vierte la mayor parte del agua. Remueve hasta que no quede café seco en la superficie.
   - en: Cover and steep in the fridge for 16 hours, until nearly black and most of the grounds have sunk.
     fr: Couvrez et laissez infuser 16 heures au réfrigérateur, jusqu'à ce que le liquide soit presque noir et le marc tombé au fond.
     es: Tapa y deja reposar 16 horas en la nevera, hasta que el café esté casi negro y los posos se hayan hundido.

@@ -31,9 +31,9 @@ steps:
     es: Bate la nata en un bol frío hasta que esté semimontada y guárdala en la nevera.
   - uses: [milk, brown-sugar, salt]
     timers: [{en: Milk, fr: Lait, es: Leche}]
-    en: Warm the milk with the sugar and salt in a small saucepan over medium heat for 3–4 minutes, until tiny bubbles ring the edge.
-    fr: Dans une petite casserole, chauffez le lait avec la cassonade et le sel 3 à 4 minutes à feu moyen, jusqu'aux premiers frémissements.
-    es: Calienta la leche con el azúcar y la sal en un cazo a fuego medio de 3 a 4 minutos, hasta que asomen burbujitas por el borde.
+    en: Warm the milk with the sugar and salt in a saucepan with room to spare, over medium heat for 3–4 minutes, until tiny bubbles ring the edge.
+    fr: Dans une casserole assez grande, chauffez le lait avec la cassonade et le sel 3 à 4 minutes à feu moyen, jusqu'aux premiers frémissements.
+    es: Calienta la leche con el azúcar y la sal en un cazo donde quepa con holgura, a fuego medio, de 3 a 4 minutos, hasta que asomen burbujitas por el borde.
   - uses: [dark-chocolate]
     timers: [{en: Chocolate, fr: Chocolat, es: Chocolate}]
     en: Off the heat, whisk in the chocolate until melted. Return to low heat and whisk for 3 minutes at the barest simmer, until it coats a spoon.

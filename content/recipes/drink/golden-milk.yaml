@@ -30,9 +30,9 @@ ingredients:
   - {item: cinnamon, amount: for dusting}
 steps:
   - uses: [milk, turmeric, ginger, cardamom-pod, black-pepper]
-    en: Whisk the milk and turmeric in a small saucepan until evenly yellow. Add the ginger, cardamom and pepper, and bring to a simmer over medium heat.
-    fr: Dans une petite casserole, fouettez le lait et le curcuma jusqu'à obtenir un jaune uniforme. Ajoutez le gingembre, la cardamome et le poivre, puis portez à frémissement à feu moyen.
-    es: En un cazo, bate la leche con la cúrcuma hasta que tome un color amarillo uniforme. Añade el jengibre, el cardamomo y la pimienta, y calienta a fuego medio hasta que empiece a hervir.
+    en: Whisk the milk and turmeric in a saucepan with room to spare, until evenly yellow. Add the ginger, cardamom and pepper, and bring to a simmer over medium heat.
+    fr: Dans une casserole assez grande, fouettez le lait et le curcuma jusqu'à obtenir un jaune uniforme. Ajoutez le gingembre, la cardamome et le poivre, puis portez à frémissement à feu moyen.
+    es: Bate la leche con la cúrcuma, en un cazo donde quepa con holgura, hasta que tome un color amarillo uniforme. Añade el jengibre, el cardamomo y la pimienta, y calienta a fuego medio hasta que empiece a hervir.
   - timers: [{en: Milk, fr: Lait, es: Leche}]
     en: Turn the heat to low and cook for 5 minutes, stirring often, until the color deepens and the turmeric no longer smells raw.
     fr: Laissez cuire 5 minutes à feu doux en remuant souvent, jusqu'à ce que la couleur fonce et que le curcuma perde son odeur terreuse.

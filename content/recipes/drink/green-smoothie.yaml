@@ -31,9 +31,9 @@ ingredients:
 steps:
   - uses: [spinach, ginger, water]
     timers: [{en: Greens, fr: Épinards, es: Espinacas}]
-    en: Blend the spinach and ginger with the water alone for 30 seconds, until you have a green juice with no flecks of leaf.
-    fr: Mixez d'abord les épinards et le gingembre avec l'eau pendant 30 secondes, jusqu'à obtenir un jus vert sans morceaux de feuille.
-    es: Tritura primero las espinacas y el jengibre con el agua durante 30 segundos, hasta obtener un zumo verde sin trocitos de hoja.
+    en: Blend the spinach and ginger with the water alone for 30 seconds, until you have a green juice with no flecks of leaf. For a crowd, make the smoothie in batches.
+    fr: Mixez d'abord les épinards et le gingembre avec l'eau pendant 30 secondes, jusqu'à obtenir un jus vert sans morceaux de feuille. Pour une grande tablée, préparez le smoothie en plusieurs fois.
+    es: Tritura primero las espinacas y el jengibre con el agua durante 30 segundos, hasta obtener un zumo verde sin trocitos de hoja. Si es para muchos, prepara el batido por tandas.
   - uses: [pineapple, cucumber, banana]
     timers: [{en: Fruit, fr: Fruits, es: Fruta}]
     en: Add the pineapple, cucumber and peeled banana, and blend on high for 1 minute, until thick and smooth.

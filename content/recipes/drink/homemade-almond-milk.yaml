@@ -32,9 +32,9 @@ steps:
     es: Cubre bien las almendras con agua del grifo y déjalas 10 horas en la nevera, hasta que se hinchen.
   - uses: [water, date, salt]
     timers: [{en: Almonds blending, fr: Mixage des amandes, es: Triturado de las almendras}]
-    en: Drain and rinse them. Blend with the listed water, the dates and the salt on high for 2 minutes, until white and foamy.
-    fr: Égouttez et rincez les amandes. Mixez-les avec la quantité d'eau indiquée, les dattes et le sel 2 minutes à pleine vitesse, jusqu'à obtenir un liquide blanc et mousseux.
-    es: Escúrrelas y enjuágalas. Tritúralas con el agua indicada, los dátiles y la sal 2 minutos a máxima potencia, hasta obtener un líquido blanco y espumoso.
+    en: Drain and rinse them. Blend with the listed water, the dates and the salt on high for 2 minutes, until white and foamy, in batches if need be.
+    fr: Égouttez et rincez les amandes. Mixez-les avec la quantité d'eau indiquée, les dattes et le sel 2 minutes à pleine vitesse, jusqu'à obtenir un liquide blanc et mousseux. Procédez en plusieurs fois au besoin.
+    es: Escúrrelas y enjuágalas. Tritúralas con el agua indicada, los dátiles y la sal 2 minutos a máxima potencia, hasta obtener un líquido blanco y espumoso. Hazlo por tandas si no cabe todo.
   - en: Pour into a fine cloth set over a bowl. Gather the corners and wring until the pulp is dry and crumbly; it is good in oatmeal or cakes.
     fr: Versez dans une étamine posée sur un saladier. Rassemblez les coins et tordez jusqu'à ce que la pulpe soit sèche ; elle servira dans un porridge ou un gâteau.
     es: Viértelo en un paño fino colocado sobre un bol. Junta las puntas y retuerce el paño hasta que la pulpa quede seca; te servirá para gachas o bizcochos.

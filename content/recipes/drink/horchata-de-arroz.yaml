@@ -32,16 +32,16 @@ ingredients:
 steps:
   - uses: [rice, cinnamon-stick, water]
     timers: [{en: Rice soaking, fr: Trempage du riz, es: Arroz en remojo}]
-    en: Put the rice and broken cinnamon stick in a jar with the water. Cover and soak in the fridge for 8 hours, until a grain crumbles between your fingers.
-    fr: Mettez le riz et le bâton de cannelle brisé dans un bocal avec l'eau. Couvrez et laissez tremper 8 heures au réfrigérateur, jusqu'à ce qu'un grain s'effrite entre les doigts.
-    es: Pon el arroz y la rama de canela troceada en un tarro con el agua. Tapa y deja en remojo 8 horas en la nevera, hasta que el grano se deshaga entre los dedos.
+    en: Put the rice and broken cinnamon stick in a large bowl with the water. Cover and soak in the fridge for 8 hours, until a grain crumbles between your fingers.
+    fr: Mettez le riz et le bâton de cannelle brisé dans un saladier avec l'eau. Couvrez et laissez tremper 8 heures au réfrigérateur, jusqu'à ce qu'un grain s'effrite entre les doigts.
+    es: Pon el arroz y la rama de canela troceada en un bol grande con el agua. Tapa y deja en remojo 8 horas en la nevera, hasta que el grano se deshaga entre los dedos.
   - timers: [{en: Rice blending, fr: Mixage du riz, es: Triturado del arroz}]
-    en: Blend everything, soaking water included, on high for 3 minutes, until the rice is as fine as sand.
-    fr: Mixez le tout, eau de trempage comprise, 3 minutes à pleine vitesse, jusqu'à ce que le riz soit fin comme du sable.
-    es: Tritura todo, con el agua del remojo, 3 minutos a máxima potencia, hasta que el arroz quede fino como arena.
-  - en: Strain through a fine cloth into a pitcher, twisting to get out all the liquid. If it still feels chalky, strain again.
-    fr: Filtrez dans un pichet à travers une étamine, en la tordant bien. Si la boisson reste farineuse, filtrez de nouveau.
-    es: Cuela la horchata sobre una jarra con un paño fino, retorciéndolo bien. Si aún queda arenosa, cuélala otra vez.
+    en: Blend everything, soaking water included, on high for 3 minutes, until the rice is as fine as sand. Work in batches if need be.
+    fr: Mixez le tout, eau de trempage comprise, 3 minutes à pleine vitesse, jusqu'à ce que le riz soit fin comme du sable. Procédez en plusieurs fois au besoin.
+    es: Tritura todo, con el agua del remojo, 3 minutos a máxima potencia, hasta que el arroz quede fino como arena. Hazlo por tandas si no cabe.
+  - en: Strain through a fine cloth into a large pitcher, or more than one, twisting to get out all the liquid. If it still feels chalky, strain again.
+    fr: Filtrez dans un ou plusieurs grands pichets à travers une étamine, en la tordant bien. Si la boisson reste farineuse, filtrez de nouveau.
+    es: Cuela la horchata sobre una o varias jarras grandes con un paño fino, retorciéndolo bien. Si aún queda arenosa, cuélala otra vez.
   - uses: [evaporated-milk, condensed-milk, vanilla]
     timers: [{en: Horchata, fr: Horchata, es: Horchata}]
     en: Whisk in the evaporated milk, condensed milk and vanilla. Refrigerate for 1 hour, until very cold.

@@ -44,6 +44,6 @@ steps:
     fr: Mixez le cumin avec la menthe, la coriandre, le gingembre, le piment, le tamarin, le sucre et une partie de l'eau, jusqu'à obtenir un jus lisse et vert foncé.
     es: Tritúralo con la menta, el cilantro, el jengibre, la guindilla, el tamarindo, el azúcar y parte del agua, hasta obtener un líquido fino y verde oscuro.
   - uses: [water 3/4, lime-juice, black-salt, ice-cube]
-    en: Strain into a pitcher and stir in the remaining water, the lime juice and the black salt, whose eggy smell soon fades. Serve over plenty of ice.
-    fr: Filtrez dans un pichet, puis incorporez le reste de l'eau, le jus de citron vert et le sel noir, dont l'odeur soufrée s'estompe vite. Servez avec beaucoup de glaçons.
-    es: Cuélalo sobre una jarra y añade el resto del agua, el zumo de lima y la sal negra, cuyo olor a azufre se va enseguida. Sirve con mucho hielo.
+    en: Strain into a pitcher, or more than one, and stir in the remaining water, the lime juice and the black salt, whose eggy smell soon fades. Serve over plenty of ice.
+    fr: Filtrez dans un ou plusieurs pichets, puis incorporez le reste de l'eau, le jus de citron vert et le sel noir, dont l'odeur soufrée s'estompe vite. Servez avec beaucoup de glaçons.
+    es: Cuélalo sobre una o varias jarras y añade el resto del agua, el zumo de lima y la sal negra, cuyo olor a azufre se va enseguida. Sirve con mucho hielo.

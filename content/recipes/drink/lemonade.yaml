@@ -36,6 +36,6 @@ steps:
     fr: Ajoutez le jus de citron et une partie de l'eau, puis remuez jusqu'à ne plus sentir de grains sous la cuillère.
     es: Añade el zumo de limón y parte del agua, y remueve hasta que no notes granos de azúcar bajo la cuchara.
   - uses: [water 3/4, ice-cube]
-    en: Strain into a pitcher, add the remaining water and serve in glasses filled with ice.
-    fr: Filtrez dans un pichet, complétez avec le reste de l'eau et servez dans des verres remplis de glaçons.
-    es: Cuela la limonada sobre una jarra, completa con el resto del agua y sirve en vasos llenos de hielo.
+    en: Strain into a pitcher, add the remaining water and serve in glasses filled with ice. For a crowd, use several pitchers.
+    fr: Filtrez dans un pichet, complétez avec le reste de l'eau et servez dans des verres remplis de glaçons. Pour une grande tablée, prévoyez plusieurs pichets.
+    es: Cuela la limonada sobre una jarra, completa con el resto del agua y sirve en vasos llenos de hielo. Si preparas mucha cantidad, usa varias jarras.

@@ -27,9 +27,9 @@ ingredients:
   - {item: ice-cube, amount: 12}
 steps:
   - uses: [lime]
-    en: Grate a little zest from the limes and set it aside for the top, then squeeze them into a blender.
-    fr: Râpez un peu de zeste de citron vert et réservez-le pour le décor, puis pressez les fruits dans le blender.
-    es: Ralla un poco de piel de las limas para decorar y exprímelas en el vaso de la batidora.
+    en: Grate a little zest from the limes and set it aside for the top, then squeeze them into a blender. For a crowd, make the drink in batches.
+    fr: Râpez un peu de zeste de citron vert et réservez-le pour le décor, puis pressez les fruits dans le blender. Pour une grande tablée, préparez la boisson en plusieurs fois.
+    es: Ralla un poco de piel de las limas para decorar y exprímelas en el vaso de la batidora. Si preparas mucha cantidad, haz la bebida por tandas.
   - uses: [coconut-cream, water, sugar]
     en: Add the coconut cream, water and sugar, and blend until the sugar dissolves. It should taste a little too strong, since the ice will soften it.
     fr: Ajoutez la crème de coco, l'eau et le sucre, et mixez jusqu'à ce que le sucre soit dissous. Le goût doit sembler un peu trop marqué, car la glace l'adoucira.

@@ -28,9 +28,9 @@ ingredients:
   - {item: pistachios, amount: 2 tsp, prep: finely-chopped}
 steps:
   - uses: [mango]
-    en: Peel the mango and cut the flesh into a blender, scraping the pit to catch the juice.
-    fr: Pelez la mangue et coupez sa chair au-dessus du blender, en raclant le noyau pour ne pas perdre de jus.
-    es: Pela el mango y corta la pulpa sobre el vaso de la batidora, raspando el hueso para aprovechar el jugo.
+    en: Peel the mango and cut the flesh into a blender, scraping the pit to catch the juice. For a crowd, make the lassi in batches.
+    fr: Pelez la mangue et coupez sa chair au-dessus du blender, en raclant le noyau pour ne pas perdre de jus. Pour une grande tablée, préparez le lassi en plusieurs fois.
+    es: Pela el mango y corta la pulpa sobre el vaso de la batidora, raspando el hueso para aprovechar el jugo. Si preparas mucha cantidad, haz el lassi por tandas.
   - uses: [sugar, ground-cardamom, milk]
     timers: [{en: Mango, fr: Mangue, es: Mango}]
     en: Add the sugar, cardamom and milk, and blend for 1 minute, until no fibers remain.

@@ -25,9 +25,9 @@ ingredients:
   - {item: sugar, amount: 3 tbsp}
 steps:
   - uses: [gunpowder-tea, water 1/4]
-    en: Put the tea in a teapot, add a quarter of the boiling water and swirl. Pour the water away, keeping the leaves; this rinses off their bitterness.
-    fr: Mettez le thé dans une théière, versez le quart de l'eau bouillante et faites tourner la théière pour rincer le thé. Jetez cette eau en gardant les feuilles, qui perdent ainsi leur amertume.
-    es: Pon el té en una tetera, añade una cuarta parte del agua hirviendo y mueve la tetera en círculos. Tira esa agua y conserva las hojas, que así pierden amargor.
+    en: Put the tea in a teapot, add a quarter of the boiling water and swirl. Pour the water away, keeping the leaves; this rinses off their bitterness. For a crowd, use several teapots.
+    fr: Mettez le thé dans une théière, versez le quart de l'eau bouillante et faites tourner la théière pour rincer le thé. Jetez cette eau en gardant les feuilles, qui perdent ainsi leur amertume. Pour une grande tablée, prévoyez plusieurs théières.
+    es: Pon el té en una tetera, añade una cuarta parte del agua hirviendo y mueve la tetera en círculos. Tira esa agua y conserva las hojas, que así pierden amargor. Si preparas mucha cantidad, usa varias teteras.
   - uses: [mint, sugar, water 3/4]
     timers: [{en: Tea, fr: Thé, es: Té}]
     en: Pack in the mint, stems and all, with the sugar. Add the remaining water, push the mint under and steep for 5 minutes, until amber.

@@ -42,9 +42,9 @@ steps:
     fr: Versez le liquide clair dans une casserole, sans le dépôt. Ajoutez le riz tout juste cuit et égrenez-le. Chauffez à feu doux jusqu'à 62 °C (144 °F), guère plus, sinon le malt n'agit plus.
     es: Pasa el líquido claro a una olla, sin el poso. Añade el arroz recién cocido y separa bien los granos. Calienta a fuego bajo hasta 62 °C (144 °F); con mucho más calor, la malta deja de actuar.
   - timers: [{en: Rice and malt, fr: Riz et malt, es: Arroz con malta}]
-    en: Move to a rice cooker on its keep-warm setting for 4–5 hours, until several grains float. Check now and then that it stays above 60 °C (140 °F), so that it sweetens without souring.
-    fr: Transvasez dans un cuiseur à riz et laissez en mode maintien au chaud 4 à 5 heures, jusqu'à ce que plusieurs grains flottent. Vérifiez de temps en temps que le liquide reste au-dessus de 60 °C (140 °F), pour qu'il s'adoucisse sans tourner.
-    es: Pásalo todo a una arrocera y déjalo con la función de mantener caliente de 4 a 5 horas, hasta que floten varios granos. Comprueba de vez en cuando que sigue por encima de 60 °C (140 °F), para que se endulce sin agriarse.
+    en: Move to a large rice cooker, or more than one, and leave on the keep-warm setting for 4–5 hours, until several grains float. Check now and then that it stays above 60 °C (140 °F), so that it sweetens without souring.
+    fr: Transvasez dans un grand cuiseur à riz, ou dans plusieurs, et laissez en mode maintien au chaud 4 à 5 heures, jusqu'à ce que plusieurs grains flottent. Vérifiez de temps en temps que le liquide reste au-dessus de 60 °C (140 °F), pour qu'il s'adoucisse sans tourner.
+    es: Pásalo todo a una arrocera grande, o a varias, y déjalo con la función de mantener caliente de 4 a 5 horas, hasta que floten varios granos. Comprueba de vez en cuando que sigue por encima de 60 °C (140 °F), para que se endulce sin agriarse.
   - uses: [sugar, ginger]
     timers: [{en: Sikhye boiling, fr: Ébullition du sikhye, es: Hervor del sikhye}]
     en: Return it to the pot with the sugar and ginger. Boil over medium heat for 10 minutes, skimming until no more foam rises, then remove the ginger.

@@ -30,9 +30,9 @@ ingredients:
   - {item: lemon-juice, amount: 1 tsp}
 steps:
   - uses: [milk, greek-yogurt, banana, strawberry, ice-cube]
-    en: Pour the milk and yogurt into a blender first, so that the blades turn freely. Add the peeled banana in pieces, the strawberries and the ice.
-    fr: Versez d'abord le lait et le yaourt dans le blender, pour que les lames tournent bien. Ajoutez la banane pelée en morceaux, les fraises et les glaçons.
-    es: Echa primero la leche y el yogur en la batidora para que las cuchillas giren bien. Añade el plátano pelado y troceado, las fresas y el hielo.
+    en: Pour the milk and yogurt into a blender first, so that the blades turn freely. Add the peeled banana in pieces, the strawberries and the ice. Work in batches if need be.
+    fr: Versez d'abord le lait et le yaourt dans le blender, pour que les lames tournent bien. Ajoutez la banane pelée en morceaux, les fraises et les glaçons. Procédez en plusieurs fois au besoin.
+    es: Echa primero la leche y el yogur en la batidora para que las cuchillas giren bien. Añade el plátano pelado y troceado, las fresas y el hielo. Hazlo por tandas si hace falta.
   - timers: [{en: Smoothie, fr: Smoothie, es: Batido}]
     en: Start on low speed, then blend on high for 1 minute, until the ice stops rattling and the color is even.
     fr: Démarrez à petite vitesse, puis mixez 1 minute à pleine vitesse, jusqu'à ce que les glaçons soient broyés et la couleur uniforme.

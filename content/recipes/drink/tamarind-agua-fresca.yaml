@@ -42,6 +42,6 @@ steps:
     fr: Ajoutez le sucre et le sel, remuez, puis laissez reposer 30 minutes hors du feu, jusqu'à ce que la pulpe soit très tendre.
     es: Añade el azúcar y la sal, remueve y deja reposar 30 minutos fuera del fuego, hasta que la pulpa esté muy blanda.
   - uses: [water 1/2, ice-cube]
-    en: Add the remaining cold water and, once it is cool to the touch, rub the pulp off the seeds with your fingers. Press through a sieve into a pitcher, stir well and serve over ice.
-    fr: Ajoutez le reste de l'eau froide et, quand le mélange a refroidi, frottez la pulpe entre vos doigts pour dégager les graines. Passez au tamis dans un pichet, remuez et servez sur des glaçons.
-    es: Añade el resto del agua, fría, y, cuando la pulpa no queme, sepárala de las semillas con los dedos. Pásalo todo a una jarra por un colador, apretando, remueve bien y sirve con hielo.
+    en: Add the remaining cold water and, once it is cool to the touch, rub the pulp off the seeds with your fingers. Press through a sieve into a pitcher, stir well and serve over ice. For a crowd, use several pitchers.
+    fr: Ajoutez le reste de l'eau froide et, quand le mélange a refroidi, frottez la pulpe entre vos doigts pour dégager les graines. Passez au tamis dans un pichet, remuez et servez sur des glaçons. Pour une grande tablée, prévoyez plusieurs pichets.
+    es: Añade el resto del agua, fría, y, cuando la pulpa no queme, sepárala de las semillas con los dedos. Pásalo todo a una jarra por un colador, apretando, remueve bien y sirve con hielo. Si preparas mucha cantidad, usa varias jarras.

@@ -28,9 +28,9 @@ ingredients:
 steps:
   - uses: [vanilla-ice-cream]
     timers: [{en: Ice cream, fr: Glace, es: Helado}]
-    en: Put tall glasses in the freezer. Scoop the ice cream into a blender and leave it for 5 minutes, until the edges shine.
-    fr: Placez de grands verres au congélateur. Mettez la glace dans le blender et laissez-la ramollir 5 minutes, jusqu'à ce que les bords brillent.
-    es: Mete unos vasos altos en el congelador. Pon el helado en la batidora y déjalo 5 minutos, hasta que brillen los bordes.
+    en: Put tall glasses in the freezer. Scoop the ice cream into a blender and leave it for 5 minutes, until the edges shine. For a crowd, make the shakes in batches.
+    fr: Placez de grands verres au congélateur. Mettez la glace dans le blender et laissez-la ramollir 5 minutes, jusqu'à ce que les bords brillent. Pour une grande tablée, procédez en plusieurs fois.
+    es: Mete unos vasos altos en el congelador. Pon el helado en la batidora y déjalo 5 minutos, hasta que brillen los bordes. Si preparas mucha cantidad, haz el batido por tandas.
   - uses: [heavy-cream]
     en: Meanwhile, whip the cream until it holds soft peaks.
     fr: Pendant ce temps, montez la crème en chantilly souple.

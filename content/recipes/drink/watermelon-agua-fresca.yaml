@@ -33,9 +33,9 @@ steps:
     fr: Mixez la pastèque, l'eau, le sucre et le sel 30 secondes à petite vitesse, en plusieurs fois au besoin, pour liquéfier la chair sans broyer les pépins.
     es: Tritura la sandía con el agua, el azúcar y la sal 30 segundos a velocidad baja, por tandas si hace falta, hasta licuar la pulpa sin romper las pepitas.
   - uses: [lime-juice]
-    en: Pour through a coarse sieve into a pitcher and stir in the lime juice.
-    fr: Filtrez dans un pichet à travers une passoire à grosses mailles et incorporez le jus de citron vert.
-    es: Pásala a una jarra por un colador no muy fino y añade el zumo de lima.
+    en: Pour through a coarse sieve into a pitcher and stir in the lime juice. For a crowd, use several pitchers.
+    fr: Filtrez dans un pichet à travers une passoire à grosses mailles et incorporez le jus de citron vert. Pour une grande tablée, prévoyez plusieurs pichets.
+    es: Pásala a una jarra por un colador no muy fino y añade el zumo de lima. Si preparas mucha cantidad, usa varias jarras.
   - uses: [mint, ice-cube]
     en: Clap the mint between your palms and drop it in. Serve over ice, stirring before each pour, as the pulp settles.
     fr: Froissez la menthe entre vos paumes et plongez-la dans le pichet. Servez sur des glaçons, en remuant avant de verser, car la pulpe se dépose.

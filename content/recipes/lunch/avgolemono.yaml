@@ -37,9 +37,9 @@ ingredients:
 steps:
   - uses: [chicken-stock, orzo]
     timers: [{en: Orzo, fr: Orzo, es: Orzo}]
-    en: Bring the stock to a boil in a large saucepan. Add the orzo and simmer over medium heat for 6 minutes, until almost tender.
-    fr: Portez le bouillon à ébullition dans une grande casserole. Ajoutez l'orzo et laissez cuire 6 minutes à feu moyen, jusqu'à ce qu'il soit presque tendre.
-    es: Lleva el caldo a ebullición en una cazuela. Añade el orzo y cuécelo 6 minutos a fuego medio, hasta que esté casi tierno.
+    en: Bring the stock to a boil in a roomy saucepan, or a large pot for a crowd. Add the orzo and simmer over medium heat for 6 minutes, until almost tender.
+    fr: Portez le bouillon à ébullition dans une grande casserole, ou dans un faitout pour une grande tablée. Ajoutez l'orzo et laissez cuire 6 minutes à feu moyen, jusqu'à ce qu'il soit presque tendre.
+    es: Lleva el caldo a ebullición en una cazuela, o en una olla grande si preparas mucha cantidad. Añade el orzo y cuécelo 6 minutos a fuego medio, hasta que esté casi tierno.
   - uses: [cooked-chicken]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Add the chicken and simmer for 3 minutes, until it is 74 °C (165 °F) throughout. Take the pan off the heat.

@@ -39,9 +39,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
-    en: Heat the olive oil in a large frying pan over medium heat and cook the onions for 10 minutes, until soft and translucent.
-    fr: Chauffez l'huile à feu moyen dans une grande poêle et faites-y fondre les oignons 10 minutes, jusqu'à ce qu'ils soient translucides.
-    es: Calienta el aceite a fuego medio en una sartén grande y pocha la cebolla 10 minutos, hasta que esté blanda y transparente.
+    en: Heat the olive oil in a wide pot over medium heat and cook the onions for 10 minutes, until soft and translucent.
+    fr: Chauffez l'huile à feu moyen dans une large cocotte et faites-y fondre les oignons 10 minutes, jusqu'à ce qu'ils soient translucides.
+    es: Calienta el aceite a fuego medio en una cazuela ancha y pocha la cebolla 10 minutos, hasta que esté blanda y transparente.
   - uses: [ground-beef, paprika, ground-cumin, chili-flakes, salt 1/2, beef-stock]
     timers: [{en: Beef, fr: Bœuf, es: Carne}]
     en: Break in the beef with the paprika, cumin, chili flakes and half the salt. Add the stock and cook for 7–8 minutes, until still moist but at 71 °C (160 °F), with no pink left.
@@ -61,14 +61,14 @@ steps:
     en: Keep back a third of the eggs for glazing and boil the rest for 10 minutes, until hard. Cool, peel and chop them, and fold into the cold filling with the olives.
     fr: Gardez le tiers des œufs pour la dorure et faites durcir les autres 10 minutes à l'eau bouillante. Rafraîchissez-les, écalez-les et hachez-les, puis incorporez-les à la farce froide avec les olives.
     es: Reserva un tercio de los huevos para pintar y cuece el resto 10 minutos, hasta que estén duros. Enfríalos, pélalos, pícalos y mézclalos con el relleno frío y las aceitunas.
-  - en: Heat the oven to 220 °C (425 °F). Roll the dough as thin as a coin and cut 13 cm (5-inch) rounds, rerolling the scraps.
-    fr: Préchauffez le four à 220 °C (425 °F). Abaissez la pâte à l'épaisseur d'une pièce de monnaie et découpez des disques de 13 cm (5 po), en réutilisant les chutes.
-    es: Precalienta el horno a 220 °C (425 °F). Estira la masa hasta dejarla fina como una moneda y corta discos de 13 cm (5 pulgadas), aprovechando los recortes.
+  - en: Heat the oven to 220 °C (425 °F). Roll the dough between sheets of parchment until as thin as a coin and cut 13 cm (5-inch) rounds, rerolling the scraps.
+    fr: Préchauffez le four à 220 °C (425 °F). Entre des feuilles de papier cuisson, abaissez la pâte à l'épaisseur d'une pièce de monnaie et découpez des disques de 13 cm (5 po), en réutilisant les chutes.
+    es: Precalienta el horno a 220 °C (425 °F). Estira la masa entre hojas de papel de horno hasta dejarla fina como una moneda y corta discos de 13 cm (5 pulgadas), aprovechando los recortes.
   - en: Put a heaped spoonful of filling on each, wet the rim and fold into a half-moon. Press shut, then turn the edge over itself in small pleats, like a rope.
     fr: Garnissez chaque disque d'une grosse cuillerée de farce, mouillez le bord et pliez en demi-lune. Soudez, puis repliez le bord sur lui-même à petits plis, comme une torsade.
     es: Pon una cucharada colmada de relleno en cada disco, moja el borde y dobla la masa en forma de media luna. Sella y haz el repulgue, plegando el borde sobre sí mismo como un cordón.
   - uses: [egg 1/3]
     timers: [{en: Empanadas, fr: Empanadas, es: Empanadas}]
-    en: Set on a parchment-lined sheet pan and brush with the remaining egg, beaten. Bake for 20–22 minutes, until well browned. Bite carefully, as the juice is hot.
-    fr: Posez les empanadas sur une plaque tapissée de papier cuisson et badigeonnez-les de l'œuf réservé, battu. Enfournez 20 à 22 minutes, jusqu'à ce qu'elles soient bien dorées. Attention au jus brûlant.
-    es: Pon las empanadas en una bandeja con papel de horno y píntalas con el huevo restante, batido. Hornea de 20 a 22 minutos, hasta que estén bien doradas. Muerde con cuidado, que el jugo quema.
+    en: Set on a parchment-lined sheet pan, or more than one, and brush with the remaining egg, beaten. Bake for 20–22 minutes, one pan at a time, until well browned. Bite carefully, as the juice is hot.
+    fr: Posez les empanadas sur une plaque tapissée de papier cuisson, ou sur plusieurs, et badigeonnez-les de l'œuf réservé, battu. Enfournez 20 à 22 minutes, une plaque à la fois, jusqu'à ce que les empanadas soient bien dorées. Attention au jus brûlant.
+    es: Pon las empanadas en una bandeja con papel de horno, o en varias, y píntalas con el huevo restante, batido. Hornea cada bandeja por separado de 20 a 22 minutos, hasta que las empanadas estén bien doradas. Muerde con cuidado, que el jugo quema.

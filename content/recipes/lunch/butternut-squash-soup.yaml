@@ -40,9 +40,9 @@ steps:
     fr: Préchauffez le four à 220 °C (425 °F). Mélangez la courge, l'oignon et la pomme avec le sel et la moitié de l'huile, puis étalez le tout sur une grande plaque couverte de papier cuisson, ou sur plusieurs.
     es: Precalienta el horno a 220 °C (425 °F). Mezcla la calabaza, la cebolla y la manzana con la sal y la mitad del aceite y extiéndelas en una bandeja grande con papel de horno, o en varias.
   - timers: [{en: Squash, fr: Courge, es: Calabaza}]
-    en: Roast for 30–35 minutes, turning once, until the squash is soft and brown at the corners.
-    fr: Faites rôtir 30 à 35 minutes en retournant les morceaux une fois, jusqu'à ce que la courge soit tendre et dorée sur les bords.
-    es: Asa de 30 a 35 minutos, removiendo una vez, hasta que la calabaza esté blanda y tostada por los bordes.
+    en: Roast for 30–35 minutes, turning once, until the squash is soft and brown at the corners. If there are several sheets, swap them halfway.
+    fr: Faites rôtir 30 à 35 minutes en retournant les morceaux une fois, jusqu'à ce que la courge soit tendre et dorée sur les bords. S'il y a plusieurs plaques, intervertissez-les à mi-cuisson.
+    es: Asa de 30 a 35 minutos, removiendo una vez, hasta que la calabaza esté blanda y tostada por los bordes. Si hay varias bandejas, intercámbialas a media cocción.
   - uses: [olive-oil 1/2, sage-leaf, pumpkin-seeds]
     timers: [{en: Seeds, fr: Graines, es: Pipas}]
     en: Meanwhile, heat the remaining oil in a large pot over medium heat. Fry the sage and pumpkin seeds for 2 minutes, until the leaves stiffen and the seeds pop. Spoon them onto a plate.

@@ -40,9 +40,9 @@ steps:
     fr: Cassez les haricots verts en tronçons et cuisez-les 4 à 5 minutes à l'eau bouillante, en les gardant fermes. Rafraîchissez et égouttez.
     es: Trocea las judías verdes y hiérvelas de 4 a 5 minutos, hasta que estén al dente. Enfríalas bajo el grifo y escúrrelas.
   - uses: [garlic-clove, red-chili, brown-sugar, lime-juice, fish-sauce]
-    en: Pound the garlic, chili and sugar to a rough paste in a mortar. Stir in the lime juice and fish sauce and scrape into a sturdy bowl.
-    fr: Pilez grossièrement l'ail, le piment et la cassonade au mortier. Délayez avec le jus de citron vert et le nuoc-mâm, puis versez dans un saladier solide.
-    es: Maja el ajo, la guindilla y el azúcar en el mortero hasta obtener una pasta gruesa. Añade el zumo de lima y la salsa de pescado y pásalo todo a un bol resistente.
+    en: Pound the garlic, chili and sugar to a rough paste in a mortar. Stir in the lime juice and fish sauce and scrape into a sturdy bowl. For a crowd, divide everything among several bowls.
+    fr: Pilez grossièrement l'ail, le piment et la cassonade au mortier. Délayez avec le jus de citron vert et le nuoc-mâm, puis versez dans un saladier solide. Pour une grande tablée, répartissez les ingrédients dans plusieurs saladiers.
+    es: Maja el ajo, la guindilla y el azúcar en el mortero hasta obtener una pasta gruesa. Añade el zumo de lima y la salsa de pescado y pásalo todo a un bol resistente. Si preparas mucha cantidad, reparte los ingredientes entre varios boles.
   - uses: [cherry-tomato]
     en: Add the beans and tomatoes and bruise them with the pestle, until the beans split and the tomatoes give up their juice.
     fr: Ajoutez les haricots et les tomates et écrasez-les à peine au pilon, jusqu'à ce que les haricots se fendent et que les tomates rendent leur jus.

@@ -39,9 +39,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion, celery-stalk]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Sweat the onion and celery in the olive oil in a large pot over medium heat for 5 minutes, until translucent.
-    fr: Dans un faitout, faites suer l'oignon et le céleri dans l'huile 5 minutes à feu moyen, jusqu'à ce qu'ils soient translucides.
-    es: En una olla grande, rehoga la cebolla y el apio con el aceite 5 minutos a fuego medio, hasta que estén transparentes.
+    en: Sweat the onion and celery in the olive oil in a large pot over medium heat for 5 minutes, until translucent. For a crowd, divide the ingredients among several pots.
+    fr: Dans un faitout, faites suer l'oignon et le céleri dans l'huile 5 minutes à feu moyen, jusqu'à ce qu'ils soient translucides. Pour une grande tablée, répartissez les ingrédients dans plusieurs faitouts.
+    es: En una olla grande, rehoga la cebolla y el apio con el aceite 5 minutos a fuego medio, hasta que estén transparentes. Si preparas mucha cantidad, reparte los ingredientes entre varias ollas.
   - uses: [bone-in-chicken-thigh, chicken-stock, thyme-sprig, bay-leaf]
     timers: [{en: Broth, fr: Bouillon, es: Caldo}]
     en: Add the chicken, stock, thyme and bay leaf. Bring just to a boil, skim off the foam and simmer half covered over low heat for 20 minutes, until the broth is clear and fragrant.

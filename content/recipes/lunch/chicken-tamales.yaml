@@ -63,9 +63,9 @@ steps:
     fr: Réservez quelques feuilles. Sur la partie large de chacune des autres, étalez une portion de pâte grosse comme un œuf et déposez du poulet au centre. Rabattez les côtés pour enfermer la farce, puis repliez la pointe.
     es: Aparta unas hojas. En la mitad ancha de las demás, extiende una porción de masa del tamaño de un huevo y pon pollo en el centro. Junta los lados para que la masa envuelva el relleno y dobla la punta.
   - timers: [{en: Tamales, fr: Tamales, es: Tamales}]
-    en: Stand them open end up in a steamer over simmering water and cover with the spare husks and a lid. Steam for 70–80 minutes, topping up the water, until a husk peels away cleanly.
-    fr: Rangez les tamales debout, ouverture en haut, dans un cuit-vapeur, au-dessus d'une eau frémissante. Couvrez des feuilles réservées et du couvercle. Faites cuire 70 à 80 minutes en rajoutant de l'eau au besoin, jusqu'à ce que la feuille se détache sans coller à la pâte.
-    es: Coloca los tamales de pie, con la abertura hacia arriba, en una vaporera sobre agua que hierva suavemente, y cúbrelos con las hojas apartadas y la tapa. Cuece de 70 a 80 minutos, reponiendo agua, hasta que la hoja se despegue con facilidad.
+    en: Stand them open end up in a steamer, or more than one, over simmering water and cover with the spare husks and a lid. Steam for 70–80 minutes, topping up the water, until a husk peels away cleanly.
+    fr: Rangez les tamales debout, ouverture en haut, dans un cuit-vapeur, ou dans plusieurs, au-dessus d'une eau frémissante. Couvrez des feuilles réservées et du couvercle. Faites cuire 70 à 80 minutes en rajoutant de l'eau au besoin, jusqu'à ce que la feuille se détache sans coller à la pâte.
+    es: Coloca los tamales de pie, con la abertura hacia arriba, en una vaporera, o en varias, sobre agua que hierva suavemente, y cúbrelos con las hojas apartadas y la tapa. Cuece de 70 a 80 minutos, reponiendo agua, hasta que la hoja se despegue con facilidad.
   - timers: [{en: Resting tamales, fr: Repos des tamales, es: Reposo de los tamales}]
     en: Rest uncovered for 15 minutes, until the masa firms up. Unwrap to eat, and discard the husks.
     fr: Laissez la pâte se raffermir 15 minutes à découvert. Chacun déballe ses tamales, car la feuille ne se mange pas.

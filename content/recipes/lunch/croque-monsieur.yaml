@@ -41,15 +41,15 @@ steps:
     fr: Versez le lait petit à petit en fouettant. Laissez frémir 3 à 4 minutes sans cesser de fouetter, jusqu'à ce que la sauce soit assez épaisse pour être étalée, puis ajoutez la muscade et le sel.
     es: Vierte la leche poco a poco, batiendo. Cuece de 3 a 4 minutos sin dejar de remover, hasta que la bechamel esté tan espesa que se pueda untar, y añade la nuez moscada y la sal.
   - uses: [bread-slice, butter 1/2, dijon-mustard]
-    en: Spread one side of the bread with the remaining butter. Lay half the slices butter side down on a lined baking sheet and spread them with the mustard and a thin layer of béchamel.
-    fr: Tartinez une face de chaque tranche de pain avec le reste du beurre. Posez la moitié des tranches sur une plaque couverte de papier cuisson, côté beurré dessous, et étalez-y la moutarde et un voile de béchamel.
-    es: Unta una cara de cada rebanada con el resto de la mantequilla. Pon la mitad de las rebanadas en una bandeja con papel de horno, con la cara untada hacia abajo, y extiende encima la mostaza y un poco de bechamel.
+    en: Spread one side of the bread with the remaining butter. Lay half the slices butter side down on a lined baking sheet, or more than one, and spread them with the mustard and a thin layer of béchamel.
+    fr: Tartinez une face de chaque tranche de pain avec le reste du beurre. Posez la moitié des tranches sur une plaque couverte de papier cuisson, ou sur plusieurs, côté beurré dessous, et étalez-y la moutarde et un voile de béchamel.
+    es: Unta una cara de cada rebanada con el resto de la mantequilla. Pon la mitad de las rebanadas en una bandeja con papel de horno, o en varias, con la cara untada hacia abajo, y extiende encima la mostaza y un poco de bechamel.
   - uses: [ham-slice, gruyere]
-    en: Add the ham and half the Gruyère and close the sandwiches. Cover the tops right to the edges with the remaining béchamel, then the rest of the cheese.
-    fr: Ajoutez le jambon et la moitié du gruyère, puis refermez. Nappez jusqu'aux bords avec la béchamel restante et couvrez du reste de fromage.
-    es: Reparte el jamón y la mitad del queso y cierra los sándwiches. Cúbrelos hasta los bordes con la bechamel que queda y el resto del gruyer.
+    en: Add the ham and half the Gruyère and close the sandwiches, butter side up. Cover the tops right to the edges with the remaining béchamel, then the rest of the cheese.
+    fr: Ajoutez le jambon et la moitié du gruyère, puis refermez, côté beurré dessus. Nappez jusqu'aux bords avec la béchamel restante et couvrez du reste de fromage.
+    es: Reparte el jamón y la mitad del queso y cierra los sándwiches, con la cara untada hacia arriba. Cúbrelos hasta los bordes con la bechamel que queda y el resto del gruyer.
   - uses: [salad-leaves]
     timers: [{en: Croques, fr: Croque-monsieur, es: Sándwiches}]
-    en: Bake in the upper part of the oven for 10–12 minutes, until bubbling and spotted brown. Serve with a green salad.
-    fr: Enfournez 10 à 12 minutes sur la grille du haut, jusqu'à ce que le dessus bouillonne et gratine. Accompagnez de mesclun.
-    es: Hornéalos en la rejilla de arriba de 10 a 12 minutos, hasta que burbujeen y se doren. Acompaña con una ensalada verde.
+    en: Bake in the upper part of the oven for 10–12 minutes, one sheet at a time, until bubbling and spotted brown. Serve with a green salad.
+    fr: Enfournez 10 à 12 minutes sur la grille du haut, une plaque à la fois, jusqu'à ce que le dessus bouillonne et gratine. Accompagnez de mesclun.
+    es: Hornéalos en la rejilla de arriba de 10 a 12 minutos, sin meter más de una bandeja a la vez, hasta que burbujeen y se doren. Acompaña con una ensalada verde.

@@ -16,7 +16,7 @@ alsoFor: [dinner]
 vibes: [indulgent]
 effort: medium
 servings: 4
-minutes: {active: 35, total: 40}
+minutes: {active: 45, total: 50}
 needs: []
 ingredients:
   - {item: pork-tenderloin, amount: 400 g}

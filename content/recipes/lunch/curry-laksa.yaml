@@ -51,9 +51,9 @@ steps:
     es: Corta en rodajas finas el corazón tierno de la hierba limón. Tritúralo con las chalotas, los ajos, el jengibre, las guindillas, los anacardos y el aceite hasta obtener una pasta lisa.
   - uses: [curry-powder]
     timers: [{en: Spice paste, fr: Pâte d'épices, es: Pasta de especias}]
-    en: Fry the paste with the curry powder in a large pot over medium-low heat for 10 minutes, stirring often, until it darkens and the oil seeps out.
-    fr: Dans une cocotte, faites revenir cette pâte avec le curry 10 minutes à feu assez doux, en remuant souvent, jusqu'à ce qu'elle fonce et rende son huile.
-    es: Sofríe la pasta con el curry en una olla a fuego medio-bajo 10 minutos, removiendo a menudo, hasta que se oscurezca y suelte el aceite.
+    en: Fry the paste with the curry powder in a large pot over medium-low heat for 10 minutes, stirring often, until it darkens and the oil seeps out. For a crowd, divide the ingredients among several pots.
+    fr: Dans une cocotte, faites revenir cette pâte avec le curry 10 minutes à feu assez doux, en remuant souvent, jusqu'à ce qu'elle fonce et rende son huile. Pour une grande tablée, répartissez les ingrédients dans plusieurs cocottes.
+    es: Sofríe la pasta con el curry en una olla a fuego medio-bajo 10 minutos, removiendo a menudo, hasta que se oscurezca y suelte el aceite. Si preparas mucha cantidad, reparte los ingredientes entre varias ollas.
   - uses: [chicken-stock, chicken-thigh]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Add the stock and chicken and bring to a boil. Simmer for 12 minutes, until the meat is tender and 74 °C (165 °F) inside.

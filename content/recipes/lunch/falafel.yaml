@@ -20,7 +20,7 @@ alsoFor: [dinner]
 vibes: [adventurous, indulgent]
 effort: project
 servings: 4
-minutes: {active: 50, total: 1160}
+minutes: {active: 50, total: 1170}
 needs: [blender, deep-frying]
 smallest: {servings: 2, because: blend}
 ingredients:
@@ -46,9 +46,9 @@ steps:
     fr: Couvrez largement les pois chiches d'eau froide et laissez-les tremper 18 heures au réfrigérateur, jusqu'à ce qu'ils doublent de volume. Égouttez, rincez et séchez bien. Ne les faites pas bouillir, car cuits ou en conserve ils se défont dans l'huile.
     es: Cubre los garbanzos con mucha agua fría y déjalos en remojo 18 horas en la nevera, hasta que doblen su tamaño. Escúrrelos, lávalos y sécalos bien. No los cuezas, porque cocidos o de bote se deshacen en el aceite.
   - uses: [onion, garlic-clove, parsley, cilantro, ground-cumin, ground-coriander, salt 5/6]
-    en: Grind them in a food processor with the onion, garlic, parsley, cilantro, cumin, coriander and most of the salt, until as fine as couscous and a squeezed handful holds. Don't taste it raw.
-    fr: Au robot, mixez les pois chiches avec l'oignon, l'ail, le persil, la coriandre fraîche, le cumin, la coriandre moulue et la plus grande partie du sel, jusqu'à obtenir une semoule qui se tient quand on la presse. Ne la goûtez pas crue.
-    es: Pícalos en un robot de cocina con la cebolla, el ajo, el perejil, el cilantro fresco, el comino, el cilantro molido y la mayor parte de la sal, hasta obtener una masa de grano fino, como el cuscús, que se compacte al apretarla. No la pruebes cruda.
+    en: Grind them in a food processor with the onion, garlic, parsley, cilantro, cumin, coriander and most of the salt, until as fine as couscous and a squeezed handful holds. Don't taste it raw. Work in batches if need be.
+    fr: Au robot, mixez les pois chiches avec l'oignon, l'ail, le persil, la coriandre fraîche, le cumin, la coriandre moulue et la plus grande partie du sel, jusqu'à obtenir une semoule qui se tient quand on la presse. Ne la goûtez pas crue. Procédez en plusieurs fois au besoin.
+    es: Pícalos en un robot de cocina con la cebolla, el ajo, el perejil, el cilantro fresco, el comino, el cilantro molido y la mayor parte de la sal, hasta obtener una masa de grano fino, como el cuscús, que se compacte al apretarla. No la pruebes cruda. Hazlo por tandas si hace falta.
   - timers: [{en: Chickpea mixture, fr: Pâte à falafels, es: Masa de garbanzos}]
     en: Cover and chill for 30 minutes, until the mixture binds more readily.
     fr: Couvrez et réservez 30 minutes au frais, le temps que le mélange se lie.

@@ -42,9 +42,9 @@ steps:
     fr: Préchauffez le four à 190 °C (375 °F). Séparez les pains pita en fins disques, badigeonnez-les d'un peu d'huile et saupoudrez-les d'un peu de sumac.
     es: Precalienta el horno a 190 °C (375 °F). Abre los panes de pita en discos finos, píntalos con un poco de aceite y espolvoréalos con un poco de zumaque.
   - timers: [{en: Pita, fr: Pita, es: Pita}]
-    en: Bake on a sheet for 6–8 minutes, until golden and dry enough to snap. Leave to cool.
-    fr: Enfournez les pains 6 à 8 minutes sur une plaque, jusqu'à ce qu'ils soient dorés et cassants. Laissez refroidir.
-    es: Hornéalos en una bandeja de 6 a 8 minutos, hasta que estén dorados y quebradizos. Deja que se enfríen.
+    en: Bake on a sheet, in batches if need be, for 6–8 minutes, until golden and dry enough to snap. Leave to cool.
+    fr: Enfournez les pains 6 à 8 minutes sur une plaque, en plusieurs fournées au besoin, jusqu'à ce qu'ils soient dorés et cassants. Laissez refroidir.
+    es: Hornéalos en una bandeja de 6 a 8 minutos, por tandas si hace falta, hasta que estén dorados y quebradizos. Deja que se enfríen.
   - uses: [lemon-juice, garlic-clove, salt, sumac 3/4, olive-oil 3/4]
     en: Whisk the lemon juice, garlic and salt in a large bowl with the rest of the sumac and oil.
     fr: Dans un grand saladier, fouettez le jus de citron, l'ail et le sel avec le reste du sumac et de l'huile.

@@ -37,9 +37,9 @@ ingredients:
 steps:
   - uses: [butter, onion, salt]
     timers: [{en: Soften onions, fr: Oignons à couvert, es: Pochar la cebolla}]
-    en: Melt the butter in a large heavy pot over medium heat. Add the onions and salt, cover and cook for 15 minutes, until collapsed and swimming in their juice.
-    fr: Faites fondre le beurre à feu moyen dans une grande cocotte. Ajoutez les oignons et le sel, couvrez et laissez étuver 15 minutes, jusqu'à ce que les oignons soient fondus et baignent dans leur jus.
-    es: Derrite la mantequilla a fuego medio en una cazuela grande de fondo grueso. Añade la cebolla y la sal, tapa y pocha 15 minutos, hasta que la cebolla merme y suelte su jugo.
+    en: Melt the butter in a large heavy pot over medium heat. Add the onions and salt, cover and cook for 15 minutes, until collapsed and swimming in their juice. For a crowd, divide the ingredients among several pots.
+    fr: Faites fondre le beurre à feu moyen dans une grande cocotte. Ajoutez les oignons et le sel, couvrez et laissez étuver 15 minutes, jusqu'à ce que les oignons soient fondus et baignent dans leur jus. Pour une grande tablée, répartissez les ingrédients dans plusieurs cocottes.
+    es: Derrite la mantequilla a fuego medio en una cazuela grande de fondo grueso. Añade la cebolla y la sal, tapa y pocha 15 minutos, hasta que la cebolla merme y suelte su jugo. Si preparas mucha cantidad, reparte los ingredientes entre varias cazuelas.
   - timers: [{en: Brown onions, fr: Oignons confits, es: Dorar la cebolla}]
     en: Uncover and cook for 45–50 minutes, stirring often and lowering the heat as they dry, until jammy and chestnut brown. Whenever the bottom darkens, scrape it up with a splash of water.
     fr: Découvrez et cuisez 45 à 50 minutes en remuant souvent et en baissant le feu peu à peu, jusqu'à ce que les oignons soient confits et bruns. Dès que le fond attache, déglacez d'un trait d'eau.
@@ -61,6 +61,6 @@ steps:
     es: Enciende el grill. Corta el pan en rebanadas y tuéstalas de 3 a 4 minutos, dándoles la vuelta una vez, hasta que estén doradas y secas. Frótalas con el ajo.
   - uses: [gruyere]
     timers: [{en: Cheese, fr: Soupe sous le gril, es: Gratinado}]
-    en: Ladle the soup into broiler-safe bowls on a sheet pan. Float the toasts, bury them in Gruyère and broil for 3–5 minutes, until browned and bubbling. The bowls will be very hot.
-    fr: Versez la soupe dans des bols à gratiner posés sur une plaque. Couvrez de croûtons puis de gruyère et faites gratiner 3 à 5 minutes, jusqu'à ce que le fromage dore et bouillonne. Attention, les bols sont brûlants.
-    es: Reparte la sopa en cuencos refractarios sobre una bandeja. Pon encima el pan, cúbrelo con el queso y gratina de 3 a 5 minutos, hasta que se dore y burbujee. Cuidado, los cuencos queman.
+    en: Ladle the soup into broiler-safe bowls on a sheet pan. Float the toasts, bury them in Gruyère and broil for 3–5 minutes, until browned and bubbling. The bowls will be very hot. Broil in batches if need be.
+    fr: Versez la soupe dans des bols à gratiner posés sur une plaque. Couvrez de croûtons puis de gruyère et faites gratiner 3 à 5 minutes, jusqu'à ce que le fromage dore et bouillonne. Attention, les bols sont brûlants. Faites plusieurs fournées au besoin.
+    es: Reparte la sopa en cuencos refractarios sobre una bandeja. Pon encima el pan, cúbrelo con el queso y gratina de 3 a 5 minutos, hasta que se dore y burbujee. Cuidado, los cuencos queman. Gratina por tandas si hace falta.

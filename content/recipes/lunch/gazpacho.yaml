@@ -46,13 +46,13 @@ steps:
     es: Mezcla los trozos con el ajo, el vinagre y la sal. Déjalos 10 minutos en la nevera, hasta que suelten su jugo.
   - uses: [olive-oil]
     timers: [{en: Gazpacho, fr: Gaspacho, es: Gazpacho}]
-    en: Blend on high speed for 2 minutes, until smooth. With the motor running, pour in the olive oil; the soup will turn orange and creamy.
-    fr: Mixez 2 minutes à pleine puissance, jusqu'à ce que tout soit lisse. Versez l'huile en filet sans arrêter le moteur, pour que la soupe devienne orangée et onctueuse.
-    es: Tritura a máxima potencia 2 minutos, hasta que no queden trozos. Sin parar la batidora, añade el aceite en hilo; el gazpacho se volverá anaranjado y cremoso.
+    en: Blend on high speed for 2 minutes, until smooth. With the motor running, pour in the olive oil; the soup will turn orange and creamy. If need be, work in batches, sharing out the oil.
+    fr: Mixez 2 minutes à pleine puissance, jusqu'à ce que tout soit lisse. Versez l'huile en filet sans arrêter le moteur, pour que la soupe devienne orangée et onctueuse. Au besoin, procédez en plusieurs fois en répartissant l'huile.
+    es: Tritura a máxima potencia 2 minutos, hasta que no queden trozos. Sin parar la batidora, añade el aceite en hilo; el gazpacho se volverá anaranjado y cremoso. Si hace falta, hazlo por tandas, repartiendo el aceite.
   - uses: [ice-cube]
-    en: Push through a sieve into a pitcher. Add the ice cubes and stir until they have mostly melted and the soup is very cold.
-    fr: Passez au chinois au-dessus d'un pichet. Ajoutez les glaçons et remuez jusqu'à ce qu'ils aient presque fondu et que la soupe soit glacée.
-    es: Pásalo por un colador a una jarra. Añade los cubitos de hielo y remueve hasta que casi se deshagan y el gazpacho esté muy frío.
+    en: Push through a sieve into a pitcher. Add the ice cubes and stir until they have mostly melted and the soup is very cold. For a crowd, use several pitchers.
+    fr: Passez au chinois au-dessus d'un pichet. Ajoutez les glaçons et remuez jusqu'à ce qu'ils aient presque fondu et que la soupe soit glacée. Pour une grande tablée, prévoyez plusieurs pichets.
+    es: Pásalo por un colador a una jarra. Añade los cubitos de hielo y remueve hasta que casi se deshagan y el gazpacho esté muy frío. Si preparas mucha cantidad, usa varias jarras.
   - en: Pour into glasses or bowls and top with the diced vegetables.
     fr: Servez dans des verres ou des bols, avec les dés de légumes.
     es: Sirve en vasos o cuencos con la guarnición por encima.

@@ -40,9 +40,9 @@ ingredients:
 steps:
   - uses: [olive-oil, chorizo]
     timers: [{en: Chorizo, fr: Chorizo, es: Chorizo}]
-    en: Fry the chorizo in the olive oil in a large pot over medium heat for 2 minutes, until the oil turns red. Lift it onto a plate.
-    fr: Dans une cocotte, faites revenir le chorizo dans l'huile 2 minutes à feu moyen, jusqu'à ce que l'huile rougisse. Réservez le chorizo sur une assiette.
-    es: Rehoga el chorizo con el aceite en una olla a fuego medio 2 minutos, hasta que el aceite se tiña de rojo. Saca el chorizo a un plato.
+    en: Fry the chorizo in the olive oil in a large pot over medium heat for 2 minutes, until the oil turns red. Lift it onto a plate. For a crowd, divide the ingredients among several pots.
+    fr: Dans une cocotte, faites revenir le chorizo dans l'huile 2 minutes à feu moyen, jusqu'à ce que l'huile rougisse. Réservez le chorizo sur une assiette. Pour une grande tablée, répartissez les ingrédients dans plusieurs cocottes.
+    es: Rehoga el chorizo con el aceite en una olla a fuego medio 2 minutos, hasta que el aceite se tiña de rojo. Saca el chorizo a un plato. Si preparas mucha cantidad, reparte los ingredientes entre varias ollas.
   - uses: [onion, green-bell-pepper, carrot, garlic-clove]
     timers: [{en: Vegetables, fr: Légumes, es: Sofrito}]
     en: Cook the onion, bell pepper, carrots and garlic in the same fat for 7 minutes, until the onion is translucent.

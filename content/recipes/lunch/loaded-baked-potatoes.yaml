@@ -39,9 +39,9 @@ steps:
     fr: Préchauffez le four à 220 °C (425 °F). Séchez les pommes de terre, grosses et farineuses, et fendez-les dans la longueur. Frottez-les d'huile et de la moitié du sel et posez-les, face coupée dessous, sur une plaque couverte de papier cuisson, ou sur plusieurs.
     es: Precalienta el horno a 220 °C (425 °F). Seca las patatas, grandes y harinosas, y pártelas por la mitad a lo largo. Frótalas con el aceite y la mitad de la sal y ponlas con el corte hacia abajo en una bandeja con papel de horno, o en varias.
   - timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
-    en: Bake for 35–40 minutes, until the skins are crisp and a knife meets no resistance.
-    fr: Enfournez 35 à 40 minutes, jusqu'à ce que la peau croustille et que la lame d'un couteau s'enfonce sans résistance.
-    es: Ásalas de 35 a 40 minutos, hasta que la piel esté crujiente y el cuchillo entre sin resistencia.
+    en: Bake for 35–40 minutes, until the skins are crisp and a knife meets no resistance. If there are several sheets, swap them halfway.
+    fr: Enfournez 35 à 40 minutes, jusqu'à ce que la peau croustille et que la lame d'un couteau s'enfonce sans résistance. S'il y a plusieurs plaques, intervertissez-les à mi-cuisson.
+    es: Ásalas de 35 a 40 minutos, hasta que la piel esté crujiente y el cuchillo entre sin resistencia. Si hay varias bandejas, intercámbialas a media cocción.
   - uses: [bacon]
     timers: [{en: Bacon, fr: Lardons, es: Beicon}]
     en: Meanwhile, fry the bacon in a dry pan over medium heat for 7 minutes, until crunchy. Drain on paper towels.

@@ -43,9 +43,9 @@ ingredients:
 steps:
   - uses: [olive-oil 2/3, onion, carrot, celery-stalk, salt]
     timers: [{en: Vegetables, fr: Légumes, es: Sofrito}]
-    en: Heat two thirds of the olive oil in a large pot over medium heat. Cook the onion, carrots and celery with the salt for 10 minutes, until sweet and lightly golden.
-    fr: Chauffez les deux tiers de l'huile à feu moyen dans une marmite. Faites revenir l'oignon, les carottes et le céleri avec le sel 10 minutes, jusqu'à ce qu'ils blondissent.
-    es: Calienta dos tercios del aceite en una olla grande a fuego medio. Sofríe la cebolla, las zanahorias y el apio con la sal 10 minutos, hasta que tomen algo de color.
+    en: Heat two thirds of the olive oil in a large pot over medium heat. Cook the onion, carrots and celery with the salt for 10 minutes, until sweet and lightly golden. For a crowd, divide the ingredients among several pots.
+    fr: Chauffez les deux tiers de l'huile à feu moyen dans une marmite. Faites revenir l'oignon, les carottes et le céleri avec le sel 10 minutes, jusqu'à ce qu'ils blondissent. Pour une grande tablée, répartissez les ingrédients dans plusieurs marmites.
+    es: Calienta dos tercios del aceite en una olla grande a fuego medio. Sofríe la cebolla, las zanahorias y el apio con la sal 10 minutos, hasta que tomen algo de color. Si preparas mucha cantidad, reparte los ingredientes entre varias ollas.
   - uses: [garlic-clove, rosemary-sprig, canned-tomatoes]
     timers: [{en: Tomatoes, fr: Tomates, es: Tomate}]
     en: Stir in the garlic and rosemary, then the tomatoes. Cook for 5 minutes, until thick and jammy.

@@ -35,7 +35,7 @@ ingredients:
 steps:
   - uses: [water, kombu]
     timers: [{en: Broth, fr: Bouillon, es: Caldo}]
-    en: Put the water and kombu in a saucepan over medium heat for about 10 minutes, until small bubbles rise. Lift out the kombu before it boils, or the broth turns bitter.
+    en: Put the water and kombu in a pot over medium heat for about 10 minutes, until small bubbles rise. Lift out the kombu before it boils, or the broth turns bitter.
     fr: Chauffez l'eau et le kombu à feu moyen environ 10 minutes, jusqu'aux premières petites bulles. Retirez le kombu avant l'ébullition, qui rendrait le bouillon amer.
     es: Calienta el agua con el alga kombu a fuego medio unos 10 minutos, hasta que suban burbujitas. Saca el alga antes de que el agua hierva, para que el caldo no amargue.
   - uses: [shiitake]

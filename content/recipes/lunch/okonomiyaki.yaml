@@ -55,9 +55,9 @@ steps:
     es: Incorpora a la masa los huevos, el repollo, las cebolletas finas y el jengibre. La masa apenas debe envolver el repollo.
   - uses: [vegetable-oil, bacon-slice]
     timers: [{en: "Pancake, first side", fr: "Galette, 1re face", es: "Torta, primera cara"}]
-    en: Heat a little oil in a nonstick pan over medium-low heat. Shape one serving of the mixture into a thumb-thick round and lay its share of bacon on top. Cover and cook for 5 minutes, until browned underneath.
-    fr: Chauffez un peu d'huile à feu assez doux dans une poêle antiadhésive. Formez-y une galette individuelle épaisse comme le pouce et couvrez-la de sa part de poitrine fumée. Cuisez 5 minutes à couvert, jusqu'à ce que le dessous dore.
-    es: Calienta un poco de aceite en una sartén antiadherente a fuego medio-bajo. Con una ración de la mezcla, forma en ella una torta de un dedo de grosor y cúbrela con su parte del beicon. Tapa y cocina 5 minutos, hasta que la base se dore.
+    en: Heat a little oil in a nonstick pan over medium-low heat. Shape one serving of the mixture into a thumb-thick round and lay its share of bacon on top. Cover and cook for 5 minutes, until browned underneath. For a crowd, keep several pans going.
+    fr: Chauffez un peu d'huile à feu assez doux dans une poêle antiadhésive. Formez-y une galette individuelle épaisse comme le pouce et couvrez-la de sa part de poitrine fumée. Cuisez 5 minutes à couvert, jusqu'à ce que le dessous dore. Pour une grande tablée, utilisez plusieurs poêles à la fois.
+    es: Calienta un poco de aceite en una sartén antiadherente a fuego medio-bajo. Con una ración de la mezcla, forma en ella una torta de un dedo de grosor y cúbrela con su parte del beicon. Tapa y cocina 5 minutos, hasta que la base se dore. Si preparas muchas, usa varias sartenes a la vez.
   - timers: [{en: Bacon side, fr: Côté poitrine fumée, es: Lado del beicon}, {en: Pancake center, fr: Cœur de la galette, es: Centro de la torta}]
     en: Flip with a wide spatula, without pressing. Cover and cook for 5 minutes, until the bacon is browned. Flip again and cook uncovered for 2 minutes, until no wet batter shows in the center. Keep it warm under foil and repeat with the rest.
     fr: Retournez la galette avec une large spatule, sans appuyer. Couvrez et laissez dorer la poitrine fumée 5 minutes. Retournez de nouveau et comptez 2 minutes à découvert, jusqu'à ce que la pâte soit prise au centre. Gardez la galette au chaud sous de l'aluminium et cuisez les suivantes.

@@ -39,9 +39,9 @@ steps:
     es: Precalienta el horno a 200 °C (400 °F). Mezcla los tomates con la sal y déjalos escurrir en un colador sobre una ensaladera.
   - uses: [country-bread, olive-oil 1/3]
     timers: [{en: Bread, fr: Pain, es: Pan}]
-    en: Toss the bread with a third of the olive oil on a baking sheet. Bake for 8–10 minutes, until crisp at the edges but still chewy inside.
-    fr: Sur une plaque, enrobez le pain d'un tiers de l'huile. Enfournez 8 à 10 minutes, pour qu'il croustille sur les bords et reste souple au centre.
-    es: Mezcla el pan con un tercio del aceite en una bandeja. Hornea de 8 a 10 minutos, hasta que esté crujiente por fuera y siga tierno por dentro.
+    en: Toss the bread with a third of the olive oil on a baking sheet. Bake for 8–10 minutes, until crisp at the edges but still chewy inside. If the sheet is crowded, bake in batches.
+    fr: Sur une plaque, enrobez le pain d'un tiers de l'huile. Enfournez 8 à 10 minutes, pour qu'il croustille sur les bords et reste souple au centre. Si la plaque est trop chargée, faites plusieurs fournées.
+    es: Mezcla el pan con un tercio del aceite en una bandeja. Hornea de 8 a 10 minutos, hasta que esté crujiente por fuera y siga tierno por dentro. Si el pan queda amontonado, hornéalo por tandas.
   - uses: [red-wine-vinegar, olive-oil 2/3, red-onion, capers]
     en: Lift off the colander. Whisk the vinegar and remaining oil into the tomato juice, then add the onion and capers.
     fr: Retirez la passoire. Fouettez le jus des tomates avec le vinaigre et le reste d'huile, puis ajoutez l'oignon et les câpres.

@@ -33,9 +33,9 @@ ingredients:
 steps:
   - uses: [olive-oil 1/2, spring-onion, garlic-clove]
     timers: [{en: Scallions, fr: Oignons, es: Cebolletas}]
-    en: Soften the scallions and garlic in half the olive oil in a large saucepan over medium heat for 3 minutes, until glossy and limp.
-    fr: Dans une grande casserole, faites suer les oignons nouveaux et l'ail 3 minutes à feu moyen avec la moitié de l'huile, jusqu'à ce qu'ils soient tendres.
-    es: Rehoga las cebolletas finas y el ajo con la mitad del aceite en una cazuela a fuego medio 3 minutos, hasta que se ablanden.
+    en: Soften the scallions and garlic in half the olive oil in a saucepan, or a large pot for a crowd, over medium heat for 3 minutes, until glossy and limp.
+    fr: Dans une casserole, ou un faitout pour une grande tablée, faites suer les oignons nouveaux et l'ail 3 minutes à feu moyen avec la moitié de l'huile, jusqu'à ce qu'ils soient tendres.
+    es: Rehoga las cebolletas finas y el ajo con la mitad del aceite en una cazuela, o en una olla grande si preparas mucha cantidad, a fuego medio 3 minutos, hasta que se ablanden.
   - uses: [vegetable-stock, peas]
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Add the stock and bring to a boil over high heat. Add the peas, return to a boil and cook uncovered for 3 minutes, until tender and still bright.

@@ -41,9 +41,9 @@ steps:
     es: Mezcla la harina, la levadura, dos tercios de la sal, el agua y un tercio del aceite. Amasa 8 minutos, hasta que la masa esté elástica; tápala y déjala levar 90 minutos, hasta que doble su volumen.
   - uses: [olive-oil 2/3, onion, garlic-clove, thyme-sprig, bay-leaf, salt 1/3]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
-    en: Meanwhile, put the remaining oil and salt in a wide pot with the onions, garlic, thyme and bay leaf. Cover and cook over medium-low heat for 40 minutes, stirring now and then, until meltingly soft.
-    fr: Pendant ce temps, réunissez dans une cocotte le reste de l'huile et du sel, les oignons, l'ail, le thym et le laurier. Laissez compoter 40 minutes à couvert et à feu assez doux, en remuant de temps en temps, jusqu'à ce que les oignons soient fondants.
-    es: Mientras, pon en una cazuela ancha el resto del aceite y de la sal, la cebolla, el ajo, el tomillo y el laurel. Tapa y pocha a fuego medio-bajo 40 minutos, removiendo de vez en cuando, hasta que la cebolla esté muy blanda.
+    en: Meanwhile, put the remaining oil and salt in a wide pot, or more than one, with the onions, garlic, thyme and bay leaf. Cover and cook over medium-low heat for 40 minutes, stirring now and then, until meltingly soft.
+    fr: Pendant ce temps, réunissez dans une cocotte, ou dans plusieurs, le reste de l'huile et du sel, les oignons, l'ail, le thym et le laurier. Laissez compoter 40 minutes à couvert et à feu assez doux, en remuant de temps en temps, jusqu'à ce que les oignons soient fondants.
+    es: Mientras, pon en una cazuela ancha, o en varias, el resto del aceite y de la sal, la cebolla, el ajo, el tomillo y el laurel. Tapa y pocha a fuego medio-bajo 40 minutos, removiendo de vez en cuando, hasta que la cebolla esté muy blanda.
   - uses: [anchovy 1/3]
     timers: [{en: "Onions, drying", fr: Oignons à découvert, es: Secar la cebolla}]
     en: Uncover and cook over medium heat for 20–25 minutes, until dry and blond, not brown. Remove the herbs, mash in a third of the anchovies and let cool a little.
@@ -58,6 +58,6 @@ steps:
     es: Abre a lo largo el resto de las anchoas, colócalas formando rombos y pon las aceitunas en los huecos.
   - uses: [black-pepper]
     timers: [{en: Pissaladière, fr: Pissaladière, es: Pissaladière}]
-    en: Bake low in the oven for 20–25 minutes, until the crust is golden underneath. Grind over some pepper and serve warm, in squares.
-    fr: Enfournez sur la grille du bas 20 à 25 minutes, jusqu'à ce que le dessous soit doré. Donnez un tour de moulin à poivre et servez chaud ou tiède, en carrés.
-    es: Hornea en la parte baja del horno de 20 a 25 minutos, hasta que la base esté dorada. Termina con pimienta recién molida y sirve la pissaladière caliente o templada, en cuadrados.
+    en: Bake low in the oven for 20–25 minutes, one pan at a time, until the crust is golden underneath. Grind over some pepper and serve warm, in squares.
+    fr: Enfournez sur la grille du bas 20 à 25 minutes, une plaque à la fois, jusqu'à ce que le dessous soit doré. Donnez un tour de moulin à poivre et servez chaud ou tiède, en carrés.
+    es: Hornea en la parte baja del horno de 20 a 25 minutos, sin meter más de una bandeja a la vez, hasta que la base esté dorada. Termina con pimienta recién molida y sirve la pissaladière caliente o templada, en cuadrados.

@@ -25,7 +25,7 @@ minutes: {active: 85, total: 115}
 needs: []
 smallest: {servings: 2, because: dough}
 ingredients:
-  - {item: flour, amount: 320 g}
+  - {item: flour, amount: 360 g}
   - {item: salt, amount: 1 1/2 tsp}
   - {item: water, amount: 180 ml, prep: hot}
   - {item: butter, amount: 80 g}
@@ -36,11 +36,11 @@ ingredients:
   - {item: black-pepper, amount: 3/4 tsp}
   - {item: sour-cream, amount: 120 g}
 steps:
-  - uses: [flour, salt 1/3, water, butter 1/4]
+  - uses: [flour 8/9, salt 1/3, water, butter 1/4]
     timers: [{en: Knead dough, fr: Pétrissage, es: Amasado}, {en: Dough resting, fr: Repos de la pâte, es: Reposo de la masa}]
-    en: Melt a quarter of the butter in the hot water and stir into the flour with a third of the salt. Knead for 6 minutes, until silky, then cover and rest for 30 minutes, until stretchy.
-    fr: Faites fondre le quart du beurre dans l'eau chaude et mélangez à la farine avec le tiers du sel. Pétrissez 6 minutes jusqu'à obtenir une pâte soyeuse, puis laissez-la se détendre 30 minutes à couvert.
-    es: Derrite un cuarto de la mantequilla en el agua caliente y mezcla este líquido con la harina y un tercio de la sal. Amasa 6 minutos, hasta que la masa esté sedosa, y déjala reposar tapada 30 minutos, hasta que se estire con facilidad.
+    en: Melt a quarter of the butter in the hot water and stir into most of the flour with a third of the salt. Knead for 6 minutes, until silky, then cover and rest for 30 minutes, until stretchy.
+    fr: Faites fondre le quart du beurre dans l'eau chaude et mélangez à la plus grande partie de la farine avec le tiers du sel. Pétrissez 6 minutes jusqu'à obtenir une pâte soyeuse, puis laissez-la se détendre 30 minutes à couvert.
+    es: Derrite un cuarto de la mantequilla en el agua caliente y mezcla este líquido con casi toda la harina y un tercio de la sal. Amasa 6 minutos, hasta que la masa esté sedosa, y déjala reposar tapada 30 minutos, hasta que se estire con facilidad.
   - uses: [potato]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Meanwhile, boil the potatoes for 15–18 minutes, until a knife slides in. Drain, let them steam dry and mash.
@@ -55,15 +55,16 @@ steps:
     en: Mix half the onions into the mash with the ricotta, feta, pepper and another third of the salt. Let it cool until stiff.
     fr: Incorporez à la purée la moitié des oignons, la ricotta, la feta, le poivre et un autre tiers du sel. Laissez refroidir cette farce jusqu'à ce qu'elle soit ferme.
     es: Mezcla el puré con la mitad de la cebolla, la ricota, el queso feta, la pimienta y otro tercio de la sal. Deja que el relleno se enfríe y tome cuerpo.
-  - en: Roll out the dough, part at a time, as thin as a coin and cut 8 cm (3-inch) rounds. Put a spoonful of filling on each, fold over and pinch firmly, keeping the seam clean.
-    fr: Abaissez la pâte en plusieurs fois, à l'épaisseur d'une pièce de monnaie, et découpez des disques de 8 cm (3 po). Garnissez chacun d'une cuillerée de farce, pliez en demi-lune et pincez fermement les bords, sans y laisser de farce.
-    es: Estira la masa por partes hasta dejarla fina como una moneda, y corta discos de 8 cm (3 pulgadas). Pon un montoncito de relleno en cada uno, dóblalo y pellizca bien el borde, sin que quede relleno en el cierre.
+  - uses: [flour 1/9]
+    en: Dust the counter and a cloth with the remaining flour. Roll out the dough, part at a time, as thin as a coin and cut 8 cm (3-inch) rounds. Spoon some filling onto each, fold over and pinch firmly, keeping the seam clean. Lay them apart on the cloth and keep them covered.
+    fr: Avec le reste de la farine, farinez le plan de travail et un linge. Abaissez la pâte par portions, fine comme une pièce de monnaie, et découpez des disques de 8 cm (3 po). Garnissez, pliez et pincez bien les bords, sans y laisser de farce. Espacez les pierogi sur le linge et couvrez-les.
+    es: Espolvorea la encimera y un paño con la harina restante. Estira la masa por partes, fina como una moneda, y corta discos de 8 cm (3 pulgadas). Rellénalos, dóblalos y pellizca bien el borde, sin que quede relleno en el cierre. Deja los pierogi separados sobre el paño y tápalos.
   - uses: [salt 1/3]
     timers: [{en: Pierogi, fr: Pierogi, es: Pierogi}]
     en: Bring a large pot of water to a gentle boil with the last of the salt. Slip in the pierogi in batches and, once they float, cook for 2–3 minutes, until the seams are tender.
     fr: Portez une grande casserole d'eau à petite ébullition avec le reste du sel. Plongez-y les pierogi en plusieurs fois et, dès qu'ils remontent, comptez 2 à 3 minutes, jusqu'à ce que le bord soit tendre.
     es: Lleva a un hervor suave una olla de agua con la sal que queda. Echa los pierogi por tandas y, cuando floten, cuécelos de 2 a 3 minutos, hasta que el borde esté tierno.
   - uses: [sour-cream]
-    en: Lift them into the pan of onions and turn over medium heat until glossy. Serve with the sour cream.
-    fr: Avec une écumoire, déposez les pierogi dans la poêle d'oignons et enrobez-les de beurre à feu moyen. Servez avec la crème.
-    es: Pásalos con la espumadera a la sartén de la cebolla y saltéalos a fuego medio hasta que brillen. Sirve con la nata agria.
+    en: Lift them into the pan of onions and turn over medium heat until glossy, in batches if need be. Serve with the sour cream.
+    fr: Avec une écumoire, déposez les pierogi dans la poêle d'oignons et enrobez-les de beurre à feu moyen, en plusieurs fois au besoin. Servez avec la crème.
+    es: Pásalos con la espumadera a la sartén de la cebolla y saltéalos a fuego medio hasta que brillen, por tandas si hace falta. Sirve con la nata agria.

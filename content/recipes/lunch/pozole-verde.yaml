@@ -45,9 +45,9 @@ ingredients:
 steps:
   - uses: [bone-in-chicken-thigh, water, onion 1/2, garlic-clove 1/2, salt]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
-    en: Bring the chicken, water, salt and half the onion and garlic to a boil in a large pot. Skim, half cover and simmer for 45 minutes, until the meat leaves the bone and is at least 74 °C (165 °F).
-    fr: Dans un faitout, portez à ébullition le poulet, l'eau, le sel et la moitié des oignons et de l'ail. Écumez et laissez frémir 45 minutes à demi couvert, jusqu'à ce que la chair se détache de l'os et atteigne au moins 74 °C (165 °F).
-    es: Lleva a ebullición en una olla el pollo, el agua, la sal y la mitad de la cebolla y del ajo. Retira la espuma y cuece a fuego suave 45 minutos, medio tapado, hasta que la carne se suelte del hueso y esté al menos a 74 °C (165 °F).
+    en: Bring the chicken, water, salt and half the onion and garlic to a boil in a large pot, or more than one. Skim, half cover and simmer for 45 minutes, until the meat leaves the bone and is at least 74 °C (165 °F).
+    fr: Dans un faitout, ou dans plusieurs, portez à ébullition le poulet, l'eau, le sel et la moitié des oignons et de l'ail. Écumez et laissez frémir 45 minutes à demi couvert, jusqu'à ce que la chair se détache de l'os et atteigne au moins 74 °C (165 °F).
+    es: Lleva a ebullición en una olla, o en varias, el pollo, el agua, la sal y la mitad de la cebolla y del ajo. Retira la espuma y cuece a fuego suave 45 minutos, medio tapado, hasta que la carne se suelte del hueso y esté al menos a 74 °C (165 °F).
   - uses: [pumpkin-seeds]
     timers: [{en: Seeds, fr: Graines, es: Pipas}]
     en: Meanwhile, stir the pumpkin seeds in a dry pan over medium heat for 3–4 minutes, until they swell and pop. Grind to a powder in a blender.
@@ -59,9 +59,9 @@ steps:
     fr: Allumez le gril. Ôtez l'enveloppe des tomatilles et rincez-les. Équeutez et épépinez le poivron et les piments. Faites griller le tout 10 à 12 minutes avec le reste des oignons et de l'ail, jusqu'à ce que les légumes soient tendres et cloqués. Les tomatilles en conserve sont seulement égouttées.
     es: Enciende el grill. Quita la envoltura a los tomatillos y lávalos; retira el tallo y las semillas del pimiento y de los jalapeños. Ásalo todo con el resto de la cebolla y del ajo de 10 a 12 minutos, hasta que se ablande y se tueste. Si los tomatillos son de lata, solo escúrrelos.
   - uses: [cilantro, dried-oregano]
-    en: Let the vegetables cool a little, then blend them with the seeds, cilantro, oregano and a ladle of broth until very smooth.
-    fr: Laissez tiédir les légumes, puis mixez-les très finement avec les graines, la coriandre, l'origan et une louche de bouillon.
-    es: Deja templar las verduras y tritúralas con las pipas, el cilantro, el orégano y un cucharón de caldo hasta obtener una salsa muy fina.
+    en: Let the vegetables cool a little, then blend them with the seeds, cilantro, oregano and a ladle of broth until very smooth. Work in batches if need be.
+    fr: Laissez tiédir les légumes, puis mixez-les très finement avec les graines, la coriandre, l'origan et une louche de bouillon. Procédez en plusieurs fois au besoin.
+    es: Deja templar las verduras y tritúralas con las pipas, el cilantro, el orégano y un cucharón de caldo hasta obtener una salsa muy fina. Hazlo por tandas si hace falta.
   - en: Lift out the chicken and shred it, discarding the bones. Strain the broth into a bowl and wipe the pot dry.
     fr: Sortez le poulet, désossez-le et effilochez-le. Filtrez le bouillon dans un saladier et essuyez le faitout.
     es: Saca el pollo, deshuésalo y desmenúzalo. Cuela el caldo en un bol y seca la olla.

@@ -45,9 +45,9 @@ steps:
     fr: Préchauffez le four à 220 °C (425 °F). Sur une grande plaque couverte de papier cuisson, mélangez l'aubergine, la courgette, les poivrons et l'oignon avec la coriandre et la plus grande partie de l'huile et du sel.
     es: Precalienta el horno a 220 °C (425 °F). En una bandeja grande con papel de horno, mezcla la berenjena, el calabacín, los pimientos y la cebolla con el cilantro molido y la mayor parte del aceite y de la sal.
   - timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
-    en: Spread in a single layer, on more sheets if need be, and roast for 30 minutes, turning once, until the eggplant is creamy and the edges are brown.
-    fr: Étalez en une seule couche, sur plusieurs plaques au besoin, et faites rôtir 30 minutes en remuant une fois, jusqu'à ce que l'aubergine soit fondante et les bords dorés.
-    es: Extiende las verduras en una sola capa, en varias bandejas si hace falta, y ásalas 30 minutos, removiendo una vez, hasta que la berenjena esté cremosa y los bordes, tostados.
+    en: Spread in a single layer, on more sheets if need be, and roast for 30 minutes, turning once, until the eggplant is creamy and the edges are brown. If there are several sheets, swap them halfway.
+    fr: Étalez en une seule couche, sur plusieurs plaques au besoin, et faites rôtir 30 minutes en remuant une fois, jusqu'à ce que l'aubergine soit fondante et les bords dorés. S'il y a plusieurs plaques, intervertissez-les à mi-cuisson.
+    es: Extiende las verduras en una sola capa, en varias bandejas si hace falta, y ásalas 30 minutos, removiendo una vez, hasta que la berenjena esté cremosa y los bordes, tostados. Si hay varias bandejas, intercámbialas a media cocción.
   - uses: [quinoa, water, salt 1/3]
     timers: [{en: Quinoa, fr: Quinoa, es: Quinoa}]
     en: Meanwhile, bring the quinoa, water and remaining salt to a boil. Cover and cook over low heat for 15 minutes, until dry and each grain shows a white ring.

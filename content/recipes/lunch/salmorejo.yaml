@@ -37,9 +37,9 @@ steps:
     fr: Placez des bols au congélateur. Faites durcir les œufs 10 minutes à l'eau bouillante, puis laissez-les dans l'eau froide.
     es: Mete unos cuencos en el congelador. Cuece los huevos 10 minutos en agua hirviendo, hasta que estén duros, y déjalos en agua fría.
   - uses: [tomato]
-    en: Meanwhile, quarter the tomatoes, which should be very ripe and well chilled. Blend until liquid, sieve out the skins and seeds and return the juice to the blender.
-    fr: Pendant ce temps, coupez en quartiers les tomates, très mûres et bien froides. Mixez-les, filtrez pour ôter peaux et pépins et remettez le jus dans le blender.
-    es: Mientras, trocea los tomates, muy maduros y bien fríos. Tritúralos, cuélalos para quitar pieles y pepitas y devuelve el jugo al vaso de la batidora.
+    en: Meanwhile, quarter the tomatoes, which should be very ripe and well chilled. Blend until liquid, in batches if need be, and sieve into a bowl to remove the skins and seeds.
+    fr: Pendant ce temps, coupez en quartiers les tomates, très mûres et bien froides. Mixez-les, en plusieurs fois au besoin, et filtrez au-dessus d'un saladier pour ôter peaux et pépins.
+    es: Mientras, trocea los tomates, muy maduros y bien fríos. Tritúralos, por tandas si hace falta, y cuélalos sobre un bol para quitar pieles y pepitas.
   - uses: [country-bread, garlic-clove, salt]
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Trim any hard crust from the bread and tear it into the juice. Add the garlic and salt and refrigerate for 10 minutes, until the bread is sodden.
@@ -47,9 +47,9 @@ steps:
     es: Quita al pan la corteza más dura y trocéalo sobre el tomate. Añade el ajo y la sal y déjalo todo 10 minutos en la nevera, hasta que el pan se empape.
   - uses: [olive-oil]
     timers: [{en: Salmorejo, fr: Salmorejo, es: Salmorejo}]
-    en: Blend on high speed for 2 minutes, adding the olive oil in a thin stream, until glossy and thick enough to hold a spoon's trail.
-    fr: Mixez 2 minutes à pleine puissance en versant l'huile en filet, jusqu'à obtenir une crème brillante où la cuillère laisse une trace.
-    es: Tritura 2 minutos a máxima potencia, echando el aceite en hilo, hasta que el salmorejo brille y la cuchara deje surco.
+    en: Blend on high speed for 2 minutes, adding the olive oil in a thin stream, until glossy and thick enough to hold a spoon's trail. If need be, work in batches, sharing out the oil.
+    fr: Mixez 2 minutes à pleine puissance en versant l'huile en filet, jusqu'à obtenir une crème brillante où la cuillère laisse une trace. Au besoin, procédez en plusieurs fois en répartissant l'huile.
+    es: Tritura 2 minutos a máxima potencia, echando el aceite en hilo, hasta que el salmorejo brille y la cuchara deje surco. Si hace falta, hazlo por tandas, repartiendo el aceite.
   - uses: [serrano-ham]
     en: Peel and chop the eggs. Pour the salmorejo into the cold bowls and top with the egg and ham.
     fr: Écalez et hachez les œufs. Versez le salmorejo dans les bols glacés et garnissez d'œuf et de jambon.

@@ -39,9 +39,9 @@ ingredients:
   - {item: nori-sheet, amount: 1, prep: quartered}
 steps:
   - uses: [chicken-wing, pork-belly, water]
-    en: Put the chicken wings and the pork belly, in one piece, in a stockpot with the water. Bring slowly to a simmer over medium heat, skimming off all the foam.
-    fr: Mettez les ailes de poulet et la poitrine de porc, en un seul morceau, dans un grand faitout avec l'eau. Portez lentement à frémissement, à feu moyen, en écumant avec soin.
-    es: Pon en una olla las alitas, la panceta sin trocear y el agua. Llévalo todo despacio a un hervor suave, a fuego medio, retirando toda la espuma.
+    en: Put the chicken wings and the pork belly, in one piece, in a stockpot with the water. Bring slowly to a simmer over medium heat, skimming off all the foam. For a crowd, divide the ingredients among several pots.
+    fr: Mettez les ailes de poulet et la poitrine de porc, en un seul morceau, dans un grand faitout avec l'eau. Portez lentement à frémissement, à feu moyen, en écumant avec soin. Pour une grande tablée, répartissez les ingrédients dans plusieurs faitouts.
+    es: Pon en una olla las alitas, la panceta sin trocear y el agua. Llévalo todo despacio a un hervor suave, a fuego medio, retirando toda la espuma. Si preparas mucha cantidad, reparte los ingredientes entre varias ollas.
   - uses: [ginger, garlic-clove, spring-onion 1/2]
     timers: [{en: Pork, fr: Porc, es: Panceta}]
     en: Add the ginger, garlic and half the scallions. Keep at a bare simmer, uncovered, for 2 hours, until the pork is skewer-tender and both meats are well past 74 °C (165 °F). Top up with hot water to keep the meat covered. Boiling clouds the broth.
@@ -72,9 +72,9 @@ steps:
     es: Corta la panceta en lonchas finas y márcalas en una sartén sin aceite a fuego medio-alto, 2 minutos, dándoles la vuelta una vez, hasta que se caramelicen los bordes. Hazlo por tandas si no caben.
   - uses: [ramen-noodles]
     timers: [{en: Noodles, fr: Nouilles, es: Fideos}]
-    en: Cook the noodles in plenty of unsalted boiling water for 3–4 minutes, until just springy. Shake dry and divide among warm bowls.
-    fr: Cuisez les nouilles 3 à 4 minutes dans beaucoup d'eau bouillante non salée, en les gardant fermes. Égouttez et répartissez dans des bols chauds.
-    es: Cuece los fideos en abundante agua hirviendo sin sal de 3 a 4 minutos, hasta que estén al dente. Escúrrelos bien y repártelos en cuencos calientes.
+    en: Cook the noodles in plenty of unsalted boiling water for 3–4 minutes, until just springy. Shake dry and divide among warm bowls. Work in batches if need be.
+    fr: Cuisez les nouilles 3 à 4 minutes dans beaucoup d'eau bouillante non salée, en les gardant fermes. Égouttez et répartissez dans des bols chauds. Procédez en plusieurs fois au besoin.
+    es: Cuece los fideos en abundante agua hirviendo sin sal de 3 a 4 minutos, hasta que estén al dente. Escúrrelos bien y repártelos en cuencos calientes. Hazlo por tandas si hace falta.
   - uses: [spring-onion 1/2, nori-sheet]
     en: Ladle over the broth. Top with the pork, the halved eggs, the nori and the remaining scallions, finely sliced, and eat at once.
     fr: Versez le bouillon brûlant. Ajoutez le porc, les œufs coupés dans la longueur, le nori et le reste des oignons nouveaux, ciselés, et dégustez aussitôt.

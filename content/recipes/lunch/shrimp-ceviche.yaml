@@ -37,9 +37,9 @@ ingredients:
 steps:
   - uses: [shrimp]
     timers: [{en: Shrimp, fr: Crevettes, es: Gambas}]
-    en: Bring a saucepan of water to a boil, add the shrimp and turn the heat to low. Poach for 2–3 minutes, until pink and opaque right through.
-    fr: Portez une casserole d'eau à ébullition, plongez-y les crevettes et baissez le feu. Pochez-les 2 à 3 minutes, jusqu'à ce qu'elles soient roses et opaques à cœur.
-    es: Pon agua a hervir en una cazuela, echa las gambas y baja el fuego. Cuécelas de 2 a 3 minutos, hasta que estén rosadas y opacas por dentro.
+    en: Bring plenty of water to a boil, add the shrimp and turn the heat to low. Poach for 2–3 minutes, until pink and opaque right through. Work in batches if need be.
+    fr: Portez un grand volume d'eau à ébullition, plongez-y les crevettes et baissez le feu. Pochez-les 2 à 3 minutes, jusqu'à ce qu'elles soient roses et opaques à cœur. Procédez en plusieurs fois au besoin.
+    es: Pon abundante agua a hervir en una cazuela, echa las gambas y baja el fuego. Cuécelas de 2 a 3 minutos, hasta que estén rosadas y opacas por dentro. Hazlo por tandas si hace falta.
   - en: Cool them at once in very cold water, so that they stay snappy. Pat dry and cut into small bites.
     fr: Rafraîchissez aussitôt les crevettes dans de l'eau glacée pour qu'elles restent fermes. Épongez-les et coupez-les en petits morceaux.
     es: Pásalas enseguida a agua helada para que queden tersas. Sécalas y córtalas en trocitos.

@@ -20,7 +20,7 @@ alsoFor: [dinner]
 vibes: [cozy, adventurous]
 effort: medium
 servings: 4
-minutes: {active: 45, total: 60}
+minutes: {active: 50, total: 70}
 needs: [blender]
 smallest: {servings: 2, because: blend}
 ingredients:
@@ -47,9 +47,9 @@ steps:
     en: Raise the heat to medium-high and char the tomatoes, skin side down, with the onion and garlic for 10 minutes, until blackened in patches. Turn the onion once and take out the garlic as soon as it browns. Work in batches if need be.
     fr: À feu assez vif, faites griller les tomates côté peau avec l'oignon et l'ail 10 minutes, jusqu'à ce que les légumes noircissent par endroits. Retournez l'oignon une fois et sortez l'ail dès qu'il brunit. Procédez en plusieurs fois au besoin.
     es: En la misma sartén, asa los tomates por el lado de la piel, con la cebolla y los ajos, 10 minutos a fuego medio-alto, hasta que tengan manchas negras. Gira la cebolla una vez y saca los ajos en cuanto se doren. Hazlo por tandas si no caben.
-  - en: Blend the charred vegetables and the soaked chilies with a ladle of the stock until smooth.
-    fr: Mixez finement les légumes grillés et les piments réhydratés avec une louche de bouillon.
-    es: Tritura las verduras asadas y los chiles remojados con un cucharón de caldo, hasta que no queden trozos.
+  - en: Blend the charred vegetables and the soaked chilies with a ladle of the stock until smooth. Work in batches if need be.
+    fr: Mixez finement les légumes grillés et les piments réhydratés avec une louche de bouillon. Procédez en plusieurs fois au besoin.
+    es: Tritura las verduras asadas y los chiles remojados con un cucharón de caldo, hasta que no queden trozos. Hazlo por tandas si hace falta.
   - uses: [vegetable-oil, corn-tortilla]
     timers: [{en: Tortillas, fr: Tortillas, es: Tortillas}]
     en: Heat a finger's depth of oil in a deep pot over medium-high heat. Fry the tortilla strips by the handful for 2 minutes, until golden, and drain on paper towels. Off the heat, spoon out all but a film of oil.

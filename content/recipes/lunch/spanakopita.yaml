@@ -56,6 +56,6 @@ steps:
     fr: Étalez la garniture et rabattez les bords. Couvrez du reste de filo en badigeonnant chaque feuille de beurre et en rentrant ses bords. Incisez le dessus en carrés.
     es: Extiende el relleno y dobla los bordes encima. Cubre con el resto de la pasta filo, pintando cada hoja con mantequilla y remetiéndola. Marca cuadrados en las capas de arriba.
   - timers: [{en: Spanakopita, fr: Spanakopita, es: Spanakopita}, {en: "Pie, cooling", fr: Repos de la tourte, es: Reposo de la spanakopita}]
-    en: Bake low in the oven for 40–45 minutes, until deep gold and crisp. Cool uncovered for 10 minutes, until the filling firms, then cut along the marks.
-    fr: Enfournez sur la grille du bas 40 à 45 minutes, jusqu'à ce que la pâte soit bien dorée et craquante. Laissez la garniture se raffermir 10 minutes, sans couvrir, puis découpez en suivant les incisions.
-    es: Hornea en la parte baja del horno de 40 a 45 minutos, hasta que la spanakopita esté muy dorada y crujiente. Déjala reposar 10 minutos sin tapar, para que el relleno se asiente, y corta por las marcas.
+    en: Bake low in the oven for 40–45 minutes, until deep gold and crisp. If there are several dishes, bake them side by side or in turn. Cool uncovered for 10 minutes, until the filling firms, then cut along the marks.
+    fr: Enfournez sur la grille du bas 40 à 45 minutes, jusqu'à ce que la pâte soit bien dorée et craquante. S'il y a plusieurs plats, cuisez-les côte à côte ou l'un après l'autre. Laissez la garniture se raffermir 10 minutes, sans couvrir, puis découpez en suivant les incisions.
+    es: Hornea en la parte baja del horno de 40 a 45 minutos, hasta que la spanakopita esté muy dorada y crujiente. Si hay varias fuentes, hornéalas una junto a otra o por turnos. Deja reposar 10 minutos sin tapar, para que el relleno se asiente, y corta por las marcas.

@@ -35,9 +35,9 @@ ingredients:
 steps:
   - uses: [olive-oil, onion, carrot]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
-    en: Warm the olive oil in a large saucepan over medium heat. Cook the onion and carrot for 6 minutes, stirring often, until soft but not browned.
-    fr: Chauffez l'huile d'olive à feu moyen dans une grande casserole. Faites-y fondre l'oignon et la carotte 6 minutes en remuant souvent, sans les colorer.
-    es: Calienta el aceite en una cazuela a fuego medio. Pocha la cebolla y la zanahoria 6 minutos, removiendo a menudo, hasta que estén blandas, sin que se doren.
+    en: Warm the olive oil in a saucepan, or a large pot for a crowd, over medium heat. Cook the onion and carrot for 6 minutes, stirring often, until soft but not browned.
+    fr: Chauffez l'huile d'olive à feu moyen dans une casserole, ou dans un faitout pour une grande tablée. Faites-y fondre l'oignon et la carotte 6 minutes en remuant souvent, sans les colorer.
+    es: Calienta el aceite a fuego medio en una cazuela, o en una olla grande si preparas mucha cantidad. Pocha la cebolla y la zanahoria 6 minutos, removiendo a menudo, hasta que estén blandas, sin que se doren.
   - uses: [garlic-clove, tomato-paste]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
     en: Add the garlic and tomato paste and stir for 1 minute, until the paste turns brick red.

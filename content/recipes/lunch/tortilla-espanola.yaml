@@ -15,7 +15,7 @@ alsoFor: [dinner, snack]
 vibes: [comforting]
 effort: medium
 servings: 4
-minutes: {active: 45, total: 70}
+minutes: {active: 45, total: 75}
 needs: []
 pan: {kind: skillet, cm: [24]}
 smallest: {servings: 2, because: frying}
@@ -28,9 +28,9 @@ ingredients:
 steps:
   - uses: [olive-oil, potato, onion]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
-    en: Put the potatoes and onion in a deep, wide pan with enough olive oil to almost cover them. Warm over medium heat and keep at a lazy bubble for 20–25 minutes, turning now and then, until they break under a spoon with hardly any color.
-    fr: Dans une sauteuse, versez de l'huile presque à hauteur sur les pommes de terre et l'oignon. Faites-les confire à feu moyen 20 à 25 minutes à petits bouillons, en les retournant de temps en temps, jusqu'à ce qu'ils cèdent sous la cuillère sans avoir bruni.
-    es: Pon las patatas y la cebolla en una sartén honda y cúbrelas casi por completo de aceite. Póchalas a fuego medio de 20 a 25 minutos, con un burbujeo suave y dándoles la vuelta de vez en cuando, hasta que se rompan con la cuchara sin apenas dorarse.
+    en: Put the potatoes and onion in a deep, wide pan, or more than one, with enough olive oil to almost cover them. Warm over medium heat and keep at a lazy bubble for 20–25 minutes, turning now and then, until they break under a spoon with hardly any color.
+    fr: Dans une sauteuse, ou dans plusieurs, versez de l'huile presque à hauteur sur les pommes de terre et l'oignon. Faites-les confire à feu moyen 20 à 25 minutes à petits bouillons, en les retournant de temps en temps, jusqu'à ce qu'ils cèdent sous la cuillère sans avoir bruni.
+    es: Pon las patatas y la cebolla en una sartén honda, o en varias, y cúbrelas casi por completo de aceite. Póchalas a fuego medio de 20 a 25 minutos, con un burbujeo suave y dándoles la vuelta de vez en cuando, hasta que se rompan con la cuchara sin apenas dorarse.
   - en: Drain in a metal colander over a heatproof bowl. Keep the oil; you need a little now, and the rest is good for other cooking.
     fr: Égouttez dans une passoire en métal posée sur un récipient qui supporte la chaleur. Gardez l'huile ; il en faudra un peu pour cuire la tortilla et le reste servira à d'autres plats.
     es: Escúrrelas en un colador metálico sobre un bol resistente al calor. Guarda el aceite; ahora necesitarás un poco y el resto sirve para otros guisos.

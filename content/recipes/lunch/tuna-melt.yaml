@@ -46,9 +46,9 @@ steps:
     es: Incorpora el apio, la cebolleta fina, los pepinillos y la pimienta.
   - uses: [bread-slice]
     timers: [{en: Toast, fr: Pain, es: Pan}]
-    en: Broil the bread on a baking sheet for 1–2 minutes, until golden on top, then turn it over.
-    fr: Posez le pain sur une plaque et passez-le sous le gril 1 à 2 minutes, jusqu'à ce qu'il dore, puis retournez-le.
-    es: Tuesta el pan en una bandeja bajo el grill de 1 a 2 minutos, hasta que se dore, y dale la vuelta.
+    en: Broil the bread on a baking sheet for 1–2 minutes, until golden on top, then turn it over. For a crowd, fill several sheets and broil them one at a time.
+    fr: Posez le pain sur une plaque et passez-le sous le gril 1 à 2 minutes, jusqu'à ce qu'il dore, puis retournez-le. Pour une grande tablée, garnissez plusieurs plaques et enfournez-les l'une après l'autre.
+    es: Tuesta el pan en una bandeja bajo el grill de 1 a 2 minutos, hasta que se dore, y dale la vuelta. Si preparas mucha cantidad, usa varias bandejas y mételas de una en una.
   - uses: [tomato, salt, cheddar]
     en: Spread the tuna right to the crusts, so that they don't burn. Add the tomato, sprinkle with the salt and cover with the cheddar.
     fr: Étalez le thon sur le pain jusqu'aux bords, pour que ceux-ci ne brûlent pas. Ajoutez la tomate et le sel, puis couvrez de cheddar.

@@ -44,9 +44,9 @@ ingredients:
 steps:
   - uses: [corn-tortilla, vegetable-oil]
     timers: [{en: Tortillas, fr: Tortillas, es: Tortillas}]
-    en: Preheat the oven to 200 °C (400 °F). Brush the tortillas with the oil and bake in a single layer for 10–12 minutes, turning once, until golden and rigid.
-    fr: Préchauffez le four à 200 °C (400 °F). Badigeonnez les tortillas d'huile et enfournez-les côte à côte 10 à 12 minutes, en les retournant une fois, jusqu'à ce qu'elles soient dorées et rigides.
-    es: Precalienta el horno a 200 °C (400 °F). Pinta las tortillas con el aceite y hornéalas en una sola capa de 10 a 12 minutos, dándoles la vuelta una vez, hasta que estén doradas y rígidas.
+    en: Preheat the oven to 200 °C (400 °F). Brush the tortillas with the oil and bake in a single layer for 10–12 minutes, turning once, until golden and rigid. Use several sheets if need be, and swap them as you turn the tortillas.
+    fr: Préchauffez le four à 200 °C (400 °F). Badigeonnez les tortillas d'huile et enfournez-les côte à côte 10 à 12 minutes, en les retournant une fois, jusqu'à ce qu'elles soient dorées et rigides. Au besoin, utilisez plusieurs plaques et intervertissez-les à mi-cuisson.
+    es: Precalienta el horno a 200 °C (400 °F). Pinta las tortillas con el aceite y hornéalas en una sola capa de 10 a 12 minutos, dándoles la vuelta una vez, hasta que estén doradas y rígidas. Si hace falta, usa varias bandejas e intercámbialas a media cocción.
   - uses: [red-onion, jalapeno, lime-juice 3/4, salt 2/3]
     en: While they bake, steep the onion and jalapeño in a bowl with most of the lime juice and salt.
     fr: Pendant la cuisson, faites macérer l'oignon et le jalapeño avec la plus grande partie du jus de citron vert et du sel.

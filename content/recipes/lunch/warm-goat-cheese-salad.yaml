@@ -36,9 +36,9 @@ ingredients:
 steps:
   - uses: [baguette, walnuts]
     timers: [{en: Toasts, fr: Toasts, es: Tostas}]
-    en: Preheat the oven to 200 °C (400 °F). Cut a slice of baguette for each round of cheese and bake on a sheet with the walnuts for 4 minutes, until dry to the touch. Set the nuts aside.
-    fr: Préchauffez le four à 200 °C (400 °F). Coupez une tranche de baguette par rondelle de fromage de chèvre. Posez les tranches sur une plaque avec les noix et enfournez 4 minutes, jusqu'à ce que le pain soit sec au toucher. Réservez les noix.
-    es: Precalienta el horno a 200 °C (400 °F). Corta una rebanada de pan por cada rodaja de queso y hornea el pan en una bandeja con las nueces 4 minutos, hasta que esté seco al tacto. Reserva las nueces.
+    en: Preheat the oven to 200 °C (400 °F). Cut a slice of baguette for each round of cheese and bake on a sheet with the walnuts for 4 minutes, until dry to the touch. Set the nuts aside. If the sheet is crowded, bake in batches.
+    fr: Préchauffez le four à 200 °C (400 °F). Coupez une tranche de baguette par rondelle de fromage de chèvre. Posez les tranches sur une plaque avec les noix et enfournez 4 minutes, jusqu'à ce que le pain soit sec au toucher. Réservez les noix. Si la plaque est trop chargée, faites plusieurs fournées.
+    es: Precalienta el horno a 200 °C (400 °F). Corta una rebanada de pan por cada rodaja de queso y hornea el pan en una bandeja con las nueces 4 minutos, hasta que esté seco al tacto. Reserva las nueces. Si no cabe todo, hornea por tandas.
   - uses: [goat-cheese-log, honey, dried-thyme]
     timers: [{en: Cheese, fr: Chèvre, es: Queso}]
     en: Turn the toasts over and top with the goat cheese, honey and thyme. Bake for 6–7 minutes, until the cheese slumps and its edges color.

@@ -44,9 +44,9 @@ steps:
     es: Mientras, corta el pan en rebanadas finas, extiéndelas en una bandeja y píntalas con el aceite.
   - uses: [walnuts]
     timers: [{en: Toasts, fr: Pain et camembert, es: Tostadas}]
-    en: Scatter the walnuts on the cheese and slide the bread in beside it. Bake for 6–8 minutes, until the toasts are golden and the cheese is liquid under its rind.
-    fr: Parsemez le fromage de noix et enfournez le pain à côté. Poursuivez la cuisson 6 à 8 minutes, jusqu'à ce que le pain soit doré et le fromage coulant sous sa croûte.
-    es: Reparte las nueces sobre el queso y mete también el pan en el horno. Hornea de 6 a 8 minutos, hasta que el pan se dore y el queso esté líquido bajo la corteza.
+    en: Scatter the walnuts on the cheese and slide the bread in beside it. Bake for 6–8 minutes, until the toasts are golden and the cheese is liquid under its rind. If the bread doesn't all fit, toast the rest afterward.
+    fr: Parsemez le fromage de noix et enfournez le pain à côté. Poursuivez la cuisson 6 à 8 minutes, jusqu'à ce que le pain soit doré et le fromage coulant sous sa croûte. Si tout le pain ne tient pas, faites dorer le reste ensuite.
+    es: Reparte las nueces sobre el queso y mete también el pan en el horno. Hornea de 6 a 8 minutos, hasta que el pan se dore y el queso esté líquido bajo la corteza. Si no cabe todo el pan, tuesta el resto después.
   - uses: [honey, black-pepper]
     en: Drizzle with the honey, grind over some pepper and start dipping before it sets.
     fr: Arrosez de miel, donnez un tour de moulin à poivre et servez avant que le fromage ne fige.

@@ -45,13 +45,13 @@ steps:
     fr: Laissez refroidir les légumes et réglez le four à 180 °C (350 °F). Badigeonnez les tortillas d'un voile d'huile, coupez-les en triangles, étalez-les sur des plaques et saupoudrez-les d'un peu de sel.
     es: Deja enfriar las verduras y pon el horno a 180 °C (350 °F). Pinta las tortillas con el aceite, córtalas en triángulos, extiéndelas en bandejas y échales un poco de sal.
   - timers: [{en: Chips, fr: Chips, es: Totopos}]
-    en: Bake for 12–15 minutes, turning halfway, until golden and curling. They crisp further as they cool.
-    fr: Enfournez les tortillas 12 à 15 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles dorent et se recourbent. Elles deviendront croustillantes en refroidissant.
-    es: Hornea de 12 a 15 minutos, dando la vuelta a los totopos a media cocción, hasta que se doren y se curven. Al enfriarse quedan más crujientes.
+    en: Bake for 12–15 minutes, turning halfway, until golden and curling. They crisp further as they cool. If there are several sheets, swap them halfway.
+    fr: Enfournez les tortillas 12 à 15 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles dorent et se recourbent. Elles deviendront croustillantes en refroidissant. S'il y a plusieurs plaques, intervertissez-les à mi-cuisson.
+    es: Hornea de 12 a 15 minutos, dando la vuelta a los totopos a media cocción, hasta que se doren y se curven. Al enfriarse quedan más crujientes. Si hay varias bandejas, intercámbialas a media cocción.
   - uses: [salt 3/4]
-    en: Peel the garlic and stem the jalapeños, seeding them for less heat. Pulse in a blender with the tomatoes, black skin and all, and the remaining salt to a rough purée.
-    fr: Pelez l'ail et équeutez les piments, en les épépinant si vous voulez une salsa plus douce. Mixez le tout grossièrement avec les tomates non pelées et le reste du sel.
-    es: Pela los ajos y quita el tallo a los jalapeños, y también las semillas si quieres menos picante. Tritúralos a golpes cortos con los tomates, con su piel quemada, y el resto de la sal, hasta obtener un puré grueso.
+    en: Peel the garlic and stem the jalapeños, seeding them for less heat. Pulse in a blender with the tomatoes, black skin and all, and the remaining salt to a rough purée. Work in batches if need be.
+    fr: Pelez l'ail et équeutez les piments, en les épépinant si vous voulez une salsa plus douce. Mixez le tout grossièrement avec les tomates non pelées et le reste du sel. Procédez en plusieurs fois au besoin.
+    es: Pela los ajos y quita el tallo a los jalapeños, y también las semillas si quieres menos picante. Tritúralos a golpes cortos con los tomates, con su piel quemada, y el resto de la sal, hasta obtener un puré grueso. Hazlo por tandas si hace falta.
   - uses: [onion, cilantro, lime-juice]
     en: Rinse the onion in cold water and stir it in with the cilantro and lime juice. Serve cool, with the chips.
     fr: Rincez l'oignon à l'eau froide et mélangez-le à la salsa avec la coriandre et le jus de citron vert. Servez frais, avec les chips.

@@ -20,6 +20,7 @@ effort: easy
 servings: 4
 minutes: {active: 10, total: 20}
 needs: []
+pan: {kind: skillet, cm: [28]}
 ingredients:
   - {item: edamame-pods, amount: 400 g, prep: frozen}
   - {item: sesame-oil, amount: 2 tsp}
@@ -36,9 +37,9 @@ steps:
     es: Echa el edamame en abundante agua hirviendo y cuécelo de 4 a 5 minutos, hasta que los granos estén tiernos. Escúrrelo bien.
   - uses: [sesame-oil, garlic-clove, chili-flakes]
     timers: [{en: Garlic, fr: Ail, es: Ajo}]
-    en: Warm the sesame oil in a large skillet over medium heat. Stir in the garlic and chili flakes for 1 minute, until fragrant but still pale.
-    fr: Chauffez l'huile de sésame à feu moyen dans une grande poêle. Faites-y revenir l'ail et le piment 1 minute en remuant, jusqu'à ce qu'ils embaument, sans coloration.
-    es: Calienta el aceite de sésamo a fuego medio en una sartén grande. Rehoga el ajo y los copos de guindilla 1 minuto, hasta que suelten su aroma, sin que tomen color.
+    en: Warm the sesame oil in a {pan} skillet over medium heat. Stir in the garlic and chili flakes for 1 minute, until fragrant but still pale.
+    fr: Chauffez l'huile de sésame à feu moyen dans une poêle de {pan}. Faites-y revenir l'ail et le piment 1 minute en remuant, jusqu'à ce qu'ils embaument, sans coloration.
+    es: Calienta el aceite de sésamo a fuego medio en una sartén de {pan}. Rehoga el ajo y los copos de guindilla 1 minuto, hasta que suelten su aroma, sin que tomen color.
   - uses: [soy-sauce, mirin]
     timers: [{en: Glaze, fr: Laquage des edamames, es: Glaseado}]
     en: Add the pods, soy sauce and mirin, turn the heat to high and toss for 2 minutes, until the pan is dry and the pods are glossy.

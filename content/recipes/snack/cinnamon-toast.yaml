@@ -17,7 +17,7 @@ alsoFor: [breakfast]
 vibes: [comforting, cozy]
 effort: easy
 servings: 4
-minutes: {active: 8, total: 22}
+minutes: {active: 8, total: 25}
 needs: [oven]
 ingredients:
   - {item: butter, amount: 60 g, prep: softened}
@@ -32,9 +32,9 @@ steps:
     fr: Préchauffez le four à 180 °C (350 °F). Travaillez le beurre à la fourchette avec le sucre, la cannelle, la vanille et le sel, jusqu'à ce que la couleur soit uniforme.
     es: Precalienta el horno a 180 °C (350 °F). Trabaja la mantequilla con el azúcar, la canela, la vainilla y la sal hasta que tenga un color uniforme.
   - uses: [bread-slice]
-    en: Lay the bread on a baking sheet and spread the butter right to the crusts, since bare corners burn.
-    fr: Posez les tranches de pain sur une plaque et tartinez-les de ce beurre jusqu'aux bords, sinon ceux-ci brûleraient.
-    es: Coloca las rebanadas de pan en una bandeja y úntalas con la mezcla hasta los bordes, porque las esquinas sin cubrir se queman.
+    en: Lay the bread on a baking sheet and spread the butter right to the crusts, since bare corners burn. If the slices don't all fit, bake them in batches.
+    fr: Posez les tranches de pain sur une plaque et tartinez-les de ce beurre jusqu'aux bords, sinon ceux-ci brûleraient. Si les tranches ne tiennent pas toutes, faites plusieurs fournées.
+    es: Coloca las rebanadas de pan en una bandeja y úntalas con la mezcla hasta los bordes, porque las esquinas sin cubrir se queman. Si no caben todas, hornéalas por tandas.
   - timers: [{en: Toast, fr: Tartines, es: Tostadas}]
     en: Bake for 7 minutes, until the butter has sunk into the bread.
     fr: Enfournez 7 minutes, le temps que le beurre imprègne la mie.

@@ -38,9 +38,9 @@ steps:
     es: Extiéndelos en una sola capa en una o varias bandejas, sin nada de grasa, y hornéalos 15 minutos, hasta que estén secos al tacto.
   - uses: [olive-oil, salt]
     timers: [{en: Roast chickpeas, fr: Cuisson des pois chiches, es: Tostar los garbanzos}]
-    en: Toss with the olive oil and salt. Roast for 20–25 minutes, shaking now and then, until deep gold and rattling in the pan.
-    fr: Enrobez-les d'huile d'olive et de sel. Faites rôtir 20 à 25 minutes en secouant de temps en temps, jusqu'à ce qu'ils soient bien dorés et roulent sur la plaque avec un bruit sec.
-    es: Mézclalos con el aceite y la sal. Tuéstalos de 20 a 25 minutos, moviendo la bandeja de vez en cuando, hasta que estén bien dorados y suenen al rodar.
+    en: Toss with the olive oil and salt. Roast for 20–25 minutes, shaking now and then, until deep gold and rattling in the pan. If there are several pans, swap them halfway.
+    fr: Enrobez-les d'huile d'olive et de sel. Faites rôtir 20 à 25 minutes en secouant de temps en temps, jusqu'à ce qu'ils soient bien dorés et roulent sur la plaque avec un bruit sec. S'il y a plusieurs plaques, intervertissez-les à mi-cuisson.
+    es: Mézclalos con el aceite y la sal. Tuéstalos de 20 a 25 minutos, moviendo la bandeja de vez en cuando, hasta que estén bien dorados y suenen al rodar. Si hay varias bandejas, intercámbialas a media cocción.
   - uses: [ground-cumin, smoked-paprika, sumac, cayenne]
     timers: [{en: "Chickpeas, cooling", fr: Repos des pois chiches, es: Reposo de los garbanzos}]
     en: Toss straight away with the cumin, paprika, sumac and cayenne, which would have burned in the oven. Wait 5 minutes, until fully crunchy, and eat warm.

@@ -52,6 +52,6 @@ steps:
     fr: Dressez à la cuillère ou à la poche des choux gros comme une noix, bien espacés, et parsemez-les du reste de gruyère.
     es: Con una cuchara o una manga pastelera, forma en las bandejas montoncitos del tamaño de una nuez, bien separados, y reparte encima el resto del queso.
   - timers: [{en: Gougères, fr: Gougères, es: Gougères}]
-    en: Bake for 22–25 minutes without opening the door, until puffed, firm and browned even in the cracks. Prick each to let out the steam and serve warm.
-    fr: Enfournez 22 à 25 minutes sans ouvrir la porte, jusqu'à ce que les gougères soient gonflées, fermes et dorées jusque dans les fissures. Piquez-les pour libérer la vapeur et servez chaud.
-    es: Hornea de 22 a 25 minutos sin abrir el horno, hasta que las gougères estén infladas, firmes y doradas incluso en las grietas. Pínchalas para que salga el vapor y sírvelas calientes.
+    en: Bake for 22–25 minutes, until puffed, firm and browned even in the cracks. Keep the door shut until they have risen and colored, then swap the sheets if there are several. Prick each puff to let out the steam and serve warm.
+    fr: Enfournez 22 à 25 minutes, jusqu'à ce que les gougères soient gonflées, fermes et dorées jusque dans les fissures. N'ouvrez le four qu'une fois qu'elles ont levé et blondi, pour intervertir les plaques s'il y en a plusieurs. Piquez les choux pour libérer la vapeur et servez chaud.
+    es: Hornea de 22 a 25 minutos, hasta que las gougères estén infladas, firmes y doradas incluso en las grietas. No abras hasta que suban y tomen color; entonces, si hay varias bandejas, intercámbialas. Pincha las gougères para que salga el vapor y sírvelas calientes.

@@ -50,10 +50,10 @@ steps:
     es: Unta un plato con un poco de aceite y engrásate también las manos. Aplana en la palma una porción de masa del tamaño de un huevo, pon una cucharada colmada de relleno y ciérrala pellizcando bien. Repite con el resto de la masa.
   - uses: [vegetable-oil 1/2]
     timers: [{en: Sealing hotteok, fr: Hotteok côté soudure, es: Sellar los hotteok}]
-    en: Heat the remaining oil in a large nonstick pan over medium heat. Add a few balls, seam down, and cook for 1 minute, until sealed. Flip and press to a finger's thickness with a greased spatula.
-    fr: Chauffez le reste de l'huile à feu moyen dans une grande poêle antiadhésive. Saisissez quelques boules 1 minute, côté soudure, pour les sceller. Retournez-les et aplatissez-les à un doigt d'épaisseur avec une spatule huilée.
-    es: Calienta el resto del aceite a fuego medio en una sartén grande antiadherente. Sella unas cuantas bolas 1 minuto, con el cierre hacia abajo. Dales la vuelta y aplástalas con una espátula engrasada hasta dejarlas de un dedo de grosor.
+    en: Heat some of the remaining oil in a large nonstick pan over medium heat. Add a few balls, seam down, and cook for 1 minute, until sealed. Flip and press to a finger's thickness with a greased spatula.
+    fr: Chauffez une partie de l'huile restante à feu moyen dans une grande poêle antiadhésive. Saisissez quelques boules 1 minute, côté soudure, pour les sceller. Retournez-les et aplatissez-les à un doigt d'épaisseur avec une spatule huilée.
+    es: Calienta parte del aceite restante a fuego medio en una sartén grande antiadherente. Sella unas cuantas bolas 1 minuto, con el cierre hacia abajo. Dales la vuelta y aplástalas con una espátula engrasada hasta dejarlas de un dedo de grosor.
   - timers: [{en: Hotteok, fr: Hotteok, es: Hotteok}, {en: "Hotteok, cooling", fr: Repos des hotteok, es: Templar los hotteok}]
-    en: Cover and cook over medium-low heat for 4–5 minutes, turning once, until golden and puffed. Wait 3 minutes before biting, as the syrup inside is scalding.
-    fr: Couvrez et cuisez 4 à 5 minutes à feu assez doux, en retournant les galettes une fois, jusqu'à ce qu'elles soient dorées et gonflées. Attendez 3 minutes avant de croquer, car le sirop est brûlant.
-    es: Tapa y cocina los hotteok a fuego medio-bajo de 4 a 5 minutos, dándoles la vuelta una vez, hasta que se doren y se inflen. Espera 3 minutos antes de comerlos, porque el almíbar del interior quema mucho.
+    en: Cover and cook over medium-low heat for 4–5 minutes, turning once, until golden and puffed. Cook the rest the same way, oiling the pan for each batch. Wait 3 minutes before biting, as the syrup inside is scalding.
+    fr: Couvrez et cuisez 4 à 5 minutes à feu assez doux, en retournant les galettes une fois, jusqu'à ce qu'elles soient dorées et gonflées. Cuisez les suivantes de la même façon, en huilant la poêle à chaque fois. Attendez 3 minutes avant de croquer, car le sirop est brûlant.
+    es: Tapa y cocina los hotteok a fuego medio-bajo de 4 a 5 minutos, dándoles la vuelta una vez, hasta que se doren y se inflen. Haz el resto igual, con un poco de aceite en cada tanda. Espera 3 minutos antes de comerlos, porque el almíbar del interior quema mucho.

@@ -33,9 +33,9 @@ steps:
     fr: Massez les feuilles avec l'huile d'olive jusque dans les replis, puis mélangez-les avec l'ail en poudre et le sel.
     es: Masajea las hojas con el aceite, hasta impregnar todos los pliegues, y sazónalas con el ajo en polvo y la sal.
   - timers: [{en: Kale, fr: Chou kale, es: Kale}]
-    en: Spread on sheet pans with no leaves overlapping. Bake for 16–20 minutes, swapping the pans halfway, until dry and rustling but still green. Brown kale is bitter.
-    fr: Étalez les feuilles sur des plaques sans les superposer. Enfournez 16 à 20 minutes en intervertissant les plaques à mi-cuisson. Les feuilles doivent sécher en restant vertes, car elles deviennent amères en brunissant.
-    es: Extiéndelas en bandejas sin que se solapen. Hornea de 16 a 20 minutos, intercambiando las bandejas a media cocción, hasta que las hojas estén secas pero aún verdes. Si se tuestan, amargan.
+    en: Spread on sheet pans with no leaves overlapping. Bake for 16–20 minutes, swapping the pans halfway, until dry and rustling but still green. Brown kale is bitter. For a crowd, bake in batches.
+    fr: Étalez les feuilles sur des plaques sans les superposer. Enfournez 16 à 20 minutes en intervertissant les plaques à mi-cuisson. Les feuilles doivent sécher en restant vertes, car elles deviennent amères en brunissant. Pour une grande tablée, faites plusieurs fournées.
+    es: Extiéndelas en bandejas sin que se solapen. Hornea de 16 a 20 minutos, intercambiando las bandejas a media cocción, hasta que las hojas estén secas pero aún verdes. Si se tuestan, amargan. Si preparas mucha cantidad, hornea por tandas.
   - uses: [lemon-zest]
     timers: [{en: "Kale, cooling", fr: Repos des chips, es: Reposo de las hojas}]
     en: Sprinkle with the lemon zest and leave on the pans for 3 minutes, until brittle.

@@ -45,9 +45,9 @@ steps:
     fr: Étalez la moitié des chips sur la plaque et couvrez de la moitié des haricots et du cheddar. Répétez ces couches en garnissant bien jusqu'aux bords, puis parsemez de jalapeño.
     es: Extiende en la bandeja la mitad de los totopos y reparte encima la mitad de los frijoles y del queso. Repite las capas, llegando a los bordes, y termina con el jalapeño.
   - timers: [{en: Nachos, fr: Nachos, es: Nachos}]
-    en: Bake for 7–9 minutes, until the cheese has melted right through and the tips of the chips are browning.
-    fr: Enfournez 7 à 9 minutes, jusqu'à ce que le fromage soit fondu à cœur et que la pointe des chips brunisse.
-    es: Hornea de 7 a 9 minutos, hasta que todo el queso se funda y se tuesten las puntas de los totopos.
+    en: Bake for 7–9 minutes, one pan at a time, until the cheese has melted right through and the tips of the chips are browning.
+    fr: Enfournez 7 à 9 minutes, une plaque à la fois, jusqu'à ce que le fromage soit fondu à cœur et que la pointe des chips brunisse.
+    es: Hornea de 7 a 9 minutos, sin meter más de una bandeja a la vez, hasta que todo el queso se funda y se tuesten las puntas de los totopos.
   - uses: [tomato, red-onion, cilantro, lime-juice, salt]
     en: Meanwhile, toss the tomatoes, onion and cilantro with the lime juice and salt.
     fr: Pendant ce temps, assaisonnez les tomates, l'oignon et la coriandre avec le jus de citron vert et le sel.

@@ -41,9 +41,9 @@ steps:
     fr: Enrobez les ailes de levure chimique, de sel et d'ail en poudre, qui feront croustiller la peau. Espacez-les sur la grille, ou sur plusieurs, et lavez-vous les mains.
     es: Mezcla las alitas con la levadura química, la sal y el ajo en polvo, que dejarán la piel crujiente. Colócalas separadas sobre la rejilla, o sobre varias, y lávate las manos.
   - timers: [{en: Wings, fr: Ailes, es: Alitas}]
-    en: Roast for 45–50 minutes, turning halfway, until browned, crisp and at least 74 °C (165 °F) next to the bone.
-    fr: Faites rôtir les ailes 45 à 50 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles soient dorées, croustillantes et à 74 °C (165 °F) au moins près de l'os.
-    es: Ásalas de 45 a 50 minutos, dándoles la vuelta a media cocción, hasta que estén doradas, crujientes y al menos a 74 °C (165 °F) junto al hueso.
+    en: Roast for 45–50 minutes, turning halfway, until browned, crisp and at least 74 °C (165 °F) next to the bone. If there are several pans, swap them halfway.
+    fr: Faites rôtir les ailes 45 à 50 minutes en les retournant à mi-cuisson, jusqu'à ce qu'elles soient dorées, croustillantes et à 74 °C (165 °F) au moins près de l'os. S'il y a plusieurs plaques, intervertissez-les à mi-cuisson.
+    es: Ásalas de 45 a 50 minutos, dándoles la vuelta a media cocción, hasta que estén doradas, crujientes y al menos a 74 °C (165 °F) junto al hueso. Si hay varias bandejas, intercámbialas a media cocción.
   - uses: [blue-cheese, sour-cream, lemon-juice]
     en: Meanwhile, mash the blue cheese into the sour cream and lemon juice, and chill.
     fr: Pendant ce temps, écrasez le bleu avec la crème et le jus de citron, puis réservez au frais.

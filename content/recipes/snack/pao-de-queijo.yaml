@@ -43,10 +43,10 @@ steps:
     en: Work in the egg, then the Parmesan and mozzarella. Knead in the bowl for 4–5 minutes, until the crumbs become a soft, slightly tacky dough.
     fr: Incorporez l'œuf, puis le parmesan et la mozzarella. Pétrissez 4 à 5 minutes dans le saladier, jusqu'à obtenir une pâte souple et un peu collante.
     es: Incorpora el huevo y después el parmesano y la mozzarella. Amasa en el bol de 4 a 5 minutos, hasta obtener una masa blanda y algo pegajosa.
-  - en: With wet hands, roll into walnut-sized balls and space them well apart on a parchment-lined baking sheet.
-    fr: Les mains mouillées, roulez des boules de la taille d'une noix et espacez-les sur une plaque tapissée de papier cuisson.
-    es: Con las manos mojadas, forma bolas del tamaño de una nuez y colócalas separadas en una bandeja con papel de horno.
+  - en: With wet hands, roll into walnut-sized balls and space them well apart on a parchment-lined baking sheet, or more than one.
+    fr: Les mains mouillées, roulez des boules de la taille d'une noix et espacez-les sur une plaque tapissée de papier cuisson, ou sur plusieurs.
+    es: Con las manos mojadas, forma bolas del tamaño de una nuez y colócalas separadas en una bandeja con papel de horno, o en varias.
   - timers: [{en: Rolls, fr: Petits pains, es: Panecillos}]
-    en: Bake for 20–24 minutes, until puffed, cracked and freckled with gold. Eat them hot; the middle is meant to be chewy.
-    fr: Enfournez 20 à 24 minutes, jusqu'à ce que les petits pains soient gonflés, craquelés et tachetés d'or. Mangez-les chauds ; le cœur doit rester élastique.
-    es: Hornea los panecillos de 20 a 24 minutos, hasta que se inflen, se agrieten y tengan motas doradas. Cómelos calientes; el centro debe quedar elástico.
+    en: Bake for 20–24 minutes, until puffed, cracked and freckled with gold. If there are several sheets, swap them halfway. Eat the rolls hot; the middle is meant to be chewy.
+    fr: Enfournez 20 à 24 minutes, jusqu'à ce que les petits pains soient gonflés, craquelés et tachetés d'or. S'il y a plusieurs plaques, intervertissez-les à mi-cuisson. Servez bien chaud ; le cœur doit rester élastique.
+    es: Hornea los panecillos de 20 a 24 minutos, hasta que se inflen, se agrieten y tengan motas doradas. Si hay varias bandejas, intercámbialas a media cocción. Sirve los panecillos calientes; el centro debe quedar elástico.

@@ -34,9 +34,9 @@ steps:
     es: Déjala reposar 30 minutos para que la harina se hidrate. Mientras, precalienta el horno a 250 °C (480 °F) con una sartén de hierro de {pan} en la parte alta.
   - uses: [olive-oil 2/3]
     timers: [{en: Socca, fr: Socca, es: Socca}]
-    en: Wearing thick oven mitts, swirl the remaining oil around the skillet. Stir the batter, pour it in and bake for 8–10 minutes, until set and pulling from the sides.
-    fr: Avec des gants de cuisine épais, répartissez le reste de l'huile dans la poêle. Remuez la pâte, versez-la et enfournez 8 à 10 minutes, jusqu'à ce qu'elle soit prise et se décolle des bords.
-    es: Ponte unas manoplas de horno gruesas y reparte el resto del aceite por la sartén. Remueve la masa, viértela y hornea de 8 a 10 minutos, hasta que cuaje y se despegue de los bordes.
+    en: Wearing thick oven mitts, swirl the remaining oil around the skillet. Stir the batter, pour it in and bake for 8–10 minutes, until set and pulling from the sides. If there are several skillets, share out the oil and batter and bake one at a time.
+    fr: Avec des gants de cuisine épais, répartissez le reste de l'huile dans la poêle. Remuez la pâte, versez-la et enfournez 8 à 10 minutes, jusqu'à ce qu'elle soit prise et se décolle des bords. S'il y a plusieurs poêles, partagez l'huile et la pâte et enfournez une poêle à la fois.
+    es: Ponte unas manoplas de horno gruesas y reparte el resto del aceite por la sartén. Remueve la masa, viértela y hornea de 8 a 10 minutos, hasta que cuaje y se despegue de los bordes. Si usas varias sartenes, reparte el aceite y la masa entre ellas y hornéalas de una en una.
   - timers: [{en: 'Socca, browning', fr: Socca sous le gril, es: Socca al grill}]
     en: Switch to the broiler for 2–3 minutes, until the top blisters and browns in patches.
     fr: Passez sous le gril 2 à 3 minutes, jusqu'à ce que la surface cloque et brunisse par endroits.

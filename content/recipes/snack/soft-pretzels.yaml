@@ -55,6 +55,6 @@ steps:
     fr: Espacez les bretzels sur des plaques couvertes de papier cuisson sec. Dorez à l'œuf, incisez la partie renflée et parsemez de fleur de sel.
     es: Coloca los pretzels separados en bandejas con papel de horno seco. Píntalos con el huevo, haz un corte en la parte gruesa y reparte la sal en escamas.
   - timers: [{en: Pretzels, fr: Bretzels, es: Pretzels}]
-    en: Bake for 13–16 minutes, until deep chestnut brown. They are best while still warm.
-    fr: Enfournez 13 à 16 minutes, jusqu'à ce que les bretzels soient d'un brun soutenu. Dégustez-les de préférence encore tièdes.
-    es: Hornea de 13 a 16 minutos, hasta que tengan un color castaño oscuro. Están más ricos recién hechos.
+    en: Bake for 13–16 minutes, swapping the sheets halfway if there are several, until deep chestnut brown. The pretzels are best while still warm.
+    fr: Enfournez 13 à 16 minutes, jusqu'à ce que les bretzels soient d'un brun soutenu. S'il y a plusieurs plaques, intervertissez-les à mi-cuisson. Dégustez les bretzels de préférence encore tièdes.
+    es: Hornea de 13 a 16 minutos, hasta que tengan un color castaño oscuro. Si hay varias bandejas, intercámbialas a media cocción. Los pretzels están más ricos recién hechos.

@@ -41,13 +41,13 @@ steps:
     en: Use a firm queso blanco made for frying or, failing that, rinsed halloumi. Cut it into sticks the size of your little finger and dry them well.
     fr: Prenez un queso blanco ferme, à frire, ou à défaut du halloumi rincé. Taillez-le en bâtonnets gros comme le petit doigt et séchez-les bien.
     es: Usa un queso blanco firme, tipo llanero, o en su defecto halloumi enjuagado. Córtalo en bastones del tamaño del meñique y sécalos bien.
-  - en: Roll the dough into a rectangle as thin as a coin and cut it into long ribbons as wide as your thumb.
-    fr: Abaissez la pâte en un rectangle fin comme une pièce de monnaie et découpez de longs rubans larges comme le pouce.
-    es: Estira la masa en un rectángulo fino como una moneda y córtala en cintas largas, del ancho del pulgar.
+  - en: Between sheets of parchment, roll the dough into a rectangle as thin as a coin and cut it into long ribbons as wide as your thumb.
+    fr: Entre des feuilles de papier cuisson, abaissez la pâte en un rectangle fin comme une pièce de monnaie et découpez de longs rubans larges comme le pouce.
+    es: Estira la masa entre hojas de papel de horno hasta obtener un rectángulo fino como una moneda y córtala en cintas largas, del ancho del pulgar.
   - timers: [{en: 'Tequeños, freezer', fr: Tequeños au congélateur, es: Congelar los tequeños}]
-    en: Cap one end of a stick with a ribbon and wind it down in overlapping turns. Pinch the ends and roll gently, so that no cheese shows. Freeze them for 20 minutes, until firm.
-    fr: Couvrez le bout d'un bâtonnet avec un ruban de pâte, puis enroulez ce ruban tout du long en faisant se chevaucher les tours. Pincez les extrémités et roulez pour bien enfermer le fromage. Laissez raffermir 20 minutes au congélateur.
-    es: Cubre la punta de un bastón con una cinta y enróllala en espiral, solapando las vueltas. Pellizca los extremos y haz rodar el bastón para que no asome el queso. Congela los tequeños 20 minutos, hasta que estén firmes.
+    en: Cap one end of a stick with a ribbon and wind it down in overlapping turns. Pinch the ends and roll gently, so that no cheese shows. Space them out on a lined tray and freeze for 20 minutes, until firm.
+    fr: Couvrez le bout d'un bâtonnet avec un ruban de pâte, puis enroulez ce ruban tout du long en faisant se chevaucher les tours. Pincez les extrémités et roulez pour bien enfermer le fromage. Laissez raffermir 20 minutes au congélateur, sur un plateau tapissé de papier cuisson.
+    es: Cubre la punta de un bastón con una cinta y enróllala en espiral, solapando las vueltas. Pellizca los extremos y haz rodar el bastón para que no asome el queso. Congela los tequeños, separados en una bandeja con papel de horno, 20 minutos, hasta que estén firmes.
   - uses: [vegetable-oil]
     timers: [{en: Tequeños, fr: Tequeños, es: Tequeños}]
     en: Fill a deep pot a third full of oil and heat to 180 °C (350 °F). Fry in batches for 3–4 minutes, turning, until blistered and golden. Drain and serve while the cheese is soft.

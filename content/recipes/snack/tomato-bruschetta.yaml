@@ -34,9 +34,9 @@ steps:
     es: Mezcla el tomate con la sal y déjalo 10 minutos en un colador, hasta que deje de gotear.
   - uses: [country-bread]
     timers: [{en: Toast, fr: Pain, es: Pan}]
-    en: Cut the bread into finger-thick slices. Toast on a grill pan over high heat for 3–4 minutes, turning once, until striped and crisp outside.
-    fr: Coupez le pain en tranches d'un doigt d'épaisseur. Faites-les griller 3 à 4 minutes à feu vif dans une poêle-gril, en les retournant une fois, jusqu'à ce qu'elles soient marquées et croustillantes.
-    es: Corta el pan en rebanadas de un dedo de grosor. Tuéstalas en una plancha a fuego fuerte de 3 a 4 minutos, dándoles la vuelta una vez, hasta que estén marcadas y crujientes.
+    en: Cut the bread into finger-thick slices. Toast on a grill pan over high heat for 3–4 minutes, turning once, until striped and crisp outside. Work in batches if need be.
+    fr: Coupez le pain en tranches d'un doigt d'épaisseur. Faites-les griller 3 à 4 minutes à feu vif dans une poêle-gril, en les retournant une fois, jusqu'à ce qu'elles soient marquées et croustillantes. Procédez en plusieurs fois au besoin.
+    es: Corta el pan en rebanadas de un dedo de grosor. Tuéstalas en una plancha a fuego fuerte de 3 a 4 minutos, dándoles la vuelta una vez, hasta que estén marcadas y crujientes. Hazlo por tandas si hace falta.
   - uses: [garlic-clove]
     en: Rub the hot toast lightly with the cut side of the garlic.
     fr: Frottez légèrement le pain encore chaud avec la face coupée de l'ail.

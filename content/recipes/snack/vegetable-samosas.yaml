@@ -55,9 +55,9 @@ steps:
     en: Stir in the potatoes, garam masala and remaining salt. Off the heat, add the lemon juice and cilantro, then spread on a plate for 15 minutes, until cool.
     fr: Incorporez les pommes de terre, le garam masala et le reste du sel. Hors du feu, ajoutez le jus de citron et la coriandre, puis laissez refroidir 15 minutes sur un plat.
     es: Incorpora las patatas, el garam masala y el resto de la sal. Fuera del fuego, añade el zumo de limón y el cilantro y deja enfriar el relleno 15 minutos en un plato.
-  - en: Divide the dough into egg-sized balls. Roll each into a thin oval as long as your hand and cut it in half crosswise.
-    fr: Divisez la pâte en boules de la taille d'un œuf. Abaissez chacune en un ovale fin, long comme la main, et coupez-le par le milieu, dans le sens de la largeur.
-    es: Divide la masa en bolas del tamaño de un huevo. Estira cada una en un óvalo fino, largo como la mano, y córtalo por la mitad a lo ancho.
+  - en: Divide the dough into egg-sized balls. Roll each into a thin oval as long as your hand and cut it in half crosswise. This stiff dough needs no flour for rolling, but keep the pieces under a damp cloth so that they do not dry out.
+    fr: Divisez la pâte en boules de la taille d'un œuf. Abaissez chacune en un ovale fin, long comme la main, et coupez-le par le milieu, dans le sens de la largeur. Cette pâte ferme s'étale sans farine, mais gardez les morceaux sous un linge humide pour qu'ils ne sèchent pas.
+    es: Divide la masa en bolas del tamaño de un huevo. Estira cada una en un óvalo fino, largo como la mano, y córtalo por la mitad a lo ancho. Esta masa firme se estira sin harina, pero guarda las piezas bajo un paño húmedo para que no se sequen.
   - en: Wet a straight edge and overlap its ends to make a cone. Pack in some filling, wet the rim and pinch it tightly shut.
     fr: Mouillez le côté coupé de chaque morceau et superposez ses extrémités pour former un cornet. Garnissez de farce, humectez l'ouverture et pincez fort pour la souder.
     es: Humedece el lado recto de cada mitad y solapa un extremo sobre el otro para formar un cucurucho. Rellénalo, moja el borde y séllalo bien con los dedos.
