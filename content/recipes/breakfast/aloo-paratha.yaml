@@ -59,7 +59,7 @@ steps:
   - uses: [flour]
     en: Dust with flour, pat flat with the seam down and roll with very light pressure to 18 cm (7 inches) across. Patch any tear with a little more flour.
     fr: Saupoudrez de farine, aplatissez soudure dessous et étalez sans appuyer en un disque de 18 cm (7 po). Colmatez les déchirures avec un peu de farine.
-    es: Espolvorea con harina, aplasta con el cierre hacia abajo y estira sin apenas presionar hasta 18 cm (7 pulgadas) de diámetro. Tapa cualquier rotura con un poco más de harina.
+    es: Espolvorea cada bola con harina, aplástala con el cierre hacia abajo y estírala con el rodillo, sin apenas presionar, hasta que mida 18 cm (7 pulgadas) de diámetro. Tapa cualquier rotura con un poco más de harina.
   - timers: [{en: "Paratha, dry pan", fr: Paratha à sec, es: Paratha en seco}]
     en: Heat a heavy skillet over medium-high heat. Cook a paratha dry for 2 minutes, turning once, until it blisters and pale spots appear.
     fr: Chauffez une poêle épaisse à feu assez vif. Cuisez un paratha à sec 2 minutes en le retournant, jusqu'à ce qu'il cloque et se couvre de taches claires.
@@ -68,4 +68,4 @@ steps:
     timers: [{en: "Paratha, buttered", fr: Paratha au beurre, es: Dorar el paratha}]
     en: Brush both sides with butter and cook for 2 minutes more, turning and pressing the edges, until crisp with brown patches. Keep in a cloth while you cook the others, and serve with yogurt.
     fr: Badigeonnez de beurre chaque face du paratha et cuisez-le encore 2 minutes, en le retournant et en pressant les bords, jusqu'à ce qu'il soit croustillant et tacheté. Gardez-le dans un torchon, cuisez les autres et servez avec du yaourt.
-    es: Pinta ambas caras con mantequilla y cocina 2 minutos más, dándole la vuelta y presionando los bordes, hasta que esté crujiente y tostado. Guárdalo en un paño, haz los demás y sirve con yogur.
+    es: Pinta ambas caras con mantequilla y cocina 2 minutos más, dándole la vuelta y presionando los bordes, hasta que esté crujiente y con manchas tostadas. Guárdalo en un paño, haz los demás y sirve con yogur.

@@ -46,7 +46,7 @@ steps:
   - uses: [avocado, lime 1/2, salt]
     en: Scoop the avocado flesh into a bowl and crush it with the rest of the lime and the salt, leaving plenty of chunks.
     fr: Prélevez la chair des avocats et écrasez-la à la fourchette avec le reste du citron vert et le sel, en gardant des morceaux.
-    es: Saca la pulpa de los aguacates y aplástala con un tenedor junto con el resto de la lima y la sal, dejando trozos.
+    es: Saca la pulpa de los aguacates y aplástala con un tenedor junto con la sal y el resto del zumo y de la ralladura de lima, dejando trozos.
   - uses: [bread-slice]
     en: Toast the bread until deep golden and firm, then heap on the avocado, right to the crusts.
     fr: Faites bien dorer les tranches de pain au grille-pain, puis couvrez-les d'avocat jusqu'aux bords.

@@ -42,7 +42,7 @@ steps:
     timers: [{en: Batter, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Mix the chickpea flour, cumin, turmeric and most of the salt. Gradually whisk in most of the water, keeping a little for the chutney. Rest for 20 minutes, until smooth and like pouring cream.
     fr: Mélangez la farine de pois chiche, le cumin, le curcuma et les trois quarts du sel. Réservez un peu d'eau pour le chutney et incorporez le reste petit à petit, au fouet. Laissez reposer 20 minutes, jusqu'à ce que la pâte soit lisse et nappante.
-    es: Mezcla la harina de garbanzo, el comino, la cúrcuma y la mayor parte de la sal. Añade el agua poco a poco, batiendo, y guarda un poco para el chutney. Deja reposar 20 minutos, hasta que la masa quede lisa como una crema ligera.
+    es: Mezcla la harina de garbanzo, el comino, la cúrcuma y la mayor parte de la sal. Añade casi toda el agua poco a poco, batiendo, y guarda el resto para el chutney. Deja reposar 20 minutos, hasta que la masa quede lisa y fluida como la nata líquida.
   - uses: [cilantro, mint, green-chili 1/2, ginger 1/2, lime-juice, salt 1/4, water 1/6]
     en: Blend the cilantro, stems included, with the mint, half the chilies, half the ginger, the lime juice and the remaining salt and water, to a smooth green chutney.
     fr: Mixez la coriandre et ses tiges avec la menthe, la moitié des piments et du gingembre, le jus de citron vert et le reste du sel et de l'eau, jusqu'à obtenir un chutney lisse.

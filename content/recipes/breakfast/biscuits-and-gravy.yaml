@@ -56,7 +56,7 @@ steps:
     timers: [{en: Gravy, fr: Sauce, es: Salsa}]
     en: Stir in the reserved flour until it vanishes, then add the milk gradually, scraping the pan. Add the pepper and simmer over medium-low heat for 5–6 minutes, until the gravy coats a spoon thickly.
     fr: Incorporez la farine réservée, puis versez le lait peu à peu en grattant les sucs. Ajoutez le poivre et laissez frémir 5 à 6 minutes à feu assez doux, jusqu'à ce que la sauce nappe bien la cuillère.
-    es: Rehoga la harina reservada hasta que desaparezca y añade la leche poco a poco, rascando el fondo. Agrega la pimienta y cuece a fuego medio-bajo de 5 a 6 minutos, hasta que la salsa cubra bien la cuchara.
+    es: Rehoga la harina reservada hasta que desaparezca y añade la leche poco a poco, rascando el fondo. Agrega la pimienta y cuece a fuego medio-bajo de 5 a 6 minutos, hasta que la salsa nape bien la cuchara.
   - en: Pull the hot biscuits apart and ladle the gravy over both halves.
     fr: Ouvrez les petits pains chauds à la main et nappez-les de sauce à la louche.
     es: Abre los panecillos calientes con las manos y cúbrelos con un buen cucharón de salsa.

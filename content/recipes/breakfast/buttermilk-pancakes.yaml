@@ -36,7 +36,7 @@ steps:
   - uses: [buttermilk, egg, butter 3/4]
     en: Beat the buttermilk, eggs and most of the butter in a pitcher. Pour into the bowl and fold just until no dry flour shows; lumps are fine.
     fr: Battez le lait fermenté avec les œufs et la plus grande partie du beurre. Versez dans le saladier et mélangez juste assez pour absorber la farine, même s'il reste des grumeaux.
-    es: Bate el suero de mantequilla con los huevos y casi toda la mantequilla. Viértelo en el bol y mezcla lo justo para que no se vea harina seca, aunque queden grumos.
+    es: Bate el suero de mantequilla con los huevos y casi toda la mantequilla. Viértelo todo en el bol y mezcla lo justo para que no se vea harina seca, aunque queden grumos.
   - timers: [{en: Batter, fr: Repos de la pâte, es: Reposo de la masa}]
     en: Rest the batter for 5 minutes, until it thickens and bubbles. Meanwhile, warm a large skillet over medium heat.
     fr: Laissez reposer la pâte 5 minutes, le temps qu'elle épaississe et fasse des bulles. Pendant ce temps, chauffez une grande poêle à feu moyen.

@@ -32,7 +32,7 @@ steps:
     timers: [{en: Knead dough, fr: Pétrissage de la pâte, es: Amasado}, {en: Cold rise, fr: Pâte au frais, es: Reposo en frío}]
     en: Knead the bread flour, sugar, yeast, salt, milk, water and an eighth of the butter, softened, for 6 minutes, until smooth and firm. Flatten, wrap and chill for 8 hours, until slightly puffed.
     fr: Pétrissez 6 minutes la farine de force, le sucre, la levure, le sel, le lait, l'eau et un huitième du beurre, préalablement ramolli, jusqu'à obtenir une pâte lisse et ferme. Aplatissez, filmez et réfrigérez 8 heures, le temps qu'elle gonfle un peu.
-    es: Amasa la harina de fuerza, el azúcar, la levadura, la sal, la leche, el agua y un octavo de la mantequilla, en pomada, 6 minutos, hasta obtener una masa lisa y firme. Aplánala, envuélvela y refrigérala 8 horas, hasta que se hinche un poco.
+    es: Amasa durante 6 minutos la harina de fuerza, el azúcar, la levadura, la sal, la leche, el agua y un octavo de la mantequilla, en pomada, hasta obtener una masa lisa y firme. Aplánala, envuélvela y refrigérala 8 horas, hasta que se hinche un poco.
   - uses: [butter 7/8]
     timers: [{en: Butter chilling, fr: Beurre au frais, es: Enfriar la mantequilla}]
     en: Between sheets of parchment, beat and roll the remaining cold butter into a square 1 cm (½ inch) thick. Chill for 15 minutes, until it is cold yet bends without cracking.

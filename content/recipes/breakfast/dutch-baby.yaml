@@ -42,7 +42,7 @@ steps:
   - uses: [butter]
     en: With oven mitts, take out the skillet and swirl the butter in it until melted and foaming up the sides. Pour the batter into the center all at once.
     fr: Avec des maniques, sortez la poêle, déposez-y le beurre et inclinez-la en tous sens jusqu'à ce que le beurre fonde, mousse et nappe les parois. Versez toute la pâte au centre, d'un coup.
-    es: Saca la sartén con manoplas y derrite en ella la mantequilla, moviéndola, hasta que espume y cubra las paredes. Vierte toda la masa de golpe en el centro.
+    es: Ponte manoplas, saca la sartén y derrite en ella la mantequilla, repartiéndola hasta que espume y cubra las paredes. Vierte toda la masa de golpe en el centro.
   - timers: [{en: Dutch baby, fr: Crêpe, es: Tortita}]
     en: Bake for 15–18 minutes without opening the door, until the sides have climbed above the rim and are deep brown.
     fr: Enfournez 15 à 18 minutes sans ouvrir la porte, jusqu'à ce que les bords, bien bruns, dépassent de la poêle.

@@ -41,7 +41,7 @@ steps:
     timers: [{en: Beans, fr: Fèves, es: Habas}]
     en: Rinse the fava beans and put them in a saucepan with the water and cumin. Simmer over medium heat for 10–12 minutes, until very soft and about half the liquid is gone. Add a splash of water if it starts to stick.
     fr: Rincez les fèves et mettez-les dans une casserole avec l'eau et le cumin. Laissez frémir 10 à 12 minutes à feu moyen, jusqu'à ce qu'elles soient fondantes et que le liquide ait réduit de moitié. Ajoutez un peu d'eau si le fond attache.
-    es: Enjuaga las habas y ponlas en un cazo con el agua y el comino. Cuécelas a fuego medio de 10 a 12 minutos, hasta que estén muy blandas y el líquido se reduzca a la mitad. Añade un chorrito de agua si empieza a pegarse.
+    es: Enjuaga las habas y ponlas en un cazo con el agua y el comino. Cuécelas a fuego medio de 10 a 12 minutos, hasta que estén muy blandas y el líquido se reduzca a la mitad. Añade un chorrito de agua si las habas empiezan a pegarse.
   - uses: [garlic-clove, green-chili, salt, lemon-juice]
     en: Meanwhile, pound the garlic, chili and salt to a paste in a mortar, and loosen it with the lemon juice.
     fr: Pendant ce temps, pilez l'ail, le piment et le sel au mortier, puis détendez cette pâte avec le jus de citron.

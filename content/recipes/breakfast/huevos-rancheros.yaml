@@ -52,11 +52,11 @@ steps:
     timers: [{en: Salsa, fr: Sauce, es: Salsa}]
     en: Heat a third of the oil in a saucepan over medium heat. Add the salsa, which will spit, and simmer for 6 minutes, until darker and thick enough to coat a spoon.
     fr: Chauffez un tiers de l'huile dans une casserole à feu moyen. Versez la sauce, en prenant garde aux projections, et laissez mijoter 6 minutes, jusqu'à ce qu'elle fonce et nappe la cuillère.
-    es: Calienta un tercio del aceite en un cazo a fuego medio. Vierte la salsa, con cuidado porque salpica, y cuécela 6 minutos, hasta que se oscurezca y cubra la cuchara.
+    es: Calienta un tercio del aceite en un cazo a fuego medio. Vierte la salsa, con cuidado porque salpica, y cuécela 6 minutos, hasta que se oscurezca y nape la cuchara.
   - uses: [vegetable-oil 2/3, corn-tortilla]
     en: Heat the remaining oil in a {pan} nonstick pan over medium heat. Fry each tortilla briefly, turning once, until blistered but still supple. Drain and lay on plates.
     fr: Chauffez le reste de l'huile à feu moyen dans une poêle antiadhésive de {pan}. Passez-y chaque tortilla quelques instants en la retournant, pour qu'elle cloque tout en restant souple. Égouttez et posez sur les assiettes.
-    es: Calienta el resto del aceite a fuego medio en una sartén antiadherente de {pan}. Fríe cada tortilla un momento, dándole la vuelta, hasta que haga burbujas sin endurecerse. Escúrrelas y ponlas en los platos.
+    es: Calienta el resto del aceite a fuego medio en una sartén antiadherente de {pan}. Fríe un momento las tortillas, de una en una y dándoles la vuelta, hasta que hagan burbujas sin endurecerse. Escúrrelas y ponlas en los platos.
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Fry the eggs in the same pan for 3 minutes, until the whites are set and the yolks still runny. Use pasteurized eggs for anyone vulnerable.

@@ -64,7 +64,7 @@ steps:
   - uses: [water 2/3, dashi-powder, silken-tofu, miso, spring-onion]
     en: While it broils, bring the remaining water to a simmer with the dashi and tofu. Off the heat, dissolve the miso in a ladleful of the broth, stir it back in and add the scallion.
     fr: Pendant ce temps, portez le reste de l'eau à frémissement avec le dashi et le tofu. Hors du feu, délayez le miso dans une louche de bouillon, reversez le tout dans la casserole et ajoutez l'oignon nouveau.
-    es: Mientras, calienta el resto del agua con el dashi y el tofu hasta que empiece a hervir. Fuera del fuego, disuelve el miso en un cucharón de caldo, devuélvelo al cazo y añade la cebolleta fina.
+    es: Mientras, calienta en un cazo el resto del agua con el dashi y el tofu hasta que empiece a hervir. Fuera del fuego, disuelve el miso en un cucharón de caldo, devuélvelo al cazo y añade la cebolleta fina.
   - uses: [nori-sheet]
     en: Serve the rice, soup, salmon and cucumber in separate dishes, with the nori for wrapping mouthfuls of rice.
     fr: Servez séparément le riz, la soupe, le saumon et le concombre, avec le nori pour envelopper des bouchées de riz.

@@ -35,7 +35,7 @@ steps:
   - uses: [butter 1/4]
     en: Heat the oven to 180 °C (350 °F) and put some water on to boil. Use a little of the butter to grease one ramekin per person, and stand them in a baking dish, or more than one.
     fr: Préchauffez le four à 180 °C (350 °F) et mettez de l'eau à bouillir. Graissez un ramequin par personne avec un peu de beurre et rangez-les dans un plat à four, ou dans plusieurs.
-    es: Precalienta el horno a 180 °C (350 °F) y pon agua a hervir. Engrasa una cazuelita por persona con un poco de mantequilla y colócalas en una fuente de horno, o en varias.
+    es: Precalienta el horno a 180 °C (350 °F) y pon agua a hervir. Engrasa una cazuelita por persona con un poco de mantequilla y colócalas todas en una fuente de horno, o en varias.
   - uses: [butter 3/4, mushroom, shallot, salt]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
     en: Fry the mushrooms and shallot with the salt in the remaining butter over medium-high heat for 6 minutes, until dry and browned. Divide among the ramekins.

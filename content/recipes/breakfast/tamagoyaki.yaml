@@ -31,7 +31,7 @@ steps:
   - uses: [egg, water, mirin, soy-sauce, sugar]
     en: Stir the eggs with the water, mirin, soy sauce and sugar, without raising a foam. Strain into a pitcher for even, yellow layers.
     fr: Mélangez les œufs, l'eau, le mirin, la sauce soja et le sucre sans faire mousser. Filtrez dans un pichet pour obtenir des couches bien lisses.
-    es: Mezcla los huevos con el agua, el mirin, la salsa de soja y el azúcar sin hacer espuma. Cuela la mezcla sobre una jarra para que las capas salgan lisas.
+    es: Mezcla los huevos con el agua, el mirin, la salsa de soja y el azúcar sin hacer espuma. Cuela la mezcla en una jarra para que las capas salgan lisas y de un amarillo uniforme.
   - uses: [vegetable-oil]
     en: Soak a folded paper towel in the oil and wipe it over a rectangular omelet pan or a 20 cm (8-inch) nonstick pan. Set over medium-low heat until a drop of egg sizzles gently.
     fr: Imbibez d'huile un papier absorbant plié et passez-le dans une poêle rectangulaire ou une poêle antiadhésive de 20 cm (8 po). Chauffez à feu assez doux, jusqu'à ce qu'une goutte d'œuf y grésille.

@@ -53,7 +53,7 @@ steps:
   - uses: [dulce-de-leche]
     en: Turn half the cookies over and pipe a thick layer of dulce de leche on them. Top with the others and press gently until it bulges at the sides.
     fr: Retournez la moitié des sablés et garnissez-les, à la poche, d'une couche épaisse de confiture de lait. Couvrez avec les autres et pressez doucement pour que la confiture affleure sur les côtés.
-    es: Da la vuelta a la mitad de las tapas y cúbrelas con una buena capa de dulce de leche. Pon las otras encima y aprieta con suavidad hasta que el dulce asome por los lados.
+    es: Da la vuelta a la mitad de las tapas y, usando una manga pastelera, cúbrelas con una buena capa de dulce de leche. Pon las otras encima y aprieta con suavidad hasta que el dulce asome por los lados.
   - uses: [shredded-coconut]
     en: Roll the edges in the coconut. Kept in a closed box, they are even softer the next day.
     fr: Roulez le pourtour dans la noix de coco. Gardés en boîte, les alfajores sont encore plus fondants le lendemain.

@@ -40,7 +40,7 @@ steps:
   - uses: [walnuts, pistachios, salt]
     en: Heat the oven to 170 °C (340 °F). Chop the walnuts and pistachios with the salt to coarse crumbs, and set a little aside for the top.
     fr: Préchauffez le four à 170 °C (340 °F). Hachez les noix et les pistaches au couteau avec le sel, sans les réduire en poudre. Réservez-en un peu pour le décor.
-    es: Precalienta el horno a 170 °C (340 °F). Pica las nueces y los pistachos a cuchillo con la sal, sin hacerlos polvo. Aparta un poco para decorar.
+    es: Precalienta el horno a 170 °C (340 °F). Pica las nueces y los pistachos a cuchillo con la sal, sin hacerlos polvo. Reserva una pequeña parte para decorar.
   - uses: [phyllo-sheet 2/5, ghee 1/3]
     en: Trim the phyllo, fully thawed if frozen, to fit a {pan} metal pan and keep it under a barely damp cloth. Brush the pan with ghee and lay in just under half the sheets, brushing each one.
     fr: Recoupez les feuilles de filo, décongelées au besoin, au format d'un moule en métal de {pan} et gardez-les sous un linge à peine humide. Graissez le moule de ghee et empilez-y un peu moins de la moitié des feuilles, en badigeonnant chacune.

@@ -47,4 +47,4 @@ steps:
   - timers: [{en: Banana bread, fr: Cake, es: Pan de plátano}, {en: Cooling loaf, fr: Repos du cake, es: Enfriar el pan}]
     en: Bake for 60 minutes, until a skewer comes out clean, covering with foil if it darkens early. Cool for 30 minutes before turning out and slicing.
     fr: Enfournez 60 minutes, jusqu'à ce qu'une lame ressorte sèche ; couvrez d'aluminium si le cake brunit trop vite. Laissez tiédir 30 minutes avant de démouler et de trancher.
-    es: Hornea 60 minutos, hasta que al pinchar el pan con una brocheta esta salga limpia; cúbrelo con papel de aluminio si se dora demasiado. Deja enfriar 30 minutos antes de desmoldar y cortar.
+    es: Hornea 60 minutos, hasta que al pinchar el pan con una brocheta esta salga limpia; cúbrelo con papel de aluminio si se oscurece antes de tiempo. Deja enfriar 30 minutos antes de desmoldar y cortar.

@@ -43,7 +43,7 @@ steps:
     timers: [{en: Whites and sugar, fr: Blancs et sucre, es: Claras con azúcar}]
     en: Add the sugar very gradually, then beat at high speed for 6–8 minutes, until stiff and no grains can be felt between your fingers. Fold in the cornstarch and vinegar.
     fr: Ajoutez le sucre très progressivement, puis battez 6 à 8 minutes à grande vitesse, jusqu'à ce que la meringue soit ferme et que le sucre ne se sente plus sous les doigts. Incorporez la fécule et le vinaigre.
-    es: Añade el azúcar muy poco a poco y bate de 6 a 8 minutos a velocidad alta, hasta que el merengue esté firme y no notes granos de azúcar entre los dedos. Incorpora la maicena y el vinagre.
+    es: Añade el azúcar muy poco a poco y bate de 6 a 8 minutos a velocidad alta, hasta que el merengue esté firme y no notes granos de azúcar entre los dedos. Incorpora la maicena y el vinagre con movimientos envolventes.
   - timers: [{en: Meringue, fr: Meringue, es: Merengue}]
     en: Mound into a {pan} round, sweep up the sides with a spatula and hollow the top slightly. Bake for 75 minutes, until pale and dry to the touch.
     fr: Dressez la meringue en un disque de {pan} de diamètre, bien épais, lissez les côtés de bas en haut et creusez un peu le dessus. Enfournez 75 minutes, jusqu'à ce que la meringue soit sèche au toucher, sans colorer.

@@ -1,5 +1,5 @@
-title: {en: Chocolate chip cookies, fr: Cookies aux pépites de chocolat, es: Galletas con trozos de chocolate}
-short: {en: Cookies, fr: Cookies, es: Cookies}
+title: {en: Chocolate chip cookies, fr: Cookies aux pépites de chocolat, es: Galletas americanas con trozos de chocolate}
+short: {en: Cookies, fr: Cookies, es: Galletas americanas}
 description:
   en: Crisp at the rim, chewy in the middle and full of melted chocolate.
   fr: Croustillants au bord, moelleux au centre et pleins de chocolat fondu.

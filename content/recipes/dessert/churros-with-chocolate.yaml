@@ -34,7 +34,7 @@ steps:
     timers: [{en: Dough, fr: Repos de la pâte, es: Templar la masa}]
     en: Bring the water and salt to a full boil. Off the heat, tip in all the flour and beat with a wooden spoon to a stiff, smooth dough. Leave for 10 minutes, until cool enough to handle.
     fr: Portez l'eau et le sel à franche ébullition. Hors du feu, jetez-y toute la farine et battez à la cuillère en bois pour obtenir une pâte ferme et lisse. Laissez tiédir 10 minutes, jusqu'à ce qu'elle ne brûle plus les doigts.
-    es: Pon a hervir el agua con la sal. Fuera del fuego, echa la harina de golpe y trabaja con una cuchara de madera hasta tener una masa firme y lisa. Déjala 10 minutos, hasta que no queme.
+    es: Calienta el agua con la sal hasta que hierva a borbotones. Fuera del fuego, echa la harina de golpe y trabaja con una cuchara de madera hasta tener una masa firme y lisa. Déjala 10 minutos, hasta que no queme.
   - uses: [cornstarch, milk, sugar 1/2, dark-chocolate]
     timers: [{en: Chocolate, fr: Chocolat, es: Chocolate}]
     en: Whisk the cornstarch into the cold milk with half the sugar and bring to a simmer over medium heat, stirring. Add the chocolate and stir over low heat for 3 minutes, until thick. Cover and set aside.

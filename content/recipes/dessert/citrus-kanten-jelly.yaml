@@ -3,7 +3,7 @@ short: {en: Citrus jelly, fr: Gelée d'agrumes, es: Kanten de cítricos}
 description:
   en: Orange and grapefruit segments in a cool, delicate Japanese agar jelly.
   fr: Des suprêmes d'orange et de pamplemousse dans une délicate gelée à la japonaise.
-  es: Gajos de naranja y pomelo en una gelatina vegetal fresca, al estilo japonés.
+  es: El kanten japonés, una refrescante gelatina vegetal con gajos de naranja y pomelo.
 cuisine: japanese
 category: fruit
 picture:

@@ -42,7 +42,7 @@ steps:
   - timers: [{en: Custards cooling, fr: Repos des crèmes, es: Reposo de las cremas}, {en: Custards chilling, fr: Crèmes au frais, es: Cremas en la nevera}]
     en: Lift out of the water and cool for 30 minutes, until lukewarm. Refrigerate for 4 hours, until cold and firm.
     fr: Sortez les crèmes de l'eau et laissez-les tiédir 30 minutes. Réfrigérez 4 heures, jusqu'à ce qu'elles soient froides et fermes.
-    es: Saca las cazuelitas del agua y déjalas templar 30 minutos. Guárdalas 4 horas en la nevera, hasta que estén frías y firmes.
+    es: Saca las cazuelitas del agua y déjalas templar 30 minutos. Guárdalas 4 horas en la nevera, hasta que las cremas estén frías y firmes.
   - uses: [sugar 2/5]
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
     en: Blot the tops and sprinkle evenly with the remaining sugar. Melt it with a kitchen torch, or close under a very hot broiler, until deep amber. Wait 2 minutes, until hard, and serve.

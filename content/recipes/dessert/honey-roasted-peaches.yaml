@@ -37,7 +37,7 @@ steps:
   - uses: [honey, orange-juice, cinnamon]
     en: Stir the honey, orange juice and cinnamon together and spoon over the fruit, filling the hollows.
     fr: Délayez le miel et la cannelle dans le jus d'orange et nappez-en les fruits, en remplissant les creux.
-    es: Disuelve la miel y la canela en el zumo de naranja y riega la fruta, llenando los huecos.
+    es: Mezcla la miel, el zumo de naranja y la canela, y riega la fruta, llenando los huecos.
   - timers: [{en: Peaches, fr: Pêches, es: Melocotones}]
     en: Roast for 18–20 minutes, basting once, until a knife slides in easily and the edges begin to brown. Add a splash of water if the syrup starts to dry up.
     fr: Enfournez 18 à 20 minutes en arrosant à mi-cuisson, jusqu'à ce qu'une lame s'enfonce sans effort et que les bords dorent. Ajoutez un peu d'eau si le sirop réduit trop.

@@ -54,4 +54,4 @@ steps:
     timers: [{en: Soufflés, fr: Soufflés, es: Suflés}]
     en: Bake on the hot sheet, door shut, for 12–14 minutes, until tall and golden with a slight wobble. Dust with powdered sugar and serve at once. The centers stay soft, so use pasteurized eggs for anyone vulnerable.
     fr: Enfournez sur la plaque chaude 12 à 14 minutes sans ouvrir, jusqu'à ce que les soufflés soient gonflés, dorés et à peine tremblotants. Poudrez de sucre glace et servez aussitôt. Le cœur restant crémeux, prenez des œufs pasteurisés pour les personnes fragiles.
-    es: Hornea sobre la bandeja caliente de 12 a 14 minutos sin abrir el horno, hasta que los suflés suban, se doren y aún tiemblen un poco. Espolvorea con azúcar glas y sirve al momento. El centro queda cremoso, así que usa huevos pasteurizados para personas vulnerables.
+    es: Hornea sobre la bandeja caliente de 12 a 14 minutos sin abrir el horno, hasta que los suflés suban y se doren, pero aún tiemblen un poco. Espolvorea con azúcar glas y sirve al momento. El centro queda cremoso, así que usa huevos pasteurizados para personas vulnerables.

@@ -33,7 +33,7 @@ steps:
     timers: [{en: Rice soaking, fr: Trempage du riz, es: Arroz en remojo}]
     en: Cover the rice generously with very hot, not boiling, water. Soak for 30 minutes, until a grain breaks easily under your nail. Meanwhile, bring a steamer to a boil.
     fr: Couvrez largement le riz d'eau très chaude, mais non bouillante. Laissez tremper 30 minutes, jusqu'à ce qu'un grain casse sous l'ongle. Mettez un cuit-vapeur à chauffer.
-    es: Cubre el arroz con abundante agua muy caliente, pero no hirviendo. Déjalo 30 minutos, hasta que un grano se parta con la uña. Mientras, pon a calentar una vaporera.
+    es: Cubre el arroz con abundante agua muy caliente, pero no hirviendo. Déjalo 30 minutos, hasta que un grano se parta con la uña. Mientras, pon a hervir agua en una vaporera.
   - timers: [{en: Rice steaming, fr: Riz à la vapeur, es: Arroz al vapor}]
     en: Drain and spread in the basket on a damp cloth. Cover and steam over medium-high heat for 25 minutes, turning the rice over once, until translucent with no chalky core.
     fr: Égouttez le riz et étalez-le dans le panier, sur un linge humide. Couvrez et faites cuire 25 minutes à feu assez vif en le retournant à mi-cuisson, jusqu'à ce qu'il soit translucide et tendre à cœur.

@@ -41,7 +41,7 @@ steps:
     timers: [{en: Sauce, fr: Caramel, es: Caramelo}]
     en: Add the remaining butter, the sugar and the cream, and stir until melted. Let it bubble over medium heat for 3–4 minutes, until it coats the spoon.
     fr: Dans la même casserole, faites fondre le reste du beurre avec la cassonade et la crème, en remuant. Laissez bouillonner 3 à 4 minutes à feu moyen, jusqu'à ce que la sauce nappe la cuillère.
-    es: En el mismo cazo, funde el resto de la mantequilla con el azúcar y la nata. Deja borbotear a fuego medio de 3 a 4 minutos, hasta que la salsa nape la cuchara.
+    es: En el mismo cazo, funde el resto de la mantequilla con el azúcar y la nata. Deja borbotear a fuego medio de 3 a 4 minutos, hasta que la salsa de caramelo nape la cuchara.
   - uses: [miso, rice-vinegar]
     timers: [{en: Sauce cooling, fr: Repos du caramel, es: Reposo del caramelo}]
     en: Off the heat, whisk in the miso and vinegar until smooth. Cool for 5 minutes, until the sauce pours in a slow ribbon.

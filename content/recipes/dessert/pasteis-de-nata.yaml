@@ -32,7 +32,7 @@ steps:
   - uses: [puff-pastry, butter]
     en: Butter a standard metal muffin pan, or more than one, preferably uncoated. Roll the pastry into a thin rectangle between sheets of parchment. Peel them off, roll it up tightly from a short side and cut into slices 2 cm (¾ inch) thick.
     fr: Beurrez une ou plusieurs plaques à muffins en métal, si possible sans revêtement. Étalez la pâte en un fin rectangle entre deux feuilles de papier cuisson. Ôtez le papier, roulez la pâte bien serré par le petit côté et coupez des tronçons de 2 cm (¾ po).
-    es: Unta con mantequilla un molde metálico para magdalenas, o varios, mejor sin capa antiadherente. Estira el hojaldre en un rectángulo fino entre dos hojas de papel de horno. Retira el papel, enróllalo apretado por el lado corto y corta rodajas de 2 cm (¾ de pulgada) de grosor.
+    es: Unta con mantequilla un molde metálico para magdalenas, o varios, mejor sin capa antiadherente. Estira el hojaldre en un rectángulo fino entre dos hojas de papel de horno. Retira el papel, enrolla bien el hojaldre desde un lado corto y corta rodajas de 2 cm (¾ de pulgada) de grosor.
   - timers: [{en: Pastry, fr: Pâte au frais, es: Enfriar el hojaldre}]
     en: Set each slice in a cup, spiral up. With a wet thumb, press the center thin and ease the pastry up to the rim. Refrigerate for 30 minutes, until firm, and heat the oven to 260 °C (500 °F).
     fr: Posez chaque tronçon dans une alvéole, spirale vers le haut. Avec le pouce mouillé, amincissez le centre et faites monter la pâte jusqu'au bord. Laissez raffermir 30 minutes au frais et préchauffez le four à 260 °C (500 °F).
@@ -50,7 +50,7 @@ steps:
   - uses: [egg-yolk]
     en: Whisk in the yolks and strain into a pitcher. Fill the cold shells, stopping 1 cm (1/2 inch) below the rim, as the custard rises.
     fr: Incorporez les jaunes au fouet et filtrez dans un pichet. Garnissez les fonds bien froids jusqu'à 1 cm (1/2 po) du bord, car la crème gonfle.
-    es: Incorpora las yemas y cuela sobre una jarra. Llena las tartaletas frías hasta 1 cm (1/2 pulgada) del borde, porque la crema sube.
+    es: Incorpora las yemas y cuela la crema en una jarra. Llena las tartaletas frías hasta 1 cm (1/2 pulgada) del borde, porque la crema sube.
   - timers: [{en: Tarts, fr: Pastéis, es: Pasteles}]
     en: Bake one pan at a time, high in the oven, for 13–16 minutes, until the pastry is well browned and the custard is blistered with dark spots.
     fr: Enfournez une plaque à la fois, sur la grille du haut, 13 à 16 minutes, jusqu'à ce que la pâte soit bien dorée et la crème tachetée de brun.

@@ -49,11 +49,11 @@ steps:
   - timers: [{en: Puffs, fr: Choux, es: Profiteroles}]
     en: Pipe walnut-sized mounds well apart and flatten the tips with a wet finger. Bake a sheet at a time for 25–28 minutes without opening the door, until deep golden and firm.
     fr: Dressez à la poche des choux gros comme une noix, bien espacés, et aplatissez leur pointe avec un doigt mouillé. Enfournez plaque par plaque 25 à 28 minutes sans ouvrir, jusqu'à ce qu'ils soient fermes et bien dorés.
-    es: Forma con la manga montoncitos del tamaño de una nuez, bien separados, y aplana las puntas con el dedo mojado. Hornea cada bandeja por separado de 25 a 28 minutos sin abrir el horno, hasta que estén firmes y bien dorados.
+    es: Forma con la manga montoncitos del tamaño de una nuez, bien separados, y aplana las puntas con el dedo mojado. Hornea cada bandeja por separado de 25 a 28 minutos sin abrir el horno, hasta que los profiteroles estén firmes y bien dorados.
   - timers: [{en: Puffs drying, fr: Séchage des choux, es: Secado de los profiteroles}, {en: Puffs cooling, fr: Choux sur grille, es: Profiteroles en rejilla}]
     en: Once all are baked, pierce each puff and leave in the switched-off oven, door ajar, for 10 minutes to dry out. Move to a rack for 20 minutes, until cold.
     fr: Une fois tous les choux cuits, percez-les et laissez-les sécher 10 minutes dans le four éteint, porte entrouverte. Posez-les ensuite 20 minutes sur une grille, jusqu'à complet refroidissement.
-    es: Una vez horneados todos los profiteroles, pínchalos y déjalos secar 10 minutos en el horno apagado y entreabierto. Pásalos a una rejilla 20 minutos, hasta que se enfríen.
+    es: Una vez horneados todos los profiteroles, pínchalos y déjalos secar 10 minutos en el horno apagado y entreabierto. Pásalos a una rejilla y espera 20 minutos, hasta que se enfríen.
   - uses: [heavy-cream, dark-chocolate]
     en: Bring the cream to a simmer, pour it over the chocolate and let it soften, then stir from the center until glossy.
     fr: Portez la crème à frémissement, versez-la sur le chocolat et attendez qu'il ramollisse, puis lissez en partant du centre.

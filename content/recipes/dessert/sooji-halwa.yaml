@@ -40,7 +40,7 @@ steps:
     timers: [{en: Cashews, fr: Noix de cajou, es: Anacardos}]
     en: Melt the ghee in a deep, heavy pan over medium heat. Fry the cashews for 2 minutes, until golden, add the raisins just until they puff, and lift both out.
     fr: Faites fondre le ghee à feu moyen dans une cocotte. Dorez-y les noix de cajou 2 minutes, ajoutez les raisins le temps qu'ils gonflent, puis retirez le tout à l'écumoire.
-    es: Derrite el ghee a fuego medio en una cazuela honda. Fríe los anacardos 2 minutos, hasta que se doren, añade las pasas y, en cuanto se hinchen, sácalo todo con una espumadera.
+    es: Derrite el ghee a fuego medio en una cazuela honda de fondo grueso. Fríe los anacardos 2 minutos, hasta que se doren, añade las pasas y, en cuanto se hinchen, sácalas junto con los anacardos.
   - uses: [semolina]
     timers: [{en: Semolina, fr: Semoule, es: Sémola}]
     en: Add the semolina to the pan and stir over medium-low heat for 7–9 minutes, until it is the color of sand and smells nutty.

@@ -36,7 +36,7 @@ steps:
     timers: [{en: Dates, fr: Dattes, es: Remojo de los dátiles}]
     en: Cover the dates and baking soda with the boiling water and leave for 10 minutes, until soft, then mash. Heat the oven to 180 °C (350 °F) and line a {pan} pan.
     fr: Versez l'eau bouillante sur les dattes et le bicarbonate et laissez ramollir 10 minutes, puis écrasez. Préchauffez le four à 180 °C (350 °F) et chemisez un moule de {pan}.
-    es: Cubre los dátiles y el bicarbonato con el agua hirviendo, déjalos 10 minutos, hasta que se ablanden, y aplástalos. Precalienta el horno a 180 °C (350 °F) y forra un molde de {pan}.
+    es: Cubre los dátiles y el bicarbonato con el agua hirviendo, espera 10 minutos, hasta que los dátiles se ablanden, y aplástalos. Precalienta el horno a 180 °C (350 °F) y forra un molde de {pan}.
   - uses: [butter 1/2, brown-sugar 1/2, egg, vanilla]
     timers: [{en: Butter and sugar, fr: Beurre et sucre, es: Mantequilla y azúcar}]
     en: Beat half the butter with half the sugar for 3 minutes, until fluffy. Beat in the eggs one by one, then the vanilla.

@@ -35,7 +35,7 @@ steps:
     timers: [{en: 'Mochi, stir', fr: Mochi à remuer, es: 'Mochi, remover'}]
     en: Whisk the rice flour, sugar and water in a glass bowl until smooth. Cover loosely and microwave at full power for 1 minute, until partly set, then stir with a wet spatula.
     fr: Fouettez la farine de riz, le sucre et l'eau dans un bol en verre. Couvrez sans fermer hermétiquement et passez 1 minute au micro-ondes à pleine puissance, jusqu'à ce que la pâte commence à prendre. Remuez à la spatule mouillée.
-    es: Bate la harina de arroz, el azúcar y el agua en un bol de cristal. Tapa sin cerrar del todo y cuece 1 minuto en el microondas a máxima potencia, hasta que empiece a cuajar. Remueve con una espátula mojada.
+    es: Bate la harina de arroz, el azúcar y el agua en un bol de cristal hasta que no queden grumos. Tapa sin cerrar del todo y cuece 1 minuto en el microondas a máxima potencia, hasta que la masa empiece a cuajar. Remueve con una espátula mojada.
   - timers: [{en: Mochi, fr: Mochi, es: Mochi}]
     en: Microwave for 60–90 seconds more, until puffed and slightly translucent with no milky patches. A big batch takes longer, and a small one less time. Beat until glossy and elastic.
     fr: Remettez 60 à 90 secondes au micro-ondes, jusqu'à ce que la pâte soit gonflée, un peu translucide et sans trace laiteuse. Comptez plus de temps pour une grande quantité, moins pour une petite. Battez la pâte pour la rendre brillante et élastique.

@@ -34,7 +34,7 @@ steps:
   - uses: [strawberry, sugar 1/2, lemon-juice]
     en: Heat the oven to 220 °C (425 °F). Toss the strawberries with half the sugar and the lemon juice, crushing a few, and leave them to give up their juice.
     fr: Préchauffez le four à 220 °C (425 °F). Mélangez les fraises avec la moitié du sucre et le jus de citron, écrasez-en quelques-unes et laissez macérer.
-    es: Precalienta el horno a 220 °C (425 °F). Mezcla las fresas con la mitad del azúcar y el zumo de limón, aplastando unas pocas, y déjalas macerar para que suelten su jugo.
+    es: Precalienta el horno a 220 °C (425 °F). Mezcla las fresas con el zumo de limón y la mitad del azúcar, aplastando unas pocas, y déjalas macerar para que suelten su jugo.
   - uses: [flour, baking-powder, salt, sugar 1/2, butter]
     en: Mix the flour, baking powder, salt and remaining sugar. Rub in the butter until the largest bits are the size of peas.
     fr: Mélangez la farine, la levure, le sel et le reste du sucre. Sablez avec le beurre en laissant des morceaux gros comme des petits pois.

@@ -60,4 +60,4 @@ steps:
     es: Echa los tangyuan en una olla de agua hirviendo y remueve con suavidad. Cuece a fuego medio de 5 a 6 minutos, hasta que floten y se hinchen.
   - en: Lift into bowls and strain the syrup over. Take small bites, as they are very hot inside and too sticky for young children or anyone who has trouble swallowing.
     fr: Répartissez dans des bols et couvrez de sirop filtré. Mangez les tangyuan par petites bouchées, car leur cœur est brûlant. Ils sont trop collants pour les jeunes enfants ou les personnes qui ont du mal à avaler.
-    es: Pásalos a cuencos y cúbrelos con el almíbar colado. Come a bocados pequeños, porque queman y son demasiado pegajosos para niños pequeños o para quien trague con dificultad.
+    es: Pásalos a cuencos y cúbrelos con el almíbar colado. Cómelos a bocaditos, porque queman por dentro y son demasiado pegajosos para niños pequeños o para quien trague con dificultad.

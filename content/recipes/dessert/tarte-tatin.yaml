@@ -39,7 +39,7 @@ steps:
   - timers: [{en: Apples, fr: Pommes, es: Manzanas}]
     en: Pack in the apples in tight, overlapping rings, keeping your fingers clear of the scalding caramel. Simmer over medium heat for 15–20 minutes, basting, until they have shrunk and the juices are syrupy.
     fr: Serrez les pommes en rosace, sans mettre les doigts dans le caramel brûlant. Laissez-les confire 15 à 20 minutes à feu moyen en les arrosant, jusqu'à ce qu'elles se tassent et que le jus soit sirupeux.
-    es: Coloca las manzanas en círculos muy apretados, sin tocar con los dedos el caramelo, que quema. Cuece a fuego medio de 15 a 20 minutos, regándolas, hasta que encojan y el jugo sea un almíbar.
+    es: Coloca las manzanas en círculos muy apretados, sin tocar con los dedos el caramelo, que quema. Cuécelas a fuego medio de 15 a 20 minutos, regándolas con su jugo, hasta que encojan y el líquido espese como un almíbar.
   - timers: [{en: Apples cooling, fr: Repos des pommes, es: Reposo de las manzanas}]
     en: Cool for 15 minutes, until no longer steaming, and heat the oven to 200 °C (400 °F). Lay the pastry on top, tuck the edge down around the fruit and cut a slit in the middle.
     fr: Laissez tiédir 15 minutes, jusqu'à ce que les pommes ne fument plus, et préchauffez le four à 200 °C (400 °F). Posez la pâte dessus, rentrez les bords autour des fruits et faites une entaille au centre.
@@ -51,4 +51,4 @@ steps:
   - uses: [sour-cream]
     en: Loosen the edge and cover with a wide, rimmed plate. Wearing oven mitts, flip in one firm move. Nudge stray apples back into place and serve warm with sour cream.
     fr: Décollez le bord et couvrez d'un grand plat à rebord. Avec des maniques, retournez d'un geste franc. Replacez les pommes qui auraient bougé et servez chaud, avec la crème fraîche.
-    es: Despega el borde y tapa con un plato amplio y algo hondo. Con manoplas, da la vuelta a la tarta con decisión. Recoloca las manzanas que se hayan movido y sirve caliente con la nata agria.
+    es: Despega el borde y tapa con un plato amplio y algo hondo. Ponte manoplas y da la vuelta a la tarta con decisión. Recoloca las manzanas que se hayan movido y sirve la tarta templada con la nata agria.

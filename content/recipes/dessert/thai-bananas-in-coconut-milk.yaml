@@ -39,7 +39,7 @@ steps:
   - uses: [coconut-milk 3/4, water, brown-sugar, salt]
     en: In the same pan, bring most of the coconut milk to a gentle simmer over medium heat with the water, sugar and salt, stirring to dissolve them. A hard boil would split it.
     fr: Dans la même casserole, portez à frémissement à feu moyen la plus grande partie du lait de coco avec l'eau, la cassonade et le sel, en remuant. Évitez les gros bouillons, qui feraient trancher le lait de coco.
-    es: En el mismo cazo, lleva a un hervor suave, a fuego medio, la mayor parte de la leche de coco con el agua, el azúcar y la sal, removiendo para que se disuelvan. Si hierve fuerte, se corta.
+    es: En el mismo cazo, lleva a un hervor suave, a fuego medio, la mayor parte de la leche de coco con el agua, el azúcar y la sal, y remueve hasta que el azúcar y la sal se disuelvan. Si hierve fuerte, la leche de coco se corta.
   - timers: [{en: Bananas, fr: Bananes, es: Plátanos}]
     en: Add the bananas and cook over low heat for 3–4 minutes, until tender but whole.
     fr: Ajoutez les bananes et laissez-les pocher 3 à 4 minutes à feu doux, pour qu'elles soient tendres mais entières.

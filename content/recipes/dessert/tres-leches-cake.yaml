@@ -46,7 +46,7 @@ steps:
   - uses: [flour, baking-powder, salt]
     en: Sift the flour, baking powder and salt over the yolks and fold in. Fold in the whites in stages, keeping all the air you can, and spread in the dish.
     fr: Tamisez la farine, la levure et le sel sur les jaunes et mélangez. Incorporez les blancs en plusieurs fois, sans les casser, et étalez dans le plat.
-    es: Tamiza la harina, la levadura y la sal sobre las yemas y mezcla. Incorpora las claras por tandas, sin que bajen, y extiende en la fuente.
+    es: Tamiza la harina, la levadura y la sal sobre las yemas y mezcla. Incorpora las claras por tandas, sin que bajen, y extiende la masa en la fuente.
   - timers: [{en: Sponge, fr: Biscuit, es: Bizcocho}, {en: Sponge cooling, fr: Repos du biscuit, es: Reposo del bizcocho}]
     en: Bake for 22–25 minutes, until golden and springy. Cool in the dish for 30 minutes, until barely warm, then prick it all over with a fork.
     fr: Enfournez 22 à 25 minutes, jusqu'à ce que le biscuit soit doré et souple sous le doigt. Laissez-le tiédir 30 minutes dans le plat, puis piquez-le partout à la fourchette.

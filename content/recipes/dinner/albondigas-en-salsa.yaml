@@ -47,7 +47,7 @@ steps:
     fr: Écrasez le pain dans le lait. Ajoutez le bœuf, le porc, l'œuf, l'ail, le persil et la plus grande partie du sel, puis mélangez à la main sans trop travailler.
     es: Empapa las rebanadas de pan en la leche y aplástalas hasta formar una pasta. Añade la carne de ternera y la de cerdo, el huevo, el ajo, el perejil y la mayor parte de la sal, y mezcla con las manos sin amasar.
   - uses: [flour, olive-oil]
-    timers: [{en: Browning meatballs, fr: Coloration des boulettes, es: Dorar albóndigas}]
+    timers: [{en: Browning meatballs, fr: Coloration des boulettes, es: Dorar las albóndigas}]
     en: Shape walnut-sized balls and roll them in the flour. Fry in the oil in a {pan} pot over medium-high heat, in batches, for 5 minutes, until golden all over. Lift out.
     fr: Formez des boulettes de la taille d'une noix et roulez-les dans la farine. Faites-les dorer 5 minutes de tous côtés dans une sauteuse de {pan}, avec l'huile, à feu assez vif et en plusieurs fois. Réservez.
     es: Forma bolas del tamaño de una nuez y pásalas por la harina. En una cazuela de {pan}, fríelas en el aceite a fuego medio-alto, 5 minutos por tanda, hasta que se doren. Resérvalas.

@@ -52,4 +52,4 @@ steps:
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Add the passata and peas and simmer uncovered for 6 minutes, until thick. Add a splash of water if it starts to stick. Serve with the rice.
     fr: Ajoutez le coulis de tomate et les petits pois et laissez épaissir 6 minutes à découvert. Ajoutez un peu d'eau si le fond attache. Servez avec le riz.
-    es: Añade el tomate y los guisantes y cuece 6 minutos sin tapar, hasta que la salsa espese. Si se reduce demasiado, echa un chorrito de agua. Sirve con el arroz.
+    es: Añade el tomate y los guisantes y cuece 6 minutos sin tapar, hasta que la salsa espese. Si empieza a pegarse, echa un chorrito de agua. Sirve con el arroz.

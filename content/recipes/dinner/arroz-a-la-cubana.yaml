@@ -44,7 +44,7 @@ steps:
     timers: [{en: Tomato sauce, fr: Sauce tomate, es: Tomate}]
     en: Meanwhile, simmer the passata with a third of the oil, the sugar and some salt, half covered, over medium-low heat for 12 minutes, until thick.
     fr: Pendant ce temps, faites épaissir le coulis 12 minutes à feu assez doux, à demi couvert, avec le tiers de l'huile, le sucre et du sel.
-    es: Mientras, fríe el tomate 12 minutos, a medio tapar, con un tercio del aceite, el azúcar y sal, a fuego medio-bajo, hasta que espese.
+    es: Mientras, fríe el tomate con el azúcar, sal y un tercio del aceite 12 minutos a fuego medio-bajo, a medio tapar, hasta que espese.
   - uses: [olive-oil 1/2, banana]
     timers: [{en: Bananas, fr: Bananes, es: Plátanos}]
     en: Peel the bananas and halve them lengthwise. Fry in the remaining oil in a {pan} nonstick skillet over medium heat for 3 minutes, turning halfway, until golden. Lift out.

@@ -41,7 +41,7 @@ steps:
     timers: [{en: Onion, fr: Oignon, es: Cebolla}, {en: Sauce, fr: Sauce, es: Salsa}]
     en: Heat the oven to 200 °C (400 °F) and put a large pot of salted water on to boil. In another large pot, soften the onion in the oil over medium heat for 5 minutes. Add the garlic, oregano, passata and some salt and simmer for 12 minutes, until slightly thickened.
     fr: Préchauffez le four à 200 °C (400 °F) et mettez de l'eau salée à bouillir. Dans une grande cocotte, faites fondre l'oignon 5 minutes à feu moyen dans l'huile. Ajoutez l'ail, l'origan et le coulis, salez et laissez épaissir 12 minutes.
-    es: Precalienta el horno a 200 °C (400 °F) y pon a hervir una olla de agua con sal. En una cazuela grande, pocha la cebolla 5 minutos a fuego medio en el aceite. Añade el ajo, el orégano, el tomate y sal y cuece 12 minutos, hasta que la salsa espese un poco.
+    es: Precalienta el horno a 200 °C (400 °F) y pon a hervir una olla de agua con sal. En una cazuela grande, pocha la cebolla en el aceite 5 minutos a fuego medio. Añade el ajo, el orégano, el tomate y sal y cuece 12 minutos, hasta que la salsa espese un poco.
   - uses: [penne, salt]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Meanwhile, boil the pasta, penne or ziti, in the salted water for 8 minutes, until still quite firm. Drain and stir into the sauce.
@@ -50,7 +50,7 @@ steps:
   - uses: [ricotta, mozzarella]
     en: Spread half the pasta in a {pan} baking dish. Dot with the ricotta and half the mozzarella, then add the rest of the pasta and mozzarella.
     fr: Étalez la moitié des pâtes dans un plat de {pan}. Répartissez la ricotta et la moitié de la mozzarella, puis couvrez avec le reste des pâtes et le reste de la mozzarella.
-    es: Extiende la mitad de la pasta en una fuente de {pan}. Reparte la ricota y la mitad de la mozzarella y cubre con el resto de la pasta y de la mozzarella.
+    es: Extiende la mitad de la pasta en una fuente de {pan}. Reparte por encima la ricota en montoncitos y la mitad de la mozzarella, y cubre con el resto de la pasta y de la mozzarella.
   - uses: [basil]
     timers: [{en: Baked ziti, fr: Gratin, es: Gratinado}, {en: Resting ziti, fr: Repos du gratin, es: Reposo de la pasta}]
     en: Bake for 22 minutes, until bubbling and browned in spots. Rest for 5 minutes and scatter with the basil.

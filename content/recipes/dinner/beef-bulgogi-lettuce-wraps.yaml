@@ -67,7 +67,7 @@ steps:
     timers: [{en: Beef, fr: Bœuf, es: Ternera}]
     en: Heat a film of the vegetable oil in a large frying pan until smoking. Sear the beef in uncrowded batches for 2–3 minutes, turning once, until the edges caramelize. Wipe the pan between batches.
     fr: Dans une grande poêle, chauffez un filet d'huile neutre jusqu'à ce qu'elle fume. Saisissez le bœuf par petites fournées 2 à 3 minutes, en le retournant une fois, jusqu'à ce qu'il caramélise. Essuyez la poêle entre les fournées.
-    es: Calienta un hilo de aceite de girasol en una sartén grande hasta que humee. Marca la carne en tandas pequeñas de 2 a 3 minutos, dándole la vuelta una vez, hasta que los bordes se caramelicen. Limpia la sartén entre tandas.
+    es: Calienta un hilo de aceite de girasol en una sartén grande hasta que humee. Marca la carne por tandas, sin amontonarla, de 2 a 3 minutos, dándole la vuelta una vez, hasta que los bordes se caramelicen. Limpia la sartén entre tandas.
   - uses: [spring-onion, sesame-seeds, lettuce-leaf]
     en: Shower the beef with scallions and sesame seeds. At the table, fill each lettuce leaf with rice, meat, vegetables and a dab of paste, and fold it shut.
     fr: Parsemez la viande d'oignons nouveaux et de sésame. À table, garnissez chaque feuille de laitue de riz, de bœuf, de légumes et d'une pointe de condiment, puis repliez.

@@ -47,7 +47,7 @@ ingredients:
   - {item: lime, amount: 2, prep: in-wedges}
 steps:
   - uses: [beef-bones, stewing-beef]
-    timers: [{en: Blanching bones, fr: Blanchiment des os, es: Escaldar huesos}]
+    timers: [{en: Blanching bones, fr: Blanchiment des os, es: Escaldar los huesos}]
     en: Cover the bones and the whole piece of chuck with cold water in a large stockpot, or more than one, and boil hard for 5 minutes, until the scum rises. Drain, rinse every piece and wash the pot; this keeps the broth clear.
     fr: Dans une ou plusieurs grandes marmites, couvrez d'eau froide les os et le paleron, laissé en un seul morceau, et faites bouillir 5 minutes à gros bouillons, jusqu'à ce que l'écume monte. Égouttez, rincez chaque morceau et lavez la marmite ; le bouillon restera limpide.
     es: Cubre de agua fría los huesos y la aguja entera en una olla grande y alta, o en varias, y hierve a borbotones 5 minutos, hasta que suba la espuma. Escurre, enjuaga cada pieza y lava la olla; así el caldo saldrá claro.

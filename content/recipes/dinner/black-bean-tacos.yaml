@@ -45,7 +45,7 @@ steps:
     timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Fry the garlic and cumin in the oil over medium heat until fragrant. Add the beans, water and remaining salt and simmer for 5 minutes, crushing them roughly, until thick. Add a splash of water if it starts to stick.
     fr: Faites revenir l'ail et le cumin dans l'huile à feu moyen. Dès qu'ils embaument, ajoutez les haricots, l'eau et le reste du sel. Laissez épaissir 5 minutes en écrasant grossièrement les haricots. Ajoutez un peu d'eau si le fond attache.
-    es: Sofríe el ajo y el comino en el aceite a fuego medio hasta que suelten su aroma. Añade los frijoles, el agua y el resto de la sal y cuece 5 minutos, machacándolos un poco, hasta que espesen. Añade un chorrito de agua si empieza a pegarse.
+    es: Sofríe el ajo y el comino en el aceite a fuego medio hasta que suelten su aroma. Añade los frijoles, el agua y el resto de la sal y cuece 5 minutos, machacándolos un poco, hasta que espesen. Añade un chorrito de agua si empiezan a pegarse.
   - uses: [corn-tortilla, avocado]
     en: While the beans simmer, warm the tortillas a few at a time in a hot dry pan until pliable. Fill with the beans, cabbage and avocado.
     fr: Pendant que les haricots mijotent, assouplissez les tortillas à sec dans une poêle bien chaude, en plusieurs fois. Garnissez-les de haricots, de chou et d'avocat.

@@ -46,7 +46,7 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: When the veal is tender, boil the rice in salted water for 13 minutes, until cooked through. Drain and cover.
     fr: Quand le veau est prêt, faites cuire le riz 13 minutes à l'eau bouillante salée, jusqu'à ce qu'il soit tendre. Égouttez et couvrez.
-    es: Con la carne ya tierna, hierve el arroz 13 minutos en agua con sal, hasta que esté en su punto. Escúrrelo y tápalo.
+    es: Cuando la carne esté tierna, hierve el arroz 13 minutos en agua con sal, hasta que esté en su punto. Escúrrelo y tápalo.
   - uses: [butter, mushroom]
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
     en: Meanwhile, strain the stew, keeping the broth, veal and carrots. In the empty pot, cook the mushrooms in the butter over medium heat for 5 minutes, until soft but pale.

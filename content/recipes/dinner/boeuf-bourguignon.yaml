@@ -53,7 +53,7 @@ steps:
     timers: [{en: Browning beef, fr: Coloration du bœuf, es: Dorar la carne}]
     en: Dry the beef and season it with most of the salt. Add the oil, raise the heat and brown the meat in roomy batches for 7 minutes each, until mahogany on all sides. Set it with the bacon.
     fr: Épongez le paleron et assaisonnez-le avec presque tout le sel. Ajoutez l'huile, montez le feu et saisissez la viande en plusieurs fois, 7 minutes par fournée, jusqu'à ce qu'elle soit bien colorée sur toutes ses faces. Réservez-la avec les lardons.
-    es: Seca la ternera y sazónala con casi toda la sal. Añade el aceite, sube el fuego y dora la carne sin amontonarla, 7 minutos por tanda, hasta que esté tostada por todas partes. Resérvala.
+    es: Seca la ternera y sazónala con casi toda la sal. Añade el aceite, sube el fuego y dora la carne sin amontonarla, 7 minutos por tanda, hasta que esté tostada por todas partes. Resérvala con el beicon.
   - uses: [onion, carrot, garlic-clove, tomato-paste, flour]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}, {en: Flour, fr: Farine, es: Harina}]
     en: Over medium heat, cook the onion and carrots for 5 minutes, until lightly colored. Stir in the garlic, tomato paste and flour for 2 minutes, until brick red.
@@ -77,7 +77,7 @@ steps:
     timers: [{en: Mushrooms, fr: Champignons, es: Champiñones}]
     en: In the same pan, fry the mushrooms with the rest of the butter and salt over high heat for 7 minutes, until dry and golden. Work in batches if space is short.
     fr: Dans la même poêle, faites sauter les champignons avec le reste du beurre et du sel 7 minutes à feu vif, jusqu'à ce qu'ils soient secs et dorés. Procédez en plusieurs fois si la place manque.
-    es: En la misma sartén, saltea los champiñones con el resto de la mantequilla y la sal 7 minutos a fuego fuerte, hasta que estén secos y dorados. Hazlo por tandas si falta espacio.
+    es: En la misma sartén, saltea los champiñones con el resto de la mantequilla y de la sal 7 minutos a fuego fuerte, hasta que estén secos y dorados. Hazlo por tandas si falta espacio.
   - uses: [black-pepper, country-bread]
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Skim the fat from the stew and discard the herbs. Add the shallots and mushrooms and simmer uncovered for 10 minutes, until the sauce coats the meat. Season with pepper and serve with bread.

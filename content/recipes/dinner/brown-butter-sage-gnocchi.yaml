@@ -49,7 +49,7 @@ steps:
   - timers: [{en: Browning gnocchi, fr: Gnocchis à la poêle, es: Dorar los ñoquis}]
     en: Fry the gnocchi in the buttery pan over medium-high heat for 4 minutes, turning only once, until golden in patches. Work in batches if they do not fit in one layer, then return them all to the pan.
     fr: Faites rissoler les gnocchis dans la poêle beurrée 4 minutes à feu assez vif, en ne les retournant qu'une fois, jusqu'à ce qu'ils soient dorés par endroits. S'ils ne tiennent pas en une seule couche, procédez en plusieurs fois, puis remettez-les tous dans la poêle.
-    es: Fríe los ñoquis en la sartén de la mantequilla 4 minutos a fuego medio-alto, dándoles una sola vuelta, hasta que se doren por zonas. Si no caben en una sola capa, hazlo por tandas y devuélvelos todos a la sartén al final.
+    es: Fríe los ñoquis en la sartén de la mantequilla 4 minutos a fuego medio-alto, dándoles la vuelta solo una vez, hasta que se doren por zonas. Si no caben en una sola capa, hazlo por tandas y devuélvelos todos a la sartén al final.
   - uses: [lemon-juice, black-pepper, vegetarian-hard-cheese]
     en: Off the heat, add the brown butter, lemon juice and a splash of the cooking water and shake until glossy. Finish with pepper, the cheese, hazelnuts and sage.
     fr: Hors du feu, ajoutez le beurre noisette, le jus de citron et un trait d'eau de cuisson, puis secouez pour lier. Terminez par le poivre, le fromage, les noisettes et la sauge.

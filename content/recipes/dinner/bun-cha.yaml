@@ -48,7 +48,7 @@ steps:
     timers: [{en: Caramel, fr: Caramel, es: Caramelo}]
     en: Melt a quarter of the sugar in a little pan over medium heat for 4–5 minutes, until as dark as coffee. Off the heat, standing well back, add a splash of the water and swirl to dissolve. Let it cool.
     fr: Faites fondre le quart du sucre 4 à 5 minutes à feu moyen, jusqu'à obtenir un caramel couleur café. Hors du feu, ajoutez un peu d'eau en prenant garde aux projections, et remuez pour dissoudre le caramel. Laissez refroidir.
-    es: Funde una cuarta parte del azúcar en un cazo de 4 a 5 minutos a fuego medio, hasta que esté oscuro como el café. Fuera del fuego, con mucho cuidado porque salpica, añade una pequeña parte del agua y mueve el cazo hasta que el caramelo se disuelva. Deja enfriar.
+    es: En un cazo, funde una cuarta parte del azúcar a fuego medio de 4 a 5 minutos, hasta que esté oscuro como el café. Fuera del fuego, con mucho cuidado porque salpica, añade una pequeña parte del agua y mueve el cazo hasta que el caramelo se disuelva. Deja enfriar.
   - uses: [fish-sauce 1/3, shallot, garlic-clove 2/3, black-pepper, ground-pork, pork-belly]
     timers: [{en: Marinade, fr: Marinade, es: Adobo del cerdo}]
     en: Mix the caramel with a third of the fish sauce, the shallots, most of the garlic and the pepper. Knead half into the ground pork and toss the belly in the rest. Chill for 1 hour, until firm and stained brown.

@@ -3,7 +3,7 @@ short: {en: Butter chicken, fr: Butter chicken, es: Pollo makhani}
 description:
   en: Charred, yogurt-marinated chicken in a velvety tomato and cream sauce.
   fr: Du poulet mariné au yaourt et grillé, dans une sauce veloutée à la tomate et à la crème.
-  es: Pollo marinado en yogur y tostado, en una salsa aterciopelada de tomate y nata.
+  es: El pollo makhani, marinado en yogur y tostado, en una salsa aterciopelada de tomate y nata.
 cuisine: indian
 category: curry
 picture:

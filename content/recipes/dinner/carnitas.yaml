@@ -69,4 +69,4 @@ steps:
   - uses: [corn-tortilla, lime 2/3]
     en: Soften the tortillas in a hot dry pan and fill with pork and the onion relish. Cut the remaining limes into wedges for the table.
     fr: Assouplissez les tortillas à sec dans une poêle bien chaude et garnissez-les de porc et de condiment à l'oignon. Servez avec les citrons verts restants, en quartiers.
-    es: Ablanda las tortillas en una sartén bien caliente, sin aceite, y rellénalas con las carnitas y la cebolla. Sirve con las limas restantes en gajos.
+    es: Ablanda las tortillas en una sartén bien caliente, sin aceite, y rellénalas con las carnitas y la cebolla aliñada. Sirve con las limas restantes en gajos.

@@ -3,7 +3,7 @@ short: {en: Chana masala, fr: Chana masala, es: Chana masala}
 description:
   en: Chickpeas in a thick, tangy gravy of browned onion, tomato and warm spices.
   fr: Des pois chiches dans une sauce épaisse et acidulée, à l'oignon doré et aux épices.
-  es: Garbanzos en una salsa espesa de cebolla dorada, tomate y especias cálidas.
+  es: Garbanzos en una salsa espesa de cebolla dorada, tomate y especias aromáticas.
 cuisine: indian
 category: curry
 picture:

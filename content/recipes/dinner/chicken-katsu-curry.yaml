@@ -46,7 +46,7 @@ steps:
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the curry powder and a little of the flour until fragrant, then the stock, gradually. Add the apple and soy sauce and simmer over low heat for 15 minutes, until thick. Blend smooth, lid vented and in batches if need be, and keep warm.
     fr: Faites revenir un instant le curry et un peu de farine, puis délayez peu à peu avec le bouillon. Ajoutez la pomme et la sauce soja et laissez épaissir 15 minutes à feu doux. Mixez finement, en plusieurs fois au besoin et en laissant sortir la vapeur. Gardez au chaud.
-    es: Rehoga el curry y un poco de la harina hasta que suelten su aroma, y añade el caldo poco a poco. Echa la manzana y la salsa de soja y cuece 15 minutos a fuego bajo, hasta que la salsa espese. Tritúrala, por tandas si hace falta y dejando salir el vapor, y mantenla caliente.
+    es: Rehoga el curry y parte de la harina hasta que suelten su aroma, y añade el caldo poco a poco. Echa la manzana y la salsa de soja y cuece 15 minutos a fuego bajo, hasta que la salsa espese. Tritúrala, por tandas si hace falta y dejando salir el vapor, y mantenla caliente.
   - uses: [short-grain-rice, water]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: While it simmers, bring the rice and water to a boil. Cover and cook over the lowest heat for 15 minutes, until absorbed, then set aside with the lid on.

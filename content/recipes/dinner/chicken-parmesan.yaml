@@ -40,7 +40,7 @@ steps:
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Heat the oven to 220 °C (425 °F). Sizzle the garlic in the olive oil over medium heat until fragrant, add the passata and some salt and simmer gently for 15 minutes, until thick. Add a splash of water if it starts to stick.
     fr: Préchauffez le four à 220 °C (425 °F). Faites revenir l'ail à feu moyen dans l'huile d'olive jusqu'à ce qu'il embaume, ajoutez le coulis, salez et laissez épaissir 15 minutes à feu doux. Ajoutez un peu d'eau si la sauce attache.
-    es: Precalienta el horno a 220 °C (425 °F). Sofríe el ajo a fuego medio en el aceite de oliva hasta que suelte su aroma, añade el tomate y sal y cuece 15 minutos a fuego suave, hasta que la salsa espese. Si se reduce demasiado, echa un chorrito de agua.
+    es: Precalienta el horno a 220 °C (425 °F). Sofríe el ajo a fuego medio en el aceite de oliva hasta que suelte su aroma, añade el tomate y algo de sal, y cuece 15 minutos a fuego suave, hasta que la salsa espese. Si empieza a pegarse, echa un chorrito de agua.
   - uses: [chicken-breast, salt, flour, egg, breadcrumbs, parmesan]
     en: Meanwhile, slice the chicken into cutlets 1 cm (½ inch) thick and salt them. Coat in the flour, then the egg, then the breadcrumbs mixed with the Parmesan.
     fr: Pendant ce temps, tranchez le poulet en escalopes de 1 cm (½ po) d'épaisseur et salez-les. Passez-les dans la farine, dans l'œuf, puis dans la chapelure mêlée au parmesan.

@@ -49,7 +49,7 @@ steps:
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the garlic, chipotle and oregano, then the passata and stock. Simmer for 6 minutes, until the sauce darkens. Add a splash of water if it starts to stick.
     fr: Incorporez l'ail, le chipotle et l'origan, puis le coulis et le bouillon. Laissez mijoter 6 minutes, jusqu'à ce que la sauce fonce. Ajoutez un peu d'eau si elle attache.
-    es: Añade el ajo, el chipotle y el orégano, y después el tomate y el caldo. Cuece 6 minutos, hasta que la salsa se oscurezca. Si se reduce demasiado, echa un chorrito de agua.
+    es: Añade el ajo, el chipotle y el orégano, y después el tomate y el caldo. Cuece 6 minutos, hasta que la salsa se oscurezca. Si empieza a pegarse, echa un chorrito de agua.
   - uses: [cooked-chicken, salt]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Add the chicken and simmer for 6 minutes, until it has soaked up most of the sauce and reaches 74 °C (165 °F). Season with salt.

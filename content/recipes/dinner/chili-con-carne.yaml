@@ -71,4 +71,4 @@ steps:
   - uses: [cider-vinegar, sour-cream, tortilla-chips]
     en: Stir in the vinegar and ladle into bowls. Top with sour cream and serve with tortilla chips for scooping.
     fr: Incorporez le vinaigre et servez dans des bols, avec de la crème fraîche et des chips de maïs à y tremper.
-    es: Añade el vinagre y sirve en cuencos, con nata agria por encima y totopos para mojar.
+    es: Añade el vinagre y sirve en cuencos, con nata agria por encima y los totopos (nachos) para mojar.

@@ -48,7 +48,7 @@ steps:
     timers: [{en: Curry, fr: Curry, es: Curry}]
     en: Add the chickpeas, coconut milk, tomato paste and salt. Simmer for 8 minutes, until the sauce coats a spoon. Add a splash of water if it starts to stick.
     fr: Ajoutez les pois chiches, le lait de coco, le concentré de tomate et le sel. Laissez mijoter 8 minutes, jusqu'à ce que la sauce nappe la cuillère. Ajoutez un peu d'eau si elle attache.
-    es: Añade los garbanzos, la leche de coco, el concentrado de tomate y la sal. Cuece 8 minutos, hasta que la salsa nape la cuchara. Si se reduce demasiado, echa un chorrito de agua.
+    es: Añade los garbanzos, la leche de coco, el concentrado de tomate y la sal. Cuece 8 minutos, hasta que la salsa nape la cuchara. Si empieza a pegarse, echa un chorrito de agua.
   - uses: [spinach, lime-juice]
     en: Stir in the spinach until wilted, add the lime juice and serve over the rice.
     fr: Faites tomber les épinards dans la sauce, ajoutez le jus de citron vert et servez sur le riz.

@@ -50,7 +50,7 @@ steps:
     timers: [{en: Wine, fr: Vin, es: Vino}, {en: Cream, fr: Crème, es: Nata}]
     en: Pour in the wine and bubble for 2 minutes, scraping the pan, until nearly dry. Add the cream and simmer gently for 3 minutes, until it coats a spoon.
     fr: Déglacez au vin et laissez réduire 2 minutes, presque à sec. Versez la crème et laissez frémir 3 minutes, jusqu'à ce qu'elle nappe la cuillère.
-    es: Vierte el vino y redúcelo 2 minutos, rascando el fondo, hasta que casi desaparezca. Añade la nata y cuece a fuego suave 3 minutos, hasta que cubra la cuchara.
+    es: Vierte el vino y redúcelo 2 minutos, rascando el fondo, hasta que casi desaparezca. Añade la nata y cuece a fuego suave 3 minutos, hasta que nape la cuchara.
   - uses: [salt 3/4, tagliatelle]
     timers: [{en: Pasta, fr: Pâtes, es: Pasta}]
     en: Meanwhile, boil the tagliatelle with the remaining salt for 5–6 minutes, until al dente, then lift them straight into the sauce with tongs.
@@ -59,4 +59,4 @@ steps:
   - uses: [vegetarian-hard-cheese, black-pepper]
     en: Toss with the cheese, plenty of pepper and as much pasta water as it takes for the ribbons to slide freely.
     fr: Mélangez avec le fromage, beaucoup de poivre et ce qu'il faut d'eau de cuisson pour que la sauce enrobe les pâtes sans qu'elles collent.
-    es: Mezcla con el queso, abundante pimienta y el agua de cocción necesaria para que los tallarines queden sueltos.
+    es: Mezcla con el queso, abundante pimienta y el agua de cocción necesaria para que los tallarines queden jugosos.

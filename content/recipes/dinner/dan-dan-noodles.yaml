@@ -3,7 +3,7 @@ short: {en: Dan dan noodles, fr: Nouilles dan dan, es: Fideos dan dan}
 description:
   en: Noodles and crisp pork over a hidden pool of sesame, chili oil and Sichuan pepper.
   fr: Nouilles et porc croustillant sur une sauce au sésame, au piment et au poivre du Sichuan.
-  es: Fideos y cerdo crujiente sobre una salsa de sésamo, aceite picante y pimienta de Sichuan.
+  es: Fideos y cerdo crujiente sobre una salsa de sésamo, aceite de chile y pimienta de Sichuan.
 cuisine: chinese
 category: noodles
 picture:

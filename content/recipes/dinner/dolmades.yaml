@@ -3,7 +3,7 @@ short: {en: Dolmades, fr: Feuilles de vigne, es: Dolmades}
 description:
   en: Tender little rolls of rice, dill and mint, served cool with lots of lemon.
   fr: De petits rouleaux de riz à l'aneth et à la menthe, servis frais et bien citronnés.
-  es: Rollitos tiernos de arroz, eneldo y menta, servidos frescos y con mucho limón.
+  es: Rollitos tiernos de arroz, eneldo y menta, servidos fríos y con mucho limón.
 cuisine: greek
 category: vegetables
 picture:
@@ -67,7 +67,7 @@ steps:
     en: Pour over the remaining oil and water and half the lemon juice. Weigh down with a heatproof plate, cover and simmer on low for 35–40 minutes, until leaf and rice are both tender.
     fr: Arrosez du reste d'huile et d'eau et de la moitié du jus de citron. Lestez d'une assiette résistant à la chaleur, couvrez et laissez frémir 35 à 40 minutes à feu doux, jusqu'à ce que feuilles et riz soient tendres.
     es: Riega con el resto del aceite y del agua y la mitad del zumo de limón. Pon encima un plato resistente al calor, tapa y cuece de 35 a 40 minutos a fuego suave, hasta que la hoja y el arroz estén tiernos.
-  - timers: [{en: Cooling rolls, fr: Repos des rouleaux, es: Enfriar rollitos}]
+  - timers: [{en: Cooling rolls, fr: Repos des rouleaux, es: Enfriar los rollitos}]
     en: Uncover and cool for 45 minutes, until the rolls are firm enough to lift. Refrigerate any that you will not eat straight away.
     fr: Découvrez et laissez refroidir 45 minutes, le temps que les rouleaux se raffermissent. Réfrigérez ceux que vous ne mangez pas tout de suite.
     es: Destapa y deja enfriar 45 minutos, hasta que los rollitos estén firmes. Guarda en la nevera los que no vayas a comer enseguida.

@@ -3,7 +3,7 @@ short: {en: Doro wat, fr: Doro wat, es: Doro wat}
 description:
   en: Chicken and eggs in a dark, blazing sauce of berbere and very slowly melted onions.
   fr: Poulet et œufs dans une sauce sombre et très relevée d'oignons longuement fondus au berbéré.
-  es: Pollo y huevos en una salsa oscura y muy picante de berbere y cebolla muy pochada.
+  es: Pollo y huevos en una salsa oscura y muy picante de berbere y cebolla bien pochada.
 cuisine: ethiopian
 category: stew
 picture:

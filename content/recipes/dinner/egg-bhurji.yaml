@@ -48,4 +48,4 @@ steps:
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Lower the heat, add the eggs and stir for 2 minutes, until set in small curds. Add the cilantro and serve with the toast.
     fr: Baissez le feu, versez les œufs et remuez 2 minutes, jusqu'à ce qu'ils soient brouillés et bien pris. Ajoutez la coriandre et servez avec le pain grillé.
-    es: Baja el fuego, añade los huevos y remueve 2 minutos, hasta que cuajen. Echa el cilantro y sirve con el pan tostado.
+    es: Baja el fuego, añade los huevos y remueve 2 minutos, hasta que cuajen en trocitos. Echa el cilantro y sirve con el pan tostado.

@@ -1,4 +1,4 @@
-title: {en: Eggplant parmigiana, fr: Aubergines à la parmigiana, es: Berenjenas a la parmesana}
+title: {en: Eggplant parmigiana, fr: Aubergines à la parmigiana, es: Parmigiana de berenjenas}
 short: {en: Parmigiana, fr: Parmigiana, es: Parmigiana}
 description:
   en: Silky roasted eggplant, layered with tomato sauce and molten mozzarella.
@@ -57,12 +57,12 @@ steps:
     fr: Nappez de sauce un plat de {pan}. Alternez aubergines, sauce, basilic, mozzarella en morceaux et la plus grande partie du fromage râpé, en terminant par de la sauce.
     es: Cubre con salsa el fondo de una fuente de {pan}. Alterna capas de berenjena, salsa, albahaca, mozzarella troceada y la mayor parte del queso rallado, y termina con salsa.
   - uses: [vegetarian-hard-cheese 1/3, breadcrumbs]
-    timers: [{en: Parmigiana, fr: Parmigiana, es: Parmesana}]
+    timers: [{en: Parmigiana, fr: Parmigiana, es: Parmigiana}]
     en: Scatter with the remaining cheese and the breadcrumbs. Bake for 20 minutes, until browned and bubbling in the center.
     fr: Parsemez du reste du fromage et de la chapelure. Enfournez 20 minutes, jusqu'à ce que le dessus soit gratiné et que le centre bouillonne.
     es: Reparte el queso restante y el pan rallado. Hornea 20 minutos, hasta que la superficie se dore y la salsa burbujee en el centro.
   - uses: [country-bread]
-    timers: [{en: Resting parmigiana, fr: Repos du gratin, es: Reposo de la parmesana}]
+    timers: [{en: Resting parmigiana, fr: Repos du gratin, es: Reposo de la parmigiana}]
     en: Let it stand for 10 minutes, until the layers are firm enough to cut. Serve with bread.
     fr: Laissez reposer 10 minutes, pour que les couches se tiennent à la découpe. Accompagnez de pain.
     es: Deja reposar 10 minutos, para que las capas se asienten antes de cortar. Acompaña con pan.

@@ -55,7 +55,7 @@ steps:
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Heat a little of the oil in a deep pan over medium heat and pour in the sauce, which will spit. Simmer for 10 minutes, until it coats a spoon. Moisten the chicken with a ladleful.
     fr: Chauffez une partie de l'huile à feu moyen dans une sauteuse et versez-y la sauce, en prenant garde aux projections. Laissez réduire 10 minutes, jusqu'à ce qu'elle nappe la cuillère. Mouillez le poulet d'une louche de sauce.
-    es: Calienta parte del aceite en una cazuela a fuego medio y vierte la salsa con cuidado, porque salpica. Cuece 10 minutos, hasta que cubra la cuchara. Moja el pollo con un cucharón de salsa.
+    es: Calienta parte del aceite en una cazuela a fuego medio y vierte la salsa con cuidado, porque salpica. Cuece 10 minutos, hasta que nape la cuchara. Moja el pollo con un cucharón de salsa.
   - uses: [vegetable-oil 3/4, corn-tortilla]
     en: Heat the remaining oil in a small frying pan over medium-high heat. Pass each tortilla through it, turning once, just until pliable. Fill with chicken, roll up and lay on warm plates.
     fr: Chauffez le reste de l'huile à feu assez vif dans une petite poêle. Passez-y chaque tortilla sur ses deux faces, juste pour l'assouplir. Garnissez de poulet, roulez et posez sur des assiettes chaudes.

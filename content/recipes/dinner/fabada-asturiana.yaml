@@ -61,4 +61,4 @@ steps:
     es: Aplasta la cebolla y los ajos con unas pocas fabes y devuelve este puré a la cazuela. Prueba antes de echar la sal, porque las carnes ya son saladas. Deja reposar 30 minutos fuera del fuego, hasta que el caldo quede cremoso.
   - en: Lift out the meats and cut them into chunks. Rewarm the beans gently and serve in deep plates, with a piece of each meat.
     fr: Sortez les viandes et coupez-les en morceaux. Réchauffez doucement les haricots et servez en assiettes creuses, avec un peu de chaque viande.
-    es: Saca el compango (el chorizo, la morcilla y la panceta) y trocéalo. Calienta las fabes con suavidad y sírvelas en plato hondo, con un trozo de cada carne.
+    es: Saca el compango (el chorizo, la morcilla y la panceta) y trocéalo. Calienta las fabes a fuego suave y sírvelas en plato hondo, con un trozo de cada carne.

@@ -45,7 +45,7 @@ steps:
     timers: [{en: Soaking beans, fr: Trempage des haricots, es: Remojo de los frijoles}]
     en: Soak the beans under plenty of cold water for 8 hours, until plump, then drain and rinse them.
     fr: Faites tremper les haricots 8 heures dans beaucoup d'eau froide, jusqu'à ce qu'ils aient gonflé, puis égouttez-les et rincez-les.
-    es: Pon los frijoles en remojo 8 horas en abundante agua fría, hasta que se hinchen. Escúrrelos y enjuágalos.
+    es: Pon los frijoles (alubias negras) en remojo 8 horas en abundante agua fría, hasta que se hinchen. Escúrrelos y enjuágalos.
   - uses: [water, bay-leaf]
     timers: [{en: 'Beans, hard boil', fr: Haricots à gros bouillons, es: 'Frijoles, hervor fuerte'}]
     en: Put them in a deep {pan} pot with the water and bay leaves. Boil hard for 10 minutes, skimming until the foam clears, then turn the heat to low.
@@ -55,7 +55,7 @@ steps:
     timers: [{en: Bacon, fr: Poitrine fumée, es: Beicon}, {en: Pork, fr: Porc, es: Cerdo}]
     en: Crisp the bacon in a large frying pan over medium-high heat for 5 minutes and add it to the beans. Cut the ribs apart, season them and the shoulder with half the salt, and fry in the fat for 8 minutes a batch, until browned.
     fr: Dorez la poitrine fumée 5 minutes à feu assez vif dans une grande poêle et ajoutez-la aux haricots. Séparez les travers, assaisonnez-les, ainsi que l'épaule, avec la moitié du sel et faites colorer ces viandes dans le gras, 8 minutes par fournée.
-    es: Dora el beicon 5 minutos a fuego medio-alto en una sartén grande y échalo a la olla. Separa las costillas, sazónalas, igual que la paleta, con la mitad de la sal y dora toda la carne en esa grasa por tandas, 8 minutos cada una.
+    es: Dora el beicon 5 minutos a fuego medio-alto en una sartén grande y échalo a la olla. Separa las costillas y júntalas con la paleta. Sazona esta carne con la mitad de la sal y dórala en la grasa del beicon, 8 minutos por tanda.
   - timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Add the pork to the pot, keeping the fat in the pan. Simmer with the lid ajar for 2 hours, until the beans are creamy and the ribs loosen. Top up with hot water if the beans show.
     fr: Plongez le porc dans le faitout et gardez le gras dans la poêle. Laissez mijoter 2 heures, couvercle entrouvert, jusqu'à ce que les haricots soient fondants et que les os se détachent. Ajoutez de l'eau chaude si les haricots ne sont plus immergés.

@@ -58,4 +58,4 @@ steps:
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
     en: Stir in the chickpeas, the bread paste and the rest of the water. Simmer gently for 10 minutes, until moist and creamy rather than soupy. Add a splash of water if it starts to stick. Serve with the baguette.
     fr: Incorporez les pois chiches, la pâte de pain et le reste de l'eau. Laissez mijoter 10 minutes, jusqu'à ce que l'ensemble soit onctueux, sans être liquide. Ajoutez un peu d'eau si le fond attache. Servez avec de la baguette.
-    es: Incorpora los garbanzos, el majado y el resto del agua. Cuece a fuego suave 10 minutos, hasta que queden melosos, no caldosos. Añade un chorrito de agua si empieza a pegarse. Sirve con el pan de barra.
+    es: Incorpora los garbanzos, el majado y el resto del agua. Cuece a fuego suave 10 minutos, hasta que queden melosos, no caldosos. Añade un chorrito de agua si empiezan a pegarse. Sirve con el pan de barra.

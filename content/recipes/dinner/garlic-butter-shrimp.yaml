@@ -50,4 +50,4 @@ steps:
   - uses: [lemon, parsley]
     en: Off the heat, add the lemon juice and parsley. Fluff the couscous and spoon everything over it.
     fr: Hors du feu, ajoutez le jus de citron et le persil. Égrenez la semoule et servez-la garnie des crevettes, des petits pois et du beurre de cuisson.
-    es: Fuera del fuego, añade el zumo de limón y el perejil. Suelta el cuscús con un tenedor y reparte por encima el contenido de la sartén.
+    es: Fuera del fuego, añade el zumo de limón y el perejil. Suelta el cuscús con un tenedor y reparte por encima las gambas y los guisantes con su salsa.

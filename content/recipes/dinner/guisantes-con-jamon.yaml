@@ -41,7 +41,7 @@ steps:
     timers: [{en: Peas, fr: Petits pois, es: Guisantes}]
     en: Add the peas and stock, cover and cook over high heat for 5 minutes, until bubbling and bright green. Add a splash of water if it starts to stick.
     fr: Ajoutez les petits pois et le bouillon, couvrez et cuisez 5 minutes à feu vif, jusqu'à ce que le liquide bouillonne et que les petits pois soient vert vif. Ajoutez un peu d'eau si le fond attache.
-    es: Añade los guisantes y el caldo, tapa y cuece 5 minutos a fuego fuerte, hasta que el caldo hierva y los guisantes estén de un verde vivo. Añade un chorrito de agua si empieza a pegarse.
+    es: Añade los guisantes y el caldo, tapa y cuece 5 minutos a fuego fuerte, hasta que el caldo hierva y los guisantes estén de un verde vivo. Echa un chorrito de agua si empiezan a pegarse.
   - uses: [egg, black-pepper, country-bread]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]
     en: Make hollows and crack in the eggs. Cover and cook over medium-low heat for 4 minutes, until the whites set. Season with pepper and serve with bread. The yolks stay runny, so use pasteurized eggs for anyone vulnerable.

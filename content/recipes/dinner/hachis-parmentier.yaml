@@ -1,5 +1,5 @@
-title: {en: Hachis parmentier, fr: Hachis parmentier, es: Pastel de carne y patata}
-short: {en: Hachis parmentier, fr: Hachis parmentier, es: Hachis parmentier}
+title: {en: Hachis parmentier, fr: Hachis parmentier, es: Pastel parmentier de carne y patata}
+short: {en: Hachis parmentier, fr: Hachis parmentier, es: Pastel parmentier}
 description:
   en: Savory beef under buttery mashed potato and a golden Gruyère crust.
   fr: Du bœuf bien mijoté sous une purée au beurre, gratinée au gruyère.
@@ -45,7 +45,7 @@ steps:
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Cover the potatoes with cold salted water, bring to a boil and simmer for 18–20 minutes, until they slip off a knife. Heat the oven to 220 °C (425 °F).
     fr: Couvrez les pommes de terre d'eau froide salée, portez à ébullition et cuisez 18 à 20 minutes, jusqu'à ce qu'une lame s'y enfonce sans résistance. Préchauffez le four à 220 °C (425 °F).
-    es: Cubre las patatas con agua fría y sal, llévalas a ebullición y cuécelas de 18 a 20 minutos, hasta que el cuchillo entre sin resistencia. Precalienta el horno a 220 °C (425 °F).
+    es: Cubre las patatas con agua fría, añade sal, llévalas a ebullición y cuécelas de 18 a 20 minutos, hasta que el cuchillo entre sin resistencia. Precalienta el horno a 220 °C (425 °F).
   - uses: [butter 1/4, onion, carrot]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}]
     en: Meanwhile, cook the onions and carrot in a little of the butter in a wide pan over medium heat for 7 minutes, until soft.
@@ -69,4 +69,4 @@ steps:
     timers: [{en: Parmentier, fr: Parmentier, es: Pastel}]
     en: Spread the mash over the meat, ridge it with a fork and scatter with the Gruyère. Bake for 20 minutes, until golden, bubbling at the sides and at least 71 °C (160 °F) in the center. Serve with a green salad.
     fr: Étalez la purée sur la viande, striez-la à la fourchette et parsemez de gruyère. Enfournez 20 minutes, jusqu'à ce que le dessus soit doré, que les bords bouillonnent et que le cœur soit à 71 °C (160 °F) au moins. Accompagnez de mesclun.
-    es: Cubre la carne con el puré, márcale unos surcos con un tenedor y reparte el gruyer. Hornea 20 minutos, hasta que el pastel esté dorado, burbujee por los bordes y el centro alcance al menos 71 °C (160 °F). Acompaña con la mezcla de lechugas.
+    es: Cubre la carne con el puré, márcale unos surcos con un tenedor y reparte el gruyer. Hornea 20 minutos, hasta que el pastel esté dorado, burbujee por los bordes y alcance al menos 71 °C (160 °F) en el centro. Acompaña con la mezcla de lechugas.

@@ -38,7 +38,7 @@ steps:
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: In a {pan} pot, cover the potatoes generously with hot salted water, put on a lid and bring to a boil. Cook for 5 minutes, until the edges soften. Trim the green beans while you wait.
     fr: Dans un faitout de {pan}, couvrez largement les pommes de terre d'eau chaude salée et portez à ébullition à couvert. Cuisez 5 minutes, pour qu'elles commencent à s'attendrir. Équeutez les haricots verts en attendant.
-    es: En una olla de {pan}, cubre bien las patatas con agua caliente y sal, tapa y lleva a ebullición. Cuécelas 5 minutos, hasta que empiecen a ablandarse. Aprovecha para limpiar las judías.
+    es: En una olla de {pan}, cubre bien las patatas con agua caliente, añade sal, tapa y lleva a ebullición. Cuécelas 5 minutos, hasta que empiecen a ablandarse. Aprovecha para limpiar las judías.
   - uses: [green-beans, white-beans]
     timers: [{en: Green beans, fr: Haricots verts, es: Judías verdes}]
     en: Add the green beans and boil for 8 minutes, until they and the potatoes are tender. Add the white beans, bring back to a boil and drain.

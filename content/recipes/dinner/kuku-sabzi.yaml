@@ -65,4 +65,4 @@ steps:
   - uses: [radish, pita]
     en: Cut into wedges and serve warm with the cucumber yogurt, radishes and pita.
     fr: Coupez en parts et servez tiède avec le yaourt au concombre, les radis et du pain pita.
-    es: Córtalo en cuñas y sírvelo templado con el yogur con pepino, los rabanitos y el pan de pita.
+    es: Corta el kuku en cuñas y sírvelo templado, acompañado del yogur con pepino, los rabanitos y el pan de pita.

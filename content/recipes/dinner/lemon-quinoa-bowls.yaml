@@ -39,7 +39,7 @@ steps:
     timers: [{en: Quinoa, fr: Quinoa, es: Quinoa}]
     en: Set a sixth of the water aside for the sauce. Bring the quinoa to a boil with the remaining water and half the salt. Cover and cook on low for 15 minutes, until the water is absorbed, adding a splash if it dries too soon. Leave covered.
     fr: Réservez un sixième de l'eau pour la sauce. Portez le quinoa à ébullition avec le reste de l'eau et la moitié du sel. Couvrez et cuisez 15 minutes à feu doux, jusqu'à absorption, en ajoutant un peu d'eau si le quinoa sèche trop vite. Gardez à couvert.
-    es: Reserva una sexta parte del agua para la salsa. Lleva a ebullición la quinoa con el resto del agua y la mitad de la sal. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua. Añade un chorrito más si se seca antes de tiempo. Deja la quinoa tapada.
+    es: Reserva una sexta parte del agua para la salsa. Lleva a ebullición la quinoa con el resto del agua y la mitad de la sal. Tapa y cuece 15 minutos a fuego suave, hasta que se absorba el agua. Añade un chorrito más si la quinoa se seca antes de tiempo. Déjala tapada.
   - uses: [olive-oil, chickpeas, ground-cumin]
     timers: [{en: Chickpeas, fr: Pois chiches, es: Garbanzos}]
     en: Meanwhile, dry the chickpeas and fry them in the oil in a {pan} skillet over medium-high heat for 6 minutes, until golden. Toss with the cumin.
@@ -48,4 +48,4 @@ steps:
   - uses: [tahini, lemon-juice, water 1/6, salt 1/2, cucumber, cherry-tomato]
     en: Whisk the tahini and lemon juice with the remaining salt and enough of the reserved water to make a smooth sauce. Top the quinoa with the chickpeas, cucumber and tomatoes, and pour the sauce over.
     fr: Fouettez le tahini et le jus de citron avec le reste du sel, en ajoutant l'eau réservée peu à peu, jusqu'à obtenir une sauce lisse. Garnissez le quinoa de pois chiches, de concombre et de tomates, puis nappez de sauce.
-    es: Bate el tahini y el zumo de limón con el resto de la sal, añadiendo poco a poco el agua reservada, hasta obtener una salsa lisa. Reparte sobre la quinoa los garbanzos, el pepino y los tomates, y riega con la salsa.
+    es: Bate el tahini y el zumo de limón con el resto de la sal, añadiendo poco a poco el agua reservada, hasta obtener una salsa homogénea. Reparte sobre la quinoa los garbanzos, el pepino y los tomates, y riega con la salsa.

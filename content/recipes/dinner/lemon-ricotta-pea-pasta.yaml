@@ -51,7 +51,7 @@ steps:
     es: Echa los guisantes a la olla y cuece 3 minutos, hasta que estén de un verde vivo y la pasta, al dente. Reserva un tazón del agua de cocción y escurre.
   - en: Whisk hot pasta water into the ricotta, a splash at a time, until it pours like cream. Add the pasta and peas and turn to coat.
     fr: Au fouet, délayez peu à peu la ricotta avec de l'eau de cuisson chaude, jusqu'à ce que la sauce coule comme une crème. Enrobez-en les pâtes et les petits pois.
-    es: Ve añadiendo agua de cocción caliente a la ricota, batiendo, hasta que caiga como una crema. Mézclala con la pasta y los guisantes.
+    es: Ve añadiendo agua de cocción caliente a la ricota, batiendo, hasta que quede fluida como la nata. Mézclala con la pasta y los guisantes.
   - uses: [mint, olive-oil 1/3, black-pepper]
     en: Tear in the mint, drizzle with the last of the oil and grind over lots of pepper.
     fr: Parsemez de menthe déchirée, arrosez du reste d'huile et poivrez généreusement.

@@ -46,7 +46,7 @@ steps:
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Add the passata, sugar and a little salt. Simmer, half covered, for 12 minutes, until thick. Add a splash of water if it starts to stick.
     fr: Versez le coulis, ajoutez le sucre et salez légèrement. Laissez épaissir 12 minutes à demi couvert. Ajoutez un peu d'eau si la sauce attache.
-    es: Agrega el tomate, el azúcar y un poco de sal. Cuece 12 minutos a medio tapar, hasta que la salsa espese. Si se reduce demasiado, echa un chorrito de agua.
+    es: Agrega el tomate, el azúcar y un poco de sal. Cuece 12 minutos a medio tapar, hasta que la salsa espese. Si empieza a pegarse, echa un chorrito de agua.
   - uses: [macaroni, salt]
     timers: [{en: Macaroni, fr: Macaronis, es: Macarrones}]
     en: Meanwhile, salt the boiling water and cook the macaroni for 9 minutes, until just tender. Drain.

@@ -41,7 +41,7 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Start with the rice. Bring it to a boil with the water, then cover and steam on very low heat for 12 minutes, until holes dot the surface. Add a splash of water if the rice dries before it is tender. Keep it covered, off the heat.
     fr: Commencez par le riz. Portez-le à ébullition avec l'eau, couvrez et comptez 12 minutes à feu très doux, jusqu'à ce que la surface se creuse de petits trous. Ajoutez un peu d'eau si le riz sèche avant d'être tendre. Gardez à couvert hors du feu.
-    es: Empieza por el arroz. Llévalo a ebullición con el agua, tápalo y déjalo 12 minutos a fuego muy suave, hasta que salgan agujeritos en la superficie. Añade un chorrito de agua si el arroz se seca antes de estar tierno. Resérvalo tapado.
+    es: Empieza por el arroz. Llévalo a ebullición con el agua, tápalo y déjalo 12 minutos a fuego muy suave, hasta que salgan agujeritos en la superficie. Añade un chorrito de agua si el arroz se seca antes de estar tierno. Resérvalo tapado, fuera del fuego.
   - uses: [sichuan-pepper]
     timers: [{en: Pepper, fr: Poivre, es: Pimienta}]
     en: Toast the Sichuan pepper in a dry pan over medium heat for 1 minute, until it smells citrusy, and pound it to a powder.
@@ -51,7 +51,7 @@ steps:
     timers: [{en: Mushrooms, fr: Shiitakés, es: Setas}]
     en: Heat the oil in a {pan} skillet or a wok and fry the shiitake over high heat for 5 minutes, until shrunken and chewy.
     fr: Chauffez l'huile dans une sauteuse de {pan} ou un wok et faites rissoler les shiitakés 5 minutes à feu vif, jusqu'à ce qu'ils aient réduit et soient dorés.
-    es: Calienta el aceite en una sartén honda de {pan} o un wok y fríe las setas 5 minutos a fuego fuerte, hasta que mengüen y se doren.
+    es: Calienta el aceite en una sartén honda de {pan} o un wok y fríe las setas 5 minutos a fuego fuerte, hasta que mengüen y queden firmes.
   - uses: [doubanjiang, garlic-clove, ginger, chili-flakes]
     timers: [{en: Chili paste, fr: Pâte pimentée, es: Sofrito}]
     en: Lower the heat to medium and stir in the doubanjiang, garlic, ginger and chili flakes for 2 minutes, until the oil runs deep red.

@@ -58,7 +58,7 @@ steps:
   - uses: [miso]
     en: Dissolve the miso in a ladleful of broth and stir it gently back in. Do not boil the soup again, or it will lose its aroma.
     fr: Délayez le miso dans une louche de bouillon et incorporez-le délicatement à la soupe. Ne la faites plus bouillir, car elle perdrait son parfum.
-    es: Disuelve el miso en un cucharón de caldo y devuélvelo a la olla con suavidad. No dejes que la sopa vuelva a hervir o perderá el aroma.
+    es: Disuelve el miso en un cucharón de caldo y devuélvelo a la olla, removiendo con suavidad. No dejes que la sopa vuelva a hervir o perderá el aroma.
   - uses: [spring-onion, nori-sheet]
     en: Share the noodles among deep bowls, ladle over the rest and finish with the scallions and crumbled nori.
     fr: Répartissez les nouilles dans de grands bols, couvrez de soupe et terminez par les oignons nouveaux et le nori émietté.

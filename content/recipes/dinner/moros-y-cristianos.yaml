@@ -46,7 +46,7 @@ steps:
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Stir in the rice, beans, boiling water and most of the salt. Cover and cook over low heat for 16 minutes, until the rice is tender and the water absorbed. Add a splash more water if it dries too soon.
     fr: Ajoutez le riz, les haricots, l'eau bouillante et presque tout le sel. Remuez, couvrez et cuisez 16 minutes à feu doux, jusqu'à ce que le riz soit tendre et l'eau absorbée. Ajoutez un peu d'eau si le riz sèche trop vite.
-    es: Añade el arroz, los frijoles, el agua hirviendo y casi toda la sal. Tapa y cuece 16 minutos a fuego bajo, hasta que el arroz esté tierno y seco. Añade un chorrito de agua si se seca antes de tiempo.
+    es: Añade el arroz, los frijoles, el agua hirviendo y casi toda la sal. Tapa y cuece 16 minutos a fuego bajo, hasta que el arroz esté tierno y haya absorbido el agua. Echa un chorrito más si se seca antes de tiempo.
   - uses: [avocado, tomato, lime, salt 1/5]
     en: Meanwhile, dress the avocados and tomatoes with the lime juice and remaining salt.
     fr: Pendant ce temps, assaisonnez les avocats et les tomates avec le jus de citron vert et le reste du sel.

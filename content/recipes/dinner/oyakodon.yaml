@@ -61,4 +61,4 @@ steps:
     timers: [{en: Eggs off the heat, fr: Reste des œufs, es: Resto del huevo}]
     en: Add the rest of the eggs and the scallions, cover and leave off the heat for 1 minute, until custardy. Slide over bowls of rice with the broth. Use pasteurized eggs for anyone vulnerable.
     fr: Ajoutez le reste des œufs et les oignons nouveaux, couvrez et laissez 1 minute hors du feu, le temps que les œufs prennent tout en restant baveux. Faites glisser sur le riz avec le bouillon. Prenez des œufs pasteurisés pour les personnes fragiles.
-    es: Añade el resto del huevo y la cebolleta fina, tapa y deja 1 minuto fuera del fuego, hasta que el huevo quede cremoso. Sírvelo todo, con su caldo, sobre cuencos de arroz. Usa huevos pasteurizados para personas vulnerables.
+    es: Añade el resto del huevo y la cebolleta fina, tapa y deja 1 minuto fuera del fuego, hasta que el huevo quede cremoso. Sírvelo todo en cuencos, sobre el arroz y con su caldo. Usa huevos pasteurizados para personas vulnerables.

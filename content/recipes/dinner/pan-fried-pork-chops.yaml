@@ -36,7 +36,7 @@ steps:
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Barely cover the potatoes with hot water, add half the salt and bring to a boil with the lid on. Simmer for 12 minutes, until tender. Cook the chops meanwhile.
     fr: Couvrez les pommes de terre d'eau chaude à hauteur, ajoutez la moitié du sel et portez à ébullition à couvert. Laissez cuire 12 minutes, jusqu'à ce qu'elles soient tendres. Occupez-vous des côtes pendant ce temps.
-    es: Cubre las patatas con el agua caliente justa, añade la mitad de la sal, tapa y lleva a ebullición. Cuécelas 12 minutos, hasta que estén tiernas. Mientras, haz las chuletas.
+    es: Pon las patatas en una olla con el agua caliente justa para cubrirlas, añade la mitad de la sal, tapa y lleva a ebullición. Cuécelas 12 minutos, hasta que estén tiernas. Mientras, haz las chuletas.
   - uses: [pork-chop, salt 1/2, black-pepper, olive-oil 1/2]
     timers: [{en: Chops, fr: Côtes, es: Chuletas}]
     en: Season finger-thick chops with pepper and the remaining salt. Fry in half the oil in a {pan} skillet over medium-high heat for 8 minutes, turning halfway, until golden and at 63 °C (145 °F). Rest on a plate.

@@ -38,7 +38,7 @@ steps:
     timers: [{en: Patties, fr: Steaks, es: Hamburguesas}]
     en: Press the beef into thin patties the shape of the bread and season with the salt. Sear for 6 minutes, turning halfway, until crusty and at 71 °C (160 °F).
     fr: Aplatissez le bœuf en steaks fins de la forme du pain et salez-les. Saisissez-les 6 minutes en les retournant à mi-cuisson, jusqu'à ce qu'ils soient bien dorés et à 71 °C (160 °F) à cœur.
-    es: Forma hamburguesas finas del tamaño del pan y sálalas. Dóralas 6 minutos, dándoles la vuelta a media cocción, hasta que formen costra y alcancen 71 °C (160 °F).
+    es: Haz con la carne hamburguesas finas, dales la forma del pan y sálalas. Dóralas 6 minutos, dándoles la vuelta a media cocción, hasta que formen costra y alcancen 71 °C (160 °F).
   - uses: [bread-slice, emmental, butter 2/3, dill-pickle]
     timers: [{en: Sandwiches, fr: Croques, es: Sándwiches}]
     en: Sandwich the patties, onion and cheese in the bread. Wipe the pan, melt the remaining butter over medium heat and toast for 5 minutes, turning halfway, until golden. Serve with the pickles.

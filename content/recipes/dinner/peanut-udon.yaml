@@ -39,7 +39,7 @@ steps:
     timers: [{en: Broccoli and noodles, fr: Brocoli et nouilles, es: Brócoli y fideos}]
     en: Bring the remaining water to a boil in a {pan} skillet. Add the broccoli and udon, cover and steam for 4 minutes, until the broccoli is just tender and the noodles separate. Add a splash of water if it starts to stick.
     fr: Portez le reste de l'eau à ébullition dans une poêle de {pan}. Ajoutez le brocoli et les udon et cuisez 4 minutes à couvert, jusqu'à ce que le brocoli soit juste tendre et que les nouilles se séparent. Ajoutez un peu d'eau si le fond attache.
-    es: Hierve el resto del agua en una sartén de {pan}. Añade el brócoli y los fideos, tapa y cuece al vapor 4 minutos, hasta que el brócoli esté al dente y los fideos se suelten. Añade un chorrito de agua si empieza a pegarse.
+    es: Hierve el resto del agua en una sartén de {pan}. Añade el brócoli y los fideos, tapa y cuece al vapor 4 minutos, hasta que el brócoli esté al dente y los fideos se suelten. Añade un chorrito de agua si empiezan a pegarse.
   - uses: [peanuts]
     en: Pour in the sauce and toss over low heat until creamy. Scatter with the peanuts.
     fr: Versez la sauce et mélangez à feu doux pour bien enrober les nouilles. Parsemez de cacahuètes.

@@ -39,7 +39,7 @@ steps:
     timers: [{en: Penne, fr: Pennes, es: Pasta}]
     en: Add the tomatoes and salt to the skillet and let them simmer gently, half covered, to thicken, adding a splash of water if they dry out. When the water boils, cook the penne for 11 minutes, until al dente. Save a ladle of the water and drain.
     fr: Ajoutez les tomates dans la sauteuse, salez, couvrez à demi et laissez réduire doucement, en ajoutant un peu d'eau si la sauce attache. Quand l'eau bout, faites-y cuire les pennes 11 minutes, jusqu'à ce qu'elles soient al dente. Gardez une louche d'eau de cuisson et égouttez.
-    es: Añade el tomate y sal a la sartén y deja que espese a fuego suave, medio tapado, con un chorrito de agua si se seca. Cuando hierva el agua, cuece las plumas 11 minutos, hasta que estén al dente. Reserva un cucharón del agua de cocción y escúrrelas.
+    es: Añade el tomate a la sartén, sálalo y deja que espese a fuego suave, a medio tapar, con un chorrito de agua si se seca. Cuando hierva el agua, cuece las plumas (penne) 11 minutos, hasta que estén al dente. Reserva un cucharón del agua de cocción y escúrrelas.
   - uses: [parsley]
     en: Toss the penne in the sauce with the parsley, adding enough of the saved water to make it glossy.
     fr: Mélangez les pennes à la sauce avec le persil, en ajoutant assez d'eau de cuisson pour bien les enrober.

@@ -1,5 +1,5 @@
 title: {en: Veracruz-style fish, fr: Poisson à la mode de Veracruz, es: Pescado a la veracruzana}
-short: {en: Veracruz fish, fr: Poisson Veracruz, es: Pescado Veracruz}
+short: {en: Veracruz fish, fr: Poisson Veracruz, es: Pescado veracruzano}
 description:
   en: White fish baked in a thin tomato sauce, briny with olives, capers and chili.
   fr: Du poisson blanc cuit au four dans une sauce tomate aux olives, câpres et piment.
@@ -49,7 +49,7 @@ steps:
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Add the tomatoes, bay leaves, oregano and a little of the salt. Simmer for 15 minutes, until the tomatoes have broken down but the sauce is still juicy. Add a splash of water if it dries.
     fr: Ajoutez les tomates, le laurier, l'origan et une partie du sel. Laissez mijoter 15 minutes, jusqu'à ce que les tomates se défassent ; la sauce doit rester juteuse. Ajoutez un peu d'eau si elle se dessèche.
-    es: Incorpora el tomate, el laurel, el orégano y un poco de sal. Cuece 15 minutos, hasta que el tomate se deshaga. Añade un chorrito de agua si la salsa se seca.
+    es: Incorpora el tomate, el laurel, el orégano y un poco de sal. Cuece 15 minutos, hasta que el tomate se deshaga pero la salsa siga jugosa. Añade un chorrito de agua si se seca.
   - uses: [green-olives, capers, white-fish, lime-juice, salt 2/3]
     en: Stir in the olives and capers. Sprinkle the fish with the lime juice and remaining salt, lay it in the pan and spoon sauce over each piece.
     fr: Incorporez les olives et les câpres. Assaisonnez le poisson avec le jus de citron vert et le reste du sel, couchez-le dans la sauteuse et nappez-le de sauce.

@@ -43,7 +43,7 @@ steps:
     uses: [flour]
     en: Cut a piece per person, roll each into a taut ball and set them well apart on a floured tray. Cover and leave for 90 minutes, until puffy and slack. Partway through, put a pizza stone or upturned baking sheet high in the oven and heat it to 260 °C (500 °F).
     fr: Façonnez une boule bien serrée par personne et espacez ces pâtons sur un plateau fariné. Couvrez-les et laissez-les gonfler et se détendre 90 minutes. À mi-parcours, placez une pierre à pizza ou une plaque retournée en haut du four et préchauffez-le à 260 °C (500 °F).
-    es: Forma una bola tensa por persona y ponlas bien separadas en una fuente enharinada. Tápalas y espera 90 minutos, hasta que estén hinchadas y relajadas. A mitad del reposo, pon una piedra para pizza o una bandeja del revés en la parte alta del horno y caliéntalo a 260 °C (500 °F).
+    es: Forma bolas tensas, una por persona, y ponlas bien separadas en una fuente enharinada. Tápalas y espera 90 minutos, hasta que estén hinchadas y relajadas. A mitad del reposo, pon una piedra para pizza o una bandeja del revés en la parte alta del horno y caliéntalo a 260 °C (500 °F).
   - uses: [canned-tomatoes, salt 1/5, mozzarella]
     en: Drain the thin juice from the tomatoes and crush them with the remaining salt; the sauce needs no cooking. Spread the mozzarella on paper towel to dry.
     fr: Égouttez légèrement les tomates et écrasez-les avec le reste du sel ; inutile de cuire cette sauce. Faites égoutter la mozzarella sur du papier absorbant.

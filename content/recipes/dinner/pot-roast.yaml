@@ -40,7 +40,7 @@ steps:
     timers: [{en: Browning beef, fr: Bœuf, es: Dorar la carne}]
     en: Heat the oven to 150 °C (300 °F). Dry the beef, in one piece for each pot, and season it. Brown it in the oil in a {pan} Dutch oven over medium-high heat for 10 minutes, turning halfway. Lift it out.
     fr: Préchauffez le four à 150 °C (300 °F). Épongez le bœuf, en un seul morceau par cocotte, et assaisonnez-le. Dans une cocotte de {pan}, faites-le dorer dans l'huile 10 minutes à feu assez vif, en le retournant à mi-cuisson. Réservez.
-    es: Calienta el horno a 150 °C (300 °F). Seca la carne, en una sola pieza por cazuela, y salpimiéntala. Dórala en el aceite 10 minutos a fuego medio-alto en una cazuela de hierro de {pan}, dándole la vuelta a media cocción. Sácala.
+    es: Calienta el horno a 150 °C (300 °F). Seca la carne (una sola pieza por cazuela) y salpimiéntala. Dórala en el aceite 10 minutos a fuego medio-alto en una cazuela de hierro de {pan}, dándole la vuelta a media cocción. Sácala.
   - uses: [onion, garlic-clove, tomato-paste, flour, beef-stock, thyme-sprig]
     timers: [{en: Onions, fr: Oignons, es: Cebollas}]
     en: Brown the onions in the pot for 5 minutes. Stir in the garlic, tomato paste and flour, then the stock and thyme. Scrape the bottom and bring to a simmer.

@@ -62,7 +62,7 @@ steps:
   - timers: [{en: Ratatouille, fr: Ratatouille, es: Ratatouille}]
     en: Return the browned vegetables and simmer, half covered, over low heat for 25 minutes, until everything is soft and the juices are thick.
     fr: Remettez les légumes dorés et laissez mijoter 25 minutes à feu doux, à demi couvert, jusqu'à ce que tout soit fondant et le jus épais.
-    es: Vuelve a poner en la cazuela las verduras doradas y guisa medio tapado 25 minutos a fuego bajo, hasta que todo esté tierno y el jugo espese.
+    es: Vuelve a poner en la cazuela las verduras doradas y guisa 25 minutos a fuego bajo, a medio tapar, hasta que todo esté tierno y el jugo espese.
   - uses: [basil, black-pepper, country-bread]
     en: Pick out the thyme and bay, then fold in the basil and some black pepper. Serve warm rather than hot, with bread.
     fr: Retirez le thym et le laurier, puis incorporez délicatement le basilic et poivrez. Servez tiède plutôt que brûlant, avec du pain.

@@ -45,7 +45,7 @@ steps:
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
     en: Bring the lentils and water to a boil in a {pan} pot and skim off the foam. Add the turmeric, ginger and most of the salt and simmer on low, lid ajar, for 20 minutes, until the lentils collapse.
     fr: Portez les lentilles et l'eau à ébullition dans une casserole de {pan} et écumez. Ajoutez le curcuma, le gingembre et la plus grande partie du sel, puis laissez mijoter 20 minutes à feu doux, couvercle entrouvert, jusqu'à ce que les lentilles se défassent.
-    es: Lleva a ebullición las lentejas con el agua en una olla de {pan} y retira la espuma. Añade la cúrcuma, el jengibre y la mayor parte de la sal y cuece 20 minutos a fuego suave, medio tapado, hasta que las lentejas se deshagan.
+    es: Lleva a ebullición las lentejas con el agua en una olla de {pan} y retira la espuma. Añade la cúrcuma, el jengibre y la mayor parte de la sal y cuece 20 minutos a fuego suave, a medio tapar, hasta que las lentejas se deshagan.
   - uses: [basmati-rice, salt 1/4]
     timers: [{en: Rice, fr: Riz, es: Arroz}]
     en: Meanwhile, boil the rice in plenty of water with the remaining salt, as you would pasta, for 10 minutes, until tender. Drain it and leave it covered in its pot.

@@ -55,7 +55,7 @@ steps:
   - timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Roast for 45–55 minutes more, until the thickest part of the thigh reads 74 °C (165 °F), away from the bone.
     fr: Poursuivez la cuisson 45 à 55 minutes, jusqu'à ce qu'un thermomètre piqué au plus épais de la cuisse, sans toucher l'os, indique 74 °C (165 °F).
-    es: Sigue asando de 45 a 55 minutos, hasta que la parte más gruesa del muslo marque 74 °C (165 °F), sin tocar el hueso.
+    es: Sigue asando de 45 a 55 minutos, hasta que la parte más gruesa del muslo alcance 74 °C (165 °F), medidos lejos del hueso.
   - timers: [{en: Resting chicken, fr: Repos du poulet, es: Reposo del pollo}]
     en: Tip the juices from the cavity into the pan and rest the chicken on a board for 15 minutes, so that it stays moist when carved. Keep the potatoes hot in a dish in the switched-off oven.
     fr: Inclinez le poulet pour vider son jus dans le plat, puis laissez-le reposer 15 minutes sur une planche, pour qu'il reste moelleux. Gardez les pommes de terre au chaud dans un autre plat, dans le four éteint.
@@ -64,4 +64,4 @@ steps:
     timers: [{en: Pan juices, fr: Jus, es: Salsa}]
     en: Spoon the fat from the pan and set it over medium-high heat. Add the stock and boil for 3 minutes, scraping, until slightly syrupy. Squeeze in some of the soft garlic. Carve, and pass the juices at the table.
     fr: Dégraissez le plat, posez-le sur feu assez vif, déglacez au bouillon et faites réduire 3 minutes, jusqu'à obtenir un jus un peu sirupeux. Pressez-y un peu d'ail confit. Découpez le poulet et servez le jus en saucière.
-    es: Desgrasa la bandeja, ponla a fuego medio-alto, añade el caldo y deja hervir 3 minutos, raspando el fondo, hasta que espese un poco. Añade la pulpa de algunos ajos asados. Trincha y sirve la salsa aparte.
+    es: Retira la grasa y pon la bandeja a fuego medio-alto. Vierte el caldo y deja hervir 3 minutos, raspando el fondo, hasta que espese un poco. Añade la pulpa de algunos ajos asados. Trincha y sirve la salsa aparte.

@@ -41,7 +41,7 @@ steps:
   - uses: [cauliflower, olive-oil 3/4, ground-cumin, salt 2/3]
     en: Heat the oven to 230 °C (450 °F). Cut the cauliflower through the core into thick wedges. Rub with most of the oil, the cumin and most of the salt, and lay flat on a large baking sheet, or more than one.
     fr: Préchauffez le four à 230 °C (450 °F). Coupez le chou-fleur en gros quartiers en gardant le trognon. Enrobez-les de cumin et de la plus grande partie de l'huile et du sel, puis couchez-les sur une grande plaque, ou sur plusieurs.
-    es: Calienta el horno a 230 °C (450 °F). Corta la coliflor en gajos gruesos, con su tronco. Úntalos con el comino y la mayor parte del aceite y de la sal, y colócalos en una bandeja grande, o en varias.
+    es: Calienta el horno a 230 °C (450 °F). Corta la coliflor en gajos gruesos, con su tronco. Frótalos con el comino y la mayor parte del aceite y de la sal, y colócalos en una bandeja grande, o en varias.
   - timers: [{en: 'Cauliflower, turn', fr: 'Chou-fleur, retourner', es: 'Coliflor, dar la vuelta'}]
     en: Roast on the lowest rack for 20 minutes, until deep brown underneath.
     fr: Enfournez 20 minutes sur la grille du bas, jusqu'à ce que le dessous soit bien brun.

@@ -35,7 +35,7 @@ ingredients:
 steps:
   - en: Heat the oven to 200 °C (400 °F) with a large baking sheet inside, or more than one. For each person, cut a 40 cm (16-inch) square of parchment paper and crease it down the middle.
     fr: Préchauffez le four à 200 °C (400 °F), avec une ou plusieurs grandes plaques à l'intérieur. Découpez pour chaque convive un carré de papier cuisson de 40 cm (16 po) de côté et marquez un pli au milieu.
-    es: Calienta el horno a 200 °C (400 °F) con una bandeja grande dentro, o varias. Corta por persona un cuadrado de papel de horno de 40 cm (16 pulgadas) de lado y marca un pliegue en el centro.
+    es: Calienta el horno a 200 °C (400 °F) con una bandeja grande dentro, o varias. Para cada persona, corta un cuadrado de papel de horno de 40 cm (16 pulgadas) de lado y marca un pliegue en el centro.
   - uses: [fennel-bulb, zucchini, olive-oil, salt 1/2]
     en: Toss the fennel and zucchini with the oil and half the salt; they must be paper-thin to cook in time. Make a bed of them beside each crease.
     fr: Mélangez le fenouil et les courgettes avec l'huile et la moitié du sel ; les légumes doivent être émincés très finement pour cuire à temps. Faites-en un lit le long de chaque pli.

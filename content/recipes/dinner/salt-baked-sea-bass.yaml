@@ -47,11 +47,11 @@ steps:
     es: Trabaja con las manos la sal, las claras y el agua, hasta que la mezcla se compacte como arena mojada.
   - en: Pat a finger-thick bed of it onto a large lined rimmed baking sheet, one for each fish. Lay the fish on top and bury it, sealing every crack; the tail may stick out. Poke a hole for a thermometer just behind the head.
     fr: Tassez-en un lit épais d'un doigt sur une grande plaque à rebords tapissée de papier cuisson, une par poisson. Posez le poisson dessus et recouvrez-le du reste du mélange sans laisser de fissure ; la queue peut dépasser. Percez un trou pour le thermomètre derrière la tête.
-    es: Forma una cama de sal de un dedo de grosor en una bandeja grande con papel de horno, una por pieza. Coloca encima el pescado y cúbrelo con el resto sin dejar grietas; la cola puede asomar. Haz un agujero para el termómetro detrás de la cabeza.
+    es: Forma una cama de sal de un dedo de grosor en una bandeja grande con papel de horno (una bandeja por lubina). Coloca encima el pescado y cúbrelo con el resto de la sal, sin dejar grietas; la cola puede asomar. Haz un agujero para el termómetro detrás de la cabeza.
   - timers: [{en: Fish, fr: Poisson, es: Lubina}, {en: Resting fish, fr: Repos du poisson, es: Reposo de la lubina}]
     en: Bake for 30–35 minutes, until the crust is hard and the flesh reads 57 °C (135 °F). Leave it sealed out of the oven for 10 minutes, to rise to 63 °C (145 °F).
     fr: Enfournez 30 à 35 minutes, jusqu'à ce que la croûte soit dure et la chair à 57 °C (135 °F). Laissez reposer 10 minutes hors du four, sans casser la croûte, pour que la chair atteigne 63 °C (145 °F).
-    es: Hornea de 30 a 35 minutos, hasta que la costra esté dura y la carne marque 57 °C (135 °F). Deja reposar la lubina 10 minutos fuera del horno, sin romper la costra, para que suba a 63 °C (145 °F).
+    es: Hornea de 30 a 35 minutos, hasta que la costra esté dura y la carne alcance 57 °C (135 °F). Deja reposar la lubina 10 minutos fuera del horno, sin romper la costra, para que suba a 63 °C (145 °F).
   - uses: [orange, fennel-bulb, mint]
     en: While it bakes, cut the peel and pith from the oranges and slice out the segments over a bowl. Toss them and their juice with the fennel and mint.
     fr: Pendant la cuisson, pelez les oranges à vif et levez les suprêmes au-dessus d'un saladier. Mélangez-les, avec leur jus, au fenouil et à la menthe.

@@ -51,7 +51,7 @@ steps:
     timers: [{en: Sofrito, fr: Tomates, es: Sofrito}]
     en: Over medium heat, stir in the garlic, then the paprika, and add the tomatoes before it can scorch. Cook for 6 minutes, until dark and thick.
     fr: À feu moyen, ajoutez l'ail, puis le paprika, en remuant, et versez aussitôt les tomates pour que l'épice ne brûle pas. Laissez réduire 6 minutes, jusqu'à obtenir une pâte sombre.
-    es: A fuego medio, añade el ajo, luego el pimentón y enseguida el tomate, antes de que el pimentón se queme. Sofríe 6 minutos, hasta que el sofrito esté oscuro y espeso.
+    es: A fuego medio, añade el ajo, luego el pimentón y enseguida el tomate, antes de que el pimentón se queme. Cocina 6 minutos, hasta que el sofrito esté oscuro y espeso.
   - uses: [short-grain-rice, salt]
     timers: [{en: 'Rice, turn heat down', fr: 'Riz, baisser le feu', es: 'Arroz, bajar el fuego'}]
     en: Stir in the rice to coat it. Strain in the stock, add the salt and level the rice, then stir no more. Boil over high heat for 8 minutes, turning the pan, until the grains show.

@@ -38,7 +38,7 @@ steps:
   - timers: [{en: "Chicken, add broccoli", fr: "Poulet, ajouter le brocoli", es: "Pollo, añadir el brócoli"}]
     en: Spread in a single layer on a large sheet pan, or more than one, with the chicken skin side up. Roast for 25 minutes, until starting to brown.
     fr: Étalez le tout en une seule couche sur une ou plusieurs grandes plaques, la peau du poulet vers le haut. Enfournez 25 minutes, jusqu'à ce que le poulet commence à dorer.
-    es: Extiende todo en una sola capa en una bandeja grande, o en varias, con la piel del pollo hacia arriba. Asa 25 minutos, hasta que empiece a dorarse.
+    es: Extiéndelo todo en una sola capa en una bandeja grande, o en varias, con la piel del pollo hacia arriba. Asa 25 minutos, hasta que empiece a dorarse.
   - uses: [broccoli, olive-oil 1/3]
     timers: [{en: Chicken and broccoli, fr: Poulet et brocoli, es: Pollo y brócoli}]
     en: Toss the broccoli with the remaining oil and tuck it into the gaps. Swap the pans if there are several. Roast for 15 minutes, until the potatoes are tender and the chicken reaches 74 °C (165 °F).

@@ -55,7 +55,7 @@ steps:
     timers: [{en: Shiro, fr: Shiro, es: Shiro}]
     en: Whisk the water and salt gradually into the flour, pour into the pot and stir until it boils. Simmer on low, lid ajar, for 12 minutes, stirring often, until it has no raw taste and falls thickly from the spoon.
     fr: Au fouet, délayez peu à peu la farine avec l'eau et le sel, versez dans la cocotte et remuez jusqu'à ébullition. Laissez mijoter 12 minutes à feu doux, couvercle entrouvert, en remuant souvent, jusqu'à ce que le goût de cru disparaisse et que le shiro nappe la cuillère.
-    es: Deslíe poco a poco la harina con el agua y la sal, vierte la mezcla en la cazuela y remueve hasta que hierva. Cuece 12 minutos a fuego suave, medio tapado y removiendo a menudo, hasta que espese y no sepa a crudo.
+    es: Deslíe poco a poco la harina con el agua y la sal, vierte la mezcla en la cazuela y remueve hasta que hierva. Cuece 12 minutos a fuego suave, a medio tapar y removiendo a menudo, hasta que espese y no sepa a crudo.
   - uses: [jalapeno, pita]
     en: Push the jalapeños into the stew and serve it still bubbling, with warm pita for scooping, or injera if you can find it.
     fr: Plantez les piments dans le shiro et servez-le tout bouillonnant, avec les pains pita tièdes ou, si vous en trouvez, de l'injera.

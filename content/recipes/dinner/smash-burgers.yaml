@@ -51,7 +51,7 @@ steps:
   - uses: [ground-beef, vegetable-oil]
     en: Gather the beef, ideally a fatty grind, into loose balls, two for each bun. Rub the pan with the oil. When it smokes, add a few balls and crush them very thin with a stiff spatula, through a square of parchment.
     fr: Sans tasser, façonnez le bœuf, de préférence assez gras, en boules, à raison de deux par pain. Graissez la poêle avec l'huile. Quand l'huile fume, déposez quelques boules et aplatissez-les au maximum à la spatule, sous un carré de papier cuisson.
-    es: Haz con la carne, mejor si tiene grasa, bolas poco apretadas, dos por cada pan. Unta la sartén con el aceite. Cuando humee, pon unas pocas bolas, cúbrelas con un trozo de papel de horno y aplástalas con una espátula rígida hasta dejarlas muy finas.
+    es: Divide la carne, mejor si tiene bastante grasa, en bolas poco apretadas, dos por cada pan. Unta la sartén con el aceite. Cuando humee, pon unas pocas bolas, cúbrelas con un trozo de papel de horno y aplástalas con una espátula rígida hasta dejarlas muy finas.
   - uses: [salt]
     timers: [{en: Patties, fr: Steaks, es: Carne}]
     en: Peel off the paper, season with the salt and leave alone for 2 minutes, until the edges are lacy and dark brown.

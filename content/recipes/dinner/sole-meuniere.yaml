@@ -45,7 +45,7 @@ steps:
     timers: [{en: 'Sole, first side', fr: 'Sole, première face', es: 'Lenguado, primera cara'}, {en: 'Sole, second side', fr: 'Sole, seconde face', es: 'Lenguado, segunda cara'}]
     en: Fry the fish in batches in a large nonstick pan over medium-high heat, sharing the oil and a quarter of the butter among them. Cook for 2 minutes, until golden, then turn for 1 minute, until opaque. Move to warm plates.
     fr: Cuisez les filets en plusieurs fois, à feu assez vif, dans une grande poêle antiadhésive, en répartissant l'huile et un quart du beurre entre les tournées. Faites-les dorer 2 minutes, puis 1 minute sur l'autre face, jusqu'à ce qu'ils soient opaques. Gardez au chaud.
-    es: Fríe los filetes por tandas a fuego medio-alto en una sartén antiadherente grande, repartiendo entre ellas el aceite y una cuarta parte de la mantequilla. Dóralos 2 minutos por una cara y 1 minuto por la otra, hasta que estén opacos. Pásalos a platos calientes.
+    es: Fríe los filetes por tandas a fuego medio-alto en una sartén antiadherente grande, repartiendo entre las tandas el aceite y una cuarta parte de la mantequilla. Dóralos 2 minutos por una cara y 1 minuto por la otra, hasta que estén opacos. Pásalos a platos calientes.
   - uses: [butter 3/4]
     timers: [{en: Brown butter, fr: Beurre noisette, es: Mantequilla}]
     en: Wipe out the pan and cook the rest of the butter over medium heat for 2–3 minutes, until it falls quiet and turns the color of hazelnuts.

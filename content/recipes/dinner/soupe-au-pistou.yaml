@@ -63,7 +63,7 @@ steps:
   - uses: [tomato, garlic-clove, salt 1/4, basil, olive-oil 3/4]
     en: Meanwhile, halve the tomatoes and grate their flesh. Pound the garlic with the remaining salt, then with the basil, to a paste. Work in the rest of the oil and the tomato pulp.
     fr: Pendant ce temps, coupez les tomates en deux et râpez leur chair. Pilez l'ail avec le reste du sel, puis avec le basilic, jusqu'à obtenir une pommade. Incorporez le reste de l'huile et la pulpe de tomate pour terminer le pistou.
-    es: Mientras, parte los tomates y ralla la pulpa. Maja el ajo con la sal restante y luego con la albahaca, hasta obtener una pasta. Liga este pistou con el resto del aceite y el tomate.
+    es: Mientras, parte los tomates por la mitad y ralla la pulpa. Maja el ajo con la sal restante y luego con la albahaca, hasta obtener una pasta. Liga este pistou con el resto del aceite y el tomate.
   - uses: [black-pepper, country-bread]
     en: Take the pot off the heat, since pistou must never boil. Stir in half of it, season with pepper and pass the rest at the table. Serve with bread.
     fr: Retirez la marmite du feu, car le pistou ne doit jamais bouillir. Incorporez-en la moitié à la soupe, poivrez et présentez le reste à table. Accompagnez de pain.

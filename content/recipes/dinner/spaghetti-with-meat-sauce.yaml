@@ -43,7 +43,7 @@ steps:
     timers: [{en: Sauce, fr: Sauce, es: Salsa}]
     en: Stir in the garlic, tomato paste and oregano until fragrant. Add the passata and some salt and simmer, half covered, for 13 minutes, until thick.
     fr: Ajoutez l'ail, le concentré de tomate et l'origan et remuez jusqu'à ce qu'ils embaument. Versez le coulis, salez et laissez mijoter 13 minutes à demi couvert, jusqu'à ce que la sauce épaississe.
-    es: Rehoga el ajo, el concentrado de tomate y el orégano hasta que suelten su aroma. Añade el tomate triturado y sal y cuece 13 minutos a fuego suave, medio tapado, hasta que la salsa espese.
+    es: Rehoga el ajo, el concentrado de tomate y el orégano hasta que suelten su aroma. Añade el tomate triturado y algo de sal, y cuece 13 minutos a fuego suave, a medio tapar, hasta que la salsa espese.
   - uses: [spaghetti, salt]
     timers: [{en: Spaghetti, fr: Spaghettis, es: Espaguetis}]
     en: Meanwhile, salt the boiling water and cook the spaghetti for 9 minutes, until al dente. Save a ladleful of the water and drain.

@@ -39,7 +39,7 @@ steps:
     timers: [{en: Green beans, fr: Haricots verts, es: Judías}]
     en: Put the beans, water and half the salt in a covered pan over high heat. Once boiling, cook for 7 minutes, until tender, adding water if the pan dries, then drain and keep covered. Start the beef meanwhile.
     fr: Mettez les haricots, l'eau et la moitié du sel dans une casserole couverte, à feu vif. Comptez 7 minutes d'ébullition, en rajoutant de l'eau s'il en manque, jusqu'à ce que les haricots soient tendres, puis égouttez-les et gardez-les à couvert. Occupez-vous de la viande pendant ce temps.
-    es: Pon las judías, el agua y la mitad de la sal en un cazo tapado, a fuego fuerte. Cuando hierva, cuece 7 minutos, añadiendo más agua si se evapora, hasta que estén tiernas, escúrrelas y déjalas tapadas. Mientras, empieza con la carne.
+    es: Pon las judías, el agua y la mitad de la sal en un cazo tapado, a fuego fuerte. Cuando hierva, cuece las judías 7 minutos, hasta que estén tiernas; añade más agua si se evapora. Escúrrelas y déjalas tapadas. Mientras, empieza con la carne.
   - uses: [ground-beef, salt 1/2, black-pepper, vegetable-oil]
     timers: [{en: Patties, fr: Steaks, es: Filetes}]
     en: Shape the beef into finger-thick ovals and season with pepper and the remaining salt. Sear in the oil in a {pan} skillet over medium-high heat for 8 minutes, turning halfway, until crusty and at 71 °C (160 °F). Move to plates.

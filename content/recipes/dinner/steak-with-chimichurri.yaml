@@ -40,7 +40,7 @@ steps:
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Heat the oven to 220 °C (425 °F). Toss the potatoes with most of the vegetable oil and a little of the salt. Roast cut side down in a single layer on a baking sheet, or more than one, for 35 minutes, until crisp beneath and soft within.
     fr: Préchauffez le four à 220 °C (425 °F). Enrobez les pommes de terre de la plus grande partie de l'huile neutre et d'une partie du sel. Étalez-les, face coupée dessous, sur une ou plusieurs plaques et enfournez 35 minutes, jusqu'à ce qu'elles soient croustillantes et tendres à cœur.
-    es: Calienta el horno a 220 °C (425 °F). Mezcla las patatas con la mayor parte del aceite de girasol y un poco de sal. Ásalas 35 minutos en una sola capa, en una o varias bandejas, con el corte hacia abajo, hasta que estén crujientes por fuera y tiernas por dentro.
+    es: Calienta el horno a 220 °C (425 °F). Mezcla las patatas con la mayor parte del aceite de girasol y un poco de sal. Ásalas 35 minutos en una sola capa, en una o varias bandejas, con el corte hacia abajo, hasta que estén crujientes por debajo y tiernas por dentro.
   - uses: [garlic-clove, dried-oregano, chili-flakes, red-wine-vinegar, salt 1/4]
     timers: [{en: Chimichurri, fr: Chimichurri, es: Chimichurri}]
     en: Meanwhile, stir the garlic, oregano and chili flakes into the vinegar with a little more salt. Leave for 10 minutes, until the oregano swells and the garlic mellows.
@@ -49,12 +49,12 @@ steps:
   - uses: [parsley, olive-oil]
     en: Stir in the parsley and olive oil with a spoon; the sauce should be loose and flecked, not a purée.
     fr: Incorporez le persil et l'huile d'olive à la cuillère ; la sauce doit rester fluide et les herbes bien visibles, sans former une purée.
-    es: Añade el perejil y el aceite de oliva y mezcla con cuchara; la salsa debe quedar suelta, no triturada.
+    es: Añade el perejil y el aceite de oliva y mezcla con cuchara; la salsa debe quedar fluida y con trocitos, no hecha un puré.
   - uses: [sirloin, salt 1/2, vegetable-oil 1/3]
     timers: [{en: 'Steaks, first side', fr: 'Steaks, première face', es: 'Carne, primera cara'}]
     en: Once the potatoes are browning, dry the sirloin, cut it into thumb-thick steaks and rub them with the remaining salt and vegetable oil. Heat a heavy {pan} pan over high heat until it just smokes. Sear without moving for 3 minutes, until darkly crusted.
     fr: Quand les pommes de terre dorent, épongez le faux-filet, taillez-le en steaks épais comme le pouce et frottez-les du reste du sel et de l'huile neutre. Chauffez une poêle épaisse de {pan} à feu vif jusqu'à ce qu'elle fume. Saisissez la viande 3 minutes sans y toucher, pour former une croûte brune.
-    es: Cuando las patatas empiecen a dorarse, seca el lomo, córtalo en filetes gruesos como el pulgar y úntalos con el resto de la sal y del aceite de girasol. Calienta una sartén gruesa de {pan} a fuego fuerte hasta que humee. Marca la carne 3 minutos sin moverla, hasta que forme una costra oscura.
+    es: Cuando las patatas empiecen a dorarse, seca el lomo, córtalo en filetes gruesos como el pulgar y frótalos con el resto de la sal y del aceite de girasol. Calienta una sartén gruesa de {pan} a fuego fuerte hasta que humee. Marca la carne 3 minutos sin moverla, hasta que forme una costra oscura.
   - timers: [{en: 'Steaks, second side', fr: 'Steaks, seconde face', es: 'Carne, segunda cara'}]
     en: Turn and cook for 2–4 minutes, to 54 °C (130 °F) for medium-rare or 63 °C (145 °F) for anyone vulnerable. Hold the fat edge against the pan to brown it.
     fr: Retournez les steaks et faites-les cuire 2 à 4 minutes, jusqu'à 54 °C (130 °F) pour une viande saignante ou 63 °C (145 °F) pour les personnes fragiles. Tenez-les sur la tranche pour dorer la bordure de gras.

@@ -40,7 +40,7 @@ steps:
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Heat the oven to 200 °C (400 °F). Slice the potatoes, ideally waxy ones, as thick as a finger. Simmer in salted water for 10 minutes, until barely tender, and drain.
     fr: Préchauffez le four à 200 °C (400 °F). Coupez les pommes de terre, à chair ferme de préférence, en rondelles épaisses d'un doigt. Cuisez-les 10 minutes à l'eau frémissante salée, jusqu'à ce qu'elles soient à peine tendres, et égouttez.
-    es: Calienta el horno a 200 °C (400 °F). Corta las patatas, mejor de carne firme, en rodajas de un dedo de grosor. Cuécelas 10 minutos en agua con sal, hasta que estén apenas tiernas, y escúrrelas.
+    es: Calienta el horno a 200 °C (400 °F). Corta las patatas, mejor de carne firme, en rodajas de un dedo de grosor. Cuécelas 10 minutos en agua con sal, hasta que estén casi tiernas, y escúrrelas.
   - uses: [lardons, onion]
     timers: [{en: Bacon, fr: Lardons, es: Beicon}, {en: Onions, fr: Oignons, es: Cebollas}]
     en: Meanwhile, fry the bacon in a large dry pan over medium heat for 4 minutes, until the fat runs. Add the onions and cook for 8 minutes, until soft and golden.
@@ -54,7 +54,7 @@ steps:
   - uses: [garlic-clove, heavy-cream, black-pepper, reblochon]
     en: Rub a {pan} baking dish with the garlic and fill with the potatoes. Add the cream and some pepper. Split the Reblochon (or a ripe Brie or Taleggio) through its thickness, cut it into wedges and lay them on top, rind up.
     fr: Frottez d'ail un plat de {pan} et versez-y les pommes de terre. Ajoutez la crème et du poivre. Fendez le reblochon (à défaut, un brie bien fait ou un taleggio) dans l'épaisseur, recoupez-le en quartiers et posez-les sur les pommes de terre, croûte vers le haut.
-    es: Frota con el ajo una fuente de {pan} y llénala con las patatas. Añade la nata y pimienta. Abre el reblochon (o un brie o un taleggio maduros) en horizontal, córtalo en cuñas y ponlas encima con la corteza hacia arriba.
+    es: Frota con el ajo una fuente de {pan} y llénala con las patatas. Añade la nata y un poco de pimienta. Abre el reblochon (o un brie o un taleggio maduros) en horizontal, córtalo en cuñas y ponlas encima con la corteza hacia arriba.
   - uses: [salad-leaves]
     timers: [{en: Tartiflette, fr: Tartiflette, es: Tartiflette}]
     en: Bake for 25 minutes, until the cheese has melted down through the potatoes and the rind is crisp. Serve very hot with salad leaves.

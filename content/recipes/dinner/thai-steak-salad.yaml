@@ -39,7 +39,7 @@ steps:
     timers: [{en: Steak, fr: Bœuf, es: Carne}, {en: 'Steak, resting', fr: Repos du bœuf, es: Reposo de la carne}]
     en: Heat the oil in a {pan} skillet over high heat. Sear the steak for 6 minutes, turning halfway, until well browned and 54 °C (130 °F) inside for medium-rare, or longer, to 63 °C (145 °F), for anyone vulnerable. Rest it for 5 minutes while you make the salad.
     fr: Chauffez l'huile à feu vif dans une poêle de {pan}. Saisissez la viande 6 minutes en la retournant à mi-cuisson, jusqu'à 54 °C (130 °F) à cœur pour une viande saignante, ou 63 °C (145 °F) pour les personnes fragiles. Laissez-la reposer 5 minutes en préparant la salade.
-    es: Calienta el aceite a fuego fuerte en una sartén de {pan}. Marca la carne 6 minutos, dándole la vuelta a media cocción, hasta que se dore y alcance 54 °C (130 °F) si la quieres poco hecha, o más tiempo, hasta 63 °C (145 °F), para personas vulnerables. Déjala reposar 5 minutos y prepara la ensalada.
+    es: Calienta el aceite a fuego fuerte en una sartén de {pan}. Marca la carne 6 minutos, girándola a media cocción, hasta que se dore y el centro alcance 54 °C (130 °F) si la quieres poco hecha, o sigue hasta 63 °C (145 °F) para personas vulnerables. Déjala reposar 5 minutos mientras haces la ensalada.
   - uses: [lime-juice, fish-sauce, brown-sugar, chili-flakes]
     en: Stir the lime juice, fish sauce, sugar and chili flakes in a large bowl until the sugar dissolves.
     fr: Dans un saladier, mélangez le jus de citron vert, le nuoc-mâm, la cassonade et le piment jusqu'à ce que le sucre soit dissous.

@@ -38,7 +38,7 @@ ingredients:
   - {item: panko, amount: 40 g}
 steps:
   - uses: [egg-noodles, salt]
-    timers: [{en: Noodles, fr: Nouilles, es: Pasta}]
+    timers: [{en: Noodles, fr: Nouilles, es: Fideos}]
     en: Heat the oven to 200 °C (400 °F). Boil the noodles in salted water for 4 minutes, until still firm, and drain.
     fr: Préchauffez le four à 200 °C (400 °F). Cuisez les nouilles 4 minutes à l'eau bouillante salée, en les gardant fermes, et égouttez.
     es: Calienta el horno a 200 °C (400 °F). Cuece los fideos 4 minutos en agua con sal, de modo que queden algo duros, y escúrrelos.

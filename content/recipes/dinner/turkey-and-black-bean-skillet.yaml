@@ -44,8 +44,8 @@ steps:
     timers: [{en: Beans, fr: Haricots, es: Frijoles}]
     en: Stir in the cumin and paprika, then the tomatoes, beans and corn. Simmer over medium heat for 7 minutes, until thick and the turkey is at 74 °C (165 °F).
     fr: Incorporez le cumin et le paprika, puis les tomates, les haricots et le maïs. Laissez épaissir 7 minutes à feu moyen ; la dinde doit atteindre 74 °C (165 °F).
-    es: Añade el comino y el pimentón, y luego el tomate, los frijoles y el maíz. Cuece 7 minutos a fuego medio, hasta que la salsa espese y el pavo alcance 74 °C (165 °F).
+    es: Añade el comino y el pimentón, y luego el tomate, los frijoles (alubias negras) y el maíz. Cuece 7 minutos a fuego medio, hasta que la salsa espese y el pavo alcance 74 °C (165 °F).
   - uses: [avocado, lime, tortilla-chips]
     en: Top with the avocado and serve with the lime and tortilla chips.
     fr: Garnissez d'avocat et servez avec le citron vert et les chips de maïs.
-    es: Reparte el aguacate por encima y sirve con la lima y los totopos.
+    es: Reparte el aguacate por encima y sirve con la lima y los totopos (nachos).

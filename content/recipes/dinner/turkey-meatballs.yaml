@@ -50,7 +50,7 @@ steps:
     timers: [{en: Meatballs in sauce, fr: Boulettes en sauce, es: Albóndigas en salsa}]
     en: Add the garlic and, once fragrant, the passata and another third of the salt. Simmer over medium-low heat, half covered, for 15 minutes, until the meatballs reach 74 °C (165 °F).
     fr: Ajoutez l'ail et, dès qu'il embaume, le coulis et un autre tiers du sel. Laissez mijoter 15 minutes à feu assez doux, à demi couvert, jusqu'à ce que les boulettes atteignent 74 °C (165 °F) à cœur.
-    es: Rehoga el ajo un momento y añade el tomate y otro tercio de la sal. Cuece 15 minutos a fuego medio-bajo, medio tapado, hasta que las albóndigas alcancen 74 °C (165 °F).
+    es: Rehoga el ajo un momento y añade el tomate y otro tercio de la sal. Tapa a medias y cuece 15 minutos a fuego medio-bajo, hasta que las albóndigas alcancen 74 °C (165 °F).
   - uses: [orzo, salt 1/3, basil]
     timers: [{en: Orzo, fr: Orzo, es: Orzo}]
     en: Meanwhile, boil the orzo with the remaining salt for 9 minutes, until tender, and drain. Serve topped with the meatballs, sauce and basil.

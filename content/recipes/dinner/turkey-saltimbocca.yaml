@@ -44,7 +44,7 @@ steps:
     timers: [{en: Turkey, fr: Dinde, es: Pavo}]
     en: Heat the oil in a {pan} skillet over medium-high heat. Starting ham side down, fry for 6 minutes, turning halfway, until golden and at 74 °C (165 °F). Move to plates.
     fr: Chauffez l'huile à feu assez vif dans une poêle de {pan}. Faites dorer les escalopes 6 minutes, côté jambon d'abord, en les retournant à mi-cuisson, jusqu'à 74 °C (165 °F) à cœur. Réservez.
-    es: Calienta el aceite a fuego medio-alto en una sartén de {pan}. Dora los filetes 6 minutos, primero por el lado del jamón y dándoles la vuelta a media cocción, hasta que alcancen 74 °C (165 °F). Pásalos a los platos.
+    es: Calienta el aceite a fuego medio-alto en una sartén de {pan}. Dora los filetes 6 minutos, empezando por el lado del jamón y dándoles la vuelta a media cocción, hasta que alcancen 74 °C (165 °F). Pásalos a los platos.
   - uses: [chicken-stock, white-beans, spinach, lemon-juice, salt]
     timers: [{en: Beans, fr: Haricots, es: Alubias}]
     en: Add the stock and beans to the pan and simmer for 3 minutes, until creamy. Wilt in the spinach, season with the lemon juice and salt, and spoon beside the turkey.

@@ -1,5 +1,5 @@
 title: {en: West African peanut stew, fr: Mafé de légumes, es: Mafé de verduras con cacahuete}
-short: {en: Peanut stew, fr: Mafé de légumes, es: Guiso de cacahuete}
+short: {en: Peanut stew, fr: Mafé de légumes, es: Mafé de verduras}
 description:
   en: Sweet potato and greens in a thick, hot sauce of peanut, tomato and ginger.
   fr: Patate douce et chou dans une sauce épaisse et pimentée à l'arachide.

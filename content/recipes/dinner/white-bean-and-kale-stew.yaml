@@ -57,7 +57,7 @@ steps:
     timers: [{en: Kale, fr: Chou kale, es: Col kale}]
     en: Strip the kale from its ribs and tear it into the pan. Cover and cook for 6 minutes, until tender to chew.
     fr: Ôtez les côtes du chou kale et ajoutez les feuilles déchirées en morceaux. Couvrez et laissez cuire 6 minutes, jusqu'à ce qu'elles soient tendres.
-    es: Quita los nervios a la col y trocéala sobre la sartén. Tapa y cuece 6 minutos, hasta que esté tierna.
+    es: Quita los nervios a la col, trocéala con las manos y échala a la sartén. Tapa y cuece 6 minutos, hasta que esté tierna.
   - uses: [lemon-juice, black-pepper, country-bread]
     en: Pull out the rosemary and sharpen with the lemon juice and pepper. Ladle into shallow bowls. Serve with bread.
     fr: Retirez le romarin et relevez avec le jus de citron et du poivre. Servez dans des assiettes creuses, avec du pain.

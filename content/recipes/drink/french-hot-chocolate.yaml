@@ -38,7 +38,7 @@ steps:
     timers: [{en: Chocolate, fr: Chocolat, es: Chocolate}]
     en: Off the heat, whisk in the chocolate until melted. Return to low heat and whisk for 3 minutes at the barest simmer, until it coats a spoon.
     fr: Hors du feu, faites-y fondre le chocolat en fouettant. Remettez à feu doux et fouettez 3 minutes à tout petits frémissements, jusqu'à ce que le chocolat nappe la cuillère.
-    es: Fuera del fuego, añade el chocolate y bate hasta fundirlo. Vuelve a poner el cazo a fuego bajo y remueve 3 minutos sin que llegue a borbotear, hasta que el chocolate nape la cuchara.
+    es: Fuera del fuego, añade el chocolate y bate hasta fundirlo. Vuelve a poner el cazo a fuego bajo y bate 3 minutos, con un hervor muy suave, hasta que el chocolate nape la cuchara.
   - en: Pour into small warmed cups and float a spoonful of the whipped cream on each.
     fr: Versez dans de petites tasses chaudes et déposez sur chacune un peu de crème fouettée.
     es: Sirve en tacitas calientes y corona cada una con un poco de nata semimontada.

@@ -37,7 +37,7 @@ steps:
     es: Escúrrelas y enjuágalas. Tritúralas con el agua indicada, los dátiles y la sal 2 minutos a máxima potencia, hasta obtener un líquido blanco y espumoso. Hazlo por tandas si no cabe todo.
   - en: Pour into a fine cloth set over a bowl. Gather the corners and wring until the pulp is dry and crumbly; it is good in oatmeal or cakes.
     fr: Versez dans une étamine posée sur un saladier. Rassemblez les coins et tordez jusqu'à ce que la pulpe soit sèche ; elle servira dans un porridge ou un gâteau.
-    es: Viértelo en un paño fino colocado sobre un bol. Junta las puntas y retuerce el paño hasta que la pulpa quede seca; te servirá para gachas o bizcochos.
+    es: Vierte el líquido en un paño fino colocado sobre un bol. Junta las puntas y retuerce el paño hasta que la pulpa quede seca; te servirá para gachas o bizcochos.
   - uses: [vanilla]
     timers: [{en: Almond milk, fr: Lait d'amande, es: Leche de almendras}]
     en: Add the vanilla, bottle and refrigerate for 1 hour, until cold. Shake before pouring, as it separates, and drink it within a couple of days.

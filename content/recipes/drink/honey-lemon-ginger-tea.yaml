@@ -1,5 +1,5 @@
 title: {en: Honey lemon ginger tea, fr: Infusion de gingembre au citron et au miel, es: Infusión de jengibre con limón y miel}
-short: {en: Ginger tea, fr: Tisane au gingembre, es: Té de jengibre}
+short: {en: Ginger tea, fr: Tisane au gingembre, es: Infusión de jengibre}
 description:
   en: A steaming, peppery mug that is kind to a scratchy throat.
   fr: Une tasse fumante et piquante qui adoucit la gorge.

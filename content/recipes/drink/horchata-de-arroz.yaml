@@ -41,12 +41,12 @@ steps:
     es: Tritura todo, con el agua del remojo, 3 minutos a máxima potencia, hasta que el arroz quede fino como arena. Hazlo por tandas si no cabe.
   - en: Strain through a fine cloth into a large pitcher, or more than one, twisting to get out all the liquid. If it still feels chalky, strain again.
     fr: Filtrez dans un ou plusieurs grands pichets à travers une étamine, en la tordant bien. Si la boisson reste farineuse, filtrez de nouveau.
-    es: Cuela la horchata sobre una o varias jarras grandes con un paño fino, retorciéndolo bien. Si aún queda arenosa, cuélala otra vez.
+    es: Cuela la horchata con un paño fino sobre una o varias jarras grandes y retuércelo para sacar todo el líquido. Si la horchata aún queda arenosa, cuélala otra vez.
   - uses: [evaporated-milk, condensed-milk, vanilla]
     timers: [{en: Horchata, fr: Horchata, es: Horchata}]
     en: Whisk in the evaporated milk, condensed milk and vanilla. Refrigerate for 1 hour, until very cold.
     fr: Incorporez au fouet le lait concentré non sucré, le lait concentré sucré et la vanille. Placez 1 heure au réfrigérateur, pour que l'horchata soit très froide.
-    es: Añade la leche evaporada, la leche condensada y la vainilla, y bate. Refrigera 1 hora, hasta que esté muy fría.
+    es: Añade la leche evaporada, la leche condensada y la vainilla, y bate. Refrigera 1 hora, hasta que la horchata esté muy fría.
   - uses: [ice-cube, cinnamon]
     en: Stir up from the bottom, pour over ice and dust with ground cinnamon. Keep it cold and finish it by the next day.
     fr: Remuez bien, versez sur des glaçons et poudrez de cannelle. Gardez l'horchata au frais et buvez-la le lendemain au plus tard.

@@ -34,7 +34,7 @@ steps:
   - uses: [lemon, honey]
     en: Meanwhile, pare the zest from the lemons into a heatproof bowl and add the honey. Squeeze the juice and keep it cold.
     fr: Pendant ce temps, prélevez le zeste des citrons en rubans et mettez-le avec le miel dans un saladier résistant à la chaleur. Pressez les fruits et gardez le jus au frais.
-    es: Mientras, corta la piel de los limones en tiras finas, ponlas en un bol resistente al calor y añade la miel. Exprime los limones y guarda el zumo en la nevera.
+    es: Mientras, saca tiras finas de la piel de los limones, sin la parte blanca, ponlas en un bol resistente al calor y añade la miel. Exprime los limones y guarda el zumo en la nevera.
   - timers: [{en: Barley water cooling, fr: Eau d'orge au frais, es: Enfriado del agua de cebada}]
     en: Strain the hot liquid over the zest and stir; save the grains for a soup. Stand the bowl in cold water for 25 minutes, until cool.
     fr: Filtrez le liquide chaud sur les zestes et remuez ; gardez les grains pour une soupe. Posez le saladier dans de l'eau froide et laissez refroidir 25 minutes.

@@ -38,7 +38,7 @@ steps:
     timers: [{en: Cider, fr: Jus épicé, es: Zumo especiado}]
     en: Heat the apple juice with the zest, cinnamon, star anise and ginger until about to simmer. Cover and keep over the lowest heat for 30 minutes, without boiling, until it tastes clearly of spice.
     fr: Chauffez le jus de pomme avec les zestes, la cannelle, la badiane et le gingembre jusqu'à la limite du frémissement. Couvrez et laissez infuser 30 minutes à feu très doux, sans faire bouillir, jusqu'à ce que le jus soit bien parfumé.
-    es: Calienta el zumo de manzana con las pieles, la canela, el anís estrellado y el jengibre hasta que esté a punto de hervir. Tapa y déjalo 30 minutos a fuego mínimo, sin que hierva, hasta que sepa bien a especias.
+    es: Calienta el zumo de manzana con las pieles, la canela, el anís estrellado y el jengibre hasta que esté a punto de hervir. Tapa y déjalo 30 minutos a fuego mínimo, sin que hierva, hasta que sepa claramente a especias.
   - uses: [apple, lemon-juice]
     timers: [{en: Apple, fr: Pomme, es: Manzana}]
     en: Scoop out the spices and zest. Add the apple and the orange and lemon juices, and heat for 5 minutes, until the slices bend. Ladle into mugs with some apple in each.

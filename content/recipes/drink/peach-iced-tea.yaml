@@ -42,7 +42,7 @@ steps:
     timers: [{en: Pitcher chilling, fr: Pichet au frais, es: Jarra en la nevera}]
     en: Blend the crushed fruit with the remaining water, in batches if need be, and pass through a fine sieve into a pitcher. Add the tea and refrigerate for 20 minutes, until cool. For a crowd, use several pitchers.
     fr: Mixez les fruits macérés avec le reste de l'eau, en plusieurs fois au besoin, et passez au tamis dans un pichet. Ajoutez le thé et laissez rafraîchir 20 minutes au réfrigérateur. Pour une grande tablée, prévoyez plusieurs pichets.
-    es: Tritura la fruta macerada con el resto del agua, por tandas si hace falta, y pásala a una jarra por un colador fino. Añade el té y refrigera 20 minutos, hasta que esté fresco. Si preparas mucha cantidad, usa varias jarras.
+    es: Tritura la fruta macerada con el resto del agua, por tandas si hace falta, y pásala a una jarra por un colador fino. Añade el té y refrigera 20 minutos, hasta que la bebida esté fresca. Si preparas mucha cantidad, usa varias jarras.
   - uses: [peach 1/4, mint, ice-cube]
     en: Fill glasses with ice, the remaining peach wedges and the mint. Stir the tea and pour it over.
     fr: Répartissez dans les verres les glaçons, le reste des pêches et la menthe. Remuez le thé et versez-le par-dessus.

@@ -51,7 +51,7 @@ steps:
     timers: [{en: Beets, fr: Betteraves, es: Remolacha}]
     en: Add the beets, tomato paste, vinegar, sugar and a big ladle of the stock. Cover and stew over low heat for 20 minutes, until tender, adding more stock if the pan dries. The vinegar keeps them red.
     fr: Ajoutez les betteraves, le concentré de tomate, le vinaigre, le sucre et une grande louche de bouillon. Couvrez et laissez étuver 20 minutes à feu doux, jusqu'à ce que les betteraves soient tendres, en rajoutant du bouillon si elles attachent. Le vinaigre fixe leur couleur.
-    es: Añade la remolacha, el concentrado de tomate, el vinagre, el azúcar y un buen cucharón de caldo. Tapa y estofa 20 minutos a fuego bajo, hasta que la remolacha esté tierna, añadiendo más caldo si se seca. El vinagre mantiene el color.
+    es: Añade la remolacha, el concentrado de tomate, el vinagre, el azúcar y un buen cucharón de caldo. Tapa y estofa 20 minutos a fuego bajo, hasta que la remolacha esté tierna, añadiendo más caldo si la sartén se queda seca. El vinagre mantiene el color.
   - uses: [vegetable-stock 7/8, potato, bay-leaf, cabbage]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Meanwhile, bring the remaining stock to a boil in a large pot. Add the potatoes, bay leaves and cabbage and simmer for 15 minutes, until the potatoes are fully soft.

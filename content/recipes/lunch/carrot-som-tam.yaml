@@ -55,4 +55,4 @@ steps:
   - uses: [peanuts, cabbage]
     en: Heap onto plates with all the dressing and scatter with the peanuts. Serve with the raw cabbage, to nibble when the heat builds.
     fr: Dressez avec toute la sauce et parsemez de cacahuètes. Servez avec le chou cru, à croquer pour apaiser le feu du piment.
-    es: Sirve con todo el aliño y los cacahuetes por encima. Acompaña con el repollo crudo, que alivia el picante.
+    es: Sirve con todo el aliño y esparce los cacahuetes por encima. Acompaña con el repollo crudo, que alivia el picante.

@@ -36,7 +36,7 @@ steps:
     timers: [{en: Eggs, fr: Œufs, es: Huevos}, {en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Lower the potatoes, a floury yellow kind, and the eggs into boiling water. After 10 minutes, move the hard eggs to cold water. Give the potatoes 8–10 minutes more, until they crumble.
     fr: Plongez les pommes de terre, jaunes et farineuses, et les œufs dans l'eau bouillante. Après 10 minutes, mettez les œufs durs dans l'eau froide. Laissez cuire les pommes de terre encore 8 à 10 minutes, jusqu'à ce qu'elles s'écrasent facilement.
-    es: Echa las patatas, amarillas y harinosas, y los huevos en agua hirviendo. A los 10 minutos, pasa los huevos duros a agua fría. Deja las patatas de 8 a 10 minutos más, hasta que se desmenucen al pincharlas.
+    es: Echa en agua hirviendo los huevos y las patatas, de una variedad amarilla y harinosa. A los 10 minutos, pasa los huevos duros a agua fría. Deja las patatas de 8 a 10 minutos más, hasta que se desmenucen al pincharlas.
   - timers: [{en: Cooling potato, fr: Repos de la purée, es: Enfriar el puré}]
     en: Drain well and press through a ricer, or mash very smooth. Spread on a tray and leave for 10 minutes, until no longer steaming.
     fr: Égouttez bien les pommes de terre et passez-les au presse-purée. Étalez sur un plateau et laissez tiédir 10 minutes, jusqu'à ce que la purée ne fume plus.

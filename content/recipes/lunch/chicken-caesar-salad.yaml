@@ -49,7 +49,7 @@ steps:
     timers: [{en: 'Chicken, first side', fr: 'Poulet, première face', es: 'Pollo, primera cara'}, {en: 'Chicken, second side', fr: 'Poulet, seconde face', es: 'Pollo, segunda cara'}]
     en: Sear the chicken in the remaining oil over medium-high heat for 4 minutes, until browned. Turn and cook for 3–4 minutes, until it reaches 74 °C (165 °F) inside. Rest it on a clean board.
     fr: Faites dorer le poulet 4 minutes à feu assez vif dans le reste d'huile. Retournez-le et poursuivez la cuisson 3 à 4 minutes, jusqu'à 74 °C (165 °F) à cœur. Laissez-le reposer sur une planche propre.
-    es: Dora el pollo 4 minutos a fuego medio-alto en el resto del aceite. Dale la vuelta y cocina de 3 a 4 minutos, hasta que alcance 74 °C (165 °F) por dentro. Déjalo reposar en una tabla limpia.
+    es: Dora el pollo 4 minutos a fuego medio-alto en el resto del aceite. Dale la vuelta y cocínalo de 3 a 4 minutos, hasta que alcance 74 °C (165 °F) por dentro. Déjalo reposar en una tabla limpia.
   - uses: [anchovy, garlic-clove, mayonnaise, lemon-juice, dijon-mustard, parmesan 1/2]
     en: Mash the anchovies and garlic to a paste in a large bowl. Whisk in the mayonnaise, lemon juice, mustard and half the Parmesan.
     fr: Écrasez les anchois et l'ail en pommade dans un saladier. Incorporez au fouet la mayonnaise, le jus de citron, la moutarde et la moitié du parmesan.

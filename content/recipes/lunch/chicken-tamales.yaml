@@ -61,7 +61,7 @@ steps:
     es: Añade la harina de maíz alternándola con casi todo el caldo, hasta obtener una masa que se pueda untar. Bate 5 minutos más, hasta que una bolita flote en agua fría.
   - en: Set a few husks aside. Spread an egg-sized scoop of masa over the wide half of each of the others and lay chicken down the middle. Fold in the sides so that the masa meets, then fold up the tip.
     fr: Réservez quelques feuilles. Sur la partie large de chacune des autres, étalez une portion de pâte grosse comme un œuf et déposez du poulet au centre. Rabattez les côtés pour enfermer la farce, puis repliez la pointe.
-    es: Aparta unas hojas. En la mitad ancha de las demás, extiende una porción de masa del tamaño de un huevo y pon pollo en el centro. Junta los lados para que la masa envuelva el relleno y dobla la punta.
+    es: Aparta unas hojas. En la mitad ancha de cada una de las demás, extiende una porción de masa del tamaño de un huevo y pon pollo en el centro. Junta los lados para que la masa envuelva el relleno y dobla la punta.
   - timers: [{en: Tamales, fr: Tamales, es: Tamales}]
     en: Stand them open end up in a steamer, or more than one, over simmering water and cover with the spare husks and a lid. Steam for 70–80 minutes, topping up the water, until a husk peels away cleanly.
     fr: Rangez les tamales debout, ouverture en haut, dans un cuit-vapeur, ou dans plusieurs, au-dessus d'une eau frémissante. Couvrez des feuilles réservées et du couvercle. Faites cuire 70 à 80 minutes en rajoutant de l'eau au besoin, jusqu'à ce que la feuille se détache sans coller à la pâte.

@@ -46,7 +46,7 @@ steps:
     timers: [{en: Onion, fr: Oignon, es: Cebolla}, {en: Flour, fr: Farine, es: Harina}]
     en: Add the butter, onion and celery and cook for 5 minutes, until soft. Sprinkle in the flour and stir for 1 minute, until it smells toasty.
     fr: Ajoutez le beurre, l'oignon et le céleri et laissez fondre 5 minutes. Saupoudrez de farine et remuez 1 minute, jusqu'à ce qu'elle sente le biscuit.
-    es: Añade la mantequilla, la cebolla y el apio y pocha 5 minutos, hasta que se ablanden. Espolvorea la harina y remueve 1 minuto, hasta que huela a tostado.
+    es: Añade la mantequilla, la cebolla y el apio y pocha 5 minutos, hasta que las verduras se ablanden. Espolvorea la harina y remueve 1 minuto, hasta que huela a tostado.
   - uses: [chicken-stock, potato, dried-thyme]
     timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Gradually pour in the stock, scraping the bottom. Add the potatoes and thyme and simmer over medium-low heat for 12 minutes, until almost tender.

@@ -1,4 +1,4 @@
-title: {en: Croque monsieur, fr: Croque-monsieur, es: Croque-monsieur}
+title: {en: Croque monsieur, fr: Croque-monsieur, es: Croque monsieur}
 short: {en: Croque monsieur, fr: Croque-monsieur, es: Croque monsieur}
 description:
   en: The café ham sandwich, under bubbling béchamel and Gruyère.
@@ -47,9 +47,9 @@ steps:
   - uses: [ham-slice, gruyere]
     en: Add the ham and half the Gruyère and close the sandwiches, butter side up. Cover the tops right to the edges with the remaining béchamel, then the rest of the cheese.
     fr: Ajoutez le jambon et la moitié du gruyère, puis refermez, côté beurré dessus. Nappez jusqu'aux bords avec la béchamel restante et couvrez du reste de fromage.
-    es: Reparte el jamón y la mitad del queso y cierra los sándwiches, con la cara untada hacia arriba. Cúbrelos hasta los bordes con la bechamel que queda y el resto del gruyer.
+    es: Reparte el jamón y la mitad del gruyer y cierra los sándwiches, con la cara untada hacia arriba. Cúbrelos hasta los bordes con la bechamel que queda y el resto del queso.
   - uses: [salad-leaves]
     timers: [{en: Croques, fr: Croque-monsieur, es: Sándwiches}]
     en: Bake in the upper part of the oven for 10–12 minutes, one sheet at a time, until bubbling and spotted brown. Serve with a green salad.
     fr: Enfournez 10 à 12 minutes sur la grille du haut, une plaque à la fois, jusqu'à ce que le dessus bouillonne et gratine. Accompagnez de mesclun.
-    es: Hornéalos en la rejilla de arriba de 10 a 12 minutos, sin meter más de una bandeja a la vez, hasta que burbujeen y se doren. Acompaña con una ensalada verde.
+    es: Hornéalos en la parte alta del horno de 10 a 12 minutos, sin meter más de una bandeja a la vez, hasta que burbujeen y se doren. Acompaña con una ensalada verde.

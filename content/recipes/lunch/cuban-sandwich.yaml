@@ -48,7 +48,7 @@ steps:
   - uses: [sandwich-roll, yellow-mustard, emmental, ham-slice, dill-pickle, butter]
     en: Split the rolls and spread with the mustard. Fill with Emmental, ham, pork, pickles and more Emmental. Close and spread the butter over the outsides.
     fr: Ouvrez les petits pains et tartinez-les de moutarde. Garnissez d'emmental, de jambon, de porc, de cornichons et encore d'emmental. Refermez et étalez le beurre à l'extérieur.
-    es: Abre los panecillos y úntalos con la mostaza. Rellena con emmental, jamón, cerdo, pepinillos y más emmental. Ciérralos y úntalos por fuera con la mantequilla.
+    es: Abre los panecillos y úntalos con la mostaza. Rellénalos con emmental, jamón, cerdo, pepinillos y más emmental. Ciérralos y úntalos por fuera con la mantequilla.
   - timers: [{en: 'Sandwiches, first side', fr: 'Sandwichs, première face', es: 'Sándwiches, primera cara'}, {en: 'Sandwiches, second side', fr: 'Sandwichs, seconde face', es: 'Sándwiches, segunda cara'}]
     en: Put them in the pan, in batches if need be, over medium-low heat and weigh down with a heavy pot. Cook for 4 minutes, until crisp, then turn and press for 3 minutes more, until the cheese oozes. Halve on the diagonal.
     fr: Mettez les sandwichs dans la poêle à feu assez doux, en plusieurs fois au besoin, et posez une cocotte lourde dessus. Laissez-les dorer 4 minutes, puis retournez-les et pressez-les encore 3 minutes, jusqu'à ce que le fromage coule. Coupez en biais.

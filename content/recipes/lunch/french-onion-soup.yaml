@@ -43,7 +43,7 @@ steps:
   - timers: [{en: Brown onions, fr: Oignons confits, es: Dorar la cebolla}]
     en: Uncover and cook for 45–50 minutes, stirring often and lowering the heat as they dry, until jammy and chestnut brown. Whenever the bottom darkens, scrape it up with a splash of water.
     fr: Découvrez et cuisez 45 à 50 minutes en remuant souvent et en baissant le feu peu à peu, jusqu'à ce que les oignons soient confits et bruns. Dès que le fond attache, déglacez d'un trait d'eau.
-    es: Destapa y cocina de 45 a 50 minutos, removiendo a menudo y bajando el fuego a medida que la cebolla se seque, hasta que esté melosa y de color castaño. Si se agarra, despégala con un chorrito de agua.
+    es: Destapa y cocina de 45 a 50 minutos, removiendo a menudo y bajando el fuego a medida que la cebolla se seque, hasta que esté melosa y de color castaño. Cada vez que el fondo se oscurezca, echa un chorrito de agua y ráspalo.
   - uses: [flour, white-wine]
     timers: [{en: Wine, fr: Vin, es: Vino}]
     en: Stir in the flour until it disappears. Pour in the wine and boil for 3 minutes, scraping the pot, until almost dry.

@@ -37,7 +37,7 @@ steps:
   - uses: [potato, olive-oil, salt 1/2]
     en: Preheat the oven to 220 °C (425 °F). Dry the potatoes, large floury ones, and halve them lengthwise. Rub with the olive oil and half the salt and lay cut side down on a lined baking sheet, or more than one.
     fr: Préchauffez le four à 220 °C (425 °F). Séchez les pommes de terre, grosses et farineuses, et fendez-les dans la longueur. Frottez-les d'huile et de la moitié du sel et posez-les, face coupée dessous, sur une plaque couverte de papier cuisson, ou sur plusieurs.
-    es: Precalienta el horno a 220 °C (425 °F). Seca las patatas, grandes y harinosas, y pártelas por la mitad a lo largo. Frótalas con el aceite y la mitad de la sal y ponlas con el corte hacia abajo en una bandeja con papel de horno, o en varias.
+    es: Precalienta el horno a 220 °C (425 °F). Seca las patatas, que deben ser grandes y harinosas, y pártelas por la mitad a lo largo. Frótalas con el aceite y la mitad de la sal y ponlas con el corte hacia abajo en una bandeja con papel de horno, o en varias.
   - timers: [{en: Potatoes, fr: Pommes de terre, es: Patatas}]
     en: Bake for 35–40 minutes, until the skins are crisp and a knife meets no resistance. If there are several sheets, swap them halfway.
     fr: Enfournez 35 à 40 minutes, jusqu'à ce que la peau croustille et que la lame d'un couteau s'enfonce sans résistance. S'il y a plusieurs plaques, intervertissez-les à mi-cuisson.
@@ -50,7 +50,7 @@ steps:
   - uses: [butter, salt 1/2, black-pepper]
     en: Turn the potatoes over and slash the golden faces. Holding each in a towel, fork the butter, remaining salt and some pepper into the flesh until fluffy.
     fr: Retournez les pommes de terre et entaillez la face dorée. En les tenant dans un torchon, écrasez la chair à la fourchette avec le beurre, le reste du sel et un peu de poivre, pour la rendre légère.
-    es: Da la vuelta a las patatas y haz unos cortes en la cara dorada. Sujetándolas con un paño, ahueca la pulpa con un tenedor y mézclala con la mantequilla, el resto de la sal y pimienta.
+    es: Da la vuelta a las patatas y haz unos cortes en la cara dorada. Sujetándolas con un paño, ahueca la pulpa con un tenedor y mézclala con la mantequilla, el resto de la sal y un poco de pimienta.
   - uses: [cheddar]
     timers: [{en: Cheese, fr: Fromage, es: Queso}]
     en: Pile on the cheddar and return to the oven for 5–7 minutes, until it bubbles down the sides.

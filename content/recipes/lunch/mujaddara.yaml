@@ -40,7 +40,7 @@ steps:
     timers: [{en: Onions, fr: Oignons, es: Cebollas}]
     en: Heat the olive oil in a heavy {pan} pot over medium-high heat. Fry the onions with a third of the salt for 25–30 minutes, stirring often and lowering the heat as they color, until chestnut brown. Start the lentils meanwhile.
     fr: Chauffez l'huile à feu assez vif dans une cocotte de {pan}. Faites revenir les oignons avec un tiers du sel 25 à 30 minutes, en remuant souvent et en baissant le feu peu à peu, jusqu'à ce qu'ils soient bien bruns. Faites cuire les lentilles pendant ce temps.
-    es: Calienta el aceite en una cazuela de {pan} a fuego medio-alto. Fríe las cebollas con un tercio de la sal de 25 a 30 minutos, removiendo a menudo y bajando el fuego a medida que se doren, hasta que tomen un color castaño. Mientras, ve cociendo las lentejas.
+    es: Calienta el aceite en una cazuela de {pan} con fondo grueso, a fuego medio-alto. Fríe las cebollas con un tercio de la sal de 25 a 30 minutos, removiendo a menudo y bajando el fuego a medida que se doren, hasta que tomen un color castaño. Mientras, ve cociendo las lentejas.
   - uses: [brown-lentils]
     timers: [{en: Lentils, fr: Lentilles, es: Lentejas}]
     en: Boil the lentils in a saucepan of unsalted water for 15–18 minutes, until nearly tender but still whole. Drain.

@@ -61,7 +61,7 @@ steps:
   - timers: [{en: Bacon side, fr: Côté poitrine fumée, es: Lado del beicon}, {en: Pancake center, fr: Cœur de la galette, es: Centro de la torta}]
     en: Flip with a wide spatula, without pressing. Cover and cook for 5 minutes, until the bacon is browned. Flip again and cook uncovered for 2 minutes, until no wet batter shows in the center. Keep it warm under foil and repeat with the rest.
     fr: Retournez la galette avec une large spatule, sans appuyer. Couvrez et laissez dorer la poitrine fumée 5 minutes. Retournez de nouveau et comptez 2 minutes à découvert, jusqu'à ce que la pâte soit prise au centre. Gardez la galette au chaud sous de l'aluminium et cuisez les suivantes.
-    es: Dale la vuelta con una espátula ancha, sin aplastar. Tapa y cocina 5 minutos, hasta que el beicon se dore. Gírala otra vez y déjala 2 minutos sin tapa, hasta que cuaje el centro. Mantenla caliente bajo papel de aluminio y repite con el resto.
+    es: Da la vuelta a la torta con una espátula ancha, sin aplastarla. Tapa y cocina 5 minutos, hasta que el beicon se dore. Gírala otra vez y déjala 2 minutos sin tapa, hasta que cuaje el centro. Mantenla caliente bajo papel de aluminio y repite con el resto.
   - uses: [mayonnaise, bonito-flakes]
     en: Brush with the glaze, zigzag with the mayonnaise and scatter with the bonito flakes, which wave in the heat.
     fr: Badigeonnez de nappage, tracez des zigzags de mayonnaise et parsemez de bonite, qui ondule à la chaleur.

@@ -39,7 +39,7 @@ steps:
   - uses: [tomato]
     en: Meanwhile, quarter the tomatoes, which should be very ripe and well chilled. Blend until liquid, in batches if need be, and sieve into a bowl to remove the skins and seeds.
     fr: Pendant ce temps, coupez en quartiers les tomates, très mûres et bien froides. Mixez-les, en plusieurs fois au besoin, et filtrez au-dessus d'un saladier pour ôter peaux et pépins.
-    es: Mientras, trocea los tomates, muy maduros y bien fríos. Tritúralos, por tandas si hace falta, y cuélalos sobre un bol para quitar pieles y pepitas.
+    es: Mientras, trocea los tomates, que deben estar muy maduros y bien fríos. Tritúralos, por tandas si hace falta, y cuélalos sobre un bol para quitar pieles y pepitas.
   - uses: [country-bread, garlic-clove, salt]
     timers: [{en: Bread, fr: Pain, es: Pan}]
     en: Trim any hard crust from the bread and tear it into the juice. Add the garlic and salt and refrigerate for 10 minutes, until the bread is sodden.

@@ -78,4 +78,4 @@ steps:
   - uses: [spring-onion 1/2, nori-sheet]
     en: Ladle over the broth. Top with the pork, the halved eggs, the nori and the remaining scallions, finely sliced, and eat at once.
     fr: Versez le bouillon brûlant. Ajoutez le porc, les œufs coupés dans la longueur, le nori et le reste des oignons nouveaux, ciselés, et dégustez aussitôt.
-    es: Vierte el caldo bien caliente. Corona con la panceta, los huevos partidos por la mitad, el nori y el resto de las cebolletas finas en aritos, y sirve enseguida.
+    es: Vierte el caldo bien caliente sobre los fideos. Corona con la panceta, los huevos partidos por la mitad, el nori y el resto de las cebolletas finas en aritos, y sirve enseguida.

@@ -41,7 +41,7 @@ steps:
     timers: [{en: Chilies, fr: Piments, es: Chiles}]
     en: Open the chilies and discard the stems and seeds. Press them in a dry skillet over medium heat for 30 seconds, until fragrant, then drop them into the hot stock to soften.
     fr: Ouvrez les piments et ôtez queues et graines. Faites-les griller à sec dans une poêle 30 secondes à feu moyen, en appuyant dessus, jusqu'à ce qu'ils embaument, puis laissez-les ramollir dans le bouillon chaud.
-    es: Abre los chiles y quítales el tallo y las semillas. Tuéstalos 30 segundos en una sartén sin aceite a fuego medio, hasta que suelten su aroma, y déjalos ablandar en el caldo caliente.
+    es: Abre los chiles y quítales el tallo y las semillas. Tuéstalos 30 segundos en una sartén sin aceite a fuego medio, hasta que suelten su aroma, y échalos al caldo caliente para que se ablanden.
   - uses: [tomato, onion, garlic-clove]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Raise the heat to medium-high and char the tomatoes, skin side down, with the onion and garlic for 10 minutes, until blackened in patches. Turn the onion once and take out the garlic as soon as it browns. Work in batches if need be.
@@ -49,7 +49,7 @@ steps:
     es: En la misma sartén, asa los tomates por el lado de la piel, con la cebolla y los ajos, 10 minutos a fuego medio-alto, hasta que tengan manchas negras. Gira la cebolla una vez y saca los ajos en cuanto se doren. Hazlo por tandas si no caben.
   - en: Blend the charred vegetables and the soaked chilies with a ladle of the stock until smooth. Work in batches if need be.
     fr: Mixez finement les légumes grillés et les piments réhydratés avec une louche de bouillon. Procédez en plusieurs fois au besoin.
-    es: Tritura las verduras asadas y los chiles remojados con un cucharón de caldo, hasta que no queden trozos. Hazlo por tandas si hace falta.
+    es: Tritura las verduras asadas y los chiles remojados con un cucharón de caldo hasta obtener una salsa fina. Hazlo por tandas si hace falta.
   - uses: [vegetable-oil, corn-tortilla]
     timers: [{en: Tortillas, fr: Tortillas, es: Tortillas}]
     en: Heat a finger's depth of oil in a deep pot over medium-high heat. Fry the tortilla strips by the handful for 2 minutes, until golden, and drain on paper towels. Off the heat, spoon out all but a film of oil.

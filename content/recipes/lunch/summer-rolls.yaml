@@ -1,9 +1,9 @@
 title: {en: Summer rolls with peanut sauce, fr: "Rouleaux de printemps, sauce cacahuète", es: Rollitos vietnamitas con salsa de cacahuete}
-short: {en: Summer rolls, fr: Rouleaux au tofu, es: Rollitos frescos}
+short: {en: Summer rolls, fr: Rouleaux au tofu, es: Rollitos vietnamitas}
 description:
   en: Herbs, tofu and crunchy vegetables, rolled in translucent rice paper.
   fr: Herbes, tofu et crudités roulés dans une galette de riz translucide.
-  es: Hierbas, tofu y verduras crujientes en papel de arroz translúcido.
+  es: Hierbas, tofu y verduras crujientes en obleas de arroz translúcidas.
 cuisine: vietnamese
 category: vegetables
 picture:
@@ -46,7 +46,7 @@ steps:
     timers: [{en: Tofu, fr: Tofu, es: Tofu}]
     en: Pat the tofu dry and brown it in the oil in a nonstick pan over medium-high heat for 8 minutes, turning, until golden, in batches if need be. Off the heat, toss with the soy sauce and let cool.
     fr: Épongez le tofu. Dans une poêle antiadhésive, faites-le dorer dans l'huile 8 minutes à feu assez vif, en le retournant. Procédez en plusieurs fois au besoin. Hors du feu, enrobez-le de sauce soja et laissez refroidir.
-    es: Seca el tofu y saltéalo con el aceite en una sartén antiadherente a fuego medio-alto 8 minutos, girándolo, hasta que se dore, por tandas si hace falta. Fuera del fuego, báñalo con la salsa de soja y deja que se enfríe.
+    es: Seca el tofu y saltéalo con el aceite en una sartén antiadherente a fuego medio-alto 8 minutos, girándolo, hasta que se dore. Hazlo por tandas si hace falta. Fuera del fuego, báñalo con la salsa de soja y deja que se enfríe.
   - uses: [peanut-butter, hoisin, lime-juice, water, red-chili]
     en: Whisk the peanut butter, hoisin and lime juice, then thin with the hot water until it drips from the spoon. Top with the chili.
     fr: Fouettez le beurre de cacahuète, la sauce hoisin et le jus de citron vert, puis détendez avec l'eau chaude, jusqu'à ce que la sauce coule de la cuillère. Parsemez de piment.

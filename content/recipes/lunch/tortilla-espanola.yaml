@@ -33,7 +33,7 @@ steps:
     es: Pon las patatas y la cebolla en una sartén honda, o en varias, y cúbrelas casi por completo de aceite. Póchalas a fuego medio de 20 a 25 minutos, con un burbujeo suave y dándoles la vuelta de vez en cuando, hasta que se rompan con la cuchara sin apenas dorarse.
   - en: Drain in a metal colander over a heatproof bowl. Keep the oil; you need a little now, and the rest is good for other cooking.
     fr: Égouttez dans une passoire en métal posée sur un récipient qui supporte la chaleur. Gardez l'huile ; il en faudra un peu pour cuire la tortilla et le reste servira à d'autres plats.
-    es: Escúrrelas en un colador metálico sobre un bol resistente al calor. Guarda el aceite; ahora necesitarás un poco y el resto sirve para otros guisos.
+    es: Escúrrelas en un colador metálico sobre un bol resistente al calor. Guarda el aceite; ahora necesitarás un poco y el resto sirve para otros platos.
   - uses: [egg, salt]
     timers: [{en: Potatoes in egg, fr: Repos du mélange, es: Reposo de la mezcla}]
     en: Lightly beat the eggs with the salt in a large bowl. Fold in the warm potatoes and leave for 10 minutes, until the mixture thickens.
@@ -50,4 +50,4 @@ steps:
   - timers: [{en: "Tortilla, resting", fr: Repos de la tortilla, es: Reposo de la tortilla}]
     en: Slide onto a clean plate and let it settle for 5 minutes before cutting. The center stays a little runny, so for anyone vulnerable use pasteurized eggs or cook it until firm.
     fr: Laissez la tortilla se raffermir 5 minutes sur une assiette propre avant de la couper. Le cœur reste baveux. Pour les personnes fragiles, prenez des œufs pasteurisés ou prolongez la cuisson jusqu'à ce qu'il soit ferme.
-    es: Pásala a un plato limpio y deja que se asiente 5 minutos antes de cortarla. El centro queda jugoso; para personas vulnerables, usa huevos pasteurizados o cuájala del todo.
+    es: Pásala a un plato limpio y deja que se asiente 5 minutos antes de cortarla. El centro queda poco cuajado; para personas vulnerables, usa huevos pasteurizados o cuájala del todo.

@@ -51,7 +51,7 @@ steps:
   - uses: [salt 3/4]
     en: Peel the garlic and stem the jalapeños, seeding them for less heat. Pulse in a blender with the tomatoes, black skin and all, and the remaining salt to a rough purée. Work in batches if need be.
     fr: Pelez l'ail et équeutez les piments, en les épépinant si vous voulez une salsa plus douce. Mixez le tout grossièrement avec les tomates non pelées et le reste du sel. Procédez en plusieurs fois au besoin.
-    es: Pela los ajos y quita el tallo a los jalapeños, y también las semillas si quieres menos picante. Tritúralos a golpes cortos con los tomates, con su piel quemada, y el resto de la sal, hasta obtener un puré grueso. Hazlo por tandas si hace falta.
+    es: Pela los ajos y quita el tallo a los jalapeños, y también las semillas si quieres menos picante. Tritúralos a golpes cortos con el resto de la sal y los tomates, piel quemada incluida, hasta obtener un puré grueso. Hazlo por tandas si hace falta.
   - uses: [onion, cilantro, lime-juice]
     en: Rinse the onion in cold water and stir it in with the cilantro and lime juice. Serve cool, with the chips.
     fr: Rincez l'oignon à l'eau froide et mélangez-le à la salsa avec la coriandre et le jus de citron vert. Servez frais, avec les chips.

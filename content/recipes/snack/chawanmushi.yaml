@@ -41,7 +41,7 @@ steps:
     es: Reparte las gambas y las setas en tazas o flaneras. Vierte la mezcla de huevo, rompe las burbujas y tapa cada taza con papel de aluminio.
   - en: Lay a cloth in a wide pot, or more than one, and add enough water to come halfway up the cups. Bring it to a simmer, turn the heat to low and carefully set the cups in.
     fr: Tapissez d'un linge un faitout, ou plusieurs, et versez assez d'eau pour arriver à mi-hauteur des tasses. Portez l'eau à frémissement, baissez à feu doux et déposez-y les tasses avec précaution.
-    es: Pon un paño en el fondo de una cazuela ancha, o de varias, y añade agua hasta media altura de las tazas. Cuando empiece a hervir, baja el fuego y mete las tazas con cuidado.
+    es: Pon un paño en el fondo de una cazuela ancha, o de varias, y añade agua suficiente para que llegue a media altura de las tazas. Cuando empiece a hervir, baja el fuego y mete las tazas con cuidado.
   - timers: [{en: Custards, fr: Flans, es: Flanes}]
     en: Steam with the lid ajar for 18–22 minutes, never boiling, until set but wobbly. A skewer should release clear juice, and the center should reach 71 °C (160 °F).
     fr: Cuisez 18 à 22 minutes, couvercle entrouvert et sans ébullition, jusqu'à ce que les flans soient pris mais tremblotants. Quand on les pique, ils doivent rendre un jus clair, et le cœur doit atteindre 71 °C (160 °F).

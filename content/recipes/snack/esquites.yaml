@@ -3,7 +3,7 @@ short: {en: Esquites, fr: Esquites, es: Esquites}
 description:
   en: Cups of charred street corn with mayonnaise, salty cheese, chili and lime.
   fr: Du maïs grillé en gobelet, avec mayonnaise, fromage, piment et citron vert.
-  es: Vasitos de maíz tostado con mayonesa, queso, chile y lima, como en la calle.
+  es: Vasitos de maíz salteado con mayonesa, queso, chile y lima, como en la calle.
 cuisine: mexican
 category: vegetables
 picture:
@@ -42,7 +42,7 @@ steps:
     timers: [{en: Corn, fr: Maïs, es: Maíz}]
     en: Heat the oil in a {pan} skillet over high heat. Add the corn and cook for 6–7 minutes, seldom stirring, until well spotted with brown. Stand back, as kernels may jump.
     fr: Chauffez l'huile à feu vif dans une poêle de {pan}. Faites-y griller le maïs 6 à 7 minutes en remuant peu, jusqu'à ce qu'il soit tacheté de brun. Attention, les grains peuvent sauter.
-    es: Calienta el aceite a fuego fuerte en una sartén de {pan}. Tuesta el maíz de 6 a 7 minutos, removiendo poco, hasta que tenga manchas oscuras. Cuidado, que algún grano salta.
+    es: Calienta el aceite a fuego fuerte en una sartén de {pan}. Saltea el maíz de 6 a 7 minutos, removiendo poco, hasta que tenga manchas oscuras. Cuidado, que algún grano salta.
   - uses: [butter, onion, jalapeno, salt]
     timers: [{en: Onion, fr: Oignon, es: Cebolla}]
     en: Lower the heat to medium. Add the butter, onion, jalapeño and salt and stir for 3 minutes, until the onion softens.

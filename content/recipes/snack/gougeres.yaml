@@ -54,4 +54,4 @@ steps:
   - timers: [{en: Gougères, fr: Gougères, es: Gougères}]
     en: Bake for 22–25 minutes, until puffed, firm and browned even in the cracks. Keep the door shut until they have risen and colored, then swap the sheets if there are several. Prick each puff to let out the steam and serve warm.
     fr: Enfournez 22 à 25 minutes, jusqu'à ce que les gougères soient gonflées, fermes et dorées jusque dans les fissures. N'ouvrez le four qu'une fois qu'elles ont levé et blondi, pour intervertir les plaques s'il y en a plusieurs. Piquez les choux pour libérer la vapeur et servez chaud.
-    es: Hornea de 22 a 25 minutos, hasta que las gougères estén infladas, firmes y doradas incluso en las grietas. No abras hasta que suban y tomen color; entonces, si hay varias bandejas, intercámbialas. Pincha las gougères para que salga el vapor y sírvelas calientes.
+    es: Hornea de 22 a 25 minutos, hasta que las gougères estén infladas, firmes y doradas incluso en las grietas. No abras el horno hasta que suban y tomen color; entonces, si hay varias bandejas, intercámbialas. Pincha las gougères para que salga el vapor y sírvelas calientes.

@@ -51,8 +51,8 @@ steps:
   - uses: [butter, hot-sauce, honey]
     en: Melt the butter over low heat and whisk in the honey and hot sauce, ideally a mild, vinegary cayenne one. Don't let it boil.
     fr: Faites fondre le beurre à feu doux et incorporez au fouet le miel et la sauce piquante, de préférence vinaigrée et pas trop forte. Ne laissez pas bouillir.
-    es: Derrite la mantequilla a fuego bajo y bátela, sin que hierva, con la miel y la salsa picante, mejor una suave y avinagrada.
+    es: Derrite la mantequilla a fuego bajo y bátela con la miel y la salsa picante, a ser posible una de cayena, suave y avinagrada. No dejes que hierva.
   - uses: [celery-stalk]
     en: Toss the hot wings with the sauce in a clean bowl and serve with the celery and the dip.
     fr: Dans un saladier propre, enrobez les ailes brûlantes de ce beurre pimenté. Servez avec le céleri et la sauce au bleu.
-    es: Mezcla las alitas calientes con la salsa en un bol limpio y sírvelas con el apio y la crema de queso.
+    es: Mezcla las alitas calientes con la salsa en un bol limpio y sírvelas con el apio y la crema de queso azul.

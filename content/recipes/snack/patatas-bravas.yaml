@@ -51,7 +51,7 @@ steps:
     timers: [{en: 'Potatoes, first fry', fr: 'Pommes de terre, premier bain', es: 'Patatas, primera fritura'}]
     en: Cut the potatoes into rough bite-size chunks and dry them well. Fill a wide, deep pot a third full of vegetable oil and heat to 140 °C (285 °F). Fry, in batches if they crowd the pot, for 10–12 minutes, until tender but pale, and lift out.
     fr: Coupez les pommes de terre en gros dés irréguliers et séchez-les. Remplissez d'huile neutre une grande cocotte jusqu'au tiers et chauffez à 140 °C (285 °F). Faites-y frire les dés, en plusieurs fois au besoin, 10 à 12 minutes, pour les attendrir sans les colorer, puis sortez-les.
-    es: Corta las patatas en trozos irregulares del tamaño de un bocado y sécalas. Llena de aceite de girasol una cazuela honda hasta un tercio de su altura y caliéntalo a 140 °C (285 °F). Fríelas, por tandas si hace falta, de 10 a 12 minutos, hasta que estén tiernas, sin dorarse, y sácalas.
+    es: Corta las patatas en trozos irregulares del tamaño de un bocado y sécalas. Llena de aceite de girasol una cazuela honda hasta un tercio de su altura y caliéntalo a 140 °C (285 °F). Fríe las patatas, por tandas si hace falta, de 10 a 12 minutos, hasta que estén tiernas, sin dorarse, y sácalas.
   - timers: [{en: 'Potatoes, second fry', fr: 'Pommes de terre, second bain', es: 'Patatas, segunda fritura'}]
     en: Raise the oil to 190 °C (375 °F). Fry the potatoes again in batches for 3–4 minutes, until deep gold and crisp, and drain on paper towels.
     fr: Montez l'huile à 190 °C (375 °F). Replongez-y les pommes de terre en plusieurs fois, 3 à 4 minutes, jusqu'à ce qu'elles soient dorées et croustillantes, et égouttez sur du papier absorbant.

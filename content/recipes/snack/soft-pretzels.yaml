@@ -57,4 +57,4 @@ steps:
   - timers: [{en: Pretzels, fr: Bretzels, es: Pretzels}]
     en: Bake for 13–16 minutes, swapping the sheets halfway if there are several, until deep chestnut brown. The pretzels are best while still warm.
     fr: Enfournez 13 à 16 minutes, jusqu'à ce que les bretzels soient d'un brun soutenu. S'il y a plusieurs plaques, intervertissez-les à mi-cuisson. Dégustez les bretzels de préférence encore tièdes.
-    es: Hornea de 13 a 16 minutos, hasta que tengan un color castaño oscuro. Si hay varias bandejas, intercámbialas a media cocción. Los pretzels están más ricos recién hechos.
+    es: Hornéalos de 13 a 16 minutos, hasta que tengan un color castaño oscuro. Si hay varias bandejas, intercámbialas a media cocción. Los pretzels están más ricos recién hechos.

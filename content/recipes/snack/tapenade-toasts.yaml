@@ -45,4 +45,4 @@ steps:
     timers: [{en: Toasts, fr: Toasts, es: Tostas}]
     en: Slice the baguette on a slant and toast in a dry skillet over medium-high heat for 2–3 minutes, turning once, until golden, in batches if need be. Spread with the tapenade.
     fr: Tranchez la baguette en biais et faites dorer les tranches à sec dans une poêle 2 à 3 minutes à feu assez vif, en les retournant à mi-cuisson et en procédant en plusieurs fois au besoin. Tartinez-les de tapenade.
-    es: Corta el pan en rebanadas al bies y tuéstalo en una sartén sin grasa, a fuego medio-alto, de 2 a 3 minutos, dándole la vuelta una vez, hasta que se dore, por tandas si hace falta. Úntalo con la tapenade.
+    es: Corta el pan en rebanadas al bies y tuéstalo en una sartén sin grasa, a fuego medio-alto, de 2 a 3 minutos, dándole la vuelta una vez, hasta que se dore. Hazlo por tandas si hace falta. Unta el pan con la tapenade.

@@ -60,7 +60,7 @@ steps:
   - timers: [{en: 'Fritters, second side', fr: 'Galettes, seconde face', es: 'Tortitas, segunda cara'}]
     en: Flip and cook for 3 minutes, until firm in the center. Move to a rack and cook the rest, oiling the pan for each batch.
     fr: Retournez les galettes et faites-les cuire 3 minutes, jusqu'à ce que le centre soit ferme. Posez-les sur une grille et continuez en huilant la poêle à chaque fournée.
-    es: Dales la vuelta y cocina 3 minutos, hasta que el centro esté firme. Pásalas a una rejilla y haz el resto, con más aceite en cada tanda.
+    es: Dales la vuelta y cocínalas 3 minutos, hasta que el centro esté firme. Pásalas a una rejilla y haz el resto, con más aceite en cada tanda.
   - uses: [lemon 1/2]
     en: Sprinkle with the remaining lemon zest and juice and serve warm or cool with the yogurt.
     fr: Parsemez du reste de zeste, arrosez du reste de jus de citron et servez tiède ou froid avec le yaourt.
