@@ -1,19 +1,24 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Portal, Snackbar} from 'react-native-paper';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Portal, Snackbar, Text} from 'react-native-paper';
 
 import {type Message, messageChanged} from '../redux/features/app/slice';
 import {useAppDispatch} from '../redux/hooks';
 import {MIN_TOUCH} from '../styles/layout';
+import {usePalette} from '../styles/themes';
 import {useMessageLift} from './messageLift';
 import {useTap} from './useTap';
 
 const SHOWN_FOR_MS = 6000;
 const ABOVE_BUTTONS = 80;
+/** With less room than this for the text, at its usual size, Undo moves below it. */
+const SHORTEST_LINE = 140;
 
 export const MessageBar = ({message}: {message: Message}): ReactElement => {
   const {t} = useTranslation();
+  const colors = usePalette();
+  const {fontScale} = useWindowDimensions();
   const dispatch = useAppDispatch();
   const bottom = ABOVE_BUTTONS + useMessageLift();
   const {text, undo} = message;
@@ -40,15 +45,21 @@ export const MessageBar = ({message}: {message: Message}): ReactElement => {
         onDismiss={() => undefined}
         action={undo && {label: t('common.undo'), onPress: onUndo, contentStyle: styles.action}}
         wrapperStyle={[{bottom}, !undo && styles.untouchable]}
-        style={!undo && styles.untouchable}
+        style={[styles.bar, !undo && styles.untouchable]}
+        contentStyle={[styles.words, {flexBasis: SHORTEST_LINE * fontScale}]}
       >
-        {text}
+        <Text variant="bodyMedium" style={{color: colors.inverseOnSurface}}>
+          {text}
+        </Text>
       </Snackbar>
     </Portal>
   );
 };
 
 const styles = StyleSheet.create({
+  bar: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  // In a browser, 'auto' keeps the longest word whole.
+  words: {flexShrink: 1, minWidth: 'auto'},
   untouchable: {pointerEvents: 'none'},
   action: {minHeight: MIN_TOUCH},
 });
