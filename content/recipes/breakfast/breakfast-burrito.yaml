@@ -3,7 +3,7 @@ short: {en: Breakfast burrito, fr: Burrito du matin, es: Burrito de desayuno}
 description:
   en: Crisp bacon, fried potatoes and cheesy eggs in a toasted tortilla.
   fr: Lardons croustillants, pommes de terre sautées et œufs au cheddar dans une tortilla dorée.
-  es: Beicon crujiente, patatas salteadas y huevo con queso en una tortilla dorada.
+  es: Beicon crujiente, patatas salteadas y huevo con queso en una tortilla de trigo dorada.
 cuisine: american
 category: tortillas
 picture:

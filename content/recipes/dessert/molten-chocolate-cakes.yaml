@@ -28,9 +28,9 @@ ingredients:
   - {item: flour, amount: 30 g}
 steps:
   - uses: [butter 1/8, cocoa]
-    en: Heat the oven to 220 °C (425 °F). Rub a little of the butter thickly inside 8 cm (3-inch) ramekins, one per person, and dust them with cocoa.
-    fr: Préchauffez le four à 220 °C (425 °F). Avec une petite partie du beurre, graissez généreusement des ramequins de 8 cm (3 po), un par personne, et poudrez-les de cacao.
-    es: Precalienta el horno a 220 °C (425 °F). Unta bien con una pequeña parte de la mantequilla unos moldes de 8 cm (3 pulgadas), uno por persona, y espolvoréalos con cacao.
+    en: Heat the oven to 220 °C (425 °F). Rub a little of the butter thickly inside 9 cm (3½-inch) ramekins, one per person, and dust them with cocoa.
+    fr: Préchauffez le four à 220 °C (425 °F). Avec une petite partie du beurre, graissez généreusement des ramequins de 9 cm (3½ po), un par personne, et poudrez-les de cacao.
+    es: Precalienta el horno a 220 °C (425 °F). Unta bien con una pequeña parte de la mantequilla unos moldes de 9 cm (3½ pulgadas), uno por persona, y espolvoréalos con cacao.
   - uses: [dark-chocolate, butter 7/8]
     en: Melt the chocolate with the rest of the butter in a bowl set over barely simmering water. Stir until smooth and take off the heat.
     fr: Faites fondre le chocolat avec le reste du beurre au bain-marie frémissant. Lissez et retirez du feu.

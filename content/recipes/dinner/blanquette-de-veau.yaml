@@ -57,8 +57,8 @@ steps:
     en: Stir in the flour, then enough broth, a ladleful at a time, to make a sauce that coats a spoon. Add the veal and carrots and simmer for 8 minutes, until silky.
     fr: Incorporez la farine, puis versez du bouillon louche après louche, sans cesser de remuer, jusqu'à obtenir une sauce nappante. Remettez le veau et les carottes et laissez frémir 8 minutes, jusqu'à ce que la sauce soit veloutée.
     es: Añade la harina y después caldo, cucharón a cucharón, hasta lograr una salsa que nape la cuchara. Incorpora la carne y las zanahorias y cuece a fuego suave 8 minutos, hasta que la salsa esté sedosa.
-  - uses: [heavy-cream, egg-yolk, lemon-juice]
+  - uses: [heavy-cream, egg-yolk, lemon-juice, salt]
     timers: [{en: Cream and yolks, fr: Liaison de la sauce, es: Ligar la salsa}]
-    en: Whisk the cream and yolks with a little of the liquid from the pot. Stir into the stew over low heat for 2 minutes, until it reaches 71 °C (160 °F); do not let it boil. Add the lemon juice and serve with the rice.
-    fr: Fouettez la crème et les jaunes avec un peu de sauce chaude. Versez dans la cocotte et remuez 2 minutes à feu doux, jusqu'à 71 °C (160 °F), sans faire bouillir. Ajoutez le jus de citron et servez avec le riz.
-    es: Bate la nata y las yemas con un poco de salsa caliente. Vierte la mezcla en la cazuela y remueve 2 minutos a fuego bajo, hasta alcanzar 71 °C (160 °F), sin que hierva. Añade el zumo de limón y sirve con el arroz.
+    en: Whisk the cream and yolks with a little of the liquid from the pot. Stir into the stew over low heat for 2 minutes, until it reaches 71 °C (160 °F); do not let it boil. Add the lemon juice, season with salt and serve with the rice.
+    fr: Fouettez la crème et les jaunes avec un peu de sauce chaude. Versez dans la cocotte et remuez 2 minutes à feu doux, jusqu'à 71 °C (160 °F), sans faire bouillir. Ajoutez le jus de citron, salez et servez avec le riz.
+    es: Bate la nata y las yemas con un poco de salsa caliente. Vierte la mezcla en la cazuela y remueve 2 minutos a fuego bajo, hasta alcanzar 71 °C (160 °F), sin que hierva. Añade el zumo de limón, ajusta de sal y sirve con el arroz.

@@ -61,7 +61,7 @@ steps:
     es: Pica fina la cebolla restante y enjuágala. Mézclala con el cilantro, los jalapeños, un buen chorro de zumo de lima y el resto de la sal.
   - en: Lift the pork onto a rimmed baking sheet and pull it into rough pieces. Strain the liquid, let the fat rise, and moisten the meat with some of the juices and a few spoonfuls of fat.
     fr: Déposez le porc sur une plaque à rebords et effilochez-le grossièrement. Filtrez le liquide, laissez remonter le gras, puis arrosez la viande d'un peu de jus et de quelques cuillerées de graisse.
-    es: Pasa el cerdo a una bandeja y deshébralo en trozos. Cuela el líquido, deja que suba la grasa y riega la carne con parte del jugo y un poco de esa grasa.
+    es: Pasa el cerdo a una bandeja y desmenúzalo en trozos grandes. Cuela el líquido, deja que suba la grasa y riega la carne con parte del jugo y un poco de esa grasa.
   - timers: [{en: Crisping pork, fr: Porc sous le gril, es: Dorar las carnitas}]
     en: Broil on high for 8–10 minutes, tossing halfway, until the tips are dark and crunchy. If the meat is piled up, broil it in batches.
     fr: Passez sous le gril bien chaud 8 à 10 minutes, en remuant à mi-cuisson, jusqu'à ce que les bords de la viande soient bruns et croustillants. Si elle est entassée, faites plusieurs fournées.

@@ -3,7 +3,7 @@ short: {en: Chicken tinga, fr: Tinga de poulet, es: Tinga de pollo}
 description:
   en: Shredded chicken in smoky chipotle and tomato sauce, with tortillas and avocado.
   fr: Du poulet effiloché à la tomate et au chipotle fumé, avec tortillas et avocat.
-  es: Pollo deshebrado en salsa de tomate y chipotle, con tortillas y aguacate.
+  es: Pollo desmenuzado en salsa de tomate y chipotle, con tortillas y aguacate.
 cuisine: mexican
 category: tortillas
 picture:

@@ -2,7 +2,7 @@ title: {en: Doro wat, fr: Poulet éthiopien doro wat, es: Pollo etíope doro wat
 short: {en: Doro wat, fr: Doro wat, es: Doro wat}
 description:
   en: Chicken and eggs in a dark, blazing sauce of berbere and very slowly melted onions.
-  fr: Poulet et œufs dans une sauce sombre et très relevée d'oignons longuement fondus au berbéré.
+  fr: Poulet et œufs dans une sauce sombre aux oignons longuement fondus, très relevée au berbéré.
   es: Pollo y huevos en una salsa oscura y muy picante de berbere y cebolla bien pochada.
 cuisine: ethiopian
 category: stew
@@ -59,7 +59,7 @@ steps:
   - uses: [water 2/3]
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Turn the chicken in the paste, add the rest of the water and cover. Simmer gently for 40 minutes, turning occasionally, until it pulls from the bone and is past 74 °C (165 °F).
-    fr: Roulez le poulet dans la pâte, versez le reste de l'eau et couvrez. Laissez mijoter 40 minutes en le retournant parfois, jusqu'à ce qu'il se détache de l'os et dépasse 74 °C (165 °F).
+    fr: Roulez le poulet dans la pâte, versez le reste de l'eau et couvrez. Laissez mijoter 40 minutes en le retournant de temps en temps, jusqu'à ce qu'il se détache de l'os et dépasse 74 °C (165 °F).
     es: Echa el pollo y remueve para cubrirlo con la pasta, añade el resto del agua y tapa. Guisa 40 minutos a fuego suave, dándole alguna vuelta, hasta que la carne se separe del hueso y supere los 74 °C (165 °F).
   - uses: [egg]
     timers: [{en: Eggs, fr: Œufs, es: Huevos}]

@@ -41,12 +41,12 @@ steps:
     timers: [{en: Chicken, fr: Poulet, es: Pollo}]
     en: Put the chicken and stock in a snug pan and bring to a simmer. Cover and poach over low heat for 15–18 minutes, turning once, until it reaches 74 °C (165 °F). Shred it and keep the stock.
     fr: Mettez le poulet et le bouillon dans une petite casserole et portez à frémissement. Pochez le poulet 15 à 18 minutes à couvert et à feu doux, en le retournant une fois, jusqu'à 74 °C (165 °F) à cœur. Effilochez-le et gardez le bouillon.
-    es: Pon el pollo con el caldo en un cazo y, cuando hierva, tapa y cuece a fuego bajo de 15 a 18 minutos, dándole la vuelta una vez, hasta que alcance 74 °C (165 °F). Deshébralo y guarda el caldo.
+    es: Pon el pollo con el caldo en un cazo y, cuando hierva, tapa y cuece a fuego bajo de 15 a 18 minutos, dándole la vuelta una vez, hasta que alcance 74 °C (165 °F). Desmenúzalo y guarda el caldo.
   - uses: [tomatillo, jalapeno]
     timers: [{en: Tomatillos, fr: Tomatilles, es: Tomatillos}]
     en: Meanwhile, husk and rinse the tomatillos and stem the jalapeños. Simmer both in water for 8 minutes, until olive green but not burst, and drain. Canned tomatillos need only draining.
     fr: Pendant ce temps, ôtez l'enveloppe des tomatilles, rincez-les et équeutez les jalapeños. Pochez le tout 8 minutes à l'eau, jusqu'à ce que les tomatilles virent au vert olive sans éclater, et égouttez. Si elles sont en conserve, il suffit de les égoutter.
-    es: Mientras, pela y lava los tomatillos y quita el rabito a los jalapeños. Cuece unos y otros en agua 8 minutos, hasta que tomen un color verde oliva, sin que revienten, y escúrrelos. Si los tomatillos son de lata, basta con escurrirlos.
+    es: Mientras, quita la envoltura seca a los tomatillos, lávalos y retira el rabito de los jalapeños. Cuece unos y otros en agua 8 minutos, hasta que tomen un color verde oliva, sin que revienten, y escúrrelos. Si los tomatillos son de lata, basta con escurrirlos.
   - uses: [garlic-clove, onion 1/2, cilantro, salt]
     en: Blend them with the garlic, half the onion, the cilantro, the salt and about half the poaching stock, lid vented, until smooth. Work in batches if need be.
     fr: Mixez finement les tomatilles et les jalapeños avec l'ail, la moitié de l'oignon, la coriandre, le sel et environ la moitié du bouillon de cuisson, en laissant la vapeur s'échapper. Procédez en plusieurs fois au besoin.

@@ -45,7 +45,7 @@ steps:
   - uses: [kimchi, onion, garlic-clove]
     timers: [{en: Kimchi, fr: Kimchi, es: Kimchi}]
     en: Squeeze the kimchi, saving its juice, and add it with the onion and garlic. Stir for 4 minutes, until darker and a little translucent.
-    fr: Pressez le kimchi, puis ajoutez-le au porc avec l'oignon et l'ail ; réservez le jus à part. Remuez 4 minutes, jusqu'à ce que le kimchi fonce et devienne un peu translucide.
+    fr: Pressez le kimchi au-dessus d'un bol et gardez le jus. Ajoutez le kimchi, l'oignon et l'ail au porc. Remuez 4 minutes, jusqu'à ce que le kimchi fonce et devienne un peu translucide.
     es: Estruja el kimchi, guardando el jugo, y añádelo con la cebolla y el ajo. Remueve 4 minutos, hasta que el kimchi se oscurezca y quede algo transparente.
   - uses: [gochujang, soy-sauce, sugar, water 2/3]
     timers: [{en: Stew, fr: Ragoût, es: Guiso}]

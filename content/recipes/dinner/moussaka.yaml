@@ -42,7 +42,7 @@ steps:
   - uses: [eggplant, potato, olive-oil 5/6, salt 1/2]
     timers: [{en: Vegetables, fr: Légumes, es: Verduras}]
     en: Heat the oven to 220 °C (425 °F). Spread the eggplant and potatoes on lined baking sheets, brush with most of the oil and sprinkle with half the salt. Roast for 30 minutes, in batches if need be, swapping the sheets halfway, until soft and browned.
-    fr: Préchauffez le four à 220 °C (425 °F). Sur des plaques chemisées, enduisez aubergines et pommes de terre de presque toute l'huile et de la moitié du sel. Rôtissez-les 30 minutes, par fournées au besoin, en intervertissant les plaques à mi-cuisson, jusqu'à ce qu'elles soient tendres et dorées.
+    fr: Préchauffez le four à 220 °C (425 °F). Étalez aubergines et pommes de terre sur des plaques chemisées, avec presque toute l'huile et la moitié du sel. Rôtissez-les 30 minutes, par fournées au besoin, en intervertissant les plaques à mi-cuisson, jusqu'à ce qu'elles soient tendres et dorées.
     es: Precalienta el horno a 220 °C (425 °F). Extiende las berenjenas y las patatas en bandejas forradas, píntalas con casi todo el aceite y sazónalas con la mitad de la sal. Ásalas 30 minutos, por tandas si hace falta, intercambiando las bandejas a media cocción, hasta que estén tiernas y doradas.
   - uses: [olive-oil 1/6, onion, ground-lamb, salt 1/3]
     timers: [{en: Onions, fr: Oignons, es: Cebolla}, {en: Lamb, fr: Agneau, es: Cordero}]

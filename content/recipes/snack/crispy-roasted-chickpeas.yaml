@@ -2,7 +2,7 @@ title: {en: Crispy roasted chickpeas, fr: Pois chiches rôtis croustillants, es:
 short: {en: Crispy chickpeas, fr: Pois chiches rôtis, es: Garbanzos crujientes}
 description:
   en: Crunchy by the handful, hot from the oven with cumin and smoked paprika.
-  fr: À croquer par poignées à la sortie du four, au cumin et au paprika fumé.
+  fr: Relevés de cumin et de paprika fumé, à croquer par poignées dès la sortie du four.
   es: Para comer a puñados recién hechos, con comino y pimentón ahumado.
 cuisine: middle-eastern
 category: nibbles
