@@ -1,5 +1,6 @@
 import {registerRootComponent} from 'expo';
 
 import {createApp, createStore} from './App';
+import {onceDatabaseCanStart} from './src/dao/headStart';
 
-registerRootComponent(createApp(createStore()));
+onceDatabaseCanStart(() => registerRootComponent(createApp(createStore())));

@@ -47,7 +47,7 @@ beforeAll(() => {
 
   const template = resolve('node_modules/expo/template.tgz');
   expo(project, ['prebuild', '--no-install', '--template', template]);
-}, 180_000);
+});
 
 afterAll(() => rmSync(project, {recursive: true, force: true}));
 

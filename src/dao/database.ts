@@ -47,10 +47,6 @@ export const inTransaction = <T>(task: (db: SQLiteDatabase) => Promise<T>): Prom
     return result;
   });
 
-/** A failure is left for the first query to meet and report. */
-export const preopenDatabase = (): void =>
-  void withDatabase(() => Promise.resolve()).catch(() => undefined);
-
 type Param = string | number | null;
 
 export const write = (sql: string, ...params: Param[]): Promise<void> =>

@@ -26,13 +26,14 @@ export const follow =
     startListening({
       predicate: (_, state, before) =>
         isOpen(state) && (!isOpen(before) || !shallowEqual(select(state), select(before))),
-      effect: async (_, {cancelActiveListeners, dispatch, getState, pause, signal}) => {
-        cancelActiveListeners();
-        const stop = run(select(getState()), {dispatch, getState});
+      effect: async (_, listener) => {
+        const {signal} = listener;
+        listener.cancelActiveListeners();
+        const stop = run(select(listener.getState()), listener);
         if (!stop) return;
         if (signal.aborted) stop();
         else signal.addEventListener('abort', () => stop());
-        await pause(new Promise(() => undefined));
+        await listener.pause(new Promise(() => undefined));
       },
     });
 

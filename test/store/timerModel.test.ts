@@ -202,4 +202,4 @@ test('in 150 random sequences, no end or nudge is lost, and none comes twice', a
     }),
     {seed: 6, numRuns: 150},
   );
-}, 180_000);
+});

@@ -6,8 +6,8 @@ import {findMentions} from '../steps/mentions';
 
 test.each([
   ['en', 'Buttermilk pancakes', 'Batter'],
-  ['fr', 'Pancakes au lait fermenté', 'Pâte'],
-  ['es', 'Tortitas americanas', 'Masa'],
+  ['fr', 'Pancakes au lait fermenté', 'Repos de la pâte'],
+  ['es', 'Tortitas americanas', 'Reposo de la masa'],
 ])('in %s a recipe has its own words, and the same facts', (language, title, timerName) => {
   const recipe = catalogRecipe('buttermilk-pancakes', language);
   expect(recipe).toMatchObject({title, language, mealTypes: ['breakfast'], baseServings: 4});

@@ -35,7 +35,7 @@ const keepSaved =
     startListening({
       predicate: (action, state, before) =>
         !isAnyOf(opened, dataCleared)(action) && select(state) !== select(before),
-      effect: (_, {dispatch, getState}) => void dispatch(persist(save(getState()))),
+      effect: (_, store) => void store.dispatch(persist(save(store.getState()))),
     });
 
 export const appServices: Service[] = [
