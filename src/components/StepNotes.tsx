@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {StepNote} from '../domain/cooking/shownStep';
-import {wordPanSize} from '../domain/steps/showLengths';
+import {wordStepNote} from '../i18n/stepNotes';
 import {useAppSelector} from '../redux/hooks';
 import {Notice} from './Notice';
 
@@ -10,13 +10,6 @@ import {Notice} from './Notice';
 export const StepNotes = ({notes}: {notes: StepNote[]}): ReactElement | null => {
   const {t} = useTranslation();
   const language = useAppSelector((state) => state.settings.language);
-
-  const wordNote = (note: StepNote): string => {
-    if (note.kind === 'writtenFor') return t('amounts.writtenFor', {count: note.servings});
-    if (note.kind === 'severalPans') return t('amounts.severalPans', {pans: note.count});
-    const size = wordPanSize(note.cm, language, note.units);
-    return t('amounts.goByCue', {count: note.servings, size});
-  };
-
-  return notes.length > 0 ? <Notice text={notes.map(wordNote).join(' ')} /> : null;
+  const text = notes.map((note) => wordStepNote(t, note, language)).join(' ');
+  return notes.length > 0 ? <Notice text={text} /> : null;
 };

@@ -8,6 +8,7 @@ import {shownStep} from '../../domain/cooking/shownStep';
 import type {Language} from '../../domain/language';
 import type {Recipe} from '../../domain/recipes/types';
 import {spokenText} from '../../domain/steps/spokenText';
+import {wordStepNote} from '../../i18n/stepNotes';
 import {cookChanged} from '../../redux/features/cooks/slice';
 import {selectCookRecipe} from '../../redux/features/recipes/useRecipe';
 import {useAppStore} from '../../redux/hooks';
@@ -56,8 +57,10 @@ export const useStepSpeech = ({recipe, step, cook, active}: Options): StepSpeech
           )
         : [];
       const list = lines.map(({text}) => text).join('; ');
-      const amounts = list && ` ${i18next.t('cook.youNeed', {lng: language, list})}`;
-      return spokenText(shownStep(spoken, said, portioning).text + amounts, language);
+      const amounts = list && i18next.t('cook.youNeed', {lng: language, list});
+      const {text, notes} = shownStep(spoken, said, portioning);
+      const warnings = notes.map((note) => wordStepNote(i18next.t, note, language));
+      return spokenText([text, ...warnings, amounts].filter(Boolean).join(' '), language);
     };
 
     void read({language: recipe.language, rate: speechRate, textIn}).then((outcome) => {
