@@ -1,7 +1,10 @@
 import {execFileSync} from 'node:child_process';
 import {readdirSync, readFileSync} from 'node:fs';
 
-const patches = readdirSync('patches').map((file) => [file, ...file.slice(0, -6).split('+')]);
+const patches = readdirSync('patches').map((file) => {
+  const parts = file.slice(0, -'.patch'.length).split('+');
+  return [file, parts.slice(0, -1).join('/'), parts.at(-1)];
+});
 
 const run = (script: string, ...args: string[]) =>
   execFileSync(process.execPath, [script, ...args], {encoding: 'utf8', stdio: 'pipe'});
@@ -23,10 +26,11 @@ test.each(patches)('%s is for the installed version, and is applied', (file, nam
   }
 });
 
-test('Gradle builds each patched module from source, in place of its precompiled copy', () => {
+test('Gradle builds each patched Android module from source, in place of its precompiled copy', () => {
   const autolinking = require.resolve('expo/bin/autolinking');
   const {configuration} = JSON.parse(
     run(autolinking, 'resolve', '--platform', 'android', '--json'),
   );
-  expect(configuration.buildFromSource).toEqual(patches.map(([, name]) => name));
+  const native = patches.filter(([file]) => readFileSync(`patches/${file}`).includes('/android/'));
+  expect(configuration.buildFromSource).toEqual(native.map(([, name]) => name));
 });
