@@ -25,6 +25,9 @@ export const checkStepText = ({steps}: RecipeFile, report: Report): void => {
       if (figures !== english) {
         report(field, `Times and temperatures (${figures}) differ from the English (${english})`);
       }
+      if (!step[language].includes('°') && findTemperatures(step[language], language).length > 0) {
+        report(field, 'A temperature needs its degree sign');
+      }
       if (holdsAmount(step[language], language)) report(field, 'Step text holds an amount');
     }
     const durations = findDurations(step.en, 'en').length;

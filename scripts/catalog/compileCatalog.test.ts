@@ -117,6 +117,7 @@ test.each([
   ['an unknown preparation', 'prep: chopped', 'prep: shaved', 'ingredients.0.prep: Unknown'],
   ['a time that differs', '10 minutos', '12 minutos', 'steps.0.es: Times and temperatures'],
   ['a time left out', 'beurre 10 minutes', 'beurre', 'steps.0.fr: Times and temperatures'],
+  ['a temperature with no sign', 'à 200 °C (400 °F)', 'à 200 C (400 F)', 'steps.1.fr: A temperature needs'],
   ['a temperature that differs', 'à 200 °C', 'à 180 °C', 'steps.1.fr: Times and temperatures'],
   ['an amount in English', 'the rest', '10 g butter', 'steps.2.en: Step text holds an amount'],
   ['an amount in French', 'le reste', '10 g de beurre', 'steps.2.fr: Step text holds an amount'],

@@ -74,8 +74,10 @@ export const stepText = (
   panSize: string,
 ): string => {
   const {source, language} = recipe;
-  const text = showTemperatures(step.text, language, units, scaleOf(recipe));
-  return source === 'catalog' ? showLengths(text, language, units, panSize) : text;
+  if (source === 'online') return showTemperatures(step.text, language, units, scaleOf(recipe));
+  // The catalog's build sees to it that each temperature has its sign.
+  const text = step.text.includes('°') ? showTemperatures(step.text, language, units) : step.text;
+  return showLengths(text, language, units, panSize);
 };
 
 /** A step as cook mode and speech give it, for these servings and units. */
