@@ -23,6 +23,7 @@ const evictWithdrawn = async (summaries: Summaries, {online, cooks}: RootState):
   const ids = [...summaries.values()]
     .filter(({id, mealTypes}) => mealTypes.length === 0 && !open.has(id))
     .map(({id}) => id);
+  if (ids.length === 0) return;
   for (const {id} of await cache.evictUnusedRecipes(ids)) summaries.delete(id);
 };
 
@@ -34,6 +35,7 @@ const withdrawUnlisted = async (
   const gone = [...summaries.values()].filter(
     ({id, mealTypes}) => mealTypes.includes(mealType) && !listed.has(id),
   );
+  if (gone.length === 0) return;
   await cache.withdrawRecipes(
     mealType,
     gone.map(({id}) => id),
