@@ -1,4 +1,5 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 
 import {TIME_LIMITS, timeRule} from '../../../domain/household/rules';
 import {eligibleRecipes, matchCounts, matching, ofMealType} from '../../../domain/spin/picks';
@@ -15,6 +16,9 @@ import {
 
 const select = createSelector.withTypes<RootState>();
 
+/** So that Home is left alone by a history or a fetch that changes nothing on it. */
+const KEEP_IF_SAME = {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}};
+
 export const selectMealRecipes = select(
   [selectListedRecipes, (state) => state.picks.mealType],
   ofMealType,
@@ -25,6 +29,7 @@ export const selectEligibleRecipes = select([selectMealRecipes, selectRules], el
 export const selectMatchCounts = select(
   [selectEligibleRecipes, (state) => state.picks],
   matchCounts,
+  KEEP_IF_SAME,
 );
 
 /** How many recipes each time limit would give with the other picks. */
@@ -42,6 +47,7 @@ export const selectSuggestions = select(
   [selectCatalog, (state) => state.picks.band, selectRules, (state) => state.history.meals],
   (catalog, band, rules, meals) =>
     suggestRecipes(catalog, band, rules, recentlyCooked(meals, band.dayStart)),
+  KEEP_IF_SAME,
 );
 
 export const selectFavoriteRecipes = select(
