@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
+import {useWords} from '../i18n/useWords';
 import {ActionButton} from './ActionButton';
 import {ConfirmDialog} from './Dialog';
 
@@ -8,7 +8,7 @@ type Question = 'first' | 'second';
 
 /** Asks twice before it calls `onClear`. */
 export const ClearDataButton = ({onClear}: {onClear: () => void}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const [question, setQuestion] = useState<Question | null>(null);
 
   const confirm = (): void => {

@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 
 import {useDismissKey} from '../device/useDismissKey';
+import {useWords} from '../i18n/useWords';
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 import {ActionButton} from './ActionButton';
@@ -41,7 +41,7 @@ const Body = ({title, children}: Omit<Props, 'onDismiss'>): ReactElement => (
  * on Paper's modal, since Paper's dialog names its backdrop in English only.
  */
 export const Dialog = ({onDismiss, ...props}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   useDismissKey(onDismiss);
   useCover('dialog');
@@ -74,7 +74,7 @@ export const ConfirmDialog = ({
   onConfirm,
   ...props
 }: ConfirmProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Dialog {...props}>
       <SupportingText variant="bodyLarge">{explanation}</SupportingText>

@@ -1,13 +1,31 @@
-import type {ReactElement} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import type {ElementType, ReactElement} from 'react';
+import {
+  TextInput as NativeInput,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {TextInput, type TextInputProps, useTheme} from 'react-native-paper';
 
 import {SupportingText} from './Typography';
 
-export type FieldProps = TextInputProps & {label: string; frameStyle?: StyleProp<ViewStyle>};
+export interface FieldProps extends TextInputProps {
+  label: string;
+  frameStyle?: StyleProp<ViewStyle>;
+  /** In place of React Native's own. */
+  input?: ElementType;
+}
 
 /** Paper's field, with the label above it, where it can wrap. */
-export const Field = ({label, frameStyle, style, ...props}: FieldProps): ReactElement => {
+export const Field = ({
+  label,
+  placeholder,
+  input: Input = NativeInput,
+  frameStyle,
+  style,
+  ...props
+}: FieldProps): ReactElement => {
   const {colors, dark} = useTheme();
   return (
     <View style={[styles.frame, frameStyle]}>
@@ -18,6 +36,16 @@ export const Field = ({label, frameStyle, style, ...props}: FieldProps): ReactEl
         keyboardAppearance={dark ? 'dark' : 'light'}
         outlineStyle={styles.outline}
         style={[{backgroundColor: colors.surface}, style]}
+        // For the sake of a floating label, Paper would render again to measure the input, and
+        // once more to show the placeholder late.
+        render={(inputProps) => (
+          <Input
+            {...inputProps}
+            onLayout={undefined}
+            placeholder={placeholder}
+            placeholderTextColor={colors.onSurfaceVariant}
+          />
+        )}
         {...props}
       />
     </View>

@@ -1,8 +1,8 @@
 import {type ReactElement, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Portal, Snackbar, Text} from 'react-native-paper';
 
+import {useWords} from '../i18n/useWords';
 import {type Message, messageChanged} from '../redux/features/app/slice';
 import {useAppDispatch} from '../redux/hooks';
 import {MIN_TOUCH} from '../styles/layout';
@@ -16,7 +16,7 @@ const ABOVE_BUTTONS = 80;
 const SHORTEST_LINE = 140;
 
 export const MessageBar = ({message}: {message: Message}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const {fontScale} = useWindowDimensions();
   const dispatch = useAppDispatch();

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Recipe} from '../domain/recipes/types';
+import {useWords} from '../i18n/useWords';
 import {goHome} from '../navigation/routes';
 import {useRecipe} from '../redux/features/recipes/useRecipe';
 import {ActionButton} from './ActionButton';
@@ -16,7 +16,7 @@ interface Props {
 
 /** Shows its screen once the recipe is read, or says that there is none. */
 export const RecipeGate = ({id, children}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const navigation = useNavigation();
   const recipe = useRecipe(id);
   if (recipe) return children(recipe);

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Text} from 'react-native-paper';
 
+import {useWords} from '../i18n/useWords';
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 import {IconAction} from './IconAction';
@@ -36,7 +36,7 @@ export const Screen = ({
   footer,
   children,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();

@@ -1,8 +1,8 @@
 import {type ComponentType, type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
+import {useWords} from '../i18n/useWords';
 import {Icon} from './Icon';
 import {IconAction} from './IconAction';
 
@@ -25,7 +25,7 @@ export const SearchField = ({
   autoFocus,
   Input = TextInput,
 }: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {colors, dark} = useTheme();
   const [focused, setFocused] = useState(false);
   const borderColor = focused ? colors.primary : colors.outlineVariant;

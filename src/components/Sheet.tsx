@@ -3,11 +3,11 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {type ReactElement, type ReactNode, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useDismissKey} from '../device/useDismissKey';
+import {useWords} from '../i18n/useWords';
 import {sheetChanged} from '../redux/features/app/slice';
 import {useAppDispatch} from '../redux/hooks';
 import {GUTTER, layout} from '../styles/layout';
@@ -32,7 +32,7 @@ interface Props {
 
 /** The frame of whichever sheet the store says is open. */
 export const Sheet = ({title, closeLabel, children}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
+import {useWords} from '../i18n/useWords';
 import {useAppSelector} from '../redux/hooks';
 import {ActionButton} from './ActionButton';
 
 export const SpinFavoritesButton = (): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const navigation = useNavigation();
   const hasFavorites = useAppSelector((state) => state.history.favorites.length > 0);
   if (!hasFavorites) return null;

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Chip} from 'react-native-paper';
 
 import type {Vibe} from '../domain/recipes/tags';
+import {useWords} from '../i18n/useWords';
 import {VIBE_ICONS} from '../styles/artwork';
 import type {IconName} from '../styles/iconNames';
 import {type Tone, usePalette} from '../styles/themes';
@@ -33,7 +33,7 @@ export const Tag = ({label, icon, tone}: Props): ReactElement => {
 };
 
 export const VibeTag = ({vibe, icon}: {vibe: Vibe; icon?: IconName}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Tag
       label={t(`vibe.${vibe}`)}

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {UNIT_SYSTEMS} from '../domain/amounts/types';
+import {useWords} from '../i18n/useWords';
 import {changeSetting} from '../redux/features/settings/thunks';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {Segments} from './Segments';
 
 export const UnitsToggle = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const units = useAppSelector((state) => state.settings.units);
   return (

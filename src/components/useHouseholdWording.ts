@@ -1,11 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
 import type {Wording} from '../i18n/householdPhrases';
+import {useWords} from '../i18n/useWords';
 import {ingredientName} from '../redux/features/household/ingredients';
-import {useAppSelector} from '../redux/hooks';
 
 export const useHouseholdWording = (): Wording => {
-  const {t} = useTranslation();
-  const language = useAppSelector((state) => state.settings.language);
+  const {t, language} = useWords();
   return {t, ingredientName: (id) => ingredientName(id, language)};
 };

@@ -17,6 +17,8 @@ export const startI18n = (language: Language): void =>
     lng: language,
     resources: mapLanguages((each) => ({translation: textsIn(each)})),
     initAsync: false,
+    // Views take their language from the store.
+    react: {bindI18n: false},
     // React shows text as text, so escaping would only show "&#39;" for a quote.
     interpolation: {escapeValue: false},
   });

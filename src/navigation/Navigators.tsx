@@ -6,9 +6,12 @@ import {useTheme} from 'react-native-paper';
 import {enableScreens} from 'react-native-screens';
 
 import {CoveredBy} from '../components/CoveredBy';
+import {useAppSelector} from '../redux/hooks';
+import {selectIsOpen} from '../redux/services';
 import {HomeScreen} from '../screens/Home/HomeScreen';
 import {lazyView} from './lazy';
 import {Overlays} from './Overlays';
+import {RestingTab} from './RestingTab';
 import {linking, type StackRoutes, type TabRoutes} from './routes';
 import {guardScreen} from './ScreenStates';
 import {TabBar} from './TabBar';
@@ -35,10 +38,11 @@ const EDGE_BACK_ONLY = {fullScreenGestureEnabled: false};
 const PAGE_TITLE = {formatter: () => 'Forkspin'};
 
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+const tabLayout: typeof guardScreen = (props) => <RestingTab>{guardScreen(props)}</RestingTab>;
 const recipeIdOf = ({params}: {params: {id: string}}): string => params.id;
 
 const Tabs = (): ReactElement => (
-  <Tab.Navigator screenOptions={NO_HEADER} screenLayout={guardScreen} tabBar={tabBar}>
+  <Tab.Navigator screenOptions={NO_HEADER} screenLayout={tabLayout} tabBar={tabBar}>
     <Tab.Screen name="Home" component={HomeScreen} />
     <Tab.Screen name="Meals" getComponent={meals} />
     <Tab.Screen name="Vibe" getComponent={vibe} />
@@ -48,6 +52,7 @@ const Tabs = (): ReactElement => (
 
 export const Navigators = (): ReactElement => {
   const {dark, colors} = useTheme();
+  const opened = useAppSelector(selectIsOpen);
   const theme = {
     ...DefaultTheme,
     dark,
@@ -56,17 +61,22 @@ export const Navigators = (): ReactElement => {
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={PAGE_TITLE}>
-      <CoveredBy layer="sheet">
-        <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guardScreen}>
-          <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="Wheel" getComponent={wheel} options={EDGE_BACK_ONLY} />
-          <Stack.Screen name="Search" getComponent={search} />
-          <Stack.Screen name="Recipe" getComponent={recipe} getId={recipeIdOf} />
-          <Stack.Screen name="Cook" getComponent={cook} options={EDGE_BACK_ONLY} />
-          <Stack.Screen name="Licences" getComponent={licences} />
-        </Stack.Navigator>
-      </CoveredBy>
-      <Overlays />
+      {/* Not sooner, or Home would be rendered again with the user's settings. */}
+      {opened && (
+        <>
+          <CoveredBy layer="sheet">
+            <Stack.Navigator screenOptions={NO_HEADER} screenLayout={guardScreen}>
+              <Stack.Screen name="Tabs" component={Tabs} />
+              <Stack.Screen name="Wheel" getComponent={wheel} options={EDGE_BACK_ONLY} />
+              <Stack.Screen name="Search" getComponent={search} />
+              <Stack.Screen name="Recipe" getComponent={recipe} getId={recipeIdOf} />
+              <Stack.Screen name="Cook" getComponent={cook} options={EDGE_BACK_ONLY} />
+              <Stack.Screen name="Licences" getComponent={licences} />
+            </Stack.Navigator>
+          </CoveredBy>
+          <Overlays />
+        </>
+      )}
     </NavigationContainer>
   );
 };

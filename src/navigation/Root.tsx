@@ -1,15 +1,16 @@
 import {hide as hideSplash} from 'expo-splash-screen';
 import {StatusBar} from 'expo-status-bar';
 import {type ReactElement, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, useColorScheme, View} from 'react-native';
+import {useColorScheme} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {CoveredBy} from '../components/CoveredBy';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {applyAppearance} from '../device/appearance';
+import {useWords} from '../i18n/useWords';
 import {useAppSelector} from '../redux/hooks';
+import {selectIsOpen} from '../redux/services';
 import {StartFailureScreen} from '../screens/StartFailure/StartFailureScreen';
 import {AlarmFrame} from '../screens/Timers/AlarmFrame';
 import {layout} from '../styles/layout';
@@ -19,10 +20,9 @@ import {Navigators} from './Navigators';
 import {CrashNotice} from './ScreenStates';
 
 export const Root = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t, language} = useWords();
   const failure = useAppSelector((state) => state.app.failure);
-  const opened = useAppSelector((state) => state.app.stage !== 'opening');
-  const language = useAppSelector((state) => state.settings.language);
+  const opened = useAppSelector(selectIsOpen);
   const choice = useAppSelector((state) => state.settings.theme);
   const deviceScheme = useColorScheme();
   const theme = (choice === 'system' ? deviceScheme : choice) === 'dark' ? darkTheme : lightTheme;
@@ -50,14 +50,11 @@ export const Root = (): ReactElement => {
                 <StartFailureScreen failure={failure} />
               </CoveredBy>
             ) : (
-              // Rendered while the database opens, and shown once it has.
-              <View style={opened ? layout.fill : styles.hidden}>
-                <AlarmFrame>
-                  <CoveredBy layer="dialog">
-                    <Navigators />
-                  </CoveredBy>
-                </AlarmFrame>
-              </View>
+              <AlarmFrame>
+                <CoveredBy layer="dialog">
+                  <Navigators />
+                </CoveredBy>
+              </AlarmFrame>
             )}
           </ErrorBoundary>
         </PaperProvider>
@@ -65,7 +62,3 @@ export const Root = (): ReactElement => {
     </GestureRoot>
   );
 };
-
-const styles = StyleSheet.create({
-  hidden: {display: 'none'},
-});

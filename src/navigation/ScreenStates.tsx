@@ -1,18 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {ActionButton} from '../components/ActionButton';
 import {EmptyState} from '../components/EmptyState';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {Screen} from '../components/Screen';
+import {useWords} from '../i18n/useWords';
 import {useAppSelector} from '../redux/hooks';
 import {usePalette} from '../styles/themes';
 import {goHome} from './routes';
 
 export const LoadingView = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}
@@ -30,7 +30,7 @@ export const CrashNotice = ({
   label: string;
   onPress: () => void;
 }): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <EmptyState
       icon="alert-circle-outline"
@@ -43,7 +43,7 @@ export const CrashNotice = ({
 };
 
 const CrashScreen = ({onLeave}: {onLeave: () => void}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const navigation = useNavigation();
   const leave = (): void => {
     goHome(navigation);
@@ -59,8 +59,12 @@ const CrashScreen = ({onLeave}: {onLeave: () => void}): ReactElement => {
 /** The others draw on the history or the cache, which are read after the first screen. */
 const FIRST_SCREENS = ['Tabs', 'Home'];
 
-const OnceLoaded = ({children}: {children: ReactElement}): ReactElement =>
-  useAppSelector((state) => state.app.stage === 'complete') ? children : <LoadingView />;
+const OnceLoaded = ({name, children}: {name: string; children: ReactElement}): ReactElement => {
+  const isLoaded = useAppSelector(
+    ({app: {stage}}) => stage === 'complete' || (stage === 'recipePage' && name === 'Recipe'),
+  );
+  return isLoaded ? children : <LoadingView />;
+};
 
 /** A crash stays within its screen, and the timers keep running. */
 export const guardScreen = ({
@@ -71,7 +75,11 @@ export const guardScreen = ({
   children: ReactElement;
 }): ReactElement => (
   <ErrorBoundary fallback={(reset) => <CrashScreen onLeave={reset} />}>
-    {FIRST_SCREENS.includes(route.name) ? children : <OnceLoaded>{children}</OnceLoaded>}
+    {FIRST_SCREENS.includes(route.name) ? (
+      children
+    ) : (
+      <OnceLoaded name={route.name}>{children}</OnceLoaded>
+    )}
   </ErrorBoundary>
 );
 

@@ -1,11 +1,11 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Icon} from '../components/Icon';
 import {Touchable} from '../components/Touchable';
+import {useWords} from '../i18n/useWords';
 import {MAX_COLUMN_WIDTH} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 
@@ -18,7 +18,7 @@ const TABS = [
 
 /** Material 3's navigation bar, which here grows with the text in place of cutting it. */
 export const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const {width, height} = useWindowDimensions();
   const safeArea = {

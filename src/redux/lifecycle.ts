@@ -16,10 +16,11 @@ export const opened = createAction<{
   askedForAlerts: boolean;
 }>('opened');
 
-/** What grows with use has been read, after the first screen. */
+/** What a recipe's page needs has been read, after the first screen. */
+export const marksLoaded = createAction<{favorites: Favorite[]; notes: Note[]}>('marksLoaded');
+
+/** What runs to thousands with use has been read, last of all. */
 export const libraryLoaded = createAction<{
-  favorites: Favorite[];
-  notes: Note[];
   meals: MealLog[];
   onlineRecipes: RecipeSummary[];
 }>('libraryLoaded');

@@ -11,7 +11,7 @@ interface Store {
   getState: () => RootState;
 }
 
-const isOpen = (state: RootState): boolean => state.app.stage !== 'opening';
+export const selectIsOpen = (state: RootState): boolean => state.app.stage !== 'opening';
 
 /**
  * Calls `run` once the app has opened, and again whenever what `select` gives changes. What `run`
@@ -25,7 +25,8 @@ export const follow =
   (startListening) =>
     startListening({
       predicate: (_, state, before) =>
-        isOpen(state) && (!isOpen(before) || !shallowEqual(select(state), select(before))),
+        selectIsOpen(state) &&
+        (!selectIsOpen(before) || !shallowEqual(select(state), select(before))),
       effect: async (_, listener) => {
         const {signal} = listener;
         listener.cancelActiveListeners();

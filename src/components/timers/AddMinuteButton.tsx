@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
+import {useWords} from '../../i18n/useWords';
 import {ActionButton} from '../ActionButton';
 import {addMinute, type Timer} from '../../domain/timers/timer';
 import {selectTimerName} from '../../redux/features/timers/selectors';
@@ -9,7 +9,7 @@ import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 
 export const AddMinuteButton = ({timer}: {timer: Timer}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const name = useAppSelector((state) => selectTimerName(state, timer));
   const label = t('timers.addMinute');

@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {notifier} from '../../device/notifier';
 import {isActive} from '../../domain/timers/timerList';
+import {useWords} from '../../i18n/useWords';
 import {useAppSelector} from '../../redux/hooks';
 import {ActionButton} from '../ActionButton';
 import {Notice} from '../Notice';
 
 /** Shown while a timer is counting that the system would not announce. */
 export const AlertsBanner = (): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const alerts = useAppSelector(({timers}) =>
     timers.list.some(isActive) ? timers.systemAlerts : null,
   );

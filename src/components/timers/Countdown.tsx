@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type StyleProp, StyleSheet, Text as Span, type TextStyle} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {clockFace} from '../../domain/timers/clockFace';
 import type {Timer} from '../../domain/timers/timer';
+import {useWords} from '../../i18n/useWords';
 import {layout} from '../../styles/layout';
 import {useSecondsLeft} from './useSecondsLeft';
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export const Countdown = ({timer, brief, style}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const left = useSecondsLeft(timer);
   const time = clockFace(Math.abs(left));
 

@@ -1,8 +1,8 @@
 import {type ReactElement, useId} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 
 import {bySoonest} from '../../domain/timers/timerList';
+import {useWords} from '../../i18n/useWords';
 import {sheetChanged} from '../../redux/features/app/slice';
 import {selectTimerName} from '../../redux/features/timers/selectors';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -14,7 +14,7 @@ import {Countdown} from './Countdown';
 
 /** Floats on the app bar, the one place where it can cover no control, and opens the sheet. */
 export const TimerBadge = ({plain}: {plain?: boolean}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const timers = useAppSelector((state) => state.timers.list);

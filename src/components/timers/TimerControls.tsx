@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {pause, resume, type Timer} from '../../domain/timers/timer';
+import {useWords} from '../../i18n/useWords';
 import {selectTimerName} from '../../redux/features/timers/selectors';
 import {cancelWithUndo, changeTimer} from '../../redux/features/timers/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -12,7 +12,7 @@ import {IconAction} from '../IconAction';
 import {AddMinuteButton} from './AddMinuteButton';
 
 export const TimerControls = ({timer}: {timer: Timer}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const name = useAppSelector((state) => selectTimerName(state, timer));

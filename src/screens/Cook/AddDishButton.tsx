@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {MAX_DISHES} from '../../domain/cooking/cook';
+import {useWords} from '../../i18n/useWords';
 import {goHome} from '../../navigation/routes';
 import {messageChanged} from '../../redux/features/app/slice';
 import {selectCooksUnderWay} from '../../redux/features/cooks/selectors';
@@ -17,7 +17,7 @@ import {BAR_INSET} from './barInset';
 
 /** Spelled out until there are tabs, which need the room. */
 export const AddDishButton = (): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Icon} from '../../components/Icon';
 import {SupportingText} from '../../components/Typography';
 import type {Recipe} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 import {selectNote} from '../../redux/features/history/notes';
 import {useAppSelector} from '../../redux/hooks';
 import type {IconName} from '../../styles/iconNames';
@@ -21,7 +21,7 @@ const Line = ({icon, text}: {icon: IconName; text: string}): ReactElement => (
 
 /** Heads the first step. */
 export const BeforeStarting = ({recipe}: {recipe: Recipe}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const note = useAppSelector((state) => selectNote(state, recipe.id)?.text);
   const list = recipe.needs?.map((item) => t(`equipment.${item}`)).join(', ');
 

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Icon} from '../../components/Icon';
@@ -9,6 +8,7 @@ import {StepNotes} from '../../components/StepNotes';
 import {Touchable} from '../../components/Touchable';
 import {scaledLines} from '../../domain/cooking/scaledLines';
 import {shownStep} from '../../domain/cooking/shownStep';
+import {useWords} from '../../i18n/useWords';
 import {selectNote} from '../../redux/features/history/notes';
 import {useAppSelector} from '../../redux/hooks';
 import {GUTTER} from '../../styles/layout';
@@ -25,7 +25,7 @@ interface HalfProps {
 }
 
 const Half = ({onward, disabled, onTurn}: HalfProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   return (
     <Touchable
@@ -47,7 +47,7 @@ export const BigPage = ({
   ...page
 }: PageProps & Pick<HalfProps, 'onTurn'>): ReactElement | null => {
   const {recipe, cook, order, isCurrent, fault} = page;
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {roomy} = useCookLayout();
   const units = useAppSelector((state) => state.settings.units);
   const note = useAppSelector((state) => selectNote(state, recipe.id)?.text);

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {IconAction} from '../../components/IconAction';
+import {useWords} from '../../i18n/useWords';
 import {setBigView} from '../../redux/features/cooks/thunks';
 import {useAppDispatch} from '../../redux/hooks';
 import {usePalette} from '../../styles/themes';
 
 /** The one that `leaves` is in the app bar. */
 export const BigViewButton = ({leaves = false}: {leaves?: boolean}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   return (

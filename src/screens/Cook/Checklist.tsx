@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Icon} from '../../components/Icon';
@@ -8,6 +7,7 @@ import {Touchable} from '../../components/Touchable';
 import {Heading} from '../../components/Typography';
 import {type Portioning, scaledLines} from '../../domain/cooking/scaledLines';
 import type {Recipe} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 import {usePalette} from '../../styles/themes';
 
 interface Props extends Portioning {
@@ -17,7 +17,7 @@ interface Props extends Portioning {
 }
 
 export const Checklist = ({recipe, servings, units, ticked, onTick}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
 
   return (

@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useKeepAwake} from 'expo-keep-awake';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Screen} from '../../components/Screen';
@@ -10,6 +9,7 @@ import {useAnnouncement} from '../../components/useAnnouncement';
 import type {Cook} from '../../domain/cooking/cook';
 import {shownStep} from '../../domain/cooking/shownStep';
 import type {Recipe} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 import {cookChanged, pageTurned} from '../../redux/features/cooks/slice';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -43,7 +43,7 @@ interface Props {
 
 /** One frame for all the dishes: a switch changes only what it holds. */
 export const CookMode = ({recipe, cook, onShowDish}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
   const {wide, low} = useCookLayout();

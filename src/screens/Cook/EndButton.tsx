@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
+import {useWords} from '../../i18n/useWords';
 import type {Ending} from './useEnding';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 
 /** Finish, or for a dish that is in My Meals already, the way on. */
 export const EndButton = ({ending, ...props}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return ending.isFinished ? (
     <ActionButton
       key="onward"

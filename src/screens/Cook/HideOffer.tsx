@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {SupportingText} from '../../components/Typography';
+import {useWords} from '../../i18n/useWords';
 import {hideRecipe} from '../../redux/features/household/thunks';
 import {useAppDispatch} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -15,7 +15,7 @@ interface Props {
 
 /** Follows a poor rating. */
 export const HideOffer = ({recipeId, onDone}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const hide = (): void => {
     void dispatch(hideRecipe(recipeId));

@@ -1,5 +1,4 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Text} from 'react-native-paper';
 
@@ -7,6 +6,7 @@ import {ActionButton} from '../../components/ActionButton';
 import {Dialog} from '../../components/Dialog';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
+import {useWords} from '../../i18n/useWords';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
@@ -14,7 +14,7 @@ import {usePalette} from '../../styles/themes';
 const EXCERPT = /^[^]{0,120}(?=\s|$)|^[^]{120}/u;
 
 export const NoteDialog = ({note, onClose}: {note: string; onClose: () => void}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Dialog title={t('cook.note')} onDismiss={onClose}>
       <Text style={styles.whole}>{note}</Text>

@@ -1,5 +1,4 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
@@ -9,6 +8,7 @@ import {Touchable} from '../../components/Touchable';
 import {SupportingText} from '../../components/Typography';
 import type {Cook} from '../../domain/cooking/cook';
 import {type Rating, RATINGS} from '../../domain/history/types';
+import {useWords} from '../../i18n/useWords';
 import {selectNote} from '../../redux/features/history/notes';
 import {rateMeal} from '../../redux/features/history/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export const RatingDialog = ({cook: {id, recipeId}, onDone}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const hasNote = useAppSelector((state) => selectNote(state, recipeId) !== undefined);

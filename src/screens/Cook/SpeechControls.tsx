@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {IconAction} from '../../components/IconAction';
 import {Touchable} from '../../components/Touchable';
+import {useWords} from '../../i18n/useWords';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 import {BAR_INSET} from './barInset';
@@ -12,7 +12,7 @@ import type {StepSpeech} from './useStepSpeech';
 
 /** One pill in the app bar: the speaker, and the switch for Auto-read. */
 export const SpeechControls = ({speech}: {speech: StepSpeech}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const {speaking, autoRead} = speech;
 

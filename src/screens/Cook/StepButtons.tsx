@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {IconAction} from '../../components/IconAction';
+import {useWords} from '../../i18n/useWords';
 import {layout} from '../../styles/layout';
 import {EndButton} from './EndButton';
 import type {Ending} from './useEnding';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export const StepButtons = ({isFirst, cramped, ending, onTurn, children}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const onward = children ? styles.snug : styles.onward;
 
   return (

@@ -1,9 +1,9 @@
 import {type ReactElement, useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {StepNumber} from '../../components/StepNumber';
 import {Touchable} from '../../components/Touchable';
+import {useWords} from '../../i18n/useWords';
 
 interface MarkerProps {
   order: number;
@@ -12,7 +12,7 @@ interface MarkerProps {
 }
 
 const Marker = ({order, state, onSelect}: MarkerProps): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Touchable
       role="tab"

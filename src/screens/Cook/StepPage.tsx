@@ -1,5 +1,4 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Card} from '../../components/Card';
@@ -9,6 +8,7 @@ import {StepNotes} from '../../components/StepNotes';
 import {Heading, SupportingText} from '../../components/Typography';
 import {scaledLines} from '../../domain/cooking/scaledLines';
 import {shownStep} from '../../domain/cooking/shownStep';
+import {useWords} from '../../i18n/useWords';
 import {tickToggled} from '../../redux/features/cooks/slice';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {GUTTER, layout} from '../../styles/layout';
@@ -28,7 +28,7 @@ interface Props extends PageProps {
 
 export const StepPage = ({header, ...page}: Props): ReactElement | null => {
   const {recipe, cook, order, isCurrent, fault} = page;
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const {roomy} = useCookLayout();
   const units = useAppSelector((state) => state.settings.units);

@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {IconAction} from '../../components/IconAction';
 import type {Recipe} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 import {selectNote} from '../../redux/features/history/notes';
 import {useAppSelector} from '../../redux/hooks';
 import {usePalette} from '../../styles/themes';
@@ -19,7 +19,7 @@ interface Props {
 
 /** The step markers, the user's note and the way into the big view. */
 export const StepTools = ({recipe, current, onSelect}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const note = useAppSelector((state) => selectNote(state, recipe.id)?.text);
   const [showsNote, setShowsNote] = useState(false);

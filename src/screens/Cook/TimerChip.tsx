@@ -1,5 +1,4 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {TimerControls} from '../../components/timers/TimerControls';
 import type {StepTimer} from '../../domain/steps/stepTimers';
@@ -7,6 +6,7 @@ import {nudgesFor} from '../../domain/timers/nudges';
 import type {StepRef} from '../../domain/timers/timer';
 import {timerOfChip} from '../../domain/timers/timerList';
 import {lengthOfTime} from '../../i18n/phrases';
+import {useWords} from '../../i18n/useWords';
 import {selectChipLabel, startChipTimer} from '../../redux/features/timers/chips';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {usePalette} from '../../styles/themes';
@@ -20,7 +20,7 @@ interface Props {
 
 /** Starts a step's timer, then counts it down and opens its controls. Once it ends, the alarm has it. */
 export const TimerChip = ({stated, stepRef, big}: Props): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const timer = useAppSelector((state) => timerOfChip(state.timers.list, stepRef));

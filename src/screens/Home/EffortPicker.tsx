@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Segments} from '../../components/Segments';
 import {EFFORTS} from '../../domain/recipes/tags';
+import {useWords} from '../../i18n/useWords';
 import {effortToggled} from '../../redux/features/picks/slice';
 import {selectMatchCounts} from '../../redux/features/picks/selectors';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -11,7 +11,7 @@ import {PillHeading} from './PillHeading';
 import {TimeLimitDialog} from './TimeLimitDialog';
 
 export const EffortPicker = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const effort = useAppSelector((state) => state.picks.effort);
   const counts = useAppSelector(selectMatchCounts);

@@ -1,11 +1,11 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {type ReactElement, useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {IconAction} from '../../components/IconAction';
 import {Screen} from '../../components/Screen';
+import {useWords} from '../../i18n/useWords';
 import {readClock} from '../../redux/features/app/services';
 import {homeShown} from '../../redux/features/picks/slice';
 import {useAppDispatch} from '../../redux/hooks';
@@ -19,7 +19,7 @@ import {Suggestions} from './Suggestions';
 import {VibePicker} from './VibePicker';
 
 export const HomeScreen = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const {onBar} = usePalette();
   const navigation = useNavigation();

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {MealPicture} from '../../components/Picture';
 import {Touchable} from '../../components/Touchable';
 import {MEAL_TYPES, type MealType} from '../../domain/recipes/tags';
+import {useWords} from '../../i18n/useWords';
 import {mealTypePicked} from '../../redux/features/picks/slice';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {CARD_RADIUS, layout} from '../../styles/layout';
@@ -14,7 +14,7 @@ import {HouseholdHeading} from './HouseholdHeading';
 import {ThreeColumns} from './ThreeColumns';
 
 const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const checked = useAppSelector((state) => state.picks.mealType === mealType);
@@ -56,7 +56,7 @@ const MealTile = ({mealType}: {mealType: MealType}): ReactElement => {
 };
 
 export const MealPicker = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <View>
       <HouseholdHeading />

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
@@ -9,6 +8,7 @@ import {RecipePicture} from '../../components/Picture';
 import {Touchable} from '../../components/Touchable';
 import {Heading} from '../../components/Typography';
 import type {Cook} from '../../domain/cooking/cook';
+import {useWords} from '../../i18n/useWords';
 import {selectCooksUnderWay, selectDishName} from '../../redux/features/cooks/selectors';
 import {discardCook} from '../../redux/features/cooks/thunks';
 import {selectRecipesById} from '../../redux/features/recipes/summaries';
@@ -17,7 +17,7 @@ import {CARD_RADIUS, layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
 const Dish = ({cook, alone}: {cook: Cook; alone: boolean}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -55,7 +55,7 @@ const Dish = ({cook, alone}: {cook: Cook; alone: boolean}): ReactElement => {
 
 /** One card for all the dishes under way, two abreast where they fit. */
 export const ResumeCards = (): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const cooks = useAppSelector(selectCooksUnderWay);
   if (cooks.length === 0) return null;

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
@@ -8,6 +7,7 @@ import {RecipePicture} from '../../components/Picture';
 import {Touchable} from '../../components/Touchable';
 import {Heading} from '../../components/Typography';
 import type {RecipeSummary} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 import {selectSuggestions} from '../../redux/features/picks/selectors';
 import {useAppSelector} from '../../redux/hooks';
 import {CARD_RADIUS, layout} from '../../styles/layout';
@@ -20,7 +20,7 @@ const spokenName = ({title, shortTitle}: RecipeSummary): string =>
   title.startsWith(shortTitle) ? title : `${shortTitle}, ${title}`;
 
 export const Suggestions = (): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const navigation = useNavigation();
   // Large text takes more rows. A browser works out by itself how wide the longest word is.

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Dialog} from '../../components/Dialog';
 import {Touchable} from '../../components/Touchable';
 import {SupportingText} from '../../components/Typography';
+import {useWords} from '../../i18n/useWords';
 import {selectTimeLimitCounts} from '../../redux/features/picks/selectors';
 import {timeLimitPicked} from '../../redux/features/picks/slice';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -14,7 +14,7 @@ import {usePalette} from '../../styles/themes';
 import {ThreeColumns} from './ThreeColumns';
 
 export const TimeLimitDialog = ({onClose}: {onClose: () => void}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const limit = useAppSelector((state) => state.picks.timeLimit);

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
@@ -8,6 +7,7 @@ import {LiveText} from '../../components/LiveText';
 import {Touchable} from '../../components/Touchable';
 import {Heading} from '../../components/Typography';
 import {type Vibe, VIBES} from '../../domain/recipes/tags';
+import {useWords} from '../../i18n/useWords';
 import {vibeToggled} from '../../redux/features/picks/slice';
 import {selectMatchCounts} from '../../redux/features/picks/selectors';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -17,7 +17,7 @@ import {usePalette} from '../../styles/themes';
 import {ThreeColumns} from './ThreeColumns';
 
 const VibeChip = ({vibe}: {vibe: Vibe}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const checked = useAppSelector((state) => state.picks.vibe === vibe);
   const count = useAppSelector((state) => selectMatchCounts(state)[vibe]);
@@ -47,7 +47,7 @@ const VibeChip = ({vibe}: {vibe: Vibe}): ReactElement => {
 };
 
 const VibeMeaning = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const vibe = useAppSelector((state) => state.picks.vibe);
   return (
     <LiveText variant="bodySmall" style={styles.meaning}>
@@ -57,7 +57,7 @@ const VibeMeaning = (): ReactElement => {
 };
 
 export const VibePicker = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <View style={styles.section}>
       <Heading>{t('home.vibe')}</Heading>

@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {ActionButton} from '../../components/ActionButton';
 import {RecipePicture} from '../../components/Picture';
 import {SupportingText} from '../../components/Typography';
+import {useWords} from '../../i18n/useWords';
 import {selectHiddenRecipes} from '../../redux/features/household/selectors';
 import {setListed} from '../../redux/features/household/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 
 export const HiddenDishes = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const hidden = useAppSelector(selectHiddenRecipes);
   if (hidden.length === 0) return <SupportingText>{t('household.noneHidden')}</SupportingText>;

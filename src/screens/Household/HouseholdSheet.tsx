@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {LiveText} from '../../components/LiveText';
@@ -9,6 +8,7 @@ import {Stepper} from '../../components/Stepper';
 import {Heading, SupportingText} from '../../components/Typography';
 import {MAX_SERVINGS} from '../../domain/recipes/servings';
 import {DIETS, EQUIPMENT} from '../../domain/recipes/tags';
+import {useWords} from '../../i18n/useWords';
 import {selectSuitedCount} from '../../redux/features/household/selectors';
 import {changeSetting, updateSetting} from '../../redux/features/settings/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -19,7 +19,7 @@ import {EQUIPMENT_ICONS} from './icons';
 import {LeftOutFoods} from './LeftOutFoods';
 
 const People = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const people = useAppSelector((state) => state.settings.people);
   // A step down from one person unsets the number.
@@ -45,13 +45,13 @@ const People = (): ReactElement => {
 };
 
 const SuitedCount = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const counts = useAppSelector(selectSuitedCount);
   return <LiveText>{t('household.fitting', counts)}</LiveText>;
 };
 
 export const HouseholdSheet = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const diet = useAppSelector((state) => state.settings.diet);
 

@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
 import licences from '../../../generated/licences.json';
 import {Card} from '../../components/Card';
 import {Screen} from '../../components/Screen';
 import {SupportingText, Heading} from '../../components/Typography';
+import {useWords} from '../../i18n/useWords';
 import {layout} from '../../styles/layout';
 
 export const LicencesScreen = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   return (
     <Screen stacked title={t('licences.title')}>
       <ScrollView tabIndex={0} contentContainerStyle={layout.column}>

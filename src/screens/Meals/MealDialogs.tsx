@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
@@ -9,6 +8,7 @@ import {Touchable} from '../../components/Touchable';
 import {SupportingText} from '../../components/Typography';
 import {type MealLog, type Rating, RATINGS} from '../../domain/history/types';
 import {localDate} from '../../i18n/dates';
+import {useWords} from '../../i18n/useWords';
 import {deleteMeal, rateMeal} from '../../redux/features/history/thunks';
 import {selectRecipesById} from '../../redux/features/recipes/summaries';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -21,13 +21,13 @@ interface Props {
 }
 
 const useMealName = ({recipeId, cookedAt}: MealLog): string => {
-  const {i18n} = useTranslation();
+  const {language} = useWords();
   const title = useAppSelector((state) => selectRecipesById(state).get(recipeId)?.title);
-  return [title, localDate(cookedAt, i18n.language)].filter(Boolean).join(' · ');
+  return [title, localDate(cookedAt, language)].filter(Boolean).join(' · ');
 };
 
 export const DeleteMealDialog = ({meal, onDone}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   return (
     <ConfirmDialog
@@ -44,7 +44,7 @@ export const DeleteMealDialog = ({meal, onDone}: Props): ReactElement => {
 };
 
 export const RateMealDialog = ({meal, onDone}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text as Span} from 'react-native';
 
 import {IconAction} from '../../components/IconAction';
 import {type MealLog, RATINGS} from '../../domain/history/types';
 import {localDate} from '../../i18n/dates';
+import {useWords} from '../../i18n/useWords';
 import {usePalette} from '../../styles/themes';
 import {RecipeRow} from './RecipeRow';
 import {SwipeToDelete} from './SwipeToDelete';
@@ -15,7 +15,7 @@ export interface MealActions {
 }
 
 export const MealRow = ({meal, onRate, onDelete}: MealActions & {meal: MealLog}): ReactElement => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useWords();
   const colors = usePalette();
   const {recipeId, mealType, cookedAt, servings, rating} = meal;
   const served = t('recipe.servings', {count: servings}).replace(' ', '\u00a0');
@@ -26,7 +26,7 @@ export const MealRow = ({meal, onRate, onDelete}: MealActions & {meal: MealLog})
         link={{id: recipeId, mealType, servings}}
         description={
           <>
-            {`${localDate(cookedAt, i18n.language)} · ${served}`}
+            {`${localDate(cookedAt, language)} · ${served}`}
             {rating !== null && '\n'}
             {rating !== null && (
               <Span

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
@@ -9,6 +8,7 @@ import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
 import {SpinFavoritesButton} from '../../components/SpinFavoritesButton';
 import type {MealLog} from '../../domain/history/types';
+import {useWords} from '../../i18n/useWords';
 import {goHome} from '../../navigation/routes';
 import {useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -18,7 +18,7 @@ import {DeleteMealDialog, RateMealDialog} from './MealDialogs';
 const FILTERS = ['all', 'favorites'] as const;
 
 export const MealsScreen = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const navigation = useNavigation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [mealToRate, setMealToRate] = useState<MealLog | null>(null);

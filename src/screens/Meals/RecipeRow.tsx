@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ListRow} from '../../components/ListRow';
 import {RecipePicture} from '../../components/Picture';
+import {useWords} from '../../i18n/useWords';
 import type {StackRoutes} from '../../navigation/routes';
 import {selectRecipesById} from '../../redux/features/recipes/summaries';
 import {useAppSelector} from '../../redux/hooks';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export const RecipeRow = ({link, description, actions}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const navigation = useNavigation();
   const recipe = useAppSelector((state) => selectRecipesById(state).get(link.id));

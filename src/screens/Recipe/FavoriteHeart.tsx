@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {IconAction} from '../../components/IconAction';
+import {useWords} from '../../i18n/useWords';
 import {addFavorite, removeFavorite} from '../../redux/features/history/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {usePalette} from '../../styles/themes';
 
 export const FavoriteHeart = ({recipeId}: {recipeId: string}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const saved = useAppSelector((state) =>

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Card} from '../../components/Card';
@@ -10,13 +9,14 @@ import {UnitsToggle} from '../../components/UnitsToggle';
 import {scaledLines} from '../../domain/cooking/scaledLines';
 import {clampServings, MAX_SERVINGS, MIN_SERVINGS} from '../../domain/recipes/servings';
 import type {Recipe} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 import {useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 import {useServings} from './servings';
 import {ServingsNotice} from './ServingsNotice';
 
-export const Ingredients = ({recipe}: {recipe: Recipe}): ReactElement => {
-  const {t} = useTranslation();
+const ScaledIngredients = ({recipe}: {recipe: Recipe}): ReactElement => {
+  const {t} = useWords();
   const [servings, setServings] = useServings();
   const units = useAppSelector((state) => state.settings.units);
   const step = (direction: number): void =>
@@ -24,11 +24,7 @@ export const Ingredients = ({recipe}: {recipe: Recipe}): ReactElement => {
   const base = {count: recipe.baseServings};
 
   return (
-    <Card>
-      <View style={layout.spread}>
-        <Heading>{t('recipe.ingredients')}</Heading>
-        <UnitsToggle />
-      </View>
+    <>
       <Stepper
         value={t('recipe.servings', {count: servings})}
         down={{label: t('recipe.fewerServings'), possible: servings > MIN_SERVINGS}}
@@ -42,6 +38,19 @@ export const Ingredients = ({recipe}: {recipe: Recipe}): ReactElement => {
           <IngredientRow key={order} amount={amount} rest={rest} hint={hint} />
         ))}
       </View>
+    </>
+  );
+};
+
+export const Ingredients = ({recipe}: {recipe: Recipe}): ReactElement => {
+  const {t} = useWords();
+  return (
+    <Card>
+      <View style={layout.spread}>
+        <Heading>{t('recipe.ingredients')}</Heading>
+        <UnitsToggle />
+      </View>
+      <ScaledIngredients recipe={recipe} />
     </Card>
   );
 };

@@ -1,5 +1,4 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
@@ -10,6 +9,7 @@ import {Heading} from '../../components/Typography';
 import type {UnitSystem} from '../../domain/amounts/types';
 import {panSizeIn, stepNotes, stepText} from '../../domain/cooking/shownStep';
 import type {Recipe, Step} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 import {useAppSelector} from '../../redux/hooks';
 import {useServings} from './servings';
 
@@ -34,8 +34,7 @@ const MethodStep = ({recipe, step, units, panSize, children}: StepProps): ReactE
   </View>
 );
 
-export const Method = ({recipe}: {recipe: Recipe}): ReactElement => {
-  const {t} = useTranslation();
+const Steps = ({recipe}: {recipe: Recipe}): ReactElement => {
   const [servings] = useServings();
   const units = useAppSelector((state) => state.settings.units);
   const steps = recipe.steps.map((step) => ({
@@ -46,14 +45,23 @@ export const Method = ({recipe}: {recipe: Recipe}): ReactElement => {
   // Every step is in view here, so what holds for all their text is said once.
   const forAll = steps.flatMap(({notes}) => notes).find(({kind}) => kind === 'writtenFor');
   return (
-    <Card>
-      <Heading>{t('recipe.method')}</Heading>
+    <>
       {forAll && <StepNotes notes={[forAll]} />}
       {steps.map(({step, panSize, notes}) => (
         <MethodStep key={step.order} recipe={recipe} step={step} units={units} panSize={panSize}>
           {!forAll && notes.length > 0 && <StepNotes notes={notes} />}
         </MethodStep>
       ))}
+    </>
+  );
+};
+
+export const Method = ({recipe}: {recipe: Recipe}): ReactElement => {
+  const {t} = useWords();
+  return (
+    <Card>
+      <Heading>{t('recipe.method')}</Heading>
+      <Steps recipe={recipe} />
     </Card>
   );
 };

@@ -1,11 +1,11 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Field} from '../../components/Field';
 import {SupportingText, ErrorText} from '../../components/Typography';
 import {MAX_NOTE_LENGTH} from '../../domain/history/types';
+import {useWords} from '../../i18n/useWords';
 import {selectNote, selectUnsavedNote} from '../../redux/features/history/notes';
 import {saveNote} from '../../redux/features/history/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -19,7 +19,7 @@ interface Props {
 
 /** The latest text is written at once, so there is no moment at which leaving loses text. */
 export const NoteField = ({recipeId, room}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const saved = useAppSelector((state) => selectNote(state, recipeId)?.text ?? '');
   const unsaved = useAppSelector((state) => selectUnsavedNote(state, recipeId)?.text);

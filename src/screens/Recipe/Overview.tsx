@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Tag, VibeTag} from '../../components/Tag';
@@ -7,6 +6,7 @@ import {SupportingText, Heading} from '../../components/Typography';
 import {DIETS, type MealType} from '../../domain/recipes/tags';
 import type {Recipe} from '../../domain/recipes/types';
 import {categoryName, cuisineName, lengthOfTime} from '../../i18n/phrases';
+import {useWords} from '../../i18n/useWords';
 import {layout} from '../../styles/layout';
 import {Hero} from './Hero';
 import {HouseholdWarning} from './HouseholdWarning';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export const Overview = ({recipe, mealType}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {category, cuisine, totalMinutes, activeMinutes, vibes} = recipe;
   const strictestDiet = DIETS.filter((diet) => recipe.diets.includes(diet)).pop();
   const [total, active] = [totalMinutes, activeMinutes].map((minutes) =>

@@ -1,5 +1,4 @@
 import {type ReactElement, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, useWindowDimensions, View} from 'react-native';
 
 import {RecipeGate} from '../../components/RecipeGate';
@@ -8,6 +7,7 @@ import {FIELD_MARGIN, useRevealField} from '../../components/useRevealField';
 import {useKeyboardOpen} from '../../device/useKeyboardOpen';
 import {mealTypeFor} from '../../domain/cooking/cook';
 import type {Recipe} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 import type {StackProps, StackRoutes} from '../../navigation/routes';
 import {layout} from '../../styles/layout';
 import {FavoriteHeart} from './FavoriteHeart';
@@ -29,7 +29,7 @@ const RecipePage = ({
   recipe: Recipe;
   route: StackRoutes['Recipe'];
 }): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const revealNote = useRevealField(scroller, content);

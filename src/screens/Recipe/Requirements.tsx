@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {SupportingText} from '../../components/Typography';
 import type {Recipe} from '../../domain/recipes/types';
 import {equipmentNames, groupNames} from '../../i18n/householdPhrases';
+import {useWords} from '../../i18n/useWords';
 import {layout} from '../../styles/layout';
 
 /** What the dish contains, what it is made with, and what must be at hand. */
 export const Requirements = ({recipe}: {recipe: Recipe}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {contains, needs, ahead, allIngredientsKnown} = recipe;
   const caveat = allIngredientsKnown ? '' : `${t('household.unknown.ingredients')}. `;
   const lines = [

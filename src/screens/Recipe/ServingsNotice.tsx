@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Notice} from '../../components/Notice';
 import {MAX_SERVINGS} from '../../domain/recipes/servings';
 import type {Recipe} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 
 interface Props {
   recipe: Recipe;
@@ -14,7 +14,7 @@ interface Props {
 
 /** Says why too few servings will not work, and when the recipe's own are beyond the stepper. */
 export const ServingsNotice = ({recipe, servings, onServings}: Props): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {smallest, baseServings} = recipe;
   if (smallest && servings < smallest.servings) {
     const count = smallest.servings;

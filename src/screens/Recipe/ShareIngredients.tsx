@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {IconAction} from '../../components/IconAction';
 import {shareText} from '../../device/shareText';
 import {scaledLines} from '../../domain/cooking/scaledLines';
 import type {Recipe} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 import {messageChanged} from '../../redux/features/app/slice';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {usePalette} from '../../styles/themes';
 import {useServings} from './servings';
 
 export const ShareIngredients = ({recipe}: {recipe: Recipe}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const [servings] = useServings();

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import type {Occasion} from '../../domain/cooking/cook';
 import type {Recipe} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 import {selectCookOfRecipe, selectHasProgress} from '../../redux/features/cooks/selectors';
 import {cookChanged} from '../../redux/features/cooks/slice';
 import {startCook} from '../../redux/features/cooks/thunks';
@@ -20,7 +20,7 @@ interface Props {
 
 /** Beside Resume, Start cooking begins another batch and keeps the first. */
 export const StartCooking = ({recipe, occasion}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [servings] = useServings();

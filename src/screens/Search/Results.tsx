@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Keyboard,
   type NativeScrollEvent,
@@ -15,6 +14,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {LiveText} from '../../components/LiveText';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {eligibleRecipes} from '../../domain/spin/picks';
+import {useWords} from '../../i18n/useWords';
 import {selectRules} from '../../redux/features/household/selectors';
 import {selectFoundRecipes} from '../../redux/features/search/selectors';
 import {useAppSelector} from '../../redux/hooks';
@@ -24,7 +24,7 @@ import {ResultRow, ROW_HEIGHT} from './ResultRow';
 const ABOVE_LIST = 170;
 
 export const Results = ({query}: {query: string}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const navigation = useNavigation();
   const found = useAppSelector((state) => selectFoundRecipes(state, query));
   const count = eligibleRecipes(found, useAppSelector(selectRules)).length;

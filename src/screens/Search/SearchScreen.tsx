@@ -1,9 +1,9 @@
 import {type ReactElement, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
+import {useWords} from '../../i18n/useWords';
 import {selectRecipeFinder} from '../../redux/features/search/selectors';
 import {useAppStore} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -14,7 +14,7 @@ import {Starters} from './Starters';
 const INDEX_AFTER_MS = 250;
 
 export const SearchScreen = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const store = useAppStore();
   const [query, setQuery] = useState('');
 

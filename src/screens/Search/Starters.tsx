@@ -1,16 +1,16 @@
 import {Fragment, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Heading} from '../../components/Typography';
+import {useWords} from '../../i18n/useWords';
 import {useRecentRecipes} from '../../redux/features/search/useRecentRecipes';
 import {layout} from '../../styles/layout';
 import {ResultRow} from './ResultRow';
 
 /** What shows while nothing is typed. */
 export const Starters = ({onSearch}: {onSearch: (query: string) => void}): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const recent = useRecentRecipes();
   if (!recent) return null;
 

@@ -1,5 +1,4 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Card} from '../../components/Card';
@@ -7,13 +6,14 @@ import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Heading} from '../../components/Typography';
 import type {Backup} from '../../domain/backup/types';
+import {useWords} from '../../i18n/useWords';
 import {chooseBackup, restoreBackup, saveBackup} from '../../redux/features/backup/thunks';
 import {useAppDispatch} from '../../redux/hooks';
 import {usePalette} from '../../styles/themes';
 import {RestoreDialog} from './RestoreDialog';
 
 export const BackupSettings = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const [chosen, setChosen] = useState<Backup | null>(null);

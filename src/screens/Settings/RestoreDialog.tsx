@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
@@ -8,6 +7,7 @@ import {Dialog} from '../../components/Dialog';
 import {SupportingText} from '../../components/Typography';
 import type {Backup} from '../../domain/backup/types';
 import {localDate} from '../../i18n/dates';
+import {useWords} from '../../i18n/useWords';
 import {layout} from '../../styles/layout';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export const RestoreDialog = ({backup, onRestore, onDismiss}: Props): ReactElement => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useWords();
   const {savedAt, meals, favorites, notes, recipes, settings} = backup;
   const contents = [
     t('taste.meals', {count: meals.length}),
@@ -30,7 +30,7 @@ export const RestoreDialog = ({backup, onRestore, onDismiss}: Props): ReactEleme
   return (
     <Dialog title={t('backup.question')} onDismiss={onDismiss}>
       <Text variant="bodyLarge">
-        {[t('backup.savedOn', {date: localDate(savedAt, i18n.language)}), ...contents].join('\n• ')}
+        {[t('backup.savedOn', {date: localDate(savedAt, language)}), ...contents].join('\n• ')}
       </Text>
       <SupportingText>{t('backup.nothingLost')}</SupportingText>
       <View style={[layout.wrap, styles.actions]}>

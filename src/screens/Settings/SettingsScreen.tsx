@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
 import {version} from '../../../package.json';
@@ -14,6 +13,7 @@ import {SupportingText, Heading} from '../../components/Typography';
 import {UnitsToggle} from '../../components/UnitsToggle';
 import {LANGUAGES, type Translated} from '../../domain/language';
 import {THEMES} from '../../domain/settings/settings';
+import {useWords} from '../../i18n/useWords';
 import {clearAllData} from '../../redux/features/app/clearAllData';
 import {changeSetting} from '../../redux/features/settings/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -26,11 +26,10 @@ import {SpeechSettings} from './SpeechSettings';
 const LANGUAGE_NAMES: Translated = {en: 'English', fr: 'Français', es: 'Español'};
 
 export const SettingsScreen = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t, language} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const language = useAppSelector((state) => state.settings.language);
   const theme = useAppSelector((state) => state.settings.theme);
 
   return (

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 
@@ -8,12 +7,13 @@ import {Stepper} from '../../components/Stepper';
 import {Toggle} from '../../components/Toggle';
 import {Heading} from '../../components/Typography';
 import {SPEECH_RATE, stepSpeechRate} from '../../domain/settings/settings';
+import {useWords} from '../../i18n/useWords';
 import {changeSetting, updateSetting} from '../../redux/features/settings/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 
 export const SpeechSettings = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const rate = useAppSelector((state) => state.settings.speechRate);
   const autoRead = useAppSelector((state) => state.settings.autoRead);

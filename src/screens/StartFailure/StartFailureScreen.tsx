@@ -1,5 +1,4 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import {ClearDataButton} from '../../components/ClearDataButton';
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorText} from '../../components/Typography';
 import {restart} from '../../device/restart';
+import {useWords} from '../../i18n/useWords';
 import type {OpenFailure} from '../../redux/features/app/slice';
 import {discardDatabase, openApp} from '../../redux/features/app/startUp';
 import {useAppDispatch} from '../../redux/hooks';
@@ -15,7 +15,7 @@ import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 
 export const StartFailureScreen = ({failure}: {failure: OpenFailure}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const [clearFailed, setClearFailed] = useState(false);

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
@@ -8,6 +7,7 @@ import {AddMinuteButton} from '../../components/timers/AddMinuteButton';
 import {Countdown} from '../../components/timers/Countdown';
 import {Title} from '../../components/Typography';
 import {cancel, type Timer} from '../../domain/timers/timer';
+import {useWords} from '../../i18n/useWords';
 import {selectTimerName} from '../../redux/features/timers/selectors';
 import {changeTimer} from '../../redux/features/timers/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
@@ -16,7 +16,7 @@ import {usePalette} from '../../styles/themes';
 import {StepLink} from './StepLink';
 
 export const Alarm = ({timer}: {timer: Timer}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const name = useAppSelector((state) => selectTimerName(state, timer));

@@ -1,5 +1,5 @@
+import {getFixedT} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
@@ -10,6 +10,7 @@ import {mapLanguages} from '../../domain/language';
 import {readCustomLength} from '../../domain/timers/customLength';
 import {MAX_LABEL_LENGTH} from '../../domain/timers/timer';
 import {lengthOfTime} from '../../i18n/phrases';
+import {useWords} from '../../i18n/useWords';
 import {startTimer} from '../../redux/features/timers/thunks';
 import {useAppDispatch} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -18,7 +19,7 @@ import {SheetInput} from './SheetInput';
 const BLANK = {label: '', hours: '', minutes: '', seconds: ''};
 
 export const CustomTimerForm = (): ReactElement => {
-  const {t, i18n} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState(BLANK);
   const [error, setError] = useState<'notANumber' | 'outOfRange' | null>(null);
@@ -31,7 +32,7 @@ export const CustomTimerForm = (): ReactElement => {
 
     Keyboard.dismiss();
     const label = mapLanguages((language) => {
-      const inLanguage = i18n.getFixedT(language);
+      const inLanguage = getFixedT(language);
       return (
         typed.label.trim() ||
         inLanguage('timers.defaultLabel', {length: lengthOfTime(inLanguage, length.seconds)})
@@ -43,7 +44,7 @@ export const CustomTimerForm = (): ReactElement => {
   };
 
   const bind = (name: keyof typeof BLANK): FieldProps => ({
-    render: ({ref, ...props}) => <SheetInput ref={(input) => ref?.(input ?? null)} {...props} />,
+    input: SheetInput,
     label: t(`timers.form.${name}`),
     value: typed[name],
     onChangeText: (text) => setTyped((before) => ({...before, [name]: text})),

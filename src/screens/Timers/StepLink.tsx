@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {Touchable} from '../../components/Touchable';
 import type {Timer} from '../../domain/timers/timer';
+import {useWords} from '../../i18n/useWords';
 import {showTimerStep} from '../../redux/features/timers/thunks';
 import {useAppDispatch} from '../../redux/hooks';
 import {MIN_TOUCH} from '../../styles/layout';
@@ -16,7 +16,7 @@ interface Props {
 
 /** A timer's name and time, which lead to its step if it has one. */
 export const StepLink = ({timer, style, children}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
 
   return timer.stepRef ? (

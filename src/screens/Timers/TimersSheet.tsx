@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {Sheet} from '../../components/Sheet';
 import {AlertsBanner} from '../../components/timers/AlertsBanner';
 import {SupportingText} from '../../components/Typography';
 import {isActive} from '../../domain/timers/timerList';
+import {useWords} from '../../i18n/useWords';
 import {useAppSelector} from '../../redux/hooks';
 import {CustomTimerForm} from './CustomTimerForm';
 import {TimerRow} from './TimerRow';
 
 export const TimersSheet = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const timers = useAppSelector((state) => state.timers.list).filter(isActive);
 
   return (

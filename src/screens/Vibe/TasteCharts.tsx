@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {RATINGS} from '../../domain/history/types';
 import {EFFORTS} from '../../domain/recipes/tags';
 import {type Tally, type TasteProfile, topWithTies} from '../../domain/taste/tasteProfile';
 import {cuisineName} from '../../i18n/phrases';
+import {useWords} from '../../i18n/useWords';
 import {type Bar, BarChart} from './BarChart';
 
 const TOP_CUISINES = 5;
 
 export const TasteCharts = ({profile}: {profile: TasteProfile}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {top, tied} = topWithTies(profile.cuisines, TOP_CUISINES);
 
   const barsOf = <Key,>(tallies: Tally<Key>[], nameOf: (key: Key) => string): Bar[] =>

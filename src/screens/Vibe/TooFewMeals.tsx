@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {ActionButton} from '../../components/ActionButton';
 import {EmptyState} from '../../components/EmptyState';
 import {periodWithProfile} from '../../domain/taste/tasteProfile';
+import {useWords} from '../../i18n/useWords';
 import {useAppSelector} from '../../redux/hooks';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export const TooFewMeals = ({days, now, onChoosePeriod}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const meals = useAppSelector((state) => state.history.meals);
   const longer = periodWithProfile(meals, now);
 

@@ -1,12 +1,12 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {type ReactElement, useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
 import {watchInFront} from '../../device/appState';
 import {MIN_MEALS_FOR_PROFILE, PERIODS} from '../../domain/taste/tasteProfile';
+import {useWords} from '../../i18n/useWords';
 import {selectTasteProfile} from '../../redux/features/history/selectors';
 import {useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -16,7 +16,7 @@ import {TooFewMeals} from './TooFewMeals';
 const MINUTE_MS = 60_000;
 
 export const VibeScreen = (): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const [days, setDays] = useState<number | null>(30);
   const [now, setNow] = useState(Date.now);
   useFocusEffect(

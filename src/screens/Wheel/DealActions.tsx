@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
@@ -9,6 +8,7 @@ import {Touchable} from '../../components/Touchable';
 import {preloadPictures} from '../../device/dishPictures';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import {type Deal, dealAnew, dealLooser, dealWithout, hasFewMatches} from '../../domain/spin/deal';
+import {useWords} from '../../i18n/useWords';
 import {goHome} from '../../navigation/routes';
 import {messageChanged} from '../../redux/features/app/slice';
 import {useAppDispatch} from '../../redux/hooks';
@@ -44,7 +44,7 @@ interface Props {
 
 /** The ways to another wheel. One with nothing to deal is not offered. */
 export const DealActions = ({deal, visit, shown, onDeal}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const without = shown && dealWithout(deal, shown.id);

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
@@ -7,6 +6,7 @@ import {Fact} from '../../components/Fact';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import type {Deal} from '../../domain/spin/deal';
 import {MIN_CANDIDATES} from '../../domain/spin/picks';
+import {useWords} from '../../i18n/useWords';
 import {useAppSelector} from '../../redux/hooks';
 import {usePalette} from '../../styles/themes';
 import type {Visit} from './visit';
@@ -15,7 +15,7 @@ export const hasNotice = ({relaxed, candidates}: Deal): boolean =>
   relaxed.length > 0 || candidates.length < MIN_CANDIDATES;
 
 export const DealNotices = ({deal, visit}: {deal: Deal; visit: Visit}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const {vibe, effort} = deal.setup.picks;
   const pickNames = {vibe: vibe && t(`vibe.${vibe}`), effort: effort && t(`effort.${effort}`)};

@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {SupportingText} from '../../components/Typography';
 import type {RecipeSummary} from '../../domain/recipes/types';
+import {useWords} from '../../i18n/useWords';
 import {hideRecipe} from '../../redux/features/household/thunks';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {usePalette} from '../../styles/themes';
 
 /** Follows Not this one. */
 export const HideOffer = ({recipe}: {recipe: RecipeSummary}): ReactElement | null => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const dispatch = useAppDispatch();
   const isHidden = useAppSelector((state) => state.settings.hiddenRecipeIds.includes(recipe.id));

@@ -1,11 +1,11 @@
 import {type ReactElement, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {Screen} from '../../components/Screen';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import type {Deal} from '../../domain/spin/deal';
+import {useWords} from '../../i18n/useWords';
 import {newSession, recordSpin} from '../../redux/features/picks/thunks';
 import {useAppDispatch} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
@@ -22,7 +22,7 @@ interface Props {
 
 /** One recipe needs no wheel. */
 export const OnlyDish = ({deal, recipe, visit}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const dispatch = useAppDispatch();
   const {width, height} = useWindowDimensions();
   const {mealType} = visit;

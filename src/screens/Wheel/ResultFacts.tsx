@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {Fact} from '../../components/Fact';
@@ -8,12 +7,13 @@ import type {RecipeSummary} from '../../domain/recipes/types';
 import type {Filters} from '../../domain/spin/picks';
 import {localDate} from '../../i18n/dates';
 import {lengthOfTime} from '../../i18n/phrases';
+import {useWords} from '../../i18n/useWords';
 import {useAppSelector} from '../../redux/hooks';
 import {VIBE_ICONS} from '../../styles/artwork';
 import {usePalette} from '../../styles/themes';
 
 const ReadyTime = ({minutes}: {minutes: number}): ReactElement => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useWords();
   const [shownAt] = useState(Date.now);
   const cameBackAt = useAppSelector((state) => state.app.inFrontSince);
   const now = dayjs(Math.max(shownAt, cameBackAt ?? 0));
@@ -21,23 +21,23 @@ const ReadyTime = ({minutes}: {minutes: number}): ReactElement => {
   // Just after midnight is still tonight.
   const needsDay = minutes > 180 && !ready.isSame(now, 'day');
   const when = t(needsDay ? 'wheel.readyLater' : 'wheel.readyAt', {
-    day: ready.toDate().toLocaleDateString(i18n.language, {weekday: 'long'}),
+    day: ready.toDate().toLocaleDateString(language, {weekday: 'long'}),
     time: ready
       .toDate()
-      .toLocaleTimeString(i18n.language, {hour: 'numeric', minute: '2-digit'})
+      .toLocaleTimeString(language, {hour: 'numeric', minute: '2-digit'})
       .replace(' ', '\u00a0'),
   });
   return <Fact icon="clock-outline" text={`${lengthOfTime(t, minutes * 60)} · ${when}`} />;
 };
 
 const LastCooked = ({recipeId}: {recipeId: string}): ReactElement | null => {
-  const {t, i18n} = useTranslation();
+  const {t, language} = useWords();
   const meal = useAppSelector(({history}) =>
     history.meals.find((one) => one.recipeId === recipeId),
   );
   if (!meal) return null;
 
-  const when = t('wheel.lastCooked', {date: localDate(meal.cookedAt, i18n.language)});
+  const when = t('wheel.lastCooked', {date: localDate(meal.cookedAt, language)});
   return meal.rating ? (
     <Fact
       icon="history"
@@ -57,7 +57,7 @@ interface Props {
 
 /** A tick marks each pick that the winner matches. */
 export const ResultFacts = ({recipe, ahead, picks}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const colors = usePalette();
   const matched = {icon: 'check', color: colors.primary} as const;
   const vibe = recipe.vibes.find((one) => one === picks.vibe) ?? recipe.vibes[0];

@@ -1,5 +1,4 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 
@@ -9,6 +8,7 @@ import {SupportingText} from '../../components/Typography';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import type {Deal} from '../../domain/spin/deal';
+import {useWords} from '../../i18n/useWords';
 import {layout} from '../../styles/layout';
 import {DealActions} from './DealActions';
 import {DealNotices, hasNotice} from './DealNotices';
@@ -26,7 +26,7 @@ const GAP = 12;
 const LIVE = Platform.OS === 'web' ? 'polite' : undefined;
 
 export const Spinner = ({first, visit}: {first: Deal; visit: Visit}): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {deal, stop, rest, motion, spinAgain, play, accept} = useSpin(first, visit.mealType);
   const {size, sideways, fitsDescription} = useWheelRoom(hasNotice(deal));
   const [rejected, setRejected] = useState<RecipeSummary>();

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
@@ -8,6 +7,7 @@ import {scheduleOnUI} from 'react-native-worklets';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import {sliceName} from '../../domain/spin/sliceNames';
 import {forkTilt, sliceAt, turnBetween, turningSpeed} from '../../domain/spin/wheelAngles';
+import {useWords} from '../../i18n/useWords';
 import {Fork, FORK_SIZE} from './Fork';
 import {SliceLabel} from './SliceLabel';
 import type {WheelMotion} from './useWheelMotion';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export const Wheel = ({slices, size, winner, rest, motion}: Props): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const {rotation, direction, opacity, turnBy, turnTo, release} = motion;
   const sliceCount = slices.length;
   const finger = useSharedValue({x: 0, y: 0});

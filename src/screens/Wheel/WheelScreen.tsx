@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {MealType} from '../../domain/recipes/tags';
 import type {RecipeSummary} from '../../domain/recipes/types';
 import type {Deal} from '../../domain/spin/deal';
+import {useWords} from '../../i18n/useWords';
 import type {StackProps, StackRoutes} from '../../navigation/routes';
 import {selectFavoriteRecipes, selectMealRecipes} from '../../redux/features/picks/selectors';
 import {dealWheel} from '../../redux/features/picks/thunks';
@@ -22,7 +22,7 @@ const ownListOf = (state: RootState, params: StackRoutes['Wheel']): RecipeSummar
 };
 
 export const WheelScreen = ({navigation, route: {params}}: StackProps<'Wheel'>): ReactElement => {
-  const {t} = useTranslation();
+  const {t} = useWords();
   const store = useAppStore();
   const dispatch = useAppDispatch();
 

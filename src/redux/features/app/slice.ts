@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction, type UnknownAction} from '@reduxjs/toolkit';
 
-import {libraryLoaded, opened} from '../../lifecycle';
+import {libraryLoaded, marksLoaded, opened} from '../../lifecycle';
 
 export type OpenFailure = 'newer' | 'unreadable';
 export type SheetName = 'timers' | 'household';
@@ -12,7 +12,8 @@ export interface Message {
 }
 
 interface AppState {
-  stage: 'opening' | 'firstScreen' | 'complete';
+  /** How much has been read from the database, by what it is enough for. */
+  stage: 'opening' | 'firstScreen' | 'recipePage' | 'complete';
   failure: OpenFailure | null;
   message: Message | null;
   sheet: SheetName | null;
@@ -64,6 +65,9 @@ export const appSlice = createSlice({
       .addCase(opened, (state) => {
         state.stage = 'firstScreen';
         state.failure = null;
+      })
+      .addCase(marksLoaded, (state) => {
+        if (state.stage === 'firstScreen') state.stage = 'recipePage';
       })
       .addCase(libraryLoaded, (state) => {
         state.stage = 'complete';

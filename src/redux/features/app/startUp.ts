@@ -6,7 +6,7 @@ import {readDocuments} from '../../../dao/documents';
 import {readFavorites, readMeals, readNotes} from '../../../dao/history';
 import {readOnlineSummaries} from '../../../dao/onlineRecipes';
 import {deviceSettings} from '../../../device/locale';
-import {libraryLoaded, opened} from '../../lifecycle';
+import {libraryLoaded, marksLoaded, opened} from '../../lifecycle';
 import type {AppThunk} from '../../store';
 import {messageChanged, openFailed} from './slice';
 
@@ -25,16 +25,11 @@ export const openApp = (): AppThunk => async (dispatch) => {
 
 export const loadLibrary = (): AppThunk => async (dispatch) => {
   try {
-    const [favorites, notes, meals, onlineRecipes] = await Promise.all([
-      readFavorites(),
-      readNotes(),
-      readMeals(),
-      readOnlineSummaries(),
-    ]);
     // A frozen list is one that Immer does not walk.
-    dispatch(
-      libraryLoaded({favorites, notes, meals: freeze(meals), onlineRecipes: freeze(onlineRecipes)}),
-    );
+    const [favorites, notes] = await Promise.all([readFavorites(), readNotes()]);
+    dispatch(marksLoaded({favorites: freeze(favorites), notes: freeze(notes)}));
+    const [meals, onlineRecipes] = await Promise.all([readMeals(), readOnlineSummaries()]);
+    dispatch(libraryLoaded({meals: freeze(meals), onlineRecipes: freeze(onlineRecipes)}));
   } catch (error) {
     dispatch(failed(error));
   }

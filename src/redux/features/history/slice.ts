@@ -1,7 +1,7 @@
 import {createSlice, freeze, original, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {Favorite, MealLog, Note, Rating} from '../../../domain/history/types';
-import {dataCleared, libraryLoaded} from '../../lifecycle';
+import {dataCleared, libraryLoaded, marksLoaded} from '../../lifecycle';
 
 interface HistoryState {
   /** Newest first, as are the meals. */
@@ -53,8 +53,9 @@ export const historySlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(libraryLoaded, (state, {payload: {favorites, meals, notes}}) => {
-        Object.assign(state, {favorites, meals, notes});
+      .addCase(marksLoaded, (state, {payload}) => ({...state, ...payload}))
+      .addCase(libraryLoaded, (state, {payload}) => {
+        state.meals = payload.meals;
       })
       .addCase(dataCleared, () => initialState),
 });
