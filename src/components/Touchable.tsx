@@ -3,6 +3,7 @@ import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {TouchableRipple, type TouchableRippleProps} from 'react-native-paper';
 
 import {MIN_TOUCH} from '../styles/layout';
+import {usePalette} from '../styles/themes';
 import {useTap} from './useTap';
 
 interface Props extends Omit<TouchableRippleProps, 'style' | 'children' | 'onPress'> {
@@ -22,6 +23,7 @@ export const Touchable = ({
   <TouchableRipple
     borderless
     role={role}
+    rippleColor={usePalette().ripple}
     onPress={useTap(onPress)}
     style={[styles.target, style]}
     {...props}

@@ -14,6 +14,8 @@ interface OwnPalette {
   onAccent: string;
   /** Behind a highlighted time or temperature. */
   marker: string;
+  /** Paper would work it out from `onSurface` for each control, on each render. */
+  ripple: string;
   vibes: Record<Vibe, Tone>;
 }
 
@@ -72,6 +74,7 @@ export const lightTheme: ForkspinTheme = {
     bar: '#2E6A12',
     onBar: '#FFFFFF',
     marker: '#FFF0A8',
+    ripple: 'rgba(25, 29, 21, 0.12)',
     primary: '#2E6A12',
     onPrimary: '#FFFFFF',
     primaryContainer: '#D6EFBF',
@@ -121,6 +124,7 @@ export const darkTheme: ForkspinTheme = {
     bar: '#1F4410',
     onBar: '#EEF8E4',
     marker: '#4A3E05',
+    ripple: 'rgba(227, 232, 219, 0.12)',
     primary: '#A3D97E',
     onPrimary: '#113300',
     primaryContainer: '#2A4D17',
