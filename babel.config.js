@@ -2,19 +2,31 @@
 const PLAIN_LIBRARIES =
   /node_modules[\\/](react-native-(paper|web)|@react-navigation|@expo[\\/]vector-icons|@gorhom)[\\/]/;
 
+/** Their own files are all ES modules, unlike their pictures and data. */
+const OWN_MODULE = /^(\.|react-native-web\/)(?!.*\.(png|json|ttf)$)/;
+
+/**
+ * Metro's `inlineRequires` runs a module when it is first used, unless its import is wrapped for
+ * the sake of CommonJS, as each default import otherwise is.
+ */
+const importInterop = (source, file) =>
+  PLAIN_LIBRARIES.test(file) && OWN_MODULE.test(source) ? 'none' : 'babel';
+
+// Expo's own transform makes each export a getter, which costs a call on every use.
+const modules = {
+  plugins: [
+    [
+      '@babel/plugin-transform-modules-commonjs',
+      {importInterop, strictMode: false, allowTopLevelThis: true},
+    ],
+  ],
+};
+
 module.exports = (api) => {
   api.cache.using(() => process.env.NODE_ENV);
   return {
-    presets: ['babel-preset-expo'],
-    // Metro's `inlineRequires` puts off only named imports. Here default ones wait for their use too.
-    overrides: [
-      {
-        test: (file) => PLAIN_LIBRARIES.test(file),
-        presets: [
-          ['babel-preset-expo', {disableImportExportTransform: false, lazyImports: () => true}],
-        ],
-      },
-    ],
+    // Presets run in reverse, and the modules must come last.
+    presets: [modules, ['babel-preset-expo', {disableImportExportTransform: true}]],
     env: {
       // Imports each Paper component from its own file, so that unused ones stay out of the bundle.
       production: {plugins: ['react-native-paper/babel']},
