@@ -4,6 +4,8 @@ export interface PausableStore {
   store: AppStore;
   /** Holds the state as it now is, until what it gives is called. */
   pause: () => () => void;
+  /** Shows the state as it now is, without ending a pause. */
+  catchUp: () => void;
 }
 
 /** A view of the store that can stand still. What is dispatched to it always reaches the real one. */
@@ -20,14 +22,20 @@ export const pausableStore = (real: AppStore): PausableStore => {
     };
   };
 
+  const notify = (): void => listeners.forEach((listener) => listener());
+
   return {
     store: {...real, subscribe, getState: () => held ?? real.getState()},
     pause: () => {
       held = real.getState();
       return () => {
         held = undefined;
-        listeners.forEach((listener) => listener());
+        notify();
       };
+    },
+    catchUp: () => {
+      held &&= real.getState();
+      notify();
     },
   };
 };

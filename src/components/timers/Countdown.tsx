@@ -15,12 +15,14 @@ interface Props {
   timer: Timer;
   /** Digits alone, for where there is no room for words. */
   brief?: boolean;
+  /** It is out of view, and need not count. */
+  still?: boolean;
   style?: StyleProp<TextStyle>;
 }
 
-export const Countdown = ({timer, brief, style}: Props): ReactElement => {
+export const Countdown = ({timer, brief, still, style}: Props): ReactElement => {
   const {t} = useWords();
-  const left = useSecondsLeft(timer);
+  const left = useSecondsLeft(timer, still);
   const time = clockFace(Math.abs(left));
 
   const describe = (): string => {

@@ -1,6 +1,8 @@
+import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useId} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 
+import type {Timer} from '../../domain/timers/timer';
 import {bySoonest} from '../../domain/timers/timerList';
 import {useWords} from '../../i18n/useWords';
 import {sheetChanged} from '../../redux/features/app/slice';
@@ -11,6 +13,10 @@ import {Icon} from '../Icon';
 import {IconAction} from '../IconAction';
 import {Touchable} from '../Touchable';
 import {Countdown} from './Countdown';
+
+const BadgeTime = ({timer}: {timer: Timer}): ReactElement => (
+  <Countdown brief still={!useIsFocused()} timer={timer} style={{color: usePalette().onAccent}} />
+);
 
 /** Floats on the app bar, the one place where it can cover no control, and opens the sheet. */
 export const TimerBadge = ({plain}: {plain?: boolean}): ReactElement => {
@@ -47,7 +53,7 @@ export const TimerBadge = ({plain}: {plain?: boolean}): ReactElement => {
         size={18}
       />
       <View id={`${id}-time`}>
-        <Countdown brief timer={soonest} style={{color: colors.onAccent}} />
+        <BadgeTime timer={soonest} />
       </View>
     </Touchable>
   );
