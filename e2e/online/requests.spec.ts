@@ -29,15 +29,18 @@ test('a spin does not wait for a slow reply, nor change when it lands', async ({
   const asked = new Promise((resolve) => (backend.answer = (...call) => resolve(call)));
   await app.open();
   const call = await asked;
-  const countsOnHome = () => app.page.getByLabel(/^Easy, .* recipes$/).getAttribute('aria-label');
-  const counted = await countsOnHome();
   const before = [await app.spin(), await app.sliceTitles()];
   await expect(app.text(NOTICE)).toBeHidden();
 
   json(Array.from({length: 200}, (_, id) => record(id)))(...call);
-  // Home is beneath the wheel, and counts them as soon as they are stored.
-  await expect.poll(countsOnHome).not.toBe(counted);
+  // The fetch is noted last, once the store has its recipes.
+  await expect
+    .poll(() => app.page.evaluate(() => [...globalThis.statements].join()))
+    .toContain('INTO recipeFetches');
   expect([await app.winner(), await app.sliceTitles()]).toEqual(before);
+
+  await app.page.goBack();
+  await expect.poll(() => recipeCount(app)).toBe(CATALOG_DINNERS + 200);
 });
 
 // Each kind of bad reply is tried in the source's own test.

@@ -7,6 +7,7 @@ export {expect};
 /** SQLite runs in a worker, which answers each message with one of its own. */
 const watchDatabase = () => {
   globalThis.unansweredQueries = 0;
+  globalThis.statements = new Set();
   window.Worker = class extends Worker {
     constructor(url, options) {
       super(url, options);
@@ -16,6 +17,7 @@ const watchDatabase = () => {
 
     postMessage(message, transfer) {
       globalThis.unansweredQueries++;
+      globalThis.statements.add(message.data?.source);
       super.postMessage(message, transfer);
     }
   };
