@@ -16,7 +16,7 @@ const importInterop = (source, file) =>
 const modules = {
   plugins: [
     [
-      '@babel/plugin-transform-modules-commonjs',
+      require.resolve('@babel/plugin-transform-modules-commonjs'),
       {importInterop, strictMode: false, allowTopLevelThis: true},
     ],
   ],
