@@ -127,6 +127,12 @@ module.exports = defineConfig(
     },
   },
   {
+    files: ['src/{components,screens}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': ['error', {name: 'react-i18next', message: 'Call useWords.'}],
+    },
+  },
+  {
     files: ['src/**/*.tsx'],
     ignores: [...TESTS, '**/*.web.tsx'],
     rules: {'no-restricted-syntax': ['error', ...WEB_ONLY_ARIA, BARE_TEXT]},
