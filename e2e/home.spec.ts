@@ -80,6 +80,20 @@ test('a diet is remembered, applies to suggestions, and is never relaxed', async
   expect(vegan).toEqual(expect.arrayContaining((await app.sliceTitles()).filter(entryTitled)));
 });
 
+test('a message stands clear of Spin', async ({app, page}) => {
+  await app.part('suggestion').first().click();
+  await app.startCooking();
+  await app.reload('/');
+  await app.press('home.discard');
+  const gap = async () => {
+    const undo = await app.button('Undo').boundingBox();
+    return (await app.button('Spin').boundingBox()).y - (undo.y + undo.height);
+  };
+  await expect.poll(gap).toBeGreaterThan(0);
+  await page.setViewportSize({width: 844, height: 390});
+  await expect.poll(gap).toBeGreaterThan(0);
+});
+
 test.describe('in French', () => {
   test.use({locale: 'fr-FR'});
 

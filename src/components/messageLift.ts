@@ -1,10 +1,12 @@
-import {useSyncExternalStore} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState, useSyncExternalStore} from 'react';
+import type {LayoutChangeEvent} from 'react-native';
 
 let lift = 0;
 const watchers = new Set<() => void>();
 
-const setLift = (points: number): void => {
-  lift = points;
+const raise = (points: number): void => {
+  lift += points;
   watchers.forEach((notify) => notify());
 };
 
@@ -13,10 +15,15 @@ const watch = (notify: () => void): (() => void) => {
   return () => watchers.delete(notify);
 };
 
-/** Keeps the message bar off something that is pinned above a screen's buttons, until undone. */
-export const liftMessages = (points: number): (() => void) => {
-  setLift(points);
-  return () => setLift(0);
+/** Gives the `onLayout` of what is pinned above or below a screen's buttons, which messages must clear too. */
+export const useLiftsMessages = (isPinned: boolean): ((event: LayoutChangeEvent) => void) => {
+  const [height, setHeight] = useState(0);
+  const points = useIsFocused() && isPinned ? height : 0;
+  useEffect(() => {
+    raise(points);
+    return () => raise(-points);
+  }, [points]);
+  return ({nativeEvent}) => setHeight(nativeEvent.layout.height);
 };
 
 export const useMessageLift = (): number => useSyncExternalStore(watch, () => lift);

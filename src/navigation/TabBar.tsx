@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {Icon} from '../components/Icon';
+import {useLiftsMessages} from '../components/messageLift';
 import {Touchable} from '../components/Touchable';
 import {useWords} from '../i18n/useWords';
 import {MAX_COLUMN_WIDTH} from '../styles/layout';
@@ -21,6 +22,8 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactEle
   const {t} = useWords();
   const colors = usePalette();
   const {width, height} = useWindowDimensions();
+  const openRoute = state.routes[state.index]?.name;
+  const liftMessages = useLiftsMessages(openRoute === 'Home');
   const safeArea = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
@@ -29,9 +32,9 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactEle
 
   return (
     <View role="navigation" style={[safeArea, {backgroundColor: colors.elevation.level2}]}>
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" onLayout={liftMessages} style={styles.tabs}>
         {TABS.map(({route, label, icon, activeIcon}) => {
-          const active = state.routes[state.index]?.name === route;
+          const active = route === openRoute;
           return (
             <Touchable
               key={route}

@@ -1,9 +1,8 @@
-import {useIsFocused} from '@react-navigation/native';
-import {type ReactElement, useEffect, useState} from 'react';
+import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
-import {liftMessages} from '../../components/messageLift';
+import {useLiftsMessages} from '../../components/messageLift';
 import type {Recipe} from '../../domain/recipes/types';
 import {stepTimers} from '../../domain/steps/stepTimers';
 import type {Timer} from '../../domain/timers/timer';
@@ -62,14 +61,12 @@ export const TimerDock = ({recipe, cookId, step, big, beside}: Props): ReactElem
   }, shallowEqual);
 
   const isEmpty = chips.length + others.length === 0;
-  const [height, setHeight] = useState(0);
-  const lift = useIsFocused() && !isEmpty && !beside ? height : 0;
-  useEffect(() => (lift > 0 ? liftMessages(lift) : undefined), [lift]);
+  const liftMessages = useLiftsMessages(!isEmpty && !beside);
   if (isEmpty) return null;
 
   return (
     <ScrollView
-      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+      onLayout={liftMessages}
       style={[
         styles.dock,
         beside ? styles.beside : styles.below,
