@@ -1,5 +1,7 @@
+import {doubleText} from './access/largeText';
 import {catalog, entryTitled, standIns, titlesMatching} from './support/catalog';
 import {localTime} from './support/clock';
+import {bottomOf} from './support/kitchen';
 import {expect, test} from './support/test';
 
 const checkedMeal = (app) =>
@@ -96,6 +98,19 @@ test('a message stands clear of Spin', async ({app, page}) => {
 
 test.describe('in French', () => {
   test.use({locale: 'fr-FR'});
+
+  test('a message stands clear of buttons that large text has stacked', async ({app, page}) => {
+    await page.setViewportSize({width: 320, height: 568});
+    await app.spin();
+    await app.respin('wheel.notThisOne');
+    await app.press('wheel.hide');
+    const undo = app.button(app.t('common.undo'));
+    await expect(undo).toBeVisible();
+    await doubleText(page);
+    const gap = async () =>
+      (await app.button(app.t('wheel.spinAgain')).boundingBox()).y - (await bottomOf(undo));
+    await expect.poll(gap).toBeGreaterThan(0);
+  });
 
   test("a real phone shows the suggestions' names, and a small one the effort", async ({
     app,

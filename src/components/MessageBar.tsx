@@ -11,7 +11,8 @@ import {useMessageLift} from './messageLift';
 import {useTap} from './useTap';
 
 const SHOWN_FOR_MS = 6000;
-const ABOVE_BUTTONS = 80;
+/** Clears the buttons of a sheet, which may be open over any screen. */
+const LEAST_LIFT = 80;
 /** With less room than this for the text, at its usual size, Undo moves below it. */
 const SHORTEST_LINE = 140;
 
@@ -20,7 +21,7 @@ export const MessageBar = ({message}: {message: Message}): ReactElement => {
   const colors = usePalette();
   const {fontScale} = useWindowDimensions();
   const dispatch = useAppDispatch();
-  const bottom = ABOVE_BUTTONS + useMessageLift();
+  const bottom = Math.max(LEAST_LIFT, useMessageLift());
   const {text, undo} = message;
   const [shown, setShown] = useState({message, turn: 0});
   if (shown.message !== message) setShown({message, turn: shown.turn + 1});

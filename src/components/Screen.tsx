@@ -8,6 +8,7 @@ import {useWords} from '../i18n/useWords';
 import {layout} from '../styles/layout';
 import {usePalette} from '../styles/themes';
 import {IconAction} from './IconAction';
+import {useLiftsMessages} from './messageLift';
 import {TimerBadge} from './timers/TimerBadge';
 
 interface Props {
@@ -40,6 +41,7 @@ export const Screen = ({
   const colors = usePalette();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const liftMessages = useLiftsMessages(Boolean(footer));
   const sides = {paddingLeft: insets.left, paddingRight: insets.right};
 
   return (
@@ -77,7 +79,7 @@ export const Screen = ({
       <View role="main" style={[layout.fill, sides]}>
         <View style={layout.fill}>{children}</View>
         {footer && (
-          <View style={[styles.rule, {borderColor: colors.outlineVariant}]}>
+          <View onLayout={liftMessages} style={[styles.rule, {borderColor: colors.outlineVariant}]}>
             <View style={[layout.column, styles.footer]}>{footer}</View>
           </View>
         )}

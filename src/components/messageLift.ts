@@ -1,29 +1,37 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {type RefObject, useCallback, useRef, useSyncExternalStore} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 
-let lift = 0;
+const pinnedHeights = new Set<RefObject<number>>();
 const watchers = new Set<() => void>();
 
-const raise = (points: number): void => {
-  lift += points;
-  watchers.forEach((notify) => notify());
-};
+const notifyAll = (): void => watchers.forEach((notify) => notify());
 
 const watch = (notify: () => void): (() => void) => {
   watchers.add(notify);
   return () => watchers.delete(notify);
 };
 
-/** Gives the `onLayout` of what is pinned above or below a screen's buttons, which messages must clear too. */
-export const useLiftsMessages = (isPinned: boolean): ((event: LayoutChangeEvent) => void) => {
-  const [height, setHeight] = useState(0);
-  const points = useIsFocused() && isPinned ? height : 0;
-  useEffect(() => {
-    raise(points);
-    return () => raise(-points);
-  }, [points]);
-  return ({nativeEvent}) => setHeight(nativeEvent.layout.height);
+/** Gives the `onLayout` of a bar at the foot of the screen, which messages must stand above. */
+export const useLiftsMessages = (isPinned = true): ((event: LayoutChangeEvent) => void) => {
+  const height = useRef(0);
+  useFocusEffect(
+    useCallback(() => {
+      if (isPinned) pinnedHeights.add(height);
+      notifyAll();
+      return () => {
+        pinnedHeights.delete(height);
+        notifyAll();
+      };
+    }, [isPinned]),
+  );
+  return ({nativeEvent}) => {
+    height.current = nativeEvent.layout.height;
+    notifyAll();
+  };
 };
 
-export const useMessageLift = (): number => useSyncExternalStore(watch, () => lift);
+export const useMessageLift = (): number =>
+  useSyncExternalStore(watch, () =>
+    [...pinnedHeights].reduce((sum, {current}) => sum + current, 0),
+  );

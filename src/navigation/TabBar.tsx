@@ -22,8 +22,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactEle
   const {t} = useWords();
   const colors = usePalette();
   const {width, height} = useWindowDimensions();
-  const openRoute = state.routes[state.index]?.name;
-  const liftMessages = useLiftsMessages(openRoute === 'Home');
+  const liftMessages = useLiftsMessages();
   const safeArea = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
@@ -34,7 +33,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactEle
     <View role="navigation" style={[safeArea, {backgroundColor: colors.elevation.level2}]}>
       <View role="tablist" onLayout={liftMessages} style={styles.tabs}>
         {TABS.map(({route, label, icon, activeIcon}) => {
-          const active = route === openRoute;
+          const active = state.routes[state.index]?.name === route;
           return (
             <Touchable
               key={route}
