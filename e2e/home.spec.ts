@@ -96,6 +96,17 @@ test('a message stands clear of Spin', async ({app, page}) => {
   await expect.poll(gap).toBeGreaterThan(0);
 });
 
+test('the request for another dish leaves once one is chosen', async ({app}) => {
+  await app.startCooking('turkey-meatballs');
+  await app.press('cook.addDish');
+  const request = app.text(app.t('cook.chooseDish'));
+  await expect(request).toBeVisible();
+  await app.part('suggestion').first().click();
+  await expect(app.part('ingredient-line').first()).toBeVisible();
+  // Sooner than it would leave by itself.
+  await expect(request).toBeHidden({timeout: 2000});
+});
+
 test.describe('in French', () => {
   test.use({locale: 'fr-FR'});
 
@@ -104,11 +115,11 @@ test.describe('in French', () => {
     await app.spin();
     await app.respin('wheel.notThisOne');
     await app.press('wheel.hide');
-    const undo = app.button(app.t('common.undo'));
-    await expect(undo).toBeVisible();
+    const message = page.locator('[aria-live]').filter({has: app.button(app.t('common.undo'))});
+    await expect(message).toBeVisible();
     await doubleText(page);
     const gap = async () =>
-      (await app.button(app.t('wheel.spinAgain')).boundingBox()).y - (await bottomOf(undo));
+      (await app.button(app.t('wheel.spinAgain')).boundingBox()).y - (await bottomOf(message));
     await expect.poll(gap).toBeGreaterThan(0);
   });
 

@@ -26,7 +26,7 @@ export const AddDishButton = (): ReactElement | null => {
 
   const chooseDish = (): void => {
     goHome(navigation);
-    if (dishes > 0) dispatch(messageChanged({text: t('cook.chooseDish')}));
+    if (dishes > 0) dispatch(messageChanged({text: t('cook.chooseDish'), onlyOnHome: true}));
   };
   return (
     <Touchable

@@ -9,6 +9,8 @@ export interface Message {
   text: string;
   /** Offered as Undo. */
   undo?: UnknownAction;
+  /** It asks for a choice, which leaving Home has answered. */
+  onlyOnHome?: boolean;
 }
 
 interface AppState {
