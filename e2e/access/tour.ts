@@ -3,6 +3,7 @@ import {chooseBackup, SAMPLE_BACKUP} from '../support/backup';
 import {localTime} from '../support/clock';
 import {limitTime, search} from '../support/household';
 import {expect, test} from '../support/test';
+import {allowHolds, holdStill} from './holdStill';
 import {restoreText} from './largeText';
 
 const SOUP = 'tomato-soup';
@@ -199,6 +200,7 @@ export const tour = async (app, views) => {
   const stop = async (name, landmark) => {
     const page = landmark.page();
     await expect(landmark, name).toBeVisible();
+    const release = await holdStill(page);
     for (const [view, {prepare, checks}] of Object.entries(views)) {
       await prepare(page);
       const faults = new Set();
@@ -210,8 +212,10 @@ export const tour = async (app, views) => {
       expect.soft([...faults], `${name}, ${view}`).toEqual([]);
     }
     await restoreText(page);
+    await release();
   };
   // The date decides Home's suggestions, and January is spelled differently in each language.
   await app.page.clock.setSystemTime(localTime('19:00'));
+  await allowHolds(app.page.context());
   for (const leg of LEGS) await leg(app, stop);
 };
