@@ -7,7 +7,7 @@ import {appState} from './appState';
 
 // Follows the Kotlin and Swift of expo-notifications, where the two systems differ too.
 
-const isAndroid = () => Platform.OS === 'android';
+const isAndroid = Platform.OS === 'android';
 const tapListeners = new Set();
 let handler = null;
 let lastResponse = null;
@@ -29,7 +29,7 @@ const fresh = () => ({
   sounded: [],
 });
 
-const firesAt = ({trigger}) => (isAndroid() ? trigger.date : trigger.date - (trigger.date % 1000));
+const firesAt = ({trigger}) => (isAndroid ? trigger.date : trigger.date - (trigger.date % 1000));
 
 const isBlocked = ({trigger}) =>
   notifications.permission !== 'granted' ||
@@ -87,12 +87,12 @@ export const notifications = {
 const getPermissionsAsync = async () => {
   const {permission} = notifications;
   // Android 13 says "denied" before it has asked.
-  const unasked = isAndroid() ? 'denied' : 'undetermined';
+  const unasked = isAndroid ? 'denied' : 'undetermined';
   return {
     status: permission === 'unasked' ? unasked : permission,
     granted: permission === 'granted',
     // Android makes only a second refusal final.
-    canAskAgain: permission !== 'denied' || (isAndroid() && notifications.prompts === 1),
+    canAskAgain: permission !== 'denied' || (isAndroid && notifications.prompts === 1),
   };
 };
 
@@ -111,7 +111,7 @@ export const expoNotifications = {
   getPermissionsAsync,
 
   requestPermissionsAsync: async () => {
-    const mayPrompt = !isAndroid() || notifications.channels.size > 0;
+    const mayPrompt = !isAndroid || notifications.channels.size > 0;
     if (
       notifications.permission !== 'granted' &&
       mayPrompt &&
@@ -140,10 +140,10 @@ export const expoNotifications = {
     checkSound(request.content.sound);
     if (firesAt(request) > Date.now())
       notifications.scheduled.set(request.identifier, JSON.parse(JSON.stringify(request)));
-    else if (isAndroid()) notifications.scheduled.delete(request.identifier);
+    else if (isAndroid) notifications.scheduled.delete(request.identifier);
     else throw new Error('time interval must be greater than 0');
     // iOS keeps the soonest 64, and says nothing.
-    if (!isAndroid())
+    if (!isAndroid)
       for (const {identifier} of notifications
         .pending()
         .sort((a, b) => firesAt(a) - firesAt(b))
