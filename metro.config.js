@@ -16,4 +16,12 @@ config.transformer.getTransformOptions = async () => ({
   transform: {experimentalImportSupport: true, inlineRequires: true},
 });
 
+// A build writes its settings into the code, and Metro's cache would not notice when they change.
+config.transformerPath = require.resolve('./scripts/metroWorker.js');
+config.cacheStores = config.cacheStores.map((store) => ({
+  get: (key) => store.get(key),
+  set: (key, result) => (result.holdsSettings ? Promise.resolve() : store.set(key, result)),
+  clear: () => store.clear(),
+}));
+
 module.exports = config;

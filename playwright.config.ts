@@ -11,7 +11,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
   retries: 0,
-  reporter: 'list',
+  reporter: 'dot',
   timeout: 120_000,
   expect: {timeout: 10_000},
   use: {

@@ -1,3 +1,4 @@
-import {runExpo} from './expoCli';
+import {exportApp} from './expoCli';
 
-void runExpo(['export', '--platform', 'web', ...process.argv.slice(2)]);
+console.log('Building the web app…');
+void exportApp(['--platform', 'web', ...process.argv.slice(2)]);

@@ -2,7 +2,7 @@ import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
-import {runExpo} from './expoCli';
+import {exportApp} from './expoCli';
 import {findHermesc} from './hermesc';
 
 const BUDGET_BYTES = 15_000_000;
@@ -38,8 +38,7 @@ const exportPhones = async (): Promise<void> => {
   const folder = mkdtempSync(join(tmpdir(), 'forkspin-phones-'));
   process.on('exit', () => rmSync(folder, {recursive: true, force: true}));
   const bytecode = findHermesc() !== null;
-  await runExpo([
-    'export',
+  await exportApp([
     ...PHONES.flatMap((phone) => ['--platform', phone]),
     ...(bytecode ? [] : ['--no-bytecode']),
     ...['--output-dir', folder],
