@@ -1,7 +1,5 @@
 import {act} from '@testing-library/react-native';
 
-import {randomUUID as mockUuid} from 'node:crypto';
-
 import {appState as mockAppState} from './phone/appState';
 import {backend, recipeSource as mockSource} from './phone/backend';
 import {disk, expoSqlite as mockSqlite, loadSqlite} from './phone/disk';
@@ -26,7 +24,7 @@ jest.mock('expo-speech', () => mockSpeech);
 jest.mock('expo-audio', () => mockSound.expoAudio);
 jest.mock('expo-haptics', () => mockSound.expoHaptics);
 jest.mock('expo-localization', () => mockSystem.expoLocalization);
-jest.mock('expo-crypto', () => ({randomUUID: mockUuid}));
+jest.mock('expo-crypto', () => mockSystem.expoCrypto);
 jest.mock('../node_modules/expo-keep-awake/src/ExpoKeepAwake', () =>
   mockDefault(mockSystem.nativeKeepAwake),
 );

@@ -1,14 +1,29 @@
+import {CryptoDigestAlgorithm, digestStringAsync} from 'expo-crypto';
+
+import type {RawRecipe} from '../domain/online/record';
 import type {MealType} from '../domain/recipes/tags';
 import {readAll, write} from './database';
+import {THIS_BUILD} from './recordReader';
 
-/** When the last reply that was stored had been asked for. */
-export const readLastFetch = async (mealType: MealType): Promise<number | undefined> =>
-  (
-    await readAll<{askedAt: number}>(
-      'SELECT askedAt FROM recipeFetches WHERE mealType = ?',
-      mealType,
-    )
-  )[0]?.askedAt;
+/** Of the last reply that was stored. */
+interface Fetch {
+  askedAt: number;
+  /** Null once the cache has changed: see the triggers of format version 3. */
+  digest: string | null;
+}
 
-export const saveLastFetch = (mealType: MealType, askedAt: number): Promise<void> =>
-  write('INSERT OR REPLACE INTO recipeFetches VALUES (?, ?)', mealType, askedAt);
+export const readLastFetch = async (mealType: MealType): Promise<Fetch | undefined> =>
+  (await readAll<Fetch>('SELECT * FROM recipeFetches WHERE mealType = ?', mealType))[0];
+
+export const saveLastFetch = (mealType: MealType, {askedAt, digest}: Fetch): Promise<void> =>
+  write('INSERT OR REPLACE INTO recipeFetches VALUES (?, ?, ?)', mealType, askedAt, digest);
+
+/** Null for a reply that is nested too deeply to write out. Its sound records still count. */
+export const digestOf = async (reply: RawRecipe[]): Promise<string | null> => {
+  try {
+    const text = THIS_BUILD + JSON.stringify(reply);
+    return await digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+  } catch {
+    return null;
+  }
+};

@@ -1,3 +1,5 @@
+import {createHash, randomUUID} from 'node:crypto';
+
 import {Platform} from 'react-native';
 
 const fresh = () => ({
@@ -70,4 +72,10 @@ export const linking = {
   getInitialURL: async () => system.link,
   addEventListener: () => ({remove: () => {}}),
   openSettings: async () => void system.settingsOpened++,
+};
+
+export const expoCrypto = {
+  randomUUID,
+  CryptoDigestAlgorithm: {SHA256: 'SHA-256'},
+  digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
 };

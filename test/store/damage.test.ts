@@ -68,7 +68,7 @@ describe.each([1, 2])('in a version %i database', (version) => {
 });
 
 test('on a full disk a damaged value stays, and the app still opens', async () => {
-  restoreDatabase(2, timers(CUT_OFF));
+  restoreDatabase(3, timers(CUT_OFF));
   disk.full = true;
   expect(await open()).toEqual({...WHOLE, timers: 0});
 });

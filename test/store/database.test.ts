@@ -8,7 +8,9 @@ import {selectRecipe} from '../../src/redux/features/recipes/useRecipe';
 import {restoreDatabase} from '../databases/restore';
 import {disk} from '../phone/disk';
 import {endProcess} from '../phone/process';
-import {openStore} from './openStore';
+import {openStore, reopenStore} from './openStore';
+
+const VERSIONS = MIGRATIONS.map((_, index) => index + 1);
 
 const schema = () =>
   disk
@@ -17,23 +19,26 @@ const schema = () =>
 
 test('every format version has a dump', () => {
   const files = readdirSync(join(__dirname, '../databases'));
-  expect(files).toEqual(expect.arrayContaining(MIGRATIONS.map((_, index) => `v${index + 1}.sql`)));
+  expect(files).toEqual(expect.arrayContaining(VERSIONS.map((version) => `v${version}.sql`)));
 });
 
-test('a version 1 database ends with the tables of a new one, and none is emptied', async () => {
-  await openStore();
-  const current = schema();
-  await endProcess();
-  disk.reset();
-  restoreDatabase(1);
-  const tables = disk.tables();
-  await openStore();
+test.each(VERSIONS)(
+  'version %i ends with the tables of a new one, none emptied',
+  async (version) => {
+    await openStore();
+    const current = schema();
+    await endProcess();
+    disk.reset();
+    restoreDatabase(version);
+    const tables = disk.tables().filter((table) => disk.count(table) > 0);
+    await openStore();
 
-  expect(schema()).toEqual(current);
-  expect(tables.filter((table) => disk.count(table) === 0)).toEqual([]);
-});
+    expect(schema()).toEqual(current);
+    expect(tables.filter((table) => disk.count(table) === 0)).toEqual([]);
+  },
+);
 
-test.each([1, 2])('a version %i database opens whole', async (version) => {
+test.each(VERSIONS)('a version %i database opens whole', async (version) => {
   restoreDatabase(version);
   jest.setSystemTime(1799200100000);
   const {dispatch, getState} = await openStore();
@@ -113,6 +118,15 @@ test('a migration that fails at its last statement is rolled back', async () => 
   expect(getState().app.failure).toBe('unreadable');
   expect(disk.tables()).toEqual(['errorLog']);
   expect(disk.column('PRAGMA user_version')).toEqual([0]);
+});
+
+test('on a full disk the upgrade waits, and loses nothing', async () => {
+  restoreDatabase(2);
+  disk.full = true;
+  expect((await openStore()).getState().app.failure).toBe('unreadable');
+
+  disk.full = false;
+  expect((await reopenStore()).getState().history.meals).toHaveLength(2);
 });
 
 test('the latest 500 spins are kept', async () => {

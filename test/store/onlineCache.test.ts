@@ -114,6 +114,71 @@ test('a withdrawn recipe goes with the next reply, unless the user refers to it'
   expect((await open('online-favorite')).steps).toHaveLength(2);
 });
 
+describe('a reply that comes again', () => {
+  const reply = [record('beans'), record('peas')];
+  const moreBeans = record('beans', {ingredients: [{name: 'beans', measure: '3 cups'}]});
+  const texts = () => disk.column('SELECT record FROM onlineRecipes ORDER BY id');
+
+  beforeEach(() => fetchLater('dinner', reply));
+
+  test('is neither written nor given to the screens, even by a new launch', async () => {
+    const storedAt = Date.now();
+    store = await reopenStore();
+    const before = summaries();
+    await fetchLater('dinner', reply);
+
+    expect(summaries()).toBe(before);
+    expect(disk.column('SELECT fetchedAt FROM onlineRecipes')).toEqual([storedAt, storedAt]);
+    expect(disk.column('SELECT askedAt FROM recipeFetches')).toEqual([Date.now()]);
+  });
+
+  test("is left alone after another meal type's new recipes", async () => {
+    await fetchLater('lunch', [record('rice')]);
+    const before = summaries();
+    await fetchLater('dinner', reply);
+
+    expect(summaries()).toBe(before);
+  });
+
+  test('comes to rest where two meal types share its records', async () => {
+    for (const meal of ['lunch', 'dinner']) await fetchLater(meal, reply);
+    const before = summaries();
+    for (const meal of ['lunch', 'dinner']) await fetchLater(meal, reply);
+
+    expect(summaries()).toBe(before);
+  });
+
+  test('removes what it withdrew the first time', async () => {
+    await fetchLater('dinner', [record('peas')]);
+    await fetchLater('dinner', [record('peas')]);
+
+    expect(cachedIds()).toEqual(['online-peas']);
+    expect(summaries()).toMatchObject([{id: 'online-peas'}]);
+  });
+
+  test.each([
+    ['another meal type changed an amount', () => fetchLater('lunch', [moreBeans])],
+    ['a row was lost', () => disk.run("DELETE FROM onlineRecipes WHERE id = 'online-beans'")],
+    ['a summary was damaged', () => disk.run("UPDATE onlineRecipes SET summary = '{'")],
+  ])('is stored again after %s', async (_, change) => {
+    const before = texts();
+    await change();
+    store = await reopenStore();
+    await fetchLater('dinner', reply);
+
+    expect(texts()).toEqual(before);
+    expect(summaries().filter(({mealTypes}) => mealTypes.includes('dinner'))).toHaveLength(2);
+  });
+});
+
+test('a record that is nested without end costs none of the others', async () => {
+  const abyss = JSON.parse('['.repeat(100_000) + ']'.repeat(100_000));
+  await fetchLater('dinner', [record('a', {abyss})]);
+  await fetchLater('dinner', [record('a', {abyss}), record('b')]);
+
+  expect(cachedIds()).toEqual(['online-a', 'online-b']);
+});
+
 test("the largest reply pushes out none of another meal type's recipes", async () => {
   await fetchLater('lunch', [record('beans')]);
   await fetchLater('dinner', records(2000));

@@ -14,6 +14,9 @@ const SLICE_MS = 12;
 
 type Summaries = Map<string, RecipeSummary>;
 
+const summariesIn = ({online}: RootState): Summaries =>
+  new Map(online.summaries.map((summary) => [summary.id, summary]));
+
 /**
  * Those that an earlier reply withdrew. They wait for the next one, and for as long as the user has
  * had them open, so that a wheel or a page on screen keeps its recipes.
@@ -46,10 +49,20 @@ const withdrawUnlisted = async (
   }
 };
 
+/** For a reply that the cache already holds, as most are: none of its records is read again. */
+export const keepStoredReply =
+  (isWanted: () => boolean): AppThunk =>
+  async (dispatch, getState) => {
+    const summaries = summariesIn(getState());
+    const {size} = summaries;
+    await evictWithdrawn(summaries, getState());
+    if (isWanted() && summaries.size < size) dispatch(summariesRead([...summaries.values()]));
+  };
+
 export const storeReply =
   (reply: RawRecipe[], mealType: MealType, isWanted: () => boolean): AppThunk =>
   async (dispatch, getState) => {
-    const summaries = new Map(getState().online.summaries.map((summary) => [summary.id, summary]));
+    const summaries = summariesIn(getState());
     const fetchedAt = Date.now();
     const listed = new Set<string>();
     const skipped: string[] = [];

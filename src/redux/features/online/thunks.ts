@@ -1,13 +1,13 @@
 import {logLocally} from '../../../dao/errorLog';
 import * as cache from '../../../dao/onlineRecipes';
-import {readLastFetch, saveLastFetch} from '../../../dao/recipeFetches';
+import {digestOf, readLastFetch, saveLastFetch} from '../../../dao/recipeFetches';
 import {recipeSource} from '../../../dao/recipeSource';
 import {THIS_BUILD, toCached} from '../../../dao/recordReader';
 import type {MealType} from '../../../domain/recipes/tags';
 import type {AppThunk} from '../../store';
 import {enqueueCacheJob, untilWipe} from './cacheQueue';
 import {fetchBegan, fetchFailed, fetchSucceeded, recordRead, summariesRead} from './slice';
-import {storeReply} from './storeReply';
+import {keepStoredReply, storeReply} from './storeReply';
 
 const FRESH_FOR_MS = 15 * 60 * 1000;
 const RESUMMARIZED_AT_ONCE = 50;
@@ -24,13 +24,19 @@ export const refreshRecipes =
     const isWanted = dispatch(untilWipe());
     dispatch(fetchBegan({mealType, now}));
     try {
-      const earlier = await readLastFetch(mealType);
+      const earlier = (await readLastFetch(mealType))?.askedAt;
       if (!isWanted()) return;
       if (earlier && isFresh(earlier)) return void dispatch(fetchBegan({mealType, now: earlier}));
 
       const reply = await recipeSource.fetchRecipes(mealType);
-      await enqueueCacheJob(() => dispatch(storeReply(reply, mealType, isWanted)));
-      if (isWanted()) await saveLastFetch(mealType, now);
+      await enqueueCacheJob(async () => {
+        const digest = await digestOf(reply);
+        const isStored = digest !== null && digest === (await readLastFetch(mealType))?.digest;
+        await dispatch(
+          isStored ? keepStoredReply(isWanted) : storeReply(reply, mealType, isWanted),
+        );
+        if (isWanted()) await saveLastFetch(mealType, {askedAt: now, digest});
+      });
       dispatch(fetchSucceeded(mealType));
     } catch (error) {
       if (!isWanted()) return;
