@@ -2,8 +2,12 @@ import {CryptoDigestAlgorithm, digestStringAsync} from 'expo-crypto';
 
 import type {RawRecipe} from '../domain/online/record';
 import type {MealType} from '../domain/recipes/tags';
+import {wait} from '../domain/wait';
 import {readAll, write} from './database';
 import {THIS_BUILD} from './recordReader';
+
+/** The screen gets a turn after so many records. */
+const DIGESTED_AT_ONCE = 200;
 
 /** Of the last reply that was stored. */
 interface Fetch {
@@ -21,8 +25,13 @@ export const saveLastFetch = (mealType: MealType, {askedAt, digest}: Fetch): Pro
 /** Null for a reply that is nested too deeply to write out. Its sound records still count. */
 export const digestOf = async (reply: RawRecipe[]): Promise<string | null> => {
   try {
-    const text = THIS_BUILD + JSON.stringify(reply);
-    return await digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+    let digest = THIS_BUILD;
+    for (let from = 0; from < reply.length; from += DIGESTED_AT_ONCE) {
+      if (from > 0) await wait(0);
+      const text = digest + JSON.stringify(reply.slice(from, from + DIGESTED_AT_ONCE));
+      digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+    }
+    return digest;
   } catch {
     return null;
   }

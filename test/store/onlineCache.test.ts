@@ -9,7 +9,7 @@ import {selectCookRecipe, selectRecipe} from '../../src/redux/features/recipes/u
 import {changeSetting} from '../../src/redux/features/settings/thunks';
 import {backend, record} from '../phone/backend';
 import {disk} from '../phone/disk';
-import {HOUR, MINUTE, sleep} from '../phone/process';
+import {HOUR, MINUTE, settle, sleep} from '../phone/process';
 import {describeWithSharedData, readSharedJson} from '../sharedData';
 import {openStore, reopenStore} from './openStore';
 
@@ -26,7 +26,11 @@ const records = (count) => Array.from({length: count}, (_, index) => record(`fil
 const fetchLater = async (mealType, reply) => {
   await sleep(HOUR);
   backend.replies[mealType] = reply;
-  await store.dispatch(refreshRecipes(mealType));
+  const stored = store.dispatch(refreshRecipes(mealType));
+  await settle();
+  // A long reply gives the screen its turns.
+  await jest.advanceTimersByTimeAsync(100);
+  await stored;
 };
 
 const open = async (id) => {
@@ -46,10 +50,11 @@ test('a later fetch updates a recipe in place, and keeps its favorite', async ()
   await fetchLater('dinner', [record('beans')]);
   await store.dispatch(addFavorite('online-beans'));
   await open('online-beans');
+  const fetchedAt = Date.now() + HOUR;
   await fetchLater('dinner', [record('beans', {title: 'Better beans'})]);
 
   expect(summaries()).toMatchObject([{title: 'Better beans'}]);
-  expect(await open('online-beans')).toMatchObject({title: 'Better beans', fetchedAt: Date.now()});
+  expect(await open('online-beans')).toMatchObject({title: 'Better beans', fetchedAt});
   expect(disk.column('SELECT recipeId FROM favorites')).toEqual(cachedIds());
 });
 
@@ -122,14 +127,15 @@ describe('a reply that comes again', () => {
   beforeEach(() => fetchLater('dinner', reply));
 
   test('is neither written nor given to the screens, even by a new launch', async () => {
-    const storedAt = Date.now();
+    const storedAt = disk.column('SELECT fetchedAt FROM onlineRecipes');
+    const askedAgainAt = Date.now() + HOUR;
     store = await reopenStore();
     const before = summaries();
     await fetchLater('dinner', reply);
 
     expect(summaries()).toBe(before);
-    expect(disk.column('SELECT fetchedAt FROM onlineRecipes')).toEqual([storedAt, storedAt]);
-    expect(disk.column('SELECT askedAt FROM recipeFetches')).toEqual([Date.now()]);
+    expect(disk.column('SELECT fetchedAt FROM onlineRecipes')).toEqual(storedAt);
+    expect(disk.column('SELECT askedAt FROM recipeFetches')).toEqual([askedAgainAt]);
   });
 
   test("is left alone after another meal type's new recipes", async () => {
@@ -169,6 +175,14 @@ describe('a reply that comes again', () => {
     expect(texts()).toEqual(before);
     expect(summaries().filter(({mealTypes}) => mealTypes.includes('dinner'))).toHaveLength(2);
   });
+});
+
+test.each([0, 200, 449])('a change to record %i of a long reply is stored', async (index) => {
+  const reply = records(450);
+  await fetchLater('dinner', reply);
+  await fetchLater('dinner', reply.with(index, {...reply[index], title: 'Renamed'}));
+
+  expect(summaries().filter(({title}) => title === 'Renamed')).toHaveLength(1);
 });
 
 test('a record that is nested without end costs none of the others', async () => {

@@ -11,9 +11,10 @@ export const createHttpSource = (baseURL: string, timeout?: number): RecipeSourc
       headers: {Accept: 'application/json'},
       timeout,
     });
-    const text = new TextDecoder().decode(data);
-    const records = parseReply(text);
     // Each of these takes a few frames on a large reply, so the screen gets a turn between them.
+    const text = new TextDecoder().decode(data);
+    await wait(0);
+    const records = parseReply(text);
     await wait(0);
     const broken = brokenLimit(text, records);
     if (broken) throw new Error(broken);
