@@ -96,15 +96,21 @@ test('a message stands clear of Spin', async ({app, page}) => {
   await expect.poll(gap).toBeGreaterThan(0);
 });
 
-test('the request for another dish leaves once one is chosen', async ({app}) => {
+test('Add a dish shows that the first is kept, and no message covers the next', async ({
+  app,
+  page,
+}) => {
   await app.startCooking('turkey-meatballs');
   await app.press('cook.addDish');
-  const request = app.text(app.t('cook.chooseDish'));
-  await expect(request).toBeVisible();
+  await expect(app.button(/^Resume cooking/)).toBeInViewport();
+  const messages = page
+    .locator('[aria-live]:not([role=main] *)')
+    .filter({hasText: /\S/, visible: true});
+  // With no waiting, since a message would leave by itself.
+  expect(await messages.allInnerTexts()).toEqual([]);
   await app.part('suggestion').first().click();
   await expect(app.part('ingredient-line').first()).toBeVisible();
-  // Sooner than it would leave by itself.
-  await expect(request).toBeHidden({timeout: 2000});
+  expect(await messages.allInnerTexts()).toEqual([]);
 });
 
 test.describe('in French', () => {

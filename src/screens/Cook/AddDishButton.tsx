@@ -8,9 +8,8 @@ import {Touchable} from '../../components/Touchable';
 import {MAX_DISHES} from '../../domain/cooking/cook';
 import {useWords} from '../../i18n/useWords';
 import {goHome} from '../../navigation/routes';
-import {messageChanged} from '../../redux/features/app/slice';
 import {selectCooksUnderWay} from '../../redux/features/cooks/selectors';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {useAppSelector} from '../../redux/hooks';
 import {layout} from '../../styles/layout';
 import {usePalette} from '../../styles/themes';
 import {BAR_INSET} from './barInset';
@@ -19,19 +18,14 @@ import {BAR_INSET} from './barInset';
 export const AddDishButton = (): ReactElement | null => {
   const {t} = useWords();
   const colors = usePalette();
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const dishes = useAppSelector((state) => selectCooksUnderWay(state).length);
   if (dishes >= MAX_DISHES) return null;
 
-  const chooseDish = (): void => {
-    goHome(navigation);
-    if (dishes > 0) dispatch(messageChanged({text: t('cook.chooseDish'), onlyOnHome: true}));
-  };
   return (
     <Touchable
       aria-label={t('cook.addDish')}
-      onPress={chooseDish}
+      onPress={() => goHome(navigation)}
       style={[styles.button, {backgroundColor: BAR_INSET}]}
     >
       <Icon name="plus" color={colors.onBar} size={20} />

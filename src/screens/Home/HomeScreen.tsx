@@ -6,7 +6,6 @@ import {ActionButton} from '../../components/ActionButton';
 import {IconAction} from '../../components/IconAction';
 import {Screen} from '../../components/Screen';
 import {useWords} from '../../i18n/useWords';
-import {homeLeft} from '../../redux/features/app/homeLeft';
 import {readClock} from '../../redux/features/app/services';
 import {homeShown} from '../../redux/features/picks/slice';
 import {useAppDispatch} from '../../redux/hooks';
@@ -29,7 +28,6 @@ export const HomeScreen = (): ReactElement => {
     useCallback(() => {
       dispatch(readClock());
       dispatch(homeShown());
-      return () => dispatch(homeLeft());
     }, [dispatch]),
   );
 

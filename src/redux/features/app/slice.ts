@@ -9,8 +9,6 @@ export interface Message {
   text: string;
   /** Offered as Undo. */
   undo?: UnknownAction;
-  /** It asks for a choice, which leaving Home has answered. */
-  onlyOnHome?: boolean;
 }
 
 interface AppState {
